@@ -1,0 +1,39 @@
+import { accountsApi } from './accounts/accounts-api.ts';
+import { cabinetApi } from './cabinet/cabinet-api.ts';
+import { dealsApi } from './deals/deals-api.ts';
+import { deskApi } from './desk/desk-api.ts';
+import { favouritesApi } from './favourites/favourites-api.ts';
+import { filesApi } from './files/files-api.ts';
+import { importsApi } from './imports/imports-api.ts';
+import { investmentApi } from './investment/investment-api.ts';
+import { listingsApi } from './listings/listings-api.ts';
+import { liveApi } from './live/live-api.ts';
+import { notificationsApi } from './notifications/notifications-api.ts';
+import { placesApi } from './places/places-api.ts';
+import { privacyApi } from './privacy/privacy-api.ts';
+import { savedSearchesApi } from './saved-searches/saved-searches-api.ts';
+import { searchApi } from './search/search-api.ts';
+import { siteApi } from './site/site-api.ts';
+import { trustApi } from './trust/trust-api.ts';
+import type { Endpoints } from './http/endpoint.ts';
+
+/** Every endpoint, by feature. The app imports each feature's own table, to keep its bundles small. */
+export const api = {
+  accounts: accountsApi,
+  files: filesApi,
+  listings: listingsApi,
+  favourites: favouritesApi,
+  site: siteApi,
+  live: liveApi,
+  search: searchApi,
+  places: placesApi,
+  deals: dealsApi,
+  investment: investmentApi,
+  imports: importsApi,
+  cabinet: cabinetApi,
+  desk: deskApi,
+  trust: trustApi,
+  notifications: notificationsApi,
+  savedSearches: savedSearchesApi,
+  privacy: privacyApi,
+} as const satisfies Record<string, Endpoints>;

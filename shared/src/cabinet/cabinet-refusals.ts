@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../http/refusal-table.ts';
+
+export const cabinetRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../http/refusal-table.ts';
+
+export const importRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { DAY } from '../time/durations.ts';
+import { Instant } from '../validation/fields.ts';
+import type { FactName } from './listing-facts.ts';
+
+export const CHECK_KINDS = ['ownership', 'area_address', 'photos', 'encumbrances', 'lease'] as const;
+export type CheckKind = (typeof CHECK_KINDS)[number];
+
+/** When a curator verified each thing. What is absent was not checked. */
+export const Checks = z.partialRecord(z.enum(CHECK_KINDS), Instant);
+export type Checks = z.output<typeof Checks>;
+
+const WHICH_PREMISES: FactName[] = ['address', 'city', 'lat', 'lon', 'floor', 'cadastralNumber'];
+
+const RESTS_ON: Record<CheckKind, FactName[]> = {
+  ownership: WHICH_PREMISES,
+  area_address: [...WHICH_PREMISES, 'areaM2'],
+  photos: [...WHICH_PREMISES, 'photos', 'floorPlan'],
+  encumbrances: WHICH_PREMISES,
+  lease: [...WHICH_PREMISES, 'dealKind', 'tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
+};
+
+export function checksSurviving(checks: Checks, changed: readonly FactName[]): Checks {
+  const kept = CHECK_KINDS.filter((kind) => checks[kind] && !RESTS_ON[kind].some((fact) => changed.includes(fact)));
+  return Object.fromEntries(kept.map((kind) => [kind, checks[kind]]));
+}
+
+const REGISTRY_CHECKS: CheckKind[] = ['ownership', 'encumbrances'];
+const REGISTRY_CHECK_LIFE = 30 * DAY;
+
+/** The state registry can change any day, so what was read from it ages. */
+export function isOldCheck(kind: CheckKind, checkedAt: string, now: Date): boolean {
+  return REGISTRY_CHECKS.includes(kind) && now.getTime() - Date.parse(checkedAt) > REGISTRY_CHECK_LIFE;
+}

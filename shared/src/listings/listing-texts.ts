@@ -1,0 +1,49 @@
+import type { Language, Text } from '../language/language.ts';
+import { formatArea, formatMoney } from '../language/numbers.ts';
+import type { DealKind, ListingFacts, PropertyType } from './listing-facts.ts';
+import type { ListingStatus } from './listing-workflow.ts';
+
+export const typeNames: Record<PropertyType, Text> = {
+  office: { en: 'Office', ru: 'Офис' },
+  warehouse: { en: 'Warehouse', ru: 'Склад' },
+  retail: { en: 'Retail', ru: 'Торговое' },
+  free_use: { en: 'Free use', ru: 'Свободного назначения' },
+  other: { en: 'Other', ru: 'Другое' },
+};
+
+export const dealKindNames: Record<DealKind, Text> = {
+  sale: { en: 'Sale', ru: 'Продажа' },
+  rent: { en: 'Rent', ru: 'Аренда' },
+};
+
+export const statusNames: Record<ListingStatus, Text> = {
+  draft: { en: 'Draft', ru: 'Черновик' },
+  in_review: { en: 'In review', ru: 'На проверке' },
+  returned: { en: 'Returned', ru: 'Возвращено' },
+  published: { en: 'Published', ru: 'Опубликовано' },
+  archived: { en: 'Archived', ru: 'В архиве' },
+};
+
+const PER_MONTH: Text = { en: ' per month', ru: '/мес' };
+
+/** A rent always says that it is for a month. */
+export function formatPrice(roubles: number, dealKind: DealKind | null, language: Language): string {
+  return formatMoney(roubles) + (dealKind === 'rent' ? PER_MONTH[language] : '');
+}
+
+export function formatPricePerM2(roubles: number, language: Language): string {
+  return `${formatMoney(roubles)}/${language === 'ru' ? 'м²' : 'm²'}`;
+}
+
+/** «Офис · Аренда · 75 м²», leaving out what a draft lacks. */
+export function listingSummary(
+  { type, dealKind, areaM2 }: Pick<ListingFacts, 'type' | 'dealKind' | 'areaM2'>,
+  language: Language,
+): string {
+  const parts = [
+    type && typeNames[type][language],
+    dealKind && dealKindNames[dealKind][language],
+    areaM2 && formatArea(areaM2, language),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

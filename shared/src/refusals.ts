@@ -1,0 +1,34 @@
+import { accountRefusals } from './accounts/account-refusals.ts';
+import { cabinetRefusals } from './cabinet/cabinet-refusals.ts';
+import { dealRefusals } from './deals/deal-refusals.ts';
+import { deskRefusals } from './desk/desk-refusals.ts';
+import { favouriteRefusals } from './favourites/favourite-refusals.ts';
+import { fileRefusals } from './files/file-refusals.ts';
+import { importRefusals } from './imports/import-refusals.ts';
+import { investmentRefusals } from './investment/investment-refusals.ts';
+import { listingRefusals } from './listings/listing-refusals.ts';
+import { placeRefusals } from './places/place-refusals.ts';
+import { savedSearchRefusals } from './saved-searches/saved-search-refusals.ts';
+import { searchRefusals } from './search/search-refusals.ts';
+import { trustRefusals } from './trust/trust-refusals.ts';
+import { commonRefusals } from './http/refusal-table.ts';
+
+/** The status and message of every way in which the server says no. */
+export const refusals = {
+  ...commonRefusals,
+  ...accountRefusals,
+  ...fileRefusals,
+  ...listingRefusals,
+  ...favouriteRefusals,
+  ...searchRefusals,
+  ...placeRefusals,
+  ...dealRefusals,
+  ...investmentRefusals,
+  ...importRefusals,
+  ...cabinetRefusals,
+  ...deskRefusals,
+  ...trustRefusals,
+  ...savedSearchRefusals,
+} as const;
+
+export type RefusalCode = keyof typeof refusals;

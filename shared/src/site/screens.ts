@@ -1,0 +1,6 @@
+/** Screens that mails, shared links and other screens point to. */
+export const screens = {
+  listing: (id: string): string => `/listings/${id}`,
+  submission: (id: string): string => `/submissions/${id}`,
+  deal: (id: string): string => `/deals/${id}`,
+} as const;

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import type { Endpoints } from '../http/endpoint.ts';
+
+/** What the operator has set that the app needs to know. */
+export const SiteConfig = z.object({
+  isDemo: z.boolean(),
+  publicUrl: z.string(),
+  mapboxToken: z.string().nullable(),
+  mapboxApiUrl: z.string(),
+  mapStyleUrl: z.string().nullable(),
+  curatorOffice: z.string().nullable(),
+  policyUrl: z.string().nullable(),
+  termsUrl: z.string().nullable(),
+  contactEmail: z.string().nullable(),
+});
+export type SiteConfig = z.output<typeof SiteConfig>;
+
+export const siteApi = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    access: 'anyone',
+    summary: '200 when ready to serve',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  config: {
+    method: 'GET',
+    path: '/config',
+    access: 'anyone',
+    summary: 'The public settings of this installation',
+    response: SiteConfig,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,9 @@
+import { HOUR, shifted } from './durations.ts';
+
+/** Moscow keeps UTC+3 all year. */
+export const MOSCOW_OFFSET = 3 * HOUR;
+
+/** The calendar day in Moscow, as `2027-01-05`. */
+export function moscowDay(moment: Date | string): string {
+  return shifted(moment, MOSCOW_OFFSET).slice(0, 10);
+}

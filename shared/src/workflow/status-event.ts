@@ -1,0 +1,14 @@
+import * as z from 'zod';
+import { Id, Instant } from '../validation/fields.ts';
+
+export const StatusEvent = z.object({
+  id: Id,
+  entity: z.enum(['listing', 'deal']),
+  entityId: Id,
+  from: z.string().nullable().describe('Null when the record was created'),
+  to: z.string(),
+  byUserId: Id.nullable().describe('Null when the service itself made the step'),
+  note: z.string().nullable(),
+  at: Instant,
+});
+export type StatusEvent = z.output<typeof StatusEvent>;
