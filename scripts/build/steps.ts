@@ -1,0 +1,50 @@
+import { cpSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import manifest from '../../package.json' with { type: 'json' };
+import { run } from '../setup/run.ts';
+import { enforceBudget } from './budget.ts';
+import { precompress } from './precompress.ts';
+import { filesMatching, makeIfChanged, type Step } from './step.ts';
+
+const APP_FOLDER = 'dist/app';
+
+const referenceData: Step = {
+  name: 'reference data',
+  inputs: ['scripts/reference-data/**'],
+  outputs: ['generated'],
+  make: () => run(['node', 'scripts/reference-data/build.ts'], { quiet: true }),
+};
+
+/** `dist` mirrors the checkout, so a path relative to a module holds in both. */
+const server: Step = {
+  name: 'server',
+  inputs: ['server/tsconfig.json', 'server/src/**', 'shared/src/**', 'generated/**'],
+  outputs: ['dist/server', 'dist/shared', 'dist/generated', 'dist/package.json'],
+  async make() {
+    await run(['tsc', '--project', 'server', '--noCheck', '--incremental', 'false'], { quiet: true });
+    for (const asset of filesMatching(['server/src/**', 'generated/**'], ['**/*.ts', 'generated/public/**'])) {
+      cpSync(asset, join('dist', asset));
+    }
+    const { name, version } = manifest;
+    const imports = { '#shared/*': './shared/src/*.js' };
+    writeFileSync('dist/package.json', JSON.stringify({ name, version, type: 'module', imports }));
+  },
+};
+
+const app: Step = {
+  name: 'app',
+  inputs: ['angular.json', 'app/*', 'app/{src,public}/**', 'shared/src/**', 'generated/public/**'],
+  outputs: [APP_FOLDER],
+  async make() {
+    await run(['ng', 'build'], { quiet: true });
+    await precompress(APP_FOLDER);
+    await enforceBudget(APP_FOLDER);
+  },
+};
+
+export const buildReferenceData = (): Promise<void> => makeIfChanged(referenceData);
+
+export async function build(): Promise<void> {
+  await buildReferenceData();
+  await Promise.all([server, app].map(makeIfChanged));
+}

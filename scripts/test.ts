@@ -1,0 +1,11 @@
+import { build } from './build/steps.ts';
+import { failedStaticChecks } from './checks/static-checks.ts';
+import { installBrowser } from './setup/browser.ts';
+import { fail, succeeds } from './setup/run.ts';
+
+await Promise.all([installBrowser(), build()]);
+
+const failed = await failedStaticChecks();
+if (!(await succeeds(['vitest', 'run']))) failed.push('unit and API tests');
+if (!(await succeeds(['playwright', 'test']))) failed.push('browser tests');
+if (failed.length > 0) fail(`Failed: ${failed.join(', ')}`);
