@@ -1,0 +1,37 @@
+import { accountsRoutes } from './accounts.ts';
+import { cabinetRoutes } from './cabinet.ts';
+import { dealsRoutes } from './deals.ts';
+import { deskRoutes } from './desk.ts';
+import { favouritesRoutes } from './favourites.ts';
+import { filesRoutes } from './files.ts';
+import { importsRoutes } from './imports.ts';
+import { investmentRoutes } from './investment.ts';
+import { listingsRoutes } from './listings.ts';
+import { liveRoutes } from './live.ts';
+import { notificationsRoutes } from './notifications.ts';
+import { placesRoutes } from './places.ts';
+import { privacyRoutes } from './privacy.ts';
+import { savedSearchesRoutes } from './saved-searches.ts';
+import { searchRoutes } from './search.ts';
+import { siteRoutes } from './site.ts';
+import { trustRoutes } from './trust.ts';
+
+export const API_ROUTES = [
+  accountsRoutes,
+  cabinetRoutes,
+  dealsRoutes,
+  deskRoutes,
+  favouritesRoutes,
+  filesRoutes,
+  importsRoutes,
+  investmentRoutes,
+  listingsRoutes,
+  liveRoutes,
+  notificationsRoutes,
+  placesRoutes,
+  privacyRoutes,
+  savedSearchesRoutes,
+  searchRoutes,
+  siteRoutes,
+  trustRoutes,
+];

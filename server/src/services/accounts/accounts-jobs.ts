@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { DAY, shifted } from '#shared/time/durations';
+import type { Core } from '../../shared/core.ts';
+import { scheduled, type Worker } from '../../shared/jobs.ts';
+import { isAlive } from './sign-ins.ts';
+
+const IDEMPOTENCY_KEY_LIFE = 7 * DAY;
+
+async function forgetExpired(core: Core): Promise<void> {
+  const { db } = core;
+  const now = core.clock.now().toISOString();
+  await db.deleteFrom('signInCodes').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('rateLimits').where('resetsAt', '<', now).execute();
+  await db.deleteFrom('idempotencyKeys').where('createdAt', '<', shifted(now, -IDEMPOTENCY_KEY_LIFE)).execute();
+  await db
+    .deleteFrom('signIns')
+    .using('users')
+    .whereRef('users.id', '=', 'signIns.userId')
+    .where(sql<boolean>`not ${isAlive(core)}`)
+    .execute();
+}
+
+export function accountsJobs(core: Core): Worker[] {
+  return [scheduled('forget-expired', '17 * * * *', () => forgetExpired(core))];
+}

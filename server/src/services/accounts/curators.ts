@@ -1,0 +1,29 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { User } from '#shared/accounts/user';
+import type { Core } from '../../shared/core.ts';
+import type { Settings } from '../../shared/settings.ts';
+
+/** The role of the `users` row in a query. It is never stored, so a revoked role stops at once. */
+export function userRole({ CURATOR_EMAILS }: Settings): RawBuilder<User['role']> {
+  return sql`case when users.email = any(${CURATOR_EMAILS}::text[])
+    or exists (select from curator_grants where curator_grants.email = users.email) then 'curator' else 'user' end`;
+}
+
+export async function grantCurator({ db, clock }: Pick<Core, 'db' | 'clock'>, email: string): Promise<void> {
+  await db
+    .insertInto('curatorGrants')
+    .values({ email, grantedAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function revokeCurator({ db, settings }: Pick<Core, 'db' | 'settings'>, email: string): Promise<void> {
+  if (settings.CURATOR_EMAILS.includes(email)) throw new Error(`${email} is in CURATOR_EMAILS: remove it there`);
+  const revoked = await db.deleteFrom('curatorGrants').where('email', '=', email).returning('email').executeTakeFirst();
+  if (!revoked) throw new Error(`${email} is not a curator`);
+}
+
+export async function listCurators({ db, settings }: Pick<Core, 'db' | 'settings'>): Promise<string[]> {
+  const grants = await db.selectFrom('curatorGrants').select('email').execute();
+  return [...new Set([...settings.CURATOR_EMAILS, ...grants.map(({ email }) => email)])].sort();
+}

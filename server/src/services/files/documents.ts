@@ -1,0 +1,51 @@
+import { parse } from 'node:path';
+import { fileTypeFromBuffer } from 'file-type';
+import { Refusal } from '#shared/http/refusal';
+import type { Actor } from '../../shared/actor.ts';
+import type { Download } from '../../shared/download.ts';
+import { sha256 } from '../../utils/hash.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+export const PDF_OR_IMAGE = ['pdf', 'jpg', 'png', 'webp', 'heic', 'tif'] as const;
+
+const MAX_NAME = 150;
+
+/** The sender's name for the file, ending in what the bytes really are, so that it opens as that and nothing else. */
+function safeName(name: string, extension: string): string {
+  const stem = parse(name.replace(/[\p{Cc}\p{Cf}\\:*?"<>|]/gu, ' ')).name.trim();
+  return `${stem.slice(0, MAX_NAME).toWellFormed() || 'document'}.${extension}`;
+}
+
+/** Stores a document as it is, if its content is of an allowed kind. Call it outside a transaction. */
+export async function saveDocument(
+  needs: FileNeeds,
+  owner: Pick<Actor, 'id'>,
+  { name, bytes }: Upload,
+  extensions: readonly string[],
+): Promise<StoredFile> {
+  const kind = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  if (!kind || !extensions.includes(kind.ext)) {
+    const allowed = extensions.join(', ').toUpperCase();
+    const text = {
+      en: `This kind of file is not accepted. Use ${allowed}`,
+      ru: `Такой тип файла не принимается. Подойдут ${allowed}`,
+    };
+    throw new Refusal('document_type_not_allowed', { text });
+  }
+  const document = { ownerId: owner.id, kind: 'document', name: safeName(name, kind.ext), type: kind.mime } as const;
+  return saveFile(needs, { ...document, bytes: bytes.length, sha256: sha256(bytes) }, [bytes]);
+}
+
+/** The caller settles who may read it. */
+export async function readDocument(
+  { store }: WithStore,
+  file: Pick<StoredFile, 'id' | 'name' | 'type'>,
+): Promise<Download> {
+  return { body: await store.get(file.id), type: file.type, name: file.name };
+}

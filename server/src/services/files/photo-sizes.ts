@@ -1,0 +1,46 @@
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import { PHOTO_SIZES } from '#shared/files/files-api';
+import { Refusal } from '#shared/http/refusal';
+import { PHOTO_SIZE_NAMES } from './file-keys.ts';
+
+const MAX_PIXELS = 64_000_000;
+
+// Nothing else is decoded: an SVG, say, could name other files or take unbounded time to draw.
+const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif']);
+
+const fit = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+
+/** Decodes once, upright and at the largest size kept. Raw pixels carry no metadata. */
+async function decode(bytes: Buffer): Promise<Sharp> {
+  const refuse = (cause?: unknown): never => {
+    throw new Refusal('not_a_photo', { cause });
+  };
+  if (bytes.length === 0) refuse();
+  const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
+  const { format, width, height } = await photo.metadata().catch(refuse);
+  if (!PHOTO_FORMATS.has(format)) refuse();
+  if (width * height > MAX_PIXELS) throw new Refusal('too_many_pixels');
+
+  const pixels = photo.resize(fit(PHOTO_SIZES.large)).flatten({ background: 'white' }).raw();
+  const { data, info } = await pixels.toBuffer({ resolveWithObject: true }).catch(refuse);
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+/** A 64-bit difference hash: whether each cell of a 9 × 8 grey thumbnail is darker than the next. */
+async function lookHashOf(photo: Sharp): Promise<string> {
+  const grey = await photo.clone().resize(9, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
+  const rows = Array.from({ length: 8 }, (_, row) => grey.subarray(row * 9, row * 9 + 9));
+  const bytes = rows.map((cells) =>
+    cells.subarray(1).reduce((bits, next, x) => bits * 2 + Number(cells.readUInt8(x) < next), 0),
+  );
+  return Buffer.from(bytes).toString('hex');
+}
+
+export async function photoSizes(bytes: Buffer): Promise<{ sizes: Buffer[]; lookHash: string }> {
+  const photo = await decode(bytes);
+  const encoding = PHOTO_SIZE_NAMES.map((size) =>
+    photo.clone().resize(fit(PHOTO_SIZES[size])).webp({ quality: 78, effort: 2 }).toBuffer(),
+  );
+  const [lookHash, ...sizes] = await Promise.all([lookHashOf(photo), ...encoding]);
+  return { sizes, lookHash };
+}

@@ -1,0 +1,83 @@
+import { Refusal } from '#shared/http/refusal';
+import { checksSurviving } from '#shared/listings/checks';
+import type { Listing } from '#shared/listings/listing';
+import { changedFacts, EMPTY_FACTS, factsOf, type ListingFacts } from '#shared/listings/listing-facts';
+import { listingActions } from '#shared/listings/listing-workflow';
+import type { ListingChange } from '#shared/listings/listings-api';
+import { derivedPrices } from '#shared/listings/prices';
+import type { Actor } from '../../shared/actor.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import type { Work } from '../../shared/work.ts';
+import { releaseFiles } from '../files/file-uses.ts';
+import { recordStatusEvent } from '../history/status-events.ts';
+import { holdPictures, picturesOf } from './listing-photos.ts';
+import { lockVisibleListing, presentListing, requireRevision, saveListing } from './listing-rows.ts';
+import { sendToReview } from './submissions.ts';
+
+export async function createListing(
+  work: Work,
+  actor: Actor,
+  given: Partial<ListingFacts>,
+  { isSample = false } = {},
+): Promise<Listing> {
+  const facts = { ...EMPTY_FACTS, ...given };
+  const listing = await work.tx
+    .insertInto('listings')
+    .values({
+      ...facts,
+      ...derivedPrices(facts),
+      ownerId: actor.id,
+      status: 'draft',
+      isSample,
+      createdAt: work.now,
+      updatedAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await holdPictures(work, listing, []);
+  await recordStatusEvent(work, {
+    entity: 'listing',
+    entityId: listing.id,
+    from: null,
+    to: 'draft',
+    byUserId: actor.id,
+  });
+  return presentListing(listing, actor);
+}
+
+export async function lockOwnListing(work: Work, actor: Actor, id: string): Promise<ListingRow> {
+  const listing = await lockVisibleListing(work, actor, id);
+  if (listing.ownerId !== actor.id) throw new Refusal('forbidden');
+  return listing;
+}
+
+export async function changeListing(
+  work: Work,
+  actor: Actor,
+  id: string,
+  { revision, ...given }: ListingChange,
+): Promise<Listing> {
+  const listing = await lockOwnListing(work, actor, id);
+  if (!listingActions(listing, ['owner']).includes('edit')) throw new Refusal('listing_locked');
+  const facts = { ...factsOf(listing), ...given };
+  const changed = changedFacts(listing, facts);
+  if (changed.length === 0) return presentListing(listing, actor);
+  if (revision !== undefined) requireRevision(listing, revision);
+
+  const saved = await saveListing(work, id, {
+    ...facts,
+    ...derivedPrices(facts),
+    revision: listing.revision + 1,
+    checks: JSON.stringify(checksSurviving(listing.checks, changed)),
+  });
+  await holdPictures(work, saved, picturesOf(listing));
+  return presentListing(saved.status === 'published' ? await sendToReview(work, actor, saved, 'revise') : saved, actor);
+}
+
+export async function deleteDraft(work: Work, actor: Actor, id: string): Promise<void> {
+  const listing = await lockOwnListing(work, actor, id);
+  if (!listingActions(listing, ['owner']).includes('delete')) throw new Refusal('listing_was_submitted');
+  for (const holder of ['listing', 'evidence'] as const) await releaseFiles(work, { holder, holderId: id });
+  await work.tx.deleteFrom('statusEvents').where('entityId', '=', id).execute();
+  await work.tx.deleteFrom('listings').where('id', '=', id).execute();
+}

@@ -1,0 +1,42 @@
+import {
+  listingWorkflow,
+  rolesInListing,
+  type ListingStatus,
+  type ListingStep,
+} from '#shared/listings/listing-workflow';
+import type { Actor } from '../../shared/actor.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import type { Work } from '../../shared/work.ts';
+import { recordStatusEvent } from '../history/status-events.ts';
+import { announce } from '../live/announce.ts';
+import { saveListing, type ListingUpdate } from './listing-rows.ts';
+
+/** The step that this actor's action would make, or a refusal. A `null` actor is the service itself. */
+export function allowedStep(
+  actor: Actor | null,
+  listing: ListingRow,
+  action: ListingStep,
+): Record<'from' | 'to', ListingStatus> {
+  return listingWorkflow.take(action, listing.status, actor ? rolesInListing(listing.ownerId, actor) : ['service']);
+}
+
+/** The only way in which a locked listing changes its status. */
+export async function takeListingStep(
+  work: Work,
+  actor: Actor | null,
+  listing: ListingRow,
+  action: ListingStep,
+  { note, update }: { note?: string; update?: ListingUpdate } = {},
+): Promise<ListingRow> {
+  const step = allowedStep(actor, listing, action);
+  await recordStatusEvent(work, {
+    entity: 'listing',
+    entityId: listing.id,
+    byUserId: actor?.id ?? null,
+    note,
+    ...step,
+  });
+  const curators = step.from === 'in_review' || step.to === 'in_review';
+  await announce(work.tx, { userIds: [listing.ownerId], curators }, { topic: 'listing', listingId: listing.id });
+  return saveListing(work, listing.id, { ...update, status: step.to });
+}

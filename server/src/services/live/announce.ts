@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { LiveEvent } from '#shared/live/live-api';
+import type { Database } from '../../shared/database/database.ts';
+
+export const LIVE_CHANNEL = 'kvadrat_live';
+
+export interface Audience {
+  userIds: readonly string[];
+  curators?: boolean;
+}
+
+export type Announcement = (Audience & { event: LiveEvent }) | { recheckUserId: string };
+
+/** A `NOTIFY` payload is at most 8,000 bytes. */
+const USERS_PER_NOTIFY = 150;
+
+async function send(tx: Database, announcement: Announcement): Promise<void> {
+  await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(announcement)})`.execute(tx);
+}
+
+/** Tells the open streams of these people, in every process, when the transaction commits. */
+export async function announce(tx: Database, { userIds, curators }: Audience, event: LiveEvent): Promise<void> {
+  let start = 0;
+  do {
+    await send(tx, {
+      userIds: userIds.slice(start, start + USERS_PER_NOTIFY),
+      curators: curators && start === 0,
+      event,
+    });
+    start += USERS_PER_NOTIFY;
+  } while (start < userIds.length);
+}
+
+/** Has a user's streams check their token again, after a sign-in, role or account has ended. */
+export function recheckStreams(tx: Database, userId: string): Promise<void> {
+  return send(tx, { recheckUserId: userId });
+}

@@ -1,0 +1,95 @@
+import { PassThrough, type Readable } from 'node:stream';
+import { Refusal } from '#shared/http/refusal';
+import { SECOND } from '#shared/time/durations';
+import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
+import { authenticate } from '../accounts/sign-ins.ts';
+import { LIVE_CHANNEL, type Announcement } from './announce.ts';
+
+interface Listener {
+  actor: Actor;
+  token: string;
+  stream: PassThrough;
+}
+
+/** Proxies close a connection that stays silent for a minute. */
+const HEARTBEAT = 25 * SECOND;
+const STREAMS_PER_USER = 30;
+
+/** This process's open event streams. */
+export class LiveHub {
+  readonly #core: Core;
+  readonly #byUser = new Map<string, Set<Listener>>();
+  readonly #curators = new Set<Listener>();
+  #listening: Promise<() => Promise<void>> | undefined;
+
+  constructor(core: Core) {
+    this.#core = core;
+  }
+
+  async open(actor: Actor, token: string): Promise<Readable> {
+    await this.#listen();
+    const own = this.#byUser.get(actor.id) ?? new Set();
+    if (own.size >= STREAMS_PER_USER) throw new Refusal('too_many_requests');
+
+    const listener = { actor, token, stream: new PassThrough() };
+    this.#byUser.set(actor.id, own.add(listener));
+    if (actor.role === 'curator') this.#curators.add(listener);
+    const heartbeat = setInterval(() => void this.#recheck(listener), HEARTBEAT);
+    listener.stream.once('close', () => {
+      clearInterval(heartbeat);
+      this.#curators.delete(listener);
+      own.delete(listener);
+      if (own.size === 0) this.#byUser.delete(actor.id);
+    });
+    write(listener, ': open');
+    return listener.stream;
+  }
+
+  /** Clients reconnect and reread, so this is also the answer to events lost with the database connection. */
+  endStreams(): void {
+    for (const own of this.#byUser.values()) for (const { stream } of own) stream.end();
+  }
+
+  async close(): Promise<void> {
+    this.endStreams();
+    const stop = await this.#listening;
+    await stop?.();
+  }
+
+  async #listen(): Promise<void> {
+    this.#listening ??= this.#core.jobs.listen(
+      LIVE_CHANNEL,
+      (payload) => this.#deliver(JSON.parse(payload) as Announcement),
+      () => this.endStreams(),
+    );
+    await this.#listening.catch((error: unknown) => {
+      this.#listening = undefined;
+      throw error;
+    });
+  }
+
+  #deliver(announcement: Announcement): void {
+    if ('recheckUserId' in announcement) {
+      for (const listener of this.#byUser.get(announcement.recheckUserId) ?? []) void this.#recheck(listener);
+      return;
+    }
+    const named = announcement.userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
+    for (const listener of new Set([...named, ...(announcement.curators ? this.#curators : [])])) {
+      write(listener, `data: ${JSON.stringify(announcement.event)}`);
+    }
+  }
+
+  async #recheck(listener: Listener): Promise<void> {
+    const current = await authenticate(this.#core, listener.token).catch(() => null);
+    if (current?.role === listener.actor.role) write(listener, ': alive');
+    else listener.stream.end();
+  }
+}
+
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+function write({ stream }: Listener, line: string): void {
+  if (stream.writableLength > MAX_UNREAD_BYTES) stream.destroy();
+  if (stream.writable) stream.write(`${line}\n\n`);
+}

@@ -1,0 +1,54 @@
+import { createTransport } from 'nodemailer';
+import { SECOND } from '#shared/time/durations';
+import type { Settings } from '../../shared/settings.ts';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  headers?: Record<string, string>;
+  calendar?: string;
+  /** What the terminal shows in place of the mail when no mail server is set. */
+  terminalLine?: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+  close(): void;
+}
+
+export interface WithMailer {
+  mailer: Mailer;
+}
+
+/** Below the app's 15 seconds, so that someone waiting for a code is told why it did not come. */
+const TIMEOUT = 10 * SECOND;
+
+export function openMailer(settings: Settings, print: (line: string) => void): Mailer {
+  if (!settings.SMTP_URL) {
+    return {
+      send({ to, subject, terminalLine }) {
+        if (terminalLine) print(terminalLine);
+        else if (!settings.isDemo) print(`mail for ${to}: ${JSON.stringify(subject)}`);
+        return Promise.resolve();
+      },
+      close: () => undefined,
+    };
+  }
+
+  // No pool: each mail has its own connection, so a sign-in code never waits behind alerts.
+  const transport = createTransport(
+    { url: settings.SMTP_URL, connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT },
+    { from: settings.MAIL_FROM },
+  );
+  return {
+    async send({ to, subject, text, html, headers, calendar }) {
+      const attachments = calendar
+        ? [{ filename: 'signing.ics', content: calendar, contentType: 'text/calendar' }]
+        : [];
+      await transport.sendMail({ to, subject, text, html, headers, attachments });
+    },
+    close: () => transport.close(),
+  };
+}

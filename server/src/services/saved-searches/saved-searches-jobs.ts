@@ -1,0 +1,6 @@
+import type { Core } from '../../shared/core.ts';
+import type { Worker } from '../../shared/jobs.ts';
+
+export function savedSearchesJobs(_core: Core): Worker[] {
+  return [];
+}

@@ -1,0 +1,70 @@
+import { pino } from 'pino';
+import { systemClock, type Clock } from '../shared/clock.ts';
+import type { Core } from '../shared/core.ts';
+import type { Connection } from '../shared/database/connection.ts';
+import { openEmbedded } from '../shared/database/embedded.ts';
+import { migrate } from '../shared/database/migrate.ts';
+import { openPostgres } from '../shared/database/postgres.ts';
+import { Jobs, type Worker } from '../shared/jobs.ts';
+import type { Settings } from '../shared/settings.ts';
+import { LiveHub } from './live/live-hub.ts';
+import { openMailer } from './mail/mailer.ts';
+import { Popularity } from './popularity/popularity.ts';
+import { Search } from './search/search.ts';
+import { openFileStore } from './storage/open-file-store.ts';
+import { workersOf, type WorkerNeeds } from './workers.ts';
+
+export interface Services extends WorkerNeeds {
+  live: LiveHub;
+  popularity: Popularity;
+  workers: Worker[];
+  /** Starts background work. A server calls it; a one-off command only enqueues. */
+  startJobs(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** What tests replace. */
+export interface Surroundings {
+  clock?: Clock;
+  connection?: Connection;
+  print?: (line: string) => void;
+}
+
+export async function openServices(settings: Settings, surroundings: Surroundings = {}): Promise<Services> {
+  const { clock = systemClock, print = console.log } = surroundings;
+  const log = pino({ level: settings.LOG_LEVEL ?? 'error' }, process.stderr);
+  const connection =
+    surroundings.connection ??
+    (settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : await openEmbedded(settings.DATA_DIR));
+  await migrate(connection.db);
+
+  const jobs = new Jobs(connection.queue, log);
+  const core: Core = { db: connection.db, clock, jobs, log, settings };
+  const needs = {
+    ...core,
+    store: openFileStore(settings),
+    mailer: openMailer(settings, print),
+    search: new Search(core),
+  };
+  const workers = workersOf(needs);
+  await jobs.open(workers);
+  const live = new LiveHub(core);
+  const popularity = new Popularity(core);
+
+  return {
+    ...needs,
+    live,
+    popularity,
+    workers,
+    async startJobs() {
+      popularity.start();
+      await jobs.work(workers);
+    },
+    async close() {
+      await Promise.all([live.close(), popularity.close(), needs.search.close()]);
+      await jobs.close();
+      needs.mailer.close();
+      await connection.close();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { Core } from '../shared/core.ts';
+import type { Worker } from '../shared/jobs.ts';
+import { accountsJobs } from './accounts/accounts-jobs.ts';
+import { dealsJobs } from './deals/deals-jobs.ts';
+import { favouritesJobs } from './favourites/favourites-jobs.ts';
+import { filesJobs } from './files/files-jobs.ts';
+import { importsJobs } from './imports/imports-jobs.ts';
+import type { WithMailer } from './mail/mailer.ts';
+import { notificationsJobs } from './notifications/notifications-jobs.ts';
+import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
+import { searchJobs } from './search/search-jobs.ts';
+import type { Search } from './search/search.ts';
+import type { WithStore } from './storage/file-store.ts';
+import { storageJobs } from './storage/storage-jobs.ts';
+import { trustJobs } from './trust/trust-jobs.ts';
+
+export interface WorkerNeeds extends Core, WithStore, WithMailer {
+  search: Search;
+}
+
+const JOBS = [
+  accountsJobs,
+  dealsJobs,
+  favouritesJobs,
+  filesJobs,
+  importsJobs,
+  notificationsJobs,
+  savedSearchesJobs,
+  searchJobs,
+  storageJobs,
+  trustJobs,
+];
+
+export function workersOf(needs: WorkerNeeds): Worker[] {
+  return JOBS.flatMap((jobsOf) => jobsOf(needs));
+}

@@ -1,0 +1,14 @@
+import { CamelCasePlugin, Kysely, type Dialect } from 'kysely';
+import type { ConstructorOptions } from 'pg-boss';
+import type { Database } from './database.ts';
+
+export interface Connection {
+  db: Database;
+  /** How the job queue reaches the same database. */
+  queue: ConstructorOptions;
+  close(): Promise<void>;
+}
+
+export function databaseOn(dialect: Dialect): Database {
+  return new Kysely({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
+}

@@ -1,0 +1,29 @@
+import type { Kysely } from 'kysely';
+import type { AccountsTables } from './tables/accounts.ts';
+import type { DealsTables } from './tables/deals.ts';
+import type { DeskTables } from './tables/desk.ts';
+import type { FilesTables } from './tables/files.ts';
+import type { ImportsTables } from './tables/imports.ts';
+import type { InvestmentTables } from './tables/investment.ts';
+import type { ListingsTables } from './tables/listings.ts';
+import type { NotificationsTables } from './tables/notifications.ts';
+import type { SavedSearchesTables } from './tables/saved-searches.ts';
+import type { SearchTables } from './tables/search.ts';
+import type { TrustTables } from './tables/trust.ts';
+
+export interface Tables
+  extends
+    AccountsTables,
+    FilesTables,
+    ListingsTables,
+    SearchTables,
+    DealsTables,
+    TrustTables,
+    DeskTables,
+    InvestmentTables,
+    ImportsTables,
+    NotificationsTables,
+    SavedSearchesTables {}
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;

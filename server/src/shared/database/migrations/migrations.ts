@@ -1,0 +1,26 @@
+import { accounts } from './01-accounts.ts';
+import { files } from './02-files.ts';
+import { listings } from './03-listings.ts';
+import { search } from './04-search.ts';
+import { deals } from './05-deals.ts';
+import { trust } from './06-trust.ts';
+import { desk } from './07-desk.ts';
+import { investment } from './08-investment.ts';
+import { imports } from './09-imports.ts';
+import { notifications } from './10-notifications.ts';
+import { savedSearches } from './11-saved-searches.ts';
+
+/** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
+export const migrations: Readonly<Record<string, readonly string[]>> = {
+  '01-accounts': accounts,
+  '02-files': files,
+  '03-listings': listings,
+  '04-search': search,
+  '05-deals': deals,
+  '06-trust': trust,
+  '07-desk': desk,
+  '08-investment': investment,
+  '09-imports': imports,
+  '10-notifications': notifications,
+  '11-saved-searches': savedSearches,
+};

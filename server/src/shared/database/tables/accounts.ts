@@ -1,0 +1,32 @@
+import type { Generated } from 'kysely';
+import type { Language } from '#shared/language/language';
+import type { OptionalJson, Time } from '../columns.ts';
+
+export interface AccountsTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    name: Generated<string>;
+    phone: Generated<string>;
+    language: Language;
+    consentVersion: string | null;
+    consentAt: Time<null>;
+    suspendedReason: string | null;
+    /** A deleted account keeps an empty row, so that signed deals still have two sides. */
+    deletedAt: Time<null>;
+    createdAt: Time;
+  };
+  curatorGrants: { email: string; grantedAt: Time };
+  signInCodes: { email: string; deviceHash: string; codeHash: string; wrongTries: Generated<number>; expiresAt: Time };
+  knownDevices: { userId: string; deviceHash: string };
+  signIns: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: string;
+    device: string;
+    createdAt: Time;
+    lastSeenAt: Time;
+  };
+  rateLimits: { key: string; spent: number; resetsAt: Time };
+  idempotencyKeys: { userId: string; key: string; requestHash: string; reply: OptionalJson<unknown>; createdAt: Time };
+}

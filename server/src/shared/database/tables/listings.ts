@@ -1,0 +1,59 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Checks } from '#shared/listings/checks';
+import type { FieldRemarks, Listing } from '#shared/listings/listing';
+import type { CompleteFacts, ListingFacts } from '#shared/listings/listing-facts';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
+import type { DerivedPrices } from '#shared/listings/prices';
+import type { Json, OptionalJson, Time } from '../columns.ts';
+
+interface ListingsTable extends ListingFacts, DerivedPrices {
+  id: Generated<string>;
+  ownerId: string;
+  status: ListingStatus;
+  /** Rises with each change of the facts and each submission. */
+  revision: Generated<number>;
+  priceHistory: OptionalJson<Listing['priceHistory']>;
+  checks: OptionalJson<Checks>;
+  curatorRemark: string | null;
+  fieldRemarks: OptionalJson<FieldRemarks>;
+  viewCount: Generated<number>;
+  favouriteCount: Generated<number>;
+  popularity: Generated<number>;
+  isSample: Generated<boolean>;
+  createdAt: Time;
+  submittedAt: Time<null>;
+  publishedAt: Time<null>;
+  confirmedAt: Time<null>;
+  updatedAt: Time;
+}
+
+export type ListingRow = Selectable<ListingsTable>;
+
+export interface ListingsTables {
+  listings: ListingsTable;
+  /** The facts as they were at each submission. */
+  listingRevisions: {
+    listingId: string;
+    revision: number;
+    facts: Json<CompleteFacts>;
+    submittedAt: Time;
+    decision: 'approved' | 'returned' | 'rejected' | null;
+    decidedBy: string | null;
+    decidedAt: Time<null>;
+  };
+  statusEvents: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    entity: 'listing' | 'deal';
+    entityId: string;
+    from: string | null;
+    to: string;
+    byUserId: string | null;
+    note: string | null;
+    at: Time;
+  };
+  favourites: { userId: string; listingId: string; isCounted: Generated<boolean>; createdAt: Time };
+  /** Only the last 30 days, one row per viewer and Moscow day. */
+  listingViews: { listingId: string; day: string; viewerHash: string; viewedAt: Time };
+  popularityDue: { seq: Generated<number>; listingId: string };
+}

@@ -1,0 +1,11 @@
+import type { Readable } from 'node:stream';
+
+/** The reply of an endpoint whose response is a `file`. */
+export interface Download {
+  body: Buffer | Readable;
+  type: string;
+  /** With a name the browser saves the file and never shows it. */
+  name?: string;
+  /** Lets shared caches keep the file for a few minutes. Without it the reply is private. */
+  publicEtag?: string;
+}

@@ -1,0 +1,87 @@
+import { fromKysely, PgBoss, type ConstructorOptions, type Queue, type SendOptions } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Database } from './database/database.ts';
+
+/** A kind of background work. It may run more than once, so it must be safe to repeat. */
+export interface Job<Data extends object = object> {
+  name: string;
+  queue?: Omit<Queue, 'name'>;
+  /** Only carries the type. */
+  data?: Data;
+}
+
+export interface Worker {
+  job: Job;
+  cron?: string;
+  run(data: object): Promise<void>;
+}
+
+export function worker<Data extends object>(job: Job<Data>, run: (data: Data) => Promise<void>): Worker {
+  return { job, run };
+}
+
+/** Work that one of the processes does on a timetable, in UTC. */
+export function scheduled(name: string, cron: string, run: () => Promise<void>): Worker {
+  return { job: { name, queue: { policy: 'stately', retryLimit: 2 } }, cron, run };
+}
+
+const QUEUE_DEFAULTS = { notify: true, retryLimit: 20, retryDelay: 2, retryBackoff: true, retryDelayMax: 3600 };
+const POLLING = { notifyPollingIntervalSeconds: 5, pollingIntervalSeconds: 2 };
+
+export class Jobs {
+  readonly boss: PgBoss;
+  readonly #log: Logger;
+
+  constructor(options: ConstructorOptions, log: Logger) {
+    this.#log = log;
+    this.boss = new PgBoss({ ...options, useListenNotify: true });
+    this.boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  }
+
+  async open(workers: readonly Worker[]): Promise<void> {
+    await this.boss.start();
+    for (const { job } of workers) await this.boss.createQueue(job.name, { ...QUEUE_DEFAULTS, ...job.queue });
+  }
+
+  /** Enqueues in the caller's transaction, so the job exists exactly when its cause does. */
+  async send<Data extends object>(tx: Database, job: Job<Data>, data: Data, options: SendOptions = {}): Promise<void> {
+    await this.boss.send(job.name, data, { ...options, db: fromKysely(tx) });
+  }
+
+  async work(workers: readonly Worker[]): Promise<void> {
+    for (const each of workers) {
+      const { name } = each.job;
+      if (each.cron) await this.boss.schedule(name, each.cron);
+      const options = { ...POLLING, batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
+      await this.boss.work<object, unknown, typeof options>(name, options, async (batch) => {
+        const results = [];
+        for (const { id, data } of batch) results.push({ id, status: await this.#attempt(each, data) });
+        return results;
+      });
+    }
+  }
+
+  async #attempt(each: Worker, data: object): Promise<'completed' | 'failed'> {
+    try {
+      await each.run(data);
+      return 'completed';
+    } catch (err) {
+      this.#log.error({ err, job: each.job.name }, 'job failed');
+      return 'failed';
+    }
+  }
+
+  /** Hears `NOTIFY` from every process. `onConnect` also runs after a reconnect, when some may have been missed. */
+  async listen(
+    channel: string,
+    onNotify: (payload: string) => void,
+    onConnect: () => void,
+  ): Promise<() => Promise<void>> {
+    const handle = await this.boss.getDb().listen?.(channel, onNotify, onConnect);
+    return async () => handle?.close();
+  }
+
+  close(): Promise<void> {
+    return this.boss.stop({ graceful: true, timeout: 10_000 });
+  }
+}

@@ -1,0 +1,52 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import * as z from 'zod';
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '#shared/http/page';
+import { Refusal } from '#shared/http/refusal';
+import { GivenInstant, Id } from '#shared/validation/fields';
+
+export const SeqCursor = z.int();
+export const TimeCursor = z.tuple([GivenInstant, Id]).readonly();
+
+export function encodeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor<Position>(cursor: string, shape: z.ZodType<Position>): Position {
+  try {
+    return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    const problem = { en: 'Pass the nextCursor of the previous page', ru: 'Передайте nextCursor предыдущей страницы' };
+    throw new Refusal('invalid', { fields: { cursor: problem } });
+  }
+}
+
+/** Keyset paging. `read` gives up to `limit` rows that come after the position, and `positionOf` names a row's own. */
+export async function readPage<Row, const Position>(
+  { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
+  shape: z.ZodType<Position>,
+  read: (after: Position | undefined, limit: number) => Promise<Row[]>,
+  positionOf: (row: Row) => Position,
+): Promise<Page<Row>> {
+  const rows = await read(cursor ? decodeCursor(cursor, shape) : undefined, limit + 1);
+  const items = rows.slice(0, limit);
+  const last = items.at(-1);
+  return { items, nextCursor: last && rows.length > limit ? encodeCursor(positionOf(last)) : null };
+}
+
+type Ordering = <Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+) => SelectQueryBuilder<Tables, From, Row>;
+
+function byTime(direction: 'asc' | 'desc') {
+  return (timeColumn: string, idColumn: string, after: z.output<typeof TimeCursor> | undefined): Ordering =>
+    (query) => {
+      const [time, id] = [sql.ref(timeColumn), sql.ref(idColumn)];
+      const ordered = query.orderBy(time, direction).orderBy(id, direction);
+      const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+      return after ? ordered.where(sql<boolean>`(${time}, ${id}) ${beyond} (${after[0]}, ${after[1]})`) : ordered;
+    };
+}
+
+/** For `$call`: orders by a time and an id, and starts after a `TimeCursor`. */
+export const newestFirst = byTime('desc');
+export const oldestFirst = byTime('asc');

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { accountsApi } from '#shared/accounts/accounts-api';
+import type { ListingFacts } from '#shared/listings/listing-facts';
+import { buildHttpServer } from '../src/routes/http/serving/http-server.ts';
+import { grantCurator } from '../src/services/accounts/curators.ts';
+import { findOrCreateUser } from '../src/services/accounts/profile.ts';
+import { startSignIn } from '../src/services/accounts/sign-ins.ts';
+import { openServices } from '../src/services/services.ts';
+import { readSettings } from '../src/shared/settings.ts';
+import { inTransaction } from '../src/shared/work.ts';
+import { Person } from './person.ts';
+import { TestClock } from './test-clock.ts';
+import { memoryDatabase, postgresDatabase } from './test-database.ts';
+
+export type Marketplace = Awaited<ReturnType<typeof openMarketplace>>;
+
+/**
+ * The whole server on an empty database: in memory, or on the server that `TEST_DATABASE_URL` names.
+ * Jobs wait for `runJobs()`, or for `services.startJobs()`. It listens only after `listen()`.
+ */
+export async function openMarketplace(environment: Record<string, string> = {}) {
+  const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
+  const postgres =
+    TEST_DATABASE_URL && !environment.DATABASE_URL ? await postgresDatabase(TEST_DATABASE_URL) : undefined;
+  const dataDir = await mkdtemp(join(tmpdir(), 'kvadrat-test-'));
+  const settings = readSettings({
+    DATA_DIR: dataDir,
+    DATABASE_URL: postgres?.url,
+    S3_URL: TEST_S3_URL,
+    RATE_LIMIT_FACTOR: '1000',
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const clock = new TestClock();
+  const terminal: string[] = [];
+  const connection = settings.DATABASE_URL ? undefined : await memoryDatabase();
+  const services = await openServices(settings, { clock, connection, print: (line) => terminal.push(line) });
+  const app = await buildHttpServer(services);
+  const people: Person[] = [];
+
+  async function signIn(person: Person) {
+    await inTransaction(services, async (work) => {
+      person.id = (await findOrCreateUser(work, person.email, 'en')).id;
+      person.token = await startSignIn(work, person.id, 'Test');
+    });
+  }
+
+  /** A signed-in person with a finished profile. */
+  async function newPerson(name = 'Тестовый пользователь', email = `${randomUUID()}@example.com`) {
+    const person = new Person(app, email);
+    await signIn(person);
+    await person.call(accountsApi.changeMe, { body: { name, phone: '8 (916) 123-45-67', consent: true } });
+    people.push(person);
+    return person;
+  }
+
+  async function newCurator(name = 'Куратор', email?: string) {
+    const person = await newPerson(name, email);
+    await grantCurator(services, person.email);
+    return person;
+  }
+
+  const owner = await newPerson('Собственник', 'owner@example.com');
+  const seeker = await newPerson('Покупатель', 'seeker@example.com');
+  const curator = await newCurator('Куратор', 'curator@example.com');
+
+  return {
+    app,
+    services,
+    clock,
+    terminal,
+    guest: new Person(app),
+    owner,
+    seeker,
+    curator,
+    newPerson,
+    newCurator,
+    publish: async (facts: Partial<ListingFacts> = {}, by = owner) => curator.approve(await by.submitListing(facts)),
+    codeFor: (email: string) =>
+      terminal.findLast((line) => line.startsWith(`sign-in code for ${email}: `))?.slice(-6) ?? '',
+
+    /** Moves the clock by a span or to a time, and signs everybody in again, since sign-ins expire. */
+    async travel(to: number | string) {
+      if (typeof to === 'number') clock.advance(to);
+      else clock.set(to);
+      for (const person of people) await signIn(person);
+    },
+
+    /** Does all queued work now, delayed work included, and what that queues. */
+    async runJobs() {
+      const { boss } = services.jobs;
+      for (let ran = true; ran;) {
+        ran = false;
+        for (const worker of services.workers.filter(({ cron }) => !cron)) {
+          for (const { id, data } of await boss.fetch<object>(worker.job.name, {
+            batchSize: 100,
+            ignoreStartAfter: true,
+          })) {
+            await worker.run(data);
+            await boss.complete(worker.job.name, id);
+            ran = true;
+          }
+        }
+      }
+    },
+
+    async runScheduled(name: string) {
+      const worker = services.workers.find(({ job }) => job.name === name);
+      if (!worker) throw new Error(`no job is called ${name}`);
+      await worker.run({});
+    },
+
+    /** Serves on a free loopback port, and gives the address. */
+    async listen() {
+      settings.PUBLIC_URL = await app.listen({ host: '127.0.0.1', port: 0 });
+      return settings.PUBLIC_URL;
+    },
+
+    async close() {
+      await app.close();
+      await services.close();
+      await postgres?.drop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

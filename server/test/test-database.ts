@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import pg from 'pg';
+import { PgBoss } from 'pg-boss';
+import { openPglite } from '../src/shared/database/embedded.ts';
+import { migrate } from '../src/shared/database/migrate.ts';
+import { migrations } from '../src/shared/database/migrations/migrations.ts';
+import { sha256 } from '../src/utils/hash.ts';
+
+const CACHE = join(import.meta.dirname, '../../.cache');
+
+/** Making a database takes seconds and loading one a fraction of that, so the migrated empty one is kept. */
+async function emptyDatabase() {
+  const lock = await readFile(join(import.meta.dirname, '../../package-lock.json'), 'utf8');
+  const versions = ['@electric-sql/pglite', 'pg-boss'].map(
+    (name) => JSON.parse(lock).packages[`node_modules/${name}`].version,
+  );
+  const path = join(CACHE, `database-${sha256(JSON.stringify([migrations, versions])).slice(0, 16)}.tar`);
+  if (!existsSync(path)) {
+    const connection = await openPglite({});
+    await migrate(connection.db);
+    await (await new PgBoss(connection.queue).start()).stop();
+    const dump = await connection.pglite.dumpDataDir('none');
+    await connection.close();
+    await mkdir(CACHE, { recursive: true });
+    const partial = `${path}.${randomUUID()}`;
+    await writeFile(partial, await dump.bytes());
+    await rename(partial, path);
+  }
+  return new Blob([await readFile(path)]);
+}
+
+let empty: Promise<Blob> | undefined;
+
+export async function memoryDatabase() {
+  empty ??= emptyDatabase();
+  return openPglite({ loadDataDir: await empty });
+}
+
+/** A new database on the PostgreSQL server that `serverUrl` names. */
+export async function postgresDatabase(serverUrl: string) {
+  const name = `kvadrat_test_${randomUUID().replaceAll('-', '')}`;
+  const run = async (statement: string) => {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  };
+  await run(`create database ${name}`);
+  return { url: new URL(`/${name}`, serverUrl).href, drop: () => run(`drop database ${name} with (force)`) };
+}

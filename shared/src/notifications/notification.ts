@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import { Id, Instant } from '../validation/fields.ts';
+import { NOTIFICATION_KINDS } from './notification-kinds.ts';
+
+/** What a notification tells. It is worded when read, in the reader's language. */
+export const NotificationDetails = z.object({
+  title: z.string().optional().describe('The listing’s title, as the reader may know it'),
+  note: z.string().optional().describe('A remark, reason, message, place or name, as somebody typed it'),
+  stage: z.string().optional(),
+  startsAt: Instant.optional(),
+  price: z.number().optional(),
+  earlierPrice: z.number().optional(),
+  count: z.int().optional(),
+  savedSearchId: Id.optional(),
+});
+export type NotificationDetails = z.output<typeof NotificationDetails>;
+
+export const Notification = NotificationDetails.extend({
+  id: Id,
+  kind: z.enum(NOTIFICATION_KINDS),
+  listingId: Id.nullable(),
+  dealId: Id.nullable(),
+  isRead: z.boolean(),
+  readAt: Instant.nullable(),
+  createdAt: Instant,
+});
+export type Notification = z.output<typeof Notification>;
