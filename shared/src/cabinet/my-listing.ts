@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { pageOf, PageQuery } from '../http/page.ts';
+import { LISTING_STATUSES } from '../listings/listing-workflow.ts';
+import { Listing } from '../listings/listing.ts';
+import { text } from '../validation/fields.ts';
+
+/** A listing as its owner's lists show it. */
+export const MyListing = Listing.pick({
+  id: true,
+  status: true,
+  actions: true,
+  type: true,
+  dealKind: true,
+  title: true,
+  address: true,
+  areaM2: true,
+  price: true,
+  photos: true,
+  curatorRemark: true,
+  viewCount: true,
+  favouriteCount: true,
+  confirmedAt: true,
+  updatedAt: true,
+}).extend({
+  requestCount: z.int().describe('Deals started in the last 30 days'),
+  needs: z.array(z.string()).describe('The facts that keep a draft from being submitted'),
+});
+export type MyListing = z.output<typeof MyListing>;
+
+export const MyListingsFilter = z.object({
+  q: text(200).optional().describe('Words of the title, address, cadastral number or imported id'),
+  status: z.enum(LISTING_STATUSES).optional(),
+});
+export type MyListingsFilter = z.output<typeof MyListingsFilter>;
+
+export const MyListingsQuery = PageQuery.extend(MyListingsFilter.shape);
+export type MyListingsQuery = z.output<typeof MyListingsQuery>;
+
+export const MyListings = pageOf(MyListing).extend({
+  counts: z.record(z.enum(LISTING_STATUSES), z.int()).describe('Listings that match the words, in each status'),
+});
+export type MyListings = z.output<typeof MyListings>;
