@@ -1,0 +1,17 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { serviceArea } from './service-area.ts';
+import { settlements } from './settlements.ts';
+
+function write(path: string, data: unknown): void {
+  mkdirSync(dirname(`generated/${path}`), { recursive: true });
+  writeFileSync(`generated/${path}`, JSON.stringify(data));
+}
+
+const places = settlements();
+write('service-area.json', serviceArea());
+write(
+  'towns.json',
+  places.flatMap(({ isDistrict, ...town }) => (isDistrict ? [] : [town])),
+);
+mkdirSync('generated/public', { recursive: true });
