@@ -1,0 +1,81 @@
+import { found, Refusal } from '#shared/http/refusal';
+import { rolesInListing } from '#shared/listings/listing-workflow';
+import { MAX_EVIDENCE, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import type { Download } from '../../shared/download.ts';
+import type { Work } from '../../shared/work.ts';
+import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
+import { holdFiles, releaseFiles } from '../files/file-uses.ts';
+import type { FileNeeds, StoredFile } from '../files/save-file.ts';
+import { findVisibleListing, lockVisibleListing } from '../listings/listing-rows.ts';
+
+/** To anybody but the owner and curators, even the presence of evidence is private. */
+function requireReader(listing: ListingRow, actor: Actor): void {
+  if (rolesInListing(listing.ownerId, actor).length === 0) throw new Refusal('not_found');
+}
+
+function requireOwner(listing: ListingRow, actor: Actor): void {
+  requireReader(listing, actor);
+  if (listing.ownerId !== actor.id) throw new Refusal('forbidden');
+}
+
+/** Oldest first. The caller settles who may see it. */
+export function evidenceOf(db: Database, listingId: string): Promise<Evidence[]> {
+  return db
+    .selectFrom('evidence')
+    .innerJoin('files', 'files.id', 'evidence.id')
+    .select(['evidence.id', 'listingId', 'evidence.kind', 'name', 'type', 'bytes', 'evidence.createdAt'])
+    .where('listingId', '=', listingId)
+    .orderBy('evidence.createdAt')
+    .orderBy('evidence.id')
+    .execute();
+}
+
+export async function listEvidence(db: Database, actor: Actor, id: string): Promise<Evidence[]> {
+  requireReader(await findVisibleListing(db, actor, id), actor);
+  return evidenceOf(db, id);
+}
+
+/** Stores the bytes, once it is clear that the actor may attach them. Call it outside a transaction. */
+export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, upload: Upload): Promise<StoredFile> {
+  requireOwner(await findVisibleListing(needs.db, actor, id), actor);
+  return saveDocument(needs, actor, upload, PDF_OR_IMAGE);
+}
+
+/** Evidence is no part of what seekers see, so adding it never sends a listing back to review. */
+export async function attachEvidence(
+  work: Work,
+  actor: Actor,
+  id: string,
+  file: StoredFile,
+  kind: EvidenceKind = 'other',
+): Promise<Evidence> {
+  requireOwner(await lockVisibleListing(work, actor, id), actor);
+  if ((await evidenceOf(work.tx, id)).length >= MAX_EVIDENCE) throw new Refusal('too_much_evidence');
+
+  const evidence = { id: file.id, listingId: id, kind, createdAt: work.now.toISOString() };
+  await work.tx.insertInto('evidence').values(evidence).execute();
+  await holdFiles(work, { holder: 'evidence', holderId: id }, [file.id]);
+  return { ...evidence, name: file.name, type: file.type, bytes: file.bytes };
+}
+
+export async function downloadEvidence(
+  needs: FileNeeds,
+  actor: Actor,
+  id: string,
+  evidenceId: string,
+): Promise<Download> {
+  const all = await listEvidence(needs.db, actor, id);
+  return readDocument(needs, found(all.find((evidence) => evidence.id === evidenceId)));
+}
+
+export async function deleteEvidence(work: Work, actor: Actor, id: string, evidenceId: string): Promise<void> {
+  requireOwner(await lockVisibleListing(work, actor, id), actor);
+  await work.tx
+    .deleteFrom('evidence')
+    .where((row) => row.and({ id: evidenceId, listingId: id }))
+    .execute();
+  await releaseFiles(work, { holder: 'evidence', holderId: id }, [evidenceId]);
+}

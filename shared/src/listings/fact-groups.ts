@@ -1,0 +1,44 @@
+import { FEATURES, type DealKind, type FactName, type ListingFacts, type PropertyType } from './listing-facts.ts';
+
+/** The optional facts, in the order in which the form asks for them and details show them. */
+export const FACT_GROUPS = {
+  costs: ['vat', 'runningCosts', 'deposit', 'commission', 'rentFreeMonths', 'indexationPct', 'minTermMonths'],
+  premises: ['ceilingM', 'powerKw', 'condition', ...FEATURES],
+  building: ['floorsTotal', 'buildingClass', 'metroStation', 'metroMinutes', 'cadastralNumber', 'cadastralValue'],
+  tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
+} as const satisfies Record<string, readonly FactName[]>;
+export type FactGroup = keyof typeof FACT_GROUPS;
+
+const ONLY_FOR_KIND: Partial<Record<FactName, DealKind>> = {
+  deposit: 'rent',
+  rentFreeMonths: 'rent',
+  indexationPct: 'rent',
+  minTermMonths: 'rent',
+  cadastralValue: 'sale',
+  tenantRent: 'sale',
+  tenantLeaseEnd: 'sale',
+  tenantIndexationPct: 'sale',
+};
+
+const NOT_FOR_TYPE: Partial<Record<PropertyType, readonly FactName[]>> = {
+  office: ['shopWindows', 'extraction', 'loadingGate'],
+  warehouse: ['shopWindows', 'extraction', 'separateEntrance'],
+  retail: ['buildingClass'],
+};
+
+/** Whether the fact means anything for this kind of deal: a sale has no deposit, and a rent no sitting tenant. */
+export function suitsDealKind(name: FactName, dealKind: DealKind | null): boolean {
+  return (ONLY_FOR_KIND[name] ?? dealKind) === dealKind;
+}
+
+/** Whether the fact is worth asking about such premises. */
+export function suitsListing(name: FactName, { type, dealKind }: Pick<ListingFacts, 'type' | 'dealKind'>): boolean {
+  return suitsDealKind(name, dealKind) && !(type && NOT_FOR_TYPE[type]?.includes(name));
+}
+
+/** A group's facts that suit the listing, and those that its owner stated although the type rarely has them. */
+export function factsToShow(group: FactGroup, facts: ListingFacts): FactName[] {
+  return FACT_GROUPS[group].filter(
+    (name) => suitsListing(name, facts) || (facts[name] !== null && suitsDealKind(name, facts.dealKind)),
+  );
+}
