@@ -1,3 +1,75 @@
 import type { RefusalTable } from '../http/refusal-table.ts';
 
-export const dealRefusals = {} as const satisfies RefusalTable;
+export const dealRefusals = {
+  own_listing: {
+    status: 403,
+    en: 'You cannot start a deal on your own listing',
+    ru: 'Нельзя начать сделку по своему объявлению',
+  },
+  requests_blocked: {
+    status: 403,
+    en: 'The owner is not taking requests from you',
+    ru: 'Собственник не принимает от вас заявки',
+  },
+  deal_closed: { status: 409, en: 'This deal is closed', ru: 'Сделка уже закрыта' },
+  owner_has_not_accepted: {
+    status: 409,
+    en: 'The owner has not accepted the request yet',
+    ru: 'Собственник ещё не принял заявку',
+  },
+  stage_out_of_order: {
+    status: 409,
+    en: 'Stages go one at a time, and the appointment is set by confirming it',
+    ru: 'Этапы идут по порядку, а встреча назначается её подтверждением',
+  },
+  note_needed: {
+    status: 400,
+    en: 'The signing time has not come or the checklist is not finished',
+    ru: 'Время подписания не наступило или приняты не все документы',
+  },
+  listing_reserved: {
+    status: 409,
+    en: 'Another deal has reserved these premises',
+    ru: 'Помещение забронировано другой сделкой',
+  },
+  appointment_too_soon: {
+    status: 400,
+    en: 'The appointment must be at least 24 hours ahead',
+    ru: 'Встречу можно назначить не раньше чем через 24 часа',
+  },
+  appointment_outside_hours: {
+    status: 400,
+    en: 'The appointment must be between 09:00 and 20:00 Moscow time',
+    ru: 'Встреча должна быть с 09:00 до 20:00 по московскому времени',
+  },
+  time_has_passed: {
+    status: 409,
+    en: 'This time has passed. Propose another',
+    ru: 'Это время уже прошло. Предложите другое',
+  },
+  own_proposal: {
+    status: 403,
+    en: 'You have already agreed to this. The other side must answer',
+    ru: 'Вы уже согласны с этим. Ответить должна другая сторона',
+  },
+  appointment_not_accepted: {
+    status: 409,
+    en: 'Both sides must accept the appointment first',
+    ru: 'Сначала встречу должны принять обе стороны',
+  },
+  document_owed_by_another: {
+    status: 403,
+    en: 'Somebody else provides this document',
+    ru: 'Этот документ предоставляет другой участник',
+  },
+  document_replaced: {
+    status: 409,
+    en: 'A newer version of this document has been uploaded',
+    ru: 'Уже загружена новая версия этого документа',
+  },
+  too_many_documents: {
+    status: 409,
+    en: 'One person can add at most 200 files to a deal',
+    ru: 'Один участник может добавить в сделку не больше 200 файлов',
+  },
+} as const satisfies RefusalTable;

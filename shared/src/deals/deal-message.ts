@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { Id, Instant, text } from '../validation/fields.ts';
+import { CHECKLIST_ITEMS } from './checklist.ts';
+import { DEAL_STAGES, PARTIES } from './deal-workflow.ts';
+import { CancelCause } from './deal.ts';
+import { Terms } from './offer.ts';
+
+/** What happened, as data. The reader words it, in their language. */
+export const DealEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('stage'), stage: z.enum(DEAL_STAGES), cause: CancelCause.optional() }),
+  z.object({ type: z.enum(['request_accepted', 'request_declined', 'taken_over', 'terms_changed']) }),
+  z.object({ type: z.enum(['offer_made', 'offer_accepted', 'offer_declined']), terms: Terms }),
+  z.object({
+    type: z.enum([
+      'appointment_proposed',
+      'appointment_accepted',
+      'appointment_declined',
+      'appointment_confirmed',
+      'viewing_proposed',
+      'viewing_accepted',
+      'viewing_declined',
+    ]),
+    startsAt: Instant,
+    place: z.string(),
+  }),
+  z.object({
+    type: z.enum(['document_uploaded', 'document_accepted', 'document_returned']),
+    documentId: Id,
+    item: z.enum(CHECKLIST_ITEMS).nullable(),
+    name: z.string(),
+    bytes: z.int(),
+  }),
+]);
+export type DealEvent = z.output<typeof DealEvent>;
+
+export const DealMessage = z.object({
+  id: Id,
+  dealId: Id,
+  kind: z.enum(['message', 'note', 'event']).describe('Only curators see a note. An event is a system line'),
+  authorId: Id.nullable().describe('Null for the service itself'),
+  authorParty: z.enum(PARTIES).nullable(),
+  text: z.string().describe('For an event, the reason or comment given with it, or empty'),
+  event: DealEvent.nullable().describe('On a message, its attachment'),
+  createdAt: Instant,
+});
+export type DealMessage = z.output<typeof DealMessage>;
+
+export const MAX_MESSAGE = 2000;
+export const NewMessage = z.object({ text: text(MAX_MESSAGE).min(1) });
