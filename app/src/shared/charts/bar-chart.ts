@@ -1,0 +1,60 @@
+import { afterRenderEffect, Component, inject, input, resource, viewChild, type ElementRef } from '@angular/core';
+import { Appearance } from '../layout/appearance';
+import type { BarSeries } from './draw-bars';
+
+/** Stacked bars. Chart.js loads when the first chart shows; until then, and for screen readers, there is a table. */
+@Component({
+  selector: 'kv-bar-chart',
+  styles: `
+    :host {
+      position: relative;
+      display: block;
+      height: 12rem;
+      min-width: 0;
+    }
+    .plot {
+      position: absolute;
+      inset: 0;
+    }
+  `,
+  template: `
+    <div class="plot"><canvas #canvas role="img" [attr.aria-label]="label()"></canvas></div>
+    <div class="visually-hidden">
+      <table>
+        <tr>
+          <th scope="col">{{ label() }}</th>
+          @for (each of series(); track $index) {
+            <th scope="col">{{ each.name }}</th>
+          }
+        </tr>
+        @for (name of labels(); track $index; let at = $index) {
+          <tr>
+            <th scope="row">{{ name }}</th>
+            @for (each of series(); track $index) {
+              <td>{{ format()(each.values[at] ?? 0) }}</td>
+            }
+          </tr>
+        }
+      </table>
+    </div>
+  `,
+})
+export class BarChart {
+  private readonly appearance = inject(Appearance);
+  private readonly canvas = viewChild.required<ElementRef<HTMLCanvasElement>>('canvas');
+  private readonly library = resource({ loader: () => import('./draw-bars') });
+  readonly label = input.required<string>();
+  readonly labels = input.required<readonly string[]>();
+  readonly series = input.required<readonly BarSeries[]>();
+  readonly format = input<(value: number) => string>(String);
+
+  constructor() {
+    afterRenderEffect((onCleanup) => {
+      // Read so that the bars are drawn again in the other theme's colours.
+      this.appearance.isDark();
+      if (!this.library.hasValue()) return;
+      const bars = { labels: this.labels(), series: this.series(), format: this.format() };
+      onCleanup(this.library.value().drawBars(this.canvas().nativeElement, bars));
+    });
+  }
+}
