@@ -1,33 +1,51 @@
-export const NOTIFICATION_KINDS = [
-  'listing_approved',
-  'listing_returned',
-  'listing_archived',
-  'listing_confirmation_due',
-  'listing_expired',
-  'account_suspended',
-  'deal_requested',
-  'deal_request_reminder',
-  'deal_accepted',
-  'deal_stage',
-  'deal_cancelled',
-  'deal_message',
-  'deal_terms_changed',
-  'offer_made',
-  'offer_accepted',
-  'offer_declined',
-  'document_uploaded',
-  'document_accepted',
-  'document_returned',
-  'viewing_proposed',
-  'viewing_accepted',
-  'viewing_declined',
-  'appointment_proposed',
-  'appointment_accepted',
-  'appointment_declined',
-  'appointment_confirmed',
-  'appointment_reminder',
-  'search_match',
-  'favourite_price_drop',
-  'favourite_returned',
-] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+import type { Text } from '../language/language.ts';
+
+export const NOTIFICATION_TOPICS = {
+  listings: { en: 'My listings', ru: 'Мои объявления' },
+  deals: { en: 'Deals', ru: 'Сделки' },
+  messages: { en: 'Messages', ru: 'Сообщения' },
+  offers: { en: 'Offers', ru: 'Предложения' },
+  documents: { en: 'Documents', ru: 'Документы' },
+  meetings: { en: 'Viewings and signing', ru: 'Просмотры и подписание' },
+  alerts: { en: 'Saved searches and favourites', ru: 'Поиски и избранное' },
+} as const satisfies Record<string, Text>;
+export type NotificationTopic = keyof typeof NOTIFICATION_TOPICS;
+
+/** Each kind's topic and headline. */
+// prettier-ignore
+export const notificationKinds = {
+  listing_approved:         { topic: 'listings',  en: 'Listing published',              ru: 'Объявление опубликовано' },
+  listing_returned:         { topic: 'listings',  en: 'Listing returned with remarks',  ru: 'Объявление вернули с замечаниями' },
+  listing_archived:         { topic: 'listings',  en: 'Listing archived by a curator',  ru: 'Куратор снял объявление' },
+  listing_confirmation_due: { topic: 'listings',  en: 'Does your offer still stand?',   ru: 'Объявление ещё актуально?' },
+  listing_expired:          { topic: 'listings',  en: 'Unconfirmed listing archived',   ru: 'Неподтверждённое объявление снято' },
+  account_suspended:        { topic: 'listings',  en: 'Your account is suspended',      ru: 'Ваш аккаунт заблокирован' },
+  account_restored:         { topic: 'listings',  en: 'Your account is open again',     ru: 'Ваш аккаунт разблокирован' },
+  deal_requested:           { topic: 'deals',     en: 'New deal request',               ru: 'Новая заявка на сделку' },
+  deal_request_reminder:    { topic: 'deals',     en: 'A request waits for your answer', ru: 'Заявка ждёт вашего ответа' },
+  deal_accepted:            { topic: 'deals',     en: 'The owner accepted the request', ru: 'Собственник принял заявку' },
+  deal_stage:               { topic: 'deals',     en: 'The deal has a new stage',       ru: 'Новый этап сделки' },
+  deal_cancelled:           { topic: 'deals',     en: 'Deal cancelled',                 ru: 'Сделка отменена' },
+  deal_message:             { topic: 'messages',  en: 'New message',                    ru: 'Новое сообщение' },
+  deal_terms_changed:       { topic: 'offers',    en: 'The terms have changed',         ru: 'Условия изменились' },
+  offer_made:               { topic: 'offers',    en: 'New offer',                      ru: 'Новое предложение' },
+  offer_accepted:           { topic: 'offers',    en: 'Offer accepted',                 ru: 'Предложение принято' },
+  offer_declined:           { topic: 'offers',    en: 'Offer declined',                 ru: 'Предложение отклонено' },
+  document_uploaded:        { topic: 'documents', en: 'New document',                   ru: 'Новый документ' },
+  document_accepted:        { topic: 'documents', en: 'Document accepted',              ru: 'Документ принят' },
+  document_returned:        { topic: 'documents', en: 'Document returned',              ru: 'Документ возвращён' },
+  viewing_proposed:         { topic: 'meetings',  en: 'Viewing proposed',               ru: 'Предложен просмотр' },
+  viewing_accepted:         { topic: 'meetings',  en: 'Viewing agreed',                 ru: 'Просмотр согласован' },
+  viewing_declined:         { topic: 'meetings',  en: 'Viewing declined',               ru: 'Просмотр отклонён' },
+  appointment_proposed:     { topic: 'meetings',  en: 'Signing time proposed',          ru: 'Предложено время подписания' },
+  appointment_accepted:     { topic: 'meetings',  en: 'Signing time accepted',          ru: 'Время подписания принято' },
+  appointment_declined:     { topic: 'meetings',  en: 'Signing time declined',          ru: 'Время подписания отклонено' },
+  appointment_confirmed:    { topic: 'meetings',  en: 'Signing confirmed',              ru: 'Подписание подтверждено' },
+  appointment_reminder:     { topic: 'meetings',  en: 'Your signing is soon',           ru: 'Скоро подписание' },
+  search_match:             { topic: 'alerts',    en: 'New for your search',            ru: 'Новое по вашему поиску' },
+  favourite_price_drop:     { topic: 'alerts',    en: 'A favourite is cheaper',         ru: 'Цена в избранном снизилась' },
+  favourite_returned:       { topic: 'alerts',    en: 'A favourite is back',            ru: 'Помещение снова доступно' },
+} as const satisfies Record<string, Text & { topic: NotificationTopic }>;
+
+export type NotificationKind = keyof typeof notificationKinds;
+export const NOTIFICATION_KINDS = Object.keys(notificationKinds) as NotificationKind[];

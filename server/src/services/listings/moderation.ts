@@ -58,7 +58,7 @@ export async function returnListing(
   const update = { curatorRemark: remark, fieldRemarks: JSON.stringify(fieldRemarks) };
   const returned = await takeListingStep(work, actor, listing, 'return', { note: remark, update });
 
-  await recordDecision(work, actor, listing, 'returned');
+  await recordDecision(work, actor, returned, 'returned');
   await notify(work, {
     kind: 'listing_returned',
     to: [listing.ownerId],

@@ -36,12 +36,12 @@ export async function lockForDecision(
 export async function recordDecision(
   { tx, now }: Work,
   actor: Actor,
-  { id, revision }: ListingRow,
+  { id, revision, fieldRemarks }: ListingRow,
   decision: Tables['listingRevisions']['decision'],
 ): Promise<void> {
   await tx
     .updateTable('listingRevisions')
-    .set({ decision, decidedBy: actor.id, decidedAt: now })
+    .set({ decision, decidedBy: actor.id, decidedAt: now, fieldRemarks: JSON.stringify(fieldRemarks) })
     .where((row) => row.and({ listingId: id, revision }))
     .execute();
 }

@@ -22,6 +22,12 @@ export interface WithMailer {
   mailer: Mailer;
 }
 
+/** The mail server says that the recipient does not exist, so trying again is no use. */
+export function isRefusedForGood(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && [550, 551, 553].includes(responseCode);
+}
+
 /** Below the app's 15 seconds, so that someone waiting for a code is told why it did not come. */
 const TIMEOUT = 10 * SECOND;
 

@@ -1,6 +1,19 @@
+import { DAY, shifted } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
-import type { Worker } from '../../shared/jobs.ts';
+import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
+import type { WithMailer } from '../mail/mailer.ts';
+import { mailJob, mailNotification } from './notification-mail.ts';
 
-export function notificationsJobs(_core: Core): Worker[] {
-  return [];
+const NOTIFICATION_LIFE = 365 * DAY;
+
+export function notificationsJobs(core: Core & WithMailer): Worker[] {
+  return [
+    worker(mailJob, ({ id }) => mailNotification(core, id)),
+    scheduled('forget-old-notifications', '45 1 * * *', async () => {
+      await core.db
+        .deleteFrom('notifications')
+        .where('createdAt', '<', shifted(core.clock.now(), -NOTIFICATION_LIFE))
+        .execute();
+    }),
+  ];
 }

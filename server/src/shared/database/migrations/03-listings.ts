@@ -67,6 +67,7 @@ export const listings = [
     facts jsonb not null,
     submitted_at timestamptz(3) not null,
     decision text,
+    field_remarks jsonb not null default '{}',
     decided_by uuid references users,
     decided_at timestamptz(3),
     primary key (listing_id, revision)

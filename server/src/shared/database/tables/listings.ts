@@ -38,6 +38,7 @@ export interface ListingsTables {
     facts: Json<CompleteFacts>;
     submittedAt: Time;
     decision: 'approved' | 'returned' | 'rejected' | null;
+    fieldRemarks: OptionalJson<FieldRemarks>;
     decidedBy: string | null;
     decidedAt: Time<null>;
   };

@@ -1,1 +1,23 @@
-export interface NotificationsTables {}
+import type { Generated } from 'kysely';
+import type { NotificationDetails } from '#shared/notifications/notification';
+import type { NotificationKind } from '#shared/notifications/notification-kinds';
+import type { Json, Time } from '../columns.ts';
+
+export interface NotificationsTables {
+  notifications: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    userId: string;
+    kind: NotificationKind;
+    listingId: string | null;
+    dealId: string | null;
+    details: Json<NotificationDetails>;
+    calendar: string | null;
+    isMailDue: Generated<boolean>;
+    /** Goes only into the mail. It can do nothing but mute this kind. */
+    unsubscribeKey: Generated<string>;
+    readAt: Time<null>;
+    createdAt: Time;
+  };
+  mutedMail: { userId: string; kind: NotificationKind };
+}
