@@ -42,9 +42,16 @@ const app: Step = {
   },
 };
 
+const openApi: Step = {
+  name: 'API description',
+  inputs: ['shared/src/**', 'server/src/routes/http/serving/openapi.ts'],
+  outputs: ['docs/openapi.json'],
+  make: () => run(['node', 'scripts/openapi.ts'], { quiet: true }),
+};
+
 export const buildReferenceData = (): Promise<void> => makeIfChanged(referenceData);
 
 export async function build(): Promise<void> {
   await buildReferenceData();
-  await Promise.all([server, app].map(makeIfChanged));
+  await Promise.all([server, app, openApi].map(makeIfChanged));
 }

@@ -1,10 +1,23 @@
 import { program } from 'commander';
+import { curatorCommand } from './routes/commands/curator.ts';
 import { serveCommand } from './routes/commands/serve.ts';
+import { VERSION } from './shared/version.ts';
+import { messageOf } from './utils/errors.ts';
 
-program.name('kvadrat').description('A curated marketplace for commercial property').addCommand(serveCommand);
+program
+  .name('kvadrat')
+  .description(
+    'A curated marketplace for commercial property. Settings are environment variables: see docs/settings.md.',
+  )
+  .version(VERSION)
+  .option('--demo', 'use the demo: sample listings and accounts, in a data folder of their own');
+
+for (const command of [serveCommand, curatorCommand]) {
+  program.addCommand(command.configureHelp({ showGlobalOptions: true }));
+}
 
 try {
   await program.parseAsync();
 } catch (error) {
-  program.error(`kvadrat: ${(error as Error).message}`);
+  program.error(`kvadrat: ${messageOf(error)}`);
 }

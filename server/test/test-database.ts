@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { PgBoss } from 'pg-boss';
-import { openPglite } from '../src/shared/database/embedded.ts';
 import { migrate } from '../src/shared/database/migrate.ts';
 import { migrations } from '../src/shared/database/migrations/migrations.ts';
+import { pgliteConnection } from '../src/shared/database/pglite-connection.ts';
 import { sha256 } from '../src/utils/hash.ts';
 
 const CACHE = join(import.meta.dirname, '../../.cache');
+
+const connectionTo = (pglite: PGlite) => pgliteConnection({ current: async () => pglite, close: () => pglite.close() });
 
 /** Making a database takes seconds and loading one a fraction of that, so the migrated empty one is kept. */
 async function emptyDatabase() {
@@ -19,10 +22,11 @@ async function emptyDatabase() {
   );
   const path = join(CACHE, `database-${sha256(JSON.stringify([migrations, versions])).slice(0, 16)}.tar`);
   if (!existsSync(path)) {
-    const connection = await openPglite({});
+    const pglite = await PGlite.create();
+    const connection = connectionTo(pglite);
     await migrate(connection.db);
     await (await new PgBoss(connection.queue).start()).stop();
-    const dump = await connection.pglite.dumpDataDir('none');
+    const dump = await pglite.dumpDataDir('none');
     await connection.close();
     await mkdir(CACHE, { recursive: true });
     const partial = `${path}.${randomUUID()}`;
@@ -36,7 +40,7 @@ let empty: Promise<Blob> | undefined;
 
 export async function memoryDatabase() {
   empty ??= emptyDatabase();
-  return openPglite({ loadDataDir: await empty });
+  return connectionTo(await PGlite.create({ loadDataDir: await empty }));
 }
 
 /** A new database on the PostgreSQL server that `serverUrl` names. */

@@ -1,11 +1,11 @@
-import { pino } from 'pino';
+import type { Logger } from 'pino';
 import { systemClock, type Clock } from '../shared/clock.ts';
 import type { Core } from '../shared/core.ts';
+import { connect } from '../shared/database/connect.ts';
 import type { Connection } from '../shared/database/connection.ts';
-import { openEmbedded } from '../shared/database/embedded.ts';
 import { migrate } from '../shared/database/migrate.ts';
-import { openPostgres } from '../shared/database/postgres.ts';
 import { Jobs, type Worker } from '../shared/jobs.ts';
+import { openLog } from '../shared/log.ts';
 import type { Settings } from '../shared/settings.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
@@ -23,26 +23,27 @@ export interface Services extends WorkerNeeds {
   close(): Promise<void>;
 }
 
-/** What tests replace. */
+/** What a caller may replace. */
 export interface Surroundings {
   clock?: Clock;
   connection?: Connection;
+  log?: Logger;
   print?: (line: string) => void;
+  /** Readies the schema. A restore does that itself. */
+  prepare?: (db: Core['db']) => Promise<void>;
 }
 
 export async function openServices(settings: Settings, surroundings: Surroundings = {}): Promise<Services> {
-  const { clock = systemClock, print = console.log } = surroundings;
-  const log = pino({ level: settings.LOG_LEVEL ?? 'error' }, process.stderr);
-  const connection =
-    surroundings.connection ??
-    (settings.DATABASE_URL ? openPostgres(settings.DATABASE_URL, log) : await openEmbedded(settings.DATA_DIR));
-  await migrate(connection.db);
+  const { clock = systemClock, print = console.log, prepare = migrate } = surroundings;
+  const log = surroundings.log ?? openLog(settings.LOG_LEVEL ?? 'error');
+  const connection = surroundings.connection ?? (await connect(settings, log));
+  await prepare(connection.db);
 
   const jobs = new Jobs(connection.queue, log);
   const core: Core = { db: connection.db, clock, jobs, log, settings };
   const needs = {
     ...core,
-    store: openFileStore(settings),
+    store: await openFileStore(settings),
     mailer: openMailer(settings, print),
     search: new Search(core),
   };

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { Email } from '#shared/accounts/user';
+import { isLoopback } from '../utils/loopback.ts';
 
 const commaList = <Item extends z.ZodType<string, string>>(item: Item): z.ZodType<string[]> =>
   z
@@ -11,21 +12,37 @@ const commaList = <Item extends z.ZodType<string, string>>(item: Item): z.ZodTyp
 
 const WebAddress = z.url({ protocol: /^https?$/ });
 
+const Port = z.coerce.number().int().min(0).max(65_535);
+
+const S3Address = WebAddress.regex(
+  /^\w+:\/\/[^:/]+:[^/]+@[^/]+\/[^/?]/,
+  'must look like https://KEY:SECRET@host/bucket',
+);
+
+const Proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be addresses, ranges such as 10.0.0.0/8, or loopback, linklocal or uniquelocal',
+);
+
 const Environment = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  PORT: Port.default(8080),
   PUBLIC_URL: WebAddress.optional(),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  S3_URL: WebAddress.optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  S3_URL: S3Address.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   CURATOR_EMAILS: commaList(Email),
   ALLOWED_EMAIL_DOMAINS: commaList(z.string().toLowerCase()),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
-  TRUST_PROXY: commaList(z.string()),
+  TRUST_PROXY: commaList(Proxy),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: Port.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   MAP_STYLE_URL: WebAddress.optional(),
+  MAP_ORIGINS: commaList(WebAddress),
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token (pk.…), since browsers receive it').optional(),
   MAPBOX_API_URL: WebAddress.default('https://api.mapbox.com'),
   DADATA_TOKEN: z.string().optional(),
@@ -56,4 +73,13 @@ export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } 
     DATA_DIR: resolve(data.DATA_DIR ?? (isDemo ? '.data-demo' : '.data')),
     isDemo,
   };
+}
+
+/** Without mail, sign-in codes go to the terminal, where only the operator can read them. */
+export function requireSafeToServe({ HOST, PUBLIC_URL, SMTP_URL, MAIL_FROM, isDemo }: Settings): void {
+  if (SMTP_URL && !MAIL_FROM) throw new Error('MAIL_FROM: must be set together with SMTP_URL');
+  if (SMTP_URL || isDemo) return;
+  const reason = 'is open to other machines, where nobody could sign in without mail. Set SMTP_URL and MAIL_FROM';
+  if (!isLoopback(HOST)) throw new Error(`HOST: ${HOST} ${reason}`);
+  if (!isLoopback(new URL(PUBLIC_URL).hostname)) throw new Error(`PUBLIC_URL: ${PUBLIC_URL} ${reason}`);
 }

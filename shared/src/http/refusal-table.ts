@@ -24,5 +24,20 @@ export const commonRefusals = {
     en: 'Too many attempts. Try again later',
     ru: 'Слишком много попыток. Повторите позже',
   },
+  database_unavailable: {
+    status: 503,
+    en: 'The database cannot be reached right now. Try again in a minute',
+    ru: 'База данных временно недоступна. Повторите через минуту',
+  },
+  files_unavailable: {
+    status: 503,
+    en: 'Photos and documents cannot be reached right now. Try again in a minute',
+    ru: 'Хранилище фотографий и документов временно недоступно. Повторите через минуту',
+  },
+  storage_full: {
+    status: 503,
+    en: 'Nothing can be saved right now: the server’s storage is full or read-only. Try again later',
+    ru: 'Сейчас не получается сохранить: хранилище сервера заполнено или закрыто для записи. Повторите позже',
+  },
   internal: { status: 500, en: 'Something went wrong on our side', ru: 'Что-то пошло не так на нашей стороне' },
 } as const satisfies RefusalTable;

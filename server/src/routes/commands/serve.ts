@@ -1,22 +1,61 @@
+import type { AddressInfo } from 'node:net';
 import { Command } from 'commander';
+import type { FastifyInstance } from 'fastify';
 import { openServices } from '../../services/services.ts';
-import { readSettings } from '../../shared/settings.ts';
+import { eraseDemo } from '../../shared/data-folder.ts';
+import { openLog } from '../../shared/log.ts';
+import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
+import { codeOf } from '../../utils/errors.ts';
 import { buildHttpServer } from '../http/serving/http-server.ts';
+import { commandSettings } from './command-settings.ts';
+import { stopRequested } from './shutdown.ts';
+import { ALL_TASKS } from './tasks/all-tasks.ts';
+import { serveTasks } from './tasks/task-server.ts';
+
+const STREET_MAP_HINT = [
+  'For a street map, from the public OpenFreeMap service, start with:',
+  '  MAP_STYLE_URL=https://tiles.openfreemap.org/styles/liberty npm start',
+];
+
+/** Gives the port, which the system picks when the setting is 0. */
+async function listen(server: FastifyInstance, host: string, port: number, setting: string): Promise<number> {
+  await server.listen({ host, port }).catch((cause: unknown) => {
+    if (codeOf(cause) !== 'EADDRINUSE') throw cause;
+    throw new Error(`port ${port} is in use. Set another ${setting}`, { cause });
+  });
+  return (server.server.address() as AddressInfo).port;
+}
+
+async function serve(settings: Settings): Promise<void> {
+  const log = openLog(settings.LOG_LEVEL ?? (settings.isDemo ? 'error' : 'info'));
+  // Each part is stopped in the reverse order, also when a later one fails to start.
+  await using running = new AsyncDisposableStack();
+  const services = running.adopt(await openServices(settings, { log }), (each) => each.close());
+  const demoLines = settings.isDemo ? STREET_MAP_HINT : [];
+  await services.startJobs();
+  if (!settings.DATABASE_URL) running.defer(await serveTasks(services, ALL_TASKS));
+
+  const app = running.use(await buildHttpServer(services));
+  if (settings.METRICS_PORT) {
+    const { buildMetricsServer } = await import('../http/serving/metrics.ts');
+    const metrics = running.use(buildMetricsServer(app, services));
+    await listen(metrics, settings.METRICS_HOST, settings.METRICS_PORT, 'METRICS_PORT');
+  }
+  const stopping = stopRequested(log);
+  const port = await listen(app, settings.HOST, settings.PORT, 'PORT');
+  settings.PUBLIC_URL = settings.PUBLIC_URL.replace(/:0$/, `:${port}`);
+  console.log([`Kvadrat is at ${settings.PUBLIC_URL}`, ...demoLines].join('\n'));
+  await stopping;
+}
 
 export const serveCommand = new Command('serve')
   .description('serve the app and the API')
-  .option('--demo', 'with sample listings and accounts')
-  .action(async ({ demo = false }: { demo?: boolean }) => {
-    const settings = readSettings(process.env, { isDemo: demo });
-    const services = await openServices(settings);
-    const server = await buildHttpServer(services);
-    await services.startJobs();
-    await server.listen({ host: settings.HOST, port: settings.PORT });
-    console.log(`Kvadrat is at ${settings.PUBLIC_URL}`);
-
-    const stop = async (): Promise<void> => {
-      await server.close();
-      await services.close();
-    };
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+  .option('--reset', 'with --demo, rebuild the samples')
+  .action(async ({ reset }: { reset?: boolean }) => {
+    const settings = commandSettings();
+    requireSafeToServe(settings);
+    if (reset) eraseDemo(settings);
+    // A log on a full disk, or a closed pipe, must not take the server down.
+    for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+    await serve(settings);
   });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
+import { messageOf } from '../../utils/errors.ts';
 import type { Database } from './database.ts';
 import { migrations } from './migrations/migrations.ts';
 
@@ -11,10 +12,18 @@ function migrationOf(statements: readonly string[]): Migration {
   };
 }
 
-/** Brings the schema up to date in one transaction. Processes that start together take turns. */
-export async function migrate(db: Database): Promise<void> {
+/** Brings the schema up to date, or up to `last`, in one transaction. Processes that start together take turns. */
+export async function migrate(db: Database, last?: string): Promise<void> {
   const all = Object.entries(migrations).map(([name, statements]) => [name, migrationOf(statements)] as const);
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(all)) };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-  if (error) throw new Error(`the database could not be migrated: ${(error as Error).message}`, { cause: error });
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
+  if (error) throw new Error(`the database could not be migrated: ${messageOf(error)}`, { cause: error });
+}
+
+export async function appliedMigrations(db: Database): Promise<string[]> {
+  const table = await sql`select from pg_class where oid = to_regclass('kysely_migration')`.execute(db);
+  if (table.rows.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
+  return rows.map(({ name }) => name);
 }

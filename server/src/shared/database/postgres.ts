@@ -1,14 +1,48 @@
-import { PostgresDialect } from 'kysely';
+import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { SECOND } from '#shared/time/durations';
+import { messageOf } from '../../utils/errors.ts';
 import { COLUMN_PARSERS } from './columns.ts';
 import { databaseOn, type Connection } from './connection.ts';
+import type { Database } from './database.ts';
 
-export function openPostgres(connectionString: string, log: Logger): Connection {
+/** The name under which every open Kvadrat process shows in `pg_stat_activity`. */
+export const QUEUE_APPLICATION_NAME = 'kvadrat jobs';
+
+async function requireSuitable(db: Database): Promise<void> {
+  const { rows } = await sql<{ version: number; readsRussian: boolean; locale: string }>`
+    select current_setting('server_version_num')::int / 10000 as version, datctype as locale,
+      lower('Я') = 'я' and to_tsvector('russian', 'ОФИСЫ') @@ to_tsquery('russian', 'офис')
+        and current_setting('server_encoding') = 'UTF8' as reads_russian
+    from pg_database where datname = current_database()`.execute(db);
+  for (const { version, readsRussian, locale } of rows) {
+    if (version < 15) throw new Error(`PostgreSQL ${version} is too old: 15 or newer is needed`);
+    if (readsRussian) continue;
+    const advice = 'createdb --template=template0 --encoding=UTF8 --locale=C.UTF-8';
+    throw new Error(`the database's locale ${locale} breaks searching in Russian. Make one with: ${advice}`);
+  }
+}
+
+export async function openPostgres(connectionString: string, max: number, log: Logger): Promise<Connection> {
   const types = new pg.TypeOverrides();
   for (const [typeId, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(typeId), parse);
-  const pool = new pg.Pool({ connectionString, types });
-  pool.on('error', (err) => log.error({ err }, 'database connection lost'));
+  const reach = { connectionString, connectionTimeoutMillis: 10 * SECOND, keepAlive: true };
+  const pool = new pg.Pool({
+    ...reach,
+    max,
+    types,
+    application_name: 'kvadrat',
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  });
+  pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
+  // A connection lost inside a transaction fails its next query. With no listener it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
   const db = databaseOn(new PostgresDialect({ pool }));
-  return { db, queue: { connectionString, max: 4 }, close: () => db.destroy() };
+  await requireSuitable(db).catch(async (cause: unknown) => {
+    await db.destroy();
+    throw new Error(`DATABASE_URL: ${messageOf(cause)}`, { cause });
+  });
+  return { db, queue: { ...reach, max: 4, application_name: QUEUE_APPLICATION_NAME }, close: () => db.destroy() };
 }

@@ -1,28 +1,53 @@
+import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import { API_PREFIX } from '#shared/http/endpoint';
 import { Refusal } from '#shared/http/refusal';
+import { MINUTE } from '#shared/time/durations';
 import type { Services } from '../../../services/services.ts';
+import { APP_FOLDER } from '../../../shared/app-build.ts';
 import { API_ROUTES } from '../api-routes.ts';
 import { sendRefusal } from './errors.ts';
+import { openApiDocument } from './openapi.ts';
+import { logRequests, quietLogController } from './request-log.ts';
+import { addSecurityHeaders } from './security-headers.ts';
 import { validator } from './serve.ts';
+import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-export async function buildHttpServer(services: Services): Promise<FastifyInstance> {
+export async function buildHttpServer(services: Services, appFolder = APP_FOLDER): Promise<FastifyInstance> {
+  const { settings } = services;
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
+    logController: quietLogController(),
+    genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
-    trustProxy: services.settings.TRUST_PROXY.length > 0 && services.settings.TRUST_PROXY,
+    requestTimeout: 10 * MINUTE,
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     frameworkErrors: sendRefusal,
+    // While the server stops, a request on an open connection is answered, and the connection then closed.
+    return503OnClosing: false,
   });
   app.decorate('services', services).decorateRequest('actor', null);
   app.setValidatorCompiler(validator).setSerializerCompiler(serializerCompiler).setErrorHandler(sendRefusal);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-  app.addHook('preClose', () => services.live.endStreams());
+  app.addHook('preClose', (done) => {
+    services.live.endStreams();
+    done();
+  });
+  logRequests(app);
+  await addSecurityHeaders(app, settings);
   await app.register(multipart);
+  await serveWebApp(app, appFolder);
+
+  let openApi: string | undefined;
+  app.get(`${API_PREFIX}/openapi.json`, (_request, reply) =>
+    reply.type('application/json').send((openApi ??= JSON.stringify(openApiDocument()))),
+  );
   for (const addRoutes of API_ROUTES) addRoutes(app, services);
   return app;
 }

@@ -1,0 +1,79 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { globSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { findOnPath, isRoot } from '../setup/programs.ts';
+import { freePort, LOOPBACK } from './loopback.ts';
+
+const exec = promisify(execFile);
+
+export function findPostgres(): string | undefined {
+  const initdb = globSync('/usr/lib/postgresql/*/bin/initdb').sort().at(-1) ?? findOnPath('initdb');
+  return initdb && dirname(initdb);
+}
+
+/** PostgreSQL refuses to run as root. */
+async function runTool(name: string, ...args: string[]): Promise<void> {
+  const tool = join(findPostgres() ?? '', name);
+  const options = { cwd: tmpdir() };
+  await (isRoot ? exec('runuser', ['-u', 'postgres', '--', tool, ...args], options) : exec(tool, args, options));
+}
+
+/** A throwaway PostgreSQL cluster on loopback. */
+export class Postgres implements AsyncDisposable {
+  readonly #folder = mkdtempSync(join(tmpdir(), 'kvadrat-postgres-'));
+  readonly #port: number;
+
+  private constructor(port: number) {
+    this.#port = port;
+  }
+
+  static async start(): Promise<Postgres> {
+    const postgres = new Postgres(await freePort());
+    const folder = postgres.#folder;
+    if (isRoot) await exec('chown', ['postgres', folder]);
+    await runTool(
+      'initdb',
+      '-D',
+      folder,
+      '-U',
+      'kvadrat',
+      '-A',
+      'trust',
+      '-E',
+      'UTF8',
+      '--locale=C.UTF-8',
+      '--no-sync',
+    );
+    await postgres.resume();
+    return postgres;
+  }
+
+  url(database = 'postgres'): string {
+    return `postgres://kvadrat@${LOOPBACK}:${this.#port}/${database}`;
+  }
+
+  /** Returns the new database's URL. */
+  async createDatabase(locale = 'C.UTF-8'): Promise<string> {
+    const name = `db_${randomUUID().slice(0, 8)}`;
+    await runTool('createdb', `--maintenance-db=${this.url()}`, '--template=template0', `--locale=${locale}`, name);
+    return this.url(name);
+  }
+
+  async resume(): Promise<void> {
+    const options = `-h ${LOOPBACK} -p ${this.#port} -k ${this.#folder} -c max_connections=300`;
+    await runTool('pg_ctl', 'start', '--wait', '-D', this.#folder, '-l', join(this.#folder, 'log'), '-o', options);
+  }
+
+  /** Stops as in a crash: no goodbye to clients and no checkpoint. */
+  async crash(): Promise<void> {
+    await runTool('pg_ctl', 'stop', '--wait', '-D', this.#folder, '--mode=immediate');
+  }
+
+  async [Symbol.asyncDispose](): Promise<void> {
+    await this.crash();
+    rmSync(this.#folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,5 @@
+import { curatorTasks } from '../curator.ts';
+import type { Task } from './task.ts';
+
+/** What commands may ask a running server to do. */
+export const ALL_TASKS: readonly Task[] = [...curatorTasks];

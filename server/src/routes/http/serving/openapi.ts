@@ -1,0 +1,87 @@
+import * as z from 'zod';
+import { api } from '#shared/api';
+import { API_PREFIX, IDEMPOTENCY_HEADER, type Access, type Endpoint, type Endpoints } from '#shared/http/endpoint';
+import { RefusalReply } from '#shared/http/refusal';
+import { VERSION } from '../../../shared/version.ts';
+
+const WHO_MAY: Record<Access, string> = {
+  anyone: 'Open to guests. An expired token counts as none.',
+  account: 'Needs a sign-in.',
+  user: 'Needs a sign-in and, to write, a finished profile and no suspension.',
+  curator: 'For curators.',
+};
+
+function jsonSchemaOf(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
+  const { $schema, ...rest } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
+  return rest;
+}
+
+const json = (schema: object): object => ({ content: { 'application/json': { schema } } });
+
+function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query'): object[] {
+  const { properties = {}, required = [] } = schema ? jsonSchemaOf(schema, 'input') : {};
+  return Object.entries(properties).map(([name, each]) => ({
+    name,
+    in: place,
+    required: place === 'path' || required.includes(name),
+    schema: each,
+    // A list is one comma-separated value.
+    explode: false,
+  }));
+}
+
+function requestBodyOf({ body, upload }: Endpoint): object | undefined {
+  if (!upload) return body && { required: true, ...json(jsonSchemaOf(body, 'input')) };
+  const file = { type: 'string', format: 'binary', description: `At most ${upload.maxBytes} bytes` };
+  const schema = { type: 'object', properties: { file }, required: ['file'] };
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+function successOf({ response }: Endpoint): object {
+  switch (response) {
+    case 'nothing':
+      return { 204: { description: 'Done' } };
+    case 'file':
+      return { 200: { description: 'A file', content: { '*/*': {} } } };
+    case 'events':
+      return { 200: { description: 'Server-sent events', content: { 'text/event-stream': {} } } };
+    default:
+      return { 200: { description: 'Done', ...json(jsonSchemaOf(response, 'output')) } };
+  }
+}
+
+function operationOf(feature: string, name: string, endpoint: Endpoint): object {
+  const idempotency = endpoint.creates ? [{ name: IDEMPOTENCY_HEADER, in: 'header', schema: { type: 'string' } }] : [];
+  return {
+    operationId: `${feature}.${name}`,
+    tags: [feature],
+    summary: endpoint.summary,
+    description: WHO_MAY[endpoint.access],
+    security: [{ token: [] }, ...(endpoint.access === 'anyone' ? [{}] : [])],
+    parameters: [...parametersOf(endpoint.params, 'path'), ...parametersOf(endpoint.query, 'query'), ...idempotency],
+    requestBody: requestBodyOf(endpoint),
+    responses: { ...successOf(endpoint), default: { $ref: '#/components/responses/Refusal' } },
+  };
+}
+
+/** The OpenAPI description of the endpoint table. */
+export function openApiDocument(): object {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [feature, table] of Object.entries<Endpoints>(api)) {
+    for (const [name, endpoint] of Object.entries(table)) {
+      const methods = (paths[endpoint.path.replace(/:(\w+)/g, '{$1}')] ??= {});
+      methods[endpoint.method.toLowerCase()] = operationOf(feature, name, endpoint);
+    }
+  }
+  const refusal = {
+    description: 'A refusal, worded in the Accept-Language',
+    ...json(jsonSchemaOf(RefusalReply, 'output')),
+  };
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Kvadrat', version: VERSION },
+    servers: [{ url: API_PREFIX }],
+    paths,
+    components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } }, responses: { Refusal: refusal } },
+  };
+}

@@ -1,0 +1,57 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../../../shared/settings.ts';
+
+/** Where the iOS and Android apps run. */
+const WEB_VIEW_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+
+function mapOrigins({ MAPBOX_TOKEN, MAPBOX_API_URL, MAP_STYLE_URL, MAP_ORIGINS }: Settings): string[] {
+  const addresses = [
+    ...MAP_ORIGINS,
+    ...(MAP_STYLE_URL ? [MAP_STYLE_URL] : []),
+    ...(MAPBOX_TOKEN ? [MAPBOX_API_URL] : []),
+  ];
+  const mapbox = MAPBOX_TOKEN ? ['https://*.tiles.mapbox.com', 'https://events.mapbox.com'] : [];
+  return [...new Set(addresses.map((address) => new URL(address).origin)), ...mapbox];
+}
+
+function contentPolicy(settings: Settings): Record<string, string[]> {
+  const sources = ["'self'", 'data:', 'blob:', ...mapOrigins(settings)];
+  return {
+    defaultSrc: ["'self'"],
+    scriptSrc: ["'self'", ...(settings.MAPBOX_TOKEN ? ["'wasm-unsafe-eval'"] : [])],
+    // Angular and Ionic add their components' styles at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: sources,
+    connectSrc: sources,
+    workerSrc: ["'self'", 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'self'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  };
+}
+
+export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+  const isHttps = settings.PUBLIC_URL.startsWith('https:');
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { ...contentPolicy(settings), ...(isHttps && { upgradeInsecureRequests: [] }) },
+    },
+    strictTransportSecurity: isHttps,
+    // The phone apps show photos from their own origin. Nothing private is served without the token's header.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // A Mapbox token restricted to this site needs the origin.
+    referrerPolicy: { policy: 'strict-origin' },
+    xFrameOptions: { action: 'deny' },
+  });
+  await app.register(cors, {
+    origin: WEB_VIEW_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition', 'date', 'retry-after', 'x-request-id'],
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+}

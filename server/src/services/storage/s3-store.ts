@@ -1,0 +1,44 @@
+import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import { Refusal } from '#shared/http/refusal';
+import { SECOND } from '#shared/time/durations';
+import type { FileStore } from './file-store.ts';
+
+/** For a whole call with its retries: below the app's 15 seconds, so that people are told why it failed. */
+const TIMEOUT = 12 * SECOND;
+
+/** `address` is `https://KEY:SECRET@host/bucket[/prefix][?region=…]`. */
+export function s3Store(address: string): FileStore {
+  const { origin, pathname, searchParams, username, password } = new URL(address);
+  const [bucket = '', ...prefix] = pathname.split('/').filter(Boolean).map(decodeURIComponent);
+  const client = new S3Client({
+    endpoint: origin,
+    region: searchParams.get('region') ?? 'us-east-1',
+    credentials: { accessKeyId: decodeURIComponent(username), secretAccessKey: decodeURIComponent(password) },
+    forcePathStyle: true,
+    defaultsMode: 'standard',
+    // Many S3-compatible stores refuse the checksums that the SDK adds by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+  });
+  const objectOf = (key: string): { Bucket: string; Key: string } => ({
+    Bucket: bucket,
+    Key: [...prefix, key].join('/'),
+  });
+  const inTime = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(TIMEOUT) });
+
+  return {
+    async put(key, bytes) {
+      await client.send(new PutObjectCommand({ ...objectOf(key), Body: bytes }), inTime());
+    },
+    async get(key) {
+      const request = new GetObjectCommand(objectOf(key));
+      const { Body } = await client.send(request, inTime()).catch((error: unknown) => {
+        throw error instanceof NoSuchKey ? new Refusal('not_found') : error;
+      });
+      return Buffer.from((await Body?.transformToByteArray()) ?? []);
+    },
+    async delete(key) {
+      await client.send(new DeleteObjectCommand(objectOf(key)), inTime());
+    },
+  };
+}
