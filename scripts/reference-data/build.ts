@@ -1,5 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { overviewLand } from './overview-land.ts';
+import { overviewTowns } from './overview-towns.ts';
 import { serviceArea } from './service-area.ts';
 import { settlements } from './settlements.ts';
 
@@ -14,4 +16,7 @@ write(
   'towns.json',
   places.flatMap(({ isDistrict, ...town }) => (isDistrict ? [] : [town])),
 );
-mkdirSync('generated/public', { recursive: true });
+write('public/map/overview.json', {
+  type: 'FeatureCollection',
+  features: [...overviewLand(), ...overviewTowns(places)],
+});

@@ -1,3 +1,5 @@
 import type { RefusalTable } from '../http/refusal-table.ts';
 
-export const placeRefusals = {} as const satisfies RefusalTable;
+export const placeRefusals = {
+  address_not_found: { status: 422, en: 'Address not found', ru: 'Адрес не найден' },
+} as const satisfies RefusalTable;

@@ -1,3 +1,39 @@
+import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
+import { text } from '../validation/fields.ts';
+import { AddressSuggestions, Place } from './place.ts';
 
-export const placesApi = {} as const satisfies Endpoints;
+export const placesApi = {
+  suggest: {
+    method: 'GET',
+    path: '/places/suggestions',
+    access: 'user',
+    summary: 'Suggest addresses for what an owner has typed',
+    query: z.object({ q: text(300).min(1) }),
+    response: AddressSuggestions,
+  },
+  confirm: {
+    method: 'POST',
+    path: '/places/confirm',
+    access: 'user',
+    summary: 'Turn the picked suggestion into an address and a point',
+    body: z.object({ ref: text(600).min(1) }),
+    response: Place,
+  },
+  town: {
+    method: 'GET',
+    path: '/places/town',
+    access: 'user',
+    summary: 'The centre of a town',
+    query: z.object({ name: text(100).min(1) }),
+    response: z.object({ town: Place.pick({ city: true, lat: true, lon: true }).nullable() }),
+  },
+  describe: {
+    method: 'GET',
+    path: '/places/point',
+    access: 'user',
+    summary: 'The town that a point lies in or near, and whether it is in the service area',
+    query: z.object({ lat: z.coerce.number().min(-90).max(90), lon: z.coerce.number().min(-180).max(180) }),
+    response: z.object({ city: z.string(), isInServiceArea: z.boolean() }),
+  },
+} as const satisfies Endpoints;

@@ -1,8 +1,23 @@
 import type { FastifyInstance } from 'fastify';
 import { placesApi } from '#shared/places/places-api';
+import { confirmAddress, suggestAddresses } from '../../services/places/addresses.ts';
+import { checkServiceAreaFile, isInServiceArea } from '../../services/places/service-area.ts';
+import { findTown, nearestTown } from '../../services/places/towns.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
-export function placesRoutes(app: FastifyInstance, _services: Services): void {
-  serve(app, placesApi, {} as never);
+export function placesRoutes(app: FastifyInstance, services: Services): void {
+  checkServiceAreaFile(services.settings);
+  serve(app, placesApi, {
+    suggest: ({ actor, query }) => suggestAddresses(services, actor, query.q),
+    confirm: ({ actor, body }) => confirmAddress(services, actor, body.ref),
+    town: ({ query }) => {
+      const town = findTown(query.name);
+      return { town: town ? { city: town.name, lat: town.lat, lon: town.lon } : null };
+    },
+    describe: ({ query }) => ({
+      city: nearestTown(query).name,
+      isInServiceArea: isInServiceArea(services.settings, query),
+    }),
+  });
 }

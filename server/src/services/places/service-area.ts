@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
-import type { Point } from '#shared/places/point';
+import type { Point } from '#shared/search/geometry';
 import type { Settings } from '../../shared/settings.ts';
 import { indexPolygon } from '../../utils/polygon-index.ts';
 import { generatedFile } from './generated-file.ts';

@@ -1,4 +1,4 @@
-import type { Point } from '#shared/places/point';
+import type { Point } from '#shared/search/geometry';
 
 export interface Town extends Point {
   name: string;

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Point } from '#shared/places/point';
+import type { Point } from '#shared/search/geometry';
 import { generatedFile } from './generated-file.ts';
 import { townRadiusKm, type Town } from './town.ts';
 
@@ -46,7 +46,7 @@ export function nearestTown({ lat, lon }: Point): Town {
 
 let byName: Map<string, Town[]> | undefined;
 
-function townsNamed(name: string): Town[] {
+export function townsNamed(name: string): Town[] {
   if (!byName) {
     byName = new Map();
     for (const { town, names } of allEntries()) {

@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+/** Where premises are, in a listing's own fields. */
+export const Place = z.object({
+  address: z.string(),
+  city: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  pointSource: z.enum(['address', 'town']).describe('`town` is approximate: the owner should refine it'),
+});
+export type Place = z.output<typeof Place>;
+
+export const AddressSuggestion = z.object({
+  label: z.string(),
+  detail: z.string(),
+  ref: z.string().describe('Confirm it to get a place that may be stored'),
+});
+export type AddressSuggestion = z.output<typeof AddressSuggestion>;
+
+export const AddressSuggestions = z.object({
+  source: z.enum(['mapbox', 'dadata', 'towns']),
+  items: z.array(AddressSuggestion).describe('Empty too when the provider refused or did not answer'),
+});
+export type AddressSuggestions = z.output<typeof AddressSuggestions>;

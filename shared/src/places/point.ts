@@ -1,4 +1,0 @@
-export interface Point {
-  lat: number;
-  lon: number;
-}
