@@ -1,0 +1,36 @@
+import { provideHttpClient, withInterceptors, withXhr } from '@angular/common/http';
+import {
+  inject,
+  provideAppInitializer,
+  provideBrowserGlobalErrorListeners,
+  type ApplicationConfig,
+} from '@angular/core';
+import { provideRouter, RouteReuseStrategy, withComponentInputBinding, withPreloading } from '@angular/router';
+import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { provideIonicAngular } from '@ionic/angular/provide';
+import { appRoutes } from './routes/app.routes';
+import { interceptors } from './services/api/interceptors';
+import { Connectivity } from './services/connectivity';
+import { DeviceSettings } from './services/device/device-settings';
+import { Favourites } from './services/favourites';
+import { IdlePreloading } from './services/idle-preloading';
+import { PhotoCache } from './services/photos/photo-cache';
+import { Session } from './services/session/session';
+import { OnlineStatus } from './shared/layout/online-status';
+import { FavouriteMarks } from './shared/listings/favourite-marks';
+import { PhotoSource } from './shared/photos/photo-source';
+
+export const appConfig: ApplicationConfig = {
+  providers: [
+    provideBrowserGlobalErrorListeners(),
+    provideIonicAngular({ useSetInputAPI: true, scrollAssist: false, scrollPadding: false }),
+    provideRouter(appRoutes, withComponentInputBinding(), withPreloading(IdlePreloading)),
+    // Only XMLHttpRequest reports the progress of an upload.
+    provideHttpClient(withXhr(), withInterceptors(interceptors)),
+    provideAppInitializer(() => Promise.all([inject(DeviceSettings).restore(), inject(Session).restore()])),
+    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    { provide: OnlineStatus, useExisting: Connectivity },
+    { provide: FavouriteMarks, useExisting: Favourites },
+    { provide: PhotoSource, useExisting: PhotoCache },
+  ],
+};

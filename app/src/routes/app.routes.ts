@@ -1,0 +1,42 @@
+import type { Routes } from '@angular/router';
+import { curatorsOnly, signedIn } from '../services/session/guards';
+import { Tabs } from './frame/tabs';
+
+/** Fetched ahead of use, so that the screen opens when the network has gone. */
+const preloaded = { preload: true };
+
+// prettier-ignore
+export const appRoutes: Routes = [
+  { path: '', pathMatch: 'full', redirectTo: 'search' },
+  {
+    path: '',
+    component: Tabs,
+    children: [
+      { path: 'search', loadChildren: async () => (await import('./search/search.routes')).routes },
+      { path: 'favourites', data: preloaded, loadChildren: async () => (await import('./favourites/favourites.routes')).routes },
+      { path: 'inbox', data: preloaded, loadChildren: async () => (await import('./inbox/inbox.routes')).routes },
+      { path: 'account', data: preloaded, loadChildren: async () => (await import('./account/account.routes')).routes },
+      {
+        path: 'curator',
+        canActivate: [signedIn, curatorsOnly],
+        children: [
+          { path: '', loadChildren: async () => (await import('./curator/curator.routes')).routes },
+          { path: '', loadChildren: async () => (await import('./curator-deals/curator-deals.routes')).routes },
+        ],
+      },
+    ],
+  },
+  { path: 'listings', data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
+  { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
+  { path: 'compare', loadChildren: async () => (await import('./compare/compare.routes')).routes },
+  { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },
+  { path: 'submissions', canActivate: [signedIn], data: preloaded, loadChildren: async () => (await import('./submission/submission.routes')).routes },
+  { path: 'deals', canActivate: [signedIn], loadChildren: async () => (await import('./deal/deal.routes')).routes },
+  { path: 'scenarios', canActivate: [signedIn], loadChildren: async () => (await import('./scenarios/scenarios.routes')).routes },
+  { path: 'saved-searches', canActivate: [signedIn], loadChildren: async () => (await import('./saved-searches/saved-searches.routes')).routes },
+  { path: 'import', canActivate: [signedIn], loadChildren: async () => (await import('./import/import.routes')).routes },
+  { path: 'cabinet', canActivate: [signedIn], loadChildren: async () => (await import('./cabinet/cabinet.routes')).routes },
+  { path: 'sign-in', data: preloaded, loadComponent: async () => (await import('./sign-in/sign-in-page')).SignInPage },
+  { path: 'profile-setup', loadComponent: async () => (await import('./sign-in/profile-setup-page')).ProfileSetupPage },
+  { path: '**', loadComponent: async () => (await import('./not-found/not-found-page')).NotFoundPage },
+];

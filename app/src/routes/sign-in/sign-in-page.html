@@ -1,0 +1,37 @@
+<kv-page [heading]="t().title" back="/search" width="narrow">
+  <form class="card" novalidate (submit)="submit($event)">
+    <span class="logo"></span>
+    @if (sentTo(); as email) {
+      <h2>{{ t().checkMail }}</h2>
+      <p class="muted">
+        {{ t().sentTo }} <b class="user-text">{{ email }}</b>
+      </p>
+      <kv-text-field
+        class="code"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+        [field]="form.fields.code"
+        [label]="t().code"
+        [hint]="site()?.isDemo ? t().demoHint : undefined"
+      />
+      <button type="submit" class="btn primary" [disabled]="sending.disabled()">{{ t().signIn }}</button>
+      <div class="cluster links">
+        <button type="button" class="link" [disabled]="sending.disabled()" (click)="sendCode(t().sentAgain)">
+          {{ t().sendAgain }}
+        </button>
+        <button type="button" class="link" (click)="sentTo.set(undefined)">{{ t().changeEmail }}</button>
+      </div>
+    } @else {
+      <h2>{{ t().heading }}</h2>
+      <p class="muted">{{ t().why }}</p>
+      <kv-text-field
+        type="email"
+        autocomplete="email"
+        placeholder="name@example.ru"
+        [field]="form.fields.email"
+        [label]="t().email"
+      />
+      <button type="submit" class="btn primary" [disabled]="sending.disabled()">{{ t().sendCode }}</button>
+    }
+  </form>
+</kv-page>

@@ -1,0 +1,92 @@
+import { afterRenderEffect, Component, effect, ElementRef, inject, input, signal, untracked } from '@angular/core';
+import { NavController } from '@ionic/angular/nav-controller';
+import { accountsApi } from '#shared/accounts/accounts-api';
+import { Api } from '../../services/api/api';
+import type { ApiFailure } from '../../services/api/api-failure';
+import { injectWrite } from '../../services/api/write';
+import { Session } from '../../services/session/session';
+import { SignInTrip } from '../../services/session/sign-in-trip';
+import { Site } from '../../services/site';
+import { createForm } from '../../shared/forms/form';
+import { TextField } from '../../shared/forms/text-field';
+import { injectTexts } from '../../shared/language/current-language';
+import { Page } from '../../shared/layout/page';
+import { signInTexts } from './sign-in-texts';
+
+@Component({
+  selector: 'kv-sign-in-page',
+  imports: [Page, TextField],
+  templateUrl: './sign-in-page.html',
+  styleUrl: './sign-in.scss',
+})
+export class SignInPage {
+  /** The screen to open afterwards. */
+  readonly next = input<string>();
+
+  private readonly api = inject(Api);
+  private readonly session = inject(Session);
+  private readonly trip = inject(SignInTrip);
+  private readonly nav = inject(NavController);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  protected readonly t = injectTexts(signInTexts);
+  protected readonly site = inject(Site).config;
+  protected readonly form = createForm(accountsApi.verifyCode.body, { email: '', code: '' });
+  protected readonly sending = injectWrite();
+  protected readonly sentTo = signal<string | undefined>(undefined);
+
+  constructor() {
+    afterRenderEffect(() => {
+      if (this.sentTo()) this.focusField();
+    });
+    effect(() => {
+      if (/^(\D*\d){6}\D*$/.test(this.form.fields.code.value())) untracked(() => void this.verify());
+    });
+  }
+
+  ionViewDidEnter(): void {
+    this.focusField();
+  }
+
+  protected submit(event: Event): void {
+    event.preventDefault();
+    void (this.sentTo() ? this.verify() : this.sendCode());
+  }
+
+  protected async sendCode(done?: string): Promise<void> {
+    const body = this.form.validate(accountsApi.requestCode.body);
+    if (!body) return;
+    const sent = await this.sending.run(() => this.api.call(accountsApi.requestCode, { body }), {
+      guest: true,
+      form: this.form,
+      done,
+    });
+    if (!sent) return;
+    this.form.reset({ email: body.email, code: '' });
+    this.sentTo.set(body.email);
+  }
+
+  private async verify(): Promise<void> {
+    const body = this.form.validate();
+    if (!body) return;
+    const onRefusal = ({ code, message }: ApiFailure): boolean => {
+      if (code === 'wrong_code') this.form.showProblems({ code: message });
+      return code === 'wrong_code';
+    };
+    const reply = await this.sending.run(() => this.api.call(accountsApi.verifyCode, { body }), {
+      guest: true,
+      onRefusal,
+    });
+    if (!reply) return;
+
+    const { replacedAnother } = await this.session.begin(reply.token, reply.user);
+    if (replacedAnother) location.replace(reply.isNew ? '/profile-setup' : '/account');
+    else if (reply.isNew)
+      await this.nav.navigateForward('/profile-setup', { replaceUrl: true, queryParams: { next: this.next() } });
+    else await this.trip.finish(this.next());
+  }
+
+  private focusField(): void {
+    this.host.querySelector('input')?.focus();
+  }
+}

@@ -1,0 +1,25 @@
+.card {
+  gap: 1rem;
+  padding: 1.5rem 1.25rem;
+}
+
+.logo {
+  color: var(--kv-action);
+  font-size: 2.5rem;
+}
+
+h2 {
+  margin-bottom: -0.5rem;
+  font-size: 1.375rem;
+}
+
+.code {
+  --kv-control-size: 1.5rem;
+  --kv-control-spacing: 0.3em;
+}
+
+.links {
+  justify-content: space-between;
+  gap: 1.5rem 1rem;
+  padding-top: 0.25rem;
+}

@@ -1,0 +1,51 @@
+import { HttpErrorResponse, HttpEventType, type HttpInterceptorFn } from '@angular/common/http';
+import { inject } from '@angular/core';
+import { catchError, tap, timeout } from 'rxjs';
+import { SECOND } from '#shared/time/durations';
+import { injectLanguage } from '../../shared/language/current-language';
+import { Connectivity } from '../connectivity';
+import { Session } from '../session/session';
+import { readFailure } from './api-failure';
+import { RequestHeaders } from './request-headers';
+
+const LONGEST_SILENCE = 15 * SECOND;
+
+const wordFailures: HttpInterceptorFn = (request, next) => {
+  const language = injectLanguage();
+  return next(request).pipe(
+    catchError(async (error: unknown) => {
+      throw await readFailure(error, language());
+    }),
+  );
+};
+
+const identify: HttpInterceptorFn = (request, next) => {
+  const session = inject(Session);
+  const token = session.token();
+  return next(request.clone({ setHeaders: inject(RequestHeaders).current() })).pipe(
+    tap({
+      error: (error: unknown) => {
+        if (error instanceof HttpErrorResponse && error.status === 401) session.expire(token);
+      },
+    }),
+  );
+};
+
+const watchConnection: HttpInterceptorFn = (request, next) => {
+  const connectivity = inject(Connectivity);
+  return next(request).pipe(
+    tap({
+      next: (event) => {
+        if (event.type === HttpEventType.Response) connectivity.noteAnswer();
+      },
+      error: (error: unknown) => {
+        if (!(error instanceof HttpErrorResponse) || error.status === 0 || error.status > 500) connectivity.doubt();
+      },
+    }),
+  );
+};
+
+/** Progress counts as an answer, so a slow upload or download that keeps moving is not cut off. */
+const limitSilence: HttpInterceptorFn = (request, next) => next(request).pipe(timeout({ each: LONGEST_SILENCE }));
+
+export const interceptors = [wordFailures, identify, watchConnection, limitSilence];

@@ -1,0 +1,111 @@
+import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { finalize, Subscription, type Observable } from 'rxjs';
+import { OfflineStore, type StoreEntry } from '../offline/offline-store';
+import { Session } from '../session/session';
+import { asFailure, type ApiFailure } from './api-failure';
+import { injectScreenPresence } from './screen-presence';
+
+export interface ReadOptions {
+  /** Where the last reply is kept on the device, to show before the next one comes. */
+  cache?: () => StoreEntry | null;
+  /** Leaves the old value on screen while a changed request is under way. */
+  keepPrevious?: boolean;
+  /** False stops the rereads on returning to the screen, resuming the app and reconnecting. */
+  rereads?: boolean;
+}
+
+export interface Read<T> {
+  readonly value: Signal<T | undefined>;
+  readonly loading: Signal<boolean>;
+  readonly failure: Signal<ApiFailure | undefined>;
+  /** When the value was stored, while it comes from the device and not from the server. */
+  readonly savedAt: Signal<string | undefined>;
+  readonly reload: () => Promise<void>;
+  readonly set: (value: T) => void;
+}
+
+/** Keeps the reply to a request, and asks again when the request's signals or the user change. The latest reply wins. */
+export function injectRead<T>(request: () => Observable<T> | null, options: ReadOptions = {}): Read<T> {
+  const session = inject(Session);
+  const store = inject(OfflineStore);
+  const screen = injectScreenPresence();
+
+  const source = computed(request);
+  const value = signal<T | undefined>(undefined);
+  const loading = signal(true);
+  const failure = signal<ApiFailure | undefined>(undefined);
+  const savedAt = signal<string | undefined>(undefined);
+  let running = Subscription.EMPTY;
+  let isAnswered = false;
+
+  function set(reply: T): void {
+    isAnswered = true;
+    value.set(reply);
+    failure.set(undefined);
+    savedAt.set(undefined);
+    const entry = untracked(() => options.cache?.());
+    if (entry) void store.write(entry, reply);
+  }
+
+  function fail(cause: ApiFailure): void {
+    failure.set(cause);
+    const isWithdrawn = [401, 403, 404].includes(cause.status);
+    if (isWithdrawn || (!isAnswered && savedAt() === undefined)) value.set(undefined);
+    if (isWithdrawn) {
+      isAnswered = true;
+      const entry = options.cache?.();
+      if (entry) void store.remove(entry);
+    }
+    if (cause.status === 401 && screen.isShown()) void session.requireUser();
+  }
+
+  function reload(): Promise<void> {
+    return new Promise((resolve) => {
+      running.unsubscribe();
+      const reply = untracked(source);
+      loading.set(reply !== null);
+      failure.set(undefined);
+      if (!reply) return resolve();
+      const finish = (): void => {
+        loading.set(false);
+        resolve();
+      };
+      running = untracked(() =>
+        reply.pipe(finalize(finish)).subscribe({ next: set, error: (error: unknown) => fail(asFailure(error)) }),
+      );
+    });
+  }
+
+  async function showStored(isCurrent: () => boolean): Promise<void> {
+    const entry = source() && options.cache?.();
+    const stored = entry && (await store.read<T>(entry));
+    if (!stored || !isCurrent() || isAnswered) return;
+    value.set(stored.value);
+    savedAt.set(stored.savedAt);
+  }
+
+  let lastSource: Observable<T> | null = null;
+  effect((onCleanup) => {
+    // What was shown stays while the user signs in, so that a form built on it is not lost.
+    const isNewRequest = source() !== lastSource;
+    lastSource = source();
+    session.userId();
+    let isCurrent = true;
+    onCleanup(() => (isCurrent = false));
+    untracked(() => {
+      if (isNewRequest) {
+        isAnswered = false;
+        savedAt.set(undefined);
+        if (!options.keepPrevious || !source()) value.set(undefined);
+        void showStored(() => isCurrent);
+      }
+      if (isNewRequest || session.userId()) void reload();
+    });
+  });
+
+  if (options.rereads !== false) screen.revisited.pipe(takeUntilDestroyed()).subscribe(() => void reload());
+  inject(DestroyRef).onDestroy(() => running.unsubscribe());
+
+  return { value, loading, failure, savedAt, reload, set };
+}

@@ -1,0 +1,48 @@
+import { inject, Injectable } from '@angular/core';
+import { ToastController } from '@ionic/angular/toast-controller';
+import { closeOutline } from 'ionicons/icons';
+import { SECOND } from '#shared/time/durations';
+import { commonTexts } from '../../shared/language/common-texts';
+import { injectTexts } from '../../shared/language/current-language';
+
+const ACCEPTED = 'accepted';
+const READING_TIME_PER_CHARACTER = 60;
+
+/** Short messages, one at a time. */
+@Injectable({ providedIn: 'root' })
+export class Toasts {
+  private readonly controller = inject(ToastController);
+  private readonly t = injectTexts(commonTexts);
+  private shown?: { toast: Promise<HTMLIonToastElement>; topic: unknown };
+
+  show(message: string): void {
+    void this.present({ message, duration: 3 * SECOND + message.length * READING_TIME_PER_CHARACTER });
+  }
+
+  /** Stays until it is answered, replaced, or withdrawn by its `topic`. */
+  async offer(message: string, action: string, topic?: unknown): Promise<boolean> {
+    const close = { icon: closeOutline, role: 'cancel', htmlAttributes: { 'aria-label': this.t().close } };
+    const toast = await this.present({ message, buttons: [{ text: action, role: ACCEPTED }, close] }, topic);
+    return (await toast.onWillDismiss()).role === ACCEPTED;
+  }
+
+  withdrawOffer(topic: unknown): void {
+    if (this.shown?.topic === topic) this.dismiss();
+  }
+
+  private dismiss(): void {
+    void this.shown?.toast.then((toast) => toast.dismiss());
+    this.shown = undefined;
+  }
+
+  private present(options: Parameters<ToastController['create']>[0], topic?: unknown): Promise<HTMLIonToastElement> {
+    this.dismiss();
+    // At the top, a toast covers neither the bottom bar's buttons nor a field above the keyboard.
+    const toast = this.controller.create({ position: 'top', swipeGesture: 'vertical', ...options }).then((created) => {
+      void created.present();
+      return created;
+    });
+    this.shown = { toast, topic };
+    return toast;
+  }
+}

@@ -1,0 +1,71 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import type { User } from '#shared/accounts/user';
+import { Settings } from '../device/settings';
+import { OfflineStore } from '../offline/offline-store';
+import { SignInTrip } from './sign-in-trip';
+
+const KEY = 'session';
+
+/** The user outlives an expired token, so that their drafts are kept for them and from anybody else. */
+interface Stored {
+  token: string | null;
+  user: User;
+}
+
+@Injectable({ providedIn: 'root' })
+export class Session {
+  private readonly settings = inject(Settings);
+  private readonly store = inject(OfflineStore);
+  private readonly trip = inject(SignInTrip);
+  private readonly stored = signal<Stored | undefined>(undefined);
+
+  readonly token = computed(() => this.stored()?.token ?? null);
+  readonly user = computed(() => (this.token() ? (this.stored()?.user ?? null) : null));
+  readonly userId = computed(() => this.user()?.id ?? null);
+  readonly isCurator = computed(() => this.user()?.role === 'curator');
+  /** Signed in, with Profile setup done. */
+  readonly isReady = computed(() => !!this.user()?.consentAt);
+
+  async restore(): Promise<void> {
+    this.stored.set(await this.settings.read<Stored>(KEY));
+  }
+
+  /** Says whether somebody else was using this device, whose screens may still be open. */
+  async begin(token: string, user: User): Promise<{ replacedAnother: boolean }> {
+    const previous = this.stored()?.user;
+    const replacedAnother = !!previous && previous.id !== user.id;
+    if (replacedAnother) await this.store.clearPrivate();
+    await this.keep({ token, user });
+    return { replacedAnother };
+  }
+
+  setUser(user: User): void {
+    if (user.id === this.userId()) void this.keep({ token: this.token(), user });
+  }
+
+  /** Takes the token that was refused, since a late 401 must not end a newer sign-in. */
+  expire(token: string | null): void {
+    const stored = this.stored();
+    if (token && stored?.token === token) void this.keep({ ...stored, token: null });
+  }
+
+  async erase(): Promise<void> {
+    await this.settings.remove(KEY);
+    await this.store.clearPrivate();
+  }
+
+  /** Goes through Sign-in and Profile setup if they are due, and comes back. False when the user gave up. */
+  async requireUser(): Promise<boolean> {
+    if (!this.isReady()) await this.trip.make(this.dueScreen());
+    return this.isReady();
+  }
+
+  dueScreen(): string {
+    return this.user() ? '/profile-setup' : '/sign-in';
+  }
+
+  private keep(stored: Stored): Promise<void> {
+    this.stored.set(stored);
+    return this.settings.write(KEY, stored);
+  }
+}

@@ -1,0 +1,26 @@
+<div class="header">
+  <div class="title-row column" [class.bare]="hideHeading() && !back()">
+    @if (back(); as fallback) {
+      <button type="button" class="icon-btn back" [attr.aria-label]="t().back" (click)="goBack(fallback)">
+        <ion-icon aria-hidden="true" [icon]="backIcon" />
+      </button>
+    }
+    <h1 [class.visually-hidden]="hideHeading()">{{ heading() }}</h1>
+    <div class="actions"><ng-content select="[slot=actions]" /></div>
+  </div>
+  <div class="below-title column"><ng-content select="[slot=header]" /></div>
+</div>
+<kv-offline-banner [savedAt]="savedAt()" />
+
+<ion-content [scrollY]="!fill()">
+  <div [class]="fill() ? 'fill' : 'body column'"><ng-content /></div>
+</ion-content>
+@if (refresh(); as refresh) {
+  @defer (on idle) {
+    <kv-pull-to-refresh [refresh]="refresh" />
+  }
+}
+
+<div class="bar">
+  <div class="bar-row column"><ng-content select="[slot=bar]" /></div>
+</div>

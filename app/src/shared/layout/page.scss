@@ -1,0 +1,120 @@
+:host {
+  --column: 46rem;
+  background: var(--kv-ground);
+}
+:host([data-width='narrow']) {
+  --column: 28rem;
+}
+:host([data-width='wide']) {
+  --column: 72rem;
+}
+:host([data-width='full']) {
+  --column: 100%;
+}
+
+.column {
+  width: 100%;
+  max-width: var(--column);
+  margin-inline: auto;
+  padding-inline: max(var(--kv-gutter), var(--ion-safe-area-left), var(--ion-safe-area-right));
+}
+
+.header {
+  z-index: 2;
+  padding-top: var(--ion-safe-area-top);
+  background: var(--kv-surface);
+}
+
+.title-row {
+  display: flex;
+  align-items: center;
+  min-height: 3.5rem;
+
+  &.bare {
+    min-height: 0.75rem;
+  }
+}
+
+h1 {
+  overflow: hidden;
+  padding-inline: 0.25rem;
+  font-size: 1.25rem;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.back {
+  margin-inline: -0.625rem -0.25rem;
+}
+
+.actions {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 0.25rem;
+  margin-left: auto;
+}
+
+.below-title {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.5rem;
+  padding-bottom: 0.625rem;
+
+  &:empty {
+    display: none;
+  }
+}
+
+.body {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.75rem;
+  padding-block: 0.75rem calc(1.5rem + var(--ion-safe-area-bottom));
+}
+
+.fill {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+}
+
+.bar-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem;
+  padding-block: 0.75rem calc(0.75rem + var(--kv-bottom-inset));
+
+  &:empty {
+    display: none;
+  }
+}
+
+.bar {
+  z-index: 2;
+  background: var(--kv-surface);
+  box-shadow: 0 -1px var(--kv-line);
+}
+
+@media (min-width: 992px) {
+  :host(:not([data-width='full'])) {
+    .header {
+      padding-top: 0.75rem;
+      background: none;
+    }
+
+    h1 {
+      font-size: 1.5rem;
+    }
+
+    .body {
+      padding-top: 0.25rem;
+    }
+  }
+
+  .header {
+    padding-top: 0;
+  }
+}

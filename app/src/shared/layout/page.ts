@@ -1,0 +1,59 @@
+import { booleanAttribute, Component, effect, ElementRef, inject, input, viewChild } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Router } from '@angular/router';
+import { chevronBack } from 'ionicons/icons';
+import { commonTexts } from '../language/common-texts';
+import { injectTexts } from '../language/current-language';
+import { OfflineBanner } from './offline-banner';
+import { PullToRefresh } from './pull-to-refresh';
+
+/** The frame of every screen: header, Offline banner, content and bottom bar. */
+@Component({
+  selector: 'kv-page',
+  imports: [IonContent, IonIcon, OfflineBanner, PullToRefresh],
+  templateUrl: './page.html',
+  styleUrl: './page.scss',
+  host: { class: 'ion-page', '[attr.data-width]': 'width()', '(document:ionViewDidEnter)': 'nameDocument()' },
+})
+export class Page {
+  readonly heading = input.required<string>();
+  /** Shows the back button, which leads here when the screen was opened by a link. */
+  readonly back = input<string>();
+  readonly width = input<'narrow' | 'column' | 'wide' | 'full'>('column');
+  /** Turns on pull to refresh. */
+  readonly refresh = input<() => Promise<unknown>>();
+  /** The age of what is shown, for the Offline banner. */
+  readonly savedAt = input<string>();
+  /** The screen lays out and scrolls the content area itself. */
+  readonly fill = input(false, { transform: booleanAttribute });
+  readonly hideHeading = input(false, { transform: booleanAttribute });
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly nav = inject(NavController);
+  private readonly router = inject(Router);
+  private readonly content = viewChild.required(IonContent);
+  private readonly wasOpenedFromApp = !!this.router.lastSuccessfulNavigation()?.previousNavigation;
+
+  protected readonly t = injectTexts(commonTexts);
+  protected readonly backIcon = chevronBack;
+
+  constructor() {
+    effect(() => this.nameDocument());
+  }
+
+  scrollToBottom(): void {
+    void this.content().scrollToBottom();
+  }
+
+  protected goBack(fallback: string): void {
+    if (this.wasOpenedFromApp) this.nav.back();
+    else void this.nav.navigateBack(fallback, { replaceUrl: true });
+  }
+
+  protected nameDocument(): void {
+    const title = `${this.heading()} · ${this.t().appName}`;
+    if (!this.host.closest('.ion-page-hidden')) document.title = title;
+  }
+}

@@ -1,0 +1,73 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { ModalController } from '@ionic/angular/modal-controller';
+import * as z from 'zod';
+import { text } from '#shared/validation/fields';
+import { createForm } from '../forms/form';
+import { TextField } from '../forms/text-field';
+import { commonTexts } from '../language/common-texts';
+import { injectTexts } from '../language/current-language';
+import { SheetFrame } from './sheet-frame';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The label of the button that goes ahead. */
+  confirm: string;
+  danger?: boolean;
+}
+
+export interface ReasonQuestion extends Question {
+  label: string;
+  minLength?: number;
+  maxLength?: number;
+}
+
+/** Asks whether to go ahead, and for a reason if the question has a field. It closes with that reason. */
+@Component({
+  selector: 'kv-question-sheet',
+  imports: [SheetFrame, TextField],
+  template: `
+    <kv-sheet-frame [heading]="question().title" (closed)="close()">
+      @if (question().message; as message) {
+        <p class="user-text">{{ message }}</p>
+      }
+      @if (reason(); as reason) {
+        <kv-text-field [field]="form().fields.reason" [label]="reason.label" [rows]="3" />
+      }
+      <button slot="bar" type="button" class="btn soft" (click)="close()">{{ t().cancel }}</button>
+      <button
+        slot="bar"
+        type="button"
+        class="btn"
+        [class]="question().danger ? 'danger' : 'primary'"
+        (click)="goAhead()"
+      >
+        {{ question().confirm }}
+      </button>
+    </kv-sheet-frame>
+  `,
+})
+export class QuestionSheet {
+  readonly question = input.required<Question | ReasonQuestion>();
+
+  private readonly modals = inject(ModalController);
+
+  protected readonly t = injectTexts(commonTexts);
+  protected readonly reason = computed(() => {
+    const question = this.question();
+    return 'label' in question ? question : undefined;
+  });
+  protected readonly form = computed(() => {
+    const { minLength = 1, maxLength = 2000 } = this.reason() ?? { minLength: 0 };
+    return createForm(z.object({ reason: text(maxLength).min(minLength) }), { reason: '' });
+  });
+
+  protected goAhead(): void {
+    const answer = this.form().validate();
+    if (answer) this.close(answer.reason);
+  }
+
+  protected close(reason?: string): void {
+    void this.modals.dismiss(reason);
+  }
+}

@@ -1,0 +1,24 @@
+import { Component, input, model } from '@angular/core';
+import { IonModal } from '@ionic/angular/ion-modal';
+import { SheetFrame } from './sheet-frame';
+
+/** A bottom sheet on a phone, and a dialog on a wide screen. */
+@Component({
+  selector: 'kv-sheet',
+  imports: [IonModal, SheetFrame],
+  styles: ':host { display: contents; }',
+  template: `
+    <ion-modal class="sheet" [isOpen]="open()" [attr.aria-label]="heading()" (didDismiss)="open.set(false)">
+      <ng-template>
+        <kv-sheet-frame [heading]="heading()" (closed)="open.set(false)">
+          <ng-content />
+          <ng-content select="[slot=bar]" ngProjectAs="[slot=bar]" />
+        </kv-sheet-frame>
+      </ng-template>
+    </ion-modal>
+  `,
+})
+export class Sheet {
+  readonly open = model.required<boolean>();
+  readonly heading = input.required<string>();
+}

@@ -1,0 +1,104 @@
+.card {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 0.625rem;
+  padding: 1rem;
+  border-radius: var(--kv-radius);
+  background: var(--kv-surface);
+  color: var(--kv-ink);
+  text-decoration: none;
+
+  &.accent {
+    box-shadow: inset 0 0 0 2px var(--kv-action);
+  }
+
+  &.flush {
+    gap: 0;
+    overflow: hidden;
+    padding: 0;
+  }
+
+  > .chip {
+    justify-self: start;
+  }
+}
+
+.row {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0.25rem 1rem;
+
+  > :last-child:not(:first-child) {
+    text-align: right;
+  }
+}
+
+.list-row {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  width: 100%;
+  min-height: 3.25rem;
+  padding: 0.625rem 1rem;
+  color: inherit;
+  text-align: left;
+  text-decoration: none;
+  outline-offset: -2px;
+
+  > ion-icon {
+    color: var(--kv-muted);
+    font-size: 1.25rem;
+  }
+
+  &.selected {
+    background: var(--kv-action-soft);
+  }
+}
+
+.card.flush > * + *:is(.list-row, li),
+.card.flush > * + * > .list-row:only-child:not(li > *) {
+  border-top: 1px solid var(--kv-line);
+}
+
+.chip {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 0.25rem;
+  max-width: 100%;
+  padding: 0.1875rem 0.5rem;
+  border-radius: 0.5rem;
+  background: var(--kv-field);
+  color: var(--kv-muted);
+  font-size: 0.75rem;
+  font-weight: 600;
+
+  ion-icon {
+    --ionicon-stroke-width: 56px;
+  }
+}
+
+@each $tone in done, waiting, danger, action {
+  .card.#{$tone} {
+    background: var(--kv-#{$tone}-soft);
+  }
+
+  .chip.#{$tone} {
+    background: var(--kv-#{$tone}-soft);
+    color: var(--kv-#{$tone});
+  }
+}
+
+.count {
+  min-width: 18px;
+  padding: 0 5px;
+  border-radius: 9px;
+  background: var(--kv-action-fill);
+  color: var(--kv-on-action);
+  font-size: 11px;
+  font-weight: 600;
+  line-height: 18px;
+  text-align: center;
+}

@@ -1,0 +1,10 @@
+@use '@ionic/angular/css/core.css';
+@use '@ionic/angular/css/structure.css';
+@use 'fonts';
+@use 'tokens';
+@use 'base';
+@use 'layout';
+@use 'cards';
+@use 'buttons';
+@use 'fields';
+@use 'overlays';
