@@ -1,4 +1,4 @@
-import { fromKysely, PgBoss, type ConstructorOptions, type Queue, type SendOptions } from 'pg-boss';
+import { fromKysely, PgBoss, type ConstructorOptions, type JobInsert, type Queue, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
 
@@ -46,6 +46,15 @@ export class Jobs {
   /** Enqueues in the caller's transaction, so the job exists exactly when its cause does. */
   async send<Data extends object>(tx: Database, job: Job<Data>, data: Data, options: SendOptions = {}): Promise<void> {
     await this.boss.send(job.name, data, { ...options, db: fromKysely(tx) });
+  }
+
+  /** As `send`, in one statement however many there are. */
+  async sendMany<Data extends object>(
+    tx: Database,
+    job: Job<Data>,
+    jobs: (JobInsert<Data> & { data: Data })[],
+  ): Promise<void> {
+    if (jobs.length > 0) await this.boss.insert(job.name, jobs, { db: fromKysely(tx) });
   }
 
   async work(workers: readonly Worker[]): Promise<void> {

@@ -1,5 +1,7 @@
+import { copyDatabaseTask } from '../backup.ts';
 import { curatorTasks } from '../curator.ts';
+import { checkDatabaseTask } from '../doctor.ts';
 import type { Task } from './task.ts';
 
 /** What commands may ask a running server to do. */
-export const ALL_TASKS: readonly Task[] = [...curatorTasks];
+export const ALL_TASKS: readonly Task[] = [...curatorTasks, copyDatabaseTask, checkDatabaseTask];

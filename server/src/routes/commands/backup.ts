@@ -1,0 +1,65 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import { Command } from 'commander';
+import type { Contents } from '../../services/backup/manifest.ts';
+import { restore } from '../../services/backup/restore.ts';
+import { writeBackup, type BackupReport } from '../../services/backup/write-backup.ts';
+import { openFileStore } from '../../services/storage/open-file-store.ts';
+import { databaseFolder } from '../../shared/data-folder.ts';
+import { connect } from '../../shared/database/connect.ts';
+import { openLog } from '../../shared/log.ts';
+import type { Settings } from '../../shared/settings.ts';
+import { copyLiveFolder } from '../../utils/copy-live-folder.ts';
+import { commandSettings } from './command-settings.ts';
+import { askServer } from './tasks/run-task.ts';
+import { controlFolder } from './tasks/socket-path.ts';
+import { task } from './tasks/task.ts';
+
+/** The embedded database has one session, which a backup would hold for long. So the command reads a copy of it. */
+export const copyDatabaseTask = task('copy-database', async ({ settings }, _input: null): Promise<string> => {
+  const DATA_DIR = await mkdtemp(join(controlFolder(settings.DATA_DIR), 'copy-'));
+  await copyLiveFolder(databaseFolder(settings), databaseFolder({ ...settings, DATA_DIR })).catch(
+    async (error: unknown) => {
+      await rm(DATA_DIR, { recursive: true, force: true });
+      throw error;
+    },
+  );
+  return DATA_DIR;
+});
+
+async function backUp(settings: Settings, path: string): Promise<BackupReport> {
+  await using held = new AsyncDisposableStack();
+  const copy = (await askServer(settings, copyDatabaseTask, null))?.result;
+  if (copy) held.defer(() => rm(copy, { recursive: true, force: true }));
+  const connection = await connect({ ...settings, DATA_DIR: copy ?? settings.DATA_DIR }, openLog('error'));
+  held.defer(() => connection.close());
+  return await writeBackup({ db: connection.db, store: await openFileStore(settings), isDemo: settings.isDemo }, path);
+}
+
+const describe = ({ rows, jobs, files }: Contents): string => `${rows} rows, ${jobs} pending jobs and ${files} files`;
+
+export const backupCommand = new Command('backup')
+  .description('copy the data and files into one file; the server may be running')
+  .argument('<file>', 'a new file, such as kvadrat-2027-01-31.tar.gz')
+  .action(async (file: string) => {
+    const settings = commandSettings();
+    if (existsSync(file)) throw new Error(`${file} exists, and a backup is never overwritten`);
+    if (!existsSync(dirname(resolve(file)))) throw new Error(`there is no folder ${dirname(file)}`);
+    if (!settings.DATABASE_URL && !existsSync(databaseFolder(settings))) {
+      throw new Error(`there is nothing to back up in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL`);
+    }
+    const { missing, ...contents } = await backUp(settings, file);
+    console.log(`Saved ${describe(contents)} in ${file}`);
+    if (missing.length > 0) {
+      const advice = 'Unless they were deleted during the backup, check S3_URL and DATA_DIR';
+      throw new Error(`${missing.length} files are not in the store, such as ${missing[0] ?? ''}. ${advice}`);
+    }
+  });
+
+export const restoreCommand = new Command('restore')
+  .description('fill an empty installation from a backup')
+  .argument('<file>', 'made by `kvadrat backup`')
+  .action(async (file: string) => {
+    console.log(`Restored ${describe(await restore(commandSettings(), file))}`);
+  });
