@@ -1,8 +1,21 @@
 import type { FastifyInstance } from 'fastify';
+import { found } from '#shared/http/refusal';
 import { searchApi } from '#shared/search/search-api';
+import { publishedCards } from '../../services/listings/cards.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
-export function searchRoutes(app: FastifyInstance, _services: Services): void {
-  serve(app, searchApi, {} as never);
+/** These replies are built field by field, and passing them through their schemas would cost as much as the search. */
+function written(reply: object): Buffer {
+  return Buffer.from(JSON.stringify(reply));
+}
+
+export function searchRoutes(app: FastifyInstance, { search, db }: Services): void {
+  serve(app, searchApi, {
+    list: async ({ query }) => written(await search.list(query)),
+    facets: async ({ query }) => written(await search.facets(query)),
+    map: async ({ query }) => written(await search.map(query)),
+    suggestions: async ({ query }) => ({ items: await search.suggestions(query) }),
+    card: async ({ params: { id } }) => found((await publishedCards(db, [id])).get(id)),
+  });
 }

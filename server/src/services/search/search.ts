@@ -1,12 +1,82 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { MapQuery, SearchQuery, SuggestionQuery } from '#shared/search/search-api';
+import type { SearchFilter } from '#shared/search/search-filter';
+import type { Facets, MapView, SearchPage, SearchSuggestion } from '#shared/search/search-results';
+import type { SimilarListings } from '#shared/search/similar-listings';
+import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
+import { criteriaOf } from './criteria.ts';
+import { readSearchPage } from './list-page.ts';
+import { LiveCatalogue } from './live-catalogue.ts';
+import { scanFacets } from './scans/facet-scan.ts';
+import { scanMap } from './scans/map-scan.ts';
+import { bestRelaxation } from './scans/relaxation.ts';
+import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 
-/** The published listings as this process holds them for searching. */
+const TIDY_EVERY = 5 * SECOND;
+const PAGE_ATTEMPTS = 3;
+
+/** Search over the published listings. Every answer reflects all that was committed before it was asked for. */
 export class Search {
-  readonly core: Core;
+  readonly #core: Pick<Core, 'db' | 'clock' | 'log'>;
+  readonly #live: LiveCatalogue;
+  readonly #closing = new AbortController();
+  #tidying: Promise<void> | undefined;
 
-  constructor(core: Core) {
-    this.core = core;
+  constructor(core: Pick<Core, 'db' | 'clock' | 'log'>) {
+    this.#core = core;
+    this.#live = new LiveCatalogue(core.db);
   }
 
-  async close(): Promise<void> {}
+  /** Loads now what the first search would, and keeps it in good order from here on. */
+  async start(): Promise<void> {
+    await this.#live.current();
+    this.#tidying ??= this.#keepTidy();
+  }
+
+  async list(query: SearchQuery): Promise<SearchPage> {
+    const { db, clock } = this.#core;
+    for (let attempt = 1; ; attempt++) {
+      const { shards } = await this.#live.current();
+      const { page, isWhole } = await readSearchPage(db, shards, query, clock.now());
+      if (isWhole || attempt === PAGE_ATTEMPTS) return page;
+    }
+  }
+
+  async facets(filter: SearchFilter): Promise<Facets> {
+    const { shards } = await this.#live.current();
+    const now = this.#core.clock.now();
+    const facets = scanFacets(shards, filter, now);
+    return facets.total > 0 ? facets : { ...facets, relaxation: bestRelaxation(shards, filter, now) };
+  }
+
+  async map(query: MapQuery): Promise<MapView> {
+    const { shards } = await this.#live.current();
+    return scanMap(shards, criteriaOf(query, this.#core.clock.now()), query.zoom);
+  }
+
+  async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {
+    return (await this.#live.current()).gazetteer.suggest(query);
+  }
+
+  /** Not for use inside a transaction. */
+  async similar(premises: Premises): Promise<SimilarListings | null> {
+    const { shards } = await this.#live.current();
+    return scanSimilar(shards, premises, this.#core.clock.now());
+  }
+
+  async close(): Promise<void> {
+    this.#closing.abort();
+    await this.#tidying;
+  }
+
+  async #keepTidy(): Promise<void> {
+    const { signal } = this.#closing;
+    while (await sleep(TIDY_EVERY, true, { signal }).catch(() => false)) {
+      await this.#live
+        .current()
+        .then(() => this.#live.tidy())
+        .catch((err: unknown) => this.#core.log.error({ err }, 'search was not tidied'));
+    }
+  }
 }

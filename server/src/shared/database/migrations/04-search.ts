@@ -1,1 +1,49 @@
-export const search: string[] = [];
+/** With popularity, the columns that `services/search/entry.ts` reads. */
+const SEARCHED = `status type deal_kind title description address city metro_station metro_minutes lat lon area_m2 price
+  price_per_m2 all_in_price power_kw ceiling_m yield_pct tenant_rent published_at separate_entrance shop_windows
+  water_and_drain extraction loading_gate parking`.split(/\s+/);
+
+const searched = (row: string): string => `(${SEARCHED.map((column) => `${row}.${column}`).join(', ')})`;
+
+function logChanges(name: string, event: string, condition: string): string {
+  return `create constraint trigger ${name} after ${event} on listings deferrable initially deferred
+    for each row when (${condition}) execute function log_search_change()`;
+}
+
+export const search = [
+  `create table search_clock (
+    is_only boolean primary key default true check (is_only),
+    epoch uuid not null default gen_random_uuid(),
+    version bigint not null default 0
+  )`,
+  `insert into search_clock default values`,
+  `create table search_changes (listing_id uuid primary key, version bigint not null, facts_version bigint not null)`,
+  `create index on search_changes (version, listing_id)`,
+  `create table search_shards (
+    number int primary key,
+    format text not null,
+    epoch uuid not null,
+    version bigint not null,
+    data bytea not null
+  )`,
+  `alter table search_shards alter data set storage external`,
+  // Deferred to the commit, so the clock is the last lock that a transaction takes, and versions follow commits.
+  `create function log_search_change() returns trigger language plpgsql as $$
+  declare
+    tick bigint := nullif(current_setting('kvadrat.search_version', true), '');
+    is_of_facts boolean := tg_op <> 'UPDATE' or ${searched('old')} is distinct from ${searched('new')};
+  begin
+    if not is_of_facts and old.popularity = new.popularity then return null; end if;
+    if tick is null then
+      update search_clock set version = version + 1 returning version into tick;
+      perform set_config('kvadrat.search_version', tick::text, true);
+    end if;
+    insert into search_changes as logged values (coalesce(new.id, old.id), tick, case when is_of_facts then tick else 0 end)
+    on conflict (listing_id) do update
+      set version = tick, facts_version = greatest(logged.facts_version, excluded.facts_version);
+    return null;
+  end $$`,
+  logChanges('search_insert', 'insert', `new.status = 'published'`),
+  logChanges('search_update', 'update', `'published' in (old.status, new.status)`),
+  logChanges('search_delete', 'delete', `old.status = 'published'`),
+];

@@ -1,1 +1,10 @@
-export interface SearchTables {}
+import type { Generated } from 'kysely';
+
+export interface SearchTables {
+  /** One row. The version rises with each commit that changes a published listing; a new epoch starts search afresh. */
+  searchClock: { epoch: Generated<string>; version: Generated<number> };
+  /** Each listing's last change, and its last change of more than popularity. One row a listing, so it needs no pruning. */
+  searchChanges: { listingId: string; version: number; factsVersion: number };
+  /** A cache, from which a process starts without reading every listing. */
+  searchShards: { number: number; format: string; epoch: string; version: number; data: Uint8Array };
+}

@@ -1,0 +1,99 @@
+import { countBits } from '../../utils/bits.ts';
+import type { Entry } from './entry.ts';
+import { Gazetteer, labelOf } from './gazetteer.ts';
+import { emptyShard, packShard } from './shards/packing.ts';
+import { Shard, type ShardData } from './shards/shard.ts';
+
+/** A listing's shard is the first digit of its id. Packing or loading one then takes little time and memory. */
+export const SHARD_NUMBERS = Array.from({ length: 16 }, (_, number) => number);
+
+/** A shard as another process can take it in: its places are numbered by its own list of labels. */
+export interface PortableShard extends ShardData {
+  labels: string[];
+}
+
+/** A change of popularity leaves nothing behind and is quick to replay. */
+const POPULARITY_WEAR = 1 / 16;
+
+function roomFor(size: number): number {
+  return 64 + Math.ceil(size / 32);
+}
+
+function shardNumberOf(id: string): number {
+  return Number.parseInt(id.charAt(0), 16);
+}
+
+/** All the published listings, in memory. */
+export class Catalogue {
+  readonly shards = SHARD_NUMBERS.map(() => emptyShard(32));
+  readonly gazetteer = new Gazetteer();
+  /** How much each shard has changed since it was loaded or exported. */
+  readonly #wear = SHARD_NUMBERS.map(() => 0);
+
+  put(entry: Entry): void {
+    this.remove(entry.id);
+    const number = shardNumberOf(entry.id);
+    const { size, capacity } = this.#shard(number);
+    if (size === capacity) this.makeRoom(number, size / 4);
+    const shard = this.#shard(number);
+    const places = entry.places.map((place) => this.gazetteer.numberOf(labelOf(place)));
+    this.gazetteer.count(shard, shard.add(entry, places), 1);
+    this.#addWear(number, 1);
+  }
+
+  remove(id: string): void {
+    this.#change(id, 1 / 2, (shard, slot) => {
+      this.gazetteer.count(shard, slot, -1);
+      shard.remove(slot);
+    });
+  }
+
+  setPopularity(id: string, popularity: number): void {
+    this.#change(id, POPULARITY_WEAR, (shard, slot) => shard.columns.popularity.set(slot, popularity));
+  }
+
+  makeRoom(number: number, listings: number): void {
+    this.shards[number] = new Shard(packShard(this.#shard(number), roomFor(0) + listings));
+  }
+
+  /** A shard that has used half of the room that packing leaves. */
+  wornShard(): number | undefined {
+    return SHARD_NUMBERS.find((number) => (this.#wear[number] ?? 0) > roomFor(this.#shard(number).size) / 2);
+  }
+
+  /** Packs a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */
+  export(number: number): PortableShard {
+    const old = this.#shard(number);
+    const data = packShard(old, roomFor(countBits(old.alive)));
+    this.shards[number] = new Shard(data);
+    this.#wear[number] = 0;
+    const used = [...new Set([0, ...new Set(data.places)])];
+    const own = new Map(used.map((place, index) => [place, index]));
+    const labels = used.slice(1).map((place) => this.gazetteer.labelAt(place));
+    return { ...data, places: data.places.map((place) => own.get(place) ?? 0), labels };
+  }
+
+  /** Takes in a shard where there was none. */
+  import(number: number, { labels, ...data }: PortableShard): void {
+    const numbers = [0, ...labels.map((label) => this.gazetteer.numberOf(label))];
+    const shard = new Shard({ ...data, places: data.places.map((place) => numbers[place] ?? 0) });
+    for (let slot = 0; slot < shard.size; slot++) this.gazetteer.count(shard, slot, 1);
+    this.shards[number] = shard;
+  }
+
+  #shard(number: number): Shard {
+    return this.shards[number] as Shard;
+  }
+
+  #change(id: string, wear: number, change: (shard: Shard, slot: number) => void): void {
+    const number = shardNumberOf(id);
+    const slot = this.#shard(number).slotOf(id);
+    if (slot === undefined) return;
+    change(this.#shard(number), slot);
+    this.#addWear(number, wear);
+  }
+
+  #addWear(number: number, wear: number): void {
+    this.#wear[number] = (this.#wear[number] ?? 0) + wear;
+  }
+}

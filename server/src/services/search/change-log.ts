@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import type { Database } from '../../shared/database/database.ts';
+import type { Catalogue } from './catalogue.ts';
+import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
+
+export interface ClockReading {
+  epoch: string;
+  version: number;
+}
+
+const BATCH = 500;
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+export function readClock(db: Database): Promise<ClockReading> {
+  return db.selectFrom('searchClock').select(['epoch', 'version']).executeTakeFirstOrThrow();
+}
+
+/** Has every process rebuild its search from the listings. For writes that went past the triggers, as a restore's may. */
+export async function restartSearch(tx: Database): Promise<void> {
+  await tx.deleteFrom('searchShards').execute();
+  await sql`insert into search_clock default values on conflict (is_only) do update set epoch = excluded.epoch`.execute(
+    tx,
+  );
+}
+
+interface Change {
+  listingId: string;
+  version: number;
+  factsVersion: number;
+  popularity: number | null;
+  /** Only when the listing is published and more than its popularity has changed. */
+  facts: EntryRow | null;
+}
+
+const FACTS = sql.join(ENTRY_COLUMNS.map((column) => sql`${sql.lit(column)}, ${sql.ref(column)}`));
+
+/** Applies every change after a version, and gives the version reached. Applying one twice does no harm. */
+export async function replayChanges(db: Database, catalogue: Catalogue, since: number): Promise<number> {
+  for (let last = { version: since, listingId: LAST_ID }; ;) {
+    const { rows } = await sql<Change>`
+      select listing_id, version, facts_version, popularity,
+        case when id is not null and facts_version > ${since} then json_build_object(${FACTS}) end as facts
+      from (
+        select * from search_changes where (version, listing_id) > (${last.version}, ${last.listingId})
+        order by version, listing_id limit ${BATCH}
+      ) changes left join listings on id = listing_id and status = 'published'
+      order by version, listing_id`.execute(db);
+    for (const { listingId, popularity, facts } of rows) {
+      if (facts) catalogue.put(entryOf(facts));
+      else if (popularity === null) catalogue.remove(listingId);
+      else catalogue.setPopularity(listingId, popularity);
+    }
+    last = rows.at(-1) ?? last;
+    if (rows.length < BATCH) return last.version;
+  }
+}
+
+/** Reads one shard's listings themselves, in batches between which requests are served. */
+export async function readListings(db: Database, catalogue: Catalogue, shardNumber: number): Promise<void> {
+  const digit = shardNumber.toString(16);
+  const published = db
+    .selectFrom('listings')
+    .where('status', '=', 'published')
+    .where('id', '<=', digit + LAST_ID.slice(1));
+  let rest = published.where('id', '>=', digit + LAST_ID.slice(1).replaceAll('f', '0'));
+  const { count } = await rest.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
+  catalogue.makeRoom(shardNumber, count);
+
+  for (let isMore = count > 0; isMore;) {
+    const rows = await rest.select(ENTRY_COLUMNS).orderBy('id').limit(BATCH).execute();
+    for (const row of rows) catalogue.put(entryOf(row));
+    rest = published.where('id', '>', rows.at(-1)?.id ?? LAST_ID);
+    isMore = rows.length === BATCH;
+  }
+}

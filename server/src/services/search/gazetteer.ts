@@ -1,0 +1,79 @@
+import type { SuggestionQuery } from '#shared/search/search-api';
+import type { SearchSuggestion } from '#shared/search/search-results';
+import type { PlaceName } from './entry.ts';
+import { PLACES_PER_SLOT, type Shard } from './shards/shard.ts';
+import { nameKey, wordsOf } from './words/words.ts';
+
+const MAX_SUGGESTIONS = 10;
+const CONTEXT: Record<PlaceName['kind'], string> = { city: 'город', metro: 'станция метро', street: '' };
+
+interface Place {
+  /** Its words, each after a space; a bar; the words of its city and kind; a bar; its kind and city. */
+  key: string;
+  /** Its key, name and city, parted by NUL, which no listing's text holds. One string loads quickly and is small. */
+  label: string;
+  count: number;
+  latSum: number;
+  lonSum: number;
+}
+
+export function labelOf({ kind, name, nameKey, city, cityKey }: PlaceName): string {
+  return [` ${nameKey}| ${cityKey} ${CONTEXT[kind]}|${kind}:${cityKey}`, name, city].join('\0');
+}
+
+function suggestionOf({ key, label, count, latSum, lonSum }: Place): SearchSuggestion {
+  const [, name = '', city = ''] = label.split('\0');
+  const kind = key.slice(key.lastIndexOf('|') + 1, key.lastIndexOf(':')) as PlaceName['kind'];
+  const filter = { city: { city }, metro: { city, metroStation: name }, street: { city, street: name } }[kind];
+  const centre = (sum: number): number => Math.round((sum / count) * 1e5) / 1e5;
+  return { kind, name, city, count, lat: centre(latSum), lon: centre(lonSum), filter };
+}
+
+/** The cities, stations and streets of the published listings, numbered from 1. */
+export class Gazetteer {
+  readonly #places: Place[] = [];
+  readonly #numbers = new Map<string, number>();
+
+  numberOf(label: string): number {
+    const key = label.slice(0, label.indexOf('\0'));
+    const known = this.#numbers.get(key);
+    const place = known && this.#places[known - 1];
+    if (place && place.count === 0) place.label = label;
+    if (known) return known;
+    this.#numbers.set(key, this.#places.push({ key, label, count: 0, latSum: 0, lonSum: 0 }));
+    return this.#places.length;
+  }
+
+  labelAt(number: number): string {
+    return this.#places[number - 1]?.label ?? '';
+  }
+
+  /** Counts a listing in at its places, or out. */
+  count(shard: Shard, slot: number, sign: 1 | -1): void {
+    for (let part = 0; part < PLACES_PER_SLOT; part++) {
+      const number = shard.places[slot * PLACES_PER_SLOT + part];
+      const place = number && this.#places[number - 1];
+      if (!place) continue;
+      place.count += sign;
+      place.latSum += sign * shard.columns.lat.at(slot);
+      place.lonSum += sign * shard.columns.lon.at(slot);
+    }
+  }
+
+  /** Each typed word must begin a word of the place or of its city, and one at least a word of the place. */
+  suggest({ q = '', city }: SuggestionQuery): SearchSuggestion[] {
+    const typed = wordsOf(q).map((word) => ` ${word}`);
+    const home = `:${nameKey(city ?? '')}`;
+    const isCity = (key: string): boolean => key.includes('|city:');
+    const fits = (key: string): boolean => {
+      if (typed.length === 0) return q === '' && isCity(key);
+      const words = key.slice(0, key.lastIndexOf('|'));
+      return typed.every((word) => words.includes(word)) && typed.some((word) => key.indexOf(word) < key.indexOf('|'));
+    };
+    const ranked = this.#places
+      .filter(({ count, key }) => count > 0 && fits(key))
+      .map((place) => ({ place, isFirst: Number(!city || isCity(place.key) || place.key.endsWith(home)) }))
+      .sort((a, b) => b.isFirst - a.isFirst || b.place.count - a.place.count || (a.place.key < b.place.key ? -1 : 1));
+    return ranked.slice(0, MAX_SUGGESTIONS).map(({ place }) => suggestionOf(place));
+  }
+}

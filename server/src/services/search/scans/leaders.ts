@@ -1,0 +1,53 @@
+import { compareIds, packId } from '../shards/id-column.ts';
+import type { Shard } from '../shards/shard.ts';
+
+/** A place in an order: lower keys come first, and among equal keys lower ids. */
+export interface Position {
+  key: number;
+  id: string;
+}
+
+interface Leader {
+  key: number;
+  shard: Shard;
+  slot: number;
+}
+
+/** The first few of the listings offered that come after a position. */
+export class Leaders {
+  /** Keys outside these two need not be offered. */
+  readonly lowestKey: number;
+  highestKey = Infinity;
+  readonly #afterId: Uint32Array | undefined;
+  readonly #wanted: number;
+  readonly #leaders: Leader[] = [];
+
+  constructor(wanted: number, after: Position | undefined) {
+    this.#wanted = wanted;
+    this.lowestKey = after?.key ?? -Infinity;
+    this.#afterId = after && packId(after.id);
+  }
+
+  offer(key: number, shard: Shard, slot: number): void {
+    const ids = shard.ids.words;
+    if (key < this.lowestKey) return;
+    if (key === this.lowestKey && this.#afterId && compareIds(ids, slot, this.#afterId, 0) <= 0) return;
+
+    const leaders = this.#leaders;
+    let place = leaders.length;
+    for (; place > 0; place--) {
+      const ahead = leaders[place - 1] as Leader;
+      if ((ahead.key - key || compareIds(ahead.shard.ids.words, ahead.slot, ids, slot)) < 0) break;
+    }
+    if (place === this.#wanted) return;
+    if (leaders.length === this.#wanted) leaders.pop();
+    const leader = { key, shard, slot };
+    for (let at = leaders.push(leader) - 1; at > place; at--) leaders[at] = leaders[at - 1] as Leader;
+    leaders[place] = leader;
+    if (leaders.length === this.#wanted) this.highestKey = (leaders.at(-1) as Leader).key;
+  }
+
+  positions(): Position[] {
+    return this.#leaders.map(({ key, shard, slot }) => ({ key, id: shard.ids.at(slot) }));
+  }
+}

@@ -1,0 +1,54 @@
+export const ID_WORDS = 4;
+
+/** A UUID as four numbers, which compare as its text does. */
+export function packId(id: string): Uint32Array {
+  const hex = id.replaceAll('-', '');
+  return Uint32Array.from([0, 8, 16, 24], (start) => Number.parseInt(hex.slice(start, start + 8), 16));
+}
+
+export function compareIds(ids: Uint32Array, slot: number, otherIds: Uint32Array, otherSlot: number): number {
+  for (let word = 0; word < ID_WORDS; word++) {
+    const difference = (ids[slot * ID_WORDS + word] ?? 0) - (otherIds[otherSlot * ID_WORDS + word] ?? 0);
+    if (difference !== 0) return difference;
+  }
+  return 0;
+}
+
+/** The id in each slot, and a hash table from an id to its latest slot. */
+export class IdColumn {
+  readonly words: Uint32Array;
+  readonly #table: Int32Array;
+
+  constructor(words: Uint32Array, size: number) {
+    this.words = words;
+    this.#table = new Int32Array((words.length / ID_WORDS) * 1.5).fill(-1);
+    for (let slot = 0; slot < size; slot++) this.#table[this.#placeOf(words, slot)] = slot;
+  }
+
+  at(slot: number): string {
+    const bytes = Buffer.allocUnsafe(16);
+    for (let word = 0; word < ID_WORDS; word++) bytes.writeUInt32BE(this.words[slot * ID_WORDS + word] ?? 0, word * 4);
+    const hex = bytes.toString('hex');
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+  }
+
+  set(slot: number, id: string): void {
+    this.words.set(packId(id), slot * ID_WORDS);
+    this.#table[this.#placeOf(this.words, slot)] = slot;
+  }
+
+  /** Below zero when the id is not here. */
+  slotOf(id: string): number {
+    return this.#table[this.#placeOf(packId(id), 0)] ?? -1;
+  }
+
+  #placeOf(ids: Uint32Array, slot: number): number {
+    const table = this.#table;
+    let hash = 0;
+    for (let word = 0; word < ID_WORDS; word++) hash = Math.imul(hash ^ (ids[slot * ID_WORDS + word] ?? 0), 0x9e3779b1);
+    for (let place = (hash >>> 1) % table.length; ; place = (place + 1) % table.length) {
+      const held = table[place] ?? -1;
+      if (held < 0 || compareIds(this.words, held, ids, slot) === 0) return place;
+    }
+  }
+}

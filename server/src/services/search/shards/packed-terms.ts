@@ -1,0 +1,103 @@
+import { addBit, emptyBits, listBits, unite, type Bits } from '../../../utils/bits.ts';
+
+/** Terms in order, each with the slots that have it. */
+export interface TermList {
+  readonly size: number;
+  termAt(index: number): string;
+  slotsAt(index: number): readonly number[];
+  mark(index: number, bits: Bits): void;
+}
+
+export interface PackedTermsData {
+  /** All the terms run together: a string for each would take several times the memory. */
+  text: string;
+  textStarts: Uint32Array;
+  /** The gaps between each term's slots, seven bits to a byte. */
+  gaps: Uint8Array;
+  gapStarts: Uint32Array;
+  /** A common term has a bitmap in place of gaps. */
+  bitmaps: Map<number, Bits>;
+}
+
+const COMMON_SHARE = 1 / 20;
+
+export class PackedTerms implements TermList {
+  readonly data: PackedTermsData;
+  readonly size: number;
+
+  constructor(data: PackedTermsData) {
+    this.data = data;
+    this.size = data.textStarts.length - 1;
+  }
+
+  termAt(index: number): string {
+    const { text, textStarts } = this.data;
+    return text.slice(textStarts[index], textStarts[index + 1]);
+  }
+
+  slotsAt(index: number): number[] {
+    const bitmap = this.data.bitmaps.get(index);
+    if (bitmap) return listBits(bitmap);
+    const slots: number[] = [];
+    this.#readGaps(index, (slot) => slots.push(slot));
+    return slots;
+  }
+
+  mark(index: number, bits: Bits): void {
+    const bitmap = this.data.bitmaps.get(index);
+    if (bitmap) unite(bits, bitmap);
+    else this.#readGaps(index, (slot) => addBit(bits, slot));
+  }
+
+  #readGaps(index: number, visit: (slot: number) => void): void {
+    const { gaps, gapStarts } = this.data;
+    const end = gapStarts[index + 1] ?? 0;
+    for (let at = gapStarts[index] ?? 0, slot = 0, shift = 0; at < end; at++) {
+      const byte = gaps[at] ?? 0;
+      slot += (byte & 127) << shift;
+      shift = byte < 128 ? 0 : shift + 7;
+      if (byte < 128) visit(slot);
+    }
+  }
+}
+
+/** Packs terms, which must come in order. */
+export function packTerms(terms: Iterable<[term: string, slots: Int32Array]>, capacity: number): PackedTermsData {
+  const texts: string[] = [];
+  const [textStarts, gapStarts] = [[0], [0]];
+  const bitmaps = new Map<number, Bits>();
+  let gaps = new Uint8Array(0);
+  let [textLength, length] = [0, 0];
+
+  for (const [term, slots] of terms) {
+    if (slots.length > capacity * COMMON_SHARE) {
+      const bitmap = emptyBits(capacity);
+      for (let at = 0; at < slots.length; at++) addBit(bitmap, slots[at] ?? 0);
+      bitmaps.set(texts.length, bitmap);
+    } else {
+      const needed = length + slots.length * 5;
+      if (needed > gaps.length) gaps = new Uint8Array(gaps.buffer.transferToFixedLength(needed * 2));
+      length = writeGaps(slots.sort(), gaps, length);
+    }
+    texts.push(term);
+    textStarts.push((textLength += term.length));
+    gapStarts.push(length);
+  }
+  return {
+    text: texts.join(''),
+    textStarts: Uint32Array.from(textStarts),
+    gaps: gaps.slice(0, length),
+    gapStarts: Uint32Array.from(gapStarts),
+    bitmaps,
+  };
+}
+
+function writeGaps(slots: Int32Array, bytes: Uint8Array, start: number): number {
+  let end = start;
+  for (let at = 0, previous = 0; at < slots.length; previous = slots[at++] ?? 0) {
+    let gap = (slots[at] ?? 0) - previous;
+    for (; gap > 127; gap >>>= 7) bytes[end++] = (gap & 127) | 128;
+    bytes[end++] = gap;
+  }
+  return end;
+}

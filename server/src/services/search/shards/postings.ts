@@ -1,0 +1,100 @@
+import { addBit, type Bits } from '../../../utils/bits.ts';
+import { bisect } from '../../../utils/sorted.ts';
+import type { TermPattern } from '../criteria.ts';
+import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
+
+/** The terms of the listings that came after the shard was packed. */
+class FreshTerms implements TermList {
+  readonly #slots = new Map<string, number[]>();
+  readonly #sorted: string[] = [];
+
+  get size(): number {
+    return this.#sorted.length;
+  }
+
+  add(term: string, slot: number): void {
+    const slots = this.#slots.get(term);
+    if (slots) return void slots.push(slot);
+    this.#slots.set(term, [slot]);
+    this.#sorted.splice(firstFrom(this, term), 0, term);
+  }
+
+  termAt(index: number): string {
+    return this.#sorted[index] ?? '';
+  }
+
+  slotsAt(index: number): number[] {
+    return this.#slots.get(this.termAt(index)) ?? [];
+  }
+
+  mark(index: number, bits: Bits): void {
+    for (const slot of this.slotsAt(index)) addBit(bits, slot);
+  }
+}
+
+function firstFrom(list: TermList, term: string): number {
+  return bisect(list.size, (index) => list.termAt(index) < term);
+}
+
+function markPattern(list: TermList, pattern: TermPattern, bits: Bits): void {
+  if (typeof pattern === 'string') {
+    const index = firstFrom(list, pattern);
+    if (index < list.size && list.termAt(index) === pattern) list.mark(index, bits);
+    return;
+  }
+  for (let index = firstFrom(list, pattern.head); index < list.size; index++) {
+    const term = list.termAt(index);
+    if (!term.startsWith(pattern.head)) return;
+    if (pattern.accepts(term)) list.mark(index, bits);
+  }
+}
+
+/** Which slots have which word or tag. */
+export class Postings {
+  readonly #packed: PackedTerms;
+  readonly #fresh = new FreshTerms();
+
+  constructor(data: PackedTermsData) {
+    this.#packed = new PackedTerms(data);
+  }
+
+  add(terms: Iterable<string>, slot: number): void {
+    for (const term of terms) this.#fresh.add(term, slot);
+  }
+
+  /** Makes `bits` the slots that have any of the patterns. */
+  find(patterns: readonly TermPattern[], bits: Bits): Bits {
+    bits.fill(0);
+    for (const pattern of patterns) {
+      markPattern(this.#packed, pattern, bits);
+      markPattern(this.#fresh, pattern, bits);
+    }
+    return bits;
+  }
+
+  /** Every term that is still in use, in order, with its slots renumbered. A new number below zero drops the slot. */
+  *renumbered(newSlots: Int32Array): Generator<[string, Int32Array]> {
+    const cursors = [this.#packed, this.#fresh].map((list: TermList) => ({ list, index: 0 }));
+    const slots = new Int32Array(newSlots.length);
+    for (;;) {
+      const open = cursors.filter(({ list, index }) => index < list.size);
+      const [term] = open.map(({ list, index }) => list.termAt(index)).sort();
+      if (term === undefined) return;
+      let count = 0;
+      for (const cursor of open) {
+        if (cursor.list.termAt(cursor.index) === term)
+          count = appendRenumbered(cursor.list.slotsAt(cursor.index++), newSlots, slots, count);
+      }
+      if (count > 0) yield [term, slots.subarray(0, count)];
+    }
+  }
+}
+
+function appendRenumbered(old: readonly number[], newSlots: Int32Array, slots: Int32Array, start: number): number {
+  let end = start;
+  for (const slot of old) {
+    const newSlot = newSlots[slot] ?? -1;
+    if (newSlot >= 0) slots[end++] = newSlot;
+  }
+  return end;
+}
