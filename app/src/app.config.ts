@@ -23,7 +23,12 @@ import { PhotoSource } from './shared/photos/photo-source';
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ useSetInputAPI: true, scrollAssist: false, scrollPadding: false }),
+    provideIonicAngular({
+      useSetInputAPI: true,
+      scrollAssist: false,
+      scrollPadding: false,
+      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+    }),
     provideRouter(appRoutes, withComponentInputBinding(), withPreloading(IdlePreloading)),
     // Only XMLHttpRequest reports the progress of an upload.
     provideHttpClient(withXhr(), withInterceptors(interceptors)),

@@ -35,3 +35,16 @@ ion-modal.sheet {
     align-items: center;
   }
 }
+
+ion-action-sheet[class] {
+  --background: var(--kv-surface);
+  --color: var(--kv-muted);
+  --button-color: var(--kv-ink);
+  --button-background: var(--kv-surface);
+  --backdrop-opacity: 0.45;
+
+  &.md .action-sheet-container {
+    overflow: hidden;
+    border-radius: 1.25rem 1.25rem 0 0;
+  }
+}

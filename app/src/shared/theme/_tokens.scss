@@ -10,6 +10,7 @@ $colours: (
   line: #e1e5ea #2a394a,
   edge: #8591a1 #6d7d91,
   pressed: #12202f14 #ffffff1a,
+  darkroom: #05080c #05080c,
   action: #1f4fd8 #93b1ff,
   action-fill: #1f4fd8 #3563e9,
   on-action: #ffffff #ffffff,

@@ -1,0 +1,36 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Waits for fonts, and for whatever is sliding or fading. */
+async function settle(page: Page): Promise<void> {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      !document.querySelector('.ion-page-invisible') &&
+      document
+        .getAnimations()
+        .every((each) => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity),
+  );
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  await settle(page);
+  // The app has no frames, and the legacy mode spares a second page for each check.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary ?? ''}`),
+  );
+  expect(found, 'WCAG 2.2 AA violations').toEqual([]);
+}
+
+/** Writes a picture of the screen, only when `SCREENSHOTS_DIR` names a folder. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const folder = process.env.SCREENSHOTS_DIR;
+  if (!folder) return;
+  await page.waitForTimeout(400);
+  await settle(page);
+  await page.screenshot({ path: join(folder, `${name}.png`) });
+}

@@ -1,0 +1,63 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { openMarketplace, type Marketplace } from '../../server/test/open-marketplace.ts';
+import { newDevice, type DeviceOptions } from './device.ts';
+
+export { expect } from '@playwright/test';
+export { expectAccessible, screenshot } from './looks.ts';
+
+type Market = Marketplace & { url: string };
+
+interface OpenOptions extends DeviceOptions {
+  /** Another server than the worker's. */
+  market?: Market;
+}
+
+interface TestFixtures {
+  /** Opens a screen on a device of its own. An error in its console fails the test. */
+  open: (path: string, options?: OpenOptions) => Promise<Page>;
+  /** An empty server for this test alone, with these settings. */
+  newMarket: (environment?: Record<string, string>) => Promise<Market>;
+}
+
+async function listeningMarket(environment?: Record<string, string>): Promise<Market> {
+  const market = await openMarketplace(environment);
+  return Object.assign(market, { url: await market.listen() });
+}
+
+export const test = base.extend<TestFixtures, { market: Market }>({
+  market: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const market = await listeningMarket();
+      await use(market);
+      await market.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  // eslint-disable-next-line no-empty-pattern -- as above
+  newMarket: async ({}, use) => {
+    const markets: Market[] = [];
+    await use(async (environment) => {
+      const market = await listeningMarket(environment);
+      markets.push(market);
+      return market;
+    });
+    for (const market of markets) await market.close();
+  },
+
+  // Naming `newMarket` closes the devices before the servers that they talk to.
+  open: async ({ browser, market, newMarket: _ }, use) => {
+    const devices: BrowserContext[] = [];
+    const errors: string[] = [];
+    await use(async (path, options = {}) => {
+      const device = await newDevice(browser, (options.market ?? market).url, options, (error) => errors.push(error));
+      devices.push(device);
+      const page = await device.newPage();
+      await page.goto(path);
+      return page;
+    });
+    for (const device of devices) await device.close();
+    expect(errors, 'errors in the console').toEqual([]);
+  },
+});
