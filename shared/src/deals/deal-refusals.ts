@@ -43,7 +43,7 @@ export const dealRefusals = {
     ru: 'Встреча должна быть с 09:00 до 20:00 по московскому времени',
   },
   time_has_passed: {
-    status: 409,
+    status: 400,
     en: 'This time has passed. Propose another',
     ru: 'Это время уже прошло. Предложите другое',
   },

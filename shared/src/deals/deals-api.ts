@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_DOCUMENT_BYTES } from '../files/files-api.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
+import { NewDealReport, Report } from '../trust/report.ts';
 import { ById, Id, text } from '../validation/fields.ts';
 import { StatusEvent } from '../workflow/status-event.ts';
 import { Appointment, AppointmentProposal } from './appointment.ts';
@@ -103,8 +104,8 @@ export const dealsApi = {
     ...post,
     path: '/deals/:id/report',
     summary: 'Report the other side to the curators',
-    body: Reason,
-    response: 'nothing',
+    body: NewDealReport,
+    response: Report,
   },
   calendar: {
     ...get,

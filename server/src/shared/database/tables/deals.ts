@@ -1,4 +1,4 @@
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable, Updateable } from 'kysely';
 import type { AppointmentState } from '#shared/deals/appointment';
 import type { DealDocument } from '#shared/deals/checklist';
 import type { CancelCause, Deal } from '#shared/deals/deal';
@@ -66,3 +66,4 @@ export interface DealsTables {
 
 export type DealRow = Selectable<DealsTable>;
 export type AppointmentRow = Selectable<DealsTables['appointments']>;
+export type DealUpdate = Updateable<DealsTable>;

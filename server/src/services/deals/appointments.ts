@@ -1,0 +1,151 @@
+import {
+  appointmentObstacle,
+  hasPassed,
+  signingTimeProblem,
+  type Appointment,
+  type AppointmentAction,
+  type AppointmentProposal,
+  type Purpose,
+} from '#shared/deals/appointment';
+import type { Side } from '#shared/deals/deal-workflow';
+import type { Page, PageQuery } from '#shared/http/page';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
+import type { AppointmentRow } from '../../shared/database/tables/deals.ts';
+import type { Work } from '../../shared/work.ts';
+import { calendarOf } from './calendar.ts';
+import { tell } from './deal-notices.ts';
+import { findSeat, type Participant } from './deal-rows.ts';
+import { presentAppointment } from './presenting.ts';
+import { readLog } from './read-log.ts';
+import { supersedeAppointment } from './superseding.ts';
+import { takeTurn, type Turn } from './turn.ts';
+
+export interface AppointmentIds {
+  id: string;
+  appointmentId: string;
+}
+
+const ANOTHER_TIME = { startsAt: { en: 'Choose another time', ru: 'Выберите другое время' } };
+const EVENT_PREFIX = { signing: 'appointment', viewing: 'viewing' } as const;
+
+/** Writes the system line and the notifications, and finishes the turn. `inCalendar` is sent as a calendar file. */
+export async function finishWithAppointment(
+  turn: Turn<Participant>,
+  type:
+    | `appointment_${'proposed' | 'accepted' | 'declined' | 'confirmed'}`
+    | `viewing_${'proposed' | 'accepted' | 'declined'}`,
+  appointment: AppointmentRow,
+  { inCalendar, note }: { inCalendar?: AppointmentRow; note?: string } = {},
+): Promise<Appointment> {
+  const { startsAt, place } = appointment;
+  await turn.record({ type, startsAt, place }, note);
+  await tell(turn, type, (language) => ({
+    startsAt,
+    note: place,
+    calendar: inCalendar && calendarOf(turn.work.settings, turn.deal, inCalendar, language),
+  }));
+  await turn.finish();
+  return presentAppointment(appointment, { deal: turn.deal, me: turn.by }, turn.work.now);
+}
+
+export async function proposeAppointment(
+  work: Work,
+  actor: Actor,
+  id: string,
+  purpose: Purpose,
+  proposal: AppointmentProposal,
+): Promise<Appointment> {
+  const isSigning = purpose === 'signing';
+  const turn = await takeTurn(work, actor, id, isSigning ? 'proposeAppointment' : 'proposeViewing');
+  const problem = isSigning
+    ? signingTimeProblem(proposal.startsAt, work.now)
+    : hasPassed(proposal, work.now) && 'time_has_passed';
+  if (problem) throw new Refusal(problem, { fields: ANOTHER_TIME });
+
+  const calledOff = await supersedeAppointment(turn, purpose);
+  if (calledOff) {
+    await turn.step('reschedule');
+    await turn.record({ type: 'stage', stage: turn.deal.stage });
+  }
+  const { party } = turn.by;
+  const appointment = await work.tx
+    .insertInto('appointments')
+    .values({
+      dealId: id,
+      purpose,
+      proposedBy: actor.id,
+      proposedAs: party,
+      startsAt: new Date(proposal.startsAt).toISOString(),
+      place: proposal.place,
+      status: 'proposed',
+      seekerAgreed: party === 'seeker' ? 'self' : null,
+      ownerAgreed: party === 'owner' ? 'self' : null,
+      confirmedByCurator: false,
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return finishWithAppointment(turn, `${EVENT_PREFIX[purpose]}_proposed`, appointment, { inCalendar: calledOff });
+}
+
+/** The deal's appointment, if this turn's participant may do this to it. */
+export async function appointmentFor(
+  { work, deal, by }: Turn<Participant>,
+  action: AppointmentAction,
+  which: { id: string; purpose: Purpose },
+): Promise<AppointmentRow> {
+  const appointment = found(
+    await work.tx
+      .selectFrom('appointments')
+      .selectAll()
+      .where((row) => row.and({ ...which, dealId: deal.id }))
+      .executeTakeFirst(),
+  );
+  const obstacle = deal.isOpen ? appointmentObstacle(action, appointment, by.party, work.now) : 'deal_closed';
+  if (obstacle) throw new Refusal(obstacle);
+  return appointment;
+}
+
+export function saveAppointment({ tx }: Work, id: string, update: Partial<AppointmentRow>): Promise<AppointmentRow> {
+  return tx.updateTable('appointments').set(update).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+/** A side agrees for itself, and a curator for every side that has not. */
+function agreementOf({ party }: Participant, appointment: AppointmentRow): Partial<AppointmentRow> {
+  const agreed = (side: Side): AppointmentRow['seekerAgreed'] =>
+    appointment[`${side}Agreed`] ?? (party === 'curator' ? 'curator' : party === side ? 'self' : null);
+  const [seekerAgreed, ownerAgreed] = [agreed('seeker'), agreed('owner')];
+  return { seekerAgreed, ownerAgreed, status: seekerAgreed && ownerAgreed ? 'accepted' : 'proposed' };
+}
+
+export async function answerAppointment(
+  work: Work,
+  actor: Actor,
+  { id, appointmentId }: AppointmentIds,
+  purpose: Purpose,
+  answer: 'accept' | 'decline',
+): Promise<Appointment> {
+  const turn = await takeTurn(work, actor, id);
+  const appointment = await appointmentFor(turn, answer, { id: appointmentId, purpose });
+  const update = answer === 'accept' ? agreementOf(turn.by, appointment) : ({ status: 'declined' } as const);
+  const type = `${EVENT_PREFIX[purpose]}_${answer === 'accept' ? 'accepted' : 'declined'}` as const;
+  return finishWithAppointment(turn, type, await saveAppointment(work, appointmentId, update));
+}
+
+export async function listAppointments(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  actor: Actor,
+  id: string,
+  purpose: Purpose,
+  query: PageQuery,
+): Promise<Page<Appointment>> {
+  const seat = await findSeat(db, actor, id);
+  const rows = db
+    .selectFrom('appointments')
+    .selectAll()
+    .where((row) => row.and({ dealId: id, purpose }));
+  const page = await readLog(rows, query);
+  return { ...page, items: page.items.map((row) => presentAppointment(row, seat, clock.now())) };
+}

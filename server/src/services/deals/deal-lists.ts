@@ -1,0 +1,73 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { DealSummary } from '#shared/deals/deal';
+import { SIDES } from '#shared/deals/deal-workflow';
+import {
+  CURATOR_VIEWS,
+  type CuratorDeals,
+  type CuratorDealsQuery,
+  type CuratorView,
+  type MyDealsQuery,
+} from '#shared/deals/deals-api';
+import { OVERDUE_AFTER } from '#shared/deals/whose-move';
+import type { Page } from '#shared/http/page';
+import { shifted } from '#shared/time/durations';
+import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
+import type { Database } from '../../shared/database/database.ts';
+import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { presentSummary, selectDeals } from './presenting.ts';
+
+export async function listMyDeals(db: Database, actor: Actor, query: MyDealsQuery): Promise<Page<DealSummary>> {
+  const { side, listingId, open: isOpen } = query;
+  const sides = side ? [side] : SIDES;
+  const page = await readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      selectDeals(db, actor)
+        .where((row) => row.or(sides.map((each) => row(`${each}Id`, '=', actor.id))))
+        .where((row) => row.and({ listingId, isOpen }))
+        .$call(newestFirst('deals.updatedAt', 'deals.id', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.updatedAt, row.id],
+  );
+  return { ...page, items: page.items.map((row) => presentSummary(row, actor)) };
+}
+
+function curatorViews(curator: Actor, now: Date): Record<CuratorView, RawBuilder<boolean>> {
+  return {
+    all: sql`true`,
+    waiting: sql`'curator' = any(waiting_on) and (curator_id is null or curator_id = ${curator.id})`,
+    mine: sql`curator_id = ${curator.id}`,
+    unassigned: sql`curator_id is null`,
+    overdue: sql`waiting_on <> '{}' and waiting_since <= ${shifted(now, -OVERDUE_AFTER)}`,
+  };
+}
+
+export async function listCuratedDeals(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  curator: Actor,
+  query: CuratorDealsQuery,
+): Promise<CuratorDeals> {
+  const views = curatorViews(curator, clock.now());
+  const isCurated = sql<boolean>`is_open and ${curator.id} not in (seeker_id, owner_id)`;
+  const page = await readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      selectDeals(db, curator)
+        .where(isCurated)
+        .where(views[query.view ?? 'all'])
+        .$call(oldestFirst('deals.waitingSince', 'deals.id', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.waitingSince, row.id],
+  );
+  const counts = await db
+    .selectFrom('deals')
+    .select(CURATOR_VIEWS.map((view) => sql<number>`count(*) filter (where ${views[view]})`.as(view)))
+    .where(isCurated)
+    .executeTakeFirstOrThrow();
+  return { ...page, items: page.items.map((row) => presentSummary(row, curator)), counts };
+}

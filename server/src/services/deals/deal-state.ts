@@ -1,0 +1,58 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Purpose } from '#shared/deals/appointment';
+import { checklistOf, type DealDocument } from '#shared/deals/checklist';
+import type { DealState } from '#shared/deals/whose-move';
+import type { Database, Tables } from '../../shared/database/database.ts';
+import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
+
+export const LIVE_STATUSES = ['proposed', 'accepted'] as const;
+
+export interface LoadedState extends DealState {
+  deal: DealRow;
+  appointment: AppointmentRow | null;
+  viewing: AppointmentRow | null;
+}
+
+export type DocumentRow = DealDocument & { seq: number; fileId: string };
+
+export function selectDocuments(
+  db: Database,
+  dealId: string,
+): SelectQueryBuilder<Tables, 'dealDocuments' | 'files', DocumentRow> {
+  return db
+    .selectFrom('dealDocuments')
+    .innerJoin('files', 'files.id', 'fileId')
+    .selectAll('dealDocuments')
+    .select(['name', 'type', 'bytes', 'sha256'])
+    .where('dealId', '=', dealId);
+}
+
+/** What is open in a deal now. The cost does not depend on how long its history is. */
+export async function loadState(db: Database, deal: DealRow): Promise<LoadedState> {
+  const offer = await db
+    .selectFrom('dealOffers')
+    .selectAll()
+    .where((row) => row.and({ dealId: deal.id, status: 'proposed' }))
+    .executeTakeFirst();
+  const appointments = await db
+    .selectFrom('appointments')
+    .selectAll()
+    .where('dealId', '=', deal.id)
+    .where('status', 'in', LIVE_STATUSES)
+    .execute();
+  const documents = await selectDocuments(db, deal.id)
+    .where('item', 'is not', null)
+    .distinctOn('item')
+    .orderBy('item')
+    .orderBy('version', 'desc')
+    .execute();
+
+  const live = (purpose: Purpose): AppointmentRow | null => appointments.find((row) => row.purpose === purpose) ?? null;
+  return {
+    deal,
+    offer: offer ?? null,
+    appointment: live('signing'),
+    viewing: live('viewing'),
+    checklist: checklistOf(deal, documents),
+  };
+}

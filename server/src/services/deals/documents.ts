@@ -1,0 +1,147 @@
+import { checklistOf, DOCUMENT_EXTENSIONS, type DealDocument, type ItemName } from '#shared/deals/checklist';
+import { requireAction } from '#shared/deals/deal-actions';
+import type { DealEvent } from '#shared/deals/deal-message';
+import type { Page, PageQuery } from '#shared/http/page';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { Download } from '../../shared/download.ts';
+import type { Work } from '../../shared/work.ts';
+import { readDocument, saveDocument, type Upload } from '../files/documents.ts';
+import { holdFiles } from '../files/file-uses.ts';
+import type { FileNeeds, StoredFile } from '../files/save-file.ts';
+import { tell } from './deal-notices.ts';
+import { findSeat, type Seat } from './deal-rows.ts';
+import { selectDocuments, type DocumentRow } from './deal-state.ts';
+import { readLog } from './read-log.ts';
+import { post } from './thread.ts';
+import { takeTurn } from './turn.ts';
+
+interface DocumentIds {
+  id: string;
+  documentId: string;
+}
+
+const MAX_FILES_EACH = 200;
+const NOT_ASKED = {
+  en: 'This deal’s checklist has no such item',
+  ru: 'В списке документов этой сделки такого пункта нет',
+};
+
+async function requireUpload(db: Database, { deal, me }: Seat, item: ItemName | undefined): Promise<void> {
+  requireAction('upload', deal, me);
+  if (item) {
+    const asked = checklistOf(deal, []).find((each) => each.item === item);
+    if (!asked) throw new Refusal('invalid', { fields: { item: NOT_ASKED } });
+    if (me.party !== 'curator' && me.party !== asked.owedBy) throw new Refusal('document_owed_by_another');
+  }
+  const { files } = await db
+    .selectFrom('dealDocuments')
+    .select(({ fn }) => fn.countAll<number>().as('files'))
+    .where((row) => row.and({ dealId: deal.id, uploadedBy: me.id }))
+    .executeTakeFirstOrThrow();
+  if (files >= MAX_FILES_EACH) throw new Refusal('too_many_documents');
+}
+
+/** Stores the bytes, outside a transaction, unless the upload would be refused. `addDocument` then files them. */
+export async function storeDocument(
+  needs: FileNeeds,
+  actor: Actor,
+  id: string,
+  upload: Upload,
+  item?: ItemName,
+): Promise<StoredFile> {
+  await requireUpload(needs.db, await findSeat(needs.db, actor, id), item);
+  return saveDocument(needs, actor, upload, DOCUMENT_EXTENSIONS);
+}
+
+async function findDocument(db: Database, { id, documentId }: DocumentIds): Promise<DocumentRow> {
+  return found(await selectDocuments(db, id).where('dealDocuments.id', '=', documentId).executeTakeFirst());
+}
+
+async function latestVersion({ tx }: Work, dealId: string, item: ItemName): Promise<number> {
+  const { version } = await tx
+    .selectFrom('dealDocuments')
+    .select(({ fn }) => fn.max<number | null>('version').as('version'))
+    .where((row) => row.and({ dealId, item }))
+    .executeTakeFirstOrThrow();
+  return version ?? 0;
+}
+
+function eventOf(status: DealDocument['status'], { id, item, name, bytes }: DealDocument): DealEvent {
+  return { type: `document_${status}`, documentId: id, item, name, bytes };
+}
+
+export async function addDocument(
+  work: Work,
+  actor: Actor,
+  id: string,
+  file: StoredFile,
+  item?: ItemName,
+): Promise<DealDocument> {
+  const turn = await takeTurn(work, actor, id);
+  await requireUpload(work.tx, { deal: turn.deal, me: turn.by }, item);
+  await holdFiles(work, { holder: 'deal', holderId: id }, [file.id]);
+  const row = await work.tx
+    .insertInto('dealDocuments')
+    .values({
+      dealId: id,
+      fileId: file.id,
+      item,
+      version: item ? (await latestVersion(work, id, item)) + 1 : 1,
+      uploadedBy: actor.id,
+      uploadedAs: turn.by.party,
+      status: turn.by.party === 'curator' ? 'accepted' : 'uploaded',
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const document = { ...file, ...row };
+  if (item) await turn.record(eventOf('uploaded', document));
+  else await post(turn, '', eventOf('uploaded', document));
+  await tell(turn, 'document_uploaded', { note: file.name });
+  await turn.finish();
+  return document;
+}
+
+/** Accepts a document or, given a reason, returns it. A curator may change their mind about the latest version. */
+export async function reviewDocument(
+  work: Work,
+  curator: Actor,
+  ids: DocumentIds,
+  reason?: string,
+): Promise<DealDocument> {
+  const turn = await takeTurn(work, curator, ids.id, 'reviewDocuments');
+  const document = await findDocument(work.tx, ids);
+  const { item, version, name, uploadedAs } = document;
+  if (item && version < (await latestVersion(work, ids.id, item))) throw new Refusal('document_replaced');
+  const verdict = { status: reason ? 'returned' : 'accepted', reason: reason ?? null } as const;
+  if (document.status === verdict.status && document.reason === verdict.reason) return document;
+
+  await work.tx.updateTable('dealDocuments').set(verdict).where('id', '=', document.id).execute();
+  await turn.record(eventOf(verdict.status, document), reason);
+  const owedBy = checklistOf(turn.deal, []).find((each) => each.item === item)?.owedBy ?? uploadedAs;
+  await tell(turn, `document_${verdict.status}`, { note: reason ? `${name}: ${reason}` : name }, [owedBy]);
+  await turn.finish();
+  return { ...document, ...verdict };
+}
+
+export async function listDocuments(
+  db: Database,
+  actor: Actor,
+  id: string,
+  query: PageQuery & { item?: ItemName },
+): Promise<Page<DealDocument>> {
+  await findSeat(db, actor, id);
+  return readLog(
+    selectDocuments(db, id).where((row) => row.and({ item: query.item })),
+    query,
+  );
+}
+
+export async function downloadDocument(needs: FileNeeds, actor: Actor, ids: DocumentIds): Promise<Download> {
+  await findSeat(needs.db, actor, ids.id);
+  const document = await findDocument(needs.db, ids);
+  return readDocument(needs, { ...document, id: document.fileId });
+}

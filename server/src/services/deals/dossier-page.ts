@@ -1,0 +1,104 @@
+import type { DealDocument } from '#shared/deals/checklist';
+import type { Deal } from '#shared/deals/deal';
+import type { DealMessage } from '#shared/deals/deal-message';
+import { DELETED_ACCOUNT, itemNames, kindNames, partyName, stageNames } from '#shared/deals/deal-texts';
+import { PARTIES } from '#shared/deals/deal-workflow';
+import { describeEvent } from '#shared/deals/event-texts';
+import { advertisedTerms, LEASE_TERMS } from '#shared/deals/offer';
+import { formatTerm, termNames } from '#shared/deals/terms-texts';
+import { translate, type Language } from '#shared/language/language';
+import { formatArea } from '#shared/language/numbers';
+import { html, Html } from '../../utils/html.ts';
+import { dossierTexts } from './dossier-texts.ts';
+
+interface Dossier {
+  deal: Deal;
+  lines: DealMessage[];
+  documents: (DealDocument & { path: string })[];
+  now: Date;
+}
+
+const STYLE = new Html(`<style>
+  body { font: 11pt/1.45 system-ui, sans-serif; color: #12202f; max-width: 48rem; margin: 2rem auto; padding: 0 1rem }
+  h2 { font-size: 13pt; margin: 1.6em 0 .4em; break-after: avoid }
+  table { width: 100%; border-collapse: collapse }
+  tr { break-inside: avoid }
+  td { padding: .35em .8em .35em 0; border-top: 1px solid #d5d9e0; vertical-align: top; overflow-wrap: anywhere }
+  td:first-child { width: 30% }
+  code { font-size: 8.5pt }
+  .notice { padding: .7em 1em; border: 1px solid }
+</style>`);
+
+type Cell = string | Html;
+
+function table(rows: Cell[][]): Html {
+  const row = (cells: Cell[]): Html =>
+    html`<tr>
+      ${cells.map((cell) => html`<td>${cell}</td>`)}
+    </tr>`;
+  return html`<table>
+    ${rows.map(row)}
+  </table>`;
+}
+
+function sideRows(deal: Deal, language: Language): Cell[][] {
+  return PARTIES.flatMap((party) => {
+    const person: (Partial<Deal['owner']> & { name: string }) | null = deal[party];
+    if (!person) return [];
+    const contact = [person.name || DELETED_ACCOUNT[language], person.phone, person.email].filter(Boolean).join(', ');
+    return [[partyName(party, deal.kind)[language], contact]];
+  });
+}
+
+function termRows({ kind, listing, terms }: Deal, language: Language): Cell[][] {
+  return ['price' as const, ...(kind === 'rent' ? LEASE_TERMS : [])].map((name) => [
+    termNames[name][language],
+    ...[advertisedTerms(listing), terms].map((each) => formatTerm(name, each, kind, language)),
+  ]);
+}
+
+/** A page that prints on A4 and needs nothing beside itself. */
+export function dossierPage({ deal, lines, documents, now }: Dossier, language: Language): string {
+  const t = translate(dossierTexts, language);
+  const { kind, listing } = deal;
+  const clock = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: 'Europe/Moscow',
+  });
+  const formatTime = (instant: string | Date): string => clock.format(new Date(instant));
+
+  const premises = [listing.title, formatArea(listing.areaM2, language), listing.address, listing.cadastralNumber];
+  const facts = [
+    [t.number, `${kindNames[kind][language]}, ${deal.id}`],
+    [t.stage, stageNames[deal.stage][language]],
+    [t.premises, premises.filter(Boolean).join(' · ')],
+  ];
+  const timeline = lines.map(({ event, authorParty, text, createdAt }) => [
+    formatTime(createdAt),
+    html`${event && describeEvent(event, authorParty, { kind, language, formatTime })}${text && html`<br /><i>${text}</i>`}`,
+  ]);
+  const files = documents.map(({ item, version, status, path, sha256 }) => [
+    item ? `${itemNames[item][language]}, ${t.version} ${version}, ${t[status]}` : t.attachment,
+    html`${path}<br /><code>SHA-256 ${sha256}</code>`,
+  ]);
+
+  return html`<!doctype html>
+    <html lang="${language}">
+      <meta charset="utf-8" />
+      <title>${t.title}: ${listing.title}</title>
+      ${STYLE}
+      <h1>${t.title}</h1>
+      <p class="notice">${t.disclaimer}</p>
+      <p>${t.madeAt(formatTime(now))}</p>
+      ${table(facts)}
+      <h2>${t.sides}</h2>
+      ${table(sideRows(deal, language))}
+      <h2>${t.terms}</h2>
+      ${table([['', html`<b>${t.advertised}</b>`, html`<b>${t.agreed}</b>`], ...termRows(deal, language)])}
+      <h2>${t.timeline}</h2>
+      ${table(timeline)}
+      <h2>${t.documents}</h2>
+      ${files.length > 0 ? table(files) : html`<p>${t.noDocuments}</p>`}
+    </html>`.markup;
+}

@@ -1,0 +1,81 @@
+import type { Side } from '#shared/deals/deal-workflow';
+import { LEASE_TERMS, Terms, type NewOffer, type Offer } from '#shared/deals/offer';
+import type { Page, PageQuery } from '#shared/http/page';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { Work } from '../../shared/work.ts';
+import { tell } from './deal-notices.ts';
+import { findSeat } from './deal-rows.ts';
+import { readLog } from './read-log.ts';
+import { supersedeOffer } from './superseding.ts';
+import { takeTurn, type Turn } from './turn.ts';
+
+const LEASE_ONLY = { en: 'Only a lease has this term', ru: 'Это условие бывает только у аренды' };
+
+export async function makeOffer(work: Work, actor: Actor, id: string, { comment, ...named }: NewOffer): Promise<Offer> {
+  const turn = await takeTurn(work, actor, id, 'offer');
+  const misplaced = turn.deal.kind === 'purchase' && LEASE_TERMS.find((name) => named[name] != null);
+  if (misplaced) throw new Refusal('invalid', { fields: { [misplaced]: LEASE_ONLY } });
+
+  const countered = await supersedeOffer(turn);
+  const terms = Terms.parse({ ...(countered ?? turn.deal.terms), ...named });
+  const offer = await work.tx
+    .insertInto('dealOffers')
+    .values({
+      ...terms,
+      dealId: id,
+      proposedBy: actor.id,
+      proposedAs: turn.by.party as Side,
+      comment: comment === '' ? null : comment,
+      status: 'proposed',
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await turn.record({ type: 'offer_made', terms }, comment);
+  await tell(turn, 'offer_made', { price: terms.price, note: offer.comment ?? undefined });
+  await turn.finish();
+  return offer;
+}
+
+/** New terms after the signing was set are flagged, since the contract may have been drawn up on the old ones. */
+async function adoptTerms(turn: Turn, terms: Terms): Promise<void> {
+  const earlier = Terms.parse(turn.deal.terms);
+  const isFlagged = turn.deal.isReserved && JSON.stringify(earlier) !== JSON.stringify(terms);
+  await turn.update({ terms: JSON.stringify(terms), termsChangedAt: isFlagged ? turn.work.now : undefined });
+  if (!isFlagged) return;
+  await turn.record({ type: 'terms_changed' });
+  await tell(turn, 'deal_terms_changed', { price: terms.price, earlierPrice: earlier.price });
+}
+
+export async function answerOffer(
+  work: Work,
+  actor: Actor,
+  { id, offerId }: { id: string; offerId: string },
+  status: 'accepted' | 'declined',
+): Promise<Offer> {
+  const turn = await takeTurn(work, actor, id, 'offer');
+  const offer = found(
+    await work.tx
+      .selectFrom('dealOffers')
+      .selectAll()
+      .where((row) => row.and({ id: offerId, dealId: id }))
+      .executeTakeFirst(),
+  );
+  if (offer.status !== 'proposed') throw new Refusal('wrong_state');
+  if (offer.proposedAs === turn.by.party) throw new Refusal('own_proposal');
+
+  const terms = Terms.parse(offer);
+  await work.tx.updateTable('dealOffers').set({ status }).where('id', '=', offerId).execute();
+  await turn.record({ type: `offer_${status}`, terms });
+  await tell(turn, `offer_${status}`, { price: terms.price });
+  if (status === 'accepted') await adoptTerms(turn, terms);
+  await turn.finish();
+  return { ...offer, status };
+}
+
+export async function listOffers(db: Database, actor: Actor, id: string, query: PageQuery): Promise<Page<Offer>> {
+  await findSeat(db, actor, id);
+  return readLog(db.selectFrom('dealOffers').selectAll().where('dealId', '=', id), query);
+}

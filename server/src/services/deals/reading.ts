@@ -1,0 +1,86 @@
+import type { Deal } from '#shared/deals/deal';
+import { otherSide, type Side } from '#shared/deals/deal-workflow';
+import type { Page, PageQuery } from '#shared/http/page';
+import { found } from '#shared/http/refusal';
+import { changedFacts } from '#shared/listings/listing-facts';
+import type { StatusEvent } from '#shared/workflow/status-event';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { DealRow } from '../../shared/database/tables/deals.ts';
+import { listStatusEvents } from '../history/status-events.ts';
+import { lastApprovedFacts } from '../listings/revisions.ts';
+import { clashingTimes } from './agenda.ts';
+import { findSeat, seatAt, type Participant, type Seat } from './deal-rows.ts';
+import { loadState } from './deal-state.ts';
+import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
+import type { Turn } from './turn.ts';
+
+/** Only approved edits show: what is still in review is the owner's own. */
+async function listingChanges(db: Database, deal: DealRow): Promise<Deal['listingChanges']> {
+  const approved = deal.isOpen && (await lastApprovedFacts(db, deal.listingId));
+  if (!approved) return {};
+  return Object.fromEntries(changedFacts(deal.listing, approved).map((name) => [name, approved[name]]));
+}
+
+async function surroundings(
+  db: Database,
+  { deal, me }: Seat,
+): Promise<Pick<Deal, 'isListingPublished' | 'isReservedByAnother' | 'hasBlocked'>> {
+  const { listingId } = deal;
+  const blockedId = deal[`${me.party === 'curator' ? 'curator' : otherSide(me.party)}Id`] ?? me.id;
+  const reserved = db
+    .selectFrom('deals')
+    .select('id')
+    .where('listingId', '=', listingId)
+    .where('isReserved', '=', true);
+  const block = db.selectFrom('dealBlocks').selectAll().where('userId', '=', me.id).where('blockedId', '=', blockedId);
+  const row = await db
+    .selectFrom('listings')
+    .select(({ exists }) => ['status', reserved.as('reservedId'), exists(block).as('hasBlocked')])
+    .where('id', '=', listingId)
+    .executeTakeFirstOrThrow();
+  return {
+    isListingPublished: row.status === 'published',
+    isReservedByAnother: me.party !== 'seeker' && deal.isOpen && !deal.isReserved && row.reservedId !== null,
+    hasBlocked: me.party !== 'curator' && Boolean(row.hasBlocked),
+  };
+}
+
+/** The whole deal, as this actor may see it. */
+export async function readDeal(db: Database, actor: Actor, id: string, now: Date): Promise<Deal> {
+  const row = found(await selectDeals(db, actor).where('id', '=', id).executeTakeFirst());
+  const seat = seatAt(row, actor);
+  const { party } = seat.me;
+  const { offer, appointment, viewing, checklist } = await loadState(db, row);
+  const contact = (side: Side): Deal[Side] =>
+    row.acceptedAt || party === side || party === 'curator' ? row[side] : { ...row[side], email: null, phone: null };
+
+  return {
+    ...presentSummary(row, actor),
+    ...(await surroundings(db, seat)),
+    listing: row.listing,
+    listingChanges: await listingChanges(db, row),
+    seeker: contact('seeker'),
+    owner: contact('owner'),
+    offer,
+    appointment: appointment && presentAppointment(appointment, seat, now),
+    viewing: viewing && presentAppointment(viewing, seat, now),
+    clashesAt: party === 'curator' && appointment && row.isOpen ? await clashingTimes(db, row, appointment) : [],
+    checklist,
+  };
+}
+
+export async function finishAndRead(turn: Turn<Participant>, actor: Actor): Promise<Deal> {
+  await turn.finish();
+  return readDeal(turn.work.tx, actor, turn.deal.id, turn.work.now);
+}
+
+export async function dealTimeline(
+  db: Database,
+  actor: Actor,
+  id: string,
+  query: PageQuery,
+): Promise<Page<StatusEvent>> {
+  await findSeat(db, actor, id);
+  return listStatusEvents(db, id, query);
+}

@@ -1,0 +1,29 @@
+import type { Purpose } from '#shared/deals/appointment';
+import type { Offer } from '#shared/deals/offer';
+import type { AppointmentRow } from '../../shared/database/tables/deals.ts';
+import { LIVE_STATUSES } from './deal-state.ts';
+import type { Turn } from './turn.ts';
+
+/** Sets aside the offer that waits for an answer, and returns it. */
+export function supersedeOffer({ work, deal }: Turn): Promise<Offer | undefined> {
+  return work.tx
+    .updateTable('dealOffers')
+    .set({ status: 'superseded' })
+    .where((row) => row.and({ dealId: deal.id, status: 'proposed' }))
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Sets aside the live appointment. A confirmed one is returned, since it must leave people's calendars. */
+export async function supersedeAppointment(turn: Turn, purpose: Purpose): Promise<AppointmentRow | undefined> {
+  const superseded = await turn.work.tx
+    .updateTable('appointments')
+    .set({ status: 'superseded', remindAt: null })
+    .where((row) => row.and({ dealId: turn.deal.id, purpose }))
+    .where('status', 'in', LIVE_STATUSES)
+    .returningAll()
+    .executeTakeFirst();
+  if (!superseded?.confirmedByCurator) return undefined;
+  await turn.update({ calendarSequence: turn.deal.calendarSequence + 1 });
+  return superseded;
+}

@@ -1,0 +1,78 @@
+import { requireAction, type DealAction } from '#shared/deals/deal-actions';
+import type { DealEvent, DealMessage } from '#shared/deals/deal-message';
+import { dealWorkflow, type DealStep } from '#shared/deals/deal-workflow';
+import type { Actor } from '../../shared/actor.ts';
+import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts';
+import type { Work } from '../../shared/work.ts';
+import { recordStatusEvent } from '../history/status-events.ts';
+import { announce } from '../live/announce.ts';
+import { waitingColumns } from './deadlines.ts';
+import { lockDeal, seatAt, type Participant } from './deal-rows.ts';
+import { loadState } from './deal-state.ts';
+
+/** One change to a locked deal, by a participant or (`null`) by the service. Every change ends with `finish`. */
+export class Turn<By extends Participant | null = Participant | null> {
+  readonly work: Work;
+  readonly by: By;
+  deal: DealRow;
+
+  constructor(work: Work, deal: DealRow, by: By) {
+    this.work = work;
+    this.deal = deal;
+    this.by = by;
+  }
+
+  async update(update: DealUpdate): Promise<void> {
+    this.deal = await this.work.tx
+      .updateTable('deals')
+      .set(update)
+      .where('id', '=', this.deal.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }
+
+  /** The only way in which a deal changes its stage. */
+  async step(name: DealStep, { note, update }: { note?: string; update?: DealUpdate } = {}): Promise<void> {
+    const step = dealWorkflow.take(name, this.deal.stage, [this.by?.party ?? 'service']);
+    const byUserId = this.by?.id ?? null;
+    await recordStatusEvent(this.work, { entity: 'deal', entityId: this.deal.id, byUserId, note, ...step });
+    await this.update({ ...update, stage: step.to });
+  }
+
+  write(kind: DealMessage['kind'], text: string, event?: DealEvent): Promise<DealMessage> {
+    return this.work.tx
+      .insertInto('dealMessages')
+      .values({
+        dealId: this.deal.id,
+        kind,
+        authorId: this.by?.id,
+        authorParty: this.by?.party,
+        text,
+        event: event && JSON.stringify(event),
+        messageCount: this.deal.messageCount,
+        createdAt: this.work.now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }
+
+  /** Adds a system line to the thread. */
+  async record(event: DealEvent, comment?: string | null): Promise<void> {
+    await this.write('event', comment ?? '', event);
+  }
+
+  /** Works out whose move it is now, and tells the open screens. */
+  async finish(): Promise<void> {
+    const { tx, now } = this.work;
+    await this.update({ ...waitingColumns(await loadState(tx, this.deal), now), updatedAt: now });
+    const { id, listingId, seekerId, ownerId } = this.deal;
+    await announce(tx, { userIds: [seekerId, ownerId], curators: true }, { topic: 'deal', dealId: id, listingId });
+  }
+}
+
+/** Locks a deal for somebody who takes part in it and, if an action is named, may do that now. */
+export async function takeTurn(work: Work, actor: Actor, id: string, action?: DealAction): Promise<Turn<Participant>> {
+  const { deal, me } = seatAt(await lockDeal(work, id), actor);
+  if (action) requireAction(action, deal, me);
+  return new Turn(work, deal, me);
+}
