@@ -1,3 +1,85 @@
+import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
+import { pageOf, PageQuery } from '../http/page.ts';
+import { Report } from '../trust/report.ts';
+import { ById, text } from '../validation/fields.ts';
+import { Account, AccountSummary, Suspension } from './account.ts';
+import { DeskCounts, Overview } from './overview.ts';
+import { DeskReport, ReportsQuery, Resolution } from './reports.ts';
+import { QueueItem, Review } from './review.ts';
 
-export const deskApi = {} as const satisfies Endpoints;
+export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().optional() });
+export type AccountsQuery = z.output<typeof AccountsQuery>;
+
+const read = { method: 'GET', access: 'curator' } as const;
+const measure = { method: 'POST', access: 'curator', params: ById, response: Account } as const;
+
+export const deskApi = {
+  queue: {
+    ...read,
+    path: '/curator/submissions',
+    summary: 'Listings in review, oldest first, without the caller’s own',
+    query: PageQuery,
+    response: pageOf(QueueItem),
+  },
+  review: {
+    ...read,
+    path: '/listings/:id/review',
+    summary: 'A submission with its flags, changes, earlier remarks and owner. Reading it changes nothing',
+    params: ById,
+    response: Review,
+  },
+  take: {
+    method: 'POST',
+    path: '/listings/:id/take',
+    access: 'curator',
+    summary: 'Mark a submission as taken for 30 minutes, unless another curator has it. This never blocks a decision',
+    params: ById,
+    response: Review.pick({ takenBy: true }),
+  },
+  counts: { ...read, path: '/curator/counts', summary: 'How much waits on each tab of the desk', response: DeskCounts },
+  overview: {
+    ...read,
+    path: '/curator/overview',
+    summary: 'The queue’s age, the time to a decision, and deals by stage',
+    response: Overview,
+  },
+  reports: {
+    ...read,
+    path: '/curator/reports',
+    summary: 'Reports, without those by or about the caller: open ones oldest first, closed ones newest first',
+    query: ReportsQuery,
+    response: pageOf(DeskReport),
+  },
+  resolveReport: {
+    method: 'POST',
+    path: '/curator/reports/:id/resolve',
+    access: 'curator',
+    summary: 'Close a report as resolved or dismissed',
+    params: ById,
+    body: Resolution,
+    response: Report,
+  },
+  accounts: {
+    ...read,
+    path: '/curator/accounts',
+    summary: 'The account with exactly this e-mail address, or without one, the suspended accounts',
+    query: AccountsQuery,
+    response: pageOf(AccountSummary),
+  },
+  account: {
+    ...read,
+    path: '/curator/accounts/:id',
+    summary: 'An account, and what curators have done to it',
+    params: ById,
+    response: Account,
+  },
+  suspend: {
+    ...measure,
+    path: '/curator/accounts/:id/suspend',
+    summary: 'Suspend an account: archive its listings, cancel its unsigned deals and refuse its writes',
+    body: Suspension,
+  },
+  restore: { ...measure, path: '/curator/accounts/:id/restore', summary: 'Lift a suspension' },
+  endSignIns: { ...measure, path: '/curator/accounts/:id/end-sign-ins', summary: 'Sign an account out everywhere' },
+} as const satisfies Endpoints;

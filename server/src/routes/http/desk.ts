@@ -1,8 +1,30 @@
 import type { FastifyInstance } from 'fastify';
 import { deskApi } from '#shared/desk/desk-api';
+import { listAccounts, readAccount } from '../../services/desk/accounts.ts';
+import { takeSubmission } from '../../services/desk/claims.ts';
+import { readCounts, readOverview } from '../../services/desk/overview.ts';
+import { listQueue } from '../../services/desk/queue.ts';
+import { listReports, resolveReport } from '../../services/desk/reports.ts';
+import { readReview } from '../../services/desk/review.ts';
+import { endAccountSignIns, restoreAccount, suspendAccount } from '../../services/desk/suspension.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
-export function deskRoutes(app: FastifyInstance, _services: Services): void {
-  serve(app, deskApi, {} as never);
+export function deskRoutes(app: FastifyInstance, services: Services): void {
+  serve(app, deskApi, {
+    queue: ({ actor, query }) => listQueue(services, actor, query),
+    review: ({ actor, params }) => readReview(services, actor, params.id),
+    take: ({ actor, params, transact }) => transact((work) => takeSubmission(work, actor, params.id)),
+    counts: ({ actor }) => readCounts(services.db, actor),
+    overview: () => readOverview(services),
+    reports: ({ actor, query }) => listReports(services.db, actor, query),
+    resolveReport: ({ actor, params, body, transact }) =>
+      transact((work) => resolveReport(work, actor, params.id, body)),
+    accounts: ({ query }) => listAccounts(services, query),
+    account: ({ params }) => readAccount(services.db, services.settings, params.id),
+    suspend: ({ actor, params, body, transact }) =>
+      transact((work) => suspendAccount(work, actor, params.id, body.reason)),
+    restore: ({ actor, params, transact }) => transact((work) => restoreAccount(work, actor, params.id)),
+    endSignIns: ({ actor, params, transact }) => transact((work) => endAccountSignIns(work, actor, params.id)),
+  });
 }

@@ -2,6 +2,7 @@ import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { PHOTO_SIZES } from '#shared/files/files-api';
 import { Refusal } from '#shared/http/refusal';
 import { PHOTO_SIZE_NAMES } from './file-keys.ts';
+import { lookHashOf } from './photo-look.ts';
 
 const MAX_PIXELS = 64_000_000;
 
@@ -26,17 +27,7 @@ async function decode(bytes: Buffer): Promise<Sharp> {
   return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
-/** A 64-bit difference hash: whether each cell of a 9 × 8 grey thumbnail is darker than the next. */
-async function lookHashOf(photo: Sharp): Promise<string> {
-  const grey = await photo.clone().resize(9, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
-  const rows = Array.from({ length: 8 }, (_, row) => grey.subarray(row * 9, row * 9 + 9));
-  const bytes = rows.map((cells) =>
-    cells.subarray(1).reduce((bits, next, x) => bits * 2 + Number(cells.readUInt8(x) < next), 0),
-  );
-  return Buffer.from(bytes).toString('hex');
-}
-
-export async function photoSizes(bytes: Buffer): Promise<{ sizes: Buffer[]; lookHash: string }> {
+export async function photoSizes(bytes: Buffer): Promise<{ sizes: Buffer[]; lookHash: string | null }> {
   const photo = await decode(bytes);
   const encoding = PHOTO_SIZE_NAMES.map((size) =>
     photo.clone().resize(fit(PHOTO_SIZES[size])).webp({ quality: 78, effort: 2 }).toBuffer(),

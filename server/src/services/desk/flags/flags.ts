@@ -1,0 +1,27 @@
+import type { Flag } from '#shared/desk/flags';
+import type { CompleteFacts } from '#shared/listings/listing-facts';
+import type { Core } from '../../../shared/core.ts';
+import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import type { Search } from '../../search/search.ts';
+import { contactFlags } from './contacts.ts';
+import { duplicateFlags } from './duplicates.ts';
+import { priceFlags } from './price-outlier.ts';
+
+export type FlagNeeds = Pick<Core, 'db'> & { search: Search };
+
+/** A returned listing may be half edited, and so lack what a comparison needs. */
+function isComparable(listing: ListingRow): listing is ListingRow & CompleteFacts {
+  const { type, dealKind, lat, lon, areaM2, price } = listing;
+  return [type, dealKind, lat, lon, areaM2, price].every((fact) => fact !== null);
+}
+
+export async function flagsOf({ db, search }: FlagNeeds, listing: ListingRow): Promise<Flag[]> {
+  const [duplicates, prices] = await Promise.all([
+    duplicateFlags(db, listing),
+    isComparable(listing)
+      ? search.similar({ ...listing, exceptId: listing.id }).then((similar) => priceFlags(listing, similar))
+      : [],
+  ]);
+  const pin: Flag[] = listing.pointSource === 'manual' ? [{ kind: 'manual_pin' }] : [];
+  return [...duplicates, ...prices, ...contactFlags(listing), ...pin];
+}

@@ -1,0 +1,42 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { QueueItem } from '#shared/desk/review';
+import type { Page, PageQuery } from '#shared/http/page';
+import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
+import type { Database, Tables } from '../../shared/database/database.ts';
+import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { takersOf } from './claims.ts';
+
+export function waitingListings(db: Database): SelectQueryBuilder<Tables, 'listings', object> {
+  return db.selectFrom('listings').where('status', '=', sql.lit('in_review' as const));
+}
+
+const IS_RESUBMITTED = sql<boolean>`(
+  select count(decision) > 0 from listing_revisions where listing_id = listings.id)`;
+
+export async function listQueue(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  actor: Actor,
+  query: PageQuery,
+): Promise<Page<QueueItem>> {
+  const { items, nextCursor } = await readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      waitingListings(db)
+        .select(['id', 'revision', 'title', 'type', 'dealKind', 'areaM2', 'city', 'submittedAt'])
+        .select(IS_RESUBMITTED.as('isResubmitted'))
+        .$narrowType<{ submittedAt: string }>()
+        .where('ownerId', '!=', actor.id)
+        .$call(oldestFirst('submittedAt', 'id', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.submittedAt, row.id],
+  );
+  const takers = await takersOf(
+    db,
+    clock.now(),
+    items.map(({ id }) => id),
+  );
+  return { items: items.map((item) => ({ ...item, takenBy: takers.get(item.id) ?? null })), nextCursor };
+}

@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { deskApi } from '#shared/desk/desk-api';
+import { listingsApi } from '#shared/listings/listings-api';
+import { trustApi } from '#shared/trust/trust-api';
+import { sharedMarketplace } from '../../../test/marketplace.ts';
+
+const market = sharedMarketplace();
+
+function report(params: { id: string }) {
+  return market.seeker.call(trustApi.reportListing, { params, body: { reason: 'unavailable' } });
+}
+
+async function listed(id: string, status?: 'resolved', curator = market.curator) {
+  return (await curator.call(deskApi.reports, { query: { status } })).items.find((item) => item.id === id);
+}
+
+it('lists a report until one curator resolves it', async () => {
+  const { id } = await report(await market.publish({ title: 'Склад' }));
+  expect(await listed(id)).toMatchObject({ listingTitle: 'Склад', reporterName: 'Покупатель', status: 'open' });
+
+  const request = { params: { id }, body: { status: 'resolved', resolution: 'Archived' } } as const;
+  await market.curator.call(deskApi.resolveReport, request);
+  expect((await market.curator.attempt(deskApi.resolveReport, request)).status).toBe(409);
+  expect(await listed(id)).toBeUndefined();
+  expect(await listed(id, 'resolved')).toMatchObject({ resolution: 'Archived' });
+});
+
+it('hides a report from the curator whom it is about', async () => {
+  const accused = await market.newCurator();
+  const params = await report(await market.publish({}, accused));
+  expect(await listed(params.id, undefined, accused)).toBeUndefined();
+  expect((await accused.attempt(deskApi.resolveReport, { params, body: { status: 'dismissed' } })).status).toBe(404);
+});
+
+it('does not show a reported listing once it is a draft again', async () => {
+  const params = await market.publish();
+  const { id } = await report(params);
+  await market.owner.archiveListing(params.id);
+  await market.owner.call(listingsApi.relist, { params });
+  expect(await listed(id)).toMatchObject({ listingTitle: null });
+});

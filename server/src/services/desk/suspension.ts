@@ -1,0 +1,53 @@
+import type { Account, AccountMeasure, AccountSummary } from '#shared/desk/account';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Actor } from '../../shared/actor.ts';
+import type { Work } from '../../shared/work.ts';
+import { recheckStreams } from '../live/announce.ts';
+import { notify } from '../notifications/notify.ts';
+import { readAccount, readAccountSummary } from './accounts.ts';
+import { archiveBatch, clearMarketJob } from './desk-jobs.ts';
+
+async function lockAccount({ tx, settings }: Work, id: string): Promise<AccountSummary> {
+  const living = tx.selectFrom('users').select('id').where('id', '=', id).where('deletedAt', 'is', null);
+  found(await living.forNoKeyUpdate().executeTakeFirst());
+  return readAccountSummary(tx, settings, id);
+}
+
+async function recordMeasure(
+  { tx, now, settings }: Work,
+  actor: Actor,
+  userId: string,
+  action: AccountMeasure['action'],
+  reason?: string,
+): Promise<Account> {
+  await tx.insertInto('accountMeasures').values({ userId, action, reason, curatorId: actor.id, at: now }).execute();
+  return readAccount(tx, settings, userId);
+}
+
+export async function suspendAccount(work: Work, actor: Actor, id: string, reason: string): Promise<Account> {
+  const account = await lockAccount(work, id);
+  if (account.role === 'curator') throw new Refusal('curator_not_suspendable');
+  if (account.suspendedReason !== null) throw new Refusal('wrong_state');
+
+  await work.tx.updateTable('users').set({ suspendedReason: reason }).where('id', '=', id).execute();
+  await archiveBatch(work, id);
+  // The job takes the rest of an agency's listings, and any that was being submitted at this moment.
+  await work.jobs.send(work.tx, clearMarketJob, { userId: id });
+  await notify(work, { kind: 'account_suspended', to: [id], by: actor.id, note: reason });
+  return recordMeasure(work, actor, id, 'suspend', reason);
+}
+
+export async function restoreAccount(work: Work, actor: Actor, id: string): Promise<Account> {
+  const account = await lockAccount(work, id);
+  if (account.suspendedReason === null) throw new Refusal('wrong_state');
+  await work.tx.updateTable('users').set({ suspendedReason: null }).where('id', '=', id).execute();
+  await notify(work, { kind: 'account_restored', to: [id], by: actor.id });
+  return recordMeasure(work, actor, id, 'restore');
+}
+
+export async function endAccountSignIns(work: Work, actor: Actor, id: string): Promise<Account> {
+  await lockAccount(work, id);
+  await work.tx.deleteFrom('signIns').where('userId', '=', id).execute();
+  await recheckStreams(work.tx, id);
+  return recordMeasure(work, actor, id, 'end_sign_ins');
+}

@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import type { Sharp } from 'sharp';
+
+/*
+ * A photo's look hash is a 32-bit key in hex, then a 12 × 12 colour thumbnail in base64.
+ * Each bit of the key is the sign of a fixed random sum of the thumbnail's edges (SimHash), so an index finds the few
+ * photos that may be the same however many there are. Their thumbnails then settle it.
+ */
+const SIDE = 12;
+const CHANNELS = 3;
+const KEY_BITS = 32;
+const KEY_LENGTH = KEY_BITS / 4;
+const EDGE_COUNT = 2 * SIDE * (SIDE - 1);
+const WEIGHTS = createHash('shake256', { outputLength: KEY_BITS * EDGE_COUNT })
+  .update('photo look')
+  .digest();
+
+/** Resizing or recompressing can flip only the bits whose sums lie nearest zero. */
+const DOUBTFUL_BITS = 6;
+const SAME_EDGES = 0.985;
+const SAME_TINTS = 10;
+/** In grey levels. Below it a picture is a blank or a plain gradient, which says nothing of where it came from. */
+const LEAST_DETAIL = 2;
+
+/** Brightness and two tints of each cell. Compression spoils tints most, so they make no part of the key. */
+function planesOf(cells: Buffer): { grey: number[]; tints: number[] } {
+  const grey: number[] = [];
+  const tints: number[] = [];
+  for (let at = 0; at < cells.length; at += CHANNELS) {
+    const [red = 0, green = 0, blue = 0] = cells.subarray(at, at + CHANNELS);
+    const brightness = 0.299 * red + 0.587 * green + 0.114 * blue;
+    grey.push(brightness);
+    tints.push(red - brightness, blue - brightness);
+  }
+  return { grey, tints };
+}
+
+/** Steps to the next cell across and down, each less their mean, so that an even gradient has none. */
+function edgesOf(grey: number[]): number[] {
+  const stepsOver = (span: number): number[] => grey.slice(span).map((next, at) => next - (grey[at] as number));
+  const across = stepsOver(1).filter((_, at) => at % SIDE !== SIDE - 1);
+  return [across, stepsOver(SIDE)].flatMap((steps) => {
+    const mean = steps.reduce((sum, step) => sum + step) / steps.length;
+    return steps.map((step) => step - mean);
+  });
+}
+
+const typicalSize = (values: number[]): number => Math.hypot(...values) / Math.sqrt(values.length);
+
+function sumsOf(edges: number[]): number[] {
+  return Array.from({ length: KEY_BITS }, (_, bit) =>
+    edges.reduce((sum, edge, index) => sum + edge * ((WEIGHTS[bit * EDGE_COUNT + index] as number) - 127.5), 0),
+  );
+}
+
+const keyOf = (sums: number[]): number => sums.reduce((key, sum, bit) => key | (Number(sum > 0) << bit), 0);
+const inHex = (key: number): string => (key >>> 0).toString(16).padStart(KEY_LENGTH, '0');
+const cellsIn = (lookHash: string): Buffer => Buffer.from(lookHash.slice(KEY_LENGTH), 'base64');
+
+/** Null for a picture too plain to recognise. */
+export async function lookHashOf(photo: Sharp): Promise<string | null> {
+  const cells = await photo.clone().resize(SIDE, SIDE, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+  const edges = edgesOf(planesOf(cells).grey);
+  if (typicalSize(edges) < LEAST_DETAIL) return null;
+  return inHex(keyOf(sumsOf(edges))) + cells.toString('base64');
+}
+
+/** The keys that a copy of this photo may have. */
+export function nearbyKeys(lookHash: string): string[] {
+  const sums = sumsOf(edgesOf(planesOf(cellsIn(lookHash)).grey));
+  const doubtful = [...sums.entries()].sort(([, a], [, b]) => Math.abs(a) - Math.abs(b)).slice(0, DOUBTFUL_BITS);
+  return doubtful.reduce((keys, [bit]) => keys.flatMap((key) => [key, key ^ (1 << bit)]), [keyOf(sums)]).map(inHex);
+}
+
+export function looksSame(oneHash: string, otherHash: string): boolean {
+  const [one, other] = [planesOf(cellsIn(oneHash)), planesOf(cellsIn(otherHash))];
+  if (typicalSize(one.tints.map((tint, at) => tint - (other.tints[at] as number))) > SAME_TINTS) return false;
+  const [a, b] = [edgesOf(one.grey), edgesOf(other.grey)];
+  const product = a.reduce((sum, edge, at) => sum + edge * (b[at] as number), 0);
+  return product / (Math.hypot(...a) * Math.hypot(...b)) >= SAME_EDGES;
+}
