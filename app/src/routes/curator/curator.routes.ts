@@ -1,3 +1,14 @@
 import type { Routes } from '@angular/router';
+import { AccountsPage } from './accounts/accounts-page';
+import { OverviewPage } from './overview/overview-page';
+import { QueuePage } from './queue/queue-page';
+import { ReportsPage } from './reports/reports-page';
+import { ReviewPage } from './review/review-page';
 
-export const routes: Routes = [];
+export const routes: Routes = [
+  { path: '', pathMatch: 'full', component: QueuePage },
+  { path: 'submissions/:id', component: ReviewPage },
+  { path: 'reports', component: ReportsPage },
+  { path: 'accounts', component: AccountsPage },
+  { path: 'overview', component: OverviewPage },
+];

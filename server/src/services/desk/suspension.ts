@@ -2,6 +2,7 @@ import type { Account, AccountMeasure, AccountSummary } from '#shared/desk/accou
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
+import { cancelUserDeals } from '../deals/cancel-user-deals.ts';
 import { recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { readAccount, readAccountSummary } from './accounts.ts';
@@ -31,6 +32,7 @@ export async function suspendAccount(work: Work, actor: Actor, id: string, reaso
 
   await work.tx.updateTable('users').set({ suspendedReason: reason }).where('id', '=', id).execute();
   await archiveBatch(work, id);
+  await cancelUserDeals(work, id);
   // The job takes the rest of an agency's listings, and any that was being submitted at this moment.
   await work.jobs.send(work.tx, clearMarketJob, { userId: id });
   await notify(work, { kind: 'account_suspended', to: [id], by: actor.id, note: reason });

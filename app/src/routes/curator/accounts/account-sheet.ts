@@ -1,0 +1,59 @@
+import { Component, inject, model, output } from '@angular/core';
+import type { Observable } from 'rxjs';
+import { SUSPENSION_REASON, type Account, type AccountMeasure } from '#shared/desk/account';
+import { deskApi } from '#shared/desk/desk-api';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { injectWrite } from '../../../services/api/write';
+import { Dialogs } from '../../../services/overlays/dialogs';
+import { injectTexts } from '../../../shared/language/current-language';
+import { DatePipe } from '../../../shared/language/pipes';
+import { Sheet } from '../../../shared/layout/sheet';
+import { ReadState } from '../../../shared/states/read-state';
+import { accountTexts } from './account-texts';
+
+/** An account and the measures that a curator can take. It is open while it has an id. */
+@Component({
+  selector: 'kv-account-sheet',
+  templateUrl: './account-sheet.html',
+  imports: [Sheet, ReadState, DatePipe],
+})
+export class AccountSheet {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  readonly accountId = model<string>();
+  readonly changed = output();
+
+  protected readonly t = injectTexts(accountTexts);
+  protected readonly writing = injectWrite();
+  protected readonly account = injectRead(() => {
+    const id = this.accountId();
+    return id ? this.api.call(deskApi.account, { params: { id } }) : null;
+  });
+
+  protected nameOf(action: AccountMeasure['action']): string {
+    return this.t()[`did_${action}`];
+  }
+
+  protected async suspend(id: string): Promise<void> {
+    const { suspendTitle: title, suspendMessage: message, reason: label, suspend: confirm } = this.t();
+    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true, ...SUSPENSION_REASON });
+    if (reason) await this.take('suspend', () => this.api.call(deskApi.suspend, { params: { id }, body: { reason } }));
+  }
+
+  protected restore(id: string): Promise<void> {
+    return this.take('restore', () => this.api.call(deskApi.restore, { params: { id } }));
+  }
+
+  protected async endSignIns(id: string): Promise<void> {
+    if (!(await this.dialogs.confirm({ title: this.t().endSignInsTitle, confirm: this.t().endSignIns }))) return;
+    await this.take('end_sign_ins', () => this.api.call(deskApi.endSignIns, { params: { id } }));
+  }
+
+  private async take(action: AccountMeasure['action'], request: () => Observable<Account>): Promise<void> {
+    const account = await this.writing.run(request, { done: this.nameOf(action) });
+    if (account) this.account.set(account);
+    else await this.account.reload();
+    this.changed.emit();
+  }
+}

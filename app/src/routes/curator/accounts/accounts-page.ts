@@ -1,0 +1,43 @@
+import { Component, inject, signal } from '@angular/core';
+import { peopleOutline } from 'ionicons/icons';
+import { AccountsQuery, deskApi } from '#shared/desk/desk-api';
+import { Api } from '../../../services/api/api';
+import { injectPagedRead } from '../../../services/api/paged-read';
+import { DeskCounts } from '../../../services/desk/desk-counts';
+import { createForm } from '../../../shared/forms/form';
+import { TextField } from '../../../shared/forms/text-field';
+import { injectTexts } from '../../../shared/language/current-language';
+import { CuratorNav } from '../../../shared/layout/curator-nav';
+import { Page } from '../../../shared/layout/page';
+import { EmptyState } from '../../../shared/states/empty-state';
+import { LoadMore } from '../../../shared/states/load-more';
+import { ReadState } from '../../../shared/states/read-state';
+import { deskTexts } from '../desk-texts';
+import { AccountRow } from './account-row';
+import { AccountSheet } from './account-sheet';
+import { accountTexts } from './account-texts';
+
+@Component({
+  selector: 'kv-accounts-page',
+  templateUrl: './accounts-page.html',
+  imports: [Page, CuratorNav, TextField, ReadState, EmptyState, LoadMore, AccountRow, AccountSheet],
+})
+export class AccountsPage {
+  private readonly api = inject(Api);
+
+  protected readonly t = injectTexts({ ...deskTexts, ...accountTexts });
+  protected readonly icon = peopleOutline;
+  protected readonly counts = inject(DeskCounts).value;
+  protected readonly form = createForm(AccountsQuery.pick({ email: true }).required(), { email: '' });
+  protected readonly sought = signal('');
+  protected readonly openAccountId = signal<string | undefined>(undefined);
+  protected readonly accounts = injectPagedRead((cursor) =>
+    this.api.call(deskApi.accounts, { query: { email: this.sought(), cursor } }),
+  );
+
+  protected find(submission: Event): void {
+    submission.preventDefault();
+    const valid = this.form.validate();
+    if (valid) this.sought.set(valid.email);
+  }
+}

@@ -1,0 +1,29 @@
+<kv-page width="wide" [heading]="t().heading" [refresh]="overview.reload">
+  <kv-curator-nav slot="header" [counts]="counts()" />
+  <kv-read-state shape="cards" [read]="overview" />
+  @if (view(); as view) {
+    <dl class="card figures">
+      @for (figure of view.figures; track figure.label) {
+        <div>
+          <dt class="muted small">{{ figure.label }}</dt>
+          <dd>{{ figure.value }}</dd>
+        </div>
+      }
+    </dl>
+    <div class="charts">
+      <section class="card">
+        <h2>{{ t().age }}</h2>
+        <kv-count-bars [bars]="view.age" />
+      </section>
+      <section class="card">
+        <h2>{{ t().decisions }}</h2>
+        <kv-count-bars [bars]="view.decisions" />
+      </section>
+      <section class="card">
+        <h2>{{ t().deals }}</h2>
+        <kv-count-bars [bars]="view.deals" />
+        <p class="muted small note">{{ t().dealsNote }}</p>
+      </section>
+    </div>
+  }
+</kv-page>

@@ -1,0 +1,47 @@
+@media (min-width: 992px) {
+  .desk {
+    display: grid;
+    flex: 1;
+    grid-template: 'queue review' minmax(0, 1fr) 'keys review' auto / 20rem minmax(0, 1fr);
+    height: 100%;
+    min-height: 0;
+  }
+
+  .desk > :not(.queue, .keys) {
+    grid-area: review;
+  }
+
+  .desk > kv-empty-state {
+    align-self: center;
+  }
+
+  .queue {
+    grid-area: queue;
+    overflow-y: auto;
+    background: var(--kv-surface);
+
+    .card {
+      border-radius: 0;
+    }
+  }
+
+  .keys {
+    display: flex;
+    flex-wrap: wrap;
+    grid-area: keys;
+    gap: 0.375rem 0.75rem;
+    margin: 0;
+    padding: 0.75rem 1rem;
+    border-top: 1px solid var(--kv-line);
+    background: var(--kv-surface);
+  }
+
+  kbd {
+    padding: 0 0.3125rem;
+    border-radius: 0.25rem;
+    background: var(--kv-field);
+    color: var(--kv-ink);
+    font: inherit;
+    font-weight: 600;
+  }
+}

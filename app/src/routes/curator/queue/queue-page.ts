@@ -1,0 +1,60 @@
+import { afterRenderEffect, Component, computed, ElementRef, inject, input, viewChild } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { Router, RouterLink } from '@angular/router';
+import { checkmarkDoneOutline, documentTextOutline } from 'ionicons/icons';
+import { interval, map } from 'rxjs';
+import { MINUTE } from '#shared/time/durations';
+import { DeskCounts } from '../../../services/desk/desk-counts';
+import { ReviewQueue } from '../../../services/desk/review-queue';
+import { injectTexts } from '../../../shared/language/current-language';
+import { CuratorNav } from '../../../shared/layout/curator-nav';
+import { Page } from '../../../shared/layout/page';
+import { injectIsWide } from '../../../shared/layout/viewport';
+import { EmptyState } from '../../../shared/states/empty-state';
+import { LoadMore } from '../../../shared/states/load-more';
+import { ReadState } from '../../../shared/states/read-state';
+import { deskTexts } from '../desk-texts';
+import { ReviewPanel } from '../review/review-panel';
+import { useShortcuts } from '../shortcuts';
+import { QueueRow } from './queue-row';
+import { queueTexts } from './queue-texts';
+
+@Component({
+  selector: 'kv-queue-page',
+  templateUrl: './queue-page.html',
+  styleUrl: './queue-page.scss',
+  imports: [RouterLink, Page, CuratorNav, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
+})
+export class QueuePage {
+  private readonly router = inject(Router);
+  /** The submission beside the queue. It is a query parameter, so the screen and its scroll position stay. */
+  readonly open = input<string>();
+
+  protected readonly t = injectTexts({ ...deskTexts, ...queueTexts });
+  protected readonly icons = { checkmarkDoneOutline, documentTextOutline };
+  protected readonly counts = inject(DeskCounts).value;
+  protected readonly isWide = injectIsWide();
+  protected readonly queue = new ReviewQueue();
+  protected readonly next = computed(() => this.queue.nextFree(this.open()));
+  protected readonly now = toSignal(interval(MINUTE).pipe(map(() => Date.now())), { initialValue: Date.now() });
+  private readonly rows = viewChild<ElementRef<HTMLElement>>('rows');
+
+  constructor() {
+    useShortcuts({
+      j: () => this.moveTo(this.queue.neighbour(this.open(), 1)),
+      k: () => this.moveTo(this.queue.neighbour(this.open(), -1)),
+      n: () => this.moveTo(this.next()),
+    });
+    afterRenderEffect(() => {
+      if (this.open()) this.rows()?.nativeElement.querySelector('.selected')?.scrollIntoView({ block: 'nearest' });
+    });
+  }
+
+  protected moveTo(id: string | undefined): void {
+    if (id && this.isWide()) this.show(id);
+  }
+
+  protected show(open: string | undefined): void {
+    void this.router.navigate(['/curator'], { queryParams: { open }, replaceUrl: true });
+  }
+}

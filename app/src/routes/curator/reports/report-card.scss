@@ -1,0 +1,26 @@
+h2,
+p {
+  margin: 0;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 0 1rem;
+  align-items: center;
+  margin: 0.25rem 0 0.5rem;
+}
+
+dt {
+  color: var(--kv-muted);
+}
+
+dd {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 0.5rem;
+  align-items: center;
+  min-height: 2.75rem;
+  margin: 0;
+  overflow-wrap: anywhere;
+}

@@ -1,0 +1,10 @@
+.note {
+  display: flex;
+  gap: 0.25rem;
+  align-items: flex-end;
+}
+
+label {
+  display: grid;
+  gap: 0.25rem;
+}

@@ -1,0 +1,104 @@
+import { Component, computed, inject, input, model, output, signal, viewChild, type ElementRef } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { close } from 'ionicons/icons';
+import type { Review } from '#shared/desk/review';
+import { suitsListing } from '#shared/listings/fact-groups';
+import { factLabels } from '#shared/listings/fact-texts';
+import type { Listing } from '#shared/listings/listing';
+import { FACT_NAMES, type FactName } from '#shared/listings/listing-facts';
+import { listingsApi, Return } from '#shared/listings/listings-api';
+import { Api } from '../../../services/api/api';
+import { injectWrite } from '../../../services/api/write';
+import { createForm } from '../../../shared/forms/form';
+import { TextField } from '../../../shared/forms/text-field';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
+import { Sheet } from '../../../shared/layout/sheet';
+import { injectIsWide } from '../../../shared/layout/viewport';
+import { REMARK_TEMPLATES, type RemarkTemplate } from './remark-templates';
+import { returnTexts } from './return-texts';
+
+/** The owner's form shows the point with the address, so it is remarked on there. */
+const PART_OF_ADDRESS: FactName[] = ['lat', 'lon', 'pointSource'];
+
+@Component({
+  selector: 'kv-return-sheet',
+  templateUrl: './return-sheet.html',
+  styleUrl: './return-sheet.scss',
+  host: { '(document:ionModalDidPresent)': 'focusRemark()' },
+  imports: [Sheet, TextField, IonIcon, TextPipe],
+})
+export class ReturnSheet {
+  private readonly api = inject(Api);
+  private readonly language = injectLanguage();
+  private readonly isWide = injectIsWide();
+  private readonly fields = viewChild.required<ElementRef<HTMLElement>>('fields');
+  readonly review = input.required<Review>();
+  readonly open = model(false);
+  readonly disabled = input(false);
+  /** The returned listing, or nothing after a refusal. */
+  readonly finished = output<Listing | undefined>();
+
+  protected readonly t = injectTexts(returnTexts);
+  protected readonly labels = factLabels;
+  protected readonly closeIcon = close;
+  protected readonly form = createForm(Return.pick({ remark: true }), { remark: '' });
+  protected readonly notes = signal<ReadonlyMap<FactName, string>>(new Map());
+  protected readonly sending = injectWrite();
+
+  protected readonly templates = computed(() => {
+    const isFlagged = ({ flag }: RemarkTemplate): number =>
+      Number(this.review().flags.some(({ kind }) => kind === flag));
+    return REMARK_TEMPLATES.toSorted((a, b) => isFlagged(b) - isFlagged(a));
+  });
+  protected readonly freeFields = computed(() =>
+    FACT_NAMES.filter(
+      (name) => !PART_OF_ADDRESS.includes(name) && !this.notes().has(name) && suitsListing(name, this.review().listing),
+    ),
+  );
+
+  /** On a phone the keyboard would cover the templates. */
+  protected focusRemark(): void {
+    if (this.open() && this.isWide()) this.fields().nativeElement.querySelector('textarea')?.focus();
+  }
+
+  protected isUsed({ remark }: RemarkTemplate): boolean {
+    return this.form.value().remark.includes(remark[this.language()]);
+  }
+
+  protected toggle(template: RemarkTemplate): void {
+    const { field } = template;
+    const [typed, sentence] = [this.form.value().remark, template.remark[this.language()]];
+    const isUsed = this.isUsed(template);
+    const remark = isUsed ? typed.replace(sentence, '').replace(/\n+/g, '\n') : `${typed}\n${sentence}`;
+    this.form.patch({ remark: remark.trim() });
+    if (!field) return;
+    if (!isUsed && !this.notes().get(field)) this.note(field, sentence);
+    if (isUsed && this.notes().get(field) === sentence) this.removeNote(field);
+  }
+
+  protected addNote(select: HTMLSelectElement): void {
+    this.note(select.value as FactName, '');
+    select.value = '';
+  }
+
+  protected note(field: FactName, text: string): void {
+    this.notes.update((notes) => new Map(notes).set(field, text));
+  }
+
+  protected removeNote(field: FactName): void {
+    this.notes.update((notes) => new Map([...notes].filter(([name]) => name !== field)));
+  }
+
+  protected async send(): Promise<void> {
+    const valid = this.form.validate();
+    if (!valid || this.disabled() || this.sending.disabled()) return;
+    const { id, revision } = this.review().listing;
+    const fieldRemarks = Object.fromEntries([...this.notes()].filter(([, text]) => text.trim()));
+    const request = { params: { id }, body: { ...valid, revision, fieldRemarks } };
+    const options = { form: this.form, done: this.t().done };
+    const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
+    if (returned) this.open.set(false);
+    this.finished.emit(returned);
+  }
+}

@@ -1,0 +1,12 @@
+import type { Texts } from '#shared/language/language';
+
+export const returnTexts = {
+  heading: { en: 'What must the owner fix?', ru: 'Что нужно исправить?' },
+  templates: { en: 'Templates', ru: 'Шаблоны' },
+  remark: { en: 'Remark', ru: 'Замечание' },
+  hint: { en: 'The owner sees it on the submission.', ru: 'Собственник увидит его в своей заявке.' },
+  addField: { en: 'Add a note to a field', ru: 'Добавить замечание к полю' },
+  remove: { en: (field: string) => `Remove the note: ${field}`, ru: (field: string) => `Убрать замечание: ${field}` },
+  send: { en: 'Send back', ru: 'Вернуть собственнику' },
+  done: { en: 'Sent back to the owner', ru: 'Возвращено собственнику' },
+} as const satisfies Texts;

@@ -1,0 +1,70 @@
+import { Component, computed, inject, input, model } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { documentAttachOutline } from 'ionicons/icons';
+import type { Review } from '#shared/desk/review';
+import { CHECK_KINDS, isOldCheck, type CheckKind } from '#shared/listings/checks';
+import { checkNames } from '#shared/listings/fact-texts';
+import type { Listing } from '#shared/listings/listing';
+import type { Approval } from '#shared/listings/listings-api';
+import { evidenceKindNames, type Evidence } from '#shared/trust/evidence';
+import { trustApi } from '#shared/trust/trust-api';
+import { Downloads } from '../../../services/api/downloads';
+import { injectWrite } from '../../../services/api/write';
+import { injectTexts } from '../../../shared/language/current-language';
+import { DatePipe, TextPipe } from '../../../shared/language/pipes';
+import { useShortcuts } from '../shortcuts';
+import { reviewTexts } from './review-texts';
+
+/** What the curator has ticked or unticked now. An earlier tick that is left alone keeps its date. */
+export type Ticks = Partial<Record<CheckKind, boolean>>;
+
+export function approvalOf({ revision }: Listing, ticks: Ticks): Approval {
+  return {
+    revision,
+    checks: CHECK_KINDS.filter((kind) => ticks[kind] === true),
+    dropChecks: CHECK_KINDS.filter((kind) => ticks[kind] === false),
+  };
+}
+
+@Component({
+  selector: 'kv-review-checks',
+  templateUrl: './review-checks.html',
+  styleUrl: './review-checks.scss',
+  host: { class: 'card' },
+  imports: [IonIcon, DatePipe, TextPipe],
+})
+export class ReviewChecks {
+  private readonly downloads = inject(Downloads);
+  readonly review = input.required<Review>();
+  readonly disabled = input(false);
+  readonly ticks = model.required<Ticks>();
+
+  protected readonly t = injectTexts(reviewTexts);
+  protected readonly fileIcon = documentAttachOutline;
+  protected readonly kindNames = evidenceKindNames;
+  protected readonly opening = injectWrite();
+  protected readonly rows = computed(() =>
+    CHECK_KINDS.map((kind) => {
+      const keptAt = this.ticks()[kind] === undefined ? this.review().listing.checks[kind] : undefined;
+      const isOld = keptAt !== undefined && isOldCheck(kind, keptAt, new Date());
+      return { kind, name: checkNames[kind], isTicked: this.isTicked(kind), keptAt, isOld };
+    }),
+  );
+
+  constructor() {
+    useShortcuts(Object.fromEntries(CHECK_KINDS.map((kind, index) => [index + 1, (): void => this.toggle(kind)])));
+  }
+
+  private isTicked(kind: CheckKind): boolean {
+    return this.ticks()[kind] ?? kind in this.review().listing.checks;
+  }
+
+  protected toggle(kind: CheckKind): void {
+    if (!this.disabled()) this.ticks.set({ ...this.ticks(), [kind]: !this.isTicked(kind) });
+  }
+
+  protected open({ id, listingId, name }: Evidence): void {
+    const params = { id: listingId, evidenceId: id };
+    void this.opening.run(() => this.downloads.download(trustApi.downloadEvidence, { params }, name));
+  }
+}

@@ -1,0 +1,88 @@
+@let listing = review().listing;
+
+@if (colleague(); as taker) {
+  <p class="card waiting small">{{ t().takenBy(taker.name, taker.until | date: 'time') }}</p>
+}
+
+<section class="card flush head">
+  <kv-gallery private [photoIds]="listing.photos" [label]="listing.title" />
+  <div class="lead">
+    @if (listing.price !== null && listing.pricePerM2 !== null) {
+      <p>
+        <span class="price">{{ listing.price | price: listing.dealKind }}</span>&ngsp;<span class="muted small">{{
+          listing.pricePerM2 | pricePerM2
+        }}</span>
+      </p>
+    }
+    <h2 class="user-text">{{ listing.title }}</h2>
+    <p>{{ summary() }}</p>
+    <p class="muted user-text">{{ listing.address }}</p>
+    @if (listing.allInPrice !== null && listing.allInPrice !== listing.price) {
+      <p>
+        <span class="chip waiting">{{ t().allIn }}: {{ listing.allInPrice | price: listing.dealKind }}</span>
+      </p>
+    }
+    @if (listing.photos.length > 1) {
+      <kv-review-photos [photoIds]="listing.photos" [label]="labels.photos | text" />
+    }
+  </div>
+</section>
+
+<div class="halves">
+  <div class="stack">
+    @if (review().lastSeen; as lastSeen) {
+      <kv-review-changes
+        class="card accent"
+        [lastSeen]="lastSeen"
+        [listing]="listing"
+        [remark]="review().remarks[0]?.note"
+      />
+    }
+    @if (review().flags.length > 0) {
+      <kv-review-flags class="card" [flags]="review().flags" [listing]="listing" />
+    }
+    <section class="card">
+      <h3>{{ t().description }}</h3>
+      <p class="user-text">{{ listing.description }}</p>
+    </section>
+    <kv-review-facts class="card" [listing]="listing" />
+    @if (listing.floorPlan; as plan) {
+      <section class="card">
+        <h3>{{ labels.floorPlan | text }}</h3>
+        <kv-gallery private [photoIds]="[plan]" [label]="labels.floorPlan | text" />
+      </section>
+    }
+  </div>
+
+  <div class="stack">
+    <ng-content />
+    @if (listing.lat !== null && listing.lon !== null) {
+      <section class="card">
+        <h3>{{ t().place }}</h3>
+        <!--MAP-->
+        <p class="muted small">
+          {{ listing.lat.toFixed(5) }}, {{ listing.lon.toFixed(5) }}
+          @if (listing.pointSource; as source) {
+            · {{ pointSourceNames[source] | text }}
+          }
+        </p>
+      </section>
+    }
+    <section class="card flush">
+      <h3 class="inset">{{ t().owner }}</h3>
+      <kv-account-row [account]="review().owner" (opened)="openAccountId.set($event)" />
+    </section>
+    @if (review().remarks.length > 0) {
+      <section class="card">
+        <h3>{{ t().earlierRemarks }}</h3>
+        @for (remark of review().remarks; track $index) {
+          <p class="user-text">{{ remark.note }}</p>
+          <p class="muted small">{{ remark.curatorName }} · {{ remark.at | date: 'dayTime' }}</p>
+        }
+      </section>
+    }
+    <ng-content select="[slot=end]" />
+  </div>
+</div>
+
+<kv-account-sheet [(accountId)]="openAccountId" (changed)="ownerChanged.emit()" />

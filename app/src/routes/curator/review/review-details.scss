@@ -1,0 +1,57 @@
+:host {
+  display: flex;
+  flex-direction: column;
+  gap: 0.75rem;
+  container-type: inline-size;
+}
+
+p {
+  margin: 0;
+}
+
+kv-gallery {
+  aspect-ratio: 3 / 2;
+}
+
+kv-pin-map {
+  height: 12rem;
+  margin-bottom: 0.5rem;
+}
+
+.lead {
+  display: flex;
+  flex-direction: column;
+  gap: 0.375rem;
+  min-width: 0;
+  padding: 1rem;
+
+  h2 {
+    margin: 0;
+  }
+}
+
+.inset {
+  margin: 0;
+  padding: 1rem 1rem 0;
+}
+
+.head,
+.halves {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+}
+
+.halves {
+  gap: 0.75rem;
+}
+
+@container (min-width: 40rem) {
+  .head {
+    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+  }
+
+  .halves {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+}

@@ -1,0 +1,51 @@
+import { Component, computed, inject, input, output, signal } from '@angular/core';
+import type { Review } from '#shared/desk/review';
+import { factLabels, pointSourceNames } from '#shared/listings/fact-texts';
+import { listingSummary } from '#shared/listings/listing-texts';
+import { Session } from '../../../services/session/session';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { DatePipe, PricePerM2Pipe, PricePipe, TextPipe } from '../../../shared/language/pipes';
+import { Gallery } from '../../../shared/photos/gallery';
+import { AccountRow } from '../accounts/account-row';
+import { AccountSheet } from '../accounts/account-sheet';
+import { ReviewChanges } from './review-changes';
+import { ReviewFacts } from './review-facts';
+import { ReviewFlags } from './review-flags';
+import { ReviewPhotos } from './review-photos';
+import { reviewTexts } from './review-texts';
+
+/** All that a curator reads before deciding, with what needs attention first. */
+@Component({
+  selector: 'kv-review-details',
+  templateUrl: './review-details.html',
+  styleUrl: './review-details.scss',
+  imports: [
+    Gallery,
+    ReviewPhotos,
+    ReviewChanges,
+    ReviewFlags,
+    ReviewFacts,
+    AccountRow,
+    AccountSheet,
+    DatePipe,
+    PricePipe,
+    PricePerM2Pipe,
+    TextPipe,
+  ],
+})
+export class ReviewDetails {
+  private readonly language = injectLanguage();
+  private readonly session = inject(Session);
+  readonly review = input.required<Review>();
+  readonly ownerChanged = output();
+
+  protected readonly t = injectTexts(reviewTexts);
+  protected readonly labels = factLabels;
+  protected readonly pointSourceNames = pointSourceNames;
+  protected readonly openAccountId = signal<string | undefined>(undefined);
+  protected readonly summary = computed(() => listingSummary(this.review().listing, this.language()));
+  protected readonly colleague = computed(() => {
+    const { takenBy } = this.review();
+    return takenBy?.id === this.session.userId() ? null : takenBy;
+  });
+}

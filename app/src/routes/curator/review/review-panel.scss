@@ -1,0 +1,32 @@
+:host {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  height: 100%;
+  min-height: 0;
+}
+
+.sheet {
+  position: relative;
+  flex: 1;
+  padding: 0.75rem max(0.75rem, 50% - 36rem);
+  overflow-y: auto;
+}
+
+.decision {
+  display: flex;
+  gap: 0.5rem;
+  align-items: center;
+  padding: 0.625rem max(0.75rem, 50% - 36rem);
+  border-top: 1px solid var(--kv-line);
+  background: var(--kv-surface);
+
+  > * {
+    flex: 1;
+    margin: 0;
+  }
+
+  > .primary {
+    flex: 1.3;
+  }
+}

@@ -1,0 +1,135 @@
+import {
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+  untracked,
+} from '@angular/core';
+import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { arrowUndoOutline } from 'ionicons/icons';
+import { catchError, EMPTY, filter, map, startWith, switchMap, timer } from 'rxjs';
+import { deskApi } from '#shared/desk/desk-api';
+import type { Listing } from '#shared/listings/listing';
+import { listingsApi } from '#shared/listings/listings-api';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { injectWrite } from '../../../services/api/write';
+import { ReviewAhead } from '../../../services/desk/review-ahead';
+import { LiveUpdates } from '../../../services/live-updates';
+import { injectTexts } from '../../../shared/language/current-language';
+import { StatusChip } from '../../../shared/listings/status-chip';
+import { EmptyState } from '../../../shared/states/empty-state';
+import { ReadState } from '../../../shared/states/read-state';
+import { injectArchiving } from '../archiving';
+import { useShortcuts } from '../shortcuts';
+import { ReturnSheet } from './return-sheet';
+import { approvalOf, ReviewChecks, type Ticks } from './review-checks';
+import { ReviewDetails } from './review-details';
+import { reviewTexts } from './review-texts';
+
+/** The second half of a double tap or key bounce must not land on a submission that has only just appeared. */
+const SETTLING_MS = 500;
+
+/** One submission and the decision on it. Its state belongs to that submission, so make a new one for the next. */
+@Component({
+  selector: 'kv-review-panel',
+  templateUrl: './review-panel.html',
+  styleUrl: './review-panel.scss',
+  imports: [ReadState, EmptyState, StatusChip, ReviewDetails, ReviewChecks, ReturnSheet],
+})
+export class ReviewPanel {
+  private readonly api = inject(Api);
+  private readonly ahead = inject(ReviewAhead);
+  private readonly life = inject(DestroyRef);
+  readonly listingId = input.required<string>();
+  readonly nextId = input<string>();
+  readonly decided = output<Listing>();
+  readonly skipped = output();
+
+  protected readonly t = injectTexts(reviewTexts);
+  protected readonly withdrawnIcon = arrowUndoOutline;
+  protected readonly read = injectRead(() => this.api.call(deskApi.review, { params: { id: this.listingId() } }));
+  private readonly readAhead = computed(() => this.ahead.peek(this.listingId()));
+  protected readonly isWithdrawn = computed(() => this.read.failure()?.status === 404);
+  protected readonly review = computed(() =>
+    this.isWithdrawn() ? undefined : (this.read.value() ?? this.readAhead()),
+  );
+  private readonly revision = computed(() => this.review()?.listing.revision);
+  protected readonly isWaiting = computed(() => this.review()?.listing.actions.includes('approve') ?? false);
+
+  /** The revision that the curator is looking at. A newer one needs a deliberate look before any decision. */
+  protected readonly seenRevision = linkedSignal<number | undefined, number | undefined>({
+    source: this.revision,
+    computation: (revision, earlier) => earlier?.value ?? revision,
+  });
+  protected readonly isOvertaken = computed(() => this.revision() !== this.seenRevision());
+  protected readonly ticks = linkedSignal<number | undefined, Ticks>({
+    source: this.revision,
+    computation: () => ({}),
+  });
+  private readonly hasSettled = toSignal(
+    toObservable(this.seenRevision).pipe(
+      switchMap((revision) =>
+        timer(SETTLING_MS).pipe(
+          map(() => revision !== undefined),
+          startWith(false),
+        ),
+      ),
+    ),
+  );
+
+  protected readonly writing = injectWrite();
+  private readonly archiving = injectArchiving();
+  protected readonly isReturning = signal(false);
+  protected readonly canDecide = computed(() => this.isWaiting() && !this.isOvertaken() && !this.writing.disabled());
+  protected readonly canApprove = computed(() => this.canDecide() && this.hasSettled() === true);
+
+  constructor() {
+    useShortcuts({ a: () => this.approve(), r: () => this.isReturning.set(this.canDecide()) });
+    inject(LiveUpdates)
+      .on('listing')
+      .pipe(
+        filter(({ listingId }) => listingId === this.listingId() && !this.writing.busy()),
+        takeUntilDestroyed(),
+      )
+      .subscribe(() => void this.read.reload());
+    // Taking is only a courtesy to colleagues, so its failure is not worth the curator's attention.
+    toObservable(this.isWaiting)
+      .pipe(
+        filter(Boolean),
+        switchMap(() =>
+          this.api.call(deskApi.take, { params: { id: this.listingId() } }).pipe(catchError(() => EMPTY)),
+        ),
+        takeUntilDestroyed(),
+      )
+      .subscribe();
+    effect(() => {
+      const nextId = this.nextId();
+      if (nextId && this.revision()) untracked(() => this.ahead.read(nextId));
+    });
+  }
+
+  protected async approve(): Promise<void> {
+    const listing = this.review()?.listing;
+    if (!listing || !this.canApprove()) return;
+    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks()) };
+    this.conclude(
+      await this.writing.run(() => this.api.call(listingsApi.approve, request), { done: this.t().approved }),
+    );
+  }
+
+  protected async archive(id: string): Promise<void> {
+    this.conclude(await this.archiving(id));
+  }
+
+  protected conclude(listing: Listing | undefined): void {
+    if (this.life.destroyed) return;
+    if (listing) this.decided.emit(listing);
+    else void this.read.reload();
+  }
+}

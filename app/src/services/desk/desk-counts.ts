@@ -1,0 +1,19 @@
+import { inject, Injectable } from '@angular/core';
+import { deskApi } from '#shared/desk/desk-api';
+import { Api } from '../api/api';
+import { injectRead } from '../api/read';
+import { Session } from '../session/session';
+import { onDeskChange } from './desk-changes';
+
+/** How much waits on each of the curator's tabs. */
+@Injectable({ providedIn: 'root' })
+export class DeskCounts {
+  private readonly api = inject(Api);
+  private readonly session = inject(Session);
+  private readonly read = injectRead(() => (this.session.isCurator() ? this.api.call(deskApi.counts) : null));
+  readonly value = this.read.value;
+
+  constructor() {
+    onDeskChange(['listing', 'deal'], this.read.reload);
+  }
+}

@@ -1,0 +1,166 @@
+import type { Page } from '@playwright/test';
+import { listingsApi } from '#shared/listings/listings-api';
+import { HOUR } from '#shared/time/durations';
+import { trustApi } from '#shared/trust/trust-api';
+import { samplePhoto } from '../../server/test/person.ts';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const queued = (page: Page, title: string) => page.getByRole('region', { name: 'Submissions' }).getByText(title);
+
+test('a curator works through the queue from the keyboard', async ({ newMarket, open }) => {
+  const market = await newMarket();
+  const { owner, seeker, curator } = market;
+  market.clock.advance(-5 * HOUR);
+  await market.publish({ title: 'The original', cadastralNumber: '77:01:0001001:1234' }, seeker);
+  const first = await owner.submitListing({
+    title: 'A likely copy',
+    areaM2: 6000,
+    cadastralNumber: '77:01:0001001:1234',
+    description: 'Светлое помещение у метро. Звоните: 8 916 123-45-67',
+    pointSource: 'manual',
+    photos: [await owner.uploadPhoto(await samplePhoto(1)), await owner.uploadPhoto(await samplePhoto(2))],
+  });
+  const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
+  await owner.call(trustApi.addEvidence, { params: first, query: { kind: 'egrn' }, file });
+  const second = await owner.submitListing({ title: 'An honest office', floor: 2 });
+  const third = await owner.submitListing({ title: 'Another office', floor: 3 });
+  market.clock.advance(5 * HOUR);
+  const page = await open('/curator', { market, as: curator, wide: true });
+
+  await test.step('reads the flags and the evidence', async () => {
+    await expect(page.getByRole('link', { name: 'Submissions · 3' })).toBeVisible();
+    await expect(page.getByRole('link', { name: /A likely copy.*waiting \d\sh/ })).toBeVisible();
+    await page.keyboard.press('n');
+    await expect(page.getByRole('link', { name: 'The original' })).toBeVisible();
+    await expect(page.getByText('same cadastral number · another owner')).toBeVisible();
+    await expect(page.getByText('Contacts in the text')).toBeVisible();
+    await expect(page.getByText('Pin placed by hand')).toBeVisible();
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'EGRN extract' }).click();
+    expect((await download).suggestedFilename()).toBe('egrn.jpg');
+  });
+
+  await test.step('returns it with a template and a note on a field, and typing fires no shortcut', async () => {
+    await page.keyboard.press('r');
+    const remark = page.getByLabel('Remark', { exact: true });
+    await expect(remark).toBeFocused();
+    await page.keyboard.type('a jank area');
+    await button(page, 'Contacts').click();
+    await page.getByLabel('Add a note to a field').selectOption('areaM2');
+    await page.getByRole('textbox', { name: 'Area' }).fill('The extract says 600');
+    await expectAccessible(page);
+    await screenshot(page, 'desk-return');
+    await page.keyboard.press('Control+Enter');
+    await expect(heading(page, 'An honest office')).toBeVisible();
+    expect(await owner.listing(first.id)).toMatchObject({
+      curatorRemark: 'a jank area\nRemove phones, e-mails and links from the text.',
+      fieldRemarks: { areaM2: 'The extract says 600', description: expect.stringContaining('Remove phones') },
+    });
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  await test.step('ticks and approves, and the held key does not approve the next one', async () => {
+    await expect(button(page, 'Approve')).toBeEnabled();
+    await page.keyboard.press('2');
+    await page.getByRole('checkbox', { name: 'Photos of these premises' }).check();
+    await page.keyboard.down('a');
+    await expect(heading(page, 'Another office')).toBeVisible();
+    await expect(button(page, 'Approve')).toBeEnabled();
+    await page.keyboard.down('a');
+    await page.keyboard.up('a');
+    expect(Object.keys((await owner.listing(second.id)).checks).sort()).toEqual(['area_address', 'photos']);
+  });
+
+  await test.step('sees the resubmission arrive, with what changed', async () => {
+    await owner.changeListing(first.id, { areaM2: 600 });
+    await owner.call(listingsApi.submit, { params: first });
+    await expect(page.getByRole('link', { name: /A likely copy.*resubmitted/ })).toBeVisible();
+    await page.keyboard.press('j');
+    await expect(page.getByRole('deletion')).toHaveText('6,000 m²');
+    await expect(page.getByRole('insertion')).toHaveText('600 m²');
+    await expect(page.getByText('not changed')).toBeVisible();
+    await expect(button(page, 'Approve')).toBeEnabled();
+    await expectAccessible(page);
+    await screenshot(page, 'desk-review');
+  });
+
+  await test.step('approves with the same key in the Russian layout', async () => {
+    await page.locator('body').dispatchEvent('keydown', { key: 'ф', code: 'KeyA' });
+    await expect(queued(page, 'A likely copy')).toHaveCount(0);
+    expect(await owner.listing(first.id)).toMatchObject({ status: 'published', checks: {} });
+    expect(await owner.listing(third.id)).toMatchObject({ status: 'in_review' });
+  });
+});
+
+test('on a phone a curator sees who took a submission, and cannot approve a version unseen', async ({
+  newMarket,
+  open,
+}) => {
+  const market = await newMarket();
+  const { owner, curator } = market;
+  const params = await owner.submitListing({ title: 'A warehouse' });
+  const colleague = await open('/curator', { market, as: await market.newCurator('Olga') });
+  const page = await open('/curator', { market, as: curator });
+
+  await queued(colleague, 'A warehouse').click();
+  await expect(queued(page, 'Taken by Olga')).toBeVisible();
+  await screenshot(page, 'desk-queue-phone');
+  await queued(page, 'A warehouse').click();
+  await expect(page.getByText('You can still decide')).toBeVisible();
+
+  await owner.call(listingsApi.withdraw, { params });
+  await expect(page.getByText('The owner has withdrawn this submission')).toBeVisible();
+  await owner.changeListing(params.id, { price: 1 });
+  await owner.call(listingsApi.submit, { params });
+  await expect(page.getByText('The owner has sent a new version')).toBeVisible();
+  await expect(button(page, 'Approve')).toHaveCount(0);
+  await button(page, 'Review the new version').click();
+  await expect(button(page, 'Approve')).toBeEnabled();
+  await expectAccessible(page);
+  await screenshot(page, 'desk-review-phone');
+  await button(page, 'Approve').click();
+  await expect(heading(page, 'The queue is empty')).toBeVisible();
+  await expect(colleague.getByRole('status').filter({ hasText: 'Published' })).toBeVisible();
+});
+
+test('a curator answers a report, suspends the owner, lifts that, and reads the overview', async ({
+  newMarket,
+  open,
+}) => {
+  const market = await newMarket();
+  const { owner, seeker, curator } = market;
+  const params = await market.publish({ title: 'Too good to be true' });
+  await seeker.call(trustApi.reportListing, { params, body: { reason: 'fraud', text: 'Asks for money up front' } });
+  const page = await open('/curator', { market, as: curator });
+
+  await page.getByRole('link', { name: 'Reports · 1' }).click();
+  await expect(page.getByText('Asks for money up front')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'desk-reports');
+  await button(page, 'Собственник').click();
+  await button(page, 'Suspend').click();
+  await page.getByLabel('Reason, which the person sees').fill('Takes money before a viewing');
+  await page.getByRole('dialog', { name: 'Suspend this account?' }).getByRole('button', { name: 'Suspend' }).click();
+  await expect(button(page, 'Lift the suspension')).toBeVisible();
+  expect(await owner.listing(params.id)).toMatchObject({ status: 'archived' });
+  await screenshot(page, 'desk-account');
+  await page.getByRole('dialog', { name: 'Собственник' }).getByRole('button', { name: 'Close' }).click();
+
+  await button(page, 'Resolve').click();
+  await page.getByLabel('What was done').fill('The owner is suspended');
+  await page.getByRole('dialog').getByRole('button', { name: 'Resolve' }).click();
+  await expect(heading(page, 'No reports here')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Accounts' }).click();
+  await page.getByRole('button', { name: 'owner@example.com' }).click();
+  await button(page, 'Lift the suspension').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(heading(page, 'Nobody is suspended')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Overview' }).click();
+  await expect(page.locator('section', { has: heading(page, 'Decisions in 7 days') })).toContainText(/Published\s*1/);
+  await expectAccessible(page);
+  await screenshot(page, 'desk-overview');
+});
