@@ -51,6 +51,11 @@ const openApi: Step = {
 
 export const buildReferenceData = (): Promise<void> => makeIfChanged(referenceData);
 
+export async function buildServer(): Promise<void> {
+  await buildReferenceData();
+  await makeIfChanged(server);
+}
+
 export async function build(): Promise<void> {
   await buildReferenceData();
   await Promise.all([server, app, openApi].map(makeIfChanged));

@@ -43,6 +43,10 @@ export async function memoryDatabase() {
   return connectionTo(await PGlite.create({ loadDataDir: await empty }));
 }
 
+export async function unmigratedDatabase() {
+  return connectionTo(await PGlite.create());
+}
+
 /** A new database on the PostgreSQL server that `serverUrl` names. */
 export async function postgresDatabase(serverUrl: string) {
   const name = `kvadrat_test_${randomUUID().replaceAll('-', '')}`;

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import type { JobInsert } from 'pg-boss';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { migrate } from '../../shared/database/migrate.ts';
 import type { Worker } from '../../shared/jobs.ts';
 import { readArchive } from '../../utils/archive.ts';
+import { restartSearch } from '../search/change-log.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { catalogueOf, guardsOf, type Catalogue } from './catalogue.ts';
 import type { Contents, Manifest } from './manifest.ts';
@@ -37,7 +37,12 @@ async function insertRows(
 async function insertJobs(tx: Database, { jobs, workers }: Target, queue: string, json: string): Promise<number> {
   const worker = workers.find(({ job, cron }) => job.name === queue && !cron);
   if (!worker) return 0;
-  const pending = JSON.parse(json) as (JobInsert & { data: object })[];
+  // The queue drops a job that has been due for long, so those of an old backup become due now.
+  const now = new Date().toISOString();
+  const pending = (JSON.parse(json) as { data: object; startAfter: string }[]).map((job) => ({
+    ...job,
+    startAfter: job.startAfter > now ? job.startAfter : now,
+  }));
   await jobs.sendMany(tx, worker.job, pending);
   return pending.length;
 }
@@ -77,6 +82,7 @@ export function loadBackup(target: Target, path: string, manifest: Manifest): Pr
       await sql`select setval(${name}::text::regclass, ${value}::text::bigint)`.execute(tx);
     }
     await migrate(tx);
+    await restartSearch(tx);
     await sql`analyze`.execute(tx);
     return contents;
   });

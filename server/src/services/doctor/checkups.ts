@@ -12,6 +12,7 @@ import { migrations } from '../../shared/database/migrations/migrations.ts';
 import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
+import { checkServiceAreaFile } from '../places/service-area.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
 
 /** What a checkup saw. One that finds a fault throws. */
@@ -28,6 +29,7 @@ function warningsIf(conditions: Record<string, unknown>): string[] {
 
 export function checkSettings(settings: Settings): Finding {
   requireSafeToServe(settings);
+  checkServiceAreaFile(settings);
   const { protocol, hostname } = new URL(settings.PUBLIC_URL);
   const isPublic = !isLoopback(hostname);
   const warnings = warningsIf({

@@ -1,0 +1,3 @@
+import { buildReferenceData } from '../build/steps.ts';
+
+export default buildReferenceData;

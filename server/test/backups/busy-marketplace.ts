@@ -1,0 +1,13 @@
+import { dealsApi } from '#shared/deals/deals-api';
+import { favouritesApi } from '#shared/favourites/favourites-api';
+import type { Marketplace } from '../open-marketplace.ts';
+
+/** A little of the main job: a published listing, a returned one, a favourite, a deal with a message, unsent mail. */
+export async function fillMarketplace({ owner, seeker, curator, publish }: Marketplace) {
+  const listing = await publish({ title: 'Склад "Юг" \\ у МКАД', type: 'warehouse', areaM2: 75.5 });
+  await curator.returnListing(await owner.submitListing(), 'Wrong area');
+  await seeker.call(favouritesApi.add, { params: { listingId: listing.id } });
+  const deal = await seeker.call(dealsApi.start, { body: { listingId: listing.id } });
+  await owner.call(dealsApi.accept, { params: deal });
+  await seeker.call(dealsApi.sendMessage, { params: deal, body: { text: 'Когда можно посмотреть?' } });
+}

@@ -1,0 +1,109 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
+import { dealsApi } from '#shared/deals/deals-api';
+import { filesApi } from '#shared/files/files-api';
+import { searchApi } from '#shared/search/search-api';
+import { until } from '../../../scripts/peers/loopback.ts';
+import { Postgres } from '../../../scripts/peers/postgres.ts';
+import { SeaweedFs } from '../../../scripts/peers/seaweedfs.ts';
+import type { Environment } from '../kvadrat-process.ts';
+import { OFFICE } from '../person.ts';
+import { scratchFolder } from '../scratch-folder.ts';
+import { runBuilt, startBuilt } from './built-server.ts';
+import { openEvents } from './event-stream.ts';
+
+let postgres: Postgres;
+let s3: SeaweedFs;
+beforeAll(async () => void ([postgres, s3] = await Promise.all([Postgres.start(), SeaweedFs.start()])));
+afterAll(() => Promise.all([postgres, s3].map((peer) => peer[Symbol.asyncDispose]())));
+
+/** Starts servers at the same moment on one empty database, so that all of them try to migrate it. */
+async function cluster(size: number, environment: Environment = {}) {
+  const settings = { DATABASE_URL: await postgres.createDatabase(), S3_URL: s3.createUrl(), ...environment };
+  const starts = await Promise.allSettled(Array.from({ length: size }, () => startBuilt(settings)));
+  const servers = starts.flatMap((start) => (start.status === 'fulfilled' ? [start.value] : []));
+  onTestFinished(async () => void (await Promise.all(servers.map((server) => server.stop('SIGKILL')))));
+  expect(starts.filter(({ status }) => status === 'rejected')).toEqual([]);
+  return { settings, servers, first: servers[0]!, last: servers.at(-1)! };
+}
+
+it('shows at once on every process what was done on one, and mails about it once', async () => {
+  const { servers, first, last } = await cluster(4);
+  const { owner, curator } = await first.people();
+  const events = await openEvents(last.url, owner);
+  const totals = () =>
+    Promise.all(servers.map(async ({ guest }) => (await guest.call(searchApi.list, { query: {} })).total));
+
+  const listings = [];
+  for (let count = 1; count <= 12; count++) {
+    listings.push(await servers[count % 4]!.as(curator).approve(await owner.submitListing()));
+    expect(await totals()).toEqual([count, count, count, count]);
+  }
+  const { id, photos } = listings[0]!;
+  await until('event from another process', () => events.text.includes(id));
+  expect((await last.guest.attempt(filesApi.photo, { params: { id: photos[0]! }, query: {} })).status).toBe(200);
+
+  const mails = () => servers.flatMap(({ output }) => output.stdout.match(/^mail for owner@/gm) ?? []).length;
+  await until('mail about each approval', () => mails() >= 12);
+  await last.as(owner).archiveListing(id);
+  expect(await totals()).toEqual([11, 11, 11, 11]);
+  expect((await Promise.all(servers.map((server) => server.stop()))).map(({ exitCode }) => exitCode)).toEqual([
+    0, 0, 0, 0,
+  ]);
+  expect(mails()).toBe(12);
+  expect(servers.flatMap(({ output }) => output.stderr.match(/.*"level":"error".*/g) ?? [])).toEqual([]);
+});
+
+it('shares rate limits, roles and races between processes', async () => {
+  const { settings, servers, first, last } = await cluster(2, { RATE_LIMIT_FACTOR: '1' });
+  const { owner, seeker, curator } = await first.people();
+
+  const statuses = [];
+  for (let count = 0; count < 12; count++) {
+    const reply = await servers[count % 2]!.guest.attempt(accountsApi.requestCode, {
+      body: { email: 'anna@example.com' },
+    });
+    statuses.push(reply.status);
+  }
+  expect(statuses).toEqual([...Array(10).fill(200), 429, 429]);
+
+  const body = { listingId: (await curator.approve(await owner.submitListing())).id };
+  const starts = Array.from({ length: 10 }, (_, tap) => servers[tap % 2]!.as(seeker).call(dealsApi.start, { body }));
+  expect(new Set((await Promise.all(starts)).map(({ id }) => id)).size).toBe(1);
+
+  expect(await runBuilt(['curator', 'grant', seeker.email], settings)).toMatchObject({ exitCode: 0 });
+  expect(await last.as(seeker).call(accountsApi.me)).toMatchObject({ role: 'curator' });
+  expect(await runBuilt(['doctor'], settings)).toMatchObject({
+    exitCode: 0,
+    stdout: expect.stringContaining('up to date'),
+  });
+});
+
+it('finishes the request in hand when told to stop, and does not wait for event streams', async () => {
+  const { first: server } = await cluster(1);
+  const owner = await server.signIn('owner@example.com');
+  const events = await openEvents(server.url, owner);
+  const headers = {
+    authorization: `Bearer ${owner.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const slow = request(`${server.url}/api/listings`, { method: 'POST', headers });
+  await once(slow, 'continue');
+
+  const stopped = server.stop();
+  await until('end of the stream', () => events.hasEnded);
+  const [reply] = await once(slow.end(JSON.stringify(OFFICE)), 'response');
+
+  expect(reply.resume().statusCode).toBe(200);
+  expect(await stopped).toMatchObject({ exitCode: 0 });
+});
+
+it('refuses a database whose locale breaks searching in Russian', async () => {
+  const settings = { DATA_DIR: scratchFolder(), DATABASE_URL: await postgres.createDatabase('C') };
+  const refusal = expect.stringContaining('locale C breaks searching in Russian');
+  expect(await runBuilt(['serve'], settings)).toMatchObject({ exitCode: 1, stderr: refusal });
+  expect(await runBuilt(['doctor'], settings)).toMatchObject({ exitCode: 1, stdout: refusal });
+});
