@@ -1,0 +1,82 @@
+@let fields = form.fields;
+<kv-sheet [heading]="t()[section()]" [(open)]="open">
+  <form id="search-filters" novalidate (submit)="$event.preventDefault(); apply()">
+    @if (shows('dealKind')) {
+      <kv-chips-field [field]="fields.dealKind" [label]="t().dealKind" [options]="choices.dealKinds" />
+    }
+    @if (shows('types')) {
+      <kv-chips-field multiple [field]="fields.types" [label]="t().types" [options]="typeChoices()" />
+    }
+    @if (shows('area')) {
+      <kv-range-filter
+        [label]="t().area"
+        [unit]="t().m2"
+        [from]="fields.areaFrom"
+        [to]="fields.areaTo"
+        [bars]="facets.value()?.area ?? []"
+      />
+    }
+    @if (shows('price')) {
+      <kv-range-filter
+        unit="₽"
+        [label]="fields.dealKind.value() === 'rent' ? t().rent : t().price"
+        [from]="fields.priceFrom"
+        [to]="fields.priceTo"
+        [bars]="facets.value()?.price ?? []"
+      />
+    }
+    @if (shows('all')) {
+      <kv-range-filter unit="₽" [label]="t().pricePerM2" [from]="fields.pricePerM2From" [to]="fields.pricePerM2To" />
+      <kv-range-filter
+        unit="₽"
+        [label]="t().allInPrice"
+        [hint]="t().allInHint"
+        [from]="fields.allInPriceFrom"
+        [to]="fields.allInPriceTo"
+      />
+
+      <h3>{{ t().where }}</h3>
+      <div class="columns">
+        <kv-number-field
+          [field]="fields.maxDistanceKm"
+          [label]="t().distance"
+          [unit]="t().km"
+          [disabled]="!position()"
+        />
+        <kv-number-field [field]="fields.maxMetroMinutes" [label]="t().metroMinutes" [unit]="t().minutes" />
+      </div>
+      @if (!position()) {
+        <kv-location-hint />
+      }
+
+      <h3>{{ t().premises }}</h3>
+      <div class="columns">
+        <kv-number-field [field]="fields.minPowerKw" [label]="t().power" [unit]="t().kw" />
+        <kv-number-field [field]="fields.minCeilingM" [label]="t().ceiling" [unit]="t().metres" />
+      </div>
+      <kv-chips-field multiple [field]="fields.features" [label]="t().features" [options]="choices.features" />
+
+      <h3>{{ t().investment }}</h3>
+      <kv-chips-field [field]="fields.tenanted" [label]="t().tenanted" [options]="choices.tenants" />
+      <kv-number-field unit="%" [field]="fields.minYieldPct" [label]="t().yield" />
+
+      <h3>{{ t().listing }}</h3>
+      <kv-chips-field [field]="fields.addedWithinDays" [label]="t().added" [options]="choices.periods" />
+      <kv-number-field [field]="fields.minPopularity" [label]="t().popularity" [hint]="t().popularityHint" />
+    }
+  </form>
+
+  <div slot="bar" class="bar">
+    @if (counted()?.relaxation; as relaxation) {
+      <kv-drop-filter [filter]="draft() ?? {}" [relaxation]="relaxation" (dropped)="drop($event)" />
+    }
+    <button type="button" class="btn soft" (click)="reset()">{{ t().reset }}</button>
+    <button type="submit" form="search-filters" class="btn primary">
+      @if (counted(); as counted) {
+        {{ t().show(counted.total) }}
+      } @else {
+        {{ t().apply }}
+      }
+    </button>
+  </div>
+</kv-sheet>

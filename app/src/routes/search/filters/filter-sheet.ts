@@ -1,0 +1,103 @@
+import { Component, computed, effect, inject, input, model, untracked } from '@angular/core';
+import { switchMap, timer } from 'rxjs';
+import { formatNumber } from '#shared/language/numbers';
+import { factLabels } from '#shared/listings/fact-texts';
+import { FEATURES, PROPERTY_TYPES } from '#shared/listings/listing-facts';
+import { typeNames } from '#shared/listings/listing-texts';
+import { searchApi } from '#shared/search/search-api';
+import { SearchFilter, withoutGroup, type FilterGroup } from '#shared/search/search-filter';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { DeviceLocation } from '../../../services/device/device-location';
+import { ChipsField } from '../../../shared/forms/chips-field';
+import { createForm } from '../../../shared/forms/form';
+import { NumberField } from '../../../shared/forms/number-field';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { Sheet } from '../../../shared/layout/sheet';
+import { LocationHint } from '../location-hint';
+import { DropFilter } from '../results/drop-filter';
+import { SearchState } from '../search-state';
+import { draftOf } from './filter-draft';
+import { dealKindChoices, filterTexts, periodChoices, tenantChoices } from './filter-texts';
+import type { FilterSection } from './quick-filters';
+import { RangeFilter } from './range-filter';
+
+const TYPING_PAUSE_MS = 150;
+
+/** Edits a copy of the filter, counting its matches as it changes. Only the main button applies it. */
+@Component({
+  selector: 'kv-filter-sheet',
+  templateUrl: './filter-sheet.html',
+  styleUrl: './filter-sheet.scss',
+  imports: [Sheet, ChipsField, NumberField, RangeFilter, LocationHint, DropFilter],
+})
+export class FilterSheet {
+  readonly open = model.required<boolean>();
+  readonly section = input.required<FilterSection>();
+
+  private readonly api = inject(Api);
+  private readonly state = inject(SearchState);
+  private readonly language = injectLanguage();
+  protected readonly position = inject(DeviceLocation).position;
+  protected readonly t = injectTexts(filterTexts);
+  protected readonly form = createForm(SearchFilter, draftOf({}));
+  protected readonly choices = {
+    dealKinds: dealKindChoices,
+    periods: periodChoices,
+    tenants: tenantChoices,
+    features: FEATURES.map((value) => ({ value, label: factLabels[value] })),
+  };
+
+  protected readonly draft = computed(() => SearchFilter.safeParse(this.form.value()).data);
+
+  protected readonly facets = injectRead(
+    () => {
+      const query = this.open() ? this.draft() : undefined;
+      return query ? timer(TYPING_PAUSE_MS).pipe(switchMap(() => this.api.call(searchApi.facets, { query }))) : null;
+    },
+    { keepPrevious: true, rereads: false },
+  );
+
+  protected readonly counted = computed(() =>
+    this.draft() && !this.facets.failure() ? this.facets.value() : undefined,
+  );
+
+  protected readonly typeChoices = computed(() =>
+    PROPERTY_TYPES.map((value) => {
+      const [name, count] = [typeNames[value][this.language()], this.facets.value()?.types[value]];
+      return { value, label: count === undefined ? name : `${name} · ${formatNumber(count, this.language())}` };
+    }),
+  );
+
+  constructor() {
+    effect(() => {
+      if (this.open()) untracked(() => this.form.reset(draftOf(this.state.query())));
+    });
+    effect(() => {
+      const position = this.position();
+      if (position) untracked(() => this.form.patch(position));
+    });
+  }
+
+  protected shows(section: FilterSection): boolean {
+    return this.section() === 'all' || this.section() === section;
+  }
+
+  protected drop(group: FilterGroup): void {
+    this.form.reset(draftOf(withoutGroup(this.form.value() as SearchFilter, group)));
+  }
+
+  protected reset(): void {
+    const section = this.section();
+    const { sort, order, lat, lon } = this.state.query();
+    if (section === 'all') this.form.reset(draftOf({ sort, order, lat, lon }));
+    else this.drop(section);
+  }
+
+  protected apply(): void {
+    const filter = this.form.validate();
+    if (!filter) return;
+    this.state.set(filter);
+    this.open.set(false);
+  }
+}

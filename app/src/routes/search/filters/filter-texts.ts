@@ -1,0 +1,70 @@
+import type { Text, Texts } from '#shared/language/language';
+import { countEn, countRu } from '#shared/language/plural';
+
+export const filterTexts = {
+  all: { en: 'Filters', ru: 'Фильтры' },
+  dealKind: { en: 'Deal kind', ru: 'Вид сделки' },
+  types: { en: 'Property type', ru: 'Тип помещения' },
+  price: { en: 'Price', ru: 'Цена' },
+  rent: { en: 'Price per month', ru: 'Цена в месяц' },
+  area: { en: 'Area', ru: 'Площадь' },
+  pricePerM2: { en: 'Price per m²', ru: 'Цена за м²' },
+  allInPrice: { en: 'All-in price', ru: 'Цена «всё включено»' },
+  allInHint: { en: 'With the stated VAT and running costs', ru: 'С указанными НДС и эксплуатационными расходами' },
+  from: { en: 'From', ru: 'От' },
+  to: { en: 'To', ru: 'До' },
+  lowest: { en: 'Lower bound', ru: 'Нижняя граница' },
+  highest: { en: 'Upper bound', ru: 'Верхняя граница' },
+  where: { en: 'Location', ru: 'Расположение' },
+  distance: { en: 'Maximum distance', ru: 'Не дальше от меня' },
+  metroMinutes: { en: 'Walk to metro, at most', ru: 'Пешком до метро' },
+  premises: { en: 'Premises', ru: 'Помещение' },
+  power: { en: 'Power, from', ru: 'Мощность от' },
+  ceiling: { en: 'Ceiling, from', ru: 'Потолки от' },
+  features: { en: 'Must have', ru: 'Обязательно есть' },
+  investment: { en: 'Investment', ru: 'Для инвестиций' },
+  tenanted: { en: 'Sitting tenant', ru: 'Арендатор' },
+  yield: { en: 'Yield, from', ru: 'Доходность от' },
+  listing: { en: 'Listing', ru: 'Объявление' },
+  added: { en: 'Added within', ru: 'Добавлено' },
+  popularity: { en: 'Minimum popularity', ru: 'Популярность от' },
+  popularityHint: {
+    en: 'Over 30 days: a view counts 1, a favourite 3',
+    ru: 'За 30 дней: просмотр — 1 балл, добавление в избранное — 3',
+  },
+  m2: { en: 'm²', ru: 'м²' },
+  km: { en: 'km', ru: 'км' },
+  minutes: { en: 'min', ru: 'мин' },
+  kw: { en: 'kW', ru: 'кВт' },
+  metres: { en: 'm', ru: 'м' },
+  reset: { en: 'Reset', ru: 'Сбросить' },
+  apply: { en: 'Apply', ru: 'Применить' },
+  show: {
+    en: (count: number) => `Show ${countEn(count, 'listing')}`,
+    ru: (count: number) => `Показать ${countRu(count, 'вариант', 'варианта', 'вариантов')}`,
+  },
+} as const satisfies Texts;
+
+interface Choice<Value> {
+  value: Value;
+  label: Text;
+}
+
+export const dealKindChoices: Choice<'rent' | 'sale' | null>[] = [
+  { value: null, label: { en: 'Any', ru: 'Любой' } },
+  { value: 'rent', label: { en: 'Rent', ru: 'Аренда' } },
+  { value: 'sale', label: { en: 'Sale', ru: 'Продажа' } },
+];
+
+export const periodChoices: Choice<number | null>[] = [
+  { value: null, label: { en: 'Any time', ru: 'Когда угодно' } },
+  { value: 1, label: { en: '1 day', ru: 'За сутки' } },
+  { value: 7, label: { en: '7 days', ru: 'За 7 дней' } },
+  { value: 30, label: { en: '30 days', ru: 'За 30 дней' } },
+];
+
+export const tenantChoices: Choice<boolean | null>[] = [
+  { value: null, label: { en: 'Either', ru: 'Неважно' } },
+  { value: true, label: { en: 'With a tenant', ru: 'С арендатором' } },
+  { value: false, label: { en: 'Without', ru: 'Без арендатора' } },
+];

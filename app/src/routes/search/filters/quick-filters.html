@@ -1,0 +1,24 @@
+<div class="pills">
+  <button
+    type="button"
+    class="pill"
+    aria-haspopup="dialog"
+    [class.selected]="inUse().length"
+    (click)="opened.emit('all')"
+  >
+    <ion-icon aria-hidden="true" [icon]="icons.optionsOutline" />
+    {{ t().filters }}{{ inUse().length ? ' · ' + inUse().length : '' }}
+  </button>
+  @for (chip of removable(); track chip.group) {
+    <button type="button" class="pill set" [attr.aria-label]="t().remove(chip.text)" (click)="state.drop(chip.group)">
+      <span class="truncate">{{ chip.text }}</span>
+      <ion-icon aria-hidden="true" [icon]="icons.close" />
+    </button>
+  }
+  @for (chip of quick(); track chip.group) {
+    <button type="button" class="pill" aria-haspopup="dialog" [class.set]="chip.text" (click)="opened.emit(chip.group)">
+      <span class="truncate">{{ chip.text ?? t()[chip.group] }}</span>
+      <ion-icon aria-hidden="true" [icon]="icons.chevronDown" />
+    </button>
+  }
+</div>

@@ -1,0 +1,42 @@
+import { Component, computed, inject, output } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronDown, close, optionsOutline } from 'ionicons/icons';
+import { groupsInUse, type FilterGroup } from '#shared/search/search-filter';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { describeGroup } from '../../../shared/search/describe-filter';
+import { SearchState } from '../search-state';
+import { searchTexts } from '../search-texts';
+
+const QUICK_GROUPS = ['dealKind', 'types', 'price', 'area'] as const satisfies FilterGroup[];
+
+export type FilterSection = (typeof QUICK_GROUPS)[number] | 'all';
+
+/** A chip for each common filter, which opens it, and one for each other filter in use, which removes it. */
+@Component({
+  selector: 'kv-quick-filters',
+  templateUrl: './quick-filters.html',
+  styleUrl: './quick-filters.scss',
+  imports: [IonIcon],
+})
+export class QuickFilters {
+  readonly opened = output<FilterSection>();
+
+  private readonly language = injectLanguage();
+  protected readonly state = inject(SearchState);
+  protected readonly t = injectTexts(searchTexts);
+  protected readonly icons = { chevronDown, close, optionsOutline };
+
+  protected readonly inUse = computed(() =>
+    groupsInUse(this.state.query())
+      .filter((group) => group !== 'q')
+      .map((group) => ({ group, text: describeGroup(this.state.query(), group, this.language()) })),
+  );
+
+  protected readonly removable = computed(() =>
+    this.inUse().filter(({ group }) => !QUICK_GROUPS.some((quick) => quick === group)),
+  );
+
+  protected readonly quick = computed(() =>
+    QUICK_GROUPS.map((group) => ({ group, text: this.inUse().find((used) => used.group === group)?.text })),
+  );
+}

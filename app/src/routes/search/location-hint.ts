@@ -1,0 +1,55 @@
+import { Component, inject, signal } from '@angular/core';
+import type { Texts } from '#shared/language/language';
+import { DeviceLocation } from '../../services/device/device-location';
+import { SystemSettings } from '../../services/device/system-settings';
+import { injectTexts } from '../../shared/language/current-language';
+
+const texts = {
+  hint: {
+    en: 'Enable location to filter and sort by distance.',
+    ru: 'Включите геолокацию, чтобы искать и сортировать по расстоянию.',
+  },
+  blocked: {
+    en: 'Access is blocked: allow it in the settings.',
+    ru: 'Доступ запрещён: разрешите его в настройках.',
+  },
+  notFound: { en: 'Your position could not be found.', ru: 'Не удалось определить, где вы находитесь.' },
+  enable: { en: 'Enable location', ru: 'Включить' },
+  settings: { en: 'Open settings', ru: 'Настройки' },
+} as const satisfies Texts;
+
+@Component({
+  selector: 'kv-location-hint',
+  template: `
+    @let isBlocked = location.permission() === 'denied';
+    <span class="grow small" role="status">
+      {{ t().hint }} {{ isBlocked ? t().blocked : hasTried() ? t().notFound : '' }}
+    </span>
+    @if (isBlocked && settings.canOpen) {
+      <button type="button" class="btn small plain" (click)="settings.open()">{{ t().settings }}</button>
+    } @else {
+      <button type="button" class="btn small plain" [disabled]="location.locating()" (click)="enable()">
+        {{ t().enable }}
+      </button>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      align-items: center;
+      padding: 0.5rem 0.25rem 0.5rem 0.75rem;
+      background: var(--kv-action-soft);
+      border-radius: var(--kv-radius-control);
+    }
+  `,
+})
+export class LocationHint {
+  protected readonly location = inject(DeviceLocation);
+  protected readonly settings = inject(SystemSettings);
+  protected readonly t = injectTexts(texts);
+  protected readonly hasTried = signal(false);
+
+  protected async enable(): Promise<void> {
+    this.hasTried.set(!(await this.location.locate()));
+  }
+}

@@ -1,0 +1,11 @@
+import type { Texts } from '#shared/language/language';
+
+export const searchMapTexts = {
+  label: { en: 'Map of the results', ru: 'Карта результатов' },
+  here: { en: 'You are here', ru: 'Вы здесь' },
+  empty: { en: 'Nothing matches in this area', ru: 'В этой области ничего не найдено' },
+  showAll: { en: 'Show all', ru: 'Показать все' },
+  pinsFailed: { en: 'Could not load the listings', ru: 'Не удалось загрузить объявления' },
+  perMonth: { en: '/mo', ru: '/мес' },
+  chosen: { en: 'At this point', ru: 'По этому адресу' },
+} as const satisfies Texts;

@@ -1,0 +1,108 @@
+import { Component, computed, effect, inject, linkedSignal, output, signal, untracked, viewChild } from '@angular/core';
+import { isInBox, type Box } from '#shared/search/geometry';
+import { searchApi } from '#shared/search/search-api';
+import { withoutGroup } from '#shared/search/search-filter';
+import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { DeviceLocation } from '../../../services/device/device-location';
+import { commonTexts } from '../../../shared/language/common-texts';
+import { injectTexts } from '../../../shared/language/current-language';
+import { boxAround, WHOLE_COUNTRY, type Camera } from '../../../shared/map/camera';
+import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
+import { MapMarker } from '../../../shared/map/map-marker';
+import { shortMoney } from '../../../shared/search/short-money';
+import { sameSearch, SearchState } from '../search-state';
+import { searchTexts } from '../search-texts';
+import { MapCards } from './map-cards';
+import { searchMapTexts } from './search-map-texts';
+
+const WORLD: Box = [-180, -90, 180, 90];
+const PADDING = 56;
+/** From here on a cluster is listed, since the closest zoom may not part it. */
+const LAST_CLUSTER_ZOOM = 16.5;
+
+function framing({ pins, clusters }: MapView): Camera | undefined {
+  const corners = clusters.flatMap(({ bbox: [west, south, east, north] }) => [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ]);
+  const points = [...pins, ...corners];
+  return points.length > 0 ? { box: boxAround(points), padding: PADDING, maxZoom: 13 } : undefined;
+}
+
+/** Frames the results until the seeker moves it; from then on its view is a filter of the list. */
+@Component({
+  selector: 'kv-search-map',
+  templateUrl: './search-map.html',
+  styleUrl: './search-map.scss',
+  imports: [GeoMap, MapMarker, MapCards],
+})
+export class SearchMap {
+  readonly failed = output();
+
+  private readonly api = inject(Api);
+  private readonly map = viewChild(GeoMap);
+  private readonly view = signal<MapPosition | undefined>(undefined);
+  protected readonly state = inject(SearchState);
+  protected readonly position = inject(DeviceLocation).position;
+  protected readonly t = injectTexts(searchMapTexts);
+  protected readonly search = injectTexts(searchTexts);
+  protected readonly common = injectTexts(commonTexts);
+  protected readonly shortMoney = shortMoney;
+  protected readonly camera = signal<Camera | undefined>(undefined);
+
+  protected readonly matching = computed(
+    () => ({ ...withoutGroup(this.state.query(), 'bbox'), sort: undefined, order: undefined }),
+    { equal: sameSearch },
+  );
+  private readonly area = computed(() => this.state.filter().bbox, { equal: (a, b) => String(a) === String(b) });
+
+  private readonly everywhere = injectRead(
+    () => (this.area() ? null : this.api.call(searchApi.map, { query: { ...this.matching(), bbox: WORLD, zoom: 0 } })),
+    { rereads: false },
+  );
+
+  protected readonly marks = injectRead(
+    () => {
+      const view = this.view();
+      return view
+        ? this.api.call(searchApi.map, { query: { ...this.matching(), bbox: view.bbox, zoom: view.zoom } })
+        : null;
+    },
+    { keepPrevious: true },
+  );
+
+  protected readonly chosen = linkedSignal<unknown, MapPin | MapCluster | undefined>({
+    source: this.matching,
+    computation: () => undefined,
+  });
+
+  constructor() {
+    effect(() => {
+      const box = this.area();
+      if (box && String(box) !== String(untracked(this.view)?.bbox)) this.camera.set({ box, padding: 0 });
+    });
+    effect(() => {
+      const found = this.everywhere.value();
+      if (this.area() || !(found ?? this.everywhere.failure())) return;
+      this.camera.update((camera) => (found && framing(found)) ?? camera ?? WHOLE_COUNTRY);
+    });
+  }
+
+  protected follow(view: MapPosition): void {
+    this.view.set(view);
+    if (view.isByUser) this.state.change({ bbox: view.bbox });
+  }
+
+  protected openCluster(cluster: MapCluster): void {
+    const zoom = this.view()?.zoom ?? 0;
+    if (cluster.isOnePoint || zoom >= LAST_CLUSTER_ZOOM) this.chosen.set(cluster);
+    else this.map()?.show({ box: cluster.bbox, padding: PADDING, maxZoom: Math.max(13, zoom + 2) }, { isByUser: true });
+  }
+
+  protected isLit(mark: MapPin | MapCluster): boolean {
+    const lit = [this.chosen(), this.state.highlighted()];
+    return lit.some((one) => one && ('id' in mark ? 'id' in one && one.id === mark.id : isInBox(one, mark.bbox)));
+  }
+}

@@ -1,0 +1,35 @@
+<cdk-virtual-scroll-viewport
+  [itemSize]="rowPx()"
+  [minBufferPx]="rowPx()"
+  [maxBufferPx]="2 * rowPx()"
+  [attr.aria-busy]="list().loading()"
+  (scrolledIndexChange)="topRow.set($event)"
+>
+  <div
+    *cdkVirtualFor="let cards of rows(); let row = index; trackBy: rowKey; templateCacheSize: 0"
+    class="cards"
+    [style.height.px]="cards.length || list().hasMore() ? rowPx() : null"
+    [style.--columns]="columns()"
+  >
+    @for (card of cards; track card.id) {
+      <kv-listing-card
+        [listing]="card"
+        [layout]="layout()"
+        [eager]="row < 2"
+        [highlighted]="isWide() && card.id === state.highlighted()?.id"
+        (mouseenter)="state.highlighted.set(card)"
+        (mouseleave)="state.highlighted.set(undefined)"
+        (focusin)="state.highlighted.set(card)"
+      />
+    } @empty {
+      @if (list().moreFailed()) {
+        <div class="end" role="alert">
+          <span class="muted">{{ t().moreFailed }}</span>
+          <button type="button" class="btn soft" (click)="list().loadMore()">{{ common().retry }}</button>
+        </div>
+      } @else if (list().hasMore()) {
+        <div class="card"></div>
+      }
+    }
+  </div>
+</cdk-virtual-scroll-viewport>

@@ -1,0 +1,91 @@
+import { CdkFixedSizeVirtualScroll, CdkVirtualForOf, CdkVirtualScrollViewport } from '@angular/cdk/scrolling';
+import {
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import type { ListingCard } from '#shared/listings/listing';
+import { commonTexts } from '../../../shared/language/common-texts';
+import { injectTexts } from '../../../shared/language/current-language';
+import { injectIsWide } from '../../../shared/layout/viewport';
+import { CARD_HEIGHT_REM, ListingCardView } from '../../../shared/listings/listing-card';
+import { SearchState } from '../search-state';
+import { searchTexts } from '../search-texts';
+
+interface PagedCards {
+  items(): readonly ListingCard[];
+  loading(): boolean;
+  hasMore(): boolean;
+  loadingMore(): boolean;
+  moreFailed(): boolean;
+  loadMore(): unknown;
+}
+
+const GAP_REM = 0.75;
+const LEAST_WIDTH_REM = { vertical: 19, horizontal: 28 };
+const ROWS_AHEAD = 10;
+
+/** Draws only the rows near the view, so 2,000 cards scroll like 20. */
+@Component({
+  selector: 'kv-result-list',
+  templateUrl: './result-list.html',
+  styleUrl: './result-list.scss',
+  imports: [CdkVirtualScrollViewport, CdkFixedSizeVirtualScroll, CdkVirtualForOf, ListingCardView],
+})
+export class ResultList {
+  readonly list = input.required<PagedCards>();
+
+  private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
+  protected readonly isWide = injectIsWide();
+  private readonly remPx = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  private readonly widthPx = signal(0);
+  protected readonly state = inject(SearchState);
+  protected readonly t = injectTexts(searchTexts);
+  protected readonly common = injectTexts(commonTexts);
+  protected readonly topRow = signal(0);
+
+  protected readonly layout = computed(() => (this.isWide() ? 'horizontal' : 'vertical'));
+  protected readonly rowPx = computed(() => (CARD_HEIGHT_REM[this.layout()] + GAP_REM) * this.remPx);
+  protected readonly columns = computed(() =>
+    Math.max(1, Math.floor(this.widthPx() / this.remPx / LEAST_WIDTH_REM[this.layout()])),
+  );
+
+  /** The last row has no cards: it shows the next page's progress, and keeps the Map button off the last card. */
+  protected readonly rows = computed(() => {
+    const [items, columns] = [this.list().items(), this.columns()];
+    return Array.from({ length: Math.ceil(items.length / columns) + 1 }, (_, row) =>
+      items.slice(row * columns, (row + 1) * columns),
+    );
+  });
+
+  constructor() {
+    effect(() => {
+      const list = this.list();
+      const isNearEnd = this.topRow() + ROWS_AHEAD >= this.rows().length;
+      if (isNearEnd && list.hasMore() && !list.loading() && !list.loadingMore() && !list.moreFailed())
+        untracked(() => list.loadMore());
+    });
+    effect(() => {
+      this.state.filter();
+      this.viewport().scrollToOffset(0);
+    });
+
+    // Behind another screen or the map the list has no size, so it is measured again when it shows.
+    const resizes = new ResizeObserver(([entry]) => {
+      if (!entry?.contentRect.width) return;
+      this.widthPx.set(entry.contentRect.width);
+      this.viewport().checkViewportSize();
+    });
+    resizes.observe(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement);
+    inject(DestroyRef).onDestroy(() => resizes.disconnect());
+  }
+
+  protected readonly rowKey = (index: number, cards: readonly ListingCard[]): unknown => cards[0]?.id ?? index;
+}

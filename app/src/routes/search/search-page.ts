@@ -1,0 +1,80 @@
+import { Component, computed, inject, signal } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { list, map, notificationsOutline, swapVertical } from 'ionicons/icons';
+import { searchApi } from '#shared/search/search-api';
+import { Api } from '../../services/api/api';
+import { injectPagedRead } from '../../services/api/paged-read';
+import { commonTexts } from '../../shared/language/common-texts';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
+import { Page } from '../../shared/layout/page';
+import { injectIsWide } from '../../shared/layout/viewport';
+import { keyOf } from '../../shared/search/filter-url';
+import { ReadState } from '../../shared/states/read-state';
+import { FilterSheet } from './filters/filter-sheet';
+import { QuickFilters, type FilterSection } from './filters/quick-filters';
+import { SearchMap } from './map/search-map';
+import { NoMatches } from './results/no-matches';
+import { ResultList } from './results/result-list';
+import { SaveSearchSheet } from './save-search-sheet';
+import { SearchBox } from './search-box';
+import { SearchState } from './search-state';
+import { searchTexts } from './search-texts';
+import { SortSheet } from './sorting/sort-sheet';
+import { sortInUse, sortNames } from './sorting/sorts';
+
+@Component({
+  selector: 'kv-search-page',
+  templateUrl: './search-page.html',
+  styleUrl: './search-page.scss',
+  providers: [SearchState],
+  imports: [
+    IonIcon,
+    Page,
+    ReadState,
+    SearchBox,
+    QuickFilters,
+    ResultList,
+    NoMatches,
+    SearchMap,
+    FilterSheet,
+    SortSheet,
+    SaveSearchSheet,
+  ],
+})
+export class SearchPage {
+  private readonly api = inject(Api);
+  private readonly language = injectLanguage();
+  protected readonly state = inject(SearchState);
+  protected readonly t = injectTexts(searchTexts);
+  protected readonly common = injectTexts(commonTexts);
+  protected readonly icons = { list, map, notificationsOutline, swapVertical };
+  protected readonly isWide = injectIsWide();
+
+  protected readonly results = injectPagedRead(
+    (cursor) => this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
+    { keepPrevious: true, cache: () => ({ key: `search?${keyOf(this.state.query())}`, scope: 'public' }) },
+  );
+
+  protected readonly section = signal<FilterSection>('all');
+  protected readonly isFiltering = signal(false);
+  protected readonly isSorting = signal(false);
+  protected readonly isSaving = signal(false);
+  protected readonly hasMapFailed = signal(false);
+  protected readonly hasMap = computed(() => !this.hasMapFailed() && (this.isWide() || this.state.isMapShown()));
+  protected readonly hasList = computed(() => this.isWide() || !this.hasMap());
+
+  protected readonly sortName = computed(() => {
+    const { sort, order } = sortInUse(this.state.query());
+    return sortNames[sort][order][this.language()];
+  });
+
+  protected openFilters(section: FilterSection): void {
+    this.section.set(section);
+    this.isFiltering.set(true);
+  }
+
+  protected showMap(isShown: boolean): void {
+    this.hasMapFailed.set(false);
+    this.state.showMap(isShown);
+  }
+}

@@ -1,0 +1,38 @@
+import { Component, computed, inject, model } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { checkmark, swapVertical } from 'ionicons/icons';
+import type { Texts } from '#shared/language/language';
+import { SORTS, type Order, type Sort } from '#shared/search/search-filter';
+import { DeviceLocation } from '../../../services/device/device-location';
+import { injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
+import { Sheet } from '../../../shared/layout/sheet';
+import { LocationHint } from '../location-hint';
+import { SearchState } from '../search-state';
+import { sortInUse, sortNames } from './sorts';
+
+const texts = { title: { en: 'Sort', ru: 'Сортировка' } } as const satisfies Texts;
+
+@Component({
+  selector: 'kv-sort-sheet',
+  templateUrl: './sort-sheet.html',
+  styleUrl: './sort-sheet.scss',
+  imports: [IonIcon, Sheet, LocationHint, TextPipe],
+})
+export class SortSheet {
+  readonly open = model.required<boolean>();
+
+  private readonly state = inject(SearchState);
+  protected readonly position = inject(DeviceLocation).position;
+  protected readonly t = injectTexts(texts);
+  protected readonly icons = { checkmark, swapVertical };
+  protected readonly sorts = SORTS;
+  protected readonly names = sortNames;
+  protected readonly current = computed(() => sortInUse(this.state.query()));
+  protected readonly reverse = computed<Order>(() => (this.current().order === 'asc' ? 'desc' : 'asc'));
+
+  protected choose(sort: Sort, order?: Order): void {
+    this.state.change({ sort, order });
+    this.open.set(false);
+  }
+}

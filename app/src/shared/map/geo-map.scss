@@ -1,0 +1,31 @@
+:host {
+  position: relative;
+  display: block;
+  overflow: hidden;
+  isolation: isolate;
+  background: var(--kv-field);
+}
+
+.canvas {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  font: inherit;
+  font-size: 0.6875rem;
+}
+
+.canvas ::ng-deep .maplibregl-ctrl-attrib {
+  color: var(--kv-muted);
+  background: var(--kv-surface);
+  border-start-start-radius: 0.375rem;
+}
+
+.zoom {
+  position: absolute;
+  top: 0.75rem;
+  right: 0.75rem;
+  display: grid;
+  background: var(--kv-surface);
+  border-radius: var(--kv-radius-control);
+  box-shadow: var(--kv-shadow);
+}

@@ -1,0 +1,25 @@
+import { Map as LibraryMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import css from 'maplibre-gl/dist/maplibre-gl.css' with { loader: 'text' };
+import { addStyleSheet, workerUrl, type MapLibrary, type MapLook } from './map-library';
+import { gridImages, overviewStyle } from './overview-style';
+
+addStyleSheet(css);
+setWorkerUrl(workerUrl('maplibre/maplibre-gl-worker.mjs'));
+
+/** MapLibre on the operator's street style, or on the bundled overview. */
+export function maplibreLibrary(styleUrl: string | null): MapLibrary {
+  const styleFor = (look: MapLook): string | StyleSpecification => styleUrl ?? overviewStyle(look);
+  return {
+    maxZoom: styleUrl ? 19 : 17,
+    createMap(options, look) {
+      const map = new LibraryMap({ ...options, style: styleFor(look), attributionControl: { compact: false } });
+      map.on('styleimagemissing', ({ id }) => {
+        const image = gridImages[id];
+        if (image) map.addImage(id, image());
+      });
+      return map;
+    },
+    createMarker: (options) => new Marker(options),
+    restyle: (map, look) => void map.setStyle(styleFor(look)),
+  };
+}

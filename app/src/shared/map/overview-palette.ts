@@ -1,0 +1,23 @@
+/** A canvas cannot read the theme's CSS variables, so the overview map has its colours here. */
+export const overviewPalettes = {
+  light: {
+    water: '#b9d6ee',
+    land: '#f1efe8',
+    builtUp: '#e3ded2',
+    border: '#a9a397',
+    ring: '#ffffff',
+    grid: '#12202f0f',
+    town: '#2c3a49',
+    district: '#5f6872',
+  },
+  dark: {
+    water: '#0e1c2e',
+    land: '#1f2833',
+    builtUp: '#2b3644',
+    border: '#5a6878',
+    ring: '#414f60',
+    grid: '#ffffff0d',
+    town: '#dbe3ec',
+    district: '#9ba8b7',
+  },
+} as const;

@@ -1,0 +1,150 @@
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { MapLook } from './map-library';
+import { overviewPalettes } from './overview-palette';
+
+type Palette = Record<keyof typeof overviewPalettes.light, string>;
+
+const source = 'overview';
+const GRID_PX = 64;
+const KM_PER_PIXEL_AT_ZOOM_0 = 78.27;
+
+const kind = (name: string): ExpressionSpecification => ['==', ['get', 'kind'], name];
+const byZoom = (...stops: number[]): ExpressionSpecification => ['interpolate', ['linear'], ['zoom'], ...stops];
+const radiusAt = (zoom: number): ExpressionSpecification => [
+  '*',
+  ['get', 'radius'],
+  2 ** zoom / KM_PER_PIXEL_AT_ZOOM_0,
+];
+const isDue: ExpressionSpecification = ['>=', ['zoom'], ['get', 'from']];
+
+function gridImage(colour: string): ImageData {
+  const context = new OffscreenCanvas(GRID_PX, GRID_PX).getContext('2d') as OffscreenCanvasRenderingContext2D;
+  context.fillStyle = colour;
+  context.fillRect(0, 0, GRID_PX, 1);
+  context.fillRect(0, 1, 1, GRID_PX);
+  return context.getImageData(0, 0, GRID_PX, GRID_PX);
+}
+
+/** Close up the overview has no streets, and squared paper shows that the map moves. */
+export const gridImages: Partial<Record<string, () => ImageData>> = {
+  'grid-light': () => gridImage(overviewPalettes.light.grid),
+  'grid-dark': () => gridImage(overviewPalettes.dark.grid),
+};
+
+/** Shores are good to about a kilometre and inland waters to several, so each fades before it would mislead. */
+function groundLayers({ water, land, builtUp, border }: Palette): LayerSpecification[] {
+  const sea: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 11, water, 12.5, land];
+  return [
+    { id: 'sea', type: 'background', paint: { 'background-color': sea } },
+    { id: 'land', type: 'fill', source, filter: kind('land'), paint: { 'fill-color': land } },
+    {
+      id: 'built-up',
+      type: 'circle',
+      source,
+      filter: kind('town'),
+      minzoom: 5,
+      maxzoom: 13,
+      paint: {
+        'circle-color': builtUp,
+        'circle-blur': 0.35,
+        'circle-opacity': byZoom(5, 0, 6, 0.9, 11, 0.9, 13, 0),
+        'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 5, radiusAt(5), 13, radiusAt(13)],
+      },
+    },
+    {
+      id: 'lakes',
+      type: 'fill',
+      source,
+      filter: kind('lake'),
+      paint: { 'fill-color': water, 'fill-opacity': byZoom(8, 1, 9.5, 0) },
+    },
+    {
+      id: 'rivers',
+      type: 'line',
+      source,
+      filter: kind('river'),
+      layout: { 'line-join': 'round', 'line-cap': 'round' },
+      paint: { 'line-color': water, 'line-width': byZoom(2, 0.5, 8, 3), 'line-opacity': byZoom(8, 1, 9.5, 0) },
+    },
+    {
+      id: 'borders',
+      type: 'line',
+      source,
+      filter: kind('border'),
+      maxzoom: 11,
+      paint: { 'line-color': border, 'line-width': byZoom(2, 0.5, 8, 1.5), 'line-dasharray': [3, 2] },
+    },
+  ];
+}
+
+function townLayers({ land, ring, town, district }: Palette, fromCentre: string): LayerSpecification[] {
+  const text = (colour: string): object => ({ 'text-color': colour, 'text-halo-color': land, 'text-halo-width': 1.2 });
+  const font = { 'text-font': ['Inter Variable', 'sans-serif'], 'text-padding': 10 };
+  return [
+    {
+      id: 'rings',
+      type: 'line',
+      source,
+      filter: ['all', kind('ring'), ['any', ['>=', ['zoom'], 11], ['>=', ['get', 'km'], 5]]],
+      minzoom: 8,
+      paint: { 'line-color': ring, 'line-width': byZoom(8, 1, 13, 4) },
+    },
+    {
+      id: 'ring-names',
+      type: 'symbol',
+      source,
+      filter: kind('ring'),
+      minzoom: 10,
+      layout: {
+        ...font,
+        'symbol-placement': 'line',
+        'symbol-spacing': 420,
+        'text-field': ['concat', ['get', 'km'], fromCentre],
+        'text-size': 11,
+      },
+      paint: text(district),
+    },
+    {
+      id: 'districts',
+      type: 'symbol',
+      source,
+      filter: kind('district'),
+      minzoom: 9.5,
+      layout: { ...font, 'text-field': ['get', 'name'], 'text-size': byZoom(10, 11, 14, 14) },
+      paint: text(district),
+    },
+    {
+      id: 'towns',
+      type: 'symbol',
+      source,
+      filter: ['all', kind('town'), isDue],
+      layout: {
+        ...font,
+        'text-field': ['get', 'name'],
+        'text-size': ['step', ['get', 'population'], 12, 250_000, 13, 1_000_000, 15],
+        // Below the centre, where a cluster of the town's listings would hide it.
+        'text-anchor': 'top',
+        'text-offset': ['step', ['get', 'population'], ['literal', [0, -0.5]], 250_000, ['literal', [0, 1.5]]],
+        'symbol-sort-key': ['-', ['get', 'population']],
+      },
+      paint: text(town),
+    },
+  ];
+}
+
+/** The map that needs no outside service. `scripts/reference-data` makes its data. */
+export function overviewStyle({ isDark, language }: MapLook): StyleSpecification {
+  const theme = isDark ? 'dark' : 'light';
+  const data = new URL('map/overview.json', document.baseURI).href;
+  return {
+    version: 8,
+    sources: {
+      [source]: { type: 'geojson', data, maxzoom: 10, buffer: 256, attribution: 'Natural Earth, © GeoNames' },
+    },
+    layers: [
+      ...groundLayers(overviewPalettes[theme]),
+      { id: 'grid', type: 'background', minzoom: 11, paint: { 'background-pattern': `grid-${theme}` } },
+      ...townLayers(overviewPalettes[theme], language === 'ru' ? ' км от центра' : ' km from centre'),
+    ],
+  };
+}

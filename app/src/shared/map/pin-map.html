@@ -1,0 +1,23 @@
+@if (hasFailed()) {
+  <div class="notice" role="status">
+    <span class="muted">{{ t().failed }}</span>
+    <button type="button" class="btn small plain" (click)="hasFailed.set(false)">{{ common().retry }}</button>
+  </div>
+} @else {
+  @defer (on viewport) {
+    <kv-map inPage [label]="label()" [camera]="camera()" (tapped)="place($event)" (failed)="hasFailed.set(true)">
+      @if (point(); as point) {
+        <kv-map-marker anchor="bottom" [point]="point" [movable]="movable()" (dragged)="place($event)">
+          <ion-icon class="pin" aria-hidden="true" [class.movable]="movable()" [icon]="pinIcon" />
+        </kv-map-marker>
+      }
+    </kv-map>
+  } @placeholder {
+    <div></div>
+  } @error {
+    <div class="notice muted" role="status">{{ t().failed }}</div>
+  }
+  @if (approximate()) {
+    <span class="chip waiting">{{ t().approximate }}</span>
+  }
+}

@@ -1,0 +1,72 @@
+import { translate, type Language, type Texts } from '#shared/language/language';
+import { formatNumber } from '#shared/language/numbers';
+import { countEn, countRu } from '#shared/language/plural';
+import { factLabels } from '#shared/listings/fact-texts';
+import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
+import { groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
+import { shortMoney } from './short-money';
+
+const texts = {
+  from: { en: 'from', ru: 'от' },
+  upTo: { en: 'up to', ru: 'до' },
+  m2: { en: 'm²', ru: 'м²' },
+  words: { en: (q: string) => `“${q}”`, ru: (q: string) => `«${q}»` },
+  metro: { en: (name: string) => `${name} metro`, ru: (name: string) => `м. ${name}` },
+  toMetro: { en: (n: string) => `${n} min to metro`, ru: (n: string) => `До метро ${n} мин` },
+  allIn: { en: 'All-in', ru: 'Всё включено' },
+  within: { en: (km: string) => `Within ${km} km`, ru: (km: string) => `В радиусе ${km} км` },
+  mapArea: { en: 'Map area', ru: 'Область на карте' },
+  added: {
+    en: (days: number) => `Added within ${countEn(days, 'day')}`,
+    ru: (days: number) => `За ${countRu(days, 'день', 'дня', 'дней')}`,
+  },
+  popularity: { en: (n: string) => `Popularity from ${n}`, ru: (n: string) => `Популярность от ${n}` },
+  power: { en: (n: string) => `From ${n} kW`, ru: (n: string) => `От ${n} кВт` },
+  ceiling: { en: (n: string) => `Ceiling from ${n} m`, ru: (n: string) => `Потолки от ${n} м` },
+  yield: { en: (n: string) => `Yield from ${n}%`, ru: (n: string) => `Доходность от ${n}\u00a0%` },
+  tenanted: { en: 'With a tenant', ru: 'С арендатором' },
+  vacant: { en: 'Without a tenant', ru: 'Без арендатора' },
+  everything: { en: 'All premises', ru: 'Все помещения' },
+} as const satisfies Texts;
+
+const exactMoney = (roubles: number): string =>
+  Number(roubles.toPrecision(3)) === roubles ? shortMoney(roubles) : formatNumber(roubles, 'ru');
+
+/** A few words for one filter that is in use: «60–90 м²», «м. Тверская». */
+export function describeGroup(filter: SearchFilter, group: FilterGroup, language: Language): string {
+  const t = translate(texts, language);
+  const number = (value = 0): string => formatNumber(value, language);
+  const range = (from: number | undefined, to: number | undefined, format: (value: number) => string): string => {
+    if (from === undefined) return `${t.upTo} ${format(to ?? 0)}`;
+    return to === undefined ? `${t.from} ${format(from)}` : `${format(from)}–${format(to)}`;
+  };
+
+  const descriptions: Record<FilterGroup, () => string | undefined> = {
+    q: () => t.words(filter.q ?? ''),
+    city: () => filter.city,
+    metroStation: () => t.metro(filter.metroStation ?? ''),
+    street: () => filter.street,
+    metroMinutes: () => t.toMetro(number(filter.maxMetroMinutes)),
+    dealKind: () => filter.dealKind && dealKindNames[filter.dealKind][language],
+    types: () => filter.types?.map((type) => typeNames[type][language]).join(', '),
+    area: () => `${range(filter.areaFrom, filter.areaTo, number)} ${t.m2}`,
+    price: () => `${range(filter.priceFrom, filter.priceTo, exactMoney)} ₽`,
+    pricePerM2: () => `${range(filter.pricePerM2From, filter.pricePerM2To, exactMoney)} ₽/${t.m2}`,
+    allInPrice: () => `${t.allIn} ${range(filter.allInPriceFrom, filter.allInPriceTo, exactMoney)} ₽`,
+    distance: () => t.within(number(filter.maxDistanceKm)),
+    bbox: () => t.mapArea,
+    added: () => t.added(filter.addedWithinDays ?? 0),
+    popularity: () => t.popularity(number(filter.minPopularity)),
+    power: () => t.power(number(filter.minPowerKw)),
+    ceiling: () => t.ceiling(number(filter.minCeilingM)),
+    yield: () => t.yield(number(filter.minYieldPct)),
+    features: () => filter.features?.map((feature) => factLabels[feature][language]).join(', '),
+    tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
+  };
+  return descriptions[group]() ?? '';
+}
+
+export function describeFilter(filter: SearchFilter, language: Language): string {
+  const parts = groupsInUse(filter).map((group) => describeGroup(filter, group, language));
+  return parts.join(' · ') || texts.everything[language];
+}

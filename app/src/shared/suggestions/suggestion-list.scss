@@ -1,0 +1,42 @@
+[role='listbox'] {
+  position: absolute;
+  inset: calc(100% + 0.25rem) 0 auto;
+  z-index: 20;
+  padding: 0.375rem;
+  background: var(--kv-surface);
+  border: 1px solid var(--kv-line);
+  border-radius: var(--kv-radius);
+  box-shadow: var(--kv-shadow);
+}
+
+button {
+  display: flex;
+  gap: 0.75rem;
+  align-items: center;
+  width: 100%;
+  min-height: 2.75rem;
+  padding: 0.375rem 0.625rem;
+  font: inherit;
+  color: var(--kv-ink);
+  text-align: start;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+  background: none;
+  border-radius: var(--kv-radius-control);
+
+  &:hover,
+  &:active,
+  &[aria-selected='true'] {
+    background: var(--kv-action-soft);
+  }
+
+  > :last-child:not(.grow) {
+    flex: none;
+  }
+}
+
+ion-icon {
+  flex: none;
+  font-size: 1.25rem;
+  color: var(--kv-muted);
+}
