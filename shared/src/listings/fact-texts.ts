@@ -91,7 +91,7 @@ export const pointSourceNames: NamesOf<'pointSource'> = {
 export const checkNames: Record<CheckKind, Text> = {
   ownership: { en: 'Owner, by the EGRN extract', ru: 'Собственник по выписке ЕГРН' },
   area_address: { en: 'Area and address', ru: 'Площадь и адрес' },
-  photos: { en: 'Photos of these premises', ru: 'Фотографии этого помещения' },
+  photos: { en: 'Photos of these premises', ru: 'Подлинность фото' },
   encumbrances: { en: 'Encumbrances', ru: 'Обременения' },
   lease: { en: 'Lease', ru: 'Договор аренды' },
 };

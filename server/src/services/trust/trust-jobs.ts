@@ -1,6 +1,8 @@
-import type { Core } from '../../shared/core.ts';
-import type { Worker } from '../../shared/jobs.ts';
+import { scheduled, type Worker } from '../../shared/jobs.ts';
+import type { Transactor } from '../../shared/work.ts';
+import { chaseConfirmations } from './expiry.ts';
 
-export function trustJobs(_core: Core): Worker[] {
-  return [];
+/** Hourly through the Moscow working day, so that no reminder arrives at night. */
+export function trustJobs(core: Transactor): Worker[] {
+  return [scheduled('chase-confirmations', '10 6-15 * * *', () => chaseConfirmations(core))];
 }

@@ -11,7 +11,7 @@ export const trust = [
     reporter_id uuid not null references users,
     subject_user_id uuid not null references users,
     listing_id uuid references listings,
-    deal_id uuid,
+    deal_id uuid references deals,
     reason text not null,
     text text not null,
     status text not null default 'open' check (status in ('open', 'resolved', 'dismissed')),

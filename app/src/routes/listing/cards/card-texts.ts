@@ -1,0 +1,52 @@
+import type { Texts } from '#shared/language/language';
+
+export const cardTexts = {
+  realPrice: { en: 'The real price', ru: 'Полная стоимость' },
+  price: { en: 'Price', ru: 'Цена' },
+  monthlyRent: { en: 'Monthly rent', ru: 'Аренда в месяц' },
+  vatOnTop: {
+    en: (percent: number) => `VAT, ${percent}% on top`,
+    ru: (percent: number) => `НДС ${percent}\u00a0% сверху`,
+  },
+  allInMonthly: { en: 'All-in, a month', ru: 'Всего в месяц' },
+  cashToMoveIn: { en: 'Cash to move in', ru: 'Нужно для въезда' },
+  cashToBuy: { en: 'Cash to buy', ru: 'Всего за покупку' },
+  cashParts: { en: 'first month, deposit, commission', ru: 'первый месяц, платёж и комиссия' },
+  from: { en: 'from', ru: 'от' },
+  unstatedCosts: {
+    en: 'Costs that are not stated are not counted. Ask about them in the deal.',
+    ru: 'Неуказанные платежи не учтены. Уточните их в сделке.',
+  },
+
+  facts: { en: 'About the premises', ru: 'О помещении' },
+  notStated: { en: 'Not stated', ru: 'Не указано' },
+
+  income: { en: 'Income', ru: 'Доход' },
+  leaseYield: { en: 'Yield under the lease', ru: 'Доходность по договору' },
+  leaseEnded: { en: 'The stated lease has already ended.', ru: 'Указанный срок договора уже истёк.' },
+  yieldMethod: {
+    en: 'A year of rent against the price, before costs and taxes.',
+    ru: 'Годовая аренда к цене, до расходов и налогов.',
+  },
+  ownersWord: { en: 'The curator has not seen the lease.', ru: 'Договор куратор не проверял.' },
+
+  priceHistory: { en: 'Price history', ru: 'История цены' },
+
+  suitability: { en: 'Does it suit my business?', ru: 'Подойдёт ли моему бизнесу?' },
+  business: { en: 'Business', ru: 'Вид бизнеса' },
+  fits: { en: 'Fits', ru: 'Подходит' },
+  does_not_fit: { en: 'Does not fit', ru: 'Не подходит' },
+  unknown: { en: 'Unknown: facts are missing', ru: 'Неизвестно: не хватает данных' },
+  rulesOfThumb: {
+    en: 'These are rules of thumb, not building or sanitary codes.',
+    ru: 'Это ориентиры из практики, а не строительные или санитарные нормы.',
+  },
+
+  place: { en: 'Location', ru: 'Расположение' },
+  metro: { en: 'Metro', ru: 'Метро' },
+  onFoot: { en: (minutes: number) => `${minutes} min on foot`, ru: (minutes: number) => `${minutes} мин пешком` },
+  approximate: {
+    en: 'The point is approximate: it marks the town, not the building.',
+    ru: 'Точка приблизительная: отмечен город, а не здание.',
+  },
+} as const satisfies Texts;

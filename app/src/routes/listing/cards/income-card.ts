@@ -1,0 +1,35 @@
+import { Component, computed, input } from '@angular/core';
+import type { Listing } from '#shared/listings/listing';
+import { moscowDay } from '#shared/time/moscow';
+import { injectTexts } from '../../../shared/language/current-language';
+import { PercentPipe } from '../../../shared/language/pipes';
+import { cardTexts } from './card-texts';
+import { FactRows } from './fact-rows';
+
+@Component({
+  selector: 'kv-income-card',
+  imports: [FactRows, PercentPipe],
+  host: { class: 'card' },
+  template: `
+    <h2>{{ t().income }}</h2>
+    <kv-fact-rows [names]="['tenantRent']" [facts]="listing()" />
+    <div class="row">
+      <span>{{ t().leaseYield }}</span>
+      <b [class.text-done]="listing().checks.lease">{{ listing().yieldPct ?? 0 | percent }}</b>
+    </div>
+    <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct']" [facts]="listing()" />
+    @if (hasLeaseEnded()) {
+      <p class="text-waiting small">{{ t().leaseEnded }}</p>
+    }
+    <p class="muted small">{{ t().yieldMethod }} {{ listing().checks.lease ? '' : t().ownersWord }}</p>
+  `,
+})
+export class IncomeCard {
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(cardTexts);
+  protected readonly hasLeaseEnded = computed(() => {
+    const end = this.listing().tenantLeaseEnd;
+    return end !== null && end < moscowDay(new Date());
+  });
+}

@@ -1,0 +1,32 @@
+<h2>{{ t().suitability }}</h2>
+<div class="cluster" role="group" [attr.aria-label]="t().business">
+  @for (each of businesses(); track each.business) {
+    @let isChosen = each.business === chosen();
+    <button type="button" class="pill" [attr.aria-pressed]="isChosen" (click)="chosen.set(each.business)">
+      <ion-icon
+        aria-hidden="true"
+        [class]="isChosen ? '' : looks[each.verdict].tone"
+        [icon]="looks[each.verdict].icon"
+      />
+      {{ each.name }}<span class="visually-hidden">: {{ t()[each.verdict] }}</span>
+    </button>
+  }
+</div>
+<p class="verdict" role="status" [class]="looks[answer().verdict].tone">{{ t()[answer().verdict] }}</p>
+@for (reason of answer().reasons; track reason.label) {
+  <div class="row">
+    <span class="need">
+      <ion-icon
+        role="img"
+        [attr.aria-label]="t()[reason.verdict]"
+        [class]="looks[reason.verdict].tone"
+        [icon]="looks[reason.verdict].icon"
+      />
+      <span
+        >{{ reason.label }} <span class="muted">{{ reason.need }}</span></span
+      >
+    </span>
+    <span class="value" [class.muted]="reason.verdict === 'unknown'">{{ reason.value }}</span>
+  </div>
+}
+<p class="muted small">{{ t().rulesOfThumb }}</p>

@@ -1,0 +1,54 @@
+import { Component, computed, input, linkedSignal } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { checkmarkCircle, closeCircle, helpCircleOutline } from 'ionicons/icons';
+import { formatFact } from '#shared/listings/fact-format';
+import { factLabels } from '#shared/listings/fact-texts';
+import type { ListingFacts, PropertyType } from '#shared/listings/listing-facts';
+import { BUSINESS_PROFILES, BUSINESSES, type Business } from '#shared/trust/business-profiles';
+import { describeNeed, suitability } from '#shared/trust/suitability';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { cardTexts } from './card-texts';
+
+const LOOKS = {
+  fits: { icon: checkmarkCircle, tone: 'text-done' },
+  does_not_fit: { icon: closeCircle, tone: 'text-danger' },
+  unknown: { icon: helpCircleOutline, tone: 'text-waiting' },
+} as const;
+
+const LIKELIEST: Partial<Record<PropertyType, Business>> = { office: 'office', warehouse: 'storage', retail: 'shop' };
+
+@Component({
+  selector: 'kv-suitability-card',
+  imports: [IonIcon],
+  host: { class: 'card' },
+  templateUrl: './suitability-card.html',
+  styleUrl: './suitability-card.scss',
+})
+export class SuitabilityCard {
+  readonly facts = input.required<ListingFacts>();
+
+  protected readonly t = injectTexts(cardTexts);
+  protected readonly looks = LOOKS;
+  private readonly language = injectLanguage();
+  private readonly type = computed(() => this.facts().type ?? 'other');
+  protected readonly chosen = linkedSignal(() => LIKELIEST[this.type()] ?? 'cafe');
+
+  protected readonly businesses = computed(() =>
+    BUSINESSES.map((business) => ({
+      business,
+      name: BUSINESS_PROFILES[business].name[this.language()],
+      verdict: suitability(business, this.facts()).verdict,
+    })),
+  );
+
+  protected readonly answer = computed(() => {
+    const { verdict, reasons } = suitability(this.chosen(), this.facts());
+    const worded = reasons.map(({ need, verdict }) => ({
+      verdict,
+      label: factLabels[need.fact][this.language()],
+      need: describeNeed(need, this.language()),
+      value: formatFact(need.fact, this.facts(), this.language()),
+    }));
+    return { verdict, reasons: worded };
+  });
+}

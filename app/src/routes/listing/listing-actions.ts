@@ -1,0 +1,62 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { dealsApi } from '#shared/deals/deals-api';
+import type { Listing } from '#shared/listings/listing';
+import { screens } from '#shared/site/screens';
+import { Api } from '../../services/api/api';
+import { injectWrite } from '../../services/api/write';
+import { Session } from '../../services/session/session';
+import { injectTexts } from '../../shared/language/current-language';
+import { listingTexts } from './listing-texts';
+
+@Component({
+  selector: 'kv-listing-actions',
+  imports: [RouterLink],
+  template: `
+    @let isPublished = listing().status === 'published';
+    @if (isPublished && listing().dealKind === 'sale') {
+      <a class="btn soft" routerLink="/calculator" [queryParams]="{ listing: listing().id }">{{ t().calculator }}</a>
+    }
+    @if (isOwn()) {
+      <a class="btn soft" [routerLink]="submission()">{{ t().status }}</a>
+      @if (listing().actions.includes('edit')) {
+        <a class="btn primary" [routerLink]="[submission(), 'edit']">{{ t().edit }}</a>
+      }
+    } @else if (isPublished) {
+      <button type="button" class="btn primary" [disabled]="starting.disabled()" (click)="startDeal()">
+        {{ t().startDeal }}
+      </button>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex: 1;
+      flex-wrap: wrap;
+      gap: 0.5rem;
+    }
+
+    .btn {
+      flex: 1 1 auto;
+    }
+  `,
+})
+export class ListingActions {
+  private readonly api = inject(Api);
+  private readonly router = inject(Router);
+  private readonly session = inject(Session);
+
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(listingTexts);
+  protected readonly starting = injectWrite();
+  protected readonly isOwn = computed(() => this.listing().ownerId === this.session.userId());
+  protected readonly submission = computed(() => screens.submission(this.listing().id));
+
+  /** The server answers with the open deal when there is one. */
+  protected async startDeal(): Promise<void> {
+    const body = { listingId: this.listing().id };
+    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body }));
+    if (deal) await this.router.navigateByUrl(screens.deal(deal.id));
+  }
+}

@@ -1,0 +1,114 @@
+<kv-page
+  [heading]="heading()"
+  back="/search"
+  width="wide"
+  [refresh]="source.read.reload"
+  [savedAt]="source.read.savedAt()"
+>
+  @if (isPublished() && listing(); as listing) {
+    <div slot="actions" class="tools">
+      <button type="button" class="icon-btn" [attr.aria-label]="t().share" (click)="share(listing)">
+        <ion-icon aria-hidden="true" [icon]="icons.shareOutline" />
+      </button>
+      <kv-favourite-button [listingId]="listing.id" />
+    </div>
+  }
+
+  @if (listing(); as listing) {
+    <div class="layout">
+      <div class="pictures">
+        <kv-gallery [photoIds]="listing.photos" [label]="listing.title" [private]="!isPublished()" />
+        <div class="badges">
+          @if (isPublished()) {
+            <span class="chip done"><ion-icon aria-hidden="true" [icon]="icons.checkmark" />{{ t().checked }}</span>
+          } @else {
+            <kv-status-chip [status]="listing.status" />
+          }
+          @if (listing.isSample) {
+            <span class="chip">{{ t().sample }}</span>
+          }
+        </div>
+      </div>
+
+      <div class="aside stack">
+        <div class="summary card">
+          <kv-listing-headline [listing]="listing" />
+          @if (isWide()) {
+            <kv-listing-actions [listing]="listing" />
+            @if (isPublished() && !isOwn()) {
+              <p class="muted small">{{ t().dealHint }}</p>
+            }
+          }
+        </div>
+
+        @if (listing.publishedAt) {
+          <kv-checks-card [listing]="listing" />
+        }
+      </div>
+
+      <div class="particulars stack">
+        @if (!isPublished()) {
+          <p class="card waiting">{{ t().preview }}</p>
+        }
+        @if (listing.yieldPct !== null) {
+          <kv-income-card [listing]="listing" />
+        }
+        @if (listing.price !== null) {
+          <kv-costs-card [facts]="listing" />
+        }
+        <section class="card">
+          <h2>{{ t().description }}</h2>
+          <p class="user-text">{{ listing.description }}</p>
+        </section>
+        <kv-facts-card [facts]="listing" />
+        <kv-suitability-card [facts]="listing" />
+        @if (listing.floorPlan; as plan) {
+          <section class="card">
+            <h2>{{ t().floorPlan }}</h2>
+            <kv-gallery class="plan" [photoIds]="[plan]" [label]="t().floorPlan" [private]="!isPublished()" />
+          </section>
+        }
+        <kv-place-card [facts]="listing" />
+        @if (listing.priceHistory.length > 1) {
+          <kv-price-history-card [listing]="listing" />
+        }
+        @if (isPublished()) {
+          <footer class="cluster">
+            <p class="muted small grow">
+              {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
+              {{ t().confirmed }} {{ listing.confirmedAt ?? listing.createdAt | date: 'dayYear' }}
+            </p>
+            @if (!isOwn()) {
+              <button type="button" class="btn plain small" (click)="isReporting.set(true)">
+                <ion-icon aria-hidden="true" [icon]="icons.flagOutline" />{{ t().report }}
+              </button>
+              @if (listing.actions.includes('archive')) {
+                <button
+                  type="button"
+                  class="btn danger small"
+                  [disabled]="archiving.disabled()"
+                  (click)="archive(listing)"
+                >
+                  <ion-icon aria-hidden="true" [icon]="icons.archiveOutline" />{{ t().archive }}
+                </button>
+              }
+            }
+          </footer>
+        }
+      </div>
+    </div>
+    @defer (when isReporting(); prefetch on timer(10s)) {
+      <kv-report-sheet [listingId]="listing.id" [(open)]="isReporting" />
+    }
+  } @else if (source.isGone()) {
+    <kv-empty-state [icon]="icons.eyeOffOutline" [heading]="t().gone" [text]="t().goneText">
+      <a class="btn primary" routerLink="/search">{{ t().toSearch }}</a>
+    </kv-empty-state>
+  } @else {
+    <kv-read-state [read]="source.read" shape="cards" />
+  }
+
+  @if (!isWide() && (isPublished() || isOwn()) && listing(); as listing) {
+    <kv-listing-actions slot="bar" [listing]="listing" />
+  }
+</kv-page>

@@ -1,0 +1,78 @@
+.tools {
+  display: flex;
+  align-items: center;
+}
+
+.layout {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+}
+
+.pictures {
+  position: relative;
+  overflow: hidden;
+  background: var(--kv-field);
+
+  kv-gallery {
+    aspect-ratio: 3 / 2;
+    max-height: 28rem;
+    width: 100%;
+  }
+}
+
+.badges {
+  position: absolute;
+  inset: 0.75rem auto auto 0.75rem;
+  display: flex;
+  gap: 0.375rem;
+  pointer-events: none;
+}
+
+.particulars {
+  margin-top: 0.75rem;
+}
+
+.plan {
+  aspect-ratio: 4 / 3;
+  overflow: hidden;
+  border-radius: var(--kv-radius-control);
+}
+
+footer {
+  padding: 0 0.25rem;
+}
+
+@media not all and (min-width: 992px) {
+  .pictures {
+    margin: -0.75rem calc(-1 * var(--kv-gutter)) 0;
+  }
+
+  .summary {
+    margin-inline: calc(-1 * var(--kv-gutter));
+    border-radius: 0;
+  }
+}
+
+@media (min-width: 992px) {
+  .layout {
+    grid-template-columns: minmax(0, 1fr) 24rem;
+    grid-template-rows: auto 1fr;
+    column-gap: 1.25rem;
+    align-items: start;
+  }
+
+  .pictures {
+    border-radius: var(--kv-radius);
+  }
+
+  .aside {
+    position: sticky;
+    top: 0;
+    grid-area: 1 / 2 / span 2;
+  }
+
+  .summary {
+    gap: 1rem;
+    padding: 1.25rem;
+  }
+}

@@ -1,0 +1,101 @@
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { archiveOutline, checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
+import type { Listing } from '#shared/listings/listing';
+import { listingSummary } from '#shared/listings/listing-texts';
+import { listingsApi } from '#shared/listings/listings-api';
+import { screens } from '#shared/site/screens';
+import { Api } from '../../services/api/api';
+import { injectWrite } from '../../services/api/write';
+import { Sharing } from '../../services/device/sharing';
+import { injectListing } from '../../services/listings/listing-read';
+import { Dialogs } from '../../services/overlays/dialogs';
+import { Session } from '../../services/session/session';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
+import { DatePipe } from '../../shared/language/pipes';
+import { Page } from '../../shared/layout/page';
+import { injectIsWide } from '../../shared/layout/viewport';
+import { ChecksCard } from '../../shared/listings/checks-card';
+import { FavouriteButton } from '../../shared/listings/favourite-button';
+import { StatusChip } from '../../shared/listings/status-chip';
+import { Gallery } from '../../shared/photos/gallery';
+import { EmptyState } from '../../shared/states/empty-state';
+import { ReadState } from '../../shared/states/read-state';
+import { CostsCard } from './cards/costs-card';
+import { FactsCard } from './cards/facts-card';
+import { IncomeCard } from './cards/income-card';
+import { PlaceCard } from './cards/place-card';
+import { PriceHistoryCard } from './cards/price-history-card';
+import { SuitabilityCard } from './cards/suitability-card';
+import { ListingHeadline } from './headline/listing-headline';
+import { ListingActions } from './listing-actions';
+import { listingTexts } from './listing-texts';
+import { ReportSheet } from './report-sheet';
+
+@Component({
+  selector: 'kv-listing-page',
+  templateUrl: './listing-page.html',
+  styleUrl: './listing-page.scss',
+  imports: [
+    ChecksCard,
+    CostsCard,
+    DatePipe,
+    EmptyState,
+    FactsCard,
+    FavouriteButton,
+    Gallery,
+    IncomeCard,
+    IonIcon,
+    ListingActions,
+    ListingHeadline,
+    Page,
+    PlaceCard,
+    PriceHistoryCard,
+    ReadState,
+    ReportSheet,
+    RouterLink,
+    StatusChip,
+    SuitabilityCard,
+  ],
+})
+export class ListingPage {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly sharing = inject(Sharing);
+  private readonly language = injectLanguage();
+  protected readonly session = inject(Session);
+
+  readonly id = input.required<string>();
+
+  protected readonly t = injectTexts(listingTexts);
+  protected readonly icons = { archiveOutline, checkmark, eyeOffOutline, flagOutline, shareOutline };
+  protected readonly isWide = injectIsWide();
+  protected readonly source = injectListing(this.id);
+  protected readonly listing = this.source.listing;
+  protected readonly archiving = injectWrite();
+  protected readonly isReporting = signal(false);
+
+  protected readonly isPublished = computed(() => this.listing()?.status === 'published');
+  protected readonly isOwn = computed(() => this.listing()?.ownerId === this.session.userId());
+  protected readonly heading = computed(() => {
+    const listing = this.listing();
+    const fitting = listing && { ...listing, type: this.isWide() ? listing.type : null };
+    const summary = fitting ? listingSummary(fitting, this.language()) : '';
+    return summary || this.t().premises;
+  });
+
+  protected share({ id, title }: Listing): void {
+    void this.sharing.shareLink({ title, path: screens.listing(id) });
+  }
+
+  protected async archive({ id }: Listing): Promise<void> {
+    const { archiveTitle: title, archiveWarning: message, archiveReason: label, archive: confirm } = this.t();
+    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true });
+    if (reason === undefined) return;
+    const archived = await this.archiving.run(() =>
+      this.api.call(listingsApi.archive, { params: { id }, body: { reason } }),
+    );
+    if (archived) this.source.read.set(archived);
+  }
+}

@@ -1,0 +1,53 @@
+import type { Texts } from '#shared/language/language';
+
+export const listingTexts = {
+  premises: { en: 'Listing', ru: 'Объявление' },
+  share: { en: 'Share', ru: 'Поделиться' },
+  checked: { en: 'Checked', ru: 'Проверено' },
+  sample: { en: 'Sample', ru: 'Образец' },
+  perYear: { en: 'a year', ru: 'в год' },
+  perMonth: { en: 'a month', ru: 'в месяц' },
+  allIn: { en: 'All-in', ru: 'Всё включено' },
+  description: { en: 'Description', ru: 'Описание' },
+  floorPlan: { en: 'Floor plan', ru: 'План помещения' },
+
+  areaM2: { en: 'area', ru: 'площадь' },
+  floor: { en: 'floor', ru: 'этаж' },
+  floorOf: { en: 'of', ru: 'из' },
+  powerKw: { en: 'power', ru: 'мощность' },
+  ceilingM: { en: 'ceiling', ru: 'потолки' },
+
+  calculator: { en: 'Calculator', ru: 'Калькулятор' },
+  startDeal: { en: 'Start deal', ru: 'Начать сделку' },
+  dealHint: {
+    en: 'It binds you to nothing. A curator checks the documents and guides you to the signing.',
+    ru: 'Это ни к чему не обязывает. Куратор проверит документы и проведёт вас до подписания.',
+  },
+  edit: { en: 'Edit', ru: 'Изменить' },
+  status: { en: 'Status', ru: 'Статус' },
+  preview: { en: 'Seekers do not see this listing now.', ru: 'Сейчас это объявление не видно в поиске.' },
+  published: { en: 'Published', ru: 'Опубликовано' },
+  confirmed: { en: 'Offer confirmed', ru: 'Актуальность подтверждена' },
+
+  report: { en: 'Report this listing', ru: 'Пожаловаться' },
+  reportReason: { en: 'What is wrong?', ru: 'Что не так?' },
+  reportText: { en: 'Details', ru: 'Подробности' },
+  reportHint: { en: 'Only curators read this', ru: 'Это увидят только кураторы' },
+  sendReport: { en: 'Send report', ru: 'Отправить жалобу' },
+  reported: { en: 'Thank you. A curator will look at it', ru: 'Спасибо. Куратор рассмотрит жалобу' },
+
+  archive: { en: 'Archive', ru: 'Снять с публикации' },
+  archiveTitle: { en: 'Archive this listing?', ru: 'Снять объявление с публикации?' },
+  archiveWarning: {
+    en: 'It leaves search, and its unsigned deals are cancelled.',
+    ru: 'Оно исчезнет из поиска, а неподписанные сделки по нему будут отменены.',
+  },
+  archiveReason: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
+
+  gone: { en: 'No longer available', ru: 'Объявление недоступно' },
+  goneText: {
+    en: 'These premises were taken off the market, or the listing is being checked again.',
+    ru: 'Помещение сняли с публикации, или объявление снова на проверке.',
+  },
+  toSearch: { en: 'Find other premises', ru: 'Найти другое помещение' },
+} as const satisfies Texts;

@@ -1,0 +1,77 @@
+import { Component, inject, input, signal } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add, documentTextOutline, trashOutline } from 'ionicons/icons';
+import { defer, switchMap } from 'rxjs';
+import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
+import { EVIDENCE_KINDS, evidenceKindNames, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
+import { trustApi } from '#shared/trust/trust-api';
+import { Api } from '../../../services/api/api';
+import { Downloads } from '../../../services/api/downloads';
+import { injectRead } from '../../../services/api/read';
+import { injectWrite } from '../../../services/api/write';
+import { FilePicker } from '../../../services/device/file-picker';
+import { Dialogs } from '../../../services/overlays/dialogs';
+import { Toasts } from '../../../services/overlays/toasts';
+import { injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
+import { ReadState } from '../../../shared/states/read-state';
+import { evidenceTexts } from './evidence-texts';
+
+@Component({
+  selector: 'kv-evidence-card',
+  imports: [IonIcon, ReadState, TextPipe],
+  host: { class: 'card' },
+  templateUrl: './evidence-card.html',
+  styleUrl: './evidence-card.scss',
+})
+export class EvidenceCard {
+  private readonly api = inject(Api);
+  private readonly downloads = inject(Downloads);
+  private readonly picker = inject(FilePicker);
+  private readonly dialogs = inject(Dialogs);
+  private readonly toasts = inject(Toasts);
+
+  readonly listingId = input.required<string | undefined>();
+  /** Gives the listing's id, making the listing first if it is still only on the device. */
+  readonly requireId = input(() => Promise.resolve(this.listingId() ?? ''));
+
+  protected readonly t = injectTexts(evidenceTexts);
+  protected readonly icons = { add, documentTextOutline, trashOutline };
+  protected readonly kinds = EVIDENCE_KINDS;
+  protected readonly kindNames = evidenceKindNames;
+  protected readonly writing = injectWrite();
+  protected readonly progress = signal<number | null>(null);
+  protected readonly evidence = injectRead(() => {
+    const id = this.listingId();
+    return id ? this.api.call(trustApi.listEvidence, { params: { id } }) : null;
+  });
+
+  protected async attach(kind: EvidenceKind): Promise<void> {
+    const file = await this.picker.pick('application/pdf,image/*');
+    if (!file) return;
+    if (file.size > MAX_DOCUMENT_BYTES) return this.toasts.show(this.t().tooLarge);
+    const showProgress = (share: number): void => this.progress.set(share);
+    await this.writing.run(() =>
+      defer(this.requireId()).pipe(
+        switchMap((id) =>
+          this.api.upload(trustApi.addEvidence, file, { params: { id }, query: { kind } }, showProgress),
+        ),
+      ),
+    );
+    await this.evidence.reload();
+    this.progress.set(null);
+  }
+
+  protected async download({ id: evidenceId, listingId: id, name }: Evidence): Promise<void> {
+    await this.writing.run(() =>
+      this.downloads.download(trustApi.downloadEvidence, { params: { id, evidenceId } }, name),
+    );
+  }
+
+  protected async remove({ id: evidenceId, listingId: id, name }: Evidence): Promise<void> {
+    const { removeTitle: title, remove: confirm } = this.t();
+    if (!(await this.dialogs.confirm({ title, message: name, confirm, danger: true }))) return;
+    await this.writing.run(() => this.api.call(trustApi.deleteEvidence, { params: { id, evidenceId } }));
+    await this.evidence.reload();
+  }
+}

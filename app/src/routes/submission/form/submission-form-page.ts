@@ -1,0 +1,135 @@
+import { Component, computed, effect, inject, input, untracked, type OnInit } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { lockClosedOutline, searchOutline } from 'ionicons/icons';
+import { defer } from 'rxjs';
+import { factsToShow } from '#shared/listings/fact-groups';
+import { factLabels } from '#shared/listings/fact-texts';
+import { screens } from '#shared/site/screens';
+import { injectWrite } from '../../../services/api/write';
+import { Connectivity } from '../../../services/connectivity';
+import { Dialogs } from '../../../services/overlays/dialogs';
+import { Toasts } from '../../../services/overlays/toasts';
+import { Session } from '../../../services/session/session';
+import { AddressPicker } from '../../../shared/address/address-picker';
+import { injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
+import { Page } from '../../../shared/layout/page';
+import { PhotoEditor } from '../../../shared/photos/photo-editor';
+import { EmptyState } from '../../../shared/states/empty-state';
+import { ReadState } from '../../../shared/states/read-state';
+import { SignInInvite } from '../../../shared/states/sign-in-invite';
+import { EvidenceCard } from '../evidence/evidence-card';
+import { FactField } from './fact-field';
+import { FieldRemark } from './field-remark';
+import { formTexts } from './form-texts';
+import { ListingEditor, type Purpose } from './listing-editor';
+import { OptionalSection } from './optional-section';
+import { PriceField } from './price-field';
+
+const SECTIONS = [
+  { group: 'costs', heading: 'costs' },
+  { group: 'premises', heading: 'fittings' },
+  { group: 'building', heading: 'building' },
+  { group: 'tenant', heading: 'tenant' },
+] as const;
+
+@Component({
+  selector: 'kv-submission-form-page',
+  templateUrl: './submission-form-page.html',
+  styleUrl: './submission-form-page.scss',
+  providers: [ListingEditor],
+  imports: [
+    AddressPicker,
+    EmptyState,
+    EvidenceCard,
+    FactField,
+    FieldRemark,
+    OptionalSection,
+    Page,
+    PhotoEditor,
+    PriceField,
+    ReadState,
+    RouterLink,
+    SignInInvite,
+    TextPipe,
+  ],
+})
+export class SubmissionFormPage implements OnInit {
+  private readonly router = inject(Router);
+  private readonly dialogs = inject(Dialogs);
+  private readonly toasts = inject(Toasts);
+  private readonly session = inject(Session);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly editor = inject(ListingEditor);
+
+  readonly id = input<string>();
+
+  protected readonly t = injectTexts(formTexts);
+  protected readonly icons = { lockClosedOutline, searchOutline };
+  protected readonly labels = factLabels;
+  protected readonly screens = screens;
+  protected readonly form = this.editor.form;
+  protected readonly sending = injectWrite();
+  protected readonly requireId = async (): Promise<string> => (await this.editor.requireListing()).id;
+
+  private readonly isPublished = computed(() => this.editor.base()?.status === 'published');
+  protected readonly remarkCount = computed(() => Object.keys(this.editor.base()?.fieldRemarks ?? {}).length);
+  protected readonly sections = computed(() =>
+    SECTIONS.map((section) => ({ ...section, names: factsToShow(section.group, this.form.value()) })).filter(
+      ({ names }) => names.length > 0,
+    ),
+  );
+
+  /** While the sign-in has lapsed the server hides the listing, yet the form must stay. */
+  protected readonly view = computed(() => {
+    const [listing, userId] = [this.editor.base(), this.session.userId()];
+    if (!this.editor.isReady()) return this.editor.source.isGone() ? (userId ? 'gone' : 'signedOut') : 'loading';
+    if (userId && listing && listing.ownerId !== userId) return 'gone';
+    const isLocked = listing?.status === 'in_review' || listing?.status === 'archived';
+    return isLocked && !this.sending.busy() ? 'locked' : 'form';
+  });
+
+  constructor() {
+    effect(() => {
+      if (this.view() === 'gone' && !this.id()) untracked(() => this.editor.detach());
+    });
+  }
+
+  ngOnInit(): void {
+    void this.editor.open(this.id());
+  }
+
+  protected async discard(): Promise<void> {
+    const { discardTitle: title, discard: confirm } = this.t();
+    if (await this.dialogs.confirm({ title, confirm, danger: true })) this.editor.discardChanges();
+  }
+
+  /** An edit of a published listing lives on the device until it is sent to review. */
+  protected async saveDraft(): Promise<void> {
+    await this.editor.saveOnDevice();
+    if (!this.online() || this.isPublished()) return this.toasts.show(this.t().savedOnDevice);
+    await this.send('draft', this.t().saved);
+  }
+
+  protected async submit(): Promise<void> {
+    const { unchanged, photosPending, reviseTitle: title, reviseWarning: message, revise: confirm, sent } = this.t();
+    if (this.isPublished() && !this.editor.hasChanges()) return this.toasts.show(unchanged);
+    if (this.editor.hasPendingPhotos()) return this.toasts.show(photosPending);
+    if (!this.editor.validate('review')) return;
+    if (this.isPublished() && !(await this.dialogs.confirm({ title, message, confirm }))) return;
+    await this.send('review', sent);
+  }
+
+  /** Each attempt reads the form anew, since Retry may be tapped after more typing. */
+  private async send(purpose: Purpose, done: string): Promise<void> {
+    const sendAndLeave = async (): Promise<boolean> => {
+      const facts = this.editor.validate(purpose);
+      if (!facts) return false;
+      const { id } = await this.editor.send(purpose, facts);
+      this.toasts.show(done);
+      return this.router.navigateByUrl(screens.submission(id), { replaceUrl: true });
+    };
+    const hasLeft = await this.sending.run(() => defer(sendAndLeave), { form: this.form });
+    if (!hasLeft) await this.editor.source.read.reload();
+  }
+}

@@ -1,0 +1,59 @@
+import { Component, computed, input } from '@angular/core';
+import { factLabels } from '#shared/listings/fact-texts';
+import type { Listing } from '#shared/listings/listing';
+import { FACT_NAMES } from '#shared/listings/listing-facts';
+import { isConfirmationDue } from '#shared/trust/confirmation';
+import { injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
+import { statusTexts } from './status-texts';
+
+/** Where the listing stands, what the curator said, and whose move it is. */
+@Component({
+  selector: 'kv-next-step',
+  imports: [TextPipe],
+  host: { class: 'card', role: 'status', '[class.accent]': 'isOwnersMove()' },
+  template: `
+    @if (isOwnersMove()) {
+      <span class="move small">{{ t().yourMove }}</span>
+    }
+    <h2>{{ t()[situation()] }}</h2>
+    <p class="muted">{{ explanation() }}</p>
+    @if (listing().curatorRemark; as remark) {
+      <p class="remark user-text">{{ remark }}</p>
+    }
+    @for (each of fieldRemarks(); track each.label) {
+      <p class="remark user-text">
+        <b>{{ each.label | text }}:</b> {{ each.remark }}
+      </p>
+    }
+  `,
+  styles: `
+    .move {
+      color: var(--kv-action);
+      font-weight: 700;
+    }
+
+    .remark {
+      padding: 0.625rem 0.75rem;
+      border-radius: var(--kv-radius-control);
+      background: var(--kv-waiting-soft);
+    }
+  `,
+})
+export class NextStep {
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(statusTexts);
+  protected readonly situation = computed(() => {
+    const { status, confirmedAt, isSample } = this.listing();
+    return status === 'published' && !isSample && isConfirmationDue(confirmedAt, new Date()) ? 'due' : status;
+  });
+  protected readonly explanation = computed(() => this.t()[`${this.situation()}Text`]);
+  protected readonly isOwnersMove = computed(() => ['draft', 'returned', 'due'].includes(this.situation()));
+  protected readonly fieldRemarks = computed(() =>
+    FACT_NAMES.flatMap((name) => {
+      const remark = this.listing().fieldRemarks[name];
+      return remark ? [{ label: factLabels[name], remark }] : [];
+    }),
+  );
+}

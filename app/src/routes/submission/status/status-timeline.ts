@@ -1,0 +1,59 @@
+import { Component, computed, inject, input } from '@angular/core';
+import type { Listing } from '#shared/listings/listing';
+import { statusNames } from '#shared/listings/listing-texts';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
+import { listingsApi } from '#shared/listings/listings-api';
+import { Api } from '../../../services/api/api';
+import { injectPagedRead } from '../../../services/api/paged-read';
+import { injectTexts } from '../../../shared/language/current-language';
+import { DatePipe, TextPipe } from '../../../shared/language/pipes';
+import { LoadMore } from '../../../shared/states/load-more';
+import { ReadState } from '../../../shared/states/read-state';
+import { statusTexts } from './status-texts';
+
+@Component({
+  selector: 'kv-status-timeline',
+  imports: [DatePipe, LoadMore, ReadState, TextPipe],
+  host: { class: 'card' },
+  template: `
+    <h2>{{ t().timeline }}</h2>
+    <kv-read-state [read]="events" shape="text" />
+    <ol [attr.aria-label]="t().timeline">
+      @for (step of steps(); track step.id) {
+        <li [attr.data-status]="step.to">
+          <b>{{ step.name | text }}</b>
+          <span class="muted small">{{ step.at | date: 'dayTime' }} · {{ step.by }}</span>
+          @if (step.note) {
+            <p class="user-text">{{ step.note }}</p>
+          }
+        </li>
+      }
+    </ol>
+    <kv-load-more [list]="events" />
+  `,
+  styleUrl: './status-timeline.scss',
+})
+export class StatusTimeline {
+  private readonly api = inject(Api);
+
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(statusTexts);
+  protected readonly events = injectPagedRead(
+    (cursor) => this.api.call(listingsApi.timeline, { params: { id: this.listing().id }, query: { cursor } }),
+    { cache: () => ({ key: `timeline ${this.listing().id}`, scope: 'private' }), keepPrevious: true, rereads: false },
+  );
+
+  protected readonly steps = computed(() =>
+    this.events.items().map((event) => ({
+      ...event,
+      name: statusNames[event.to as ListingStatus],
+      by: this.nameOf(event.byUserId),
+    })),
+  );
+
+  private nameOf(userId: string | null): string {
+    if (userId === null) return this.t().byService;
+    return userId === this.listing().ownerId ? this.t().byOwner : this.t().byCurator;
+  }
+}

@@ -1,0 +1,95 @@
+@let actions = listing()?.actions ?? [];
+<kv-page
+  [heading]="t().heading"
+  back="/account"
+  width="column"
+  [refresh]="source.read.reload"
+  [savedAt]="source.read.savedAt()"
+>
+  @if (listing(); as listing) {
+    <a class="card subject" [routerLink]="screens.listing(listing.id)">
+      <div class="cover">
+        @if (listing.photos[0]; as photoId) {
+          <kv-photo [photoId]="photoId" sizes="96px" [private]="true" />
+        }
+      </div>
+      <div class="grow">
+        <kv-status-chip [status]="listing.status" />
+        <b class="truncate">{{ listing.title || t().untitled }}</b>
+        <span class="muted small">{{ summaryOf(listing) }}</span>
+        @if (listing.price !== null) {
+          <span>{{ listing.price | price: listing.dealKind }}</span>
+        }
+        <span class="visually-hidden">{{ t().preview }}</span>
+      </div>
+    </a>
+    <kv-next-step [listing]="listing" />
+
+    @if (listing.status === 'published') {
+      <div class="card">
+        <div class="row">
+          <span>{{ t().views }}</span
+          ><b>{{ listing.viewCount | number }}</b>
+        </div>
+        <div class="row">
+          <span>{{ t().favourites }}</span
+          ><b>{{ listing.favouriteCount | number }}</b>
+        </div>
+        @if (listing.confirmedAt; as confirmedAt) {
+          <div class="row">
+            <span>{{ t().confirmedOn }}</span
+            ><b>{{ confirmedAt | date: 'dayYear' }}</b>
+          </div>
+        }
+      </div>
+      <kv-checks-card [listing]="listing" />
+    }
+    <kv-status-timeline [listing]="listing" />
+    <kv-evidence-card [listingId]="listing.id" />
+
+    @if (actions.includes('archive')) {
+      <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="archive()">
+        {{ t().archive }}
+      </button>
+    }
+    @if (actions.includes('delete')) {
+      <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="delete()">
+        {{ t().delete }}
+      </button>
+    }
+  } @else if (!session.userId()) {
+    <kv-sign-in-invite [icon]="searchOutline" [heading]="t().signedOut" />
+  } @else if (source.isGone() || source.listing()) {
+    <kv-empty-state [icon]="searchOutline" [heading]="t().notFound">
+      <a class="btn primary" routerLink="/account">{{ t().toAccount }}</a>
+    </kv-empty-state>
+  } @else {
+    <kv-read-state [read]="source.read" />
+  }
+
+  @if (actions.includes('edit')) {
+    <a
+      slot="bar"
+      class="btn"
+      [class]="actions.includes('confirm') ? 'soft' : 'primary'"
+      [routerLink]="[screens.submission(id()), 'edit']"
+    >
+      {{ t().edit }}
+    </a>
+  }
+  @if (actions.includes('confirm')) {
+    <button slot="bar" type="button" class="btn primary" [disabled]="writing.disabled()" (click)="confirm()">
+      {{ t().confirm }}
+    </button>
+  }
+  @if (actions.includes('withdraw')) {
+    <button slot="bar" type="button" class="btn soft" [disabled]="writing.disabled()" (click)="withdraw()">
+      {{ t().withdraw }}
+    </button>
+  }
+  @if (actions.includes('relist')) {
+    <button slot="bar" type="button" class="btn primary" [disabled]="writing.disabled()" (click)="relist()">
+      {{ t().relist }}
+    </button>
+  }
+</kv-page>

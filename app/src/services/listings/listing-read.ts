@@ -1,0 +1,53 @@
+import { computed, DOCUMENT, inject, type Signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { filter } from 'rxjs';
+import type { Listing } from '#shared/listings/listing';
+import { listingsApi } from '#shared/listings/listings-api';
+import { Api } from '../api/api';
+import { injectRead, type Read } from '../api/read';
+import { LiveUpdates } from '../live-updates';
+import { Session } from '../session/session';
+
+export interface ListingRead {
+  read: Read<Listing>;
+  /** Nothing once the server says that it is gone, whatever the device remembers. */
+  listing: Signal<Listing | undefined>;
+  isGone: Signal<boolean>;
+}
+
+/** A shared link's page carries its listing. It is taken once: on a later visit it would be stale. */
+function takeEmbeddedListing(): Listing | undefined {
+  const script = inject(DOCUMENT).getElementById('kv-listing');
+  script?.remove();
+  return script ? (JSON.parse(script.textContent) as Listing) : undefined;
+}
+
+/** One listing, kept for offline use and reread when it changes. */
+export function injectListing(id: () => string | undefined): ListingRead {
+  const api = inject(Api);
+  const session = inject(Session);
+  const embedded = takeEmbeddedListing();
+  const read = injectRead(
+    () => {
+      const wanted = id();
+      return wanted ? api.call(listingsApi.get, { params: { id: wanted } }) : null;
+    },
+    { cache: () => ({ key: `listing ${id() ?? ''}`, scope: session.userId() ? 'private' : 'public' }) },
+  );
+
+  inject(LiveUpdates)
+    .on('listing')
+    .pipe(
+      filter(({ listingId }) => listingId === id()),
+      takeUntilDestroyed(),
+    )
+    .subscribe(() => void read.reload());
+
+  const isGone = computed(() => [400, 404].includes(read.failure()?.status ?? 0));
+  const listing = computed(() => {
+    if (isGone()) return undefined;
+    const isEmbeddedNewer = embedded && embedded.id === id() && (!read.value() || read.savedAt());
+    return isEmbeddedNewer ? embedded : read.value();
+  });
+  return { read, listing, isGone };
+}

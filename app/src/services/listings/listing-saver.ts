@@ -1,0 +1,38 @@
+import { inject, Injectable } from '@angular/core';
+import { firstValueFrom } from 'rxjs';
+import type { Listing } from '#shared/listings/listing';
+import { changedFacts, type ListingFacts } from '#shared/listings/listing-facts';
+import { listingsApi } from '#shared/listings/listings-api';
+import { Api } from '../api/api';
+import { asFailure } from '../api/api-failure';
+
+/** Each call can be repeated after a lost reply, and never makes a second listing. */
+@Injectable({ providedIn: 'root' })
+export class ListingSaver {
+  private readonly api = inject(Api);
+
+  /** Empty, so that every attempt is the same request, whatever was typed in between. */
+  createEmptyDraft(): Promise<Listing> {
+    return firstValueFrom(this.api.call(listingsApi.create, { body: {} }));
+  }
+
+  /** Names the revision that the owner saw, so that a change made elsewhere is never overwritten unseen. */
+  save({ id, revision }: Listing, facts: ListingFacts): Promise<Listing> {
+    return firstValueFrom(this.api.call(listingsApi.change, { params: { id }, body: { ...facts, revision } }));
+  }
+
+  async submit(seen: Listing, facts: ListingFacts): Promise<Listing> {
+    const params = { id: seen.id };
+    try {
+      const saved = await this.save(seen, facts);
+      if (!saved.actions.includes('submit')) return saved;
+      return await firstValueFrom(this.api.call(listingsApi.submit, { params }));
+    } catch (error) {
+      if (asFailure(error).status !== 409) throw error;
+      const latest = await firstValueFrom(this.api.call(listingsApi.get, { params }));
+      const hasArrivedBefore = latest.status === 'in_review' && changedFacts(latest, facts).length === 0;
+      if (!hasArrivedBefore) throw error;
+      return latest;
+    }
+  }
+}

@@ -1,0 +1,27 @@
+<h2><ion-icon class="text-done" aria-hidden="true" [icon]="icons.shieldCheckmark" />{{ t().heading }}</h2>
+@for (check of made(); track check.name) {
+  <div class="row">
+    <span class="name">
+      <ion-icon
+        aria-hidden="true"
+        [class]="check.isOld ? 'text-waiting' : 'text-done'"
+        [icon]="check.isOld ? icons.timeOutline : icons.checkmark"
+      />
+      {{ check.name | text }}
+    </span>
+    <span class="when small muted">
+      <time [attr.datetime]="check.at">{{ check.at | date: (check.isOld ? 'dayYear' : 'day') }}</time>
+      @if (check.isOld) {
+        <span class="text-waiting">{{ t().old }}</span>
+      }
+    </span>
+  </div>
+} @empty {
+  <p class="muted small">{{ t().readOnly }}</p>
+}
+@for (name of missing(); track name) {
+  <div class="row muted">
+    <span class="name"><ion-icon aria-hidden="true" [icon]="icons.ellipseOutline" />{{ name | text }}</span>
+    <span class="when small">{{ t().notChecked }}</span>
+  </div>
+}

@@ -1,0 +1,49 @@
+import { Component, computed, input } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { checkmark, ellipseOutline, shieldCheckmark, timeOutline } from 'ionicons/icons';
+import type { Texts } from '#shared/language/language';
+import { CHECK_KINDS, isOldCheck } from '#shared/listings/checks';
+import { checkNames } from '#shared/listings/fact-texts';
+import type { Listing } from '#shared/listings/listing';
+import { injectTexts } from '../language/current-language';
+import { DatePipe, TextPipe } from '../language/pipes';
+
+const checksTexts = {
+  heading: { en: 'What the curator checked', ru: 'Что проверил куратор' },
+  notChecked: { en: 'not checked', ru: 'не проверялось' },
+  old: { en: 'over 30 days old', ru: 'больше 30 дней назад' },
+  readOnly: {
+    en: 'A curator read this listing before it was published, and verified no documents.',
+    ru: 'Куратор прочитал объявление перед публикацией, но документы не сверял.',
+  },
+} as const satisfies Texts;
+
+/** What stands behind the "checked" badge, and what does not. */
+@Component({
+  selector: 'kv-checks-card',
+  imports: [IonIcon, DatePipe, TextPipe],
+  host: { class: 'card' },
+  templateUrl: './checks-card.html',
+  styleUrl: './checks-card.scss',
+})
+export class ChecksCard {
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(checksTexts);
+  protected readonly icons = { checkmark, ellipseOutline, shieldCheckmark, timeOutline };
+
+  protected readonly made = computed(() =>
+    CHECK_KINDS.flatMap((kind) => {
+      const at = this.listing().checks[kind];
+      return at ? [{ name: checkNames[kind], at, isOld: isOldCheck(kind, at, new Date()) }] : [];
+    }),
+  );
+
+  /** Without a sitting tenant there is no lease to check. */
+  protected readonly missing = computed(() => {
+    const { checks, tenantRent } = this.listing();
+    return CHECK_KINDS.filter((kind) => !checks[kind] && (kind !== 'lease' || tenantRent)).map(
+      (kind) => checkNames[kind],
+    );
+  });
+}

@@ -1,0 +1,32 @@
+import { expect, expectAccessible, test } from '../support/test.ts';
+import { answer, button, shown } from './form-steps.ts';
+
+test('an opened listing is kept for offline use, until it is known to be gone', async ({ market, open }) => {
+  const { id, title } = await market.publish({ tenantRent: 100_000 });
+  const page = await open(`/listings/${id}`, { as: market.seeker, wide: true, dark: true });
+  await expect(page.locator('kv-income-card')).toContainText('12.0%');
+  await expect(page.getByRole('link', { name: 'Calculator' })).toHaveAttribute('href', `/calculator?listing=${id}`);
+  await expectAccessible(page);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(shown(page, /^\s*Offline/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await expect(button(page, 'Start deal')).toBeDisabled();
+
+  await market.owner.archiveListing(id);
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'No longer available' })).toBeVisible();
+  await expect(page.getByText(title)).toHaveCount(0);
+});
+
+test('a curator archives a listing, and its owner is told why', async ({ market, open }) => {
+  const { id } = await market.publish();
+  const page = await open(`/listings/${id}`, { as: market.curator });
+  await button(page, 'Archive').click();
+  await page.getByRole('textbox', { name: 'Reason, for the owner' }).fill('Помещение уже продано');
+  await answer(page, 'Archive');
+  await expect(shown(page, 'Seekers do not see this listing now')).toBeVisible();
+  expect(await market.owner.listing(id)).toMatchObject({ status: 'archived', curatorRemark: 'Помещение уже продано' });
+});
