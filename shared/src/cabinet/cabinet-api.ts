@@ -1,5 +1,24 @@
+import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
-import { MyListings, MyListingsQuery } from './my-listing.ts';
+import { Listing } from '../listings/listing.ts';
+import { ById, Id } from '../validation/fields.ts';
+import { MyListings, MyListingsFilter, MyListingsQuery } from './my-listing.ts';
+
+export const MAX_BULK = 100;
+export const BULK_ACTIONS = ['submit', 'confirm', 'archive', 'delete'] as const;
+export type BulkAction = (typeof BULK_ACTIONS)[number];
+
+const Bulk = z.object({ action: z.enum(BULK_ACTIONS), ids: z.array(Id).min(1).max(MAX_BULK) });
+export type Bulk = z.output<typeof Bulk>;
+
+const BulkResult = z.object({
+  doneCount: z.int(),
+  refused: z.array(z.object({ id: Id, code: z.string(), message: z.string() })),
+});
+export type BulkResult = z.output<typeof BulkResult>;
+
+const DayOfInterest = z.object({ day: z.string(), views: z.int(), favourites: z.int(), requests: z.int() });
+export type DayOfInterest = z.output<typeof DayOfInterest>;
 
 export const cabinetApi = {
   listings: {
@@ -9,5 +28,45 @@ export const cabinetApi = {
     summary: 'My listings, the latest change first',
     query: MyListingsQuery,
     response: MyListings,
+  },
+  bulk: {
+    method: 'POST',
+    path: '/me/listings/bulk',
+    access: 'user',
+    summary: 'Act on several of my listings. One that is refused does not hold back the rest',
+    body: Bulk,
+    response: BulkResult,
+  },
+  copy: {
+    method: 'POST',
+    path: '/listings/:id/copy',
+    access: 'user',
+    summary: 'Make a draft from one of my listings',
+    params: ById,
+    creates: true,
+    response: Listing,
+  },
+  interest: {
+    method: 'GET',
+    path: '/me/listings/interest',
+    access: 'user',
+    summary: 'Views, favourites and requests on each of the last 30 Moscow days, for all my listings or for one',
+    query: z.object({ listingId: Id.optional() }),
+    response: z.object({ days: z.array(DayOfInterest) }),
+  },
+  export: {
+    method: 'GET',
+    path: '/me/listings/export',
+    access: 'user',
+    summary: 'My listings as a workbook that imports back unchanged',
+    query: MyListingsFilter,
+    response: 'file',
+  },
+  template: {
+    method: 'GET',
+    path: '/me/listings/template',
+    access: 'user',
+    summary: 'An empty workbook to fill in and import',
+    response: 'file',
   },
 } as const satisfies Endpoints;

@@ -1,30 +1,57 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { MyListings, MyListingsFilter, MyListingsQuery } from '#shared/cabinet/my-listing';
+import type { MyListing, MyListings, MyListingsFilter, MyListingsQuery } from '#shared/cabinet/my-listing';
+import type { Page, PageQuery } from '#shared/http/page';
 import { LISTING_STATUSES, listingActions } from '#shared/listings/listing-workflow';
+import { DAY, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
 
-const searchedText = sql`translate(lower(concat_ws(' ', title, city, address, cadastral_number)), 'ё', 'е')`;
+type Mine = SelectQueryBuilder<Tables, 'listings', object>;
+type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
 
-export function selectMyListings(
-  db: Database,
-  actor: Actor,
-  { q = '', status }: MyListingsFilter,
-): SelectQueryBuilder<Tables, 'listings', object> {
-  const words = q
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .split(/[\s,]+/)
-    .filter(Boolean);
+export const INTEREST_DAYS = 30;
+
+export const externalId = sql<string | null>`(select external_id from listing_sources where listing_id = listings.id)`;
+
+const searchedText = sql`translate(lower(concat_ws(' ', title, city, address, cadastral_number, ${externalId})), 'ё', 'е')`;
+
+export function selectMyListings(db: Database, actor: Actor, { q = '', status }: MyListingsFilter): Mine {
+  const words =
+    q
+      .toLowerCase()
+      .replaceAll('ё', 'е')
+      .match(/[^\s,]+/g) ?? [];
   const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   return db
     .selectFrom('listings')
-    .where('ownerId', '=', actor.id)
-    .$call((mine) => (status ? mine.where('status', '=', status) : mine))
+    .where((row) => row.and({ ownerId: actor.id, status }))
     .$if(words.length > 0, (mine) => mine.where(sql<boolean>`${searchedText} like all(${patterns}::text[])`));
+}
+
+export async function pageOfMine({ clock, settings }: Needs, mine: Mine, query: PageQuery): Promise<Page<MyListing>> {
+  const since = shifted(clock.now(), -INTEREST_DAYS * DAY);
+  const requests = sql<number>`(select count(*) from deals where listing_id = listings.id and created_at >= ${since})`;
+  const page = await readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      mine
+        .selectAll()
+        .select(requests.as('requestCount'))
+        .$call(newestFirst('updatedAt', 'id', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.updatedAt, row.id],
+  );
+  const items = page.items.map((listing) => {
+    const actions = listingActions(listing, ['owner']);
+    const needs = actions.includes('submit') ? Object.keys(submissionProblems(settings, listing)) : [];
+    return { ...listing, actions, needs };
+  });
+  return { ...page, items };
 }
 
 async function countByStatus(db: Database, actor: Actor, q: string | undefined): Promise<MyListings['counts']> {
@@ -36,26 +63,7 @@ async function countByStatus(db: Database, actor: Actor, q: string | undefined):
   return Object.fromEntries(counts) as MyListings['counts'];
 }
 
-export async function listMyListings(
-  { db, settings }: Pick<Core, 'db' | 'settings'>,
-  actor: Actor,
-  query: MyListingsQuery,
-): Promise<MyListings> {
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      selectMyListings(db, actor, query)
-        .selectAll()
-        .$call(newestFirst('updatedAt', 'id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.updatedAt, row.id],
-  );
-  const items = page.items.map((listing) => {
-    const actions = listingActions(listing, ['owner']);
-    const needs = actions.includes('submit') ? Object.keys(submissionProblems(settings, listing)) : [];
-    return { ...listing, actions, needs, requestCount: 0 };
-  });
-  return { ...page, items, counts: await countByStatus(db, actor, query.q) };
+export async function listMyListings(needs: Needs, actor: Actor, query: MyListingsQuery): Promise<MyListings> {
+  const page = await pageOfMine(needs, selectMyListings(needs.db, actor, query), query);
+  return { ...page, counts: await countByStatus(needs.db, actor, query.q) };
 }

@@ -1,0 +1,59 @@
+import { OUTCOMES, type ImportRow } from '#shared/imports/import';
+import { countEn } from '#shared/language/plural';
+import { EMPTY_FACTS } from '#shared/listings/listing-facts';
+import { derivedPrices } from '#shared/listings/prices';
+import type { ImportResult } from '../../services/imports/import-at-once.ts';
+
+function problemsOf({ problems }: ImportRow): string[] {
+  return problems.map(({ field, text }) => (field ? `${field}: ${text.en}` : text.en));
+}
+
+/** What `--json` prints. */
+export function jsonReport({ rows }: ImportResult): string {
+  const reported = rows.map((row) => {
+    const { sheet, line, outcome, listingId, externalId, listing, photoCount, notes } = row;
+    const { pricePerM2 } = derivedPrices({ ...EMPTY_FACTS, ...listing });
+    return {
+      sheet: sheet ?? undefined,
+      line,
+      outcome,
+      listing: {
+        id: listingId ?? undefined,
+        externalId: externalId ?? undefined,
+        ...listing,
+        pricePerM2: pricePerM2 ?? undefined,
+      },
+      photoCount,
+      problems: problemsOf(row),
+      notes: notes.map(({ en }) => en),
+    };
+  });
+  return JSON.stringify({ rows: reported });
+}
+
+/** The columns as they were understood, the rows that need a look, and the totals. */
+export function textReport({ rows, summary, submittedCount }: ImportResult, isDryRun: boolean): string {
+  const columns = summary.layouts.map(({ columns }) => {
+    const taken = columns.flatMap(({ header, field }) => (field ? `${header} → ${field}` : []));
+    return `Columns: ${taken.join('; ')}`;
+  });
+  const remarks = rows.flatMap((row) => {
+    const lines = [...problemsOf(row), ...row.notes.map(({ en }) => en)];
+    const place = [row.sheet, `line ${row.line}`].filter(Boolean).join(', ');
+    return lines.length > 0 ? [`${place}: ${row.outcome}`, ...lines.map((line) => `  ${line}`)] : [];
+  });
+  const counts = OUTCOMES.map((outcome) => `${rows.filter((row) => row.outcome === outcome).length} ${outcome}`);
+  const { ignoredSheets, missingCount } = summary;
+  return [
+    ...columns,
+    ignoredSheets.length > 0 && `Sheets left out: ${ignoredSheets.join(', ')}`,
+    ...remarks,
+    `${countEn(rows.length, 'row')}: ${counts.join(', ')}`,
+    missingCount > 0 &&
+      `No longer in the file: ${countEn(missingCount, 'published listing')}. The import screen can archive them`,
+    submittedCount > 0 && `Sent to review: ${submittedCount}`,
+    isDryRun && 'Dry run: nothing was saved',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

@@ -1,0 +1,56 @@
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { API_PREFIX, type Endpoint, type JsonReply, type Received } from '#shared/http/endpoint';
+import { Refusal } from '#shared/http/refusal';
+import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
+import { admit, tokenOf } from './caller.ts';
+
+type LargeUpload = Endpoint & Required<Pick<Endpoint, 'upload' | 'params'>>;
+
+/** `receive` writes the upload to a temporary file, which lasts until the handler ends, and gives its path. */
+type Handler<E extends LargeUpload> = (
+  call: Received<E> & { actor: SignedIn; receive: () => Promise<string> },
+) => Promise<JsonReply<E>>;
+
+async function receiveInto(path: string, request: FastifyRequest, maxBytes: number): Promise<string> {
+  const megabytes = Math.round(maxBytes / 1024 / 1024);
+  const text = { en: `The file is larger than ${megabytes} MB`, ru: `Файл больше ${megabytes} МБ` };
+  if (Number(request.headers['content-length']) > maxBytes + 64 * 1024) throw new Refusal('file_too_large', { text });
+  const refuse = (cause?: unknown): never => {
+    throw new Refusal('file_missing', { cause });
+  };
+  const part = await request
+    .file({ limits: { fileSize: maxBytes, files: 1, fields: 10 }, throwFileSizeLimit: false })
+    .catch(refuse);
+  if (part?.fieldname !== 'file') return refuse();
+  await pipeline(part.file, createWriteStream(path)).catch(refuse);
+  if (part.file.truncated) throw new Refusal('file_too_large', { text });
+  return path;
+}
+
+/** Serves an endpoint whose upload is too large to hold in memory. */
+export function serveLargeUpload<E extends LargeUpload>(app: FastifyInstance, endpoint: E, handle: Handler<E>): void {
+  app.route({
+    method: endpoint.method,
+    url: API_PREFIX + endpoint.path,
+    schema: { params: endpoint.params, response: { 200: endpoint.response } },
+    config: { endpoint },
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'private, no-store');
+      request.actor = await admit(app.services, endpoint, tokenOf(request));
+    },
+    async handler(request) {
+      const folder = await mkdtemp(join(tmpdir(), 'kvadrat-upload-'));
+      const receive = (): Promise<string> => receiveInto(join(folder, 'upload'), request, endpoint.upload.maxBytes);
+      try {
+        return await handle({ actor: request.actor, params: request.params, receive } as Parameters<Handler<E>>[0]);
+      } finally {
+        await rm(folder, { recursive: true, force: true });
+      }
+    },
+  });
+}

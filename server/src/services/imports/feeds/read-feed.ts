@@ -1,0 +1,29 @@
+import { Refusal } from '#shared/http/refusal';
+import { readXml } from '../files/xml.ts';
+import type { RawRow } from '../raw-row.ts';
+import { avito } from './avito.ts';
+import { cian } from './cian.ts';
+import { rowOfOffer, type Feed } from './offer.ts';
+import { yandex } from './yandex.ts';
+
+const FEEDS = [yandex, cian, avito];
+
+function unknownFeed(root: string): never {
+  const text = {
+    en: `This XML starts with <${root}>. A feed starts with <realty-feed> (Yandex), <feed> (Cian) or <Ads> (Avito)`,
+    ru: `Этот XML начинается с <${root}>, а фид — с <realty-feed> (Яндекс), <feed> (Циан) или <Ads> (Авито)`,
+  };
+  throw new Refusal('import_unreadable', { text });
+}
+
+export function readFeed(xml: string, take: (row: RawRow) => void): Feed['format'] {
+  let format: Feed['format'] | undefined;
+  readXml(xml, (root) => {
+    const feed = FEEDS.find((each) => each.root === root) ?? unknownFeed(root.slice(0, 40));
+    format = feed.format;
+    return (item) => {
+      if (item.name === feed.item) take(rowOfOffer(item.line, feed.offerOf(item)));
+    };
+  });
+  return format ?? unknownFeed('…');
+}

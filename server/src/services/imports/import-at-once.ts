@@ -1,0 +1,88 @@
+import { Refusal } from '#shared/http/refusal';
+import type { Import, ImportOptions } from '#shared/imports/import';
+import type { Text } from '#shared/language/language';
+import { SECOND } from '#shared/time/durations';
+import type { Actor } from '../../shared/actor.ts';
+import { inTransaction } from '../../shared/work.ts';
+import { readUser } from '../accounts/profile.ts';
+import type { Upload } from '../files/documents.ts';
+import { findImport, listImportRows, ownImport, presentImport } from './import-records.ts';
+import { readArchive } from './photos/archive.ts';
+import type { KnownListing } from './planning/known-listings.ts';
+import { planImport, type Plan } from './planning/plan-import.ts';
+import type { AreaSettings } from './planning/row-needs.ts';
+import { previewUpload, type ImportNeeds } from './preview.ts';
+import { readApart } from './reading/read-apart.ts';
+import { advanceImport } from './running/advance.ts';
+import { startImport, submitImport } from './running/control.ts';
+
+export interface WholeImport {
+  upload: Upload;
+  options: ImportOptions;
+  archiveFile?: string;
+}
+
+export type ImportResult = Pick<Plan, 'rows' | 'summary'> & { submittedCount: number };
+export type ImportProgress = Import['progress'] & { state: Import['state'] };
+
+const STOPPED: Text = {
+  en: 'The import was stopped. Run it again to finish',
+  ru: 'Импорт остановлен. Запустите его снова',
+};
+
+export async function importerByEmail({ db, settings }: ImportNeeds, email: string): Promise<Actor> {
+  const row = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  const user = row && (await readUser(db, settings, row.id));
+  if (!user?.consentAt)
+    throw new Error(`${email} has no account yet. The owner must sign in and fill in the profile first`);
+  if (user.suspendedReason !== null) throw new Error(`the account of ${email} is suspended`);
+  return user;
+}
+
+/** What an import would do. Nothing is stored. */
+export async function dryRun(
+  settings: AreaSettings,
+  whole: WholeImport,
+  listings: KnownListing[],
+): Promise<ImportResult> {
+  const { upload, options, archiveFile } = whole;
+  const file = await readApart(upload.bytes, options);
+  const archive = archiveFile ? await readArchive(archiveFile, () => Promise.resolve(undefined)) : [];
+  return { ...(await planImport(settings, { file, options, archive, listings })), submittedCount: 0 };
+}
+
+/** Previews, writes and perhaps submits, without waiting for a worker. An interrupted import is finished first. */
+export async function importAtOnce(
+  needs: ImportNeeds,
+  actor: Actor,
+  { upload, submit, ...rest }: WholeImport & { submit: boolean },
+  report: (progress: ImportProgress) => void,
+): Promise<ImportResult> {
+  const finish = async (id: string): Promise<Import> => {
+    for (;;) {
+      const isUnfinished = await advanceImport(needs, id, SECOND / 2);
+      const now = await presentImport(needs.db, await ownImport(needs.db, actor, id));
+      report({ ...now.progress, state: now.state });
+      if (!isUnfinished) return now;
+    }
+  };
+  const earlier = await findImport(needs.db, { ownerId: actor.id });
+  if (earlier?.state === 'running') await finish(earlier.id);
+
+  const { id } = await previewUpload(needs, actor, upload, rest);
+  await inTransaction(needs, (work) => startImport(work, actor, id));
+  let summary = await finish(id);
+  if (submit && summary.state === 'done') {
+    await inTransaction(needs, (work) => submitImport(work, actor, id));
+    summary = await finish(id);
+  }
+  if (summary.state !== 'done') throw new Refusal('wrong_state', { text: STOPPED });
+
+  const rows: Plan['rows'] = [];
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await listImportRows(needs.db, actor, id, { limit: 500, cursor });
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return { rows, summary, submittedCount: summary.submittedCount };
+}

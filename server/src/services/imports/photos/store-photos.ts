@@ -1,0 +1,77 @@
+import { Refusal } from '#shared/http/refusal';
+import type { RowProblem } from '#shared/imports/import';
+import { sha256 } from '../../../utils/hash.ts';
+import { savePhoto } from '../../files/photos.ts';
+import { saveFile, type FileNeeds } from '../../files/save-file.ts';
+import { keyOfPhoto, type PhotoSource } from '../planning/row-photos.ts';
+import { misread } from '../values/misread.ts';
+import type { Keep } from './archive.ts';
+import { fetchPhoto, PhotoFailure, type FetchRules } from './fetch-photo.ts';
+
+export type StoredPhoto = { id: string; problem?: undefined } | { id?: undefined; problem: RowProblem };
+
+const NOT_A_PHOTO = { en: 'not a photo that can be read', ru: 'не удалось прочитать как фотографию' };
+
+/** Marks the photo as wanted again, so that it is not cleaned up before a listing holds it. */
+async function ownPhoto({ db, clock }: FileNeeds, ownerId: string, hash: string): Promise<string | undefined> {
+  const photos = await db
+    .updateTable('files')
+    .set({ lastUsedAt: clock.now() })
+    .where((row) => row.and({ ownerId, sha256: hash, kind: 'photo' }))
+    .returning('id')
+    .execute();
+  return photos.map(({ id }) => id).toSorted()[0];
+}
+
+/** Keeps an upload as it came, where any process can read it. */
+export async function keepUpload(
+  needs: FileNeeds,
+  ownerId: string,
+  bytes: Buffer,
+  hash = sha256(bytes),
+): Promise<string> {
+  const upload = { ownerId, kind: 'document', name: 'import', type: 'application/octet-stream' } as const;
+  return (await saveFile(needs, { ...upload, bytes: bytes.length, sha256: hash }, [bytes])).id;
+}
+
+export function keeperFor(needs: FileNeeds, ownerId: string): Keep {
+  return async (bytes, hash) =>
+    (await ownPhoto(needs, ownerId, hash)) ? undefined : keepUpload(needs, ownerId, bytes, hash);
+}
+
+async function idOf(needs: FileNeeds, ownerId: string, source: PhotoSource, rules: FetchRules): Promise<string> {
+  const owner = { id: ownerId };
+  if (typeof source === 'string') {
+    const bytes = await fetchPhoto(source, rules);
+    return (await ownPhoto(needs, ownerId, sha256(bytes))) ?? (await savePhoto(needs, owner, bytes)).id;
+  }
+  const known = await ownPhoto(needs, ownerId, source.sha256);
+  if (known) return known;
+  if (!source.fileId) throw new PhotoFailure(NOT_A_PHOTO);
+  return (await savePhoto(needs, owner, await needs.store.get(source.fileId))).id;
+}
+
+/** Turns sources into the owner's photos, shrunk to fit. One that several rows share is stored once. */
+export function photoStorer(
+  needs: FileNeeds,
+  ownerId: string,
+  rules: FetchRules,
+): (source: PhotoSource) => Promise<StoredPhoto> {
+  const started = new Map<string, Promise<StoredPhoto>>();
+  const store = async (source: PhotoSource): Promise<StoredPhoto> => {
+    try {
+      return { id: await idOf(needs, ownerId, source, rules) };
+    } catch (error) {
+      if (!(error instanceof PhotoFailure || error instanceof Refusal)) throw error;
+      const reason = error instanceof PhotoFailure ? error.text : NOT_A_PHOTO;
+      return {
+        problem: { field: 'photos', text: misread(typeof source === 'string' ? source : source.path, reason).text },
+      };
+    }
+  };
+  return (source) => {
+    const stored = started.get(keyOfPhoto(source)) ?? store(source);
+    started.set(keyOfPhoto(source), stored);
+    return stored;
+  };
+}

@@ -1,0 +1,44 @@
+import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
+import { oneLine, plainText } from '../../../utils/plain-text.ts';
+import type { FileRow } from '../rows/file-row.ts';
+import type { KnownListing } from './known-listings.ts';
+import { keyOfPhoto, type PhotoSource } from './row-photos.ts';
+
+type Value = ListingFacts[FactName] | undefined;
+
+/** A trip through a spreadsheet tidies white space and keeps 15 digits. Neither is a change. */
+function isSame(one: Value, other: Value): boolean {
+  if (one === other) return true;
+  if (typeof one === 'number' && typeof other === 'number') return one.toPrecision(15) === other.toPrecision(15);
+  return typeof one === 'string' && typeof other === 'string' && oneLine(plainText(one)) === oneLine(plainText(other));
+}
+
+/**
+ * The facts that the row changes. Where the file still says what it said last time, the owner's later edit stays.
+ * Our own export is a picture of the listing, so there whatever differs is a change. An empty cell never erases.
+ */
+export function changesOf(row: FileRow, listing: KnownListing): { changed: FactName[]; kept: FactName[] } {
+  const isExport = row.listingId === listing.id;
+  const { facts: last = {}, inferred: lastInferred = [] } = listing.source ?? {};
+  const [changed, kept]: [FactName[], FactName[]] = [[], []];
+  for (const name of Object.keys(row.facts) as FactName[]) {
+    const [given, present] = [row.facts[name], listing[name]];
+    if (isSame(given, present)) continue;
+    if (row.inferred.includes(name)) {
+      const isUntouched = lastInferred.includes(name) && isSame(present, last[name]);
+      if (!isExport && !isSame(given, last[name]) && (isUntouched || !present)) changed.push(name);
+    } else {
+      (!isExport && isSame(given, last[name]) ? kept : changed).push(name);
+    }
+  }
+  return { changed, kept };
+}
+
+/** Whether the row's pictures replace the listing's. Those that the owner added by hand give way only to new ones. */
+export function takesPhotos(photos: PhotoSource[], listing: KnownListing, isExport: boolean): boolean {
+  const { photoKeys, photoIds, hasFailedPhotos } = listing.source ?? {};
+  if (photos.length === 0) return false;
+  if (!photoKeys) return isExport || listing.photos.length === 0;
+  const isRetry = hasFailedPhotos === true && listing.status === 'draft' && listing.photos.join() === photoIds?.join();
+  return isRetry || photos.map(keyOfPhoto).join() !== photoKeys.join();
+}

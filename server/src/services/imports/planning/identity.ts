@@ -1,0 +1,36 @@
+import type { ListingFacts } from '#shared/listings/listing-facts';
+import { sha256 } from '../../../utils/hash.ts';
+import type { FileRow } from '../rows/file-row.ts';
+
+type Facts = Partial<ListingFacts>;
+
+const MARKS = new Set(['россия', 'рф', 'г', 'город', 'ул', 'улица', 'д', 'дом']);
+
+function wordsOf(text = ''): string[] {
+  const words =
+    text
+      .toLowerCase()
+      .replaceAll('ё', 'е')
+      .match(/[\p{L}\d]+/gu) ?? [];
+  return words.filter((word) => !MARKS.has(word));
+}
+
+/** The same for «г. Москва, ул. Тверская, д. 7» and «Тверская улица, 7» in Москва. */
+export function addressKey({ address, city, title }: Facts): string {
+  const town = wordsOf(city);
+  const own = address ? wordsOf(address) : wordsOf(title);
+  return [...town, ...own.filter((word) => !town.includes(word))].join(' ');
+}
+
+export function premisesKey(facts: Facts): string {
+  return [addressKey(facts), facts.areaM2, facts.floor, facts.dealKind].join('|');
+}
+
+export function titleKey(facts: Facts): string {
+  return `${premisesKey(facts)}|${wordsOf(facts.title).join(' ')}`;
+}
+
+/** Equal for two rows that say the same. */
+export function fingerprintOf({ facts, photos }: FileRow): string {
+  return sha256(JSON.stringify([facts, photos])).slice(0, 24);
+}

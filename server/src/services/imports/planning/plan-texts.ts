@@ -1,0 +1,51 @@
+import type { Text } from '#shared/language/language';
+import { factLabels } from '#shared/listings/fact-texts';
+import { MAX_PHOTOS, type FactName } from '#shared/listings/listing-facts';
+import { shortened } from '../../../utils/plain-text.ts';
+
+const listed = (names: string[]): string => shortened(names.join(', '), 200);
+
+export const planTexts = {
+  repeatedId: (line: number): Text => ({
+    en: `Line ${line} has the same id. Give each unit its own, or leave the id column out`,
+    ru: `Такой же ID в строке ${line}. Дайте каждому помещению свой или исключите столбец ID`,
+  }),
+  ambiguous: (count: number): Text => ({
+    en: `Ambiguous match: ${count} units have this id, or this address, area, floor and deal kind. Export your listings and edit that file, which has an id for each`,
+    ru: `Неоднозначное совпадение: помещений с таким ID или с такими адресом, площадью, этажом и видом сделки — ${count}. Выгрузите свои объявления и правьте выгрузку: в ней у каждого есть ID`,
+  }),
+  keptEdits: (names: FactName[]): Text => ({
+    en: `Your own edits stay: ${names.map((name) => factLabels[name].en).join(', ')}`,
+    ru: `Ваши правки сохранены: ${names.map((name) => factLabels[name].ru).join(', ')}`,
+  }),
+  notInArchive: (names: string[]): Text => ({
+    en: `Not in the archive, or in it more than once: ${listed(names)}`,
+    ru: `Нет в архиве или встречается в нём несколько раз: ${listed(names)}`,
+  }),
+  notPhotos: (names: string[]): Text => ({
+    en: `Not a JPEG, PNG or WebP photo of up to 25 MB: ${listed(names)}`,
+    ru: `Нужно фото JPEG, PNG или WebP до 25 МБ: ${listed(names)}`,
+  }),
+  tooManyPhotos: { en: `The first ${MAX_PHOTOS} photos are taken`, ru: `Взяты первые ${MAX_PHOTOS} фото` },
+  photosNotFetched: {
+    en: 'No photo yet: the file links to some, which are downloaded only if you ask',
+    ru: 'Фото пока нет: в файле есть ссылки, но они скачиваются, только если это включить',
+  },
+  noPoint: {
+    en: 'No coordinates: add them to the file, or place the pin in the draft',
+    ru: 'Нет координат: добавьте их в файл или поставьте точку в черновике',
+  },
+  nothingRead: {
+    en: 'It has no address, area or price',
+    ru: 'В строке нет ни адреса, ни площади, ни цены',
+  },
+  archived: {
+    en: 'Its listing is in the archive. Make it a draft, then import again',
+    ru: 'Объявление в архиве. Верните его в черновики и повторите импорт',
+  },
+  leftAsItIs: { en: 'The listing is left as it is', ru: 'Объявление оставлено без изменений' },
+  goesToReview: {
+    en: 'The change goes to a curator, and the listing is hidden until approved',
+    ru: 'Изменения уйдут куратору, до проверки объявление скрыто',
+  },
+} as const;

@@ -1,0 +1,71 @@
+import type { Text } from '#shared/language/language';
+import { MAX_PHOTOS } from '#shared/listings/listing-facts';
+import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
+import type { FileRow } from '../rows/file-row.ts';
+import { planTexts } from './plan-texts.ts';
+
+/** An address to fetch, or a picture from the archive. */
+export type PhotoSource = string | ArchivedPhoto;
+
+export interface RowPhotos {
+  photos: PhotoSource[];
+  floorPlan?: PhotoSource;
+  problems: Text[];
+  notes: Text[];
+}
+
+export const isAddress = (name: string): boolean => /^https?:\/\//i.test(name);
+export const keyOfPhoto = (source: PhotoSource): string => (typeof source === 'string' ? source : source.sha256);
+
+const plain = (name: string): string => name.normalize().toLowerCase().replaceAll('\\', '/');
+const stemOf = (name: string): string => name.replace(/\.[a-z]{3,4}$/, '');
+const inOrder = new Intl.Collator('ru', { numeric: true });
+
+/** Finds pictures by the names that rows give, or by a row's id: `A-12/…`, `A-12.jpg`, `A-12_2.jpg`, `A-12 (2).jpg`. */
+export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch: boolean): (row: FileRow) => RowPhotos {
+  const ids = new Set(rows.map(({ externalId }) => plain(externalId ?? '')));
+  const entries = archive
+    .toSorted((one, other) => inOrder.compare(stemOf(plain(one.path)), stemOf(plain(other.path))))
+    .map((photo) => {
+      const parts = plain(photo.path).split('/');
+      const stem = stemOf(parts.at(-1) ?? '');
+      const owners = [...parts.slice(0, -1).toReversed(), stem, stem.replace(/[ _-]+\(?\d+\)?$/, '')];
+      return { photo, parts, stem, id: owners.find((owner) => owner && ids.has(owner)) };
+    });
+  const byId = Map.groupBy(entries, ({ id }) => id);
+  const byStem = Map.groupBy(entries, ({ stem }) => stem);
+  const byFolder = Map.groupBy(entries, ({ parts }) => parts.at(-2));
+
+  function named(name: string, id: string): ArchivedPhoto[] {
+    const parts = plain(name).split('/').filter(Boolean);
+    const last = parts.at(-1) ?? '';
+    let fitting = byStem.get(stemOf(last)) ?? [];
+    const narrowings = [
+      (entry: (typeof entries)[number]) => entry.parts.at(-1) === last,
+      (entry: (typeof entries)[number]) => entry.parts.at(-2) === (parts.at(-2) ?? id),
+    ];
+    for (const fits of narrowings) if (fitting.some(fits)) fitting = fitting.filter(fits);
+    const found = fitting.length === 1 ? fitting : fitting.length === 0 ? (byFolder.get(last) ?? []) : [];
+    return found.map(({ photo }) => photo);
+  }
+
+  return (row) => {
+    const id = plain(row.externalId ?? '');
+    const sourcesOf = (name: string): PhotoSource[] => (isAddress(name) ? (mayFetch ? [name] : []) : named(name, id));
+    const given = row.photos.map((name) => ({ name, sources: sourcesOf(name) }));
+    const listed = given.flatMap(({ sources }) => sources);
+    const all = listed.length > 0 ? listed : (byId.get(id) ?? []).map(({ photo }) => photo);
+    const photos = all.filter((source) => typeof source === 'string' || source.isPhoto);
+
+    const absent = given
+      .filter(({ name, sources }) => sources.length === 0 && !isAddress(name))
+      .map(({ name }) => name);
+    const unusable = all.flatMap((source) => (typeof source === 'string' || source.isPhoto ? [] : source.path));
+    const problems = [
+      absent.length > 0 && archive.length > 0 && planTexts.notInArchive(absent),
+      unusable.length > 0 && planTexts.notPhotos(unusable),
+    ].filter((problem) => problem !== false);
+    const notes = photos.length > MAX_PHOTOS ? [planTexts.tooManyPhotos] : [];
+    return { photos: photos.slice(0, MAX_PHOTOS), floorPlan: sourcesOf(row.floorPlan ?? '')[0], problems, notes };
+  };
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Import, ImportOptions } from '#shared/imports/import';
+import type { Actor } from '../../shared/actor.ts';
+import type { ArchivedPhoto } from '../../shared/database/tables/imports.ts';
+import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
+import type { Upload } from '../files/documents.ts';
+import type { FileNeeds } from '../files/save-file.ts';
+import {
+  discardUploads,
+  findImport,
+  ownImport,
+  presentImport,
+  uploadsOf,
+  type ImportRecord,
+} from './import-records.ts';
+import { readArchive } from './photos/archive.ts';
+import { keeperFor, keepUpload } from './photos/store-photos.ts';
+import { knownListings } from './planning/known-listings.ts';
+import { planImport } from './planning/plan-import.ts';
+import type { PlannedRow } from './planning/plan-row.ts';
+import { readApart, type ReadFile } from './reading/read-apart.ts';
+
+export type ImportNeeds = Transactor & FileNeeds;
+
+type Request = Pick<ImportRecord, 'id' | 'fileId' | 'fileName' | 'options' | 'archive'>;
+
+const ROWS_PER_INSERT = 250;
+
+/** Makes this the owner's only import before their listings are read, so no other can write between preview and start. */
+async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${actor.id}))`.execute(tx);
+  const earlier = await tx.deleteFrom('imports').where('ownerId', '=', actor.id).returningAll().executeTakeFirst();
+  if (earlier?.state === 'running') throw new Refusal('import_running');
+  const needed = new Set(uploadsOf(request));
+  if (earlier)
+    await discardUploads(
+      tx,
+      uploadsOf(earlier).filter((id) => !needed.has(id)),
+    );
+
+  const { id, fileId, fileName } = request;
+  const [options, archive] = [JSON.stringify(request.options), JSON.stringify(request.archive)];
+  await tx
+    .insertInto('imports')
+    .values({
+      id,
+      ownerId: actor.id,
+      planId,
+      state: 'planning',
+      fileId,
+      fileName,
+      options,
+      archive,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .execute();
+}
+
+async function requirePlan({ tx }: Work, id: string, planId: string): Promise<void> {
+  if ((await findImport(tx, { id }, true))?.planId !== planId) throw new Refusal('wrong_state');
+}
+
+async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): Promise<void> {
+  const values = rows.map((row) => ({
+    importId,
+    index: row.index,
+    outcome: row.outcome,
+    isPending: row.write !== undefined,
+    review: row.isReady ? ('ready' as const) : null,
+    plan: JSON.stringify(row),
+  }));
+  await tx.insertInto('importRows').values(values).execute();
+}
+
+async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, file: ReadFile): Promise<Import> {
+  const { id, options, archive } = request;
+  const planId = randomUUID();
+  await inTransaction(needs, (work) => claim(work, actor, request, planId));
+  const listings = await knownListings(needs.db, actor.id);
+  const { summary, rows, missingIds } = await planImport(needs.settings, { file, options, archive, listings });
+
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await inTransaction(needs, async (work) => {
+      await requirePlan(work, id, planId);
+      await insertRows(work, id, rows.slice(start, start + ROWS_PER_INSERT));
+    });
+    await setImmediate();
+  }
+  return inTransaction(needs, async (work) => {
+    await requirePlan(work, id, planId);
+    const stepTotal = rows.filter(({ write }) => write).length;
+    const preview = { state: 'preview', summary: JSON.stringify(summary), missingIds, stepTotal } as const;
+    await work.tx.updateTable('imports').set(preview).where('id', '=', id).execute();
+    return presentImport(work.tx, await ownImport(work.tx, actor, id));
+  });
+}
+
+export async function previewUpload(
+  needs: ImportNeeds,
+  actor: Actor,
+  { name, bytes }: Upload,
+  { options = {}, archiveFile }: { options?: ImportOptions; archiveFile?: string } = {},
+): Promise<Import> {
+  if ((await findImport(needs.db, { ownerId: actor.id }))?.state === 'running') throw new Refusal('import_running');
+  const file = await readApart(bytes, options);
+  const archive: ArchivedPhoto[] = archiveFile ? await readArchive(archiveFile, keeperFor(needs, actor.id)) : [];
+  const fileId = await keepUpload(needs, actor.id, bytes);
+  const fileName = shortened(oneLine(plainText(name)), 200);
+  return savePreview(needs, actor, { id: randomUUID(), fileId, fileName, options, archive }, file);
+}
+
+/** Reads the same file with other options, or with an archive of photos in place of any earlier one. */
+export async function previewAgain(
+  needs: ImportNeeds,
+  actor: Actor,
+  id: string,
+  change: { options?: ImportOptions; archiveFile?: string },
+): Promise<Import> {
+  const record = found(
+    await needs.db
+      .selectFrom('imports')
+      .selectAll()
+      .where((row) => row.and({ id, ownerId: actor.id }))
+      .executeTakeFirst(),
+  );
+  if (record.state !== 'preview' && record.state !== 'planning') throw new Refusal('wrong_state');
+  const options = change.options ?? record.options;
+  const archive = change.archiveFile
+    ? await readArchive(change.archiveFile, keeperFor(needs, actor.id))
+    : record.archive;
+  const file = await readApart(await needs.store.get(record.fileId), options);
+  return savePreview(needs, actor, { ...record, options, archive }, file);
+}

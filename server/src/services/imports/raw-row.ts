@@ -1,0 +1,40 @@
+import type { ImportField } from '#shared/imports/import-fields';
+import type { Text } from '#shared/language/language';
+import type { DealKind, PropertyType } from '#shared/listings/listing-facts';
+import type { Cell } from './files/cell.ts';
+
+/** A cell with the header that it stands under, which often holds its unit. */
+export interface Source {
+  cell: Cell;
+  header: string;
+  /** What the other cells of its column show the decimal mark to be. */
+  decimalMark?: string;
+}
+
+/** What a table says around its rows: in its title, its sheet's name, a heading or a footnote. */
+export interface Surroundings {
+  dealKind?: DealKind;
+  type?: PropertyType | 'housing' | 'land';
+  address?: string;
+  city?: string;
+  /** Words such as «цены указаны в тыс. руб.» */
+  priceNote?: string;
+  /** How many columns hold a price. */
+  priceColumns?: number;
+}
+
+/** A row or an offer, as every format's reader gives it to the one pipeline. */
+export interface RawRow {
+  sheet: string | null;
+  line: number;
+  values: Partial<Record<ImportField, Source>>;
+  /** A row may state its price several ways. */
+  prices: Source[];
+  /** Addresses, or names in an archive. */
+  photos: string[];
+  floorPlan?: string;
+  around: Surroundings;
+  notes?: Text[];
+  /** Why it is not an offer of premises. */
+  skip?: Text;
+}

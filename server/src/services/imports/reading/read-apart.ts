@@ -1,0 +1,43 @@
+import { on } from 'node:events';
+import { extname } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { Semaphore } from 'async-mutex';
+import { Refusal } from '#shared/http/refusal';
+import type { ImportOptions } from '#shared/imports/import';
+import { MINUTE } from '#shared/time/durations';
+import type { FileRow } from '../rows/file-row.ts';
+import type { FileShape } from './read-file.ts';
+import type { ReadingMessage, ReadingTask } from './reading-worker.ts';
+
+export type ReadFile = FileShape & { rows: FileRow[] };
+
+const WORKER = new URL(`./reading-worker${extname(import.meta.url)}`, import.meta.url);
+const resourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 8 };
+const readers = new Semaphore(2);
+
+async function collect(worker: Worker): Promise<ReadFile> {
+  const rows: FileRow[] = [];
+  const messages = on(worker, 'message', { signal: AbortSignal.timeout(MINUTE), close: ['exit'] });
+  for await (const [message] of messages as AsyncIterable<[ReadingMessage]>) {
+    if ('refusal' in message) throw new Refusal(message.refusal, { text: message.text });
+    if ('shape' in message) return { ...message.shape, rows };
+    rows.push(...message.rows);
+  }
+  throw new Error('the reading thread ended without an answer');
+}
+
+/** Reads in a thread of its own, so that a large or hostile file costs bounded time and memory, and blocks nobody. */
+export function readApart(bytes: Buffer, options: ImportOptions): Promise<ReadFile> {
+  return readers.runExclusive(async () => {
+    const worker = new Worker(WORKER, { workerData: { bytes, options } satisfies ReadingTask, resourceLimits });
+    try {
+      return await collect(worker);
+    } catch (cause) {
+      const { code } = cause as { code?: string };
+      const isOverLimit = code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
+      throw isOverLimit ? new Refusal('import_expands_too_much', { cause }) : cause;
+    } finally {
+      await worker.terminate();
+    }
+  });
+}

@@ -1,0 +1,60 @@
+import { suitsDealKind } from '#shared/listings/fact-groups';
+import { FEATURES } from '#shared/listings/listing-facts';
+import { oneLine } from '../../../utils/plain-text.ts';
+import type { Source } from '../raw-row.ts';
+import { readBuildingClass, readCondition, readYesOrNo } from '../values/choices.ts';
+import { readMonthlySum, readShareOfPrice, readSum } from '../values/costs.ts';
+import { measure, readDay } from '../values/measures.ts';
+import { Misread } from '../values/misread.ts';
+import type { ReadFact, RowBuilder } from './row-builder.ts';
+
+const months = measure('мес|месяц…|months?', ['год|года|лет|years?', 12]);
+const percent = measure('годовых|ежегодно');
+
+/** Several numbers in one cell are the parts of the premises, and the first stands for them. */
+const cadastralNumber = ({ cell }: Source): string => /\d\d:\d\d:\d{6,7}:\d+/.exec(cell.text)?.[0] ?? cell.text;
+
+const READERS = {
+  ...Object.fromEntries(FEATURES.map((feature) => [feature, readYesOrNo])),
+  floorsTotal: measure('эт…|floors'),
+  metroStation: ({ cell }) => oneLine(cell.text),
+  metroMinutes: measure('мин…|min…|пешком'),
+  rentFreeMonths: months,
+  minTermMonths: months,
+  indexationPct: percent,
+  tenantIndexationPct: percent,
+  tenantLeaseEnd: readDay,
+  ceilingM: measure('м|m|метр…', ['см|cm', 0.01]),
+  powerKw: measure('квт|kw', ['мвт|mw', 1000]),
+  buildingClass: readBuildingClass,
+  condition: readCondition,
+  cadastralNumber,
+} satisfies Partial<Record<ReadFact, (source: Source) => Misread | string | number | boolean>>;
+
+const SUMS = {
+  runningCosts: readMonthlySum,
+  tenantRent: readMonthlySum,
+  deposit: readShareOfPrice,
+  commission: readShareOfPrice,
+  cadastralValue: readSum,
+};
+
+function sourceOf(row: RowBuilder, name: ReadFact): Source | undefined {
+  const { dealKind } = row.facts;
+  return !dealKind || suitsDealKind(name, dealKind) ? row.raw.values[name] : undefined;
+}
+
+/** The optional facts. One that cannot be read is a problem, and the row goes on without it. */
+export function readDetails(row: RowBuilder, isRate: boolean | undefined): void {
+  for (const name of Object.keys(READERS) as (keyof typeof READERS)[]) {
+    const source = sourceOf(row, name);
+    if (source) row.set(name, READERS[name](source));
+  }
+  const premises = { price: row.facts.price ?? undefined, areaM2: row.facts.areaM2 ?? undefined, isRate };
+  for (const name of Object.keys(SUMS) as (keyof typeof SUMS)[]) {
+    const source = sourceOf(row, name);
+    const sum = source && SUMS[name](source, premises);
+    row.set(name, sum instanceof Misread ? sum : sum?.roubles);
+    if (!(sum instanceof Misread) && sum?.note) row.note(name, sum.note);
+  }
+}

@@ -1,0 +1,22 @@
+import type { RowProblem } from '#shared/imports/import';
+import type { Text } from '#shared/language/language';
+import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
+
+/** A row as facts. It knows nothing yet of the owner's listings. */
+export interface FileRow {
+  sheet: string | null;
+  line: number;
+  /** From our own export. */
+  listingId: string | null;
+  externalId: string | null;
+  facts: Partial<ListingFacts>;
+  /** Facts that the row does not state: composed, or taken from the defaults. */
+  inferred: FactName[];
+  photos: string[];
+  floorPlan: string | undefined;
+  problems: RowProblem[];
+  notes: Text[];
+  isSkipped: boolean;
+  /** Its status says that it is let or sold. */
+  isGone: boolean;
+}

@@ -1,0 +1,75 @@
+import type { ImportOptions, Layout } from '#shared/imports/import';
+import type { ImportField } from '#shared/imports/import-fields';
+import { oneLine, shortened } from '../../../utils/plain-text.ts';
+import { decimalMarkOf } from '../values/amount.ts';
+import { BLANK, DEAL_WORDS, meaningsIn } from '../values/vocabulary.ts';
+import type { Table } from './find-tables.ts';
+
+export type Column = Layout['columns'][number] & { index: number; decimalMark: string | undefined };
+
+const SAMPLE_SIZE = 200;
+const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'photos'];
+
+function samplesOf(tables: Table[], index: number): string[] {
+  const samples: string[] = [];
+  for (const { cells } of tables.flatMap(({ rows }) => rows.slice(0, SAMPLE_SIZE))) {
+    const text = cells[index]?.text;
+    const isHeading = new Set(cells.filter(Boolean)).size === 1;
+    if (text && !isHeading && !BLANK.test(text) && samples.push(text) === SAMPLE_SIZE) break;
+  }
+  return samples;
+}
+
+/** «Тип», «Статус» and «Аренда» head more than one kind of column, and the cells tell which. */
+function checkedByContent(field: ImportField | null, header: string, samples: string[]): ImportField | null {
+  const mostly = (test: (text: string) => boolean): boolean => samples.filter(test).length * 2 > samples.length;
+  const namesDeal = (text: string): boolean =>
+    /^\S+( ?[/,] ?\S+)?$/.test(text) && meaningsIn(text, DEAL_WORDS).length > 0;
+  if (
+    ['type', 'availability', 'price', null].includes(field) &&
+    mostly((text) => namesDeal(text) && !/\d/.test(text))
+  ) {
+    return 'dealKind';
+  }
+  if (field === 'price' && mostly((text) => /^(да|нет|yes|no|\+)$/i.test(text))) return null;
+  if (field === 'photos' && mostly((text) => /^(да|нет|есть|yes|no|\+)$/i.test(text))) return null;
+  if (field === 'parking' && /цена|стоимост|руб/i.test(header)) return null;
+  return field;
+}
+
+/** Each column's field: the user's choice, or else the best guess that no other column has a better claim to. */
+export function columnsOf(
+  tables: [Table, ...Table[]],
+  layout: number,
+  chosen: ImportOptions['columns'] = {},
+): Column[] {
+  const { headers } = tables[0];
+  const width = tables
+    .flatMap(({ rows }) => rows)
+    .reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  const columns = Array.from({ length: width }, (_, index) => {
+    const { text = '', guess } = headers[index] ?? {};
+    const samples = samplesOf(tables, index);
+    const key = `${layout}:${index}`;
+    // A header merged across columns heads one column, not several.
+    const isEcho = text !== '' && text === headers[index - 1]?.text && samples[0] === samplesOf(tables, index - 1)[0];
+    const guessed = isEcho ? null : checkedByContent(guess?.field ?? null, text, samples);
+    const emptiness = samples.length === 0 ? 1000 : 0;
+    return {
+      key,
+      index,
+      header: shortened(oneLine(text), 200),
+      sample: shortened(oneLine(samples[0] ?? ''), 80),
+      field: chosen[key] === undefined ? guessed : chosen[key],
+      rank: key in chosen ? -2 : (guessed === guess?.field ? guess.rank : 500) + emptiness,
+      decimalMark: decimalMarkOf(samples),
+    };
+  });
+
+  const taken = new Set<ImportField | null>();
+  for (const column of columns.toSorted((one, other) => one.rank - other.rank)) {
+    if (taken.has(column.field) && !REPEATABLE.includes(column.field)) column.field = null;
+    taken.add(column.field);
+  }
+  return columns.filter(({ header, sample }) => header || sample);
+}
