@@ -43,7 +43,8 @@ export class SeaweedFs implements AsyncDisposable {
     const create = new CreateBucketCommand({ Bucket: BUCKET });
     const write = new PutObjectCommand({ Bucket: BUCKET, Key: 'ready', Body: Buffer.alloc(100_000) });
     await until('bucket', () => s3.send(create).catch(() => undefined));
-    await until('writable bucket', () => s3.send(write).catch(() => undefined));
+    // The first write passes at once, but the next ones wait for more volumes.
+    for (let count = 0; count < 3; count++) await until('writable bucket', () => s3.send(write).catch(() => undefined));
     s3.destroy();
     return store;
   }

@@ -58,6 +58,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
     popularity,
     workers,
     async startJobs() {
+      await needs.search.start();
       popularity.start();
       await jobs.work(workers);
     },

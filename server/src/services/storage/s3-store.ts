@@ -3,8 +3,11 @@ import { Refusal } from '#shared/http/refusal';
 import { SECOND } from '#shared/time/durations';
 import type { FileStore } from './file-store.ts';
 
-/** For a whole call with its retries: below the app's 15 seconds, so that people are told why it failed. */
-const TIMEOUT = 12 * SECOND;
+/** With retries. A failed upload is also deleted, and both must fit in the app's 15 seconds for people to be told why. */
+const TRANSFER_TIME = 10 * SECOND;
+const DELETE_TIME = 4 * SECOND;
+
+const within = (time: number): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(time) });
 
 /** `address` is `https://KEY:SECRET@host/bucket[/prefix][?region=…]`. */
 export function s3Store(address: string): FileStore {
@@ -24,21 +27,20 @@ export function s3Store(address: string): FileStore {
     Bucket: bucket,
     Key: [...prefix, key].join('/'),
   });
-  const inTime = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(TIMEOUT) });
 
   return {
     async put(key, bytes) {
-      await client.send(new PutObjectCommand({ ...objectOf(key), Body: bytes }), inTime());
+      await client.send(new PutObjectCommand({ ...objectOf(key), Body: bytes }), within(TRANSFER_TIME));
     },
     async get(key) {
       const request = new GetObjectCommand(objectOf(key));
-      const { Body } = await client.send(request, inTime()).catch((error: unknown) => {
+      const { Body } = await client.send(request, within(TRANSFER_TIME)).catch((error: unknown) => {
         throw error instanceof NoSuchKey ? new Refusal('not_found') : error;
       });
       return Buffer.from((await Body?.transformToByteArray()) ?? []);
     },
     async delete(key) {
-      await client.send(new DeleteObjectCommand(objectOf(key)), inTime());
+      await client.send(new DeleteObjectCommand(objectOf(key)), within(DELETE_TIME));
     },
   };
 }
