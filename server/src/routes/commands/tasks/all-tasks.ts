@@ -1,7 +1,8 @@
 import { copyDatabaseTask } from '../backup.ts';
 import { curatorTasks } from '../curator.ts';
 import { checkDatabaseTask } from '../doctor.ts';
+import { importTask } from '../import.ts';
 import type { Task } from './task.ts';
 
 /** What commands may ask a running server to do. */
-export const ALL_TASKS: readonly Task[] = [...curatorTasks, copyDatabaseTask, checkDatabaseTask];
+export const ALL_TASKS: readonly Task[] = [...curatorTasks, importTask, copyDatabaseTask, checkDatabaseTask];

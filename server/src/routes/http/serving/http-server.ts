@@ -24,7 +24,8 @@ export async function buildHttpServer(services: Services, appFolder = APP_FOLDER
     logController: quietLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
-    requestTimeout: 10 * MINUTE,
+    // Time for the largest upload, an import's photos, on a slow line.
+    requestTimeout: 30 * MINUTE,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     frameworkErrors: sendRefusal,
     // While the server stops, a request on an open connection is answered, and the connection then closed.

@@ -1,0 +1,54 @@
+# One machine: Caddy for HTTPS, two Kvadrat processes and PostgreSQL. Settings go in .env: see docs/operations.md.
+name: kvadrat
+
+services:
+  proxy:
+    image: caddy:2
+    restart: unless-stopped
+    ports: ['80:80', '443:443']
+    volumes: ['certificates:/data']
+    configs: [{ source: caddyfile, target: /etc/caddy/Caddyfile }]
+
+  kvadrat:
+    build: .
+    restart: unless-stopped
+    deploy: { replicas: 2 }
+    stop_grace_period: 30s
+    env_file: .env
+    environment:
+      PUBLIC_URL: https://${DOMAIN:?set DOMAIN in .env}
+      DATABASE_URL: postgres://kvadrat:${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in .env}@postgres/kvadrat
+      TRUST_PROXY: uniquelocal
+      METRICS_HOST: 0.0.0.0
+      METRICS_PORT: 9090
+    # The processes share the files, unless S3_URL is set.
+    volumes: ['files:/data', 'backups:/backups']
+    depends_on:
+      postgres: { condition: service_healthy }
+
+  postgres:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: kvadrat
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+      POSTGRES_INITDB_ARGS: --encoding=UTF8 --locale=C.UTF-8
+    volumes: ['database:/var/lib/postgresql/data']
+    healthcheck:
+      test: [CMD, pg_isready, --host=127.0.0.1, --username=kvadrat]
+      interval: 5s
+
+configs:
+  caddyfile:
+    content: |
+      ${DOMAIN} {
+        encode zstd gzip
+        reverse_proxy {
+          dynamic a kvadrat 8080 {
+            refresh 5s
+          }
+          lb_try_duration 10s
+        }
+      }
+
+volumes: { backups: {}, certificates: {}, database: {}, files: {} }
