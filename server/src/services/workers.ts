@@ -9,7 +9,6 @@ import { importsJobs } from './imports/imports-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
 import { notificationsJobs } from './notifications/notifications-jobs.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
-import { searchJobs } from './search/search-jobs.ts';
 import type { Search } from './search/search.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
@@ -28,7 +27,6 @@ const JOBS = [
   importsJobs,
   notificationsJobs,
   savedSearchesJobs,
-  searchJobs,
   storageJobs,
   trustJobs,
 ];

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { CalculatorPage } from './calculator-page';
 
-export const routes: Routes = [];
+export const routes: Routes = [{ path: '', component: CalculatorPage }];

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { fromKysely } from 'pg-boss';
 import type { NotificationDetails } from '#shared/notifications/notification';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
 import { MINUTE, SECOND } from '#shared/time/durations';
@@ -45,6 +44,6 @@ export async function notify({ tx, now, jobs }: Work, ...notices: Notice[]): Pro
     data: { id },
     ...(kind === 'deal_message' && { startAfter: MESSAGE_MAIL_DELAY / SECOND }),
   }));
-  await jobs.boss.insert(mailJob.name, mails, { db: fromKysely(tx) });
+  await jobs.sendMany(tx, mailJob, mails);
   await announce(tx, { userIds: [...new Set(rows.map((row) => row.user_id))] }, { topic: 'notification' });
 }

@@ -1,0 +1,81 @@
+<kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="source().savedAt()">
+  <div slot="header" class="pills">
+    <button type="button" class="pill" [attr.aria-pressed]="!form().isFull()" (click)="form().isFull.set(false)">
+      {{ t().basic }}
+    </button>
+    <button type="button" class="pill" [attr.aria-pressed]="form().isFull()" (click)="form().isFull.set(true)">
+      {{ t().full }}
+    </button>
+  </div>
+
+  <kv-read-state [read]="source()" />
+  @if (subject(); as subject) {
+    <div class="layout">
+      <div class="stack answers">
+        <section class="card" [attr.aria-label]="t().results">
+          <kv-figure-list large [figures]="headline()" [result]="result()" />
+          @if (note(); as note) {
+            <p class="small muted" role="status">{{ note | text }}</p>
+          }
+        </section>
+        @if (hasDepositRate() && form().inputs(); as inputs) {
+          <kv-verdict
+            [walkAwayPrice]="result()?.walkAwayPrice ?? null"
+            [price]="inputs.price"
+            [listing]="premises.listing()"
+          />
+        }
+      </div>
+
+      <div class="stack inputs">
+        <kv-scenario-fields [form]="form()">
+          @if (premises.listing(); as listing) {
+            <kv-rent-suggestion [listing]="listing" (chosen)="form().fields.monthlyRent.set($event)" />
+          }
+        </kv-scenario-fields>
+        <section class="card">
+          <p class="row">
+            <span class="user-text">{{ subject.title }}</span>
+            <b
+              ><span class="visually-hidden">{{ t().area }} </span>{{ subject.areaM2 | area }}</b
+            >
+          </p>
+          <kv-text-field [field]="form().nameField" [label]="t().name" [maxLength]="maxName" />
+        </section>
+      </div>
+
+      @if (form().isFull() && form().inputs(); as inputs) {
+        <div class="stack analysis">
+          <kv-cash-flow [inputs]="inputs" />
+          <section class="card">
+            <h2>{{ t().firstYear }}</h2>
+            <kv-figure-list
+              [figures]="
+                inputs.loanAmount > 0
+                  ? ['cashOnCashPct', 'debtCover', 'breakEvenRent']
+                  : ['cashOnCashPct', 'breakEvenRent']
+              "
+              [result]="result()"
+            />
+          </section>
+          <kv-sensitivity [inputs]="inputs" />
+          <kv-empty-year [inputs]="inputs" />
+          <p class="small muted">{{ leftOut | text }}</p>
+        </div>
+      }
+    </div>
+  }
+
+  <button
+    slot="bar"
+    type="button"
+    class="btn soft"
+    [disabled]="exporting.disabled() || !subject()"
+    (click)="exportWorkbook()"
+  >
+    {{ t().toExcel }}
+  </button>
+  <button slot="bar" type="button" class="btn primary" [disabled]="saving.disabled() || !subject()" (click)="save()">
+    {{ t().save }}
+  </button>
+</kv-page>

@@ -1,0 +1,138 @@
+import { Component, computed, effect, inject, input, linkedSignal, untracked } from '@angular/core';
+import { basicResult } from '#shared/investment/basic-result';
+import { investmentApi, MAX_SCENARIO_NAME } from '#shared/investment/investment-api';
+import { irrProblems, LEFT_OUT, type Figure } from '#shared/investment/investment-texts';
+import { BasicInputs } from '#shared/investment/scenario-inputs';
+import { scenarioResult, type ScenarioResult } from '#shared/investment/scenario-result';
+import { screens } from '#shared/site/screens';
+import { Api } from '../../services/api/api';
+import { Downloads } from '../../services/api/downloads';
+import { injectRead } from '../../services/api/read';
+import { injectWrite } from '../../services/api/write';
+import { injectListing } from '../../services/listings/listing-read';
+import { TextField } from '../../shared/forms/text-field';
+import { commonTexts } from '../../shared/language/common-texts';
+import { injectTexts } from '../../shared/language/current-language';
+import { AreaPipe, TextPipe } from '../../shared/language/pipes';
+import { Page } from '../../shared/layout/page';
+import { ReadState } from '../../shared/states/read-state';
+import { calculatorTexts } from './calculator-texts';
+import { CashFlow } from './cash-flow';
+import { EmptyYear } from './empty-year';
+import { FigureList } from './figure-list';
+import { RentSuggestion } from './rent-suggestion';
+import { ScenarioFields } from './scenario-fields';
+import { ScenarioForm } from './scenario-form';
+import { Sensitivity } from './sensitivity';
+import { Verdict } from './verdict';
+
+@Component({
+  selector: 'kv-calculator-page',
+  imports: [
+    AreaPipe,
+    CashFlow,
+    EmptyYear,
+    FigureList,
+    Page,
+    ReadState,
+    RentSuggestion,
+    ScenarioFields,
+    Sensitivity,
+    TextField,
+    TextPipe,
+    Verdict,
+  ],
+  templateUrl: './calculator-page.html',
+  styleUrl: './calculator-page.scss',
+})
+export class CalculatorPage {
+  readonly listing = input<string>();
+  readonly scenario = input<string>();
+
+  private readonly api = inject(Api);
+  private readonly downloads = inject(Downloads);
+  protected readonly t = injectTexts({ ...commonTexts, ...calculatorTexts });
+  protected readonly saving = injectWrite();
+  protected readonly exporting = injectWrite();
+  protected readonly leftOut = LEFT_OUT;
+  protected readonly maxName = MAX_SCENARIO_NAME;
+
+  protected readonly saved = injectRead(
+    () => {
+      const id = this.scenario();
+      return id ? this.api.call(investmentApi.get, { params: { id } }) : null;
+    },
+    { cache: () => ({ key: `scenario/${this.scenario()}`, scope: 'private' }), rereads: false },
+  );
+  private readonly listingId = computed(() => this.listing() ?? this.saved.value()?.listingId);
+  protected readonly premises = injectListing(this.listingId);
+  protected readonly source = computed(() => (this.scenario() ? this.saved : this.premises.read));
+  protected readonly subject = computed(() => {
+    const saved = this.saved.value();
+    return saved ? { title: saved.listingTitle, areaM2: saved.areaM2 } : this.premises.listing();
+  });
+  protected readonly back = computed(() => (this.scenario() ? '/scenarios' : screens.listing(this.listing() ?? '')));
+
+  private readonly address = computed(() => this.scenario() ?? this.listing());
+  protected readonly form = computed(() => (this.address(), new ScenarioForm()));
+  /** Saving again changes the same scenario, until it is given another name. */
+  private readonly lastSaved = linkedSignal({
+    source: this.address,
+    computation: (): { id: string; name: string } | undefined => undefined,
+  });
+
+  protected readonly result = computed((): Partial<ScenarioResult> | undefined => {
+    const inputs = this.form().inputs();
+    return inputs && (this.form().isFull() ? scenarioResult(inputs) : basicResult(inputs));
+  });
+  protected readonly hasDepositRate = computed(() => (this.form().inputs()?.depositRatePct ?? 0) > 0);
+  protected readonly headline = computed((): Figure[] => {
+    if (!this.form().isFull()) return ['grossYieldPct', 'netYieldPct', 'paybackYears', 'netIncome', 'profit'];
+    return ['irrPct', 'afterTaxYieldPct', 'ownPaybackYears', this.hasDepositRate() ? 'npv' : 'netIncome'];
+  });
+  protected readonly note = computed(() => {
+    const problem = this.result()?.irrProblem;
+    if (!this.result()) return this.form().hasProblems() ? this.t().fixInputs : this.t().enterRent;
+    if (problem) return irrProblems[problem];
+    if (!this.form().isFull()) return this.t().profitNote;
+    return this.hasDepositRate() ? undefined : this.t().enterDepositRate;
+  });
+
+  constructor() {
+    effect(() => {
+      const [saved, listing] = [this.saved.value(), this.premises.listing()];
+      const form = this.form();
+      untracked(() => {
+        if (saved) form.fillFromScenario(saved);
+        else if (listing && !this.scenario()) form.fillFromListing(listing);
+      });
+    });
+  }
+
+  protected async save(): Promise<void> {
+    const form = this.form();
+    const [inputs, listingId, name] = [form.insist(), this.listingId(), form.name().trim()];
+    if (!inputs || !listingId) return;
+    // The basic mode hides a saved scenario's extras, and must not wipe them.
+    const body = { ...(form.isFull() ? inputs : BasicInputs.parse(inputs)), name };
+    const id = this.scenario() ?? (this.lastSaved()?.name === name ? this.lastSaved()?.id : undefined);
+    const saved = await this.saving.run(
+      () =>
+        id
+          ? this.api.call(investmentApi.change, { params: { id }, body })
+          : this.api.call(investmentApi.save, { body: { ...body, listingId } }),
+      { done: this.t().saved },
+    );
+    if (saved) this.lastSaved.set(saved);
+  }
+
+  protected async exportWorkbook(): Promise<void> {
+    const inputs = this.form().insist();
+    if (!inputs) return;
+    const body = {
+      ...inputs,
+      name: this.form().name() || this.subject()?.title.slice(0, MAX_SCENARIO_NAME).toWellFormed(),
+    };
+    await this.exporting.run(() => this.downloads.download(investmentApi.workbook, { body }), { guest: true });
+  }
+}

@@ -1,0 +1,67 @@
+import { countEn, countRu } from '#shared/language/plural';
+
+export const calculatorTexts = {
+  title: { en: 'Calculator', ru: 'Калькулятор' },
+  basic: { en: 'Basic', ru: 'Простой' },
+  full: { en: 'With tax and loan', ru: 'С налогами и кредитом' },
+  area: { en: 'Area', ru: 'Площадь' },
+  results: { en: 'Results', ru: 'Результаты' },
+  enterRent: { en: 'Enter the rent to see the return.', ru: 'Укажите аренду, чтобы увидеть доходность.' },
+  fixInputs: {
+    en: 'Correct the marked fields to see the return.',
+    ru: 'Исправьте отмеченные поля, чтобы увидеть доходность.',
+  },
+  profitNote: {
+    en: 'The profit leaves out the purchase price: it assumes resale at cost.',
+    ru: 'Прибыль не включает цену покупки: считаем, что помещение продадут за те же деньги.',
+  },
+
+  purchase: { en: 'Purchase and rent', ru: 'Покупка и аренда' },
+  growth: { en: 'Growth, a year', ru: 'Рост за год' },
+  taxes: { en: 'Taxes', ru: 'Налоги' },
+  loan: { en: 'Loan', ru: 'Кредит' },
+  deposit: { en: 'Compare with a deposit', ru: 'Сравнение со вкладом' },
+  name: { en: 'Scenario name (optional)', ru: 'Название расчёта (необязательно)' },
+  fromTenant: { en: 'The rent is the sitting tenant’s.', ru: 'Подставлена аренда действующего арендатора.' },
+  rentsNearby: {
+    en: (count: number, range: string) =>
+      `Of ${countEn(count, 'similar rent offer')} nearby, the middle half ask ${range} a month for this area.`,
+    ru: (count: number, range: string) =>
+      `Рядом ${countRu(count, 'похожее предложение', 'похожих предложения', 'похожих предложений')} аренды. В пересчёте на эту площадь обычно просят ${range} в месяц.`,
+  },
+  useRent: { en: (rent: string) => `Use the median, ${rent}`, ru: (rent: string) => `Подставить медиану: ${rent}` },
+  noRentsNearby: {
+    en: 'There are fewer than five similar rent offers nearby, so we suggest no rent.',
+    ru: 'Рядом меньше пяти похожих предложений аренды, поэтому подсказки нет.',
+  },
+
+  enterDepositRate: {
+    en: 'Enter the deposit rate to see NPV and the highest price worth paying.',
+    ru: 'Укажите ставку по вкладу, чтобы увидеть NPV и предельную цену покупки.',
+  },
+  beatsDeposit: {
+    en: (price: string) => `Beats a deposit at any price up to ${price}`,
+    ru: (price: string) => `Выгоднее вклада при цене до ${price}`,
+  },
+  losesToDeposit: {
+    en: (price: string) => `A deposit pays more, unless the price falls to ${price}`,
+    ru: (price: string) => `Вклад выгоднее, пока цена не опустится до ${price}`,
+  },
+  neverBeatsDeposit: { en: 'A deposit pays more at any price', ru: 'Вклад выгоднее при любой цене' },
+  offer: { en: (price: string) => `Offer ${price}`, ru: (price: string) => `Предложить ${price}` },
+
+  firstYear: { en: 'The first year', ru: 'Первый год' },
+  cumulative: { en: 'Cumulative cash flow', ru: 'Накопленный денежный поток' },
+  withResale: { en: 'The last year includes the resale.', ru: 'Последний год включает продажу помещения.' },
+  now: { en: 'now', ru: 'сейчас' },
+  byYear: { en: 'Year by year', ru: 'По годам' },
+  sensitivity: { en: 'IRR at another rent and vacancy', ru: 'IRR при другой аренде и простое' },
+  rentByVacancy: { en: 'Rent \\ vacancy', ru: 'Аренда \\ простой' },
+  aboveDeposit: { en: 'Bold green beats the deposit.', ru: 'Жирным зелёным выделено то, что выгоднее вклада.' },
+  tenantLeaves: { en: 'The tenant leaves for a year', ru: 'Арендатор съедет на год' },
+  emptyYear: { en: 'The empty year', ru: 'Год без арендатора' },
+  topUp: { en: 'To pay from your pocket that year', ru: 'Доплатить в тот год из своих' },
+
+  toExcel: { en: 'To Excel', ru: 'В Excel' },
+  saved: { en: 'Scenario saved. It is in My account', ru: 'Расчёт сохранён в кабинете' },
+};

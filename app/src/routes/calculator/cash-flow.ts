@@ -1,0 +1,74 @@
+import { Component, computed, input, signal } from '@angular/core';
+import { cumulative, project } from '#shared/investment/cash-flows';
+import { yearColumnNames } from '#shared/investment/investment-texts';
+import type { ScenarioInputs } from '#shared/investment/scenario-inputs';
+import { BarChart } from '../../shared/charts/bar-chart';
+import { formatRoubles } from '../../shared/investment/format-figure';
+import { injectTexts } from '../../shared/language/current-language';
+import { calculatorTexts } from './calculator-texts';
+
+const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayments', 'interest', 'resale'] as const;
+
+@Component({
+  selector: 'kv-cash-flow',
+  imports: [BarChart],
+  host: { class: 'card' },
+  styleUrl: '../../shared/investment/figure-table.scss',
+  template: `
+    <h2>{{ t().cumulative }}</h2>
+    <kv-bar-chart [label]="t().cumulative" [labels]="labels()" [series]="series()" [format]="format" />
+    <p class="small muted">{{ t().withResale }}</p>
+    <button type="button" class="link" [attr.aria-expanded]="isOpen()" (click)="isOpen.set(!isOpen())">
+      {{ t().byYear }}
+    </button>
+    @if (isOpen()) {
+      <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().byYear">
+        <table>
+          <thead>
+            <tr>
+              <th scope="col">{{ names().year }}</th>
+              @for (column of columns(); track column) {
+                <th scope="col">{{ names()[column] }}</th>
+              }
+            </tr>
+          </thead>
+          <tbody>
+            @for (row of rows(); track $index) {
+              <tr>
+                <th scope="row">{{ $index }}</th>
+                @for (column of columns(); track column) {
+                  <td>{{ row[column] ? format(row[column]) : '—' }}</td>
+                }
+              </tr>
+            }
+          </tbody>
+        </table>
+      </div>
+    }
+  `,
+})
+export class CashFlow {
+  readonly inputs = input.required<ScenarioInputs>();
+
+  protected readonly t = injectTexts(calculatorTexts);
+  protected readonly names = injectTexts(yearColumnNames);
+  protected readonly format = formatRoubles;
+  protected readonly isOpen = signal(false);
+  private readonly projection = computed(() => project(this.inputs()));
+
+  protected readonly labels = computed(() =>
+    this.projection().flows.map((_, year) => (year ? String(year) : this.t().now)),
+  );
+  protected readonly series = computed(() => [
+    { name: this.t().cumulative, values: cumulative(this.projection().flows), tone: 'signed' as const },
+  ]);
+  protected readonly rows = computed((): Partial<Record<(typeof COLUMNS)[number], number>>[] => {
+    const { flows, years, resale } = this.projection();
+    return flows.map((cashFlow, year) => ({
+      ...years[year - 1],
+      cashFlow,
+      resale: year === years.length ? resale.proceeds : 0,
+    }));
+  });
+  protected readonly columns = computed(() => COLUMNS.filter((column) => this.rows().some((row) => row[column])));
+}

@@ -1,0 +1,67 @@
+import { Component, computed, input } from '@angular/core';
+import { inputNames } from '#shared/investment/investment-texts';
+import { regimeNames } from '#shared/investment/tax-regimes';
+import { NumberField } from '../../shared/forms/number-field';
+import { optionsOf } from '../../shared/forms/options';
+import { SelectField } from '../../shared/forms/select-field';
+import { injectTexts } from '../../shared/language/current-language';
+import { calculatorTexts } from './calculator-texts';
+import type { InputName, ScenarioForm } from './scenario-form';
+
+interface Group {
+  title: 'purchase' | 'deposit' | 'taxes' | 'loan' | 'growth';
+  names: Exclude<InputName, 'taxRegime'>[];
+}
+
+const GROUPS: Group[] = [
+  { title: 'purchase', names: ['price', 'monthlyRent', 'monthlyCosts', 'oneTimeCosts', 'vacancyPct', 'years'] },
+  { title: 'deposit', names: ['depositRatePct'] },
+  { title: 'taxes', names: ['cadastralValue', 'propertyTaxPct'] },
+  { title: 'loan', names: ['loanAmount', 'loanRatePct', 'loanYears'] },
+  { title: 'growth', names: ['rentGrowthPct', 'costGrowthPct', 'valueGrowthPct'] },
+];
+
+/** The content goes under the basic inputs. */
+@Component({
+  selector: 'kv-scenario-fields',
+  imports: [NumberField, SelectField],
+  host: { class: 'stack' },
+  template: `
+    @for (group of groups(); track group.title) {
+      <section class="card">
+        <h2>{{ t()[group.title] }}</h2>
+        @if (group.title === 'taxes') {
+          <kv-select-field [field]="form().fields.taxRegime" [label]="labels().taxRegime" [options]="regimes" />
+        }
+        <div class="columns">
+          @for (name of group.names; track name) {
+            <kv-number-field
+              [field]="form().fields[name]"
+              [label]="labels()[name]"
+              [unit]="unitOf(name)"
+              [signed]="group.title === 'growth'"
+              [placeholder]="needed.includes(name) ? '' : '0'"
+            />
+          }
+        </div>
+        @if ($first) {
+          <ng-content />
+        }
+      </section>
+    }
+  `,
+})
+export class ScenarioFields {
+  readonly form = input.required<ScenarioForm>();
+
+  protected readonly t = injectTexts(calculatorTexts);
+  protected readonly labels = injectTexts(inputNames);
+  protected readonly regimes = optionsOf(regimeNames);
+  protected readonly needed: InputName[] = ['price', 'monthlyRent', 'years'];
+  protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
+
+  protected unitOf(name: InputName): string {
+    if (name.endsWith('Pct')) return '%';
+    return /years$/i.test(name) ? '' : '₽';
+  }
+}

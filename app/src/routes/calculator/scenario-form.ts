@@ -1,0 +1,86 @@
+import { computed, signal } from '@angular/core';
+import { hasExtras, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/investment/scenario-inputs';
+import type { Text } from '#shared/language/language';
+import type { Listing } from '#shared/listings/listing';
+import { check, type FieldProblems } from '#shared/validation/field-problems';
+import type { Field } from '../../shared/forms/form';
+
+export type InputName = keyof ScenarioInputs;
+type Typed = { [Name in InputName]?: ScenarioInputs[Name] | null };
+
+const ZERO_WHEN_EMPTY = { monthlyCosts: 0, oneTimeCosts: 0, vacancyPct: 0, ...NO_EXTRAS };
+const DEFAULT_YEARS = 10;
+
+/** The calculator's inputs. Unlike other forms it answers each keystroke, with results or with the problem. */
+export class ScenarioForm {
+  readonly isFull = signal(false);
+  readonly name = signal('');
+  private readonly typed = signal<Typed>({ years: DEFAULT_YEARS, taxRegime: 'none' });
+  private readonly unreadable = signal<Partial<Record<string, Text>>>({});
+  private readonly isInsisting = signal(false);
+  /** A reread of the listing or scenario must not undo what was typed. */
+  private readonly edits: Typed = {};
+
+  private readonly checked = computed(() => {
+    const filled = Object.entries(this.typed()).filter(([, value]) => value !== null);
+    return check(ScenarioInputs, {
+      ...ZERO_WHEN_EMPTY,
+      ...Object.fromEntries(filled),
+      ...(!this.isFull() && NO_EXTRAS),
+    });
+  });
+
+  /** An empty rent is no fault until the user tries to save. */
+  private readonly problems = computed((): Partial<FieldProblems> => {
+    const isExcused = (name: string): boolean =>
+      !this.isInsisting() && name === 'monthlyRent' && this.typed().monthlyRent == null;
+    const found = Object.entries(this.checked().problems ?? {}).filter(([name]) => !isExcused(name));
+    return Object.fromEntries([...found, ...Object.entries(this.unreadable()).filter(([, problem]) => problem)]);
+  });
+
+  readonly hasProblems = computed(() => Object.keys(this.problems()).length > 0);
+  readonly inputs = computed(() => (this.hasProblems() ? undefined : this.checked().value));
+
+  readonly fields = Object.fromEntries(ScenarioFields.keyof().options.map((name) => [name, this.fieldOf(name)])) as {
+    [Name in InputName]: Field<Typed[Name]>;
+  };
+  readonly nameField: Field<string> = {
+    value: this.name,
+    problem: signal(undefined),
+    set: (name) => this.name.set(name),
+    setUnreadable: () => undefined,
+  };
+
+  fillFromListing({ price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct }: Listing): void {
+    const known = {
+      price,
+      monthlyRent: tenantRent,
+      monthlyCosts: runningCosts,
+      cadastralValue,
+      rentGrowthPct: tenantIndexationPct,
+    };
+    this.typed.update((typed) => ({ ...typed, ...known, ...this.edits }));
+  }
+
+  fillFromScenario(scenario: ScenarioInputs & { name: string }): void {
+    this.typed.set({ ...ScenarioFields.parse(scenario), ...this.edits });
+    if (Object.keys(this.edits).length > 0) return;
+    this.name.set(scenario.name);
+    this.isFull.set(hasExtras(scenario));
+  }
+
+  /** The inputs; or nothing, and every problem is shown. */
+  insist(): ScenarioInputs | undefined {
+    this.isInsisting.set(true);
+    return this.inputs();
+  }
+
+  private fieldOf(name: InputName): Field<unknown> {
+    return {
+      value: computed(() => this.typed()[name]),
+      problem: computed(() => this.problems()[name]),
+      set: (value) => this.typed.update((typed) => ({ ...typed, ...Object.assign(this.edits, { [name]: value }) })),
+      setUnreadable: (problem) => this.unreadable.update((all) => ({ ...all, [name]: problem })),
+    };
+  }
+}

@@ -1,0 +1,63 @@
+import { Component, computed, input } from '@angular/core';
+import { project } from '#shared/investment/cash-flows';
+import { irr, npv } from '#shared/investment/returns';
+import type { ScenarioInputs } from '#shared/investment/scenario-inputs';
+import { formatRoubles } from '../../shared/investment/format-figure';
+import { injectTexts } from '../../shared/language/current-language';
+import { PercentPipe } from '../../shared/language/pipes';
+import { calculatorTexts } from './calculator-texts';
+
+const RENT_FACTORS = [0.8, 0.9, 1, 1.1, 1.2];
+const VACANCIES = [0, 10, 20, 30];
+
+@Component({
+  selector: 'kv-sensitivity',
+  imports: [PercentPipe],
+  host: { class: 'card' },
+  styleUrl: '../../shared/investment/figure-table.scss',
+  template: `
+    <h2>{{ t().sensitivity }}</h2>
+    <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().sensitivity">
+      <table>
+        <thead>
+          <tr>
+            <th scope="col">{{ t().rentByVacancy }}</th>
+            @for (vacancy of vacancies; track vacancy) {
+              <th scope="col">{{ vacancy | percent: 0 }}</th>
+            }
+          </tr>
+        </thead>
+        <tbody>
+          @for (row of rows(); track $index) {
+            <tr>
+              <th scope="row">{{ row.rent }}</th>
+              @for (cell of row.cells; track $index) {
+                <td [class.best]="cell.beatsDeposit">{{ cell.irrPct | percent }}</td>
+              }
+            </tr>
+          }
+        </tbody>
+      </table>
+    </div>
+    @if (inputs().depositRatePct > 0) {
+      <p class="small muted">{{ t().aboveDeposit }}</p>
+    }
+  `,
+})
+export class Sensitivity {
+  readonly inputs = input.required<ScenarioInputs>();
+
+  protected readonly t = injectTexts(calculatorTexts);
+  protected readonly vacancies = VACANCIES;
+  protected readonly rows = computed(() => {
+    const inputs = this.inputs();
+    const cellOf = (monthlyRent: number, vacancyPct: number): { irrPct: number | null; beatsDeposit: boolean } => {
+      const { flows } = project({ ...inputs, monthlyRent, vacancyPct });
+      return { ...irr(flows), beatsDeposit: inputs.depositRatePct > 0 && npv(inputs.depositRatePct, flows) >= 1 };
+    };
+    return RENT_FACTORS.map((factor) => inputs.monthlyRent * factor).map((rent) => ({
+      rent: formatRoubles(rent),
+      cells: VACANCIES.map((vacancy) => cellOf(rent, vacancy)),
+    }));
+  });
+}

@@ -1,0 +1,46 @@
+<kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="compared.savedAt()">
+  <kv-read-state [read]="compared" />
+  @if (table().columns.length > 1) {
+    <div class="card">
+      <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().title">
+        <table>
+          <thead>
+            <tr>
+              <td></td>
+              @for (column of table().columns; track $index) {
+                <th scope="col">
+                  <a class="link" [routerLink]="column.path" [queryParams]="column.query">
+                    @if (column.photo; as photo) {
+                      <kv-photo sizes="240px" [photoId]="photo" />
+                    }
+                    {{ column.title }}
+                  </a>
+                </th>
+              }
+            </tr>
+          </thead>
+          <tbody>
+            @for (row of table().rows; track row.name) {
+              <tr>
+                <th scope="row">{{ row.name }}</th>
+                @for (cell of row.cells; track $index) {
+                  <td [class.best]="cell.isBest">
+                    {{ cell.text }}
+                    @if (cell.isBest) {
+                      <span class="visually-hidden">({{ t().best }})</span>
+                    }
+                  </td>
+                }
+              </tr>
+            }
+          </tbody>
+        </table>
+      </div>
+    </div>
+    <p class="small muted">{{ t().legend }}</p>
+  } @else if (compared.value()) {
+    <kv-empty-state [icon]="icon" [heading]="t().tooFew" [text]="t().advice">
+      <a class="btn primary" [routerLink]="back()">{{ t().choose }}</a>
+    </kv-empty-state>
+  }
+</kv-page>

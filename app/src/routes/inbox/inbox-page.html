@@ -1,0 +1,49 @@
+<kv-page [heading]="t().title" [refresh]="inbox.reload" [savedAt]="inbox.savedAt()">
+  @if (unread.value() > 0) {
+    <button
+      slot="actions"
+      type="button"
+      class="btn plain small"
+      [disabled]="reading.disabled()"
+      (click)="markAllRead()"
+    >
+      {{ t().readAll }}
+    </button>
+  }
+  @if (session.userId()) {
+    <a slot="actions" class="icon-btn" routerLink="/inbox/settings" [attr.aria-label]="t().settings">
+      <ion-icon aria-hidden="true" [icon]="icons.settingsOutline" />
+    </a>
+  }
+
+  @if (!session.userId()) {
+    <kv-sign-in-invite [icon]="icons.notificationsOutline" [heading]="t().invite" [text]="t().purpose" />
+  } @else if (rows().length > 0) {
+    <ul class="card flush">
+      @for (row of rows(); track row.id) {
+        <li>
+          <a class="list-row" [class.unread]="!row.isRead" [routerLink]="row.screen" (click)="markRead(row)">
+            <ion-icon aria-hidden="true" [icon]="row.icon" />
+            <div class="grow">
+              <p class="row">
+                <span class="headline">{{ row.headline }}</span>
+                <time class="small muted" [dateTime]="row.createdAt">{{ row.createdAt | ago }}</time>
+              </p>
+              @for (line of row.lines; track $index) {
+                <p class="line" [class.muted]="$first">{{ line }}</p>
+              }
+              @if (!row.isRead) {
+                <span class="visually-hidden">{{ t().unread }}</span>
+              }
+            </div>
+          </a>
+        </li>
+      }
+    </ul>
+    <kv-load-more [list]="inbox" />
+  } @else if (inbox.value()) {
+    <kv-empty-state [icon]="icons.notificationsOutline" [heading]="t().empty" [text]="t().purpose" />
+  } @else {
+    <kv-read-state shape="rows" [read]="inbox" />
+  }
+</kv-page>

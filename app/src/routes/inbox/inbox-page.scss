@@ -1,0 +1,35 @@
+.list-row {
+  align-items: start;
+  padding-block: 0.75rem;
+
+  > ion-icon {
+    box-sizing: content-box;
+    padding: 0.5rem;
+    border-radius: 50%;
+    background: var(--kv-field);
+  }
+}
+
+.unread {
+  > ion-icon {
+    background: var(--kv-action-fill);
+    color: var(--kv-on-action);
+  }
+
+  .headline {
+    font-weight: 700;
+  }
+}
+
+time {
+  flex: none;
+}
+
+.line {
+  display: -webkit-box;
+  overflow: hidden;
+  font-size: 0.875rem;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}

@@ -1,0 +1,21 @@
+export const inboxTexts = {
+  title: { en: 'Inbox', ru: 'Уведомления' },
+  invite: { en: 'Never miss your move', ru: 'Не пропустите свой ход' },
+  empty: { en: 'Nothing new', ru: 'Пока ничего нового' },
+  purpose: {
+    en: 'Review results, deal requests, messages and new matches for your searches come here.',
+    ru: 'Сюда приходят итоги проверки, заявки на сделки, сообщения и новые объявления по вашим поискам.',
+  },
+  readAll: { en: 'Mark all read', ru: 'Прочитать все' },
+  unread: { en: 'Unread', ru: 'Не прочитано' },
+  settings: { en: 'E-mail settings', ru: 'Настройка писем' },
+  settingsAdvice: {
+    en: 'Tick what should also come by e-mail. Everything still reaches the inbox.',
+    ru: 'Отметьте, о чём ещё и писать на почту. В приложение уведомления приходят всегда.',
+  },
+  saved: { en: 'Settings saved', ru: 'Настройки сохранены' },
+  unsubscribe: { en: 'Unsubscribe', ru: 'Отписаться' },
+  askUnsubscribe: { en: 'Stop these mails?', ru: 'Больше не присылать такие письма?' },
+  stillInInbox: { en: 'You will still see them in the inbox.', ru: 'Уведомления в приложении останутся.' },
+  unsubscribed: { en: 'You are unsubscribed', ru: 'Вы отписались' },
+};

@@ -1,0 +1,84 @@
+import { investmentApi } from '#shared/investment/investment-api';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+const TENANTED = {
+  price: 40_000_000,
+  areaM2: 120,
+  tenantRent: 420_000,
+  runningCosts: 20_000,
+  cadastralValue: 25_000_000,
+  tenantIndexationPct: 5,
+};
+
+test('an investor works out the highest price worth paying, saves it and offers it', async ({ market, open }) => {
+  const { id } = await market.publish(TENANTED);
+  const page = await open(`/calculator?listing=${id}`, { as: await market.newPerson() });
+  await page.getByRole('button', { name: 'With tax and loan' }).click();
+  await expect(page.getByLabel('Expected monthly rent')).toHaveValue(/420\s000/);
+  await expect(page.getByText('Enter the deposit rate')).toBeVisible();
+
+  await page.getByLabel('Deposit rate').fill('10');
+  await expect(page.getByText('Beats a deposit')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Offer' })).toContainText('40 000 000 ₽');
+
+  await page.getByLabel('Rent growth').fill('0');
+  await page.getByLabel('Horizon').fill('1');
+  await page.getByLabel('Deposit rate').fill('28');
+  // (4,800,000 of net rent + 40,000,000 of resale) / 1.28
+  await expect(page.getByText('unless the price falls to')).toContainText('35 000 000 ₽');
+  await page.getByRole('button', { name: 'Year by year' }).click();
+  await expect(page.getByRole('region', { name: 'Year by year' })).toContainText('44 800 000 ₽');
+  await expectAccessible(page);
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'To Excel' }).click();
+  expect((await download).suggestedFilename()).toBe('kvadrat-scenario.xlsx');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Scenario saved')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Offer' }).click();
+  await expect(page.getByRole('dialog').getByLabel('Price')).toHaveValue(/35\s000\s000/);
+});
+
+test('saved scenarios are compared, reopened, changed and deleted', async ({ market, open }) => {
+  const investor = await market.newPerson();
+  const { id: listingId } = await market.publish();
+  const basic = { listingId, price: 10_000_000, monthlyCosts: 0, oneTimeCosts: 0, vacancyPct: 0, years: 10 };
+  await investor.call(investmentApi.save, { body: { ...basic, name: 'Cautious', monthlyRent: 100_000 } });
+  await investor.call(investmentApi.save, { body: { ...basic, name: 'Bold', monthlyRent: 150_000 } });
+
+  const page = await open('/scenarios', { as: investor });
+  for (const name of ['Cautious', 'Bold']) await page.getByRole('checkbox', { name }).check();
+  await screenshot(page, 'scenarios');
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Compare' }).click();
+  await expect(page.getByRole('row', { name: /^IRR/ }).getByRole('cell')).toHaveText(['12.0%', '18.0% (best)']);
+  await screenshot(page, 'compare-scenarios');
+  await expectAccessible(page);
+
+  await page.getByRole('link', { name: 'Bold' }).click();
+  await page.getByLabel('Scenario name').fill('Hopeful');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Scenario saved')).toBeVisible();
+  await page.goto('/scenarios');
+  page.once('dialog', (dialog) => void dialog.accept());
+  await page.getByRole('button', { name: 'Delete: Cautious' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName('Compare: Hopeful');
+});
+
+test('favourites are compared, and a rent is never called cheaper than a sale', async ({ market, open }) => {
+  const [sale, dearer, rent] = [
+    await market.publish({ powerKw: 15 }),
+    await market.publish({ price: 12_000_000, powerKw: 35 }),
+    await market.publish({ dealKind: 'rent', price: 90_000 }),
+  ];
+  const page = await open(`/compare?listings=${sale.id},${dearer.id}`);
+  const cells = (name: RegExp) => page.getByRole('row', { name }).getByRole('cell');
+  await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽ (best)', '12 000 000 ₽']);
+  await screenshot(page, 'compare-listings');
+
+  await page.goto(`/compare?listings=${sale.id},${dearer.id},${rent.id}`);
+  await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽', '12 000 000 ₽', '90 000 ₽ per month']);
+  await expect(cells(/^Power/)).toHaveText(['15 kW', '35 kW (best)', 'not stated']);
+});

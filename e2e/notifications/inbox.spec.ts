@@ -1,0 +1,46 @@
+import { notificationsApi } from '#shared/notifications/notifications-api';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+test('a remark reaches the badge and the inbox at once, and a tap opens the submission', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  await market.publish({}, owner);
+  const submitted = await owner.submitListing({ title: 'Склад в Химках' });
+  const page = await open('/inbox', { as: owner });
+  const tab = page.getByRole('tab', { name: 'Inbox' });
+  await expect(tab).toContainText('1');
+
+  await market.curator.returnListing(submitted, 'Wrong area');
+  await expect(tab).toContainText('2');
+  const returned = page.getByRole('link', { name: 'Listing returned with remarks' });
+  await expect(returned).toContainText('Wrong area');
+  await screenshot(page, 'inbox');
+  await expectAccessible(page);
+
+  await returned.click();
+  await expect(page).toHaveURL(`/submissions/${submitted.id}`);
+  await page.goBack();
+  await expect(tab).toContainText('1');
+  await page.getByRole('button', { name: 'Mark all read' }).click();
+  await expect(tab).toHaveText('Inbox');
+});
+
+test('mail is muted by kind in the settings, and from a mail’s link without signing in', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const page = await open('/inbox/settings', { as: owner });
+  await page.getByRole('checkbox', { name: 'Offer declined' }).uncheck();
+  await screenshot(page, 'mail-settings');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
+
+  await market.publish({}, owner);
+  const { unsubscribeKey } = await market.services.db
+    .selectFrom('notifications')
+    .select('unsubscribeKey')
+    .where('userId', '=', owner.id)
+    .executeTakeFirstOrThrow();
+  const guest = await open(`/inbox/unsubscribe/${unsubscribeKey}`);
+  await guest.getByRole('button', { name: 'Unsubscribe' }).click();
+  await expect(guest.getByText('You are unsubscribed')).toBeVisible();
+  expect(await owner.call(notificationsApi.settings)).toEqual({ mutedKinds: ['listing_approved', 'offer_declined'] });
+});

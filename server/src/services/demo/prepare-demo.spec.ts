@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import { dealsApi } from '#shared/deals/deals-api';
+import { searchApi } from '#shared/search/search-api';
+import { DAY } from '#shared/time/durations';
+import { marketplace } from '../../../test/marketplace.ts';
+import { prepareDemo } from './prepare-demo.ts';
+
+it('makes about 300 samples in a dozen cities, every status and every stage, once and for good', async () => {
+  const market = await marketplace();
+  const { owner, seeker, guest, services } = market;
+  await prepareDemo(services);
+  await prepareDemo(services);
+  await market.travel(90 * DAY);
+  for (const { job, cron } of services.workers) if (cron) await market.runScheduled(job.name);
+
+  expect((await guest.call(searchApi.list)).total).toBe(305);
+  const listings = await services.db
+    .selectFrom('listings')
+    .select(['city', 'isSample'])
+    .where('status', '=', 'published')
+    .execute();
+  expect(new Set(listings.map(({ city }) => city)).size).toBe(12);
+  expect(listings.every(({ isSample }) => isSample)).toBe(true);
+
+  const statuses = (await owner.call(cabinetApi.listings)).items.map(({ status }) => status);
+  expect([...new Set(statuses)].sort()).toEqual(['archived', 'draft', 'in_review', 'published', 'returned']);
+  const stages = (await seeker.call(dealsApi.mine)).items.map(({ stage }) => stage);
+  expect(stages.sort()).toEqual([
+    'appointment_set',
+    'cancelled',
+    'completed',
+    'curator_assigned',
+    'documents_check',
+    'requested',
+    'signed',
+  ]);
+});

@@ -1,0 +1,84 @@
+import type { Year } from '#shared/investment/cash-flows';
+import type { Figure } from '#shared/investment/investment-texts';
+import { MAX_YEARS } from '#shared/investment/scenario-inputs';
+
+// The model of `#shared/investment` as a spreadsheet. Each input is a named cell, called as in the API.
+
+export const YEARS_SHEET = 'Years';
+
+/** The Years sheet from column A. Row 2 is year 0, and rows go on to the longest horizon, which is an input too. */
+export const YEAR_COLUMNS = [
+  'year',
+  'income',
+  'costs',
+  'propertyTax',
+  'loanPayments',
+  'loanBalance',
+  'interest',
+  'tax',
+  'resale',
+  'cashFlow',
+] as const satisfies (keyof Year | 'resale')[];
+
+const RESALE = '(price*(1+valueGrowthPct/100)^years)';
+const LOAN_RATE = 'loanRatePct/1200';
+const MONTHLY_PAYMENT = `PMT(${LOAN_RATE},loanYears*12,-loanAmount)`;
+
+export const OWN_MONEY = '(price+oneTimeCosts-loanAmount)';
+
+export function yearFormulas(year: number): Record<Exclude<(typeof YEAR_COLUMNS)[number], 'year'>, string> {
+  const row = year + 2;
+  const held = (formula: string): string => `IF(A${row}>years,0,${formula})`;
+  const owed = (formula: string): string => held(`IF(A${row}>loanYears,0,${formula})`);
+  const beforeTax = `B${row}-C${row}-D${row}`;
+  return {
+    income: held(`monthlyRent*12*(1-vacancyPct/100)*(1+rentGrowthPct/100)^(A${row}-1)`),
+    costs: held(`monthlyCosts*12*(1+costGrowthPct/100)^(A${row}-1)`),
+    propertyTax: held('cadastralValue*propertyTaxPct/100'),
+    loanPayments: owed(`12*${MONTHLY_PAYMENT}`),
+    loanBalance: owed(`PV(${LOAN_RATE},(loanYears-A${row})*12,-${MONTHLY_PAYMENT})`),
+    interest: owed(`E${row}-(F${row - 1}-F${row})`),
+    tax: `MAX(B${row}*incomeTaxPct,(${beforeTax}-G${row})*profitTaxPct)/100`,
+    resale: `IF(A${row}=years,${RESALE}*(1-resaleTaxPct/100)-MAX(${RESALE}-price,0)*profitTaxPct/100-F${row},0)`,
+    cashFlow: `${beforeTax}-H${row}-E${row}+I${row}`,
+  };
+}
+
+const first = (column: string): string => `${YEARS_SHEET}!${column}3`;
+const flowsFrom = (row: number): string => `${YEARS_SHEET}!J${row}:J${MAX_YEARS + 2}`;
+const INVESTED = '(price+oneTimeCosts)';
+const OUTGOINGS = `(${first('C')}+${first('D')}+${first('E')})`;
+const DEDUCTED = `(${first('C')}+${first('D')}+${first('G')})`;
+const GAIN_TAX_TODAY = '(profitTaxPct/100/(1+depositRatePct/100)^years)';
+const WITHOUT_GAIN_TAX = `(npv_+price+${GAIN_TAX_TODAY}*MAX(${RESALE}-price,0))`;
+const WALK_AWAY = `MIN(${WITHOUT_GAIN_TAX},(${WITHOUT_GAIN_TAX}-${GAIN_TAX_TODAY}*${RESALE})/(1-${GAIN_TAX_TODAY}))`;
+
+export const NO_FIGURE = '—';
+
+const orNothing = (condition: string, formula: string): string => `IF(${condition},${formula},"${NO_FIGURE}")`;
+
+/** A result's cell is named with a trailing underscore, since `npv` is also a function. */
+export function figureFormulas(irr: {
+  guessPct: number;
+  isAmbiguous: boolean;
+}): Record<Exclude<Figure, 'ownPaybackYears'>, string> {
+  const rate = `IFERROR(IRR(${flowsFrom(2)},${irr.guessPct / 100})*100,"${NO_FIGURE}")`;
+  const turnsNegative = `SUMPRODUCT((${YEARS_SHEET}!J2:J${MAX_YEARS + 1}>0)*(${flowsFrom(3)}<0))`;
+  return {
+    netIncome: `${first('B')}-${first('C')}`,
+    grossYieldPct: `${first('B')}/${INVESTED}*100`,
+    netYieldPct: `netIncome_/${INVESTED}*100`,
+    paybackYears: orNothing('netIncome_>0', `${INVESTED}/netIncome_`),
+    profit: 'netIncome_*years-oneTimeCosts',
+    irrPct: irr.isAmbiguous ? orNothing(`${turnsNegative}=0`, rate) : rate,
+    npv: `NPV(depositRatePct/100,${flowsFrom(3)})-${OWN_MONEY}`,
+    walkAwayPrice: orNothing(`${WALK_AWAY}>0`, WALK_AWAY),
+    afterTaxYieldPct: `(netIncome_-${first('D')}-${first('H')})/${INVESTED}*100`,
+    cashOnCashPct: orNothing(`${OWN_MONEY}>0`, `(${first('J')}-${first('I')})/${OWN_MONEY}*100`),
+    debtCover: orNothing(`${first('E')}>0`, `(netIncome_-${first('D')})/${first('E')}`),
+    breakEvenRent: orNothing(
+      'vacancyPct<100',
+      `MAX(${OUTGOINGS}/(1-incomeTaxPct/100),(${OUTGOINGS}-${DEDUCTED}*profitTaxPct/100)/(1-profitTaxPct/100))/12/(1-vacancyPct/100)`,
+    ),
+  };
+}

@@ -1,0 +1,124 @@
+import type { CellObject, WorkSheet } from '@e965/xlsx';
+import { project } from '#shared/investment/cash-flows';
+import type { NamedInputs } from '#shared/investment/investment-api';
+import { figureNames, inputNames, LEFT_OUT, yearColumnNames } from '#shared/investment/investment-texts';
+import { MAX_YEARS, type ScenarioInputs } from '#shared/investment/scenario-inputs';
+import { scenarioResult } from '#shared/investment/scenario-result';
+import { regimeNames, regimeRates } from '#shared/investment/tax-regimes';
+import type { Language, Text } from '#shared/language/language';
+import type { Download } from '../../shared/download.ts';
+import { completeInputs } from './scenarios.ts';
+import { figureFormulas, NO_FIGURE, OWN_MONEY, YEAR_COLUMNS, yearFormulas, YEARS_SHEET } from './workbook-formulas.ts';
+
+const SUMMARY_SHEET = 'Scenario';
+const MONEY = '#,##0';
+
+const labels: Record<string, Text> = {
+  ...inputNames,
+  ...figureNames,
+  incomeTaxPct: { en: 'Tax on income, at least', ru: 'Налог с дохода, не меньше' },
+  profitTaxPct: { en: 'Tax on profit and on a gain', ru: 'Налог с прибыли и прироста стоимости' },
+  resaleTaxPct: { en: 'Tax on the whole resale', ru: 'Налог со всей суммы продажи' },
+  title: { en: 'Investment scenario', ru: 'Расчёт инвестиции' },
+  inputs: { en: 'INPUTS: change any, and the rest follows', ru: 'ИСХОДНЫЕ ДАННЫЕ: измените любое, и расчёт обновится' },
+  results: { en: 'RESULTS', ru: 'РЕЗУЛЬТАТЫ' },
+};
+
+/** A formula also carries its value, which previews on phones and Excel's protected view show without calculating. */
+function cell(value: number | null, format: string, formula?: string): CellObject {
+  return value === null ? { t: 's', v: NO_FIGURE, f: formula, z: format } : { t: 'n', v: value, f: formula, z: format };
+}
+
+interface Line {
+  /** The name by which formulas use the value. */
+  name?: string;
+  cells: (string | CellObject)[];
+}
+
+function summaryLines(title: string, inputs: ScenarioInputs, language: Language): Line[] {
+  const label = (key: string): string => `${labels[key]?.[language] ?? key}${key.endsWith('Pct') ? ', %' : ''}`;
+  const formatOf = (key: string): string => (/Pct$|^paybackYears$|^debtCover$/.test(key) ? '0.00' : MONEY);
+  const inputLines = (values: object): Line[] =>
+    Object.entries(values as Record<string, number>).map(([name, value]) => ({
+      name,
+      cells: [label(name), cell(value, formatOf(name))],
+    }));
+
+  const { taxRegime, ...numbers } = inputs;
+  const result = scenarioResult(inputs);
+  const formulas = figureFormulas({ guessPct: result.irrPct ?? 10, isAmbiguous: result.irrProblem === 'several' });
+  const figures = (Object.keys(formulas) as (keyof typeof formulas)[]).map((key) => ({
+    name: `${key}_`,
+    cells: [label(key), cell(result[key], formatOf(key), formulas[key])],
+  }));
+  return [
+    { cells: [title] },
+    { cells: [] },
+    { cells: [label('inputs')] },
+    ...inputLines(numbers),
+    { cells: [`${label('taxRegime')}: ${regimeNames[taxRegime][language]}`] },
+    ...inputLines(regimeRates[taxRegime]),
+    { cells: [] },
+    { cells: [label('results')] },
+    ...figures,
+    { cells: [] },
+    { cells: [LEFT_OUT[language]] },
+  ];
+}
+
+function yearRows(inputs: ScenarioInputs, language: Language): (string | number | CellObject | null)[][] {
+  const { years, flows, resale, ownMoney } = project(inputs);
+  const [, ...columns] = YEAR_COLUMNS;
+  const start: Partial<Record<string, CellObject>> = {
+    loanBalance: cell(inputs.loanAmount, MONEY, 'loanAmount'),
+    cashFlow: cell(-ownMoney, MONEY, `-${OWN_MONEY}`),
+  };
+  const rows = Array.from({ length: MAX_YEARS }, (_, index) => {
+    const year = index + 1;
+    const values = { ...years[index], resale: year === inputs.years ? resale.proceeds : 0, cashFlow: flows[year] };
+    return [
+      year,
+      ...columns.map((column) => cell(values[column] ?? 0, `${MONEY};-${MONEY};`, yearFormulas(year)[column])),
+    ];
+  });
+  return [
+    YEAR_COLUMNS.map((column) => yearColumnNames[column][language]),
+    [0, ...columns.map((column) => start[column] ?? null)],
+    ...rows,
+  ];
+}
+
+export async function scenarioWorkbook({ name, ...given }: NamedInputs, language: Language): Promise<Download> {
+  // Loaded on first use: most processes never need its megabytes.
+  const { utils, write } = await import('@e965/xlsx');
+  const sheet = (rows: unknown[][], widths: number[]): WorkSheet => ({
+    ...utils.aoa_to_sheet(rows),
+    '!cols': widths.map((wch) => ({ wch })),
+  });
+
+  const inputs = completeInputs(given);
+  const lines = summaryLines([labels.title?.[language], name].filter(Boolean).join(': '), inputs, language);
+  const book = utils.book_new(
+    sheet(
+      lines.map(({ cells }) => cells),
+      [56, 20],
+    ),
+    SUMMARY_SHEET,
+  );
+  utils.book_append_sheet(
+    book,
+    sheet(
+      yearRows(inputs, language),
+      YEAR_COLUMNS.map((_, index) => (index ? 21 : 6)),
+    ),
+    YEARS_SHEET,
+  );
+  book.Workbook = {
+    Names: lines.flatMap((line, row) => (line.name ? { Name: line.name, Ref: `${SUMMARY_SHEET}!$B$${row + 1}` } : [])),
+  };
+  return {
+    body: write(book, { type: 'buffer', bookType: 'xlsx', compression: true }) as Buffer,
+    type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    name: 'kvadrat-scenario.xlsx',
+  };
+}

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { BasicResult, basicResult, HALF_KOPECK } from './basic-result.ts';
+import { bisect } from './bisect.ts';
+import { cumulative, project, yearOf, type Projection } from './cash-flows.ts';
+import { irr, npv } from './returns.ts';
+import type { ScenarioInputs } from './scenario-inputs.ts';
+import { regimeRates } from './tax-regimes.ts';
+
+export const ScenarioResult = BasicResult.extend({
+  irrPct: z.number().nullable(),
+  irrProblem: z.enum(['none', 'several']).nullable().describe('Why irrPct is null'),
+  npv: z.number().describe('At the deposit rate'),
+  walkAwayPrice: z
+    .number()
+    .nullable()
+    .describe('The price paid at which npv is zero. Null when no price is low enough'),
+  afterTaxYieldPct: z.number().describe('In the first year, on the price and one-time costs, before loan payments'),
+  cashOnCashPct: z.number().nullable().describe('The first year’s cash flow on own money. Null without own money'),
+  debtCover: z.number().nullable().describe('The first year’s income less costs and property tax, over loan payments'),
+  breakEvenRent: z.number().nullable().describe('The monthly rent at which the first year’s cash flow is zero'),
+  ownPaybackYears: z.number().nullable().describe('When own money is back without a resale. Null past 100 years'),
+});
+export type ScenarioResult = z.output<typeof ScenarioResult>;
+
+const ratio = (amount: number, base: number): number | null => (base >= HALF_KOPECK ? amount / base : null);
+
+/** NPV falls by a rouble for each rouble paid; below the resale value, part of that comes back as less tax on the gain. */
+function walkAwayPrice(inputs: ScenarioInputs, { resale }: Projection): number | null {
+  const gainTaxToday =
+    regimeRates[inputs.taxRegime].profitTaxPct / 100 / (1 + inputs.depositRatePct / 100) ** inputs.years;
+  const npvIfFree = npv(inputs.depositRatePct, project(inputs, { pricePaid: 0 }).flows);
+  const price = Math.min(npvIfFree / (1 - gainTaxToday), npvIfFree + gainTaxToday * resale.value);
+  return price > 0 ? price : null;
+}
+
+function breakEvenRent(inputs: ScenarioInputs): number | null {
+  const cashFlowAt = (monthlyRent: number): number => yearOf({ ...inputs, monthlyRent }, 1).cashFlow;
+  const outgoings = -cashFlowAt(0);
+  if (outgoings < HALF_KOPECK) return 0;
+  const occupiedMonths = 12 * (1 - inputs.vacancyPct / 100);
+  // No regime takes half of the income, so twice the outgoings is enough.
+  return occupiedMonths > 0 ? bisect(cashFlowAt, 0, (2 * outgoings) / occupiedMonths) : null;
+}
+
+const LONGEST_PAYBACK = 100;
+
+function ownPaybackYears(inputs: ScenarioInputs, ownMoney: number): number | null {
+  const flows = Array.from({ length: LONGEST_PAYBACK }, (_, index) => yearOf(inputs, index + 1).cashFlow);
+  const totals = cumulative(flows);
+  const index = totals.findIndex((total) => total >= Math.max(ownMoney, HALF_KOPECK));
+  const [total, flow] = [totals[index], flows[index]];
+  return total === undefined || flow === undefined ? null : index + 1 - (total - ownMoney) / flow;
+}
+
+export function scenarioResult(inputs: ScenarioInputs): ScenarioResult {
+  const projection = project(inputs);
+  const { ownMoney, flows } = projection;
+  const { income, costs, propertyTax, tax, loanPayments, cashFlow } = yearOf(inputs, 1);
+  return {
+    ...basicResult(inputs),
+    ...irr(flows),
+    npv: npv(inputs.depositRatePct, flows),
+    walkAwayPrice: walkAwayPrice(inputs, projection),
+    afterTaxYieldPct: ((income - costs - propertyTax - tax) / (inputs.price + inputs.oneTimeCosts)) * 100,
+    cashOnCashPct: ratio(cashFlow * 100, ownMoney),
+    debtCover: ratio(income - costs - propertyTax, loanPayments),
+    breakEvenRent: breakEvenRent(inputs),
+    ownPaybackYears: ownPaybackYears(inputs, ownMoney),
+  };
+}

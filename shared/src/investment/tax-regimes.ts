@@ -1,0 +1,31 @@
+import type { Text } from '../language/language.ts';
+import { TAX_RATES } from '../tax/tax-rates.ts';
+import type { TaxRegime } from './scenario-inputs.ts';
+
+/** A year's tax is the larger of the first two. A resale pays the third on the whole, and the second on a gain. */
+export interface RegimeRates {
+  incomeTaxPct: number;
+  profitTaxPct: number;
+  resaleTaxPct: number;
+}
+
+const [income, profit, minimum, company] = [
+  TAX_RATES.usnIncome.percent,
+  TAX_RATES.usnProfit.percent,
+  TAX_RATES.usnProfitMinimum.percent,
+  TAX_RATES.companyProfit.percent,
+];
+
+export const regimeRates: Record<TaxRegime, RegimeRates> = {
+  none: { incomeTaxPct: 0, profitTaxPct: 0, resaleTaxPct: 0 },
+  usn_income: { incomeTaxPct: income, profitTaxPct: 0, resaleTaxPct: income },
+  usn_profit: { incomeTaxPct: minimum, profitTaxPct: profit, resaleTaxPct: 0 },
+  company: { incomeTaxPct: 0, profitTaxPct: company, resaleTaxPct: 0 },
+};
+
+export const regimeNames: Record<TaxRegime, Text> = {
+  none: { en: 'No tax', ru: 'Без налога' },
+  usn_income: { en: `Simplified, ${income}% of income`, ru: `УСН «Доходы», ${income} %` },
+  usn_profit: { en: `Simplified, ${profit}% of profit`, ru: `УСН «Доходы минус расходы», ${profit} %` },
+  company: { en: `Company, ${company}% of profit`, ru: `Налог на прибыль, ${company} %` },
+};
