@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 /*
  * A photo's look hash is a 32-bit key in hex, then a 12 × 12 colour thumbnail in base64.
@@ -17,8 +17,8 @@ const WEIGHTS = createHash('shake256', { outputLength: KEY_BITS * EDGE_COUNT })
 
 /** Resizing or recompressing can flip only the bits whose sums lie nearest zero. */
 const DOUBTFUL_BITS = 6;
-const SAME_EDGES = 0.985;
-const SAME_TINTS = 10;
+const SAME_EDGES = 0.99;
+const SAME_TINTS = 4;
 /** In grey levels. Below it a picture is a blank or a plain gradient, which says nothing of where it came from. */
 const LEAST_DETAIL = 2;
 
@@ -57,9 +57,19 @@ const keyOf = (sums: number[]): number => sums.reduce((key, sum, bit) => key | (
 const inHex = (key: number): string => (key >>> 0).toString(16).padStart(KEY_LENGTH, '0');
 const cellsIn = (lookHash: string): Buffer => Buffer.from(lookHash.slice(KEY_LENGTH), 'base64');
 
+/** Shrinking a long way in one step shifts the picture by a part of a cell that depends on its size, so there are two. */
+async function cellsOf(photo: Sharp): Promise<Buffer> {
+  const side = SIDE * 16;
+  const pixels = await photo.clone().resize(side, side, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+  return sharp(pixels, { raw: { width: side, height: side, channels: CHANNELS } })
+    .resize(SIDE, SIDE)
+    .raw()
+    .toBuffer();
+}
+
 /** Null for a picture too plain to recognise. */
 export async function lookHashOf(photo: Sharp): Promise<string | null> {
-  const cells = await photo.clone().resize(SIDE, SIDE, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+  const cells = await cellsOf(photo);
   const edges = edgesOf(planesOf(cells).grey);
   if (typicalSize(edges) < LEAST_DETAIL) return null;
   return inHex(keyOf(sumsOf(edges))) + cells.toString('base64');

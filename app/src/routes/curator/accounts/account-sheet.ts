@@ -16,6 +16,16 @@ import { accountTexts } from './account-texts';
 @Component({
   selector: 'kv-account-sheet',
   templateUrl: './account-sheet.html',
+  styles: `
+    .row {
+      align-items: center;
+      min-height: 2.75rem;
+      overflow-wrap: anywhere;
+    }
+    a {
+      padding-block: 0.75rem;
+    }
+  `,
   imports: [Sheet, ReadState, DatePipe],
 })
 export class AccountSheet {

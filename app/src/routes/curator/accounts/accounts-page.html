@@ -1,5 +1,4 @@
-<kv-page width="column" [heading]="t().heading" [refresh]="accounts.reload">
-  <kv-curator-nav slot="header" [counts]="counts()" />
+<kv-curator-page [counts]="counts()" [refresh]="accounts.reload">
   <form class="card stack" novalidate (submit)="find($event)">
     <kv-text-field type="email" autocomplete="off" [field]="form.fields.email" [label]="t().findLabel" />
     <button type="submit" class="btn soft">{{ t().find }}</button>
@@ -21,5 +20,5 @@
       [text]="sought() ? t().notFoundText : t().noneSuspendedText"
     />
   }
-</kv-page>
+</kv-curator-page>
 <kv-account-sheet [(accountId)]="openAccountId" (changed)="accounts.reload()" />

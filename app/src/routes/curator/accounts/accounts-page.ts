@@ -7,12 +7,10 @@ import { DeskCounts } from '../../../services/desk/desk-counts';
 import { createForm } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectTexts } from '../../../shared/language/current-language';
-import { CuratorNav } from '../../../shared/layout/curator-nav';
-import { Page } from '../../../shared/layout/page';
+import { CuratorPage } from '../../../shared/layout/curator-page';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
-import { deskTexts } from '../desk-texts';
 import { AccountRow } from './account-row';
 import { AccountSheet } from './account-sheet';
 import { accountTexts } from './account-texts';
@@ -20,12 +18,12 @@ import { accountTexts } from './account-texts';
 @Component({
   selector: 'kv-accounts-page',
   templateUrl: './accounts-page.html',
-  imports: [Page, CuratorNav, TextField, ReadState, EmptyState, LoadMore, AccountRow, AccountSheet],
+  imports: [CuratorPage, TextField, ReadState, EmptyState, LoadMore, AccountRow, AccountSheet],
 })
 export class AccountsPage {
   private readonly api = inject(Api);
 
-  protected readonly t = injectTexts({ ...deskTexts, ...accountTexts });
+  protected readonly t = injectTexts(accountTexts);
   protected readonly icon = peopleOutline;
   protected readonly counts = inject(DeskCounts).value;
   protected readonly form = createForm(AccountsQuery.pick({ email: true }).required(), { email: '' });

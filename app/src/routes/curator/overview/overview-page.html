@@ -1,5 +1,4 @@
-<kv-page width="wide" [heading]="t().heading" [refresh]="overview.reload">
-  <kv-curator-nav slot="header" [counts]="counts()" />
+<kv-curator-page width="wide" [counts]="counts()" [refresh]="overview.reload">
   <kv-read-state shape="cards" [read]="overview" />
   @if (view(); as view) {
     <dl class="card figures">
@@ -26,4 +25,4 @@
       </section>
     </div>
   }
-</kv-page>
+</kv-curator-page>

@@ -9,10 +9,9 @@ import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { CuratorNav } from '../../../shared/layout/curator-nav';
-import { Page } from '../../../shared/layout/page';
+import { CuratorPage } from '../../../shared/layout/curator-page';
 import { ReadState } from '../../../shared/states/read-state';
-import { deskTexts, formatSpan } from '../desk-texts';
+import { formatSpan } from '../format-span';
 import { CountBars, type CountBar } from './count-bars';
 import { overviewTexts } from './overview-texts';
 
@@ -22,13 +21,13 @@ const STAGE_TONES: Partial<Record<DealStage, CountBar['tone']>> = { completed: '
   selector: 'kv-overview-page',
   templateUrl: './overview-page.html',
   styleUrl: './overview-page.scss',
-  imports: [Page, CuratorNav, ReadState, CountBars],
+  imports: [CuratorPage, ReadState, CountBars],
 })
 export class OverviewPage {
   private readonly api = inject(Api);
   private readonly language = injectLanguage();
 
-  protected readonly t = injectTexts({ ...deskTexts, ...overviewTexts });
+  protected readonly t = injectTexts(overviewTexts);
   protected readonly counts = inject(DeskCounts).value;
   protected readonly overview = injectRead(() => this.api.call(deskApi.overview));
   protected readonly view = computed(() => {

@@ -1,5 +1,4 @@
-<kv-page width="full" [heading]="t().heading" [fill]="isWide()" [refresh]="queue.list.reload">
-  <kv-curator-nav slot="header" [counts]="counts()" />
+<kv-curator-page [counts]="counts()" [fill]="isWide()" [refresh]="queue.list.reload">
   <div class="desk">
     <section #rows class="queue" [attr.aria-label]="t().queue">
       <kv-read-state shape="rows" [read]="queue.list" />
@@ -50,4 +49,4 @@
       </p>
     }
   </div>
-</kv-page>
+</kv-curator-page>

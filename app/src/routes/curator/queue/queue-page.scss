@@ -5,6 +5,7 @@
     grid-template: 'queue review' minmax(0, 1fr) 'keys review' auto / 20rem minmax(0, 1fr);
     height: 100%;
     min-height: 0;
+    border-top: 1px solid var(--kv-line);
   }
 
   .desk > :not(.queue, .keys) {

@@ -7,13 +7,11 @@ import { MINUTE } from '#shared/time/durations';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { ReviewQueue } from '../../../services/desk/review-queue';
 import { injectTexts } from '../../../shared/language/current-language';
-import { CuratorNav } from '../../../shared/layout/curator-nav';
-import { Page } from '../../../shared/layout/page';
+import { CuratorPage } from '../../../shared/layout/curator-page';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
-import { deskTexts } from '../desk-texts';
 import { ReviewPanel } from '../review/review-panel';
 import { useShortcuts } from '../shortcuts';
 import { QueueRow } from './queue-row';
@@ -23,14 +21,14 @@ import { queueTexts } from './queue-texts';
   selector: 'kv-queue-page',
   templateUrl: './queue-page.html',
   styleUrl: './queue-page.scss',
-  imports: [RouterLink, Page, CuratorNav, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
+  imports: [RouterLink, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
 })
 export class QueuePage {
   private readonly router = inject(Router);
   /** The submission beside the queue. It is a query parameter, so the screen and its scroll position stay. */
   readonly open = input<string>();
 
-  protected readonly t = injectTexts({ ...deskTexts, ...queueTexts });
+  protected readonly t = injectTexts(queueTexts);
   protected readonly icons = { checkmarkDoneOutline, documentTextOutline };
   protected readonly counts = inject(DeskCounts).value;
   protected readonly isWide = injectIsWide();

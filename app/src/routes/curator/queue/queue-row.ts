@@ -4,7 +4,7 @@ import { listingSummary } from '#shared/listings/listing-texts';
 import { DAY } from '#shared/time/durations';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { formatSpan } from '../desk-texts';
+import { formatSpan } from '../format-span';
 import { queueTexts } from './queue-texts';
 
 @Component({

@@ -24,3 +24,8 @@ dd {
   margin: 0;
   overflow-wrap: anywhere;
 }
+
+.link {
+  padding-block: 0.75rem;
+  text-align: left;
+}

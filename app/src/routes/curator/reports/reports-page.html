@@ -1,5 +1,4 @@
-<kv-page width="column" [heading]="t().heading" [refresh]="reports.reload">
-  <kv-curator-nav slot="header" [counts]="counts()" />
+<kv-curator-page [counts]="counts()" [refresh]="reports.reload">
   <div class="cluster">
     @for (each of statuses; track each) {
       <button type="button" class="pill" [attr.aria-pressed]="each === status()" (click)="status.set(each)">
@@ -17,5 +16,5 @@
     }
   }
   <kv-load-more [list]="reports" />
-</kv-page>
+</kv-curator-page>
 <kv-account-sheet [(accountId)]="openAccountId" (changed)="reports.reload()" />

@@ -7,25 +7,23 @@ import { injectPagedRead } from '../../../services/api/paged-read';
 import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { injectTexts } from '../../../shared/language/current-language';
-import { CuratorNav } from '../../../shared/layout/curator-nav';
-import { Page } from '../../../shared/layout/page';
+import { CuratorPage } from '../../../shared/layout/curator-page';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
 import { AccountSheet } from '../accounts/account-sheet';
-import { deskTexts } from '../desk-texts';
 import { ReportCard } from './report-card';
 import { reportTexts } from './report-texts';
 
 @Component({
   selector: 'kv-reports-page',
   templateUrl: './reports-page.html',
-  imports: [Page, CuratorNav, ReadState, EmptyState, LoadMore, ReportCard, AccountSheet],
+  imports: [CuratorPage, ReadState, EmptyState, LoadMore, ReportCard, AccountSheet],
 })
 export class ReportsPage {
   private readonly api = inject(Api);
 
-  protected readonly t = injectTexts({ ...deskTexts, ...reportTexts });
+  protected readonly t = injectTexts(reportTexts);
   protected readonly icon = flagOutline;
   protected readonly counts = inject(DeskCounts).value;
   protected readonly statuses = Report.shape.status.options;

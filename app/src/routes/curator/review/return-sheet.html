@@ -19,7 +19,14 @@
       <div class="note">
         <label class="grow">
           <span class="small muted">{{ label }}</span>
-          <input #text class="control" maxlength="500" [value]="entry[1]" (input)="note(entry[0], text.value)" />
+          <textarea
+            #text
+            rows="1"
+            class="control"
+            maxlength="500"
+            [value]="entry[1]"
+            (input)="note(entry[0], text.value)"
+          ></textarea>
         </label>
         <button type="button" class="icon-btn" [attr.aria-label]="t().remove(label)" (click)="removeNote(entry[0])">
           <ion-icon aria-hidden="true" [icon]="closeIcon" />

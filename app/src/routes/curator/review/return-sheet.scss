@@ -8,3 +8,9 @@ label {
   display: grid;
   gap: 0.25rem;
 }
+
+label textarea {
+  min-height: 3rem;
+  resize: none;
+  field-sizing: content;
+}

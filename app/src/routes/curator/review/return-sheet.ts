@@ -1,4 +1,16 @@
-import { Component, computed, inject, input, model, output, signal, viewChild, type ElementRef } from '@angular/core';
+import {
+  afterNextRender,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  model,
+  output,
+  signal,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { close } from 'ionicons/icons';
 import type { Review } from '#shared/desk/review';
@@ -9,6 +21,7 @@ import { FACT_NAMES, type FactName } from '#shared/listings/listing-facts';
 import { listingsApi, Return } from '#shared/listings/listings-api';
 import { Api } from '../../../services/api/api';
 import { injectWrite } from '../../../services/api/write';
+import { Drafts } from '../../../services/offline/drafts';
 import { createForm } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -21,6 +34,11 @@ import { returnTexts } from './return-texts';
 /** The owner's form shows the point with the address, so it is remarked on there. */
 const PART_OF_ADDRESS: FactName[] = ['lat', 'lon', 'pointSource'];
 
+interface Draft {
+  remark: string;
+  notes: [FactName, string][];
+}
+
 @Component({
   selector: 'kv-return-sheet',
   templateUrl: './return-sheet.html',
@@ -30,6 +48,7 @@ const PART_OF_ADDRESS: FactName[] = ['lat', 'lon', 'pointSource'];
 })
 export class ReturnSheet {
   private readonly api = inject(Api);
+  private readonly drafts = inject(Drafts);
   private readonly language = injectLanguage();
   private readonly isWide = injectIsWide();
   private readonly fields = viewChild.required<ElementRef<HTMLElement>>('fields');
@@ -56,6 +75,29 @@ export class ReturnSheet {
       (name) => !PART_OF_ADDRESS.includes(name) && !this.notes().has(name) && suitsListing(name, this.review().listing),
     ),
   );
+
+  private readonly draftKey = computed(() => `remark ${this.review().listing.id}`);
+  private readonly isRestored = signal(false);
+
+  constructor() {
+    // A curator may close the sheet to look at a duplicate, and come back.
+    afterNextRender(() => void this.restoreDraft());
+    effect(() => {
+      const draft: Draft = { remark: this.form.value().remark, notes: [...this.notes()] };
+      if (!this.isRestored() || !this.open()) return;
+      if (draft.remark || draft.notes.length > 0) this.drafts.save(this.draftKey(), draft);
+      else this.drafts.remove(this.draftKey());
+    });
+  }
+
+  private async restoreDraft(): Promise<void> {
+    const draft = await this.drafts.load<Draft>(this.draftKey());
+    if (draft) {
+      this.form.patch({ remark: draft.remark });
+      this.notes.set(new Map(draft.notes));
+    }
+    this.isRestored.set(true);
+  }
 
   /** On a phone the keyboard would cover the templates. */
   protected focusRemark(): void {
@@ -98,7 +140,10 @@ export class ReturnSheet {
     const request = { params: { id }, body: { ...valid, revision, fieldRemarks } };
     const options = { form: this.form, done: this.t().done };
     const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
-    if (returned) this.open.set(false);
+    if (returned) {
+      this.open.set(false);
+      this.drafts.remove(this.draftKey());
+    }
     this.finished.emit(returned);
   }
 }

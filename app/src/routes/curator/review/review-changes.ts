@@ -1,5 +1,5 @@
 import { Component, computed, input } from '@angular/core';
-import { diffWordsWithSpace, type Change } from 'diff';
+import { diffWords, type Change } from 'diff';
 import type { LastSeen } from '#shared/desk/review';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
@@ -16,6 +16,9 @@ interface Line {
   words?: Change[];
   pictures?: { added: string[]; removed: string[] };
 }
+
+/** Left to itself, the library takes each Cyrillic letter for a word. */
+const BY_WORD = { intlSegmenter: new Intl.Segmenter('ru', { granularity: 'word' }) };
 
 const HEADINGS = {
   returned: 'changedSinceReturn',
@@ -50,7 +53,7 @@ export class ReviewChanges {
 
   private changeOf(name: FactName): Partial<Line> {
     const [before, after] = [this.lastSeen().facts, this.listing()];
-    if (name === 'title' || name === 'description') return { words: diffWordsWithSpace(before[name], after[name]) };
+    if (name === 'title' || name === 'description') return { words: diffWords(before[name], after[name], BY_WORD) };
     if (name !== 'photos' && name !== 'floorPlan') {
       return {
         values: { from: formatFact(name, before, this.language()), to: formatFact(name, after, this.language()) },

@@ -1,3 +1,7 @@
+:host {
+  gap: 0;
+}
+
 label,
 button {
   display: flex;
@@ -33,5 +37,5 @@ button {
 }
 
 .evidence {
-  margin-top: 1rem;
+  margin-block: 1rem 0.25rem;
 }

@@ -19,7 +19,14 @@
     <p class="muted user-text">{{ listing.address }}</p>
     @if (listing.allInPrice !== null && listing.allInPrice !== listing.price) {
       <p>
-        <span class="chip waiting">{{ t().allIn }}: {{ listing.allInPrice | price: listing.dealKind }}</span>
+        <span class="chip">{{ t().allIn }}: {{ listing.allInPrice | price: listing.dealKind }}</span>
+      </p>
+    }
+    @if (flagKinds().length > 0) {
+      <p class="cluster">
+        @for (kind of flagKinds(); track kind) {
+          <span class="chip waiting">{{ t()[kind] }}</span>
+        }
       </p>
     }
     @if (listing.photos.length > 1) {
@@ -56,12 +63,12 @@
 
   <div class="stack">
     <ng-content />
-    @if (listing.lat !== null && listing.lon !== null) {
+    @if (point(); as point) {
       <section class="card">
         <h3>{{ t().place }}</h3>
-        <!--MAP-->
+        <kv-pin-map [point]="point" [label]="listing.address" [approximate]="listing.pointSource === 'town'" />
         <p class="muted small">
-          {{ listing.lat.toFixed(5) }}, {{ listing.lon.toFixed(5) }}
+          {{ point.lat.toFixed(5) }}, {{ point.lon.toFixed(5) }}
           @if (listing.pointSource; as source) {
             · {{ pointSourceNames[source] | text }}
           }

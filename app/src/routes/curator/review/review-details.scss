@@ -15,7 +15,6 @@ kv-gallery {
 
 kv-pin-map {
   height: 12rem;
-  margin-bottom: 0.5rem;
 }
 
 .lead {
@@ -32,7 +31,7 @@ kv-pin-map {
 
 .inset {
   margin: 0;
-  padding: 1rem 1rem 0;
+  padding: 1rem 1rem 0.5rem;
 }
 
 .head,
@@ -48,7 +47,12 @@ kv-pin-map {
 
 @container (min-width: 40rem) {
   .head {
-    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+    grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
+  }
+
+  .head kv-gallery {
+    align-self: stretch;
+    width: 100%;
   }
 
   .halves {

@@ -5,6 +5,7 @@ import { listingSummary } from '#shared/listings/listing-texts';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, PricePerM2Pipe, PricePipe, TextPipe } from '../../../shared/language/pipes';
+import { PinMap } from '../../../shared/map/pin-map';
 import { Gallery } from '../../../shared/photos/gallery';
 import { AccountRow } from '../accounts/account-row';
 import { AccountSheet } from '../accounts/account-sheet';
@@ -21,6 +22,7 @@ import { reviewTexts } from './review-texts';
   styleUrl: './review-details.scss',
   imports: [
     Gallery,
+    PinMap,
     ReviewPhotos,
     ReviewChanges,
     ReviewFlags,
@@ -44,6 +46,11 @@ export class ReviewDetails {
   protected readonly pointSourceNames = pointSourceNames;
   protected readonly openAccountId = signal<string | undefined>(undefined);
   protected readonly summary = computed(() => listingSummary(this.review().listing, this.language()));
+  protected readonly point = computed(() => {
+    const { lat, lon } = this.review().listing;
+    return lat === null || lon === null ? undefined : { lat, lon };
+  });
+  protected readonly flagKinds = computed(() => [...new Set(this.review().flags.map(({ kind }) => kind))]);
   protected readonly colleague = computed(() => {
     const { takenBy } = this.review();
     return takenBy?.id === this.session.userId() ? null : takenBy;

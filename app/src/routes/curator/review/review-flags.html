@@ -2,7 +2,7 @@
 <ul class="stack">
   @for (flag of flags(); track $index) {
     <li>
-      <span class="chip waiting">{{ t()[flag.kind] }}</span>
+      <b class="text-waiting">{{ t()[flag.kind] }}</b>
       @switch (flag.kind) {
         @case ('duplicate') {
           <p>

@@ -17,8 +17,13 @@ import { reviewTexts } from './review-texts';
       padding: 0;
       list-style: none;
     }
+    a {
+      display: inline-block;
+      margin-block: -0.75rem;
+      padding-block: 0.75rem;
+    }
     p {
-      margin: 0.25rem 0 0;
+      margin: 0;
       overflow-wrap: anywhere;
     }
   `,

@@ -1,4 +1,4 @@
-<div class="sheet">
+<div #reading class="reading" tabindex="-1">
   @if (review(); as review) {
     <kv-review-details [review]="review" (ownerChanged)="read.reload()">
       <kv-review-checks [review]="review" [disabled]="!isWaiting()" [(ticks)]="ticks" />

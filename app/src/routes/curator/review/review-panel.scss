@@ -6,11 +6,12 @@
   min-height: 0;
 }
 
-.sheet {
+.reading {
   position: relative;
   flex: 1;
   padding: 0.75rem max(0.75rem, 50% - 36rem);
   overflow-y: auto;
+  outline: none;
 }
 
 .decision {

@@ -1,4 +1,5 @@
 import {
+  afterNextRender,
   Component,
   computed,
   DestroyRef,
@@ -9,6 +10,8 @@ import {
   output,
   signal,
   untracked,
+  viewChild,
+  type ElementRef,
 } from '@angular/core';
 import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { arrowUndoOutline } from 'ionicons/icons';
@@ -89,7 +92,11 @@ export class ReviewPanel {
   protected readonly canDecide = computed(() => this.isWaiting() && !this.isOvertaken() && !this.writing.disabled());
   protected readonly canApprove = computed(() => this.canDecide() && this.hasSettled() === true);
 
+  private readonly reading = viewChild.required<ElementRef<HTMLElement>>('reading');
+
   constructor() {
+    // Space and the arrows then scroll the submission, and a screen reader starts at its top.
+    afterNextRender(() => this.reading().nativeElement.focus({ preventScroll: true }));
     useShortcuts({ a: () => this.approve(), r: () => this.isReturning.set(this.canDecide()) });
     inject(LiveUpdates)
       .on('listing')

@@ -1,9 +1,5 @@
-import type { Language, Texts } from '#shared/language/language';
+import type { Language } from '#shared/language/language';
 import { DAY, HOUR, MINUTE } from '#shared/time/durations';
-
-export const deskTexts = {
-  heading: { en: 'Curator queue', ru: 'Куратор' },
-} as const satisfies Texts;
 
 const UNITS = {
   minute: { en: 'min', ru: 'мин' },
