@@ -15,7 +15,7 @@ export function findPostgres(): string | undefined {
 }
 
 /** PostgreSQL refuses to run as root. */
-async function runTool(name: string, ...args: string[]): Promise<void> {
+export async function runTool(name: string, ...args: string[]): Promise<void> {
   const tool = join(findPostgres() ?? '', name);
   const options = { cwd: tmpdir() };
   await (isRoot ? exec('runuser', ['-u', 'postgres', '--', tool, ...args], options) : exec(tool, args, options));

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { API_PREFIX, type Endpoint, type JsonReply, type Received } from '#shared/http/endpoint';
-import { Refusal } from '#shared/http/refusal';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
 import { admit, tokenOf } from './caller.ts';
+import { receiveUpload } from './upload.ts';
 
 type LargeUpload = Endpoint & Required<Pick<Endpoint, 'upload' | 'params'>>;
 
@@ -17,18 +17,7 @@ type Handler<E extends LargeUpload> = (
 ) => Promise<JsonReply<E>>;
 
 async function receiveInto(path: string, request: FastifyRequest, maxBytes: number): Promise<string> {
-  const megabytes = Math.round(maxBytes / 1024 / 1024);
-  const text = { en: `The file is larger than ${megabytes} MB`, ru: `Файл больше ${megabytes} МБ` };
-  if (Number(request.headers['content-length']) > maxBytes + 64 * 1024) throw new Refusal('file_too_large', { text });
-  const refuse = (cause?: unknown): never => {
-    throw new Refusal('file_missing', { cause });
-  };
-  const part = await request
-    .file({ limits: { fileSize: maxBytes, files: 1, fields: 10 }, throwFileSizeLimit: false })
-    .catch(refuse);
-  if (part?.fieldname !== 'file') return refuse();
-  await pipeline(part.file, createWriteStream(path)).catch(refuse);
-  if (part.file.truncated) throw new Refusal('file_too_large', { text });
+  await receiveUpload(request, maxBytes, ({ file }) => pipeline(file, createWriteStream(path)));
   return path;
 }
 

@@ -1,25 +1,38 @@
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '#shared/http/refusal';
 import type { Upload } from '../../../services/files/documents.ts';
+import { outageOf } from '../../../shared/outage.ts';
+import { MEGABYTE } from '../../../utils/disk.ts';
 
 function tooLarge(maxBytes: number): Refusal {
-  const megabytes = Math.round(maxBytes / 1024 / 1024);
+  const megabytes = Math.round(maxBytes / MEGABYTE);
   const text = { en: `The file is larger than ${megabytes} MB`, ru: `Файл больше ${megabytes} МБ` };
   return new Refusal('file_too_large', { text });
+}
+
+function refuse(cause?: unknown): never {
+  throw new Refusal(outageOf(cause) === 'storage_full' ? 'storage_full' : 'file_missing', { cause });
 }
 
 /** Room for the multipart framing around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
 
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+/** Has `read` consume the request's one file, and refuses a file that is missing, broken off or too large. */
+export async function receiveUpload<Result>(
+  request: FastifyRequest,
+  maxBytes: number,
+  read: (part: MultipartFile) => Promise<Result>,
+): Promise<Result> {
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge(maxBytes);
-  const refuse = (cause?: unknown): never => {
-    throw new Refusal('file_missing', { cause });
-  };
   const limits = { fileSize: maxBytes + 1, files: 1, fields: 10 };
   const part = await request.file({ limits, throwFileSizeLimit: false }).catch(refuse);
   if (part?.fieldname !== 'file') return refuse();
-  const bytes = await part.toBuffer().catch(refuse);
-  if (bytes.length > maxBytes) throw tooLarge(maxBytes);
-  return { name: part.filename, bytes };
+  const result = await read(part).catch(refuse);
+  if (part.file.bytesRead > maxBytes) throw tooLarge(maxBytes);
+  return result;
+}
+
+export function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  return receiveUpload(request, maxBytes, async (part) => ({ name: part.filename, bytes: await part.toBuffer() }));
 }
