@@ -1,17 +1,20 @@
 import { provideHttpClient, withInterceptors, withXhr } from '@angular/common/http';
 import {
   inject,
+  isDevMode,
   provideAppInitializer,
   provideBrowserGlobalErrorListeners,
   type ApplicationConfig,
 } from '@angular/core';
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding, withPreloading } from '@angular/router';
+import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { appRoutes } from './routes/app.routes';
 import { interceptors } from './services/api/interceptors';
 import { Connectivity } from './services/connectivity';
 import { DeviceSettings } from './services/device/device-settings';
+import { isNative } from './services/device/is-native';
 import { Favourites } from './services/favourites';
 import { IdlePreloading } from './services/idle-preloading';
 import { PhotoCache } from './services/photos/photo-cache';
@@ -33,6 +36,10 @@ export const appConfig: ApplicationConfig = {
     // Only XMLHttpRequest reports the progress of an upload.
     provideHttpClient(withXhr(), withInterceptors(interceptors)),
     provideAppInitializer(() => Promise.all([inject(DeviceSettings).restore(), inject(Session).restore()])),
+    provideServiceWorker('ngsw-worker.js', {
+      enabled: !isDevMode() && !isNative,
+      registrationStrategy: 'registerWithDelay:3000',
+    }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: OnlineStatus, useExisting: Connectivity },
     { provide: FavouriteMarks, useExisting: Favourites },

@@ -26,7 +26,6 @@ async function listeningMarket(environment?: Record<string, string>): Promise<Ma
 
 export const test = base.extend<TestFixtures, { market: Market }>({
   market: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const market = await listeningMarket();
       await use(market);
@@ -35,7 +34,6 @@ export const test = base.extend<TestFixtures, { market: Market }>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  // eslint-disable-next-line no-empty-pattern -- as above
   newMarket: async ({}, use) => {
     const markets: Market[] = [];
     await use(async (environment) => {

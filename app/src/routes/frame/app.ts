@@ -1,6 +1,7 @@
-import { Component } from '@angular/core';
+import { Component, inject, Injector, runInInjectionContext } from '@angular/core';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { BackNavigation } from '../../shared/layout/back-navigation';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { TopBar } from './top-bar';
 
@@ -24,4 +25,13 @@ import { TopBar } from './top-bar';
 })
 export class App {
   protected readonly isWide = injectIsWide();
+
+  constructor() {
+    // It has to see the first navigation.
+    inject(BackNavigation);
+    const injector = inject(Injector);
+    void import('../../services/background').then(({ startBackground }) =>
+      runInInjectionContext(injector, startBackground),
+    );
+  }
 }

@@ -3,8 +3,9 @@ import { defer, EMPTY, expand, finalize, last, map, Subscription, type Observabl
 import type { Page } from '#shared/http/page';
 import { injectRead, type Read, type ReadOptions } from './read';
 
-/** A reread refreshes this many of the pages on screen. */
+/** A reread refreshes at most this many pages. A longer list is left alone unless asked, to keep its scroll position. */
 const MOST_PAGES_REREAD = 10;
+const MOST_PAGES_STORED = 3;
 
 export interface PagedRead<P extends Page<unknown>> extends Read<P> {
   readonly items: Signal<P['items']>;
@@ -35,6 +36,13 @@ export function injectPagedRead<P extends Page<unknown>>(
     return next?.pipe(map((page) => joined(shown, page))) ?? EMPTY;
   }
 
+  const { cache, rereads } = options;
+  const whileShort: ReadOptions = {
+    ...options,
+    cache: () => (cache && pagesShown <= MOST_PAGES_STORED ? cache() : null),
+    rereads: () => rereads !== false && pagesShown <= MOST_PAGES_REREAD && (rereads?.() ?? true),
+  };
+
   const read = injectRead(() => {
     const first = request(undefined);
     pagesShown = 1;
@@ -50,7 +58,7 @@ export function injectPagedRead<P extends Page<unknown>>(
         );
       })
     );
-  }, options);
+  }, whileShort);
 
   function loadMore(): void {
     const shown = read.value();

@@ -1,6 +1,6 @@
 import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { finalize, Subscription, type Observable } from 'rxjs';
+import { filter, finalize, Subscription, type Observable } from 'rxjs';
 import { OfflineStore, type StoreEntry } from '../offline/offline-store';
 import { Session } from '../session/session';
 import { asFailure, type ApiFailure } from './api-failure';
@@ -12,7 +12,7 @@ export interface ReadOptions {
   /** Leaves the old value on screen while a changed request is under way. */
   keepPrevious?: boolean;
   /** False stops the rereads on returning to the screen, resuming the app and reconnecting. */
-  rereads?: boolean;
+  rereads?: false | (() => boolean);
 }
 
 export interface Read<T> {
@@ -104,7 +104,8 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
     });
   });
 
-  if (options.rereads !== false) screen.revisited.pipe(takeUntilDestroyed()).subscribe(() => void reload());
+  const { rereads = (): boolean => true } = options;
+  if (rereads) screen.revisited.pipe(filter(rereads), takeUntilDestroyed()).subscribe(() => void reload());
   inject(DestroyRef).onDestroy(() => running.unsubscribe());
 
   return { value, loading, failure, savedAt, reload, set };

@@ -9,21 +9,24 @@ const texts = {
   deals: { en: 'Deals', ru: 'Сделки' },
   agenda: { en: 'Agenda', ru: 'Встречи' },
   reports: { en: 'Reports', ru: 'Жалобы' },
+  accounts: { en: 'Accounts', ru: 'Аккаунты' },
   overview: { en: 'Overview', ru: 'Сводка' },
 };
 
-const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'overview'] as const;
+const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'accounts', 'overview'] as const;
 
 @Component({
   selector: 'kv-curator-nav',
   imports: [RouterLink, RouterLinkActive, NumberPipe],
   template: `
-    <nav class="pills" [attr.aria-label]="t().label">
+    <nav #row class="pills" [attr.aria-label]="t().label">
       @for (section of sections; track section) {
         <a
+          #pill
           class="pill"
           routerLinkActive
           ariaCurrentWhenActive="page"
+          (isActiveChange)="$event && centre(pill, row)"
           [routerLink]="section === 'submissions' ? '/curator' : '/curator/' + section"
           [routerLinkActiveOptions]="{
             paths: 'exact',
@@ -46,4 +49,9 @@ export class CuratorNav {
 
   protected readonly t = injectTexts(texts);
   protected readonly sections = SECTIONS;
+
+  /** Waits a frame, since a screen has no size while Ionic is still bringing it in. */
+  protected centre(pill: HTMLElement, row: HTMLElement): void {
+    requestAnimationFrame(() => (row.scrollLeft = pill.offsetLeft - (row.clientWidth - pill.offsetWidth) / 2));
+  }
 }

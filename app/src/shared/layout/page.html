@@ -1,7 +1,7 @@
 <div class="header">
   <div class="title-row column" [class.bare]="hideHeading() && !back()">
     @if (back(); as fallback) {
-      <button type="button" class="icon-btn back" [attr.aria-label]="t().back" (click)="goBack(fallback)">
+      <button type="button" class="icon-btn back" [attr.aria-label]="t().back" (click)="navigation.goBack(fallback)">
         <ion-icon aria-hidden="true" [icon]="backIcon" />
       </button>
     }

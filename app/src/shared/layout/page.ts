@@ -1,11 +1,10 @@
 import { booleanAttribute, Component, effect, ElementRef, inject, input, viewChild } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { NavController } from '@ionic/angular/nav-controller';
-import { Router } from '@angular/router';
 import { chevronBack } from 'ionicons/icons';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
+import { BackNavigation } from './back-navigation';
 import { OfflineBanner } from './offline-banner';
 import { PullToRefresh } from './pull-to-refresh';
 
@@ -31,12 +30,10 @@ export class Page {
   readonly hideHeading = input(false, { transform: booleanAttribute });
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly nav = inject(NavController);
-  private readonly router = inject(Router);
   private readonly content = viewChild.required(IonContent);
-  private readonly wasOpenedFromApp = !!this.router.lastSuccessfulNavigation()?.previousNavigation;
 
   protected readonly t = injectTexts(commonTexts);
+  protected readonly navigation = inject(BackNavigation);
   protected readonly backIcon = chevronBack;
 
   constructor() {
@@ -45,11 +42,6 @@ export class Page {
 
   scrollToBottom(): void {
     void this.content().scrollToBottom();
-  }
-
-  protected goBack(fallback: string): void {
-    if (this.wasOpenedFromApp) this.nav.back();
-    else void this.nav.navigateBack(fallback, { replaceUrl: true });
   }
 
   protected nameDocument(): void {

@@ -1,0 +1,80 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { personCircleOutline } from 'ionicons/icons';
+import { merge } from 'rxjs';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import { dealsApi } from '#shared/deals/deals-api';
+import { Api } from '../../services/api/api';
+import { injectRead } from '../../services/api/read';
+import { LiveUpdates } from '../../services/live-updates';
+import { Dialogs } from '../../services/overlays/dialogs';
+import { Session } from '../../services/session/session';
+import { SignOut } from '../../services/session/sign-out';
+import { stageNames } from '#shared/deals/deal-texts';
+import { TextPipe } from '../../shared/language/pipes';
+import { injectTexts } from '../../shared/language/current-language';
+import { Page } from '../../shared/layout/page';
+import { MyListingRow } from '../../shared/listings/my-listing-row';
+import { ReadState } from '../../shared/states/read-state';
+import { SignInInvite } from '../../shared/states/sign-in-invite';
+import { AccountLinks } from './account-links';
+import { accountTexts } from './account-texts';
+import { DevicePreferences } from './device-preferences';
+import { ProfileCard } from './profile-card';
+
+/** The latest few; each section links to its whole list. */
+const LATEST = { query: { limit: 4 } };
+
+@Component({
+  selector: 'kv-account-page',
+  imports: [
+    Page,
+    RouterLink,
+    ReadState,
+    SignInInvite,
+    MyListingRow,
+    TextPipe,
+    ProfileCard,
+    AccountLinks,
+    DevicePreferences,
+  ],
+  templateUrl: './account-page.html',
+  styleUrl: './account-page.scss',
+})
+export class AccountPage {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly exit = inject(SignOut);
+
+  protected readonly t = injectTexts(accountTexts);
+  protected readonly session = inject(Session);
+  protected readonly stageNames = stageNames;
+  protected readonly inviteIcon = personCircleOutline;
+
+  protected readonly submissions = injectRead(
+    () => (this.session.userId() ? this.api.call(cabinetApi.listings, LATEST) : null),
+    {
+      cache: () => ({ key: 'latest-submissions', scope: 'private' }),
+    },
+  );
+  protected readonly deals = injectRead(() => (this.session.userId() ? this.api.call(dealsApi.mine, LATEST) : null), {
+    cache: () => ({ key: 'latest-deals', scope: 'private' }),
+  });
+  protected readonly refresh = (): Promise<unknown> => Promise.all([this.submissions.reload(), this.deals.reload()]);
+
+  constructor() {
+    const live = inject(LiveUpdates);
+    merge(live.on('listing'), live.reconnected)
+      .pipe(takeUntilDestroyed())
+      .subscribe(() => void this.submissions.reload());
+    merge(live.on('deal'), live.reconnected)
+      .pipe(takeUntilDestroyed())
+      .subscribe(() => void this.deals.reload());
+  }
+
+  protected async signOut(): Promise<void> {
+    const { signOutQuestion: title, signOutWarning: message, signOut: confirm } = this.t();
+    if (await this.dialogs.confirm({ title, message, confirm, danger: true })) await this.exit.signOut();
+  }
+}

@@ -1,0 +1,62 @@
+import { commonTexts } from '../../shared/language/common-texts';
+
+export const accountTexts = {
+  title: { en: 'My account', ru: 'Кабинет' },
+  invite: { en: 'Your premises and deals live here', ru: 'Здесь будут ваши объявления и сделки' },
+  inviteText: {
+    en: 'Sign in to list premises and follow each deal to its signing.',
+    ru: 'Войдите, чтобы размещать помещения и вести сделки до подписания.',
+  },
+  finishProfile: {
+    en: 'Add your name and phone to save premises and make deals.',
+    ru: 'Укажите имя и телефон, чтобы сохранять помещения и вести сделки.',
+  },
+  continue: { en: 'Continue', ru: 'Продолжить' },
+  suspended: { en: 'Your account is suspended', ru: 'Ваш аккаунт заблокирован' },
+  submissions: { en: 'My submissions', ru: 'Мои объявления' },
+  noSubmissions: {
+    en: 'Selling or letting premises? A curator checks your listing and publishes it.',
+    ru: 'Продаёте или сдаёте помещение? Куратор проверит объявление и опубликует его.',
+  },
+  newSubmission: { en: 'New submission', ru: 'Разместить помещение' },
+  deals: { en: 'My deals', ru: 'Мои сделки' },
+  noDeals: {
+    en: 'Open a listing and tap Start deal. Each stage will show here.',
+    ru: 'Откройте объявление и нажмите «Начать сделку». Здесь будет виден каждый этап.',
+  },
+  allSubmissions: { en: 'All submissions', ru: 'Все объявления' },
+  allDeals: { en: 'All deals', ru: 'Все сделки' },
+  more: { en: 'More', ru: 'Ещё' },
+  savedSearches: { en: 'Saved searches', ru: 'Сохранённые поиски' },
+  scenarios: { en: 'Saved scenarios', ru: 'Расчёты доходности' },
+  import: { en: 'Import listings', ru: 'Загрузка объявлений из файла' },
+  notifications: { en: 'Notifications', ru: 'Уведомления' },
+  privacy: { en: 'Privacy and security', ru: 'Данные и безопасность' },
+  settings: { en: 'Settings', ru: 'Настройки' },
+  language: { en: 'Language', ru: 'Язык' },
+  theme: { en: 'Theme', ru: 'Тема' },
+  contact: { en: 'Write to us', ru: 'Написать нам' },
+  policy: { en: 'Privacy policy', ru: 'Политика обработки данных' },
+  terms: { en: 'Terms of use', ru: 'Условия использования' },
+  signOut: { en: 'Sign out', ru: 'Выйти' },
+  signOutQuestion: { en: 'Sign out?', ru: 'Выйти из аккаунта?' },
+  signOutWarning: {
+    en: 'Unsent drafts and saved copies will be removed from this device.',
+    ru: 'Неотправленные черновики и сохранённые копии будут удалены с этого устройства.',
+  },
+};
+
+export const profileTexts = {
+  save: commonTexts.save,
+  profile: { en: 'Profile', ru: 'Профиль' },
+  editProfile: { en: 'Edit profile', ru: 'Изменить профиль' },
+  saved: { en: 'Profile saved', ru: 'Профиль сохранён' },
+};
+
+export const themeNames = {
+  system: { en: 'Automatic', ru: 'Авто' },
+  light: { en: 'Light', ru: 'Светлая' },
+  dark: { en: 'Dark', ru: 'Тёмная' },
+};
+
+export const languageNames = { ru: 'Русский', en: 'English' };

@@ -1,0 +1,19 @@
+import { inject } from '@angular/core';
+import { offerUpdates } from './app-updates';
+import { isNative } from './device/is-native';
+import { followKeyboard } from './device/keyboard';
+import { handleBackButton, openLinks } from './device/native-navigation';
+import { matchSystemBars } from './device/system-bars';
+import { RouteRecovery } from './route-recovery';
+import { syncProfile } from './session/profile-sync';
+
+/** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
+export function startBackground(): void {
+  syncProfile();
+  if (!isNative) return offerUpdates();
+  handleBackButton();
+  openLinks();
+  followKeyboard();
+  matchSystemBars();
+  void inject(RouteRecovery).recover();
+}
