@@ -23,9 +23,10 @@ export async function until<Found>(
   look: () => Promise<Found | false | undefined> | Found | false | undefined,
   seconds = 90,
 ): Promise<Found> {
-  for (const end = Date.now() + seconds * 1000; Date.now() < end; await sleep(50)) {
+  for (const end = Date.now() + seconds * 1000; Date.now() < end;) {
     const found = await look();
     if (found) return found;
+    await sleep(50);
   }
   throw new Error(`No ${what} within ${seconds} s`);
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { Email } from '#shared/accounts/user';
 import { isLoopback } from '../utils/loopback.ts';
 
-const commaList = <Item extends z.ZodType<string, string>>(item: Item): z.ZodType<string[]> =>
+const commaList = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
   z
     .string()
     .transform((list) => list.split(',').flatMap((entry) => entry.trim() || []))

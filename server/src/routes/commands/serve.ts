@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { Command } from 'commander';
 import type { FastifyInstance } from 'fastify';
+import { prepareDemo } from '../../services/demo/prepare-demo.ts';
 import { openServices } from '../../services/services.ts';
 import { eraseDemo } from '../../shared/data-folder.ts';
 import { openLog } from '../../shared/log.ts';
@@ -31,7 +32,7 @@ async function serve(settings: Settings): Promise<void> {
   // Each part is stopped in the reverse order, also when a later one fails to start.
   await using running = new AsyncDisposableStack();
   const services = running.adopt(await openServices(settings, { log }), (each) => each.close());
-  const demoLines = settings.isDemo ? STREET_MAP_HINT : [];
+  const demoLines = settings.isDemo ? [...(await prepareDemo(services)), '', ...STREET_MAP_HINT] : [];
   await services.startJobs();
   if (!settings.DATABASE_URL) running.defer(await serveTasks(services, ALL_TASKS));
 

@@ -19,8 +19,9 @@ const MAX_JSON_BYTES = 256 * 1024;
 
 export async function buildHttpServer(services: Services, appFolder = APP_FOLDER): Promise<FastifyInstance> {
   const { settings } = services;
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance,
     logController: quietLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
