@@ -41,6 +41,8 @@ test('an owner states the real price and the facts, attaches evidence, and fixes
 
   await page.getByRole('link', { name: 'Edit' }).click();
   await expect(page.locator('kv-fact-field', { has: field(page, 'Power') })).toContainText('В акте 35 кВт');
+  await choose(page, 'Rent is given', 'per m² a month');
+  await expect(field(page, 'Rent')).toHaveValue(/^4\s000$/);
   await field(page, 'Power').fill('35');
   await screenshot(page, 'form-remark');
   await button(page, 'Submit').click();
@@ -89,7 +91,7 @@ test('a café owner sees the real price, what was checked and whether it suits, 
 
   const page = await open(`/listings/${id}`, { as: market.seeker });
   const row = (text: string) => page.locator('.row', { hasText: text }).first();
-  await expect(shown(page, /4\s000\s₽\/m² a month · 48\s000\s₽\/m² a year/)).toBeVisible();
+  await expect(shown(page, /4\s000\s₽\/m²\s+a month · 48\s000\s₽\/m² a year/)).toBeVisible();
   await expect(row('All-in, a month')).toContainText(/411\s750\s₽/);
   await expect(page.locator('.row', { hasText: /^Commission/ })).toContainText('not stated');
   await expect(row('Cash to move in')).toContainText(/from 1\s011\s750\s₽/);

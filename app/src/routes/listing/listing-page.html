@@ -94,6 +94,11 @@
               }
             }
           </footer>
+          @defer (on viewport; prefetch on idle) {
+            <kv-nearby-listings [listing]="listing" />
+          } @placeholder {
+            <div></div>
+          }
         }
       </div>
     </div>

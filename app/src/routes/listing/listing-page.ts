@@ -31,6 +31,7 @@ import { SuitabilityCard } from './cards/suitability-card';
 import { ListingHeadline } from './headline/listing-headline';
 import { ListingActions } from './listing-actions';
 import { listingTexts } from './listing-texts';
+import { NearbyListings } from './nearby-listings';
 import { ReportSheet } from './report-sheet';
 
 @Component({
@@ -49,6 +50,7 @@ import { ReportSheet } from './report-sheet';
     IonIcon,
     ListingActions,
     ListingHeadline,
+    NearbyListings,
     Page,
     PlaceCard,
     PriceHistoryCard,

@@ -1,4 +1,5 @@
 import type { Texts } from '#shared/language/language';
+import { archiveTexts } from '../../shared/listings/archive-texts';
 
 export const listingTexts = {
   premises: { en: 'Listing', ru: 'Объявление' },
@@ -9,6 +10,7 @@ export const listingTexts = {
   perMonth: { en: 'a month', ru: 'в месяц' },
   allIn: { en: 'All-in', ru: 'Всё включено' },
   description: { en: 'Description', ru: 'Описание' },
+  nearby: { en: 'Similar premises nearby', ru: 'Похожие помещения рядом' },
   floorPlan: { en: 'Floor plan', ru: 'План помещения' },
 
   areaM2: { en: 'area', ru: 'площадь' },
@@ -36,12 +38,7 @@ export const listingTexts = {
   sendReport: { en: 'Send report', ru: 'Отправить жалобу' },
   reported: { en: 'Thank you. A curator will look at it', ru: 'Спасибо. Куратор рассмотрит жалобу' },
 
-  archive: { en: 'Archive', ru: 'Снять с публикации' },
-  archiveTitle: { en: 'Archive this listing?', ru: 'Снять объявление с публикации?' },
-  archiveWarning: {
-    en: 'It leaves search, and its unsigned deals are cancelled.',
-    ru: 'Оно исчезнет из поиска, а неподписанные сделки по нему будут отменены.',
-  },
+  ...archiveTexts,
   archiveReason: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
 
   gone: { en: 'No longer available', ru: 'Объявление недоступно' },

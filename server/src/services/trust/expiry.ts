@@ -50,7 +50,7 @@ async function remind(work: Work, listings: Unconfirmed[]): Promise<void> {
     .insertInto('confirmationReminders')
     .values(reminders.map(({ id, count }) => ({ listingId: id, sent: count, lastSentAt: work.now })))
     .onConflict((conflict) =>
-      conflict.column('listingId').doUpdateSet(({ ref }) => ({ sent: ref('excluded.sent'), lastSentAt: work.now })),
+      conflict.column('listingId').doUpdateSet((row) => ({ sent: row.ref('excluded.sent'), lastSentAt: work.now })),
     )
     .execute();
   const kind = 'listing_confirmation_due';

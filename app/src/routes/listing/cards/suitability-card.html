@@ -2,13 +2,19 @@
 <div class="cluster" role="group" [attr.aria-label]="t().business">
   @for (each of businesses(); track each.business) {
     @let isChosen = each.business === chosen();
-    <button type="button" class="pill" [attr.aria-pressed]="isChosen" (click)="chosen.set(each.business)">
+    <button
+      type="button"
+      class="pill"
+      [attr.aria-label]="each.name + ': ' + t()[each.verdict]"
+      [attr.aria-pressed]="isChosen"
+      (click)="chosen.set(each.business)"
+    >
       <ion-icon
         aria-hidden="true"
         [class]="isChosen ? '' : looks[each.verdict].tone"
         [icon]="looks[each.verdict].icon"
       />
-      {{ each.name }}<span class="visually-hidden">: {{ t()[each.verdict] }}</span>
+      {{ each.name }}
     </button>
   }
 </div>

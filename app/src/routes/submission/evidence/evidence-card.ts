@@ -49,7 +49,10 @@ export class EvidenceCard {
   protected async attach(kind: EvidenceKind): Promise<void> {
     const file = await this.picker.pick('application/pdf,image/*');
     if (!file) return;
-    if (file.size > MAX_DOCUMENT_BYTES) return this.toasts.show(this.t().tooLarge);
+    if (file.size > MAX_DOCUMENT_BYTES) {
+      this.toasts.show(this.t().tooLarge);
+      return;
+    }
     const showProgress = (share: number): void => this.progress.set(share);
     await this.writing.run(() =>
       defer(this.requireId()).pipe(

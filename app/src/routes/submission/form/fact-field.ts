@@ -14,7 +14,7 @@ import { ListingEditor } from './listing-editor';
 @Component({
   selector: 'kv-fact-field',
   imports: [ChipsField, FieldRemark, NumberField, TextField],
-  host: { '[class.whole-row]': '(choices()?.length ?? 0) > 2' },
+  host: { '[class.whole-row]': '(choices()?.length ?? 0) > 2', '[class.has-note]': 'hasNote()' },
   template: `
     @if (choices(); as options) {
       <kv-chips-field [field]="field()" [label]="label()" [options]="options" [clearable]="optional()" />
@@ -63,6 +63,9 @@ export class FactField {
   protected readonly field = computed(() => this.editor.form.fields[this.name()] as Field<unknown>);
   protected readonly textField = computed(() => this.field() as Field<string | null>);
   protected readonly numberField = computed(() => this.field() as Field<number | null>);
+  protected readonly hasNote = computed(
+    () => !!(this.field().problem() ?? this.editor.base()?.fieldRemarks[this.name()]),
+  );
   protected readonly choices = computed(() => CHOICES[this.name()]);
   protected readonly textControl = computed(() => TEXT_CONTROLS[this.name()]);
   protected readonly isNullable = computed(() => EMPTY_FACTS[this.name()] === null);

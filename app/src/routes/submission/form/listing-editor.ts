@@ -146,8 +146,8 @@ export class ListingEditor {
     this.base.set(listing);
     this.form.patch(facts);
     if (!draft?.photos) this.photos.setIds(facts.photos);
-    else if (!this.isReady()) this.photos.restore(draft.photos);
+    else if (!this.isReady()) void this.photos.restore(draft.photos);
     if (!draft?.floorPlan) this.floorPlan.setIds(facts.floorPlan ? [facts.floorPlan] : []);
-    else if (!this.isReady()) this.floorPlan.restore(draft.floorPlan);
+    else if (!this.isReady()) void this.floorPlan.restore(draft.floorPlan);
   }
 }

@@ -13,7 +13,12 @@
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
   gap: 1rem 0.75rem;
+  // Controls line up under labels of one or two lines, until something is written beneath one of them.
   align-items: end;
+
+  &:has(.has-note) {
+    align-items: start;
+  }
 }
 
 @media (min-width: 992px) {

@@ -2,7 +2,7 @@ import { Component, computed, effect, inject, input, untracked, type OnInit } fr
 import { Router, RouterLink } from '@angular/router';
 import { lockClosedOutline, searchOutline } from 'ionicons/icons';
 import { defer } from 'rxjs';
-import { factsToShow } from '#shared/listings/fact-groups';
+import { FACT_GROUPS, factsToShow } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
 import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
@@ -73,11 +73,14 @@ export class SubmissionFormPage implements OnInit {
   protected readonly requireId = async (): Promise<string> => (await this.editor.requireListing()).id;
 
   private readonly isPublished = computed(() => this.editor.base()?.status === 'published');
-  protected readonly remarkCount = computed(() => Object.keys(this.editor.base()?.fieldRemarks ?? {}).length);
+  private readonly remarks = computed(() => this.editor.base()?.fieldRemarks ?? {});
+  protected readonly remarkCount = computed(() => Object.keys(this.remarks()).length);
   protected readonly sections = computed(() =>
-    SECTIONS.map((section) => ({ ...section, names: factsToShow(section.group, this.form.value()) })).filter(
-      ({ names }) => names.length > 0,
-    ),
+    SECTIONS.flatMap((section) => {
+      const suited = factsToShow(section.group, this.form.value());
+      const names = FACT_GROUPS[section.group].filter((name) => suited.includes(name) || name in this.remarks());
+      return names.length > 0 ? [{ ...section, names }] : [];
+    }),
   );
 
   /** While the sign-in has lapsed the server hides the listing, yet the form must stay. */
@@ -107,17 +110,19 @@ export class SubmissionFormPage implements OnInit {
   /** An edit of a published listing lives on the device until it is sent to review. */
   protected async saveDraft(): Promise<void> {
     await this.editor.saveOnDevice();
-    if (!this.online() || this.isPublished()) return this.toasts.show(this.t().savedOnDevice);
-    await this.send('draft', this.t().saved);
+    if (!this.online() || this.isPublished()) this.toasts.show(this.t().savedOnDevice);
+    else await this.send('draft', this.t().saved);
   }
 
   protected async submit(): Promise<void> {
-    const { unchanged, photosPending, reviseTitle: title, reviseWarning: message, revise: confirm, sent } = this.t();
-    if (this.isPublished() && !this.editor.hasChanges()) return this.toasts.show(unchanged);
-    if (this.editor.hasPendingPhotos()) return this.toasts.show(photosPending);
-    if (!this.editor.validate('review')) return;
-    if (this.isPublished() && !(await this.dialogs.confirm({ title, message, confirm }))) return;
-    await this.send('review', sent);
+    if (this.isPublished() && !this.editor.hasChanges()) this.toasts.show(this.t().unchanged);
+    else if (this.editor.hasPendingPhotos()) this.toasts.show(this.t().photosPending);
+    else if (this.editor.validate('review') && (await this.agreesToReview())) await this.send('review', this.t().sent);
+  }
+
+  private async agreesToReview(): Promise<boolean> {
+    const { reviseTitle: title, reviseWarning: message, revise: confirm } = this.t();
+    return !this.isPublished() || this.dialogs.confirm({ title, message, confirm });
   }
 
   /** Each attempt reads the form anew, since Retry may be tapped after more typing. */

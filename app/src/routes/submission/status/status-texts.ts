@@ -1,4 +1,5 @@
 import type { Texts } from '#shared/language/language';
+import { archiveTexts } from '../../../shared/listings/archive-texts';
 import { formTexts } from '../form/form-texts';
 
 export const statusTexts = {
@@ -34,6 +35,10 @@ export const statusTexts = {
     en: 'Without a confirmation the listing is archived 14 days after the second reminder.',
     ru: 'Без подтверждения объявление уйдёт в архив через 14 дней после второго напоминания.',
   },
+  unsent: {
+    en: 'This device has changes that you have not sent.',
+    ru: 'На этом устройстве есть неотправленные изменения.',
+  },
   confirmedOn: { en: 'Last confirmed', ru: 'Подтверждено' },
   views: { en: 'Views in 30 days', ru: 'Просмотры за 30 дней' },
   favourites: { en: 'Saved in 30 days', ru: 'В избранном за 30 дней' },
@@ -48,12 +53,7 @@ export const statusTexts = {
     en: 'It becomes a draft, and loses its place in the queue.',
     ru: 'Объявление станет черновиком и потеряет место в очереди.',
   },
-  archive: { en: 'Archive', ru: 'Снять с публикации' },
-  archiveTitle: { en: 'Archive this listing?', ru: 'Снять объявление с публикации?' },
-  archiveWarning: {
-    en: 'It leaves search, and its unsigned deals are cancelled.',
-    ru: 'Оно исчезнет из поиска, а неподписанные сделки по нему будут отменены.',
-  },
+  ...archiveTexts,
   delete: { en: 'Delete draft', ru: 'Удалить черновик' },
   deleteTitle: { en: 'Delete this draft?', ru: 'Удалить черновик?' },
   deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить его будет нельзя.' },

@@ -24,21 +24,21 @@
       </div>
     </a>
     <kv-next-step [listing]="listing" />
+    @if (unsent.value() && actions.includes('edit')) {
+      <p class="card waiting">{{ t().unsent }}</p>
+    }
 
     @if (listing.status === 'published') {
       <div class="card">
         <div class="row">
-          <span>{{ t().views }}</span
-          ><b>{{ listing.viewCount | number }}</b>
+          <span>{{ t().views }}</span><b>{{ listing.viewCount | number }}</b>
         </div>
         <div class="row">
-          <span>{{ t().favourites }}</span
-          ><b>{{ listing.favouriteCount | number }}</b>
+          <span>{{ t().favourites }}</span><b>{{ listing.favouriteCount | number }}</b>
         </div>
         @if (listing.confirmedAt; as confirmedAt) {
           <div class="row">
-            <span>{{ t().confirmedOn }}</span
-            ><b>{{ confirmedAt | date: 'dayYear' }}</b>
+            <span>{{ t().confirmedOn }}</span><b>{{ confirmedAt | date: 'dayYear' }}</b>
           </div>
         }
       </div>

@@ -1,13 +1,14 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { searchOutline } from 'ionicons/icons';
-import type { Observable } from 'rxjs';
+import { defer, type Observable } from 'rxjs';
 import type { Listing } from '#shared/listings/listing';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { listingsApi } from '#shared/listings/listings-api';
 import { screens } from '#shared/site/screens';
 import { trustApi } from '#shared/trust/trust-api';
 import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
 import { injectWrite } from '../../../services/api/write';
 import { injectListing } from '../../../services/listings/listing-read';
 import { Dialogs } from '../../../services/overlays/dialogs';
@@ -62,6 +63,7 @@ export class SubmissionStatusPage {
   protected readonly searchOutline = searchOutline;
   protected readonly screens = screens;
   protected readonly source = injectListing(this.id);
+  protected readonly unsent = injectRead(() => defer(() => this.drafts.load(this.id())));
   protected readonly writing = injectWrite();
   private readonly request = computed(() => ({ params: { id: this.id() } }));
 
