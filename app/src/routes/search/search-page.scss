@@ -53,7 +53,7 @@
 
 .toggle {
   position: absolute;
-  bottom: 1.5rem;
+  bottom: 1.25rem;
   left: 50%;
   z-index: 1;
   border-radius: 2rem;

@@ -8,7 +8,7 @@ export const searchTexts = {
   metro: { en: 'metro', ru: 'метро' },
   clear: { en: 'Clear the search', ru: 'Очистить поиск' },
   filters: { en: 'Filters', ru: 'Фильтры' },
-  dealKind: { en: 'Rent or buy', ru: 'Снять или купить' },
+  dealKind: { en: 'Rent or buy', ru: 'Сделка' },
   types: { en: 'Type', ru: 'Тип' },
   price: { en: 'Price', ru: 'Цена' },
   area: { en: 'Area', ru: 'Площадь' },

@@ -1,8 +1,8 @@
-import type { MapOptions } from 'maplibre-gl';
+import type { MapOptions, PaddingOptions } from 'maplibre-gl';
 import type { Box, Point } from '#shared/search/geometry';
 
 /** A box to fit, with a margin in pixels, or a centre. */
-export type Camera = { box: Box; padding: number; maxZoom?: number } | { centre: Point; zoom: number };
+export type Camera = { box: Box; padding: number | PaddingOptions; maxZoom?: number } | { centre: Point; zoom: number };
 
 export const WHOLE_COUNTRY: Camera = { box: [28, 43, 135, 62], padding: 20 };
 

@@ -13,6 +13,10 @@ it.each([
   expect(findTown(typed)?.name).toBe(name);
 });
 
+it('finds no town without a name', () => {
+  expect(['', ' - '].map((name) => findTown(name))).toEqual([undefined, undefined]);
+});
+
 it('takes the largest namesake unless the region says otherwise', () => {
   expect(findTown('Киров')?.region).toBe('Кировская область');
   expect(findTown('Киров', 'Калужская обл.')?.region).toBe('Калужская область');

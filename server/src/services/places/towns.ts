@@ -25,7 +25,7 @@ let entries: Entry[] | undefined;
 function allEntries(): Entry[] {
   return (entries ??= (JSON.parse(readFileSync(generatedFile('towns.json'), 'utf8')) as Town[]).map((town) => ({
     town,
-    names: [plainName(town.name), plainName(town.latinName)],
+    names: [town.name, town.latinName].map(plainName).filter(Boolean),
     radiusSquared: townRadiusKm(town) ** 2,
   })));
 }

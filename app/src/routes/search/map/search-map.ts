@@ -18,7 +18,8 @@ import { MapCards } from './map-cards';
 import { searchMapTexts } from './search-map-texts';
 
 const WORLD: Box = [-180, -90, 180, 90];
-const PADDING = 56;
+/** Keeps marks clear of the zoom buttons and the List button. */
+const PADDING = { top: 40, right: 104, bottom: 100, left: 56 };
 /** From here on a cluster is listed, since the closest zoom may not part it. */
 const LAST_CLUSTER_ZOOM = 16.5;
 

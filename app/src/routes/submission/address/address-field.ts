@@ -3,13 +3,13 @@ import { locationOutline } from 'ionicons/icons';
 import { catchError, firstValueFrom, of, switchMap, timer } from 'rxjs';
 import type { AddressSuggestion, Place } from '#shared/places/place';
 import { placesApi } from '#shared/places/places-api';
-import { Api } from '../../services/api/api';
-import { injectRead } from '../../services/api/read';
-import { FieldProblem } from '../forms/field-problem';
-import { LabelledField } from '../forms/labelled-field';
-import { injectTexts } from '../language/current-language';
-import { SuggestionList } from '../suggestions/suggestion-list';
-import { SuggestionsInput } from '../suggestions/suggestions-input';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { FieldProblem } from '../../../shared/forms/field-problem';
+import { LabelledField } from '../../../shared/forms/labelled-field';
+import { injectTexts } from '../../../shared/language/current-language';
+import { SuggestionList } from '../../../shared/suggestions/suggestion-list';
+import { SuggestionsInput } from '../../../shared/suggestions/suggestions-input';
 import { addressTexts } from './address-texts';
 
 /** Providers charge for each request. */

@@ -1,0 +1,152 @@
+import {
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  linkedSignal,
+  output,
+  signal,
+  untracked,
+  type Signal,
+} from '@angular/core';
+import { catchError, firstValueFrom, of, switchMap, timer } from 'rxjs';
+import type { ListingFacts } from '#shared/listings/listing-facts';
+import type { Place } from '#shared/places/place';
+import { placesApi } from '#shared/places/places-api';
+import type { Point } from '#shared/search/geometry';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
+import { readCoordinates } from '../../../utils/read-coordinates';
+import { FieldProblem } from '../../../shared/forms/field-problem';
+import type { Field, Problem } from '../../../shared/forms/form';
+import { TextField } from '../../../shared/forms/text-field';
+import { injectTexts } from '../../../shared/language/current-language';
+import { samePoint } from '../../../shared/map/camera';
+import { PinMap } from '../../../shared/map/pin-map';
+import { AddressField } from './address-field';
+import { addressTexts } from './address-texts';
+
+type Location = Pick<ListingFacts, keyof Place>;
+
+const TYPING_PAUSE_MS = 300;
+const NO_POINT = { lat: null, lon: null, pointSource: null };
+
+function textField(
+  value: Signal<string>,
+  problem: () => Problem | undefined,
+  set: (text: string) => void,
+): Field<string> {
+  return { value, problem: computed(problem), set, setUnreadable: () => undefined };
+}
+
+/** Sets a listing's address, city and point: from a suggestion, a town's name, the pin or pasted coordinates. */
+@Component({
+  selector: 'kv-address-picker',
+  templateUrl: './address-picker.html',
+  styles: 'kv-pin-map { height: 15rem; margin-bottom: 0.375rem; }',
+  host: { class: 'stack' },
+  imports: [AddressField, TextField, FieldProblem, PinMap],
+})
+export class AddressPicker {
+  readonly value = input.required<Location>();
+  readonly problems = input<Partial<Record<'address' | 'city' | 'point', Problem>>>({});
+  readonly disabled = input(false);
+  readonly changed = output<Partial<Location>>();
+
+  private readonly api = inject(Api);
+  /** The text that a found point stands for. */
+  private foundAddress: string | undefined;
+  /** A city that we named follows the pin; one that the owner typed stays. */
+  private namedCity = '';
+  protected readonly t = injectTexts(addressTexts);
+  protected readonly isTypingCoordinates = signal(false);
+
+  protected readonly point = computed(
+    () => {
+      const { lat, lon } = this.value();
+      return lat === null || lon === null ? null : { lat, lon };
+    },
+    { equal: samePoint },
+  );
+
+  protected readonly described = injectRead(() => {
+    const query = this.point();
+    return query && timer(TYPING_PAUSE_MS).pipe(switchMap(() => this.api.call(placesApi.describe, { query })));
+  });
+
+  private readonly coordinates = linkedSignal<Point | null, string>({
+    source: this.point,
+    computation: (point, previous) => {
+      if (previous && point && samePoint(point, readCoordinates(previous.value) ?? null)) return previous.value;
+      return point && untracked(this.value).pointSource === 'manual' ? `${point.lat}, ${point.lon}` : '';
+    },
+  });
+
+  protected readonly fields = {
+    address: textField(
+      computed(() => this.value().address),
+      () => this.problems().address,
+      (text) => this.typeAddress(text),
+    ),
+    city: textField(
+      computed(() => this.value().city),
+      () => this.problems().city,
+      (city) => this.changed.emit({ city }),
+    ),
+    coordinates: textField(
+      this.coordinates,
+      () =>
+        this.coordinates().trim() && !readCoordinates(this.coordinates()) && !this.isTypingCoordinates()
+          ? this.t().unreadable
+          : undefined,
+      (text) => this.typeCoordinates(text),
+    ),
+  };
+
+  constructor() {
+    effect(() => {
+      const described = this.described.value();
+      const { city, pointSource } = untracked(this.value);
+      if (!described?.isInServiceArea || pointSource !== 'manual' || (city && city !== this.namedCity)) return;
+      this.namedCity = described.city;
+      this.changed.emit({ city: described.city });
+    });
+  }
+
+  protected use(place: Place): void {
+    this.foundAddress = place.address;
+    const { city, pointSource } = this.value();
+    // The town's centre is no better than the pin that the owner has already placed in that town.
+    const keepsPin = pointSource === 'manual' && place.pointSource === 'town' && place.city === city;
+    this.changed.emit(keepsPin ? { address: place.address } : place);
+  }
+
+  protected placePin(point: Point): void {
+    this.changed.emit({ ...point, pointSource: 'manual' });
+  }
+
+  protected async centreOnCity(): Promise<void> {
+    const name = this.value().city.trim();
+    const needsPoint = (): boolean => !this.point() || this.value().pointSource === 'town';
+    if (!name || !needsPoint()) return;
+    const reply = await firstValueFrom(
+      this.api.call(placesApi.town, { query: { name } }).pipe(catchError(() => of(undefined))),
+    );
+    if (reply?.town && needsPoint() && this.value().city.trim() === name)
+      this.changed.emit({ ...reply.town, pointSource: 'town' });
+  }
+
+  /** An office number may be added to a found address, but another address must not keep its point. */
+  private typeAddress(address: string): void {
+    this.foundAddress ??= this.value().address;
+    const isAnother = this.value().pointSource === 'address' && !address.includes(this.foundAddress);
+    this.changed.emit({ address, ...(isAnother && NO_POINT) });
+  }
+
+  private typeCoordinates(text: string): void {
+    this.coordinates.set(text);
+    const point = readCoordinates(text);
+    if (point) this.placePin(point);
+  }
+}

@@ -1,0 +1,125 @@
+import { expect, expectAccessible, test } from '../support/test.ts';
+import { cardsOn, openFilters, setRange, sortBy } from './search-screen.ts';
+
+test('a café owner finds 60–90 m² to rent by a metro station, with power and extraction', async ({ market, open }) => {
+  const cafe = {
+    dealKind: 'rent',
+    price: 300_000,
+    metroStation: 'Бауманская',
+    areaM2: 75,
+    powerKw: 30,
+    extraction: true,
+  } as const;
+  await market.publish({ ...cafe, title: 'Под кафе' });
+  await market.publish({ ...cafe, title: 'Без вытяжки', extraction: null });
+  await market.publish({ ...cafe, title: 'Большое', areaM2: 91 });
+  await market.publish({ ...cafe, title: 'Продаётся', dealKind: 'sale' });
+  await market.publish({ ...cafe, title: 'Далеко', metroStation: 'Сокол' });
+  const page = await open('/search');
+
+  await page.getByRole('combobox', { name: 'Search' }).pressSequentially('бауман');
+  await expect(page.getByText('4 listings')).toBeVisible();
+  const station = page.getByRole('option', { name: /Бауманская/ });
+  await expect(station).toBeVisible();
+  await expectAccessible(page);
+  await station.click();
+
+  await page.getByRole('button', { name: 'Rent or buy' }).click();
+  await page.getByRole('button', { name: 'Rent', exact: true }).click();
+  await page.getByRole('button', { name: 'Show 3 listings' }).click();
+
+  const sheet = await openFilters(page);
+  await setRange(sheet, 'Area', '90', '60');
+  await sheet.getByRole('button', { name: 'Apply' }).click();
+  await expect(sheet.getByText('“From” must not be above “To”')).toBeVisible();
+  await setRange(sheet, 'Area', '60', '90');
+  await sheet.getByRole('textbox', { name: 'Power, from' }).fill('25');
+  await sheet.getByRole('button', { name: 'Extraction' }).click();
+  await sheet.getByRole('button', { name: 'Show 1 listing' }).click();
+  await expect(cardsOn(page)).toHaveText([/Под кафе/]);
+
+  const friend = await open(page.url());
+  await expect(cardsOn(friend)).toHaveText([/Под кафе/]);
+});
+
+test('an empty result names the filter to drop, and Reset clears every field', async ({ market, open }) => {
+  await market.publish({ city: 'Тверь', title: 'Офис в Твери' });
+  const page = await open('/search?city=Тверь&minCeilingM=9');
+  await expect(page.getByText('Nothing matches — reset filters.')).toBeVisible();
+  await page.getByRole('button', { name: /Ceiling from 9 m.*1\slisting/ }).click();
+  await expect(cardsOn(page)).toHaveText([/Офис в Твери/]);
+
+  const sheet = await openFilters(page);
+  await sheet.getByRole('textbox', { name: 'Minimum popularity' }).fill('7');
+  await sheet.getByRole('button', { name: 'Reset' }).click();
+  await expect(sheet.getByRole('textbox', { name: 'Minimum popularity' })).toBeEmpty();
+  await sheet.getByRole('button', { name: /^Show/ }).click();
+  await expect(page).toHaveURL(/\/search$/);
+});
+
+test('distance counts from the device, whose position stays out of the URL', async ({ market, open }) => {
+  for (const [title, lat] of [
+    ['Near', 54.2],
+    ['Farther', 54.25],
+    ['Too far', 54.6],
+  ] as const) {
+    await market.publish({ city: 'Тула', title, lat, lon: 37.62 });
+  }
+  const page = await open('/search?city=Тула', { position: { lat: 54.19, lon: 37.62 } });
+  const sheet = await openFilters(page);
+  await sheet.getByRole('textbox', { name: 'Maximum distance' }).fill('10');
+  await sheet.getByRole('button', { name: 'Show 2 listings' }).click();
+  await sortBy(page, 'Distance');
+  await expect(cardsOn(page)).toHaveText([/Near.*1\.1\skm/, /Farther.*6\.7\skm/]);
+  expect([...new URL(page.url()).searchParams.keys()]).toEqual(['city', 'maxDistanceKm', 'sort']);
+});
+
+test('a late reply never replaces a newer one', async ({ market, open }) => {
+  await market.publish({ title: 'Медленный ангар' });
+  await market.publish({ title: 'Быстрая мансарда' });
+  const page = await open('/search');
+  const isSlow = (url: URL) => url.pathname === '/api/listings' && url.searchParams.get('q') === 'ангар';
+  const held = new Promise<() => Promise<void>>((resolve) => {
+    void page.route(isSlow, (route) => resolve(async () => route.fulfill({ response: await route.fetch() })));
+  });
+
+  const box = page.getByRole('combobox', { name: 'Search' });
+  await box.fill('ангар');
+  const release = await held;
+  await box.fill('мансарда');
+  await expect(cardsOn(page)).toHaveText([/Быстрая мансарда/]);
+  await release();
+  await page.evaluate(() => fetch('/api/health'));
+  await expect(cardsOn(page)).toHaveText([/Быстрая мансарда/]);
+});
+
+test('scrolling loads further pages, draws few cards, and Back returns to the same place', async ({ market, open }) => {
+  for (let areaM2 = 1; areaM2 <= 45; areaM2++)
+    await market.publish({ city: 'Омск', title: `Кабинет ${areaM2}.`, areaM2 });
+  const page = await open('/search?city=Омск&sort=area');
+  const list = page.locator('cdk-virtual-scroll-viewport');
+  const last = cardsOn(page).filter({ hasText: 'Кабинет 45.' });
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
+  expect(await cardsOn(page).count()).toBeLessThan(10);
+  const place = await last.boundingBox();
+
+  await last.click();
+  await expect(page).toHaveURL(/\/listings\//);
+  await expect(last).toBeHidden();
+  await page.goBack();
+  await expect(page).toHaveURL(/sort=area/);
+  await expect.poll(() => last.boundingBox()).toEqual(place);
+});
+
+test('the last results show before any reply comes', async ({ market, open }) => {
+  await market.publish({ city: 'Псков', title: 'Офис в Пскове' });
+  const page = await open('/search?city=Псков');
+  await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+  await expectAccessible(page);
+  await page.route('**/api/listings?*', () => undefined);
+  await page.reload();
+  await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+});

@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { openStandIn, type Answer } from '../../server/test/stand-in.ts';
+import { expect, expectAccessible, test } from '../support/test.ts';
+import { cardsOn } from './search-screen.ts';
+
+const NOTICE = 'The map could not be loaded, so here is the list.';
+
+/** How much of the map has this colour. A failed map still answers queries, so only pixels prove that it drew. */
+async function shareOf(page: Page, colour: string): Promise<number> {
+  const pixels = await sharp(await page.locator('kv-map').screenshot())
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  const wanted = Buffer.from(colour.slice(1), 'hex');
+  let matching = 0;
+  for (let at = 0; at < pixels.length; at += 3) if (wanted.equals(pixels.subarray(at, at + 3))) matching++;
+  return (3 * matching) / pixels.length;
+}
+
+/** A green square over Moscow. It is drawn only if the library's worker runs. */
+const GREEN = '#00aa55';
+const SQUARE = [
+  [
+    [36, 55],
+    [39, 55],
+    [39, 57],
+    [36, 57],
+    [36, 55],
+  ],
+];
+const STYLE = {
+  version: 8,
+  sources: { square: { type: 'geojson', data: { type: 'Polygon', coordinates: SQUARE } } },
+  layers: [{ id: 'square', type: 'fill', source: 'square', paint: { 'fill-color': GREEN } }],
+};
+
+test('the bundled map draws, with clusters, price pins, a mini card and the list for one point', async ({
+  market,
+  open,
+}) => {
+  const inKazan = {
+    city: 'Казань',
+    lat: 55.79,
+    lon: 49.12,
+    description: 'Помещение для проверки карты в центре города.',
+  };
+  await market.publish({ ...inKazan, title: 'Первый этаж' });
+  await market.publish({ ...inKazan, title: 'Второй этаж' });
+  await market.publish({ ...inKazan, title: 'Отдельный дом', lat: 55.82, lon: 49.15, price: 12_500_000 });
+  await market.publish({ ...inKazan, title: 'На Балтике', city: 'Калининград', lat: 54.71, lon: 20.51 });
+  const page = await open('/search?q=карты');
+  await page.getByRole('button', { name: 'Map' }).click();
+  await expect.poll(() => shareOf(page, '#f1efe8'), 'land').toBeGreaterThan(0.4);
+  expect(await shareOf(page, '#b9d6ee'), 'water').toBeGreaterThan(0.03);
+
+  await page.getByRole('button', { name: '3 listings' }).click();
+  await page.getByRole('button', { name: '2 listings' }).click();
+  const chosen = page.getByRole('region', { name: 'At this point' }).getByRole('article');
+  await expect(chosen).toHaveText([/этаж/, /этаж/]);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: '12,5 млн' }).click();
+  await expect(chosen).toHaveText([/Отдельный дом/]);
+  await chosen.click();
+  await expect(page).toHaveURL(/\/listings\//);
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'List', exact: true }).click();
+  await expect(cardsOn(page)).toHaveCount(3);
+  await page.getByRole('button', { name: 'Remove filter: Map area' }).click();
+  await expect(page.getByText('4 listings')).toBeVisible();
+});
+
+test('Mapbox GL draws with a token, beside the list, and each highlights the other', async ({ newMarket, open }) => {
+  const mapbox = await openStandIn(({ url }) => ({ body: url.pathname.startsWith('/styles/v1/') ? STYLE : {} }));
+  const market = await newMarket({ MAPBOX_TOKEN: 'pk.eyJ1IjoidGVzdCJ9.test', MAPBOX_API_URL: mapbox.url });
+  await market.publish({ price: 7_000_000 });
+  const page = await open('/search', { market, wide: true });
+  await expect.poll(() => shareOf(page, GREEN)).toBeGreaterThan(0.9);
+  await expect(page.locator('canvas.mapboxgl-canvas')).toBeVisible();
+  expect(mapbox.asked[0]?.url.searchParams.get('access_token')).toMatch(/^pk\./);
+
+  const pin = page.getByRole('button', { name: '7 млн' });
+  await cardsOn(page).hover();
+  await expect(pin).toHaveClass(/lit/);
+  await page.mouse.move(0, 0);
+  await expect(cardsOn(page)).not.toHaveClass(/highlighted/);
+  await pin.hover();
+  await expect(cardsOn(page)).toHaveClass(/highlighted/);
+  mapbox.close();
+});
+
+test('a refused Mapbox token gives the list with a notice', async ({ newMarket, open }) => {
+  const withTiles = {
+    ...STYLE,
+    sources: {
+      ...STYLE.sources,
+      streets: { type: 'vector', tiles: ['mapbox://tiles/mapbox.streets/{z}/{x}/{y}.pbf'] },
+    },
+    layers: [...STYLE.layers, { id: 'roads', type: 'line', source: 'streets', 'source-layer': 'road' }],
+  };
+  const refusal = { status: 401, body: { message: 'Not Authorized - Invalid Token' } };
+  const mapbox = await openStandIn(({ url }) =>
+    url.pathname.startsWith('/styles/v1/') ? { body: withTiles } : refusal,
+  );
+  const market = await newMarket({ MAPBOX_TOKEN: 'pk.eyJ1IjoidGVzdCJ9.revoked', MAPBOX_API_URL: mapbox.url });
+  await market.publish();
+  const page = await open('/search?view=map', { market });
+  await expect(page.getByText(NOTICE)).toBeVisible();
+  await expect(cardsOn(page)).toHaveCount(1);
+  mapbox.close();
+});
+
+test('a street style that fails or stalls gives the list with a notice, and Retry draws it', async ({
+  newMarket,
+  open,
+}) => {
+  let answer: Answer = { status: 503, body: {} };
+  const tiles = await openStandIn(() => answer);
+  const market = await newMarket({ MAP_STYLE_URL: `${tiles.url}/style.json` });
+  await market.publish();
+  const page = await open('/search?view=map', { market, prepare: (device) => device.clock.install() });
+  await expect(page.getByText(NOTICE)).toBeVisible();
+  await expect(cardsOn(page)).toHaveCount(1);
+
+  answer = 'silence';
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('button', { name: '10 млн' })).toBeVisible();
+  await page.clock.fastForward('00:16');
+  await expect(page.getByText(NOTICE)).toBeVisible();
+
+  answer = { body: STYLE };
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect.poll(() => shareOf(page, GREEN)).toBeGreaterThan(0.8);
+  tiles.close();
+});

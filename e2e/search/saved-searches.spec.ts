@@ -1,0 +1,33 @@
+import { expect, expectAccessible, test } from '../support/test.ts';
+import { cardsOn } from './search-screen.ts';
+
+test('a seeker saves a search, sees its new matches, renames it and deletes it', async ({ market, open }) => {
+  const page = await open('/search?city=Пермь&types=warehouse', { as: await market.newPerson() });
+  await page.getByRole('button', { name: 'Save this search' }).click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Пермь · Warehouse');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Search saved')).toBeVisible();
+
+  await market.publish({ city: 'Пермь', type: 'warehouse', title: 'Новый склад' });
+  await market.publish({ city: 'Пермь', type: 'office' });
+  await market.runJobs();
+  await page.goto('/saved-searches');
+  const saved = page.getByRole('link', { name: /Пермь · Warehouse/ });
+  await expect(saved).toContainText('1 new');
+  await expectAccessible(page);
+  await saved.click();
+  await expect(cardsOn(page)).toHaveText([/Новый склад/]);
+  await page.goBack();
+  await expect(saved).not.toContainText('new');
+
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('For the winter stock');
+  await page.getByRole('button', { name: 'Daily' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('article')).toHaveText([/For the winter stock.*Alerts daily/]);
+
+  page.on('dialog', (dialog) => void dialog.accept());
+  await page.getByRole('button', { name: /^Delete:/ }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No saved searches yet')).toBeVisible();
+});
