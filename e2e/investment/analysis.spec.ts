@@ -37,7 +37,7 @@ test('an investor works out the highest price worth paying, saves it and offers 
   await expect(page.getByText('Scenario saved')).toBeVisible();
 
   await page.getByRole('button', { name: 'Offer' }).click();
-  await expect(page.getByRole('dialog').getByLabel('Price')).toHaveValue(/35\s000\s000/);
+  await expect(page.locator('ion-modal').getByLabel('Price')).toHaveValue(/35\s000\s000/);
 });
 
 test('saved scenarios are compared, reopened, changed and deleted', async ({ market, open }) => {
@@ -61,9 +61,8 @@ test('saved scenarios are compared, reopened, changed and deleted', async ({ mar
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Scenario saved')).toBeVisible();
   await page.goto('/scenarios');
-  page.once('dialog', (dialog) => void dialog.accept());
   await page.getByRole('button', { name: 'Delete: Cautious' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('Compare: Hopeful');
 });
 

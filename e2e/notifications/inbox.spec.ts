@@ -6,7 +6,7 @@ test('a remark reaches the badge and the inbox at once, and a tap opens the subm
   await market.publish({}, owner);
   const submitted = await owner.submitListing({ title: 'Склад в Химках' });
   const page = await open('/inbox', { as: owner });
-  const tab = page.getByRole('tab', { name: 'Inbox' });
+  const tab = page.locator('ion-tab-button', { hasText: 'Inbox' });
   await expect(tab).toContainText('1');
 
   await market.curator.returnListing(submitted, 'Wrong area');

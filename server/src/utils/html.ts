@@ -21,3 +21,10 @@ function markupOf(piece: Piece): string {
 export function html(literals: TemplateStringsArray, ...pieces: Piece[]): Html {
   return new Html(String.raw({ raw: literals }, ...pieces.map(markupOf)));
 }
+
+/** Data in a page. With `<` escaped, nothing in it can end the element or open a comment. */
+export function jsonScript(id: string, type: string, data: object): Html {
+  const json = new Html(JSON.stringify(data).replaceAll('<', '\\u003c'));
+  // prettier-ignore
+  return html`<script id="${id}" type="${type}">${json}</script>`;
+}

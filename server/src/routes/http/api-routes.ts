@@ -13,6 +13,7 @@ import { placesRoutes } from './places.ts';
 import { privacyRoutes } from './privacy.ts';
 import { savedSearchesRoutes } from './saved-searches.ts';
 import { searchRoutes } from './search.ts';
+import { sharedLinksRoutes } from './shared-links.ts';
 import { siteRoutes } from './site.ts';
 import { trustRoutes } from './trust.ts';
 
@@ -32,6 +33,7 @@ export const API_ROUTES = [
   privacyRoutes,
   savedSearchesRoutes,
   searchRoutes,
+  sharedLinksRoutes,
   siteRoutes,
   trustRoutes,
 ];

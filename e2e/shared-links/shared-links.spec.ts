@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { expect, screenshot, test } from '../support/test.ts';
+
+const HOSTILE = `</script><img src=x onerror="alert(1)"> $& '"\n</body></head>`;
+
+test('a link shows its listing to messengers, and a hostile title stays text', async ({ market, open }) => {
+  const { id } = await market.publish({
+    title: HOSTILE,
+    description: `${HOSTILE} ${HOSTILE}`,
+    dealKind: 'rent',
+    price: 300_000,
+  });
+  const page = await open(`/listings/${id}`);
+  await expect(page.locator('kv-listing-headline h2')).toHaveText(HOSTILE);
+  await expect(page.locator('img[src="x"]')).toHaveCount(0);
+
+  const content = (name: string) => page.locator(`meta[property="og:${name}"]`).getAttribute('content');
+  expect(await content('title')).toBe(`${HOSTILE.replace('\n', ' ')} — 300 000 ₽ per month`);
+  const data = JSON.parse((await page.locator('script[type="application/ld+json"]').textContent())!);
+  expect(data).toMatchObject({ name: HOSTILE, offers: { price: 300_000, priceSpecification: { unitCode: 'MON' } } });
+  const picture = await fetch((await content('image'))!);
+  expect(await sharp(await picture.bytes()).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 630 });
+});
+
+for (const wide of [false, true]) {
+  test(`the photo, price and facts show before the app and stay in place, ${wide ? 'wide' : 'on a phone'}`, async ({
+    market,
+    open,
+  }) => {
+    const { id } = await market.publish({
+      dealKind: 'rent',
+      price: 300_000,
+      vat: 'added',
+      floor: 3,
+      floorsTotal: 9,
+      powerKw: 35,
+    });
+    const page = await open('/robots.txt', { wide });
+    const app = Promise.withResolvers<void>();
+    await page.route('**/main*.js', (route) => app.promise.then(() => route.continue()));
+    await page.goto(`/listings/${id}`, { waitUntil: 'commit' });
+    await page.locator('#kv-first-paint dd').first().waitFor();
+
+    const before = await boxes(page, '#kv-first-paint');
+    app.resolve();
+    await expect(page.locator('#kv-first-paint')).toHaveCount(0);
+    const after = await boxes(page, 'kv-listing-page');
+    expect(after).toEqual(before.map((box) => box.map((side) => expect.closeTo(side, -0.5))));
+    await screenshot(page, `shared-link-${wide}`);
+  });
+}
+
+async function boxes(page: Page, root: string) {
+  await page.evaluate(() => document.fonts.load('700 1rem Inter', '1 ₽ я'));
+  const found = await Promise.all(
+    ['img', '.price', 'dd'].map((part) => page.locator(`${root} ${part}`).first().boundingBox()),
+  );
+  return found.map((box) => [box!.x, box!.y, box!.height]);
+}
+
+test('a listing that is not published is a 404 that reveals nothing, and is not in the sitemap', async ({ market }) => {
+  const [published, hidden] = [await market.publish(), await market.owner.submitListing({ title: 'Секретный склад' })];
+  const read = async (path: string) => {
+    const reply = await fetch(market.url + path);
+    return [reply.status, await reply.text()] as const;
+  };
+
+  const unknown = await read(`/listings/${crypto.randomUUID()}`);
+  expect(unknown[0]).toBe(404);
+  expect(await read(`/listings/${hidden.id}`)).toEqual(unknown);
+  expect(await read('/listings/nonsense')).toEqual(unknown);
+  expect((await read(`/listings/${hidden.id}/preview.jpg`))[0]).toBe(404);
+
+  expect((await read('/robots.txt'))[1]).toContain(`Sitemap: ${market.url}/sitemap.xml`);
+  for (const path of ['/sitemap.xml', `/sitemap-${published.id.slice(0, 2)}.xml`]) {
+    expect((await read(path))[1]).toContain(`<loc>${market.url}/listings/${published.id}</loc>`);
+  }
+  expect((await read('/sitemap.xml'))[1]).not.toContain(hidden.id);
+});

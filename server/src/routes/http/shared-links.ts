@@ -1,0 +1,54 @@
+import { hash } from 'node:crypto';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { parseOrRefuse, Refusal } from '#shared/http/refusal';
+import { screens } from '#shared/site/screens';
+import { ById } from '#shared/validation/fields';
+import type { Services } from '../../services/services.ts';
+import { readAppPage, type AppPage } from '../../services/shared-links/app-page.ts';
+import { START_APP } from '../../services/shared-links/first-paint.ts';
+import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
+import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
+import { robots, sitemap, sitemapPart } from '../../services/shared-links/sitemap.ts';
+import { APP_FOLDER } from '../../shared/app-build.ts';
+import { languageOf } from './serving/caller.ts';
+
+const START_APP_HASH = `'sha256-${hash('sha256', START_APP, 'base64')}'`;
+
+function allowStartScript(reply: FastifyReply): void {
+  const policy = String(reply.getHeader('content-security-policy'));
+  reply.header('content-security-policy', policy.replace('script-src ', `script-src ${START_APP_HASH} `));
+}
+
+function sendCached(reply: FastifyReply, type: string, seconds: number, body: string | Buffer): FastifyReply {
+  return reply.type(type).header('cache-control', `public, max-age=${seconds}`).send(body);
+}
+
+export function sharedLinksRoutes(app: FastifyInstance, services: Services): void {
+  let page: AppPage | undefined;
+
+  app.get(screens.listing(':id'), async (request, reply) => {
+    page ??= await readAppPage(APP_FOLDER);
+    reply.type('text/html; charset=utf-8').headers({ 'cache-control': 'no-cache', vary: 'accept-language' });
+    try {
+      const markup = await listingPage(services, page, parseOrRefuse(ById, request.params).id, languageOf(request));
+      allowStartScript(reply);
+      return markup;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // The same for every listing that is not published. The app still starts, for an owner's preview.
+      reply.code(404);
+      return page.markup.replace('</body>', `${page.scripts}</body>`);
+    }
+  });
+
+  app.get(`${screens.listing(':id')}/${PREVIEW_PICTURE.name}`, async ({ params }, reply) =>
+    sendCached(reply, 'image/jpeg', 300, await previewPicture(services, parseOrRefuse(ById, params).id)),
+  );
+  app.get('/robots.txt', (_request, reply) => sendCached(reply, 'text/plain', 3600, robots(services.settings)));
+  app.get('/sitemap.xml', async (_request, reply) =>
+    sendCached(reply, 'application/xml', 3600, await sitemap(services)),
+  );
+  app.get<{ Params: { part: string } }>('/sitemap-:part(^[0-9a-f]{2}).xml', async ({ params }, reply) =>
+    sendCached(reply, 'application/xml', 3600, await sitemapPart(services, params.part)),
+  );
+}

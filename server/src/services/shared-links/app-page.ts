@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+/** The built `index.html`, taken apart so that a listing can be painted before the app loads. */
+export interface AppPage {
+  /** Without its title, description and scripts, and with its styles inline. */
+  markup: string;
+  scripts: string;
+}
+
+const SCRIPTS = /<link rel="modulepreload"[^>]*>|<script [^>]*><\/script>/g;
+const OWN_SUMMARY = /<title>.*?<\/title>|<meta\s+name="description"[^>]*>/gs;
+const STYLESHEET = /<link rel="stylesheet" href="([^"]+)">/;
+
+export async function readAppPage(appFolder: string): Promise<AppPage> {
+  const page = await readFile(join(appFolder, 'index.html'), 'utf8');
+  const stylesheet = STYLESHEET.exec(page)?.[1];
+  const styles = stylesheet ? await readFile(join(appFolder, stylesheet), 'utf8') : '';
+  return {
+    markup: page
+      .replace(SCRIPTS, '')
+      .replace(OWN_SUMMARY, '')
+      .replace(STYLESHEET, () => `<style>${styles}</style>`),
+    scripts: page.match(SCRIPTS)?.join('') ?? '',
+  };
+}
