@@ -1,0 +1,66 @@
+import { Component, inject, input, linkedSignal } from '@angular/core';
+import { checkmarkDoneOutline } from 'ionicons/icons';
+import { CURATOR_VIEWS, dealsApi } from '#shared/deals/deals-api';
+import { Api } from '../../services/api/api';
+import { injectPagedRead } from '../../services/api/paged-read';
+import { rereadOnDealChange } from '../../services/deal-changes';
+import { DeskCounts } from '../../services/desk/desk-counts';
+import { DealRow } from '../../shared/deals/deal-row';
+import { injectTexts } from '../../shared/language/current-language';
+import { NumberPipe } from '../../shared/language/pipes';
+import { CuratorNav } from '../../shared/layout/curator-nav';
+import { Page } from '../../shared/layout/page';
+import { EmptyState } from '../../shared/states/empty-state';
+import { LoadMore } from '../../shared/states/load-more';
+import { ReadState } from '../../shared/states/read-state';
+import { curatorDealsTexts } from './curator-deals-texts';
+
+@Component({
+  selector: 'kv-curator-deals-page',
+  imports: [CuratorNav, DealRow, EmptyState, LoadMore, NumberPipe, Page, ReadState],
+  template: `
+    <kv-page [heading]="t().title" width="wide" [refresh]="deals.reload">
+      <kv-curator-nav slot="header" [counts]="navCounts()" />
+      <div class="pills" role="group" [attr.aria-label]="t().show">
+        @for (each of views; track each) {
+          <button type="button" class="pill" [attr.aria-pressed]="each === chosen()" (click)="chosen.set(each)">
+            {{ t()[each] }}
+            @if (deals.value()?.counts?.[each]; as count) {
+              · {{ count | number }}
+            }
+          </button>
+        }
+      </div>
+      <kv-read-state [read]="deals" shape="rows" />
+      @if (deals.items().length) {
+        <div class="card flush">
+          @for (deal of deals.items(); track deal.id) {
+            <kv-deal-row [deal]="deal" />
+          }
+        </div>
+      } @else if (deals.value()) {
+        <kv-empty-state [icon]="icon" [heading]="t().noDeals" [text]="t().noDealsHint" />
+      }
+      <kv-load-more [list]="deals" />
+    </kv-page>
+  `,
+})
+export class CuratorDealsPage {
+  readonly view = input<string>();
+
+  private readonly api = inject(Api);
+
+  protected readonly t = injectTexts(curatorDealsTexts);
+  protected readonly icon = checkmarkDoneOutline;
+  protected readonly navCounts = inject(DeskCounts).value;
+  protected readonly views = CURATOR_VIEWS;
+  protected readonly chosen = linkedSignal(() => CURATOR_VIEWS.find((view) => view === this.view()) ?? 'all');
+  protected readonly deals = injectPagedRead(
+    (cursor) => this.api.call(dealsApi.curated, { query: { view: this.chosen(), cursor } }),
+    { keepPrevious: true },
+  );
+
+  constructor() {
+    rereadOnDealChange(this.deals.reload);
+  }
+}

@@ -1,0 +1,101 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { Subject, type Observable } from 'rxjs';
+import type { Purpose } from '#shared/deals/appointment';
+import { DOCUMENT_EXTENSIONS, type ItemName } from '#shared/deals/checklist';
+import { dealsApi } from '#shared/deals/deals-api';
+import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
+import { Api } from '../../services/api/api';
+import { Downloads } from '../../services/api/downloads';
+import { injectPagedRead } from '../../services/api/paged-read';
+import { injectRead } from '../../services/api/read';
+import { injectWrite, type Write } from '../../services/api/write';
+import { rereadOnDealChange } from '../../services/deal-changes';
+import { FilePicker } from '../../services/device/file-picker';
+import { Toasts } from '../../services/overlays/toasts';
+import { injectTexts } from '../../shared/language/current-language';
+
+export type SheetRequest =
+  | { sheet: 'appointment'; purpose: Purpose }
+  | { sheet: 'offer'; price?: number }
+  | { sheet: 'document'; item: ItemName }
+  | { sheet: 'report' };
+
+const texts = { tooLarge: { en: 'The file is larger than 20 MB', ru: 'Файл больше 20 МБ' } };
+
+const ACCEPTED = [...DOCUMENT_EXTENSIONS, 'jpeg', 'tiff'].map((extension) => `.${extension}`).join();
+const THREAD_PAGE = 30;
+
+/** The open deal and its thread, kept fresh, for all the parts of the room. */
+@Injectable()
+export class DealRoom {
+  private readonly api = inject(Api);
+  private readonly downloads = inject(Downloads);
+  private readonly picker = inject(FilePicker);
+  private readonly toasts = inject(Toasts);
+  private readonly t = injectTexts(texts);
+  private readonly writing = injectWrite();
+  private readonly uploading = injectWrite();
+  private readonly downloading = injectWrite();
+  private readonly uploadShare = signal(0);
+
+  readonly id = signal('');
+  readonly params = computed(() => ({ id: this.id() }));
+  readonly sheets = new Subject<SheetRequest>();
+  readonly disabled = this.writing.disabled;
+  readonly cannotUpload = this.uploading.disabled;
+  /** From 0 to 1 while a file is on its way. */
+  readonly uploadProgress = computed(() => (this.uploading.busy() ? this.uploadShare() : undefined));
+
+  readonly deal = injectRead(() => (this.id() ? this.api.call(dealsApi.get, { params: this.params() }) : null), {
+    cache: () => ({ key: `deal ${this.id()}`, scope: 'private' }),
+  });
+  readonly thread = injectPagedRead(
+    (cursor) =>
+      this.id()
+        ? this.api.call(dealsApi.messages, { params: this.params(), query: { cursor, limit: THREAD_PAGE } })
+        : null,
+    { cache: () => ({ key: `deal thread ${this.id()}`, scope: 'private' }) },
+  );
+
+  constructor() {
+    rereadOnDealChange(this.reload, this.id);
+  }
+
+  readonly reload = (): Promise<unknown> => Promise.all([this.deal.reload(), this.thread.reload()]);
+
+  /** Rereads after a refusal too, since the usual cause is that somebody else moved first. */
+  async change<Reply>(
+    request: (api: Api) => Observable<Reply>,
+    options?: Parameters<Write['run']>[1],
+  ): Promise<boolean> {
+    const reply = await this.writing.run(() => request(this.api), options);
+    void this.reload();
+    return reply !== undefined;
+  }
+
+  /** Asks for a file, for a checklist item or else for the thread. */
+  async upload(item?: ItemName): Promise<boolean> {
+    const file = await this.picker.pick(ACCEPTED);
+    if (!file) return false;
+    if (file.size > MAX_DOCUMENT_BYTES) {
+      this.toasts.show(this.t().tooLarge);
+      return false;
+    }
+    this.uploadShare.set(0);
+    const request = { params: this.params(), query: { item } };
+    const document = await this.uploading.run(() =>
+      this.api.upload(dealsApi.uploadDocument, file, request, (share) => this.uploadShare.set(share)),
+    );
+    await this.reload();
+    return document !== undefined;
+  }
+
+  download(name: 'calendar' | 'dossier'): void {
+    void this.downloading.run(() => this.downloads.download(dealsApi[name], { params: this.params() }));
+  }
+
+  downloadDocument(documentId: string): void {
+    const params = { ...this.params(), documentId };
+    void this.downloading.run(() => this.downloads.download(dealsApi.document, { params }));
+  }
+}

@@ -1,0 +1,91 @@
+@mixin for-screen-readers {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+
+:host {
+  display: grid;
+  gap: 0.375rem;
+  padding-inline: 0.25rem;
+}
+
+ol {
+  display: flex;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+li {
+  display: flex;
+  align-items: center;
+  color: var(--kv-muted);
+
+  &:not(:last-child) {
+    flex: 1 1 auto;
+
+    &::after {
+      flex: 1;
+      height: 2px;
+      background: var(--kv-line);
+      content: '';
+    }
+  }
+}
+
+.dot {
+  display: grid;
+  place-items: center;
+  width: 1.5rem;
+  height: 1.5rem;
+  border-radius: 50%;
+  background: var(--kv-line);
+  font-size: 0.75rem;
+  font-weight: 600;
+  --ionicon-stroke-width: 64px;
+}
+
+[aria-current] {
+  color: var(--kv-ink);
+  font-weight: 600;
+
+  .dot {
+    background: var(--kv-action-fill);
+    color: var(--kv-on-action);
+  }
+}
+
+li.passed .dot,
+li.passed:not(:last-child)::after {
+  background: var(--kv-done);
+  color: var(--kv-surface);
+}
+
+p {
+  min-height: 1lh;
+}
+
+@media not all and (min-width: 992px) {
+  .name {
+    @include for-screen-readers;
+  }
+}
+
+@media (min-width: 992px) {
+  .name {
+    padding-inline: 0.5rem 0.75rem;
+    font-size: 0.875rem;
+  }
+
+  li:not(:last-child)::after {
+    margin-right: 0.75rem;
+  }
+
+  p {
+    @include for-screen-readers;
+  }
+}

@@ -1,0 +1,66 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { downloadOutline } from 'ionicons/icons';
+import { formatNumber } from '#shared/language/numbers';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { DealRoom } from '../deal-room';
+
+const texts = {
+  download: { en: 'Download', ru: 'Скачать' },
+  kilobytes: { en: 'KB', ru: 'КБ' },
+  megabytes: { en: 'MB', ru: 'МБ' },
+};
+
+@Component({
+  selector: 'kv-file-button',
+  imports: [IonIcon],
+  styles: `
+    button {
+      display: flex;
+      align-items: center;
+      gap: 0.5rem;
+      min-height: 44px;
+      color: inherit;
+      text-align: left;
+    }
+    button:active {
+      opacity: 0.6;
+    }
+    ion-icon {
+      flex: none;
+      font-size: 1.375rem;
+    }
+    b {
+      display: block;
+      font-weight: 600;
+      overflow-wrap: anywhere;
+    }
+  `,
+  template: `
+    <button type="button" (click)="room.downloadDocument(documentId())">
+      <ion-icon aria-hidden="true" [icon]="icon" />
+      <span>
+        <span class="visually-hidden">{{ t().download }}</span>
+        <b>{{ name() }}</b>
+        <span class="small">{{ size() }}</span>
+      </span>
+    </button>
+  `,
+})
+export class FileButton {
+  readonly documentId = input.required<string>();
+  readonly name = input.required<string>();
+  readonly bytes = input.required<number>();
+
+  private readonly language = injectLanguage();
+
+  protected readonly room = inject(DealRoom);
+  protected readonly t = injectTexts(texts);
+  protected readonly icon = downloadOutline;
+  protected readonly size = computed(() => {
+    const kilobytes = Math.ceil(this.bytes() / 1024);
+    return kilobytes < 1000
+      ? `${kilobytes} ${this.t().kilobytes}`
+      : `${formatNumber(kilobytes / 1024, this.language(), 1)} ${this.t().megabytes}`;
+  });
+}

@@ -1,0 +1,42 @@
+.cover {
+  flex: none;
+  width: 3rem;
+  height: 3rem;
+  overflow: hidden;
+  border-radius: 0.5rem;
+  background: var(--kv-field);
+}
+
+.lines {
+  display: grid;
+  flex: 1;
+  grid-template-columns: minmax(0, 1fr);
+  overflow-wrap: anywhere;
+}
+
+.list-row {
+  min-height: 2.75rem;
+
+  &:disabled {
+    opacity: 0.45;
+  }
+}
+
+.person {
+  gap: 0;
+  padding-block: 0.375rem;
+  padding-right: 0.375rem;
+}
+
+.contacts {
+  user-select: text;
+}
+
+.icon-btn,
+.action {
+  color: var(--kv-action);
+}
+
+.text-danger {
+  color: var(--kv-danger);
+}

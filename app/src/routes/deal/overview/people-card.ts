@@ -1,0 +1,65 @@
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { callOutline, chevronForward, mailOutline } from 'ionicons/icons';
+import type { Deal } from '#shared/deals/deal';
+import { DELETED_ACCOUNT, partyName } from '#shared/deals/deal-texts';
+import { PARTIES } from '#shared/deals/deal-workflow';
+import { dealsApi } from '#shared/deals/deals-api';
+import { Dialogs } from '../../../services/overlays/dialogs';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { Photo } from '../../../shared/photos/photo';
+import { DealRoom } from '../deal-room';
+import { SnapshotSheet } from '../sheets/snapshot-sheet';
+
+const texts = {
+  call: { en: 'Call', ru: 'Позвонить' },
+  mail: { en: 'Write to', ru: 'Написать на' },
+  takeOver: { en: 'Take over the deal', ru: 'Забрать сделку себе' },
+  cancel: { en: 'Cancel deal', ru: 'Отменить сделку' },
+  cancelTitle: { en: 'Cancel the deal?', ru: 'Отменить сделку?' },
+  cancelWarning: {
+    en: 'It cannot be reopened. The others in the deal will see your reason.',
+    ru: 'Возобновить её будет нельзя. Причину увидят остальные участники.',
+  },
+  reason: { en: 'Reason', ru: 'Причина' },
+};
+
+/** The premises, the others in the deal, and the way out of it. */
+@Component({
+  selector: 'kv-people-card',
+  imports: [IonIcon, Photo, SnapshotSheet],
+  templateUrl: './people-card.html',
+  styleUrl: './people-card.scss',
+})
+export class PeopleCard {
+  readonly deal = input.required<Deal>();
+
+  private readonly dialogs = inject(Dialogs);
+  private readonly language = injectLanguage();
+
+  protected readonly room = inject(DealRoom);
+  protected readonly t = injectTexts(texts);
+  protected readonly icons = { call: callOutline, mail: mailOutline, forward: chevronForward };
+  protected readonly showsSnapshot = signal(false);
+  protected readonly people = computed(() => {
+    const [deal, language] = [this.deal(), this.language()];
+    const shown = PARTIES.filter((party) => party !== deal.party || deal.actions.includes('takeOver'));
+    return shown.flatMap((party) => {
+      const person = deal[party];
+      if (!person) return [];
+      const name = person.name || DELETED_ACCOUNT[language];
+      return { phone: null, email: null, ...person, name, role: partyName(party, deal.kind)[language] };
+    });
+  });
+
+  protected takeOver(): void {
+    void this.room.change((api) => api.call(dealsApi.takeOver, { params: this.room.params() }));
+  }
+
+  protected async cancel(): Promise<void> {
+    const { cancelTitle: title, cancelWarning: message, reason: label, cancel: confirm } = this.t();
+    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true });
+    if (reason)
+      await this.room.change((api) => api.call(dealsApi.cancel, { params: this.room.params(), body: { reason } }));
+  }
+}

@@ -1,0 +1,35 @@
+@let chosen = form.value();
+<kv-sheet [(open)]="isOpen" [heading]="t()[purpose()]">
+  @if (purpose() === 'signing') {
+    @if (deal().stage === 'appointment_set') {
+      <p class="card waiting small">{{ t().replaces }}</p>
+    }
+    <p class="small muted">{{ t().rules }}</p>
+  }
+  <kv-slot-picker
+    [slots]="slots()"
+    [date]="chosen.date"
+    [time]="chosen.time"
+    (picked)="form.patch({ date: $event.date, time: $event.time })"
+  />
+  <div class="columns">
+    <kv-text-field type="date" [field]="form.fields.date" [label]="t().date" />
+    <kv-text-field type="time" [field]="form.fields.time" [label]="t().time" [hint]="inMoscow()" />
+  </div>
+  <kv-text-field [field]="form.fields.place" [label]="t().place" [placeholder]="t().address" [maxLength]="300" />
+  <div class="cluster">
+    @for (each of places(); track each.label) {
+      <button
+        type="button"
+        class="pill"
+        [attr.aria-pressed]="each.place === chosen.place"
+        (click)="form.patch({ place: each.place })"
+      >
+        {{ each.label }}
+      </button>
+    }
+  </div>
+  <button slot="bar" type="button" class="btn primary" [disabled]="room.disabled()" (click)="propose()">
+    {{ t().propose }}
+  </button>
+</kv-sheet>

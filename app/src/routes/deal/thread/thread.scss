@@ -1,0 +1,45 @@
+:host {
+  display: block;
+}
+
+.lines,
+.invite {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.5rem;
+}
+
+.day {
+  margin-top: 0.25rem;
+  color: var(--kv-muted);
+  font-size: 0.75rem;
+  font-weight: 600;
+  text-align: center;
+}
+
+.invite {
+  justify-items: center;
+  padding: 0.5rem 1rem 0;
+  text-align: center;
+}
+
+// It overlaps the last line, so that seeing that line counts as being at the end.
+.end {
+  height: 2rem;
+  margin-top: -2.5rem;
+  pointer-events: none;
+  scroll-margin-bottom: 1rem;
+}
+
+@media (min-width: 992px) {
+  section {
+    // A reversed column starts scrolled to its end, and stays there as it grows.
+    display: flex;
+    flex-direction: column-reverse;
+    height: 100%;
+    overflow-y: auto;
+    padding: 1rem;
+    outline-offset: -2px;
+    scrollbar-width: thin;
+  }
+}

@@ -1,0 +1,53 @@
+:host {
+  display: block;
+  container-type: inline-size;
+}
+
+a {
+  position: relative;
+  align-items: flex-start;
+}
+
+.cover {
+  flex: none;
+  width: 4rem;
+  height: 4rem;
+  overflow: hidden;
+  border-radius: var(--kv-radius-control);
+  background: var(--kv-field);
+}
+
+.lines,
+.what,
+.progress {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.1875rem;
+}
+
+.lines {
+  flex: 1;
+}
+
+.chip {
+  justify-self: start;
+}
+
+// On the photo's corner, so that rows with and without it line up.
+.count {
+  position: absolute;
+  top: 0.375rem;
+  left: 4.125rem;
+  box-shadow: 0 0 0 2px var(--kv-surface);
+}
+
+@container (min-width: 50rem) {
+  a {
+    align-items: center;
+  }
+
+  .lines {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 1.5rem;
+  }
+}

@@ -1,0 +1,23 @@
+import type { DealSummary } from '#shared/deals/deal';
+import { partyName } from '#shared/deals/deal-texts';
+import type { Party } from '#shared/deals/deal-workflow';
+import { holdsUp, type Move } from '#shared/deals/whose-move';
+import type { Text } from '#shared/language/language';
+
+/** A deal that a colleague leads waits for them, not for the curator who is looking. */
+export function isMine(move: Move, deal: DealSummary): boolean {
+  return move.party === deal.party && holdsUp(move) && !deal.actions.includes('takeOver');
+}
+
+export function waitingFor(party: Party, kind: DealSummary['kind']): Text {
+  const seeker = kind === 'rent' ? 'арендатора' : 'покупателя';
+  return {
+    en: `Waiting for the ${partyName(party, kind).en.toLowerCase()}`,
+    ru: `Ждём ${{ seeker, owner: 'собственника', curator: 'куратора' }[party]}`,
+  };
+}
+
+export function moverOf(move: Move, deal: DealSummary): Text {
+  if (!holdsUp(move)) return { en: 'Next', ru: 'Дальше' };
+  return isMine(move, deal) ? { en: 'Your move', ru: 'Ваш ход' } : waitingFor(move.party, deal.kind);
+}
