@@ -32,7 +32,7 @@
 
       <div class="aside stack">
         <div class="summary card">
-          <kv-listing-headline [listing]="listing" />
+          <kv-listing-headline [listing]="listing" [similar]="market.value()?.similar" />
           @if (isWide()) {
             <kv-listing-actions [listing]="listing" />
             @if (isPublished() && !isOwn()) {
@@ -55,6 +55,9 @@
         }
         @if (listing.price !== null) {
           <kv-costs-card [facts]="listing" />
+        }
+        @if (market.value(); as market) {
+          <kv-market-position [similar]="market.similar" [pricePerM2]="listing.pricePerM2 ?? 0" />
         }
         <section class="card">
           <h2>{{ t().description }}</h2>

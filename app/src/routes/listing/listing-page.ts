@@ -2,16 +2,19 @@ import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { archiveOutline, checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
+import { investmentApi } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { listingsApi } from '#shared/listings/listings-api';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
+import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
 import { Sharing } from '../../services/device/sharing';
 import { injectListing } from '../../services/listings/listing-read';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
+import { MarketPosition } from '../../shared/investment/market-position';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
@@ -50,6 +53,7 @@ import { ReportSheet } from './report-sheet';
     IonIcon,
     ListingActions,
     ListingHeadline,
+    MarketPosition,
     NearbyListings,
     Page,
     PlaceCard,
@@ -80,6 +84,9 @@ export class ListingPage {
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');
   protected readonly isOwn = computed(() => this.listing()?.ownerId === this.session.userId());
+  protected readonly market = injectRead(() =>
+    this.isPublished() ? this.api.call(investmentApi.market, { params: { id: this.id() } }) : null,
+  );
   protected readonly heading = computed(() => {
     const listing = this.listing();
     const fitting = listing && { ...listing, type: this.isWide() ? listing.type : null };

@@ -1,4 +1,5 @@
 import type { Texts } from '#shared/language/language';
+import { countRu } from '#shared/language/plural';
 import { archiveTexts } from '../../shared/listings/archive-texts';
 
 export const listingTexts = {
@@ -8,6 +9,12 @@ export const listingTexts = {
   sample: { en: 'Sample', ru: 'Образец' },
   perYear: { en: 'a year', ru: 'в год' },
   perMonth: { en: 'a month', ru: 'в месяц' },
+  marketPosition: {
+    en: (gap: number, count: number) =>
+      `${gap === 0 ? 'at' : `${Math.abs(gap)}% ${gap < 0 ? 'below' : 'above'}`} the median of ${count} similar`,
+    ru: (gap: number, count: number) =>
+      `${gap === 0 ? 'на уровне' : `на ${Math.abs(gap)}\u00a0% ${gap < 0 ? 'ниже' : 'выше'}`} медианы ${countRu(count, 'похожего', 'похожих', 'похожих')}`,
+  },
   allIn: { en: 'All-in', ru: 'Всё включено' },
   description: { en: 'Description', ru: 'Описание' },
   nearby: { en: 'Similar premises nearby', ru: 'Похожие помещения рядом' },

@@ -3,10 +3,13 @@
   <p class="price">{{ shown.price | price: shown.dealKind }}</p>
 }
 @if (shown.pricePerM2 !== null) {
-  <p class="muted small">
+  <!-- The market position comes later, and must not wrap the line and move the page. -->
+  <p class="muted small" [class.truncate]="!yearlyPerM2()">
     {{ shown.pricePerM2 | pricePerM2 }}
     @if (yearlyPerM2(); as yearly) {
       {{ t().perMonth }} · {{ yearly | pricePerM2 }} {{ t().perYear }}
+    } @else if (marketPosition()) {
+      · {{ marketPosition() }}
     }
   </p>
 }

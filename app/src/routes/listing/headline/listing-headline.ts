@@ -1,4 +1,6 @@
 import { Component, computed, input } from '@angular/core';
+import type { Market } from '#shared/investment/investment-api';
+import { percentAboveMedian } from '#shared/investment/median-gap';
 import { roundHalfUp } from '#shared/language/numbers';
 import { formatFact } from '#shared/listings/fact-format';
 import type { Listing } from '#shared/listings/listing';
@@ -17,6 +19,7 @@ const KEY_FACTS = ['areaM2', 'floor', 'powerKw', 'ceilingM'] as const;
 })
 export class ListingHeadline {
   readonly listing = input.required<Listing>();
+  readonly similar = input<Market['similar']>();
 
   protected readonly t = injectTexts(listingTexts);
   private readonly language = injectLanguage();
@@ -26,6 +29,12 @@ export class ListingHeadline {
   protected readonly yearlyPerM2 = computed(() => {
     const { dealKind, price, areaM2 } = this.listing();
     return dealKind === 'rent' && price && areaM2 ? roundHalfUp((price * 12) / areaM2) : null;
+  });
+
+  protected readonly marketPosition = computed(() => {
+    const [similar, { pricePerM2 }] = [this.similar(), this.listing()];
+    if (!similar || pricePerM2 === null) return '';
+    return this.t().marketPosition(percentAboveMedian(pricePerM2, similar.pricePerM2.median), similar.count);
   });
 
   protected readonly keyFacts = computed(() => {
