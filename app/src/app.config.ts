@@ -19,8 +19,10 @@ import { Favourites } from './services/favourites';
 import { IdlePreloading } from './services/idle-preloading';
 import { PhotoCache } from './services/photos/photo-cache';
 import { Session } from './services/session/session';
+import { Site } from './services/site';
 import { OnlineStatus } from './shared/layout/online-status';
 import { FavouriteMarks } from './shared/listings/favourite-marks';
+import { MapSettings } from './shared/map/map-settings';
 import { PhotoSource } from './shared/photos/photo-source';
 
 export const appConfig: ApplicationConfig = {
@@ -43,6 +45,7 @@ export const appConfig: ApplicationConfig = {
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: OnlineStatus, useExisting: Connectivity },
     { provide: FavouriteMarks, useExisting: Favourites },
+    { provide: MapSettings, useExisting: Site },
     { provide: PhotoSource, useExisting: PhotoCache },
   ],
 };

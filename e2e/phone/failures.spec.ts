@@ -18,7 +18,7 @@ test('a retry after the 15 s timeout does not make a second listing', async ({ m
   await screenshot(page, 'retry');
 
   const repeated = page.waitForResponse('**/api/listings');
-  await button(page, 'Retry').click();
+  await page.locator('ion-toast').getByRole('button', { name: 'Retry' }).click();
   expect((await repeated).ok()).toBe(true);
   expect((await owner.call(cabinetApi.listings)).items).toMatchObject([{ title: 'Один-единственный' }]);
 });

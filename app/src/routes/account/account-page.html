@@ -67,7 +67,7 @@
         <kv-profile-card [user]="user" />
         <kv-account-links />
         <kv-device-preferences />
-        <button type="button" class="btn danger" (click)="signOut()">{{ t().signOut }}</button>
+        <button type="button" class="btn plain text-danger" (click)="signOut()">{{ t().signOut }}</button>
       </div>
     </div>
   } @else {

@@ -5,6 +5,10 @@
 
   @media (min-width: 992px) {
     grid-template-columns: minmax(0, 1fr) minmax(0, 24rem);
+
+    .btn {
+      justify-self: start;
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import { Component, inject, Injector, runInInjectionContext } from '@angular/core';
+import { Component, EnvironmentInjector, inject, runInInjectionContext } from '@angular/core';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BackNavigation } from '../../shared/layout/back-navigation';
@@ -29,7 +29,7 @@ export class App {
   constructor() {
     // It has to see the first navigation.
     inject(BackNavigation);
-    const injector = inject(Injector);
+    const injector = inject(EnvironmentInjector);
     void import('../../services/background').then(({ startBackground }) =>
       runInInjectionContext(injector, startBackground),
     );

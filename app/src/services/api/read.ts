@@ -57,7 +57,8 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
       const entry = options.cache?.();
       if (entry) void store.remove(entry);
     }
-    if (cause.status === 401 && screen.isShown()) void session.requireUser();
+    // A request that is made only for a signed-in user has gone with the token, and browsing goes on.
+    if (cause.status === 401 && source() && screen.isShown()) void session.requireUser();
   }
 
   function reload(): Promise<void> {

@@ -1,4 +1,5 @@
 <div class="header">
+  <kv-offline-banner [savedAt]="savedAt()" />
   <div class="title-row column" [class.bare]="hideHeading() && !back()">
     @if (back(); as fallback) {
       <button type="button" class="icon-btn back" [attr.aria-label]="t().back" (click)="navigation.goBack(fallback)">
@@ -10,7 +11,6 @@
   </div>
   <div class="below-title column"><ng-content select="[slot=header]" /></div>
 </div>
-<kv-offline-banner [savedAt]="savedAt()" />
 
 <ion-content [scrollY]="!fill()">
   <div [class]="fill() ? 'fill' : 'body column'"><ng-content /></div>

@@ -101,8 +101,11 @@ h1 {
 @media (min-width: 992px) {
   :host(:not([data-width='full'])) {
     .header {
-      padding-top: 0.75rem;
       background: none;
+    }
+
+    .title-row {
+      margin-top: 0.75rem;
     }
 
     h1 {

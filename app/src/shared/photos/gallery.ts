@@ -16,7 +16,7 @@ import { PhotoViewer } from './photo-viewer';
           type="button"
           [tabIndex]="place === index() ? 0 : -1"
           [attr.aria-label]="t().photo(place + 1, photoIds().length)"
-          (click)="isOpen.set(true)"
+          (click)="open($event)"
         >
           <!-- Browsers load a whole strip of lazy images at once, so only the neighbours are named. -->
           <kv-photo
@@ -73,4 +73,10 @@ export class Gallery {
     source: this.index,
     computation: (index, previous) => Math.max(index, previous?.value ?? 0),
   });
+
+  protected open({ currentTarget }: Event): void {
+    // Closing gives the focus back. On this photo's button, that would scroll away from the one last seen.
+    (currentTarget as HTMLElement).parentElement?.focus();
+    this.isOpen.set(true);
+  }
 }
