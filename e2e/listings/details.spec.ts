@@ -8,6 +8,10 @@ test('an opened listing is kept for offline use, until it is known to be gone', 
   await expect(page.getByRole('link', { name: 'Calculator' })).toHaveAttribute('href', `/calculator?listing=${id}`);
   await expectAccessible(page);
 
+  // As the service worker does: the app's bare page, without the listing in it.
+  await page.route(`/listings/${id}`, async (route) =>
+    route.fulfill({ response: await route.fetch({ url: market.url }) }),
+  );
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await expect(shown(page, /^\s*Offline/)).toBeVisible();

@@ -9,6 +9,7 @@ import { injectPagedRead } from '../../services/api/paged-read';
 import { injectWrite } from '../../services/api/write';
 import { Favourites } from '../../services/favourites';
 import { Session } from '../../services/session/session';
+import { MAX_COMPARED } from '../../shared/investment/comparison';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { ListingCardView } from '../../shared/listings/listing-card';
@@ -17,8 +18,6 @@ import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
 import { SignInInvite } from '../../shared/states/sign-in-invite';
 import { favouritesTexts } from './favourites-texts';
-
-const MAX_COMPARED = 4;
 
 /** Large, because the first page is what the device keeps for offline use. */
 const PAGE_SIZE = 100;

@@ -31,6 +31,7 @@ import { IncomeCard } from './cards/income-card';
 import { PlaceCard } from './cards/place-card';
 import { PriceHistoryCard } from './cards/price-history-card';
 import { SuitabilityCard } from './cards/suitability-card';
+import { replaceFirstPaint } from './first-paint';
 import { ListingHeadline } from './headline/listing-headline';
 import { ListingActions } from './listing-actions';
 import { listingTexts } from './listing-texts';
@@ -93,6 +94,10 @@ export class ListingPage {
     const summary = fitting ? listingSummary(fitting, this.language()) : '';
     return summary || this.t().premises;
   });
+
+  constructor() {
+    replaceFirstPaint();
+  }
 
   protected share({ id, title }: Listing): void {
     void this.sharing.shareLink({ title, path: screens.listing(id) });

@@ -7,24 +7,15 @@ export const listingTexts = {
   share: { en: 'Share', ru: 'Поделиться' },
   checked: { en: 'Checked', ru: 'Проверено' },
   sample: { en: 'Sample', ru: 'Образец' },
-  perYear: { en: 'a year', ru: 'в год' },
-  perMonth: { en: 'a month', ru: 'в месяц' },
   marketPosition: {
     en: (gap: number, count: number) =>
       `${gap === 0 ? 'at' : `${Math.abs(gap)}% ${gap < 0 ? 'below' : 'above'}`} the median of ${count} similar`,
     ru: (gap: number, count: number) =>
       `${gap === 0 ? 'на уровне' : `на ${Math.abs(gap)}\u00a0% ${gap < 0 ? 'ниже' : 'выше'}`} медианы ${countRu(count, 'похожего', 'похожих', 'похожих')}`,
   },
-  allIn: { en: 'All-in', ru: 'Всё включено' },
   description: { en: 'Description', ru: 'Описание' },
   nearby: { en: 'Similar premises nearby', ru: 'Похожие помещения рядом' },
   floorPlan: { en: 'Floor plan', ru: 'План помещения' },
-
-  areaM2: { en: 'area', ru: 'площадь' },
-  floor: { en: 'floor', ru: 'этаж' },
-  floorOf: { en: 'of', ru: 'из' },
-  powerKw: { en: 'power', ru: 'мощность' },
-  ceilingM: { en: 'ceiling', ru: 'потолки' },
 
   calculator: { en: 'Calculator', ru: 'Калькулятор' },
   startDeal: { en: 'Start deal', ru: 'Начать сделку' },

@@ -1,8 +1,8 @@
 import { Component, computed, input } from '@angular/core';
+import { fullAddress } from '#shared/listings/headline';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { PinMap } from '../../../shared/map/pin-map';
-import { fullAddress } from '../headline/full-address';
 import { cardTexts } from './card-texts';
 
 @Component({

@@ -1,0 +1,25 @@
+import { afterNextRender, DestroyRef, DOCUMENT, ElementRef, inject } from '@angular/core';
+import { SECOND } from '#shared/time/durations';
+
+const LONGEST_WAIT = 2 * SECOND;
+
+/** A shared link opens under the server's copy of the top of this screen. It goes once the same photo is ready here. */
+export function replaceFirstPaint(): void {
+  const copy = inject(DOCUMENT).getElementById('kv-first-paint');
+  if (!copy) return;
+  const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  const remove = (): void => copy.remove();
+  inject(DestroyRef).onDestroy(remove);
+
+  // Ionic keeps a new page invisible until its own parts are ready.
+  const isOnScreen = (): boolean =>
+    !host.closest('.ion-page-invisible') && (host.querySelector('img')?.complete ?? true);
+  afterNextRender(() => {
+    const deadline = performance.now() + LONGEST_WAIT;
+    const check = (now: number): void => {
+      if (isOnScreen() || now > deadline) remove();
+      else requestAnimationFrame(check);
+    };
+    requestAnimationFrame(check);
+  });
+}

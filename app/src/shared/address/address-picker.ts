@@ -1,1 +1,0 @@
-export { AddressPicker } from '../../routes/submission/address/address-picker';
