@@ -18,7 +18,8 @@ const WEIGHTS = createHash('shake256', { outputLength: KEY_BITS * EDGE_COUNT })
 /** Resizing or recompressing can flip only the bits whose sums lie nearest zero. */
 const DOUBTFUL_BITS = 6;
 const SAME_EDGES = 0.99;
-const SAME_TINTS = 4;
+/** How far tints may drift: this many levels, or this share of a vivid picture's own. */
+const TINT_DRIFT = { levels: 4, share: 0.2 };
 /** In grey levels. Below it a picture is a blank or a plain gradient, which says nothing of where it came from. */
 const LEAST_DETAIL = 2;
 
@@ -84,7 +85,8 @@ export function nearbyKeys(lookHash: string): string[] {
 
 export function looksSame(oneHash: string, otherHash: string): boolean {
   const [one, other] = [planesOf(cellsIn(oneHash)), planesOf(cellsIn(otherHash))];
-  if (typicalSize(one.tints.map((tint, at) => tint - (other.tints[at] as number))) > SAME_TINTS) return false;
+  const drift = typicalSize(one.tints.map((tint, at) => tint - (other.tints[at] as number)));
+  if (drift > Math.max(TINT_DRIFT.levels, TINT_DRIFT.share * typicalSize(one.tints))) return false;
   const [a, b] = [edgesOf(one.grey), edgesOf(other.grey)];
   const product = a.reduce((sum, edge, at) => sum + edge * (b[at] as number), 0);
   return product / (Math.hypot(...a) * Math.hypot(...b)) >= SAME_EDGES;

@@ -13,6 +13,7 @@
       <section class="card">
         <h2>{{ t().age }}</h2>
         <kv-count-bars [bars]="view.age" />
+        <a class="btn small soft" routerLink="/curator">{{ t().toQueue }}</a>
       </section>
       <section class="card">
         <h2>{{ t().decisions }}</h2>

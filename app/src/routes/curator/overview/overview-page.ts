@@ -1,4 +1,5 @@
 import { Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { stageNames } from '#shared/deals/deal-texts';
 import type { DealStage } from '#shared/deals/deal-workflow';
 import { deskApi } from '#shared/desk/desk-api';
@@ -21,7 +22,7 @@ const STAGE_TONES: Partial<Record<DealStage, CountBar['tone']>> = { completed: '
   selector: 'kv-overview-page',
   templateUrl: './overview-page.html',
   styleUrl: './overview-page.scss',
-  imports: [CuratorPage, ReadState, CountBars],
+  imports: [RouterLink, CuratorPage, ReadState, CountBars],
 })
 export class OverviewPage {
   private readonly api = inject(Api);

@@ -10,6 +10,7 @@ export const overviewTexts = {
   median: { en: 'Median time to a decision', ru: 'Медиана до решения' },
   p90: { en: '9 in 10 decided within', ru: '9 из 10 решены за' },
   age: { en: 'Queue age', ru: 'Сколько ждут заявки' },
+  toQueue: { en: 'To the queue', ru: 'К очереди' },
   under: { en: (to: string) => `Under ${to}`, ru: (to: string) => `До ${to}` },
   over: { en: (from: string) => `Over ${from}`, ru: (from: string) => `Дольше ${from}` },
   decisions: { en: `Decisions in ${days.en}`, ru: `Решения за ${days.ru}` },

@@ -24,3 +24,7 @@ ins {
   padding-left: 0.625rem;
   border-left: 2px solid var(--kv-line);
 }
+
+.words del + ins {
+  margin-left: 0.25rem;
+}
