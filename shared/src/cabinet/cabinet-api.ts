@@ -13,7 +13,9 @@ export type Bulk = z.output<typeof Bulk>;
 
 const BulkResult = z.object({
   doneCount: z.int(),
-  refused: z.array(z.object({ id: Id, code: z.string(), message: z.string() })),
+  refused: z.array(
+    z.object({ id: Id, code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() }),
+  ),
 });
 export type BulkResult = z.output<typeof BulkResult>;
 

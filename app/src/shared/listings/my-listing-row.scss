@@ -5,6 +5,7 @@
 
 a {
   align-items: flex-start;
+  padding-inline: var(--kv-row-inset, 1rem);
 }
 
 .cover {

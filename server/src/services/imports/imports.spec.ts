@@ -96,6 +96,17 @@ it('sends a change to review, leaves a listing alone when its new price is in do
   expect((await previewFile(owner, table(agencyRow(70)))).missingCount).toBe(0);
 });
 
+it('gives a draft no price whose unit is in doubt, until the unit is chosen', async () => {
+  const owner = await market.newPerson();
+  const file = csv('Адрес;Площадь;Аренда', 'Москва, Лесная, 1;200;24000');
+  expect((await importFile(market, owner, file)).rows).toMatchObject([
+    { outcome: 'incomplete', listing: { price: 24_000 } },
+  ]);
+  expect(await mine(owner)).toMatchObject([{ price: null }]);
+  await importFile(market, owner, file, { options: { rentUnit: 'm2_year' } });
+  expect(await mine(owner)).toMatchObject([{ price: 400_000 }]);
+});
+
 it('never merges identical units, and does not guess between them', async () => {
   const owner = await market.newPerson();
   const [twin, single] = [withoutId(agencyRow(1)), withoutId(agencyRow(2))];

@@ -9,6 +9,8 @@ export interface Source {
   header: string;
   /** What the other cells of its column show the decimal mark to be. */
   decimalMark?: string;
+  /** Of a column of prices: its largest, and one of its lower ones divided by the area. */
+  sizes?: { most: number; lowPerM2: number };
 }
 
 /** What a table says around its rows: in its title, its sheet's name, a heading or a footnote. */

@@ -38,7 +38,7 @@ export const cian: Feed = {
         deposit: [terms('securitydeposit'), terms('currency')],
         commission: percent(terms('clientfee')),
         minTermMonths: terms('minleaseterm'),
-        tenantRent: [item.text('monthlyincome/income'), item.text('monthlyincome/currency')],
+        tenantRent: [item.text('monthlyincome/income'), `${item.text('monthlyincome/currency')} monthly`],
         ceilingM: item.text('building/ceilingheight'),
         powerKw: item.text('power'),
         separateEntrance: item.text('inputtype'),

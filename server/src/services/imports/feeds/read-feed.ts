@@ -10,8 +10,8 @@ const FEEDS = [yandex, cian, avito];
 
 function unknownFeed(root: string): never {
   const text = {
-    en: `This XML starts with <${root}>. A feed starts with <realty-feed> (Yandex), <feed> (Cian) or <Ads> (Avito)`,
-    ru: `Этот XML начинается с <${root}>, а фид — с <realty-feed> (Яндекс), <feed> (Циан) или <Ads> (Авито)`,
+    en: `This XML starts with <${root}>. A feed starts with <realty-feed> (Yandex), <feed> (Cian) or <Ads> (Avito). If it is a table, save it as XLSX`,
+    ru: `Этот XML начинается с <${root}>, а фид — с <realty-feed> (Яндекс), <feed> (Циан) или <Ads> (Авито). Если это таблица, сохраните её в XLSX`,
   };
   throw new Refusal('import_unreadable', { text });
 }

@@ -23,7 +23,7 @@ export function changesOf(row: FileRow, listing: KnownListing): { changed: FactN
   const [changed, kept]: [FactName[], FactName[]] = [[], []];
   for (const name of Object.keys(row.facts) as FactName[]) {
     const [given, present] = [row.facts[name], listing[name]];
-    if (isSame(given, present)) continue;
+    if (isSame(given, present) || row.doubted.includes(name)) continue;
     if (row.inferred.includes(name)) {
       const isUntouched = lastInferred.includes(name) && isSame(present, last[name]);
       if (!isExport && !isSame(given, last[name]) && (isUntouched || !present)) changed.push(name);

@@ -16,6 +16,7 @@ export interface RowWrite {
   photos?: PhotoSource[];
   floorPlan?: PhotoSource;
   externalId: string | null;
+  doubted?: FactName[];
   /** What to remember of the file, beside the row's facts. Our own export leaves no such trace. */
   source?: Pick<ListingSource, 'feed' | 'fingerprint' | 'inferred'>;
 }
@@ -53,7 +54,13 @@ function planNew(shown: PlannedRow, row: FileRow, { settings, feed, pictures }: 
     outcome: isReady ? 'new' : 'incomplete',
     problems: [...shown.problems, ...needs],
     isReady,
-    write: { ...(sources.getsPhotos && { photos }), floorPlan, externalId: row.externalId, source },
+    write: {
+      ...(sources.getsPhotos && { photos }),
+      floorPlan,
+      externalId: row.externalId,
+      doubted: row.doubted,
+      source,
+    },
   };
 }
 
@@ -61,7 +68,7 @@ function writeFor(row: FileRow, listing: KnownListing, feed: string): RowWrite {
   const { revision, source } = listing;
   if (row.listingId === listing.id) return { revision, externalId: row.externalId ?? listing.externalId };
   const trace = { feed: source?.feed ?? feed, fingerprint: fingerprintOf(row), inferred: row.inferred };
-  return { revision, externalId: listing.externalId ?? row.externalId, source: trace };
+  return { revision, externalId: listing.externalId ?? row.externalId, doubted: row.doubted, source: trace };
 }
 
 function planKnown(shown: PlannedRow, row: FileRow, listing: KnownListing, context: RowContext): PlannedRow {

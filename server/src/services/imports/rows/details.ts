@@ -3,7 +3,7 @@ import { FEATURES } from '#shared/listings/listing-facts';
 import { oneLine } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
 import { readBuildingClass, readCondition, readYesOrNo } from '../values/choices.ts';
-import { readMonthlySum, readShareOfPrice, readSum } from '../values/costs.ts';
+import { readRunningCosts, readShareOfPrice, readSum, readTenantRent } from '../values/costs.ts';
 import { measure, readDay } from '../values/measures.ts';
 import { Misread } from '../values/misread.ts';
 import type { ReadFact, RowBuilder } from './row-builder.ts';
@@ -32,8 +32,8 @@ const READERS = {
 } satisfies Partial<Record<ReadFact, (source: Source) => Misread | string | number | boolean>>;
 
 const SUMS = {
-  runningCosts: readMonthlySum,
-  tenantRent: readMonthlySum,
+  runningCosts: readRunningCosts,
+  tenantRent: readTenantRent,
   deposit: readShareOfPrice,
   commission: readShareOfPrice,
   cadastralValue: readSum,

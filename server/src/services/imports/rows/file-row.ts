@@ -12,6 +12,8 @@ export interface FileRow {
   facts: Partial<ListingFacts>;
   /** Facts that the row does not state: composed, or taken from the defaults. */
   inferred: FactName[];
+  /** Facts that the preview shows as they were read, but that no listing is given. */
+  doubted: FactName[];
   photos: string[];
   floorPlan: string | undefined;
   problems: RowProblem[];

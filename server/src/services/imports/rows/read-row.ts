@@ -8,7 +8,7 @@ import type { RawRow, Source } from '../raw-row.ts';
 import { isGone, readVat } from '../values/choices.ts';
 import { readArea, readFloor } from '../values/measures.ts';
 import { Misread, misread } from '../values/misread.ts';
-import { readPrice } from '../values/price.ts';
+import { readPrice, type ReadPrice } from '../values/price.ts';
 import { readDetails } from './details.ts';
 import { readDealKind, readType } from './kind.ts';
 import { readPlace } from './place.ts';
@@ -53,7 +53,7 @@ function readSize(row: RowBuilder): void {
   if (floor?.cell.day) row.note('floor', FLOOR_FROM_DATE);
 }
 
-function readMoney(row: RowBuilder, prices: Source[], { rentUnit }: ImportOptions): boolean | undefined {
+function readMoney(row: RowBuilder, prices: Source[], { rentUnit }: ImportOptions): ReadPrice {
   const { dealKind, areaM2 } = row.facts;
   const read = readPrice(row.raw, prices, { dealKind: dealKind ?? undefined, areaM2: areaM2 ?? undefined, rentUnit });
   row.set('price', read.price);
@@ -63,7 +63,7 @@ function readMoney(row: RowBuilder, prices: Source[], { rentUnit }: ImportOption
   // A price headed «с НДС» or «без НДС» speaks for itself, unless the row says that no VAT is charged.
   const stated = row.raw.values.vat && readVat(row.raw.values.vat);
   row.set('vat', stated === 'none' ? stated : (read.vat ?? stated));
-  return read.isRate;
+  return read;
 }
 
 /** A spreadsheet may have saved the id `12` as `12.0`. */
@@ -79,7 +79,8 @@ export function readRow(raw: RawRow, options: ImportOptions): FileRow {
   const prices = readDealKind(row, defaults);
   readSize(row);
   readPlace(row, defaults);
-  readDetails(row, readMoney(row, prices, options));
+  const { isRate, isDoubted } = readMoney(row, prices, options);
+  readDetails(row, isRate);
   const { availability } = raw.values;
   const gone = availability && isGone(availability) ? misread(availability.cell.text, GONE).text : undefined;
   const skip = raw.skip ?? notPremises ?? gone;
@@ -93,6 +94,7 @@ export function readRow(raw: RawRow, options: ImportOptions): FileRow {
     externalId: externalIdOf(row),
     facts: row.facts,
     inferred: row.inferred,
+    doubted: isDoubted ? ['price', 'deposit', 'commission'] : [],
     photos: [...new Set(raw.photos.slice(0, 100))],
     floorPlan: raw.floorPlan === '' ? undefined : raw.floorPlan,
     problems: skip ? [{ field: null, text: skip }] : row.problems,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { RowProblem } from '#shared/imports/import';
 import type { Listing } from '#shared/listings/listing';
-import { changedFacts, type ListingFacts } from '#shared/listings/listing-facts';
+import { changedFacts, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import type { Actor } from '../../../shared/actor.ts';
 import type { ListingSource } from '../../../shared/database/tables/imports.ts';
 import type { Work } from '../../../shared/work.ts';
@@ -60,12 +60,16 @@ export async function writeRow(
 ): Promise<PlannedRow> {
   const photoIds = [...new Set(photos.flatMap(({ id }) => id ?? []))];
   const failures = [...photos, floorPlan].flatMap((photo): RowProblem | never[] => photo?.problem ?? []);
+  const trusted = pick(
+    row.listing,
+    Object.keys(row.listing).filter((name) => !write.doubted?.includes(name as FactName)),
+  );
   const given = row.listingId
     ? pick(
         row.listing,
         Object.keys(row.before).filter((name) => name !== 'photos'),
       )
-    : row.listing;
+    : trusted;
   const facts: Partial<ListingFacts> = {
     ...given,
     ...((given.lat ?? given.lon) !== undefined && { ...pick(row.listing, ['lat', 'lon']), pointSource: 'manual' }),
@@ -77,7 +81,7 @@ export async function writeRow(
     : await createListing(work, actor, facts);
 
   await remember(work, listing.id, write.externalId, {
-    ...(write.source && { ...write.source, facts: row.listing }),
+    ...(write.source && { ...write.source, facts: trusted }),
     ...(write.photos && {
       photoKeys: write.photos.map(keyOfPhoto),
       photoIds: listing.photos,

@@ -1,11 +1,14 @@
 import type { ImportOptions, Layout } from '#shared/imports/import';
 import type { ImportField } from '#shared/imports/import-fields';
 import { oneLine, shortened } from '../../../utils/plain-text.ts';
-import { decimalMarkOf } from '../values/amount.ts';
+import type { Source } from '../raw-row.ts';
+import { decimalMarkOf, readAmount } from '../values/amount.ts';
+import { Misread } from '../values/misread.ts';
+import { unitOfLabel } from '../values/units.ts';
 import { BLANK, DEAL_WORDS, meaningsIn } from '../values/vocabulary.ts';
 import type { Table } from './find-tables.ts';
 
-export type Column = Layout['columns'][number] & { index: number; decimalMark: string | undefined };
+export type Column = Layout['columns'][number] & Pick<Source, 'decimalMark' | 'sizes'> & { index: number };
 
 const SAMPLE_SIZE = 200;
 const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'photos'];
@@ -31,10 +34,23 @@ function checkedByContent(field: ImportField | null, header: string, samples: st
   ) {
     return 'dealKind';
   }
-  if (field === 'price' && mostly((text) => /^(да|нет|yes|no|\+)$/i.test(text))) return null;
+  if (field === 'price' && mostly((text) => /^(да|нет|yes|no|\+)$/i.test(text)))
+    return unitOfLabel(header).vat ? 'vat' : null;
   if (field === 'photos' && mostly((text) => /^(да|нет|есть|yes|no|\+)$/i.test(text))) return null;
   if (field === 'parking' && /цена|стоимост|руб/i.test(header)) return null;
   return field;
+}
+
+function sizesOf(tables: Table[], price: number, area: number): Source['sizes'] {
+  const pairs = tables
+    .flatMap(({ rows }) => rows.slice(0, SAMPLE_SIZE))
+    .flatMap(({ cells }) => {
+      const amounts = [cells[price], cells[area]].map((cell) => cell && readAmount({ cell, header: '' }));
+      const [sum, areaM2] = amounts.map((amount) => (amount instanceof Misread ? undefined : amount?.value));
+      return sum && areaM2 ? { sum, perM2: sum / areaM2 } : [];
+    });
+  const low = pairs.map(({ perM2 }) => perM2).toSorted((one, other) => one - other)[Math.floor(pairs.length / 3)];
+  return low === undefined ? undefined : { most: Math.max(...pairs.map(({ sum }) => sum)), lowPerM2: low };
 }
 
 /** Each column's field: the user's choice, or else the best guess that no other column has a better claim to. */
@@ -71,5 +87,8 @@ export function columnsOf(
     if (taken.has(column.field) && !REPEATABLE.includes(column.field)) column.field = null;
     taken.add(column.field);
   }
-  return columns.filter(({ header, sample }) => header || sample);
+  const area = columns.findIndex(({ field }) => field === 'areaM2');
+  return columns
+    .filter(({ header, sample }) => header || sample)
+    .map((column) => (column.field === 'price' ? { ...column, sizes: sizesOf(tables, column.index, area) } : column));
 }

@@ -53,8 +53,10 @@ function continuesHeader(row: SheetRow | undefined): row is SheetRow {
 /** Group names above a header stand over several columns, or over some and not others. */
 function groupsHeader(row: SheetRow | undefined, header: SheetRow): row is SheetRow {
   const cells = row?.line === header.line - 1 ? filledCells(row) : [];
-  const isTitle = new Set(cells.map(({ text }) => text)).size === 1 && row?.cells[0] !== undefined;
-  return cells.length > 0 && !isTitle && !cells.some((cell) => isFigure(cell) || cell.text.endsWith(':'));
+  const [first = '', another] = new Set(cells.map(({ text }) => text));
+  const startsAtLeft = (row?.cells.findIndex(Boolean) ?? 0) <= header.cells.findIndex(Boolean);
+  const isTitle = another === undefined && (startsAtLeft || !guessField(first)?.field);
+  return !isTitle && !cells.some((cell) => isFigure(cell) || /:|\d{3}/.test(cell.text));
 }
 
 function joined(upper: Header | undefined, text: string): Header {

@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, importFieldNames, type ImportField } from '#shared/imports/import-fields';
 import { folded, word } from '../../../utils/plain-text.ts';
-import { takeUnit } from '../values/units.ts';
+import { foldedLabel, takeUnit } from '../values/units.ts';
 
 export interface Guess {
   /** `null` is a column that is known not to be ours, such as the price of a parking space. */
@@ -26,7 +26,7 @@ const RULES: Rule[] = [
   ['dealKind', whole('(тип|вид) (сделки|операции|договора)|сделка|операция|аренда продажа|продажа аренда|аренда или продажа|deal( kind| type)?|operation( type)?|transaction( type)?|offer type|rent sale|sale rent')],
   ['priceUnit', whole('(ед|единиц…)( изм…)?( цены| ставки)?|(тип|вид|период) (цены|ставки|оплаты)|период|units?|price (unit|type|period)|(payment )?period')],
   ['currency', whole('валюта( цены| ставки)?|(price )?currency')],
-  ['runningCosts', /^(?!.*(вкл|с учетом|без|incl| с ))(?=.*(эксплуатац|экспл|операционн|opex|опекс|service charge|running costs|operating))/],
+  ['runningCosts', /^(?!.* (без|с) )(?=.*(эксплуатац|экспл|операционн|opex|опекс|service charge|running costs|operating))/],
   ['deposit', word('депозит…|обеспечит…|залог|гарантийн…|deposit')],
   ['commission', /^(размер )?(комисси|вознагражд|commission|agen[a-z]* fee)/],
   ['rentFreeMonths', word('каникул…|rent free')],
@@ -38,12 +38,13 @@ const RULES: Rule[] = [
     'электро…|услуг…|уборк…|дата|срок…|услови…|изменен…|коммент…|примечан…|налог…|капитализ…|доходн…|окупаем…|средн…|от|до|мин…|макс…|' +
     'тип|вид|статус|договор|возможн…|old|previous|discount|parking|tax|cap|vacancy|exchange|date|term|from|to|min|max|type')],
   [null, /^(?=.*коммунал)(?!.*(аренд|ставк|цена))|^(сумма|ставка|размер) ндс/],
-  ['vat', whole('(учет |наличие )?ндс|налог|налогообложени…|(система|форма|режим) налогообложения|vat( type)?|tax')],
+  ['vat', whole('(учет |наличие )?ндс( \\d\\d)?|налоги?|налогообложени…|(система|форма|режим) налогообложения|vat( type)?|tax')],
   [null, both('площад…|area', 'участк…|земл…|зу|кухн…|жилая|мин…|от|до|этажа|land|plot|min…|from|to')],
   ['areaM2', /^(?!.*(цена|стоимост|ставк|price))(?=.*(арендуем|арендопригод|свободн|вакантн|сдаваем|предлагаем|в аренду|на продажу|продаваем|available|rentable))(?=.*(площад|area))/],
+  ['areaM2', /^(площад[ьи]|area) .*(аренд|прода|rent|sale)/],
   ['price', word(MONEY)],
   ['price', whole('продажа|sale|сумма|платеж')],
-  ['areaM2', whole('площад…|пл|s|метраж|размер|квадратура|area|size|square|gla')],
+  ['areaM2', whole('площад…|(общ )?(пл|s)( общ)?|метраж|размер|квадратура|area|size|square|gla')],
   ['areaM2', word('площад[ьи]|area')],
   ['type', whole('(тип|вид)( недвижимости)?|(property |object |commercial )?type|сегмент')],
   ['type', whole('(целевое |функциональное )?назначение|категория|category|формат|purpose|use')],
@@ -56,7 +57,7 @@ const RULES: Rule[] = [
   ['lon', whole('(координаты )?долгота|(geo )?(lon|lng|long|longitude)')],
   ['address', /^(?!.*(почт|mail|сайт|url|ссылк|юрид|эл |электрон))(?=(полный |фактический |точный |full |street )?(адрес|address))/],
   ['address', whole('местоположение|местонахождение|расположение|локация|location|.* адрес')],
-  ['city', whole('город( населенный пункт)?|нас(еленный)? пункт|city|town|locality')],
+  ['city', whole('город( населенный пункт| регион)?|нас(еленный)? пункт|city|town|locality')],
   ['street', whole('улица( дом)?|street')],
   ['house', whole('дом|house')],
   ['floorsTotal', whole('этажность( здания)?|(кол во |количество )?этажей( в (здании|доме))?|floors( in the building)?|floors count')],
@@ -79,21 +80,24 @@ const RULES: Rule[] = [
 
 const FILLER = word('объект(?:а|ов)|помещени[яй]|объявления|предложения|лота|блока|listing|в|за|per|no|номер', 'g');
 
+/** «Ставка, включая эксплуатацию» is a price, and not the running costs. */
+const WHAT_IT_INCLUDES = /(?<=.)(\+|[ (](включая|вкл\.?|с учетом|без учета|плюс|incl[a-z]*\.?) ).*/;
+
 function spaced(text: string): string {
   return text.replace(/[^\p{L}\d]+/gu, ' ').trim();
 }
 
 const OWN_NAMES = new Map(
   IMPORT_FIELDS.flatMap((field) => {
-    const names = [...Object.values(importFieldNames[field]), field.replace(/([a-z])([A-Z])/g, '$1 $2')];
-    return names.map((name) => [spaced(folded(name)), field] as const);
+    const names = [...Object.values(importFieldNames[field]), field];
+    return names.map((name) => [spaced(foldedLabel(name)), field] as const);
   }),
 );
 
 /** The header as it is, then without what follows a comma or stands in brackets, then without units and filler words. */
 function readingsOf(header: string): string[] {
-  const text = folded(header.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
-  const head = text.replace(/\(.*?\)|,.*/g, '');
+  const text = foldedLabel(header).replace(WHAT_IT_INCLUDES, '');
+  const head = text.replace(/\(.*?\)|,(?!.*адрес).*/g, '');
   const bare = [text, head].map((each) => spaced(takeUnit(each).rest.replace(FILLER, '')));
   return [spaced(text), spaced(head), ...bare];
 }
@@ -104,7 +108,7 @@ function guess(header: string): Guess | undefined {
   const isPrice = own === 'price' || own === 'pricePerM2';
   if (own && !isPrice)
     return { field: own, rank: own === 'areaM2' ? RULES.findIndex(([, is]) => is.test('area')) : -1 };
-  if (readings.includes('kvadrat') || /kvadrat/.test(readings[0] ?? '')) return { field: null, rank: 0 };
+  if (readings[0]?.includes('kvadrat')) return { field: null, rank: 0 };
   if (/^(no|номер) (лота|объекта|объявления)$/.test(readings[0] ?? '')) return { field: 'externalId', rank: 1 };
   const rank = RULES.findIndex(([, pattern]) => readings.some((reading) => pattern.test(reading)));
   const rule = RULES[rank];

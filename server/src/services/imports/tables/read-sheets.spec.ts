@@ -98,6 +98,13 @@ it('joins a two-row header that a CSV has unmerged, and a row of units', async (
   expect(rows).toMatchObject([{ dealKind: 'sale', areaM2: 50, price: 5_000_000, runningCosts: 7000, problems: '' }]);
 });
 
+it('does not take a title off the first column for a group of headers', async () => {
+  const rows = await readRows(
+    csv(';Прайс-лист от агентства', ';Город, адрес;Общ. пл.;Цена продажи', ';Тула, Мира, 2;50;5000000'),
+  );
+  expect(rows).toMatchObject([{ address: 'Тула, Мира, 2', areaM2: 50, price: 5_000_000 }]);
+});
+
 it('reads a second table with other columns by its own header', async () => {
   const rows = await readRows(
     csv(

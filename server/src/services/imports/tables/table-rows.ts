@@ -26,12 +26,12 @@ function photosIn({ text, link }: Cell): string[] {
 }
 
 function spread(row: SheetRow, columns: Column[], into: RawRow): void {
-  for (const { index, field, header, decimalMark } of columns) {
+  for (const { index, field, header, decimalMark, sizes } of columns) {
     const cell = row.cells[index];
     // A title or a description is the user's own text, whatever it looks like.
     if (!field || !cell || (BLANK.test(cell.text) && field !== 'title' && field !== 'description')) continue;
     if (field === 'photos') into.photos.push(...photosIn(cell));
-    else if (field === 'price') into.prices.push({ cell, header, decimalMark });
+    else if (field === 'price') into.prices.push({ cell, header, decimalMark, sizes });
     else if (field === 'pricePerM2') into.prices.push({ cell, header: `${header} (за м²)`, decimalMark });
     else into.values[field] = { cell, header, decimalMark };
   }
@@ -59,7 +59,7 @@ export function readRows(
 ): Surroundings {
   const priceColumns = columns.filter(({ field }) => field === 'price' || field === 'pricePerM2').length;
   let current: Surroundings = { ...around, priceColumns };
-  for (const row of rows) {
+  for (const row of rows.filter((each) => filledCells(each).some(({ text }) => /[\p{L}\d]/u.test(text)))) {
     const raw: RawRow = { sheet, line: row.line, values: {}, prices: [], photos: [], around: current };
     spread(row, columns, raw);
     const skip = reasonToSkip(row, raw);

@@ -27,8 +27,7 @@ const NO_BASIS: Text = {
   ru: 'за м² или за всё, за месяц или за год? Укажите единицу',
 };
 
-/** Running costs or a tenant's rent, for a month. */
-export function readMonthlySum(source: Source, { areaM2, isRate }: Premises): Converted | Misread {
+export function readRunningCosts(source: Source, { areaM2, isRate }: Premises): Converted | Misread {
   if (NOTHING.test(folded(source.cell.text))) return { roubles: 0 };
   const quote = readQuote(source);
   if (quote instanceof Misread) return quote;
@@ -36,6 +35,13 @@ export function readMonthlySum(source: Source, { areaM2, isRate }: Premises): Co
   // Where the rent is a rate, costs beside it usually are too.
   if (isRate && !quote.basis && !quote.period && quote.roubles > 0) return misread(quoted(source), NO_BASIS);
   return convert(source, { ...quote, period: quote.period ?? 'month' }, areaM2);
+}
+
+/** A tenant's rent is quoted for a year as often as for a month. */
+export function readTenantRent(source: Source, { areaM2 }: Premises): Converted | Misread {
+  const quote = readQuote(source);
+  if (quote instanceof Misread) return quote;
+  return quote.period ? convert(source, quote, areaM2) : misread(quoted(source), NO_BASIS);
 }
 
 export function readSum(source: Source, { areaM2 }: Premises): Converted | Misread {

@@ -10,6 +10,10 @@ export const priceTexts = {
     en: 'a rate, but per m² or for the whole? Say so in the file, or choose the unit of rents',
     ru: 'ставка за м² или за всё помещение? Укажите это в файле или выберите единицу аренды',
   },
+  likeRates: {
+    en: 'the figures in this column are small for totals. Are they per m², or in thousands? Name the unit in the header, or choose the unit of rents',
+    ru: 'для полных сумм цифры в столбце малы. Это цены за м² или в тысячах? Укажите единицу в заголовке или выберите единицу аренды',
+  },
   noDealKind: {
     en: 'a price per m² cannot be converted without the deal kind',
     ru: 'цену за м² нельзя пересчитать, пока неизвестен вид сделки',

@@ -30,6 +30,9 @@ describe('a rent', () => {
     ['руб./мес.', '150000', 150_000],
     ['Rent, RUB/sqm/year', '15000', 150_000],
     ['price_per_m2_month', '1250', 150_000],
+    ['rentPerM2PerYear', '15000', 150_000],
+    ['Ставка, руб/м2/год, включая коммунальные услуги и OPEX', '15000', 150_000],
+    ['Площадь аренды;Цена', '120;150000', 150_000],
     ['Цена;Ед. изм.', '15000;в год за м2', 150_000],
     ['Цена за м²;Стоимость', '1250;150000', 150_000],
     ['Ставка, руб/м2/год;Стоимость', '15000;1800000', 150_000],
@@ -86,6 +89,16 @@ describe('a rent', () => {
     expect((await read('Аренда в месяц;Ставка за м2 в месяц', '300000;1250')).problems).toContain('disagree');
   });
 
+  it('doubts a whole column that names no unit and looks like rates, until a footnote names it', async () => {
+    const lines = ['Адрес;Площадь;Арендная плата', 'Лесная, 1;40;24000', 'Лесная, 2;200;22000', 'Лесная, 3;350;20000'];
+    const doubted = await readRows(csv(...lines));
+    expect(doubted[0]?.problems).toContain('small for totals');
+    expect((await readRows(csv(...lines, '* Ставки указаны в руб. за м2 в год')))[0]).toMatchObject({
+      price: 80_000,
+      problems: '',
+    });
+  });
+
   it('converts the costs beside it', async () => {
     const row = await read(
       'Ставка, руб/м2/год;Эксплуатационные расходы, руб/м2/год;Депозит;Комиссия',
@@ -109,6 +122,13 @@ describe('a sale', () => {
     ['Цена;Аренда в месяц', '12 000 000;100 000', 12_000_000],
   ])('under «%s» as «%s» is %d', async (headers, cells, price) => {
     expect(await read(headers, cells, { dealKind: 'sale' })).toMatchObject({ dealKind: 'sale', price, problems: '' });
+  });
+
+  it('reads a tenant’s rent only with its period', async () => {
+    const rents = await Promise.all(
+      ['ГАП', 'МАП', 'Арендный поток'].map((name) => read(`Цена продажи;${name}`, '12000000;1200000')),
+    );
+    expect(rents.map(({ tenantRent }) => tenantRent)).toEqual([100_000, 1_200_000, undefined]);
   });
 
   it('is told from a rent by the column that is filled in', async () => {

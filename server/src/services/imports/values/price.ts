@@ -21,6 +21,8 @@ export interface ReadPrice {
   vat?: Unit['vat'];
   /** The file prices by the square metre. */
   isRate?: boolean;
+  /** The figure is what the file says, but its unit is in doubt. */
+  isDoubted?: boolean;
   notes: Text[];
   problem?: Text;
 }
@@ -29,6 +31,9 @@ type Candidate = Converted & { source: Source; quote: Quote; isAssumed: boolean 
 
 /** Roubles per m², for rent in a month. Outside these a unit is far likelier to be wrong than the price real. */
 const PLAUSIBLE = { rent: { least: 30, most: 100_000 }, sale: { least: 300, most: 15_000_000 } };
+
+/** A column that names no unit, with every figure this small and many this low for their area, may hold rates. */
+const LIKE_RATES = { rent: { most: 120_000, lowPerM2: 200 }, sale: { most: 800_000, lowPerM2: 3000 } };
 
 /** No rate per m² reaches this in a month, so a larger «ставка» is for the whole. */
 const HIGHEST_RATE = 50_000;
@@ -121,6 +126,11 @@ function isPlausible(price: number, { dealKind, areaM2 }: Pricing): boolean {
   return price / areaM2 >= least && price / areaM2 <= most && !looksLikeRate;
 }
 
+function mayBeRate({ source: { sizes }, quote, isAssumed }: Candidate, { dealKind }: Pricing): boolean {
+  if (!sizes || !dealKind || quote.basis || quote.isScaled || (dealKind === 'rent' && !isAssumed)) return false;
+  return sizes.most <= LIKE_RATES[dealKind].most && sizes.lowPerM2 < LIKE_RATES[dealKind].lowPerM2;
+}
+
 /** The price in roubles, for rent a month, from all the ways in which the row states it. */
 export function readPrice(row: RawRow, sources: Source[], pricing: Pricing): ReadPrice {
   const { areaM2 } = pricing;
@@ -144,7 +154,15 @@ export function readPrice(row: RawRow, sources: Source[], pricing: Pricing): Rea
   const found = { price: best.roubles, vat: best.quote.vat, isRate, notes };
 
   if (rival) return { ...found, problem: disagreement(best.roubles, rival.roubles, rival.source.header) };
-  if (isPlausible(best.roubles, pricing) || others.length > 0) return found;
-  // What the file says is kept for the owner to check; what our arithmetic made of it is not.
-  return { ...(best.note ? { notes } : found), problem: implausible(best.roubles, areaM2 ?? 1) };
+  if (others.length > 0) return found;
+  if (isPlausible(best.roubles, pricing)) {
+    return mayBeRate(best, pricing)
+      ? { ...found, isDoubted: true, problem: misread(quoted(best.source), priceTexts.likeRates).text }
+      : found;
+  }
+  // What the file says is still shown; what our arithmetic made of it is not.
+  return {
+    ...(best.note ? { notes } : { ...found, isDoubted: true }),
+    problem: implausible(best.roubles, areaM2 ?? 1),
+  };
 }

@@ -44,8 +44,8 @@ const TOKENS: Token[] = [
   [words(SQUARE_METRE), 'basis', 'm2'],
   [words('(?<=/ ?)м'), 'basis', 'unclear'],
   [words('сут…|день|дн[яей]*|посуточно|час…|недел…|квартал…|day|daily|hour…|week…|quarter…'), 'period', 'unclear'],
-  [words('мес|месяц…|(?:еже)?месячн…|month(?:ly)?|mo|pcm'), 'period', 'month'],
-  [words('год|годов…|ежегодн…|(?<=/ ?|в )г|year(?:ly)?|yr|annual(?:ly)?|annum|p\\.a'), 'period', 'year'],
+  [words('мес|мап|месяц…|(?:еже)?месячн…|month(?:ly)?|mo|pcm'), 'period', 'month'],
+  [words('год|гап|годов…|ежегодн…|(?<=/ ?|в )г|year(?:ly)?|yr|annual(?:ly)?|annum|p\\.a'), 'period', 'year'],
   [words('млрд|миллиард…|bn|billions?'), 'scale', 1e9],
   [words('млн(?:р|руб)?|миллион…|mln|millions?'), 'scale', 1e6],
   [words("тыс(?:р|руб|яч…)?|т\\.? ?р(?:уб…)?|thousands?|'000|(?<=\\d ?)[кk]"), 'scale', 1e3],
@@ -61,7 +61,7 @@ const TOKENS: Token[] = [
 ];
 
 const WHOLE = words(
-  'за (?:все|весь|всю)(?: объект| помещение| площадь)?|за (?:объект|помещение|лот|блок)|всего|итого…|общая|полная|сумма|плат(?:а|еж)|total|all',
+  'за (?:все|весь|всю)(?: объект| помещение| площадь)?|за (?:объект|помещение|лот|блок)|всего|итого…|общая|полная|сумма|платеж|total|all',
 );
 
 /** Takes the unit's words out of folded text, and gives what is left. */
@@ -83,14 +83,18 @@ export function takeUnit(text: string): { unit: Unit; rest: string } {
   return { unit, rest };
 }
 
+/** Programs head their columns `price_per_m2` or `pricePerM2`. */
+export function foldedLabel(label: string): string {
+  return folded(label.replace(/([a-z\d])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
+}
+
 const known = new Map<string, Unit>();
 
 /** The unit that a header or a note names among its other words. */
 export function unitOfLabel(label: string): Unit {
   let unit = known.get(label);
   if (!unit) {
-    const undated = folded(label.slice(0, 300))
-      .replaceAll('_', ' ')
+    const undated = foldedLabel(label.slice(0, 300))
       .replace(/(?<!\d)20\d\d ?(год[а-я]*|г(?![а-я]))/g, '')
       .replace(/(?<![\dмm])([2-9]|1\d) мес/g, 'квартал ');
     known.set(label, (unit = takeUnit(undated).unit));

@@ -1,0 +1,108 @@
+import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
+import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { auditTime, debounceTime, filter, finalize, tap } from 'rxjs';
+import { BULK_ACTIONS, cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
+import type { MyListing } from '#shared/cabinet/my-listing';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
+import { SECOND } from '#shared/time/durations';
+import { allPages } from '../../services/api/all-pages';
+import { Api } from '../../services/api/api';
+import { injectPagedRead } from '../../services/api/paged-read';
+import { injectScreenPresence } from '../../services/api/screen-presence';
+import { injectWrite } from '../../services/api/write';
+import { BulkListings } from '../../services/bulk-listings';
+import { LiveUpdates } from '../../services/live-updates';
+import { Toasts } from '../../services/overlays/toasts';
+import { injectTexts } from '../../shared/language/current-language';
+import { cabinetTexts } from './cabinet-texts';
+
+const TYPING_PAUSE = 250;
+
+/** The filtered list, what is ticked in it, and what is done to those. */
+@Injectable()
+export class CabinetList {
+  private readonly api = inject(Api);
+  private readonly bulk = inject(BulkListings);
+  private readonly toasts = inject(Toasts);
+  private readonly t = injectTexts(cabinetTexts);
+
+  readonly words = signal('');
+  readonly status = signal<ListingStatus | undefined>(undefined);
+  private readonly q = toSignal(toObservable(this.words).pipe(debounceTime(TYPING_PAUSE)), { initialValue: '' });
+  readonly filter = computed(() => ({ q: this.q(), status: this.status() }));
+  readonly read = injectPagedRead(
+    (cursor) => this.api.call(cabinetApi.listings, { query: { ...this.filter(), cursor } }),
+    {
+      keepPrevious: true,
+    },
+  );
+  readonly allCount = computed(() =>
+    Object.values(this.read.value()?.counts ?? {}).reduce((sum, count) => sum + count, 0),
+  );
+  readonly count = computed(() => {
+    const status = this.status();
+    return status ? (this.read.value()?.counts[status] ?? 0) : this.allCount();
+  });
+
+  /** Another filter starts afresh, so nothing out of sight is ever acted on. */
+  readonly selected = linkedSignal({ source: this.filter, computation: () => new Map<string, MyListing>() });
+  readonly offers = computed(() =>
+    BULK_ACTIONS.map((action) => ({
+      action,
+      ids: [...this.selected().values()].filter(({ actions }) => actions.includes(action)).map(({ id }) => id),
+    })).filter(({ ids }) => ids.length > 0),
+  );
+  readonly write = injectWrite();
+  readonly progress = signal<number | undefined>(undefined);
+  readonly refused = signal<{ id: string; title: string; message: string }[]>([]);
+
+  constructor() {
+    const screen = injectScreenPresence();
+    inject(LiveUpdates)
+      .on('listing')
+      .pipe(
+        auditTime(SECOND),
+        filter(() => screen.isShown() && !this.write.busy()),
+        takeUntilDestroyed(),
+      )
+      .subscribe(() => void this.read.reload());
+  }
+
+  toggle(listing: MyListing): void {
+    const selected = new Map(this.selected());
+    if (!selected.delete(listing.id)) selected.set(listing.id, listing);
+    this.selected.set(selected);
+  }
+
+  async toggleAll(): Promise<void> {
+    if (this.selected().size > 0) return this.selected.set(new Map());
+    const query = this.filter();
+    const all = await this.write.run(() =>
+      allPages((cursor) => this.api.call(cabinetApi.listings, { query: { ...query, cursor, limit: 100 } })),
+    );
+    if (query === this.filter()) this.selected.set(new Map(all?.map((listing) => [listing.id, listing])));
+  }
+
+  async act(action: BulkAction, ids: string[]): Promise<void> {
+    if (!(await this.bulk.isWanted(action, ids.length))) return;
+    const selected = this.selected();
+    const result = await this.write.run(() =>
+      this.bulk.act(action, ids).pipe(
+        tap(({ doneCount, refused }) => this.progress.set((doneCount + refused.length) / ids.length)),
+        finalize(() => this.progress.set(undefined)),
+      ),
+    );
+    if (result) {
+      this.refused.set(
+        result.refused.map(({ id, message, fields }) => ({
+          id,
+          title: selected.get(id)?.title ?? '',
+          message: fields ? [...new Set(Object.values(fields))].join('; ') : message,
+        })),
+      );
+      this.selected.set(new Map());
+      this.toasts.show(this.t().doneCount(result.doneCount));
+    }
+    await this.read.reload();
+  }
+}

@@ -1,0 +1,86 @@
+@let isEmpty = list.read.value() && list.read.items().length === 0;
+@let selectedCount = list.selected().size;
+@if (isEmpty && !isFiltered() && !list.read.loading()) {
+  <kv-empty-state [icon]="icons.businessOutline" [heading]="t().emptyTitle" [text]="t().emptyText">
+    <a class="btn primary" routerLink="/submissions/new">{{ t().add }}</a>
+    <a class="btn" routerLink="/import">{{ t().import }}</a>
+  </kv-empty-state>
+} @else {
+  <input
+    #words
+    class="control"
+    type="search"
+    maxlength="200"
+    [value]="list.words()"
+    [placeholder]="t().search"
+    [attr.aria-label]="t().search"
+    (input)="list.words.set(words.value)"
+  />
+  <div class="pills" role="group" [attr.aria-label]="t().status">
+    <button class="pill" [attr.aria-pressed]="!list.status()" (click)="list.status.set(undefined)">
+      {{ t().all }} · {{ list.allCount() | number }}
+    </button>
+    @for (each of statuses(); track each.status) {
+      <button class="pill" [attr.aria-pressed]="list.status() === each.status" (click)="list.status.set(each.status)">
+        {{ statusNames[each.status] | text }} · {{ each.count | number }}
+      </button>
+    }
+  </div>
+
+  @if (list.refused().length > 0) {
+    <section class="card waiting" role="alert">
+      <div class="row">
+        <h2>{{ t().refusedCount(list.refused().length) }}</h2>
+        <button class="link" (click)="list.refused.set([])">{{ t().close }}</button>
+      </div>
+      @for (each of list.refused().slice(0, 5); track each.id) {
+        <p class="small">
+          <a [routerLink]="screens.submission(each.id)">{{ each.title || t().untitled }}</a>: {{ each.message }}
+        </p>
+      }
+    </section>
+  }
+
+  <kv-read-state [read]="list.read" />
+  @if (isEmpty) {
+    <kv-empty-state [heading]="t().noMatches">
+      <button class="btn" (click)="showAll()">{{ t().showAll }}</button>
+    </kv-empty-state>
+  } @else if (list.read.value()) {
+    <section class="card flush" [attr.aria-label]="t().title">
+      <div class="tools">
+        <label class="tick grow">
+          <input
+            type="checkbox"
+            [checked]="selectedCount > 0"
+            [indeterminate]="selectedCount > 0 && selectedCount < list.count()"
+            [disabled]="list.write.disabled()"
+            (change)="list.toggleAll()"
+          />
+          {{ selectedCount > 0 ? t().selected(selectedCount) : t().selectAll(list.count()) }}
+        </label>
+        <button class="link" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
+        <button class="link" [disabled]="saving.disabled()" (click)="saveExport()">{{ t().export }}</button>
+      </div>
+      @for (listing of list.read.items(); track listing.id) {
+        <kv-ticked-listing
+          [listing]="listing"
+          [ticked]="list.selected().has(listing.id)"
+          (toggled)="list.toggle(listing)"
+        >
+          <kv-listing-figures [listing]="listing" />
+          <button
+            slot="end"
+            class="icon-btn"
+            [attr.aria-label]="t().more + ' ' + listing.title"
+            (click)="opened.set(listing)"
+          >
+            <ion-icon aria-hidden="true" [icon]="icons.ellipsisVertical" />
+          </button>
+        </kv-ticked-listing>
+      }
+    </section>
+    <kv-load-more [list]="list.read" />
+  }
+}
+<kv-listing-sheet [(listing)]="opened" />

@@ -1,0 +1,70 @@
+import { Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { businessOutline, ellipsisVertical } from 'ionicons/icons';
+import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import type { MyListing } from '#shared/cabinet/my-listing';
+import { statusNames } from '#shared/listings/listing-texts';
+import { LISTING_STATUSES } from '#shared/listings/listing-workflow';
+import { screens } from '#shared/site/screens';
+import { Downloads } from '../../services/api/downloads';
+import { injectWrite } from '../../services/api/write';
+import { injectTexts } from '../../shared/language/current-language';
+import { NumberPipe, TextPipe } from '../../shared/language/pipes';
+import { TickedListing } from '../../shared/listings/ticked-listing';
+import { EmptyState } from '../../shared/states/empty-state';
+import { LoadMore } from '../../shared/states/load-more';
+import { ReadState } from '../../shared/states/read-state';
+import { CabinetList } from './cabinet-list';
+import { cabinetTexts } from './cabinet-texts';
+import { ListingFigures } from './listing-figures';
+import { ListingSheet } from './listing-sheet';
+
+@Component({
+  selector: 'kv-cabinet-listings',
+  imports: [
+    RouterLink,
+    IonIcon,
+    ReadState,
+    EmptyState,
+    LoadMore,
+    TickedListing,
+    ListingFigures,
+    ListingSheet,
+    NumberPipe,
+    TextPipe,
+  ],
+  host: { class: 'stack' },
+  templateUrl: './cabinet-listings.html',
+  styleUrl: './cabinet-listings.scss',
+})
+export class CabinetListings {
+  private readonly downloads = inject(Downloads);
+  protected readonly list = inject(CabinetList);
+  protected readonly t = injectTexts(cabinetTexts);
+  protected readonly saving = injectWrite();
+  protected readonly opened = signal<MyListing | undefined>(undefined);
+  protected readonly statusNames = statusNames;
+  protected readonly screens = screens;
+  protected readonly icons = { businessOutline, ellipsisVertical };
+
+  protected readonly statuses = computed(() =>
+    LISTING_STATUSES.map((status) => ({ status, count: this.list.read.value()?.counts[status] ?? 0 })).filter(
+      ({ status, count }) => count > 0 || status === this.list.status(),
+    ),
+  );
+  protected readonly isFiltered = computed(() => !!(this.list.words() || this.list.filter().q) || !!this.list.status());
+
+  protected showAll(): void {
+    this.list.words.set('');
+    this.list.status.set(undefined);
+  }
+
+  protected saveExport(): void {
+    void this.saving.run(() => this.downloads.download(cabinetApi.export, { query: this.list.filter() }));
+  }
+
+  protected saveTemplate(): void {
+    void this.saving.run(() => this.downloads.download(cabinetApi.template, {}));
+  }
+}

@@ -1,0 +1,32 @@
+.split {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 1.25rem;
+
+  @media (min-width: 992px) {
+    grid-template-columns: minmax(0, 1fr) 24rem;
+  }
+}
+
+.segments {
+  display: flex;
+  margin-bottom: -0.625rem;
+
+  button {
+    flex: 1;
+    min-height: 2.75rem;
+    border-bottom: 2px solid transparent;
+    color: var(--kv-muted);
+    font-weight: 600;
+
+    &[aria-pressed='true'] {
+      border-color: var(--kv-action);
+      color: var(--kv-ink);
+    }
+
+    &:active {
+      background: var(--kv-pressed);
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import type { BulkAction } from '#shared/cabinet/cabinet-api';
+import type { Text } from '#shared/language/language';
+import { formatNumber } from '#shared/language/numbers';
+import { commonTexts } from '../../shared/language/common-texts';
+
+export const cabinetTexts = {
+  ...commonTexts,
+  title: { en: 'My listings', ru: 'Мои объявления' },
+  sections: { en: 'Sections', ru: 'Разделы' },
+  listings: { en: 'Listings', ru: 'Список' },
+  requests: { en: 'Requests', ru: 'Запросы' },
+  statistics: { en: 'Statistics', ru: 'Статистика' },
+  add: { en: 'Add premises', ru: 'Разместить' },
+  import: { en: 'Import', ru: 'Импорт' },
+  search: { en: 'Title, address or your ID', ru: 'Название, адрес или ваш ID' },
+  status: { en: 'Status', ru: 'Статус' },
+  all: { en: 'All', ru: 'Все' },
+  selectAll: {
+    en: (count: number) => `Select all ${formatNumber(count, 'en')}`,
+    ru: (count: number) => `Выбрать все: ${formatNumber(count, 'ru')}`,
+  },
+  selected: {
+    en: (count: number) => `Selected: ${formatNumber(count, 'en')}`,
+    ru: (count: number) => `Выбрано: ${formatNumber(count, 'ru')}`,
+  },
+  export: { en: 'Export', ru: 'Выгрузить' },
+  template: { en: 'Template', ru: 'Шаблон' },
+  emptyTitle: { en: 'No listings yet', ru: 'Объявлений пока нет' },
+  emptyText: {
+    en: 'Add premises one by one, or bring them all from a table or a feed.',
+    ru: 'Размещайте помещения по одному или загрузите все сразу из таблицы или фида.',
+  },
+  noMatches: { en: 'No listing matches', ru: 'Ничего не нашлось' },
+  showAll: { en: 'Show all', ru: 'Показать все' },
+  needs: { en: 'Needs:', ru: 'Дополните:' },
+  confirmationDue: { en: 'Confirm that it is still on offer', ru: 'Подтвердите, что предложение в силе' },
+  more: { en: 'More about', ru: 'Подробнее:' },
+  copy: { en: 'Make a copy', ru: 'Сделать копию' },
+  copied: { en: 'The copy is saved as a draft', ru: 'Копия сохранена в черновиках' },
+  open: { en: 'Open', ru: 'Открыть' },
+
+  working: { en: 'Working…', ru: 'Выполняем…' },
+  doneCount: { en: (count: number) => `Done: ${count}`, ru: (count: number) => `Готово: ${count}` },
+  refusedCount: { en: (count: number) => `Not done: ${count}`, ru: (count: number) => `Не получилось: ${count}` },
+  untitled: { en: 'Untitled', ru: 'Без названия' },
+
+  last30Days: { en: 'The last 30 days', ru: 'За 30 дней' },
+  views: { en: 'Views', ru: 'Просмотры' },
+  favourites: { en: 'Favourites', ru: 'В избранном' },
+  incoming: { en: 'Incoming requests', ru: 'Входящие запросы' },
+  noRequests: {
+    en: 'None are open. When somebody starts a deal on your premises, it shows here.',
+    ru: 'Открытых запросов нет. Когда по вашему помещению начнут сделку, она появится здесь.',
+  },
+};
+
+export const actionNames: Record<BulkAction, Text> = {
+  submit: { en: 'Submit', ru: 'На проверку' },
+  confirm: { en: 'Confirm', ru: 'Актуально' },
+  archive: { en: 'Archive', ru: 'В архив' },
+  delete: commonTexts.delete,
+};

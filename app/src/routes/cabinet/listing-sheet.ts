@@ -1,0 +1,52 @@
+import { Component, inject, model } from '@angular/core';
+import { Router } from '@angular/router';
+import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import type { MyListing } from '#shared/cabinet/my-listing';
+import { screens } from '#shared/site/screens';
+import { Api } from '../../services/api/api';
+import { injectWrite } from '../../services/api/write';
+import { injectTexts } from '../../shared/language/current-language';
+import { Sheet } from '../../shared/layout/sheet';
+import { cabinetTexts } from './cabinet-texts';
+import { InterestChart } from './interest-chart';
+
+/** One listing's last 30 days, and what else can be done with it. */
+@Component({
+  selector: 'kv-listing-sheet',
+  imports: [Sheet, InterestChart],
+  styles: ':host { display: contents; }',
+  template: `
+    <kv-sheet [open]="!!listing()" [heading]="listing()?.title || t().untitled" (openChange)="listing.set(undefined)">
+      @if (listing(); as shown) {
+        <kv-interest-chart class="stack" [listingId]="shown.id" />
+      }
+      <button slot="bar" class="btn" [disabled]="copying.disabled()" (click)="copy()">{{ t().copy }}</button>
+      <button slot="bar" class="btn primary" (click)="open()">{{ t().open }}</button>
+    </kv-sheet>
+  `,
+})
+export class ListingSheet {
+  private readonly api = inject(Api);
+  private readonly router = inject(Router);
+  readonly listing = model.required<MyListing | undefined>();
+  protected readonly t = injectTexts(cabinetTexts);
+  protected readonly copying = injectWrite();
+
+  protected open(): void {
+    const id = this.listing()?.id;
+    if (id) this.leaveFor(screens.submission(id));
+  }
+
+  protected async copy(): Promise<void> {
+    const id = this.listing()?.id;
+    const copy =
+      id &&
+      (await this.copying.run(() => this.api.call(cabinetApi.copy, { params: { id } }), { done: this.t().copied }));
+    if (copy) this.leaveFor(`${screens.submission(copy.id)}/edit`);
+  }
+
+  private leaveFor(path: string): void {
+    this.listing.set(undefined);
+    void this.router.navigateByUrl(path);
+  }
+}

@@ -1,0 +1,46 @@
+import { Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { injectTexts } from '../../shared/language/current-language';
+import { Page } from '../../shared/layout/page';
+import { ProgressBar } from '../../shared/states/progress-bar';
+import { ReadState } from '../../shared/states/read-state';
+import { CurrentImport } from './current-import';
+import { ImportIntro } from './import-intro';
+import { ImportRows } from './import-rows';
+import { ImportSettings } from './import-settings';
+import { ImportStatus } from './import-status';
+import { importTexts } from './import-texts';
+import { MissingListings } from './missing-listings';
+
+@Component({
+  selector: 'kv-import-page',
+  imports: [
+    Page,
+    ReadState,
+    ProgressBar,
+    RouterLink,
+    ImportIntro,
+    ImportStatus,
+    ImportSettings,
+    ImportRows,
+    MissingListings,
+  ],
+  providers: [CurrentImport],
+  templateUrl: './import-page.html',
+  styleUrl: './import-page.scss',
+  host: { '(dragover)': '$event.preventDefault()', '(drop)': 'takeDropped($event)' },
+})
+export class ImportPage {
+  protected readonly current = inject(CurrentImport);
+  protected readonly t = injectTexts(importTexts);
+
+  protected readonly toWrite = computed(() => {
+    const counts = this.current.value()?.counts;
+    return counts ? counts.new + counts.changed + counts.incomplete : 0;
+  });
+
+  protected takeDropped(event: DragEvent): void {
+    event.preventDefault();
+    if (!this.current.disabled() && !this.current.isRunning()) void this.current.upload(event.dataTransfer?.files[0]);
+  }
+}

@@ -1,0 +1,37 @@
+@let shown = row();
+@let outcome = outcomeNames[shown.outcome];
+<div class="row">
+  <span class="muted small truncate">{{ place() }}</span>
+  <span class="chip" [class]="outcome.tone">{{ outcome.one | text }}</span>
+</div>
+<div class="row headline">
+  @if (shown.listingId; as id) {
+    <a class="link truncate" [routerLink]="screens.submission(id)">{{ shown.listing.title ?? t().open }}</a>
+  } @else {
+    <b class="truncate">{{ shown.listing.title }}</b>
+  }
+  @if (shown.listing.price; as price) {
+    <b class="sum">{{ price | price: shown.listing.dealKind ?? null }}</b>
+  }
+</div>
+@if (summary()) {
+  <p class="muted small">{{ summary() }}</p>
+}
+@for (change of changes(); track change.label) {
+  <p class="small">
+    {{ change.label }}: <s class="muted">{{ change.from }}</s> <span aria-hidden="true"> → </span
+    ><span class="visually-hidden">{{ t().becomes }}</span
+    ><b>{{ change.to }}</b>
+  </p>
+}
+@for (note of shown.notes; track $index) {
+  <p class="note small">{{ note | text }}</p>
+}
+@for (problem of shown.problems; track $index) {
+  <p class="small" [class.text-waiting]="shown.outcome !== 'skipped' || problem.field">
+    @if (problem.field; as field) {
+      <b>{{ fieldNames()[field] }}.</b>
+    }
+    {{ problem.text | text }}
+  </p>
+}

@@ -1,0 +1,43 @@
+@let shown = import();
+@if (shown.state === 'done') {
+  <section class="card done" role="status">
+    <h2 class="text-done">{{ t().done }}</h2>
+    @for (line of totals(); track $index) {
+      <div class="row">
+        <span>{{ line.name | text }}</span><b>{{ line.count | number }}</b>
+      </div>
+    }
+  </section>
+} @else if (shown.state !== 'preview') {
+  @let progress = shown.progress;
+  <section class="card accent">
+    <div class="row">
+      <h2>{{ t()[shown.state] }}</h2>
+      <b>{{ t().progress(progress.done, progress.total) }}</b>
+    </div>
+    <kv-progress-bar [share]="progress.done / (progress.total || 1)" [label]="t()[shown.state]" />
+    @if (current.isRunning()) {
+      <p class="muted small">{{ t().mayLeave }}</p>
+    }
+  </section>
+}
+
+<section class="card">
+  <div class="cluster">
+    <div class="grow">
+      <h2 class="truncate">{{ shown.fileName }}</h2>
+      <p class="muted small">{{ formatNames[shown.format] | text }} · {{ t().rows(rowCount()) }}</p>
+    </div>
+    @if (!current.isRunning()) {
+      <button class="btn small" [disabled]="current.disabled()" (click)="current.chooseFile()">
+        {{ t().anotherFile }}
+      </button>
+    }
+  </div>
+  @if (shown.state === 'preview') {
+    <span class="chip waiting">{{ t().nothingSaved }}</span>
+  }
+  @if (shown.ignoredSheets.length > 0) {
+    <p class="muted small">{{ t().ignoredSheets }} {{ shown.ignoredSheets.join(', ') }}</p>
+  }
+</section>

@@ -1,0 +1,36 @@
+import { Component, computed, inject, input } from '@angular/core';
+import type { Import } from '#shared/imports/import';
+import { injectTexts } from '../../shared/language/current-language';
+import { NumberPipe, TextPipe } from '../../shared/language/pipes';
+import { ProgressBar } from '../../shared/states/progress-bar';
+import { CurrentImport } from './current-import';
+import { formatNames, importTexts, outcomeNames } from './import-texts';
+
+/** The file, and how far its import has come. */
+@Component({
+  selector: 'kv-import-status',
+  imports: [ProgressBar, NumberPipe, TextPipe],
+  host: { class: 'stack' },
+  templateUrl: './import-status.html',
+})
+export class ImportStatus {
+  readonly import = input.required<Import>();
+  protected readonly current = inject(CurrentImport);
+  protected readonly t = injectTexts(importTexts);
+  protected readonly formatNames = formatNames;
+  protected readonly rowCount = computed(() => Object.values(this.import().counts).reduce((sum, count) => sum + count));
+
+  protected readonly totals = computed(() => {
+    const { readyCount, submittedCount, counts } = this.import();
+    const lines = [
+      { name: this.t().sent, count: submittedCount },
+      { name: this.t().ready, count: readyCount },
+      { name: this.t().needWork, count: counts.incomplete },
+      ...(['changed', 'unchanged', 'skipped'] as const).map((each) => ({
+        name: outcomeNames[each].many,
+        count: counts[each],
+      })),
+    ];
+    return lines.filter(({ count }) => count > 0);
+  });
+}

@@ -1,0 +1,70 @@
+import { inject, Injectable } from '@angular/core';
+import { concatMap, range, scan, startWith, type Observable } from 'rxjs';
+import { cabinetApi, type BulkAction, type BulkResult } from '#shared/cabinet/cabinet-api';
+import { countEn, countRu } from '#shared/language/plural';
+import { commonTexts } from '../shared/language/common-texts';
+import { injectTexts } from '../shared/language/current-language';
+import { Api } from './api/api';
+import { Dialogs } from './overlays/dialogs';
+
+/** Few enough for each call to be answered in a moment. */
+const PER_CALL = 25;
+const NOTHING: BulkResult = { doneCount: 0, refused: [] };
+
+const listingsRu = (count: number): string => countRu(count, 'объявление', 'объявления', 'объявлений');
+
+const texts = {
+  archiveTitle: {
+    en: (count: number) => `Archive ${countEn(count, 'listing')}?`,
+    ru: (count: number) => `Убрать в архив ${listingsRu(count)}?`,
+  },
+  archiveWarning: {
+    en: 'They leave Search, and their unsigned deals are cancelled.',
+    ru: 'Они пропадут из поиска, а неподписанные сделки по ним будут отменены.',
+  },
+  archive: { en: 'Archive', ru: 'В архив' },
+  deleteTitle: {
+    en: (count: number) => `Delete ${countEn(count, 'draft')}?`,
+    ru: (count: number) => `Удалить ${countRu(count, 'черновик', 'черновика', 'черновиков')}?`,
+  },
+  deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить их не получится.' },
+};
+
+/** Acts on any number of the user's listings. */
+@Injectable({ providedIn: 'root' })
+export class BulkListings {
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly t = injectTexts({ ...commonTexts, ...texts });
+
+  /** Asks first when the action loses something. */
+  async isWanted(action: BulkAction, count: number): Promise<boolean> {
+    const t = this.t();
+    if (action === 'archive') {
+      return this.dialogs.confirm({
+        title: t.archiveTitle(count),
+        message: t.archiveWarning,
+        confirm: t.archive,
+        danger: true,
+      });
+    }
+    return (
+      action !== 'delete' ||
+      this.dialogs.confirm({ title: t.deleteTitle(count), message: t.deleteWarning, confirm: t.delete, danger: true })
+    );
+  }
+
+  /** Emits the result so far after each call. */
+  act(action: BulkAction, ids: readonly string[]): Observable<BulkResult> {
+    return range(0, Math.ceil(ids.length / PER_CALL)).pipe(
+      concatMap((part) =>
+        this.api.call(cabinetApi.bulk, { body: { action, ids: ids.slice(part * PER_CALL, (part + 1) * PER_CALL) } }),
+      ),
+      scan(
+        (all, next) => ({ doneCount: all.doneCount + next.doneCount, refused: [...all.refused, ...next.refused] }),
+        NOTHING,
+      ),
+      startWith(NOTHING),
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import { dealsApi } from '#shared/deals/deals-api';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+test('filters, submits in bulk, copies and exports', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  await market.publish({ title: 'Магазин на первой линии', type: 'retail' }, owner);
+  await owner.draftListing({ title: 'Склад без фото', type: 'warehouse', photos: [] });
+  await owner.draftListing({ title: 'Склад с пандусом', type: 'warehouse', dealKind: 'rent', price: 540_000 });
+  const page = await open('/cabinet', { as: owner, language: 'ru' });
+  await expect(page.getByText('Дополните: фотографии')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'cabinet');
+
+  await page.getByRole('searchbox').fill('склад');
+  await page.getByRole('checkbox', { name: 'Выбрать все: 2' }).click();
+  await screenshot(page, 'cabinet-selected');
+  await page.getByRole('button', { name: 'На проверку · 2' }).click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Склад без фото' })).toContainText(
+    'Добавьте хотя бы одно фото',
+  );
+  await page.getByRole('button', { name: 'На проверке · 1' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await screenshot(page, 'cabinet-refused');
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Выгрузить' }).click();
+  expect((await download).suggestedFilename()).toBe('kvadrat-listings.xlsx');
+
+  await page.getByRole('button', { name: 'Подробнее: Склад с пандусом' }).click();
+  await screenshot(page, 'cabinet-sheet');
+  await page.getByRole('button', { name: 'Сделать копию' }).click();
+  await expect(page).toHaveURL(/\/submissions\/[\w-]+\/edit/);
+});
+
+test('shows the interest in a listing and its incoming requests', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const { id: listingId } = await market.publish({}, owner);
+  await market.seeker.listing(listingId);
+  await market.services.popularity.write();
+  const deal = await market.seeker.call(dealsApi.start, { body: { listingId } });
+
+  const page = await open('/cabinet', { as: owner, wide: true });
+  await expect(page.getByRole('button', { name: 'Views 1' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Views. The last 30 days' })).toBeVisible();
+  await expect(page.locator(`a[href="/deals/${deal.id}"]`)).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'cabinet-wide');
+});

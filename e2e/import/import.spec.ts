@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import { importsApi } from '#shared/imports/imports-api';
+import { importFile } from '../../server/test/actors/imports.ts';
+import { AGENCY_HEADERS, agencyRow, csv, sheet, workbook, zip } from '../../server/test/import-files.ts';
+import { samplePhoto } from '../../server/test/person.ts';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+async function choose(page: Page, button: string, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: button }).click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+test('takes a 300-row workbook with a photo archive to the curator’s queue', async ({ newMarket, open }) => {
+  test.setTimeout(180_000);
+  const market = await newMarket();
+  await market.services.startJobs();
+  const numbers = Array.from({ length: 300 }, (_, place) => place + 1);
+  const rows = [['Свободные площади'], [], AGENCY_HEADERS, ...numbers.map((number) => agencyRow(number))];
+  const photos = await Promise.all(
+    numbers.map(async (number) => [`Фото/A-${number}_1.jpg`, await samplePhoto(number)] as const),
+  );
+
+  const page = await open('/import', { market, as: market.owner, wide: true });
+  await choose(page, 'Choose a file', 'Офисы.xlsx', workbook({ Офисы: sheet(rows) }));
+  await expect(page.getByRole('button', { name: 'Incomplete · 300' })).toBeVisible();
+  await expect(page.getByText('24 000 ₽ per m² a year × 51 m² ÷ 12 = 102 000 ₽ per month')).toBeVisible();
+  await choose(page, 'Add a photo archive', 'Фото.zip', zip(Object.fromEntries(photos)));
+  await expect(page.getByRole('button', { name: 'New · 300' })).toBeVisible({ timeout: 30_000 });
+  await screenshot(page, 'import-preview-wide');
+
+  await page.getByRole('button', { name: 'Import 300 listings' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
+  await screenshot(page, 'import-running-wide');
+  await page.getByRole('button', { name: 'Submit 300 for review' }).click({ timeout: 90_000 });
+  await expect(page.getByRole('status').filter({ hasText: /Sent to review\s*300/ })).toBeVisible({ timeout: 60_000 });
+
+  const desk = await open('/curator', { market, as: market.curator, wide: true });
+  await expect(desk.getByRole('link', { name: /Submissions\D*300/ })).toBeVisible();
+});
+
+test('lets the owner correct columns and units, in Russian on a phone', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const page = await open('/import', { as: owner, language: 'ru' });
+  await expect(page.getByRole('button', { name: 'Выбрать файл' })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'import-intro');
+  await choose(page, 'Выбрать файл', 'пусто.csv', Buffer.from(' '));
+  await expect(page.getByRole('alert').filter({ hasText: 'Файл пуст' })).toBeVisible();
+
+  await choose(
+    page,
+    'Выбрать файл',
+    'база.csv',
+    csv('Где;Площадь;Ставка;Тип', 'Казань, ул. Баумана, 1;120;15 000;Офис', 'Казань;40;;Квартира'),
+  );
+  await page.getByLabel('Вид сделки').selectOption('rent');
+  await expect(page.getByText('ставка за м² или за всё помещение?')).toBeVisible();
+  await page.getByLabel('Единица аренды').selectOption('m2_year');
+  await expect(page.getByText('× 120 м² ÷ 12 = 150 000 ₽/мес')).toBeVisible();
+  await page.getByRole('button', { name: 'Изменить столбцы' }).click();
+  await page.getByLabel('Где').selectOption('address');
+  await screenshot(page, 'import-columns');
+  await page.getByRole('button', { name: 'Применить' }).click();
+  await expect(page.getByText('120 м² · Казань, ул. Баумана, 1')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'import-preview');
+  await page.getByText('Жильё здесь не размещается').scrollIntoViewIfNeeded();
+  await screenshot(page, 'import-rows');
+});
+
+test('offers to archive what the feed no longer has', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const table = (...rows: (string | number)[][]) => workbook({ Лист1: sheet([AGENCY_HEADERS, ...rows]) });
+  const photo = await samplePhoto();
+  const archive = zip({ 'A-1.jpg': photo, 'A-2.jpg': photo, 'A-3.jpg': photo });
+  const first = await importFile(market, owner, table(agencyRow(1), agencyRow(2), agencyRow(3)), { archive });
+  await owner.call(importsApi.submit, { params: first });
+  await market.runJobs();
+  for (const { listingId } of first.rows) await market.curator.approve(await owner.listing(listingId!));
+  await importFile(market, owner, table(agencyRow(1, 30_000)));
+
+  const page = await open('/import', { as: owner, dark: true, wide: true });
+  await page.getByRole('checkbox', { name: 'Select Офис 2 в бизнес-центре' }).uncheck();
+  await expectAccessible(page);
+  await screenshot(page, 'import-missing-dark');
+  await page.getByRole('button', { name: 'Archive the ticked' }).click();
+  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await expect(page.getByText('Archived: 1')).toBeVisible();
+  expect((await owner.call(cabinetApi.listings)).counts).toMatchObject({ in_review: 1, published: 1, archived: 1 });
+});
