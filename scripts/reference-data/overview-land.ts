@@ -10,9 +10,10 @@ const isAtCrimea = ([lon = 0, lat = 0]: Position): boolean => lon > 33 && lon < 
 
 /** In degrees. Detail is kept where people look for premises. */
 function spacingAt([lon = 0, lat = 0]: Position): number {
-  if (lon < 19 || lat < 41) return 0.35;
+  if (lon < 0 || lat < 25) return 0.8;
+  if (lon < 19 || lat < 41) return 0.3;
   const isRemote = lat > 70 || lon > 145 || (lon < 27.5 && lat > 56);
-  return isRemote ? 0.12 : 0;
+  return isRemote ? 0.15 : lat > 61.5 ? 0.05 : 0.01;
 }
 
 /** The sources are spherical, and jump by 360° at the antimeridian. A flat map needs the line to run on. */

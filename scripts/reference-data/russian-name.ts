@@ -10,6 +10,7 @@ const CORRECTIONS: Record<string, string> = {
   Moscow: 'Москва',
   'Saint Petersburg': 'Санкт-Петербург',
   Bratsk: 'Братск',
+  'Chertanovo Yuzhnoye': 'Чертаново Южное',
   Elektrogorsk: 'Электрогорск',
   Elektrougli: 'Электроугли',
   Elista: 'Элиста',

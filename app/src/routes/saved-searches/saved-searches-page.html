@@ -45,7 +45,7 @@
         </footer>
       </article>
     } @empty {
-      <kv-empty-state [icon]="icons.notificationsOutline" [heading]="t().empty" [text]="t().emptyHint">
+      <kv-empty-state [icon]="icons.bookmarkOutline" [heading]="t().empty" [text]="t().emptyHint">
         <a class="btn primary" routerLink="/search">{{ t().toSearch }}</a>
       </kv-empty-state>
     }

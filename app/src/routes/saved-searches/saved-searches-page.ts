@@ -2,7 +2,13 @@ import { Component, inject, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { createOutline, notificationsOffOutline, notificationsOutline, trashOutline } from 'ionicons/icons';
+import {
+  bookmarkOutline,
+  createOutline,
+  notificationsOffOutline,
+  notificationsOutline,
+  trashOutline,
+} from 'ionicons/icons';
 import { catchError, EMPTY } from 'rxjs';
 import type { SavedSearch } from '#shared/saved-searches/saved-search';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
@@ -35,7 +41,13 @@ export class SavedSearchesPage {
   private editedId = '';
   protected readonly t = injectTexts(savedSearchesTexts);
   protected readonly common = injectTexts(commonTexts);
-  protected readonly icons = { createOutline, notificationsOffOutline, notificationsOutline, trashOutline };
+  protected readonly icons = {
+    bookmarkOutline,
+    createOutline,
+    notificationsOffOutline,
+    notificationsOutline,
+    trashOutline,
+  };
   protected readonly paramsOf = paramsOf;
   protected readonly form = createSavedSearchForm();
   protected readonly isEditing = signal(false);

@@ -17,8 +17,8 @@ export const savedSearchesTexts = {
   confirmDelete: { en: 'Delete this search?', ru: 'Удалить этот поиск?' },
   empty: { en: 'No saved searches yet', ru: 'Сохранённых поисков пока нет' },
   emptyHint: {
-    en: 'Set the filters and tap the bell. We will tell you as soon as a curator publishes a match.',
-    ru: 'Настройте фильтры и нажмите на колокольчик. Мы сообщим, как только куратор опубликует подходящее помещение.',
+    en: 'Set the filters and tap the bookmark. We will tell you as soon as a curator publishes a match.',
+    ru: 'Настройте фильтры и нажмите на закладку. Мы сообщим, как только куратор опубликует подходящее помещение.',
   },
   toSearch: { en: 'Go to Search', ru: 'Перейти к поиску' },
 } as const satisfies Texts;

@@ -10,7 +10,7 @@
           [title]="t().save"
           (click)="isSaving.set(true)"
         >
-          <ion-icon aria-hidden="true" [icon]="icons.notificationsOutline" />
+          <ion-icon aria-hidden="true" [icon]="icons.bookmarkOutline" />
         </button>
       </div>
       <kv-quick-filters (opened)="openFilters($event)" />

@@ -1,6 +1,6 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { list, map, notificationsOutline, swapVertical } from 'ionicons/icons';
+import { list, map, bookmarkOutline, swapVertical } from 'ionicons/icons';
 import { searchApi } from '#shared/search/search-api';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
@@ -47,7 +47,7 @@ export class SearchPage {
   protected readonly state = inject(SearchState);
   protected readonly t = injectTexts(searchTexts);
   protected readonly common = injectTexts(commonTexts);
-  protected readonly icons = { list, map, notificationsOutline, swapVertical };
+  protected readonly icons = { list, map, bookmarkOutline, swapVertical };
   protected readonly isWide = injectIsWide();
 
   protected readonly results = injectPagedRead(

@@ -14,6 +14,15 @@
   font-size: 0.6875rem;
 }
 
+.canvas ::ng-deep canvas {
+  transition: opacity 0.25s;
+}
+
+// Until its data has come, a map is all sea.
+:host([aria-busy='true']) .canvas ::ng-deep canvas {
+  opacity: 0;
+}
+
 .canvas ::ng-deep .maplibregl-ctrl-attrib {
   color: var(--kv-muted);
   background: var(--kv-surface);

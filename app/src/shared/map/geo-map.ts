@@ -17,12 +17,12 @@ import { add, remove } from 'ionicons/icons';
 import type { Map as LibraryMap } from 'maplibre-gl';
 import type { Box, Point } from '#shared/search/geometry';
 import type { SiteConfig } from '#shared/site/site-api';
-import { Site } from '../../services/site';
 import { injectLanguage, injectTexts } from '../language/current-language';
 import { Appearance } from '../layout/appearance';
 import { boundsOf, boxOf, pointOf, startingAt, type Camera } from './camera';
 import { loadMapLibrary } from './load-map-library';
 import type { MapLibrary } from './map-library';
+import { MapSettings } from './map-settings';
 import { mapTexts } from './map-texts';
 import { watchForFailure } from './watch-for-failure';
 
@@ -67,7 +67,7 @@ export class GeoMap {
   private isMovedByUser = false;
 
   constructor() {
-    const site = inject(Site);
+    const site = inject(MapSettings);
     effect(() => {
       const config = site.config();
       if (config && !this.isOpening) untracked(() => void this.open(config).catch(() => this.fail()));

@@ -13,7 +13,7 @@ export function maplibreLibrary(styleUrl: string | null): MapLibrary {
     maxZoom: styleUrl ? 19 : 17,
     createMap(options, look) {
       const map = new LibraryMap({ ...options, style: styleFor(look), attributionControl: { compact: false } });
-      map.on('styleimagemissing', ({ id }) => {
+      map.setMissingStyleImageResolver((id) => {
         const image = gridImages[id];
         if (image) map.addImage(id, image());
       });

@@ -3,7 +3,7 @@ export const overviewPalettes = {
   light: {
     water: '#b9d6ee',
     land: '#f1efe8',
-    builtUp: '#e3ded2',
+    builtUp: '#8a6d3b17',
     border: '#a9a397',
     ring: '#ffffff',
     grid: '#12202f0f',
@@ -13,7 +13,7 @@ export const overviewPalettes = {
   dark: {
     water: '#0e1c2e',
     land: '#1f2833',
-    builtUp: '#2b3644',
+    builtUp: '#9db7d914',
     border: '#5a6878',
     ring: '#414f60',
     grid: '#ffffff0d',

@@ -6,15 +6,9 @@ type Palette = Record<keyof typeof overviewPalettes.light, string>;
 
 const source = 'overview';
 const GRID_PX = 64;
-const KM_PER_PIXEL_AT_ZOOM_0 = 78.27;
 
 const kind = (name: string): ExpressionSpecification => ['==', ['get', 'kind'], name];
 const byZoom = (...stops: number[]): ExpressionSpecification => ['interpolate', ['linear'], ['zoom'], ...stops];
-const radiusAt = (zoom: number): ExpressionSpecification => [
-  '*',
-  ['get', 'radius'],
-  2 ** zoom / KM_PER_PIXEL_AT_ZOOM_0,
-];
 const isDue: ExpressionSpecification = ['>=', ['zoom'], ['get', 'from']];
 
 function gridImage(colour: string): ImageData {
@@ -37,20 +31,7 @@ function groundLayers({ water, land, builtUp, border }: Palette): LayerSpecifica
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': sea } },
     { id: 'land', type: 'fill', source, filter: kind('land'), paint: { 'fill-color': land } },
-    {
-      id: 'built-up',
-      type: 'circle',
-      source,
-      filter: kind('town'),
-      minzoom: 5,
-      maxzoom: 13,
-      paint: {
-        'circle-color': builtUp,
-        'circle-blur': 0.35,
-        'circle-opacity': byZoom(5, 0, 6, 0.9, 11, 0.9, 13, 0),
-        'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 5, radiusAt(5), 13, radiusAt(13)],
-      },
-    },
+    { id: 'cities', type: 'fill', source, filter: kind('city'), minzoom: 5, paint: { 'fill-color': builtUp } },
     {
       id: 'lakes',
       type: 'fill',
@@ -79,7 +60,7 @@ function groundLayers({ water, land, builtUp, border }: Palette): LayerSpecifica
 
 function townLayers({ land, ring, town, district }: Palette, fromCentre: string): LayerSpecification[] {
   const text = (colour: string): object => ({ 'text-color': colour, 'text-halo-color': land, 'text-halo-width': 1.2 });
-  const font = { 'text-font': ['Inter Variable', 'sans-serif'], 'text-padding': 10 };
+  const font = { 'text-font': ['Inter', 'sans-serif'], 'text-padding': 10 };
   return [
     {
       id: 'rings',
@@ -139,7 +120,7 @@ export function overviewStyle({ isDark, language }: MapLook): StyleSpecification
   return {
     version: 8,
     sources: {
-      [source]: { type: 'geojson', data, maxzoom: 10, buffer: 256, attribution: 'Natural Earth, © GeoNames' },
+      [source]: { type: 'geojson', data, maxzoom: 10, attribution: 'Natural Earth, © GeoNames' },
     },
     layers: [
       ...groundLayers(overviewPalettes[theme]),

@@ -1,11 +1,11 @@
 @let fields = form.fields;
-<kv-sheet [heading]="t()[section()]" [(open)]="open">
+<kv-sheet [heading]="t().all" [(open)]="open">
   <form id="search-filters" novalidate (submit)="$event.preventDefault(); apply()">
     @if (shows('dealKind')) {
-      <kv-chips-field [field]="fields.dealKind" [label]="t().dealKind" [options]="choices.dealKinds" />
+      <kv-chips-field class="major" [field]="fields.dealKind" [label]="t().dealKind" [options]="choices.dealKinds" />
     }
     @if (shows('types')) {
-      <kv-chips-field multiple [field]="fields.types" [label]="t().types" [options]="typeChoices()" />
+      <kv-chips-field class="major" multiple [field]="fields.types" [label]="t().types" [options]="typeChoices()" />
     }
     @if (shows('area')) {
       <kv-range-filter

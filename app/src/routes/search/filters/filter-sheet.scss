@@ -4,6 +4,12 @@ form {
   gap: 1rem;
 }
 
+.major ::ng-deep .field-head {
+  font-size: inherit;
+  font-weight: 700;
+  color: inherit;
+}
+
 h3 {
   margin: 0.25rem 0 -0.25rem;
   padding-top: 1rem;

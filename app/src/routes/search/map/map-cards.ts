@@ -4,7 +4,6 @@ import { close } from 'ionicons/icons';
 import { map } from 'rxjs';
 import { searchApi } from '#shared/search/search-api';
 import type { SearchFilter } from '#shared/search/search-filter';
-import type { MapCluster, MapPin } from '#shared/search/search-results';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
 import { commonTexts } from '../../../shared/language/common-texts';
@@ -13,6 +12,7 @@ import { ListingCardView } from '../../../shared/listings/listing-card';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
 import { searchTexts } from '../search-texts';
+import { isPin, type Mark } from './merge-marks';
 import { searchMapTexts } from './search-map-texts';
 
 /** The mini card of a pin, or the list of all the premises at one point. */
@@ -24,7 +24,7 @@ import { searchMapTexts } from './search-map-texts';
   host: { role: 'region', '[attr.aria-label]': 't().chosen', '(document:keydown.escape)': 'closed.emit()' },
 })
 export class MapCards {
-  readonly mark = input.required<MapPin | MapCluster>();
+  readonly mark = input.required<Mark>();
   readonly filter = input.required<SearchFilter>();
   readonly closed = output();
 
@@ -36,7 +36,7 @@ export class MapCards {
 
   protected readonly cards = injectPagedRead((cursor) => {
     const mark = this.mark();
-    if ('bbox' in mark)
+    if (!isPin(mark))
       return this.api.call(searchApi.list, { query: { ...this.filter(), bbox: mark.bbox, sort: 'price', cursor } });
     return this.api
       .call(searchApi.card, { params: { id: mark.id } })

@@ -9,32 +9,8 @@
     @if (position(); as position) {
       <kv-map-marker [point]="position"><div class="here" role="img" [attr.aria-label]="t().here"></div></kv-map-marker>
     }
-    @for (cluster of marks.value()?.clusters; track cluster.bbox.join()) {
-      <kv-map-marker [point]="cluster" [raised]="isLit(cluster)">
-        <button
-          type="button"
-          class="cluster-mark"
-          [class.lit]="isLit(cluster)"
-          [attr.aria-label]="search().found(cluster.count)"
-          (click)="openCluster(cluster)"
-        >
-          <span>{{ cluster.count < 10000 ? cluster.count : shortMoney(cluster.count) }}</span>
-        </button>
-      </kv-map-marker>
-    }
-    @for (pin of marks.value()?.pins; track pin.id) {
-      <kv-map-marker [point]="pin" [raised]="isLit(pin)">
-        <button
-          type="button"
-          class="price-mark"
-          [class.lit]="isLit(pin)"
-          (click)="chosen.set(pin)"
-          (mouseenter)="state.highlighted.set(pin)"
-          (mouseleave)="state.highlighted.set(undefined)"
-        >
-          <span>{{ shortMoney(pin.price) }}{{ pin.dealKind === 'rent' ? t().perMonth : '' }}</span>
-        </button>
-      </kv-map-marker>
+    @for (mark of shown(); track keyOf(mark)) {
+      <kv-map-mark [mark]="mark" [chosen]="keyOf(mark) === keyOf(chosen())" (opened)="openMark(mark)" />
     }
   </kv-map>
 }

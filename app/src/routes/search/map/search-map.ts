@@ -1,8 +1,8 @@
 import { Component, computed, effect, inject, linkedSignal, output, signal, untracked, viewChild } from '@angular/core';
-import { isInBox, type Box } from '#shared/search/geometry';
+import type { Box } from '#shared/search/geometry';
 import { searchApi } from '#shared/search/search-api';
 import { withoutGroup } from '#shared/search/search-filter';
-import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
+import type { MapView } from '#shared/search/search-results';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { DeviceLocation } from '../../../services/device/device-location';
@@ -11,10 +11,10 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { boxAround, WHOLE_COUNTRY, type Camera } from '../../../shared/map/camera';
 import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
 import { MapMarker } from '../../../shared/map/map-marker';
-import { shortMoney } from '../../../shared/search/short-money';
 import { sameSearch, SearchState } from '../search-state';
-import { searchTexts } from '../search-texts';
 import { MapCards } from './map-cards';
+import { MapMark } from './map-mark';
+import { cornersOf, isPin, mergeMarks, type Mark } from './merge-marks';
 import { searchMapTexts } from './search-map-texts';
 
 const WORLD: Box = [-180, -90, 180, 90];
@@ -24,11 +24,7 @@ const PADDING = { top: 40, right: 104, bottom: 100, left: 56 };
 const LAST_CLUSTER_ZOOM = 16.5;
 
 function framing({ pins, clusters }: MapView): Camera | undefined {
-  const corners = clusters.flatMap(({ bbox: [west, south, east, north] }) => [
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-  ]);
-  const points = [...pins, ...corners];
+  const points = [...pins, ...clusters].flatMap(cornersOf);
   return points.length > 0 ? { box: boxAround(points), padding: PADDING, maxZoom: 13 } : undefined;
 }
 
@@ -37,7 +33,7 @@ function framing({ pins, clusters }: MapView): Camera | undefined {
   selector: 'kv-search-map',
   templateUrl: './search-map.html',
   styleUrl: './search-map.scss',
-  imports: [GeoMap, MapMarker, MapCards],
+  imports: [GeoMap, MapMarker, MapMark, MapCards],
 })
 export class SearchMap {
   readonly failed = output();
@@ -48,9 +44,7 @@ export class SearchMap {
   protected readonly state = inject(SearchState);
   protected readonly position = inject(DeviceLocation).position;
   protected readonly t = injectTexts(searchMapTexts);
-  protected readonly search = injectTexts(searchTexts);
   protected readonly common = injectTexts(commonTexts);
-  protected readonly shortMoney = shortMoney;
   protected readonly camera = signal<Camera | undefined>(undefined);
 
   protected readonly matching = computed(
@@ -74,7 +68,12 @@ export class SearchMap {
     { keepPrevious: true },
   );
 
-  protected readonly chosen = linkedSignal<unknown, MapPin | MapCluster | undefined>({
+  protected readonly shown = computed(() => {
+    const marks = this.marks.value();
+    return marks ? mergeMarks(marks, untracked(this.view)?.zoom ?? 0) : [];
+  });
+
+  protected readonly chosen = linkedSignal<unknown, Mark | undefined>({
     source: this.matching,
     computation: () => undefined,
   });
@@ -96,14 +95,13 @@ export class SearchMap {
     if (view.isByUser) this.state.change({ bbox: view.bbox });
   }
 
-  protected openCluster(cluster: MapCluster): void {
+  protected openMark(mark: Mark): void {
     const zoom = this.view()?.zoom ?? 0;
-    if (cluster.isOnePoint || zoom >= LAST_CLUSTER_ZOOM) this.chosen.set(cluster);
-    else this.map()?.show({ box: cluster.bbox, padding: PADDING, maxZoom: Math.max(13, zoom + 2) }, { isByUser: true });
+    if (isPin(mark) || mark.isOnePoint || zoom >= LAST_CLUSTER_ZOOM) this.chosen.set(mark);
+    else this.map()?.show({ box: mark.bbox, padding: PADDING, maxZoom: Math.max(14, zoom + 3) }, { isByUser: true });
   }
 
-  protected isLit(mark: MapPin | MapCluster): boolean {
-    const lit = [this.chosen(), this.state.highlighted()];
-    return lit.some((one) => one && ('id' in mark ? 'id' in one && one.id === mark.id : isInBox(one, mark.bbox)));
+  protected keyOf(mark: Mark | undefined): string | undefined {
+    return mark && (isPin(mark) ? mark.id : mark.bbox.join());
   }
 }
