@@ -21,7 +21,7 @@ async function initialScripts(folder: string): Promise<Set<string>> {
 export async function enforceBudget(folder: string): Promise<void> {
   const scripts = [...(await initialScripts(folder))];
   const kilobytes = scripts.reduce((sum, script) => sum + statSync(`${script}.br`).size, 0) / 1000;
-  const report = `Initial JavaScript: ${kilobytes.toFixed(0)} kB with Brotli, of ${INITIAL_JAVASCRIPT_BUDGET_KB} allowed`;
-  if (scripts.length === 0 || kilobytes > INITIAL_JAVASCRIPT_BUDGET_KB) fail(report);
+  const report = `Initial JavaScript: ${kilobytes.toFixed(1)} kB with Brotli, of ${INITIAL_JAVASCRIPT_BUDGET_KB} allowed`;
+  if (scripts.length === 0 || kilobytes > INITIAL_JAVASCRIPT_BUDGET_KB) fail(`Failed: over budget. ${report}`);
   console.error(report);
 }

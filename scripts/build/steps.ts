@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import manifest from '../../package.json' with { type: 'json' };
 import { run } from '../setup/run.ts';
 import { enforceBudget } from './budget.ts';
+import { prefetchEverydayCodeOnly } from './offline-files.ts';
 import { precompress } from './precompress.ts';
 import { filesMatching, makeIfChanged, type Step } from './step.ts';
 
@@ -37,6 +38,7 @@ const app: Step = {
   outputs: [APP_FOLDER],
   async make() {
     await run(['ng', 'build'], { quiet: true });
+    prefetchEverydayCodeOnly(APP_FOLDER);
     await precompress(APP_FOLDER);
     await enforceBudget(APP_FOLDER);
   },

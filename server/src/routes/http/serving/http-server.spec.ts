@@ -75,6 +75,11 @@ it('admits the phone apps from their own origins, and no other site', async () =
   expect(await allowed('https://example.com')).not.toHaveProperty('access-control-allow-origin');
 });
 
+it('compresses a large reply', async () => {
+  const { headers } = await market.app.inject({ url: '/api/openapi.json', headers: { 'accept-encoding': 'br' } });
+  expect(headers).toMatchObject({ 'content-encoding': 'br' });
+});
+
 it('describes every endpoint in OpenAPI', async () => {
   const { paths } = (await market.app.inject({ url: '/api/openapi.json' })).json();
   const operations = Object.values<object>(paths).flatMap((methods) => Object.values(methods));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
@@ -43,6 +44,7 @@ export async function buildHttpServer(services: Services, appFolder = APP_FOLDER
   });
   logRequests(app);
   await addSecurityHeaders(app, settings);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(multipart);
   await serveWebApp(app, appFolder);
 
