@@ -9,7 +9,7 @@ import {
 import { provideRouter, RouteReuseStrategy, withComponentInputBinding, withPreloading } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
+import { provideIonic } from './ionic.config';
 import { appRoutes } from './routes/app.routes';
 import { interceptors } from './services/api/interceptors';
 import { Connectivity } from './services/connectivity';
@@ -28,12 +28,7 @@ import { PhotoSource } from './shared/photos/photo-source';
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({
-      useSetInputAPI: true,
-      scrollAssist: false,
-      scrollPadding: false,
-      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-    }),
+    provideIonic(),
     provideRouter(appRoutes, withComponentInputBinding(), withPreloading(IdlePreloading)),
     // Only XMLHttpRequest reports the progress of an upload.
     provideHttpClient(withXhr(), withInterceptors(interceptors)),

@@ -20,7 +20,9 @@ test('a retry after the 15 s timeout does not make a second listing', async ({ m
   const repeated = page.waitForResponse('**/api/listings');
   await page.locator('ion-toast').getByRole('button', { name: 'Retry' }).click();
   expect((await repeated).ok()).toBe(true);
-  expect((await owner.call(cabinetApi.listings)).items).toMatchObject([{ title: 'Один-единственный' }]);
+  await expect
+    .poll(async () => (await owner.call(cabinetApi.listings)).items)
+    .toMatchObject([{ title: 'Один-единственный' }]);
 });
 
 test('a token that expires under a form leads to Sign-in, and Submit carries on afterwards', async ({

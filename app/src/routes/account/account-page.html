@@ -51,10 +51,7 @@
           @if (deals.value(); as page) {
             <div class="card flush">
               @for (deal of page.items; track deal.id) {
-                <a class="list-row" [routerLink]="['/deals', deal.id]"
-                  ><b class="grow">{{ deal.listing.title }}</b
-                  ><span class="chip">{{ stageNames[deal.stage] | text }}</span></a
-                >
+                <kv-deal-row [deal]="deal" />
               } @empty {
                 <p class="list-row muted">{{ t().noDeals }}</p>
               }

@@ -11,8 +11,8 @@ import { LiveUpdates } from '../../services/live-updates';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
 import { SignOut } from '../../services/session/sign-out';
-import { stageNames } from '#shared/deals/deal-texts';
-import { TextPipe } from '../../shared/language/pipes';
+import { rereadOnDealChange } from '../../services/deal-changes';
+import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { MyListingRow } from '../../shared/listings/my-listing-row';
@@ -34,7 +34,7 @@ const LATEST = { query: { limit: 4 } };
     ReadState,
     SignInInvite,
     MyListingRow,
-    TextPipe,
+    DealRow,
     ProfileCard,
     AccountLinks,
     DevicePreferences,
@@ -49,7 +49,6 @@ export class AccountPage {
 
   protected readonly t = injectTexts(accountTexts);
   protected readonly session = inject(Session);
-  protected readonly stageNames = stageNames;
   protected readonly inviteIcon = personCircleOutline;
 
   protected readonly submissions = injectRead(
@@ -68,9 +67,7 @@ export class AccountPage {
     merge(live.on('listing'), live.reconnected)
       .pipe(takeUntilDestroyed())
       .subscribe(() => void this.submissions.reload());
-    merge(live.on('deal'), live.reconnected)
-      .pipe(takeUntilDestroyed())
-      .subscribe(() => void this.deals.reload());
+    rereadOnDealChange(this.deals.reload);
   }
 
   protected async signOut(): Promise<void> {

@@ -1,4 +1,4 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
 import { Dialog } from '@capacitor/dialog';
 import { ModalController } from '@ionic/angular/modal-controller';
 import { commonTexts } from '../../shared/language/common-texts';
@@ -8,7 +8,8 @@ import { isNative } from '../device/is-native';
 
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
-  private readonly modals = inject(ModalController);
+  private readonly injector = Injector.create({ providers: [ModalController], parent: inject(Injector) });
+  private readonly modals = this.injector.get(ModalController);
   private readonly t = injectTexts(commonTexts);
 
   /** The system's dialog on a phone. A browser's has no title or button labels, so there it is a sheet. */

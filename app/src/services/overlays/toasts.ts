@@ -1,5 +1,5 @@
-import { inject, Injectable } from '@angular/core';
-import { ToastController } from '@ionic/angular/toast-controller';
+import { inject, Injectable, Injector } from '@angular/core';
+import type { ToastController } from '@ionic/angular/toast-controller';
 import { closeOutline } from 'ionicons/icons';
 import { SECOND } from '#shared/time/durations';
 import { commonTexts } from '../../shared/language/common-texts';
@@ -11,7 +11,11 @@ const READING_TIME_PER_CHARACTER = 60;
 /** Short messages, one at a time. */
 @Injectable({ providedIn: 'root' })
 export class Toasts {
-  private readonly controller = inject(ToastController);
+  private readonly injector = inject(Injector);
+  /** The first screen does not wait for it, but it is here before the network can go. */
+  private readonly controller = import('@ionic/angular/toast-controller').then(({ ToastController }) =>
+    this.injector.get(ToastController),
+  );
   private readonly t = injectTexts(commonTexts);
   private shown?: { toast: Promise<HTMLIonToastElement>; topic: unknown };
 
@@ -38,10 +42,12 @@ export class Toasts {
   private present(options: Parameters<ToastController['create']>[0], topic?: unknown): Promise<HTMLIonToastElement> {
     this.dismiss();
     // At the top, a toast covers neither the bottom bar's buttons nor a field above the keyboard.
-    const toast = this.controller.create({ position: 'top', swipeGesture: 'vertical', ...options }).then((created) => {
-      void created.present();
-      return created;
-    });
+    const toast = this.controller
+      .then((controller) => controller.create({ position: 'top', swipeGesture: 'vertical', ...options }))
+      .then((created) => {
+        void created.present();
+        return created;
+      });
     this.shown = { toast, topic };
     return toast;
   }

@@ -1,5 +1,5 @@
 import { Component, computed, inject, input } from '@angular/core';
-import { ModalController } from '@ionic/angular/modal-controller';
+import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import * as z from 'zod';
 import { text } from '#shared/validation/fields';
 import { createForm } from '../forms/form';
@@ -50,7 +50,7 @@ export interface ReasonQuestion extends Question {
 export class QuestionSheet {
   readonly question = input.required<Question | ReasonQuestion>();
 
-  private readonly modals = inject(ModalController);
+  private readonly sheet = inject(IonModalToken);
 
   protected readonly t = injectTexts(commonTexts);
   protected readonly reason = computed(() => {
@@ -68,6 +68,6 @@ export class QuestionSheet {
   }
 
   protected close(reason?: string): void {
-    void this.modals.dismiss(reason);
+    void this.sheet.dismiss(reason);
   }
 }
