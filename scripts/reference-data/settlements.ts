@@ -15,7 +15,7 @@ interface Region {
 }
 
 /** Positions in a line of a GeoNames dump. */
-const COLUMN = { name: 2, aliases: 3, lat: 4, lon: 5, kind: 7, country: 8, region: 10, population: 14, timeZone: 17 };
+const COLUMN = { name: 2, aliases: 3, lat: 4, lon: 5, kind: 7, country: 8, region: 10, population: 14 };
 const ABANDONED = 'PPLQ';
 const DISTRICT_KINDS = ['PPLX', 'PPLH'];
 const DISTRICTS_LISTED_AS_TOWNS = [
@@ -56,7 +56,6 @@ export function settlements(): Settlement[] {
           lat: Number(cell('lat')),
           lon: Number(cell('lon')),
           population: Number(cell('population')),
-          timeZone: cell('timeZone'),
           isDistrict: DISTRICT_KINDS.includes(cell('kind')) || DISTRICTS_LISTED_AS_TOWNS.includes(cell('name')),
         },
       ];

@@ -21,7 +21,7 @@ export function mapboxLibrary(accessToken: string, apiUrl: string): MapLibrary {
         projection: 'mercator',
         performanceMetricsCollection: false,
       }) as unknown as LibraryMap,
-    createMarker: (options) => new mapbox.Marker(options as mapbox.MarkerOptions) as unknown as Marker,
+    createMarker: (options) => new mapbox.Marker(options) as unknown as Marker,
     restyle: (map, look) => void map.setStyle(styleFor(look)),
   };
 }

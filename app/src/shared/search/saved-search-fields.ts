@@ -24,8 +24,7 @@ const Settings = NewSavedSearch.pick({ name: true, alerts: true });
 
 type SavedSearchForm = Form<typeof Settings, { name: string; alerts: AlertMode }>;
 
-export const createSavedSearchForm = (): SavedSearchForm =>
-  createForm(Settings, { name: '', alerts: 'instant' as AlertMode });
+export const createSavedSearchForm = (): SavedSearchForm => createForm(Settings, { name: '', alerts: 'instant' });
 
 @Component({
   selector: 'kv-saved-search-fields',

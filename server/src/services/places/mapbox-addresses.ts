@@ -29,7 +29,7 @@ function acceptable(typed: string): string {
 /** Results of the v5 request may not be stored, so the picked one is looked up again as a permanent result. */
 export function mapboxAddresses(apiUrl: string, token: string): AddressProvider {
   const urlOf = (path: string, query: Record<string, string>): string =>
-    `${new URL(path, apiUrl).href}?${new URLSearchParams({ access_token: token, country: 'ru', language: 'ru', ...query })}`;
+    `${new URL(path, apiUrl).href}?${new URLSearchParams({ access_token: token, country: 'ru', language: 'ru', ...query }).toString()}`;
 
   return {
     name: 'mapbox',

@@ -5,7 +5,6 @@ export interface Town extends Point {
   latinName: string;
   region: string;
   population: number;
-  timeZone: string;
 }
 
 /** Roughly how far a town's streets reach from its centre: 19 km for Moscow, 3 km for a town of 250,000. */
