@@ -12,7 +12,7 @@ function written(reply: object): Buffer {
 
 export function searchRoutes(app: FastifyInstance, { search, db }: Services): void {
   serve(app, searchApi, {
-    list: async ({ query }) => written(await search.list(query)),
+    list: async ({ query }) => Buffer.from(await search.list(query)),
     facets: async ({ query }) => written(await search.facets(query)),
     map: async ({ query }) => written(await search.map(query)),
     suggestions: async ({ query }) => ({ items: await search.suggestions(query) }),

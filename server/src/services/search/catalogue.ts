@@ -56,9 +56,9 @@ export class Catalogue {
     this.shards[number] = new Shard(packShard(this.#shard(number), roomFor(0) + listings));
   }
 
-  /** A shard that has used half of the room that packing leaves. */
-  wornShard(): number | undefined {
-    return SHARD_NUMBERS.find((number) => (this.#wear[number] ?? 0) > roomFor(this.#shard(number).size) / 2);
+  /** Whether a shard has changed by half of the room that packing leaves. */
+  isWorn(number: number): boolean {
+    return (this.#wear[number] ?? 0) > roomFor(this.#shard(number).size) / 2;
   }
 
   /** Packs a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */

@@ -7,12 +7,13 @@ import type { SearchPage } from '#shared/search/search-results';
 import { Id } from '#shared/validation/fields';
 import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
-import { publishedCards } from '../listings/cards.ts';
 import { criteriaOf, positionOf } from './criteria.ts';
 import type { NumberField } from './entry.ts';
+import type { LiveCatalogue } from './live-catalogue.ts';
 import { scanPage, type Ordering } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
 import type { Shard } from './shards/shard.ts';
+import { readWrittenCards } from './written-cards.ts';
 
 const SORT_FIELDS: Record<Exclude<Sort, 'distance'>, NumberField> = {
   popularity: 'popularity',
@@ -31,13 +32,13 @@ const CURSORS = new Map(
   ]),
 );
 
-/** A listing that left between the scan and the reading of the cards is left out, and so is `isWhole`. */
-export async function readSearchPage(
-  db: Database,
-  shards: readonly Shard[],
-  query: SearchQuery,
-  now: Date,
-): Promise<{ page: SearchPage; isWhole: boolean }> {
+const ATTEMPTS = 4;
+
+interface FoundPage extends Omit<SearchPage, 'items'> {
+  hits: { id: string; distanceKm?: number }[];
+}
+
+function findPage(shards: readonly Shard[], query: SearchQuery, now: Date): FoundPage {
   const { sort = DEFAULT_SORT, order = defaultOrder(sort), limit = DEFAULT_PAGE_SIZE, cursor } = query;
   const here = positionOf(query);
   const by = sort === 'distance' ? (here ?? SORT_FIELDS.newest) : SORT_FIELDS[sort];
@@ -46,18 +47,46 @@ export async function readSearchPage(
   const given = cursor ? decodeCursor(cursor, CURSORS.get(name) ?? z.never()) : undefined;
   const after = given && { key: given[1], id: given[2] };
 
-  const { total, positions } = scanPage(shards, criteriaOf(query, now), ordering, limit + 1, after);
-  if (total === 0)
-    return {
-      page: { items: [], total, nextCursor: null, relaxation: bestRelaxation(shards, query, now) },
-      isWhole: true,
-    };
+  const { total, leaders } = scanPage(shards, criteriaOf(query, now), ordering, limit + 1, after);
+  const hits = leaders.slice(0, limit).map(({ shard, slot }) => ({
+    id: shard.ids.at(slot),
+    distanceKm: here && distanceKm(here, shard.pointAt(slot)),
+  }));
+  const nextCursor = leaders.length > limit ? encodeCursor([name, leaders[limit - 1]?.key, hits.at(-1)?.id]) : null;
+  return { hits, total, nextCursor, relaxation: total === 0 ? bestRelaxation(shards, query, now) : undefined };
+}
 
-  const last = positions.length > limit ? positions[limit - 1] : undefined;
-  const ids = positions.slice(0, limit).map(({ id }) => id);
-  const cards = await publishedCards(db, ids);
-  const items = ids.flatMap((id) => cards.get(id) ?? []);
-  if (here) for (const card of items) card.distanceKm = distanceKm(here, card);
-  const nextCursor = last ? encodeCursor([name, last.key, last.id]) : null;
-  return { page: { items, total, nextCursor }, isWhole: items.length === ids.length };
+function written({ hits, ...rest }: FoundPage, cards: Map<string, string>): string {
+  const items = hits.flatMap(({ id, distanceKm }) => {
+    const card = cards.get(id) ?? [];
+    return distanceKm === undefined || Array.isArray(card) ? card : `${card.slice(0, -1)},"distanceKm":${distanceKm}}`;
+  });
+  return `{"items":[${items.join()}],${JSON.stringify(rest).slice(1)}`;
+}
+
+/**
+ * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the catalogue was behind, which saves
+ * a round trip. If it was, it catches up and scans again; the cards are read again only if the page has others.
+ */
+export async function writeSearchPage(
+  db: Database,
+  live: LiveCatalogue,
+  query: SearchQuery,
+  now: Date,
+): Promise<string> {
+  const first = live.lastKnown() ?? (await live.current());
+  let scanned = { epoch: first.epoch, version: first.version };
+  let page = findPage(first.catalogue.shards, query, now);
+  for (let attempt = 1; ; attempt++) {
+    const ids = page.hits.map(({ id }) => id);
+    const { cards, ...clock } = await readWrittenCards(db, ids);
+    if (clock.epoch === scanned.epoch && clock.version === scanned.version) return written(page, cards);
+    // A rescan is fresh enough. What has left search since then is left out, and not chased for ever.
+    if (attempt > 1 && (cards.size === ids.length || attempt === ATTEMPTS)) return written(page, cards);
+
+    const { catalogue, ...reached } = await live.reach(clock);
+    scanned = reached;
+    page = findPage(catalogue.shards, query, now);
+    if (page.hits.every(({ id }) => cards.has(id))) return written(page, cards);
+  }
 }

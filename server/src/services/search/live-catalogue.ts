@@ -4,6 +4,7 @@ import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
 import { readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { loadShard, storeShard } from './stored-shards.ts';
 
+/** A catalogue with every change up to the version. */
 interface Held extends ClockReading {
   catalogue: Catalogue;
 }
@@ -18,50 +19,54 @@ export class LiveCatalogue {
     this.#db = db;
   }
 
-  /** The catalogue with every change that was committed before this call, by any process. */
-  async current(): Promise<Catalogue> {
-    const clock = await readClock(this.#db);
-    const held = this.#held;
-    if (held?.epoch === clock.epoch && held.version === clock.version) return held.catalogue;
-    return this.#changing.runExclusive(async () => (await this.#reach(clock)).catalogue);
+  /** What is held now, which may be behind. */
+  lastKnown(): Readonly<Held> | undefined {
+    return this.#held;
   }
 
-  /** Packs one shard that has changed much, and stores it for the next start. Says whether there was one. */
-  async tidy(): Promise<boolean> {
+  /** With every change that was committed before this call, by any process. */
+  async current(): Promise<Readonly<Held>> {
+    return this.reach(await readClock(this.#db));
+  }
+
+  /** With every change up to a reading of the clock. */
+  async reach(clock: ClockReading): Promise<Readonly<Held>> {
+    const held = this.#held;
+    if (held?.epoch === clock.epoch && held.version === clock.version) return held;
+    return this.#changing.runExclusive(() => this.#catchUp(clock));
+  }
+
+  /** Packs one shard that has changed much, and stores it for the next start. */
+  async packWornShard(): Promise<void> {
     const { storing } = await this.#changing.runExclusive(() => {
       const held = this.#held;
-      const number = held?.catalogue.wornShard();
+      const number = SHARD_NUMBERS.find((each) => held?.catalogue.isWorn(each));
       // Wrapped, so that the lock is not held while the bytes travel.
       return { storing: held && number !== undefined && this.#store(held, number) };
     });
     await storing;
-    return Boolean(storing);
   }
 
   #store(held: Held, number: number): Promise<void> {
     return storeShard(this.#db, number, held.catalogue.export(number), held);
   }
 
-  async #reach(clock: ClockReading): Promise<Held> {
-    if (this.#held && !(await this.#continues(this.#held, clock))) this.#held = undefined;
-    const held = (this.#held ??= await this.#load());
+  async #catchUp(reading: ClockReading): Promise<Held> {
+    const isAheadOf = ({ epoch, version }: ClockReading): boolean =>
+      this.#held?.epoch !== epoch || this.#held.version > version;
+    // A reading may be behind only because it waited here. If a second one is too, the database was put back.
+    const clock = isAheadOf(reading) ? await readClock(this.#db) : reading;
+    if (isAheadOf(clock)) this.#held = undefined;
+
+    const held = this.#held ?? (await this.#load(clock));
     if (held.version < clock.version) {
       const reached = await replayChanges(this.#db, held.catalogue, held.version);
       held.version = Math.max(reached, clock.version);
     }
-    return held;
+    return (this.#held = held);
   }
 
-  /** A reading may be behind only because it waited here. If a second one is too, the database was put back. */
-  async #continues(held: Held, clock: ClockReading): Promise<boolean> {
-    const follows = ({ epoch, version }: ClockReading): boolean => epoch === held.epoch && version >= held.version;
-    if (follows(clock)) return true;
-    Object.assign(clock, await readClock(this.#db));
-    return follows(clock);
-  }
-
-  async #load(): Promise<Held> {
-    const clock = await readClock(this.#db);
+  async #load(clock: ClockReading): Promise<Held> {
     const catalogue = new Catalogue();
     let { version } = clock;
     for (const number of SHARD_NUMBERS) {
@@ -71,7 +76,7 @@ export class LiveCatalogue {
         version = Math.min(version, stored.version);
       } else {
         await readListings(this.#db, catalogue, number);
-        if (catalogue.wornShard() === number) await this.#store({ ...clock, catalogue }, number);
+        if (catalogue.isWorn(number)) await this.#store({ ...clock, catalogue }, number);
       }
     }
     return { epoch: clock.epoch, version, catalogue };

@@ -117,6 +117,12 @@ it('sends replies of the declared shapes, and nothing private', async () => {
   }
 });
 
+it('writes each card as the rest of the API does, with the distance', async () => {
+  const [listed] = (await market.guest.call(searchApi.list, { query: { q: 'заря', lat: 55.77, lon: 37.6 } })).items;
+  const card = await market.guest.call(searchApi.card, { params: listed });
+  expect(listed).toEqual({ ...card, distanceKm: expect.closeTo(1.112, 3) });
+});
+
 it('suggests cities, stations and streets, each with the filter that finds its listings', async () => {
   const suggest = async (q: string) => (await market.guest.call(searchApi.suggestions, { query: { q } })).items;
   expect(await suggest('')).toMatchObject([

@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { MapQuery, SearchQuery, SuggestionQuery } from '#shared/search/search-api';
 import type { SearchFilter } from '#shared/search/search-filter';
-import type { Facets, MapView, SearchPage, SearchSuggestion } from '#shared/search/search-results';
+import type { Facets, MapView, SearchSuggestion } from '#shared/search/search-results';
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
+import { keepHeapLean } from '../../utils/lean-heap.ts';
 import { criteriaOf } from './criteria.ts';
-import { readSearchPage } from './list-page.ts';
+import { writeSearchPage } from './list-page.ts';
 import { LiveCatalogue } from './live-catalogue.ts';
 import { scanFacets } from './scans/facet-scan.ts';
 import { scanMap } from './scans/map-scan.ts';
@@ -14,7 +15,6 @@ import { bestRelaxation } from './scans/relaxation.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 
 const TIDY_EVERY = 5 * SECOND;
-const PAGE_ATTEMPTS = 3;
 
 /** Search over the published listings. Every answer reflects all that was committed before it was asked for. */
 export class Search {
@@ -30,39 +30,42 @@ export class Search {
 
   /** Loads now what the first search would, and keeps it in good order from here on. */
   async start(): Promise<void> {
+    keepHeapLean();
     await this.#live.current();
     this.#tidying ??= this.#keepTidy();
   }
 
-  async list(query: SearchQuery): Promise<SearchPage> {
-    const { db, clock } = this.#core;
-    for (let attempt = 1; ; attempt++) {
-      const { shards } = await this.#live.current();
-      const { page, isWhole } = await readSearchPage(db, shards, query, clock.now());
-      if (isWhole || attempt === PAGE_ATTEMPTS) return page;
-    }
+  /** A `SearchPage` as JSON text. */
+  list(query: SearchQuery): Promise<string> {
+    return writeSearchPage(this.#core.db, this.#live, query, this.#core.clock.now());
   }
 
   async facets(filter: SearchFilter): Promise<Facets> {
-    const { shards } = await this.#live.current();
+    const { shards } = (await this.#live.current()).catalogue;
     const now = this.#core.clock.now();
     const facets = scanFacets(shards, filter, now);
     return facets.total > 0 ? facets : { ...facets, relaxation: bestRelaxation(shards, filter, now) };
   }
 
   async map(query: MapQuery): Promise<MapView> {
-    const { shards } = await this.#live.current();
+    const { shards } = (await this.#live.current()).catalogue;
     return scanMap(shards, criteriaOf(query, this.#core.clock.now()), query.zoom);
   }
 
   async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {
-    return (await this.#live.current()).gazetteer.suggest(query);
+    return (await this.#live.current()).catalogue.gazetteer.suggest(query);
   }
 
   /** Not for use inside a transaction. */
   async similar(premises: Premises): Promise<SimilarListings | null> {
-    const { shards } = await this.#live.current();
+    const { shards } = (await this.#live.current()).catalogue;
     return scanSimilar(shards, premises, this.#core.clock.now());
+  }
+
+  /** Catches up, so that no request has much to, and packs a shard if one needs it. */
+  async tidy(): Promise<void> {
+    await this.#live.current();
+    await this.#live.packWornShard();
   }
 
   async close(): Promise<void> {
@@ -73,10 +76,7 @@ export class Search {
   async #keepTidy(): Promise<void> {
     const { signal } = this.#closing;
     while (await sleep(TIDY_EVERY, true, { signal }).catch(() => false)) {
-      await this.#live
-        .current()
-        .then(() => this.#live.tidy())
-        .catch((err: unknown) => this.#core.log.error({ err }, 'search was not tidied'));
+      await this.tidy().catch((err: unknown) => this.#core.log.error({ err }, 'search was not tidied'));
     }
   }
 }

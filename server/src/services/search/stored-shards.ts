@@ -13,11 +13,11 @@ export async function storeShard(db: Database, number: number, shard: PortableSh
     .insertInto('searchShards')
     .values({ number, ...stored })
     .onConflict((conflict) =>
-      conflict.column('number').doUpdateSet(({ ref }) => ({
-        format: ref('excluded.format'),
-        epoch: ref('excluded.epoch'),
-        version: ref('excluded.version'),
-        data: ref('excluded.data'),
+      conflict.column('number').doUpdateSet((row) => ({
+        format: row.ref('excluded.format'),
+        epoch: row.ref('excluded.epoch'),
+        version: row.ref('excluded.version'),
+        data: row.ref('excluded.data'),
       })),
     )
     .execute();

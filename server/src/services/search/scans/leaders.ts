@@ -7,7 +7,7 @@ export interface Position {
   id: string;
 }
 
-interface Leader {
+export interface Leader {
   key: number;
   shard: Shard;
   slot: number;
@@ -20,7 +20,7 @@ export class Leaders {
   highestKey = Infinity;
   readonly #afterId: Uint32Array | undefined;
   readonly #wanted: number;
-  readonly #leaders: Leader[] = [];
+  readonly found: Leader[] = [];
 
   constructor(wanted: number, after: Position | undefined) {
     this.#wanted = wanted;
@@ -33,7 +33,7 @@ export class Leaders {
     if (key < this.lowestKey) return;
     if (key === this.lowestKey && this.#afterId && compareIds(ids, slot, this.#afterId, 0) <= 0) return;
 
-    const leaders = this.#leaders;
+    const leaders = this.found;
     let place = leaders.length;
     for (; place > 0; place--) {
       const ahead = leaders[place - 1] as Leader;
@@ -45,9 +45,5 @@ export class Leaders {
     for (let at = leaders.push(leader) - 1; at > place; at--) leaders[at] = leaders[at - 1] as Leader;
     leaders[place] = leader;
     if (leaders.length === this.#wanted) this.highestKey = (leaders.at(-1) as Leader).key;
-  }
-
-  positions(): Position[] {
-    return this.#leaders.map(({ key, shard, slot }) => ({ key, id: shard.ids.at(slot) }));
   }
 }

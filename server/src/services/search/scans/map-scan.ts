@@ -1,4 +1,3 @@
-import { isInBox, type Box } from '#shared/search/geometry';
 import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
 import { countInWord, hasBit, lowestBit, type Bits } from '../../../utils/bits.ts';
 import type { Criteria } from '../criteria.ts';
@@ -7,7 +6,7 @@ import type { Shard } from '../shards/shard.ts';
 import { MapGrid } from './map-grid.ts';
 import { select } from './select.ts';
 
-/** Past this many, a cell takes whole blocks: its count stays exact, and its centre nearly so. */
+/** Past this many, a cell takes a block within its bounds at once. Count and bounds stay exact, the centre nearly so. */
 const CROWDED = 64;
 
 class Cell {
@@ -34,43 +33,34 @@ class Cell {
     this.count += count;
     this.latSum += lat * count;
     this.lonSum += lon * count;
-    this.cover(lat, lon);
-  }
-
-  cover(lat: number, lon: number): void {
     if (lat < this.south) this.south = lat;
     if (lat > this.north) this.north = lat;
     if (lon < this.west) this.west = lon;
     if (lon > this.east) this.east = lon;
   }
+
+  encloses(boxes: Float64Array, block: number): boolean {
+    return (
+      (boxes[block * 4] ?? 0) >= this.west &&
+      (boxes[block * 4 + 1] ?? 0) >= this.south &&
+      (boxes[block * 4 + 2] ?? 0) <= this.east &&
+      (boxes[block * 4 + 3] ?? 0) <= this.north
+    );
+  }
 }
 
-function gather(shard: Shard, bits: Bits, view: Box, grid: MapGrid, cells: (Cell | undefined)[]): void {
+function gather(shard: Shard, bits: Bits, grid: MapGrid, cells: (Cell | undefined)[]): void {
   const [lats, lons] = [shard.columns.lat.values, shard.columns.lon.values];
   const { boxes } = shard.positions;
-
-  function takeWhole(block: number, word: number): boolean {
-    const southWest = { lon: boxes[block * 4] ?? 0, lat: boxes[block * 4 + 1] ?? 0 };
-    const northEast = { lon: boxes[block * 4 + 2] ?? 0, lat: boxes[block * 4 + 3] ?? 0 };
-    if (!isInBox(southWest, view) || !isInBox(northEast, view)) return false;
-    const index = grid.cellOf(southWest.lat, southWest.lon);
-    const cell = cells[index];
-    if (!cell || cell.count < CROWDED || cell.isOnePoint || index !== grid.cellOf(northEast.lat, northEast.lon))
-      return false;
-    cell.add((southWest.lat + northEast.lat) / 2, (southWest.lon + northEast.lon) / 2, countInWord(word));
-    cell.cover(southWest.lat, southWest.lon);
-    cell.cover(northEast.lat, northEast.lon);
-    return true;
-  }
-
   for (let block = 0; block < bits.length; block++) {
-    let word = bits[block] ?? 0;
-    if (word === 0 || (countInWord(word) > 2 && takeWhole(block, word))) continue;
-    for (; word !== 0; word &= word - 1) {
+    for (let word = bits[block] ?? 0; word !== 0; word &= word - 1) {
       const slot = block * 32 + lowestBit(word);
       const lat = lats[slot] ?? 0;
       const lon = lons[slot] ?? 0;
-      (cells[grid.cellOf(lat, lon)] ??= new Cell(shard, slot)).add(lat, lon, 1);
+      const cell = (cells[grid.cellOf(lat, lon)] ??= new Cell(shard, slot));
+      const takesTheRest = cell.count >= CROWDED && cell.encloses(boxes, block);
+      cell.add(lat, lon, takesTheRest ? countInWord(word) : 1);
+      if (takesTheRest) break;
     }
   }
 }
@@ -92,10 +82,9 @@ function clusterOf({ count, latSum, lonSum, west, south, east, north, isOnePoint
 }
 
 export function scanMap(shards: readonly Shard[], criteria: Criteria, zoom: number): MapView {
-  const view = criteria.box ?? [-180, -90, 180, 90];
-  const grid = new MapGrid(view, zoom);
+  const grid = new MapGrid(criteria.box ?? [-180, -90, 180, 90], zoom);
   const cells = new Array<Cell | undefined>(grid.size).fill(undefined);
-  for (const shard of shards) gather(shard, select(shard, criteria), view, grid, cells);
+  for (const shard of shards) gather(shard, select(shard, criteria), grid, cells);
 
   const filled = cells.filter((cell) => cell !== undefined);
   return {

@@ -4,7 +4,7 @@ import type { Criteria } from '../criteria.ts';
 import type { NumberField } from '../entry.ts';
 import { surelyBeyond, surelyWithin, vectorOf } from '../shards/positions.ts';
 import type { Shard } from '../shards/shard.ts';
-import { Leaders, type Position } from './leaders.ts';
+import { Leaders, type Leader, type Position } from './leaders.ts';
 import { select } from './select.ts';
 
 /** A listing's key is its number, or its distance from the point, times the sign. */
@@ -75,7 +75,7 @@ export function scanPage(
   { by, sign }: Ordering,
   wanted: number,
   after: Position | undefined,
-): { total: number; positions: Position[] } {
+): { total: number; leaders: readonly Leader[] } {
   const leaders = new Leaders(wanted, after);
   const range = criteria.ranges.find(({ field }) => field === by) ?? { from: -Infinity, to: Infinity };
   const start = Math.max(leaders.lowestKey, sign > 0 ? range.from : -range.to);
@@ -90,5 +90,5 @@ export function scanPage(
       offerBins(shard, bits, by, sign, [0, shard.columns[by].edges.length], leaders);
     else offerByNumber(shard, bits, by, sign, start, leaders);
   }
-  return { total, positions: leaders.positions() };
+  return { total, leaders: leaders.found };
 }

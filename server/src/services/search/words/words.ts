@@ -6,7 +6,7 @@ export function wordsOf(text: string): string[] {
     .normalize('NFKC')
     .toLowerCase()
     .replaceAll('ё', 'е')
-    .replace(/[\u00ad\u0301]/g, '');
+    .replace(/\u00ad|\u0301/g, '');
   const words = plain.match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word) => (word.length > MAX_WORD_LENGTH ? word.slice(0, MAX_WORD_LENGTH) : word));
 }

@@ -1,0 +1,89 @@
+import { expect, it } from 'vitest';
+import { notificationsApi } from '#shared/notifications/notifications-api';
+import type { NewSavedSearch } from '#shared/saved-searches/saved-search';
+import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
+import { MINUTE } from '#shared/time/durations';
+import { sharedMarketplace } from '../../../test/marketplace.ts';
+import type { Person } from '../../../test/person.ts';
+
+const market = sharedMarketplace();
+
+function save(person: Person, name: string, filter: NewSavedSearch['filter'], alerts?: NewSavedSearch['alerts']) {
+  return person.call(savedSearchesApi.create, { body: { name, filter, alerts } });
+}
+
+async function alertsOf(person: Person) {
+  await market.runJobs();
+  const { items } = await person.call(notificationsApi.list, { query: {} });
+  return items.filter(({ kind }) => kind === 'search_match');
+}
+
+async function newCount(person: Person, params: { id: string }) {
+  return (await person.call(savedSearchesApi.get, { params })).newCount;
+}
+
+it('keeps a search for its owner alone, with the position blurred', async () => {
+  const [seeker, stranger] = [await market.newPerson(), await market.newPerson()];
+  const filter = { lat: 55.75321, lon: 37.62789, maxDistanceKm: 3, types: 'office,retail', priceTo: '5' };
+  const saved = await save(seeker, ' Рядом ', filter as never);
+  expect(saved).toMatchObject({ name: 'Рядом', alerts: 'instant', newCount: 0 });
+  expect(saved.filter).toEqual({ lat: 55.75, lon: 37.63, maxDistanceKm: 3, types: ['office', 'retail'], priceTo: 5 });
+
+  const { get, change, markSeen, delete: remove } = savedSearchesApi;
+  for (const endpoint of [get, change, markSeen, remove])
+    expect((await stranger.attempt(endpoint, { params: saved })).status).toBe(404);
+  expect(await seeker.call(change, { params: saved, body: {} })).toEqual(saved);
+  await seeker.call(change, { params: saved, body: { alerts: 'off' } });
+  expect((await seeker.call(savedSearchesApi.list)).items).toEqual([{ ...saved, alerts: 'off' }]);
+  await seeker.call(remove, { params: saved });
+  expect((await seeker.call(savedSearchesApi.list)).items).toEqual([]);
+});
+
+it('refuses a wrong filter, and the fifty-first search even when they come at once', async () => {
+  const seeker = await market.newPerson();
+  const attempt = (filter: object) => seeker.attempt(savedSearchesApi.create, { body: { name: 'Поиск', filter } });
+  expect((await attempt({ areaFrom: 9, areaTo: 1 })).body.fields).toHaveProperty(['filter.areaFrom']);
+  const replies = await Promise.all(Array.from({ length: 53 }, () => attempt({ city: 'Нигде' })));
+  const refused = replies.filter(({ status }) => status >= 400);
+  expect(refused.map(({ body }) => body.code)).toEqual(Array(3).fill('too_many_saved_searches'));
+});
+
+it('tells a seeker of a match once, whatever the searches and edits, and never the owner', async () => {
+  const { owner, curator, publish, clock } = market;
+  const [seeker, latecomer] = [await market.newPerson(), await market.newPerson()];
+  const cafe = await save(seeker, 'Кафе', { city: 'псков', q: 'вытяжкой', areaFrom: 60, areaTo: 90 });
+  const wide = await save(seeker, 'Псков', { city: 'Псков', types: [], dealKind: 'sale', areaTo: 90 });
+  await save(owner, 'Своё', { city: 'Псков' });
+  const listing = await publish({ city: 'Псков', title: 'Есть вытяжка', areaM2: 90 });
+  await publish({ city: 'Псков', title: 'Есть вытяжка', areaM2: 90.1 });
+  clock.advance(MINUTE);
+  await save(latecomer, 'Поздно', { city: 'Псков' });
+
+  const alert = { listingId: listing.id, note: 'Кафе', savedSearchId: cafe.id, title: 'Есть вытяжка' };
+  expect(await alertsOf(seeker)).toMatchObject([alert]);
+  expect([await alertsOf(owner), await alertsOf(latecomer)]).toEqual([[], []]);
+  await curator.approve(await owner.changeListing(listing.id, { price: 1 }));
+  expect(await alertsOf(seeker)).toHaveLength(1);
+
+  await seeker.call(savedSearchesApi.markSeen, { params: cafe });
+  expect([await newCount(seeker, cafe), await newCount(seeker, wide)]).toEqual([0, 1]);
+  await owner.archiveListing(listing.id);
+  expect(await newCount(seeker, wide)).toBe(0);
+});
+
+it('gathers a daily search’s matches into one alert, and only counts those of a silent one', async () => {
+  const seeker = await market.newPerson();
+  const silent = await save(seeker, 'Тихий', { city: 'Орёл' }, 'off');
+  const daily = await save(seeker, 'За день', { city: 'Орел' }, 'daily');
+  const publish = () => market.publish({ city: 'Орёл' });
+  const [gone] = [await publish(), await publish(), await publish()];
+  expect(await alertsOf(seeker)).toEqual([]);
+
+  await market.owner.archiveListing(gone.id);
+  await market.runScheduled('saved-search-digests');
+  await market.runScheduled('saved-search-digests');
+  expect(await alertsOf(seeker)).toMatchObject([{ note: 'За день', savedSearchId: daily.id, count: 2 }]);
+  expect(await newCount(seeker, silent)).toBe(2);
+  const changed = await seeker.call(savedSearchesApi.change, { params: silent, body: { filter: { city: 'Тверь' } } });
+  expect(changed.newCount).toBe(0);
+});

@@ -1,0 +1,88 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { searchApi, type SearchQuery } from '#shared/search/search-api';
+import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
+import type { Person } from '../../../test/person.ts';
+import { openServices } from '../services.ts';
+import { restartSearch } from './change-log.ts';
+
+const market = sharedMarketplace();
+
+async function ids(person: Person, query: SearchQuery) {
+  return (await person.call(searchApi.list, { query })).items.map(({ id }) => id);
+}
+
+it('shows an approved listing, and hides an edited or archived one, in the very next request', async () => {
+  const { guest, owner, curator } = market;
+  const query = { city: 'Тверь', bbox: [30, 50, 40, 60] as [number, number, number, number], zoom: 5 };
+  const totals = async () => [
+    (await guest.call(searchApi.map, { query })).total,
+    (await guest.call(searchApi.facets, { query })).total,
+    (await guest.call(searchApi.list, { query })).total,
+    (await guest.call(searchApi.suggestions, { query: { q: 'тверь' } })).items.length,
+  ];
+  const submitted = await owner.submitListing({ city: 'Тверь' });
+  expect(await totals()).toEqual([0, 0, 0, 0]);
+  await curator.approve(submitted);
+  expect(await totals()).toEqual([1, 1, 1, 1]);
+  expect(await guest.call(searchApi.card, { params: submitted })).toMatchObject({ city: 'Тверь' });
+
+  const edited = await owner.changeListing(submitted.id, { title: 'Мансарда' });
+  expect(await totals()).toEqual([0, 0, 0, 0]);
+  expect((await guest.attempt(searchApi.card, { params: submitted })).status).toBe(404);
+  await curator.approve(edited);
+  expect(await ids(guest, { q: 'мансарды' })).toEqual([submitted.id]);
+  await owner.archiveListing(submitted.id);
+  expect(await totals()).toEqual([0, 0, 0, 0]);
+});
+
+it('neither repeats nor skips a listing while others come and go between pages', async () => {
+  const { guest, owner, publish } = market;
+  const query = { city: 'Тула', sort: 'price', limit: 2 } as const;
+  const steady: string[] = [];
+  while (steady.length < 6) steady.push((await publish({ city: 'Тула', price: 500 })).id);
+
+  const seen: string[] = [];
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await guest.call(searchApi.list, { query: { ...query, cursor } });
+    seen.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+    await publish({ city: 'Тула', price: 100 });
+    await owner.archiveListing(seen.at(-1) ?? '');
+  }
+  expect(seen).toEqual(steady.sort());
+});
+
+it('starts afresh when the database is restored, or put back in time', async () => {
+  const { guest, publish, services } = await marketplace();
+  const { id } = await publish();
+  const quietly = (change: (tx: typeof services.db) => Promise<unknown>, price: number) =>
+    services.db.transaction().execute(async (tx) => {
+      await sql`set local session_replication_role = replica`.execute(tx);
+      await tx.updateTable('listings').set({ price }).execute();
+      await change(tx);
+    });
+
+  expect(await ids(guest, { priceTo: 2 })).toEqual([]);
+  await quietly((tx) => tx.updateTable('searchClock').set({ version: 0 }).execute(), 2);
+  expect(await ids(guest, { priceTo: 2 })).toEqual([id]);
+  await quietly(restartSearch, 1);
+  expect(await ids(guest, { priceTo: 1 })).toEqual([id]);
+});
+
+it.runIf(process.env.TEST_DATABASE_URL)('is never stale on a second server, with writers at once', async () => {
+  await using stack = new AsyncDisposableStack();
+  const second = stack.adopt(await openServices(market.services.settings), (services) => services.close());
+
+  const writers = ['Омск', 'Томск', 'Курск', 'Орск'].map(async (city) => {
+    const total = async () => (await second.search.facets({ city })).total;
+    let listing = await market.owner.submitListing({ city });
+    for (let price = 1; price <= 15; price++) {
+      await market.curator.approve(listing);
+      expect(await total()).toBe(1);
+      listing = await market.owner.changeListing(listing.id, { price });
+      expect(await total()).toBe(0);
+    }
+  });
+  await Promise.all(writers);
+});

@@ -1,0 +1,128 @@
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { EMPTY_FACTS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
+import type { SearchFilter } from '#shared/search/search-filter';
+import { MAX_MAP_MARKS, SearchPage } from '#shared/search/search-results';
+import { marketplace } from '../../../test/marketplace.ts';
+import { anyBox, anyFilter, anyId, anyListing, NOW } from '../../../test/search/arbitraries.ts';
+import { matching, sortedIds, type Row } from '../../../test/search/reference.ts';
+import { Search } from './search.ts';
+
+const ROUNDS = 8;
+const now = new Date(NOW);
+
+async function checkList(search: Search, rows: Row[], filter: SearchFilter, limit: number) {
+  const expected = sortedIds(matching(rows, filter, now), filter);
+  const ids: string[] = [];
+  let cursor: string | undefined;
+  for (let pages = 0; pages < 3 && (pages === 0 || cursor); pages++) {
+    const page = SearchPage.parse(JSON.parse(await search.list({ ...filter, limit, cursor })));
+    expect(page.total).toBe(expected.length);
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor ?? undefined;
+  }
+  expect(ids).toEqual(expected.slice(0, 3 * limit));
+  expect(cursor !== undefined).toBe(expected.length > ids.length);
+}
+
+async function checkFacets(search: Search, rows: Row[], filter: SearchFilter) {
+  const facets = await search.facets(filter);
+  const under = (change: SearchFilter) => matching(rows, { ...filter, ...change }, now);
+  expect(facets.total).toBe(under({}).length);
+  expect(facets.types).toEqual(
+    Object.fromEntries(PROPERTY_TYPES.map((type) => [type, under({ types: [type] }).length])),
+  );
+  for (const [name, field] of [
+    ['price', 'price'],
+    ['area', 'areaM2'],
+  ] as const) {
+    const values = under({ [`${name}From`]: undefined, [`${name}To`]: undefined }).map((row) => row[field]);
+    const counts = facets[name].map(({ from, to }) => values.filter((value) => value >= from && value < to).length);
+    expect(facets[name].map(({ count }) => count)).toEqual(counts);
+    expect(counts.reduce((sum, count) => sum + count, 0)).toBe(values.length);
+  }
+}
+
+async function checkMap(search: Search, rows: Row[], filter: SearchFilter, zoom: number) {
+  const { total, pins, clusters } = await search.map({ ...filter, zoom });
+  const expected = matching(rows, filter, now);
+  const shown = pins.map((pin) => {
+    expect(expected.find(({ id }) => id === pin.id)).toMatchObject(pin);
+    return pin.id;
+  });
+  for (const { bbox, count, isOnePoint } of clusters) {
+    const members = matching(expected, { bbox }, now);
+    expect([count, isOnePoint]).toEqual([
+      members.length,
+      new Set(members.map((row) => `${row.lat} ${row.lon}`)).size === 1,
+    ]);
+    const [lons, lats] = [members.map(({ lon }) => lon), members.map(({ lat }) => lat)];
+    expect(bbox).toEqual([Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)]);
+    shown.push(...members.map(({ id }) => id));
+  }
+  expect(shown.sort()).toEqual(expected.map(({ id }) => id).sort());
+  expect(total).toBe(expected.length);
+  expect(pins.length + clusters.length).toBeLessThanOrEqual(MAX_MAP_MARKS);
+}
+
+async function checkSuggestions(search: Search, rows: Row[]) {
+  for (const q of ['', 'улица', 'сок']) {
+    const suggestions = await search.suggestions({ q });
+    expect(suggestions).not.toEqual([]);
+    for (const { filter, count } of suggestions) expect(count).toBe(matching(rows, filter, now).length);
+  }
+}
+
+it('equals a naive search through random publishing, editing and archiving', { timeout: 120_000 }, async () => {
+  const { services, clock, owner } = await marketplace();
+  const { db } = services;
+  clock.set(NOW);
+  const ids: string[] = [];
+
+  for (let seed = 1; seed <= ROUNDS; seed++) {
+    const draw = <Value>(value: fc.Arbitrary<Value>, numRuns: number) =>
+      fc.sample<Value>(value, { seed, numRuns, plugins: [fc.unbiased()] });
+    const added = (await draw(fc.tuple(anyId, anyListing), seed === 1 ? 600 : 90)).map(([id, facts]) => ({
+      id,
+      ...facts,
+    }));
+    ids.push(...added.map(({ id }) => id));
+    const common = { ...EMPTY_FACTS, ownerId: owner.id, status: 'published', createdAt: NOW, updatedAt: NOW } as const;
+    await db
+      .insertInto('listings')
+      .values(added.map((listing) => ({ ...common, ...listing })))
+      .execute();
+
+    const change = fc.oneof(
+      anyListing,
+      fc.record({ status: fc.constantFrom('archived', 'in_review', 'published') }),
+      fc.record({ popularity: fc.nat(50) }),
+    );
+    for (const [id, update] of await draw(fc.tuple(fc.constantFrom(...ids), change), 80))
+      await db.updateTable('listings').set(update).where('id', '=', id).execute();
+
+    const rows = (await db.selectFrom('listings').selectAll().where('status', '=', 'published').execute()) as Row[];
+    // One has followed every change. The other starts now, from the stored shards and the log.
+    for (const search of [services.search, new Search(services)]) {
+      const asking = fc.asyncProperty(
+        anyFilter,
+        fc.constantFrom(1, 7, 40),
+        anyBox,
+        fc.nat(20),
+        async (filter, limit, bbox, zoom) => {
+          await checkList(search, rows, filter, limit);
+          await checkFacets(search, rows, filter);
+          await checkMap(search, rows, { ...filter, bbox }, zoom);
+        },
+      );
+      await fc.assert(asking, {
+        seed: seed * 2 + Number(search === services.search),
+        numRuns: 25,
+        plugins: [fc.unbiased()],
+      });
+      await checkSuggestions(search, rows);
+    }
+    if (seed % 3 === 0) await services.search.tidy();
+  }
+  expect(await db.selectFrom('searchShards').select('number').execute()).not.toEqual([]);
+});

@@ -1,0 +1,35 @@
+import { CompiledQuery } from 'kysely';
+import type { Database } from '../../shared/database/database.ts';
+import { CARD_COLUMNS } from '../listings/cards.ts';
+import type { ClockReading } from './change-log.ts';
+
+function selected(field: string): string {
+  const column = field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+  const value =
+    field === 'publishedAt' ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
+  return `${value} as "${field}"`;
+}
+
+const CARDS_AND_CLOCK = `
+  select epoch, version, (
+    select string_agg(to_json(card)::text, E'\\n')
+    from (select ${CARD_COLUMNS.map(selected).join()} from listings where id = any($1::uuid[]) and status = 'published') card
+  ) as cards from search_clock`;
+
+const ID_AT = '{"id":"'.length;
+const ID_LENGTH = 36;
+
+/**
+ * The published listings' cards as JSON text, by id, and the clock as it stood when they were read.
+ * Parsing twenty rows and writing them out again would cost more than the search that found them.
+ */
+export async function readWrittenCards(
+  db: Database,
+  ids: readonly string[],
+): Promise<ClockReading & { cards: Map<string, string> }> {
+  type Row = ClockReading & { cards: string | null };
+  const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(CARDS_AND_CLOCK, [ids]));
+  const { epoch, version, cards } = rows[0] as Row;
+  const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
+  return { epoch, version, cards: new Map(byId) };
+}

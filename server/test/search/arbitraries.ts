@@ -1,0 +1,110 @@
+import * as fc from 'fast-check';
+import { DEAL_KINDS, EMPTY_FACTS, FEATURES, PROPERTY_TYPES } from '#shared/listings/listing-facts';
+import { derivedPrices } from '#shared/listings/prices';
+import type { Box } from '#shared/search/geometry';
+import { SORTS, type SearchFilter } from '#shared/search/search-filter';
+import { DAY, shifted } from '#shared/time/durations';
+import { WORD_FAMILIES } from './reference.ts';
+
+export const NOW = '2027-03-01T12:00:00.000Z';
+
+const CITIES = [
+  { city: 'Москва', lat: 55.75, lon: 37.62 },
+  { city: 'Москва', lat: 55.7, lon: 37.5 },
+  { city: 'Калининград', lat: 54.71, lon: 20.51 },
+  { city: 'Эгвекинот', lat: 66.3, lon: 179.97 },
+];
+const STREETS = ['улица Мира', 'Речной проезд', 'Лесная улица'];
+const STATIONS = ['Сокол', 'Аэропорт'];
+
+/** Values come from short lists, so ties and values exactly on a bound are common. Single precision would merge some. */
+const steps = (count: number, step: number, first = step) => fc.nat(count - 1).map((index) => first + index * step);
+const price = fc.oneof(steps(60, 250_000), steps(5, 0.01, 16_777_216));
+const area = steps(50, 10.1);
+const small = steps(8, 1);
+const orNull = <Value>(value: fc.Arbitrary<Value>) => fc.option(value, { freq: 3 });
+const word = fc.constantFrom(...WORD_FAMILIES.flat());
+
+const place = fc.tuple(fc.constantFrom(...CITIES), fc.nat(12), fc.nat(12)).map(([{ city, lat, lon }, north, east]) => {
+  const unwrapped = lon + east * 0.00731;
+  return { city, lat: lat + north * 0.00417, lon: unwrapped > 180 ? unwrapped - 360 : unwrapped };
+});
+
+export const anyListing = fc
+  .record({
+    place,
+    type: fc.constantFrom(...PROPERTY_TYPES),
+    dealKind: fc.constantFrom(...DEAL_KINDS),
+    description: fc.array(word, { maxLength: 4 }).map((words) => words.join(' ')),
+    address: fc.constantFrom(...STREETS).map((street) => `Россия, ${street}, 1`),
+    metroStation: orNull(fc.constantFrom(...STATIONS)),
+    metroMinutes: orNull(small),
+    areaM2: area,
+    price,
+    vat: fc.constantFrom('added', 'none'),
+    powerKw: orNull(small),
+    ceilingM: orNull(small),
+    tenantRent: orNull(steps(4, 20_000, 0)),
+    parking: orNull(fc.boolean()),
+    extraction: orNull(fc.boolean()),
+    popularity: fc.oneof(fc.constant(0), steps(40, 1)),
+    publishedAt: steps(80, DAY / 2, 0).map((age) => shifted(NOW, -age)),
+  })
+  .map(({ place, ...facts }) => ({ ...facts, ...place, ...derivedPrices({ ...EMPTY_FACTS, ...facts }) }));
+
+/** Most ids begin alike, so that a few shards grow large enough to be binned, packed and stored. */
+export const anyId = fc
+  .tuple(fc.constantFrom(...'000000007777777f3a'), fc.noBias(fc.uuid()))
+  .map(([first, id]) => first + id.slice(1));
+
+export const anyBox = fc.oneof(
+  fc.constantFrom<Box>([-180, -90, 180, 90], [19, 41, -169, 82], [38, 0, 37.6, 80]),
+  fc.tuple(place, place).map(([a, b]): Box => [a.lon, Math.min(a.lat, b.lat), b.lon, Math.max(a.lat, b.lat)]),
+);
+
+const range = (name: string, value: fc.Arbitrary<number>): fc.Arbitrary<SearchFilter>[] => [
+  fc.oneof(
+    value.map((from) => ({ [`${name}From`]: from })),
+    fc.tuple(value, value).map((pair) => ({ [`${name}From`]: Math.min(...pair), [`${name}To`]: Math.max(...pair) })),
+  ),
+];
+
+const PARTS: fc.Arbitrary<SearchFilter>[] = [
+  ...range('price', price),
+  ...range('area', area),
+  ...range('allInPrice', price),
+  ...range('pricePerM2', steps(100, 1000)),
+  ...Object.entries({
+    dealKind: fc.constantFrom(...DEAL_KINDS),
+    types: fc.subarray([...PROPERTY_TYPES]),
+    city: fc.constantFrom(...CITIES.map(({ city }) => city)),
+    street: fc.constantFrom(...STREETS),
+    metroStation: fc.constantFrom(...STATIONS),
+    features: fc.subarray(FEATURES.filter((feature) => ['parking', 'extraction'].includes(feature))),
+    tenanted: fc.boolean(),
+    bbox: anyBox,
+    maxDistanceKm: fc.constantFrom(0, 0.5, 2, 5, 12, 1100, 30_000),
+    addedWithinDays: fc.constantFrom(1, 7, 30),
+    q: fc.oneof(
+      word,
+      fc.constantFrom('панд', 'вит', 'lo'),
+      fc.tuple(word, word).map((words) => words.join(' ')),
+    ),
+    ...Object.fromEntries(['minPopularity', 'minPowerKw', 'minCeilingM', 'minYieldPct'].map((name) => [name, small])),
+    maxMetroMinutes: small,
+  }).map(([name, value]: [string, fc.Arbitrary<unknown>]) => value.map((each) => ({ [name]: each }))),
+];
+
+/** Off the listings' grid, or two of them would be equally far but for the last digit. */
+const position = fc.oneof(
+  place.map(({ lat, lon }) => ({ lat: lat + 0.00013, lon: lon - 0.00029 })),
+  fc.constant({ lat: -55.7, lon: -142.4 }),
+);
+
+export const anyFilter = fc
+  .tuple(
+    position,
+    fc.record({ sort: fc.constantFrom(...SORTS), order: fc.constantFrom('asc', 'desc', undefined) }),
+    fc.uniqueArray(fc.nat(PARTS.length - 1), { maxLength: 3 }).chain((all) => fc.tuple(...all.map((at) => PARTS[at]!))),
+  )
+  .map(([here, order, parts]): SearchFilter => Object.assign({}, here, order, ...parts));
