@@ -8,8 +8,7 @@ import { DeskCounts } from '../../services/desk/desk-counts';
 import { weekdayOf } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { formatDate } from '../../shared/language/dates';
-import { CuratorNav } from '../../shared/layout/curator-nav';
-import { Page } from '../../shared/layout/page';
+import { CuratorPage } from '../../shared/layout/curator-page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
@@ -18,10 +17,9 @@ import { curatorDealsTexts } from './curator-deals-texts';
 
 @Component({
   selector: 'kv-agenda-page',
-  imports: [AgendaRow, CuratorNav, EmptyState, LoadMore, Page, ReadState],
+  imports: [AgendaRow, CuratorPage, EmptyState, LoadMore, ReadState],
   template: `
-    <kv-page [heading]="t().title" width="wide" [refresh]="agenda.reload" [savedAt]="agenda.savedAt()">
-      <kv-curator-nav slot="header" [counts]="navCounts()" />
+    <kv-curator-page [counts]="navCounts()" [refresh]="agenda.reload">
       <kv-read-state [read]="agenda" shape="rows" />
       @for (day of days(); track day.name) {
         <h2 class="section-title">{{ day.name }}</h2>
@@ -36,7 +34,7 @@ import { curatorDealsTexts } from './curator-deals-texts';
         }
       }
       <kv-load-more [list]="agenda" />
-    </kv-page>
+    </kv-curator-page>
   `,
 })
 export class AgendaPage {
@@ -46,9 +44,7 @@ export class AgendaPage {
   protected readonly t = injectTexts(curatorDealsTexts);
   protected readonly icon = calendarOutline;
   protected readonly navCounts = inject(DeskCounts).value;
-  protected readonly agenda = injectPagedRead((cursor) => this.api.call(dealsApi.agenda, { query: { cursor } }), {
-    cache: () => ({ key: 'agenda', scope: 'private' }),
-  });
+  protected readonly agenda = injectPagedRead((cursor) => this.api.call(dealsApi.agenda, { query: { cursor } }));
   protected readonly days = computed(() => {
     const language = this.language();
     const dayOf = (instant: string): string =>

@@ -8,8 +8,7 @@ import { DeskCounts } from '../../services/desk/desk-counts';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe } from '../../shared/language/pipes';
-import { CuratorNav } from '../../shared/layout/curator-nav';
-import { Page } from '../../shared/layout/page';
+import { CuratorPage } from '../../shared/layout/curator-page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
@@ -17,10 +16,9 @@ import { curatorDealsTexts } from './curator-deals-texts';
 
 @Component({
   selector: 'kv-curator-deals-page',
-  imports: [CuratorNav, DealRow, EmptyState, LoadMore, NumberPipe, Page, ReadState],
+  imports: [CuratorPage, DealRow, EmptyState, LoadMore, NumberPipe, ReadState],
   template: `
-    <kv-page [heading]="t().title" width="wide" [refresh]="deals.reload">
-      <kv-curator-nav slot="header" [counts]="navCounts()" />
+    <kv-curator-page width="wide" [counts]="navCounts()" [refresh]="deals.reload">
       <div class="pills" role="group" [attr.aria-label]="t().show">
         @for (each of views; track each) {
           <button type="button" class="pill" [attr.aria-pressed]="each === chosen()" (click)="chosen.set(each)">
@@ -42,7 +40,7 @@ import { curatorDealsTexts } from './curator-deals-texts';
         <kv-empty-state [icon]="icon" [heading]="t().noDeals" [text]="t().noDealsHint" />
       }
       <kv-load-more [list]="deals" />
-    </kv-page>
+    </kv-curator-page>
   `,
 })
 export class CuratorDealsPage {

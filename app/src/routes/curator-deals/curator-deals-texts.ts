@@ -1,5 +1,4 @@
 export const curatorDealsTexts = {
-  title: { en: 'Curator queue', ru: 'Куратор' },
   show: { en: 'Which deals to show', ru: 'Какие сделки показать' },
   all: { en: 'All', ru: 'Все' },
   waiting: { en: 'Waiting on me', ru: 'Ждут меня' },

@@ -6,13 +6,13 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { Api } from '../../services/api/api';
 import { Downloads } from '../../services/api/downloads';
-import { injectPagedRead } from '../../services/api/paged-read';
 import { injectRead } from '../../services/api/read';
 import { injectWrite, type Write } from '../../services/api/write';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
 import { Toasts } from '../../services/overlays/toasts';
 import { injectTexts } from '../../shared/language/current-language';
+import { injectThreadRead } from './thread/thread-read';
 
 export type SheetRequest =
   | { sheet: 'appointment'; purpose: Purpose }
@@ -23,7 +23,6 @@ export type SheetRequest =
 const texts = { tooLarge: { en: 'The file is larger than 20 MB', ru: 'Файл больше 20 МБ' } };
 
 const ACCEPTED = [...DOCUMENT_EXTENSIONS, 'jpeg', 'tiff'].map((extension) => `.${extension}`).join();
-const THREAD_PAGE = 30;
 
 /** The open deal and its thread, kept fresh, for all the parts of the room. */
 @Injectable()
@@ -41,6 +40,8 @@ export class DealRoom {
   readonly id = signal('');
   readonly params = computed(() => ({ id: this.id() }));
   readonly sheets = new Subject<SheetRequest>();
+  /** The viewer has made a proposal, which now has a card at the top of the room. */
+  readonly proposed = new Subject<void>();
   readonly disabled = this.writing.disabled;
   readonly cannotUpload = this.uploading.disabled;
   /** From 0 to 1 while a file is on its way. */
@@ -49,13 +50,7 @@ export class DealRoom {
   readonly deal = injectRead(() => (this.id() ? this.api.call(dealsApi.get, { params: this.params() }) : null), {
     cache: () => ({ key: `deal ${this.id()}`, scope: 'private' }),
   });
-  readonly thread = injectPagedRead(
-    (cursor) =>
-      this.id()
-        ? this.api.call(dealsApi.messages, { params: this.params(), query: { cursor, limit: THREAD_PAGE } })
-        : null,
-    { cache: () => ({ key: `deal thread ${this.id()}`, scope: 'private' }) },
-  );
+  readonly thread = injectThreadRead(this.id);
 
   constructor() {
     rereadOnDealChange(this.reload, this.id);

@@ -9,6 +9,7 @@ a {
 }
 
 .cover {
+  display: grid;
   flex: none;
   width: 4rem;
   height: 4rem;

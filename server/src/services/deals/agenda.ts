@@ -8,7 +8,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { seatAt } from './deal-rows.ts';
+import { isNoRival, seatAt } from './deal-rows.ts';
 import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
 
 /** The times of a curator's confirmed signings, in other deals, that overlap one which starts at this time. */
@@ -49,6 +49,7 @@ export async function listAgenda(
         .select(sql<boolean>`purpose = 'signing' and exists (${clashes})`.as('hasClash'))
         .where((row) => row.and({ status: 'accepted', curatorId: curator.id, isOpen: true }))
         .where((row) => row.or([row('purpose', '=', 'viewing'), row('stage', '<>', 'signed')]))
+        .where(isNoRival(curator.id))
         .where('startsAt', '>', shifted(now, -SIGNING_LENGTH))
         .$call(oldestFirst('appointments.startsAt', 'appointments.id', after))
         .limit(limit)

@@ -15,6 +15,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { isNoRival } from './deal-rows.ts';
 import { presentSummary, selectDeals } from './presenting.ts';
 
 export async function listMyDeals(db: Database, actor: Actor, query: MyDealsQuery): Promise<Page<DealSummary>> {
@@ -51,7 +52,7 @@ export async function listCuratedDeals(
   query: CuratorDealsQuery,
 ): Promise<CuratorDeals> {
   const views = curatorViews(curator, clock.now());
-  const isCurated = sql<boolean>`is_open and ${curator.id} not in (seeker_id, owner_id)`;
+  const isCurated = sql<boolean>`is_open and ${curator.id} not in (seeker_id, owner_id) and ${isNoRival(curator.id)}`;
   const page = await readPage(
     query,
     TimeCursor,

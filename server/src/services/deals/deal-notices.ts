@@ -1,13 +1,15 @@
+import { sql } from 'kysely';
 import { PARTIES, type Party } from '#shared/deals/deal-workflow';
 import type { Language } from '#shared/language/language';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
 import { userRole } from '../accounts/curators.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
+import { isNoRival } from './deal-rows.ts';
 import type { Turn } from './turn.ts';
 
 type Details = Omit<Notice, 'kind' | 'to' | 'by'>;
 
-/** Notifies the parties, each in their language. Somebody who is no longer a curator hears no more of the deal. */
+/** Notifies the parties, each in their language. A curator who may no longer see the deal hears no more of it. */
 export async function tell(
   { work, deal, by }: Turn,
   kind: NotificationKind,
@@ -18,16 +20,19 @@ export async function tell(
   if (ids.length === 0) return;
   const readers = await work.tx
     .selectFrom('users')
-    .select(['id', 'language', userRole(work.settings).as('role')])
-    .where('id', 'in', ids)
+    .innerJoin('deals', (join) => join.on('deals.id', '=', deal.id))
+    .select(['users.id', 'language'])
+    .where('users.id', 'in', ids)
+    .where(
+      sql<boolean>`(users.id in (seeker_id, owner_id) or
+        (${userRole(work.settings)} = 'curator' and ${isNoRival(sql.ref('users.id'))}))`,
+    )
     .execute();
   const about = { kind, by: by?.id ?? null, dealId: deal.id, listingId: deal.listingId, title: deal.listing.title };
-  const notices = readers
-    .filter((reader) => reader.id !== deal.curatorId || reader.role === 'curator')
-    .map(({ id, language }) => ({
-      ...about,
-      ...(typeof details === 'function' ? details(language) : details),
-      to: [id],
-    }));
+  const notices = readers.map(({ id, language }) => ({
+    ...about,
+    ...(typeof details === 'function' ? details(language) : details),
+    to: [id],
+  }));
   await notify(work, ...notices);
 }

@@ -1,7 +1,8 @@
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { partyIn, type Party } from '#shared/deals/deal-workflow';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
-import type { Database } from '../../shared/database/database.ts';
+import type { Database, Tables } from '../../shared/database/database.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
 
@@ -19,11 +20,26 @@ export function seatAt(deal: DealRow, actor: Actor): Seat {
   return { deal, me: { id: actor.id, party: found(partyIn(deal, actor)) } };
 }
 
-/** To a stranger the deal does not exist. */
-export async function findSeat(db: Database, actor: Actor, id: string): Promise<Seat> {
-  return seatAt(found(await db.selectFrom('deals').selectAll().where('id', '=', id).executeTakeFirst()), actor);
+/** A curator who seeks the same premises is a rival, and sees the other deals on them no more than any seeker does. */
+export function isNoRival(userId: Expression<unknown> | string): RawBuilder<boolean> {
+  return sql`(deals.seeker_id = ${userId} or not exists (
+    select from deals own where own.listing_id = deals.listing_id and own.seeker_id = ${userId} and own.is_open))`;
 }
 
+function selectDeal(db: Database, id: string): SelectQueryBuilder<Tables, 'deals', DealRow> {
+  return db.selectFrom('deals').selectAll().where('id', '=', id);
+}
+
+/** To a stranger the deal does not exist. */
+export async function findSeat(db: Database, actor: Actor, id: string): Promise<Seat> {
+  return seatAt(found(await selectDeal(db, id).where(isNoRival(actor.id)).executeTakeFirst()), actor);
+}
+
+export async function lockSeat({ tx }: Work, actor: Actor, id: string): Promise<Seat> {
+  return seatAt(found(await selectDeal(tx, id).where(isNoRival(actor.id)).forNoKeyUpdate().executeTakeFirst()), actor);
+}
+
+/** For what the service does itself. */
 export async function lockDeal({ tx }: Work, id: string): Promise<DealRow> {
-  return found(await tx.selectFrom('deals').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst());
+  return found(await selectDeal(tx, id).forNoKeyUpdate().executeTakeFirst());
 }

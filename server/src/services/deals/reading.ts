@@ -10,7 +10,7 @@ import type { DealRow } from '../../shared/database/tables/deals.ts';
 import { listStatusEvents } from '../history/status-events.ts';
 import { lastApprovedFacts } from '../listings/revisions.ts';
 import { clashingTimes } from './agenda.ts';
-import { findSeat, seatAt, type Participant, type Seat } from './deal-rows.ts';
+import { findSeat, isNoRival, seatAt, type Participant, type Seat } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
 import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
 import type { Turn } from './turn.ts';
@@ -48,7 +48,7 @@ async function surroundings(
 
 /** The whole deal, as this actor may see it. */
 export async function readDeal(db: Database, actor: Actor, id: string, now: Date): Promise<Deal> {
-  const row = found(await selectDeals(db, actor).where('id', '=', id).executeTakeFirst());
+  const row = found(await selectDeals(db, actor).where('id', '=', id).where(isNoRival(actor.id)).executeTakeFirst());
   const seat = seatAt(row, actor);
   const { party } = seat.me;
   const { offer, appointment, viewing, checklist } = await loadState(db, row);

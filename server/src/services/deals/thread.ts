@@ -6,6 +6,7 @@ import type { Database } from '../../shared/database/database.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
 import { announce } from '../live/announce.ts';
+import { markRead as markNotificationsRead } from '../notifications/inbox.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat, type Participant } from './deal-rows.ts';
 import { readLog } from './read-log.ts';
@@ -62,7 +63,10 @@ export async function markRead(work: Work, actor: Actor, id: string, messageId?:
         .where((row) => row.and({ id: messageId, dealId: id }))
         .executeTakeFirst()
     : deal;
-  if (await readUpTo(work, id, actor.id, found(upTo).messageCount)) await announceTo(work, [actor.id], deal);
+  const { messageCount } = found(upTo);
+  if (await readUpTo(work, id, actor.id, messageCount)) await announceTo(work, [actor.id], deal);
+  // What was read in the room need not wait in the inbox, nor go out by mail.
+  if (messageCount === deal.messageCount) await markNotificationsRead(work, actor, { dealId: id });
 }
 
 export async function listMessages(

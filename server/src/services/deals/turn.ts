@@ -7,7 +7,7 @@ import type { Work } from '../../shared/work.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { announce } from '../live/announce.ts';
 import { waitingColumns } from './deadlines.ts';
-import { lockDeal, seatAt, type Participant } from './deal-rows.ts';
+import { lockSeat, type Participant } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
 
 /** One change to a locked deal, by a participant or (`null`) by the service. Every change ends with `finish`. */
@@ -72,7 +72,7 @@ export class Turn<By extends Participant | null = Participant | null> {
 
 /** Locks a deal for somebody who takes part in it and, if an action is named, may do that now. */
 export async function takeTurn(work: Work, actor: Actor, id: string, action?: DealAction): Promise<Turn<Participant>> {
-  const { deal, me } = seatAt(await lockDeal(work, id), actor);
+  const { deal, me } = await lockSeat(work, actor, id);
   if (action) requireAction(action, deal, me);
   return new Turn(work, deal, me);
 }

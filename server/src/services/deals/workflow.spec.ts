@@ -107,3 +107,14 @@ it('treats a curator as an ordinary user in their own deal', async () => {
   const { items } = await buyer.call(dealsApi.curated, { query: { view: 'unassigned', limit: 100 } });
   expect(items.map(({ id }) => id)).not.toContain(deal.id);
 });
+
+it('hides the other deals on a listing from a curator who seeks it too', async () => {
+  const rival = await market.newCurator();
+  const deal = await dealAt(market, 'requested');
+  await dealAt({ ...market, seeker: rival }, 'requested', { id: deal.listingId });
+
+  await expect(readDeal(rival, deal)).rejects.toThrow('404');
+  expect((await attempts['cancel']?.(rival, deal))?.status).toBe(404);
+  const { items } = await rival.call(dealsApi.curated, { query: { view: 'unassigned', limit: 100 } });
+  expect(items.map(({ listingId }) => listingId)).not.toContain(deal.listingId);
+});

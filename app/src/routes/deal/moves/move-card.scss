@@ -6,6 +6,7 @@
 
 h2 {
   font-size: 1.0625rem;
+  overflow-wrap: anywhere;
 }
 
 .buttons {

@@ -1,8 +1,10 @@
-import { Component, computed, input } from '@angular/core';
+import { Component, computed, ElementRef, inject, input } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { Deal } from '#shared/deals/deal';
 import { isOpen } from '#shared/deals/deal-workflow';
 import { MoveLabel } from '../../../shared/deals/move-label';
 import { isMine } from '../../../shared/deals/move-texts';
+import { DealRoom } from '../deal-room';
 import { AppointmentCard } from './appointment-card';
 import { cardsOf } from './cards-of';
 import { OfferCard } from './offer-card';
@@ -13,7 +15,7 @@ import { StepCard } from './step-card';
   selector: 'kv-move-cards',
   imports: [MoveLabel, AppointmentCard, OfferCard, OutcomeCard, StepCard],
   host: { class: 'stack' },
-  styles: '.card { gap: 0.25rem; }',
+  styles: ':host { scroll-margin-top: 1rem; } .card { gap: 0.25rem; }',
   template: `
     @if (!isOpen(deal().stage)) {
       <kv-outcome-card [deal]="deal()" />
@@ -40,4 +42,11 @@ export class MoveCards {
   protected readonly isOpen = isOpen;
   protected readonly isMine = isMine;
   protected readonly cards = computed(() => cardsOf(this.deal(), new Date()));
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    inject(DealRoom)
+      .proposed.pipe(takeUntilDestroyed())
+      .subscribe(() => host.scrollIntoView({ block: 'start' }));
+  }
 }

@@ -5,7 +5,21 @@ export const stepCardTexts = {
   accept: { en: 'Accept', ru: 'Принять' },
   decline: { en: 'Decline', ru: 'Отклонить' },
   declineTitle: { en: 'Decline the request?', ru: 'Отклонить заявку?' },
+  wantsToBuy: { en: (name: string) => `${name} wants to buy`, ru: (name: string) => `${name} хочет купить помещение` },
+  wantsToRent: { en: (name: string) => `${name} wants to rent`, ru: (name: string) => `${name} хочет снять помещение` },
+  upload_documents: { en: 'Upload a document', ru: 'Загрузить документ' },
+  review_documents: { en: 'Review a document', ru: 'Проверить документ' },
   reason: { en: 'Reason', ru: 'Причина' },
+};
+
+/** The heading for those who wait for somebody else. */
+export const awaitedTasks: Partial<Record<Task, Text>> = {
+  answer_request: { en: 'The request is with the owner', ru: 'Заявка у собственника' },
+  take_deal: { en: 'A curator is about to join', ru: 'Скоро подключится куратор' },
+  start_documents: { en: 'The documents check is next', ru: 'Дальше — проверка документов' },
+  upload_documents: { en: 'Documents are being gathered', ru: 'Собираем документы' },
+  review_documents: { en: 'Documents are in review', ru: 'Документы на проверке' },
+  complete_deal: { en: 'Only closing the deal remains', ru: 'Осталось завершить сделку' },
 };
 
 /** What a task means, for whoever is looking. */

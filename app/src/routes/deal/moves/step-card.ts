@@ -3,13 +3,18 @@ import { openItems } from '#shared/deals/checklist';
 import type { Deal } from '#shared/deals/deal';
 import { itemNames, taskNames } from '#shared/deals/deal-texts';
 import { dealsApi } from '#shared/deals/deals-api';
-import type { Move } from '#shared/deals/whose-move';
+import type { Move, Task } from '#shared/deals/whose-move';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { MoveLabel } from '../../../shared/deals/move-label';
+import { isMine } from '../../../shared/deals/move-texts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DealRoom } from '../deal-room';
 import { AdvanceButton } from './advance-button';
-import { stepCardTexts, taskHints } from './step-card-texts';
+import { awaitedTasks, stepCardTexts, taskHints } from './step-card-texts';
+
+function isAboutDocuments(task: Task): task is 'upload_documents' | 'review_documents' {
+  return task === 'upload_documents' || task === 'review_documents';
+}
 
 /** The move that belongs to the stage itself, and not to a proposal. */
 @Component({
@@ -17,9 +22,9 @@ import { stepCardTexts, taskHints } from './step-card-texts';
   imports: [AdvanceButton, MoveLabel],
   styleUrl: './move-card.scss',
   template: `
-    <h2>{{ words().task }}</h2>
-    <p class="small muted">{{ words().hint }}</p>
-    @for (other of otherMoves(); track other.party + other.task) {
+    <h2>{{ heading() }}</h2>
+    <p class="small muted">{{ hint() }}</p>
+    @for (other of alsoAwaited(); track other.party + other.task) {
       <kv-move-label [deal]="deal()" [move]="other" withTask />
     }
     <div class="buttons">
@@ -29,6 +34,11 @@ import { stepCardTexts, taskHints } from './step-card-texts';
         </button>
         <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="accept()">
           {{ t().accept }}
+        </button>
+      }
+      @if (nextDocument(); as next) {
+        <button type="button" class="btn soft" (click)="room.sheets.next({ sheet: 'document', item: next.item })">
+          {{ next.label }}
         </button>
       }
       @for (step of steps; track step) {
@@ -50,15 +60,30 @@ export class StepCard {
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(stepCardTexts);
   protected readonly steps = ['assign', 'checkDocuments', 'complete'] as const;
-  protected readonly words = computed(() => {
-    const [{ checklist, stage }, { task, party }, language] = [this.deal(), this.move(), this.language()];
-    const items = openItems(checklist, stage).filter(({ status, owedBy }) =>
-      task === 'review_documents' ? status === 'uploaded' : status !== 'uploaded' && owedBy === party,
-    );
-    return {
-      task: taskNames[task][language],
-      hint: taskHints[task]?.[language] ?? items.map(({ item }) => itemNames[item][language]).join(' · '),
-    };
+  private readonly items = computed(() => {
+    const [{ checklist, stage }, { task, party }] = [this.deal(), this.move()];
+    return openItems(checklist, stage)
+      .filter(({ status, owedBy }) =>
+        task === 'review_documents' ? status === 'uploaded' : status !== 'uploaded' && owedBy === party,
+      )
+      .map(({ item }) => item);
+  });
+
+  protected readonly heading = computed(() => {
+    const [deal, move, language] = [this.deal(), this.move(), this.language()];
+    if (!isMine(move, deal)) return awaitedTasks[move.task]?.[language];
+    if (move.task !== 'answer_request') return taskNames[move.task][language];
+    return this.t()[deal.kind === 'rent' ? 'wantsToRent' : 'wantsToBuy'](deal.seeker.name);
+  });
+  protected readonly hint = computed(() => {
+    const names = this.items().map((item) => itemNames[item][this.language()]);
+    return taskHints[this.move().task]?.[this.language()] ?? names.join(' · ');
+  });
+  /** The checklist already says who owes each document. */
+  protected readonly alsoAwaited = computed(() => this.otherMoves().filter(({ task }) => !isAboutDocuments(task)));
+  protected readonly nextDocument = computed(() => {
+    const [{ task, party }, [item]] = [this.move(), this.items()];
+    return item && isAboutDocuments(task) && party === this.deal().party ? { item, label: this.t()[task] } : undefined;
   });
 
   protected accept(): void {

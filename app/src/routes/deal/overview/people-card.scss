@@ -1,4 +1,5 @@
 .cover {
+  display: grid;
   flex: none;
   width: 3rem;
   height: 3rem;

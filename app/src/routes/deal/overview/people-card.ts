@@ -8,6 +8,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Photo } from '../../../shared/photos/photo';
+import { formatPhone } from '../../../utils/format-phone';
 import { DealRoom } from '../deal-room';
 import { SnapshotSheet } from '../sheets/snapshot-sheet';
 
@@ -40,6 +41,7 @@ export class PeopleCard {
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
   protected readonly icons = { call: callOutline, mail: mailOutline, forward: chevronForward };
+  protected readonly formatPhone = formatPhone;
   protected readonly showsSnapshot = signal(false);
   protected readonly people = computed(() => {
     const [deal, language] = [this.deal(), this.language()];

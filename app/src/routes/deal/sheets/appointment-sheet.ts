@@ -59,7 +59,9 @@ export class AppointmentSheet {
     const endpoint = this.purpose() === 'signing' ? dealsApi.proposeAppointment : dealsApi.proposeViewing;
     const request = { params: this.room.params(), body: { startsAt: this.startsAt(), place } };
     const options = { form: this.form, onRefusal: (failure: ApiFailure): boolean => this.showBrokenRule(failure) };
-    if (await this.room.change((api) => api.call(endpoint, request), options)) this.isOpen.set(false);
+    if (!(await this.room.change((api) => api.call(endpoint, request), options))) return;
+    this.isOpen.set(false);
+    this.room.proposed.next();
   }
 
   private prepare(purpose: Purpose): void {

@@ -91,5 +91,6 @@ export class OfferSheet {
     if (!(await this.room.change((api) => api.call(dealsApi.makeOffer, request), { form: this.form }))) return;
     this.form.reset(this.form.value());
     this.isOpen.set(false);
+    this.room.proposed.next();
   }
 }

@@ -14,6 +14,7 @@
   padding-block: 0.125rem;
   font-size: 0.8125rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 :host(:not(.event)) {

@@ -18,7 +18,7 @@ import { threadTexts } from './thread-texts';
   styleUrl: './thread-line.scss',
   template: `
     @let shown = line();
-    <p class="caption">{{ caption() }} · {{ shown.createdAt | date: 'time' }}</p>
+    <p class="caption">{{ caption() }}&nbsp;·&nbsp;{{ shown.createdAt | date: 'time' }}</p>
     @if (shown.text) {
       <p class="user-text">{{ shown.text }}</p>
     }

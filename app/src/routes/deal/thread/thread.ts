@@ -58,11 +58,12 @@ export class Thread {
 
   private readonly lastWords = computed(() => this.thread.items().find(({ kind }) => kind !== 'event'));
   private readonly newestId = computed(() => this.thread.items()[0]?.id);
-  private readonly unreadCount = computed(() => this.deal().unreadCount);
+  /** With nobody's words to miss, opening the room is reading it. */
+  private readonly isSeen = computed(() => this.isActive() && (this.isEndInView() || !this.lastWords()));
 
   protected readonly invites = computed(() => {
     const { party, actions } = this.deal();
-    const isWhole = this.thread.value() !== undefined && !this.thread.hasMore();
+    const isWhole = this.thread.value() !== undefined && !this.thread.hasEarlier();
     return party === 'seeker' && actions.includes('message') && isWhole && !this.lastWords();
   });
 
@@ -83,7 +84,7 @@ export class Thread {
   /** If this fails, the messages only stay unread. */
   private markSeenAsRead(): void {
     const messageId = this.newestId();
-    if (!messageId || !this.unreadCount() || !this.isEndInView() || !this.isActive()) return;
+    if (!messageId || !this.isSeen() || this.thread.savedAt()) return;
     untracked(() =>
       this.api
         .call(dealsApi.markRead, { params: { id: this.deal().id }, body: { messageId } })

@@ -1,0 +1,53 @@
+import { dealsApi } from '#shared/deals/deals-api';
+import { dealAt, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
+import { expect, test } from '../support/test.ts';
+import { press, pressInSheet, withReason, write } from './room-steps.ts';
+
+test('a long thread opens on the move, is read at its end, and keeps a draft through going offline', async ({
+  market,
+  open,
+}) => {
+  const deal = await dealAt(market, 'documents_check');
+  for (let count = 1; count <= 35; count++) await sendMessage(market.owner, deal, `Сообщение ${count}.`);
+  const page = await open(`/deals/${deal.id}`, { as: market.seeker });
+
+  await expect(page.getByText('Сообщение 35.')).toBeAttached();
+  await expect(page.getByText('Your move')).toBeInViewport();
+  await press(page, 'Go to the messages, 35 unread');
+  await expect(page.getByRole('button', { name: 'Go to the messages', exact: true })).toBeVisible();
+  await sendMessage(market.owner, deal, 'И ещё одно');
+  await expect(page.getByText('И ещё одно')).toBeInViewport();
+  await press(page, 'Show earlier');
+  await expect(page.getByText('Сообщение 1.')).toBeAttached();
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('Черновик');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await page.context().setOffline(false);
+  await press(page, 'Back');
+  await page.locator(`a[href="/deals/${deal.id}"]`).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Черновик');
+  await write(page, '<b>Ответ</b>');
+  await expect(page.getByRole('log').getByText('<b>Ответ</b>')).toBeInViewport();
+});
+
+test('an owner reports and blocks a seeker, and cancels the deal', async ({ market, open }) => {
+  const deal = await dealAt({ ...market, seeker: await market.newPerson() }, 'documents_check');
+  const page = await open(`/deals/${deal.id}`, { as: market.owner });
+
+  await press(page, 'More actions');
+  await press(page, 'Report the other side');
+  await press(page, 'Rudeness or spam');
+  await pressInSheet(page, 'Send the report');
+  await press(page, 'More actions');
+  await press(page, 'Block new requests');
+  await pressInSheet(page, 'Block');
+  await expect(page.getByText('New requests are blocked')).toBeVisible();
+  await withReason(page, 'Cancel deal', 'Не договорились');
+
+  await expect(page.getByRole('heading', { name: 'The deal was cancelled' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
+  expect(await readDeal(market.owner, deal)).toMatchObject({ cancelReason: 'Не договорились', hasBlocked: true });
+  const again = market.owner.call(dealsApi.report, { params: deal, body: { reason: 'abuse' } });
+  await expect(again).rejects.toThrow('already_reported');
+});
