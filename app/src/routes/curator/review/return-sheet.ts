@@ -77,16 +77,16 @@ export class ReturnSheet {
   );
 
   private readonly draftKey = computed(() => `remark ${this.review().listing.id}`);
-  private readonly isRestored = signal(false);
+  private readonly keepsDraft = signal(false);
 
   constructor() {
     // A curator may close the sheet to look at a duplicate, and come back.
     afterNextRender(() => void this.restoreDraft());
     effect(() => {
       const draft: Draft = { remark: this.form.value().remark, notes: [...this.notes()] };
-      if (!this.isRestored() || !this.open()) return;
+      if (!this.keepsDraft()) return;
       if (draft.remark || draft.notes.length > 0) this.drafts.save(this.draftKey(), draft);
-      else this.drafts.remove(this.draftKey());
+      else if (this.open()) this.drafts.remove(this.draftKey());
     });
   }
 
@@ -96,7 +96,7 @@ export class ReturnSheet {
       this.form.patch({ remark: draft.remark });
       this.notes.set(new Map(draft.notes));
     }
-    this.isRestored.set(true);
+    this.keepsDraft.set(true);
   }
 
   /** On a phone the keyboard would cover the templates. */
@@ -142,6 +142,7 @@ export class ReturnSheet {
     const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
     if (returned) {
       this.open.set(false);
+      this.keepsDraft.set(false);
       this.drafts.remove(this.draftKey());
     }
     this.finished.emit(returned);
