@@ -43,9 +43,10 @@ export function firstPaint(listing: Listing, language: Language, appScripts: str
   // prettier-ignore
   return html`${STYLES}
     <div id="kv-first-paint">
-      <header class="truncate">${listingSummary(listing, language)}</header>
+      <header class="truncate phone-only">${listingSummary({ ...listing, type: null }, language)}</header>
+      <header class="truncate wide-only">${listingSummary(listing, language)}</header>
       <main>
-        <img alt="" fetchpriority="high" src="${photo('medium')}" srcset="${srcset.join()}" sizes="min(100vw, 760px)" />
+        <img alt="" crossorigin="anonymous" fetchpriority="high" src="${photo('medium')}" srcset="${srcset.join()}" sizes="min(100vw, 760px)" />
         <section>
           <p class="price">${price}</p>
           <p class="muted small">${perM2}</p>
