@@ -50,59 +50,36 @@
         @if (!isPublished()) {
           <p class="card waiting">{{ t().preview }}</p>
         }
-        @if (listing.yieldPct !== null) {
-          <kv-income-card [listing]="listing" />
-        }
-        @if (listing.price !== null) {
-          <kv-costs-card [facts]="listing" />
-        }
-        @if (market.value(); as market) {
-          <kv-market-position [similar]="market.similar" [pricePerM2]="listing.pricePerM2 ?? 0" />
-        }
-        <section class="card">
-          <h2>{{ t().description }}</h2>
-          <p class="user-text">{{ listing.description }}</p>
-        </section>
-        <kv-facts-card [facts]="listing" />
-        <kv-suitability-card [facts]="listing" />
-        @if (listing.floorPlan; as plan) {
-          <section class="card">
-            <h2>{{ t().floorPlan }}</h2>
-            <kv-gallery class="plan" [photoIds]="[plan]" [label]="t().floorPlan" [private]="!isPublished()" />
-          </section>
-        }
-        <kv-place-card [facts]="listing" />
-        @if (listing.priceHistory.length > 1) {
-          <kv-price-history-card [listing]="listing" />
-        }
-        @if (isPublished()) {
-          <footer class="cluster">
-            <p class="muted small grow">
-              {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
-              {{ t().confirmed }} {{ listing.confirmedAt ?? listing.createdAt | date: 'dayYear' }}
-            </p>
-            @if (!isOwn()) {
-              <button type="button" class="btn plain small" (click)="isReporting.set(true)">
-                <ion-icon aria-hidden="true" [icon]="icons.flagOutline" />{{ t().report }}
-              </button>
-              @if (listing.actions.includes('archive')) {
-                <button
-                  type="button"
-                  class="btn danger small"
-                  [disabled]="archiving.disabled()"
-                  (click)="archive(listing)"
-                >
-                  <ion-icon aria-hidden="true" [icon]="icons.archiveOutline" />{{ t().archive }}
+        <kv-listing-particulars [listing]="listing" [market]="market.value()">
+          @if (isPublished()) {
+            <footer class="cluster">
+              <p class="muted small grow">
+                {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
+                {{ t().confirmed }} {{ listing.confirmedAt ?? listing.createdAt | date: 'dayYear' }}
+              </p>
+              @if (!isOwn()) {
+                <button type="button" class="btn plain small" (click)="isReporting.set(true)">
+                  <ion-icon aria-hidden="true" [icon]="icons.flagOutline" />{{ t().report }}
                 </button>
+                @if (listing.actions.includes('archive')) {
+                  <button
+                    type="button"
+                    class="btn danger small"
+                    [disabled]="archiving.disabled()"
+                    (click)="archive(listing)"
+                  >
+                    <ion-icon aria-hidden="true" [icon]="icons.archiveOutline" />{{ t().archive }}
+                  </button>
+                }
               }
+            </footer>
+            @defer (on viewport; prefetch on idle) {
+              <kv-nearby-listings [listing]="listing" />
+            } @placeholder {
+              <div></div>
             }
-          </footer>
-          @defer (on viewport; prefetch on idle) {
-            <kv-nearby-listings [listing]="listing" />
-          } @placeholder {
-            <div></div>
           }
-        }
+        </kv-listing-particulars>
       </div>
     </div>
     @defer (when isReporting(); prefetch on timer(10s)) {

@@ -32,12 +32,6 @@
   margin-top: 0.75rem;
 }
 
-.plan {
-  aspect-ratio: 4 / 3;
-  overflow: hidden;
-  border-radius: var(--kv-radius-control);
-}
-
 footer {
   padding: 0 0.25rem;
 }

@@ -14,7 +14,6 @@ import { Sharing } from '../../services/device/sharing';
 import { injectListing } from '../../services/listings/listing-read';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
-import { MarketPosition } from '../../shared/investment/market-position';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
@@ -25,15 +24,10 @@ import { StatusChip } from '../../shared/listings/status-chip';
 import { Gallery } from '../../shared/photos/gallery';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
-import { CostsCard } from './cards/costs-card';
-import { FactsCard } from './cards/facts-card';
-import { IncomeCard } from './cards/income-card';
-import { PlaceCard } from './cards/place-card';
-import { PriceHistoryCard } from './cards/price-history-card';
-import { SuitabilityCard } from './cards/suitability-card';
 import { replaceFirstPaint } from './first-paint';
 import { ListingHeadline } from './headline/listing-headline';
 import { ListingActions } from './listing-actions';
+import { ListingParticulars } from './listing-particulars';
 import { listingTexts } from './listing-texts';
 import { NearbyListings } from './nearby-listings';
 import { ReportSheet } from './report-sheet';
@@ -44,26 +38,20 @@ import { ReportSheet } from './report-sheet';
   styleUrl: './listing-page.scss',
   imports: [
     ChecksCard,
-    CostsCard,
     DatePipe,
     EmptyState,
-    FactsCard,
     FavouriteButton,
     Gallery,
-    IncomeCard,
     IonIcon,
     ListingActions,
     ListingHeadline,
-    MarketPosition,
+    ListingParticulars,
     NearbyListings,
     Page,
-    PlaceCard,
-    PriceHistoryCard,
     ReadState,
     ReportSheet,
     RouterLink,
     StatusChip,
-    SuitabilityCard,
   ],
 })
 export class ListingPage {

@@ -1,0 +1,37 @@
+@let shown = listing();
+@if (step() >= 1) {
+  @if (shown.yieldPct !== null) {
+    <kv-income-card [listing]="shown" />
+  }
+  @if (shown.price !== null) {
+    <kv-costs-card [facts]="shown" />
+  }
+}
+@if (step() >= 2) {
+  @if (shown.description) {
+    <section class="card">
+      <h2>{{ t().description }}</h2>
+      <p class="user-text">{{ shown.description }}</p>
+    </section>
+  }
+  <kv-facts-card [facts]="shown" />
+  @if (market(); as market) {
+    <kv-market-position [similar]="market.similar" [pricePerM2]="shown.pricePerM2 ?? 0" />
+  }
+}
+@if (step() >= 3) {
+  <kv-suitability-card [facts]="shown" />
+}
+@if (step() >= 4) {
+  @if (shown.floorPlan; as plan) {
+    <section class="card">
+      <h2>{{ t().floorPlan }}</h2>
+      <kv-gallery [photoIds]="[plan]" [label]="t().floorPlan" [private]="shown.status !== 'published'" />
+    </section>
+  }
+  <kv-place-card [facts]="shown" />
+  @if (shown.priceHistory.length > 1) {
+    <kv-price-history-card [listing]="shown" />
+  }
+  <ng-content />
+}
