@@ -1,6 +1,6 @@
 <kv-page fill hideHeading width="full" [heading]="t().title" [savedAt]="results.savedAt()">
   <div class="layout">
-    <div class="controls" role="search">
+    <div #controls class="controls" role="search">
       <div class="query">
         <kv-search-box class="grow" />
         <button
@@ -67,10 +67,10 @@
     }
   </div>
 
-  @defer (when isFiltering(); prefetch on timer(3s)) {
+  @defer (when isFiltering(); prefetch on hover(controls), timer(10s)) {
     <kv-filter-sheet [section]="section()" [(open)]="isFiltering" />
   }
-  @defer (when isSorting(); prefetch on timer(3s)) {
+  @defer (when isSorting(); prefetch on hover(controls), timer(10s)) {
     <kv-sort-sheet [(open)]="isSorting" />
   }
   @defer (when isSaving()) {

@@ -1,7 +1,7 @@
 import { Map as LibraryMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import css from 'maplibre-gl/dist/maplibre-gl.css' with { loader: 'text' };
 import { addStyleSheet, workerUrl, type MapLibrary, type MapLook } from './map-library';
-import { gridImages, overviewStyle } from './overview-style';
+import { addGridImages, overviewStyle } from './overview-style';
 
 addStyleSheet(css);
 setWorkerUrl(workerUrl('maplibre/maplibre-gl-worker.mjs'));
@@ -13,10 +13,7 @@ export function maplibreLibrary(styleUrl: string | null): MapLibrary {
     maxZoom: styleUrl ? 19 : 17,
     createMap(options, look) {
       const map = new LibraryMap({ ...options, style: styleFor(look), attributionControl: { compact: false } });
-      map.setMissingStyleImageResolver((id) => {
-        const image = gridImages[id];
-        if (image) map.addImage(id, image());
-      });
+      map.on('style.load', () => addGridImages(map));
       return map;
     },
     createMarker: (options) => new Marker(options),

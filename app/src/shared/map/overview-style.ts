@@ -1,4 +1,4 @@
-import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification, LayerSpecification, Map as LibraryMap, StyleSpecification } from 'maplibre-gl';
 import type { MapLook } from './map-library';
 import { overviewPalettes } from './overview-palette';
 
@@ -20,10 +20,11 @@ function gridImage(colour: string): ImageData {
 }
 
 /** Close up the overview has no streets, and squared paper shows that the map moves. */
-export const gridImages: Partial<Record<string, () => ImageData>> = {
-  'grid-light': () => gridImage(overviewPalettes.light.grid),
-  'grid-dark': () => gridImage(overviewPalettes.dark.grid),
-};
+export function addGridImages(map: LibraryMap): void {
+  for (const [theme, { grid }] of Object.entries(overviewPalettes)) {
+    if (!map.hasImage(`grid-${theme}`)) map.addImage(`grid-${theme}`, gridImage(grid));
+  }
+}
 
 /** Shores are good to about a kilometre and inland waters to several, so each fades before it would mislead. */
 function groundLayers({ water, land, builtUp, border }: Palette): LayerSpecification[] {

@@ -9,33 +9,38 @@ type AreaSettings = Pick<Settings, 'SERVICE_AREA_FILE'>;
 type Area = (point: Point) => boolean;
 
 const Rings = z.array(z.array(z.array(z.number().min(-360).max(360)).min(2)).min(4));
-const Polygons = z.union([
-  z.object({ type: z.literal('Polygon'), coordinates: Rings }).transform(({ coordinates }) => [coordinates]),
-  z
-    .object({ type: z.literal('MultiPolygon'), coordinates: z.array(Rings) })
-    .transform(({ coordinates }) => coordinates),
+const Polygons = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: Rings }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(Rings) }),
 ]);
 const Feature = z.object({ geometry: Polygons, properties: z.object({ exclude: z.boolean().optional() }).nullish() });
-const Features = z.union([
-  z.object({ features: z.array(Feature).min(1) }).transform(({ features }) => features),
-  Feature.transform((feature) => [feature]),
-  Polygons.transform((geometry) => [{ geometry, properties: null }]),
-]);
+const AreaFile = z.union([z.object({ features: z.array(Feature).min(1) }), Feature, Polygons]);
 
-function readArea(file: string | URL): Area {
-  const parts = Features.parse(JSON.parse(readFileSync(file, 'utf8'))).flatMap(({ geometry, properties }) =>
-    geometry.map((rings) => ({ holds: indexPolygon(rings), isExcluded: properties?.exclude === true })),
-  );
+const readJson = (file: string | URL): unknown => JSON.parse(readFileSync(file, 'utf8'));
+
+function areaFrom(file: z.output<typeof AreaFile>): Area {
+  const features = 'features' in file ? file.features : ['geometry' in file ? file : { geometry: file }];
+  const parts = features.flatMap(({ geometry, properties }: z.output<typeof Feature>) => {
+    const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+    return polygons.map((rings) => ({ holds: indexPolygon(rings), isExcluded: properties?.exclude === true }));
+  });
   return ({ lat, lon }) => {
     const holding = parts.filter(({ holds }) => holds(lon, lat));
     return holding.length > 0 && !holding.some(({ isExcluded }) => isExcluded);
   };
 }
 
+/** Our own file is not checked, which would hold up the first Submit. */
+function readArea(file: string | undefined): Area {
+  return areaFrom(
+    file ? AreaFile.parse(readJson(file)) : (readJson(generatedFile('service-area.json')) as z.output<typeof AreaFile>),
+  );
+}
+
 const areas = new Map<string | undefined, Area>();
 
 function areaOf({ SERVICE_AREA_FILE: file }: AreaSettings): Area {
-  const area = areas.get(file) ?? readArea(file ?? generatedFile('service-area.json'));
+  const area = areas.get(file) ?? readArea(file);
   areas.set(file, area);
   return area;
 }
