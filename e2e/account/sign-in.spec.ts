@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { field } from '../listings/form-steps.ts';
+import { untilStored } from '../phone/offline-steps.ts';
 import { signInOnScreen } from '../support/sign-in.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
@@ -21,4 +23,32 @@ test('a new account goes through Profile setup, and on to the screen that asked 
   await consent.check();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
+test('a wrong code is shown beside its field, and Back returns to what was being browsed', async ({ market, open }) => {
+  await market.publish();
+  const page = await open('/search');
+  const heart = page.getByRole('button', { name: 'Favourite', exact: true }).first();
+  await heart.click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(market.seeker.email);
+  await page.keyboard.press('Enter');
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await expect(code).toBeFocused();
+  await code.fill(market.codeFor(market.seeker.email) === '000000' ? '000001' : '000000');
+  await expect(code).toHaveAccessibleDescription(/The code is wrong/);
+  await screenshot(page, 'wrong-code');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(heart).toHaveAttribute('aria-pressed', 'false');
+});
+
+test('the next person to sign in on a device does not get the last one’s draft', async ({ market, open }) => {
+  const [first, second] = [await market.newPerson(), await market.newPerson()];
+  const page = await open('/submissions/new', { as: first });
+  await field(page, 'Title').fill('Чужой черновик');
+  await untilStored(page, 'drafts');
+  await page.goto('/sign-in');
+  await signInOnScreen(page, market, second.email);
+  await page.getByRole('link', { name: 'New submission' }).click();
+  await expect(field(page, 'Title')).toHaveValue('');
 });

@@ -1,38 +1,62 @@
+import { createHash } from 'node:crypto';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Code that is fetched only when it is used, with all that only it imports. */
 const ON_DEMAND = /map(box|libre)-library|routes\/(curator|import)/;
 
-interface Stats {
-  outputs: Record<string, { entryPoint?: string; imports: { path: string }[] } | undefined>;
-}
+/** What Search waits for before it shows a card. */
+const FIRST_SCREEN = /search\/search\.routes|@capacitor\/(preferences|filesystem)\/.*web\.js/;
+
+type Outputs = Record<string, { entryPoint?: string; imports: { path: string; kind: string }[] } | undefined>;
 
 interface WorkerManifest {
   assetGroups: [prefetched: { urls: string[] }, whenUsed: { urls: string[] }];
+  hashTable: Record<string, string>;
 }
 
-function everydayScripts({ outputs }: Stats): Set<string> {
-  const scripts = new Set(Object.keys(outputs).filter((name) => name.startsWith('main-')));
+function reachable(outputs: Outputs, from: string[], follows: (path: string, kind: string) => boolean): Set<string> {
+  const scripts = new Set(from);
   for (const script of scripts) {
-    for (const { path } of outputs[script]?.imports ?? []) {
-      if (!ON_DEMAND.test(outputs[path]?.entryPoint ?? '')) scripts.add(path);
-    }
+    for (const { path, kind } of outputs[script]?.imports ?? []) if (follows(path, kind)) scripts.add(path);
   }
   return scripts;
 }
 
-/** The service worker's settings match files by name, and chunks have none, so the build's import graph sorts them. */
-export function prefetchEverydayCodeOnly(folder: string): void {
-  const statsPath = join(folder, 'browser-stats.json');
-  const manifestPath = join(folder, 'ngsw.json');
-  const everyday = everydayScripts(JSON.parse(readFileSync(statsPath, 'utf8')) as Stats);
-  const manifest = JSON.parse(readFileSync(manifestPath, 'utf8')) as WorkerManifest;
-  const [prefetched, whenUsed] = manifest.assetGroups;
+const isMain = (name: string): boolean => name.startsWith('main-');
 
+/** Lets the first screen's chunks travel beside the main script, and not in three round trips after it. */
+function withPreloads(page: string, outputs: Outputs): string {
+  const entries = Object.keys(outputs).filter((name) => FIRST_SCREEN.test(outputs[name]?.entryPoint ?? ''));
+  const chunks = [...reachable(outputs, entries, (_, kind) => kind === 'import-statement')].filter(
+    (name) => !isMain(name),
+  );
+  return page.replace(
+    '</body>',
+    `${chunks.map((name) => `<link rel="modulepreload" href="${name}">`).join('')}</body>`,
+  );
+}
+
+/** Decides what is fetched ahead of use. Chunks have no names to match, so the build's import graph sorts them. */
+export function prefetchEverydayCodeOnly(folder: string): void {
+  const read = (name: string): string => readFileSync(join(folder, name), 'utf8');
+  const { outputs } = JSON.parse(read('browser-stats.json')) as { outputs: Outputs };
+  const manifest = JSON.parse(read('ngsw.json')) as WorkerManifest;
+
+  const everyday = reachable(
+    outputs,
+    Object.keys(outputs).filter(isMain),
+    (path) => !ON_DEMAND.test(outputs[path]?.entryPoint ?? ''),
+  );
   const isOnDemand = (url: string): boolean => url.endsWith('.js') && !everyday.has(url.slice(1));
+  const [prefetched, whenUsed] = manifest.assetGroups;
   whenUsed.urls.push(...prefetched.urls.filter(isOnDemand));
   prefetched.urls = prefetched.urls.filter((url) => !isOnDemand(url));
-  writeFileSync(manifestPath, JSON.stringify(manifest));
-  rmSync(statsPath);
+
+  const page = withPreloads(read('index.html'), outputs);
+  manifest.hashTable['/index.html'] = createHash('sha1').update(page).digest('hex');
+
+  writeFileSync(join(folder, 'index.html'), page);
+  writeFileSync(join(folder, 'ngsw.json'), JSON.stringify(manifest));
+  rmSync(join(folder, 'browser-stats.json'));
 }

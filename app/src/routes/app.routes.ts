@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { curatorsOnly, signedIn } from '../services/session/guards';
+import { curatorsOnly, hasAccount, signedIn } from '../services/session/guards';
 import { Tabs } from './frame/tabs';
 
 /** Fetched ahead of use, so that the screen opens when the network has gone. */
@@ -37,6 +37,6 @@ export const appRoutes: Routes = [
   { path: 'import', canActivate: [signedIn], loadChildren: async () => (await import('./import/import.routes')).routes },
   { path: 'cabinet', canActivate: [signedIn], loadChildren: async () => (await import('./cabinet/cabinet.routes')).routes },
   { path: 'sign-in', data: preloaded, loadComponent: async () => (await import('./sign-in/sign-in-page')).SignInPage },
-  { path: 'profile-setup', loadComponent: async () => (await import('./sign-in/profile-setup-page')).ProfileSetupPage },
+  { path: 'profile-setup', canActivate: [hasAccount], loadComponent: async () => (await import('./sign-in/profile-setup-page')).ProfileSetupPage },
   { path: '**', loadComponent: async () => (await import('./not-found/not-found-page')).NotFoundPage },
 ];

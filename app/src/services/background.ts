@@ -10,10 +10,13 @@ import { syncProfile } from './session/profile-sync';
 /** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
 export function startBackground(): void {
   syncProfile();
-  if (!isNative) return offerUpdates();
-  handleBackButton();
-  openLinks();
-  followKeyboard();
-  matchSystemBars();
-  void inject(RouteRecovery).recover();
+  if (isNative) {
+    handleBackButton();
+    openLinks();
+    followKeyboard();
+    matchSystemBars();
+    void inject(RouteRecovery).recover();
+  } else {
+    offerUpdates();
+  }
 }

@@ -47,8 +47,11 @@ export class Connectivity implements OnlineStatus {
     const options = { headers: BYPASS_WORKER, cache: 'no-store', signal: AbortSignal.timeout(PROBE_TIMEOUT) } as const;
     const reply = await fetch(apiUrl(pathOf(siteApi.health, {})), options).catch(() => undefined);
     this.isProbing = false;
-    if (reply && reply.status < 500) return this.noteAnswer();
-    this.isOnline.set(false);
-    this.nextProbe = setTimeout(() => this.doubt(), PROBE_PAUSE);
+    if (reply && reply.status < 500) {
+      this.noteAnswer();
+    } else {
+      this.isOnline.set(false);
+      this.nextProbe = setTimeout(() => this.doubt(), PROBE_PAUSE);
+    }
   }
 }

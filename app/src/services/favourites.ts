@@ -47,8 +47,6 @@ export class Favourites implements FavouriteMarks {
     if (!(await this.saving.run(send))) return;
     const others = this.confirmed.value()?.listingIds.filter((id) => id !== listingId) ?? [];
     this.confirmed.set({ listingIds: isSaved ? [...others, listingId] : others });
-    // A read that began before the change would undo it on screen.
-    if (this.confirmed.loading()) await this.confirmed.reload();
     this.changed.next();
   }
 }

@@ -1,4 +1,4 @@
-import { Component, EnvironmentInjector, inject, runInInjectionContext } from '@angular/core';
+import { Component, EnvironmentInjector, inject, runInInjectionContext, type Injector } from '@angular/core';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BackNavigation } from '../../shared/layout/back-navigation';
@@ -29,7 +29,8 @@ export class App {
   constructor() {
     // It has to see the first navigation.
     inject(BackNavigation);
-    const injector = inject(EnvironmentInjector);
+    // Not this component's own injector, which would pass the background's reads off as a screen's.
+    const injector = inject<Injector>(EnvironmentInjector);
     void import('../../services/background').then(({ startBackground }) =>
       runInInjectionContext(injector, startBackground),
     );

@@ -1,6 +1,6 @@
 import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { filter, finalize, Subscription, type Observable } from 'rxjs';
+import { EMPTY, filter, finalize, Subscription, type Observable } from 'rxjs';
 import { OfflineStore, type StoreEntry } from '../offline/offline-store';
 import { Session } from '../session/session';
 import { asFailure, type ApiFailure } from './api-failure';
@@ -39,7 +39,7 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   let running = Subscription.EMPTY;
   let isAnswered = false;
 
-  function set(reply: T): void {
+  function accept(reply: T): void {
     isAnswered = true;
     value.set(reply);
     failure.set(undefined);
@@ -65,17 +65,24 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
     return new Promise((resolve) => {
       running.unsubscribe();
       const reply = untracked(source);
-      loading.set(reply !== null);
+      loading.set(true);
       failure.set(undefined);
-      if (!reply) return resolve();
       const finish = (): void => {
         loading.set(false);
         resolve();
       };
       running = untracked(() =>
-        reply.pipe(finalize(finish)).subscribe({ next: set, error: (error: unknown) => fail(asFailure(error)) }),
+        (reply ?? EMPTY)
+          .pipe(finalize(finish))
+          .subscribe({ next: accept, error: (error: unknown) => fail(asFailure(error)) }),
       );
     });
+  }
+
+  function set(newer: T): void {
+    accept(newer);
+    // A reply that is already on its way may be older, and would undo this.
+    if (!running.closed) void reload();
   }
 
   async function showStored(isCurrent: () => boolean): Promise<void> {

@@ -11,6 +11,12 @@ const SHARED_FOLDER = 'shared';
 @Injectable({ providedIn: 'root' })
 export class DeviceFiles {
   private readonly queues = new Map<string, TaskQueue>();
+  private isSealed = false;
+
+  /** Stops all writing until the app restarts, so that a late reply cannot bring back what is being erased. */
+  seal(): void {
+    this.isSealed = true;
+  }
 
   /** Undefined for a file that is missing, or was cut short when the app was killed. */
   read<T>(folder: string, name: string): Promise<T | undefined> {
@@ -21,6 +27,7 @@ export class DeviceFiles {
   }
 
   async write(folder: string, name: string, value: unknown): Promise<void> {
+    if (this.isSealed) return;
     const file = { directory, path: `${folder}/${name}`, data: JSON.stringify(value), encoding: Encoding.UTF8 };
     await this.inTurn(folder, () => Filesystem.writeFile({ ...file, recursive: true }));
   }

@@ -51,8 +51,8 @@ export class DeviceLocation {
   private async checkPermission(): Promise<void> {
     try {
       const { coarseLocation } = await Geolocation.checkPermissions();
-      if (coarseLocation === 'denied') return this.deny();
-      this.state.set(coarseLocation === 'granted' ? 'granted' : 'prompt');
+      if (coarseLocation === 'denied') this.deny();
+      else this.state.set(coarseLocation === 'granted' ? 'granted' : 'prompt');
       if (coarseLocation === 'granted' && !this.found()) await this.locate();
     } catch (error) {
       if (isDenial(error)) this.deny();

@@ -62,6 +62,7 @@ export class OfflineStore {
 
   /** The public part goes too: it shows what the user searched for and opened, their own unpublished listings included. */
   async clearPrivate(): Promise<void> {
+    this.files.seal();
     const folders = [...Object.keys(LIMITS), DRAFTS_FOLDER];
     await Promise.all([...folders.map((folder) => this.files.removeFolder(folder)), this.files.removeShared()]);
   }

@@ -7,5 +7,7 @@ export const signedIn: CanActivateFn = (_, { url }) => {
   return session.isReady() || inject(Router).createUrlTree([session.dueScreen()], { queryParams: { next: url } });
 };
 
+export const hasAccount: CanActivateFn = () => !!inject(Session).user() || inject(Router).parseUrl('/sign-in');
+
 /** Only spares others a screen of refusals: the server decides who is a curator. */
 export const curatorsOnly: CanActivateFn = () => inject(Session).isCurator() || inject(Router).parseUrl('/search');

@@ -50,6 +50,7 @@ export class Session {
   }
 
   async erase(): Promise<void> {
+    this.stored.set(undefined);
     await this.settings.remove(KEY);
     await this.store.clearPrivate();
   }

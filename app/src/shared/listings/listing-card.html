@@ -10,7 +10,7 @@
       <span class="price">{{ card.price | price: card.dealKind }}</span>
       <span class="muted small">{{ card.pricePerM2 | pricePerM2 }}</span>
     </span>
-    <span class="summary truncate">{{ summary() }}</span>
+    <span class="summary">{{ summary() }}</span>
     <span class="visually-hidden">{{ card.title }}</span>
   </a>
   <p class="place muted">

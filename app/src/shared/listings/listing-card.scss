@@ -68,6 +68,14 @@ a:focus-visible::after,
   gap: 0 0.375rem;
 }
 
+// A long type's name must not push the area out of sight.
+.summary {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .place {
   display: flex;
   font-size: 0.875rem;
@@ -110,6 +118,7 @@ kv-favourite-button {
   .text {
     flex: 1;
     padding-block: 0.25rem;
+    line-height: 1.3;
   }
 
   .prices {

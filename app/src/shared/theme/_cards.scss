@@ -3,7 +3,7 @@
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
   gap: 0.625rem;
-  padding: 1rem;
+  padding: 16px;
   border-radius: var(--kv-radius);
   background: var(--kv-surface);
   color: var(--kv-ink);
@@ -38,10 +38,10 @@
 .list-row {
   display: flex;
   align-items: center;
-  gap: 0.75rem;
+  gap: 12px;
   width: 100%;
   min-height: 3.25rem;
-  padding: 0.625rem 1rem;
+  padding: 0.625rem 16px;
   color: inherit;
   text-align: left;
   text-decoration: none;

@@ -1,18 +1,18 @@
-$files: '../../../../node_modules/@fontsource-variable/inter/files';
+// Made by scripts/fonts.ts.
 
 @mixin inter($subset, $range...) {
   @font-face {
     font-family: Inter;
-    font-weight: 100 900;
+    font-weight: 400 700;
     font-display: swap;
-    src: url('#{$files}/inter-#{$subset}-wght-normal.woff2') format('woff2');
+    src: url('fonts/inter-#{$subset}.woff2') format('woff2');
     unicode-range: $range;
   }
 }
 
 @include inter(latin-ext, U+20BD);
-@include inter(cyrillic, U+400-45F, U+490-491, U+2116);
-@include inter(latin, U+0-FF, U+2000-206F, U+20AC, U+2122, U+2191, U+2193, U+2212);
+@include inter(cyrillic, U+400-45F, U+2116);
+@include inter(latin, U+0-FF, U+2000-206F, U+20AC, U+2191, U+2193, U+2212);
 
 // Arial stretched to Inter's measure, so that no line moves when Inter arrives.
 @font-face {

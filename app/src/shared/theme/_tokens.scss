@@ -35,7 +35,7 @@ $colours: (
   @include palette(1);
   --kv-radius: 1rem;
   --kv-radius-control: 0.75rem;
-  --kv-gutter: 0.75rem;
+  --kv-gutter: 12px;
   --kv-shadow: 0 4px 16px #0c141d33;
   --kv-bottom-inset: var(--ion-safe-area-bottom);
 
