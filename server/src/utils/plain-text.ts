@@ -1,9 +1,11 @@
 import { stripVTControlCharacters } from 'node:util';
 
+const ORDINARY = /^[ -~А-яЁё«»№²₽]*$/;
 const INVISIBLE = /(?![\t\n])\p{Cc}|[\u00ad\u200b\ufeff\ufffe\uffff]/gu;
 
 /** Text from another program, with ordinary spaces and line ends, and nothing invisible. */
 export function plainText(raw: string): string {
+  if (ORDINARY.test(raw)) return raw.trim();
   const visible = stripVTControlCharacters(raw).replace(/\r\n?/g, '\n').replace(INVISIBLE, '');
   return visible
     .replace(/[^\S\n]/g, ' ')
@@ -13,7 +15,7 @@ export function plainText(raw: string): string {
 }
 
 export function oneLine(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function shortened(text: string, maxLength: number): string {

@@ -36,6 +36,16 @@
   </div>
   @if (shown.state === 'preview') {
     <span class="chip waiting">{{ t().nothingSaved }}</span>
+    @for (line of outcomes(); track $index) {
+      <div class="row phone-only">
+        <span>{{ line.name | text }}</span><b>{{ line.count | number }}</b>
+      </div>
+    }
+    @if (shown.missingCount > 0) {
+      <div class="row">
+        <span>{{ t().missingTitle }}</span><b>{{ shown.missingCount | number }}</b>
+      </div>
+    }
   }
   @if (shown.ignoredSheets.length > 0) {
     <p class="muted small">{{ t().ignoredSheets }} {{ shown.ignoredSheets.join(', ') }}</p>

@@ -1,5 +1,5 @@
 import { Component, computed, inject, input } from '@angular/core';
-import type { Import } from '#shared/imports/import';
+import { OUTCOMES, type Import } from '#shared/imports/import';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { ProgressBar } from '../../shared/states/progress-bar';
@@ -19,6 +19,12 @@ export class ImportStatus {
   protected readonly t = injectTexts(importTexts);
   protected readonly formatNames = formatNames;
   protected readonly rowCount = computed(() => Object.values(this.import().counts).reduce((sum, count) => sum + count));
+
+  protected readonly outcomes = computed(() =>
+    OUTCOMES.map((each) => ({ name: outcomeNames[each].many, count: this.import().counts[each] })).filter(
+      ({ count }) => count > 0,
+    ),
+  );
 
   protected readonly totals = computed(() => {
     const { readyCount, submittedCount, counts } = this.import();

@@ -17,6 +17,15 @@ a {
   background: var(--kv-field);
 }
 
+kv-photo {
+  width: 100%;
+  height: 100%;
+}
+
+.cluster {
+  row-gap: 0.125rem;
+}
+
 .lines {
   display: flex;
   flex: 1;

@@ -26,6 +26,7 @@ const texts = { untitled: { en: 'Untitled', ru: 'Без названия' } };
       <span class="lines">
         <b class="truncate">{{ shown.title || t().untitled }}</b>
         <span class="muted small truncate">{{ summary() }}</span>
+        <span class="muted small truncate">{{ shown.address }}</span>
         <span class="cluster">
           <kv-status-chip [status]="shown.status" />
           @if (shown.price !== null) {
@@ -42,7 +43,5 @@ export class MyListingRow {
   readonly listing = input.required<MyListing>();
   protected readonly t = injectTexts(texts);
   protected readonly link = computed(() => screens.submission(this.listing().id));
-  protected readonly summary = computed(() =>
-    [listingSummary(this.listing(), this.language()), this.listing().address].filter(Boolean).join(' · '),
-  );
+  protected readonly summary = computed(() => listingSummary(this.listing(), this.language()));
 }

@@ -2,33 +2,36 @@ import { OUTCOMES, type ImportRow } from '#shared/imports/import';
 import { countEn } from '#shared/language/plural';
 import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import { derivedPrices } from '#shared/listings/prices';
-import type { ImportResult } from '../../services/imports/import-at-once.ts';
+import type { ImportResult } from '../../services/imports/dry-run.ts';
 
 function problemsOf({ problems }: ImportRow): string[] {
   return problems.map(({ field, text }) => (field ? `${field}: ${text.en}` : text.en));
 }
 
-/** What `--json` prints. */
-export function jsonReport({ rows }: ImportResult): string {
-  const reported = rows.map((row) => {
-    const { sheet, line, outcome, listingId, externalId, listing, photoCount, notes } = row;
-    const { pricePerM2 } = derivedPrices({ ...EMPTY_FACTS, ...listing });
-    return {
-      sheet: sheet ?? undefined,
-      line,
-      outcome,
-      listing: {
-        id: listingId ?? undefined,
-        externalId: externalId ?? undefined,
-        ...listing,
-        pricePerM2: pricePerM2 ?? undefined,
-      },
-      photoCount,
-      problems: problemsOf(row),
-      notes: notes.map(({ en }) => en),
-    };
-  });
-  return JSON.stringify({ rows: reported });
+function reported(row: ImportRow): object {
+  const { sheet, line, outcome, listingId, externalId, listing, photoCount, notes } = row;
+  const { pricePerM2 } = derivedPrices({ ...EMPTY_FACTS, ...listing });
+  return {
+    sheet: sheet ?? undefined,
+    line,
+    outcome,
+    listing: {
+      id: listingId ?? undefined,
+      externalId: externalId ?? undefined,
+      ...listing,
+      pricePerM2: pricePerM2 ?? undefined,
+    },
+    photoCount,
+    problems: problemsOf(row),
+    notes: notes.map(({ en }) => en),
+  };
+}
+
+/** What `--json` prints, a row at a time. */
+export function* jsonReport({ rows }: ImportResult): Generator<string> {
+  yield '{"rows":[';
+  for (const [place, row] of rows.entries()) yield (place > 0 ? ',' : '') + JSON.stringify(reported(row));
+  yield ']}\n';
 }
 
 /** The columns as they were understood, the rows that need a look, and the totals. */

@@ -12,30 +12,24 @@ import { sharedMarketplace } from '../../../test/marketplace.ts';
 const market = sharedMarketplace();
 
 const EVERY_FACT = {
-  ...{
-    metroStation: 'Тверская',
-    metroMinutes: 4,
-    floor: -1,
-    floorsTotal: 9,
-    vat: 'added',
-    runningCosts: 12_345.67,
-    commission: 50,
-  },
-  ...{
-    ceilingM: 3.125,
-    powerKw: 0,
-    separateEntrance: true,
-    shopWindows: false,
-    waterAndDrain: true,
-    extraction: false,
-  },
-  ...{
-    loadingGate: false,
-    parking: true,
-    buildingClass: 'B+',
-    condition: 'furnished',
-    cadastralNumber: '77:01:0001001:1234',
-  },
+  metroStation: 'Тверская',
+  metroMinutes: 4,
+  floor: -1,
+  floorsTotal: 9,
+  vat: 'added',
+  runningCosts: 12_345.67,
+  commission: 50,
+  ceilingM: 3.125,
+  powerKw: 0,
+  separateEntrance: true,
+  shopWindows: false,
+  waterAndDrain: true,
+  extraction: false,
+  loadingGate: false,
+  parking: true,
+  buildingClass: 'B+',
+  condition: 'furnished',
+  cadastralNumber: '77:01:0001001:1234',
 } as const;
 
 it('finds my listings by words and status, with counts, and nobody else’s', async () => {
@@ -122,23 +116,19 @@ it.each(['en', 'ru'])('exports in %s a workbook that imports back unchanged, wit
     owner,
   );
   await owner.submitListing({
-    ...{
-      type: 'free_use',
-      dealKind: 'rent',
-      price: 100.005,
-      areaM2: 1.234,
-      city: 'г. Москва',
-      lat: 55.75771234567891,
-      vat: 'none',
-    },
-    ...{
-      deposit: 2,
-      rentFreeMonths: 2,
-      indexationPct: 7,
-      minTermMonths: 11,
-      condition: 'needs_repair',
-      title: 'Квартира  под офис',
-    },
+    type: 'free_use',
+    dealKind: 'rent',
+    price: 100.005,
+    areaM2: 1.234,
+    city: 'г. Москва',
+    lat: 55.75771234567891,
+    vat: 'none',
+    deposit: 2,
+    rentFreeMonths: 2,
+    indexationPct: 7,
+    minTermMonths: 11,
+    condition: 'needs_repair',
+    title: 'Квартира  под офис',
     description: '+7 <b>жирно</b> &amp; _x0041_\r\nвторая\u00a0строка\t\u0007 👩‍💻',
   });
   await owner.call(listingsApi.create, { body: {} });

@@ -1,28 +1,16 @@
 import { Refusal } from '#shared/http/refusal';
-import type { Import, ImportOptions } from '#shared/imports/import';
+import type { Import } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { readUser } from '../accounts/profile.ts';
-import type { Upload } from '../files/documents.ts';
+import type { ImportResult, WholeImport } from './dry-run.ts';
 import { findImport, listImportRows, ownImport, presentImport } from './import-records.ts';
-import { readArchive } from './photos/archive.ts';
-import type { KnownListing } from './planning/known-listings.ts';
-import { planImport, type Plan } from './planning/plan-import.ts';
-import type { AreaSettings } from './planning/row-needs.ts';
 import { previewUpload, type ImportNeeds } from './preview.ts';
-import { readApart } from './reading/read-apart.ts';
 import { advanceImport } from './running/advance.ts';
 import { startImport, submitImport } from './running/control.ts';
 
-export interface WholeImport {
-  upload: Upload;
-  options: ImportOptions;
-  archiveFile?: string;
-}
-
-export type ImportResult = Pick<Plan, 'rows' | 'summary'> & { submittedCount: number };
 export type ImportProgress = Import['progress'] & { state: Import['state'] };
 
 const STOPPED: Text = {
@@ -37,18 +25,6 @@ export async function importerByEmail({ db, settings }: ImportNeeds, email: stri
     throw new Error(`${email} has no account yet. The owner must sign in and fill in the profile first`);
   if (user.suspendedReason !== null) throw new Error(`the account of ${email} is suspended`);
   return user;
-}
-
-/** What an import would do. Nothing is stored. */
-export async function dryRun(
-  settings: AreaSettings,
-  whole: WholeImport,
-  listings: KnownListing[],
-): Promise<ImportResult> {
-  const { upload, options, archiveFile } = whole;
-  const file = await readApart(upload.bytes, options);
-  const archive = archiveFile ? await readArchive(archiveFile, () => Promise.resolve(undefined)) : [];
-  return { ...(await planImport(settings, { file, options, archive, listings })), submittedCount: 0 };
 }
 
 /** Previews, writes and perhaps submits, without waiting for a worker. An interrupted import is finished first. */
@@ -78,7 +54,7 @@ export async function importAtOnce(
   }
   if (summary.state !== 'done') throw new Refusal('wrong_state', { text: STOPPED });
 
-  const rows: Plan['rows'] = [];
+  const rows: ImportResult['rows'] = [];
   for (let cursor: string | null | undefined; cursor !== null;) {
     const page = await listImportRows(needs.db, actor, id, { limit: 500, cursor });
     rows.push(...page.items);

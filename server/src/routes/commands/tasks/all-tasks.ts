@@ -1,7 +1,7 @@
 import { copyDatabaseTask } from '../backup.ts';
 import { curatorTasks } from '../curator.ts';
 import { checkDatabaseTask } from '../doctor.ts';
-import { importTask } from '../import.ts';
+import { importTask } from '../import-task.ts';
 import type { Task } from './task.ts';
 
 /** What commands may ask a running server to do. */

@@ -116,7 +116,13 @@ export function planRow(row: FileRow, index: number, context: RowContext): Plann
   const { pictures, listing, doubt } = context;
   const { sheet, line, externalId, facts } = row;
   const shown: PlannedRow = {
-    ...{ index, sheet, line, externalId, listing: facts, before: {}, isReady: false },
+    index,
+    sheet,
+    line,
+    externalId,
+    listing: facts,
+    before: {},
+    isReady: false,
     outcome: 'skipped',
     listingId: listing?.id ?? null,
     photoCount: pictures.photos.length,

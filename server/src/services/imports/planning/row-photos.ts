@@ -35,18 +35,19 @@ export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch:
   const byId = Map.groupBy(entries, ({ id }) => id);
   const byStem = Map.groupBy(entries, ({ stem }) => stem);
   const byFolder = Map.groupBy(entries, ({ parts }) => parts.at(-2));
+  const byPath = Map.groupBy(entries, ({ parts, stem }) => `${parts.at(-2) ?? ''}/${stem}`);
 
+  /** The one file of that name, looked for first in the named folder or the row's own; or else a folder of that name. */
   function named(name: string, id: string): ArchivedPhoto[] {
     const parts = plain(name).split('/').filter(Boolean);
     const last = parts.at(-1) ?? '';
-    let fitting = byStem.get(stemOf(last)) ?? [];
-    const narrowings = [
-      (entry: (typeof entries)[number]) => entry.parts.at(-1) === last,
-      (entry: (typeof entries)[number]) => entry.parts.at(-2) === (parts.at(-2) ?? id),
-    ];
-    for (const fits of narrowings) if (fitting.some(fits)) fitting = fitting.filter(fits);
-    const found = fitting.length === 1 ? fitting : fitting.length === 0 ? (byFolder.get(last) ?? []) : [];
-    return found.map(({ photo }) => photo);
+    const alike = (byPath.get(`${parts.at(-2) ?? id}/${stemOf(last)}`) ?? byStem.get(stemOf(last)))?.slice(
+      0,
+      MAX_PHOTOS,
+    );
+    if (!alike) return (byFolder.get(last) ?? []).slice(0, MAX_PHOTOS + 1).map(({ photo }) => photo);
+    const exact = alike.length === 1 ? alike : alike.filter((entry) => entry.parts.at(-1) === last);
+    return exact.length === 1 ? exact.map(({ photo }) => photo) : [];
   }
 
   return (row) => {

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '#shared/http/refusal';
-import { MAX_IMPORT_ROWS, type ImportOptions, type ImportSummary } from '#shared/imports/import';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, type ImportOptions, type ImportSummary } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { readFeed } from '../feeds/read-feed.ts';
 import type { Sheet } from '../files/cell.ts';
@@ -37,10 +37,14 @@ export async function readFile(
   options: ImportOptions,
   take: (row: FileRow) => void,
 ): Promise<FileShape> {
-  let count = 0;
+  let [count, characters] = [0, 0];
   const takeRaw = (raw: RawRow): void => {
     if (++count > MAX_IMPORT_ROWS) throw new Refusal('import_too_many_rows');
-    take(readRow(raw, options));
+    const row = readRow(raw, options);
+    // A workbook can repeat one long text in every row at no cost to its own size.
+    characters += (row.facts.description?.length ?? 0) + row.photos.join().length;
+    if (characters > MAX_IMPORT_BYTES) throw new Refusal('import_expands_too_much');
+    take(row);
   };
 
   // The first bytes tell a container without opening it.
