@@ -34,7 +34,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await sheet(owner).getByLabel('Price').fill('280000');
     await sheet(owner).getByLabel('Rent-free period').fill('2');
     await pressInSheet(owner, 'Send the offer');
-    await expect(seeker.getByRole('heading', { name: /Offer: 280\s000\s₽ per month/ })).toBeVisible();
+    await expect(seeker.getByRole('heading', { name: /Offer: 280\s000\s₽ per month/ })).toBeInViewport();
     await screenshot(seeker, 'offer');
     await press(seeker, 'Accept');
     await expect(registration).toBeVisible();

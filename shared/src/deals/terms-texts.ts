@@ -1,5 +1,6 @@
 import type { Language, Text } from '../language/language.ts';
 import { formatFact } from '../listings/fact-format.ts';
+import { factLabels } from '../listings/fact-texts.ts';
 import type { FactName } from '../listings/listing-facts.ts';
 import { formatPrice } from '../listings/listing-texts.ts';
 import type { Deal } from './deal.ts';
@@ -11,7 +12,7 @@ export const termNames: Record<TermName, Text> = {
   price: { en: 'Price', ru: 'Цена' },
   termMonths: { en: 'Term', ru: 'Срок' },
   startDate: { en: 'Start date', ru: 'Начало аренды' },
-  deposit: { en: 'Deposit', ru: 'Залог' },
+  deposit: factLabels.deposit,
   rentFreeMonths: { en: 'Rent-free period', ru: 'Арендные каникулы' },
 };
 
@@ -32,7 +33,7 @@ export function statedLeaseTerms(terms: Terms): TermName[] {
   return LEASE_TERMS.filter((name) => terms[name] !== null);
 }
 
-/** «300 000 ₽/мес, срок 24 месяца, залог 600 000 ₽». */
+/** «300 000 ₽/мес, срок 24 месяца». */
 export function formatTerms(terms: Terms, kind: Deal['kind'], language: Language): string {
   const lease = statedLeaseTerms(terms).map(
     (name) => `${termNames[name][language].toLowerCase()} ${formatTerm(name, terms, kind, language)}`,

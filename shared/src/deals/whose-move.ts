@@ -17,8 +17,8 @@ const TASKS = [
   'start_documents',
   'mark_signed',
   'review_documents',
-  'attend_signing',
   'upload_documents',
+  'attend_signing',
   'propose_appointment',
   'complete_deal',
 ] as const;

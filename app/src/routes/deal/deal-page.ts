@@ -70,7 +70,11 @@ export class DealPage {
   protected readonly chatIcon = chatbubbleOutline;
   protected readonly heading = computed(() => {
     const [deal, language] = [this.room.deal.value(), this.language()];
-    return deal ? `${kindNames[deal.kind][language]} · ${formatArea(deal.listing.areaM2, language)}` : this.t().deal;
+    if (!deal) return this.t().deal;
+    const { areaM2, title } = deal.listing;
+    return [kindNames[deal.kind][language], formatArea(areaM2, language), ...(this.isWide() ? [title] : [])].join(
+      ' · ',
+    );
   });
   protected readonly back = computed(() => (this.room.deal.value()?.party === 'curator' ? '/curator/deals' : '/deals'));
   protected readonly canWrite = computed(() =>

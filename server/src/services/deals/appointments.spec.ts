@@ -100,6 +100,20 @@ it('steps back on rescheduling, keeps the reservation, and updates one calendar 
   expect(await calendar()).toEqual([deal.id, '3', 'CONFIRMED', '20300312T123000Z']);
   await cancelDeal(seeker, deal);
   expect(await calendar()).toEqual([deal.id, '4', 'CANCELLED', '20300312T123000Z']);
+
+  const mailed = await market.services.db
+    .selectFrom('notifications')
+    .select(['kind', 'calendar'])
+    .where((row) => row.and({ dealId: deal.id, userId: market.owner.id }))
+    .where('calendar', 'is not', null)
+    .orderBy('seq')
+    .execute();
+  expect(mailed.map(({ kind, calendar }) => `${kind} ${/SEQUENCE:\d/.exec(calendar ?? '')?.[0]}`)).toEqual([
+    'appointment_confirmed SEQUENCE:1',
+    'appointment_proposed SEQUENCE:2',
+    'appointment_confirmed SEQUENCE:3',
+    'deal_cancelled SEQUENCE:4',
+  ]);
 });
 
 it('warns the curator of a clash, and lists their agenda', async () => {

@@ -36,7 +36,7 @@ async function surroundings(
   const block = db.selectFrom('dealBlocks').selectAll().where('userId', '=', me.id).where('blockedId', '=', blockedId);
   const row = await db
     .selectFrom('listings')
-    .select(({ exists }) => ['status', reserved.as('reservedId'), exists(block).as('hasBlocked')])
+    .select((query) => ['status', reserved.as('reservedId'), query.exists(block).as('hasBlocked')])
     .where('id', '=', listingId)
     .executeTakeFirstOrThrow();
   return {

@@ -1,5 +1,6 @@
 import { Component, computed, ElementRef, inject, input } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { delay, fromEvent, switchMap, take } from 'rxjs';
 import type { Deal } from '#shared/deals/deal';
 import { isOpen } from '#shared/deals/deal-workflow';
 import { MoveLabel } from '../../../shared/deals/move-label';
@@ -14,8 +15,8 @@ import { StepCard } from './step-card';
 @Component({
   selector: 'kv-move-cards',
   imports: [MoveLabel, AppointmentCard, OfferCard, OutcomeCard, StepCard],
-  host: { class: 'stack' },
-  styles: ':host { scroll-margin-top: 1rem; } .card { gap: 0.25rem; }',
+  host: { class: 'stack', tabindex: '-1' },
+  styles: ':host { scroll-margin-top: 1rem; outline: none; } .card { gap: 0.25rem; }',
   template: `
     @if (!isOpen(deal().stage)) {
       <kv-outcome-card [deal]="deal()" />
@@ -45,8 +46,16 @@ export class MoveCards {
 
   constructor() {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // A closing sheet hands the focus back to its button, which would scroll away from the cards again.
+    const sheetClosed = fromEvent(document, 'ionModalDidDismiss').pipe(take(1), delay(0));
     inject(DealRoom)
-      .proposed.pipe(takeUntilDestroyed())
-      .subscribe(() => host.scrollIntoView({ block: 'start' }));
+      .proposed.pipe(
+        switchMap(() => sheetClosed),
+        takeUntilDestroyed(),
+      )
+      .subscribe(() => {
+        host.focus({ preventScroll: true });
+        host.scrollIntoView({ block: 'start' });
+      });
   }
 }
