@@ -53,7 +53,7 @@
         <kv-listing-particulars [listing]="listing" [market]="market.value()">
           @if (isPublished()) {
             <footer class="cluster">
-              <p class="muted small grow">
+              <p class="muted small">
                 {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
                 {{ t().confirmed }} {{ listing.confirmedAt ?? listing.createdAt | date: 'dayYear' }}
               </p>

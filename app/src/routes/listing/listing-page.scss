@@ -34,6 +34,10 @@
 
 footer {
   padding: 0 0.25rem;
+
+  p {
+    flex: 1 1 20rem;
+  }
 }
 
 @media not all and (min-width: 992px) {

@@ -21,6 +21,10 @@ ion-icon {
   font-size: 1.125rem;
 }
 
+.value.muted {
+  flex: none;
+}
+
 .value:not(.muted) {
   font-weight: 600;
 }
