@@ -114,12 +114,18 @@ test('scrolling loads further pages, draws few cards, and Back returns to the sa
   await expect.poll(() => last.boundingBox()).toEqual(place);
 });
 
-test('the last results show before any reply comes', async ({ market, open }) => {
+test('the last results show before any reply comes, and stay offline', async ({ market, open }) => {
   await market.publish({ city: 'Псков', title: 'Офис в Пскове' });
   const page = await open('/search?city=Псков');
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
   await expectAccessible(page);
   await page.route('**/api/listings?*', () => undefined);
   await page.reload();
+  await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true }).first()).toBeVisible();
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  await expect(page.getByText('This needs a connection.')).toBeVisible();
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
 });

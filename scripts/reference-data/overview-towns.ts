@@ -23,7 +23,7 @@ function label(town: Settlement): Feature {
 
 function circle({ lat, lon }: Settlement, km: number): Position[] {
   const degrees = km / EARTH_RADIUS_KM / RADIANS;
-  const points = Math.round(32 * Math.sqrt(km));
+  const points = Math.round(56 * km ** 0.25);
   return Array.from({ length: points + 1 }, (_, step) => {
     const angle = (2 * Math.PI * (step % points)) / points;
     const east = (degrees * Math.sin(angle)) / Math.cos(lat * RADIANS);

@@ -1,6 +1,6 @@
 <kv-page fill hideHeading width="full" [heading]="t().title" [savedAt]="results.savedAt()">
-  <div class="layout">
-    <div #controls class="controls" role="search">
+  <div class="layout" (pointerenter)="isTouched.set(true)">
+    <div class="controls" role="search">
       <div class="query">
         <kv-search-box class="grow" />
         <button
@@ -41,7 +41,7 @@
         </div>
         @if (results.value(); as page) {
           @if (page.total > 0) {
-            <kv-result-list [list]="results" />
+            <kv-result-list [list]="results" (saved)="isSaving.set(true)" />
           } @else {
             <kv-no-matches class="state" [relaxation]="page.relaxation" />
           }
@@ -67,13 +67,18 @@
     }
   </div>
 
-  @defer (when isFiltering(); prefetch on hover(controls), timer(10s)) {
+  @defer (when isSheetWanted(); prefetch when isTouched() && isOnline()) {
     <kv-filter-sheet [section]="section()" [(open)]="isFiltering" />
-  }
-  @defer (when isSorting(); prefetch on hover(controls), timer(10s)) {
     <kv-sort-sheet [(open)]="isSorting" />
-  }
-  @defer (when isSaving()) {
     <kv-save-search-sheet [(open)]="isSaving" />
+  } @error {
+    @if (isSheetWanted()) {
+      <div class="notice unloaded" role="alert">
+        <span class="grow">{{ t().sheetFailed }}</span>
+        <button type="button" class="btn small plain" [disabled]="!isOnline()" (click)="restart()">
+          {{ common().retry }}
+        </button>
+      </div>
+    }
   }
 </kv-page>

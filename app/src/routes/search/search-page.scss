@@ -51,6 +51,12 @@
   background: var(--kv-waiting-soft);
 }
 
+.unloaded {
+  position: absolute;
+  inset: auto 0 0;
+  z-index: 2;
+}
+
 .toggle {
   position: absolute;
   bottom: 1.25rem;

@@ -4,6 +4,7 @@ import { list, map, bookmarkOutline, swapVertical } from 'ionicons/icons';
 import { searchApi } from '#shared/search/search-api';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
+import { Connectivity } from '../../services/connectivity';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
@@ -59,6 +60,10 @@ export class SearchPage {
   protected readonly isFiltering = signal(false);
   protected readonly isSorting = signal(false);
   protected readonly isSaving = signal(false);
+  protected readonly isSheetWanted = computed(() => this.isFiltering() || this.isSorting() || this.isSaving());
+  /** The sheets' code waits for a sign of interest, so that it never delays the first results. */
+  protected readonly isTouched = signal(false);
+  protected readonly isOnline = inject(Connectivity).online;
   protected readonly hasMapFailed = signal(false);
   protected readonly hasMap = computed(() => !this.hasMapFailed() && (this.isWide() || this.state.isMapShown()));
   protected readonly hasList = computed(() => this.isWide() || !this.hasMap());
@@ -71,6 +76,11 @@ export class SearchPage {
   protected openFilters(section: FilterSection): void {
     this.section.set(section);
     this.isFiltering.set(true);
+  }
+
+  /** A browser does not fetch a failed script again until the page reloads. The search is in the URL. */
+  protected restart(): void {
+    location.reload();
   }
 
   protected showMap(isShown: boolean): void {

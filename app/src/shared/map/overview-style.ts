@@ -121,7 +121,7 @@ export function overviewStyle({ isDark, language }: MapLook): StyleSpecification
   return {
     version: 8,
     sources: {
-      [source]: { type: 'geojson', data, maxzoom: 10, attribution: 'Natural Earth, © GeoNames' },
+      [source]: { type: 'geojson', data, maxzoom: 12, attribution: 'Natural Earth, © GeoNames' },
     },
     layers: [
       ...groundLayers(overviewPalettes[theme]),

@@ -8,7 +8,7 @@
   <div
     *cdkVirtualFor="let cards of rows(); let row = index; trackBy: rowKey; templateCacheSize: 0"
     class="cards"
-    [style.height.px]="cards.length || list().hasMore() ? rowPx() : null"
+    [style.height.px]="rowPx()"
     [style.--columns]="columns()"
   >
     @for (card of cards; track card.id) {
@@ -29,6 +29,11 @@
         </div>
       } @else if (list().hasMore()) {
         <div class="card"></div>
+      } @else {
+        <div class="end">
+          <span class="muted">{{ t().end }}</span>
+          <button type="button" class="btn soft" (click)="saved.emit()">{{ t().tellMe }}</button>
+        </div>
       }
     }
   </div>

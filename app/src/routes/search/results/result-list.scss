@@ -25,4 +25,5 @@ cdk-virtual-scroll-viewport {
   gap: 0.5rem;
   place-content: start center;
   padding-top: 1rem;
+  text-align: center;
 }

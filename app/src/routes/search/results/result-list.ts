@@ -7,26 +7,20 @@ import {
   ElementRef,
   inject,
   input,
+  output,
   signal,
   untracked,
   viewChild,
 } from '@angular/core';
 import type { ListingCard } from '#shared/listings/listing';
+import type { SearchPage } from '#shared/search/search-results';
+import type { PagedRead } from '../../../services/api/paged-read';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { CARD_HEIGHT_REM, ListingCardView } from '../../../shared/listings/listing-card';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
-
-interface PagedCards {
-  items(): readonly ListingCard[];
-  loading(): boolean;
-  hasMore(): boolean;
-  loadingMore(): boolean;
-  moreFailed(): boolean;
-  loadMore(): unknown;
-}
 
 const GAP_REM = 0.75;
 const LEAST_WIDTH_REM = { vertical: 19, horizontal: 28 };
@@ -40,7 +34,8 @@ const ROWS_AHEAD = 10;
   imports: [CdkVirtualScrollViewport, CdkFixedSizeVirtualScroll, CdkVirtualForOf, ListingCardView],
 })
 export class ResultList {
-  readonly list = input.required<PagedCards>();
+  readonly list = input.required<PagedRead<SearchPage>>();
+  readonly saved = output();
 
   private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
   protected readonly isWide = injectIsWide();
@@ -57,7 +52,7 @@ export class ResultList {
     Math.max(1, Math.floor(this.widthPx() / this.remPx / LEAST_WIDTH_REM[this.layout()])),
   );
 
-  /** The last row has no cards: it shows the next page's progress, and keeps the Map button off the last card. */
+  /** The last row has no cards: it shows what comes next, and keeps the Map button off the last card. */
   protected readonly rows = computed(() => {
     const [items, columns] = [this.list().items(), this.columns()];
     return Array.from({ length: Math.ceil(items.length / columns) + 1 }, (_, row) =>
