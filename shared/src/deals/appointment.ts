@@ -36,7 +36,7 @@ export type AppointmentProposal = z.output<typeof AppointmentProposal>;
 
 /** How long a signing keeps its curator busy. */
 export const SIGNING_LENGTH = HOUR;
-export const SIGNING_HOURS = { first: 9 * HOUR, last: 20 * HOUR } as const;
+const SIGNING_HOURS = { first: 9 * HOUR, last: 20 * HOUR } as const;
 
 /** The rule that a proposed signing time breaks. The 24-hour rule comes first. */
 export function signingTimeProblem(

@@ -12,7 +12,7 @@ import { DEAL_STAGES, SIDES } from './deal-workflow.ts';
 import { AgendaEntry, Deal, DealSummary } from './deal.ts';
 import { NewOffer, Offer } from './offer.ts';
 
-export const MAX_REASON = 2000;
+const MAX_REASON = 2000;
 const Reason = z.object({ reason: text(MAX_REASON).min(1) });
 const Note = z.object({ note: text(MAX_REASON).optional() });
 

@@ -29,7 +29,7 @@ export function formatTerm(name: TermName, terms: Terms, kind: Deal['kind'], lan
   return formatFact(READS_AS[name], { [READS_AS[name]]: terms[name] }, language);
 }
 
-export function statedLeaseTerms(terms: Terms): TermName[] {
+function statedLeaseTerms(terms: Terms): TermName[] {
   return LEASE_TERMS.filter((name) => terms[name] !== null);
 }
 
