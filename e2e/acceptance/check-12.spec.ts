@@ -29,6 +29,11 @@ test('Acceptance check 12: started in airplane mode, Search shows its cache and 
 
   await card.getByRole('link').click();
   await expect(button(page, 'Start deal')).toBeDisabled();
+  await page.getByRole('link', { name: 'Calculator' }).click();
+  await page.getByRole('textbox', { name: /monthly rent/i }).fill('120 000');
+  await expect(shown(page, '14.4%')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Start deal')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'My account' }).click();
   await page.getByRole('link', { name: 'New submission' }).click();
