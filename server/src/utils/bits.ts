@@ -37,19 +37,6 @@ export function countBits(bits: Bits): number {
   return count;
 }
 
-export function countCommon(bits: Bits, other: Bits): number {
-  let count = 0;
-  for (let at = 0; at < bits.length; at++) {
-    const word = bits[at] ?? 0;
-    if (word !== 0) count += countInWord(word & (other[at] ?? 0));
-  }
-  return count;
-}
-
-export function intersect(bits: Bits, other: Bits): void {
-  for (let at = 0; at < bits.length; at++) bits[at] = (bits[at] ?? 0) & (other[at] ?? 0);
-}
-
 export function unite(bits: Bits, other: Bits): void {
   for (let at = 0; at < other.length; at++) bits[at] = (bits[at] ?? 0) | (other[at] ?? 0);
 }

@@ -2,15 +2,11 @@ import { countBits } from '../../utils/bits.ts';
 import type { Entry } from './entry.ts';
 import { Gazetteer, labelOf } from './gazetteer.ts';
 import { emptyShard, packShard } from './shards/packing.ts';
-import { Shard, type ShardData } from './shards/shard.ts';
+import type { PortableShard } from './shards/shard-bytes.ts';
+import { Shard } from './shards/shard.ts';
 
 /** A listing's shard is the first digit of its id. Packing or loading one then takes little time and memory. */
 export const SHARD_NUMBERS = Array.from({ length: 16 }, (_, number) => number);
-
-/** A shard as another process can take it in: its places are numbered by its own list of labels. */
-export interface PortableShard extends ShardData {
-  labels: string[];
-}
 
 /** A change of popularity leaves nothing behind and is quick to replay. */
 const POPULARITY_WEAR = 1 / 16;
@@ -76,7 +72,9 @@ export class Catalogue {
   /** Takes in a shard where there was none. */
   import(number: number, { labels, ...data }: PortableShard): void {
     const numbers = [0, ...labels.map((label) => this.gazetteer.numberOf(label))];
-    const shard = new Shard({ ...data, places: data.places.map((place) => numbers[place] ?? 0) });
+    const { places } = data;
+    for (let at = 0; at < places.length; at++) places[at] = numbers[places[at] ?? 0] ?? 0;
+    const shard = new Shard(data);
     for (let slot = 0; slot < shard.size; slot++) this.gazetteer.count(shard, slot, 1);
     this.shards[number] = shard;
   }

@@ -5,7 +5,6 @@ import type { Facets, MapView, SearchSuggestion } from '#shared/search/search-re
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
-import { keepHeapLean } from '../../utils/lean-heap.ts';
 import { criteriaOf } from './criteria.ts';
 import { writeSearchPage } from './list-page.ts';
 import { LiveCatalogue } from './live-catalogue.ts';
@@ -30,7 +29,6 @@ export class Search {
 
   /** Loads now what the first search would, and keeps it in good order from here on. */
   async start(): Promise<void> {
-    keepHeapLean();
     await this.#live.current();
     this.#tidying ??= this.#keepTidy();
   }

@@ -1,54 +1,54 @@
-import { deserialize, serialize } from 'node:v8';
+import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
-import type { PortableShard } from './catalogue.ts';
+import { collectYoungGarbage } from '../../utils/lean-heap.ts';
 import type { ClockReading } from './change-log.ts';
-import { forEachField } from './shards/shard.ts';
+import { shardFromBytes, shardToBytes, type PortableShard } from './shards/shard-bytes.ts';
 
 /** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
 const FORMAT = `1 node ${Number.parseInt(process.versions.node)}`;
 
+const SLICE_BYTES = 256 * 1024;
+const COLLECT_EVERY_BYTES = 8 * SLICE_BYTES;
+
 export async function storeShard(db: Database, number: number, shard: PortableShard, at: ClockReading): Promise<void> {
-  const stored = { format: FORMAT, epoch: at.epoch, version: at.version, data: serialize(shard) };
-  await db
-    .insertInto('searchShards')
-    .values({ number, ...stored })
-    .onConflict((conflict) =>
-      conflict.column('number').doUpdateSet((row) => ({
-        format: row.ref('excluded.format'),
-        epoch: row.ref('excluded.epoch'),
-        version: row.ref('excluded.version'),
-        data: row.ref('excluded.data'),
-      })),
-    )
-    .execute();
+  const { head, data } = shardToBytes(shard);
+  await sql`
+    insert into search_shards (number, format, epoch, version, head, data)
+    values (${number}, ${FORMAT}, ${at.epoch}, ${at.version}, ${head}, ${data})
+    on conflict (number) do update set (format, epoch, version, head, data) =
+      (excluded.format, excluded.epoch, excluded.version, excluded.head, excluded.data)`.execute(db);
 }
 
-/** Deserialized arrays are views of the stored bytes, and any one of them would keep all of those in memory. */
-function detached({ ids, numbers, terms, ...rest }: PortableShard): PortableShard {
-  return {
-    ...rest,
-    ids: ids.slice(),
-    numbers: forEachField((field) => numbers[field].slice()),
-    terms: {
-      text: terms.text,
-      textStarts: terms.textStarts.slice(),
-      gaps: terms.gaps.slice(),
-      gapStarts: terms.gapStarts.slice(),
-      bitmaps: new Map([...terms.bitmaps].map(([term, bits]) => [term, bits.slice()])),
-    },
-  };
+/** In slices: read whole, a value is held several times over on its way, and the process never gives that memory back. */
+async function readBytes(tx: Database, number: number, column: 'head' | 'data', length: number): Promise<Buffer> {
+  const bytes = Buffer.allocUnsafeSlow(length);
+  for (let at = 0; at < length; at += SLICE_BYTES) {
+    const slice = sql<string>`encode(substring(${sql.ref(column)} from ${at + 1}::int for ${SLICE_BYTES}::int), 'hex')`;
+    const query = tx.selectFrom('searchShards').select(slice.as('hex')).where('number', '=', number);
+    bytes.write((await query.executeTakeFirstOrThrow()).hex, at, 'hex');
+    if (at % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
+  }
+  return bytes;
 }
 
-export async function loadShard(
+export function loadShard(
   db: Database,
   number: number,
   { epoch }: ClockReading,
 ): Promise<{ shard: PortableShard; version: number } | undefined> {
-  const stored = await db
-    .selectFrom('searchShards')
-    .select(['version', 'data'])
-    .where((where) => where.and({ number, epoch, format: FORMAT }))
-    .where('version', '<=', db.selectFrom('searchClock').select('version'))
-    .executeTakeFirst();
-  return stored && { shard: detached(deserialize(stored.data) as PortableShard), version: stored.version };
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (tx) => {
+      const stored = await tx
+        .selectFrom('searchShards')
+        .select(['version', sql<number>`length(head)`.as('head'), sql<number>`length(data)`.as('data')])
+        .where((row) => row.and({ number, epoch, format: FORMAT }))
+        .where('version', '<=', tx.selectFrom('searchClock').select('version'))
+        .executeTakeFirst();
+      if (!stored) return undefined;
+      const head = await readBytes(tx, number, 'head', stored.head);
+      const data = await readBytes(tx, number, 'data', stored.data);
+      return { shard: shardFromBytes({ head, data }), version: stored.version };
+    });
 }

@@ -1,17 +1,23 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Bar, Facets } from '#shared/search/search-results';
-import { countCommon, lowestBit, type Bits } from '../../../utils/bits.ts';
-import { criteriaOf, type Criteria } from '../criteria.ts';
+import { lowestBit } from '../../../utils/bits.ts';
+import { criteriaOf } from '../criteria.ts';
 import { tag } from '../entry.ts';
 import { BAR_EDGES } from '../shards/bars.ts';
+import { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrow, select } from './select.ts';
 
-function tally(bits: Bits, bars: Uint8Array, counts: Int32Array): void {
-  for (let block = 0; block < bits.length; block++) {
-    for (let word = bits[block] ?? 0; word !== 0; word &= word - 1) {
-      const bar = bars[block * 32 + lowestBit(word)] ?? 0;
+const TYPE_TAGS = PROPERTY_TYPES.map((type) => ({ type, patterns: [tag('type', type)] }));
+
+const subset = new Selection();
+
+function tally({ blocks, words, length }: Selection, bars: Uint8Array, counts: Int32Array): void {
+  for (let at = 0; at < length; at++) {
+    const first = (blocks[at] ?? 0) * 32;
+    for (let word = words[at] ?? 0; word !== 0; word &= word - 1) {
+      const bar = bars[first + lowestBit(word)] ?? 0;
       counts[bar] = (counts[bar] ?? 0) + 1;
     }
   }
@@ -33,17 +39,11 @@ export function scanFacets(shards: readonly Shard[], filter: SearchFilter, now: 
   const byType = Object.fromEntries(PROPERTY_TYPES.map((type) => [type, 0])) as Facets['types'];
 
   for (const shard of shards) {
-    const { subset, terms } = shard.scratch;
-    const bits = select(shard, common);
-    const under = (criteria: Criteria): Bits => {
-      subset.set(bits);
-      return narrow(shard, subset, criteria);
-    };
-    tally(under(butPrice), shard.bars.price, prices);
-    tally(under(butArea), shard.bars.areaM2, areas);
-    narrow(shard, bits, butTypes);
-    for (const type of PROPERTY_TYPES)
-      byType[type] += countCommon(bits, shard.postings.find([tag('type', type)], terms));
+    const matches = select(shard, common);
+    tally(narrow(shard, subset.copy(matches), butPrice), shard.bars.price, prices);
+    tally(narrow(shard, subset.copy(matches), butArea), shard.bars.areaM2, areas);
+    narrow(shard, matches, butTypes);
+    for (const { type, patterns } of TYPE_TAGS) byType[type] += matches.countIn(shard.postings.find(patterns));
   }
   const chosen = PROPERTY_TYPES.filter((type) => !types?.length || types.includes(type));
   const total = chosen.reduce((sum, type) => sum + byType[type], 0);

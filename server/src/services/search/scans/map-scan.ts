@@ -1,7 +1,8 @@
 import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
-import { countInWord, hasBit, lowestBit, type Bits } from '../../../utils/bits.ts';
+import { countInWord, hasBit, lowestBit } from '../../../utils/bits.ts';
 import type { Criteria } from '../criteria.ts';
 import { tag } from '../entry.ts';
+import type { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { MapGrid } from './map-grid.ts';
 import { select } from './select.ts';
@@ -39,35 +40,43 @@ class Cell {
     if (lon > this.east) this.east = lon;
   }
 
-  encloses(boxes: Float64Array, block: number): boolean {
-    return (
-      (boxes[block * 4] ?? 0) >= this.west &&
-      (boxes[block * 4 + 1] ?? 0) >= this.south &&
-      (boxes[block * 4 + 2] ?? 0) <= this.east &&
-      (boxes[block * 4 + 3] ?? 0) <= this.north
-    );
+  holds(lat: number, lon: number): boolean {
+    return lat >= this.south && lat <= this.north && lon >= this.west && lon <= this.east;
+  }
+
+  takeBlock(boxes: Float64Array, block: number, word: number): boolean {
+    const west = boxes[block * 4] ?? 0;
+    const south = boxes[block * 4 + 1] ?? 0;
+    const east = boxes[block * 4 + 2] ?? 0;
+    const north = boxes[block * 4 + 3] ?? 0;
+    if (this.count < CROWDED || !this.holds(south, west) || !this.holds(north, east)) return false;
+    this.add((south + north) / 2, (west + east) / 2, countInWord(word));
+    return true;
   }
 }
 
-function gather(shard: Shard, bits: Bits, grid: MapGrid, cells: (Cell | undefined)[]): void {
+function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGrid, cells: (Cell | undefined)[]): void {
   const [lats, lons] = [shard.columns.lat.values, shard.columns.lon.values];
   const { boxes } = shard.positions;
-  for (let block = 0; block < bits.length; block++) {
-    for (let word = bits[block] ?? 0; word !== 0; word &= word - 1) {
+  // The next listing is a neighbour, so it is usually within the bounds of the last one's cell.
+  let cell: Cell | undefined;
+  for (let at = 0; at < length; at++) {
+    const block = blocks[at] ?? 0;
+    let word = words[at] ?? 0;
+    if (word === 0 || cell?.takeBlock(boxes, block, word)) continue;
+    for (; word !== 0; word &= word - 1) {
       const slot = block * 32 + lowestBit(word);
-      const lat = lats[slot] ?? 0;
-      const lon = lons[slot] ?? 0;
-      const cell = (cells[grid.cellOf(lat, lon)] ??= new Cell(shard, slot));
-      const takesTheRest = cell.count >= CROWDED && cell.encloses(boxes, block);
-      cell.add(lat, lon, takesTheRest ? countInWord(word) : 1);
-      if (takesTheRest) break;
+      const lat = lats.at(slot);
+      const lon = lons.at(slot);
+      if (!cell?.holds(lat, lon)) cell = cells[grid.cellOf(lat, lon)] ??= new Cell(shard, slot);
+      cell.add(lat, lon, 1);
     }
   }
 }
 
 function pinsOf(cells: Cell[]): MapPin[] {
   return [...Map.groupBy(cells, (cell) => cell.firstShard)].flatMap(([shard, own]) => {
-    const forSale = shard.postings.find([tag('deal', 'sale')], shard.scratch.terms);
+    const forSale = shard.postings.find([tag('deal', 'sale')]);
     return own.map(({ firstSlot: slot }): MapPin => {
       const dealKind = hasBit(forSale, slot) ? 'sale' : 'rent';
       return { id: shard.ids.at(slot), ...shard.pointAt(slot), price: shard.columns.price.at(slot), dealKind };

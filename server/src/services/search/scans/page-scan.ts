@@ -1,8 +1,10 @@
 import { distanceKm, type Point } from '#shared/search/geometry';
-import { countBits, lowestBit, type Bits } from '../../../utils/bits.ts';
+import { lowestBit, type Bits } from '../../../utils/bits.ts';
 import type { Criteria } from '../criteria.ts';
 import type { NumberField } from '../entry.ts';
+import type { Numbers } from '../shards/numbers.ts';
 import { surelyBeyond, surelyWithin, vectorOf } from '../shards/positions.ts';
+import type { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { Leaders, type Leader, type Position } from './leaders.ts';
 import { select } from './select.ts';
@@ -13,56 +15,66 @@ export interface Ordering {
   sign: 1 | -1;
 }
 
-/** With fewer matches than this to a block, reading them all is cheaper than walking bins. */
-const SPARSE = 1 / 4;
+/** One shard's matches, to be offered to the leaders of all. */
+interface Offer {
+  shard: Shard;
+  selection: Selection;
+  sign: 1 | -1;
+  leaders: Leaders;
+}
 
-function offerBins(shard: Shard, bits: Bits, field: NumberField, sign: number, bins: number[], to: Leaders): void {
-  const column = shard.columns[field];
-  const { values } = column;
-  const [within, beyond] = [column.atLeast(bins[0] ?? 0), column.atLeast(bins[1] ?? 0)];
-  for (let block = 0; block < bits.length; block++) {
-    let word = (bits[block] ?? 0) & (within[block] ?? 0) & ~(beyond[block] ?? 0);
-    for (; word !== 0; word &= word - 1) {
+function offerBetween({ shard, selection, sign, leaders }: Offer, values: Numbers, bits: Bits, beyond: Bits): void {
+  const { blocks, words, length } = selection;
+  for (let at = 0; at < length; at++) {
+    const block = blocks[at] ?? 0;
+    for (let word = (words[at] ?? 0) & (bits[block] ?? 0) & ~(beyond[block] ?? 0); word !== 0; word &= word - 1) {
       const slot = block * 32 + lowestBit(word);
-      const key = (values[slot] ?? 0) * sign;
-      if (key <= to.highestKey && key >= to.lowestKey) to.offer(key, shard, slot);
+      const key = values.at(slot) * sign;
+      if (key <= leaders.highestKey && key >= leaders.lowestKey) leaders.offer(key, shard, slot);
     }
   }
 }
 
-/** Walks the bins from the best one, and stops at the first that cannot beat the leaders. */
-function offerByNumber(shard: Shard, bits: Bits, field: NumberField, sign: number, start: number, to: Leaders): void {
-  const { edges } = shard.columns[field];
-  for (let bin = shard.columns[field].binOf(start * sign); bin >= 0 && bin < edges.length; bin += sign) {
-    const bestKey = sign > 0 ? (edges[bin] ?? 0) : -(edges[bin + 1] ?? Infinity);
-    // An equal key cannot win either: shards come in the order of their ids.
-    if (bestKey >= to.highestKey) return;
-    offerBins(shard, bits, field, sign, [bin, bin + 1], to);
+/** Takes bins one by one from the best until there are enough leaders; after that, all that can beat them at once. */
+function offerByNumber(offer: Offer, field: NumberField, start: number): void {
+  const { sign, leaders } = offer;
+  const column = offer.shard.columns[field];
+  const { edges } = column;
+  // An equal key cannot win: shards come in the order of their ids.
+  const canWin = (bin: number): boolean =>
+    bin >= 0 &&
+    bin < edges.length &&
+    (sign > 0 ? (edges[bin] ?? 0) : -(edges[bin + 1] ?? Infinity)) < leaders.highestKey;
+
+  for (let bin = column.binOf(start * sign); canWin(bin); bin += sign) {
+    const first = bin;
+    while (leaders.highestKey < Infinity && canWin(bin + sign)) bin += sign;
+    offerBetween(offer, column.values, column.atLeast(Math.min(first, bin)), column.atLeast(Math.max(first, bin) + 1));
   }
 }
 
 /** Visits the blocks in a scattered order, so that the leaders are good early and most blocks are passed over. */
-function offerByDistance(shard: Shard, bits: Bits, from: Point, sign: number, to: Leaders): void {
+function offerByDistance({ shard, selection, sign, leaders }: Offer, from: Point): void {
   const { positions } = shard;
+  const { blocks, words, length } = selection;
   const centre = vectorOf(from);
-  const limits = (): [number, number] =>
-    sign > 0
-      ? [surelyWithin(to.lowestKey), surelyBeyond(to.highestKey)]
-      : [surelyWithin(-to.highestKey), surelyBeyond(-to.lowestKey)];
-  let [inner, outer] = limits();
+  const innerLimit = (): number => surelyWithin(sign > 0 ? leaders.lowestKey : -leaders.highestKey);
+  const outerLimit = (): number => surelyBeyond(sign > 0 ? leaders.highestKey : -leaders.lowestKey);
+  let inner = innerLimit();
+  let outer = outerLimit();
 
-  const stride = Math.ceil(Math.sqrt(bits.length));
+  const stride = Math.ceil(Math.sqrt(length));
   for (let first = 0; first < stride; first++) {
-    for (let block = first; block < bits.length; block += stride) {
-      let word = bits[block] ?? 0;
-      if (word === 0 || positions.nearestIn(block, centre) > outer || positions.farthestIn(block, centre) < inner)
-        continue;
-      for (; word !== 0; word &= word - 1) {
+    for (let at = first; at < length; at += stride) {
+      const block = blocks[at] ?? 0;
+      if (positions.nearestIn(block, centre) > outer || positions.farthestIn(block, centre) < inner) continue;
+      for (let word = words[at] ?? 0; word !== 0; word &= word - 1) {
         const slot = block * 32 + lowestBit(word);
         const chord = positions.squaredChord(slot, centre);
         if (chord < inner || chord > outer) continue;
-        to.offer(distanceKm(from, shard.pointAt(slot)) * sign, shard, slot);
-        [inner, outer] = limits();
+        leaders.offer(distanceKm(from, shard.pointAt(slot)) * sign, shard, slot);
+        inner = innerLimit();
+        outer = outerLimit();
       }
     }
   }
@@ -81,14 +93,11 @@ export function scanPage(
   const start = Math.max(leaders.lowestKey, sign > 0 ? range.from : -range.to);
   let total = 0;
   for (const shard of shards) {
-    const bits = select(shard, criteria);
-    const count = countBits(bits);
-    total += count;
-    if (count === 0) continue;
-    if (typeof by !== 'string') offerByDistance(shard, bits, by, sign, leaders);
-    else if (count < bits.length * SPARSE)
-      offerBins(shard, bits, by, sign, [0, shard.columns[by].edges.length], leaders);
-    else offerByNumber(shard, bits, by, sign, start, leaders);
+    const selection = select(shard, criteria);
+    if (selection.length === 0) continue;
+    total += selection.count();
+    if (typeof by === 'string') offerByNumber({ shard, selection, sign, leaders }, by, start);
+    else offerByDistance({ shard, selection, sign, leaders }, by);
   }
   return { total, leaders: leaders.found };
 }

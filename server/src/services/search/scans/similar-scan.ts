@@ -1,7 +1,6 @@
 import type { CompleteFacts } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { SimilarListings } from '#shared/search/similar-listings';
-import { listBits } from '../../../utils/bits.ts';
 import { quantile } from '../../../utils/sorted.ts';
 import { criteriaOf, type Criteria } from '../criteria.ts';
 import type { Shard } from '../shards/shard.ts';
@@ -19,7 +18,9 @@ const FEWEST = 5;
 function pricesPerM2(shards: readonly Shard[], criteria: Criteria, exceptId: string | undefined): Float64Array {
   const prices = shards.flatMap((shard) => {
     const own = exceptId && shard.slotOf(exceptId);
-    const slots = listBits(select(shard, criteria)).filter((slot) => slot !== own);
+    const slots = select(shard, criteria)
+      .slots()
+      .filter((slot) => slot !== own);
     return slots.map((slot) => shard.columns.pricePerM2.at(slot));
   });
   return Float64Array.from(prices).sort();

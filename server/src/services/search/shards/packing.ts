@@ -1,5 +1,8 @@
+import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { listBits } from '../../../utils/bits.ts';
+import { NUMBER_FIELDS, tag } from '../entry.ts';
 import { ID_WORDS } from './id-column.ts';
+import { codeArrayOf, Numbers } from './numbers.ts';
 import { packTerms } from './packed-terms.ts';
 import { forEachField, PLACES_PER_SLOT, Shard, type ShardData } from './shard.ts';
 
@@ -28,7 +31,7 @@ function blankData(size: number, room: number): Omit<ShardData, 'terms'> {
   return {
     size,
     ids: new Uint32Array(capacity * ID_WORDS),
-    numbers: forEachField(() => new Float64Array(capacity)),
+    numbers: forEachField((field) => new Numbers(field, new (codeArrayOf(field))(capacity))),
     places: new Uint32Array(capacity * PLACES_PER_SLOT),
   };
 }
@@ -37,29 +40,35 @@ export function emptyShard(room: number): Shard {
   return new Shard({ ...blankData(0, room), terms: packTerms([], 0) });
 }
 
-function reorder<Column extends Uint32Array | Float64Array>(
-  from: Column,
-  to: Column,
-  order: number[],
-  width = 1,
-): void {
+function reorder(from: Uint32Array, to: Uint32Array, order: number[], width: number): void {
   for (let slot = 0; slot < order.length; slot++) {
     const source = (order[slot] ?? 0) * width;
     for (let part = 0; part < width; part++) to[slot * width + part] = from[source + part] ?? 0;
   }
 }
 
-/** A shard's live listings, neighbours together, with room for more. */
+/** Nearly every search names a deal kind and a type, so those come first; then neighbours lie together. */
+function packingOrder({ alive, size, columns: { lat, lon }, postings }: Shard): number[] {
+  const keys = new Float64Array(size).map((_, slot) => alongCurve(lat.at(slot), lon.at(slot)));
+  const tags = [...PROPERTY_TYPES.map((type) => tag('type', type)), tag('deal', 'sale')];
+  for (const [rank, term] of tags.entries()) {
+    for (const slot of listBits(postings.find([term]))) keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2;
+  }
+  return listBits(alive).sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
+}
+
+/** A shard's live listings in their best order, with room for more. */
 export function packShard(shard: Shard, room: number): ShardData {
-  const { lat, lon } = shard.columns;
-  const curve = lat.values.map((_, slot) => alongCurve(lat.at(slot), lon.at(slot)));
-  const order = listBits(shard.alive).sort((a, b) => (curve[a] ?? 0) - (curve[b] ?? 0));
+  const order = packingOrder(shard);
   const newSlots = new Int32Array(shard.size).fill(-1);
   order.forEach((old, slot) => (newSlots[old] = slot));
 
   const data = blankData(order.length, room);
   reorder(shard.ids.words, data.ids, order, ID_WORDS);
   reorder(shard.places, data.places, order, PLACES_PER_SLOT);
-  forEachField((field) => reorder(shard.columns[field].values, data.numbers[field], order));
-  return { ...data, terms: packTerms(shard.postings.renumbered(newSlots), data.numbers.lat.length) };
+  for (const field of NUMBER_FIELDS) {
+    const [from, to] = [shard.columns[field], data.numbers[field]];
+    order.forEach((old, slot) => to.set(slot, from.at(old)));
+  }
+  return { ...data, terms: packTerms(shard.postings.renumbered(newSlots), data.numbers.lat.codes.length) };
 }

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, RADIANS, type Point } from '#shared/search/geometry';
+import { EARTH_RADIUS_KM, RADIANS, type Box, type Point } from '#shared/search/geometry';
 
 /** A point on the unit sphere. The chord between two of them grows with their distance and needs no trigonometry. */
 export interface Vector {
@@ -55,6 +55,20 @@ export class Positions {
     stretch(this.#cubes, block * 6, 3, x, isFirst);
     stretch(this.#cubes, block * 6 + 1, 3, y, isFirst);
     stretch(this.#cubes, block * 6 + 2, 3, z, isFirst);
+  }
+
+  /** How much of a block lies in a box. */
+  overlap(block: number, box: Box): 'whole' | 'part' | 'none' {
+    const { boxes } = this;
+    const west = boxes[block * 4] ?? 0;
+    const south = boxes[block * 4 + 1] ?? 0;
+    const east = boxes[block * 4 + 2] ?? 0;
+    const north = boxes[block * 4 + 3] ?? 0;
+    const crosses = box[0] > box[2];
+    if (north < box[1] || south > box[3]) return 'none';
+    if (crosses ? east < box[0] && west > box[2] : east < box[0] || west > box[2]) return 'none';
+    const isBetween = crosses ? west >= box[0] || east <= box[2] : west >= box[0] && east <= box[2];
+    return isBetween && south >= box[1] && north <= box[3] ? 'whole' : 'part';
   }
 
   squaredChord(slot: number, from: Vector): number {

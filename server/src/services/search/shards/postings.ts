@@ -1,7 +1,8 @@
-import { addBit, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, type Bits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
 import type { TermPattern } from '../criteria.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
+import type { Selection } from './selection.ts';
 
 /** The terms of the listings that came after the shard was packed. */
 class FreshTerms implements TermList {
@@ -53,23 +54,46 @@ function markPattern(list: TermList, pattern: TermPattern, bits: Bits): void {
 export class Postings {
   readonly #packed: PackedTerms;
   readonly #fresh = new FreshTerms();
+  /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
+  readonly #common: Map<string, Bits>;
+  readonly #found: Bits;
 
-  constructor(data: PackedTermsData) {
+  constructor(data: PackedTermsData, capacity: number) {
     this.#packed = new PackedTerms(data);
+    this.#common = new Map([...data.bitmaps].map(([index, bits]) => [this.#packed.termAt(index), bits]));
+    this.#found = emptyBits(capacity);
   }
 
   add(terms: Iterable<string>, slot: number): void {
-    for (const term of terms) this.#fresh.add(term, slot);
+    for (const term of terms) {
+      const bits = this.#common.get(term);
+      if (bits) addBit(bits, slot);
+      else this.#fresh.add(term, slot);
+    }
   }
 
-  /** Makes `bits` the slots that have any of the patterns. */
-  find(patterns: readonly TermPattern[], bits: Bits): Bits {
-    bits.fill(0);
+  /** The slots that have any of the patterns. Read them before the next call, and leave them as they are. */
+  find(patterns: readonly TermPattern[]): Bits {
+    const common = patterns.length === 1 && this.#bitmapOf(patterns[0]);
+    if (common) return common;
+    const bits = this.#found.fill(0);
     for (const pattern of patterns) {
       markPattern(this.#packed, pattern, bits);
       markPattern(this.#fresh, pattern, bits);
     }
     return bits;
+  }
+
+  narrow(selection: Selection, patterns: readonly TermPattern[]): void {
+    const first = patterns.length === 2 && this.#bitmapOf(patterns[0]);
+    const second = first && this.#bitmapOf(patterns[1]);
+    if (second) return selection.keepAny(first, second);
+    const bits = this.find(patterns);
+    selection.keepAny(bits, bits);
+  }
+
+  #bitmapOf(pattern: TermPattern | undefined): Bits | undefined {
+    return typeof pattern === 'string' ? this.#common.get(pattern) : undefined;
   }
 
   /** Every term that is still in use, in order, with its slots renumbered. A new number below zero drops the slot. */

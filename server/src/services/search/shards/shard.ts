@@ -4,6 +4,7 @@ import { NUMBER_FIELDS, type Entry, type NumberField } from '../entry.ts';
 import { barOf, type HistogramField } from './bars.ts';
 import { BinnedColumn } from './binned-column.ts';
 import { IdColumn } from './id-column.ts';
+import type { Numbers } from './numbers.ts';
 import type { PackedTermsData } from './packed-terms.ts';
 import { Positions } from './positions.ts';
 import { Postings } from './postings.ts';
@@ -14,7 +15,7 @@ export const PLACES_PER_SLOT = 3;
 export interface ShardData {
   size: number;
   ids: Uint32Array;
-  numbers: Record<NumberField, Float64Array>;
+  numbers: Record<NumberField, Numbers>;
   /** Numbers in the gazetteer; zero is none. */
   places: Uint32Array;
   terms: PackedTermsData;
@@ -34,21 +35,19 @@ export class Shard {
   readonly positions: Positions;
   readonly postings: Postings;
   readonly places: Uint32Array;
-  /** Working space. A scan never awaits, so one set serves them all. */
-  readonly scratch: Record<'matches' | 'terms' | 'subset', Bits>;
   size = 0;
 
   constructor({ size, ids, numbers, places, terms }: ShardData) {
-    const capacity = numbers.lat.length;
+    const capacity = numbers.lat.codes.length;
     this.capacity = capacity;
     this.alive = emptyBits(capacity);
     this.ids = new IdColumn(ids, size);
-    this.columns = forEachField((field) => new BinnedColumn(numbers[field], size));
+    // Longitude is tested by the blocks' bounds, so it gets no bins.
+    this.columns = forEachField((field) => new BinnedColumn(numbers[field], field === 'lon' ? 0 : size));
     this.bars = { price: new Uint8Array(capacity), areaM2: new Uint8Array(capacity) };
     this.positions = new Positions(capacity);
-    this.postings = new Postings(terms);
+    this.postings = new Postings(terms, capacity);
     this.places = places;
-    this.scratch = { matches: emptyBits(capacity), terms: emptyBits(capacity), subset: emptyBits(capacity) };
     while (this.size < size) this.#openSlot();
   }
 

@@ -24,9 +24,11 @@ export const search = [
     format text not null,
     epoch uuid not null,
     version bigint not null,
+    head bytea not null,
     data bytea not null
   )`,
-  `alter table search_shards alter data set storage external`,
+  // Uncompressed, so that a slice can be read without the rest.
+  `alter table search_shards alter head set storage external, alter data set storage external`,
   // Deferred to the commit, so the clock is the last lock that a transaction takes, and versions follow commits.
   `create function log_search_change() returns trigger language plpgsql as $$
   declare

@@ -1,0 +1,60 @@
+import { deserialize, serialize } from 'node:v8';
+import { NUMBER_FIELDS, type NumberField } from '../entry.ts';
+import { codeArrayOf, Numbers } from './numbers.ts';
+import { forEachField, type ShardData } from './shard.ts';
+
+/** A shard as another process can take it in: its places are numbered by its own list of labels. */
+export interface PortableShard extends ShardData {
+  labels: string[];
+}
+
+/** `data` is the arrays end to end, so that loading uses them where they lie. `head` is the rest. */
+export type ShardBytes = Record<'head' | 'data', Uint8Array>;
+
+interface Head extends Pick<PortableShard, 'size' | 'labels'> {
+  text: string;
+  commonTerms: number[];
+  lengths: number[];
+  odd: Record<NumberField, Numbers['odd']>;
+}
+
+export function shardToBytes({ size, labels, numbers, ids, places, terms }: PortableShard): ShardBytes {
+  const { text, textStarts, gapStarts, bitmaps, gaps } = terms;
+  // The capacity is even and the bytes come last, which keeps each array aligned.
+  const columns = NUMBER_FIELDS.map((field) => numbers[field].codes);
+  const arrays = [...columns, ids, places, textStarts, gapStarts, ...bitmaps.values(), gaps];
+  const head: Head = {
+    size,
+    labels,
+    text,
+    odd: forEachField((field) => numbers[field].odd),
+    commonTerms: [...bitmaps.keys()],
+    lengths: arrays.map(({ length }) => length),
+  };
+  const parts = arrays.map(({ buffer, byteOffset, byteLength }) => new Uint8Array(buffer, byteOffset, byteLength));
+  return { head: serialize(head), data: Buffer.concat(parts) };
+}
+
+export function shardFromBytes({ head, data }: ShardBytes): PortableShard {
+  const { size, labels, text, commonTerms, lengths, odd } = deserialize(head) as Head;
+  let offset = data.byteOffset;
+  function next<View extends ArrayBufferView>(
+    Kind: new (buffer: ArrayBuffer, at: number, length?: number) => View,
+  ): View {
+    const view = new Kind(data.buffer as ArrayBuffer, offset, lengths.shift());
+    offset += view.byteLength;
+    return view;
+  }
+  const numbers = forEachField((field) => new Numbers(field, next<Numbers['codes']>(codeArrayOf(field)), odd[field]));
+  const [ids, places] = [next(Uint32Array), next(Uint32Array)];
+  const [textStarts, gapStarts] = [next(Uint32Array), next(Uint32Array)];
+  const bitmaps = new Map(commonTerms.map((term) => [term, next(Int32Array)]));
+  return {
+    size,
+    labels,
+    numbers,
+    ids,
+    places,
+    terms: { text, textStarts, gapStarts, bitmaps, gaps: next(Uint8Array) },
+  };
+}
