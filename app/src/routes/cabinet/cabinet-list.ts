@@ -75,7 +75,10 @@ export class CabinetList {
   }
 
   async toggleAll(): Promise<void> {
-    if (this.selected().size > 0) return this.selected.set(new Map());
+    if (this.selected().size > 0) {
+      this.selected.set(new Map());
+      return;
+    }
     const query = this.filter();
     const all = await this.write.run(() =>
       allPages((cursor) => this.api.call(cabinetApi.listings, { query: { ...query, cursor, limit: 100 } })),

@@ -5,13 +5,13 @@
 
 a {
   align-items: flex-start;
-  padding-inline: var(--kv-row-inset, 1rem);
+  padding-inline: var(--kv-row-inset, 16px);
 }
 
 .cover {
   flex: none;
-  width: 4rem;
-  height: 4rem;
+  width: 64px;
+  height: 64px;
   overflow: hidden;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);

@@ -20,8 +20,8 @@ const texts = { select: { en: 'Select', ru: 'Выбрать' } };
       display: grid;
       flex: none;
       place-items: center;
-      width: 3.25rem;
-      height: 5.25rem;
+      width: 52px;
+      height: 84px;
       cursor: pointer;
     }
   `,

@@ -11,7 +11,7 @@ export const importTask = task(
   async (services, input: ImportInput, report: (progress: ImportProgress) => void): Promise<ImportResult> => {
     const actor = await importerByEmail(services, input.owner?.trim().toLowerCase() ?? '');
     const whole = await wholeImport(input);
-    if (input.dryRun) return dryRun(services.settings, whole, await knownListings(services.db, actor.id));
+    if (input.dryRun) return dryRun(services.settings, whole, await knownListings(services.db, actor));
     return importAtOnce(services, actor, { ...whole, submit: input.submit === true }, report);
   },
 );

@@ -14,7 +14,7 @@ type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
 
 export const INTEREST_DAYS = 30;
 
-export const externalId = sql<string | null>`(select external_id from listing_sources where listing_id = listings.id)`;
+const externalId = sql<string | null>`(select external_id from listing_sources where listing_id = listings.id)`;
 
 const searchedText = sql`translate(lower(concat_ws(' ', title, city, address, cadastral_number, ${externalId})), 'ё', 'е')`;
 

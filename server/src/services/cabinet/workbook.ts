@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { extname } from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
 import type { MyListingsFilter } from '#shared/cabinet/my-listing';
@@ -12,14 +11,14 @@ import { statusNames } from '#shared/listings/listing-texts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
-import { oldestFirst } from '../../shared/paging.ts';
-import { externalId, selectMyListings } from './my-listings.ts';
+import { unhurried } from '../../utils/unhurried.ts';
+import { knownListings } from '../imports/planning/known-listings.ts';
+import { selectMyListings } from './my-listings.ts';
 import { COLUMNS, valueOf } from './workbook-columns.ts';
 import type { WorkbookTask } from './workbook-worker.ts';
 
 const WORKER = new URL(`./workbook-worker${extname(import.meta.url)}`, import.meta.url);
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const BATCH = 200;
 const writer = new Mutex();
 
 /** In a thread of its own: thousands of rows take seconds to write. */
@@ -40,27 +39,15 @@ export async function exportListings(
   filter: MyListingsFilter,
   language: Language,
 ): Promise<Download> {
-  const mine = selectMyListings(db, actor, filter);
-  const { count } = await mine.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  const { count } = await selectMyListings(db, actor, filter)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
   if (count > MAX_IMPORT_ROWS) throw new Refusal('export_too_large');
 
   const columns: ImportField[] = [...COLUMNS, 'listingId'];
-  const rows = new Map<string, WorkbookTask['rows'][number]>();
-  for (let after: readonly [string, string] | undefined; ; await setImmediate()) {
-    const batch = await mine
-      .selectAll()
-      .select(externalId.as('externalId'))
-      .$call(oldestFirst('updatedAt', 'id', after))
-      .limit(BATCH)
-      .execute();
-    for (const listing of batch) {
-      rows.set(listing.id, [
-        ...columns.map((field) => valueOf(listing, field, language)),
-        statusNames[listing.status][language],
-      ]);
-      after = [listing.updatedAt, listing.id];
-    }
-    if (batch.length < BATCH) break;
-  }
-  return writeApart('kvadrat-listings.xlsx', { language, columns, rows: [...rows.values()] });
+  const rows = await unhurried(await knownListings(db, actor, filter), (listing) => [
+    ...columns.map((field) => valueOf(listing, field, language)),
+    statusNames[listing.status][language],
+  ]);
+  return writeApart('kvadrat-listings.xlsx', { language, columns, rows });
 }

@@ -81,7 +81,7 @@ async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, f
   const { id, options, archive } = request;
   const planId = randomUUID();
   await inTransaction(needs, (work) => claim(work, actor, request, planId));
-  const listings = await knownListings(needs.db, actor.id);
+  const listings = await knownListings(needs.db, actor);
   const { summary, rows, missingIds } = await planImport(needs.settings, { file, options, archive, listings });
 
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {

@@ -21,12 +21,16 @@ export interface SheetRow {
   line: number;
   /** Empty cells are holes. */
   cells: (Cell | undefined)[];
+  /** It has more cells than the header, so they may not stand under their own. */
+  isShifted?: boolean;
   isHidden?: boolean;
 }
 
 export interface Sheet {
   name: string;
   isHidden?: boolean;
+  /** Its rows should be no wider than their header, as in a CSV. */
+  isDelimited?: boolean;
   /** Only the rows that hold something. */
   rows: SheetRow[];
 }

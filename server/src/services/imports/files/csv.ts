@@ -55,5 +55,5 @@ export function readCsv(text: string, countHeaders: (texts: string[]) => number)
   } catch (error) {
     throw error instanceof CsvError ? unclosedQuote(lastLine, error) : error;
   }
-  return { name: '', rows };
+  return { name: '', isDelimited: true, rows };
 }

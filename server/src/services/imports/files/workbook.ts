@@ -73,7 +73,7 @@ function spreadMerges(sheet: WorkSheet, rows: (SheetRow | undefined)[]): void {
 
 function rowsOf(sheet: WorkSheet, book: WorkBook): SheetRow[] {
   const date1904 = book.Workbook?.WBProps?.date1904;
-  const rows = ((sheet['!data'] ?? []) as CellObject[][]).map((sources, index) => {
+  const rows = (sheet['!data'] ?? []).map((sources, index) => {
     const cells = sources.slice(0, MAX_COLUMNS).map((source) => cellOf(source, date1904));
     if (!cells.some(Boolean)) return undefined;
     if (index >= LAST_LINE) throw new Refusal('import_too_many_rows');

@@ -27,7 +27,10 @@ function cityIn(address: string): string | undefined {
 function readCoordinates(row: RowBuilder): void {
   const { coordinates, lat, lon } = row.raw.values;
   const point = lat && lon ? { lat: readDegrees(lat), lon: readDegrees(lon) } : coordinates && readPoint(coordinates);
-  if (point instanceof Misread) return row.problem('coordinates', point.text);
+  if (point instanceof Misread) {
+    row.problem('coordinates', point.text);
+    return;
+  }
   if (!point || (point.lat === 0 && point.lon === 0)) return;
   row.set('lat', point.lat);
   row.set('lon', point.lon);

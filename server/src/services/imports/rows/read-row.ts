@@ -47,7 +47,10 @@ function readSize(row: RowBuilder): void {
   const { areaM2, floor } = row.raw.values;
   row.set('areaM2', areaM2 && readArea(areaM2));
   const floors = floor && readFloor(floor);
-  if (floors instanceof Misread) return row.set('floor', floors);
+  if (floors instanceof Misread) {
+    row.set('floor', floors);
+    return;
+  }
   row.set('floor', floors?.floor);
   row.set('floorsTotal', floors?.floorsTotal);
   if (floor?.cell.day) row.note('floor', FLOOR_FROM_DATE);

@@ -37,7 +37,10 @@ export class RowBuilder {
 
   set(name: ReadFact, value: Misread | string | number | boolean | undefined): void {
     if (value === undefined || value === '') return;
-    if (value instanceof Misread) return this.problem(name, value.text);
+    if (value instanceof Misread) {
+      this.problem(name, value.text);
+      return;
+    }
     const { value: checked, problems } = check(ListingFacts.shape[name], value);
     const [problem] = Object.values(problems ?? {});
     if (problem) this.problem(name, misread(String(value), problem).text);

@@ -90,6 +90,7 @@ function numbersColumns(row: SheetRow): boolean {
 export function findTables(sheet: Sheet): Table[] {
   const tables: Table[] = [];
   const above: SheetRow[] = [];
+  let width = Infinity;
   for (let at = 0, row = sheet.rows[0]; row; row = sheet.rows[++at]) {
     const last = tables.at(-1);
     const earlier = last?.rows ?? above;
@@ -99,11 +100,12 @@ export function findTables(sheet: Sheet): Table[] {
         headerRows.push(next);
       }
       const headers = stacked(headerRows);
+      if (sheet.isDelimited) width = Math.max(...headerRows.map(({ cells }) => cells.length));
       // A header repeated mid-sheet may leave out the group names and the units.
       const isRepeat = last && textsOf(row).every((text, column) => (last.headers[column]?.text ?? '').includes(text));
       if (!isRepeat || headerRows.length > 1) tables.push({ sheet, headers, above, rows: [] });
     } else if (!numbersColumns(row)) {
-      earlier.push(row);
+      earlier.push(row.cells.slice(width).some(Boolean) ? { ...row, isShifted: true } : row);
     }
   }
   return tables;

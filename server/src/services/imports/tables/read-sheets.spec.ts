@@ -105,6 +105,12 @@ it('does not take a title off the first column for a group of headers', async ()
   expect(rows).toMatchObject([{ address: 'Тула, Мира, 2', areaM2: 50, price: 5_000_000 }]);
 });
 
+it('skips a CSV row that a stray separator has shifted', async () => {
+  const [row] = await readRows(csv('Адрес,Площадь,Цена', 'Тула Мира,12,50,5000000'));
+  expect(row).toMatchObject({ isSkipped: true, problems: expect.stringContaining('More cells than headers') });
+  expect(row?.price).toBeUndefined();
+});
+
 it('reads a second table with other columns by its own header', async () => {
   const rows = await readRows(
     csv(

@@ -12,6 +12,10 @@ const CONTINUATION: Text = {
   en: 'Its area and price are merged with the row above',
   ru: 'Площадь и цена объединены со строкой выше',
 };
+const SHIFTED: Text = {
+  en: 'More cells than headers, so its values may have shifted. Put text that contains the separator in quotes',
+  ru: 'Ячеек больше, чем заголовков: значения могли сместиться. Возьмите в кавычки текст с разделителем',
+};
 const HIDDEN: Text = { en: 'This row is hidden in the sheet', ru: 'В таблице эта строка скрыта' };
 
 const TOTAL_WORDS =
@@ -38,6 +42,7 @@ function spread(row: SheetRow, columns: Column[], into: RawRow): void {
 }
 
 function reasonToSkip(row: SheetRow, { values, prices }: RawRow): Text | undefined {
+  if (row.isShifted) return SHIFTED;
   if (values.listingId) return undefined;
   const cells = [...new Set(filledCells(row))];
   const figures = [...prices, ...(values.areaM2 ? [values.areaM2] : [])].map(({ cell }) => cell);
