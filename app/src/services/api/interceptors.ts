@@ -1,7 +1,8 @@
 import { HttpErrorResponse, HttpEventType, type HttpInterceptorFn } from '@angular/common/http';
 import { inject } from '@angular/core';
 import { catchError, tap, timeout } from 'rxjs';
-import { SECOND } from '#shared/time/durations';
+import { API_PREFIX } from '#shared/http/endpoint';
+import { MINUTE, SECOND } from '#shared/time/durations';
 import { injectLanguage } from '../../shared/language/current-language';
 import { Connectivity } from '../connectivity';
 import { Session } from '../session/session';
@@ -9,6 +10,8 @@ import { readFailure } from './api-failure';
 import { RequestHeaders } from './request-headers';
 
 const LONGEST_SILENCE = 15 * SECOND;
+/** The server reads a whole spreadsheet or archive before it answers. */
+const LONGEST_IMPORT_SILENCE = 3 * MINUTE;
 
 const wordFailures: HttpInterceptorFn = (request, next) => {
   const language = injectLanguage();
@@ -46,6 +49,9 @@ const watchConnection: HttpInterceptorFn = (request, next) => {
 };
 
 /** Progress counts as an answer, so a slow upload or download that keeps moving is not cut off. */
-const limitSilence: HttpInterceptorFn = (request, next) => next(request).pipe(timeout({ each: LONGEST_SILENCE }));
+const limitSilence: HttpInterceptorFn = (request, next) => {
+  const isImport = request.method !== 'GET' && new URL(request.url).pathname.startsWith(`${API_PREFIX}/imports`);
+  return next(request).pipe(timeout({ each: isImport ? LONGEST_IMPORT_SILENCE : LONGEST_SILENCE }));
+};
 
 export const interceptors = [wordFailures, identify, watchConnection, limitSilence];
