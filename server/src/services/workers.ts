@@ -8,6 +8,7 @@ import { filesJobs } from './files/files-jobs.ts';
 import { importsJobs } from './imports/imports-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
 import { notificationsJobs } from './notifications/notifications-jobs.ts';
+import { privacyJobs } from './privacy/privacy-jobs.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import type { WithStore } from './storage/file-store.ts';
@@ -26,6 +27,7 @@ const JOBS = [
   filesJobs,
   importsJobs,
   notificationsJobs,
+  privacyJobs,
   savedSearchesJobs,
   storageJobs,
   trustJobs,

@@ -17,6 +17,7 @@ export const accountRefusals = {
     ru: 'Укажите имя и телефон, чтобы продолжить',
   },
   account_suspended: { status: 403, en: 'Your account is suspended', ru: 'Ваш аккаунт заблокирован' },
+  account_full: { status: 409, en: 'Your account is full', ru: 'В аккаунте закончилось место' },
   code_not_sent: {
     status: 503,
     en: 'We could not send the code. Try again in a minute',

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { User } from '#shared/accounts/user';
 import { Refusal } from '#shared/http/refusal';
 import { translate, type Language } from '#shared/language/language';
-import { HOUR, MINUTE, SECOND, shifted } from '#shared/time/durations';
+import { DAY, HOUR, MINUTE, SECOND, shifted } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
@@ -26,8 +26,10 @@ const WRONG_TRIES = 5;
 const CODES_PER_ADDRESS = { name: 'codes per address', max: 300, window: HOUR };
 const CODES_PER_DEVICE = { name: 'codes per e-mail and device', max: 10, window: HOUR };
 const CODES_PER_EMAIL_AND_ADDRESS = { name: 'codes per e-mail and address', max: 10, window: HOUR };
-/** With five tries a code, all strangers together get 100 guesses an hour. */
+const DAILY_PER_EMAIL_AND_ADDRESS = { name: 'daily codes per e-mail and address', max: 20, window: DAY };
+/** With five tries a code, all strangers together get 100 guesses an hour and 300 a day. */
 const CODES_PER_EMAIL = { name: 'codes per e-mail', max: 20, window: HOUR };
+const DAILY_PER_EMAIL = { name: 'daily codes per e-mail', max: 60, window: DAY };
 
 const texts = {
   subject: { en: (code: string) => `${code} is your sign-in code`, ru: (code: string) => `${code} — код для входа` },
@@ -52,7 +54,9 @@ async function limitCodes(core: Core, visitor: Visitor, email: string): Promise<
   if (isKnown) return spend(core, CODES_PER_DEVICE, `${email} ${deviceHash}`);
   await spend(core, CODES_PER_ADDRESS, visitor.address);
   await spend(core, CODES_PER_EMAIL_AND_ADDRESS, `${email} ${visitor.address}`);
+  await spend(core, DAILY_PER_EMAIL_AND_ADDRESS, `${email} ${visitor.address}`);
   await spend(core, CODES_PER_EMAIL, email);
+  await spend(core, DAILY_PER_EMAIL, email);
 }
 
 export async function sendCode(
@@ -111,11 +115,14 @@ export async function verifyCode(
       .where((row) => row.and({ email, deviceHash }))
       .execute();
     const user = await findOrCreateUser(work, email, visitor.language);
-    await work.tx
-      .insertInto('knownDevices')
-      .values({ userId: user.id, deviceHash })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    // An address is shared with strangers, so it never counts as a known device.
+    if (visitor.installId) {
+      await work.tx
+        .insertInto('knownDevices')
+        .values({ userId: user.id, deviceHash })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
     return { token: await startSignIn(work, user.id, visitor.userAgent), user, isNew: user.consentAt === null };
   });
   if (!signedIn) throw new Refusal('wrong_code');

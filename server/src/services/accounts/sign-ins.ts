@@ -24,6 +24,7 @@ const IDLE_LIFE = 30 * DAY;
 const USER_LIFE = 180 * DAY;
 const CURATOR_LIFE = 12 * HOUR;
 const LAST_SEEN_STEP = HOUR;
+const MAX_SIGN_INS = 50;
 
 /** For a query that joins `sign_ins` and `users`. */
 export function isAlive({ clock, settings }: Needs): RawBuilder<boolean> {
@@ -32,8 +33,16 @@ export function isAlive({ clock, settings }: Needs): RawBuilder<boolean> {
     case ${userRole(settings)} when 'curator' then ${ago(CURATOR_LIFE)}::timestamptz else ${ago(USER_LIFE)} end)`;
 }
 
+/** Past the limit, the sign-in that was used longest ago ends. */
 export async function startSignIn({ tx, now }: Work, userId: string, userAgent: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
+  const surplus = tx
+    .selectFrom('signIns')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('lastSeenAt', 'desc')
+    .offset(MAX_SIGN_INS - 1);
+  await tx.deleteFrom('signIns').where('id', 'in', surplus).execute();
   await tx
     .insertInto('signIns')
     .values({ userId, tokenHash: sha256(token), device: userAgent.slice(0, 300), createdAt: now, lastSeenAt: now })

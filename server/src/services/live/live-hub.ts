@@ -1,9 +1,9 @@
 import { PassThrough, type Readable } from 'node:stream';
-import { Refusal } from '#shared/http/refusal';
 import { SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import { authenticate } from '../accounts/sign-ins.ts';
+import { Throttled } from '../limits/rate-limit.ts';
 import { LIVE_CHANNEL, type Announcement } from './announce.ts';
 
 interface Listener {
@@ -30,7 +30,7 @@ export class LiveHub {
   async open(actor: Actor, token: string): Promise<Readable> {
     await this.#listen();
     const own = this.#byUser.get(actor.id) ?? new Set();
-    if (own.size >= STREAMS_PER_USER) throw new Refusal('too_many_requests');
+    if (own.size >= STREAMS_PER_USER) throw new Throttled(HEARTBEAT);
 
     const listener = { actor, token, stream: new PassThrough() };
     this.#byUser.set(actor.id, own.add(listener));

@@ -5,6 +5,7 @@ import { pickLanguage, type Language } from '#shared/language/language';
 import type { Visitor } from '../../../services/accounts/sign-in-codes.ts';
 import { authenticate, type SignedIn } from '../../../services/accounts/sign-ins.ts';
 import type { Core } from '../../../shared/core.ts';
+import { networkOf } from '../../../utils/network.ts';
 
 export function languageOf(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.match(/[a-z]{2,}[\w-]*/gi) ?? []);
@@ -12,7 +13,7 @@ export function languageOf(request: FastifyRequest): Language {
 
 export function visitorOf(request: FastifyRequest): Visitor {
   return {
-    address: request.ip,
+    address: networkOf(request.ip),
     installId: request.headers[INSTALL_HEADER]?.toString(),
     userAgent: request.headers['user-agent'] ?? '',
     language: languageOf(request),

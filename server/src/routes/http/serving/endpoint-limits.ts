@@ -1,0 +1,39 @@
+import { api } from '#shared/api';
+import type { Endpoint } from '#shared/http/endpoint';
+import { HOUR } from '#shared/time/durations';
+import { FILES, LISTINGS, SCENARIOS, type Quota } from '../../../services/limits/quotas.ts';
+import type { RateLimit } from '../../../services/limits/rate-limit.ts';
+
+const hourly = (name: string, max: number): RateLimit => ({ name, max, window: HOUR });
+
+const DOCUMENTS = hourly('documents', 200);
+const POSTS = hourly('posts in deals', 600);
+const REPORTS = hourly('reports', 60);
+
+/** Per account, for what is costly or reaches other people. Imports, the cabinet and addresses count their own. */
+export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
+  [api.files.uploadPhoto, hourly('photos', 1500)],
+  [api.trust.addEvidence, DOCUMENTS],
+  [api.deals.uploadDocument, DOCUMENTS],
+  [api.deals.start, hourly('deal requests', 100)],
+  [api.deals.sendMessage, POSTS],
+  [api.deals.makeOffer, POSTS],
+  [api.deals.proposeAppointment, POSTS],
+  [api.deals.proposeViewing, POSTS],
+  [api.deals.report, REPORTS],
+  [api.trust.reportListing, REPORTS],
+  [api.deals.dossier, hourly('dossiers', 60)],
+  [api.privacy.export, hourly('exports', 5)],
+]);
+
+export const QUOTAS = new Map<Endpoint, Quota[]>([
+  [api.files.uploadPhoto, [FILES]],
+  [api.trust.addEvidence, [FILES]],
+  [api.deals.uploadDocument, [FILES]],
+  [api.imports.upload, [FILES]],
+  [api.imports.addArchive, [FILES]],
+  [api.imports.start, [FILES, LISTINGS]],
+  [api.listings.create, [LISTINGS]],
+  [api.cabinet.copy, [LISTINGS]],
+  [api.investment.save, [SCENARIOS]],
+]);

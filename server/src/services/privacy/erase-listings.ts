@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { EMPTY_FACTS } from '#shared/listings/listing-facts';
+import { derivedPrices } from '#shared/listings/prices';
+import type { Work } from '../../shared/work.ts';
+
+const BLANK = {
+  ...EMPTY_FACTS,
+  ...derivedPrices(EMPTY_FACTS),
+  priceHistory: '[]',
+  checks: '{}',
+  curatorRemark: null,
+  fieldRemarks: '{}',
+};
+
+const BELONGINGS = ['listingRevisions', 'listingSources', 'evidence', 'reviewClaims', 'confirmationReminders'] as const;
+
+/**
+ * Archives listings and empties them. Their rows stay, since others' deals, favourites and scenarios point to them.
+ * This is the workflow's `close`, taken for a whole batch at once.
+ */
+export async function eraseListings({ tx, now }: Work, ids: string[]): Promise<void> {
+  await tx.selectFrom('listings').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
+  await tx
+    .updateTable('statusEvents')
+    .set({ note: null })
+    .where('entityId', 'in', ids)
+    .where('note', 'is not', null)
+    .execute();
+  await sql`
+    insert into status_events (entity, entity_id, "from", "to", at)
+    select 'listing', id, status, 'archived', ${now} from listings
+    where id = any(${ids}::uuid[]) and status <> 'archived'`.execute(tx);
+  await tx
+    .updateTable('listings')
+    .set({ ...BLANK, status: 'archived', updatedAt: now })
+    .where('id', 'in', ids)
+    .execute();
+  for (const table of BELONGINGS) await tx.deleteFrom(table).where('listingId', 'in', ids).execute();
+  await tx.deleteFrom('notifications').where('listingId', 'in', ids).where('dealId', 'is', null).execute();
+}

@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import type { Core } from '../../shared/core.ts';
+import type { Job } from '../../shared/jobs.ts';
+import { inTransaction, type Work } from '../../shared/work.ts';
+import { inBatches } from '../../utils/batches.ts';
+import { removeUnusedFiles } from '../files/remove-files.ts';
+import { markPopularityDue } from '../popularity/recount.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import { eraseFromDeal, leaveCuratedDeals } from './erase-deals.ts';
+import { eraseListings } from './erase-listings.ts';
+import { PERSONAL_DATA } from './personal-data.ts';
+
+export type ErasureNeeds = Core & WithStore;
+
+export const eraseJob: Job<{ userId: string }> = { name: 'erase-account' };
+
+const LISTINGS_AT_ONCE = 50;
+const FILES_AT_ONCE = 50;
+
+/** Removes the rows that are nobody's but this person's. */
+export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void> {
+  const favourites = await tx.selectFrom('favourites').select('listingId').where('userId', '=', userId).execute();
+  await markPopularityDue(
+    tx,
+    favourites.map(({ listingId }) => listingId),
+  );
+  for (const [column, { fate }] of Object.entries(PERSONAL_DATA)) {
+    if (fate !== 'deleted') continue;
+    const [table = '', name] = column.split('.');
+    const person = name === 'email' ? sql`(select email from users where id = ${userId})` : userId;
+    await sql`delete from ${sql.raw(table)} where ${sql.raw(column)} = ${person}`.execute(tx);
+  }
+}
+
+/** Erases a short step each time it is advanced. Every step is safe to repeat. */
+async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator<unknown> {
+  const { db } = needs;
+  const listings = await db
+    .selectFrom('listings')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .orderBy(sql`status <> 'published'`)
+    .execute();
+  for await (const batch of inBatches(listings, LISTINGS_AT_ONCE)) {
+    const ids = batch.map(({ id }) => id);
+    yield inTransaction(needs, (work) => eraseListings(work, ids));
+  }
+
+  const deals = await db
+    .selectFrom('deals')
+    .select('id')
+    .where((row) => row.or({ seekerId: userId, ownerId: userId }))
+    .orderBy('isOpen', 'desc')
+    .execute();
+  for await (const batch of inBatches(deals, 1)) {
+    for (const { id } of batch) yield inTransaction(needs, (work) => eraseFromDeal(work, id, userId));
+  }
+
+  yield inTransaction(needs, async (work) => {
+    await leaveCuratedDeals(work, userId);
+    await deleteOwnRows(work, userId);
+    // A complaint about a signed deal is part of its record.
+    await sql`delete from reports where subject_user_id = ${userId} and not exists (
+      select from deals where id = deal_id and stage in ('signed', 'completed'))`.execute(work.tx);
+  });
+
+  const files = await db.selectFrom('files').select('id').where('ownerId', '=', userId).execute();
+  for await (const batch of inBatches(files, FILES_AT_ONCE)) {
+    const ids = batch.map(({ id }) => id);
+    await db.deleteFrom('fileUses').where('fileId', 'in', ids).where('holder', '<>', 'deal').execute();
+    yield removeUnusedFiles(needs, sql`id = any(${ids}::uuid[])`, FILES_AT_ONCE);
+  }
+}
+
+/** Erases what a closed account has left, unless `signal` stops it first. */
+export async function eraseAccount(needs: ErasureNeeds, userId: string, signal?: AbortSignal): Promise<void> {
+  const erasure = steps(needs, userId);
+  while (!signal?.aborted && !(await erasure.next()).done);
+}

@@ -1,0 +1,113 @@
+/** What deleting an account does to the rows that name it. */
+type Fate =
+  /** They go in the transaction that closes the account. */
+  | 'deleted'
+  /** `erasure.ts` takes them in batches, keeping what signed deals need. */
+  | 'erased'
+  /** They are the operator's record of a curator's work, and then point to an account with no name. */
+  | 'kept';
+
+interface Treatment {
+  fate: Fate;
+  /** The file of `EXPORTED` that has these rows, or why none does. */
+  export: { in: ExportedTable } | { withheld: string };
+}
+
+interface Extract {
+  /** Unique among one person's rows, or nearly, so that they can be read a few at a time. */
+  key: string;
+  /** A condition on the table, in which the one-row table `me` has the person's id. */
+  mine: string;
+  /** Secrets, and what is another's. */
+  omit?: string[];
+}
+
+const OWN = 'user_id = (select id from me)';
+const OWNED = 'owner_id = (select id from me)';
+const MY_LISTINGS = `select id from listings where ${OWNED}`;
+const MY_DEALS = `select id from deals where ${OWNED} or seeker_id = (select id from me)`;
+const IN_MY_LISTINGS = `listing_id in (${MY_LISTINGS})`;
+const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
+
+/** What an export holds, by table. It has nothing that its reader could not already see in the app. */
+export const EXPORTED = {
+  users: { key: 'id', mine: 'id = (select id from me)' },
+  curator_grants: { key: 'email', mine: 'email = (select email from users join me using (id))' },
+  sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash'] },
+  account_measures: { key: 'seq', mine: OWN, omit: ['curatorId'] },
+  files: {
+    key: 'id',
+    mine: `${OWNED} and not exists (select from deal_documents where file_id = files.id and uploaded_as = 'curator')`,
+    omit: ['lookHash'],
+  },
+  listings: { key: 'id', mine: OWNED },
+  listing_revisions: { key: 'listing_id', mine: IN_MY_LISTINGS, omit: ['decidedBy'] },
+  listing_sources: { key: 'listing_id', mine: IN_MY_LISTINGS },
+  evidence: { key: 'id', mine: IN_MY_LISTINGS },
+  imports: { key: 'id', mine: OWNED },
+  status_events: { key: 'id', mine: `entity_id in (${MY_LISTINGS} union all ${MY_DEALS})` },
+  favourites: { key: 'listing_id', mine: OWN },
+  scenarios: { key: 'id', mine: OWN },
+  saved_searches: { key: 'id', mine: OWN },
+  search_alerts: { key: 'listing_id', mine: OWN },
+  deals: { key: 'id', mine: `id in (${MY_DEALS})` },
+  deal_messages: { key: 'seq', mine: `${IN_MY_DEALS} and kind <> 'note'` },
+  deal_reads: { key: 'deal_id', mine: `${OWN} and ${IN_MY_DEALS}` },
+  deal_offers: { key: 'seq', mine: IN_MY_DEALS },
+  deal_documents: { key: 'seq', mine: IN_MY_DEALS },
+  appointments: { key: 'seq', mine: IN_MY_DEALS },
+  deal_blocks: { key: 'blocked_id', mine: OWN },
+  reports: { key: 'id', mine: 'reporter_id = (select id from me)', omit: ['resolution', 'resolvedBy'] },
+  notifications: {
+    key: 'seq',
+    mine: `${OWN} and (deal_id is null or ${IN_MY_DEALS})`,
+    omit: ['unsubscribeKey'],
+  },
+  muted_mail: { key: 'kind', mine: OWN },
+} satisfies Record<string, Extract>;
+
+export type ExportedTable = keyof typeof EXPORTED;
+
+const SECRET = { withheld: 'hashes of secrets' };
+const CURATORS_WORK: Treatment = { fate: 'kept', export: { withheld: 'a curator’s work on the records of others' } };
+
+/** Every column that names a person. A test holds this against the database's catalogue. */
+export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
+  'users.email': { fate: 'erased', export: { in: 'users' } },
+  'curator_grants.email': { fate: 'deleted', export: { in: 'curator_grants' } },
+  'sign_in_codes.email': { fate: 'deleted', export: SECRET },
+  'known_devices.user_id': { fate: 'deleted', export: SECRET },
+  'sign_ins.user_id': { fate: 'deleted', export: { in: 'sign_ins' } },
+  'idempotency_keys.user_id': { fate: 'deleted', export: { withheld: 'copies of replies, kept for a week' } },
+  'account_measures.user_id': { fate: 'deleted', export: { in: 'account_measures' } },
+  'account_measures.curator_id': CURATORS_WORK,
+  'files.owner_id': { fate: 'erased', export: { in: 'files' } },
+  'listings.owner_id': { fate: 'erased', export: { in: 'listings' } },
+  'listing_revisions.decided_by': CURATORS_WORK,
+  'review_claims.curator_id': { ...CURATORS_WORK, fate: 'deleted' },
+  'status_events.by_user_id': { fate: 'erased', export: { in: 'status_events' } },
+  'imports.owner_id': { fate: 'deleted', export: { in: 'imports' } },
+  'favourites.user_id': { fate: 'deleted', export: { in: 'favourites' } },
+  'scenarios.user_id': { fate: 'deleted', export: { in: 'scenarios' } },
+  'saved_searches.user_id': { fate: 'deleted', export: { in: 'saved_searches' } },
+  'search_alerts.user_id': { fate: 'deleted', export: { in: 'search_alerts' } },
+  'deals.seeker_id': { fate: 'erased', export: { in: 'deals' } },
+  'deals.owner_id': { fate: 'erased', export: { in: 'deals' } },
+  'deals.curator_id': CURATORS_WORK,
+  'deal_messages.author_id': { fate: 'erased', export: { in: 'deal_messages' } },
+  'deal_reads.user_id': { fate: 'deleted', export: { in: 'deal_reads' } },
+  'deal_offers.proposed_by': { fate: 'erased', export: { in: 'deal_offers' } },
+  'deal_documents.uploaded_by': { fate: 'erased', export: { in: 'deal_documents' } },
+  'appointments.proposed_by': { fate: 'erased', export: { in: 'appointments' } },
+  'deal_blocks.user_id': { fate: 'deleted', export: { in: 'deal_blocks' } },
+  'deal_blocks.blocked_id': { fate: 'deleted', export: { withheld: 'another’s private choice' } },
+  'reports.reporter_id': { fate: 'deleted', export: { in: 'reports' } },
+  'reports.subject_user_id': { fate: 'erased', export: { withheld: 'it would expose who complained' } },
+  'reports.resolved_by': CURATORS_WORK,
+  'notifications.user_id': { fate: 'deleted', export: { in: 'notifications' } },
+  'muted_mail.user_id': { fate: 'deleted', export: { in: 'muted_mail' } },
+};
+
+export function extractOf(table: ExportedTable): Extract {
+  return EXPORTED[table];
+}

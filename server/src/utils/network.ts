@@ -1,0 +1,8 @@
+import ipaddr from 'ipaddr.js';
+
+/** What one subscriber holds: an IPv4 address, or a whole IPv6 /64. */
+export function networkOf(address: string): string {
+  if (!address.includes(':') || !ipaddr.isValid(address)) return address;
+  const parsed = ipaddr.process(address);
+  return parsed instanceof ipaddr.IPv6 ? `${parsed.parts.slice(0, 4).join(':')}/64` : parsed.toString();
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { api } from '#shared/api';
+import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
+import { previewFile } from '../actors/imports.ts';
+import { csv } from '../import-files.ts';
+import type { Marketplace } from '../open-marketplace.ts';
+import type { Person } from '../person.ts';
+import { SCENARIO } from './world.ts';
+
+export const ANNA = { name: 'Анна Незабудкина', email: 'anna.nezabudkina@example.com', phone: '+79217654321' };
+
+/** She signs everything that she types. */
+const SIGNATURE = Object.values(ANNA).join(', ');
+
+const repeatable = () => ({ 'idempotency-key': randomUUID() });
+
+/** Her words, a document and a confirmed signing, in a deal that is not signed. */
+async function negotiate(market: Marketplace, anna: Person, other: Person, deal: { id: string }) {
+  const params = { id: deal.id };
+  await sendMessage(anna, deal, SIGNATURE);
+  await sendMessage(other, deal, 'Слова другой стороны');
+  await market.curator.call(api.deals.addNote, { params, body: { text: 'Заметка для кураторов' } });
+  await anna.call(api.deals.makeOffer, { params, body: { price: 9e6, comment: SIGNATURE }, headers: repeatable() });
+  const document = await uploadDocument(anna, deal, undefined, samplePdf(`${ANNA.name}.pdf`));
+  await market.curator.call(api.deals.acceptDocument, { params: { ...params, documentId: document.id } });
+  const body = { startsAt: moscowTime(market, 3), place: SIGNATURE };
+  const signing = { ...params, appointmentId: (await anna.call(api.deals.proposeAppointment, { params, body })).id };
+  await other.call(api.deals.acceptAppointment, { params: signing });
+  await market.curator.call(api.deals.confirmAppointment, { params: signing, body: { note: 'Проверено' } });
+}
+
+async function actAsOwner(market: Marketplace, anna: Person) {
+  const { seeker, curator } = market;
+  const description = `Помещение от собственника. ${SIGNATURE}`;
+  const listing = await market.publish({ description }, anna);
+  await anna.call(api.trust.addEvidence, { params: listing, file: samplePdf(`${ANNA.name}.pdf`) });
+  await anna.draftListing({ title: SIGNATURE });
+  await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
+  await previewFile(anna, csv('Тип;Адрес;Площадь;Цена;Описание', `Офис;Москва;80;9000000;${SIGNATURE}`));
+  await seeker.call(api.favourites.add, { params: { listingId: listing.id } });
+  await seeker.call(api.deals.start, { body: { listingId: listing.id }, headers: repeatable() });
+  const selling = await dealAt({ ...market, owner: anna }, 'documents_check', listing);
+  await negotiate(market, anna, seeker, selling);
+  await seeker.call(api.deals.report, { params: selling, body: { reason: 'abuse', text: `Жалоба: ${ANNA.name}` } });
+  await seeker.call(api.deals.block, { params: selling });
+
+  const signed = await dealAt({ ...market, owner: anna }, 'signed');
+  return {
+    listing,
+    selling,
+    signed,
+    contract: await uploadDocument(anna, signed, 'handover_act', samplePdf('Акт.pdf')),
+  };
+}
+
+async function actAsSeeker(market: Marketplace, anna: Person) {
+  await anna.call(api.savedSearches.create, { body: { name: SIGNATURE, filter: {} }, headers: repeatable() });
+  await anna.call(api.notifications.changeSettings, { body: { mutedKinds: ['deal_message'] } });
+  const buying = await dealAt({ ...market, seeker: anna }, 'documents_check');
+  const { listingId } = buying;
+  await anna.call(api.favourites.add, { params: { listingId } });
+  await anna.call(api.investment.save, { body: { ...SCENARIO, listingId, name: SIGNATURE } });
+  await anna.call(api.trust.reportListing, { params: { id: listingId }, body: { reason: 'other', text: SIGNATURE } });
+  await anna.call(api.deals.block, { params: buying });
+  await negotiate(market, anna, market.owner, buying);
+  await cancelDeal(anna, buying, SIGNATURE);
+  return buying;
+}
+
+/** Somebody who has used everything: as an owner, as a seeker and as a curator. */
+export async function busyPerson(market: Marketplace) {
+  const { owner, seeker, curator } = market;
+  const anna = await market.newCurator(ANNA.name, ANNA.email);
+  await curator.call(api.desk.endSignIns, { params: anna });
+  await anna.call(api.accounts.requestCode, { body: ANNA });
+  const code = market.codeFor(ANNA.email);
+  anna.token = (await anna.call(api.accounts.verifyCode, { body: { ...ANNA, code } })).token;
+  await anna.call(api.accounts.requestCode, { body: ANNA });
+  await anna.call(api.accounts.changeMe, { body: { phone: ANNA.phone } });
+
+  const curated = await dealAt({ ...market, curator: anna }, 'curator_assigned');
+  await seeker.call(api.deals.start, { body: { listingId: curated.listingId }, headers: repeatable() });
+  await sendMessage(seeker, curated, 'Чужая переписка');
+  await anna.call(api.desk.take, { params: await owner.submitListing() });
+  const records = { ...(await actAsOwner(market, anna)), buying: await actAsSeeker(market, anna), curated };
+  await market.runJobs();
+  return { anna, ...records };
+}

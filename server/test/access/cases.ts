@@ -1,0 +1,219 @@
+import { api } from '#shared/api';
+import type { Endpoint } from '#shared/http/endpoint';
+import { samplePdf } from '../actors/deals.ts';
+import { zip } from '../import-files.ts';
+import { OFFICE } from '../person.ts';
+import { SCENARIO, SPREADSHEET, type World } from './world.ts';
+
+export const ROLES = ['guest', 'stranger', 'seeker', 'owner', 'curator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface ValidRequest {
+  params?: object;
+  query?: object;
+  body?: object;
+  file?: { name: string; bytes: Buffer };
+  headers?: Record<string, string>;
+}
+
+/** The status that each of `ROLES` gets, in order, for a request that is right for at least one. `ok` is any 2xx. */
+type Case = [statuses: string, request?: (world: World) => ValidRequest];
+type Cases = { [Feature in keyof typeof api]: Record<keyof (typeof api)[Feature], Case> };
+
+const ANYONE = 'ok ok ok ok ok';
+const SIGNED_IN = '401 ok ok ok ok';
+const CURATOR = '401 403 403 403 ok';
+const SEEKERS_OWN = '401 404 ok 404 404';
+const OWNERS_OWN = '401 404 404 ok 404';
+const OWNER_AND_CURATOR = '401 404 404 ok ok';
+/** On a published listing, whose existence is no secret. */
+const OWNER_IN_PUBLIC = '401 403 403 ok 403';
+const PARTIES = '401 404 ok ok ok';
+const SIDES = '401 404 ok ok 403';
+const OWNER_IN_DEAL = '401 404 403 ok 403';
+const NOT_THE_PROPOSER = '401 404 403 ok ok';
+
+const REASON = { reason: 'Достаточно длинная причина' };
+
+type Records = { [Name in keyof World as World[Name] extends { id: string } ? Name : never]: unknown };
+
+const on =
+  (name: keyof Records, rest: ValidRequest = {}) =>
+  (world: World): ValidRequest => {
+    const ids = Object.entries(world[name]).filter(([key]) => /^(id|appointmentId|offerId|documentId)$/.test(key));
+    return { params: Object.fromEntries(ids), ...rest };
+  };
+const given = (request: ValidRequest) => (): ValidRequest => request;
+const meeting = (world: World) => on('deal', { body: world.meeting })(world);
+const evidence = ({ published, evidence }: World) => ({ params: { id: published.id, evidenceId: evidence.id } });
+const favourite = ({ published }: World) => ({ params: { listingId: published.id } });
+const decision = (body: object) => (world: World) =>
+  on('inReview', { body: { revision: world.inReview.revision, ...body } })(world);
+const onSeeker = (rest?: ValidRequest) => (world: World) => ({ params: { id: world.people.seeker.id }, ...rest });
+
+// prettier-ignore
+/** Written from the product's rules, not from the endpoints' `access`. An endpoint without a row fails the build and the test. */
+const CASES: Cases = {
+  accounts: {
+    requestCode: [ANYONE, given({ body: { email: 'somebody@example.com' } })],
+    verifyCode:  ['ok 400 400 400 400', ({ code }) => ({ body: code })],
+    signOut:     [SIGNED_IN],
+    me:          [SIGNED_IN],
+    changeMe:    [SIGNED_IN, given({ body: { name: 'Анна' } })],
+    signIns:     [SIGNED_IN],
+    endSignIn:   [SEEKERS_OWN, on('signIn')],
+  },
+  files: {
+    uploadPhoto: [SIGNED_IN, ({ photo }) => ({ file: { name: 'photo.jpg', bytes: photo } })],
+    photo:       ['404 404 404 ok 404', ({ privatePhoto }) => ({ params: { id: privatePhoto } })],
+  },
+  listings: {
+    create:   [SIGNED_IN, given({ body: OFFICE })],
+    get:      ['404 404 404 ok ok', on('inReview')],
+    change:   [OWNER_IN_PUBLIC, on('published', { body: { price: 9_500_000 } })],
+    delete:   [OWNERS_OWN, on('draft')],
+    submit:   [OWNERS_OWN, on('draft')],
+    withdraw: ['401 404 404 ok 403', on('inReview')],
+    archive:  ['401 403 403 ok ok', on('published', { body: REASON })],
+    relist:   ['401 404 404 ok 403', on('archived')],
+    approve:  [CURATOR, decision({ checks: ['photos'] })],
+    return:   [CURATOR, decision({ remark: 'Wrong area', fieldRemarks: { areaM2: 'По выписке 80' } })],
+    timeline: [OWNER_AND_CURATOR, on('published')],
+  },
+  favourites: { list: [SIGNED_IN], ids: [SIGNED_IN], add: [SIGNED_IN, favourite], remove: [SIGNED_IN, favourite] },
+  site: { health: [ANYONE], config: [ANYONE] },
+  live: { events: [SIGNED_IN] },
+  search: {
+    list:        [ANYONE, given({ query: { lat: 55.7, lon: 37.6 } })],
+    facets:      [ANYONE, given({ query: { lat: 55.7, lon: 37.6 } })],
+    map:         [ANYONE, given({ query: { bbox: '37,55,38,56', zoom: 10 } })],
+    suggestions: [ANYONE, given({ query: { q: 'Мос' } })],
+    card:        [ANYONE, on('published')],
+  },
+  places: {
+    suggest:  [SIGNED_IN, given({ query: { q: 'Казань' } })],
+    confirm:  [SIGNED_IN, ({ suggestion }) => ({ body: { ref: suggestion?.ref } })],
+    town:     [SIGNED_IN, given({ query: { name: 'Казань' } })],
+    describe: [SIGNED_IN, given({ query: { lat: 55.7, lon: 37.6 } })],
+  },
+  deals: {
+    start:              ['401 ok ok 403 ok', ({ published }) => ({ body: { listingId: published.id } })],
+    mine:               [SIGNED_IN],
+    curated:            [CURATOR],
+    agenda:             [CURATOR],
+    get:                [PARTIES, on('deal')],
+    timeline:           [PARTIES, on('deal')],
+    accept:             [OWNER_IN_DEAL, on('request')],
+    decline:            [OWNER_IN_DEAL, on('request', { body: REASON })],
+    cancel:             [PARTIES, on('request', { body: REASON })],
+    advance:            [CURATOR, on('request', { body: { to: 'curator_assigned' } })],
+    takeOver:           [CURATOR, on('colleagues')],
+    block:              [SIDES, on('request')],
+    unblock:            [SIDES, on('request')],
+    report:             [SIDES, on('deal', { body: { reason: 'abuse' } })],
+    calendar:           [PARTIES, on('confirmed')],
+    dossier:            [PARTIES, on('request')],
+    messages:           [PARTIES, on('deal')],
+    sendMessage:        [PARTIES, on('deal', { body: { text: 'Добрый день' } })],
+    addNote:            [CURATOR, on('deal', { body: { text: 'Позвонить' } })],
+    markRead:           [PARTIES, on('deal', { body: {} })],
+    appointments:       [PARTIES, on('deal')],
+    proposeAppointment: [PARTIES, meeting],
+    acceptAppointment:  [NOT_THE_PROPOSER, on('signing')],
+    declineAppointment: [NOT_THE_PROPOSER, on('signing')],
+    confirmAppointment: [CURATOR, on('agreed', { body: { note: 'Документы на руках' } })],
+    viewings:           [PARTIES, on('deal')],
+    proposeViewing:     [PARTIES, meeting],
+    acceptViewing:      [NOT_THE_PROPOSER, on('viewing')],
+    declineViewing:     [NOT_THE_PROPOSER, on('viewing')],
+    offers:             [PARTIES, on('deal')],
+    makeOffer:          [SIDES, on('deal', { body: { price: 9_400_000 } })],
+    acceptOffer:        [OWNER_IN_DEAL, on('offer')],
+    declineOffer:       [OWNER_IN_DEAL, on('offer')],
+    documents:          [PARTIES, on('deal')],
+    uploadDocument:     [PARTIES, on('deal', { file: samplePdf() })],
+    document:           [PARTIES, on('document')],
+    acceptDocument:     [CURATOR, on('document')],
+    returnDocument:     [CURATOR, on('document', { body: REASON })],
+  },
+  investment: {
+    list:     [SIGNED_IN],
+    save:     [SIGNED_IN, ({ published }) => ({ body: { ...SCENARIO, listingId: published.id } })],
+    get:      [SEEKERS_OWN, on('scenario')],
+    change:   [SEEKERS_OWN, on('scenario', { body: { years: 5 } })],
+    delete:   [SEEKERS_OWN, on('scenario')],
+    workbook: [ANYONE, given({ body: SCENARIO })],
+    market:   [ANYONE, on('published')],
+  },
+  imports: {
+    upload:     [SIGNED_IN, given({ file: { name: 'listings.csv', bytes: SPREADSHEET } })],
+    latest:     [SIGNED_IN],
+    change:     [OWNERS_OWN, on('preview', { body: { city: 'Москва', columns: { '0:0': 'type' } } })],
+    addArchive: [OWNERS_OWN, (world) => on('preview', { file: { name: 'photos.zip', bytes: zip({ '1.jpg': world.photo }) } })(world)],
+    rows:       [OWNERS_OWN, on('preview')],
+    missing:    [OWNERS_OWN, on('preview')],
+    start:      [OWNERS_OWN, on('preview')],
+    submit:     ['401 404 404 409 404', on('preview')],
+    stop:       [OWNERS_OWN, on('preview')],
+  },
+  cabinet: {
+    listings: [SIGNED_IN],
+    bulk:     [SIGNED_IN, ({ draft }) => ({ body: { action: 'submit', ids: [draft.id] } })],
+    copy:     [OWNER_IN_PUBLIC, on('published')],
+    interest: [SIGNED_IN],
+    export:   [SIGNED_IN],
+    template: [SIGNED_IN],
+  },
+  desk: {
+    queue:         [CURATOR],
+    review:        [CURATOR, on('inReview')],
+    take:          [CURATOR, on('inReview')],
+    counts:        [CURATOR],
+    overview:      [CURATOR],
+    reports:       [CURATOR],
+    resolveReport: [CURATOR, on('report', { body: { status: 'dismissed' } })],
+    accounts:      [CURATOR, given({ query: { email: 'owner@example.com' } })],
+    account:       [CURATOR, onSeeker()],
+    suspend:       [CURATOR, onSeeker({ body: REASON })],
+    restore:       [CURATOR, on('suspended')],
+    endSignIns:    [CURATOR, onSeeker()],
+  },
+  trust: {
+    addEvidence:      ['401 404 404 ok 403', on('published', { file: samplePdf() })],
+    listEvidence:     [OWNER_AND_CURATOR, on('published')],
+    downloadEvidence: [OWNER_AND_CURATOR, evidence],
+    deleteEvidence:   ['401 404 404 ok 403', evidence],
+    confirm:          [OWNER_IN_PUBLIC, on('published')],
+    reportListing:    ['401 ok ok 403 ok', on('published', { body: { reason: 'duplicate' } })],
+  },
+  notifications: {
+    list:           [SIGNED_IN],
+    unread:         [SIGNED_IN],
+    read:           [SEEKERS_OWN, on('notification')],
+    readAll:        [SIGNED_IN],
+    settings:       [SIGNED_IN],
+    changeSettings: [SIGNED_IN, given({ body: { mutedKinds: ['deal_message'] } })],
+    unsubscribe:    [ANYONE, ({ notification }) => ({ params: { key: notification.unsubscribeKey } })],
+  },
+  savedSearches: {
+    list:     [SIGNED_IN],
+    create:   [SIGNED_IN, given({ body: { name: 'Склады', filter: { types: ['warehouse'], q: 'склад', priceTo: 1e7, lat: 55.7, lon: 37.6 } } })],
+    get:      [SEEKERS_OWN, on('search')],
+    change:   [SEEKERS_OWN, on('search', { body: { filter: { city: 'Казань' } } })],
+    markSeen: [SEEKERS_OWN, on('search')],
+    delete:   [SEEKERS_OWN, on('search')],
+  },
+  // Last, since the files that deletion removes are not put back.
+  privacy: { export: [SIGNED_IN], deleteMe: [SIGNED_IN] },
+};
+
+/** Every endpoint of the table, with its row. */
+export const TRIALS = Object.entries(api).flatMap(([feature, endpoints]) =>
+  Object.entries<Endpoint>(endpoints).map(([action, endpoint]) => {
+    const name = `${feature}.${action}`;
+    const row = (CASES as Record<string, Record<string, Case>>)[feature]?.[action];
+    if (!row) throw new Error(`${name} needs a row in CASES`);
+    const [statuses, requestIn = given({})] = row;
+    return { name, endpoint, statuses: statuses.split(' '), requestIn };
+  }),
+);

@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import type { Database } from '../../src/shared/database/database.ts';
+
+/** Copies the data aside, and gives a function that puts it back. That is much quicker than making it again. */
+export async function checkpoint(db: Database) {
+  const { rows: tables } = await sql<{ name: string; columns: string }>`
+    select table_name as name, string_agg(quote_ident(column_name), ', ') as columns from information_schema.columns
+    where table_schema = 'public' and is_generated = 'NEVER'
+      and table_name not in ('search_clock', 'search_changes', 'search_shards')
+    group by table_name`.execute(db);
+  const forEach = (statement: (table: (typeof tables)[number]) => string) => tables.map(statement).join('\n');
+  // Foreign keys are off while the rows go back, but search must still hear of it.
+  await sql
+    .raw(
+      `do $$ begin
+        create schema saved;
+        ${forEach(({ name }) => `create table saved.${name} as table ${name};`)}
+        alter table listings enable always trigger search_insert, enable always trigger search_delete;
+      end $$`,
+    )
+    .execute(db);
+  await sql
+    .raw(
+      `create procedure saved.put_back() language plpgsql as $$ begin
+        set local session_replication_role = replica;
+        ${forEach(
+          ({ name, columns }) => `
+          delete from ${name} live where live::text not in (select old::text from saved.${name} old);
+          insert into ${name} (${columns}) select ${columns} from saved.${name} old
+            where old::text not in (select live::text from ${name} live);`,
+        )}
+      end $$`,
+    )
+    .execute(db);
+  return async () => void (await sql`call saved.put_back()`.execute(db));
+}
