@@ -11,7 +11,10 @@ test('Acceptance check 5: an approved warehouse is found by its type, with the c
   const page = await open('/search', { market, as: market.seeker });
   await expect(cardsOn(page)).toHaveText([/Office/]);
 
-  await market.curator.approve(submitted);
+  const desk = await open(`/curator/submissions/${submitted.id}`, { market, as: market.curator });
+  await desk.getByRole('button', { name: /^Approve/ }).click();
+  await expect(desk.getByRole('heading', { name: 'The queue is empty' })).toBeVisible();
+
   const sheet = await openFilters(page);
   await sheet.getByRole('button', { name: 'Warehouse' }).click();
   await sheet.getByRole('button', { name: 'Show 1 listing' }).click();

@@ -1,11 +1,16 @@
+import { signInOnScreen } from '../support/sign-in.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
 
-test('a seeker saves a search, sees its new matches, renames it and deletes it', async ({ market, open }) => {
-  const page = await open('/search?city=Пермь&types=warehouse', { as: await market.newPerson() });
+test('a guest saves a search by signing in, sees its new matches, renames it and deletes it', async ({
+  market,
+  open,
+}) => {
+  const page = await open('/search?city=Пермь&types=warehouse');
   await page.getByRole('button', { name: 'Save this search' }).click();
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Пермь · Warehouse');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await signInOnScreen(page, market, (await market.newPerson()).email);
   await expect(page.getByText('Search saved')).toBeVisible();
 
   await market.publish({ city: 'Пермь', type: 'warehouse', title: 'Новый склад' });

@@ -4,6 +4,7 @@ import type { Texts } from '#shared/language/language';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
+import { Session } from '../../services/session/session';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { Sheet } from '../../shared/layout/sheet';
 import { describeFilter } from '../../shared/search/describe-filter';
@@ -35,6 +36,7 @@ export class SaveSearchSheet {
 
   private readonly api = inject(Api);
   private readonly router = inject(Router);
+  private readonly session = inject(Session);
   private readonly state = inject(SearchState);
   private readonly language = injectLanguage();
   protected readonly t = injectTexts(texts);
@@ -53,8 +55,10 @@ export class SaveSearchSheet {
     const query = this.state.query();
     const needsPosition = query.maxDistanceKm !== undefined || query.sort === 'distance';
     const body = { ...settings, filter: needsPosition ? query : { ...query, lat: undefined, lon: undefined } };
-    this.open.set(false);
-    await this.saving.run(() => this.api.call(savedSearchesApi.create, { body }), { done: this.t().saved });
+    // The sheet would cover Sign-in.
+    if (!this.session.user()) this.open.set(false);
+    const options = { form: this.form, done: this.t().saved };
+    if (await this.saving.run(() => this.api.call(savedSearchesApi.create, { body }), options)) this.open.set(false);
   }
 
   protected openMine(): void {

@@ -30,6 +30,7 @@
 
 .summary {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   min-height: 2.75rem;
