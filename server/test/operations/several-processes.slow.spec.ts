@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { dealsApi } from '#shared/deals/deals-api';
@@ -90,7 +90,11 @@ it('finishes the request in hand when told to stop, and does not wait for event 
     'content-type': 'application/json',
     expect: '100-continue',
   };
-  const slow = request(`${server.url}/api/listings`, { method: 'POST', headers });
+  const slow = request(`${server.url}/api/listings`, {
+    method: 'POST',
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
   await once(slow, 'continue');
 
   const stopped = server.stop();

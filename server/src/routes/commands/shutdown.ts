@@ -12,6 +12,7 @@ export function stopRequested(log: Logger): Promise<void> {
   return new Promise<string>((resolve) => {
     for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect']) process.on(event, () => resolve(event));
     process.channel?.unref();
+    if (process.send && !process.connected) resolve('disconnect');
   }).then((reason) => {
     log.info({ reason }, 'stopping');
     setTimeout(() => {

@@ -18,6 +18,19 @@ import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
+/** Closing waits for every connection, and a proxy would keep one open long after its last reply. */
+function drainOnClose(app: FastifyInstance, { live }: Services): void {
+  let sweeping: NodeJS.Timeout | undefined;
+  app.addHook('preClose', (done) => {
+    sweeping = setInterval(() => {
+      live.endStreams();
+      app.server.closeIdleConnections();
+    }, 100).unref();
+    done();
+  });
+  app.addHook('onClose', () => clearInterval(sweeping));
+}
+
 export async function buildHttpServer(services: Services, appFolder = APP_FOLDER): Promise<FastifyInstance> {
   const { settings } = services;
   const loggerInstance: FastifyBaseLogger = services.log;
@@ -38,10 +51,7 @@ export async function buildHttpServer(services: Services, appFolder = APP_FOLDER
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-  app.addHook('preClose', (done) => {
-    services.live.endStreams();
-    done();
-  });
+  drainOnClose(app, services);
   logRequests(app);
   await addSecurityHeaders(app, settings);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
