@@ -3,7 +3,7 @@ import { build } from './build/steps.ts';
 import { installPeers } from './peers/install.ts';
 import { Postgres } from './peers/postgres.ts';
 import { SeaweedFs } from './peers/seaweedfs.ts';
-import { fail, succeeds } from './setup/run.ts';
+import { exitOnSignals, fail, succeeds } from './setup/run.ts';
 
 async function apiTestsPassOnRealServices(): Promise<boolean> {
   await using postgres = await Postgres.start();
@@ -12,6 +12,7 @@ async function apiTestsPassOnRealServices(): Promise<boolean> {
   return await succeeds(['vitest', 'run', 'server/'], { env });
 }
 
+exitOnSignals();
 await Promise.all([installPeers(), build()]);
 
 const filters = process.argv.slice(2);

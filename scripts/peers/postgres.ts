@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { globSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -26,8 +26,15 @@ export class Postgres implements AsyncDisposable {
   readonly #folder = mkdtempSync(join(tmpdir(), 'kvadrat-postgres-'));
   readonly #port: number;
 
+  /** `pg_ctl` detaches the server, which would otherwise outlive an interrupted run. */
+  readonly #stopAtExit = (): void => {
+    const pidFile = join(this.#folder, 'postmaster.pid');
+    if (existsSync(pidFile)) process.kill(Number.parseInt(readFileSync(pidFile, 'utf8')), 'SIGQUIT');
+  };
+
   private constructor(port: number) {
     this.#port = port;
+    process.once('exit', this.#stopAtExit);
   }
 
   static async start(): Promise<Postgres> {
@@ -73,6 +80,7 @@ export class Postgres implements AsyncDisposable {
   }
 
   async [Symbol.asyncDispose](): Promise<void> {
+    process.off('exit', this.#stopAtExit);
     await this.crash();
     rmSync(this.#folder, { recursive: true, force: true });
   }

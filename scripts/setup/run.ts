@@ -34,3 +34,8 @@ export function fail(message: string): never {
   console.error(message);
   process.exit(1);
 }
+
+/** A signal would end this script without its `exit` listeners, which stop the services that it started. */
+export function exitOnSignals(): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => fail(`Stopped by ${signal}`));
+}
