@@ -4,7 +4,7 @@ import type { Linter } from 'eslint';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.spec.ts', 'server/test/**', 'e2e/**', '**/*.config.ts'];
+const TESTS = ['**/*.spec.ts', 'server/test/**', 'e2e/**', '**/*.config.ts', 'scripts/picture.ts'];
 
 /** Source is linted with its types, from the project that compiles it. */
 const PROJECTS = {

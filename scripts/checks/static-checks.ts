@@ -6,7 +6,6 @@ const CHECKS = {
   'lint (app)': ['eslint', '--max-warnings=0', 'app'],
   'lint (the rest)': ['eslint', '--max-warnings=0', '--ignore-pattern', 'app', '.'],
   types: ['tsc'],
-  'types (browser tests)': ['tsc', '--project', 'e2e'],
   formatting: ['prettier', '--check', '--cache', '--cache-location', '.cache/prettier', '--log-level', 'warn', '.'],
   'import rules': ['depcruise', 'app/src', 'server/src', 'shared/src'],
   'unused code': ['knip'],

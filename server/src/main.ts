@@ -1,3 +1,4 @@
+import './utils/lean-heap.ts';
 import { program, type Command } from 'commander';
 import { VERSION } from './shared/version.ts';
 import { messageOf } from './utils/errors.ts';

@@ -11,6 +11,7 @@ import { APP_FOLDER } from '../../../shared/app-build.ts';
 import { API_ROUTES } from '../api-routes.ts';
 import { sendRefusal } from './errors.ts';
 import { openApiDocument } from './openapi.ts';
+import { limitRequests } from './request-limits.ts';
 import { logRequests, quietLogController } from './request-log.ts';
 import { addSecurityHeaders } from './security-headers.ts';
 import { validator } from './serve.ts';
@@ -54,6 +55,7 @@ export async function buildHttpServer(services: Services, appFolder = APP_FOLDER
   drainOnClose(app, services);
   logRequests(app);
   await addSecurityHeaders(app, settings);
+  limitRequests(app, services);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(multipart);
   await serveWebApp(app, appFolder);
