@@ -59,6 +59,7 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   const chosen = page.getByRole('region', { name: 'At this point' }).getByRole('article');
   await expect(chosen).toHaveText([/этаж/, /этаж/]);
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: '12,5 млн' }).click();
   await expect(chosen).toHaveText([/Отдельный дом/]);
   await chosen.click();

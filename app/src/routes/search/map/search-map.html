@@ -30,5 +30,5 @@
 }
 
 @if (chosen(); as mark) {
-  <kv-map-cards [mark]="mark" [filter]="matching()" (closed)="chosen.set(undefined)" />
+  <kv-map-cards [class.above]="isChosenLow()" [mark]="mark" [filter]="matching()" (closed)="chosen.set(undefined)" />
 }

@@ -38,4 +38,8 @@ kv-map-cards {
   @media (min-width: 992px) {
     bottom: 2rem;
   }
+
+  &.above {
+    inset-block: 0.75rem auto;
+  }
 }

@@ -78,6 +78,12 @@ export class SearchMap {
     computation: () => undefined,
   });
 
+  /** The cards open on the other half of the map, so that they leave their mark in sight. */
+  protected readonly isChosenLow = computed(() => {
+    const [, south, , north] = untracked(this.view)?.bbox ?? WORLD;
+    return (this.chosen()?.lat ?? north) < (south + north) / 2;
+  });
+
   constructor() {
     effect(() => {
       const box = this.area();
