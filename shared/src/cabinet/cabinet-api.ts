@@ -4,7 +4,7 @@ import { Listing } from '../listings/listing.ts';
 import { ById, Id } from '../validation/fields.ts';
 import { MyListings, MyListingsFilter, MyListingsQuery } from './my-listing.ts';
 
-export const MAX_BULK = 100;
+const MAX_BULK = 100;
 export const BULK_ACTIONS = ['submit', 'confirm', 'archive', 'delete'] as const;
 export type BulkAction = (typeof BULK_ACTIONS)[number];
 
