@@ -1,10 +1,15 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
+import * as z from 'zod';
+import { api } from '#shared/api';
+import { FACT_NAMES, ListingFacts } from '#shared/listings/listing-facts';
+import { startDeal } from '../actors/deals.ts';
 import { sharedMarketplace } from '../marketplace.ts';
+import { OFFICE } from '../person.ts';
 import { ROLES, TRIALS } from './cases.ts';
 import { checkpoint } from './checkpoint.ts';
-import { oddRequests } from './odd-requests.ts';
-import { send } from './send.ts';
+import { CURSORS, NUMBERS, oddRequests } from './odd-requests.ts';
+import { send, wireOf } from './send.ts';
 import { buildWorld, type World } from './world.ts';
 
 /** For each field of each endpoint. Raise it for a deeper search. */
@@ -19,15 +24,38 @@ beforeAll(async () => {
   putBack = await checkpoint(market.services.db);
 });
 
+it('carries listings with the most extreme numbers allowed through review, search and a deal', async () => {
+  const extremes = FACT_NAMES.filter((name) => !['lat', 'lon', 'floor'].includes(name)).flatMap((name) => {
+    const allowed = NUMBERS.filter((number) => ListingFacts.shape[name].safeParse(number).success);
+    return allowed.length > 0 ? [[name, fc.constantFrom(...allowed)] as const] : [];
+  });
+  const facts = fc.record({ ...Object.fromEntries(extremes), dealKind: fc.constantFrom('sale', 'rent') });
+  const { owner, seeker, curator } = market;
+  for (const each of await fc.sample(facts, { seed: 1, numRuns: 3 * RUNS, unbiased: true })) {
+    const params = await owner.submitListing(each as Partial<ListingFacts>);
+    await curator.call(api.desk.review, { params });
+    await curator.approve(params);
+    await seeker.call(api.search.facets);
+    await seeker.call(api.search.list, { query: { sort: 'pricePerM2', lat: OFFICE.lat, lon: OFFICE.lon } });
+    await seeker.call(api.investment.market, { params });
+    await seeker.call(api.deals.dossier, { params: await startDeal(seeker, params) });
+  }
+  expect((await seeker.call(api.search.list)).total).toBeGreaterThan(3 * RUNS);
+  await putBack();
+});
+
 it.each(TRIALS.map((trial, seed) => ({ ...trial, seed })))(
   '$name answers odd input without a 5xx',
   async ({ endpoint, statuses, requestIn, seed }) => {
     const person = world.people[ROLES[statuses.indexOf('ok')] ?? 'owner'];
-    const wires = oddRequests(endpoint, requestIn(world)).flatMap((odd, index) =>
+    const valid = requestIn(world);
+    const isPaged = endpoint.query instanceof z.ZodObject && 'cursor' in endpoint.query.shape;
+    const pages = isPaged ? CURSORS.map((cursor) => wireOf(endpoint, { ...valid, query: { cursor } })) : [];
+    const samples = oddRequests(endpoint, valid).map((odd, index) =>
       fc.sample(odd, { seed: seed * 1000 + index, numRuns: RUNS, unbiased: true }),
     );
     const faults = [];
-    for (const wire of wires) {
+    for (const wire of [...pages, ...(await Promise.all(samples)).flat()]) {
       const { status, text } = await send(person, wire);
       const isRefusal = status >= 400 && status < 500 && /^\{"code":"\w+","message":".+/.test(text);
       if (status >= 400 && !isRefusal)

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as z from 'zod';
 import type { Endpoint } from '#shared/http/endpoint';
 import { encodeCursor } from '../../src/shared/paging.ts';
@@ -15,10 +15,26 @@ const TEXTS = [
   'null', 'NaN', '-Infinity', '1e999', '0x10', ',', '1,2,3', '-180,-90,180,90', '180,0,-180,0', ID,
   '0000-00-00', '2027-02-30', '2199-12-31', '9999-12-31T23:59:59Z', '2199-12-31T23:59:59.999999999+23:59', '2100-01-01T12:00:00-23:00',
 ];
-const NUMBERS = [0, -1, 0.5, 1, 5e-324, 1e-300, 1e-7, 100, 32_768, 2 ** 31, 1e12, 2 ** 53 - 1, 1e21, 1.7e308, -1.7e308];
+export const NUMBERS = [
+  0,
+  -1,
+  0.5,
+  1,
+  5e-324,
+  1e-300,
+  1e-7,
+  100,
+  32_768,
+  2 ** 31,
+  1e12,
+  2 ** 53 - 1,
+  1e21,
+  1.7e308,
+  -1.7e308,
+];
 const SHAPES = [null, true, [], {}, [null], [[ID]], [ID, ID], { '\0': 1 }, { toString: 1 }, { length: 1e9 }];
 // prettier-ignore
-const CURSORS = [
+export const CURSORS = [
   -1, 2 ** 31, 2 ** 53 - 1, -(2 ** 53 - 1), 0.5, '\0', ID, null, {}, [], [1e308, ID], [0, '\0'],
   ['2027-01-01T00:00:00+23:59', ID], ['2027-01-01T00:00:00Z', ID], ['0000-01-01T00:00:00Z', ID], ['2027-01-01T00:00:00Z', 'x'],
 ].map(encodeCursor);
@@ -55,7 +71,7 @@ interface JsonSchema {
 function fieldsOf({ properties = {} }: JsonSchema): { path: string[]; values: fc.Arbitrary<unknown> }[] {
   return Object.entries(properties).flatMap(([name, field]) => {
     const isNumber = [field, ...(field.anyOf ?? [])].some(({ type }) => /number|integer/.test(String(type)));
-    const likely: fc.Arbitrary<unknown> = name === 'cursor' ? from(CURSORS) : isNumber ? from(NUMBERS) : oddText;
+    const likely: fc.Arbitrary<unknown> = isNumber ? from(NUMBERS) : oddText;
     const inner = fieldsOf(field).map(({ path, values }) => ({ path: [name, ...path], values }));
     return [{ path: [name], values: fc.oneof({ weight: 2, arbitrary: likely }, oddValue) }, ...inner];
   });

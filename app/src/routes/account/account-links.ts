@@ -6,15 +6,12 @@ import {
   calculatorOutline,
   chevronForward,
   cloudUploadOutline,
-  documentTextOutline,
   lockClosedOutline,
-  mailOutline,
   notificationsOutline,
-  openOutline,
 } from 'ionicons/icons';
 import { Session } from '../../services/session/session';
-import { Site } from '../../services/site';
 import { injectTexts } from '../../shared/language/current-language';
+import { OperatorLinks } from '../../shared/layout/operator-links';
 import { accountTexts } from './account-texts';
 
 const SCREENS = [
@@ -28,7 +25,8 @@ const SCREENS = [
 /** The user's other screens, and the operator's pages. */
 @Component({
   selector: 'kv-account-links',
-  imports: [RouterLink, IonIcon],
+  imports: [RouterLink, IonIcon, OperatorLinks],
+  host: { class: 'stack' },
   template: `
     <nav class="card flush" [attr.aria-label]="t().more">
       @for (link of screens(); track link.name) {
@@ -38,30 +36,14 @@ const SCREENS = [
           <ion-icon aria-hidden="true" [icon]="icons.chevronForward" />
         </a>
       }
-      @for (link of pages(); track link.name) {
-        <a class="list-row" target="_blank" rel="noopener" [href]="link.url">
-          <ion-icon aria-hidden="true" [icon]="link.icon" />
-          <span class="grow">{{ t()[link.name] }}</span>
-          <ion-icon aria-hidden="true" [icon]="icons.openOutline" />
-        </a>
-      }
     </nav>
+    <kv-operator-links />
   `,
 })
 export class AccountLinks {
   private readonly session = inject(Session);
-  private readonly site = inject(Site).config;
 
   protected readonly t = injectTexts(accountTexts);
-  protected readonly icons = { chevronForward, openOutline };
-  protected readonly screens = computed(() => (this.session.user() ? SCREENS : []));
-  protected readonly pages = computed(() => {
-    const { contactEmail, policyUrl, termsUrl } = this.site() ?? {};
-    const pages = [
-      { name: 'contact', icon: mailOutline, url: contactEmail && `mailto:${contactEmail}` },
-      { name: 'policy', icon: documentTextOutline, url: policyUrl },
-      { name: 'terms', icon: documentTextOutline, url: termsUrl },
-    ] as const;
-    return pages.filter(({ url }) => url);
-  });
+  protected readonly icons = { chevronForward };
+  protected readonly screens = computed(() => SCREENS.filter(({ name }) => this.session.user() ?? name === 'privacy'));
 }

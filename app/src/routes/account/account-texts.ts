@@ -35,9 +35,6 @@ export const accountTexts = {
   settings: { en: 'Settings', ru: 'Настройки' },
   language: { en: 'Language', ru: 'Язык' },
   theme: { en: 'Theme', ru: 'Тема' },
-  contact: { en: 'Write to us', ru: 'Написать нам' },
-  policy: { en: 'Privacy policy', ru: 'Политика обработки данных' },
-  terms: { en: 'Terms of use', ru: 'Условия использования' },
   signOut: { en: 'Sign out', ru: 'Выйти' },
   signOutQuestion: { en: 'Sign out?', ru: 'Выйти из аккаунта?' },
   signOutWarning: {

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { PrivacyPage } from './privacy-page';
 
-export const routes: Routes = [];
+export const routes: Routes = [{ path: '', component: PrivacyPage }];

@@ -1,0 +1,45 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { privacyApi } from '#shared/privacy/privacy-api';
+import { Api } from '../../services/api/api';
+import { Downloads } from '../../services/api/downloads';
+import { injectWrite } from '../../services/api/write';
+import { Dialogs } from '../../services/overlays/dialogs';
+import { Session } from '../../services/session/session';
+import { SignOut } from '../../services/session/sign-out';
+import { injectTexts } from '../../shared/language/current-language';
+import { Page } from '../../shared/layout/page';
+import { OperatorLinks } from '../../shared/layout/operator-links';
+import { privacyTexts } from './privacy-texts';
+import { SignInList } from './sign-in-list';
+
+/** Leaving must not ask for Profile setup and consent first, as other writes do. */
+const WITHOUT_PROFILE = { guest: true };
+
+@Component({
+  selector: 'kv-privacy-page',
+  imports: [Page, RouterLink, SignInList, OperatorLinks],
+  templateUrl: './privacy-page.html',
+})
+export class PrivacyPage {
+  private readonly api = inject(Api);
+  private readonly downloads = inject(Downloads);
+  private readonly dialogs = inject(Dialogs);
+  private readonly exit = inject(SignOut);
+
+  protected readonly t = injectTexts(privacyTexts);
+  protected readonly session = inject(Session);
+  protected readonly exporting = injectWrite();
+  protected readonly deleting = injectWrite();
+
+  protected async download(): Promise<void> {
+    await this.exporting.run(() => this.downloads.download(privacyApi.export, {}), WITHOUT_PROFILE);
+  }
+
+  protected async deleteAccount(email: string): Promise<void> {
+    const { deleteQuestion: title, deleteWarning, deleteForGood: confirm } = this.t();
+    if (!(await this.dialogs.confirm({ title, message: deleteWarning(email), confirm, danger: true }))) return;
+    if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), WITHOUT_PROFILE))
+      await this.exit.forgetDevice();
+  }
+}

@@ -1,0 +1,56 @@
+import { commonTexts } from '../../shared/language/common-texts';
+
+export const privacyTexts = {
+  signIn: commonTexts.signIn,
+  title: { en: 'Privacy and security', ru: 'Данные и безопасность' },
+  yourData: { en: 'Your data', ru: 'Ваши данные' },
+  aboutExport: {
+    en: 'One archive with your profile, listings, deals, messages, photos and documents.',
+    ru: 'Один архив: профиль, объявления, сделки, переписка, фотографии и документы.',
+  },
+  export: { en: 'Download my data', ru: 'Скачать мои данные' },
+  exporting: { en: 'Preparing the archive…', ru: 'Готовим архив…' },
+  deletion: { en: 'Deleting your account', ru: 'Удаление аккаунта' },
+  aboutDeletion: {
+    en: 'You can delete your Kvadrat account here, in the app or on the web. It takes effect at once.',
+    ru: 'Аккаунт в Квадрате можно удалить здесь: в приложении или на сайте. Удаление происходит сразу.',
+  },
+  goes: { en: 'What goes', ru: 'Что удалится' },
+  whatGoes: {
+    en: 'Your name, phone and e-mail; listings, photos and documents; favourites, searches and scenarios. Unsigned deals are cancelled, and your messages in them are removed.',
+    ru: 'Имя, телефон и почта; объявления, фотографии и документы; избранное, поиски и расчёты. Неподписанные сделки отменятся, а ваши сообщения в них удалятся.',
+  },
+  stays: { en: 'What stays', ru: 'Что останется' },
+  whatStays: {
+    en: 'Signed deals, with their messages and documents: the other side needs them. You will no longer be able to open them, so download your data first.',
+    ru: 'Подписанные сделки с перепиской и документами: они нужны второй стороне. Открыть их вы уже не сможете, поэтому сначала скачайте свои данные.',
+  },
+  signInFirst: {
+    en: 'Sign in to download your data or delete your account.',
+    ru: 'Войдите, чтобы скачать свои данные или удалить аккаунт.',
+  },
+  delete: { en: 'Delete my account', ru: 'Удалить аккаунт' },
+  deleting: { en: 'Deleting…', ru: 'Удаляем…' },
+  deleteQuestion: { en: 'Delete your account?', ru: 'Удалить аккаунт?' },
+  deleteWarning: {
+    en: (email: string) =>
+      `The account ${email} and its listings will be deleted, and unsigned deals cancelled. This cannot be undone.`,
+    ru: (email: string) =>
+      `Аккаунт ${email} и его объявления будут удалены, неподписанные сделки отменены. Восстановить их не получится.`,
+  },
+  deleteForGood: { en: 'Delete for good', ru: 'Удалить навсегда' },
+};
+
+export const signInListTexts = {
+  title: { en: 'Where you are signed in', ru: 'Где выполнен вход' },
+  thisDevice: { en: 'This device', ru: 'Это устройство' },
+  unknownDevice: { en: 'Unknown device', ru: 'Неизвестное устройство' },
+  since: { en: 'Signed in', ru: 'Вход' },
+  lastSeen: { en: 'Last active', ru: 'Активность' },
+  end: { en: 'Sign out', ru: 'Выйти' },
+  ended: { en: 'That device has been signed out', ru: 'На этом устройстве выполнен выход' },
+  advice: {
+    en: 'If you do not recognise a device, sign it out and change the password of your mailbox.',
+    ru: 'Если устройство вам незнакомо, выйдите на нём и смените пароль от своей почты.',
+  },
+};
