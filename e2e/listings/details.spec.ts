@@ -39,9 +39,10 @@ test('details lead on to similar premises nearby', async ({ market, open }) => {
 test('a curator archives a listing, and its owner is told why', async ({ market, open }) => {
   const { id } = await market.publish();
   const page = await open(`/listings/${id}`, { as: market.curator });
-  await button(page, 'Archive').click();
+  await page.getByRole('link', { name: 'Check or archive' }).click();
+  await button(page, 'Archive with a reason').click();
   await page.getByRole('textbox', { name: 'Reason, for the owner' }).fill('Помещение уже продано');
   await answer(page, 'Archive');
-  await expect(shown(page, 'Seekers do not see this listing now')).toBeVisible();
+  await expect(page.locator('ion-toast')).toContainText('Archived');
   expect(await market.owner.listing(id)).toMatchObject({ status: 'archived', curatorRemark: 'Помещение уже продано' });
 });

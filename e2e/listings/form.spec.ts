@@ -75,7 +75,8 @@ test('a draft is saved offline, survives a restart, and then reaches the server'
   await expect(shown(page, 'Saved on this device')).toBeVisible();
 
   await page.context().setOffline(false);
-  await page.reload();
+  await page.goto('/account');
+  await page.getByRole('link', { name: /Набрано в подвале.*Draft on this device/ }).click();
   await expect(field(page, 'Title')).toHaveValue('Набрано в подвале');
   await button(page, 'Save draft').click();
   await expect(shown(page, 'Only you see this draft')).toBeVisible();
@@ -84,6 +85,7 @@ test('a draft is saved offline, survives a restart, and then reaches the server'
   await button(page, 'Delete draft').click();
   await answer(page, 'Delete draft');
   await expect(page).toHaveURL('/account');
+  await expect(page.getByRole('link', { name: /Набрано в подвале/ })).toHaveCount(0);
   expect(await listingsOf(market, owner)).toEqual([]);
 });
 

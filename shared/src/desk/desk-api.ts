@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
+import { Listing } from '../listings/listing.ts';
+import { Approval } from '../listings/listings-api.ts';
 import { Report } from '../trust/report.ts';
 import { ById, text } from '../validation/fields.ts';
 import { Account, AccountSummary, Suspension } from './account.ts';
@@ -36,6 +38,22 @@ export const deskApi = {
     summary: 'Mark a submission as taken for 30 minutes, unless another curator has it. This never blocks a decision',
     params: ById,
     response: Review.pick({ takenBy: true }),
+  },
+  rechecks: {
+    ...read,
+    path: '/curator/rechecks',
+    summary: 'Published listings with new evidence, oldest first. `submittedAt` is when it was attached',
+    query: PageQuery,
+    response: pageOf(QueueItem),
+  },
+  recheck: {
+    method: 'POST',
+    path: '/listings/:id/checks',
+    access: 'curator',
+    summary: 'Add, renew or take back a published listing’s ticks. It stays published',
+    params: ById,
+    body: Approval,
+    response: Listing,
   },
   counts: { ...read, path: '/curator/counts', summary: 'How much waits on each tab of the desk', response: DeskCounts },
   overview: {

@@ -25,6 +25,16 @@ export function checksSurviving(checks: Checks, changed: readonly FactName[]): C
   return Object.fromEntries(kept.map((kind) => [kind, checks[kind]]));
 }
 
+/** What is ticked now takes today's date, what is dropped goes, and any other tick keeps its date. */
+export function checksAfter(
+  earlier: Checks,
+  { checks = [], dropChecks = [] }: { checks?: CheckKind[]; dropChecks?: CheckKind[] },
+  now: string,
+): Checks {
+  const dated = CHECK_KINDS.map((kind) => [kind, checks.includes(kind) ? now : earlier[kind]] as const);
+  return Object.fromEntries(dated.filter(([kind, at]) => at && !dropChecks.includes(kind)));
+}
+
 const REGISTRY_CHECKS: CheckKind[] = ['ownership', 'encumbrances'];
 const REGISTRY_CHECK_LIFE = 30 * DAY;
 

@@ -27,6 +27,7 @@
               <a class="link" routerLink="/cabinet">{{ t().allSubmissions }}</a>
             }
           </div>
+          <kv-device-draft-row />
           <kv-read-state [read]="submissions" [count]="1" />
           @if (submissions.value(); as page) {
             <div class="card flush">

@@ -15,6 +15,7 @@ import { rereadOnDealChange } from '../../services/deal-changes';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
+import { DeviceDraftRow } from '../../shared/listings/device-draft-row';
 import { MyListingRow } from '../../shared/listings/my-listing-row';
 import { ReadState } from '../../shared/states/read-state';
 import { SignInInvite } from '../../shared/states/sign-in-invite';
@@ -33,6 +34,7 @@ const LATEST = { query: { limit: 4 } };
     RouterLink,
     ReadState,
     SignInInvite,
+    DeviceDraftRow,
     MyListingRow,
     DealRow,
     ProfileCard,

@@ -13,7 +13,7 @@ const texts = {
     en: 'Its unsigned deals are cancelled, and the owner is told why.',
     ru: 'Неподписанные сделки по нему отменятся, а собственник увидит причину.',
   },
-  label: { en: 'Reason', ru: 'Причина' },
+  label: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
   confirm: { en: 'Archive', ru: 'В архив' },
   done: { en: 'Archived', ru: 'Перенесено в архив' },
 } as const satisfies Texts;

@@ -39,6 +39,10 @@ li {
   background: var(--kv-field);
   color: var(--kv-muted);
 
+  .grow {
+    flex-basis: 12rem;
+  }
+
   ion-icon {
     font-size: 1.5rem;
   }

@@ -62,14 +62,7 @@
                   <ion-icon aria-hidden="true" [icon]="icons.flagOutline" />{{ t().report }}
                 </button>
                 @if (listing.actions.includes('archive')) {
-                  <button
-                    type="button"
-                    class="btn danger small"
-                    [disabled]="archiving.disabled()"
-                    (click)="archive(listing)"
-                  >
-                    <ion-icon aria-hidden="true" [icon]="icons.archiveOutline" />{{ t().archive }}
-                  </button>
+                  <a class="btn soft small" [routerLink]="['/curator/submissions', listing.id]">{{ t().atDesk }}</a>
                 }
               }
             </footer>

@@ -1,18 +1,15 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { archiveOutline, checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
+import { checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
 import { investmentApi } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
 import { listingSummary } from '#shared/listings/listing-texts';
-import { listingsApi } from '#shared/listings/listings-api';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
-import { injectWrite } from '../../services/api/write';
 import { Sharing } from '../../services/device/sharing';
 import { injectListing } from '../../services/listings/listing-read';
-import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
@@ -56,19 +53,17 @@ import { ReportSheet } from './report-sheet';
 })
 export class ListingPage {
   private readonly api = inject(Api);
-  private readonly dialogs = inject(Dialogs);
   private readonly sharing = inject(Sharing);
   private readonly language = injectLanguage();
-  protected readonly session = inject(Session);
+  private readonly session = inject(Session);
 
   readonly id = input.required<string>();
 
   protected readonly t = injectTexts(listingTexts);
-  protected readonly icons = { archiveOutline, checkmark, eyeOffOutline, flagOutline, shareOutline };
+  protected readonly icons = { checkmark, eyeOffOutline, flagOutline, shareOutline };
   protected readonly isWide = injectIsWide();
   protected readonly source = injectListing(this.id);
   protected readonly listing = this.source.listing;
-  protected readonly archiving = injectWrite();
   protected readonly isReporting = signal(false);
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');
@@ -89,15 +84,5 @@ export class ListingPage {
 
   protected share({ id, title }: Listing): void {
     void this.sharing.shareLink({ title, path: screens.listing(id) });
-  }
-
-  protected async archive({ id }: Listing): Promise<void> {
-    const { archiveTitle: title, archiveWarning: message, archiveReason: label, archive: confirm } = this.t();
-    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true });
-    if (reason === undefined) return;
-    const archived = await this.archiving.run(() =>
-      this.api.call(listingsApi.archive, { params: { id }, body: { reason } }),
-    );
-    if (archived) this.source.read.set(archived);
   }
 }

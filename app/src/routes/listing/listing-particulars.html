@@ -26,7 +26,7 @@
   @if (shown.floorPlan; as plan) {
     <section class="card">
       <h2>{{ t().floorPlan }}</h2>
-      <kv-gallery [photoIds]="[plan]" [label]="t().floorPlan" [private]="shown.status !== 'published'" />
+      <kv-gallery fit="contain" [photoIds]="[plan]" [label]="t().floorPlan" [private]="shown.status !== 'published'" />
     </section>
   }
   <kv-place-card [facts]="shown" />

@@ -1,12 +1,11 @@
 import type { Texts } from '#shared/language/language';
 import { countRu } from '#shared/language/plural';
-import { archiveTexts } from '../../shared/listings/archive-texts';
 
 export const listingTexts = {
   premises: { en: 'Listing', ru: 'Объявление' },
   share: { en: 'Share', ru: 'Поделиться' },
   checked: { en: 'Checked', ru: 'Проверено' },
-  sample: { en: 'Sample', ru: 'Образец' },
+  sample: { en: 'Sample', ru: 'Пример' },
   marketPosition: {
     en: (gap: number, count: number) =>
       `${gap === 0 ? 'at' : `${Math.abs(gap)}% ${gap < 0 ? 'below' : 'above'}`} the median of ${count} similar`,
@@ -36,8 +35,7 @@ export const listingTexts = {
   sendReport: { en: 'Send report', ru: 'Отправить жалобу' },
   reported: { en: 'Thank you. A curator will look at it', ru: 'Спасибо. Куратор рассмотрит жалобу' },
 
-  ...archiveTexts,
-  archiveReason: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
+  atDesk: { en: 'Check or archive', ru: 'Проверить или снять' },
 
   gone: { en: 'No longer available', ru: 'Объявление недоступно' },
   goneText: {

@@ -10,7 +10,7 @@
       {{ check.name | text }}
     </span>
     <span class="when small muted">
-      <time [attr.datetime]="check.at">{{ check.at | date: (check.isOld ? 'dayYear' : 'day') }}</time>
+      <time [attr.datetime]="check.at">{{ check.at | date: 'day' }}</time>
       @if (check.isOld) {
         <span class="text-waiting">{{ t().old }}</span>
       }

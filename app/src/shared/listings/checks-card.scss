@@ -15,6 +15,4 @@ ion-icon {
 
 .when {
   display: grid;
-  flex: none;
-  text-align: right;
 }

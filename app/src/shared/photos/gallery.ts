@@ -23,6 +23,7 @@ import { PhotoViewer } from './photo-viewer';
             sizes="min(100vw, 760px)"
             [photoId]="place <= furthest() + 1 ? id : null"
             [private]="private()"
+            [fit]="fit()"
             [eager]="place === 0"
           />
         </button>
@@ -62,6 +63,8 @@ export class Gallery {
   readonly photoIds = input.required<readonly string[]>();
   readonly label = input.required<string>();
   readonly private = input(false, { transform: booleanAttribute });
+  /** A plan must be seen whole. */
+  readonly fit = input<'cover' | 'contain'>('cover');
 
   protected readonly t = injectTexts(galleryTexts);
   protected readonly isOpen = signal(false);

@@ -26,11 +26,26 @@
 
 .row {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
   gap: 0.25rem 1rem;
 
+  // The key wraps first. Only a value that still does not fit, as with large text, goes under it.
+  > :first-child:not(:last-child, .grow, .truncate) {
+    flex: 1 1 min-content;
+  }
+
+  > .truncate {
+    flex: 1;
+  }
+
+  > * {
+    max-width: 100%;
+  }
+
   > :last-child:not(:first-child) {
+    margin-left: auto;
     text-align: right;
   }
 }

@@ -4,6 +4,7 @@ import { listAccounts, readAccount } from '../../services/desk/accounts.ts';
 import { takeSubmission } from '../../services/desk/claims.ts';
 import { readCounts, readOverview } from '../../services/desk/overview.ts';
 import { listQueue } from '../../services/desk/queue.ts';
+import { listRechecks, recheckListing } from '../../services/desk/rechecks.ts';
 import { listReports, resolveReport } from '../../services/desk/reports.ts';
 import { readReview } from '../../services/desk/review.ts';
 import { endAccountSignIns, restoreAccount, suspendAccount } from '../../services/desk/suspension.ts';
@@ -15,6 +16,8 @@ export function deskRoutes(app: FastifyInstance, services: Services): void {
     queue: ({ actor, query }) => listQueue(services, actor, query),
     review: ({ actor, params }) => readReview(services, actor, params.id),
     take: ({ actor, params, transact }) => transact((work) => takeSubmission(work, actor, params.id)),
+    rechecks: ({ actor, query }) => listRechecks(services.db, actor, query),
+    recheck: ({ actor, params, body, transact }) => transact((work) => recheckListing(work, actor, params.id, body)),
     counts: ({ actor }) => readCounts(services.db, actor),
     overview: () => readOverview(services),
     reports: ({ actor, query }) => listReports(services.db, actor, query),

@@ -11,6 +11,8 @@ export function waitingListings(db: Database): SelectQueryBuilder<Tables, 'listi
   return db.selectFrom('listings').where('status', '=', sql.lit('in_review' as const));
 }
 
+export const QUEUE_COLUMNS = ['id', 'listings.revision', 'title', 'type', 'dealKind', 'areaM2', 'city'] as const;
+
 const IS_RESUBMITTED = sql<boolean>`(
   select count(decision) > 0 from listing_revisions where listing_id = listings.id)`;
 
@@ -24,7 +26,7 @@ export async function listQueue(
     TimeCursor,
     (after, limit) =>
       waitingListings(db)
-        .select(['id', 'revision', 'title', 'type', 'dealKind', 'areaM2', 'city', 'submittedAt'])
+        .select([...QUEUE_COLUMNS, 'submittedAt'])
         .select(IS_RESUBMITTED.as('isResubmitted'))
         .$narrowType<{ submittedAt: string }>()
         .where('ownerId', '!=', actor.id)

@@ -10,6 +10,7 @@ import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findVisibleListing, lockVisibleListing } from '../listings/listing-rows.ts';
+import { announce } from '../live/announce.ts';
 
 /** To anybody but the owner and curators, even the presence of evidence is private. */
 function requireReader(listing: ListingRow, actor: Actor): void {
@@ -44,6 +45,21 @@ export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, 
   return saveDocument(needs, actor, upload, PDF_OR_IMAGE);
 }
 
+/** A curator who has the submission open sees the document arrive, and a published listing waits for new ticks. */
+async function showToCurators({ tx, now }: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
+  if (status !== 'published' && status !== 'in_review') return;
+  await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
+  if (status !== 'published') return;
+  const request = { revision, requestedAt: now };
+  await tx
+    .insertInto('recheckRequests')
+    .values({ listingId, ...request })
+    .onConflict((conflict) =>
+      conflict.column('listingId').doUpdateSet(request).where('recheckRequests.revision', '<', revision),
+    )
+    .execute();
+}
+
 /** Evidence is no part of what seekers see, so adding it never sends a listing back to review. */
 export async function attachEvidence(
   work: Work,
@@ -52,12 +68,14 @@ export async function attachEvidence(
   file: StoredFile,
   kind: EvidenceKind = 'other',
 ): Promise<Evidence> {
-  requireOwner(await lockVisibleListing(work, actor, id), actor);
+  const listing = await lockVisibleListing(work, actor, id);
+  requireOwner(listing, actor);
   if ((await evidenceOf(work.tx, id)).length >= MAX_EVIDENCE) throw new Refusal('too_much_evidence');
 
   const evidence = { id: file.id, listingId: id, kind, createdAt: work.now.toISOString() };
   await work.tx.insertInto('evidence').values(evidence).execute();
   await holdFiles(work, { holder: 'evidence', holderId: id }, [file.id]);
+  await showToCurators(work, listing);
   return { ...evidence, name: file.name, type: file.type, bytes: file.bytes };
 }
 

@@ -24,7 +24,7 @@ export interface CountBar {
   styles: `
     :host {
       display: grid;
-      grid-template-columns: minmax(0, 11rem) minmax(3rem, 1fr) auto;
+      grid-template-columns: minmax(min-content, 11rem) minmax(15%, 1fr) auto;
       gap: 0.625rem 0.75rem;
       align-items: center;
     }

@@ -1,20 +1,22 @@
-<kv-curator-page [counts]="counts()" [fill]="isWide()" [refresh]="queue.list.reload">
+<kv-curator-page [counts]="counts()" [fill]="isWide()" [refresh]="refresh">
   <div class="desk">
     <section #rows class="queue" [attr.aria-label]="t().queue">
+      @if (rechecks.items().length; as count) {
+        <details class="card flush">
+          <summary class="list-row">
+            <b class="grow">{{ t().rechecks }} · {{ count }}{{ rechecks.hasMore() ? '+' : '' }}</b>
+            <ion-icon aria-hidden="true" [icon]="icons.chevronDown" />
+          </summary>
+          @for (item of rechecks.items(); track item.id) {
+            <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
+          }
+        </details>
+      }
       <kv-read-state shape="rows" [read]="queue.list" />
       @if (queue.items().length > 0) {
         <div class="card flush">
           @for (item of queue.items(); track item.id) {
-            <a
-              class="list-row"
-              [class.selected]="item.id === open()"
-              [attr.aria-current]="item.id === open() || null"
-              [routerLink]="isWide() ? '/curator' : ['/curator/submissions', item.id]"
-              [queryParams]="isWide() ? { open: item.id } : null"
-              [replaceUrl]="isWide()"
-            >
-              <kv-queue-row [item]="item" [now]="now()" />
-            </a>
+            <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
           }
         </div>
         <kv-load-more [list]="queue.list" />
@@ -33,9 +35,14 @@
             (skipped)="show(next())"
           />
         }
-      } @else if (next()) {
+      } @else if (queue.items().length > 0) {
         <kv-empty-state [icon]="icons.documentTextOutline" [heading]="t().choose" [text]="t().chooseText">
-          <button type="button" class="btn primary" aria-keyshortcuts="N" (click)="show(next())">
+          <button
+            type="button"
+            class="btn primary"
+            aria-keyshortcuts="N"
+            (click)="show(next() ?? queue.items()[0]?.id)"
+          >
             {{ t().start }}
           </button>
         </kv-empty-state>

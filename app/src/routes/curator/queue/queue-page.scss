@@ -1,3 +1,16 @@
+details {
+  margin-bottom: 0.75rem;
+}
+
+summary {
+  background: var(--kv-waiting-soft);
+  color: var(--kv-waiting);
+}
+
+details[open] ion-icon {
+  rotate: 180deg;
+}
+
 @media (min-width: 992px) {
   .desk {
     display: grid;
@@ -22,6 +35,7 @@
     background: var(--kv-surface);
 
     .card {
+      margin: 0;
       border-radius: 0;
     }
   }

@@ -1,9 +1,14 @@
 import { afterRenderEffect, Component, computed, ElementRef, inject, input, viewChild } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { Router, RouterLink } from '@angular/router';
-import { checkmarkDoneOutline, documentTextOutline } from 'ionicons/icons';
+import { Router } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { checkmarkDoneOutline, chevronDown, documentTextOutline } from 'ionicons/icons';
 import { interval, map } from 'rxjs';
+import { deskApi } from '#shared/desk/desk-api';
 import { MINUTE } from '#shared/time/durations';
+import { Api } from '../../../services/api/api';
+import { injectPagedRead } from '../../../services/api/paged-read';
+import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { ReviewQueue } from '../../../services/desk/review-queue';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -21,23 +26,28 @@ import { queueTexts } from './queue-texts';
   selector: 'kv-queue-page',
   templateUrl: './queue-page.html',
   styleUrl: './queue-page.scss',
-  imports: [RouterLink, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
+  imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
 })
 export class QueuePage {
+  private readonly api = inject(Api);
   private readonly router = inject(Router);
   /** The submission beside the queue. It is a query parameter, so the screen and its scroll position stay. */
   readonly open = input<string>();
 
   protected readonly t = injectTexts(queueTexts);
-  protected readonly icons = { checkmarkDoneOutline, documentTextOutline };
+  protected readonly icons = { checkmarkDoneOutline, chevronDown, documentTextOutline };
   protected readonly counts = inject(DeskCounts).value;
   protected readonly isWide = injectIsWide();
   protected readonly queue = new ReviewQueue();
+  /** Only the oldest page, so that the queue stays within reach below it. Later ones move up as these are done. */
+  protected readonly rechecks = injectPagedRead(() => this.api.call(deskApi.rechecks, { query: {} }));
+  protected readonly refresh = (): Promise<unknown> => Promise.all([this.queue.list.reload(), this.rechecks.reload()]);
   protected readonly next = computed(() => this.queue.nextFree(this.open()));
   protected readonly now = toSignal(interval(MINUTE).pipe(map(() => Date.now())), { initialValue: Date.now() });
   private readonly rows = viewChild<ElementRef<HTMLElement>>('rows');
 
   constructor() {
+    onDeskChange(['listing'], this.rechecks.reload);
     useShortcuts({
       j: () => this.moveTo(this.queue.neighbour(this.open(), 1)),
       k: () => this.moveTo(this.queue.neighbour(this.open(), -1)),

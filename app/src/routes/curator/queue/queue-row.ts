@@ -1,33 +1,47 @@
 import { Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import type { QueueItem } from '#shared/desk/review';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { DAY } from '#shared/time/durations';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { injectIsWide } from '../../../shared/layout/viewport';
 import { formatSpan } from '../format-span';
 import { queueTexts } from './queue-texts';
 
 @Component({
   selector: 'kv-queue-row',
+  imports: [RouterLink],
   template: `
-    <b class="truncate">{{ summary() }}</b>
-    <span class="truncate small">{{ item().title }}</span>
-    <span class="muted small">
-      {{ item().city }} · <span [class.text-waiting]="isLate()">{{ t().waits(span()) }}</span>
-      @if (item().isResubmitted) {
-        · {{ t().resubmitted }}
+    <a
+      class="list-row"
+      [class.selected]="selected()"
+      [attr.aria-current]="selected() || null"
+      [routerLink]="isWide() ? '/curator' : ['/curator/submissions', item().id]"
+      [queryParams]="isWide() ? { open: item().id } : null"
+      [replaceUrl]="isWide()"
+    >
+      <b>{{ summary() }}</b>
+      <span class="truncate small">{{ item().title }}</span>
+      <span class="muted small">
+        {{ item().city }} · <span [class.text-waiting]="isLate()">{{ t().waits(span()) }}</span>
+        @if (item().isResubmitted) {
+          · {{ t().resubmitted }}
+        }
+      </span>
+      @if (colleague(); as name) {
+        <span class="chip">{{ t().takenBy(name) }}</span>
       }
-    </span>
-    @if (colleague(); as name) {
-      <span class="chip">{{ t().takenBy(name) }}</span>
-    }
+    </a>
   `,
   styles: `
     :host {
+      display: block;
+    }
+    .list-row {
       display: grid;
-      flex: 1;
+      grid-template-columns: minmax(0, 1fr);
       gap: 0.125rem;
-      min-width: 0;
     }
     .chip {
       justify-self: start;
@@ -39,7 +53,9 @@ export class QueueRow {
   private readonly session = inject(Session);
   readonly item = input.required<QueueItem>();
   readonly now = input.required<number>();
+  readonly selected = input(false);
 
+  protected readonly isWide = injectIsWide();
   protected readonly t = injectTexts(queueTexts);
   private readonly waited = computed(() => this.now() - Date.parse(this.item().submittedAt));
   protected readonly summary = computed(() => listingSummary(this.item(), this.language()));

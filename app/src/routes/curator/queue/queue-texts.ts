@@ -2,6 +2,7 @@ import type { Texts } from '#shared/language/language';
 
 export const queueTexts = {
   queue: { en: 'Submissions, oldest first', ru: 'Заявки, сначала давние' },
+  rechecks: { en: 'Published, with new evidence', ru: 'Новые документы к объявлениям' },
   waits: { en: (span: string) => `waiting ${span}`, ru: (span: string) => `ждёт ${span}` },
   resubmitted: { en: 'resubmitted', ru: 'повторно' },
   takenBy: { en: (name: string) => `Taken by ${name}`, ru: (name: string) => `Проверяет ${name}` },

@@ -1,3 +1,7 @@
+:host {
+  container-type: inline-size;
+}
+
 h2,
 p {
   margin: 0;
@@ -28,4 +32,10 @@ dd {
 .link {
   padding-block: 0.75rem;
   text-align: left;
+}
+
+@container (max-width: 15rem) {
+  dl {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }

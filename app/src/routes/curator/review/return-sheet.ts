@@ -109,7 +109,7 @@ export class ReturnSheet {
   }
 
   protected toggle(template: RemarkTemplate): void {
-    const { field } = template;
+    const field = this.fieldOf(template);
     const [typed, sentence] = [this.form.value().remark, template.remark[this.language()]];
     const isUsed = this.isUsed(template);
     const remark = isUsed ? typed.replace(sentence, '').replace(/\n+/g, '\n') : `${typed}\n${sentence}`;
@@ -117,6 +117,12 @@ export class ReturnSheet {
     if (!field) return;
     if (!isUsed && !this.notes().get(field)) this.note(field, sentence);
     if (isUsed && this.notes().get(field) === sentence) this.removeNote(field);
+  }
+
+  /** Contacts may be in any text, and the flag knows which. */
+  private fieldOf({ field, flag }: RemarkTemplate): FactName | undefined {
+    const raised = this.review().flags.find(({ kind }) => kind === flag);
+    return raised?.kind === 'contacts_in_text' ? raised.field : field;
   }
 
   protected addNote(select: HTMLSelectElement): void {

@@ -38,6 +38,6 @@
 } @empty {
   <p>{{ t().nothingChanged }}</p>
 }
-@if (lastSeen().decision !== 'approved' && remark(); as remark) {
+@if (generalRemark(); as remark) {
   <p class="muted small user-text">{{ t().asked(remark) }}</p>
 }

@@ -4,6 +4,7 @@ import type { LastSeen } from '#shared/desk/review';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
 import { FACT_NAMES, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
+import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { ReviewPhotos } from './review-photos';
 import { reviewTexts } from './review-texts';
@@ -40,6 +41,10 @@ export class ReviewChanges {
 
   protected readonly t = injectTexts(reviewTexts);
   protected readonly heading = computed(() => this.t()[HEADINGS[this.lastSeen().decision]]);
+  protected readonly generalRemark = computed(() => {
+    const { decision, fieldRemarks } = this.lastSeen();
+    return decision === 'approved' ? '' : withoutFieldRemarks(this.remark(), fieldRemarks);
+  });
   /** What changed, and what was remarked on and left as it was. */
   protected readonly lines = computed(() => {
     const { changed, fieldRemarks } = this.lastSeen();

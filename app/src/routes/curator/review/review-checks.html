@@ -1,30 +1,41 @@
 <h3>{{ t().checks }}</h3>
 @for (row of rows(); track row.kind) {
-  <label>
-    <input
-      type="checkbox"
-      [attr.aria-keyshortcuts]="$index + 1"
-      [checked]="row.isTicked"
-      [disabled]="disabled()"
-      (change)="toggle(row.kind)"
-    />
-    <span class="grow">{{ row.name | text }}</span>
-    @if (row.keptAt; as at) {
-      <span class="small" [class]="row.isOld ? 'text-waiting' : 'muted'">
-        {{ at | date: 'day' }}{{ row.isOld ? ' · ' + t().old : '' }}
+  <div class="tick">
+    <label>
+      <input
+        type="checkbox"
+        [attr.aria-keyshortcuts]="$index + 1"
+        [checked]="row.isTicked"
+        [disabled]="disabled()"
+        (change)="toggle(row.kind)"
+      />
+      <span class="grow">
+        {{ row.name | text }}
+        @if (row.keptAt; as at) {
+          <span class="when small" [class]="row.isOld ? 'text-waiting' : 'muted'">
+            {{ at | date: 'day' }}{{ row.isOld ? ' · ' + t().old : '' }}
+          </span>
+        }
       </span>
+      <span class="muted small wide-only" aria-hidden="true">{{ $index + 1 }}</span>
+    </label>
+    @if (row.isOld && !disabled()) {
+      <button type="button" class="btn soft small" (click)="set(row.kind, true)">
+        {{ t().renew }}<span class="visually-hidden">: {{ row.name | text }}</span>
+      </button>
     }
-    <span class="muted small wide-only" aria-hidden="true">{{ $index + 1 }}</span>
-  </label>
+  </div>
 }
 <p class="muted small">{{ t().checksHint }}</p>
 
 <h3 class="evidence">{{ t().evidence }}</h3>
 @for (file of review().evidence; track file.id) {
-  <button type="button" [disabled]="opening.disabled()" (click)="open(file)">
+  <button type="button" class="file" [disabled]="opening.disabled()" (click)="open(file)">
     <ion-icon aria-hidden="true" [icon]="fileIcon" />
-    <b>{{ kindNames[file.kind] | text }}</b>
-    <span class="muted small truncate">{{ file.name }}</span>
+    <span class="grow">
+      <b>{{ kindNames[file.kind] | text }}</b>
+      <span class="when muted small truncate">{{ file.createdAt | date: 'day' }} · {{ file.name }}</span>
+    </span>
   </button>
 } @empty {
   <p class="muted small">{{ t().noEvidence }}</p>

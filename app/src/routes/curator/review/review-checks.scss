@@ -2,8 +2,9 @@
   gap: 0;
 }
 
+.tick,
 label,
-button {
+.file {
   display: flex;
   gap: 0.625rem;
   align-items: center;
@@ -20,7 +21,8 @@ input {
   accent-color: var(--kv-done);
 }
 
-button {
+.file {
+  text-align: left;
   padding: 0;
   background: none;
   color: var(--kv-action);
@@ -30,10 +32,22 @@ button {
     opacity: 0.6;
   }
 
-  b,
   ion-icon {
     flex: none;
   }
+}
+
+.tick {
+  flex-wrap: wrap;
+  row-gap: 0;
+}
+
+label {
+  flex: 1 1 10rem;
+}
+
+.when {
+  display: block;
 }
 
 .evidence {

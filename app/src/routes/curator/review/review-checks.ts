@@ -60,7 +60,11 @@ export class ReviewChecks {
   }
 
   protected toggle(kind: CheckKind): void {
-    if (!this.disabled()) this.ticks.set({ ...this.ticks(), [kind]: !this.isTicked(kind) });
+    this.set(kind, !this.isTicked(kind));
+  }
+
+  protected set(kind: CheckKind, isTicked: boolean): void {
+    if (!this.disabled()) this.ticks.set({ ...this.ticks(), [kind]: isTicked });
   }
 
   protected open({ id, listingId, name }: Evidence): void {

@@ -16,7 +16,7 @@
     }
     <h2 class="user-text">{{ listing.title }}</h2>
     <p>{{ summary() }}</p>
-    <p class="muted user-text">{{ listing.address }}</p>
+    <p class="muted user-text">{{ address() }}</p>
     @if (listing.allInPrice !== null && listing.allInPrice !== listing.price) {
       <p>
         <span class="chip">{{ t().allIn }}: {{ listing.allInPrice | price: listing.dealKind }}</span>
@@ -56,7 +56,7 @@
     @if (listing.floorPlan; as plan) {
       <section class="card">
         <h3>{{ labels.floorPlan | text }}</h3>
-        <kv-gallery private [photoIds]="[plan]" [label]="labels.floorPlan | text" />
+        <kv-gallery private fit="contain" [photoIds]="[plan]" [label]="labels.floorPlan | text" />
       </section>
     }
   </div>

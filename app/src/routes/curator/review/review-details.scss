@@ -22,7 +22,7 @@ kv-pin-map {
   flex-direction: column;
   gap: 0.375rem;
   min-width: 0;
-  padding: 1rem;
+  padding: 16px;
 
   h2 {
     margin: 0;
@@ -31,7 +31,7 @@ kv-pin-map {
 
 .inset {
   margin: 0;
-  padding: 1rem 1rem 0.5rem;
+  padding: 16px 16px 0.5rem;
 }
 
 .head,

@@ -1,6 +1,7 @@
 import { Component, computed, inject, input, output, signal } from '@angular/core';
 import type { Review } from '#shared/desk/review';
 import { factLabels, pointSourceNames } from '#shared/listings/fact-texts';
+import { fullAddress } from '#shared/listings/headline';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -46,6 +47,7 @@ export class ReviewDetails {
   protected readonly pointSourceNames = pointSourceNames;
   protected readonly openAccountId = signal<string | undefined>(undefined);
   protected readonly summary = computed(() => listingSummary(this.review().listing, this.language()));
+  protected readonly address = computed(() => fullAddress(this.review().listing));
   protected readonly point = computed(() => {
     const { lat, lon } = this.review().listing;
     return lat === null || lon === null ? undefined : { lat, lon };

@@ -1,7 +1,7 @@
 <div #reading class="reading" tabindex="-1">
   @if (review(); as review) {
     <kv-review-details [review]="review" (ownerChanged)="read.reload()">
-      <kv-review-checks [review]="review" [disabled]="!isWaiting()" [(ticks)]="ticks" />
+      <kv-review-checks [review]="review" [disabled]="!isWaiting() && !isPublished()" [(ticks)]="ticks" />
       @if (review.listing.actions.includes('reject') || review.listing.actions.includes('archive')) {
         <button
           slot="end"
@@ -36,6 +36,11 @@
     @if (!isWaiting()) {
       <p role="status"><kv-status-chip [status]="review.listing.status" /></p>
       <button type="button" class="btn soft" (click)="skipped.emit()">{{ nextId() ? t().next : t().toQueue }}</button>
+      @if (isPublished()) {
+        <button type="button" class="btn primary" [disabled]="writing.disabled()" (click)="saveTicks(review.listing)">
+          {{ t().saveTicks }}
+        </button>
+      }
     } @else if (isOvertaken()) {
       <p role="alert" class="text-waiting">{{ t().newVersion }}</p>
       <button type="button" class="btn soft" (click)="seenRevision.set(review.listing.revision)">

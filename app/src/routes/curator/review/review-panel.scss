@@ -16,6 +16,7 @@
 
 .decision {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
   align-items: center;
   padding: 0.625rem max(0.75rem, 50% - 36rem);
@@ -23,11 +24,11 @@
   background: var(--kv-surface);
 
   > * {
-    flex: 1;
+    flex: 1 1 auto;
     margin: 0;
   }
 
   > .primary {
-    flex: 1.3;
+    flex-grow: 1.3;
   }
 }

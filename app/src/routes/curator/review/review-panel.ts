@@ -64,6 +64,7 @@ export class ReviewPanel {
   );
   private readonly revision = computed(() => this.review()?.listing.revision);
   protected readonly isWaiting = computed(() => this.review()?.listing.actions.includes('approve') ?? false);
+  protected readonly isPublished = computed(() => this.review()?.listing.status === 'published');
 
   /** The revision that the curator is looking at. A newer one needs a deliberate look before any decision. */
   protected readonly seenRevision = linkedSignal<number | undefined, number | undefined>({
@@ -128,6 +129,13 @@ export class ReviewPanel {
     this.conclude(
       await this.writing.run(() => this.api.call(listingsApi.approve, request), { done: this.t().approved }),
     );
+  }
+
+  protected async saveTicks(listing: Listing): Promise<void> {
+    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks()) };
+    const saved = await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved });
+    await this.read.reload();
+    if (saved) this.ticks.set({});
   }
 
   protected async archive(id: string): Promise<void> {

@@ -19,7 +19,7 @@ export const reviewTexts = {
     en: (name: string, time: string) => `Taken by ${name} until ${time}. You can still decide.`,
     ru: (name: string, time: string) => `До ${time} заявку проверяет ${name}. Вы тоже можете принять решение.`,
   },
-  allIn: { en: 'All in', ru: 'Всё включено' },
+  allIn: { en: 'All-in', ru: 'Всё включено' },
   description: { en: 'Description', ru: 'Описание' },
   place: { en: 'On the map', ru: 'На карте' },
   main: { en: 'Main facts', ru: 'Основное' },
@@ -46,6 +46,9 @@ export const reviewTexts = {
     ru: 'Отмечайте только то, что проверили: каждая отметка видна в объявлении с датой.',
   },
   old: { en: 'old', ru: 'устарело' },
+  renew: { en: 'Renew', ru: 'Обновить' },
+  saveTicks: { en: 'Save ticks', ru: 'Сохранить отметки' },
+  ticksSaved: { en: 'Ticks saved', ru: 'Отметки сохранены' },
   evidence: { en: 'Evidence', ru: 'Документы' },
   noEvidence: { en: 'The owner has attached no documents.', ru: 'Собственник не приложил документов.' },
 

@@ -11,7 +11,7 @@ export const cardTexts = {
   allInMonthly: { en: 'All-in, a month', ru: 'Всего в месяц' },
   cashToMoveIn: { en: 'Cash to move in', ru: 'Нужно для въезда' },
   cashToBuy: { en: 'Cash to buy', ru: 'Всего за покупку' },
-  cashParts: { en: 'first month, deposit, commission', ru: 'первый месяц, платёж и комиссия' },
+  cashParts: { en: 'first month, deposit, commission', ru: 'первый месяц, обеспечительный платёж и комиссия' },
   from: { en: 'from', ru: 'от' },
   unstatedCosts: {
     en: 'Costs that are not stated are not counted. Ask about them in the deal.',
@@ -26,7 +26,7 @@ export const cardTexts = {
   leaseEnded: { en: 'The stated lease has already ended.', ru: 'Указанный срок договора уже истёк.' },
   yieldMethod: {
     en: 'A year of rent against the price, before costs and taxes.',
-    ru: 'Годовая аренда к цене, до расходов и налогов.',
+    ru: 'Аренда за год, делённая на цену, без учёта расходов и налогов.',
   },
   ownersWord: { en: 'The curator has not seen the lease.', ru: 'Договор куратор не проверял.' },
 

@@ -10,7 +10,3 @@
     font-weight: 400;
   }
 }
-
-b {
-  white-space: nowrap;
-}

@@ -18,7 +18,7 @@ import { injectLanguage } from '../../../shared/language/current-language';
       </div>
     }
   `,
-  styles: ':host { display: contents; } .muted { flex: none; }',
+  styles: ':host { display: contents; }',
 })
 export class FactRows {
   readonly names = input.required<readonly FactName[]>();

@@ -21,10 +21,6 @@ ion-icon {
   font-size: 1.125rem;
 }
 
-.value.muted {
-  flex: none;
-}
-
 .value:not(.muted) {
   font-weight: 600;
 }

@@ -36,6 +36,7 @@ export const formTexts = {
 
   remark: { en: 'Curator', ru: 'Куратор' },
   returned: { en: 'The curator returned this listing', ru: 'Куратор вернул объявление' },
+  archived: { en: 'Why the curator archived it', ru: 'Почему куратор снял объявление' },
   markedFields: {
     en: (count: number) => `See ${countEn(count, 'remark')} on the fields below.`,
     ru: (count: number) => `Ниже у полей — ${countRu(count, 'замечание', 'замечания', 'замечаний')}.`,

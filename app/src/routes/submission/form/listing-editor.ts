@@ -10,11 +10,11 @@ import {
   ListingFacts,
   MAX_PHOTOS,
 } from '#shared/listings/listing-facts';
+import { DeviceDrafts, type DeviceDraft } from '../../../services/listings/device-drafts';
 import { injectListing } from '../../../services/listings/listing-read';
 import { ListingSaver } from '../../../services/listings/listing-saver';
 import { injectPhotoList } from '../../../services/photos/photo-list';
 import { createForm } from '../../../shared/forms/form';
-import { DeviceDrafts, type DeviceDraft } from './device-drafts';
 
 export type Purpose = 'draft' | 'review';
 

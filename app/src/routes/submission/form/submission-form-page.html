@@ -32,10 +32,10 @@
             <button type="button" class="btn plain small" (click)="discard()">{{ t().discard }}</button>
           </div>
         }
-        @if (editor.base()?.status === 'returned') {
+        @if (editor.base()?.curatorRemark; as remark) {
           <section class="card waiting">
-            <h2>{{ t().returned }}</h2>
-            <p class="user-text">{{ editor.base()?.curatorRemark }}</p>
+            <h2>{{ editor.base()?.status === 'returned' ? t().returned : t().archived }}</h2>
+            <p class="user-text">{{ remark }}</p>
             @if (remarkCount()) {
               <p class="small">{{ t().markedFields(remarkCount()) }}</p>
             }

@@ -2,6 +2,7 @@ import { Component, computed, input } from '@angular/core';
 import { factLabels } from '#shared/listings/fact-texts';
 import type { Listing } from '#shared/listings/listing';
 import { FACT_NAMES } from '#shared/listings/listing-facts';
+import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { isConfirmationDue } from '#shared/trust/confirmation';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
@@ -18,7 +19,10 @@ import { statusTexts } from './status-texts';
     }
     <h2>{{ t()[situation()] }}</h2>
     <p class="muted">{{ explanation() }}</p>
-    @if (listing().curatorRemark; as remark) {
+    @if (listing().curatorRemark) {
+      <b class="small">{{ t().remark }}</b>
+    }
+    @if (generalRemark(); as remark) {
       <p class="remark user-text">{{ remark }}</p>
     }
     @for (each of fieldRemarks(); track each.label) {
@@ -50,6 +54,9 @@ export class NextStep {
   });
   protected readonly explanation = computed(() => this.t()[`${this.situation()}Text`]);
   protected readonly isOwnersMove = computed(() => ['draft', 'returned', 'due'].includes(this.situation()));
+  protected readonly generalRemark = computed(() =>
+    withoutFieldRemarks(this.listing().curatorRemark, this.listing().fieldRemarks),
+  );
   protected readonly fieldRemarks = computed(() =>
     FACT_NAMES.flatMap((name) => {
       const remark = this.listing().fieldRemarks[name];

@@ -1,5 +1,4 @@
 import type { Texts } from '#shared/language/language';
-import { archiveTexts } from '../../../shared/listings/archive-texts';
 import { formTexts } from '../form/form-texts';
 
 export const statusTexts = {
@@ -12,14 +11,18 @@ export const statusTexts = {
   yourMove: { en: 'Your move', ru: 'Ваш ход' },
 
   draft: { en: 'Only you see this draft', ru: 'Черновик видите только вы' },
-  draftText: { en: 'Finish it and send it to a curator.', ru: 'Закончите его и отправьте куратору.' },
+  draftText: { en: 'Finish it and send it to a curator.', ru: 'Заполните объявление и отправьте куратору.' },
   in_review: { en: 'A curator is checking it', ru: 'Куратор проверяет объявление' },
   in_reviewText: {
     en: 'We will tell you the decision. To change something, withdraw it first.',
     ru: 'Мы сообщим о решении. Чтобы что-то изменить, сначала отзовите его.',
   },
   returned: { en: 'Fix it and submit it again', ru: 'Исправьте и отправьте снова' },
-  returnedText: { en: 'The curator’s remark:', ru: 'Замечание куратора:' },
+  returnedText: {
+    en: 'It is published once a curator approves it.',
+    ru: 'После одобрения объявление появится в поиске.',
+  },
+  remark: { en: 'The curator’s remark:', ru: 'Замечание куратора:' },
   published: { en: 'Seekers can find it', ru: 'Объявление видно в поиске' },
   publishedText: {
     en: 'Every 30 days we ask you to confirm that the offer stands.',
@@ -41,7 +44,7 @@ export const statusTexts = {
   },
   confirmedOn: { en: 'Last confirmed', ru: 'Подтверждено' },
   views: { en: 'Views in 30 days', ru: 'Просмотры за 30 дней' },
-  favourites: { en: 'Saved in 30 days', ru: 'В избранном за 30 дней' },
+  favourites: { en: 'Favourited in 30 days', ru: 'Добавили в избранное за 30 дней' },
 
   edit: { en: 'Edit', ru: 'Изменить' },
   confirm: { en: 'The offer stands', ru: 'Актуально' },
@@ -53,7 +56,12 @@ export const statusTexts = {
     en: 'It becomes a draft, and loses its place in the queue.',
     ru: 'Объявление станет черновиком и потеряет место в очереди.',
   },
-  ...archiveTexts,
+  archive: { en: 'Archive', ru: 'Снять с публикации' },
+  archiveTitle: { en: 'Archive this listing?', ru: 'Снять объявление с публикации?' },
+  archiveWarning: {
+    en: 'It leaves search, and its unsigned deals are cancelled.',
+    ru: 'Оно исчезнет из поиска, а неподписанные сделки по нему будут отменены.',
+  },
   delete: { en: 'Delete draft', ru: 'Удалить черновик' },
   deleteTitle: { en: 'Delete this draft?', ru: 'Удалить черновик?' },
   deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить его будет нельзя.' },

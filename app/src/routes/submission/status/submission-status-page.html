@@ -15,7 +15,7 @@
       </div>
       <div class="grow">
         <kv-status-chip [status]="listing.status" />
-        <b class="truncate">{{ listing.title || t().untitled }}</b>
+        <b class="user-text">{{ listing.title || t().untitled }}</b>
         <span class="muted small">{{ summaryOf(listing) }}</span>
         @if (listing.price !== null) {
           <span>{{ listing.price | price: listing.dealKind }}</span>

@@ -1,5 +1,6 @@
 .subject {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.875rem;
   align-items: center;
   color: inherit;
@@ -11,6 +12,7 @@
 
   .grow {
     display: grid;
+    flex-basis: 9rem;
     grid-template-columns: minmax(0, 1fr);
     gap: 0.125rem;
   }

@@ -6,6 +6,12 @@ export const trust = [
     created_at timestamptz(3) not null
   )`,
   `create index on evidence (listing_id)`,
+  `create table recheck_requests (
+    listing_id uuid primary key references listings,
+    revision int not null,
+    requested_at timestamptz(3) not null
+  )`,
+  `create index on recheck_requests (requested_at, listing_id)`,
   `create table reports (
     id uuid primary key default gen_random_uuid(),
     reporter_id uuid not null references users,

@@ -6,6 +6,8 @@ import type { Time } from '../columns.ts';
 export interface TrustTables {
   /** Its id is its file's. */
   evidence: { id: string; listingId: string; kind: EvidenceKind; createdAt: Time };
+  /** A published listing with evidence that no curator has seen. A row counts only for that revision. */
+  recheckRequests: { listingId: string; revision: number; requestedAt: Time };
   reports: {
     id: Generated<string>;
     reporterId: string;

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { ListingFacts } from '#shared/listings/listing-facts';
-import { Drafts } from '../../../services/offline/drafts';
-import type { DraftPhoto } from '../../../services/photos/photo-list';
+import { Drafts } from '../offline/drafts';
+import type { DraftPhoto } from '../photos/photo-list';
 
 /** What was typed and is not on the server yet. It holds only the changes, so it lays over a newer listing too. */
 export interface DeviceDraft {

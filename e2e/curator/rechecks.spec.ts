@@ -1,0 +1,66 @@
+import { listingsApi } from '#shared/listings/listings-api';
+import { DAY, shifted } from '#shared/time/durations';
+import { trustApi } from '#shared/trust/trust-api';
+import { samplePhoto } from '../../server/test/person.ts';
+import { button, field, shown } from '../listings/form-steps.ts';
+import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+
+test('a curator ticks new evidence on a published listing, and renews an old check', async ({ market, open }) => {
+  const params = await market.publish({ title: 'With a fresh extract' });
+  const old = shifted(new Date(), -31 * DAY);
+  await market.services.db
+    .updateTable('listings')
+    .set({ checks: JSON.stringify({ ownership: old, photos: old }) })
+    .where('id', '=', params.id)
+    .execute();
+  const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
+  await market.owner.call(trustApi.addEvidence, { params, query: { kind: 'egrn' }, file });
+  const page = await open('/curator', { as: market.curator, wide: true });
+
+  await shown(page, 'Published, with new evidence').click();
+  await page.getByRole('link', { name: /With a fresh extract/ }).click();
+  await expect(page.getByRole('button', { name: /EGRN extract.*egrn\.jpg/ })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'desk-recheck');
+  await page.getByRole('button', { name: /^Renew/ }).click();
+  await page.getByRole('checkbox', { name: 'Encumbrances' }).check();
+  await button(page, 'Save ticks').click();
+
+  await expect(page.getByRole('link', { name: /With a fresh extract/ })).toHaveCount(0);
+  const { checks, updatedAt } = await market.guest.listing(params.id);
+  expect(checks).toEqual({ ownership: updatedAt, encumbrances: updatedAt, photos: old });
+});
+
+test('the desk gets over a failed load, and keeps a remark and ticks while offline', async ({ market, open }) => {
+  const { id } = await market.owner.submitListing({ title: 'Call 8 916 123-45-67' });
+  const page = await open(`/curator/submissions/${id}`, {
+    as: market.curator,
+    prepare: (device) => device.route('**/review', (route) => route.fulfill({ status: 503 })),
+  });
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.context().unroute('**/review');
+  await button(page, 'Retry').click();
+  await page.getByRole('checkbox', { name: 'Area and address' }).check();
+  await button(page, 'Return').click();
+  await field(page, 'Remark').fill('Typed before the tunnel');
+  await button(page, 'Contacts').click();
+
+  await page.context().setOffline(true);
+  await expect(button(page, 'Send back')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('checkbox', { name: 'Area and address', includeHidden: true })).toBeChecked();
+  await button(page, 'Send back').click();
+  await expect(page.locator('ion-toast')).toContainText('Sent back');
+  expect(await market.owner.listing(id)).toMatchObject({
+    curatorRemark: expect.stringContaining('Typed before the tunnel'),
+    fieldRemarks: { title: expect.stringContaining('Remove phones') },
+  });
+});
+
+test('the reason for turning a listing down stays with its owner through relisting', async ({ market, open }) => {
+  const params = await market.owner.submitListing();
+  await market.curator.archiveListing(params.id, 'Somebody else’s photos');
+  await market.owner.call(listingsApi.relist, { params });
+  const page = await open(`/submissions/${params.id}/edit`, { as: market.owner });
+  await expect(shown(page, 'Somebody else’s photos')).toBeVisible();
+});

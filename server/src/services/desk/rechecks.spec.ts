@@ -1,0 +1,72 @@
+import { expect, it } from 'vitest';
+import { deskApi } from '#shared/desk/desk-api';
+import { listingsApi } from '#shared/listings/listings-api';
+import { HOUR, MINUTE } from '#shared/time/durations';
+import { trustApi } from '#shared/trust/trust-api';
+import { sharedMarketplace } from '../../../test/marketplace.ts';
+import { samplePhoto, type Person } from '../../../test/person.ts';
+
+const market = sharedMarketplace();
+
+async function attach(params: { id: string }, by: Person = market.owner) {
+  await by.call(trustApi.addEvidence, { params, file: { name: 'egrn.jpg', bytes: await samplePhoto() } });
+  market.clock.advance(MINUTE);
+}
+
+const waiting = async () => (await market.curator.call(deskApi.rechecks)).items.map(({ id }) => id);
+
+it('queues a published listing’s new evidence, until a curator reads it or the listing leaves search', async () => {
+  const { owner, curator, publish } = market;
+  const [read, edited, archived] = [await publish(), await publish(), await publish()];
+  for (const listing of [read, edited, archived, read, await owner.submitListing()]) await attach(listing);
+  await attach(await owner.draftListing());
+  const own = await (await market.newCurator('Ольга')).approve(await curator.submitListing());
+  await attach(own, curator);
+  expect(await waiting()).toEqual([read.id, edited.id, archived.id]);
+
+  await curator.call(deskApi.recheck, { params: read, body: { revision: read.revision } });
+  await curator.approve(await owner.changeListing(edited.id, { price: 1 }));
+  await owner.archiveListing(archived.id);
+  expect(await waiting()).toEqual([]);
+  await attach(edited);
+  expect(await waiting()).toEqual([edited.id]);
+  expect((await curator.attempt(deskApi.recheck, { params: own, body: { revision: own.revision } })).status).toBe(403);
+});
+
+it('renews, adds and takes back ticks, and moves no other date', async () => {
+  const { owner, curator, guest, clock } = market;
+  const params = await owner.submitListing();
+  const { revision } = params;
+  const before = await curator.call(listingsApi.approve, {
+    params,
+    body: { revision, checks: ['ownership', 'photos', 'area_address'] },
+  });
+  clock.advance(HOUR);
+  const after = await curator.call(deskApi.recheck, {
+    params,
+    body: { revision, checks: ['ownership', 'encumbrances'], dropChecks: ['photos'] },
+  });
+
+  const { status, publishedAt, confirmedAt } = before;
+  const shown = await guest.listing(params.id);
+  expect(shown).toMatchObject({ status, publishedAt, confirmedAt });
+  expect(shown.checks).toEqual({
+    ownership: after.updatedAt,
+    encumbrances: after.updatedAt,
+    area_address: before.checks.area_address,
+  });
+});
+
+it('refuses ticks from anybody but a curator, and on a version unseen or unpublished', async () => {
+  const { owner, seeker, curator, guest, publish } = market;
+  const params = await publish();
+  const statusFor = async (person: Person, revision = params.revision) =>
+    (await person.attempt(deskApi.recheck, { params, body: { revision, checks: ['ownership'] } })).status;
+  expect([await statusFor(guest), await statusFor(seeker), await statusFor(owner)]).toEqual([401, 403, 403]);
+
+  const edited = await owner.changeListing(params.id, { address: 'Москва, Арбат, 1' });
+  expect(await statusFor(curator, edited.revision)).toBe(409);
+  await curator.approve(edited);
+  expect(await statusFor(curator)).toBe(409);
+  expect((await guest.listing(params.id)).checks).toEqual({});
+});

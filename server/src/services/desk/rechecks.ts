@@ -1,0 +1,46 @@
+import type { QueueItem } from '#shared/desk/review';
+import type { Page, PageQuery } from '#shared/http/page';
+import { Refusal } from '#shared/http/refusal';
+import { checksAfter } from '#shared/listings/checks';
+import type { Listing } from '#shared/listings/listing';
+import type { Approval } from '#shared/listings/listings-api';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import type { Work } from '../../shared/work.ts';
+import { lockVisibleListing, presentListing, requireRevision, saveListing } from '../listings/listing-rows.ts';
+import { announce } from '../live/announce.ts';
+import { QUEUE_COLUMNS } from './queue.ts';
+
+export async function listRechecks(db: Database, actor: Actor, query: PageQuery): Promise<Page<QueueItem>> {
+  const { items, nextCursor } = await readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      db
+        .selectFrom('recheckRequests')
+        .innerJoin('listings', 'id', 'listingId')
+        .select([...QUEUE_COLUMNS, 'requestedAt as submittedAt'])
+        .whereRef('listings.revision', '=', 'recheckRequests.revision')
+        .where('status', '=', 'published')
+        .where('ownerId', '!=', actor.id)
+        .$call(oldestFirst('requestedAt', 'listingId', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.submittedAt, row.id],
+  );
+  return { items: items.map((item) => ({ ...item, isResubmitted: false, takenBy: null })), nextCursor };
+}
+
+/** With no tick changed, it only says that the new evidence was read. */
+export async function recheckListing(work: Work, actor: Actor, id: string, ticks: Approval): Promise<Listing> {
+  const listing = await lockVisibleListing(work, actor, id);
+  if (listing.ownerId === actor.id) throw new Refusal('forbidden');
+  if (listing.status !== 'published') throw new Refusal('wrong_state');
+  requireRevision(listing, ticks.revision);
+
+  await work.tx.deleteFrom('recheckRequests').where('listingId', '=', id).execute();
+  await announce(work.tx, { userIds: [listing.ownerId], curators: true }, { topic: 'listing', listingId: id });
+  const checks = JSON.stringify(checksAfter(listing.checks, ticks, work.now.toISOString()));
+  return presentListing(await saveListing(work, id, { checks }), actor);
+}
