@@ -65,13 +65,13 @@ export class Catalogue {
     this.#wear[number] = 0;
     const used = [...new Set([0, ...new Set(data.places)])];
     const own = new Map(used.map((place, index) => [place, index]));
-    const labels = used.slice(1).map((place) => this.gazetteer.labelAt(place));
+    const labels = this.gazetteer.labelsOf(used.slice(1));
     return { ...data, places: data.places.map((place) => own.get(place) ?? 0), labels };
   }
 
   /** Takes in a shard where there was none. */
   import(number: number, { labels, ...data }: PortableShard): void {
-    const numbers = [0, ...labels.map((label) => this.gazetteer.numberOf(label))];
+    const numbers = [0].concat(this.gazetteer.numbersOf(labels));
     const { places } = data;
     for (let at = 0; at < places.length; at++) places[at] = numbers[places[at] ?? 0] ?? 0;
     const shard = new Shard(data);

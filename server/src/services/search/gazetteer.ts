@@ -5,6 +5,8 @@ import { PLACES_PER_SLOT, type Shard } from './shards/shard.ts';
 import { nameKey, wordsOf } from './words/words.ts';
 
 const MAX_SUGGESTIONS = 10;
+/** Half a surrogate pair and a NUL: no listing's text holds either. */
+const LABEL_END = '\ud800\0';
 const CONTEXT: Record<PlaceName['kind'], string> = { city: 'город', metro: 'станция метро', street: '' };
 
 interface Place {
@@ -35,17 +37,29 @@ export class Gazetteer {
   readonly #numbers = new Map<string, number>();
 
   numberOf(label: string): number {
-    const key = label.slice(0, label.indexOf('\0'));
-    const known = this.#numbers.get(key);
+    const keyOf = (text: string): string => text.slice(0, text.indexOf('\0'));
+    const known = this.#numbers.get(keyOf(label));
     const place = known && this.#places[known - 1];
-    if (place && place.count === 0) place.label = label;
-    if (known) return known;
-    this.#numbers.set(key, this.#places.push({ key, label, count: 0, latSum: 0, lonSum: 0 }));
-    return this.#places.length;
+    if (place && place.count > 0) return known;
+
+    // A copy, since a slice would keep all that it was cut from in memory.
+    const own = structuredClone(label);
+    const fresh = { key: keyOf(own), label: own, count: 0, latSum: 0, lonSum: 0 };
+    const number = known ?? this.#places.length + 1;
+    this.#places[number - 1] = fresh;
+    this.#numbers.set(fresh.key, number);
+    return number;
   }
 
-  labelAt(number: number): string {
-    return this.#places[number - 1]?.label ?? '';
+  labelsOf(numbers: readonly number[]): string {
+    return numbers.map((number) => (this.#places[number - 1]?.label ?? '') + LABEL_END).join('');
+  }
+
+  numbersOf(labels: string): number[] {
+    const numbers: number[] = [];
+    for (let start = 0, end; (end = labels.indexOf(LABEL_END, start)) >= 0; start = end + LABEL_END.length)
+      numbers.push(this.numberOf(labels.slice(start, end)));
+    return numbers;
   }
 
   /** Counts a listing in at its places, or out. */

@@ -1,8 +1,12 @@
 import { Mutex } from 'async-mutex';
 import type { Database } from '../../shared/database/database.ts';
+import { collectGarbage, limitHeapGrowth } from '../../utils/lean-heap.ts';
 import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
 import { readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { loadShard, storeShard } from './stored-shards.ts';
+
+/** Memory peaks as the last shards load, so the garbage of the earlier ones is dropped first. */
+const COLLECT_AFTER = [11, 14];
 
 /** A catalogue with every change up to the version. */
 interface Held extends ClockReading {
@@ -68,17 +72,25 @@ export class LiveCatalogue {
 
   async #load(clock: ClockReading): Promise<Held> {
     const catalogue = new Catalogue();
-    let { version } = clock;
-    for (const number of SHARD_NUMBERS) {
-      const stored = await loadShard(this.#db, number, clock);
-      if (stored) {
+    const versions = new Map<number, number>();
+    const waiting = SHARD_NUMBERS.values();
+    const takeStored = async (): Promise<void> => {
+      for (const number of waiting) {
+        const stored = await loadShard(this.#db, number, clock);
+        if (!stored) continue;
         catalogue.import(number, stored.shard);
-        version = Math.min(version, stored.version);
-      } else {
-        await readListings(this.#db, catalogue, number);
-        if (catalogue.isWorn(number)) await this.#store({ ...clock, catalogue }, number);
+        versions.set(number, stored.version);
+        if (COLLECT_AFTER.includes(versions.size)) collectGarbage('major');
       }
+    };
+    // Two at once, so that the database sends one while this process takes in the other.
+    await Promise.all([takeStored(), takeStored()]);
+    limitHeapGrowth();
+
+    for (const number of SHARD_NUMBERS.filter((each) => !versions.has(each))) {
+      await readListings(this.#db, catalogue, number);
+      if (catalogue.isWorn(number)) await this.#store({ ...clock, catalogue }, number);
     }
-    return { epoch: clock.epoch, version, catalogue };
+    return { epoch: clock.epoch, version: Math.min(clock.version, ...versions.values()), catalogue };
   }
 }

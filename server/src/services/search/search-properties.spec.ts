@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { EMPTY_FACTS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
-import type { SearchFilter } from '#shared/search/search-filter';
+import { FILTER_GROUP_NAMES, withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import { MAX_MAP_MARKS, SearchPage } from '#shared/search/search-results';
 import { marketplace } from '../../../test/marketplace.ts';
 import { anyBox, anyFilter, anyId, anyListing, NOW } from '../../../test/search/arbitraries.ts';
@@ -29,6 +29,12 @@ async function checkFacets(search: Search, rows: Row[], filter: SearchFilter) {
   const facets = await search.facets(filter);
   const under = (change: SearchFilter) => matching(rows, { ...filter, ...change }, now);
   expect(facets.total).toBe(under({}).length);
+  if (facets.total === 0) {
+    const without = (group: FilterGroup) => matching(rows, withoutGroup(filter, group), now).length;
+    const most = Math.max(...FILTER_GROUP_NAMES.map(without));
+    const { relaxation } = facets;
+    expect(relaxation && [relaxation.total, without(relaxation.drop)]).toEqual(most > 0 ? [most, most] : undefined);
+  }
   expect(facets.types).toEqual(
     Object.fromEntries(PROPERTY_TYPES.map((type) => [type, under({ types: [type] }).length])),
   );

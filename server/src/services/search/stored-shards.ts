@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
-import { collectYoungGarbage } from '../../utils/lean-heap.ts';
+import { collectGarbage } from '../../utils/lean-heap.ts';
 import type { ClockReading } from './change-log.ts';
 import { shardFromBytes, shardToBytes, type PortableShard } from './shards/shard-bytes.ts';
 
 /** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
-const FORMAT = `1 node ${Number.parseInt(process.versions.node)}`;
+const FORMAT = `2 node ${Number.parseInt(process.versions.node)}`;
 
 const SLICE_BYTES = 256 * 1024;
 const COLLECT_EVERY_BYTES = 8 * SLICE_BYTES;
@@ -26,7 +26,7 @@ async function readBytes(tx: Database, number: number, column: 'head' | 'data', 
     const slice = sql<string>`encode(substring(${sql.ref(column)} from ${at + 1}::int for ${SLICE_BYTES}::int), 'hex')`;
     const query = tx.selectFrom('searchShards').select(slice.as('hex')).where('number', '=', number);
     bytes.write((await query.executeTakeFirstOrThrow()).hex, at, 'hex');
-    if (at % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
+    if (at % COLLECT_EVERY_BYTES === 0) collectGarbage('minor');
   }
   return bytes;
 }

@@ -5,7 +5,8 @@ import { forEachField, type ShardData } from './shard.ts';
 
 /** A shard as another process can take it in: its places are numbered by its own list of labels. */
 export interface PortableShard extends ShardData {
-  labels: string[];
+  /** Run together, so that they make no garbage that outlives a young collection. */
+  labels: string;
 }
 
 /** `data` is the arrays end to end, so that loading uses them where they lie. `head` is the rest. */
