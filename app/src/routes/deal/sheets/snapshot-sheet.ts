@@ -30,8 +30,7 @@ const NOT_ROWS: FactName[] = ['title', 'description', 'photos', 'floorPlan', 'la
         <p class="user-text">{{ listing.description }}</p>
         @for (fact of facts(); track fact.label) {
           <div class="row">
-            <span class="muted">{{ fact.label }}</span
-            ><span>{{ fact.value }}</span>
+            <span class="muted">{{ fact.label }}</span><span>{{ fact.value }}</span>
           </div>
         }
       }
