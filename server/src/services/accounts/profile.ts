@@ -54,6 +54,7 @@ export async function changeProfile({ tx, now, settings }: Work, actor: Actor, c
       ...(change.consent && { consentAt: now, consentVersion: CONSENT_VERSION }),
     })
     .where('id', '=', actor.id)
+    .where('deletedAt', 'is', null)
     .execute();
   return readUser(tx, settings, actor.id);
 }

@@ -6,6 +6,7 @@ import { found } from '#shared/http/refusal';
 import { DAY, HOUR, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
+import { outageOf } from '../../shared/outage.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
@@ -64,7 +65,11 @@ export async function authenticate(core: Needs, token: string): Promise<SignedIn
   const { consentAt, lastSeenAt, ...signedIn } = row;
   const now = core.clock.now();
   if (lastSeenAt < shifted(now, -LAST_SEEN_STEP)) {
-    await core.db.updateTable('signIns').set({ lastSeenAt: now }).where('id', '=', row.signInId).execute();
+    const seen = core.db.updateTable('signIns').set({ lastSeenAt: now }).where('id', '=', row.signInId);
+    // Reading goes on while the disk is full.
+    await seen.execute().catch((error: unknown) => {
+      if (outageOf(error) !== 'storage_full') throw error;
+    });
   }
   return { ...signedIn, role: row.suspendedReason === null ? row.role : 'user', hasProfile: consentAt !== null };
 }

@@ -16,8 +16,8 @@ export function removeUnusedFiles(
       .selectFrom('files')
       .select('id')
       .where(chosen)
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('fileUses').select('fileId').whereRef('fileId', '=', 'files.id'))),
+      .where((row) =>
+        row.not(row.exists(row.selectFrom('fileUses').select('fileId').whereRef('fileId', '=', 'files.id'))),
       )
       .limit(limit)
       .forUpdate()

@@ -33,7 +33,7 @@ export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void>
 }
 
 /** Erases a short step each time it is advanced. Every step is safe to repeat. */
-async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator<unknown> {
+async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const { db } = needs;
   const listings = await db
     .selectFrom('listings')
