@@ -168,6 +168,8 @@ const CASES: Cases = {
     queue:         [CURATOR],
     review:        [CURATOR, on('inReview')],
     take:          [CURATOR, on('inReview')],
+    rechecks:      [CURATOR],
+    recheck:       [CURATOR, (world) => on('published', { body: { revision: world.published.revision, checks: ['ownership'] } })(world)],
     counts:        [CURATOR],
     overview:      [CURATOR],
     reports:       [CURATOR],

@@ -1,4 +1,4 @@
-import { CHECK_KINDS, type Checks } from '#shared/listings/checks';
+import { checksAfter } from '#shared/listings/checks';
 import type { Listing } from '#shared/listings/listing';
 import type { Approval, Return } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
@@ -10,11 +10,6 @@ import { queueMatching } from '../saved-searches/queue-matching.ts';
 import { presentListing } from './listing-rows.ts';
 import { takeListingStep } from './listing-step.ts';
 import { lastApprovedFacts, lockForDecision, recordDecision } from './revisions.ts';
-
-function checksAfter(earlier: Checks, { checks = [], dropChecks = [] }: Approval, now: string): Checks {
-  const dated = CHECK_KINDS.map((kind) => [kind, checks.includes(kind) ? now : earlier[kind]] as const);
-  return Object.fromEntries(dated.filter(([kind, at]) => at && !dropChecks.includes(kind)));
-}
 
 /** A rent and a sale price cannot be compared, so a change of deal kind starts the history again. */
 async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listing['priceHistory']> {

@@ -12,7 +12,14 @@ const BLANK = {
   fieldRemarks: '{}',
 };
 
-const BELONGINGS = ['listingRevisions', 'listingSources', 'evidence', 'reviewClaims', 'confirmationReminders'] as const;
+const BELONGINGS = [
+  'listingRevisions',
+  'listingSources',
+  'evidence',
+  'reviewClaims',
+  'recheckRequests',
+  'confirmationReminders',
+] as const;
 
 /**
  * Archives listings and empties them. Their rows stay, since others' deals, favourites and scenarios point to them.
