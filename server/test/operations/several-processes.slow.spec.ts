@@ -8,6 +8,7 @@ import { searchApi } from '#shared/search/search-api';
 import { until } from '../../../scripts/peers/loopback.ts';
 import { Postgres } from '../../../scripts/peers/postgres.ts';
 import { SeaweedFs } from '../../../scripts/peers/seaweedfs.ts';
+import { advance, sendMessage, startDeal } from '../actors/deals.ts';
 import type { Environment } from '../kvadrat-process.ts';
 import { OFFICE } from '../person.ts';
 import { scratchFolder } from '../scratch-folder.ts';
@@ -54,6 +55,26 @@ it('shows at once on every process what was done on one, and mails about it once
   ]);
   expect(mails()).toBe(12);
   expect(servers.flatMap(({ output }) => output.stderr.match(/.*"level":"error".*/g) ?? [])).toEqual([]);
+});
+
+it('streams a deal’s message and stage from another process, only to its people, until they sign out', async () => {
+  const { first, last } = await cluster(2);
+  const { owner, seeker, curator } = await first.people();
+  const listing = await curator.approve(await owner.submitListing());
+  const rival = await first.signIn('rival@example.com');
+  const deal = await startDeal(seeker, listing);
+  await startDeal(rival, listing);
+  const [ownerHears, rivalHears] = await Promise.all([openEvents(last.url, owner), openEvents(last.url, rival)]);
+  const changes = () => ownerHears.text.split(deal.id).length - 1;
+
+  await sendMessage(seeker, deal, 'Здравствуйте');
+  await until('event of the message', () => changes() === 1);
+  await advance(curator, deal, 'curator_assigned');
+  await until('event of the stage', () => changes() === 2);
+
+  await rival.call(accountsApi.signOut);
+  await until('end of the stream', () => rivalHears.hasEnded);
+  expect(rivalHears.text).not.toContain(deal.id);
 });
 
 it('shares rate limits, roles and races between processes', async () => {

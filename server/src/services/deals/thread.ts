@@ -3,10 +3,9 @@ import type { Page, PageQuery } from '#shared/http/page';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
-import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
-import { announce } from '../live/announce.ts';
 import { markRead as markNotificationsRead } from '../notifications/inbox.ts';
+import { announceDeal } from './announce-deal.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat, type Participant } from './deal-rows.ts';
 import { readLog } from './read-log.ts';
@@ -28,10 +27,6 @@ async function readUpTo({ tx }: Work, dealId: string, userId: string, messageCou
   return moved !== undefined;
 }
 
-function announceTo({ tx }: Work, userIds: string[], { id, listingId }: DealRow): Promise<void> {
-  return announce(tx, { userIds }, { topic: 'deal', dealId: id, listingId });
-}
-
 /** Adds words or an attachment. Whoever writes has read what came before. */
 export async function post(turn: Turn<Participant>, text: string, attachment?: DealEvent): Promise<DealMessage> {
   await turn.update({ messageCount: turn.deal.messageCount + 1 });
@@ -50,7 +45,7 @@ export async function sendMessage(work: Work, actor: Actor, id: string, text: st
 /** The turn is not finished, so that the sides see no trace of a note: no event, and no new `updatedAt`. */
 export async function addNote(work: Work, curator: Actor, id: string, text: string): Promise<DealMessage> {
   const turn = await takeTurn(work, curator, id, 'note');
-  await announceTo(work, [curator.id, turn.deal.curatorId ?? curator.id], turn.deal);
+  await announceDeal(work, turn.deal, { userIds: [curator.id, turn.deal.curatorId ?? curator.id] });
   return turn.write('note', text);
 }
 
@@ -64,7 +59,7 @@ export async function markRead(work: Work, actor: Actor, id: string, messageId?:
         .executeTakeFirst()
     : deal;
   const { messageCount } = found(upTo);
-  if (await readUpTo(work, id, actor.id, messageCount)) await announceTo(work, [actor.id], deal);
+  if (await readUpTo(work, id, actor.id, messageCount)) await announceDeal(work, deal, { userIds: [actor.id] });
   // What was read in the room need not wait in the inbox, nor go out by mail.
   if (messageCount === deal.messageCount) await markNotificationsRead(work, actor, { dealId: id });
 }

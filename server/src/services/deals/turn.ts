@@ -5,7 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
-import { announce } from '../live/announce.ts';
+import { announceDeal } from './announce-deal.ts';
 import { waitingColumns } from './deadlines.ts';
 import { lockSeat, type Participant } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -65,8 +65,7 @@ export class Turn<By extends Participant | null = Participant | null> {
   async finish(): Promise<void> {
     const { tx, now } = this.work;
     await this.update({ ...waitingColumns(await loadState(tx, this.deal), now), updatedAt: now });
-    const { id, listingId, seekerId, ownerId } = this.deal;
-    await announce(tx, { userIds: [seekerId, ownerId], curators: true }, { topic: 'deal', dealId: id, listingId });
+    await announceDeal(this.work, this.deal, { userIds: [this.deal.seekerId, this.deal.ownerId], curators: true });
   }
 }
 

@@ -164,13 +164,14 @@ it('filters and pages the curator’s list and one’s own', async () => {
   expect(ids(await curator.call(dealsApi.mine))).toEqual([]);
 });
 
-it('streams a deal’s changes to its sides and the curators, and a note to curators alone', async () => {
+it('streams a deal’s changes to its sides and the curators who are no rivals, and a note to curators alone', async () => {
   const site = await market.listen();
   const [seeker, owner, rival] = [await market.newPerson(), await market.newPerson(), await market.newPerson()];
   const cast = { ...market, seeker, owner, curator: await market.newCurator() };
   const deal = await dealAt(cast, 'requested');
-  await startDeal(rival, { id: deal.listingId });
-  const people = [seeker, owner, cast.curator, rival];
+  const rivalCurator = await market.newCurator();
+  for (const person of [rival, rivalCurator]) await startDeal(person, { id: deal.listingId });
+  const people = [seeker, owner, cast.curator, rival, rivalCurator];
   const streams = await Promise.all(people.map((person) => listen(site, person)));
 
   await advance(cast.curator, deal, 'curator_assigned');
@@ -179,5 +180,5 @@ it('streams a deal’s changes to its sides and the curators, and a note to cura
   for (const person of people) await person.call(accountsApi.signOut);
 
   const heard = await Promise.all(streams.map((untilEnd) => untilEnd()));
-  expect(heard.map((events) => events.filter(({ dealId }) => dealId === deal.id).length)).toEqual([2, 2, 3, 0]);
+  expect(heard.map((events) => events.filter(({ dealId }) => dealId === deal.id).length)).toEqual([2, 2, 3, 0, 0]);
 });

@@ -7,6 +7,8 @@ export const LIVE_CHANNEL = 'kvadrat_live';
 export interface Audience {
   userIds: readonly string[];
   curators?: boolean;
+  /** Those among the above who must not hear of it. */
+  exceptIds?: readonly string[];
 }
 
 export type Announcement = (Audience & { event: LiveEvent }) | { recheckUserId: string };
@@ -19,12 +21,14 @@ async function send(tx: Database, announcement: Announcement): Promise<void> {
 }
 
 /** Tells the open streams of these people, in every process, when the transaction commits. */
-export async function announce(tx: Database, { userIds, curators }: Audience, event: LiveEvent): Promise<void> {
+export async function announce(tx: Database, audience: Audience, event: LiveEvent): Promise<void> {
+  const { userIds, curators, exceptIds } = audience;
   let start = 0;
   do {
     await send(tx, {
       userIds: userIds.slice(start, start + USERS_PER_NOTIFY),
       curators: curators && start === 0,
+      exceptIds,
       event,
     });
     start += USERS_PER_NOTIFY;

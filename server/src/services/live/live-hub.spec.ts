@@ -1,13 +1,7 @@
 import { expect, it } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
+import { listen } from '../../../test/actors/live.ts';
 import { marketplace } from '../../../test/marketplace.ts';
-import type { Person } from '../../../test/person.ts';
-
-async function listen(site: string, { token }: Person) {
-  const { body } = await fetch(`${site}/api/events`, { headers: { authorization: `Bearer ${token}` } });
-  const text = new Response(body).text();
-  return async () => [...(await text).matchAll(/^data: (.+)$/gm)].map(([, data]) => JSON.parse(data));
-}
 
 it('streams a change only to those who may see it, and ends the stream at sign-out', async () => {
   const market = await marketplace();

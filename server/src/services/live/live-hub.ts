@@ -76,6 +76,7 @@ export class LiveHub {
     }
     const named = announcement.userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
     for (const listener of new Set([...named, ...(announcement.curators ? this.#curators : [])])) {
+      if (announcement.exceptIds?.includes(listener.actor.id)) continue;
       write(listener, `data: ${JSON.stringify(announcement.event)}`);
     }
   }

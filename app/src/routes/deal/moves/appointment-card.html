@@ -36,7 +36,7 @@
         <kv-advance-button [deal]="deal()" step="sign" />
       }
     }
-    @if (purpose() === 'viewing' && appointment.actions.includes('decline')) {
+    @if (appointment.actions.includes('decline')) {
       <button type="button" class="btn plain" [disabled]="room.disabled()" (click)="answer(appointment, 'decline')">
         {{ t().decline }}
       </button>
