@@ -68,3 +68,10 @@ export function scenarioResult(inputs: ScenarioInputs): ScenarioResult {
     ownPaybackYears: ownPaybackYears(inputs, ownMoney),
   };
 }
+
+export type ShownResult = Omit<ScenarioResult, 'npv'> & { npv: number | null };
+
+/** Without a deposit rate, NPV and the walk-away price would flatter any purchase, so people are not shown them. */
+export function shownResult({ depositRatePct }: ScenarioInputs, result: ScenarioResult): ShownResult {
+  return depositRatePct > 0 ? result : { ...result, npv: null, walkAwayPrice: null };
+}

@@ -43,7 +43,7 @@ export const notificationKinds = {
   appointment_confirmed:    { topic: 'meetings',  en: 'Signing confirmed',              ru: 'Подписание подтверждено' },
   appointment_reminder:     { topic: 'meetings',  en: 'Your signing is soon',           ru: 'Скоро подписание' },
   search_match:             { topic: 'alerts',    en: 'New for your search',            ru: 'Новое по вашему поиску' },
-  favourite_price_drop:     { topic: 'alerts',    en: 'A favourite is cheaper',         ru: 'Цена в избранном снизилась' },
+  favourite_price_drop:     { topic: 'alerts',    en: 'A favourite is cheaper',         ru: 'Помещение из избранного подешевело' },
   favourite_returned:       { topic: 'alerts',    en: 'A favourite is back',            ru: 'Помещение снова доступно' },
 } as const satisfies Record<string, Text & { topic: NotificationTopic }>;
 

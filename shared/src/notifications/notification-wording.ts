@@ -2,8 +2,9 @@ import { stageNames } from '../deals/deal-texts.ts';
 import type { Language, Text } from '../language/language.ts';
 import { formatMoney } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
+import { formatPrice } from '../listings/listing-texts.ts';
 import { screens } from '../site/screens.ts';
-import { notificationKinds } from './notification-kinds.ts';
+import { notificationKinds, type NotificationKind } from './notification-kinds.ts';
 import type { Notification, NotificationDetails } from './notification.ts';
 
 type Worded = NotificationDetails & Pick<Notification, 'kind'>;
@@ -22,17 +23,43 @@ function matchesLine({ kind, count }: Worded, language: Language): string | unde
     : countRu(count, 'новое объявление', 'новых объявления', 'новых объявлений');
 }
 
+function priceLine({ price, earlierPrice, dealKind = null }: Worded, language: Language): string | undefined {
+  if (price === undefined) return undefined;
+  return (earlierPrice === undefined ? '' : `${formatMoney(earlierPrice)} → `) + formatPrice(price, dealKind, language);
+}
+
+function noteLine({ kind, note }: Worded, language: Language): string | undefined {
+  if (kind !== 'search_match' || !note) return note;
+  return language === 'en' ? `Search “${note}”` : `Поиск «${note}»`;
+}
+
+/** For a headline that does not say what to do. */
+const ADVICE: Partial<Record<NotificationKind, Text>> = {
+  listing_confirmation_due: {
+    en: 'Confirm it, or the listing will be archived.',
+    ru: 'Подтвердите его, иначе оно уйдёт в архив.',
+  },
+  listing_expired: {
+    en: 'If the offer still stands, restore the listing and submit it again.',
+    ru: 'Если оно актуально, верните его из архива и отправьте на проверку.',
+  },
+  deal_request_reminder: {
+    en: 'Accept or decline it, or it will lapse.',
+    ru: 'Примите или отклоните её, иначе она отменится сама.',
+  },
+};
+
 /** What goes under the headline. A mail and a screen each write the time in their own way. */
 export function linesOf(notification: Worded, language: Language, formatTime: (time: string) => string): string[] {
-  const { title, stage, startsAt, price, earlierPrice, note } = notification;
-  const prices = [earlierPrice, price].flatMap((amount) => (amount === undefined ? [] : formatMoney(amount)));
+  const { kind, title, stage, startsAt } = notification;
   const lines = [
     title,
     matchesLine(notification, language),
     stage && (stageNames as Partial<Record<string, Text>>)[stage]?.[language],
     startsAt && formatTime(startsAt),
-    prices.join(' → '),
-    note,
+    priceLine(notification, language),
+    noteLine(notification, language),
+    ADVICE[kind]?.[language],
   ];
   return lines.filter((line): line is string => Boolean(line));
 }

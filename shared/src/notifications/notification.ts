@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DEAL_KINDS } from '../listings/listing-facts.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { NOTIFICATION_KINDS } from './notification-kinds.ts';
 
@@ -10,6 +11,7 @@ export const NotificationDetails = z.object({
   startsAt: Instant.optional(),
   price: z.number().optional(),
   earlierPrice: z.number().optional(),
+  dealKind: z.enum(DEAL_KINDS).nullish().describe('A rent’s prices are monthly'),
   count: z.int().optional(),
   savedSearchId: Id.optional(),
 });

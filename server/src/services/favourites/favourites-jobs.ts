@@ -21,7 +21,8 @@ export async function queueFavouriteAlerts(work: Work, listing: ListingRow): Pro
   const before = await lastApprovedFacts(work.tx, listing.id);
   if (!before || listing.price === null) return;
 
-  const about = { by: listing.ownerId, listingId: listing.id, title: listing.title, price: listing.price };
+  const { id: listingId, title, price, dealKind } = listing;
+  const about = { by: listing.ownerId, listingId, title, price, dealKind };
   if (await wasArchivedSinceApproval(work, listing.id)) {
     await work.jobs.send(work.tx, alertJob, { ...about, kind: 'favourite_returned' });
   } else if (before.dealKind === listing.dealKind && listing.price < before.price) {

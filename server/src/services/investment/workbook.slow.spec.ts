@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import { read, write, type WorkBook } from '@e965/xlsx';
 import { expect, it, onTestFinished } from 'vitest';
 import { project } from '#shared/investment/cash-flows';
-import { scenarioResult } from '#shared/investment/scenario-result';
+import { scenarioResult, shownResult } from '#shared/investment/scenario-result';
 import { completeInputs } from './scenarios.ts';
 import { scenarioWorkbook } from './workbook.ts';
 
@@ -33,6 +33,7 @@ const LOAN = { loanAmount: 20_000_000, loanRatePct: 17, loanYears: 15 };
 // Each workbook is exported with the first inputs, then has the second typed into it.
 const CASES = [
   [BASIC, {}],
+  [BASIC, { depositRatePct: 9 }],
   [{ ...FULL, taxRegime: 'usn_income' }, {}],
   [{ ...FULL, ...LOAN, taxRegime: 'usn_profit' }, {}],
   [{ ...FULL, ...LOAN, taxRegime: 'company', loanYears: 4, loanRatePct: 0, valueGrowthPct: -3 }, {}],
@@ -72,7 +73,7 @@ it('LibreOffice, recalculating a workbook, gets the app’s figures', async () =
   for (const [index, [given, typed]] of CASES.entries()) {
     const book = read(await readFile(join(folder, 'out', files[index])));
     const inputs = completeInputs({ ...given, ...typed });
-    const { grossIncome, irrProblem, ownPaybackYears, ...figures } = scenarioResult(inputs);
+    const { grossIncome, irrProblem, ownPaybackYears, ...figures } = shownResult(inputs, scenarioResult(inputs));
     const calculated = Object.keys(figures).map((figure) => [figure, named(book, `${figure}_`).v]);
     const expected = Object.entries(figures).map(([figure, value]) => [
       figure,

@@ -3,7 +3,7 @@ import { project } from '#shared/investment/cash-flows';
 import type { NamedInputs } from '#shared/investment/investment-api';
 import { figureNames, inputNames, LEFT_OUT, yearColumnNames } from '#shared/investment/investment-texts';
 import { MAX_YEARS, type ScenarioInputs } from '#shared/investment/scenario-inputs';
-import { scenarioResult } from '#shared/investment/scenario-result';
+import { scenarioResult, shownResult } from '#shared/investment/scenario-result';
 import { regimeNames, regimeRates } from '#shared/investment/tax-regimes';
 import type { Language, Text } from '#shared/language/language';
 import type { Download } from '../../shared/download.ts';
@@ -45,7 +45,7 @@ function summaryLines(title: string, inputs: ScenarioInputs, language: Language)
     }));
 
   const { taxRegime, ...numbers } = inputs;
-  const result = scenarioResult(inputs);
+  const result = shownResult(inputs, scenarioResult(inputs));
   const formulas = figureFormulas({ guessPct: result.irrPct ?? 10, isAmbiguous: result.irrProblem === 'several' });
   const figures = (Object.keys(formulas) as (keyof typeof formulas)[]).map((key) => ({
     name: `${key}_`,

@@ -30,10 +30,13 @@ export function letter({
     'display:inline-block;padding:12px 20px;border-radius:12px;background:#1f4fd8;color:#fff;text-decoration:none';
   const page = html`<!doctype html>
     <html lang="${language}">
-      <body style="margin:0;padding:24px;background:#f4f5f7;color:#12202f;font:16px/1.5 Arial,sans-serif">
-        <div style="max-width:520px;margin:auto;padding:24px;border-radius:16px;background:#fff">
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
+      <body style="margin:0;padding:16px;background:#f4f5f7;color:#12202f;font:16px/1.5 Arial,sans-serif">
+        <div style="max-width:520px;margin:auto;padding:24px;border-radius:16px;background:#fff;word-break:break-word">
           <p style="margin:0;font-weight:bold">▣ ${BRAND[language]}</p>
-          <h1 style="font-size:22px">${subject}</h1>
+          <h1 style="font-size:22px;line-height:1.25">${subject}</h1>
           ${paragraphs.map((paragraph) => html`<p style="white-space:pre-line">${paragraph}</p>`)}
           ${action && html`<p><a href="${action.url}" style="${button}">${action.label}</a></p>`}
           ${footer && html`<p style="font-size:13px"><a href="${footer.url}" style="color:#566272">${footer.label}</a></p>`}

@@ -7,6 +7,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Job } from '../../shared/jobs.ts';
 import { letter } from '../mail/letter.ts';
 import { isRefusedForGood, type WithMailer } from '../mail/mailer.ts';
+import { quoteMessages } from './quoted-messages.ts';
 
 /** Tried at least every five minutes for about three days. */
 export const mailJob: Job<{ id: string }> = {
@@ -44,10 +45,12 @@ export async function mailNotification({ db, mailer, settings, log }: Core & Wit
   const site = settings.PUBLIC_URL;
   const isAlert = notificationKinds[kind].topic === 'alerts';
   const headline = headlineOf({ ...details, kind }, language);
+  const quotes = kind === 'deal_message' ? await quoteMessages(db, due, language) : [];
+  const worded = { ...details, kind, ...(quotes.length > 0 && { note: undefined }) };
   const content = letter({
     language,
     subject: headline,
-    paragraphs: linesOf({ ...details, kind }, language, (time) => moscowTime(time, language)),
+    paragraphs: [...linesOf(worded, language, (time) => moscowTime(time, language)), ...quotes],
     action: { label: t.open, url: site + screenOf(due) },
     footer: isAlert
       ? { label: t.unsubscribe, url: `${site}/inbox/unsubscribe/${key}` }

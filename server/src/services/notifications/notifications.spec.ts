@@ -70,7 +70,12 @@ it('stops one kind of alert after a one-click unsubscribe, and keeps it in the i
     headers: { 'content-type': 'application/x-www-form-urlencoded' },
     payload: 'List-Unsubscribe=One-Click',
   };
-  expect((await guest.inject({ method: 'POST', url, ...form })).statusCode).toBe(200);
+  const multipart = {
+    headers: { 'content-type': 'multipart/form-data; boundary=b' },
+    payload: '--b\r\nContent-Disposition: form-data; name="List-Unsubscribe"\r\n\r\nOne-Click\r\n--b--\r\n',
+  };
+  for (const body of [multipart, form])
+    expect((await guest.inject({ method: 'POST', url, ...body })).statusCode).toBe(200);
 
   await dropPriceTo(8_000_000);
   expect(smtp.mailsTo(seeker.email)).toHaveLength(1);
