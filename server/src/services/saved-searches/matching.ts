@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Database } from '../../shared/database/database.ts';
@@ -19,6 +20,16 @@ interface Candidate {
 }
 
 const BATCH = 2000;
+/** Requests are served between these. */
+const JUDGED_AT_ONCE = 200;
+
+/** Searches a shard that holds only this listing. Words cost the most, so they are tried last. */
+function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
+  const shard = emptyShard(1);
+  shard.add(entryOf(listing), []);
+  const finds = (filter: SearchFilter): boolean => countMatches([shard], criteriaOf(filter, now)) > 0;
+  return ({ q, ...rest }) => finds(rest) && (!q || finds({ q }));
+}
 
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */
 function readCandidates(db: Database, listing: Published, savedBy: string, after: number): Promise<Candidate[]> {
@@ -69,12 +80,14 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
     .executeTakeFirst();
   if (!listing) return;
 
-  const shard = emptyShard(1);
-  shard.add(entryOf(listing), []);
-  const now = core.clock.now();
+  const matches = matcherOf(listing, core.clock.now());
   for (let after: number | undefined = 0; after !== undefined;) {
     const candidates = await readCandidates(core.db, listing, approvedAt, after);
-    const ids = candidates.filter(({ filter }) => countMatches([shard], criteriaOf(filter, now))).map(({ id }) => id);
+    const ids: string[] = [];
+    for (const [index, { id, filter }] of candidates.entries()) {
+      if (index % JUDGED_AT_ONCE === 0) await setImmediate();
+      if (matches(filter)) ids.push(id);
+    }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
     after = candidates[BATCH - 1]?.seq;
   }

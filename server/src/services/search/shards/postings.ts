@@ -87,9 +87,8 @@ export class Postings {
   narrow(selection: Selection, patterns: readonly TermPattern[]): void {
     const first = patterns.length === 2 && this.#bitmapOf(patterns[0]);
     const second = first && this.#bitmapOf(patterns[1]);
-    if (second) return selection.keepAny(first, second);
-    const bits = this.find(patterns);
-    selection.keepAny(bits, bits);
+    const bits = second ? first : this.find(patterns);
+    selection.keepAny(bits, second || bits);
   }
 
   #bitmapOf(pattern: TermPattern | undefined): Bits | undefined {
