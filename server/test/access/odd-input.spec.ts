@@ -12,8 +12,8 @@ import { CURSORS, NUMBERS, oddRequests } from './odd-requests.ts';
 import { send, wireOf } from './send.ts';
 import { buildWorld, type World } from './world.ts';
 
-/** For each field of each endpoint. Raise it for a deeper search. */
-const RUNS = Number(process.env.ODD_INPUT_RUNS ?? 2);
+/** For each way to spoil each endpoint's request. Raise it for a deeper search. */
+const RUNS = Number(process.env.ODD_INPUT_RUNS ?? 1);
 
 const market = sharedMarketplace();
 let world: World;

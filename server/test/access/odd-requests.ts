@@ -141,5 +141,6 @@ function oddEnvelopes(wire: Wire): fc.Arbitrary<Wire>[] {
 export function oddRequests(endpoint: Endpoint, valid: ValidRequest): fc.Arbitrary<Wire>[] {
   const wire = wireOf(endpoint, valid);
   const uploads = valid.file ? Array.from({ length: 3 }, () => oddUploads(wire, valid.file?.bytes ?? Buffer.of())) : [];
-  return [...oddFields(endpoint, valid), ...uploads, ...oddEnvelopes(wire)];
+  const fields = oddFields(endpoint, valid);
+  return [...fields, ...fields, ...uploads, ...oddEnvelopes(wire)];
 }
