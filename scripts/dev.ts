@@ -5,10 +5,12 @@ import { succeeds } from './setup/run.ts';
 await buildReferenceData();
 
 const ending = new AbortController();
+const start = (PORT: string, ...command: string[]): Promise<boolean> =>
+  succeeds(command, { signal: ending.signal, env: { PORT } });
 const halves = [
-  ['node', '--watch', '--watch-preserve-output', 'server/src/main.ts', 'serve', '--demo'],
-  ['ng', 'serve', '--proxy-config', 'scripts/dev-proxy.json'],
-].map((command) => succeeds(command, { signal: ending.signal, env: { PORT: '8080' } }));
+  start('8080', 'node', '--watch', '--watch-preserve-output', 'server/src/main.ts', 'serve', '--demo'),
+  start('4200', 'ng', 'serve', '--proxy-config', 'scripts/dev-proxy.json'),
+];
 
 process.on('SIGTERM', () => {
   ending.abort();
