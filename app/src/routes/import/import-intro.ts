@@ -25,16 +25,13 @@ import { importTexts } from './import-texts';
     </section>
     <ol class="card">
       <li>
-        <b>{{ t().stepPreview }}</b
-        ><span class="muted">{{ t().stepPreviewText }}</span>
+        <b>{{ t().stepPreview }}</b><span class="muted">{{ t().stepPreviewText }}</span>
       </li>
       <li>
-        <b>{{ t().stepPhotos }}</b
-        ><span class="muted">{{ t().stepPhotosText }}</span>
+        <b>{{ t().stepPhotos }}</b><span class="muted">{{ t().stepPhotosText }}</span>
       </li>
       <li>
-        <b>{{ t().stepSubmit }}</b
-        ><span class="muted">{{ t().stepSubmitText }}</span>
+        <b>{{ t().stepSubmit }}</b><span class="muted">{{ t().stepSubmitText }}</span>
       </li>
     </ol>
     <button class="btn plain" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
