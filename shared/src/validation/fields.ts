@@ -12,8 +12,11 @@ const inOurEra = [
   says({ en: 'The year must be from 1970 to 2199', ru: 'Год должен быть от 1970 до 2199' }),
 ] as const;
 
-/** A time in a request, with any offset. */
-export const GivenInstant = z.iso.datetime({ offset: true }).refine(...inOurEra);
+/** A time in a request, with any offset up to PostgreSQL's limit of 15:59. */
+export const GivenInstant = z.iso
+  .datetime({ offset: true })
+  .refine(...inOurEra)
+  .refine((time) => !/[+-](1[6-9]|2\d):\d\d$/.test(time));
 export const CalendarDay = z.iso.date().refine(...inOurEra);
 
 export const MAX_ROUBLES = 1e12;
