@@ -1,7 +1,7 @@
 import { dealsApi } from '#shared/deals/deals-api';
-import { dealAt, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
+import { dealAt, moscowTime, proposeSigning, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
 import { expect, test } from '../support/test.ts';
-import { press, pressInSheet, withReason, write } from './room-steps.ts';
+import { press, pressInSheet, sheet, withReason, write } from './room-steps.ts';
 
 test('a long thread opens on the move, is read at its end, and keeps a draft through going offline', async ({
   market,
@@ -29,6 +29,44 @@ test('a long thread opens on the move, is read at its end, and keeps a draft thr
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Черновик');
   await write(page, '<b>Ответ</b>');
   await expect(page.getByRole('log').getByText('<b>Ответ</b>')).toBeInViewport();
+});
+
+test('an owner declines a proposed signing, and keeps a typed place when the sheet is closed', async ({
+  market,
+  open,
+}) => {
+  const deal = await dealAt(market, 'documents_check');
+  await proposeSigning(market.seeker, deal, moscowTime(market, 3));
+  const page = await open(`/deals/${deal.id}`, { as: market.owner });
+
+  await press(page, 'Decline');
+  await press(page, 'Propose appointment');
+  await sheet(page).getByLabel('Place').fill('У нотариуса');
+  await pressInSheet(page, 'Close');
+  await press(page, 'Propose appointment');
+  await expect(sheet(page).getByLabel('Place')).toHaveValue('У нотариуса');
+  const { items } = await market.seeker.call(dealsApi.appointments, { params: deal });
+  expect(items).toMatchObject([{ status: 'declined' }]);
+});
+
+test('nothing in the room leaves a narrow screen, with the largest sums and text of twice the size', async ({
+  market,
+  open,
+}) => {
+  const deal = await dealAt(market, 'documents_check', {
+    dealKind: 'rent',
+    price: 999_999_999_999,
+    deposit: 999_999_999,
+  });
+  await market.seeker.call(dealsApi.makeOffer, { params: deal, body: { price: 899_999_999_999, termMonths: 120 } });
+  const page = await open(`/deals/${deal.id}`, { as: market.owner, language: 'ru' });
+  await page.setViewportSize({ width: 360, height: 760 });
+  await page.addStyleTag({ content: 'html { font-size: 200% !important }' });
+  await expect(page.getByRole('log')).toContainText('120');
+
+  const sticksOut = (parts: Element[]) =>
+    parts.filter((part) => part.getBoundingClientRect().right > innerWidth).map((part) => part.textContent);
+  expect(await page.locator('kv-deal-page kv-page *:visible').evaluateAll(sticksOut)).toEqual([]);
 });
 
 test('an owner reports and blocks a seeker, and cancels the deal', async ({ market, open }) => {

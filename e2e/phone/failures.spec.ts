@@ -1,8 +1,23 @@
+import type { Page } from '@playwright/test';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import { dealsApi } from '#shared/deals/deals-api';
+import { dealAt } from '../../server/test/actors/deals.ts';
 import { addOnePhoto, button, field, fillShortForm, shown } from '../listings/form-steps.ts';
 import { signInOnScreen } from '../support/sign-in.ts';
 import { expect, screenshot, test } from '../support/test.ts';
+
+/** The button's request reaches the server, and the app is killed before the reply. Gives the app started again. */
+async function killWhileSending(page: Page, buttonName: string, url: string) {
+  const arrived = Promise.withResolvers<unknown>();
+  await page.route(url, (route) => arrived.resolve(route.fetch()), { times: 1 });
+  await button(page, buttonName).click();
+  await arrived.promise;
+  const [restarted, screen] = [await page.context().newPage(), page.url()];
+  await page.close();
+  await restarted.goto(screen);
+  return restarted;
+}
 
 test('a retry after the 15 s timeout does not make a second listing', async ({ market, open }) => {
   const owner = await market.newPerson();
@@ -23,6 +38,46 @@ test('a retry after the 15 s timeout does not make a second listing', async ({ m
   await expect
     .poll(async () => (await owner.call(cabinetApi.listings)).items)
     .toMatchObject([{ title: 'Один-единственный' }]);
+});
+
+for (const [name, filledIn] of [
+  ['makes no second listing', []],
+  ['leaves alone the first draft, if that was since used for other premises', ['Другое помещение']],
+] as const) {
+  test(`saving again after the app was killed ${name}`, async ({ market, open }) => {
+    const owner = await market.newPerson();
+    const listings = async () => (await owner.call(cabinetApi.listings)).items;
+    const page = await open('/submissions/new', { as: owner });
+    await field(page, 'Title').fill('Склад');
+    const restarted = await killWhileSending(page, 'Save draft', '**/api/listings');
+    for (const title of filledIn) await owner.changeListing((await listings())[0]!.id, { title });
+
+    await expect(field(restarted, 'Title')).toHaveValue('Склад');
+    await button(restarted, 'Save draft').click();
+    await expect
+      .poll(async () => (await listings()).map(({ title }) => title).toSorted())
+      .toEqual([...filledIn, 'Склад']);
+  });
+}
+
+test('sending again after the app was killed adds no second message, and typing it anew does', async ({
+  market,
+  open,
+}) => {
+  const deal = await dealAt(market, 'requested');
+  const page = await open(`/deals/${deal.id}`, { as: market.seeker });
+  await page.getByRole('textbox', { name: 'Message' }).fill('Добрый день');
+  const restarted = await killWhileSending(page, 'Send', '**/messages');
+
+  const box = restarted.getByRole('textbox', { name: 'Message' });
+  await expect(box).toHaveValue('Добрый день');
+  for (const count of [1, 2]) {
+    if (count === 2) await box.fill('Добрый день');
+    await button(restarted, 'Send').click();
+    await expect(box).toHaveValue('');
+    const { items } = await market.owner.call(dealsApi.messages, { params: deal });
+    expect(items.filter(({ kind }) => kind === 'message')).toHaveLength(count);
+  }
 });
 
 test('a token that expires under a form leads to Sign-in, and Submit carries on afterwards', async ({

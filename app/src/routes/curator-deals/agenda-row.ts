@@ -12,7 +12,12 @@ import { curatorDealsTexts } from './curator-deals-texts';
   imports: [DatePipe, RouterLink],
   styles: `
     a {
+      flex-wrap: wrap;
       align-items: baseline;
+      row-gap: 0;
+    }
+    .grow {
+      flex-basis: 10rem;
     }
     time,
     .grow {

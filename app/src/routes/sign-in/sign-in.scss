@@ -1,6 +1,6 @@
 .card {
   gap: 1rem;
-  padding: 1.5rem 1.25rem;
+  padding: 24px 20px;
 }
 
 .logo {

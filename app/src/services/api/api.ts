@@ -9,7 +9,9 @@ import { IdempotencyKeys } from './idempotency-keys';
 type Reply<E extends Endpoint> = E['response'] extends 'nothing' ? true : JsonReply<E>;
 
 /** The request may be left out when the endpoint takes none. */
-type Request<E extends Endpoint> = keyof Sent<E> extends never ? [request?: Sent<E>] : [request: Sent<E>];
+type Request<E extends Endpoint> = keyof Sent<E> extends never
+  ? [request?: Sent<E>, keptKey?: string]
+  : [request: Sent<E>, keptKey?: string];
 
 const isResponse = <T>(event: HttpEvent<T>): event is HttpResponse<T> => event instanceof HttpResponse;
 
@@ -19,12 +21,13 @@ export class Api {
   private readonly http = inject(HttpClient);
   private readonly keys = new IdempotencyKeys();
 
-  call<E extends Endpoint>(endpoint: E, ...[request]: Request<E>): Observable<Reply<E>> {
+  /** A caller that keeps its own idempotency key on the device can repeat the call after a restart too. */
+  call<E extends Endpoint>(endpoint: E, ...[request, keptKey]: Request<E>): Observable<Reply<E>> {
     const url = urlOf(endpoint, request);
     const { body } = (request ?? {}) as { body?: unknown };
     const send = (headers = {}): Observable<unknown> => this.http.request(endpoint.method, url, { body, headers });
     const reply = endpoint.creates
-      ? this.keys.use(url + JSON.stringify(body), (key) => send({ [IDEMPOTENCY_HEADER]: key }))
+      ? this.keys.use(url + JSON.stringify(body), (key) => send({ [IDEMPOTENCY_HEADER]: keptKey ?? key }))
       : send();
     return reply.pipe(map((json) => (json ?? true) as Reply<E>));
   }

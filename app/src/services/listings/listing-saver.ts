@@ -3,17 +3,29 @@ import { firstValueFrom } from 'rxjs';
 import type { Listing } from '#shared/listings/listing';
 import { changedFacts, type ListingFacts } from '#shared/listings/listing-facts';
 import { listingsApi } from '#shared/listings/listings-api';
+import { randomId } from '../../utils/random-id';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
+import { Drafts } from '../offline/drafts';
 
-/** Each call can be repeated after a lost reply, and never makes a second listing. */
+const UNANSWERED_KEY = 'key of a new listing';
+
+/** Each call can be repeated after a lost reply or a restart, and never makes a second listing. */
 @Injectable({ providedIn: 'root' })
 export class ListingSaver {
   private readonly api = inject(Api);
+  private readonly drafts = inject(Drafts);
 
   /** Empty, so that every attempt is the same request, whatever was typed in between. */
-  createEmptyDraft(): Promise<Listing> {
-    return firstValueFrom(this.api.call(listingsApi.create, { body: {} }));
+  async createEmptyDraft(): Promise<Listing> {
+    const earlierKey = await this.drafts.load<string>(UNANSWERED_KEY);
+    const key = earlierKey ?? randomId();
+    this.drafts.save(UNANSWERED_KEY, key);
+    await this.drafts.settled();
+    const created = await firstValueFrom(this.api.call(listingsApi.create, { body: {} }, key));
+    const isFree = !earlierKey || (await this.isUntouched(created));
+    this.drafts.remove(UNANSWERED_KEY);
+    return isFree ? created : this.createEmptyDraft();
   }
 
   /** Names the revision that the owner saw, so that a change made elsewhere is never overwritten unseen. */
@@ -33,6 +45,16 @@ export class ListingSaver {
       const hasArrivedBefore = latest.status === 'in_review' && changedFacts(latest, facts).length === 0;
       if (!hasArrivedBefore) throw error;
       return latest;
+    }
+  }
+
+  /** Since an earlier attempt made this draft, its owner may have deleted it or filled it in with other premises. */
+  private async isUntouched({ id, revision }: Listing): Promise<boolean> {
+    try {
+      return (await firstValueFrom(this.api.call(listingsApi.get, { params: { id } }))).revision === revision;
+    } catch (error) {
+      if (asFailure(error).status === 404) return false;
+      throw error;
     }
   }
 }

@@ -11,8 +11,8 @@ a {
 .cover {
   display: grid;
   flex: none;
-  width: 4rem;
-  height: 4rem;
+  width: 64px;
+  height: 64px;
   overflow: hidden;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
@@ -38,7 +38,7 @@ a {
 .count {
   position: absolute;
   top: 0.375rem;
-  left: 4.125rem;
+  left: 66px;
   box-shadow: 0 0 0 2px var(--kv-surface);
 }
 

@@ -13,13 +13,14 @@ const OVERDUE = { en: 'overdue', ru: 'просрочено' };
   selector: 'kv-move-label',
   imports: [AgoPipe],
   host: { class: 'small muted' },
-  styles: '.mine { color: var(--kv-action); } b { font-weight: 600; }',
+  styles: '.mine { color: var(--kv-action); } b { font-weight: 600; } .since { display: inline-block; }',
   template: `
     @let shown = words();
     <b [class.mine]="shown.isMine">{{ shown.mover }}</b>
     <span>{{ shown.task }}</span>
     @if (shown.since) {
-      <span [class.text-danger]="shown.overdue"> · {{ shown.since | ago }}{{ shown.overdue }}</span>
+      <span>&nbsp;· </span>
+      <span class="since" [class.text-danger]="shown.overdue">{{ shown.since | ago }}{{ shown.overdue }}</span>
     }
   `,
 })

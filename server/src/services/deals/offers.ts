@@ -12,6 +12,7 @@ import { supersedeOffer } from './superseding.ts';
 import { takeTurn, type Turn } from './turn.ts';
 
 const LEASE_ONLY = { en: 'Only a lease has this term', ru: 'Это условие бывает только у аренды' };
+const LONGER_THAN_LEASE = { en: 'Cannot be longer than the lease', ru: 'Не могут быть дольше срока аренды' };
 
 export async function makeOffer(work: Work, actor: Actor, id: string, { comment, ...named }: NewOffer): Promise<Offer> {
   const turn = await takeTurn(work, actor, id, 'offer');
@@ -20,6 +21,10 @@ export async function makeOffer(work: Work, actor: Actor, id: string, { comment,
 
   const countered = await supersedeOffer(turn);
   const terms = Terms.parse({ ...(countered ?? turn.deal.terms), ...named });
+  const namesMonths = named.termMonths != null || named.rentFreeMonths != null;
+  if (namesMonths && (terms.rentFreeMonths ?? 0) > (terms.termMonths ?? Infinity)) {
+    throw new Refusal('invalid', { fields: { rentFreeMonths: LONGER_THAN_LEASE } });
+  }
   const offer = await work.tx
     .insertInto('dealOffers')
     .values({

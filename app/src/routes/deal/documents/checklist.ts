@@ -16,13 +16,14 @@ import { documentStatuses, documentTexts } from './document-texts';
   host: { role: 'group', '[attr.aria-label]': 't().documents' },
   styles: `
     :host {
-      margin: -0.25rem -1rem;
+      margin: -0.25rem -16px;
     }
     :host(:empty) {
       display: none;
     }
     .list-row {
-      gap: 0.5rem;
+      flex-wrap: wrap;
+      gap: 0.25rem 0.5rem;
       min-height: 2.75rem;
       padding-block: 0.25rem;
       font-size: 0.9375rem;
@@ -35,9 +36,11 @@ import { documentStatuses, documentTexts } from './document-texts';
     .list-row > .accepted {
       color: var(--kv-done);
     }
+    .grow {
+      flex-basis: 6rem;
+    }
     .chip {
-      max-width: 45%;
-      text-align: center;
+      margin-left: auto;
     }
   `,
   template: `

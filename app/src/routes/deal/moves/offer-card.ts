@@ -20,9 +20,12 @@ const texts = {
   selector: 'kv-offer-card',
   imports: [LeaseTerms, PricePipe],
   styleUrl: './move-card.scss',
+  styles: '.amount { display: inline-block; }',
   template: `
     @let dealKind = deal().listing.dealKind;
-    <h2>{{ t().offer }} {{ offer().price | price: dealKind }}</h2>
+    <h2>
+      {{ t().offer }} <span class="amount">{{ offer().price | price: dealKind }}</span>
+    </h2>
     @if (offer().price !== deal().terms.price) {
       <p class="small muted">{{ t().instead }} {{ deal().terms.price | price: dealKind }}</p>
     }

@@ -25,8 +25,8 @@ export const awaitedTasks: Partial<Record<Task, Text>> = {
 /** What a task means, for whoever is looking. */
 export const taskHints: Partial<Record<Task, Text>> = {
   answer_request: {
-    en: 'Once the owner accepts, the sides see each other’s contacts. Unanswered, the request lapses after 7 days.',
-    ru: 'Когда собственник примет заявку, стороны увидят контакты друг друга. Без ответа она отменится через 7 дней.',
+    en: 'Once the request is accepted, the sides see each other’s contacts. Unanswered, it lapses after 7 days.',
+    ru: 'Когда заявка будет принята, стороны увидят контакты друг друга. Без ответа она отменится через 7 дней.',
   },
   take_deal: {
     en: 'The curator checks the documents and arranges the signing.',

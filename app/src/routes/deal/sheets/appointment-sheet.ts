@@ -60,13 +60,16 @@ export class AppointmentSheet {
     const request = { params: this.room.params(), body: { startsAt: this.startsAt(), place } };
     const options = { form: this.form, onRefusal: (failure: ApiFailure): boolean => this.showBrokenRule(failure) };
     if (!(await this.room.change((api) => api.call(endpoint, request), options))) return;
+    this.form.reset(this.form.value());
     this.isOpen.set(false);
     this.room.proposed.next();
   }
 
   private prepare(purpose: Purpose): void {
-    this.purpose.set(purpose);
     this.slots.set(timeSlots(purpose, new Date()));
+    // What was typed and not sent is still there when the sheet opens again.
+    if (purpose === this.purpose() && this.form.dirty()) return;
+    this.purpose.set(purpose);
     const earlier = this.deal()[purpose === 'signing' ? 'appointment' : 'viewing'];
     this.form.reset({
       date: this.slots()[0]?.date ?? '',

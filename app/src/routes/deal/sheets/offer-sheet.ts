@@ -60,10 +60,10 @@ const EMPTY: Values = {
         <div class="columns">
           <kv-number-field [field]="form.fields.termMonths" [label]="t().termMonths" [unit]="t().months" />
           <kv-text-field type="date" nullable [field]="form.fields.startDate" [label]="t().startDate" />
-          <kv-number-field [field]="form.fields.deposit" [label]="t().deposit" unit="₽" />
-          <kv-number-field [field]="form.fields.rentFreeMonths" [label]="t().rentFreeMonths" [unit]="t().months" />
         </div>
         <p class="small muted">{{ t().registration }}</p>
+        <kv-number-field [field]="form.fields.deposit" [label]="t().deposit" unit="₽" />
+        <kv-number-field [field]="form.fields.rentFreeMonths" [label]="t().rentFreeMonths" [unit]="t().months" />
       }
       <kv-text-field [field]="form.fields.comment" [label]="t().comment" [rows]="2" [maxLength]="500" />
       <button slot="bar" type="button" class="btn primary" [disabled]="room.disabled()" (click)="send()">

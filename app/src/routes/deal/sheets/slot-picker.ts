@@ -22,7 +22,7 @@ const texts = { days: { en: 'Days', ru: 'Дни' }, hours: { en: 'Hours', ru: '�
     }
     .hours {
       display: grid;
-      grid-template-columns: repeat(auto-fill, minmax(4.5rem, 1fr));
+      grid-template-columns: repeat(auto-fill, minmax(min(4.5rem, 40%), 1fr));
       gap: 0.5rem;
     }
   `,

@@ -30,7 +30,7 @@ p {
     display: block;
     max-height: 9rem;
     overflow: hidden;
-    padding: calc(0.75rem - 1px) 0.875rem;
+    padding: calc(0.75rem - 1px) 14px;
     border: 1px solid;
     font-size: 1rem;
     line-height: 1.5;
@@ -44,9 +44,15 @@ p {
 textarea.control {
   position: absolute;
   height: 100%;
-  padding-block: calc(0.75rem - 1px);
+  padding: calc(0.75rem - 1px) 14px;
   line-height: 1.5;
   resize: none;
+
+  &::placeholder {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
 
   .note & {
     background: var(--kv-waiting-soft);
@@ -54,7 +60,7 @@ textarea.control {
 }
 
 .btn {
-  width: 3rem;
-  margin-left: 0.5rem;
+  width: 48px;
+  margin-left: 8px;
   padding: 0;
 }

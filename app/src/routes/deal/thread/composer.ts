@@ -41,9 +41,10 @@ export class Composer {
   }
 
   protected async send(): Promise<void> {
-    const { text } = this.draft.value();
+    const { text, idempotencyKey } = this.draft.value();
     const endpoint = this.isNote() ? dealsApi.addNote : dealsApi.sendMessage;
-    const sent = await this.sending.run(() => this.api.call(endpoint, { params: this.room.params(), body: { text } }));
+    const request = { params: this.room.params(), body: { text } };
+    const sent = await this.sending.run(() => this.api.call(endpoint, request, idempotencyKey));
     if (!sent) return;
     // Whatever was typed while it was on its way stays.
     this.draft.change({ text: this.draft.value().text.replace(text, '') });
