@@ -5,7 +5,7 @@ import { Refusal } from '#shared/http/refusal';
 import { GivenInstant, Id } from '#shared/validation/fields';
 
 export const SeqCursor = z.int();
-export const TimeCursor = z.tuple([GivenInstant, Id]).readonly();
+export const TimeCursor = z.tuple([GivenInstant.endsWith('Z'), Id]).readonly();
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
