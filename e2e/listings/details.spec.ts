@@ -25,15 +25,18 @@ test('an opened listing is kept for offline use, until it is known to be gone', 
   await expect(page.getByText(title)).toHaveCount(0);
 });
 
-test('details lead on to similar premises nearby', async ({ market, open }) => {
+test('details lead on to similar premises nearby, judged for the same business', async ({ market, open }) => {
   const place = { city: 'Казань', lat: 55.79, lon: 49.12 };
   const [{ id }, similar] = [await market.publish(place), await market.publish({ ...place, areaM2: 150 })];
   await market.publish({ ...place, areaM2: 500 });
   const page = await open(`/listings/${id}`);
+  const cafe = page.getByRole('button', { name: /^Café/ });
+  await cafe.click();
   await button(page, 'Report this listing').scrollIntoViewIfNeeded();
   await page.locator('kv-listing-card').getByRole('link').click();
   await expect(page).toHaveURL(`/listings/${similar.id}`);
   await expect(page.getByRole('heading', { name: /Sale · 150/ })).toBeVisible();
+  await expect(cafe).toHaveAttribute('aria-pressed', 'true');
 });
 
 test('a curator archives a listing, and its owner is told why', async ({ market, open }) => {

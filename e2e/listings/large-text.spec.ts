@@ -1,5 +1,5 @@
 import { expect, test } from '../support/test.ts';
-import { shown } from './form-steps.ts';
+import { field, shown, unfold } from './form-steps.ts';
 
 const CAFE = { dealKind: 'rent', price: 300_000, runningCosts: 37_500, vat: 'added', deposit: 600_000 } as const;
 
@@ -24,4 +24,12 @@ test('at 200% text on a small phone, no figure or button is pushed off the scree
       );
     expect(outside, path).toEqual([]);
   }
+});
+
+test('a small phone shows the whole of a typed sum', async ({ market, open }) => {
+  const { id } = await market.owner.draftListing({ tenantRent: 12_500_000 });
+  const page = await open(`/submissions/${id}/edit`, { as: market.owner });
+  await page.setViewportSize({ width: 360, height: 740 });
+  await unfold(page, 'Sitting tenant');
+  expect(await field(page, 'Tenant’s rent').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
 });

@@ -15,12 +15,12 @@ import { rereadOnDealChange } from '../../services/deal-changes';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
-import { DeviceDraftRow } from '../../shared/listings/device-draft-row';
 import { MyListingRow } from '../../shared/listings/my-listing-row';
 import { ReadState } from '../../shared/states/read-state';
 import { SignInInvite } from '../../shared/states/sign-in-invite';
 import { AccountLinks } from './account-links';
 import { accountTexts } from './account-texts';
+import { DeviceDraftRow } from './device-draft-row';
 import { DevicePreferences } from './device-preferences';
 import { ProfileCard } from './profile-card';
 

@@ -38,6 +38,10 @@ details[open] ion-icon {
       margin: 0;
       border-radius: 0;
     }
+
+    details[open] {
+      border-bottom: 0.5rem solid var(--kv-ground);
+    }
   }
 
   .keys {

@@ -44,6 +44,7 @@ input {
 
 label {
   flex: 1 1 10rem;
+  padding-block: 0.25rem;
 }
 
 .when {

@@ -12,7 +12,7 @@ import { cardTexts } from './card-texts';
     <h2>{{ t().priceHistory }}</h2>
     @for (step of steps(); track $index) {
       <div class="row">
-        <span>{{ step.at | date: 'dayYear' }}</span>
+        <span>{{ step.at | date: 'day' }}</span>
         <span class="cluster">
           @if (step.changePct) {
             <span class="chip">{{ step.changePct > 0 ? '+' : '' }}{{ step.changePct | percent }}</span>

@@ -7,7 +7,7 @@
       class="pill"
       [attr.aria-label]="each.name + ': ' + t()[each.verdict]"
       [attr.aria-pressed]="isChosen"
-      (click)="chosen.set(each.business)"
+      (click)="picked.set(each.business)"
     >
       <ion-icon
         aria-hidden="true"

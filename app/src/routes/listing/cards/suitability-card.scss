@@ -15,6 +15,10 @@
   display: flex;
   gap: 0.5rem;
   align-items: center;
+
+  .muted {
+    display: inline-block;
+  }
 }
 
 ion-icon {

@@ -1,4 +1,4 @@
-import { Component, computed, input, linkedSignal } from '@angular/core';
+import { Component, computed, inject, InjectionToken, input, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkCircle, closeCircle, helpCircleOutline } from 'ionicons/icons';
 import { formatFact } from '#shared/listings/fact-format';
@@ -17,6 +17,9 @@ const LOOKS = {
 
 const LIKELIEST: Partial<Record<PropertyType, Business>> = { office: 'office', warehouse: 'storage', retail: 'shop' };
 
+/** A café owner stays one from listing to listing. */
+const PICKED = new InjectionToken('picked business', { factory: () => signal<Business | undefined>(undefined) });
+
 @Component({
   selector: 'kv-suitability-card',
   imports: [IonIcon],
@@ -30,8 +33,8 @@ export class SuitabilityCard {
   protected readonly t = injectTexts(cardTexts);
   protected readonly looks = LOOKS;
   private readonly language = injectLanguage();
-  private readonly type = computed(() => this.facts().type ?? 'other');
-  protected readonly chosen = linkedSignal(() => LIKELIEST[this.type()] ?? 'cafe');
+  protected readonly picked = inject(PICKED);
+  protected readonly chosen = computed(() => this.picked() ?? LIKELIEST[this.facts().type ?? 'other'] ?? 'cafe');
 
   protected readonly businesses = computed(() =>
     BUSINESSES.map((business) => ({

@@ -14,7 +14,11 @@ import { ListingEditor } from './listing-editor';
 @Component({
   selector: 'kv-fact-field',
   imports: [ChipsField, FieldRemark, NumberField, TextField],
-  host: { '[class.whole-row]': '(choices()?.length ?? 0) > 2', '[class.has-note]': 'hasNote()' },
+  host: {
+    '[class.whole-row]': '(choices()?.length ?? 0) > 2',
+    '[class.money]': 'isMoney()',
+    '[class.has-note]': 'hasNote()',
+  },
   template: `
     @if (choices(); as options) {
       <kv-chips-field [field]="field()" [label]="label()" [options]="options" [clearable]="optional()" />
@@ -49,6 +53,13 @@ import { ListingEditor } from './listing-editor';
     :host(.whole-row) {
       grid-column: 1 / -1;
     }
+
+    /* Half of a phone's width does not hold a million roubles and their unit. */
+    @media not all and (min-width: 992px) {
+      :host(.money) {
+        grid-column: 1 / -1;
+      }
+    }
   `,
 })
 export class FactField {
@@ -71,4 +82,5 @@ export class FactField {
   protected readonly isNullable = computed(() => EMPTY_FACTS[this.name()] === null);
   protected readonly label = computed(() => factLabels[this.name()][this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
+  protected readonly isMoney = computed(() => this.unit()?.startsWith('₽'));
 }

@@ -5,7 +5,7 @@ import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { injectRead } from '../../services/api/read';
 import { DeviceDrafts } from '../../services/listings/device-drafts';
-import { injectLanguage, injectTexts } from '../language/current-language';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 
 const texts = {
   untitled: { en: 'Untitled', ru: 'Без названия' },
@@ -17,7 +17,7 @@ const texts = {
   selector: 'kv-device-draft-row',
   imports: [RouterLink],
   host: { '[style.display]': 'facts() ? "block" : "none"' },
-  styleUrl: './my-listing-row.scss',
+  styleUrl: '../../shared/listings/my-listing-row.scss',
   template: `
     @if (facts(); as facts) {
       <div class="card flush">
