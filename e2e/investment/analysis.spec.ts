@@ -22,6 +22,8 @@ test('an investor works out the highest price worth paying, saves it and offers 
   await expect(page.getByRole('button', { name: 'Offer' })).toContainText('40 000 000 ₽');
 
   await page.getByLabel('Rent growth').fill('0');
+  await expect(page.locator('kv-running-result')).toBeInViewport({ ratio: 1 });
+  await expect(page.locator('kv-running-result')).toContainText('12.0%');
   await page.getByLabel('Horizon').fill('1');
   await page.getByLabel('Deposit rate').fill('28');
   // (4,800,000 of net rent + 40,000,000 of resale) / 1.28
@@ -38,6 +40,23 @@ test('an investor works out the highest price worth paying, saves it and offers 
 
   await page.getByRole('button', { name: 'Offer' }).click();
   await expect(page.locator('ion-modal').getByLabel('Price')).toHaveValue(/35\s000\s000/);
+});
+
+test('Save leads to a wrong field that is out of sight, and a rent offer has no calculator', async ({
+  market,
+  open,
+}) => {
+  const page = await open(`/calculator?listing=${(await market.publish(TENANTED)).id}`);
+  await page.getByRole('button', { name: 'With tax and loan' }).click();
+  await page.getByLabel('Loan', { exact: true }).fill('1000000');
+  await page.getByLabel('Expected monthly rent').fill('300000');
+  await page.getByRole('button', { name: /^Use 420/ }).click();
+  await expect(page.getByLabel('Expected monthly rent')).toHaveValue(/420\s000/);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByLabel('Loan term')).toBeFocused();
+
+  await page.goto(`/calculator?listing=${(await market.publish({ dealKind: 'rent', price: 90_000 })).id}`);
+  await expect(page.getByText('The calculator is for purchases')).toBeVisible();
 });
 
 test('saved scenarios are compared, reopened, changed and deleted', async ({ market, open }) => {
@@ -75,6 +94,7 @@ test('favourites are compared, and a rent is never called cheaper than a sale', 
   const page = await open(`/compare?listings=${sale.id},${dearer.id}`);
   const cells = (name: RegExp) => page.getByRole('row', { name }).getByRole('cell');
   await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽ (best)', '12 000 000 ₽']);
+  await expect(cells(/^All included/).last()).toBeInViewport({ ratio: 1 });
   await screenshot(page, 'compare-listings');
 
   await page.goto(`/compare?listings=${sale.id},${dearer.id},${rent.id}`);

@@ -1,4 +1,5 @@
 import { notificationsApi } from '#shared/notifications/notifications-api';
+import { dealAt, moscowTime, proposeSigning } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 test('a remark reaches the badge and the inbox at once, and a tap opens the submission', async ({ market, open }) => {
@@ -22,6 +23,14 @@ test('a remark reaches the badge and the inbox at once, and a tap opens the subm
   await expect(tab).toContainText('1');
   await page.getByRole('button', { name: 'Mark all read' }).click();
   await expect(tab).toHaveText('Inbox');
+});
+
+test('a signing time is in the reader’s zone, with Moscow time beside it', async ({ market, open }) => {
+  const seeker = await market.newPerson();
+  const deal = await dealAt({ ...market, seeker }, 'documents_check');
+  await proposeSigning(market.owner, deal, moscowTime(market, 3, '12:00'));
+  const page = await open('/inbox', { as: seeker, timeZone: 'Asia/Novosibirsk' });
+  await expect(page.getByRole('link', { name: 'Signing time proposed' })).toContainText('16:00 (12:00 Moscow time)');
 });
 
 test('mail is muted by kind in the settings, and from a mail’s link without signing in', async ({ market, open }) => {

@@ -56,6 +56,9 @@ test('a found address loses its point when another is typed, and a provider’s 
   await address.fill(`${found.value}, офис 2`);
   await expect(picker).toContainText('Drag the pin');
 
+  await address.fill(`${found.value}8`);
+  await expect(picker).toContainText('tap the map to place the pin');
+
   await address.fill('Пушкина, 1');
   await expect(picker).toContainText('Address not found');
   await expect(picker).toContainText('tap the map to place the pin');

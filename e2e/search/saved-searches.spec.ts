@@ -36,3 +36,12 @@ test('a guest saves a search by signing in, sees its new matches, renames it and
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('No saved searches yet')).toBeVisible();
 });
+
+test('a search by distance says so when there is no position to measure from', async ({ open }) => {
+  const page = await open('/search?maxDistanceKm=5');
+  const notice = page.getByText('“Within 5 km” is not applied');
+  await expect(notice).toBeVisible();
+  await page.getByRole('button', { name: /Within 5 km/ }).click();
+  await expect(notice).toBeHidden();
+  await expect(page).toHaveURL('/search');
+});

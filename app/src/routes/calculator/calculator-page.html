@@ -1,14 +1,20 @@
 <kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="source().savedAt()">
   <div slot="header" class="pills">
-    <button type="button" class="pill" [attr.aria-pressed]="!form().isFull()" (click)="form().isFull.set(false)">
+    <button type="button" class="pill" [attr.aria-pressed]="!form().isFull()" (click)="form().chosenMode.set('basic')">
       {{ t().basic }}
     </button>
-    <button type="button" class="pill" [attr.aria-pressed]="form().isFull()" (click)="form().isFull.set(true)">
+    <button type="button" class="pill" [attr.aria-pressed]="form().isFull()" (click)="form().chosenMode.set('full')">
       {{ t().full }}
     </button>
   </div>
 
-  <kv-read-state [read]="source()" />
+  @if (hasNoSale()) {
+    <kv-empty-state [icon]="icon" [heading]="t().noSale" [text]="t().noSaleAdvice">
+      <a class="btn primary" routerLink="/search" [queryParams]="{ dealKind: 'sale' }">{{ t().findSale }}</a>
+    </kv-empty-state>
+  } @else {
+    <kv-read-state [read]="source()" />
+  }
   @if (subject(); as subject) {
     <div class="layout">
       <div class="stack answers">
@@ -30,8 +36,9 @@
       <div class="stack inputs">
         <kv-scenario-fields [form]="form()">
           @if (premises.listing(); as listing) {
-            <kv-rent-suggestion [listing]="listing" (chosen)="form().fields.monthlyRent.set($event)" />
+            <kv-rent-suggestion [listing]="listing" [field]="form().fields.monthlyRent" />
           }
+          <kv-running-result slot="result" [result]="result()" [hasDepositRate]="hasDepositRate()" />
         </kv-scenario-fields>
         <section class="card">
           <p class="row">

@@ -17,3 +17,8 @@
     }
   }
 }
+
+// A field that gets the focus must not stay under the running result.
+:host ::ng-deep :is(input, select) {
+  scroll-margin-top: 6rem;
+}

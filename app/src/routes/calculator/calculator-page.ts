@@ -1,4 +1,6 @@
 import { Component, computed, effect, inject, input, linkedSignal, untracked } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { calculatorOutline } from 'ionicons/icons';
 import { basicResult } from '#shared/investment/basic-result';
 import { investmentApi, MAX_SCENARIO_NAME } from '#shared/investment/investment-api';
 import { irrProblems, LEFT_OUT, type Figure } from '#shared/investment/investment-texts';
@@ -15,12 +17,14 @@ import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { AreaPipe, TextPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
+import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
 import { calculatorTexts } from './calculator-texts';
 import { CashFlow } from './cash-flow';
 import { EmptyYear } from './empty-year';
 import { FigureList } from './figure-list';
 import { RentSuggestion } from './rent-suggestion';
+import { RunningResult } from './running-result';
 import { ScenarioFields } from './scenario-fields';
 import { ScenarioForm } from './scenario-form';
 import { Sensitivity } from './sensitivity';
@@ -31,11 +35,14 @@ import { Verdict } from './verdict';
   imports: [
     AreaPipe,
     CashFlow,
+    EmptyState,
     EmptyYear,
     FigureList,
     Page,
     ReadState,
     RentSuggestion,
+    RouterLink,
+    RunningResult,
     ScenarioFields,
     Sensitivity,
     TextField,
@@ -54,6 +61,7 @@ export class CalculatorPage {
   protected readonly t = injectTexts({ ...commonTexts, ...calculatorTexts });
   protected readonly saving = injectWrite();
   protected readonly exporting = injectWrite();
+  protected readonly icon = calculatorOutline;
   protected readonly leftOut = LEFT_OUT;
   protected readonly maxName = MAX_SCENARIO_NAME;
 
@@ -67,11 +75,18 @@ export class CalculatorPage {
   private readonly listingId = computed(() => this.listing() ?? this.saved.value()?.listingId);
   protected readonly premises = injectListing(this.listingId);
   protected readonly source = computed(() => (this.scenario() ? this.saved : this.premises.read));
+  protected readonly hasNoSale = computed(
+    () => !this.scenario() && (!this.listing() || this.premises.listing()?.dealKind === 'rent'),
+  );
   protected readonly subject = computed(() => {
+    if (this.hasNoSale()) return undefined;
     const saved = this.saved.value();
     return saved ? { title: saved.listingTitle, areaM2: saved.areaM2 } : this.premises.listing();
   });
-  protected readonly back = computed(() => (this.scenario() ? '/scenarios' : screens.listing(this.listing() ?? '')));
+  protected readonly back = computed(() => {
+    const listing = this.listing();
+    return listing ? screens.listing(listing) : this.scenario() ? '/scenarios' : '/search';
+  });
 
   private readonly address = computed(() => this.scenario() ?? this.listing());
   protected readonly form = computed(() => (this.address(), new ScenarioForm()));
@@ -123,7 +138,9 @@ export class CalculatorPage {
           : this.api.call(investmentApi.save, { body: { ...body, listingId } }),
       { done: this.t().saved },
     );
-    if (saved) this.lastSaved.set(saved);
+    if (!saved) return;
+    this.lastSaved.set(saved);
+    if (this.scenario()) this.saved.set(saved);
   }
 
   protected async exportWorkbook(): Promise<void> {

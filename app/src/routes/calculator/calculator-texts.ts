@@ -4,6 +4,12 @@ export const calculatorTexts = {
   title: { en: 'Calculator', ru: 'Калькулятор' },
   basic: { en: 'Basic', ru: 'Простой' },
   full: { en: 'With tax and loan', ru: 'С налогами и кредитом' },
+  noSale: { en: 'The calculator is for purchases', ru: 'Калькулятор считает доход от покупки' },
+  noSaleAdvice: {
+    en: 'Open it from premises that are for sale.',
+    ru: 'Откройте его из объявления о продаже.',
+  },
+  findSale: { en: 'Find premises to buy', ru: 'Найти помещение для покупки' },
   area: { en: 'Area', ru: 'Площадь' },
   results: { en: 'Results', ru: 'Результаты' },
   enterRent: { en: 'Enter the rent to see the return.', ru: 'Укажите аренду, чтобы увидеть доходность.' },
@@ -22,14 +28,17 @@ export const calculatorTexts = {
   loan: { en: 'Loan', ru: 'Кредит' },
   deposit: { en: 'Compare with a deposit', ru: 'Сравнение со вкладом' },
   name: { en: 'Scenario name (optional)', ru: 'Название расчёта (необязательно)' },
-  fromTenant: { en: 'The rent is the sitting tenant’s.', ru: 'Подставлена аренда действующего арендатора.' },
+  tenantPays: {
+    en: (rent: string) => `The sitting tenant pays ${rent} a month.`,
+    ru: (rent: string) => `Нынешний арендатор платит ${rent} в месяц.`,
+  },
   rentsNearby: {
     en: (count: number, range: string) =>
       `Of ${countEn(count, 'similar rent offer')} nearby, the middle half ask ${range} a month for this area.`,
     ru: (count: number, range: string) =>
       `Рядом ${countRu(count, 'похожее предложение', 'похожих предложения', 'похожих предложений')} аренды. В пересчёте на эту площадь обычно просят ${range} в месяц.`,
   },
-  useRent: { en: (rent: string) => `Use the median, ${rent}`, ru: (rent: string) => `Подставить медиану: ${rent}` },
+  useRent: { en: (rent: string) => `Use ${rent}`, ru: (rent: string) => `Подставить ${rent}` },
   noRentsNearby: {
     en: 'There are fewer than five similar rent offers nearby, so we suggest no rent.',
     ru: 'Рядом меньше пяти похожих предложений аренды, поэтому подсказки нет.',
@@ -58,9 +67,10 @@ export const calculatorTexts = {
   sensitivity: { en: 'IRR at another rent and vacancy', ru: 'IRR при другой аренде и простое' },
   rentByVacancy: { en: 'Rent \\ vacancy', ru: 'Аренда \\ простой' },
   aboveDeposit: { en: 'Bold green beats the deposit.', ru: 'Жирным зелёным выделено то, что выгоднее вклада.' },
+  ownCase: { en: 'Your case is framed.', ru: 'В рамке — ваш расчёт.' },
   tenantLeaves: { en: 'The tenant leaves for a year', ru: 'Арендатор съедет на год' },
   emptyYear: { en: 'The empty year', ru: 'Год без арендатора' },
-  topUp: { en: 'To pay from your pocket that year', ru: 'Доплатить в тот год из своих' },
+  topUp: { en: 'You pay in that year', ru: 'Придётся доплатить за этот год' },
 
   toExcel: { en: 'To Excel', ru: 'В Excel' },
   saved: { en: 'Scenario saved. It is in My account', ru: 'Расчёт сохранён в кабинете' },

@@ -5,6 +5,7 @@ import type { ScenarioInputs } from '#shared/investment/scenario-inputs';
 import { BarChart } from '../../shared/charts/bar-chart';
 import { formatRoubles } from '../../shared/investment/format-figure';
 import { injectTexts } from '../../shared/language/current-language';
+import { shortMoney } from '../../shared/search/short-money';
 import { calculatorTexts } from './calculator-texts';
 
 const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayments', 'interest', 'resale'] as const;
@@ -16,7 +17,13 @@ const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayme
   styleUrl: '../../shared/investment/figure-table.scss',
   template: `
     <h2>{{ t().cumulative }}</h2>
-    <kv-bar-chart [label]="t().cumulative" [labels]="labels()" [series]="series()" [format]="format" />
+    <kv-bar-chart
+      [label]="t().cumulative"
+      [labels]="labels()"
+      [series]="series()"
+      [format]="format"
+      [axisFormat]="shortMoney"
+    />
     <p class="small muted">{{ t().withResale }}</p>
     <button type="button" class="link" [attr.aria-expanded]="isOpen()" (click)="isOpen.set(!isOpen())">
       {{ t().byYear }}
@@ -53,6 +60,7 @@ export class CashFlow {
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly names = injectTexts(yearColumnNames);
   protected readonly format = formatRoubles;
+  protected readonly shortMoney = shortMoney;
   protected readonly isOpen = signal(false);
   private readonly projection = computed(() => project(this.inputs()));
 

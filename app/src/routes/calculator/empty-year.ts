@@ -1,5 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import { project } from '#shared/investment/cash-flows';
+import { irrProblems } from '#shared/investment/investment-texts';
 import { irr, npv } from '#shared/investment/returns';
 import { ScenarioFields, type ScenarioInputs } from '#shared/investment/scenario-inputs';
 import { createForm } from '../../shared/forms/form';
@@ -18,6 +19,9 @@ import { FigureList } from './figure-list';
     <h2>{{ t().tenantLeaves }}</h2>
     <kv-select-field [field]="field" [label]="t().emptyYear" [options]="years()" />
     <kv-figure-list [figures]="inputs().depositRatePct > 0 ? ['irrPct', 'npv'] : ['irrPct']" [result]="outcome()" />
+    @if (outcome().irrProblem; as problem) {
+      <p class="small muted">{{ irrProblems()[problem] }}</p>
+    }
     <p class="row">
       <span>{{ t().topUp }}</span>
       <b>{{ outcome().topUp }}</b>
@@ -28,6 +32,7 @@ export class EmptyYear {
   readonly inputs = input.required<ScenarioInputs>();
 
   protected readonly t = injectTexts(calculatorTexts);
+  protected readonly irrProblems = injectTexts(irrProblems);
   private readonly choice = createForm(ScenarioFields.pick({ years: true }), { years: 1 }).fields.years;
   protected readonly field = {
     ...this.choice,

@@ -10,12 +10,28 @@ import { injectLanguage } from '../../shared/language/current-language';
     dl {
       gap: 0.625rem 0.75rem;
     }
+    .tiles {
+      display: flex;
+      flex-wrap: wrap;
+
+      div {
+        display: grid;
+        flex: 1 1 max(8rem, 40%);
+        align-content: space-between;
+      }
+    }
+    dd {
+      white-space: nowrap;
+    }
     .price {
-      font-size: 1.25rem;
+      font-size: min(1.25rem, 7.5vw);
+    }
+    .row {
+      flex-wrap: wrap;
     }
   `,
   template: `
-    <dl [class]="large() ? 'columns' : 'stack'">
+    <dl [class]="large() ? 'tiles' : 'stack'">
       @for (line of lines(); track line.figure) {
         <div [class.row]="!large()">
           <dt [class]="large() ? 'small muted' : ''">{{ line.name }}</dt>

@@ -1,34 +1,36 @@
-import { Component, computed, inject, input, output } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { investmentApi } from '#shared/investment/investment-api';
 import { formatMoney } from '#shared/language/numbers';
 import type { Listing } from '#shared/listings/listing';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
+import type { Field } from '../../shared/forms/form';
 import { injectTexts } from '../../shared/language/current-language';
 import { MoneyPipe } from '../../shared/language/pipes';
 import { calculatorTexts } from './calculator-texts';
 
-/** Says where the rent came from, or suggests one from similar offers. */
+/** Suggests the sitting tenant's rent, or else the median of similar offers. */
 @Component({
   selector: 'kv-rent-suggestion',
   imports: [MoneyPipe],
   host: { class: 'small muted' },
   template: `
-    @if (listing().tenantRent) {
-      {{ t().fromTenant }}
+    @if (listing().tenantRent; as rent) {
+      {{ t().tenantPays(rent | money) }}
     } @else if (rents(); as rents) {
       {{ t().rentsNearby(rents.count, rents.range) }}
-      <button type="button" class="link" (click)="chosen.emit(rents.median)">
-        {{ t().useRent(rents.median | money) }}
-      </button>
     } @else if (market.value()) {
       {{ t().noRentsNearby }}
+    }
+    @let suggested = listing().tenantRent || rents()?.median;
+    @if (suggested && suggested !== field().value()) {
+      <button type="button" class="link" (click)="field().set(suggested)">{{ t().useRent(suggested | money) }}</button>
     }
   `,
 })
 export class RentSuggestion {
   readonly listing = input.required<Listing>();
-  readonly chosen = output<number>();
+  readonly field = input.required<Field<number | null | undefined>>();
 
   private readonly api = inject(Api);
   private readonly unletId = computed(() => (this.listing().tenantRent ? undefined : this.listing().id));

@@ -21,13 +21,25 @@ const GROUPS: Group[] = [
   { title: 'growth', names: ['rentGrowthPct', 'costGrowthPct', 'valueGrowthPct'] },
 ];
 
-/** The content goes under the basic inputs. */
+/** The content goes under the basic inputs, and `slot="result"` above the full mode's. */
 @Component({
   selector: 'kv-scenario-fields',
   imports: [NumberField, SelectField],
-  host: { class: 'stack' },
+  styles: `
+    :host {
+      display: flex;
+      flex-direction: column;
+      gap: 0.75rem;
+    }
+    .long {
+      grid-column: 1 / -1;
+    }
+  `,
   template: `
     @for (group of groups(); track group.title) {
+      @if ($index === 1) {
+        <ng-content select="[slot=result]" />
+      }
       <section class="card">
         <h2>{{ t()[group.title] }}</h2>
         @if (group.title === 'taxes') {
@@ -36,6 +48,7 @@ const GROUPS: Group[] = [
         <div class="columns">
           @for (name of group.names; track name) {
             <kv-number-field
+              [class.long]="long.includes(name)"
               [field]="form().fields[name]"
               [label]="labels()[name]"
               [unit]="unitOf(name)"
@@ -58,6 +71,8 @@ export class ScenarioFields {
   protected readonly labels = injectTexts(inputNames);
   protected readonly regimes = optionsOf(regimeNames);
   protected readonly needed: InputName[] = ['price', 'monthlyRent', 'years'];
+  /** These run to billions, which half a phone's width would cut off. */
+  protected readonly long: InputName[] = ['price', 'cadastralValue', 'loanAmount'];
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
 
   protected unitOf(name: InputName): string {

@@ -3,7 +3,7 @@ import { hasExtras, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/in
 import type { Text } from '#shared/language/language';
 import type { Listing } from '#shared/listings/listing';
 import { check, type FieldProblems } from '#shared/validation/field-problems';
-import type { Field } from '../../shared/forms/form';
+import { focusFirstProblem, type Field } from '../../shared/forms/form';
 
 export type InputName = keyof ScenarioInputs;
 type Typed = { [Name in InputName]?: ScenarioInputs[Name] | null };
@@ -13,8 +13,12 @@ const DEFAULT_YEARS = 10;
 
 /** The calculator's inputs. Unlike other forms it answers each keystroke, with results or with the problem. */
 export class ScenarioForm {
-  readonly isFull = signal(false);
-  readonly name = signal('');
+  private readonly isSavedFull = signal(false);
+  readonly chosenMode = signal<'basic' | 'full' | undefined>(undefined);
+  readonly isFull = computed(() => (this.chosenMode() ? this.chosenMode() === 'full' : this.isSavedFull()));
+  private readonly savedName = signal('');
+  private readonly typedName = signal<string | undefined>(undefined);
+  readonly name = computed(() => this.typedName() ?? this.savedName());
   private readonly typed = signal<Typed>({ years: DEFAULT_YEARS, taxRegime: 'none' });
   private readonly unreadable = signal<Partial<Record<string, Text>>>({});
   private readonly isInsisting = signal(false);
@@ -47,7 +51,7 @@ export class ScenarioForm {
   readonly nameField: Field<string> = {
     value: this.name,
     problem: signal(undefined),
-    set: (name) => this.name.set(name),
+    set: (name) => this.typedName.set(name),
     setUnreadable: () => undefined,
   };
 
@@ -64,14 +68,14 @@ export class ScenarioForm {
 
   fillFromScenario(scenario: ScenarioInputs & { name: string }): void {
     this.typed.set({ ...ScenarioFields.parse(scenario), ...this.edits });
-    if (Object.keys(this.edits).length > 0) return;
-    this.name.set(scenario.name);
-    this.isFull.set(hasExtras(scenario));
+    this.savedName.set(scenario.name);
+    if (hasExtras(scenario)) this.isSavedFull.set(true);
   }
 
-  /** The inputs; or nothing, and every problem is shown. */
+  /** The inputs; or nothing, and every problem is shown and the first is focused. */
   insist(): ScenarioInputs | undefined {
     this.isInsisting.set(true);
+    if (!this.inputs()) focusFirstProblem();
     return this.inputs();
   }
 

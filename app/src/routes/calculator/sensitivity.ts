@@ -15,6 +15,16 @@ const VACANCIES = [0, 10, 20, 30];
   imports: [PercentPipe],
   host: { class: 'card' },
   styleUrl: '../../shared/investment/figure-table.scss',
+  styles: `
+    td,
+    thead th {
+      padding-inline: 0.25rem;
+    }
+    .own {
+      border-radius: 0.5rem;
+      box-shadow: inset 0 0 0 2px var(--kv-action);
+    }
+  `,
   template: `
     <h2>{{ t().sensitivity }}</h2>
     <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().sensitivity">
@@ -22,8 +32,8 @@ const VACANCIES = [0, 10, 20, 30];
         <thead>
           <tr>
             <th scope="col">{{ t().rentByVacancy }}</th>
-            @for (vacancy of vacancies; track vacancy) {
-              <th scope="col">{{ vacancy | percent: 0 }}</th>
+            @for (vacancy of vacancies(); track vacancy) {
+              <th scope="col">{{ vacancy | percent: (vacancy % 1 ? 1 : 0) }}</th>
             }
           </tr>
         </thead>
@@ -32,32 +42,40 @@ const VACANCIES = [0, 10, 20, 30];
             <tr>
               <th scope="row">{{ row.rent }}</th>
               @for (cell of row.cells; track $index) {
-                <td [class.best]="cell.beatsDeposit">{{ cell.irrPct | percent }}</td>
+                <td
+                  [class.best]="cell.beatsDeposit"
+                  [class.own]="row.isOwn && vacancies()[$index] === inputs().vacancyPct"
+                >
+                  {{ cell.irrPct | percent }}
+                </td>
               }
             </tr>
           }
         </tbody>
       </table>
     </div>
-    @if (inputs().depositRatePct > 0) {
-      <p class="small muted">{{ t().aboveDeposit }}</p>
-    }
+    <p class="small muted">{{ t().ownCase }} {{ inputs().depositRatePct > 0 ? t().aboveDeposit : '' }}</p>
   `,
 })
 export class Sensitivity {
   readonly inputs = input.required<ScenarioInputs>();
 
   protected readonly t = injectTexts(calculatorTexts);
-  protected readonly vacancies = VACANCIES;
+  /** The investor's own vacancy takes the place of the nearest, so that their case is in the grid. */
+  protected readonly vacancies = computed(() => {
+    const own = this.inputs().vacancyPct;
+    return VACANCIES.with(Math.min(Math.round(own / 10), VACANCIES.length - 1), own);
+  });
   protected readonly rows = computed(() => {
     const inputs = this.inputs();
     const cellOf = (monthlyRent: number, vacancyPct: number): { irrPct: number | null; beatsDeposit: boolean } => {
       const { flows } = project({ ...inputs, monthlyRent, vacancyPct });
       return { ...irr(flows), beatsDeposit: inputs.depositRatePct > 0 && npv(inputs.depositRatePct, flows) >= 1 };
     };
-    return RENT_FACTORS.map((factor) => inputs.monthlyRent * factor).map((rent) => ({
-      rent: formatRoubles(rent),
-      cells: VACANCIES.map((vacancy) => cellOf(rent, vacancy)),
+    return RENT_FACTORS.map((factor) => ({
+      isOwn: factor === 1,
+      rent: formatRoubles(inputs.monthlyRent * factor),
+      cells: this.vacancies().map((vacancy) => cellOf(inputs.monthlyRent * factor, vacancy)),
     }));
   });
 }

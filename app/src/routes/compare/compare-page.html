@@ -3,7 +3,7 @@
   @if (table().columns.length > 1) {
     <div class="card">
       <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().title">
-        <table>
+        <table [style.--count]="table().columns.length">
           <thead>
             <tr>
               <td></td>
@@ -13,7 +13,7 @@
                     @if (column.photo; as photo) {
                       <kv-photo sizes="240px" [photoId]="photo" />
                     }
-                    {{ column.title }}
+                    <span class="clamped" [title]="column.title">{{ column.title }}</span>
                   </a>
                 </th>
               }

@@ -1,28 +1,42 @@
 @use '../../shared/investment/figure-table';
 
-th,
-td {
-  text-align: left;
-  vertical-align: top;
-  white-space: normal;
+// On a phone a row's name stands above its values, which leaves the width to two columns.
+table {
+  min-width: calc(var(--count) * 8.75rem);
 }
 
-thead th {
-  width: 50%;
-  min-width: 7.25rem;
-  max-width: 0;
-  font-size: 0.875rem;
+tr {
+  display: grid;
+  grid-template-columns: repeat(var(--count), minmax(0, 1fr));
+}
+
+th,
+td {
+  padding: 0 0.5rem 0.5rem 0;
+  text-align: left;
+  white-space: normal;
+  overflow-wrap: anywhere;
 }
 
 tr > :first-child {
-  z-index: 1;
-  min-width: clamp(5.75rem, 18vw, 14rem);
+  grid-column: 1 / -1;
+  justify-self: start;
+}
+
+tbody th {
+  padding-block: 0.5rem 0.125rem;
+}
+
+thead th {
+  font-size: 0.875rem;
 }
 
 a {
+  --lines: 3;
+  hyphens: auto;
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 0.375rem;
-  overflow-wrap: anywhere;
 }
 
 kv-photo {
@@ -30,4 +44,18 @@ kv-photo {
   max-width: 15rem;
   aspect-ratio: 3 / 2;
   border-radius: var(--kv-radius-control);
+}
+
+@media (min-width: 992px) {
+  tr {
+    grid-template-columns: 14rem repeat(var(--count), minmax(0, 1fr));
+  }
+
+  tr > :first-child {
+    grid-column: auto;
+  }
+
+  td {
+    padding-top: 0.5rem;
+  }
 }

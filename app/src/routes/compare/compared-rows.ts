@@ -1,5 +1,7 @@
 import type { Scenario } from '#shared/investment/investment-api';
 import { figureNames, inputNames, type Figure } from '#shared/investment/investment-texts';
+import { shownResult } from '#shared/investment/scenario-result';
+import { regimeNames } from '#shared/investment/tax-regimes';
 import type { Language, Text } from '#shared/language/language';
 import { formatPercent } from '#shared/language/numbers';
 import { formatFact } from '#shared/listings/fact-format';
@@ -80,9 +82,7 @@ export function listingRows(listings: Listing[], language: Language): ComparedRo
 export function scenarioRows(scenarios: Scenario[], language: Language): ComparedRow[] {
   const row = rowMaker(scenarios, language);
   const figure = (name: Figure, better: Better): ComparedRow[] => {
-    const needsDeposit = name === 'npv' || name === 'walkAwayPrice';
-    const valueOf = ({ result, depositRatePct }: Scenario): number | null =>
-      needsDeposit && depositRatePct === 0 ? null : result[name];
+    const valueOf = (scenario: Scenario): number | null => shownResult(scenario, scenario.result)[name];
     return row(
       figureNames[name],
       valueOf,
@@ -99,6 +99,18 @@ export function scenarioRows(scenarios: Scenario[], language: Language): Compare
       inputNames.years,
       ({ years }) => years,
       (years) => formatYears(years, language),
+    ),
+    row(
+      inputNames.taxRegime,
+      ({ taxRegime }) => taxRegime,
+      (regime) => regimeNames[regime][language],
+    ),
+    row(
+      inputNames.depositRatePct,
+      ({ depositRatePct }) => depositRatePct || null,
+      (percent) => formatPercent(percent, language),
+      undefined,
+      '—',
     ),
     ...(
       ['irrPct', 'npv', 'walkAwayPrice', 'netYieldPct', 'afterTaxYieldPct', 'cashOnCashPct', 'debtCover'] as const

@@ -3,11 +3,13 @@
     <button
       slot="actions"
       type="button"
-      class="btn plain small"
+      class="icon-btn"
+      [attr.aria-label]="t().readAll"
+      [title]="t().readAll"
       [disabled]="reading.disabled()"
       (click)="markAllRead()"
     >
-      {{ t().readAll }}
+      <ion-icon aria-hidden="true" [icon]="icons.checkmarkDoneOutline" />
     </button>
   }
   @if (session.userId()) {
@@ -25,13 +27,11 @@
           <a class="list-row" [class.unread]="!row.isRead" [routerLink]="row.screen" (click)="markRead(row)">
             <ion-icon aria-hidden="true" [icon]="row.icon" />
             <div class="grow">
-              <p class="row">
-                <span class="headline">{{ row.headline }}</span>
-                <time class="small muted" [dateTime]="row.createdAt">{{ row.createdAt | ago }}</time>
-              </p>
+              <p class="headline">{{ row.headline }}</p>
               @for (line of row.lines; track $index) {
-                <p class="line" [class.muted]="$first">{{ line }}</p>
+                <p class="line clamped" [class.muted]="$first">{{ line }}</p>
               }
+              <time class="small muted" [dateTime]="row.createdAt">{{ row.createdAt | ago }}</time>
               @if (!row.isRead) {
                 <span class="visually-hidden">{{ t().unread }}</span>
               }

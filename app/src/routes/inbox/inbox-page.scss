@@ -21,15 +21,6 @@
   }
 }
 
-time {
-  flex: none;
-}
-
 .line {
-  display: -webkit-box;
-  overflow: hidden;
   font-size: 0.875rem;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }

@@ -7,6 +7,7 @@ import {
   businessOutline,
   calendarOutline,
   chatbubbleOutline,
+  checkmarkDoneOutline,
   documentTextOutline,
   notificationsOutline,
   pricetagOutline,
@@ -23,8 +24,8 @@ import { injectPagedRead } from '../../services/api/paged-read';
 import { injectWrite } from '../../services/api/write';
 import { Session } from '../../services/session/session';
 import { UnreadCount } from '../../services/unread-count';
+import { meetingTime } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
-import { formatDate } from '../../shared/language/dates';
 import { AgoPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
@@ -55,7 +56,7 @@ export class InboxPage {
   protected readonly session = inject(Session);
   protected readonly unread = inject(UnreadCount);
   protected readonly t = injectTexts(inboxTexts);
-  protected readonly icons = { notificationsOutline, settingsOutline };
+  protected readonly icons = { checkmarkDoneOutline, notificationsOutline, settingsOutline };
   protected readonly reading = injectWrite();
 
   protected readonly inbox = injectPagedRead(
@@ -67,7 +68,7 @@ export class InboxPage {
       ...notification,
       icon: TOPIC_ICONS[notificationKinds[notification.kind].topic],
       headline: headlineOf(notification, this.language()),
-      lines: linesOf(notification, this.language(), (time) => formatDate(time, this.language(), 'dayTime')),
+      lines: linesOf(notification, this.language(), (time) => meetingTime(time, this.language())),
       screen: screenOf(notification),
     })),
   );

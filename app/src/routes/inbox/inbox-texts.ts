@@ -11,7 +11,7 @@ export const inboxTexts = {
   settings: { en: 'E-mail settings', ru: 'Настройка писем' },
   settingsAdvice: {
     en: 'Tick what should also come by e-mail. Everything still reaches the inbox.',
-    ru: 'Отметьте, о чём ещё и писать на почту. В приложение уведомления приходят всегда.',
+    ru: 'Отметьте, о чём сообщать по почте. В приложение уведомления приходят всегда.',
   },
   saved: { en: 'Settings saved', ru: 'Настройки сохранены' },
   unsubscribe: { en: 'Unsubscribe', ru: 'Отписаться' },

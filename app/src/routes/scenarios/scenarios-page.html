@@ -17,8 +17,8 @@
             <span class="visually-hidden">{{ t().compare }}: {{ name }}</span>
           </label>
           <a class="grow" routerLink="/calculator" [queryParams]="{ scenario: scenario.id }">
-            <b class="user-text">{{ name }}</b>
-            <p>{{ scenario.price | money }} · IRR {{ scenario.result.irrPct | percent }}</p>
+            <b class="clamped">{{ name }}</b>
+            <p>{{ scenario.price | money }} · IRR&nbsp;{{ scenario.result.irrPct | percent }}</p>
             <p class="small muted truncate">
               {{ scenario.createdAt | date }} · {{ scenario.areaM2 | area }}
               @if (scenario.name) {

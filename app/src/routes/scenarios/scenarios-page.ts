@@ -27,8 +27,8 @@ const texts = {
   find: { en: 'Find premises to buy', ru: 'Найти помещение для покупки' },
   compare: { en: 'Compare', ru: 'Сравнить' },
   choose: {
-    en: `Tick two to ${MAX_COMPARED} scenarios to compare them.`,
-    ru: `Отметьте от двух до ${MAX_COMPARED} расчётов, чтобы сравнить их.`,
+    en: `Tick 2 to ${MAX_COMPARED} scenarios to compare them.`,
+    ru: `Отметьте от 2 до ${MAX_COMPARED} расчётов, чтобы сравнить их.`,
   },
   askDelete: { en: 'Delete this scenario?', ru: 'Удалить расчёт?' },
 };

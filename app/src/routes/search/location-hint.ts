@@ -1,4 +1,4 @@
-import { Component, inject, signal } from '@angular/core';
+import { Component, inject, input, signal } from '@angular/core';
 import type { Texts } from '#shared/language/language';
 import { DeviceLocation } from '../../services/device/device-location';
 import { SystemSettings } from '../../services/device/system-settings';
@@ -8,6 +8,10 @@ const texts = {
   hint: {
     en: 'Enable location to filter and sort by distance.',
     ru: 'Включите геолокацию, чтобы искать и сортировать по расстоянию.',
+  },
+  unapplied: {
+    en: (filter: string) => `“${filter}” is not applied without your location.`,
+    ru: (filter: string) => `Фильтр «${filter}» не действует без геолокации.`,
   },
   blocked: {
     en: 'Access is blocked: allow it in the settings.',
@@ -22,8 +26,9 @@ const texts = {
   selector: 'kv-location-hint',
   template: `
     @let isBlocked = location.permission() === 'denied';
+    @let filter = unapplied();
     <span class="grow small" role="status">
-      {{ t().hint }} {{ isBlocked ? t().blocked : hasTried() ? t().notFound : '' }}
+      {{ filter ? t().unapplied(filter) : t().hint }} {{ isBlocked ? t().blocked : hasTried() ? t().notFound : '' }}
     </span>
     @if (isBlocked && settings.canOpen) {
       <button type="button" class="btn small plain" (click)="settings.open()">{{ t().settings }}</button>
@@ -32,6 +37,7 @@ const texts = {
         {{ t().enable }}
       </button>
     }
+    <ng-content />
   `,
   styles: `
     :host {
@@ -44,6 +50,9 @@ const texts = {
   `,
 })
 export class LocationHint {
+  /** The name of a filter that waits for the position. */
+  readonly unapplied = input<string>();
+
   protected readonly location = inject(DeviceLocation);
   protected readonly settings = inject(SystemSettings);
   protected readonly t = injectTexts(texts);

@@ -47,13 +47,20 @@ export class BarChart {
   readonly labels = input.required<readonly string[]>();
   readonly series = input.required<readonly BarSeries[]>();
   readonly format = input<(value: number) => string>(String);
+  /** A shorter form for the axis. */
+  readonly axisFormat = input<(value: number) => string>();
 
   constructor() {
     afterRenderEffect((onCleanup) => {
       // Read so that the bars are drawn again in the other theme's colours.
       this.appearance.isDark();
       if (!this.library.hasValue()) return;
-      const bars = { labels: this.labels(), series: this.series(), format: this.format() };
+      const bars = {
+        labels: this.labels(),
+        series: this.series(),
+        format: this.format(),
+        axisFormat: this.axisFormat(),
+      };
       onCleanup(this.library.value().drawBars(this.canvas().nativeElement, bars));
     });
   }

@@ -13,10 +13,11 @@ export interface Bars {
   labels: readonly string[];
   series: readonly BarSeries[];
   format: (value: number) => string;
+  axisFormat?: (value: number) => string;
 }
 
 /** Draws in the theme's present colours, and gives the function that frees the canvas. */
-export function drawBars(canvas: HTMLCanvasElement, { labels, series, format }: Bars): () => void {
+export function drawBars(canvas: HTMLCanvasElement, { labels, series, format, axisFormat = format }: Bars): () => void {
   const style = getComputedStyle(canvas);
   const colour = (token: string): string => style.getPropertyValue(`--kv-${token}`);
   const ticks = { color: colour('muted'), font: { family: style.fontFamily } };
@@ -46,7 +47,7 @@ export function drawBars(canvas: HTMLCanvasElement, { labels, series, format }: 
           stacked: true,
           grid: { color: colour('line') },
           border: { display: false },
-          ticks: { ...ticks, precision: 0, maxTicksLimit: 5, callback: (value) => format(Number(value)) },
+          ticks: { ...ticks, precision: 0, maxTicksLimit: 5, callback: (value) => axisFormat(Number(value)) },
         },
       },
       plugins: {

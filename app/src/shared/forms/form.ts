@@ -91,7 +91,7 @@ function without(problems: Problems, names: string[]): Problems {
 }
 
 /** Waits for the frame that draws the problems. Screens kept alive behind this one have no boxes. */
-function focusFirstProblem(): void {
+export function focusFirstProblem(): void {
   requestAnimationFrame(() =>
     setTimeout(() => {
       const problems = [...document.querySelectorAll('kv-field-problem.shown')];

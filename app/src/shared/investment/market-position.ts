@@ -1,6 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Market } from '#shared/investment/investment-api';
+import { percentAboveMedian } from '#shared/investment/median-gap';
 import { countEn, countRu } from '#shared/language/plural';
 import { injectTexts } from '../language/current-language';
 import { MoneyPipe, PricePerM2Pipe } from '../language/pipes';
@@ -66,8 +67,8 @@ export class MarketPosition {
 
   protected readonly t = injectTexts(texts);
   protected readonly marks = ['lower', 'median', 'upper'] as const;
-  private readonly median = computed(() => Math.max(this.similar()?.pricePerM2.median ?? 1, 1));
-  protected readonly gapPct = computed(() => Math.round((this.pricePerM2() / this.median() - 1) * 100));
+  private readonly median = computed(() => this.similar()?.pricePerM2.median ?? 0);
+  protected readonly gapPct = computed(() => percentAboveMedian(this.pricePerM2(), this.median()));
   protected readonly query = computed(() =>
     Object.fromEntries(Object.entries(this.similar()?.filter ?? {}).map(([name, value]) => [name, String(value)])),
   );

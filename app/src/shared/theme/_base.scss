@@ -101,6 +101,14 @@ ion-icon {
   white-space: nowrap;
 }
 
+.clamped {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: var(--lines, 2);
+}
+
 .visually-hidden {
   position: absolute !important;
   overflow: hidden;

@@ -22,3 +22,10 @@
     </button>
   }
 </div>
+@if (unapplied(); as unapplied) {
+  <kv-location-hint [unapplied]="unapplied">
+    <button type="button" class="icon-btn" [attr.aria-label]="t().remove(unapplied)" (click)="state.drop('distance')">
+      <ion-icon aria-hidden="true" [icon]="icons.close" />
+    </button>
+  </kv-location-hint>
+}

@@ -12,3 +12,7 @@
 .truncate {
   max-width: 14rem;
 }
+
+kv-location-hint {
+  margin: 0 0.75rem 0.5rem;
+}

@@ -2,8 +2,10 @@ import { Component, computed, inject, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronDown, close, optionsOutline } from 'ionicons/icons';
 import { groupsInUse, type FilterGroup } from '#shared/search/search-filter';
+import { DeviceLocation } from '../../../services/device/device-location';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { describeGroup } from '../../../shared/search/describe-filter';
+import { LocationHint } from '../location-hint';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
 
@@ -16,12 +18,13 @@ export type FilterSection = (typeof QUICK_GROUPS)[number] | 'all';
   selector: 'kv-quick-filters',
   templateUrl: './quick-filters.html',
   styleUrl: './quick-filters.scss',
-  imports: [IonIcon],
+  imports: [IonIcon, LocationHint],
 })
 export class QuickFilters {
   readonly opened = output<FilterSection>();
 
   private readonly language = injectLanguage();
+  private readonly location = inject(DeviceLocation);
   protected readonly state = inject(SearchState);
   protected readonly t = injectTexts(searchTexts);
   protected readonly icons = { chevronDown, close, optionsOutline };
@@ -31,6 +34,13 @@ export class QuickFilters {
       .filter((group) => group !== 'q')
       .map((group) => ({ group, text: describeGroup(this.state.query(), group, this.language()) })),
   );
+
+  /** A saved search or a link may ask for a distance that cannot be measured. The wider results must say so. */
+  protected readonly unapplied = computed(() => {
+    const filter = this.state.filter();
+    if (filter.maxDistanceKm === undefined || this.location.position() || this.location.locating()) return undefined;
+    return describeGroup(filter, 'distance', this.language());
+  });
 
   protected readonly removable = computed(() =>
     this.inUse().filter(({ group }) => !QUICK_GROUPS.some((quick) => quick === group)),

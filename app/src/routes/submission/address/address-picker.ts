@@ -32,6 +32,12 @@ type Location = Pick<ListingFacts, keyof Place>;
 const TYPING_PAUSE_MS = 300;
 const NO_POINT = { lat: null, lon: null, pointSource: null };
 
+/** «Тверская, 7, офис 2» is in the building «Тверская, 7», and «Тверская, 75» is not. */
+function isSameBuilding(typed: string, found: string): boolean {
+  const at = typed.indexOf(found);
+  return at >= 0 && !/[\p{L}\d/]/u.test(typed.charAt(at + found.length));
+}
+
 function textField(
   value: Signal<string>,
   problem: () => Problem | undefined,
@@ -140,7 +146,7 @@ export class AddressPicker {
   /** An office number may be added to a found address, but another address must not keep its point. */
   private typeAddress(address: string): void {
     this.foundAddress ??= this.value().address;
-    const isAnother = this.value().pointSource === 'address' && !address.includes(this.foundAddress);
+    const isAnother = this.value().pointSource === 'address' && !isSameBuilding(address, this.foundAddress);
     this.changed.emit({ address, ...(isAnother && NO_POINT) });
   }
 
