@@ -37,26 +37,60 @@ for (const wide of [false, true]) {
       powerKw: 35,
     });
     const page = await open('/robots.txt', { wide });
-    const app = Promise.withResolvers<void>();
-    await page.route('**/main*.js', (route) => app.promise.then(() => route.continue()));
-    await page.goto(`/listings/${id}`, { waitUntil: 'commit' });
-    await page.locator('#kv-first-paint dd').first().waitFor();
-
-    const before = await boxes(page, '#kv-first-paint');
-    app.resolve();
-    await expect(page.locator('#kv-first-paint')).toHaveCount(0);
-    const after = await boxes(page, 'kv-listing-page');
-    expect(after).toEqual(before.map((box) => box.map((side) => expect.closeTo(side, -0.5))));
+    await expectSmoothHandover(page, `/listings/${id}`, 'kv-listing-page', ['img', '.price', 'dd']);
     await screenshot(page, `shared-link-${wide}`);
   });
 }
 
-async function boxes(page: Page, root: string) {
-  await page.evaluate(() => document.fonts.load('700 1rem Inter', '1 ₽ я'));
-  const found = await Promise.all(
-    ['img', '.price', 'dd'].map((part) => page.locator(`${root} ${part}`).first().boundingBox()),
+test('Search shows its first cards before the app, and they stay in place', async ({ newMarket, open }) => {
+  const market = await newMarket();
+  const isPainted = async (path: string) => (await (await fetch(market.url + path)).text()).includes('kv-first-paint');
+  expect(await isPainted('/search')).toBe(false);
+  const { id } = await market.publish({
+    metroStation: HOSTILE.replace('\n', ''),
+    dealKind: 'rent',
+    price: 300_000,
+    vat: 'added',
+  });
+  await market.owner.submitListing();
+  expect([await isPainted('/search'), await isPainted('/search?dealKind=sale')]).toEqual([true, false]);
+
+  const page = await open('/robots.txt', { market });
+  await expectSmoothHandover(
+    page,
+    '/',
+    'kv-search-page',
+    ['.control', '.pill', 'img', '.price', '.text .chip'],
+    async () => {
+      await expect(page.locator('#kv-first-paint a')).toHaveAttribute('href', `/listings/${id}`);
+      await expect(page.locator('#kv-first-paint .place')).toContainText('<img src=x');
+    },
   );
-  return found.map((box) => [box!.x, box!.y, box!.height]);
+});
+
+/** Holds the app back until the server's copy is measured, then compares the app's own screen with it. */
+async function expectSmoothHandover(
+  page: Page,
+  path: string,
+  screen: string,
+  parts: string[],
+  meanwhile?: () => Promise<void>,
+) {
+  const boxes = async (root: string) => {
+    await page.evaluate(() => document.fonts.load('700 1rem Inter', '1 ₽ я'));
+    const found = await Promise.all(parts.map((part) => page.locator(`${root} ${part}`).first().boundingBox()));
+    return found.map((box) => [box!.x, box!.y, box!.height]);
+  };
+  const app = Promise.withResolvers<void>();
+  await page.route('**/main*.js', (route) => app.promise.then(() => route.continue()));
+  await page.goto(path, { waitUntil: 'commit' });
+  await page.locator('#kv-scripts').waitFor({ state: 'attached' });
+
+  const before = await boxes('#kv-first-paint');
+  await meanwhile?.();
+  app.resolve();
+  await expect(page.locator('#kv-first-paint')).toHaveCount(0);
+  expect(await boxes(screen)).toEqual(before.map((box) => box.map((side) => expect.closeTo(side, -0.5))));
 }
 
 test('a listing that is not published is a 404 that reveals nothing, and is not in the sitemap', async ({ market }) => {

@@ -1,9 +1,13 @@
-import type { Routes } from '@angular/router';
+import type { CanActivateFn, Routes } from '@angular/router';
 import { curatorsOnly, hasAccount, signedIn } from '../services/session/guards';
+import { nextTask } from '../utils/next-task';
 import { Tabs } from './frame/tabs';
 
 /** Fetched ahead of use, so that the screen opens when the network has gone. */
 const preloaded = { preload: true };
+
+/** For the screens that a visit starts on: running their code and drawing them would make one long task. */
+const afterPause: CanActivateFn = () => nextTask().then(() => true);
 
 // prettier-ignore
 export const appRoutes: Routes = [
@@ -12,7 +16,7 @@ export const appRoutes: Routes = [
     path: '',
     component: Tabs,
     children: [
-      { path: 'search', loadChildren: async () => (await import('./search/search.routes')).routes },
+      { path: 'search', canActivate: [afterPause], loadChildren: async () => (await import('./search/search.routes')).routes },
       { path: 'favourites', data: preloaded, loadChildren: async () => (await import('./favourites/favourites.routes')).routes },
       { path: 'inbox', data: preloaded, loadChildren: async () => (await import('./inbox/inbox.routes')).routes },
       { path: 'account', data: preloaded, loadChildren: async () => (await import('./account/account.routes')).routes },
@@ -26,7 +30,7 @@ export const appRoutes: Routes = [
       },
     ],
   },
-  { path: 'listings', data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
+  { path: 'listings', canActivate: [afterPause], data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
   { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
   { path: 'compare', loadChildren: async () => (await import('./compare/compare.routes')).routes },
   { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },

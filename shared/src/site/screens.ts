@@ -1,5 +1,6 @@
 /** Screens that mails, shared links and other screens point to. */
 export const screens = {
+  search: '/search',
   listing: (id: string): string => `/listings/${id}`,
   submission: (id: string): string => `/submissions/${id}`,
   deal: (id: string): string => `/deals/${id}`,

@@ -1,71 +1,73 @@
 <kv-page fill hideHeading width="full" [heading]="t().title" [savedAt]="results.savedAt()">
-  <div class="layout" (pointerenter)="isTouched.set(true)">
-    <div class="controls" role="search">
-      <div class="query">
-        <kv-search-box class="grow" />
-        <button
-          type="button"
-          class="icon-btn"
-          [attr.aria-label]="t().save"
-          [title]="t().save"
-          (click)="isSaving.set(true)"
-        >
-          <ion-icon aria-hidden="true" [icon]="icons.bookmarkOutline" />
-        </button>
-      </div>
-      <kv-quick-filters (opened)="openFilters($event)" />
-    </div>
-
-    <div class="panes" [class.split]="hasMap() && hasList()">
-      <section class="list" [attr.aria-label]="t().results" [hidden]="!hasList()">
-        @if (hasMapFailed()) {
-          <div class="notice" role="alert">
-            <span class="grow">{{ t().mapFailed }}</span>
-            <button type="button" class="btn small plain" (click)="showMap(true)">{{ common().retry }}</button>
-          </div>
-        }
-        <div class="summary">
-          <span class="muted" role="status">
-            @if (results.value(); as page) {
-              {{ t().found(page.total) }}
-            }
-          </span>
+  @if (step()) {
+    <div class="layout" (pointerenter)="isTouched.set(true)">
+      <div class="controls" role="search">
+        <div class="query">
+          <kv-search-box class="grow" />
           <button
             type="button"
-            class="btn small plain"
-            [attr.aria-label]="t().sortBy(sortName())"
-            (click)="isSorting.set(true)"
+            class="icon-btn"
+            [attr.aria-label]="t().save"
+            [title]="t().save"
+            (click)="isSaving.set(true)"
           >
-            <ion-icon aria-hidden="true" [icon]="icons.swapVertical" />{{ sortName() }}
+            <ion-icon aria-hidden="true" [icon]="icons.bookmarkOutline" />
           </button>
         </div>
-        @if (results.value(); as page) {
-          @if (page.total > 0) {
-            <kv-result-list [list]="results" (saved)="isSaving.set(true)" />
-          } @else {
-            <kv-no-matches class="state" [relaxation]="page.relaxation" />
-          }
-        } @else {
-          <div class="state"><kv-read-state shape="cards" [read]="results" /></div>
-        }
-      </section>
+        <kv-quick-filters (opened)="openFilters($event)" />
+      </div>
 
-      @if (hasMap()) {
-        @defer (on immediate) {
-          <kv-search-map (failed)="hasMapFailed.set(true)" />
-        } @error {
-          <p class="notice" role="alert">{{ t().mapFailed }}</p>
+      <div class="panes" [class.split]="hasMap() && hasList()">
+        <section class="list" [attr.aria-label]="t().results" [hidden]="!hasList()">
+          @if (hasMapFailed()) {
+            <div class="notice" role="alert">
+              <span class="grow">{{ t().mapFailed }}</span>
+              <button type="button" class="btn small plain" (click)="showMap(true)">{{ common().retry }}</button>
+            </div>
+          }
+          <div class="summary">
+            <span class="muted" role="status">
+              @if (results.value(); as page) {
+                {{ t().found(page.total) }}
+              }
+            </span>
+            <button
+              type="button"
+              class="btn small plain"
+              [attr.aria-label]="t().sortBy(sortName())"
+              (click)="isSorting.set(true)"
+            >
+              <ion-icon aria-hidden="true" [icon]="icons.swapVertical" />{{ sortName() }}
+            </button>
+          </div>
+          @if (results.value(); as page) {
+            @if (page.total > 0) {
+              <kv-result-list [list]="results" (saved)="isSaving.set(true)" />
+            } @else {
+              <kv-no-matches class="state" [relaxation]="page.relaxation" />
+            }
+          } @else {
+            <div class="state"><kv-read-state shape="cards" [read]="results" /></div>
+          }
+        </section>
+
+        @if (hasMap()) {
+          @defer (on immediate) {
+            <kv-search-map (failed)="hasMapFailed.set(true)" />
+          } @error {
+            <p class="notice" role="alert">{{ t().mapFailed }}</p>
+          }
         }
+      </div>
+
+      @if (!isWide()) {
+        <button type="button" class="btn dark toggle" (click)="showMap(!hasMap())">
+          <ion-icon aria-hidden="true" [icon]="hasMap() ? icons.list : icons.map" />
+          {{ hasMap() ? t().list : t().map }}
+        </button>
       }
     </div>
-
-    @if (!isWide()) {
-      <button type="button" class="btn dark toggle" (click)="showMap(!hasMap())">
-        <ion-icon aria-hidden="true" [icon]="hasMap() ? icons.list : icons.map" />
-        {{ hasMap() ? t().list : t().map }}
-      </button>
-    }
-  </div>
+  }
 
   @defer (when isSheetWanted(); prefetch when isTouched() && isOnline()) {
     <kv-filter-sheet [section]="section()" [(open)]="isFiltering" />

@@ -7,10 +7,12 @@ import { injectPagedRead } from '../../services/api/paged-read';
 import { Connectivity } from '../../services/connectivity';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
+import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { keyOf } from '../../shared/search/filter-url';
 import { ReadState } from '../../shared/states/read-state';
+import { injectRenderSteps } from '../../utils/render-steps';
 import { FilterSheet } from './filters/filter-sheet';
 import { QuickFilters, type FilterSection } from './filters/quick-filters';
 import { SearchMap } from './map/search-map';
@@ -50,6 +52,7 @@ export class SearchPage {
   protected readonly common = injectTexts(commonTexts);
   protected readonly icons = { list, map, bookmarkOutline, swapVertical };
   protected readonly isWide = injectIsWide();
+  protected readonly step = injectRenderSteps(1);
 
   protected readonly results = injectPagedRead(
     (cursor) => this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
@@ -72,6 +75,10 @@ export class SearchPage {
     const { sort, order } = sortInUse(this.state.query());
     return sortNames[sort][order][this.language()];
   });
+
+  constructor() {
+    replaceFirstPaint(() => this.results.loading() || this.results.items().length > 0);
+  }
 
   protected openFilters(section: FilterSection): void {
     this.section.set(section);

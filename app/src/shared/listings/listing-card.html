@@ -1,4 +1,5 @@
 @let card = listing();
+@let line = lines();
 <kv-photo
   [photoId]="card.photos[0]"
   [eager]="eager()"
@@ -7,28 +8,26 @@
 <div class="text">
   <a [routerLink]="link()">
     <span class="prices">
-      <span class="price">{{ card.price | price: card.dealKind }}</span>
-      <span class="muted small">{{ card.pricePerM2 | pricePerM2 }}</span>
+      <span class="price">{{ line.price }}</span>
+      <span class="muted small">{{ line.perM2 }}</span>
     </span>
-    <span class="summary">{{ summary() }}</span>
+    <span class="summary">{{ line.summary }}</span>
     <span class="visually-hidden">{{ card.title }}</span>
   </a>
   <p class="place muted">
-    <span class="truncate">{{ place() }}</span>
-    @if (card.distanceKm !== undefined) {
-      <span class="distance">&nbsp;· {{ t().distance(card.distanceKm) }}</span>
+    <span class="truncate">{{ line.place }}</span>
+    @if (line.distance) {
+      <span class="distance">&nbsp;· {{ line.distance }}</span>
     }
   </p>
-  @if (card.allInPrice !== card.price) {
-    <span class="chip waiting truncate">{{ t().allIn }} {{ card.allInPrice | price: card.dealKind }}</span>
-  } @else if (card.yieldPct !== null) {
-    <span class="chip action truncate">{{ t().yield }} {{ card.yieldPct | percent }}</span>
+  @if (line.note; as note) {
+    <span class="chip truncate" [class]="note.tone">{{ note.text }}</span>
   }
 </div>
 <div class="badges">
-  <span class="chip checked"><ion-icon aria-hidden="true" [icon]="checkmark" />{{ t().checked }}</span>
-  @if (card.isSample) {
-    <span class="chip">{{ t().sample }}</span>
+  <span class="chip checked"><ion-icon aria-hidden="true" [icon]="checkmark" />{{ line.checked }}</span>
+  @if (line.sample) {
+    <span class="chip">{{ line.sample }}</span>
   }
 </div>
 <kv-favourite-button [listingId]="card.id" />

@@ -7,4 +7,5 @@
 @use 'cards';
 @use 'buttons';
 @use 'fields';
+@use 'listing-card';
 @use 'overlays';

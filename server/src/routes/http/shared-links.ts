@@ -8,15 +8,20 @@ import { readAppPage, type AppPage } from '../../services/shared-links/app-page.
 import { START_APP } from '../../services/shared-links/first-paint.ts';
 import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
 import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
+import { searchPage } from '../../services/shared-links/search-page.ts';
 import { robots, sitemap, sitemapPart } from '../../services/shared-links/sitemap.ts';
 import { APP_FOLDER } from '../../shared/app-build.ts';
 import { languageOf } from './serving/caller.ts';
 
 const START_APP_HASH = `'sha256-${hash('sha256', START_APP, 'base64')}'`;
 
-function allowStartScript(reply: FastifyReply): void {
+function sendPage(reply: FastifyReply, markup: string): FastifyReply {
   const policy = String(reply.getHeader('content-security-policy'));
-  reply.header('content-security-policy', policy.replace('script-src ', `script-src ${START_APP_HASH} `));
+  return reply
+    .type('text/html; charset=utf-8')
+    .headers({ 'cache-control': 'no-cache', vary: 'accept-language' })
+    .header('content-security-policy', policy.replace('script-src ', `script-src ${START_APP_HASH} `))
+    .send(markup);
 }
 
 function sendCached(reply: FastifyReply, type: string, seconds: number, body: string | Buffer): FastifyReply {
@@ -24,20 +29,27 @@ function sendCached(reply: FastifyReply, type: string, seconds: number, body: st
 }
 
 export function sharedLinksRoutes(app: FastifyInstance, services: Services): void {
-  let page: AppPage | undefined;
+  let built: AppPage | undefined;
+  const appPage = async (): Promise<AppPage> => (built ??= await readAppPage(APP_FOLDER));
+
+  for (const path of ['/', screens.search]) {
+    app.get(path, async (request, reply) => {
+      // A link with filters has other cards, which may depend on the device's position.
+      const isPlain = !request.url.includes('?');
+      const markup = isPlain && (await searchPage(services.search, await appPage(), languageOf(request)));
+      return markup ? sendPage(reply, markup) : reply.sendFile('/index.html');
+    });
+  }
 
   app.get(screens.listing(':id'), async (request, reply) => {
-    page ??= await readAppPage(APP_FOLDER);
-    reply.type('text/html; charset=utf-8').headers({ 'cache-control': 'no-cache', vary: 'accept-language' });
+    const page = await appPage();
     try {
-      const markup = await listingPage(services, page, parseOrRefuse(ById, request.params).id, languageOf(request));
-      allowStartScript(reply);
-      return markup;
+      const { id } = parseOrRefuse(ById, request.params);
+      return await sendPage(reply, await listingPage(services, page, id, languageOf(request)));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // The same for every listing that is not published. The app still starts, for an owner's preview.
-      reply.code(404);
-      return page.markup.replace('</body>', `${page.scripts}</body>`);
+      return sendPage(reply.code(404), page.markup.replace('</body>', `${page.scripts}</body>`));
     }
   });
 

@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-/** The built `index.html`, taken apart so that a listing can be painted before the app loads. */
+/** The built `index.html`, taken apart so that a screen can be painted before the app loads. */
 export interface AppPage {
   /** Without its title, description and scripts, and with its styles inline. */
   markup: string;
+  /** The title and description. */
+  summary: string;
   scripts: string;
 }
 
@@ -21,6 +23,7 @@ export async function readAppPage(appFolder: string): Promise<AppPage> {
       .replace(SCRIPTS, '')
       .replace(OWN_SUMMARY, '')
       .replace(STYLESHEET, () => `<style>${styles}</style>`),
+    summary: page.match(OWN_SUMMARY)?.join('') ?? '',
     scripts: page.match(SCRIPTS)?.join('') ?? '',
   };
 }

@@ -3,14 +3,15 @@ import { found } from '#shared/http/refusal';
 import type { Language } from '#shared/language/language';
 import { Listing } from '#shared/listings/listing';
 import type { Core } from '../../shared/core.ts';
-import { jsonScript } from '../../utils/html.ts';
+import { html, jsonScript } from '../../utils/html.ts';
 import { photoKey } from '../files/file-keys.ts';
 import { publishedCards } from '../listings/cards.ts';
 import { findVisibleListing, presentListing } from '../listings/listing-rows.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import type { AppPage } from './app-page.ts';
-import { firstPaint } from './first-paint.ts';
+import { paintedPage } from './first-paint.ts';
 import { linkPreview, PREVIEW_PICTURE } from './link-preview.ts';
+import { listingPaint } from './listing-paint.ts';
 
 /** The app's page with a published listing already in it. */
 export async function listingPage(
@@ -20,14 +21,8 @@ export async function listingPage(
   language: Language,
 ): Promise<string> {
   const listing = Listing.parse(presentListing(await findVisibleListing(db, null, id), null));
-  const head = linkPreview(listing, language, settings.PUBLIC_URL).markup;
-  const body =
-    jsonScript('kv-listing', 'application/json', listing).markup + firstPaint(listing, language, page.scripts).markup;
-  // Functions, because a replacement string would give `$&` in a title a meaning.
-  return page.markup
-    .replace(/<html lang="\w+"/, `<html lang="${language}"`)
-    .replace('</head>', (end) => head + end)
-    .replace('</body>', (end) => body + end);
+  const paint = html`${jsonScript('kv-listing', 'application/json', listing)}${listingPaint(listing, language)}`;
+  return paintedPage(page, language, linkPreview(listing, language, settings.PUBLIC_URL), paint);
 }
 
 /** A JPEG, since not every messenger shows WebP. */

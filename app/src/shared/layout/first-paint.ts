@@ -3,8 +3,8 @@ import { SECOND } from '#shared/time/durations';
 
 const LONGEST_WAIT = 2 * SECOND;
 
-/** A shared link opens under the server's copy of the top of this screen. It goes once the same photo is ready here. */
-export function replaceFirstPaint(): void {
+/** A first visit opens under the server's copy of the top of the screen. It goes once the same photo is ready here. */
+export function replaceFirstPaint(awaitsPhoto = (): boolean => false): void {
   const copy = inject(DOCUMENT).getElementById('kv-first-paint');
   if (!copy) return;
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
@@ -13,7 +13,7 @@ export function replaceFirstPaint(): void {
 
   // Ionic keeps a new page invisible until its own parts are ready.
   const isOnScreen = (): boolean =>
-    !host.closest('.ion-page-invisible') && (host.querySelector('img')?.complete ?? true);
+    !host.closest('.ion-page-invisible') && (host.querySelector('img')?.complete ?? !awaitsPhoto());
   afterNextRender(() => {
     const deadline = performance.now() + LONGEST_WAIT;
     const check = (now: number): void => {

@@ -1,0 +1,58 @@
+import type { Language } from '#shared/language/language';
+import { cardLines } from '#shared/listings/card-lines';
+import type { ListingCard } from '#shared/listings/listing';
+import { SearchQuery } from '#shared/search/search-api';
+import type { SearchPage } from '#shared/search/search-results';
+import { screens } from '#shared/site/screens';
+import { Html, html } from '../../utils/html.ts';
+import type { Search } from '../search/search.ts';
+import type { AppPage } from './app-page.ts';
+import { paintedPage, paintedPhoto } from './first-paint.ts';
+
+/** As many as a tablet shows. */
+const FIRST_CARDS = SearchQuery.parse({ limit: 6 });
+
+/** The measures of Search on a phone. A browser test compares the two. A wide screen has the line to start at once. */
+const STYLES = new Html(`<style>
+#kv-first-paint { position: fixed; inset: 0; z-index: 1; display: grid; grid-template: auto minmax(0, 1fr) calc(3.5rem + 1px) / minmax(0, 1fr); background: var(--kv-ground) }
+#kv-first-paint header { overflow: hidden; padding: .75rem .75rem .5rem; border-bottom: 1px solid var(--kv-line); background: var(--kv-surface) }
+#kv-first-paint .control { width: calc(100% - 2.75rem); margin-bottom: .5rem }
+#kv-first-paint .pill { width: 6.5rem }
+#kv-first-paint main { display: grid; grid: auto-flow 19rem / repeat(auto-fill, minmax(min(18.25rem, 100%), 1fr)); gap: .75rem; overflow: hidden; padding: 2.875rem .75rem 0 }
+#kv-first-paint img { flex: 1 0 0; width: 100%; min-height: 0; background: var(--kv-field); object-fit: cover }
+#kv-first-paint .checked::before { width: .3rem; height: .55rem; margin: 0 .2rem .15rem .25rem; border: solid; border-width: 0 1px 1px 0; rotate: 45deg; content: '' }
+#kv-first-paint footer { border-top: 1px solid var(--kv-line); background: var(--kv-surface) }
+</style>`);
+
+function paintedCard(card: ListingCard, language: Language, isFirst: boolean): Html {
+  const { price, perM2, summary, place, note, checked, sample } = cardLines(card, language);
+  // prettier-ignore
+  return html`<div class="listing-card">
+    ${paintedPhoto(card.photos[0] ?? '', '(min-width: 992px) 200px, min(94vw, 450px)', isFirst)}
+    <div class="text">
+      <a href="${screens.listing(card.id)}" tabindex="-1">
+        <span class="prices"><span class="price">${price}</span><span class="muted small">${perM2}</span></span>
+        <span class="summary">${summary}</span>
+      </a>
+      <p class="place muted"><span class="truncate">${place}</span></p>
+      ${note && html`<span class="chip truncate ${note.tone}">${note.text}</span>`}
+    </div>
+    <div class="badges"><span class="chip checked">${checked}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
+  </div>`;
+}
+
+/** The app's page with the newest listings already in it, and blanks for the controls. Nothing, when there are none. */
+export async function searchPage(search: Search, page: AppPage, language: Language): Promise<string | undefined> {
+  const { items } = JSON.parse(await search.list(FIRST_CARDS)) as SearchPage;
+  if (items.length === 0) return undefined;
+  const pill = html`<span class="pill"></span>`;
+  // Hidden from screen readers, which would lose their place when it goes.
+  // prettier-ignore
+  const paint = html`${STYLES}
+    <div id="kv-first-paint" class="phone-only" aria-hidden="true">
+      <header><div class="control"></div><div class="pills">${[pill, pill, pill, pill]}</div></header>
+      <main>${items.map((card, index) => paintedCard(card, language, index === 0))}</main>
+      <footer></footer>
+    </div>`;
+  return paintedPage(page, language, new Html(page.summary), paint);
+}
