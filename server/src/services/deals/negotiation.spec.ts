@@ -41,11 +41,11 @@ it('refuses lease terms in a purchase, naming the field', async () => {
 
 it('refuses more rent-free months than the lease has, and leaves the last offer standing', async () => {
   const deal = await dealAt(market, 'requested', LEASE);
-  const { id } = await offer(market.seeker, deal, { price: 1, termMonths: 6, rentFreeMonths: 3 });
+  const { offerId } = await offer(market.seeker, deal, { price: 1, termMonths: 6, rentFreeMonths: 3 });
   const request = { params: deal, body: { price: 1, termMonths: 2 } };
   const { status, body } = await market.owner.attempt(dealsApi.makeOffer, request);
   expect([status, Object.keys(body.fields)]).toEqual([400, ['rentFreeMonths']]);
-  expect((await readDeal(market.owner, deal)).offer?.id).toBe(id);
+  expect((await readDeal(market.owner, deal)).offer?.id).toBe(offerId);
 });
 
 it('flags terms that change after the signing is set, until it is confirmed again', async () => {
