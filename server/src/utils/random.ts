@@ -3,7 +3,7 @@ export class Random {
   #state: number;
 
   constructor(seed: number) {
-    this.#state = Math.imul(seed, 0x9e3779b1);
+    this.#state = Math.imul(seed ^ (seed >>> 15), 0x85ebca6b);
   }
 
   /** From 0 up to 1. */

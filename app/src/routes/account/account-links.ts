@@ -10,6 +10,7 @@ import {
   notificationsOutline,
 } from 'ionicons/icons';
 import { Session } from '../../services/session/session';
+import { Site } from '../../services/site';
 import { injectTexts } from '../../shared/language/current-language';
 import { OperatorLinks } from '../../shared/layout/operator-links';
 import { accountTexts } from './account-texts';
@@ -39,12 +40,13 @@ const SCREENS = [
         </a>
       }
     </nav>
-    <kv-operator-links />
+    <kv-operator-links [site]="site()" />
   `,
 })
 export class AccountLinks {
   private readonly session = inject(Session);
 
+  protected readonly site = inject(Site).config;
   protected readonly t = injectTexts(accountTexts);
   protected readonly icons = { chevronForward };
   protected readonly screens = computed(() => SCREENS.filter(({ name }) => this.session.user() ?? name === 'privacy'));

@@ -36,5 +36,5 @@
     }
   </section>
 
-  <kv-operator-links />
+  <kv-operator-links [site]="site()" />
 </kv-page>

@@ -7,6 +7,7 @@ import { injectWrite } from '../../services/api/write';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
 import { SignOut } from '../../services/session/sign-out';
+import { Site } from '../../services/site';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { OperatorLinks } from '../../shared/layout/operator-links';
@@ -27,6 +28,7 @@ export class PrivacyPage {
   private readonly dialogs = inject(Dialogs);
   private readonly exit = inject(SignOut);
 
+  protected readonly site = inject(Site).config;
   protected readonly t = injectTexts(privacyTexts);
   protected readonly session = inject(Session);
   protected readonly exporting = injectWrite();

@@ -1,9 +1,8 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { documentTextOutline, mailOutline, openOutline } from 'ionicons/icons';
 import type { Text } from '#shared/language/language';
 import type { SiteConfig } from '#shared/site/site-api';
-import { Site } from '../../services/site';
 import { TextPipe } from '../language/pipes';
 
 /** The operator's contact, policy and terms, as far as they are set. */
@@ -37,7 +36,7 @@ function operatorPages(site: SiteConfig | undefined): { name: Text; icon: string
   `,
 })
 export class OperatorLinks {
-  private readonly site = inject(Site).config;
+  readonly site = input.required<SiteConfig | undefined>();
 
   protected readonly openIcon = openOutline;
   protected readonly pages = computed(() => operatorPages(this.site()));
