@@ -32,6 +32,8 @@ export interface RawRow {
   values: Partial<Record<ImportField, Source>>;
   /** A row may state its price several ways. */
   prices: Source[];
+  /** What the columns of units say: one may give «за м²», and another «в год». */
+  priceUnit?: string;
   /** Addresses, or names in an archive. */
   photos: string[];
   floorPlan?: string;

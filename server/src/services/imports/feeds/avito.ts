@@ -11,6 +11,7 @@ export const avito: Feed = {
   offerOf(item) {
     const category = item.text('category');
     const isWanted = /^(куплю|сниму)$/i.test(item.text('operationtype'));
+    const place = (part: string): string => item.text(part) || item.text(`address/${part}`);
     return {
       skip: /^коммерческая/i.test(category) ? (isWanted ? WANTED : undefined) : notCommercial(category),
       photos: [...item.all('images/image@url'), ...item.all('images/image@name')],
@@ -20,8 +21,8 @@ export const avito: Feed = {
         dealKind: item.text('operationtype'),
         title: item.text('title'),
         description: item.text('description'),
-        address: item.text('address') || joinAddress(['region', 'city', 'street'].map((part) => item.text(part))),
-        city: item.text('city'),
+        address: item.text('address') || joinAddress(['region', 'city', 'street'].map(place)),
+        city: place('city'),
         lat: item.text('latitude'),
         lon: item.text('longitude'),
         metroStation: item.text('subway'),

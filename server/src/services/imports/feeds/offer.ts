@@ -44,6 +44,14 @@ export function rowOfOffer(line: number, { values: given, ...rest }: Offer): Raw
     const [text, unit] = typeof value === 'string' ? [value, ''] : value;
     return text ? [[field, sourceOf(field === 'description' ? withoutHtml(text) : text, unit)] as const] : [];
   });
-  const { price, ...values } = Object.fromEntries(sources) as RawRow['values'];
-  return { ...rest, sheet: null, line, values, prices: price ? [price] : [], around: {} };
+  const { price, priceUnit, ...values } = Object.fromEntries(sources) as RawRow['values'];
+  return {
+    ...rest,
+    sheet: null,
+    line,
+    values,
+    prices: price ? [price] : [],
+    priceUnit: priceUnit?.cell.text,
+    around: {},
+  };
 }

@@ -17,7 +17,7 @@ const cadastralNumber = ({ cell }: Source): string => /\d\d:\d\d:\d{6,7}:\d+/.ex
 const READERS = {
   ...Object.fromEntries(FEATURES.map((feature) => [feature, readYesOrNo])),
   floorsTotal: measure('эт…|floors'),
-  metroStation: ({ cell }) => oneLine(cell.text),
+  metroStation: ({ cell }) => oneLine(cell.text).replace(/^м\. | \(\d+ мин[^)]*\)$/g, ''),
   metroMinutes: measure('мин…|min…|пешком'),
   rentFreeMonths: months,
   minTermMonths: months,

@@ -1,5 +1,6 @@
 import type { ImportOptions } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
+import type { DealKind } from '#shared/listings/listing-facts';
 import type { Source } from '../raw-row.ts';
 import { misread, NOT_UNDERSTOOD } from '../values/misread.ts';
 import { dealKindOfPrice, unitOfRow } from '../values/price.ts';
@@ -23,9 +24,10 @@ const opening = (title: string): string => title.split(/\s+/).slice(0, 3).join('
 export function readType(row: RowBuilder, options: ImportOptions): Text | undefined {
   const text = row.text('type');
   const stated = meaningsIn(text, TYPE_WORDS)[0] ?? row.raw.around.type;
-  const [titled] = /нежил|помещени/i.test(row.text('title').split(' ')[0] ?? '')
-    ? []
-    : meaningsIn(opening(row.text('title')), TYPE_WORDS);
+  const [titled] =
+    stated !== undefined || /нежил|помещени/i.test(row.text('title').split(' ')[0] ?? '')
+      ? []
+      : meaningsIn(opening(row.text('title')), TYPE_WORDS);
   // «Лот 5» and «Комната 12» in an office building are titles too, so few words may rule a row out.
   const isPlainlyNot = /квартир|земельн|жилой дом|коттедж/i.test(opening(row.text('title'))) && !row.text('listingId');
   const type = stated ?? (isPlainlyNot ? titled : undefined);
@@ -35,6 +37,14 @@ export function readType(row: RowBuilder, options: ImportOptions): Text | undefi
   row.infer('type', options.type ?? (titled === 'housing' || titled === 'land' ? undefined : titled));
   if (text && !row.facts.type) row.set('type', misread(text, NOT_UNDERSTOOD));
   return undefined;
+}
+
+/** «Продажа склада» as a title or a type. Only what is sold has a tenant's rent beside its price. */
+function hintedDealKind(row: RowBuilder): DealKind | undefined {
+  const firstWords = [row.text('title'), row.text('type')].map((text) => text.split(' ', 1)[0] ?? '');
+  const named = firstWords.find((text) => !/^арендн/i.test(text) && meaningsIn(text, DEAL_WORDS).length > 0);
+  if (named) return meaningsIn(named, DEAL_WORDS)[0];
+  return row.raw.values.tenantRent && row.raw.prices.length > 0 ? 'sale' : undefined;
 }
 
 /** Sets the deal kind, and gives the prices that belong to it. */
@@ -47,7 +57,8 @@ export function readDealKind(row: RowBuilder, options: ImportOptions): Source[] 
     return prices;
   }
 
-  const kinds = prices.map((price) => dealKindOfPrice(price, unitOfRow(row.raw)));
+  const rowUnit = unitOfRow(row.raw);
+  const kinds = prices.map((price) => dealKindOfPrice(price, rowUnit));
   const priced = [...new Set(kinds.filter((kind) => kind !== undefined))];
   // Beside a monthly rent, a bare «Цена» on a list of sales is the price, and the rent is the tenant's.
   const givenKind = around.dealKind ?? options.dealKind;
@@ -59,7 +70,7 @@ export function readDealKind(row: RowBuilder, options: ImportOptions): Source[] 
     return [];
   }
   row.set('dealKind', candidates.length === 1 ? candidates[0] : around.dealKind);
-  row.infer('dealKind', options.dealKind ?? meaningsIn(row.text('title').split(' ')[0] ?? '', DEAL_WORDS)[0]);
+  if (!row.facts.dealKind) row.infer('dealKind', options.dealKind ?? hintedDealKind(row));
 
   const { dealKind } = row.facts;
   const own = prices.filter((_, place) => (kinds[place] ?? dealKind) === dealKind);

@@ -1,12 +1,22 @@
 import type { ImportOptions } from '#shared/imports/import';
+import type { Text } from '#shared/language/language';
+import { distanceKm, type Point } from '#shared/search/geometry';
 import { oneLine } from '../../../utils/plain-text.ts';
-import { findTown, nearestTown } from '../../places/towns.ts';
+import { findTown, nearestTown, townsNamed } from '../../places/towns.ts';
 import { readDegrees, readPoint } from '../values/measures.ts';
 import { Misread } from '../values/misread.ts';
 import type { RowBuilder } from './row-builder.ts';
 
 const TOWN_MARK = /^(?:г|гор|город)(?:\. ?| )(?!\.?о\.? )(.+)$|^(.+) г\.?$/i;
 const VILLAGE_MARK = /^(?:пгт|рп|пос[её]лок|пос|село|деревня|дер|станица|с|п|д)(?:\. ?| )([а-яё][а-яё -]+)$/i;
+const HOUSE = /^(д\.? ?|дом )?\d{1,3}[а-я]?([/ ]?(к|корп|стр)?\.? ?\d+)?$/i;
+
+/** No town reaches this far from its centre. */
+const TOWN_REACH_KM = 60;
+const SWAPPED: Text = {
+  en: 'the longitude came first, so the two were swapped to fall in the city',
+  ru: 'долгота стояла первой: числа переставлены, чтобы точка попала в город',
+};
 
 /** The town that an address names. A bare name counts only before the street, since streets are named after towns. */
 function cityIn(address: string): string | undefined {
@@ -18,7 +28,7 @@ function cityIn(address: string): string | undefined {
   return (
     marked(VILLAGE_MARK) ??
     parts
-      .slice(0, 4)
+      .filter((_, place) => place < 4 && !HOUSE.test(parts[place + 1] ?? ''))
       .map((part) => findTown(part)?.name)
       .find(Boolean)
   );
@@ -39,6 +49,16 @@ function readCoordinates(row: RowBuilder): void {
   delete row.facts.lon;
 }
 
+/** Yandex's geocoder gives the longitude first, and in the Urals the point read backwards is still in Russia. */
+function unswapPoint(row: RowBuilder): void {
+  const { city = '', lat, lon } = row.facts;
+  if (lat == null || lon == null || row.raw.values.listingId) return;
+  const isInCity = (point: Point): boolean => townsNamed(city).some((town) => distanceKm(town, point) < TOWN_REACH_KM);
+  if (!isInCity({ lat: lon, lon: lat }) || isInCity({ lat, lon })) return;
+  Object.assign(row.facts, { lat: lon, lon: lat });
+  row.note('coordinates', SWAPPED);
+}
+
 /** The address, the city and the point. A point comes only from the file. */
 export function readPlace(row: RowBuilder, options: ImportOptions): void {
   const { around } = row.raw;
@@ -49,7 +69,7 @@ export function readPlace(row: RowBuilder, options: ImportOptions): void {
   const city = oneLine(row.text('city'));
   row.set('city', row.raw.values.listingId ? city : city.replace(TOWN_MARK, '$1$2'));
   const { address = '', lat, lon } = row.facts;
-  if (row.facts.city) return;
-  row.infer('city', cityIn(address) ?? around.city ?? options.city);
-  if (lat != null && lon != null && !row.inferred.includes('city')) row.infer('city', nearestTown({ lat, lon }).name);
+  if (!row.facts.city) row.infer('city', cityIn(address) ?? around.city ?? options.city);
+  unswapPoint(row);
+  if (lat != null && lon != null && !row.facts.city) row.infer('city', nearestTown({ lat, lon }).name);
 }

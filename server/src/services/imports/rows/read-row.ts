@@ -6,7 +6,7 @@ import { Id } from '#shared/validation/fields';
 import { oneLine, shortened } from '../../../utils/plain-text.ts';
 import type { RawRow, Source } from '../raw-row.ts';
 import { isGone, readVat } from '../values/choices.ts';
-import { readArea, readFloor } from '../values/measures.ts';
+import { areaInTitle, readArea, readFloor } from '../values/measures.ts';
 import { Misread, misread } from '../values/misread.ts';
 import { readPrice, type ReadPrice } from '../values/price.ts';
 import { readDetails } from './details.ts';
@@ -45,7 +45,7 @@ function readWords(row: RowBuilder): void {
 
 function readSize(row: RowBuilder): void {
   const { areaM2, floor } = row.raw.values;
-  row.set('areaM2', areaM2 && readArea(areaM2));
+  row.set('areaM2', areaM2 ? readArea(areaM2) : areaInTitle(row.text('title')));
   const floors = floor && readFloor(floor);
   if (floors instanceof Misread) {
     row.set('floor', floors);

@@ -4,14 +4,24 @@ import { oneLine, shortened } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
 import { decimalMarkOf, readAmount } from '../values/amount.ts';
 import { Misread } from '../values/misread.ts';
-import { unitOfLabel } from '../values/units.ts';
+import { isUnitsOnly, unitOfLabel } from '../values/units.ts';
 import { BLANK, DEAL_WORDS, meaningsIn } from '../values/vocabulary.ts';
-import type { Table } from './find-tables.ts';
+import type { Header, Table } from './find-tables.ts';
 
 export type Column = Layout['columns'][number] & Pick<Source, 'decimalMark' | 'sizes'> & { index: number };
 
 const SAMPLE_SIZE = 200;
-const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'photos'];
+const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'priceUnit', 'photos'];
+
+const OTHER_SUMS = /коммун|эксплуат|opex|парк|электр|услуг/i;
+
+const isUnitOfRate = (text: string): boolean => /за |per |\//i.test(text) && unitOfLabel(text).basis === 'm2';
+
+/** «Ед. изм.» straight after the area, and holding nothing but «кв. м», is the area's unit and not the price's. */
+function isUnitOfArea(header: string, samples: string[], before: Header | undefined): boolean {
+  const isBare = (text: string): boolean => Object.keys(unitOfLabel(text)).join() === 'basis' && !isUnitOfRate(text);
+  return before?.guess?.field === 'areaM2' && !/цен|ставк|price/i.test(header) && samples.every(isBare);
+}
 
 function samplesOf(tables: Table[], index: number): string[] {
   const samples: string[] = [];
@@ -34,6 +44,9 @@ function checkedByContent(field: ImportField | null, header: string, samples: st
   ) {
     return 'dealKind';
   }
+  // Were a column of units passed over for its header, every rate beside it would be taken for a total.
+  if (field === 'price' && mostly((text) => isUnitsOnly(text) && !unitOfLabel(text).vat)) return 'priceUnit';
+  if (!field && !OTHER_SUMS.test(header) && mostly(isUnitsOnly) && samples.some(isUnitOfRate)) return 'priceUnit';
   if (field === 'price' && mostly((text) => /^(да|нет|yes|no|\+)$/i.test(text)))
     return unitOfLabel(header).vat ? 'vat' : null;
   if (field === 'photos' && mostly((text) => /^(да|нет|есть|yes|no|\+)$/i.test(text))) return null;
@@ -69,7 +82,8 @@ export function columnsOf(
     const key = `${layout}:${index}`;
     // A header merged across columns heads one column, not several.
     const isEcho = text !== '' && text === headers[index - 1]?.text && samples[0] === samplesOf(tables, index - 1)[0];
-    const guessed = isEcho ? null : checkedByContent(guess?.field ?? null, text, samples);
+    const isOfArea = guess?.field === 'priceUnit' && isUnitOfArea(text, samples, headers[index - 1]);
+    const guessed = isEcho || isOfArea ? null : checkedByContent(guess?.field ?? null, text, samples);
     const emptiness = samples.length === 0 ? 1000 : 0;
     return {
       key,
@@ -88,6 +102,10 @@ export function columnsOf(
     taken.add(column.field);
   }
   const area = columns.findIndex(({ field }) => field === 'areaM2');
+  // «1,250.5» among the areas shows how the prices beside it are written too.
+  const figures = columns.filter(({ field }) => field === 'price' || field === 'areaM2');
+  const tableMark = decimalMarkOf(figures.flatMap(({ index }) => samplesOf(tables, index)));
+  for (const column of figures) column.decimalMark ??= tableMark;
   return columns
     .filter(({ header, sample }) => header || sample)
     .map((column) => (column.field === 'price' ? { ...column, sizes: sizesOf(tables, column.index, area) } : column));

@@ -1,6 +1,5 @@
-import { folded } from '../../../utils/plain-text.ts';
 import { filledCells, type Cell, type Sheet, type SheetRow } from '../files/cell.ts';
-import { takeUnit } from '../values/units.ts';
+import { isUnitsOnly } from '../values/units.ts';
 import { countHeaders, guessField, type Guess } from './header-fields.ts';
 
 export interface Header {
@@ -34,11 +33,6 @@ function isHeader(row: SheetRow): boolean {
 
 /** Below a header, a row of cells such as «Аренда» and «за м²» is more likely a listing that lacks its figures. */
 const isAnotherHeader = (row: SheetRow): boolean => isHeader(row) && namesPremises(row);
-
-function isUnitsOnly(text: string): boolean {
-  const { unit, rest } = takeUnit(folded(text));
-  return Object.keys(unit).length > 0 && !/\d/.test(rest);
-}
 
 /** Units or finer names under a header: no figures, and something that only a header would say. */
 function continuesHeader(row: SheetRow | undefined): row is SheetRow {

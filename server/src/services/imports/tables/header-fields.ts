@@ -24,7 +24,7 @@ const RULES: Rule[] = [
   ['cadastralValue', both('кадастр…|кад|cadastral', 'стоимост…|value')],
   ['cadastralNumber', word('кадастров…|кадастр|кад (номер|no)|кн|cadastral')],
   ['dealKind', whole('(тип|вид) (сделки|операции|договора)|сделка|операция|аренда продажа|продажа аренда|аренда или продажа|deal( kind| type)?|operation( type)?|transaction( type)?|offer type|rent sale|sale rent')],
-  ['priceUnit', whole('(ед|единиц…)( изм…)?( цены| ставки)?|(тип|вид|период) (цены|ставки|оплаты)|период|units?|price (unit|type|period)|(payment )?period')],
+  ['priceUnit', whole('(ед|единиц…)( изм…)?( цены| ставки)?|(тип|вид|период|вариант задания) (цены|ставки|оплаты)|период|units?|price (unit|type|period)|(payment )?period')],
   ['currency', whole('валюта( цены| ставки)?|(price )?currency')],
   ['runningCosts', /^(?!.* (без|с) )(?=.*(эксплуатац|экспл|операционн|opex|опекс|service charge|running costs|operating))/],
   ['deposit', word('депозит…|обеспечит…|залог|гарантийн…|deposit')],
@@ -34,6 +34,7 @@ const RULES: Rule[] = [
   ['tenantLeaseEnd', whole('договор( аренды)? до|(дата )?окончани… (договора аренды|аренды|договора)|lease ends?')],
   ['minTermMonths', whole('(мин…|min…) (срок|term)( аренды| months)?')],
   ['tenantRent', word('мап|гап|арендн… (поток|доход)|текущ… аренд…|tenant( s)? rent')],
+  ['price', whole('(цена|стоимость|ставка) (со скидкой|с учетом скидки)')],
   [null, both(MONEY, 'чел|шаг…|задат…|стар…|прежн…|предыд…|скидк…|парк…|машином…|мм|земл…|участк…|ремонт…|отделк…|балансов…|оценочн…|рыночн…|' +
     'электро…|услуг…|уборк…|дата|срок…|услови…|изменен…|коммент…|примечан…|налог…|капитализ…|доходн…|окупаем…|средн…|от|до|мин…|макс…|' +
     'тип|вид|статус|договор|возможн…|old|previous|discount|parking|tax|cap|vacancy|exchange|date|term|from|to|min|max|type')],

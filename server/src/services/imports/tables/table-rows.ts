@@ -1,6 +1,7 @@
 import type { Text } from '#shared/language/language';
 import { folded } from '../../../utils/plain-text.ts';
 import { filledCells, type Cell, type SheetRow } from '../files/cell.ts';
+import { withoutHtml } from '../files/xml.ts';
 import type { RawRow, Surroundings } from '../raw-row.ts';
 import { BLANK } from '../values/vocabulary.ts';
 import type { Column } from './columns.ts';
@@ -21,6 +22,9 @@ const HIDDEN: Text = { en: 'This row is hidden in the sheet', ru: 'В табли
 const TOTAL_WORDS =
   /^((общий |промежуточный )?итого?|всего|сумма|среднее|(grand |sub)?totals?|sum)($|:| (по|за|for)\b| [а-я]+:?$| по )/;
 
+/** Avito's workbook explains each column in the rows under its header. */
+const TEMPLATE_HINT = /^((не)?обязательный|подробнее о параметре)/i;
+
 function photosIn({ text, link }: Cell): string[] {
   const addresses = text.split(/[\s|;,]+(?=https?:)|[\n|]/i).filter((part) => /^\s*https?:/i.test(part));
   if (addresses.length > 0) return addresses.map((address) => address.trim().replace(/[;,]$/, ''));
@@ -35,6 +39,7 @@ function spread(row: SheetRow, columns: Column[], into: RawRow): void {
     // A title or a description is the user's own text, whatever it looks like.
     if (!field || !cell || (BLANK.test(cell.text) && field !== 'title' && field !== 'description')) continue;
     if (field === 'photos') into.photos.push(...photosIn(cell));
+    else if (field === 'priceUnit') into.priceUnit = `${into.priceUnit ?? ''} ${cell.text}`.trim();
     else if (field === 'price') into.prices.push({ cell, header, decimalMark, sizes });
     else if (field === 'pricePerM2') into.prices.push({ cell, header: `${header} (за м²)`, decimalMark });
     else into.values[field] = { cell, header, decimalMark };
@@ -51,7 +56,7 @@ function reasonToSkip(row: SheetRow, { values, prices }: RawRow): Text | undefin
   );
   const saysTotal = cells.some(({ text }) => text.length < 60 && TOTAL_WORDS.test(folded(text)));
   if (figures.some(({ isColumnSum }) => isColumnSum) || (saysTotal && !hasPlace)) return TOTALS;
-  if (cells.length === 1) return HEADING;
+  if (cells.length === 1 || TEMPLATE_HINT.test(values.address?.cell.text ?? '')) return HEADING;
   if (figures.length > 0 && figures.every(({ merged }) => merged === 'rest')) return CONTINUATION;
   return Object.keys(values).length + prices.length === 0 ? HEADING : undefined;
 }
@@ -67,6 +72,10 @@ export function readRows(
   for (const row of rows.filter((each) => filledCells(each).some(({ text }) => /[\p{L}\d]/u.test(text)))) {
     const raw: RawRow = { sheet, line: row.line, values: {}, prices: [], photos: [], around: current };
     spread(row, columns, raw);
+    const { description, listingId } = raw.values;
+    if (description && !listingId && /<(p|br|ul)\b/i.test(description.cell.text)) {
+      description.cell = { text: withoutHtml(description.cell.text) };
+    }
     const skip = reasonToSkip(row, raw);
     if (skip === HEADING) current = afterHeading(current, textOfRow(row));
     const title = { cell: { text: textOfRow(row) }, header: '' };

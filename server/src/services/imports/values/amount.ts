@@ -2,6 +2,7 @@ import type { Text } from '#shared/language/language';
 import { readTypedNumber } from '#shared/language/typed-number';
 import { folded, word } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
+import { withoutAsides } from './asides.ts';
 import { Misread, misread } from './misread.ts';
 import { takeUnit, unitOfLabel, type Unit } from './units.ts';
 
@@ -43,11 +44,14 @@ function numberOf(digits: string, decimalMark: string | undefined, { scale }: Un
   return decimalMark ? Number(digits.replace(mark, '')) : twoWays(digits);
 }
 
-/** «1 млн 200 тыс.» as «1200 тыс.» */
-function joinMillions(text: string): string {
+/** «1 млн 200 тыс.» as «1200 тыс.», and an accountant's «500 руб. 30 коп.» or «500-00» as a decimal. */
+function joinParts(text: string): string {
   const thousands = (_: string, millions: string, rest: string): string =>
     `${Number(millions) * 1000 + Number(rest)} тыс`;
-  return text.replace(/^(\d+) ?млн\.? (\d{1,3}) ?тыс/, thousands);
+  return text
+    .replace(/^(\d+) ?млн\.? (\d{1,3}) ?тыс/, thousands)
+    .replace(/(?<=\d) ?руб[а-я]*\.? (\d\d) коп[а-я]*/, ',$1 руб')
+    .replace(/(?<=\d{3})[-=]00(?![\d ]*\d)/, '');
 }
 
 /** One number with its unit. Any word that is not a known unit, or one of `otherUnits`, makes it a misread. */
@@ -57,9 +61,9 @@ export function readAmount({ cell, decimalMark }: Source, otherUnits?: RegExp): 
     return { value: Number(cell.text.replace(',', '.')), unit: {} };
   if (cell.day) return misread(cell.text, IS_DATE);
   if (cell.isUncomputed) return misread(cell.text, UNCOMPUTED);
-  if (cell.text.length > 200) return misread(cell.text, NOT_A_NUMBER);
+  if (cell.text.length > 300) return misread(cell.text, NOT_A_NUMBER);
 
-  const text = joinMillions(folded(cell.text.replaceAll('\n', ';'))).replace('−', '-');
+  const text = joinParts(withoutAsides(folded(cell.text.replaceAll('\n', ';')))).replace('−', '-');
   if (/запрос|договорн|уточн|request|negotiable|^poa$/.test(text)) return misread(cell.text, ON_REQUEST);
   const { unit, rest } = takeUnit(otherUnits ? text.replace(otherUnits, ' ') : text);
   const [digits, another] = rest.match(NUMBER) ?? [];

@@ -20,7 +20,7 @@ export function readYesOrNo({ cell }: Source): boolean | Misread {
 }
 
 const VAT_WORDS = vocabulary(
-  ['не ?вкл…|сверху|отдельно|(vat)?not ?included|excluded|added', 'added'],
+  ['не ?вкл…|сверху|отдельно|(vat)?not ?included|excl…|added', 'added'],
   ['вкл…|в цене|в ставке|(vat)?incl…|^ндс$', 'included'],
   ['не облага…|освобожд…|exempt|none', 'none'],
 );
@@ -43,7 +43,7 @@ export function readVat({ cell, header }: Source): NonNullable<ListingFacts['vat
 }
 
 const CONDITION_WORDS = vocabulary(
-  ['без отделки|чернов…|предчист…|под (чистовую )?отделку|в бетоне|shell…|white ?box|finishing', 'shell'],
+  ['без отделки|чернов…|предчист…|под (чистовую|отделку)|в бетоне|shell…|white ?box|finishing', 'shell'],
   ['(требует…|нужен|нужно|под|без) (… )?ремонт…|плохое|needs? repair|…repairsrequired', 'needs_repair'],
   ['с отделкой и мебелью|с мебелью|меблирован…|furnished', 'furnished'],
   [

@@ -9,7 +9,7 @@ import { unitOfLabel } from './units.ts';
 import { meaningsIn, vocabulary } from './vocabulary.ts';
 
 const NOT_M2: Text = { en: 'give the area in m²', ru: 'укажите площадь в м²' };
-const BARE_METRES = word('(?<!кв\\.? ?|sq\\.? ?)[мm](?!\\^?2|\\.? ?кв)|кв(?!\\.? ?[мф])', 'g');
+const BARE_METRES = word('(?<!кв\\.? ?|sq\\.? ?)[мm](?!\\^?2|\\.? ?кв)|(?<!м\\.? ?)кв(?!\\.? ?[мф])', 'g');
 
 export function readArea(source: Source): number | Misread {
   const amount = readAmount(source, BARE_METRES);
@@ -33,6 +33,13 @@ export function measure(units: string, larger?: [string, number]): (source: Sour
     const isLarger = multiple?.test(text) === true || (!own.test(text) && multiple?.test(folded(source.header)));
     return isLarger && larger ? roundHalfUp(amount.value * larger[1], 3) : amount.value;
   };
+}
+
+/** The portals compose titles such as «Офис, 45 м²». */
+export function areaInTitle(title: string): number | undefined {
+  const [, text] = /^[^\d]*, (\d[\d .,]*) ?м[2²]$/.exec(title) ?? [];
+  const area = text === undefined ? undefined : readArea({ cell: { text }, header: '' });
+  return area instanceof Misread ? undefined : area;
 }
 
 const FLOOR_WORDS = vocabulary(

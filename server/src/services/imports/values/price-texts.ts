@@ -14,6 +14,10 @@ export const priceTexts = {
     en: 'the figures in this column are small for totals. Are they per m², or in thousands? Name the unit in the header, or choose the unit of rents',
     ru: 'для полных сумм цифры в столбце малы. Это цены за м² или в тысячах? Укажите единицу в заголовке или выберите единицу аренды',
   },
+  likeYearly: {
+    en: 'the figures in this column are large for a month. Are they for a year? Name the period in the header, or choose the unit of rents',
+    ru: 'для месячной аренды цифры в столбце велики. Это плата за год? Укажите период в заголовке или выберите единицу аренды',
+  },
   noDealKind: {
     en: 'a price per m² cannot be converted without the deal kind',
     ru: 'цену за м² нельзя пересчитать, пока неизвестен вид сделки',

@@ -35,6 +35,9 @@ const PLAUSIBLE = { rent: { least: 30, most: 100_000 }, sale: { least: 300, most
 /** A column that names no unit, with every figure this small and many this low for their area, may hold rates. */
 const LIKE_RATES = { rent: { most: 120_000, lowPerM2: 200 }, sale: { most: 800_000, lowPerM2: 3000 } };
 
+/** Few premises cost this much per m² in a month, and a great many in a year. */
+const LIKE_YEARLY = 8000;
+
 /** No rate per m² reaches this in a month, so a larger «ставка» is for the whole. */
 const HIGHEST_RATE = 50_000;
 
@@ -59,10 +62,10 @@ export function dealKindOfPrice(source: Source, rowUnit: Unit): DealKind | undef
   return named ?? ((own.period ?? rowUnit.period ?? header.period) ? 'rent' : undefined);
 }
 
-export function unitOfRow({ values }: RawRow): Unit {
+export function unitOfRow({ values, priceUnit }: RawRow): Unit {
   const currency = values.currency && { currency: unitOfLabel(values.currency.cell.text).currency ?? 'foreign' };
-  const named = unitOfLabel(values.priceUnit?.cell.text ?? '');
-  const isUnknown = values.priceUnit && Object.keys(named).length === 0;
+  const named = unitOfLabel(priceUnit ?? '');
+  const isUnknown = priceUnit && Object.keys(named).length === 0;
   return { ...named, ...(isUnknown && { basis: 'unclear' }), ...currency };
 }
 
@@ -126,9 +129,20 @@ function isPlausible(price: number, { dealKind, areaM2 }: Pricing): boolean {
   return price / areaM2 >= least && price / areaM2 <= most && !looksLikeRate;
 }
 
-function mayBeRate({ source: { sizes }, quote, isAssumed }: Candidate, { dealKind }: Pricing): boolean {
-  if (!sizes || !dealKind || quote.basis || quote.isScaled || (dealKind === 'rent' && !isAssumed)) return false;
-  return sizes.most <= LIKE_RATES[dealKind].most && sizes.lowPerM2 < LIKE_RATES[dealKind].lowPerM2;
+/** Why a column that names no unit may not hold what it was taken for. */
+function doubtAbout({ source: { sizes }, quote, roubles, isAssumed }: Candidate, pricing: Pricing): Text | undefined {
+  const { dealKind, areaM2 = Infinity } = pricing;
+  if (!sizes || !dealKind || (dealKind === 'rent' && !isAssumed)) return undefined;
+  if (isAssumed && Math.min(sizes.lowPerM2, roubles / areaM2) > LIKE_YEARLY) return priceTexts.likeYearly;
+  const isSmall = sizes.most <= LIKE_RATES[dealKind].most && sizes.lowPerM2 < LIKE_RATES[dealKind].lowPerM2;
+  return isSmall && !quote.basis && !quote.isScaled ? priceTexts.likeRates : undefined;
+}
+
+/** The same sum with a unit left unsaid: «Цена» per m² beside «Сумма», or a rate in the total's thousands. */
+function restates({ quote, roubles }: Candidate, total: Candidate, { areaM2 }: Pricing): boolean {
+  if (!areaM2 || areaM2 < 2 || total.quote.basis === 'm2') return false;
+  if (!quote.basis) return agree(roubles * areaM2, total.roubles);
+  return total.quote.isScaled && !quote.isScaled && agree(roubles * 1000, total.roubles);
 }
 
 /** The price in roubles, for rent a month, from all the ways in which the row states it. */
@@ -141,7 +155,9 @@ export function readPrice(row: RawRow, sources: Source[], pricing: Pricing): Rea
   const candidates = read.filter(
     (each): each is Candidate => !(each instanceof Misread) && (!foreign || each.quote.saysRoubles),
   );
-  const [first, ...others] = candidates.toSorted((one, other) => rank(one) - rank(other));
+  const [first, ...others] = candidates
+    .filter((each) => !candidates.some((total) => total.roubles > each.roubles && restates(each, total, pricing)))
+    .toSorted((one, other) => rank(one) - rank(other));
   if (!first) return { notes: [], problem: (foreign ?? misreads[0])?.text };
 
   const yearly = first.isAssumed && others.find((other) => agree(other.roubles, first.roubles / 12, areaM2));
@@ -153,12 +169,12 @@ export function readPrice(row: RawRow, sources: Source[], pricing: Pricing): Rea
   const isRate = candidates.some(({ quote }) => quote.basis === 'm2');
   const found = { price: best.roubles, vat: best.quote.vat, isRate, notes };
 
-  if (rival) return { ...found, problem: disagreement(best.roubles, rival.roubles, rival.source.header) };
+  if (rival)
+    return { ...found, isDoubted: true, problem: disagreement(best.roubles, rival.roubles, rival.source.header) };
   if (others.length > 0) return found;
   if (isPlausible(best.roubles, pricing)) {
-    return mayBeRate(best, pricing)
-      ? { ...found, isDoubted: true, problem: misread(quoted(best.source), priceTexts.likeRates).text }
-      : found;
+    const doubt = doubtAbout(best, pricing);
+    return doubt ? { ...found, isDoubted: true, problem: misread(quoted(best.source), doubt).text } : found;
   }
   // What the file says is still shown; what our arithmetic made of it is not.
   return {

@@ -64,6 +64,9 @@ export function readQuote(source: Source, rowUnit: Unit = {}, tableUnit: Unit = 
   if (written.slice(nearest + 1).some((far) => areAtOdds(written[nearest] ?? {}, far))) {
     return misread(quoted(source), UNITS_AT_ODDS);
   }
+  // «Ежемесячно» beside «Годовая плата» may say only how often it is paid.
+  const periods = [rowUnit.period, layers[2]?.period].filter(Boolean);
+  if (!amount.unit.period && !rowUnit.basis && new Set(periods).size > 1) return misread(quoted(source), UNITS_AT_ODDS);
   const factor = cell.isUnscaled ? 1 : scale;
   const roubles = factor === 1 ? amount.value : roundHalfUp(amount.value * factor, 2);
   return { roubles, basis, period, vat, isScaled: factor !== 1, saysRoubles: currency === 'rub' };

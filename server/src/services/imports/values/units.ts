@@ -83,6 +83,12 @@ export function takeUnit(text: string): { unit: Unit; rest: string } {
   return { unit, rest };
 }
 
+/** It names a unit, and no figure. */
+export function isUnitsOnly(text: string): boolean {
+  const { unit, rest } = takeUnit(folded(text));
+  return Object.keys(unit).length > 0 && !/\d/.test(rest);
+}
+
 /** Programs head their columns `price_per_m2` or `pricePerM2`. */
 export function foldedLabel(label: string): string {
   return folded(label.replace(/([a-z\d])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');

@@ -27,7 +27,10 @@ export const DEAL_WORDS = vocabulary<DealKind>(
 
 export const TYPE_WORDS = vocabulary<PropertyType | 'housing' | 'land'>(
   ['(офисно|производственно|торгово)[ -]+склад…|склад…|ангар…|логист…|кладов…|warehouses?|storage', 'warehouse'],
-  ['псн|осн|свободн…\\.? назнач…|своб\\.? назн…|универсальн…|free[ -]?(use|purpose|appointment…)', 'free_use'],
+  [
+    'псн|осн|^свободное$|свободн…\\.? назнач…|своб\\.? назн…|универсальн…|free[ -]?(use|purpose|appointment…)',
+    'free_use',
+  ],
   ['офис…|кабинет…|коворкинг…|административн…|offices?|coworking', 'office'],
   ['торгов…|магазин…|(стрит)?р[ие]тейл…|павильон…|бутик…|retail|shops?|shopping ?area|store', 'retail'],
   [
