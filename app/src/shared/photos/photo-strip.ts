@@ -45,7 +45,7 @@ export class PhotoStrip {
     inject(DestroyRef).onDestroy(() => observer.disconnect());
   }
 
-  protected step(by: number): void {
+  step(by: number): void {
     this.index.update((index) => (index + by + this.count()) % this.count());
   }
 

@@ -21,7 +21,7 @@ import { Zoomable } from './zoomable';
       (didDismiss)="open.set(false)"
     >
       <ng-template>
-        <kv-photo-strip [(index)]="index" [count]="photoIds().length" [label]="label()">
+        <kv-photo-strip #strip [(index)]="index" [count]="photoIds().length" [label]="label()">
           @for (id of photoIds(); track id; let place = $index) {
             <div class="slide">
               <kv-photo
@@ -41,6 +41,8 @@ import { Zoomable } from './zoomable';
             class="icon-btn raised"
             [attr.aria-label]="t().zoom"
             (click)="zoomables()[index()]?.toggle()"
+            (keydown.arrowleft)="strip.step(-1)"
+            (keydown.arrowright)="strip.step(1)"
           >
             <ion-icon aria-hidden="true" [icon]="icons.searchOutline" />
           </button>
