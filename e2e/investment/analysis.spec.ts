@@ -101,3 +101,15 @@ test('favourites are compared, and a rent is never called cheaper than a sale', 
   await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽', '12 000 000 ₽', '90 000 ₽ per month']);
   await expect(cells(/^Power/)).toHaveText(['15 kW', '35 kW (best)', 'not stated']);
 });
+
+test('the market position links to the listings around this one, wherever the reader is', async ({ market, open }) => {
+  const alike = { type: 'retail', areaM2: 7000 } as const;
+  const publishInOmsk = () => market.publish({ ...alike, city: 'Омск', lat: 54.99, lon: 73.37 });
+  const { id } = await publishInOmsk();
+  for (let count = 0; count < 5; count++) await publishInOmsk();
+  await market.publish(alike);
+
+  const page = await open(`/listings/${id}`, { position: { lat: 55.75, lon: 37.61 } });
+  await page.getByRole('link', { name: /^5\ssimilar listings/ }).click();
+  await expect(page.getByRole('region', { name: 'Results' }).getByRole('status').first()).toHaveText(/^\s*6\slistings/);
+});

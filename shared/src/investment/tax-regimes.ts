@@ -25,7 +25,7 @@ export const regimeRates: Record<TaxRegime, RegimeRates> = {
 
 export const regimeNames: Record<TaxRegime, Text> = {
   none: { en: 'No tax', ru: 'Без налога' },
-  usn_income: { en: `Simplified, ${income}% of income`, ru: `УСН «Доходы», ${income} %` },
-  usn_profit: { en: `Simplified, ${profit}% of profit`, ru: `УСН «Доходы минус расходы», ${profit} %` },
+  usn_income: { en: `Simplified, ${income}% of income`, ru: `УСН ${income}\u00a0%, доходы` },
+  usn_profit: { en: `Simplified, ${profit}% of profit`, ru: `УСН ${profit}\u00a0%, доходы − расходы` },
   company: { en: `Company, ${company}% of profit`, ru: `Налог на прибыль, ${company} %` },
 };

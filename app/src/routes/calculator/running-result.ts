@@ -11,7 +11,7 @@ import { injectLanguage } from '../../shared/language/current-language';
   styles: `
     :host {
       position: sticky;
-      top: 0.25rem;
+      top: 0;
       z-index: 1;
       display: flex;
       justify-content: space-between;

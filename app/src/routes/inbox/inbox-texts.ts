@@ -1,5 +1,5 @@
 export const inboxTexts = {
-  title: { en: 'Inbox', ru: 'Уведомления' },
+  title: { en: 'Inbox', ru: 'События' },
   invite: { en: 'Never miss your move', ru: 'Не пропустите свой ход' },
   empty: { en: 'Nothing new', ru: 'Пока ничего нового' },
   purpose: {

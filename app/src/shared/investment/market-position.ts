@@ -5,6 +5,8 @@ import { percentAboveMedian } from '#shared/investment/median-gap';
 import { countEn, countRu } from '#shared/language/plural';
 import { injectTexts } from '../language/current-language';
 import { MoneyPipe, PricePerM2Pipe } from '../language/pipes';
+import { boxAroundCircle } from '../map/camera';
+import { paramsOf } from '../search/filter-url';
 
 const texts = {
   heading: { en: 'Against the market', ru: 'Цена на фоне рынка' },
@@ -69,9 +71,11 @@ export class MarketPosition {
   protected readonly marks = ['lower', 'median', 'upper'] as const;
   private readonly median = computed(() => this.similar()?.pricePerM2.median ?? 0);
   protected readonly gapPct = computed(() => percentAboveMedian(this.pricePerM2(), this.median()));
-  protected readonly query = computed(() =>
-    Object.fromEntries(Object.entries(this.similar()?.filter ?? {}).map(([name, value]) => [name, String(value)])),
-  );
+  /** Search measures a distance from the device, so the listing's neighbourhood goes as an area of the map. */
+  protected readonly query = computed(() => {
+    const { lat = 0, lon = 0, maxDistanceKm = 0, ...alike } = this.similar()?.filter ?? {};
+    return paramsOf({ ...alike, bbox: boxAroundCircle({ lat, lon }, maxDistanceKm) });
+  });
 
   /** The quartiles stand at a sixth and five sixths of the scale, and the median in the middle. */
   protected readonly markAt = computed(() => {

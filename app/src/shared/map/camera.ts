@@ -1,5 +1,5 @@
 import type { MapOptions, PaddingOptions } from 'maplibre-gl';
-import type { Box, Point } from '#shared/search/geometry';
+import { EARTH_RADIUS_KM, RADIANS, type Box, type Point } from '#shared/search/geometry';
 
 /** A box to fit, with a margin in pixels, or a centre. */
 export type Camera = { box: Box; padding: number | PaddingOptions; maxZoom?: number } | { centre: Point; zoom: number };
@@ -20,6 +20,15 @@ export function pointOf({ lat, lng }: { lat: number; lng: number }): Point {
 export function boxOf([[west, south], [east, north]]: [[number, number], [number, number]]): Box {
   const [from, to] = east - west >= 360 ? [-180, 180] : [wrapped(west), wrapped(east)];
   return [rounded(from), rounded(south), rounded(to), rounded(north)];
+}
+
+export function boxAroundCircle({ lat, lon }: Point, radiusKm: number): Box {
+  const up = radiusKm / EARTH_RADIUS_KM / RADIANS;
+  const across = up / Math.cos(lat * RADIANS);
+  return boxOf([
+    [lon - across, lat - up],
+    [lon + across, lat + up],
+  ]);
 }
 
 export function boundsOf([west, south, east, north]: Box): Box {

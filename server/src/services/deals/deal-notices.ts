@@ -28,7 +28,8 @@ export async function tell(
         (${userRole(work.settings)} = 'curator' and ${isNoRival(sql.ref('users.id'))}))`,
     )
     .execute();
-  const about = { kind, by: by?.id ?? null, dealId: deal.id, listingId: deal.listingId, title: deal.listing.title };
+  const { title, dealKind } = deal.listing;
+  const about = { kind, by: by?.id ?? null, dealId: deal.id, listingId: deal.listingId, title, dealKind };
   const notices = readers.map(({ id, language }) => ({
     ...about,
     ...(typeof details === 'function' ? details(language) : details),

@@ -57,3 +57,15 @@ it('mails a confirmed signing with its calendar file, and reminds a day and two 
     expect(reminders[0].text).toContain(`15:30 Moscow time\n\n${PLACE}`);
   }
 });
+
+it('drops a reminder that could not be sent before the signing', async () => {
+  const { market, deal, newMails } = await mailedDeal();
+  const startsAt = moscowTime(market, 3);
+  await setSigning(market, deal, startsAt);
+  await newMails();
+
+  market.clock.set(shifted(startsAt, -HOUR));
+  await market.runScheduled('deal-deadlines');
+  market.clock.advance(2 * HOUR);
+  expect(await newMails()).toEqual([]);
+});

@@ -1,9 +1,11 @@
+import type { Selectable } from 'kysely';
 import { pathOf } from '#shared/http/endpoint';
 import { translate, type Language } from '#shared/language/language';
 import { notificationKinds } from '#shared/notifications/notification-kinds';
 import { headlineOf, linesOf, screenOf } from '#shared/notifications/notification-wording';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import type { Core } from '../../shared/core.ts';
+import type { Tables } from '../../shared/database/database.ts';
 import type { Job } from '../../shared/jobs.ts';
 import { letter } from '../mail/letter.ts';
 import { isRefusedForGood, type WithMailer } from '../mail/mailer.ts';
@@ -27,7 +29,14 @@ function moscowTime(time: string, language: Language): string {
   return `${new Date(time).toLocaleString(language === 'en' ? 'en-GB' : 'ru', style)} ${texts.moscowTime[language]}`;
 }
 
-export async function mailNotification({ db, mailer, settings, log }: Core & WithMailer, id: string): Promise<void> {
+/** Mail may wait: a message can be read meanwhile, and an outage can outlast the signing. */
+function isOutdated({ kind, readAt, details }: Selectable<Tables['notifications']>, now: Date): boolean {
+  if (kind === 'deal_message') return readAt !== null;
+  return kind === 'appointment_reminder' && (details.startsAt ?? '') <= now.toISOString();
+}
+
+export async function mailNotification(core: Core & WithMailer, id: string): Promise<void> {
+  const { db, mailer, settings, clock, log } = core;
   const due = await db
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
@@ -38,7 +47,7 @@ export async function mailNotification({ db, mailer, settings, log }: Core & Wit
     .select(['email', 'language'])
     .where((row) => row.and({ 'notifications.id': id, isMailDue: true, deletedAt: null, 'mutedMail.kind': null }))
     .executeTakeFirst();
-  if (!due || (due.kind === 'deal_message' && due.readAt !== null)) return;
+  if (!due || isOutdated(due, clock.now())) return;
 
   const { kind, language, details, unsubscribeKey: key } = due;
   const t = translate(texts, language);
