@@ -11,6 +11,8 @@ const PROJECTS = {
   'app/tsconfig.json': ['app/src/**/*.ts'],
   'server/tsconfig.json': ['server/src/**/*.ts', 'shared/src/**/*.ts'],
   'tsconfig.json': ['bin/*.js', 'scripts/**/*.ts', 'bench/**/*.ts'],
+  // This benchmark runs code in the browser too.
+  'e2e/tsconfig.json': ['bench/app.ts', 'bench/app/*.ts'],
 };
 
 function forbidImports(group: string[], message: string): Linter.RulesRecord {

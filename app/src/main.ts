@@ -1,5 +1,6 @@
 import { bootstrapApplication } from '@angular/platform-browser';
 import * as z from 'zod';
+import { formatMoney } from '#shared/language/numbers';
 import { appConfig } from './app.config';
 import { App } from './routes/frame/app';
 import { nextTask } from './utils/next-task';
@@ -7,4 +8,13 @@ import { nextTask } from './utils/next-task';
 // The content security policy forbids the eval that zod would otherwise try.
 z.config({ jitless: true });
 
-void nextTask().then(() => bootstrapApplication(App, appConfig));
+/** In short tasks, so that a slow phone answers touches meanwhile. */
+async function start(): Promise<void> {
+  await nextTask();
+  // The first use of `Intl` loads its locale data, which takes as long as drawing a screen.
+  formatMoney(0);
+  await nextTask();
+  await bootstrapApplication(App, appConfig);
+}
+
+void start();

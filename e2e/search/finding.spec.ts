@@ -119,13 +119,22 @@ test('the last results show before any reply comes, and stay offline', async ({ 
   const page = await open('/search?city=Псков');
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
   await expectAccessible(page);
-  await page.route('**/api/listings?*', () => undefined);
+  const reply = Promise.withResolvers<void>();
+  await page.route('**/api/listings?*', (route) => reply.promise.then(() => route.abort()));
   await page.reload();
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+  reply.resolve();
+  await page.waitForLoadState('networkidle');
 
   await page.context().setOffline(true);
   await expect(page.getByText('Offline', { exact: true }).first()).toBeVisible();
   await page.getByRole('button', { name: /^Filters/ }).click();
   await expect(page.getByText('This needs a connection.')).toBeVisible();
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+
+  await page.getByRole('combobox', { name: 'Search' }).fill('склад');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Show the last results' }).click();
+  await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
+  await expect(page.getByRole('combobox', { name: 'Search' })).toHaveValue('');
 });

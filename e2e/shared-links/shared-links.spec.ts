@@ -44,7 +44,11 @@ for (const wide of [false, true]) {
 
 test('Search shows its first cards before the app, and they stay in place', async ({ newMarket, open }) => {
   const market = await newMarket();
-  const isPainted = async (path: string) => (await (await fetch(market.url + path)).text()).includes('kv-first-paint');
+  const isPainted = async (path: string) => {
+    const markup = await (await fetch(market.url + path)).text();
+    expect(markup).toContain('<kv-app>');
+    return markup.includes('kv-first-paint');
+  };
   expect(await isPainted('/search')).toBe(false);
   const { id } = await market.publish({
     metroStation: HOSTILE.replace('\n', ''),
@@ -53,7 +57,16 @@ test('Search shows its first cards before the app, and they stay in place', asyn
     vat: 'added',
   });
   await market.owner.submitListing();
-  expect([await isPainted('/search'), await isPainted('/search?dealKind=sale')]).toEqual([true, false]);
+  const links = {
+    'dealKind=rent': true,
+    'utm_source=x': true,
+    'dealKind=sale': false,
+    'view=map': false,
+    'sort=distance&lat=1&lon=1': false,
+    'priceTo=x&q=%00': false,
+  };
+  for (const [query, expected] of Object.entries(links))
+    expect(await isPainted(`/search?${query}`), query).toBe(expected);
 
   const page = await open('/robots.txt', { market });
   await expectSmoothHandover(

@@ -47,7 +47,12 @@
               <kv-no-matches class="state" [relaxation]="page.relaxation" />
             }
           } @else {
-            <div class="state"><kv-read-state shape="cards" [read]="results" /></div>
+            <div class="state">
+              <kv-read-state shape="cards" [read]="results" />
+              @if (lastSearch(); as last) {
+                <button type="button" class="btn plain block" (click)="state.set(last)">{{ t().lastResults }}</button>
+              }
+            </div>
           }
         </section>
 

@@ -15,6 +15,7 @@ import { ReadState } from '../../shared/states/read-state';
 import { injectRenderSteps } from '../../utils/render-steps';
 import { FilterSheet } from './filters/filter-sheet';
 import { QuickFilters, type FilterSection } from './filters/quick-filters';
+import { injectLastSearch } from './last-search';
 import { SearchMap } from './map/search-map';
 import { NoMatches } from './results/no-matches';
 import { ResultList } from './results/result-list';
@@ -58,6 +59,8 @@ export class SearchPage {
     (cursor) => this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
     { keepPrevious: true, cache: () => ({ key: `search?${keyOf(this.state.query())}`, scope: 'public' }) },
   );
+
+  protected readonly lastSearch = injectLastSearch(this.results);
 
   protected readonly section = signal<FilterSection>('all');
   protected readonly isFiltering = signal(false);

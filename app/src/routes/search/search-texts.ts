@@ -27,6 +27,7 @@ export const searchTexts = {
     ru: 'Карта не загрузилась, показываем список.',
   },
   sheetFailed: { en: 'This needs a connection.', ru: 'Для этого нужно подключение к сети.' },
+  lastResults: { en: 'Show the last results', ru: 'Показать последние результаты' },
   end: { en: 'That is all for now', ru: 'Пока это всё' },
   tellMe: { en: 'Tell me of new ones', ru: 'Сообщать о новых' },
   moreFailed: { en: 'Could not load more', ru: 'Не удалось загрузить ещё' },

@@ -1,8 +1,9 @@
-import { computed, DOCUMENT, inject, type Signal } from '@angular/core';
+import { computed, DOCUMENT, inject, signal, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { filter } from 'rxjs';
 import type { Listing } from '#shared/listings/listing';
 import { listingsApi } from '#shared/listings/listings-api';
+import { nextTask } from '../../utils/next-task';
 import { Api } from '../api/api';
 import { injectRead, type Read } from '../api/read';
 import { LiveUpdates } from '../live-updates';
@@ -16,10 +17,13 @@ export interface ListingRead {
 }
 
 /** A shared link's page carries its listing. It is taken once: on a later visit it would be stale. */
-function takeEmbeddedListing(): Listing | undefined {
+function takeEmbeddedListing(): Signal<Listing | undefined> {
+  const listing = signal<Listing | undefined>(undefined);
   const script = inject(DOCUMENT).getElementById('kv-listing');
   script?.remove();
-  return script ? (JSON.parse(script.textContent) as Listing) : undefined;
+  // Like a reply, it comes after the screen's frame is drawn: both at once would make one long task.
+  if (script) void nextTask().then(() => listing.set(JSON.parse(script.textContent) as Listing));
+  return listing;
 }
 
 /** One listing, kept for offline use and reread when it changes. */
@@ -46,8 +50,8 @@ export function injectListing(id: () => string | undefined): ListingRead {
   const isGone = computed(() => [400, 404].includes(read.failure()?.status ?? 0));
   const listing = computed(() => {
     if (isGone()) return undefined;
-    const isEmbeddedNewer = embedded && embedded.id === id() && (!read.value() || read.savedAt());
-    return isEmbeddedNewer ? embedded : read.value();
+    const isEmbeddedNewer = embedded() && embedded()?.id === id() && (!read.value() || read.savedAt());
+    return isEmbeddedNewer ? embedded() : read.value();
   });
   return { read, listing, isGone };
 }

@@ -23,6 +23,9 @@ export class PhotoCache implements PhotoSource {
   private readonly queue = new TaskQueue();
   private readonly kept = new Set<string>();
 
+  /** A picture must be asked for as `keep` asks, with an `Origin` or without, or the browser's cache misses. */
+  readonly crossOrigin = new URL(apiUrl('/')).origin === location.origin ? null : 'anonymous';
+
   url(id: string, size: PhotoSize): string {
     return apiUrl(pathOf(filesApi.photo, { params: { id }, query: { size } }));
   }

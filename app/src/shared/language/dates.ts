@@ -1,4 +1,5 @@
 import type { Language } from '#shared/language/language';
+import { lazily } from '#shared/language/lazily';
 import { DAY, HOUR, MINUTE } from '#shared/time/durations';
 
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
@@ -31,15 +32,15 @@ export function formatDate(iso: string, language: Language, style: DateStyle, zo
 }
 
 const JUST_NOW = { en: 'just now', ru: 'только что' };
-const RELATIVE = { en: new Intl.RelativeTimeFormat('en'), ru: new Intl.RelativeTimeFormat('ru') };
+const relative = lazily(() => ({ en: new Intl.RelativeTimeFormat('en'), ru: new Intl.RelativeTimeFormat('ru') }));
 
 /** «5 минут назад», or the date after a week. */
 export function formatAgo(iso: string, language: Language, now = Date.now()): string {
   const ahead = Date.parse(iso) - now;
   const distance = Math.abs(ahead);
   if (distance < MINUTE) return JUST_NOW[language];
-  if (distance < HOUR) return RELATIVE[language].format(Math.trunc(ahead / MINUTE), 'minute');
-  if (distance < DAY) return RELATIVE[language].format(Math.trunc(ahead / HOUR), 'hour');
-  if (distance < 7 * DAY) return RELATIVE[language].format(Math.trunc(ahead / DAY), 'day');
+  if (distance < HOUR) return relative()[language].format(Math.trunc(ahead / MINUTE), 'minute');
+  if (distance < DAY) return relative()[language].format(Math.trunc(ahead / HOUR), 'hour');
+  if (distance < 7 * DAY) return relative()[language].format(Math.trunc(ahead / DAY), 'day');
   return formatDate(iso, language, 'day');
 }

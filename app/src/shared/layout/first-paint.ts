@@ -4,7 +4,7 @@ import { SECOND } from '#shared/time/durations';
 const LONGEST_WAIT = 2 * SECOND;
 
 /** A first visit opens under the server's copy of the top of the screen. It goes once the same photo is ready here. */
-export function replaceFirstPaint(awaitsPhoto = (): boolean => false): void {
+export function replaceFirstPaint(awaitsPhoto = (): boolean => true): void {
   const copy = inject(DOCUMENT).getElementById('kv-first-paint');
   if (!copy) return;
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;

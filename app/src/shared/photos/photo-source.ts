@@ -2,6 +2,7 @@ import type { PhotoSize } from '#shared/files/files-api';
 
 /** Where the photos on screen come from. */
 export abstract class PhotoSource {
+  abstract readonly crossOrigin: 'anonymous' | null;
   abstract url(id: string, size: PhotoSize): string;
   /** Keeps a public photo that has just been shown, for offline use. */
   abstract keep(id: string, shownUrl: string): void;

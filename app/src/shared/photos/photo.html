@@ -3,9 +3,9 @@
 @for (photo of linked() ? [linked()!] : []; track photo.id) {
   <img
     #image
-    crossorigin="anonymous"
     decoding="async"
     draggable="false"
+    [attr.crossorigin]="source.crossOrigin"
     [attr.loading]="eager() ? 'eager' : 'lazy'"
     [attr.fetchpriority]="eager() ? 'high' : null"
     [attr.sizes]="sizes()"

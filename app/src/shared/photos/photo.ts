@@ -38,7 +38,7 @@ export class Photo {
   readonly eager = input(false, { transform: booleanAttribute });
   readonly fit = input<'cover' | 'contain'>('cover');
 
-  private readonly source = inject(PhotoSource);
+  protected readonly source = inject(PhotoSource);
   private readonly online = inject(OnlineStatus).online;
   private readonly widthInView = signal(0);
 

@@ -33,10 +33,8 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
   const appPage = async (): Promise<AppPage> => (built ??= await readAppPage(APP_FOLDER));
 
   for (const path of ['/', screens.search]) {
-    app.get(path, async (request, reply) => {
-      // A link with filters has other cards, which may depend on the device's position.
-      const isPlain = !request.url.includes('?');
-      const markup = isPlain && (await searchPage(services.search, await appPage(), languageOf(request)));
+    app.get<{ Querystring: Record<string, unknown> }>(path, async (request, reply) => {
+      const markup = await searchPage(services.search, await appPage(), request.query, languageOf(request));
       return markup ? sendPage(reply, markup) : reply.sendFile('/index.html');
     });
   }

@@ -16,7 +16,7 @@ export function paintedPhoto(id: string, sizes: string, isFirst = true): Html {
   const url = (size: PhotoSize): string => pathOf(filesApi.photo, { params: { id }, query: { size } });
   const srcset = Object.entries(PHOTO_SIZES).map(([size, width]) => `${url(size as PhotoSize)} ${width}w`);
   // prettier-ignore
-  return html`<img alt="" crossorigin="anonymous" fetchpriority="${isFirst ? 'high' : 'low'}" loading="${isFirst ? 'eager' : 'lazy'}" src="${url('medium')}" srcset="${srcset.join()}" sizes="${sizes}" />`;
+  return html`<img alt="" fetchpriority="${isFirst ? 'high' : 'low'}" loading="${isFirst ? 'eager' : 'lazy'}" src="${url('medium')}" srcset="${srcset.join()}" sizes="${sizes}" />`;
 }
 
 /** The app's page, with a `#kv-first-paint` that shows until the app has drawn the same screen and removes it. */

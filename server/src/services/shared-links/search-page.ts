@@ -1,7 +1,7 @@
 import type { Language } from '#shared/language/language';
 import { cardLines } from '#shared/listings/card-lines';
 import type { ListingCard } from '#shared/listings/listing';
-import { SearchQuery } from '#shared/search/search-api';
+import { SearchFilter } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
 import { screens } from '#shared/site/screens';
 import { Html, html } from '../../utils/html.ts';
@@ -10,7 +10,7 @@ import type { AppPage } from './app-page.ts';
 import { paintedPage, paintedPhoto } from './first-paint.ts';
 
 /** As many as a tablet shows. */
-const FIRST_CARDS = SearchQuery.parse({ limit: 6 });
+const FIRST_CARDS = 6;
 
 /** The measures of Search on a phone. A browser test compares the two. A wide screen has the line to start at once. */
 const STYLES = new Html(`<style>
@@ -41,9 +41,21 @@ function paintedCard(card: ListingCard, language: Language, isFirst: boolean): H
   </div>`;
 }
 
-/** The app's page with the newest listings already in it, and blanks for the controls. Nothing, when there are none. */
-export async function searchPage(search: Search, page: AppPage, language: Language): Promise<string | undefined> {
-  const { items } = JSON.parse(await search.list(FIRST_CARDS)) as SearchPage;
+/** None for a link that opens the map, is mistyped or needs the device's position: the app sorts those out. */
+async function firstCards(search: Search, link: Record<string, unknown>): Promise<ListingCard[]> {
+  const { data: filter } = SearchFilter.safeParse({ ...link, lat: undefined, lon: undefined });
+  if (!filter || link.view === 'map') return [];
+  return (JSON.parse(await search.list({ ...filter, limit: FIRST_CARDS })) as SearchPage).items;
+}
+
+/** The app's page with the link's first cards already in it, and blanks for the controls. Nothing without cards. */
+export async function searchPage(
+  search: Search,
+  page: AppPage,
+  link: Record<string, unknown>,
+  language: Language,
+): Promise<string | undefined> {
+  const items = await firstCards(search, link);
   if (items.length === 0) return undefined;
   const pill = html`<span class="pill"></span>`;
   // Hidden from screen readers, which would lose their place when it goes.
