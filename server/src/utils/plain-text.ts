@@ -24,6 +24,7 @@ export function shortened(text: string, maxLength: number): string {
   return `${head.trimEnd()}…`;
 }
 
+const FIGURES = /^[\d.,/]+(?: [\d.,/]+)*$/;
 const LATIN = 'aceopxykmtbh';
 const CYRILLIC = 'асеорхукмтвн';
 
@@ -35,6 +36,7 @@ function inCyrillic(word: string): string {
 
 /** Text for comparing: lower case, single spaces, `е` for `ё`, `м2` for `м²`, and look-alike letters put right. */
 export function folded(text: string): string {
+  if (FIGURES.test(text)) return text;
   const lower = oneLine(text.normalize('NFKC').toLowerCase().replaceAll('ё', 'е'));
   return /[a-z][а-я]|[а-я][a-z]/.test(lower) ? lower.replace(/[a-zа-я]+/g, inCyrillic) : lower;
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TURN_MS = 8;
+const TURN_MS = 3;
 
 /** `items.map(each)`, letting the event loop serve others every few milliseconds. */
 export async function unhurried<Item, Result>(

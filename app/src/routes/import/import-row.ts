@@ -30,7 +30,7 @@ export class ImportRowView {
 
   protected readonly place = computed(() => {
     const { sheet, line, externalId } = this.row();
-    return [sheet, `${this.t().line} ${line}`, externalId].filter(Boolean).join(' · ');
+    return [sheet, `${this.t().line} ${line}`, externalId && `ID ${externalId}`].filter(Boolean).join(' · ');
   });
 
   protected readonly summary = computed(() => {

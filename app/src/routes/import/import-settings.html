@@ -4,20 +4,6 @@
 }
 
 <section class="card">
-  <h2>{{ t().photos }}</h2>
-  @if (shown.archivePhotos > 0) {
-    <span class="chip done">{{ t().inArchive(shown.archivePhotos) }}</span>
-  }
-  <p class="muted small">{{ t().photosHint }}</p>
-  <button class="btn" [disabled]="current.disabled()" (click)="current.chooseArchive(shown)">
-    {{ shown.archivePhotos > 0 ? t().replaceArchive : t().addArchive }}
-  </button>
-  @if (shown.linkedPhotoRows > 0) {
-    <kv-checkbox-field [field]="fetchPhotos">{{ t().fetchPhotos(shown.linkedPhotoRows) }}</kv-checkbox-field>
-  }
-</section>
-
-<section class="card">
   <h2>{{ t().defaults }}</h2>
   <div class="columns">
     <kv-select-field [field]="type" [label]="labels().type" [options]="types" [emptyLabel]="t().notChosen" />
@@ -29,4 +15,18 @@
     />
   </div>
   <kv-select-field [field]="rentUnit" [label]="t().rentUnit" [options]="rentUnits" [emptyLabel]="t().notChosen" />
+</section>
+
+<section class="card">
+  <h2>{{ t().photos }}</h2>
+  @if (shown.archivePhotos > 0) {
+    <span class="chip done">{{ t().inArchive(shown.archivePhotos) }}</span>
+  }
+  <p class="muted small">{{ t().photosHint }}</p>
+  <button class="btn" [disabled]="current.disabled()" (click)="current.chooseArchive(shown)">
+    {{ shown.archivePhotos > 0 ? t().replaceArchive : t().addArchive }}
+  </button>
+  @if (shown.linkedPhotoRows > 0) {
+    <kv-checkbox-field [field]="fetchPhotos">{{ t().fetchPhotos(shown.linkedPhotoRows) }}</kv-checkbox-field>
+  }
 </section>

@@ -27,10 +27,15 @@ function reported(row: ImportRow): object {
   };
 }
 
-/** What `--json` prints, a row at a time. */
+const ROWS_PER_WRITE = 50;
+
+/** What `--json` prints, in parts. */
 export function* jsonReport({ rows }: ImportResult): Generator<string> {
   yield '{"rows":[';
-  for (const [place, row] of rows.entries()) yield (place > 0 ? ',' : '') + JSON.stringify(reported(row));
+  for (let start = 0; start < rows.length; start += ROWS_PER_WRITE) {
+    const list = JSON.stringify(rows.slice(start, start + ROWS_PER_WRITE).map(reported));
+    yield (start > 0 ? ',' : '') + list.slice(1, -1);
+  }
   yield ']}\n';
 }
 

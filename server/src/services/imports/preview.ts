@@ -28,7 +28,7 @@ export type ImportNeeds = Transactor & FileNeeds;
 
 type Request = Pick<ImportRecord, 'id' | 'fileId' | 'fileName' | 'options' | 'archive'>;
 
-const ROWS_PER_INSERT = 250;
+const ROWS_PER_INSERT = 100;
 
 /** Makes this the owner's only import before their listings are read, so no other can write between preview and start. */
 async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: string): Promise<void> {

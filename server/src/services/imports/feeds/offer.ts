@@ -40,11 +40,12 @@ function sourceOf(text: string, header: string): Source {
 }
 
 export function rowOfOffer(line: number, { values: given, ...rest }: Offer): RawRow {
-  const sources = Object.entries(given).flatMap(([field, value]) => {
+  const sources: RawRow['values'] = {};
+  for (const [field, value] of Object.entries(given)) {
     const [text, unit] = typeof value === 'string' ? [value, ''] : value;
-    return text ? [[field, sourceOf(field === 'description' ? withoutHtml(text) : text, unit)] as const] : [];
-  });
-  const { price, priceUnit, ...values } = Object.fromEntries(sources) as RawRow['values'];
+    if (text) sources[field as ImportField] = sourceOf(field === 'description' ? withoutHtml(text) : text, unit);
+  }
+  const { price, priceUnit, ...values } = sources;
   return {
     ...rest,
     sheet: null,

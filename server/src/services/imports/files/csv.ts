@@ -45,7 +45,7 @@ export function readCsv(text: string, countHeaders: (texts: string[]) => number)
   const keep = (record: string[], { lines }: { lines: number }): null => {
     if (rows.length === MAX_RECORDS) throw new Refusal('import_too_many_rows');
     const texts = record.slice(0, MAX_COLUMNS).map((field) => plainText(field.slice(0, MAX_CELL_LENGTH)));
-    const innerLines = record.join('').split('\n').length - 1;
+    const innerLines = lines === lastLine + 1 ? 0 : record.join('').split('\n').length - 1;
     rows.push({ line: lines - innerLines, cells: texts.map((cell) => (cell ? { text: cell } : undefined)) });
     lastLine = lines;
     return null;

@@ -30,9 +30,9 @@ export class XmlItem {
     return this.#texts.get(path) ?? [];
   }
 
-  /** The first text at any of these paths, or `''`. */
-  text(...paths: string[]): string {
-    return paths.flatMap((path) => this.all(path))[0] ?? '';
+  /** The first text at this path, or `''`. */
+  text(path: string): string {
+    return this.#texts.get(path)?.[0] ?? '';
   }
 }
 
@@ -80,7 +80,8 @@ export function readXml(xml: string, readerFor: (root: string) => (item: XmlItem
         if (open.length === MAX_DEPTH) throw unreadable(cutShort(line));
         if (open.length === 0) take = readerFor(name);
         if (open.length === 1) {
-          for (; counted < parser.startIndex; counted++) if (xml[counted] === '\n') line++;
+          line += xml.slice(counted, parser.startIndex).split('\n').length - 1;
+          counted = parser.startIndex;
           item = new XmlItem(name, line);
         }
         const parent = open.at(-1)?.path;

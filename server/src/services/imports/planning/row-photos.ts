@@ -67,6 +67,11 @@ export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch:
       unusable.length > 0 && planTexts.notPhotos(unusable),
     ].filter((problem) => problem !== false);
     const notes = photos.length > MAX_PHOTOS ? [planTexts.tooManyPhotos] : [];
-    return { photos: photos.slice(0, MAX_PHOTOS), floorPlan: sourcesOf(row.floorPlan ?? '')[0], problems, notes };
+    return {
+      photos: photos.slice(0, MAX_PHOTOS),
+      floorPlan: row.floorPlan ? sourcesOf(row.floorPlan)[0] : undefined,
+      problems,
+      notes,
+    };
   };
 }

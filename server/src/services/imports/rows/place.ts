@@ -2,6 +2,7 @@ import type { ImportOptions } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { oneLine } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 import { findTown, nearestTown, townsNamed } from '../../places/towns.ts';
 import { readDegrees, readPoint } from '../values/measures.ts';
 import { Misread } from '../values/misread.ts';
@@ -18,18 +19,21 @@ const SWAPPED: Text = {
   ru: 'долгота стояла первой: числа переставлены, чтобы точка попала в город',
 };
 
+const townName = remembered((name) => findTown(name)?.name);
+const namesakes = remembered(townsNamed);
+
 /** The town that an address names. A bare name counts only before the street, since streets are named after towns. */
 function cityIn(address: string): string | undefined {
   const parts = address.split(',').map((part) => part.trim());
   const marked = (mark: RegExp): string | undefined =>
     parts.map((part) => mark.exec(part)?.slice(1).join('')).find((name) => name && name.length < 60);
   const town = marked(TOWN_MARK);
-  if (town) return findTown(town)?.name ?? findTown(town.split(' ')[0] ?? '')?.name ?? town;
+  if (town) return townName(town) ?? townName(town.split(' ')[0] ?? '') ?? town;
   return (
     marked(VILLAGE_MARK) ??
     parts
       .filter((_, place) => place < 4 && !HOUSE.test(parts[place + 1] ?? ''))
-      .map((part) => findTown(part)?.name)
+      .map(townName)
       .find(Boolean)
   );
 }
@@ -53,7 +57,7 @@ function readCoordinates(row: RowBuilder): void {
 function unswapPoint(row: RowBuilder): void {
   const { city = '', lat, lon } = row.facts;
   if (lat == null || lon == null || row.raw.values.listingId) return;
-  const isInCity = (point: Point): boolean => townsNamed(city).some((town) => distanceKm(town, point) < TOWN_REACH_KM);
+  const isInCity = (point: Point): boolean => namesakes(city).some((town) => distanceKm(town, point) < TOWN_REACH_KM);
   if (!isInCity({ lat: lon, lon: lat }) || isInCity({ lat, lon })) return;
   Object.assign(row.facts, { lat: lon, lon: lat });
   row.note('coordinates', SWAPPED);

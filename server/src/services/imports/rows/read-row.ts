@@ -40,7 +40,8 @@ function readWords(row: RowBuilder): void {
   // What did not fit in the title is not lost.
   if (texts.title !== (row.facts.title ?? '')) row.infer('description', shortened(texts.title, 4000));
   const { type, areaM2 } = row.facts;
-  if (areaM2) row.infer('title', `${TITLES[type ?? 'other']}, ${oneLine(formatArea(areaM2, 'ru'))}`);
+  if (areaM2 && !row.facts.title)
+    row.infer('title', `${TITLES[type ?? 'other']}, ${oneLine(formatArea(areaM2, 'ru'))}`);
 }
 
 function readSize(row: RowBuilder): void {
@@ -99,7 +100,7 @@ export function readRow(raw: RawRow, options: ImportOptions): FileRow {
     inferred: row.inferred,
     doubted: isDoubted ? ['price', 'deposit', 'commission'] : [],
     photos: [...new Set(raw.photos.slice(0, 100))],
-    floorPlan: raw.floorPlan === '' ? undefined : raw.floorPlan,
+    floorPlan: raw.floorPlan,
     problems: skip ? [{ field: null, text: skip }] : row.problems,
     notes: skip ? [] : row.notes,
     isSkipped: skip !== undefined,

@@ -32,7 +32,9 @@ export class RowBuilder {
 
   note(field: ImportField, { en, ru }: Text): void {
     const name = importFieldNames[field];
-    this.notes.push({ en: `${name.en}: ${en}`, ru: `${name.ru}: ${ru}` });
+    // The text may already open with its column's header.
+    const named = (label: string, text: string): string => (text.startsWith(label) ? text : `${label}: ${text}`);
+    this.notes.push({ en: named(name.en, en), ru: named(name.ru, ru) });
   }
 
   set(name: ReadFact, value: Misread | string | number | boolean | undefined): void {
@@ -42,9 +44,9 @@ export class RowBuilder {
       return;
     }
     const { value: checked, problems } = check(ListingFacts.shape[name], value);
-    const [problem] = Object.values(problems ?? {});
+    const problem = problems && Object.values(problems)[0];
     if (problem) this.problem(name, misread(String(value), problem).text);
-    else Object.assign(this.facts, { [name]: checked });
+    else (this.facts as Record<FactName, unknown>)[name] = checked;
   }
 
   infer(name: ReadFact, value: string | null | undefined): void {

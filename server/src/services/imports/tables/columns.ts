@@ -1,10 +1,10 @@
 import type { ImportOptions, Layout } from '#shared/imports/import';
 import type { ImportField } from '#shared/imports/import-fields';
-import { oneLine, shortened } from '../../../utils/plain-text.ts';
+import { folded, oneLine, shortened, word } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
 import { decimalMarkOf, readAmount } from '../values/amount.ts';
 import { Misread } from '../values/misread.ts';
-import { isUnitsOnly, unitOfLabel } from '../values/units.ts';
+import { isUnitsOnly, takeUnit, unitOfLabel } from '../values/units.ts';
 import { BLANK, DEAL_WORDS, meaningsIn } from '../values/vocabulary.ts';
 import type { Header, Table } from './find-tables.ts';
 
@@ -13,7 +13,14 @@ export type Column = Layout['columns'][number] & Pick<Source, 'decimalMark' | 's
 const SAMPLE_SIZE = 200;
 const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'priceUnit', 'photos'];
 
+const BESIDE_UNITS = word('за|в|per|a|цена|ставка', 'g');
 const OTHER_SUMS = /коммун|эксплуат|opex|парк|электр|услуг/i;
+
+/** «В год за м²» is, and a remark such as «договор на год» is not. */
+function isJustUnit(text: string): boolean {
+  const { unit, rest } = takeUnit(folded(text));
+  return (unit.basis ?? unit.period) !== undefined && !/[a-zа-я\d]/.test(rest.replace(BESIDE_UNITS, ''));
+}
 
 const isUnitOfRate = (text: string): boolean => /за |per |\//i.test(text) && unitOfLabel(text).basis === 'm2';
 
@@ -45,8 +52,8 @@ function checkedByContent(field: ImportField | null, header: string, samples: st
     return 'dealKind';
   }
   // Were a column of units passed over for its header, every rate beside it would be taken for a total.
-  if (field === 'price' && mostly((text) => isUnitsOnly(text) && !unitOfLabel(text).vat)) return 'priceUnit';
-  if (!field && !OTHER_SUMS.test(header) && mostly(isUnitsOnly) && samples.some(isUnitOfRate)) return 'priceUnit';
+  const mayHoldUnits = field === 'price' || (!field && !OTHER_SUMS.test(header) && samples.some(isUnitOfRate));
+  if (mayHoldUnits && mostly(isJustUnit) && samples.filter(isUnitsOnly).every(isJustUnit)) return 'priceUnit';
   if (field === 'price' && mostly((text) => /^(да|нет|yes|no|\+)$/i.test(text)))
     return unitOfLabel(header).vat ? 'vat' : null;
   if (field === 'photos' && mostly((text) => /^(да|нет|есть|yes|no|\+)$/i.test(text))) return null;

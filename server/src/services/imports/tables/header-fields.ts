@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, importFieldNames, type ImportField } from '#shared/imports/import-fields';
 import { folded, word } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 import { foldedLabel, takeUnit } from '../values/units.ts';
 
 export interface Guess {
@@ -44,7 +45,7 @@ const RULES: Rule[] = [
   ['areaM2', /^(?!.*(цена|стоимост|ставк|price))(?=.*(арендуем|арендопригод|свободн|вакантн|сдаваем|предлагаем|в аренду|на продажу|продаваем|available|rentable))(?=.*(площад|area))/],
   ['areaM2', /^(площад[ьи]|area) .*(аренд|прода|rent|sale)/],
   ['price', word(MONEY)],
-  ['price', whole('продажа|sale|сумма|платеж')],
+  ['price', whole('продажа|sale|сумма|платеж|ап')],
   ['areaM2', whole('площад…|(общ )?(пл|s)( общ)?|метраж|размер|квадратура|area|size|square|gla')],
   ['areaM2', word('площад[ьи]|area')],
   ['type', whole('(тип|вид)( недвижимости)?|(property |object |commercial )?type|сегмент')],
@@ -125,13 +126,8 @@ function guess(header: string): Guess | undefined {
 }
 
 const MAX_HEADER_LENGTH = 120;
-const known = new Map<string, Guess | undefined>();
 
-export function guessField(header: string): Guess | undefined {
-  if (header.length > MAX_HEADER_LENGTH) return undefined;
-  if (!known.has(header)) known.set(header, guess(header));
-  return known.get(header);
-}
+export const guessField = remembered((header) => (header.length > MAX_HEADER_LENGTH ? undefined : guess(header)));
 
 /** How many different fields these texts would name, were they a header row. */
 export function countHeaders(texts: readonly string[]): number {

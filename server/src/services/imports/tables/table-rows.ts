@@ -44,6 +44,11 @@ function spread(row: SheetRow, columns: Column[], into: RawRow): void {
     else if (field === 'pricePerM2') into.prices.push({ cell, header: `${header} (за м²)`, decimalMark });
     else into.values[field] = { cell, header, decimalMark };
   }
+  // A portal's workbook holds descriptions as HTML. Our own export holds just what the owner typed.
+  const { description, listingId } = into.values;
+  if (description && !listingId && /<(p|br|ul)\b/i.test(description.cell.text)) {
+    description.cell = { text: withoutHtml(description.cell.text) };
+  }
 }
 
 function reasonToSkip(row: SheetRow, { values, prices }: RawRow): Text | undefined {
@@ -54,8 +59,8 @@ function reasonToSkip(row: SheetRow, { values, prices }: RawRow): Text | undefin
   const hasPlace = [values.address, values.street].some(
     (place) => place && !place.cell.merged && /\d/.test(place.cell.text),
   );
-  const saysTotal = cells.some(({ text }) => text.length < 60 && TOTAL_WORDS.test(folded(text)));
-  if (figures.some(({ isColumnSum }) => isColumnSum) || (saysTotal && !hasPlace)) return TOTALS;
+  const saysTotal = !hasPlace && cells.some(({ text }) => text.length < 60 && TOTAL_WORDS.test(folded(text)));
+  if (saysTotal || figures.some(({ isColumnSum }) => isColumnSum)) return TOTALS;
   if (cells.length === 1 || TEMPLATE_HINT.test(values.address?.cell.text ?? '')) return HEADING;
   if (figures.length > 0 && figures.every(({ merged }) => merged === 'rest')) return CONTINUATION;
   return Object.keys(values).length + prices.length === 0 ? HEADING : undefined;
@@ -72,15 +77,12 @@ export function readRows(
   for (const row of rows.filter((each) => filledCells(each).some(({ text }) => /[\p{L}\d]/u.test(text)))) {
     const raw: RawRow = { sheet, line: row.line, values: {}, prices: [], photos: [], around: current };
     spread(row, columns, raw);
-    const { description, listingId } = raw.values;
-    if (description && !listingId && /<(p|br|ul)\b/i.test(description.cell.text)) {
-      description.cell = { text: withoutHtml(description.cell.text) };
-    }
     const skip = reasonToSkip(row, raw);
     if (skip === HEADING) current = afterHeading(current, textOfRow(row));
-    const title = { cell: { text: textOfRow(row) }, header: '' };
-    if (skip) take({ ...raw, values: { title }, prices: [], photos: [], around: {}, skip });
-    else take(row.isHidden ? { ...raw, notes: [HIDDEN] } : raw);
+    if (skip) {
+      const title = { cell: { text: textOfRow(row) }, header: '' };
+      take({ ...raw, values: { title }, prices: [], photos: [], around: {}, skip });
+    } else take(row.isHidden ? { ...raw, notes: [HIDDEN] } : raw);
   }
   return current;
 }

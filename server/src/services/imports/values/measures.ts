@@ -88,6 +88,7 @@ export function readDay({ cell }: Source): string | Misread {
 
 const A_POINT: Text = { en: 'write it in degrees, as 55.7577, 37.6115', ru: 'укажите в градусах: 55.7577, 37.6115' };
 const DEGREES = '(-?\\d{1,3}[.,]\\d+)°?';
+const PAIR = new RegExp(`^[[(]?${DEGREES}[\\s,;/]+${DEGREES}[\\])]?$`);
 
 export function readDegrees({ cell }: Source): number | Misread {
   const text = folded(cell.text).replace(',', '.').replace('°', '');
@@ -96,8 +97,8 @@ export function readDegrees({ cell }: Source): number | Misread {
 
 /** Both coordinates in one cell: the latitude first, unless the header has them the other way. */
 export function readPoint({ cell, header }: Source): { lat: number; lon: number } | Misread {
-  const pair = new RegExp(`^[[(]?${DEGREES}[\\s,;/]+${DEGREES}[\\])]?$`).exec(folded(cell.text));
+  const pair = PAIR.exec(folded(cell.text));
   if (!pair) return misread(cell.text, A_POINT);
   const [first = 0, second = 0] = pair.slice(1).map((part) => Number(part.replace(',', '.')));
-  return /(долг|lo?ng?).*(шир|lat)/.test(folded(header)) ? { lat: second, lon: first } : { lat: first, lon: second };
+  return /(долг|lo?ng?).*(шир|lat)/is.test(header) ? { lat: second, lon: first } : { lat: first, lon: second };
 }

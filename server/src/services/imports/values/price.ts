@@ -3,6 +3,7 @@ import type { Text } from '#shared/language/language';
 import type { DealKind } from '#shared/listings/listing-facts';
 import { TAX_RATES } from '#shared/tax/tax-rates';
 import { folded } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 import type { RawRow, Source } from '../raw-row.ts';
 import { Misread, misread } from './misread.ts';
 import { disagreement, implausible, priceTexts } from './price-texts.ts';
@@ -47,11 +48,12 @@ const RENT_UNITS = {
   m2_year: { basis: 'm2', period: 'year' },
 } as const;
 
-const saysRate = ({ header }: Source): boolean => /ставк|тариф|(?<![a-z])rate/.test(folded(header));
+const foldedHeader = remembered(folded);
+const saysRate = ({ header }: Source): boolean => /ставк|тариф|(?<![a-z])rate/.test(foldedHeader(header));
 
 /** «Цена (для аренды — в месяц)» serves both kinds, and its period only rents. */
 function servesBothKinds({ header }: Source): boolean {
-  return meaningsIn(header, DEAL_WORDS).length === 2 || /(для|при|если|for|if) (аренд|rent)/.test(folded(header));
+  return meaningsIn(header, DEAL_WORDS).length === 2 || /(для|при|если|for|if) (аренд|rent)/.test(foldedHeader(header));
 }
 
 /** The kind of deal that a price's header or unit gives away. */

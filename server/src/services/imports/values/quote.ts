@@ -1,4 +1,4 @@
-import type { Text } from '#shared/language/language';
+import type { Language, Text } from '#shared/language/language';
 import { formatArea, formatMoney, roundHalfUp } from '#shared/language/numbers';
 import { formatPrice } from '#shared/listings/listing-texts';
 import { monthlyRent } from '#shared/listings/prices';
@@ -86,10 +86,11 @@ export function convert(source: Source, quote: Quote, areaM2: number | undefined
 
   const area = basis === 'm2' ? areaM2 : undefined;
   const roubles = monthlyRent(quote.roubles, period === 'year' ? 'm2_year' : 'm2_month', area ?? 1);
-  const steps = (language: 'en' | 'ru', perM2: string, periods: Record<'month' | 'year', string>): string => {
+  const rate = formatMoney(quote.roubles);
+  const steps = (language: Language, perM2: string, periods: Record<'month' | 'year', string>): string => {
     const result = formatPrice(roubles, period ? 'rent' : 'sale', language);
     if (area === undefined && period !== 'year') return `${quoted(source)} = ${result}`;
-    const given = formatMoney(quote.roubles) + (area ? perM2 : '') + (period ? periods[period] : '');
+    const given = rate + (area ? perM2 : '') + (period ? periods[period] : '');
     return `${given}${area ? ` × ${formatArea(area, language)}` : ''}${period === 'year' ? ' ÷ 12' : ''} = ${result}`;
   };
   const en = steps('en', ' per m²', { month: ' a month', year: ' a year' });

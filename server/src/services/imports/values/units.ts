@@ -1,4 +1,5 @@
 import { folded, word } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 
 /** What the words around an amount say about it. `unclear` is a unit that cannot be converted, or two at odds. */
 export interface Unit {
@@ -11,7 +12,8 @@ export interface Unit {
 
 const RATE = '(?: ?\\(?\\d\\d? ?%\\)?)?';
 const SQUARE_METRE =
-  'кв\\.? ?м(?:етр…)?|м\\.? ?кв|м\\^?2|m\\^?2|sq\\.? ?m|square ?met…|квадрат…(?: метр…)?|(?<=за |/ ?)метр|(?<=за )м';
+  'кв\\.? ?м(?:етр…)?|м\\.? ?кв|м\\^?2|m\\^?2|sq\\.? ?m|square ?met…|квадрат…(?: метр…)?|' +
+  '(?<=(?:за|цена|стоимость) |/ ?)(?:метра?|кв(?!\\.? ?ф))|(?<=за )м|удельн…';
 
 type Token = { [Part in keyof Unit]-?: [RegExp, Part, NonNullable<Unit[Part]>] }[keyof Unit];
 
@@ -42,7 +44,7 @@ const TOKENS: Token[] = [
     'unclear',
   ],
   [words(SQUARE_METRE), 'basis', 'm2'],
-  [words('(?<=/ ?)м'), 'basis', 'unclear'],
+  [words('(?<=/ ?)м|(?<=за )ед(?:иницу)?'), 'basis', 'unclear'],
   [words('сут…|день|дн[яей]*|посуточно|час…|недел…|квартал…|day|daily|hour…|week…|quarter…'), 'period', 'unclear'],
   [words('мес|мап|месяц…|(?:еже)?месячн…|month(?:ly)?|mo|pcm'), 'period', 'month'],
   [words('год|гап|годов…|ежегодн…|(?<=/ ?|в )г|year(?:ly)?|yr|annual(?:ly)?|annum|p\\.a'), 'period', 'year'],
@@ -94,16 +96,10 @@ export function foldedLabel(label: string): string {
   return folded(label.replace(/([a-z\d])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
 }
 
-const known = new Map<string, Unit>();
-
 /** The unit that a header or a note names among its other words. */
-export function unitOfLabel(label: string): Unit {
-  let unit = known.get(label);
-  if (!unit) {
-    const undated = foldedLabel(label.slice(0, 300))
-      .replace(/(?<!\d)20\d\d ?(год[а-я]*|г(?![а-я]))/g, '')
-      .replace(/(?<![\dмm])([2-9]|1\d) мес/g, 'квартал ');
-    known.set(label, (unit = takeUnit(undated).unit));
-  }
-  return unit;
-}
+export const unitOfLabel = remembered((label): Unit => {
+  const undated = foldedLabel(label.slice(0, 300))
+    .replace(/(?<!\d)20\d\d ?(год[а-я]*|г(?![а-я]))/g, '')
+    .replace(/(?<![\dмm])([2-9]|1\d) мес/g, 'квартал ');
+  return takeUnit(undated).unit;
+});

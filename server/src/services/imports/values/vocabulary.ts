@@ -1,17 +1,23 @@
 import type { DealKind, PropertyType } from '#shared/listings/listing-facts';
 import { folded, word } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 
-/** Words and what each means. The one met first in the text wins, then the one listed first. */
-export type Vocabulary<Meaning> = readonly (readonly [RegExp, Meaning])[];
+/** Gives the meanings of the words in a text: the one met first comes first, then the one listed first. */
+type Vocabulary<Meaning> = (text: string) => readonly Meaning[];
 
 export function vocabulary<const Meaning>(...entries: [string, Meaning][]): Vocabulary<Meaning> {
-  return entries.map(([words, meaning]) => [word(words), meaning]);
+  const patterns = entries.map(([words, meaning]) => ({ pattern: word(words), meaning }));
+  return remembered((text) => {
+    const plain = folded(text).replaceAll('_', ' ');
+    const hits = patterns
+      .map(({ pattern, meaning }) => ({ at: plain.search(pattern), meaning }))
+      .filter(({ at }) => at >= 0);
+    return [...new Set(hits.toSorted((one, other) => one.at - other.at).map(({ meaning }) => meaning))];
+  });
 }
 
-export function meaningsIn<Meaning>(text: string, words: Vocabulary<Meaning>): Meaning[] {
-  const plain = folded(text.slice(0, 300)).replaceAll('_', ' ');
-  const hits = words.map(([pattern, meaning]) => ({ at: plain.search(pattern), meaning })).filter(({ at }) => at >= 0);
-  return [...new Set(hits.toSorted((one, other) => one.at - other.at).map(({ meaning }) => meaning))];
+export function meaningsIn<Meaning>(text: string, words: Vocabulary<Meaning>): readonly Meaning[] {
+  return words(text.slice(0, 300));
 }
 
 /** The meaning, when the text has exactly one. */
