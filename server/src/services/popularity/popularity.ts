@@ -34,8 +34,7 @@ export class Popularity {
     this.#core = core;
   }
 
-  countView(listingId: string, viewer: string): void {
-    const now = this.#core.clock.now();
+  countView(listingId: string, viewer: string, now = this.#core.clock.now()): void {
     const day = moscowDay(now);
     // Salted with the listing and day, so that the table does not show what one person looked at.
     const hash = sha256(`${viewer} ${listingId} ${day}`).slice(0, 32);

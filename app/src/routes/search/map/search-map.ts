@@ -29,6 +29,9 @@ function framing({ pins, clusters }: MapView): Camera | undefined {
 }
 
 /** Frames the results until the seeker moves it; from then on its view is a filter of the list. */
+/** From afar one cell spans cities that are days apart, so finer ones are asked for. Marks that overlap are joined here. */
+const detailAt = (zoom: number): number => (zoom < 5 ? zoom + 2 : zoom);
+
 @Component({
   selector: 'kv-search-map',
   templateUrl: './search-map.html',
@@ -62,7 +65,7 @@ export class SearchMap {
     () => {
       const view = this.view();
       return view
-        ? this.api.call(searchApi.map, { query: { ...this.matching(), bbox: view.bbox, zoom: view.zoom } })
+        ? this.api.call(searchApi.map, { query: { ...this.matching(), bbox: view.bbox, zoom: detailAt(view.zoom) } })
         : null;
     },
     { keepPrevious: true },
