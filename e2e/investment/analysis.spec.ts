@@ -82,6 +82,7 @@ test('saved scenarios are compared, reopened, changed and deleted', async ({ mar
   await page.goto('/scenarios');
   await page.getByRole('button', { name: 'Delete: Cautious' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('Compare: Hopeful');
 });
 

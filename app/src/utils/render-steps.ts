@@ -1,6 +1,6 @@
-import { toSignal } from '@angular/core/rxjs-interop';
-import type { Signal } from '@angular/core';
-import { interval, map, take } from 'rxjs';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { computed, type Signal } from '@angular/core';
+import { delay, interval, map, take } from 'rxjs';
 
 const PAUSE_MS = 30;
 
@@ -13,4 +13,10 @@ export function injectRenderSteps(last: number): Signal<number> {
     ),
     { initialValue: 0 },
   );
+}
+
+/** Turns true a moment after `wanted`, so that a tap is answered before the rest of its result is drawn. */
+export function injectAfterPause(wanted: Signal<boolean>): Signal<boolean> {
+  const late = toSignal(toObservable(wanted).pipe(delay(PAUSE_MS)), { initialValue: false });
+  return computed(() => wanted() && late());
 }

@@ -51,7 +51,7 @@
         </section>
       </div>
 
-      @if (form().isFull() && form().inputs(); as inputs) {
+      @if (hasAnalysis() && form().inputs(); as inputs) {
         <div class="stack analysis">
           <kv-cash-flow [inputs]="inputs" />
           <section class="card">

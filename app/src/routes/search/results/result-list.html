@@ -1,7 +1,7 @@
 <cdk-virtual-scroll-viewport
   [itemSize]="rowPx()"
-  [minBufferPx]="rowPx()"
-  [maxBufferPx]="2 * rowPx()"
+  [minBufferPx]="bufferPx()"
+  [maxBufferPx]="2 * bufferPx()"
   [attr.aria-busy]="list().loading()"
   (scrolledIndexChange)="topRow.set($event)"
 >

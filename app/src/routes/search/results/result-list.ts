@@ -19,12 +19,14 @@ import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { CARD_HEIGHT_REM, ListingCardView } from '../../../shared/listings/listing-card';
+import { injectRenderSteps } from '../../../utils/render-steps';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
 
 const GAP_REM = 0.75;
 const LEAST_WIDTH_REM = { vertical: 19, horizontal: 28 };
 const ROWS_AHEAD = 10;
+const BUFFER_STEP = 3;
 
 /** Draws only the rows near the view, so 2,000 cards scroll like 20. */
 @Component({
@@ -41,6 +43,7 @@ export class ResultList {
   protected readonly isWide = injectIsWide();
   private readonly remPx = parseFloat(getComputedStyle(document.documentElement).fontSize);
   private readonly widthPx = signal(0);
+  private readonly step = injectRenderSteps(BUFFER_STEP);
   protected readonly state = inject(SearchState);
   protected readonly t = injectTexts(searchTexts);
   protected readonly common = injectTexts(commonTexts);
@@ -48,6 +51,8 @@ export class ResultList {
 
   protected readonly layout = computed(() => (this.isWide() ? 'horizontal' : 'vertical'));
   protected readonly rowPx = computed(() => (CARD_HEIGHT_REM[this.layout()] + GAP_REM) * this.remPx);
+  /** The rows in sight are drawn first, and those just beyond it in a later task. */
+  protected readonly bufferPx = computed(() => (this.step() < BUFFER_STEP ? 0 : this.rowPx()));
   protected readonly columns = computed(() =>
     Math.max(1, Math.floor(this.widthPx() / this.remPx / LEAST_WIDTH_REM[this.layout()])),
   );
