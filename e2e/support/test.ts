@@ -1,4 +1,6 @@
+import { basename, join } from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { APP_FOLDER } from '../../server/src/shared/app-build.ts';
 import { openMarketplace, type Marketplace } from '../../server/test/open-marketplace.ts';
 import { newDevice, type DeviceOptions } from './device.ts';
 
@@ -22,6 +24,13 @@ interface TestFixtures {
 async function listeningMarket(environment?: Record<string, string>): Promise<Market> {
   const market = await openMarketplace(environment);
   return Object.assign(market, { url: await market.listen() });
+}
+
+/** A phone app or a service worker holds the app's own code, so cutting the network never stops it from loading. */
+function keepAppOnDevice(device: BrowserContext) {
+  return device.route('**/chunk-*.js', (route) =>
+    route.fulfill({ path: join(APP_FOLDER, basename(route.request().url())) }),
+  );
 }
 
 export const test = base.extend<TestFixtures, { market: Market }>({
@@ -51,6 +60,7 @@ export const test = base.extend<TestFixtures, { market: Market }>({
     await use(async (path, options = {}) => {
       const device = await newDevice(browser, (options.market ?? market).url, options, (error) => errors.push(error));
       devices.push(device);
+      if (!options.serviceWorker) await keepAppOnDevice(device);
       const page = await device.newPage();
       await page.goto(path);
       return page;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
+import { prepared } from '../../shared/database/prepared.ts';
 import type { Catalogue } from './catalogue.ts';
 import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
 
@@ -11,8 +12,10 @@ export interface ClockReading {
 const BATCH = 500;
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-export function readClock(db: Database): Promise<ClockReading> {
-  return db.selectFrom('searchClock').select(['epoch', 'version']).executeTakeFirstOrThrow();
+const clockQuery = prepared('select epoch, version from search_clock');
+
+export async function readClock(db: Database): Promise<ClockReading> {
+  return (await db.executeQuery(clockQuery())).rows[0] as ClockReading;
 }
 
 /** Has every process rebuild its search from the listings. For writes that went past the triggers, as a restore's may. */

@@ -1,5 +1,5 @@
-import { CompiledQuery } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
+import { prepared } from '../../shared/database/prepared.ts';
 import { CARD_COLUMNS } from '../listings/cards.ts';
 import type { ClockReading } from './change-log.ts';
 
@@ -10,11 +10,11 @@ function selected(field: string): string {
   return `${value} as "${field}"`;
 }
 
-const CARDS_AND_CLOCK = `
+const cardsAndClock = prepared(`
   select epoch, version, (
     select string_agg(to_json(card)::text, E'\\n')
     from (select ${CARD_COLUMNS.map(selected).join()} from listings where id = any($1::uuid[]) and status = 'published') card
-  ) as cards from search_clock`;
+  ) as cards from search_clock`);
 
 const ID_AT = '{"id":"'.length;
 const ID_LENGTH = 36;
@@ -28,7 +28,7 @@ export async function readWrittenCards(
   ids: readonly string[],
 ): Promise<ClockReading & { cards: Map<string, string> }> {
   type Row = ClockReading & { cards: string | null };
-  const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(CARDS_AND_CLOCK, [ids]));
+  const { rows } = await db.executeQuery<Row>(cardsAndClock(ids));
   const { epoch, version, cards } = rows[0] as Row;
   const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
   return { epoch, version, cards: new Map(byId) };

@@ -1,0 +1,21 @@
+import { CompiledQuery } from 'kysely';
+import type pg from 'pg';
+
+const statementNames = new Map<string, string>();
+
+/** For a fixed statement on every search's path, whose planning would cost as much as running it. */
+export function prepared(text: string): (...values: unknown[]) => CompiledQuery {
+  statementNames.set(text, `kvadrat_${statementNames.size}`);
+  return (...values) => CompiledQuery.raw(text, values);
+}
+
+/** Kysely cannot name a statement, which is how `pg` is told to keep its plan, so the connection does. */
+export function keepPreparedPlans(client: pg.PoolClient): void {
+  const query = client.query.bind(client) as (statement: unknown, ...rest: unknown[]) => unknown;
+  Object.assign(client, {
+    query(statement: unknown, ...rest: unknown[]): unknown {
+      const name = statementNames.get(statement as string);
+      return query(name ? { name, text: statement } : statement, ...rest);
+    },
+  });
+}
