@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/setup/browser.ts';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 2,
-  timeout: 60_000,
+  fullyParallel: true,
+  workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),
+  timeout: 120_000,
   expect: { timeout: 10_000 },
   forbidOnly: true,
   reporter: 'list',

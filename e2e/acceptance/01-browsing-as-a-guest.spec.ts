@@ -2,12 +2,11 @@ import { cardsOn } from '../search/search-screen.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 
 test('Acceptance check 1: a guest sees the empty state or published listings, and Favourite asks to sign in', async ({
-  newMarket,
+  market,
   open,
 }) => {
-  const market = await newMarket();
   await market.owner.submitListing({ title: 'Ещё на проверке' });
-  const page = await open('/', { market });
+  const page = await open('/');
   await expect(page.getByText('Nothing matches — reset filters.')).toBeVisible();
 
   await market.publish({ title: 'Офис на Тверской' });

@@ -2,13 +2,12 @@ import { cardsOn, openFilters, setRange, sortBy } from '../search/search-screen.
 import { expect, test } from '../support/test.ts';
 
 test('Acceptance check 6: a price of 1M–10M leaves the 5M listing, and results sort by price per m²', async ({
-  newMarket,
+  market,
   open,
 }) => {
-  const market = await newMarket();
   await market.publish({ title: 'Five million', price: 5_000_000, areaM2: 100 });
   await market.publish({ title: 'Twenty million', price: 20_000_000, areaM2: 1000 });
-  const page = await open('/search', { market });
+  const page = await open('/search');
 
   const sheet = await openFilters(page);
   await setRange(sheet, 'Price', '1 000 000', '10 000 000');

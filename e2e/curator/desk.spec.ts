@@ -9,8 +9,7 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const queued = (page: Page, title: string) => page.getByRole('region', { name: 'Submissions' }).getByText(title);
 
-test('a curator works through the queue from the keyboard', async ({ newMarket, open }) => {
-  const market = await newMarket();
+test('a curator works through the queue from the keyboard', async ({ market, open }) => {
   const { owner, seeker, curator } = market;
   market.clock.advance(-5 * HOUR);
   await market.publish({ title: 'The original', cadastralNumber: '77:01:0001001:1234' }, seeker);
@@ -27,7 +26,7 @@ test('a curator works through the queue from the keyboard', async ({ newMarket, 
   const second = await owner.submitListing({ title: 'An honest office', floor: 2 });
   const third = await owner.submitListing({ title: 'Another office', floor: 3 });
   market.clock.advance(5 * HOUR);
-  const page = await open('/curator', { market, as: curator, wide: true });
+  const page = await open('/curator', { as: curator, wide: true });
 
   await test.step('reads the flags and the evidence', async () => {
     await expect(page.getByRole('link', { name: 'Submissions · 3' })).toBeVisible();
@@ -101,14 +100,13 @@ test('a curator works through the queue from the keyboard', async ({ newMarket, 
 });
 
 test('on a phone a curator sees who took a submission, and cannot approve a version unseen', async ({
-  newMarket,
+  market,
   open,
 }) => {
-  const market = await newMarket();
   const { owner, curator } = market;
   const params = await owner.submitListing({ title: 'A warehouse' });
-  const colleague = await open('/curator', { market, as: await market.newCurator('Olga') });
-  const page = await open('/curator', { market, as: curator });
+  const colleague = await open('/curator', { as: await market.newCurator('Olga') });
+  const page = await open('/curator', { as: curator });
 
   await queued(colleague, 'A warehouse').click();
   await expect(queued(page, 'Taken by Olga')).toBeVisible();
@@ -131,15 +129,11 @@ test('on a phone a curator sees who took a submission, and cannot approve a vers
   await expect(colleague.getByRole('status').filter({ hasText: 'Published' })).toBeVisible();
 });
 
-test('a curator answers a report, suspends the owner, lifts that, and reads the overview', async ({
-  newMarket,
-  open,
-}) => {
-  const market = await newMarket();
+test('a curator answers a report, suspends the owner, lifts that, and reads the overview', async ({ market, open }) => {
   const { owner, seeker, curator } = market;
   const params = await market.publish({ title: 'Too good to be true' });
   await seeker.call(trustApi.reportListing, { params, body: { reason: 'fraud', text: 'Asks for money up front' } });
-  const page = await open('/curator', { market, as: curator });
+  const page = await open('/curator', { as: curator });
 
   await page.getByRole('link', { name: 'Reports · 1' }).click();
   await expect(page.getByText('Asks for money up front')).toBeVisible();

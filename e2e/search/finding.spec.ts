@@ -130,6 +130,7 @@ test('the last results show before any reply comes, and stay offline', async ({ 
   await expect(page.getByText('Offline', { exact: true }).first()).toBeVisible();
   await page.getByRole('button', { name: /^Filters/ }).click();
   await page.locator('ion-modal').getByRole('button', { name: 'Close' }).click();
+  await expect(page.locator('ion-modal.show-modal')).toHaveCount(0);
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
 
   await page.getByRole('combobox', { name: 'Search' }).fill('склад');

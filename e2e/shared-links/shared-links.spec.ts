@@ -42,8 +42,7 @@ for (const wide of [false, true]) {
   });
 }
 
-test('Search shows its first cards before the app, and they stay in place', async ({ newMarket, open }) => {
-  const market = await newMarket();
+test('Search shows its first cards before the app, and they stay in place', async ({ market, open }) => {
   const isPainted = async (path: string) => {
     const markup = await (await fetch(market.url + path)).text();
     expect(markup).toContain('<kv-app>');
@@ -68,7 +67,7 @@ test('Search shows its first cards before the app, and they stay in place', asyn
   for (const [query, expected] of Object.entries(links))
     expect(await isPainted(`/search?${query}`), query).toBe(expected);
 
-  const page = await open('/robots.txt', { market });
+  const page = await open('/robots.txt');
   await expectSmoothHandover(
     page,
     '/',

@@ -10,14 +10,16 @@ export { expectAccessible, screenshot } from './looks.ts';
 type Market = Marketplace & { url: string };
 
 interface OpenOptions extends DeviceOptions {
-  /** Another server than the worker's. */
+  /** Another server than the test's own. */
   market?: Market;
 }
 
 interface TestFixtures {
+  /** An empty server, so that no test depends on which others ran before it. */
+  market: Market;
   /** Opens a screen on a device of its own. An error in its console fails the test. */
   open: (path: string, options?: OpenOptions) => Promise<Page>;
-  /** An empty server for this test alone, with these settings. */
+  /** Another one, with these settings. */
   newMarket: (environment?: Record<string, string>) => Promise<Market>;
 }
 
@@ -33,15 +35,8 @@ function keepAppOnDevice(device: BrowserContext) {
   );
 }
 
-export const test = base.extend<TestFixtures, { market: Market }>({
-  market: [
-    async ({}, use) => {
-      const market = await listeningMarket();
-      await use(market);
-      await market.close();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+export const test = base.extend<TestFixtures>({
+  market: async ({ newMarket }, use) => use(await newMarket()),
 
   newMarket: async ({}, use) => {
     const markets: Market[] = [];
@@ -53,8 +48,7 @@ export const test = base.extend<TestFixtures, { market: Market }>({
     for (const market of markets) await market.close();
   },
 
-  // Naming `newMarket` closes the devices before the servers that they talk to.
-  open: async ({ browser, market, newMarket: _ }, use) => {
+  open: async ({ browser, market }, use) => {
     const devices: BrowserContext[] = [];
     const errors: string[] = [];
     await use(async (path, options = {}) => {
