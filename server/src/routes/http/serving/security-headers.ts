@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../../../shared/settings.ts';
 
 /** Where the iOS and Android apps run. */
@@ -35,7 +35,7 @@ function contentPolicy(settings: Settings): Record<string, string[]> {
 
 export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
   const isHttps = settings.PUBLIC_URL.startsWith('https:');
-  await app.register(helmet, {
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { ...contentPolicy(settings), ...(isHttps && { upgradeInsecureRequests: [] }) },
@@ -47,6 +47,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
     referrerPolicy: { policy: 'strict-origin' },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: WEB_VIEW_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -56,7 +56,7 @@ class Cell {
 }
 
 function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGrid, cells: (Cell | undefined)[]): void {
-  const [lats, lons] = [shard.columns.lat.values, shard.columns.lon.values];
+  const { lats, lons } = shard;
   const { boxes } = shard.positions;
   // The next listing is a neighbour, so it is usually within the bounds of the last one's cell.
   let cell: Cell | undefined;
@@ -66,8 +66,8 @@ function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGri
     if (word === 0 || cell?.takeBlock(boxes, block, word)) continue;
     for (; word !== 0; word &= word - 1) {
       const slot = block * 32 + lowestBit(word);
-      const lat = lats.at(slot);
-      const lon = lons.at(slot);
+      const lat = lats[slot] ?? 0;
+      const lon = lons[slot] ?? 0;
       if (!cell?.holds(lat, lon)) cell = cells[grid.cellOf(lat, lon)] ??= new Cell(shard, slot);
       cell.add(lat, lon, 1);
     }

@@ -9,6 +9,7 @@ type Circle = NonNullable<Criteria['circle']>;
 
 function narrowToBox(shard: Shard, selection: Selection, box: Box): void {
   const { blocks, words, length } = selection;
+  const { lats, lons } = shard;
   for (let at = 0; at < length; at++) {
     const block = blocks[at] ?? 0;
     const overlap = shard.positions.overlap(block, box);
@@ -16,7 +17,8 @@ function narrowToBox(shard: Shard, selection: Selection, box: Box): void {
     let word = overlap === 'none' ? 0 : (words[at] ?? 0);
     for (let doubt = word; doubt !== 0; doubt &= doubt - 1) {
       const bit = lowestBit(doubt);
-      if (!isInBox(shard.pointAt(block * 32 + bit), box)) word ^= 1 << bit;
+      const slot = block * 32 + bit;
+      if (!isInBox({ lat: lats[slot] ?? 0, lon: lons[slot] ?? 0 }, box)) word ^= 1 << bit;
     }
     words[at] = word;
   }

@@ -51,8 +51,17 @@ export class Shard {
     while (this.size < size) this.#openSlot();
   }
 
+  /** Degrees are stored unscaled, so the scans that read many of them skip the decoding. */
+  get lats(): Float64Array {
+    return this.columns.lat.values.codes as Float64Array;
+  }
+
+  get lons(): Float64Array {
+    return this.columns.lon.values.codes as Float64Array;
+  }
+
   pointAt(slot: number): Point {
-    return { lat: this.columns.lat.at(slot), lon: this.columns.lon.at(slot) };
+    return { lat: this.lats[slot] ?? 0, lon: this.lons[slot] ?? 0 };
   }
 
   slotOf(id: string): number | undefined {
