@@ -37,7 +37,13 @@ it('says that the database is down while PostgreSQL restarts under load, and the
 
   // Events may have been missed, so old streams end, which makes the app reread.
   await until('end of the old stream', () => eventsBefore.hasEnded);
-  const events = await openEvents(server.url, owner);
+  // One opened before the server listens again is ended too, so reopen it as the app does. None may just stay silent.
+  const events = await until('working stream', async () => {
+    const stream = await openEvents(server.url, owner);
+    const submitted = await owner.submitListing();
+    await until('event or end of the stream', () => stream.text.includes(submitted.id) || stream.hasEnded);
+    return !stream.hasEnded && stream;
+  });
   const { id } = await curator.approve(await owner.submitListing());
   await until('live event', () => events.text.includes(id));
   await until('mail from the job queue', () => server.output.stdout.includes(`mail for ${owner.email}`));
