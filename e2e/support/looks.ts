@@ -1,8 +1,10 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findClipping } from './clipping.ts';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const SMALL_PHONE = { width: 360, height: 740 };
 
 /** Waits for fonts, and for whatever is sliding or fading. */
 async function settle(page: Page): Promise<void> {
@@ -24,6 +26,18 @@ export async function expectAccessible(page: Page): Promise<void> {
     nodes.map((node) => `${id}: ${node.html} ${node.failureSummary ?? ''}`),
   );
   expect(found, 'WCAG 2.2 AA violations').toEqual([]);
+}
+
+/** Narrows the open screen to a small phone's, at the usual text size and at twice that, and then puts it back. */
+export async function expectFits(page: Page): Promise<void> {
+  const viewport = page.viewportSize() ?? SMALL_PHONE;
+  await page.setViewportSize(SMALL_PHONE);
+  for (const textSize of ['200%', '100%']) {
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+    await settle(page);
+    await expect.poll(() => page.evaluate(findClipping), `Clipped at 360 px and ${textSize} text`).toEqual([]);
+  }
+  await page.setViewportSize(viewport);
 }
 
 /** Writes a picture of the screen, only when `SCREENSHOTS_DIR` names a folder. */

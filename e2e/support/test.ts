@@ -5,7 +5,7 @@ import { openMarketplace, type Marketplace } from '../../server/test/open-market
 import { newDevice, type DeviceOptions } from './device.ts';
 
 export { expect } from '@playwright/test';
-export { expectAccessible, screenshot } from './looks.ts';
+export { expectAccessible, expectFits, screenshot } from './looks.ts';
 
 type Market = Marketplace & { url: string };
 

@@ -1,0 +1,54 @@
+/** Runs in the page: names each text or control that is cut off, spills out of its box or makes the screen scroll sideways. */
+export function findClipping(): string[] {
+  const SLACK_PX = 1.5;
+  const SKIPPED = '.visually-hidden, .ion-page-hidden, kv-map .canvas, kv-photo-viewer';
+  const BOXES = '.btn, .pill, .chip, .card, .control, .list-row, td, th';
+  const found = new Set<string>();
+
+  const report = (fault: string, element: Element): void => {
+    const text = element instanceof HTMLInputElement ? element.value : element.textContent.trim().slice(0, 40);
+    found.add(`${fault}: <${[element.localName, ...element.classList].join('.')}> ${text}`);
+  };
+  /** A row of pills or photos, or a table. */
+  const isMeantToScroll = (box: Element, { overflowX, display, flexDirection }: CSSStyleDeclaration): boolean =>
+    overflowX === 'auto' && (box.matches(':has(> table)') || (display === 'flex' && flexDirection === 'row'));
+  const endsInEllipsis = (style: CSSStyleDeclaration): boolean =>
+    style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
+
+  function checkWithinAncestors(element: Element, rect: DOMRect, first: Element | null): void {
+    let canScrollDown = false;
+    for (let box = first; box; box = box.parentElement) {
+      const style = getComputedStyle(box);
+      if (endsInEllipsis(style) || isMeantToScroll(box, style)) rect = box.getBoundingClientRect();
+      canScrollDown ||= style.overflowY === 'auto' || box.localName === 'ion-content';
+      if (style.overflowX === 'visible' && !box.matches(`${BOXES}, ion-content, body`)) continue;
+      const { left, right, top, bottom } = box.getBoundingClientRect();
+      const beside = Math.max(left - rect.left, rect.right - right);
+      const beyond = canScrollDown ? 0 : Math.max(top - rect.top, rect.bottom - bottom);
+      if (Math.max(beside, beyond) > SLACK_PX) return report(`Does not fit in <${box.localName}>`, element);
+    }
+  }
+
+  function checkText(element: Element, text: Text): void {
+    const range = new Range();
+    range.selectNodeContents(text);
+    checkWithinAncestors(element, range.getBoundingClientRect(), element);
+    for (const { 0: figure, index } of text.data.matchAll(/\d[\d\u00a0\u202f]*\d/g)) {
+      range.setStart(text, index);
+      range.setEnd(text, index + figure.length);
+      if (range.getClientRects().length > 1) report('A figure breaks across lines', element);
+    }
+  }
+
+  for (const element of document.body.querySelectorAll('*')) {
+    if (element.closest(SKIPPED) || !element.checkVisibility({ visibilityProperty: true })) continue;
+    if (element.matches(`${BOXES}, button`)) {
+      checkWithinAncestors(element, element.getBoundingClientRect(), element.parentElement);
+    }
+    if (element.matches('.with-unit input, .price.truncate') && element.scrollWidth > element.clientWidth + SLACK_PX) {
+      report('A figure is cut short', element);
+    }
+    for (const node of element.childNodes) if (node instanceof Text && node.data.trim()) checkText(element, node);
+  }
+  return [...found];
+}
