@@ -11,7 +11,8 @@ export function findClipping(): string[] {
   };
   /** A row of pills or photos, or a table. */
   const isMeantToScroll = (box: Element, { overflowX, display, flexDirection }: CSSStyleDeclaration): boolean =>
-    overflowX === 'auto' && (box.matches(':has(> table)') || (display === 'flex' && flexDirection === 'row'));
+    overflowX === 'auto' &&
+    (box.matches(':has(> table), kv-photo-strip > *') || (display === 'flex' && flexDirection === 'row'));
   const endsInEllipsis = (style: CSSStyleDeclaration): boolean =>
     style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
 
@@ -33,10 +34,11 @@ export function findClipping(): string[] {
     const range = new Range();
     range.selectNodeContents(text);
     checkWithinAncestors(element, range.getBoundingClientRect(), element);
-    for (const { 0: figure, index } of text.data.matchAll(/\d[\d\u00a0\u202f]*\d/g)) {
+    for (const { 0: figure, index } of text.data.matchAll(/\d+(?:[\u00a0\u202f]\d+)+/g)) {
       range.setStart(text, index);
       range.setEnd(text, index + figure.length);
-      if (range.getClientRects().length > 1) report('A figure breaks across lines', element);
+      const lines = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      if (lines.size > 1) report('A figure breaks across lines', element);
     }
   }
 

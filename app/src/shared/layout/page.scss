@@ -44,7 +44,7 @@ h1 {
 }
 
 .back {
-  margin-inline: -0.625rem -0.25rem;
+  margin-inline: -10px -4px;
 }
 
 .actions {
