@@ -80,7 +80,7 @@ export async function openMarketplace(environment: Record<string, string> = {}) 
     newCurator,
     publish: async (facts: Partial<ListingFacts> = {}, by = owner) => curator.approve(await by.submitListing(facts)),
     codeFor: (email: string) =>
-      terminal.findLast((line) => line.startsWith(`sign-in code for ${email}: `))?.slice(-6) ?? '',
+      terminal.findLast((line) => line.startsWith(`sign-in code for ${email}: `))?.split(': ')[1] ?? '',
 
     /** Moves the clock by a span or to a time, and signs everybody in again, since sign-ins expire. */
     async travel(to: number | string) {

@@ -5,10 +5,21 @@ import { ById, Id, Instant } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
 import { Email, ProfileChange, User } from './user.ts';
 
+export const CODE_DIGITS = { short: 6, long: 16 } as const;
+
 const Code = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-  .refine((code) => /^\d{6}$/.test(code), says({ en: 'The code has 6 digits', ru: 'В коде 6 цифр' }));
+  .refine(
+    (code) => /^\d+$/.test(code) && (code.length === CODE_DIGITS.short || code.length === CODE_DIGITS.long),
+    says({ en: 'Enter all the digits of the code', ru: 'Введите все цифры кода' }),
+  );
+
+const CodeSent = z.object({
+  digits: z.int().describe('6, or 16 when many codes have been asked for this e-mail'),
+  expiresInSeconds: z.number().describe('At the least'),
+});
+export type CodeSent = z.output<typeof CodeSent>;
 
 export const SignIn = z.object({
   id: Id,
@@ -26,13 +37,13 @@ export const accountsApi = {
     access: 'anyone',
     summary: 'Send a one-time sign-in code',
     body: z.object({ email: Email }),
-    response: z.object({ expiresInSeconds: z.number() }),
+    response: CodeSent,
   },
   verifyCode: {
     method: 'POST',
     path: '/auth/verify',
     access: 'anyone',
-    summary: 'Exchange the code for a token, from the device that asked for it',
+    summary: 'Exchange the code for a token, from the device that asked for it. A token sent with this ends',
     body: z.object({ email: Email, code: Code }),
     response: z.object({ token: z.string(), user: User, isNew: z.boolean().describe('Profile setup is still due') }),
   },

@@ -22,8 +22,8 @@ export const privacyTexts = {
   },
   stays: { en: 'What stays', ru: 'Что останется' },
   whatStays: {
-    en: 'Signed deals, with their messages and documents: the other side needs them. You will no longer be able to open them, so download your data first.',
-    ru: 'Подписанные сделки с перепиской и документами: они нужны второй стороне. Открыть их вы уже не сможете, поэтому сначала скачайте свои данные.',
+    en: 'Signed deals, with their messages and documents: the other side needs them. You will no longer be able to open them, so download your data first. If the account is suspended, a one-way digest of its e-mail is kept for a year, so that the suspension holds.',
+    ru: 'Подписанные сделки с перепиской и документами: они нужны второй стороне. Открыть их вы уже не сможете, поэтому сначала скачайте свои данные. Если аккаунт заблокирован, мы год храним необратимый отпечаток его почты, чтобы блокировка продолжала действовать.',
   },
   signInFirst: {
     en: 'Sign in to download your data or delete your account.',

@@ -9,7 +9,7 @@ import { serve } from './serving/serve.ts';
 export function accountsRoutes(app: FastifyInstance, services: Services): void {
   serve(app, accountsApi, {
     requestCode: ({ visitor, body }) => sendCode(services, visitor, body.email),
-    verifyCode: ({ visitor, body }) => verifyCode(services, visitor, body),
+    verifyCode: ({ visitor, body, actor }) => verifyCode(services, visitor, body, actor),
     signOut: ({ actor, transact }) => transact((work) => endSignIn(work, actor, actor.signInId)),
     me: ({ actor }) => readUser(services.db, services.settings, actor.id),
     changeMe: ({ actor, body, transact }) => transact((work) => changeProfile(work, actor, body)),

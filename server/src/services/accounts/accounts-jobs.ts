@@ -10,6 +10,7 @@ async function forgetExpired(core: Core): Promise<void> {
   const { db } = core;
   const now = core.clock.now().toISOString();
   await db.deleteFrom('signInCodes').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('keptSuspensions').where('expiresAt', '<', now).execute();
   await db.deleteFrom('rateLimits').where('resetsAt', '<', now).execute();
   await db.deleteFrom('idempotencyKeys').where('createdAt', '<', shifted(now, -IDEMPOTENCY_KEY_LIFE)).execute();
   await db

@@ -1,16 +1,18 @@
-import { randomInt } from 'node:crypto';
+import { CODE_DIGITS, type CodeSent } from '#shared/accounts/accounts-api';
 import type { User } from '#shared/accounts/user';
 import { Refusal } from '#shared/http/refusal';
 import { translate, type Language } from '#shared/language/language';
-import { DAY, HOUR, MINUTE, SECOND, shifted } from '#shared/time/durations';
+import { DAY, HOUR, SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
-import { spend } from '../limits/rate-limit.ts';
+import { spend, trySpend } from '../limits/rate-limit.ts';
 import { letter } from '../mail/letter.ts';
-import type { WithMailer } from '../mail/mailer.ts';
+import type { Mail, WithMailer } from '../mail/mailer.ts';
+import { CODE_LIFE, issueLongCode, issueShortCode, LONG_CODE_PERIOD, redeemCode } from './codes.ts';
+import { resumeSuspension } from './kept-suspensions.ts';
 import { findOrCreateUser } from './profile.ts';
-import { startSignIn } from './sign-ins.ts';
+import { endSignIn, startSignIn, type SignedIn } from './sign-ins.ts';
 
 export interface Visitor {
   address: string;
@@ -19,17 +21,10 @@ export interface Visitor {
   language: Language;
 }
 
-const CODE_LIFE = 10 * MINUTE;
-const WRONG_TRIES = 5;
-
 /** A mobile carrier puts thousands of people behind one address. */
 const CODES_PER_ADDRESS = { name: 'codes per address', max: 300, window: HOUR };
-const CODES_PER_DEVICE = { name: 'codes per e-mail and device', max: 10, window: HOUR };
-const CODES_PER_EMAIL_AND_ADDRESS = { name: 'codes per e-mail and address', max: 10, window: HOUR };
-const DAILY_PER_EMAIL_AND_ADDRESS = { name: 'daily codes per e-mail and address', max: 20, window: DAY };
-/** With five tries a code, all strangers together get 100 guesses an hour and 300 a day. */
-const CODES_PER_EMAIL = { name: 'codes per e-mail', max: 20, window: HOUR };
-const DAILY_PER_EMAIL = { name: 'daily codes per e-mail', max: 60, window: DAY };
+/** With five tries a code, all strangers together get 100 guesses a day. Past it, codes are long. */
+const SHORT_CODES = { name: 'short codes', max: 20, window: DAY };
 
 const texts = {
   subject: { en: (code: string) => `${code} is your sign-in code`, ru: (code: string) => `${code} — код для входа` },
@@ -37,13 +32,16 @@ const texts = {
     en: 'The code works once, for 10 minutes. Tell it to nobody, not even a curator. If you did not ask for it, ignore this mail.',
     ru: 'Код действует 10 минут и подходит один раз. Никому его не сообщайте, даже куратору. Если вы не запрашивали код, не обращайте внимания на это письмо.',
   },
+  whyLong: {
+    en: 'Many codes have been asked for this address lately, so this one is too long to guess.',
+    ru: 'В последнее время для этого адреса часто запрашивали код, поэтому он длиннее обычного: такой не подобрать.',
+  },
 };
 
-/** A code belongs to the device that asked for it, so a stranger's guesses and requests cannot spoil it. */
 const deviceHashOf = ({ installId, address }: Visitor): string => sha256(installId ? `install ${installId}` : address);
 
-/** A device that has signed in to the account before is outside the limits that strangers can use up. */
-async function limitCodes(core: Core, visitor: Visitor, email: string): Promise<void> {
+/** A device that has signed in to the account before has an allowance of its own, which strangers cannot use up. */
+async function mayHaveShortCode(core: Core, visitor: Visitor, email: string): Promise<boolean> {
   const deviceHash = deviceHashOf(visitor);
   const isKnown = await core.db
     .selectFrom('knownDevices')
@@ -51,70 +49,55 @@ async function limitCodes(core: Core, visitor: Visitor, email: string): Promise<
     .select('userId')
     .where((row) => row.and({ email, deviceHash }))
     .executeTakeFirst();
-  if (isKnown) return spend(core, CODES_PER_DEVICE, `${email} ${deviceHash}`);
+  if (isKnown) return trySpend(core, SHORT_CODES, `${email} ${deviceHash}`);
   await spend(core, CODES_PER_ADDRESS, visitor.address);
-  await spend(core, CODES_PER_EMAIL_AND_ADDRESS, `${email} ${visitor.address}`);
-  await spend(core, DAILY_PER_EMAIL_AND_ADDRESS, `${email} ${visitor.address}`);
-  await spend(core, CODES_PER_EMAIL, email);
-  await spend(core, DAILY_PER_EMAIL, email);
+  return trySpend(core, SHORT_CODES, email);
 }
 
-export async function sendCode(
-  core: Core & WithMailer,
-  visitor: Visitor,
-  email: string,
-): Promise<{ expiresInSeconds: number }> {
+function mailOf(to: string, code: string, language: Language): Mail {
+  const { subject, advice, whyLong } = translate(texts, language);
+  const isLong = code.length === CODE_DIGITS.long;
+  const shown = isLong ? code.replace(/\d{4}(?!$)/g, '$& ') : code;
+  const mail = letter({ language, subject: subject(shown), paragraphs: isLong ? [advice, whyLong] : [advice] });
+  return { ...mail, to, terminalLine: `sign-in code for ${to}: ${shown}` };
+}
+
+export async function sendCode(core: Core & WithMailer, visitor: Visitor, email: string): Promise<CodeSent> {
   const domains = core.settings.ALLOWED_EMAIL_DOMAINS;
   if (domains.length > 0 && !domains.some((domain) => email.endsWith(`@${domain}`))) {
     throw new Refusal('email_domain_not_allowed');
   }
-  await limitCodes(core, visitor, email);
-
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    codeHash: sha256(`${email} ${code}`),
-    wrongTries: 0,
-    expiresAt: shifted(core.clock.now(), CODE_LIFE),
-  };
-  await core.db
-    .insertInto('signInCodes')
-    .values({ email, deviceHash: deviceHashOf(visitor), ...fresh })
-    .onConflict((conflict) => conflict.columns(['email', 'deviceHash']).doUpdateSet(fresh))
-    .execute();
-
-  const { subject, advice } = translate(texts, visitor.language);
-  const mail = letter({ language: visitor.language, subject: subject(code), paragraphs: [advice] });
-  await core.mailer
-    .send({ ...mail, to: email, terminalLine: `sign-in code for ${email}: ${code}` })
-    .catch((cause: unknown) => {
+  const isShort = await mayHaveShortCode(core, visitor, email);
+  const issued = isShort
+    ? await issueShortCode(core, { email, deviceHash: deviceHashOf(visitor) })
+    : await issueLongCode(core, email);
+  if (issued) {
+    await core.mailer.send(mailOf(email, issued.code, visitor.language)).catch(async (cause: unknown) => {
+      await issued.withdraw();
       throw new Refusal('code_not_sent', { cause });
     });
-  return { expiresInSeconds: CODE_LIFE / SECOND };
+  }
+  return isShort
+    ? { digits: CODE_DIGITS.short, expiresInSeconds: CODE_LIFE / SECOND }
+    : { digits: CODE_DIGITS.long, expiresInSeconds: LONG_CODE_PERIOD / SECOND };
 }
 
+/** Ends `previous`, the sign-in that the device still held. */
 export async function verifyCode(
   core: Core,
   visitor: Visitor,
   { email, code }: { email: string; code: string },
+  previous: SignedIn | null,
 ): Promise<{ token: string; user: User; isNew: boolean }> {
   const deviceHash = deviceHashOf(visitor);
   // A wrong try must commit, so the refusal comes after the transaction.
   const signedIn = await inTransaction(core, async (work) => {
-    const sent = await work.tx
-      .updateTable('signInCodes')
-      .set((row) => ({ wrongTries: row('wrongTries', '+', 1) }))
-      .where((row) => row.and({ email, deviceHash }))
-      .where('wrongTries', '<', WRONG_TRIES)
-      .where('expiresAt', '>', work.now.toISOString())
-      .returning('codeHash')
-      .executeTakeFirst();
-    if (sent?.codeHash !== sha256(`${email} ${code}`)) return undefined;
+    if (!(await redeemCode(work, { email, deviceHash }, code))) return undefined;
+    if (previous) await endSignIn(work, previous, previous.signInId);
 
-    await work.tx
-      .deleteFrom('signInCodes')
-      .where((row) => row.and({ email, deviceHash }))
-      .execute();
-    const user = await findOrCreateUser(work, email, visitor.language);
+    const account = await findOrCreateUser(work, email, visitor.language);
+    const isNew = account.consentAt === null;
+    const user = isNew ? await resumeSuspension(work, account) : account;
     // An address is shared with strangers, so it never counts as a known device.
     if (visitor.installId) {
       await work.tx
@@ -123,7 +106,7 @@ export async function verifyCode(
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
-    return { token: await startSignIn(work, user.id, visitor.userAgent), user, isNew: user.consentAt === null };
+    return { token: await startSignIn(work, user.id, visitor.userAgent), user, isNew };
   });
   if (!signedIn) throw new Refusal('wrong_code');
   return signedIn;

@@ -86,17 +86,16 @@ it('limits an account from any address, until the hour is over', async () => {
   expect((await download(9)).status).toBe(200);
 });
 
-it('gives all strangers together 60 codes a day for an e-mail, and still sends one to a known device', async () => {
+it('mails 300 codes an hour for one address, and still sends one to a known device there', async () => {
   await freshDay();
   const body = { email: 'target@example.com' };
   const owner = new Person(market.app);
   await owner.call(api.accounts.requestCode, { body });
   await owner.call(api.accounts.verifyCode, { body: { ...body, code: market.codeFor(body.email) } });
-  const statuses = await statusesOf(80, (index) => {
-    market.clock.advance(5 * MINUTE);
-    return new Person(market.app).attempt(api.accounts.requestCode, { body, remoteAddress: `192.0.2.${index}` });
-  });
-  expect(statuses).toEqual({ 200: 59, 429: 21 });
+  const statuses = await statusesOf(300, (index) =>
+    market.guest.attempt(api.accounts.requestCode, { body: { email: `${index}@example.com` } }),
+  );
+  expect(statuses).toEqual({ 200: 299, 429: 1 });
   expect((await owner.attempt(api.accounts.requestCode, { body })).status).toBe(200);
 });
 

@@ -45,18 +45,23 @@ export function addUses(
     .executeTakeFirstOrThrow();
 }
 
-/** Counts one use by `subject`, exactly and across processes, and refuses past the limit. Call it outside a transaction. */
-export async function spend(
-  { db, clock, settings }: Pick<Core, 'db' | 'clock' | 'settings'>,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
+type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
+
+/** Counts one use, exactly and across processes. Past the limit, gives the milliseconds until it starts again. */
+async function waitAfterUse({ db, clock, settings }: Needs, limit: RateLimit, subject: string): Promise<number> {
   const now = clock.now();
-  const { spent, resetsAt } = await addUses(db, {
-    key: `${limit.name} ${subject}`,
-    uses: 1,
-    now,
-    window: limit.window,
-  });
-  if (spent > allowanceOf(limit, settings)) throw new Throttled(Date.parse(resetsAt) - now.getTime());
+  const { name, window } = limit;
+  const { spent, resetsAt } = await addUses(db, { key: `${name} ${subject}`, uses: 1, now, window });
+  return spent > allowanceOf(limit, settings) ? Date.parse(resetsAt) - now.getTime() : 0;
+}
+
+/** Counts one use by `subject`, and refuses past the limit. Call it outside a transaction. */
+export async function spend(needs: Needs, limit: RateLimit, subject: string): Promise<void> {
+  const wait = await waitAfterUse(needs, limit, subject);
+  if (wait > 0) throw new Throttled(wait);
+}
+
+/** As `spend`, but says whether the use was within the limit. */
+export async function trySpend(needs: Needs, limit: RateLimit, subject: string): Promise<boolean> {
+  return (await waitAfterUse(needs, limit, subject)) === 0;
 }

@@ -35,7 +35,7 @@ export class LiveHub {
     const listener = { actor, token, stream: new PassThrough() };
     this.#byUser.set(actor.id, own.add(listener));
     if (actor.role === 'curator') this.#curators.add(listener);
-    const heartbeat = setInterval(() => void this.#recheck(listener), HEARTBEAT);
+    const heartbeat = setInterval(() => void this.#beat(listener), HEARTBEAT);
     listener.stream.once('close', () => {
       clearInterval(heartbeat);
       this.#curators.delete(listener);
@@ -71,7 +71,9 @@ export class LiveHub {
 
   #deliver(announcement: Announcement): void {
     if ('recheckUserId' in announcement) {
-      for (const listener of this.#byUser.get(announcement.recheckUserId) ?? []) void this.#recheck(listener);
+      for (const listener of this.#byUser.get(announcement.recheckUserId) ?? []) {
+        this.#recheck(listener).catch(() => listener.stream.end());
+      }
       return;
     }
     const named = announcement.userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
@@ -81,8 +83,13 @@ export class LiveHub {
     }
   }
 
+  /** A stream outlasts an outage and ends when that is over, so its client has no failed tries to back off from. */
+  async #beat(listener: Listener): Promise<void> {
+    await this.#recheck(listener).catch(() => write(listener, ': waiting'));
+  }
+
   async #recheck(listener: Listener): Promise<void> {
-    const current = await authenticate(this.#core, listener.token).catch(() => null);
+    const current = await authenticate(this.#core, listener.token);
     if (current?.role === listener.actor.role) write(listener, ': alive');
     else listener.stream.end();
   }

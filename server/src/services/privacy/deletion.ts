@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { HOUR, SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
+import { keepSuspension } from '../accounts/kept-suspensions.ts';
 import { recheckStreams } from '../live/announce.ts';
 import { deleteOwnRows, eraseAccount, eraseJob, type ErasureNeeds } from './erasure.ts';
 
@@ -13,7 +14,13 @@ const PASSES = [WAIT, HOUR];
 
 async function closeAccount(work: Work, id: string): Promise<void> {
   const { tx, now, jobs } = work;
-  await tx.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  const { email, suspendedReason } = await tx
+    .selectFrom('users')
+    .select(['email', 'suspendedReason'])
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (suspendedReason !== null) await keepSuspension(work, email);
   await deleteOwnRows(work, id);
   await tx
     .updateTable('users')

@@ -12,6 +12,7 @@ export const accounts = [
     created_at timestamptz(3) not null
   )`,
   `create table curator_grants (email text primary key, granted_at timestamptz(3) not null)`,
+  `create table kept_suspensions (key text primary key, digest text not null, expires_at timestamptz(3) not null)`,
   `create table sign_in_codes (
     email text not null,
     device_hash text not null,

@@ -17,6 +17,7 @@ export interface AccountsTables {
     createdAt: Time;
   };
   curatorGrants: { email: string; grantedAt: Time };
+  keptSuspensions: { key: string; digest: string; expiresAt: Time };
   signInCodes: { email: string; deviceHash: string; codeHash: string; wrongTries: Generated<number>; expiresAt: Time };
   knownDevices: { userId: string; deviceHash: string };
   signIns: {
