@@ -3,6 +3,7 @@ import { requireAction } from '#shared/deals/deal-actions';
 import type { DealEvent } from '#shared/deals/deal-message';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
+import { DAY, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
@@ -72,6 +73,26 @@ function eventOf(status: DealDocument['status'], { id, item, name, bytes }: Deal
   return { type: `document_${status}`, documentId: id, item, name, bytes };
 }
 
+/**
+ * An app that was closed during an upload has lost its idempotency key, so a repeat is known by its bytes.
+ * A file that was returned or replaced, or sent on an earlier day, is sent again on purpose.
+ */
+async function earlierAttempt(
+  { tx, now }: Work,
+  dealId: string,
+  file: StoredFile,
+  item?: ItemName,
+): Promise<DocumentRow | undefined> {
+  const latest = await selectDocuments(tx, dealId)
+    .where((row) => (item ? row('item', '=', item) : row('item', 'is', null).and('uploadedBy', '=', file.ownerId)))
+    .where('dealDocuments.createdAt', '>', shifted(now, -DAY))
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const isRepeat = latest?.sha256 === file.sha256 && latest.uploadedBy === file.ownerId && latest.status !== 'returned';
+  return isRepeat ? latest : undefined;
+}
+
 export async function addDocument(
   work: Work,
   actor: Actor,
@@ -81,6 +102,8 @@ export async function addDocument(
 ): Promise<DealDocument> {
   const turn = await takeTurn(work, actor, id);
   await requireUpload(work.tx, { deal: turn.deal, me: turn.by }, item);
+  const earlier = await earlierAttempt(work, id, file, item);
+  if (earlier) return earlier;
   await holdFiles(work, { holder: 'deal', holderId: id }, [file.id]);
   const row = await work.tx
     .insertInto('dealDocuments')

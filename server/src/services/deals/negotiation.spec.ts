@@ -91,6 +91,22 @@ it('keeps each version of a document, and lets the curator judge the latest', as
   ]);
 });
 
+it('takes a file that is sent again without its key for the same upload, until it is returned', async () => {
+  const { seeker, owner, curator } = market;
+  const deal = await dealAt(market, 'documents_check');
+  const first = await uploadDocument(owner, deal, 'egrn_extract');
+  expect(await uploadDocument(owner, deal, 'egrn_extract')).toEqual(first);
+
+  const attached = await uploadDocument(owner, deal);
+  await uploadDocument(seeker, deal);
+  expect(await uploadDocument(owner, deal)).toEqual(attached);
+  expect((await owner.call(dealsApi.documents, { params: deal })).items).toHaveLength(3);
+
+  const params = { id: deal.id, documentId: first.id };
+  await curator.call(dealsApi.returnDocument, { params, body: { reason: 'Нет подписи' } });
+  expect(await uploadDocument(owner, deal, 'egrn_extract')).toMatchObject({ version: 2, status: 'uploaded' });
+});
+
 it('gives a document, as a download with its name, only to the sides and curators', async () => {
   const { seeker, owner, curator } = market;
   const deal = await dealAt(market, 'requested');

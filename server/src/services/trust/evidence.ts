@@ -60,6 +60,16 @@ async function showToCurators({ tx, now }: Work, { id: listingId, status, revisi
     .execute();
 }
 
+async function twinOf({ tx }: Work, listingId: string, kind: EvidenceKind, file: StoredFile): Promise<string | undefined> {
+  const twin = await tx
+    .selectFrom('evidence')
+    .innerJoin('files', 'files.id', 'evidence.id')
+    .select('evidence.id')
+    .where((row) => row.and({ listingId, 'evidence.kind': kind, sha256: file.sha256 }))
+    .executeTakeFirst();
+  return twin?.id;
+}
+
 /** Evidence is no part of what seekers see, so adding it never sends a listing back to review. */
 export async function attachEvidence(
   work: Work,
@@ -70,12 +80,17 @@ export async function attachEvidence(
 ): Promise<Evidence> {
   const listing = await lockVisibleListing(work, actor, id);
   requireOwner(listing, actor);
-  if ((await evidenceOf(work.tx, id)).length >= MAX_EVIDENCE) throw new Refusal('too_much_evidence');
+  await showToCurators(work, listing);
+  const attached = await evidenceOf(work.tx, id);
+  // An app that was closed during an upload has lost its idempotency key, so a repeat is known by its bytes.
+  const twinId = await twinOf(work, id, kind, file);
+  const twin = attached.find((each) => each.id === twinId);
+  if (twin) return twin;
+  if (attached.length >= MAX_EVIDENCE) throw new Refusal('too_much_evidence');
 
   const evidence = { id: file.id, listingId: id, kind, createdAt: work.now.toISOString() };
   await work.tx.insertInto('evidence').values(evidence).execute();
   await holdFiles(work, { holder: 'evidence', holderId: id }, [file.id]);
-  await showToCurators(work, listing);
   return { ...evidence, name: file.name, type: file.type, bytes: file.bytes };
 }
 

@@ -2,14 +2,16 @@ import { describe, expect, it } from 'vitest';
 import { filesApi, MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { trustApi } from '#shared/trust/trust-api';
+import { samplePdf } from '../../../test/actors/deals.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import { samplePhoto } from '../../../test/person.ts';
 
 const market = sharedMarketplace();
 const file = { name: 'Выписка ЕГРН.pdf', bytes: Buffer.from('%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n') };
 
-async function attach(listing: { id: string }) {
-  const evidence = await market.owner.call(trustApi.addEvidence, { params: listing, query: { kind: 'egrn' }, file });
+async function attach(listing: { id: string }, sent = file) {
+  const request = { params: listing, query: { kind: 'egrn' }, file: sent } as const;
+  const evidence = await market.owner.call(trustApi.addEvidence, request);
   return { id: listing.id, evidenceId: evidence.id };
 }
 
@@ -58,10 +60,17 @@ describe('evidence', () => {
     expect((await market.owner.call(trustApi.listEvidence, { params })).items).toHaveLength(2);
   });
 
+  it('is attached once when the same file is sent again without its key', async () => {
+    const draft = await market.owner.draftListing();
+    const [first, ...repeats] = await Promise.all([attach(draft), attach(draft), attach(draft)]);
+    expect(repeats).toEqual([first, first]);
+    expect((await market.owner.call(trustApi.listEvidence, { params: draft })).items).toHaveLength(1);
+  });
+
   it('stops at 20 documents, until one is removed', async () => {
     const draft = await market.owner.draftListing();
     const params = await attach(draft);
-    for (let count = 1; count < 20; count++) await attach(draft);
+    for (let count = 1; count < 20; count++) await attach(draft, samplePdf(`${count}.pdf`));
     expect((await market.owner.attempt(trustApi.addEvidence, { params, file })).body.code).toBe('too_much_evidence');
     await market.owner.call(trustApi.deleteEvidence, { params });
     expect((await market.owner.attempt(trustApi.addEvidence, { params, file })).status).toBe(200);
