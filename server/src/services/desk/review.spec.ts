@@ -96,6 +96,15 @@ it('flags another owner’s photo, resized and recompressed, but not one’s own
   expect(await flagsOf('duplicate', { ...newPlace(), photos: [copy] }, copier)).toMatchObject([flag, flag]);
 });
 
+it('flags another owner’s photo that was mirrored', async () => {
+  const [author, copier] = [await market.newPerson(), await market.newPerson()];
+  const photo = await samplePhoto(0.75);
+  const { id } = await author.submitListing({ ...newPlace(), photos: [await author.uploadPhoto(photo)] });
+  const copy = await copier.uploadPhoto(await sharp(photo).flop().resize(150).jpeg({ quality: 60 }).toBuffer());
+  const flags = await flagsOf('duplicate', { ...newPlace(), photos: [copy] }, copier);
+  expect(flags).toMatchObject([{ listingId: id, reasons: ['photo'] }]);
+});
+
 it('flags contacts in the text and a manual pin, and still lets the curator approve', async () => {
   const description = 'Светлое помещение у метро. Звоните: 8 (916) 123-45-67';
   const params = await market.owner.submitListing({ ...newPlace(), description, pointSource: 'manual' });

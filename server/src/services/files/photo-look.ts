@@ -56,6 +56,7 @@ function sumsOf(edges: number[]): number[] {
 
 const keyOf = (sums: number[]): number => sums.reduce((key, sum, bit) => key | (Number(sum > 0) << bit), 0);
 const inHex = (key: number): string => (key >>> 0).toString(16).padStart(KEY_LENGTH, '0');
+const hashOf = (cells: Buffer): string => inHex(keyOf(sumsOf(edgesOf(planesOf(cells).grey)))) + cells.toString('base64');
 const cellsIn = (lookHash: string): Buffer => Buffer.from(lookHash.slice(KEY_LENGTH), 'base64');
 
 /** Shrinking a long way in one step shifts the picture by a part of a cell that depends on its size, so there are two. */
@@ -71,9 +72,17 @@ async function cellsOf(photo: Sharp): Promise<Buffer> {
 /** Null for a picture too plain to recognise. */
 export async function lookHashOf(photo: Sharp): Promise<string | null> {
   const cells = await cellsOf(photo);
-  const edges = edgesOf(planesOf(cells).grey);
-  if (typicalSize(edges) < LEAST_DETAIL) return null;
-  return inHex(keyOf(sumsOf(edges))) + cells.toString('base64');
+  return typicalSize(edgesOf(planesOf(cells).grey)) < LEAST_DETAIL ? null : hashOf(cells);
+}
+
+/** The look of the same photo flipped left to right, which is the cheapest way to disguise a copy. */
+export function mirrored(lookHash: string): string {
+  const cells = cellsIn(lookHash);
+  const flipped = Array.from({ length: SIDE * SIDE }, (_, cell) => {
+    const opposite = cell + SIDE - 1 - 2 * (cell % SIDE);
+    return cells.subarray(opposite * CHANNELS, (opposite + 1) * CHANNELS);
+  });
+  return hashOf(Buffer.concat(flipped));
 }
 
 /** The keys that a copy of this photo may have. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../shared/database/database.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
-import { looksSame, nearbyKeys } from '../../files/photo-look.ts';
+import { looksSame, mirrored, nearbyKeys } from '../../files/photo-look.ts';
 
 /** A stock photo may be on thousands of listings. A few of them make the point. */
 const MOST_PER_KEY = 20;
@@ -14,7 +14,9 @@ async function copiesOf(db: Database, { photos, ownerId }: ListingRow): Promise<
     .select('lookHash')
     .where(sql<boolean>`id = any(${photos}::uuid[])`)
     .execute();
-  const looks = own.flatMap(({ lookHash }) => (lookHash ? [{ lookHash, keys: nearbyKeys(lookHash) }] : []));
+  const looks = own
+.flatMap(({ lookHash }) => (lookHash ? [lookHash, mirrored(lookHash)] : []))
+.map((lookHash) => ({ lookHash, keys: nearbyKeys(lookHash) }));
   if (looks.length === 0) return [];
 
   const { rows } = await sql<{ id: string; key: string; lookHash: string }>`
