@@ -1,3 +1,4 @@
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { DAY, shifted } from '#shared/time/durations';
 import { trustApi } from '#shared/trust/trust-api';
@@ -31,7 +32,25 @@ test('a curator ticks new evidence on a published listing, and renews an old che
   expect(checks).toEqual({ ownership: updatedAt, encumbrances: updatedAt, photos: old });
 });
 
-test('the desk gets over a failed load, and keeps a remark and ticks while offline', async ({ market, open }) => {
+test('the listings to check again go on past their first page', async ({ market, open }) => {
+  const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
+  for (let number = 1; number <= 21; number++) {
+    const params = await market.publish({ title: `Premises ${number}` });
+    await market.owner.call(trustApi.addEvidence, { params, file });
+  }
+  const page = await open('/curator', { as: market.curator });
+  await shown(page, 'Published, with new evidence · 20+').click();
+  await button(page, 'Show more').click();
+  await page.getByRole('link', { name: /Premises 21/ }).click();
+  await page.getByRole('button', { name: /egrn\.jpg/ }).click();
+  await expect(page.getByRole('img', { name: 'Page 1 of 1' })).toHaveJSProperty('naturalWidth', 240);
+});
+
+test('the desk gets over a failed load, and keeps ticks and a remark in the owner’s language while offline', async ({
+  market,
+  open,
+}) => {
+  await market.owner.call(accountsApi.changeMe, { body: { language: 'ru' } });
   const { id } = await market.owner.submitListing({ title: 'Call 8 916 123-45-67' });
   const page = await open(`/curator/submissions/${id}`, {
     as: market.curator,
@@ -44,6 +63,7 @@ test('the desk gets over a failed load, and keeps a remark and ticks while offli
   await button(page, 'Return').click();
   await field(page, 'Remark').fill('Typed before the tunnel');
   await button(page, 'Contacts').click();
+  await expect(shown(page, 'templates are added in Russian')).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(button(page, 'Send back')).toBeDisabled();
@@ -53,7 +73,7 @@ test('the desk gets over a failed load, and keeps a remark and ticks while offli
   await expect(page.locator('ion-toast')).toContainText('Sent back');
   expect(await market.owner.listing(id)).toMatchObject({
     curatorRemark: expect.stringContaining('Typed before the tunnel'),
-    fieldRemarks: { title: expect.stringContaining('Remove phones') },
+    fieldRemarks: { title: expect.stringContaining('Уберите из текста телефоны') },
   });
 });
 

@@ -47,7 +47,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await withReason(curator, 'Return', 'Нет доверенности');
     await expect(seeker.getByRole('log')).toContainText('Нет доверенности');
     await chooseFile(seeker, 'Attach a file', 'Меню.pdf');
-    await expect(owner.getByRole('button', { name: /Download Меню\.pdf/ })).toBeInViewport();
+    await expect(owner.getByRole('button', { name: /Open Меню\.pdf/ })).toBeInViewport();
   });
 
   await test.step('a signing that the curator moves and accepts for both', async () => {

@@ -58,7 +58,11 @@ test('three people take a purchase from the first question to the dossier', asyn
     await openItem(owner, 'EGRN extract', 'Upload');
     await chooseFile(owner, 'Upload', 'Выписка.pdf');
     await openItem(curator, 'EGRN extract', 'In review');
-    expect(await downloadedName(curator, /Выписка\.pdf/)).toBe('Выписка.pdf');
+    await press(curator, /Выписка\.pdf/);
+    await expect(sheet(curator).getByRole('alert')).toContainText('This file cannot be shown here');
+    expect(await downloadedName(curator, 'Download')).toBe('Выписка.pdf');
+    await curator.keyboard.press('Escape');
+    await expect(curator.locator('kv-document-viewer')).toHaveCount(0);
     await withReason(curator, 'Return', 'Выписке больше месяца');
     await openItem(owner, 'EGRN extract', 'Returned');
     await expect(sheet(owner)).toContainText('Выписке больше месяца');

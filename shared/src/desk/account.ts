@@ -10,6 +10,7 @@ export const AccountSummary = User.pick({
   name: true,
   email: true,
   phone: true,
+  language: true,
   role: true,
   suspendedReason: true,
   createdAt: true,

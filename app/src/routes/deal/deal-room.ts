@@ -10,6 +10,7 @@ import { injectRead } from '../../services/api/read';
 import { injectWrite, type Write } from '../../services/api/write';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
+import { Documents } from '../../services/overlays/documents';
 import { Toasts } from '../../services/overlays/toasts';
 import { injectTexts } from '../../shared/language/current-language';
 import { injectThreadRead } from './thread/thread-read';
@@ -29,6 +30,7 @@ const ACCEPTED = [...DOCUMENT_EXTENSIONS, 'jpeg', 'tiff'].map((extension) => `.$
 export class DealRoom {
   private readonly api = inject(Api);
   private readonly downloads = inject(Downloads);
+  private readonly documents = inject(Documents);
   private readonly picker = inject(FilePicker);
   private readonly toasts = inject(Toasts);
   private readonly t = injectTexts(texts);
@@ -89,8 +91,8 @@ export class DealRoom {
     void this.downloading.run(() => this.downloads.download(dealsApi[name], { params: this.params() }));
   }
 
-  downloadDocument(documentId: string): void {
+  openDocument(documentId: string): void {
     const params = { ...this.params(), documentId };
-    void this.downloading.run(() => this.downloads.download(dealsApi.document, { params }));
+    void this.downloading.run(() => this.documents.open(dealsApi.document, { params }));
   }
 }

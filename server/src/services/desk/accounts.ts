@@ -17,7 +17,7 @@ const PUBLISHED_COUNT = sql<number>`(select count(*) from (
 function summaries(db: Database, settings: Settings): SelectQueryBuilder<Tables, 'users', AccountSummary> {
   return db
     .selectFrom('users')
-    .select(['id', 'name', 'email', 'phone', 'suspendedReason', 'createdAt'])
+    .select(['id', 'name', 'email', 'phone', 'language', 'suspendedReason', 'createdAt'])
     .select([userRole(settings).as('role'), PUBLISHED_COUNT.as('publishedCount')]);
 }
 

@@ -56,7 +56,8 @@ function sumsOf(edges: number[]): number[] {
 
 const keyOf = (sums: number[]): number => sums.reduce((key, sum, bit) => key | (Number(sum > 0) << bit), 0);
 const inHex = (key: number): string => (key >>> 0).toString(16).padStart(KEY_LENGTH, '0');
-const hashOf = (cells: Buffer): string => inHex(keyOf(sumsOf(edgesOf(planesOf(cells).grey)))) + cells.toString('base64');
+const hashOf = (cells: Buffer): string =>
+  inHex(keyOf(sumsOf(edgesOf(planesOf(cells).grey)))) + cells.toString('base64');
 const cellsIn = (lookHash: string): Buffer => Buffer.from(lookHash.slice(KEY_LENGTH), 'base64');
 
 /** Shrinking a long way in one step shifts the picture by a part of a cell that depends on its size, so there are two. */

@@ -60,7 +60,12 @@ async function showToCurators({ tx, now }: Work, { id: listingId, status, revisi
     .execute();
 }
 
-async function twinOf({ tx }: Work, listingId: string, kind: EvidenceKind, file: StoredFile): Promise<string | undefined> {
+async function twinOf(
+  { tx }: Work,
+  listingId: string,
+  kind: EvidenceKind,
+  file: StoredFile,
+): Promise<string | undefined> {
   const twin = await tx
     .selectFrom('evidence')
     .innerJoin('files', 'files.id', 'evidence.id')

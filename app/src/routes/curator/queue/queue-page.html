@@ -10,6 +10,12 @@
           @for (item of rechecks.items(); track item.id) {
             <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
           }
+          <!-- Loading on scroll would keep pushing the queue out of reach. -->
+          @if (rechecks.hasMore()) {
+            <button type="button" class="btn plain block" (click)="rechecks.loadMore()">
+              {{ rechecks.moreFailed() ? t().retry : t().showMore }}
+            </button>
+          }
         </details>
       }
       <kv-read-state shape="rows" [read]="queue.list" />
@@ -51,6 +57,7 @@
         <span><kbd>A</kbd> {{ t().keyApprove }}</span>
         <span><kbd>R</kbd> {{ t().keyReturn }}</span>
         <span><kbd>1–5</kbd> {{ t().keyTicks }}</span>
+        <span><kbd>E</kbd> {{ t().keyEvidence }}</span>
         <span><kbd>J</kbd> <kbd>K</kbd> {{ t().keyMove }}</span>
         <span><kbd>N</kbd> {{ t().keyNext }}</span>
       </p>

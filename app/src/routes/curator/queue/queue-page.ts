@@ -11,6 +11,7 @@ import { injectPagedRead } from '../../../services/api/paged-read';
 import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { ReviewQueue } from '../../../services/desk/review-queue';
+import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { CuratorPage } from '../../../shared/layout/curator-page';
 import { injectIsWide } from '../../../shared/layout/viewport';
@@ -34,13 +35,12 @@ export class QueuePage {
   /** The submission beside the queue. It is a query parameter, so the screen and its scroll position stay. */
   readonly open = input<string>();
 
-  protected readonly t = injectTexts(queueTexts);
+  protected readonly t = injectTexts({ ...commonTexts, ...queueTexts });
   protected readonly icons = { checkmarkDoneOutline, chevronDown, documentTextOutline };
   protected readonly counts = inject(DeskCounts).value;
   protected readonly isWide = injectIsWide();
   protected readonly queue = new ReviewQueue();
-  /** Only the oldest page, so that the queue stays within reach below it. Later ones move up as these are done. */
-  protected readonly rechecks = injectPagedRead(() => this.api.call(deskApi.rechecks, { query: {} }));
+  protected readonly rechecks = injectPagedRead((cursor) => this.api.call(deskApi.rechecks, { query: { cursor } }));
   protected readonly refresh = (): Promise<unknown> => Promise.all([this.queue.list.reload(), this.rechecks.reload()]);
   protected readonly next = computed(() => this.queue.nextFree(this.open()));
   protected readonly now = toSignal(interval(MINUTE).pipe(map(() => Date.now())), { initialValue: Date.now() });

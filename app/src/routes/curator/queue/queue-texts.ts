@@ -17,6 +17,7 @@ export const queueTexts = {
   keyApprove: { en: 'approve', ru: 'опубликовать' },
   keyReturn: { en: 'return', ru: 'вернуть' },
   keyTicks: { en: 'ticks', ru: 'отметки' },
+  keyEvidence: { en: 'evidence', ru: 'документ' },
   keyMove: { en: 'down, up', ru: 'ниже, выше' },
   keyNext: { en: 'next free', ru: 'следующая свободная' },
 } as const satisfies Texts;

@@ -13,7 +13,7 @@
         </button>
       }
     </div>
-    <kv-text-field [field]="form.fields.remark" [label]="t().remark" [hint]="t().hint" [rows]="3" [maxLength]="2000" />
+    <kv-text-field [field]="form.fields.remark" [label]="t().remark" [hint]="hint()" [rows]="3" [maxLength]="2000" />
     @for (entry of notes(); track entry[0]) {
       @let label = labels[entry[0]] | text;
       <div class="note">

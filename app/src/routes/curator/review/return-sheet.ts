@@ -65,6 +65,11 @@ export class ReturnSheet {
   protected readonly notes = signal<ReadonlyMap<FactName, string>>(new Map());
   protected readonly sending = injectWrite();
 
+  private readonly ownersLanguage = computed(() => this.review().owner.language);
+  protected readonly hint = computed(() => {
+    const { hint, readsIn } = this.t();
+    return this.ownersLanguage() === this.language() ? hint : `${hint} ${readsIn}`;
+  });
   protected readonly templates = computed(() => {
     const isFlagged = ({ flag }: RemarkTemplate): number =>
       Number(this.review().flags.some(({ kind }) => kind === flag));
@@ -105,12 +110,12 @@ export class ReturnSheet {
   }
 
   protected isUsed({ remark }: RemarkTemplate): boolean {
-    return this.form.value().remark.includes(remark[this.language()]);
+    return this.form.value().remark.includes(remark[this.ownersLanguage()]);
   }
 
   protected toggle(template: RemarkTemplate): void {
     const field = this.fieldOf(template);
-    const [typed, sentence] = [this.form.value().remark, template.remark[this.language()]];
+    const [typed, sentence] = [this.form.value().remark, template.remark[this.ownersLanguage()]];
     const isUsed = this.isUsed(template);
     const remark = isUsed ? typed.replace(sentence, '').replace(/\n+/g, '\n') : `${typed}\n${sentence}`;
     this.form.patch({ remark: remark.trim() });

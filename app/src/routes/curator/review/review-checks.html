@@ -30,7 +30,7 @@
 
 <h3 class="evidence">{{ t().evidence }}</h3>
 @for (file of review().evidence; track file.id) {
-  <button type="button" class="file" [disabled]="opening.disabled()" (click)="open(file)">
+  <button type="button" class="file" aria-keyshortcuts="E" [attr.aria-busy]="opening.busy()" (click)="open(file)">
     <ion-icon aria-hidden="true" [icon]="fileIcon" />
     <span class="grow">
       <b>{{ kindNames[file.kind] | text }}</b>

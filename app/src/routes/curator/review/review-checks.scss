@@ -28,7 +28,8 @@ input {
   color: var(--kv-action);
   font: inherit;
 
-  &:active {
+  &:active,
+  &[aria-busy='true'] {
     opacity: 0.6;
   }
 

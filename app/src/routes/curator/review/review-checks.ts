@@ -8,11 +8,12 @@ import type { Listing } from '#shared/listings/listing';
 import type { Approval } from '#shared/listings/listings-api';
 import { evidenceKindNames, type Evidence } from '#shared/trust/evidence';
 import { trustApi } from '#shared/trust/trust-api';
-import { Downloads } from '../../../services/api/downloads';
 import { injectWrite } from '../../../services/api/write';
-import { injectTexts } from '../../../shared/language/current-language';
+import { Documents } from '../../../services/overlays/documents';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { useShortcuts } from '../shortcuts';
+import { factsToVerify } from './facts-to-verify';
 import { reviewTexts } from './review-texts';
 
 /** What the curator has ticked or unticked now. An earlier tick that is left alone keeps its date. */
@@ -34,7 +35,8 @@ export function approvalOf({ revision }: Listing, ticks: Ticks): Approval {
   imports: [IonIcon, DatePipe, TextPipe],
 })
 export class ReviewChecks {
-  private readonly downloads = inject(Downloads);
+  private readonly documents = inject(Documents);
+  private readonly language = injectLanguage();
   readonly review = input.required<Review>();
   readonly disabled = input(false);
   readonly ticks = model.required<Ticks>();
@@ -42,6 +44,7 @@ export class ReviewChecks {
   protected readonly t = injectTexts(reviewTexts);
   protected readonly fileIcon = documentAttachOutline;
   protected readonly kindNames = evidenceKindNames;
+  private lastOpenedId: string | undefined;
   protected readonly opening = injectWrite();
   protected readonly rows = computed(() =>
     CHECK_KINDS.map((kind) => {
@@ -53,6 +56,7 @@ export class ReviewChecks {
 
   constructor() {
     useShortcuts(Object.fromEntries(CHECK_KINDS.map((kind, index) => [index + 1, (): void => this.toggle(kind)])));
+    useShortcuts({ e: () => this.openNext() });
   }
 
   private isTicked(kind: CheckKind): boolean {
@@ -67,8 +71,16 @@ export class ReviewChecks {
     if (!this.disabled()) this.ticks.set({ ...this.ticks(), [kind]: isTicked });
   }
 
-  protected open({ id, listingId, name }: Evidence): void {
+  private openNext(): void {
+    const { evidence } = this.review();
+    const next = evidence[evidence.findIndex(({ id }) => id === this.lastOpenedId) + 1] ?? evidence[0];
+    if (next) this.open(next);
+  }
+
+  protected open({ id, listingId, kind }: Evidence): void {
+    this.lastOpenedId = id;
+    const facts = factsToVerify(kind, this.review(), this.language());
     const params = { id: listingId, evidenceId: id };
-    void this.opening.run(() => this.downloads.download(trustApi.downloadEvidence, { params }, name));
+    void this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts));
   }
 }

@@ -1,12 +1,12 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { downloadOutline } from 'ionicons/icons';
+import { documentTextOutline } from 'ionicons/icons';
 import { formatNumber } from '#shared/language/numbers';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DealRoom } from '../deal-room';
 
 const texts = {
-  download: { en: 'Download', ru: 'Скачать' },
+  open: { en: 'Open', ru: 'Открыть' },
   kilobytes: { en: 'KB', ru: 'КБ' },
   megabytes: { en: 'MB', ru: 'МБ' },
 };
@@ -37,10 +37,10 @@ const texts = {
     }
   `,
   template: `
-    <button type="button" (click)="room.downloadDocument(documentId())">
+    <button type="button" (click)="room.openDocument(documentId())">
       <ion-icon aria-hidden="true" [icon]="icon" />
       <span>
-        <span class="visually-hidden">{{ t().download }}</span>
+        <span class="visually-hidden">{{ t().open }}</span>
         <b>{{ name() }}</b>
         <span class="small">{{ size() }}</span>
       </span>
@@ -56,7 +56,7 @@ export class FileButton {
 
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
-  protected readonly icon = downloadOutline;
+  protected readonly icon = documentTextOutline;
   protected readonly size = computed(() => {
     const kilobytes = Math.ceil(this.bytes() / 1024);
     return kilobytes < 1000

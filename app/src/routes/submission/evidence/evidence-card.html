@@ -5,9 +5,9 @@
 }
 @for (item of evidence.value()?.items; track item.id) {
   <div class="document">
-    <button type="button" class="list-row grow" [disabled]="writing.disabled()" (click)="download(item)">
+    <button type="button" class="list-row grow" [disabled]="writing.disabled()" (click)="open(item)">
       <ion-icon aria-hidden="true" [icon]="icons.documentTextOutline" />
-      <span class="visually-hidden">{{ t().download }}:</span>
+      <span class="visually-hidden">{{ t().open }}:</span>
       <span class="grow">
         <b class="truncate">{{ item.name }}</b>
         <span class="muted small">{{ kindNames[item.kind] | text }}</span>

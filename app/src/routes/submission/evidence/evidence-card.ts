@@ -6,11 +6,11 @@ import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { EVIDENCE_KINDS, evidenceKindNames, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
 import { trustApi } from '#shared/trust/trust-api';
 import { Api } from '../../../services/api/api';
-import { Downloads } from '../../../services/api/downloads';
 import { injectRead } from '../../../services/api/read';
 import { injectWrite } from '../../../services/api/write';
 import { FilePicker } from '../../../services/device/file-picker';
 import { Dialogs } from '../../../services/overlays/dialogs';
+import { Documents } from '../../../services/overlays/documents';
 import { Toasts } from '../../../services/overlays/toasts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
@@ -26,7 +26,7 @@ import { evidenceTexts } from './evidence-texts';
 })
 export class EvidenceCard {
   private readonly api = inject(Api);
-  private readonly downloads = inject(Downloads);
+  private readonly documents = inject(Documents);
   private readonly picker = inject(FilePicker);
   private readonly dialogs = inject(Dialogs);
   private readonly toasts = inject(Toasts);
@@ -65,10 +65,8 @@ export class EvidenceCard {
     this.progress.set(null);
   }
 
-  protected async download({ id: evidenceId, listingId: id, name }: Evidence): Promise<void> {
-    await this.writing.run(() =>
-      this.downloads.download(trustApi.downloadEvidence, { params: { id, evidenceId } }, name),
-    );
+  protected async open({ id: evidenceId, listingId: id }: Evidence): Promise<void> {
+    await this.writing.run(() => this.documents.open(trustApi.downloadEvidence, { params: { id, evidenceId } }));
   }
 
   protected async remove({ id: evidenceId, listingId: id, name }: Evidence): Promise<void> {

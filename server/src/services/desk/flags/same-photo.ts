@@ -15,8 +15,8 @@ async function copiesOf(db: Database, { photos, ownerId }: ListingRow): Promise<
     .where(sql<boolean>`id = any(${photos}::uuid[])`)
     .execute();
   const looks = own
-.flatMap(({ lookHash }) => (lookHash ? [lookHash, mirrored(lookHash)] : []))
-.map((lookHash) => ({ lookHash, keys: nearbyKeys(lookHash) }));
+    .flatMap(({ lookHash }) => (lookHash ? [lookHash, mirrored(lookHash)] : []))
+    .map((lookHash) => ({ lookHash, keys: nearbyKeys(lookHash) }));
   if (looks.length === 0) return [];
 
   const { rows } = await sql<{ id: string; key: string; lookHash: string }>`
