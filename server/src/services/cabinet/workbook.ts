@@ -14,14 +14,25 @@ import type { Download } from '../../shared/download.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { knownListings } from '../imports/planning/known-listings.ts';
 import { selectMyListings } from './my-listings.ts';
-import { COLUMNS, valueOf } from './workbook-columns.ts';
+import { COLUMNS, headerOf, valueOf, widthOf } from './workbook-columns.ts';
+import { COLUMN_HELP, sheetNames } from './workbook-help.ts';
 import type { WorkbookTask } from './workbook-worker.ts';
 
 const WORKER = new URL(`./workbook-worker${extname(import.meta.url)}`, import.meta.url);
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const writer = new Mutex();
+const templates: Partial<Record<Language, Download>> = {};
 
-/** In a thread of its own: thousands of rows take seconds to write. */
+/** Rows end with their status. A workbook without rows explains its columns instead. */
+function taskOf(language: Language, fields: ImportField[], rows: WorkbookTask['rows']): WorkbookTask {
+  const name = sheetNames.listings[language];
+  const columns = fields.map((field) => ({ header: headerOf(field, language), width: widthOf(field) }));
+  if (rows.length > 0) return { name, rows, columns: [...columns, { header: sheetNames.status[language], width: 18 }] };
+  const help = COLUMN_HELP.map(([field, text]): [string, string] => [headerOf(field, language), text[language]]);
+  return { name, rows, columns, help: { name: sheetNames.help[language], rows: help } };
+}
+
+/** In a thread of its own: thousands of rows take a second to write. */
 function writeApart(name: string, workerData: WorkbookTask): Promise<Download> {
   return writer.runExclusive(async () => {
     const [bytes] = (await once(new Worker(WORKER, { workerData }), 'message')) as [Uint8Array];
@@ -29,8 +40,9 @@ function writeApart(name: string, workerData: WorkbookTask): Promise<Download> {
   });
 }
 
-export function listingsTemplate(language: Language): Promise<Download> {
-  return writeApart('kvadrat-template.xlsx', { language, columns: COLUMNS, rows: [] });
+/** It depends on nothing but the language, so each is written once. */
+export async function listingsTemplate(language: Language): Promise<Download> {
+  return (templates[language] ??= await writeApart('kvadrat-template.xlsx', taskOf(language, COLUMNS, [])));
 }
 
 export async function exportListings(
@@ -49,5 +61,5 @@ export async function exportListings(
     ...columns.map((field) => valueOf(listing, field, language)),
     statusNames[listing.status][language],
   ]);
-  return writeApart('kvadrat-listings.xlsx', { language, columns, rows });
+  return writeApart('kvadrat-listings.xlsx', taskOf(language, columns, rows));
 }
