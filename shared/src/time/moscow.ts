@@ -1,5 +1,7 @@
 import { HOUR, shifted } from './durations.ts';
 
+export const MOSCOW_ZONE = 'Europe/Moscow';
+
 /** Moscow keeps UTC+3 all year. */
 export const MOSCOW_OFFSET = 3 * HOUR;
 

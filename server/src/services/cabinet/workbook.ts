@@ -12,6 +12,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
 import { unhurried } from '../../utils/unhurried.ts';
+import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { knownListings } from '../imports/planning/known-listings.ts';
 import { selectMyListings } from './my-listings.ts';
 import { COLUMNS, headerOf, valueOf, widthOf } from './workbook-columns.ts';
@@ -19,7 +20,6 @@ import { COLUMN_HELP, sheetNames } from './workbook-help.ts';
 import type { WorkbookTask } from './workbook-worker.ts';
 
 const WORKER = new URL(`./workbook-worker${extname(import.meta.url)}`, import.meta.url);
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const writer = new Mutex();
 const templates: Partial<Record<Language, Download>> = {};
 
@@ -36,7 +36,7 @@ function taskOf(language: Language, fields: ImportField[], rows: WorkbookTask['r
 function writeApart(name: string, workerData: WorkbookTask): Promise<Download> {
   return writer.runExclusive(async () => {
     const [bytes] = (await once(new Worker(WORKER, { workerData }), 'message')) as [Uint8Array];
-    return { name, type: XLSX, body: Buffer.from(bytes) };
+    return { name, type: XLSX_TYPE, body: Buffer.from(bytes) };
   });
 }
 

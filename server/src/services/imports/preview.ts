@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Import, ImportOptions } from '#shared/imports/import';
 import type { Actor } from '../../shared/actor.ts';
 import type { ArchivedPhoto } from '../../shared/database/tables/imports.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { inBatches } from '../../utils/batches.ts';
 import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
 import type { Upload } from '../files/documents.ts';
 import type { FileNeeds } from '../files/save-file.ts';
@@ -84,12 +84,11 @@ async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, f
   const listings = await knownListings(needs.db, actor);
   const { summary, rows, missingIds } = await planImport(needs.settings, { file, options, archive, listings });
 
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+  for await (const batch of inBatches(rows, ROWS_PER_INSERT)) {
     await inTransaction(needs, async (work) => {
       await requirePlan(work, id, planId);
-      await insertRows(work, id, rows.slice(start, start + ROWS_PER_INSERT));
+      await insertRows(work, id, batch);
     });
-    await setImmediate();
   }
   return inTransaction(needs, async (work) => {
     await requirePlan(work, id, planId);

@@ -7,6 +7,7 @@ import { scenarioResult, shownResult } from '#shared/investment/scenario-result'
 import { regimeNames, regimeRates } from '#shared/investment/tax-regimes';
 import type { Language, Text } from '#shared/language/language';
 import type { Download } from '../../shared/download.ts';
+import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { completeInputs } from './scenarios.ts';
 import { figureFormulas, NO_FIGURE, OWN_MONEY, YEAR_COLUMNS, yearFormulas, YEARS_SHEET } from './workbook-formulas.ts';
 
@@ -118,7 +119,7 @@ export async function scenarioWorkbook({ name, ...given }: NamedInputs, language
   };
   return {
     body: write(book, { type: 'buffer', bookType: 'xlsx', compression: true }) as Buffer,
-    type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    type: XLSX_TYPE,
     name: 'kvadrat-scenario.xlsx',
   };
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Point } from '#shared/search/geometry';
+import { nameKey, wordsOf } from '../search/words/words.ts';
 import { generatedFile } from './generated-file.ts';
 import { townRadiusKm, type Town } from './town.ts';
 
@@ -12,12 +13,7 @@ interface Entry {
 const SETTLEMENT_WORD = /^(г|гор|город|пгт|рп|пос|п|поселок|с|село|д|дер|деревня|ст ца|станица) | г$/;
 const REGION_WORD = /^(обл|область|респ|республика|край|ао|автономный|автономная|округ|г|город)$/;
 
-const words = (text: string): string[] =>
-  text
-    .toLowerCase()
-    .replaceAll('ё', 'е')
-    .match(/[\p{L}\d]+/gu) ?? [];
-const plainName = (typed: string): string => words(typed).join(' ').replace(SETTLEMENT_WORD, '');
+const plainName = (typed: string): string => nameKey(typed).replace(SETTLEMENT_WORD, '');
 
 let entries: Entry[] | undefined;
 
@@ -59,8 +55,8 @@ export function townsNamed(name: string): Town[] {
 /** Takes «г. Орёл», «орел» or «Orel». Of several namesakes: the one in `region`, or else the largest. */
 export function findTown(name: string, region?: string | null): Town | undefined {
   const namesakes = townsNamed(name);
-  const regionWords = words(region ?? '').filter((word) => !REGION_WORD.test(word));
-  return namesakes.find((town) => words(town.region).some((word) => regionWords.includes(word))) ?? namesakes[0];
+  const regionWords = wordsOf(region ?? '').filter((word) => !REGION_WORD.test(word));
+  return namesakes.find((town) => wordsOf(town.region).some((word) => regionWords.includes(word))) ?? namesakes[0];
 }
 
 /** Towns with exactly this name, then those whose name begins so; the largest first. */

@@ -1,8 +1,9 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { api } from '#shared/api';
 import { API_PREFIX, IDEMPOTENCY_HEADER, type Access, type Endpoint, type Endpoints } from '#shared/http/endpoint';
 import { RefusalReply } from '#shared/http/refusal';
 import { VERSION } from '../../../shared/version.ts';
+import { recordSchemas, replySchemaOf, requestSchemaOf } from './openapi-schemas.ts';
 
 const WHO_MAY: Record<Access, string> = {
   anyone: 'Open to guests. An expired token counts as none.',
@@ -11,15 +12,10 @@ const WHO_MAY: Record<Access, string> = {
   curator: 'For curators.',
 };
 
-function jsonSchemaOf(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
-  const { $schema, ...rest } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
-  return rest;
-}
-
 const json = (schema: object): object => ({ content: { 'application/json': { schema } } });
 
 function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query'): object[] {
-  const { properties = {}, required = [] } = schema ? jsonSchemaOf(schema, 'input') : {};
+  const { properties = {}, required = [] } = schema ? requestSchemaOf(schema) : {};
   return Object.entries(properties).map(([name, each]) => ({
     name,
     in: place,
@@ -31,7 +27,7 @@ function parametersOf(schema: z.ZodType | undefined, place: 'path' | 'query'): o
 }
 
 function requestBodyOf({ body, upload }: Endpoint): object | undefined {
-  if (!upload) return body && { required: true, ...json(jsonSchemaOf(body, 'input')) };
+  if (!upload) return body && { required: !body.safeParse({}).success, ...json(requestSchemaOf(body)) };
   const file = { type: 'string', format: 'binary', description: `At most ${upload.maxBytes} bytes` };
   const schema = { type: 'object', properties: { file }, required: ['file'] };
   return { required: true, content: { 'multipart/form-data': { schema } } };
@@ -46,7 +42,7 @@ function successOf({ response }: Endpoint): object {
     case 'events':
       return { 200: { description: 'Server-sent events', content: { 'text/event-stream': {} } } };
     default:
-      return { 200: { description: 'Done', ...json(jsonSchemaOf(response, 'output')) } };
+      return { 200: { description: 'Done', ...json(replySchemaOf(response)) } };
   }
 }
 
@@ -75,13 +71,17 @@ export function openApiDocument(): object {
   }
   const refusal = {
     description: 'A refusal, worded in the Accept-Language',
-    ...json(jsonSchemaOf(RefusalReply, 'output')),
+    ...json(replySchemaOf(RefusalReply)),
   };
   return {
     openapi: '3.1.0',
     info: { title: 'Kvadrat', version: VERSION },
     servers: [{ url: API_PREFIX }],
     paths,
-    components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } }, responses: { Refusal: refusal } },
+    components: {
+      schemas: recordSchemas(),
+      securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
+      responses: { Refusal: refusal },
+    },
   };
 }

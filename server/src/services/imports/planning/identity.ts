@@ -1,24 +1,21 @@
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { sha256 } from '../../../utils/hash.ts';
+import { wordsOf } from '../../search/words/words.ts';
 import type { FileRow } from '../rows/file-row.ts';
 
 type Facts = Partial<ListingFacts>;
 
-const MARKS = new Set(['россия', 'рф', 'г', 'город', 'ул', 'улица', 'д', 'дом']);
+/** `no` is how «№» is read. */
+const MARKS = new Set(['no', 'россия', 'рф', 'г', 'город', 'ул', 'улица', 'д', 'дом']);
 
-function wordsOf(text = ''): string[] {
-  const words =
-    text
-      .toLowerCase()
-      .replaceAll('ё', 'е')
-      .match(/[\p{L}\d]+/gu) ?? [];
-  return words.filter((word) => !MARKS.has(word));
+function tellingWords(text = ''): string[] {
+  return wordsOf(text).filter((word) => !MARKS.has(word));
 }
 
 /** The same for «г. Москва, ул. Тверская, д. 7» and «Тверская улица, 7» in Москва. */
 export function addressKey({ address, city, title }: Facts): string {
-  const town = wordsOf(city);
-  const own = address ? wordsOf(address) : wordsOf(title);
+  const town = tellingWords(city);
+  const own = address ? tellingWords(address) : tellingWords(title);
   return [...town, ...own.filter((word) => !town.includes(word))].join(' ');
 }
 
@@ -27,7 +24,7 @@ export function premisesKey(facts: Facts): string {
 }
 
 export function titleKey(facts: Facts): string {
-  return `${premisesKey(facts)}|${wordsOf(facts.title).join(' ')}`;
+  return `${premisesKey(facts)}|${tellingWords(facts.title).join(' ')}`;
 }
 
 /** Equal for two rows that say the same. */
