@@ -141,7 +141,7 @@ test('on a phone a curator sees who took a submission, and cannot approve a vers
 });
 
 test('a curator answers a report, suspends the owner, lifts that, and reads the overview', async ({ market, open }) => {
-  const { owner, seeker, curator } = market;
+  const { seeker, curator } = market;
   const params = await market.publish({ title: 'Too good to be true' });
   await seeker.call(trustApi.reportListing, { params, body: { reason: 'fraud', text: 'Asks for money up front' } });
   const page = await open('/curator', { as: curator });
@@ -155,7 +155,7 @@ test('a curator answers a report, suspends the owner, lifts that, and reads the 
   await page.getByLabel('Reason, which the person sees').fill('Takes money before a viewing');
   await button(page, 'Suspend').last().click();
   await expect(button(page, 'Lift the suspension')).toBeVisible();
-  expect(await owner.listing(params.id)).toMatchObject({ status: 'archived' });
+  expect(await curator.listing(params.id)).toMatchObject({ status: 'archived' });
   await screenshot(page, 'desk-account');
   await button(page, 'Close').last().click();
 

@@ -1,28 +1,94 @@
-import { expect, test } from '../support/test.ts';
+import type { Page } from '@playwright/test';
+import { dealsApi } from '#shared/deals/deals-api';
+import { listingsApi } from '#shared/listings/listings-api';
+import { trustApi } from '#shared/trust/trust-api';
+import { agreeSigning, dealAt, uploadDocument } from '../../server/test/actors/deals.ts';
+import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
 import { field, shown, unfold } from './form-steps.ts';
 
-const CAFE = { dealKind: 'rent', price: 300_000, runningCosts: 37_500, vat: 'added', deposit: 600_000 } as const;
+const LARGE = {
+  title: 'Многофункциональное производственно-складское помещение с железнодорожной веткой и административным корпусом',
+  type: 'free_use',
+  dealKind: 'rent',
+  areaM2: 125_000.5,
+  price: 98_765_432,
+  runningCosts: 12_500_000,
+  vat: 'added',
+  cadastralNumber: '77:01:0001001:1234',
+} as const;
 
-test('at 200% text on a small phone, no figure or button is pushed off the screen', async ({ market, open }) => {
-  const published = await market.publish({ ...CAFE, cadastralNumber: '77:01:0001001:1234' });
-  const waiting = await market.owner.submitListing(CAFE);
-  const screens = [
-    [`/listings/${published.id}`, market.seeker, 'Актуальность подтверждена'],
-    [`/submissions/${published.id}`, market.owner, 'Черновик'],
-    [`/curator/submissions/${waiting.id}`, market.curator, 'Опубликовать'],
-  ] as const;
-
-  for (const [path, person, lastText] of screens) {
-    const page = await open(path, { as: person, language: 'ru' });
-    await page.setViewportSize({ width: 360, height: 740 });
-    await page.addStyleTag({ content: 'html { font-size: 200% !important; }' });
+/** The journeys' tests run axe on the screens and sheets that are only measured here. */
+async function look(page: Page, lastText: string, { withAxe = false } = {}) {
+  await test.step(lastText, async () => {
     await expect(shown(page, lastText)).toBeVisible();
-    const outside = await page
-      .locator('.row > *, .btn, kv-status-chip')
-      .evaluateAll((all) =>
-        all.filter((each) => each.getBoundingClientRect().right > innerWidth).map((each) => each.textContent),
-      );
-    expect(outside, path).toEqual([]);
+    if (withAxe) await expectAccessible(page);
+    await expectFits(page);
+  });
+}
+
+async function lookAtSheet(page: Page, opener: RegExp, lastText: string, options?: { withAxe: boolean }) {
+  await page.getByRole('button', { name: opener }).first().click();
+  await look(page, lastText, options);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('an owner’s screens hold long titles and large prices at 360 px and 200% text', async ({ market, open }) => {
+  const { owner, seeker, curator } = market;
+  const deal = await dealAt(market, 'documents_check', LARGE);
+  await seeker.call(dealsApi.makeOffer, { params: deal, body: { price: 87_654_321, termMonths: 120 } });
+  await uploadDocument(owner, deal, 'egrn_extract');
+  const { id, revision } = await owner.submitListing(LARGE);
+  const body = { revision, remark: 'Проверьте расходы', fieldRemarks: { runningCosts: 'В договоре другая сумма' } };
+  await curator.call(listingsApi.return, { params: { id }, body });
+
+  const page = await open(`/submissions/${id}`, { as: owner, language: 'ru' });
+  await look(page, 'Черновик', { withAxe: true });
+  await page.getByRole('link', { name: 'Изменить' }).click();
+  await look(page, 'Обеспечительный платёж');
+  await page.goto(`/submissions/${deal.listingId}`);
+  await look(page, 'Черновик');
+  await page.goto('/cabinet');
+  await look(page, 'Выбрать все');
+  await lookAtSheet(page, /^Подробнее/, 'Просмотры', { withAxe: true });
+  await page.goto('/deals');
+  await look(page, 'Ваш ход', { withAxe: true });
+  await page.getByRole('link', { name: /Ваш ход/ }).click();
+  await look(page, 'Собственник принял заявку');
+  await lookAtSheet(page, /^Свои условия/, 'Отправить предложение');
+  await lookAtSheet(page, /^Выписка из ЕГРН/, 'Версия 1', { withAxe: true });
+});
+
+test('the desk holds them too', async ({ market, open }) => {
+  const { owner, seeker, curator } = market;
+  const deal = await dealAt(market, 'documents_check', LARGE);
+  await agreeSigning(market, deal);
+  await seeker.call(trustApi.reportListing, { params: { id: deal.listingId }, body: { reason: 'wrong_price' } });
+  await owner.submitListing(LARGE);
+
+  const page = await open('/curator', { as: curator, language: 'ru' });
+  await look(page, 'ждёт', { withAxe: true });
+  await page.getByRole('link', { name: /ждёт/ }).click();
+  await look(page, 'Возможный дубль');
+  await lookAtSheet(page, /^Вернуть/, 'Вернуть собственнику');
+  await lookAtSheet(page, /owner@example/, 'Завершить сеансы', { withAxe: true });
+  await page
+    .getByRole('link', { name: 'Назад' })
+    .or(page.getByRole('button', { name: 'Назад' }))
+    .click();
+  const tabs = [
+    ['Сделки', 'Ваш ход', true],
+    ['Встречи', 'Подписание', false],
+    ['Жалобы', 'На кого', false],
+    ['Аккаунты', 'Заблокированных нет', true],
+    ['Сводка', 'Сделки по этапам', false],
+  ] as const;
+  for (const [name, lastText, withAxe] of tabs) {
+    await page.getByRole('navigation', { name: 'Разделы куратора' }).getByRole('link', { name }).click();
+    await expect(page.locator('kv-curator-nav [aria-current]:visible', { hasText: name })).toBeInViewport({
+      ratio: 0.9,
+    });
+    await look(page, lastText, { withAxe });
   }
 });
 

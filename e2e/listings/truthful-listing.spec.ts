@@ -67,6 +67,16 @@ test('an owner confirms an old offer with one tap, archives it, and relists it',
   await expect(shown(page, 'A curator is checking it')).toBeVisible();
 });
 
+test('an owner is told which ticks an edit of a published listing drops', async ({ market, open }) => {
+  const { id, revision } = await market.owner.submitListing();
+  const body = { revision, checks: ['ownership' as const, 'area_address' as const] };
+  await market.curator.call(listingsApi.approve, { params: { id }, body });
+  const page = await open(`/submissions/${id}/edit`, { as: market.owner });
+  await field(page, 'Area').fill('120');
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'checked again: “Area and address”.')).toBeVisible();
+});
+
 test('a café owner sees the real price, what was checked and whether it suits, and reports it', async ({
   market,
   open,

@@ -21,3 +21,10 @@ input[type='search'] {
   color: var(--kv-muted);
   font-size: 1.125rem;
 }
+
+// A mouse cannot swipe the row.
+@media (min-width: 992px) {
+  .pills {
+    flex-wrap: wrap;
+  }
+}

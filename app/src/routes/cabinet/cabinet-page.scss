@@ -11,10 +11,14 @@
 
 .segments {
   display: flex;
+  overflow-x: auto;
+  scrollbar-width: none;
   margin-bottom: -0.625rem;
 
   button {
-    flex: 1;
+    flex: 1 0 auto;
+    padding-inline: 12px;
+    outline-offset: -2px;
     min-height: 2.75rem;
     border-bottom: 2px solid transparent;
     color: var(--kv-muted);
@@ -22,7 +26,7 @@
 
     &[aria-pressed='true'] {
       border-color: var(--kv-action);
-      color: var(--kv-ink);
+      color: var(--kv-action);
     }
 
     &:active {

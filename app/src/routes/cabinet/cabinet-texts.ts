@@ -8,7 +8,7 @@ export const cabinetTexts = {
   title: { en: 'My listings', ru: 'Мои объявления' },
   sections: { en: 'Sections', ru: 'Разделы' },
   listings: { en: 'Listings', ru: 'Список' },
-  requests: { en: 'Requests', ru: 'Запросы' },
+  requests: { en: 'Requests', ru: 'Заявки' },
   statistics: { en: 'Statistics', ru: 'Статистика' },
   add: { en: 'Add premises', ru: 'Разместить' },
   import: { en: 'Import', ru: 'Импорт' },
@@ -35,6 +35,7 @@ export const cabinetTexts = {
   needs: { en: 'Needs:', ru: 'Дополните:' },
   confirmationDue: { en: 'Confirm that it is still on offer', ru: 'Подтвердите, что предложение в силе' },
   more: { en: 'More about', ru: 'Подробнее:' },
+  listing: { en: 'Listing', ru: 'Объявление' },
   copy: { en: 'Make a copy', ru: 'Сделать копию' },
   copied: { en: 'The copy is saved as a draft', ru: 'Копия сохранена в черновиках' },
   open: { en: 'Open', ru: 'Открыть' },
@@ -47,10 +48,10 @@ export const cabinetTexts = {
   last30Days: { en: 'The last 30 days', ru: 'За 30 дней' },
   views: { en: 'Views', ru: 'Просмотры' },
   favourites: { en: 'Favourites', ru: 'В избранном' },
-  incoming: { en: 'Incoming requests', ru: 'Входящие запросы' },
+  incoming: { en: 'Incoming requests', ru: 'Входящие заявки' },
   noRequests: {
     en: 'None are open. When somebody starts a deal on your premises, it shows here.',
-    ru: 'Открытых запросов нет. Когда по вашему помещению начнут сделку, она появится здесь.',
+    ru: 'Открытых заявок нет. Когда по вашему помещению начнут сделку, она появится здесь.',
   },
 };
 

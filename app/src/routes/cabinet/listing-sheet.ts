@@ -16,8 +16,9 @@ import { InterestChart } from './interest-chart';
   imports: [Sheet, InterestChart],
   styles: ':host { display: contents; }',
   template: `
-    <kv-sheet [open]="!!listing()" [heading]="listing()?.title || t().untitled" (openChange)="listing.set(undefined)">
+    <kv-sheet [open]="!!listing()" [heading]="t().listing" (openChange)="listing.set(undefined)">
       @if (listing(); as shown) {
+        <p class="user-text">{{ shown.title || t().untitled }}</p>
         <kv-interest-chart class="stack" [listingId]="shown.id" />
       }
       <button slot="bar" class="btn" [disabled]="copying.disabled()" (click)="copy()">{{ t().copy }}</button>

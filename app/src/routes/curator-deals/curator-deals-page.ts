@@ -5,7 +5,7 @@ import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { DeskCounts } from '../../services/desk/desk-counts';
-import { DealRow } from '../../shared/deals/deal-row';
+import { DealList } from '../../shared/deals/deal-list';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe } from '../../shared/language/pipes';
 import { CuratorPage } from '../../shared/layout/curator-page';
@@ -16,7 +16,7 @@ import { curatorDealsTexts } from './curator-deals-texts';
 
 @Component({
   selector: 'kv-curator-deals-page',
-  imports: [CuratorPage, DealRow, EmptyState, LoadMore, NumberPipe, ReadState],
+  imports: [CuratorPage, DealList, EmptyState, LoadMore, NumberPipe, ReadState],
   template: `
     <kv-curator-page width="wide" [counts]="navCounts()" [refresh]="deals.reload">
       <div class="pills" role="group" [attr.aria-label]="t().show">
@@ -30,15 +30,9 @@ import { curatorDealsTexts } from './curator-deals-texts';
         }
       </div>
       <kv-read-state [read]="deals" shape="rows" />
-      @if (deals.items().length) {
-        <div class="card flush">
-          @for (deal of deals.items(); track deal.id) {
-            <kv-deal-row [deal]="deal" />
-          }
-        </div>
-      } @else if (deals.value()) {
+      <kv-deal-list [deals]="deals.value()?.items">
         <kv-empty-state [icon]="icon" [heading]="t().noDeals" [text]="t().noDealsHint" />
-      }
+      </kv-deal-list>
       <kv-load-more [list]="deals" />
     </kv-curator-page>
   `,

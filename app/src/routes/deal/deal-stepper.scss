@@ -9,6 +9,7 @@
 
 :host {
   display: grid;
+  container-type: inline-size;
   gap: 0.375rem;
   padding-inline: 0.25rem;
 }
@@ -69,13 +70,14 @@ p {
   min-height: 1lh;
 }
 
-@media not all and (min-width: 992px) {
+// In rem, since large text leaves no room for the names on a desktop either.
+@container (width < 58rem) {
   .name {
     @include for-screen-readers;
   }
 }
 
-@media (min-width: 992px) {
+@container (width >= 58rem) {
   .name {
     padding-inline: 0.5rem 0.75rem;
     font-size: 0.875rem;

@@ -5,7 +5,7 @@ import { dealsApi, type MyDealsQuery } from '#shared/deals/deals-api';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { rereadOnDealChange } from '../../services/deal-changes';
-import { DealRow } from '../../shared/deals/deal-row';
+import { DealList } from '../../shared/deals/deal-list';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
@@ -36,7 +36,7 @@ type View = keyof typeof VIEWS;
 
 @Component({
   selector: 'kv-my-deals-page',
-  imports: [RouterLink, Page, DealRow, EmptyState, LoadMore, ReadState],
+  imports: [RouterLink, Page, DealList, EmptyState, LoadMore, ReadState],
   template: `
     <kv-page [heading]="t().title" back="/account" [refresh]="deals.reload" [savedAt]="deals.savedAt()">
       <div slot="header" class="pills">
@@ -47,17 +47,11 @@ type View = keyof typeof VIEWS;
         }
       </div>
       <kv-read-state [read]="deals" shape="rows" />
-      @if (deals.items().length) {
-        <div class="card flush">
-          @for (deal of deals.items(); track deal.id) {
-            <kv-deal-row [deal]="deal" />
-          }
-        </div>
-      } @else if (deals.value()) {
+      <kv-deal-list [deals]="deals.value()?.items">
         <kv-empty-state [icon]="icon" [heading]="t().empty" [text]="t().emptyHint">
           <a class="btn primary" routerLink="/search">{{ t().search }}</a>
         </kv-empty-state>
-      }
+      </kv-deal-list>
       <kv-load-more [list]="deals" />
     </kv-page>
   `,

@@ -1,6 +1,6 @@
 .drop {
   justify-items: center;
-  padding: 2rem 1.25rem;
+  padding: 2rem 20px;
   border: 2px dashed var(--kv-line);
   text-align: center;
 
@@ -18,7 +18,7 @@
   }
 
   .btn {
-    min-width: 13rem;
+    min-width: min(13rem, 100%);
     margin-top: 0.5rem;
   }
 }

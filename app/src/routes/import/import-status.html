@@ -24,7 +24,7 @@
 
 <section class="card">
   <div class="cluster">
-    <div class="grow">
+    <div class="grow" style="flex-basis: 9rem">
       <h2 class="truncate">{{ shown.fileName }}</h2>
       <p class="muted small">{{ formatNames[shown.format] | text }} · {{ t().rows(rowCount()) }}</p>
     </div>

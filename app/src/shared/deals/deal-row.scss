@@ -42,6 +42,18 @@ a {
   box-shadow: 0 0 0 2px var(--kv-surface);
 }
 
+// Large text needs the whole width.
+@container (max-width: 13rem) {
+  .cover {
+    display: none;
+  }
+
+  .count {
+    right: 4px;
+    left: auto;
+  }
+}
+
 @container (min-width: 50rem) {
   a {
     align-items: center;

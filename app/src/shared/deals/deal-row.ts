@@ -34,8 +34,8 @@ const TONES: Partial<Record<DealStage, string>> = {
       </span>
       <span class="lines">
         <span class="what">
-          <b class="truncate">{{ deal().listing.title }}</b>
-          <span class="muted small truncate">{{ row.summary }}</span>
+          <b class="clamped">{{ deal().listing.title }}</b>
+          <span class="muted small clamped">{{ row.summary }}</span>
         </span>
         <span class="progress">
           <span class="chip" [class]="row.tone">{{ row.stage }}</span>

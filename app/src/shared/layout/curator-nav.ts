@@ -1,4 +1,4 @@
-import { Component, input } from '@angular/core';
+import { afterRenderEffect, Component, input, signal, viewChild, type ElementRef } from '@angular/core';
 import { RouterLink, RouterLinkActive } from '@angular/router';
 import { injectTexts } from '../language/current-language';
 import { NumberPipe } from '../language/pipes';
@@ -18,15 +18,15 @@ const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'accounts', 'over
 @Component({
   selector: 'kv-curator-nav',
   imports: [RouterLink, RouterLinkActive, NumberPipe],
+  styleUrl: './curator-nav.scss',
   template: `
     <nav #row class="pills" [attr.aria-label]="t().label">
       @for (section of sections; track section) {
         <a
-          #pill
-          class="pill"
+          #tab
           routerLinkActive
           ariaCurrentWhenActive="page"
-          (isActiveChange)="$event && centre(pill, row)"
+          (isActiveChange)="$event && current.set(tab)"
           [routerLink]="section === 'submissions' ? '/curator' : '/curator/' + section"
           [routerLinkActiveOptions]="{
             paths: 'exact',
@@ -49,9 +49,16 @@ export class CuratorNav {
 
   protected readonly t = injectTexts(texts);
   protected readonly sections = SECTIONS;
+  protected readonly current = signal<HTMLElement | undefined>(undefined);
+  private readonly row = viewChild.required<ElementRef<HTMLElement>>('row');
 
-  /** Waits a frame, since a screen has no size while Ionic is still bringing it in. */
-  protected centre(pill: HTMLElement, row: HTMLElement): void {
-    requestAnimationFrame(() => (row.scrollLeft = pill.offsetLeft - (row.clientWidth - pill.offsetWidth) / 2));
+  constructor() {
+    afterRenderEffect(() => {
+      // The counts come later, and widen the tabs before the current one.
+      this.counts();
+      const [tab, row] = [this.current(), this.row().nativeElement];
+      // Waits a frame, since a screen has no size while Ionic is still bringing it in.
+      if (tab) requestAnimationFrame(() => (row.scrollLeft = tab.offsetLeft - (row.clientWidth - tab.offsetWidth) / 2));
+    });
   }
 }

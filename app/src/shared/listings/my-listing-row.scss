@@ -1,6 +1,7 @@
 :host {
   display: block;
   min-width: 0;
+  container-type: inline-size;
 }
 
 a {
@@ -32,4 +33,16 @@ kv-photo {
   flex-direction: column;
   gap: 0.125rem;
   min-width: 0;
+}
+
+.sum {
+  max-width: 100%;
+  font-weight: 600;
+}
+
+// Large text needs the whole width.
+@container (max-width: 13rem) {
+  .cover {
+    display: none;
+  }
 }

@@ -24,13 +24,13 @@ const texts = { untitled: { en: 'Untitled', ru: 'Без названия' } };
         }
       </span>
       <span class="lines">
-        <b class="truncate">{{ shown.title || t().untitled }}</b>
-        <span class="muted small truncate">{{ summary() }}</span>
+        <b class="clamped">{{ shown.title || t().untitled }}</b>
+        <span class="muted small clamped">{{ summary() }}</span>
         <span class="muted small truncate">{{ shown.address }}</span>
         <span class="cluster">
           <kv-status-chip [status]="shown.status" />
           @if (shown.price !== null) {
-            <span class="small">{{ shown.price | price: shown.dealKind }}</span>
+            <span class="small sum">{{ shown.price | price: shown.dealKind }}</span>
           }
         </span>
         <ng-content />

@@ -8,6 +8,7 @@ import { advertisedTerms, LEASE_TERMS } from '#shared/deals/offer';
 import { formatTerm, termNames } from '#shared/deals/terms-texts';
 import { translate, type Language } from '#shared/language/language';
 import { formatArea } from '#shared/language/numbers';
+import { MOSCOW_ZONE } from '#shared/time/moscow';
 import { html, Html } from '../../utils/html.ts';
 import { dossierTexts } from './dossier-texts.ts';
 
@@ -64,7 +65,7 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
   const clock = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
     dateStyle: 'medium',
     timeStyle: 'short',
-    timeZone: 'Europe/Moscow',
+    timeZone: MOSCOW_ZONE,
   });
   const formatTime = (instant: string | Date): string => clock.format(new Date(instant));
 

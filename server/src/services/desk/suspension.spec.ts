@@ -18,6 +18,8 @@ it('takes a suspended account off the market, refuses its writes and tells it wh
   const asSeeker = await person.call(dealsApi.start, { body: { listingId: (await market.publish()).id } });
 
   await curator.call(deskApi.suspend, { params, body });
+  expect((await person.attempt(accountsApi.me)).status).toBe(401);
+  await market.travel(0);
   expect((await guest.attempt(listingsApi.get, { params: published })).status).toBe(404);
   expect(await person.listing(waiting.id)).toMatchObject({ status: 'archived' });
   for (const deal of [asOwner, asSeeker]) {

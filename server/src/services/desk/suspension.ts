@@ -25,12 +25,18 @@ async function recordMeasure(
   return readAccount(tx, settings, userId);
 }
 
+async function signOutEverywhere({ tx }: Work, id: string): Promise<void> {
+  await tx.deleteFrom('signIns').where('userId', '=', id).execute();
+  await recheckStreams(tx, id);
+}
+
 export async function suspendAccount(work: Work, actor: Actor, id: string, reason: string): Promise<Account> {
   const account = await lockAccount(work, id);
   if (account.role === 'curator') throw new Refusal('curator_not_suspendable');
   if (account.suspendedReason !== null) throw new Refusal('wrong_state');
 
   await work.tx.updateTable('users').set({ suspendedReason: reason }).where('id', '=', id).execute();
+  await signOutEverywhere(work, id);
   await archiveBatch(work, id);
   await cancelUserDeals(work, id);
   // The job takes the rest of an agency's listings, and any that was being submitted at this moment.
@@ -49,7 +55,6 @@ export async function restoreAccount(work: Work, actor: Actor, id: string): Prom
 
 export async function endAccountSignIns(work: Work, actor: Actor, id: string): Promise<Account> {
   await lockAccount(work, id);
-  await work.tx.deleteFrom('signIns').where('userId', '=', id).execute();
-  await recheckStreams(work.tx, id);
+  await signOutEverywhere(work, id);
   return recordMeasure(work, actor, id, 'end_sign_ins');
 }

@@ -63,7 +63,7 @@ const cellsIn = (lookHash: string): Buffer => Buffer.from(lookHash.slice(KEY_LEN
 /** Shrinking a long way in one step shifts the picture by a part of a cell that depends on its size, so there are two. */
 async function cellsOf(photo: Sharp): Promise<Buffer> {
   const side = SIDE * 16;
-  const pixels = await photo.clone().resize(side, side, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
+  const pixels = await photo.resize(side, side, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer();
   return sharp(pixels, { raw: { width: side, height: side, channels: CHANNELS } })
     .resize(SIDE, SIDE)
     .raw()

@@ -11,8 +11,11 @@ const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif']);
 
 const fit = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 
-/** Decodes once, upright and at the largest size kept. Raw pixels carry no metadata. */
-async function decode(bytes: Buffer): Promise<Sharp> {
+/**
+ * Decodes once, upright and at the largest size kept. Raw pixels carry no metadata.
+ * It gives a maker of pipelines, since `clone()` would copy the pixels on the main thread.
+ */
+async function decode(bytes: Buffer): Promise<() => Sharp> {
   const refuse = (cause?: unknown): never => {
     throw new Refusal('not_a_photo', { cause });
   };
@@ -24,14 +27,14 @@ async function decode(bytes: Buffer): Promise<Sharp> {
 
   const pixels = photo.resize(fit(PHOTO_SIZES.large)).flatten({ background: 'white' }).raw();
   const { data, info } = await pixels.toBuffer({ resolveWithObject: true }).catch(refuse);
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
 export async function photoSizes(bytes: Buffer): Promise<{ sizes: Buffer[]; lookHash: string | null }> {
   const photo = await decode(bytes);
   const encoding = PHOTO_SIZE_NAMES.map((size) =>
-    photo.clone().resize(fit(PHOTO_SIZES[size])).webp({ quality: 78, effort: 2 }).toBuffer(),
+    photo().resize(fit(PHOTO_SIZES[size])).webp({ quality: 78, effort: 2 }).toBuffer(),
   );
-  const [lookHash, ...sizes] = await Promise.all([lookHashOf(photo), ...encoding]);
+  const [lookHash, ...sizes] = await Promise.all([lookHashOf(photo()), ...encoding]);
   return { sizes, lookHash };
 }

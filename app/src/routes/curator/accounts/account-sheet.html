@@ -15,7 +15,7 @@
         </div>
         @if (account.phone; as phone) {
           <div class="row">
-            <span>{{ t().phone }}</span><a class="link" [href]="'tel:' + phone">{{ phone }}</a>
+            <span>{{ t().phone }}</span><a class="link" [href]="'tel:' + phone">{{ formatPhone(phone) }}</a>
           </div>
         }
         <div class="row">

@@ -10,6 +10,7 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
 import { ReadState } from '../../../shared/states/read-state';
+import { formatPhone } from '../../../utils/format-phone';
 import { accountTexts } from './account-texts';
 
 /** An account and the measures that a curator can take. It is open while it has an id. */
@@ -20,9 +21,9 @@ import { accountTexts } from './account-texts';
     .row {
       align-items: center;
       min-height: 2.75rem;
-      overflow-wrap: anywhere;
     }
     a {
+      overflow-wrap: anywhere;
       padding-block: 0.75rem;
     }
   `,
@@ -35,6 +36,7 @@ export class AccountSheet {
   readonly changed = output();
 
   protected readonly t = injectTexts(accountTexts);
+  protected readonly formatPhone = formatPhone;
   protected readonly writing = injectWrite();
   protected readonly account = injectRead(() => {
     const id = this.accountId();

@@ -35,6 +35,15 @@ export interface CountBar {
       border-radius: 0.3125rem;
       background: var(--kv-field);
     }
+    /* Large text leaves no room for the bars. */
+    @container (max-width: 14rem) {
+      :host {
+        grid-template-columns: minmax(0, 1fr) auto;
+      }
+      .track {
+        display: none;
+      }
+    }
     b {
       min-width: 1.5rem;
       text-align: right;

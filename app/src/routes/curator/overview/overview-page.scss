@@ -1,6 +1,6 @@
 .figures {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(7.5rem, 40%), 1fr));
   gap: 1rem;
   margin: 0;
 
@@ -24,6 +24,10 @@ dd {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
   gap: 0.75rem;
+}
+
+.charts > * {
+  container-type: inline-size;
 }
 
 .note {

@@ -6,8 +6,8 @@ const days = { en: countEn(OVERVIEW_DAYS, 'day'), ru: countRu(OVERVIEW_DAYS, 'д
 
 export const overviewTexts = {
   waiting: { en: 'Waiting for review', ru: 'Ждут проверки' },
-  oldest: { en: 'Longest wait', ru: 'Самая давняя' },
-  median: { en: 'Median time to a decision', ru: 'Медиана до решения' },
+  oldest: { en: 'Longest wait', ru: 'Самое долгое ожидание' },
+  median: { en: 'Median time to a decision', ru: 'Медианное время решения' },
   p90: { en: '9 in 10 decided within', ru: '9 из 10 решены за' },
   age: { en: 'Queue age', ru: 'Сколько ждут заявки' },
   toQueue: { en: 'To the queue', ru: 'К очереди' },

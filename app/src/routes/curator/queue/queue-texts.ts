@@ -2,7 +2,7 @@ import type { Texts } from '#shared/language/language';
 
 export const queueTexts = {
   queue: { en: 'Submissions, oldest first', ru: 'Заявки, сначала давние' },
-  rechecks: { en: 'Published, with new evidence', ru: 'Новые документы к объявлениям' },
+  rechecks: { en: 'Published, with new evidence', ru: 'Новые документы' },
   waits: { en: (span: string) => `waiting ${span}`, ru: (span: string) => `ждёт ${span}` },
   resubmitted: { en: 'resubmitted', ru: 'повторно' },
   takenBy: { en: (name: string) => `Taken by ${name}`, ru: (name: string) => `Проверяет ${name}` },
@@ -19,5 +19,5 @@ export const queueTexts = {
   keyTicks: { en: 'ticks', ru: 'отметки' },
   keyEvidence: { en: 'evidence', ru: 'документ' },
   keyMove: { en: 'down, up', ru: 'ниже, выше' },
-  keyNext: { en: 'next free', ru: 'следующая свободная' },
+  keyNext: { en: 'next free', ru: 'следующая' },
 } as const satisfies Texts;

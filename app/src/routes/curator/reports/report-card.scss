@@ -11,8 +11,8 @@ dl {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
   gap: 0 1rem;
-  align-items: center;
-  margin: 0.25rem 0 0.5rem;
+  align-items: baseline;
+  margin: -0.25rem 0 0;
 }
 
 dt {
@@ -23,7 +23,7 @@ dd {
   display: flex;
   flex-wrap: wrap;
   gap: 0 0.5rem;
-  align-items: center;
+  align-items: baseline;
   min-height: 2.75rem;
   margin: 0;
   overflow-wrap: anywhere;

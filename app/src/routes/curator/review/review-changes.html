@@ -39,5 +39,5 @@
   <p>{{ t().nothingChanged }}</p>
 }
 @if (generalRemark(); as remark) {
-  <p class="muted small user-text">{{ t().asked(remark) }}</p>
+  <p class="muted small user-text">{{ t().askedOverall(remark) }}</p>
 }

@@ -52,6 +52,6 @@ label {
   display: block;
 }
 
-.evidence {
-  margin-block: 1rem 0.25rem;
+h3:not(:first-child) {
+  margin-top: 0.75rem;
 }

@@ -8,10 +8,9 @@
   <kv-gallery private [photoIds]="listing.photos" [label]="listing.title" />
   <div class="lead">
     @if (listing.price !== null && listing.pricePerM2 !== null) {
-      <p>
-        <span class="price">{{ listing.price | price: listing.dealKind }}</span>&ngsp;<span class="muted small">{{
-          listing.pricePerM2 | pricePerM2
-        }}</span>
+      <p class="prices">
+        <span class="price">{{ listing.price | price: listing.dealKind }}</span>
+        <span class="muted small">{{ listing.pricePerM2 | pricePerM2 }}</span>
       </p>
     }
     <h2 class="user-text">{{ listing.title }}</h2>
@@ -19,7 +18,9 @@
     <p class="muted user-text">{{ address() }}</p>
     @if (listing.allInPrice !== null && listing.allInPrice !== listing.price) {
       <p>
-        <span class="chip">{{ t().allIn }}: {{ listing.allInPrice | price: listing.dealKind }}</span>
+        <span class="small"
+          >{{ t().allIn }}: <b>{{ listing.allInPrice | price: listing.dealKind }}</b></span
+        >
       </p>
     }
     @if (flagKinds().length > 0) {

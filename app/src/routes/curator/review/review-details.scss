@@ -29,6 +29,13 @@ kv-pin-map {
   }
 }
 
+.prices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 0.375rem;
+  align-items: baseline;
+}
+
 .inset {
   margin: 0;
   padding: 16px 16px 0.5rem;

@@ -35,6 +35,10 @@ export const reviewTexts = {
   nothingChanged: { en: 'Nothing was changed', ru: 'Ничего не изменилось' },
   notChanged: { en: 'not changed', ru: 'не исправлено' },
   asked: { en: (remark: string) => `Remark: “${remark}”`, ru: (remark: string) => `Замечание: «${remark}»` },
+  askedOverall: {
+    en: (remark: string) => `General remark: “${remark}”`,
+    ru: (remark: string) => `Общее замечание: «${remark}»`,
+  },
   reordered: { en: 'reordered', ru: 'изменён порядок' },
   added: { en: 'Added', ru: 'Добавлено' },
   removed: { en: 'Removed', ru: 'Удалено' },

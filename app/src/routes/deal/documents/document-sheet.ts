@@ -1,3 +1,4 @@
+import { LowerCasePipe } from '@angular/common';
 import { Component, computed, inject, input, signal } from '@angular/core';
 import type { ItemName } from '#shared/deals/checklist';
 import type { Deal } from '#shared/deals/deal';
@@ -18,7 +19,7 @@ import { FileButton } from './file-button';
 /** One checklist item: what it is, its versions, and what the viewer can do about it. */
 @Component({
   selector: 'kv-document-sheet',
-  imports: [DatePipe, FileButton, LoadMore, Sheet, TextPipe],
+  imports: [DatePipe, FileButton, LoadMore, LowerCasePipe, Sheet, TextPipe],
   templateUrl: './document-sheet.html',
   styles:
     '.version { gap: 0.25rem; padding: 0.5rem 0.75rem; background: var(--kv-ground); } .row { align-items: center; }',

@@ -53,7 +53,7 @@ export const documentTexts = {
   uploadAgain: { en: 'Upload a new version', ru: 'Загрузить новую версию' },
   uploading: { en: 'Uploading', ru: 'Загружаем' },
   formats: { en: 'PDF, image, DOCX or XLSX, up to 20 MB.', ru: 'PDF, изображение, DOCX или XLSX до 20 МБ.' },
-  owedBy: { en: 'Provided by:', ru: 'Предоставляет:' },
+  owedBy: { en: 'Provided by the', ru: 'Предоставляет' },
   version: { en: 'Version', ru: 'Версия' },
   accept: { en: 'Accept', ru: 'Принять' },
   return: { en: 'Return', ru: 'Вернуть' },

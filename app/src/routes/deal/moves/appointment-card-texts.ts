@@ -21,7 +21,7 @@ export const appointmentCardTexts = {
   propose: { en: 'Propose appointment', ru: 'Предложить встречу' },
   another: { en: 'Propose another', ru: 'Другое время' },
   accept: { en: 'Accept', ru: 'Принять' },
-  acceptForThem: { en: 'Accept on their behalf', ru: 'Принять за стороны' },
+  acceptForThem: { en: 'Accept on their behalf', ru: 'Принять за них' },
   decline: { en: 'Decline', ru: 'Отказаться' },
   confirm: { en: 'Confirm', ru: 'Подтвердить' },
   calendar: { en: 'Add to calendar', ru: 'В календарь' },

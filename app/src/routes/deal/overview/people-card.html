@@ -19,7 +19,8 @@
           >{{ person.name }} <span class="small muted">· {{ person.role }}</span></span
         >
         @if (person.phone; as phone) {
-          <span class="small muted contacts">{{ formatPhone(phone) }} · {{ person.email }}</span>
+          <span class="small muted contacts">{{ formatPhone(phone) }}</span>
+          <span class="small muted contacts">{{ person.email }}</span>
         }
       </span>
       @if (person.phone; as phone) {

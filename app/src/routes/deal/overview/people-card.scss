@@ -1,8 +1,8 @@
 .cover {
   display: grid;
   flex: none;
-  width: 3rem;
-  height: 3rem;
+  width: 48px;
+  height: 48px;
   overflow: hidden;
   border-radius: 0.5rem;
   background: var(--kv-field);
@@ -23,7 +23,12 @@
   }
 }
 
+.person .lines {
+  flex-basis: 9rem;
+}
+
 .person {
+  flex-wrap: wrap;
   gap: 0;
   padding-block: 0.375rem;
   padding-right: 0.375rem;

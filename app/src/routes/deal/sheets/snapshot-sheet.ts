@@ -3,6 +3,7 @@ import { Router } from '@angular/router';
 import type { Deal } from '#shared/deals/deal';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
+import { fullAddress } from '#shared/listings/headline';
 import { FACT_NAMES, type FactName } from '#shared/listings/listing-facts';
 import { screens } from '#shared/site/screens';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -14,7 +15,17 @@ const texts = {
   open: { en: 'Open the listing', ru: 'Открыть объявление' },
 };
 
-const NOT_ROWS: FactName[] = ['title', 'description', 'photos', 'floorPlan', 'lat', 'lon', 'pointSource', 'city'];
+const NOT_ROWS: FactName[] = [
+  'title',
+  'description',
+  'photos',
+  'floorPlan',
+  'lat',
+  'lon',
+  'pointSource',
+  'address',
+  'city',
+];
 
 /** The listing as it was when the deal began. It outlives edits and the archive. */
 @Component({
@@ -27,6 +38,7 @@ const NOT_ROWS: FactName[] = ['title', 'description', 'photos', 'floorPlan', 'la
       @if (open()) {
         <kv-gallery [photoIds]="pictures()" [label]="listing.title" private />
         <h3>{{ listing.title }}</h3>
+        <p class="muted user-text">{{ address() }}</p>
         <p class="user-text">{{ listing.description }}</p>
         @for (fact of facts(); track fact.label) {
           <div class="row">
@@ -52,6 +64,7 @@ export class SnapshotSheet {
     const { photos, floorPlan } = this.deal().listing;
     return floorPlan ? [...photos, floorPlan] : photos;
   });
+  protected readonly address = computed(() => fullAddress(this.deal().listing));
   protected readonly facts = computed(() => {
     const [{ listing }, language] = [this.deal(), this.language()];
     return FACT_NAMES.filter((name) => listing[name] !== null && !NOT_ROWS.includes(name)).map((name) => ({

@@ -13,7 +13,7 @@ import { SuggestionsInput } from '../../../shared/suggestions/suggestions-input'
 import { addressTexts } from './address-texts';
 
 /** Providers charge for each request. */
-const TYPING_PAUSE_MS = 300;
+export const TYPING_PAUSE_MS = 300;
 const SHORTEST_QUERY = 2;
 
 /** A line for an address, with suggestions. A picked one counts only once the server has confirmed it. */

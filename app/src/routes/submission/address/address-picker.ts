@@ -24,12 +24,11 @@ import { TextField } from '../../../shared/forms/text-field';
 import { injectTexts } from '../../../shared/language/current-language';
 import { samePoint } from '../../../shared/map/camera';
 import { PinMap } from '../../../shared/map/pin-map';
-import { AddressField } from './address-field';
+import { AddressField, TYPING_PAUSE_MS } from './address-field';
 import { addressTexts } from './address-texts';
 
 type Location = Pick<ListingFacts, keyof Place>;
 
-const TYPING_PAUSE_MS = 300;
 const NO_POINT = { lat: null, lon: null, pointSource: null };
 
 /** «Тверская, 7, офис 2» is in the building «Тверская, 7», and «Тверская, 75» is not. */

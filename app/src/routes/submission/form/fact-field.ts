@@ -8,6 +8,7 @@ import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage } from '../../../shared/language/current-language';
 import { CHOICES, TEXT_CONTROLS } from './fact-controls';
 import { FieldRemark } from './field-remark';
+import { formTexts } from './form-texts';
 import { ListingEditor } from './listing-editor';
 
 /** The control that suits one fact, with the curator's remark on it. */
@@ -21,7 +22,7 @@ import { ListingEditor } from './listing-editor';
   },
   template: `
     @if (choices(); as options) {
-      <kv-chips-field [field]="field()" [label]="label()" [options]="options" [clearable]="optional()" />
+      <kv-chips-field [field]="choiceField()" [label]="label()" [options]="options" [clearable]="optional()" />
     } @else if (textControl(); as control) {
       <kv-text-field
         [field]="textField()"
@@ -72,6 +73,13 @@ export class FactField {
   readonly placeholder = input<string>();
 
   protected readonly field = computed(() => this.editor.form.fields[this.name()] as Field<unknown>);
+  protected readonly choiceField = computed((): Field<unknown> => {
+    const field = this.field();
+    return {
+      ...field,
+      problem: computed(() => (field.value() === null ? field.problem() && formTexts.chooseOne : field.problem())),
+    };
+  });
   protected readonly textField = computed(() => this.field() as Field<string | null>);
   protected readonly numberField = computed(() => this.field() as Field<number | null>);
   protected readonly hasNote = computed(

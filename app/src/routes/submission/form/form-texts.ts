@@ -4,11 +4,12 @@ import { countEn, countRu } from '#shared/language/plural';
 export const formTexts = {
   newListing: { en: 'New listing', ru: 'Новое объявление' },
   editListing: { en: 'Edit listing', ru: 'Редактирование' },
-  titleExample: { en: 'Ground-floor shop by the metro', ru: 'Торговое помещение у метро, первая линия' },
+  titleExample: { en: 'Corner shop by the metro', ru: 'Магазин у метро, 1-я линия' },
   descriptionHint: {
     en: 'At least 30 characters. Leave out phones and links: seekers reach you through the deal.',
     ru: 'Не меньше 30 символов. Телефоны и ссылки не нужны: с вами свяжутся через сделку.',
   },
+  chooseOne: { en: 'Choose one', ru: 'Выберите вариант' },
   floorHint: { en: 'A basement is −1', ru: 'Подвал: −1' },
 
   rent: { en: 'Rent', ru: 'Арендная ставка' },
@@ -74,6 +75,10 @@ export const formTexts = {
   reviseWarning: {
     en: 'The listing will be hidden from search until a curator approves the new version.',
     ru: 'Объявление пропадёт из поиска, пока куратор не одобрит новую версию.',
+  },
+  ticksLost: {
+    en: (names: string[]) => `These ticks will be dropped until they are checked again: “${names.join('”, “')}”.`,
+    ru: (names: string[]) => `До новой проверки пропадут отметки: «${names.join('», «')}».`,
   },
   revise: { en: 'Send to review', ru: 'Отправить на проверку' },
 } as const satisfies Texts;

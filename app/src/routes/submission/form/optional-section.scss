@@ -1,9 +1,12 @@
 summary {
   display: flex;
-  gap: 0.5rem;
+  flex-wrap: wrap;
+  justify-content: end;
+  gap: 0.25rem 0.5rem;
   align-items: center;
   min-height: 3.25rem;
-  padding: 0.5rem 1rem;
+  padding: 0.5rem 16px;
+  outline-offset: -2px;
   list-style: none;
   cursor: pointer;
 
@@ -16,7 +19,7 @@ summary {
   }
 
   b {
-    font-weight: 600;
+    flex-basis: 7rem;
   }
 }
 
@@ -30,5 +33,5 @@ ion-icon {
 }
 
 .content {
-  padding: 0.25rem 1rem 1rem;
+  padding: 0.25rem 16px 16px;
 }

@@ -2,8 +2,10 @@ import { Component, computed, effect, inject, input, untracked, type OnInit } fr
 import { Router, RouterLink } from '@angular/router';
 import { lockClosedOutline, searchOutline } from 'ionicons/icons';
 import { defer } from 'rxjs';
+import { CHECK_KINDS, checksSurviving } from '#shared/listings/checks';
 import { FACT_GROUPS, factsToShow } from '#shared/listings/fact-groups';
-import { factLabels } from '#shared/listings/fact-texts';
+import { checkNames, factLabels } from '#shared/listings/fact-texts';
+import { changedFacts } from '#shared/listings/listing-facts';
 import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
 import { Connectivity } from '../../../services/connectivity';
@@ -13,12 +15,12 @@ import { Session } from '../../../services/session/session';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
 import { Page } from '../../../shared/layout/page';
-import { PhotoEditor } from '../../../shared/photos/photo-editor';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { ReadState } from '../../../shared/states/read-state';
 import { SignInInvite } from '../../../shared/states/sign-in-invite';
 import { AddressPicker } from '../address/address-picker';
 import { EvidenceCard } from '../evidence/evidence-card';
+import { PhotoEditor } from '../photos/photo-editor';
 import { FactField } from './fact-field';
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
@@ -57,6 +59,7 @@ const SECTIONS = [
 export class SubmissionFormPage implements OnInit {
   private readonly router = inject(Router);
   private readonly dialogs = inject(Dialogs);
+  private readonly checkNames = injectTexts(checkNames);
   private readonly toasts = inject(Toasts);
   private readonly session = inject(Session);
   protected readonly online = inject(Connectivity).online;
@@ -121,8 +124,18 @@ export class SubmissionFormPage implements OnInit {
   }
 
   private async agreesToReview(): Promise<boolean> {
-    const { reviseTitle: title, reviseWarning: message, revise: confirm } = this.t();
-    return !this.isPublished() || this.dialogs.confirm({ title, message, confirm });
+    const published = this.editor.base();
+    if (!published || !this.isPublished()) return true;
+    const { reviseTitle: title, reviseWarning, ticksLost, revise: confirm } = this.t();
+    const kept = checksSurviving(published.checks, changedFacts(published, this.editor.form.value()));
+    const lost = CHECK_KINDS.filter((kind) => published.checks[kind] && !kept[kind]).map(
+      (kind) => this.checkNames()[kind],
+    );
+    return this.dialogs.confirm({
+      title,
+      message: lost.length > 0 ? `${reviseWarning} ${ticksLost(lost)}` : reviseWarning,
+      confirm,
+    });
   }
 
   /** Each attempt reads the form anew, since Retry may be tapped after more typing. */

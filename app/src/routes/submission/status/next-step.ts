@@ -8,6 +8,10 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
 import { statusTexts } from './status-texts';
 
+export function situationOf({ status, confirmedAt, isSample }: Listing): Listing['status'] | 'due' {
+  return status === 'published' && !isSample && isConfirmationDue(confirmedAt, new Date()) ? 'due' : status;
+}
+
 /** Where the listing stands, what the curator said, and whose move it is. */
 @Component({
   selector: 'kv-next-step',
@@ -48,10 +52,7 @@ export class NextStep {
   readonly listing = input.required<Listing>();
 
   protected readonly t = injectTexts(statusTexts);
-  protected readonly situation = computed(() => {
-    const { status, confirmedAt, isSample } = this.listing();
-    return status === 'published' && !isSample && isConfirmationDue(confirmedAt, new Date()) ? 'due' : status;
-  });
+  protected readonly situation = computed(() => situationOf(this.listing()));
   protected readonly explanation = computed(() => this.t()[`${this.situation()}Text`]);
   protected readonly isOwnersMove = computed(() => ['draft', 'returned', 'due'].includes(this.situation()));
   protected readonly generalRemark = computed(() =>

@@ -42,7 +42,7 @@ export const statusTexts = {
     en: 'This device has changes that you have not sent.',
     ru: 'На этом устройстве есть неотправленные изменения.',
   },
-  confirmedOn: { en: 'Last confirmed', ru: 'Подтверждено' },
+  confirmedOn: { en: 'Last confirmed', ru: 'Актуально на' },
   views: { en: 'Views in 30 days', ru: 'Просмотры за 30 дней' },
   favourites: { en: 'Favourited in 30 days', ru: 'Добавили в избранное за 30 дней' },
 

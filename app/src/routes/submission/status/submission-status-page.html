@@ -15,11 +15,11 @@
       </div>
       <div class="grow">
         <kv-status-chip [status]="listing.status" />
-        <b class="user-text">{{ listing.title || t().untitled }}</b>
-        <span class="muted small">{{ summaryOf(listing) }}</span>
         @if (listing.price !== null) {
-          <span>{{ listing.price | price: listing.dealKind }}</span>
+          <b class="sum">{{ listing.price | price: listing.dealKind }}</b>
         }
+        <span class="clamped">{{ listing.title || t().untitled }}</span>
+        <span class="muted small">{{ summaryOf(listing) }}</span>
         <span class="visually-hidden">{{ t().preview }}</span>
       </div>
     </a>
@@ -44,8 +44,8 @@
       </div>
       <kv-checks-card [listing]="listing" />
     }
-    <kv-status-timeline [listing]="listing" />
     <kv-evidence-card [listingId]="listing.id" />
+    <kv-status-timeline [listing]="listing" />
 
     @if (actions.includes('archive')) {
       <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="archive()">
@@ -68,17 +68,19 @@
   }
 
   @if (actions.includes('edit')) {
-    <a
-      slot="bar"
-      class="btn"
-      [class]="actions.includes('confirm') ? 'soft' : 'primary'"
-      [routerLink]="[screens.submission(id()), 'edit']"
-    >
+    <a slot="bar" class="btn" [class.primary]="!isDue()" [routerLink]="[screens.submission(id()), 'edit']">
       {{ t().edit }}
     </a>
   }
   @if (actions.includes('confirm')) {
-    <button slot="bar" type="button" class="btn primary" [disabled]="writing.disabled()" (click)="confirm()">
+    <button
+      slot="bar"
+      type="button"
+      class="btn"
+      [class.primary]="isDue()"
+      [disabled]="writing.disabled()"
+      (click)="confirm()"
+    >
       {{ t().confirm }}
     </button>
   }

@@ -34,3 +34,7 @@ kv-photo {
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
 }
+
+.sum {
+  font-size: 1.0625rem;
+}

@@ -24,7 +24,7 @@ import { EmptyState } from '../../../shared/states/empty-state';
 import { ReadState } from '../../../shared/states/read-state';
 import { SignInInvite } from '../../../shared/states/sign-in-invite';
 import { EvidenceCard } from '../evidence/evidence-card';
-import { NextStep } from './next-step';
+import { NextStep, situationOf } from './next-step';
 import { statusTexts } from './status-texts';
 import { StatusTimeline } from './status-timeline';
 
@@ -70,6 +70,11 @@ export class SubmissionStatusPage {
   protected readonly listing = computed(() => {
     const listing = this.source.listing();
     return listing?.ownerId === this.session.userId() ? listing : undefined;
+  });
+
+  protected readonly isDue = computed(() => {
+    const listing = this.listing();
+    return !!listing && situationOf(listing) === 'due';
   });
 
   protected summaryOf(listing: Listing): string {

@@ -2,11 +2,11 @@ import { CdkDrag, CdkDropList } from '@angular/cdk/drag-drop';
 import { Component, computed, input, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { arrowBack, arrowForward, cameraOutline, close } from 'ionicons/icons';
-import { FieldProblem } from '../forms/field-problem';
-import type { Problem } from '../forms/form';
-import { injectTexts } from '../language/current-language';
-import type { EditablePhotos, PhotoNotice } from './editable-photos';
-import { Photo } from './photo';
+import { FieldProblem } from '../../../shared/forms/field-problem';
+import type { Problem } from '../../../shared/forms/form';
+import { injectTexts } from '../../../shared/language/current-language';
+import type { EditablePhotos, PhotoNotice } from '../../../shared/photos/editable-photos';
+import { Photo } from '../../../shared/photos/photo';
 import { photoEditorTexts } from './photo-editor-texts';
 
 /** Adds, orders and removes photos. Dragging reorders them, and so do buttons, for those who cannot drag. */

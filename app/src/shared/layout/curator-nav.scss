@@ -1,0 +1,38 @@
+:host {
+  display: block;
+  margin-bottom: -0.625rem;
+}
+
+nav {
+  gap: 0;
+  margin-block: 0;
+  padding-block: 0;
+  padding-inline: 4px;
+}
+
+a {
+  display: flex;
+  flex: none;
+  align-items: center;
+  min-height: 2.75rem;
+  padding-inline: 12px;
+  color: var(--kv-muted);
+  font-weight: 600;
+  text-decoration: none;
+  outline-offset: -2px;
+
+  &[aria-current] {
+    box-shadow: inset 0 -2px var(--kv-action);
+    color: var(--kv-action);
+  }
+
+  &:active {
+    background: var(--kv-pressed);
+  }
+
+  @media (hover: hover) {
+    &:hover {
+      color: var(--kv-action);
+    }
+  }
+}
