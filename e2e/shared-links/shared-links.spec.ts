@@ -23,6 +23,18 @@ test('a link shows its listing to messengers, and a hostile title stays text', a
   expect(await sharp(await picture.bytes()).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 630 });
 });
 
+test('a listing and Search each preload their own code, and not the other’s', async ({ market }) => {
+  const { id } = await market.publish();
+  const read = async (path: string) => (await fetch(new URL(path, market.url))).text();
+  const screensPreloadedBy = async (path: string) => {
+    const chunks = (await read(path)).matchAll(/<link rel="modulepreload"[^>]* href="([^"]+)"/g);
+    const code = (await Promise.all(Array.from(chunks, ([, name]) => read(name!)))).join();
+    return ['kv-search-page', 'kv-listing-page'].filter((screen) => code.includes(screen));
+  };
+  expect(await screensPreloadedBy(`/listings/${id}`)).toEqual(['kv-listing-page']);
+  expect(await screensPreloadedBy('/search')).toEqual(['kv-search-page']);
+});
+
 for (const wide of [false, true]) {
   test(`the photo, price and facts show before the app and stay in place, ${wide ? 'wide' : 'on a phone'}`, async ({
     market,

@@ -47,7 +47,7 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // The same for every listing that is not published. The app still starts, for an owner's preview.
-      return sendPage(reply.code(404), page.markup.replace('</body>', `${page.scripts}</body>`));
+      return sendPage(reply.code(404), page.markup.replace('</body>', `${page.scripts.listing}</body>`));
     }
   });
 

@@ -2,7 +2,7 @@ import { filesApi, PHOTO_SIZES, type PhotoSize } from '#shared/files/files-api';
 import { pathOf } from '#shared/http/endpoint';
 import type { Language } from '#shared/language/language';
 import { Html, html } from '../../utils/html.ts';
-import type { AppPage } from './app-page.ts';
+import type { AppPage, FirstScreen } from './app-page.ts';
 
 /** Starts the app once the photo is on screen, since on a slow line they would compete. */
 export const START_APP = `const start = () => requestAnimationFrame(() => setTimeout(() => {
@@ -20,9 +20,9 @@ export function paintedPhoto(id: string, sizes: string, isFirst = true): Html {
 }
 
 /** The app's page, with a `#kv-first-paint` that shows until the app has drawn the same screen and removes it. */
-export function paintedPage(page: AppPage, language: Language, head: Html, paint: Html): string {
+export function paintedPage(page: AppPage, screen: FirstScreen, language: Language, head: Html, paint: Html): string {
   // prettier-ignore
-  const body = html`${paint}<template id="kv-scripts">${new Html(page.scripts)}</template><script>${new Html(START_APP)}</script>`;
+  const body = html`${paint}<template id="kv-scripts">${new Html(page.scripts[screen])}</template><script>${new Html(START_APP)}</script>`;
   // Functions, because a replacement string would give `$&` in a title a meaning.
   return page.markup
     .replace(/<html lang="\w+"/, `<html lang="${language}"`)

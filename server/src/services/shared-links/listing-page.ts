@@ -22,7 +22,7 @@ export async function listingPage(
 ): Promise<string> {
   const listing = Listing.parse(presentListing(await findVisibleListing(db, null, id), null));
   const paint = html`${jsonScript('kv-listing', 'application/json', listing)}${listingPaint(listing, language)}`;
-  return paintedPage(page, language, linkPreview(listing, language, settings.PUBLIC_URL), paint);
+  return paintedPage(page, 'listing', language, linkPreview(listing, language, settings.PUBLIC_URL), paint);
 }
 
 /** A JPEG, since not every messenger shows WebP. */

@@ -14,11 +14,11 @@ const FIRST_CARDS = 6;
 
 /** The measures of Search on a phone. A browser test compares the two. A wide screen has the line to start at once. */
 const STYLES = new Html(`<style>
-#kv-first-paint { position: fixed; inset: 0; z-index: 1; display: grid; grid-template: auto minmax(0, 1fr) calc(3.5rem + 1px) / minmax(0, 1fr); background: var(--kv-ground) }
-#kv-first-paint header { overflow: hidden; padding: .75rem .75rem .5rem; border-bottom: 1px solid var(--kv-line); background: var(--kv-surface) }
-#kv-first-paint .control { width: calc(100% - 2.75rem); margin-bottom: .5rem }
+#kv-first-paint { position: fixed; inset: 0; z-index: 1; display: grid; grid-template: auto minmax(0, 1fr) 57px / minmax(0, 1fr); background: var(--kv-ground) }
+#kv-first-paint header { overflow: hidden; padding: 12px 12px 8px; border-bottom: 1px solid var(--kv-line); background: var(--kv-surface) }
+#kv-first-paint .control { width: calc(100% - 44px); margin-bottom: 8px }
 #kv-first-paint .pill { width: 6.5rem }
-#kv-first-paint main { display: grid; grid: auto-flow 19rem / repeat(auto-fill, minmax(min(18.25rem, 100%), 1fr)); gap: .75rem; overflow: hidden; padding: 2.875rem .75rem 0 }
+#kv-first-paint main { display: grid; grid: auto-flow 19rem / repeat(auto-fill, minmax(min(18.25rem, 100%), 1fr)); gap: 12px; overflow: hidden; padding: 46px 12px 0 }
 #kv-first-paint img { flex: 1 0 0; width: 100%; min-height: 0; background: var(--kv-field); object-fit: cover }
 #kv-first-paint .checked::before { width: .3rem; height: .55rem; margin: 0 .2rem .15rem .25rem; border: solid; border-width: 0 1px 1px 0; rotate: 45deg; content: '' }
 #kv-first-paint footer { border-top: 1px solid var(--kv-line); background: var(--kv-surface) }
@@ -66,5 +66,5 @@ export async function searchPage(
       <main>${items.map((card, index) => paintedCard(card, language, index === 0))}</main>
       <footer></footer>
     </div>`;
-  return paintedPage(page, language, new Html(page.summary), paint);
+  return paintedPage(page, 'search', language, new Html(page.summary), paint);
 }
