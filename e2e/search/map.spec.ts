@@ -18,6 +18,12 @@ async function shareOf(page: Page, colour: string): Promise<number> {
   return (3 * matching) / pixels.length;
 }
 
+/** Counts the dark pixels, which are those of names, in an area of the map without its marks. */
+async function inkIn(page: Page, clip: { x: number; y: number; width: number; height: number }): Promise<number> {
+  const picture = await page.screenshot({ clip, style: 'kv-map button { visibility: hidden }' });
+  return (await sharp(picture).greyscale().raw().toBuffer()).filter((shade) => shade < 110).length;
+}
+
 /** A green square over Moscow. It is drawn only if the library's worker runs. */
 const GREEN = '#00aa55';
 const SQUARE = [
@@ -70,6 +76,21 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   await expect(cardsOn(page)).toHaveCount(3);
   await page.getByRole('button', { name: 'Remove filter: Map area' }).click();
   await expect(page.getByText('4 listings')).toBeVisible();
+});
+
+test('a city’s name moves out from under a cluster', async ({ market, open }) => {
+  // From afar, the first pair stands on Moscow and the second just under it.
+  for (const lat of [55.75, 55.75, 52.6, 52.6]) await market.publish({ lat, lon: 37.6 });
+  const page = await open('/search?view=map&bbox=20,45,60,65');
+  const clusters = page.getByRole('button', { name: '2 listings' });
+  await expect(clusters).toHaveCount(2);
+  for (const cluster of await clusters.all()) {
+    const { x, y } = (await cluster.boundingBox())!;
+    await expect
+      .poll(() => inkIn(page, { x: x - 70, y: y - 70, width: 184, height: 184 }), 'around')
+      .toBeGreaterThan(50);
+    await expect.poll(() => inkIn(page, { x: x + 6, y: y + 6, width: 32, height: 32 }), 'under').toBe(0);
+  }
 });
 
 test('Mapbox GL draws with a token, beside the list, and each highlights the other', async ({ newMarket, open }) => {

@@ -11,7 +11,7 @@
   inset: 0;
   z-index: 0;
   font: inherit;
-  font-size: 0.6875rem;
+  font-size: 11px;
 }
 
 .canvas ::ng-deep canvas {
@@ -31,8 +31,8 @@
 
 .zoom {
   position: absolute;
-  top: 0.75rem;
-  right: 0.75rem;
+  top: 12px;
+  right: 12px;
   display: grid;
   background: var(--kv-surface);
   border-radius: var(--kv-radius-control);

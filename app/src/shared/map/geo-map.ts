@@ -20,6 +20,7 @@ import type { SiteConfig } from '#shared/site/site-api';
 import { injectLanguage, injectTexts } from '../language/current-language';
 import { Appearance } from '../layout/appearance';
 import { boundsOf, boxOf, pointOf, startingAt, type Camera } from './camera';
+import { setFootprints, type Footprint } from './footprints';
 import { loadMapLibrary } from './load-map-library';
 import type { MapLibrary } from './map-library';
 import { MapSettings } from './map-settings';
@@ -50,6 +51,8 @@ export class GeoMap {
   readonly camera = input.required<Camera>();
   /** Within a page that scrolls, the wheel and one finger scroll the page. */
   readonly inPage = input(false, { transform: booleanAttribute });
+  /** Where markers stand, for place names to keep clear of. */
+  readonly footprints = input<readonly Footprint[]>([]);
   readonly moved = output<MapPosition>();
   readonly tapped = output<Point>();
   readonly failed = output();
@@ -80,6 +83,12 @@ export class GeoMap {
       const look = this.look();
       const opened = untracked(this.opened);
       opened?.library.restyle(opened.map, look);
+    });
+    effect(() => {
+      // A new style comes without them.
+      this.look();
+      const map = this.opened()?.map;
+      if (map && this.isDrawn()) setFootprints(map, this.footprints());
     });
 
     // A hidden map draws nothing, which is no stall.

@@ -1,5 +1,6 @@
 import { Map as LibraryMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import css from 'maplibre-gl/dist/maplibre-gl.css' with { loader: 'text' };
+import { addFootprintImages } from './footprints';
 import { addStyleSheet, workerUrl, type MapLibrary, type MapLook } from './map-library';
 import { addGridImages, overviewStyle } from './overview-style';
 
@@ -13,7 +14,10 @@ export function maplibreLibrary(styleUrl: string | null): MapLibrary {
     maxZoom: styleUrl ? 19 : 17,
     createMap(options, look) {
       const map = new LibraryMap({ ...options, style: styleFor(look), attributionControl: { compact: false } });
-      map.on('style.load', () => addGridImages(map));
+      map.on('style.load', () => {
+        addGridImages(map);
+        addFootprintImages(map);
+      });
       return map;
     },
     createMarker: (options) => new Marker(options),

@@ -1,4 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification, Map as LibraryMap, StyleSpecification } from 'maplibre-gl';
+import { footprintLayer, footprintSources } from './footprints';
 import type { MapLook } from './map-library';
 import { overviewPalettes } from './overview-palette';
 
@@ -104,9 +105,10 @@ function townLayers({ land, ring, town, district }: Palette, fromCentre: string)
         ...font,
         'text-field': ['get', 'name'],
         'text-size': ['step', ['get', 'population'], 12, 250_000, 13, 1_000_000, 15],
-        // Below the centre, where a cluster of the town's listings would hide it.
-        'text-anchor': 'top',
-        'text-offset': ['step', ['get', 'population'], ['literal', [0, -0.5]], 250_000, ['literal', [0, 1.5]]],
+        // On the town, or else under or over the markers.
+        'text-variable-anchor': ['center', 'top', 'bottom'],
+        'text-radial-offset': ['step', ['get', 'population'], 2.3, 250_000, 2.1, 1_000_000, 1.85],
+        'text-padding': 4,
         'symbol-sort-key': ['-', ['get', 'population']],
       },
       paint: text(town),
@@ -122,11 +124,13 @@ export function overviewStyle({ isDark, language }: MapLook): StyleSpecification
     version: 8,
     sources: {
       [source]: { type: 'geojson', data, maxzoom: 12, attribution: 'Natural Earth, © GeoNames' },
+      ...footprintSources,
     },
     layers: [
       ...groundLayers(overviewPalettes[theme]),
       { id: 'grid', type: 'background', minzoom: 11, paint: { 'background-pattern': `grid-${theme}` } },
       ...townLayers(overviewPalettes[theme], language === 'ru' ? ' км от центра' : ' km from centre'),
+      footprintLayer,
     ],
   };
 }

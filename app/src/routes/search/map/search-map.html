@@ -2,6 +2,7 @@
   <kv-map
     [label]="t().label"
     [camera]="camera"
+    [footprints]="footprints()"
     (moved)="follow($event)"
     (tapped)="chosen.set(undefined)"
     (failed)="failed.emit()"

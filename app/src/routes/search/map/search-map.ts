@@ -9,6 +9,7 @@ import { DeviceLocation } from '../../../services/device/device-location';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { boxAround, WHOLE_COUNTRY, type Camera } from '../../../shared/map/camera';
+import type { Footprint } from '../../../shared/map/footprints';
 import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
 import { MapMarker } from '../../../shared/map/map-marker';
 import { sameSearch, SearchState } from '../search-state';
@@ -28,10 +29,10 @@ function framing({ pins, clusters }: MapView): Camera | undefined {
   return points.length > 0 ? { box: boxAround(points), padding: PADDING, maxZoom: 13 } : undefined;
 }
 
-/** Frames the results until the seeker moves it; from then on its view is a filter of the list. */
 /** From afar one cell spans cities that are days apart, so finer ones are asked for. Marks that overlap are joined here. */
 const detailAt = (zoom: number): number => (zoom < 5 ? zoom + 2 : zoom);
 
+/** Frames the results until the seeker moves it; from then on its view is a filter of the list. */
 @Component({
   selector: 'kv-search-map',
   templateUrl: './search-map.html',
@@ -75,6 +76,10 @@ export class SearchMap {
     const marks = this.marks.value();
     return marks ? mergeMarks(marks, untracked(this.view)?.zoom ?? 0) : [];
   });
+
+  protected readonly footprints = computed(() =>
+    this.shown().map((mark): Footprint => ({ ...mark, shape: isPin(mark) ? 'wide' : 'round' })),
+  );
 
   protected readonly chosen = linkedSignal<unknown, Mark | undefined>({
     source: this.matching,
