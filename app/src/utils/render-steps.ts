@@ -1,8 +1,10 @@
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { computed, type Signal } from '@angular/core';
-import { delay, interval, map, take } from 'rxjs';
+import type { Signal } from '@angular/core';
+import { debounceTime, interval, map, take } from 'rxjs';
 
 const PAUSE_MS = 30;
+/** Longer than the gap between keys. */
+const SETTLING_MS = 250;
 
 /** Counts from 0 to `last`, so that a long screen is drawn in short tasks. Unlike `@defer`, it needs no network. */
 export function injectRenderSteps(last: number): Signal<number> {
@@ -15,8 +17,7 @@ export function injectRenderSteps(last: number): Signal<number> {
   );
 }
 
-/** Turns true a moment after `wanted`, so that a tap is answered before the rest of its result is drawn. */
-export function injectAfterPause(wanted: Signal<boolean>): Signal<boolean> {
-  const late = toSignal(toObservable(wanted).pipe(delay(PAUSE_MS)), { initialValue: false });
-  return computed(() => wanted() && late());
+/** Follows `source` once it has stopped changing, so that a key is answered before what is costly to draw. */
+export function injectSettled<T>(source: Signal<T>): Signal<T | undefined> {
+  return toSignal(toObservable(source).pipe(debounceTime(SETTLING_MS)));
 }

@@ -51,7 +51,7 @@
         </section>
       </div>
 
-      @if (hasAnalysis() && form().inputs(); as inputs) {
+      @if (form().isFull() && analysed(); as inputs) {
         <div class="stack analysis">
           <kv-cash-flow [inputs]="inputs" />
           <section class="card">

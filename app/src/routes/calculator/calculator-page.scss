@@ -4,6 +4,10 @@
   gap: 0.75rem;
 }
 
+.row > .user-text {
+  flex-basis: 10rem;
+}
+
 @media (min-width: 992px) {
   .layout {
     grid-template:

@@ -19,7 +19,7 @@ import { AreaPipe, TextPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
-import { injectAfterPause } from '../../utils/render-steps';
+import { injectSettled } from '../../utils/render-steps';
 import { calculatorTexts } from './calculator-texts';
 import { CashFlow } from './cash-flow';
 import { EmptyYear } from './empty-year';
@@ -101,7 +101,9 @@ export class CalculatorPage {
     const inputs = this.form().inputs();
     return inputs && (this.form().isFull() ? scenarioResult(inputs) : basicResult(inputs));
   });
-  protected readonly hasAnalysis = injectAfterPause(computed(() => this.form().isFull()));
+  protected readonly analysed = injectSettled(
+    computed(() => (this.form().isFull() ? this.form().inputs() : undefined)),
+  );
   protected readonly hasDepositRate = computed(() => (this.form().inputs()?.depositRatePct ?? 0) > 0);
   protected readonly headline = computed((): Figure[] => {
     if (!this.form().isFull()) return ['grossYieldPct', 'netYieldPct', 'paybackYears', 'netIncome', 'profit'];

@@ -21,6 +21,8 @@ const GROUPS: Group[] = [
   { title: 'growth', names: ['rentGrowthPct', 'costGrowthPct', 'valueGrowthPct'] },
 ];
 
+const OFTEN_BILLIONS: InputName[] = ['price', 'cadastralValue', 'loanAmount'];
+
 /** The content goes under the basic inputs, and `slot="result"` above the full mode's. */
 @Component({
   selector: 'kv-scenario-fields',
@@ -48,7 +50,7 @@ const GROUPS: Group[] = [
         <div class="columns">
           @for (name of group.names; track name) {
             <kv-number-field
-              [class.long]="long.includes(name)"
+              [class.long]="isLong(name)"
               [field]="form().fields[name]"
               [label]="labels()[name]"
               [unit]="unitOf(name)"
@@ -71,9 +73,12 @@ export class ScenarioFields {
   protected readonly labels = injectTexts(inputNames);
   protected readonly regimes = optionsOf(regimeNames);
   protected readonly needed: InputName[] = ['price', 'monthlyRent', 'years'];
-  /** These run to billions, which half a phone's width would cut off. */
-  protected readonly long: InputName[] = ['price', 'cadastralValue', 'loanAmount'];
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
+
+  /** Half a phone's width would cut off a billion. */
+  protected isLong(name: Group['names'][number]): boolean {
+    return OFTEN_BILLIONS.includes(name) || (this.form().fields[name].value() ?? 0) >= 1e9;
+  }
 
   protected unitOf(name: InputName): string {
     if (name.endsWith('Pct')) return '%';
