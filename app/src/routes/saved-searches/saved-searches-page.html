@@ -9,7 +9,7 @@
   @if (searches.value(); as page) {
     @for (search of page.items; track search.id) {
       <article class="card flush">
-        <a routerLink="/search" [queryParams]="paramsOf(search.filter)" (click)="markSeen(search)">
+        <a routerLink="/search" [queryParams]="linkTo(search.filter, search.id)" (click)="markSeen(search)">
           <h2>{{ search.name }}</h2>
           @if (search.newCount > 0) {
             <span class="chip action">{{ t().fresh(search.newCount) }}</span>

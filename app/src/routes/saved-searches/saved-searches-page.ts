@@ -22,7 +22,7 @@ import { injectLanguage, injectTexts } from '../../shared/language/current-langu
 import { Page } from '../../shared/layout/page';
 import { Sheet } from '../../shared/layout/sheet';
 import { describeFilter } from '../../shared/search/describe-filter';
-import { paramsOf } from '../../shared/search/filter-url';
+import { linkTo } from '../../shared/search/filter-url';
 import { createSavedSearchForm, SavedSearchFields } from '../../shared/search/saved-search-fields';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
@@ -48,7 +48,7 @@ export class SavedSearchesPage {
     notificationsOutline,
     trashOutline,
   };
-  protected readonly paramsOf = paramsOf;
+  protected readonly linkTo = linkTo;
   protected readonly form = createSavedSearchForm();
   protected readonly isEditing = signal(false);
   protected readonly writing = injectWrite();

@@ -11,13 +11,13 @@ export function injectLastSearch(
   results: Pick<Read<unknown>, 'loading' | 'failure'>,
 ): Signal<SearchFilter | undefined> {
   const store = inject(OfflineStore);
-  const { filter } = inject(SearchState);
+  const { filter, saved } = inject(SearchState);
   const last = signal<SearchFilter | undefined>(undefined);
   const isUnreachable = computed(() => results.failure()?.status === 0);
 
   effect(() => {
     if (isUnreachable()) void store.read<SearchFilter>(ENTRY).then((stored) => last.set(stored?.value));
-    else if (!results.loading() && !results.failure()) void store.write(ENTRY, untracked(filter));
+    else if (!results.loading() && !results.failure() && !saved.id()) void store.write(ENTRY, untracked(filter));
   });
   return computed(() => {
     const search = last();

@@ -48,7 +48,7 @@
             }
           } @else {
             <div class="state">
-              <kv-read-state shape="cards" [read]="results" />
+              <kv-read-state shape="cards" [read]="state.saved.isAwaited() ? state.saved.read : results" />
               @if (lastSearch(); as last) {
                 <button type="button" class="btn plain block" (click)="state.set(last)">{{ t().lastResults }}</button>
               }

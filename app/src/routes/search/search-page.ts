@@ -56,8 +56,12 @@ export class SearchPage {
   protected readonly step = injectRenderSteps(1);
 
   protected readonly results = injectPagedRead(
-    (cursor) => this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
-    { keepPrevious: true, cache: () => ({ key: `search?${keyOf(this.state.query())}`, scope: 'public' }) },
+    (cursor) =>
+      this.state.saved.isAwaited() ? null : this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
+    {
+      keepPrevious: true,
+      cache: () => ({ key: `search${this.state.saved.id() ?? ''}?${keyOf(this.state.query())}`, scope: 'public' }),
+    },
   );
 
   protected readonly lastSearch = injectLastSearch(this.results);

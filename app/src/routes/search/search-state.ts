@@ -4,7 +4,8 @@ import { NavigationEnd, Router } from '@angular/router';
 import { withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import type { MapPin } from '#shared/search/search-results';
 import { DeviceLocation } from '../../services/device/device-location';
-import { filterFrom, keyOf, paramsOf } from '../../shared/search/filter-url';
+import { filterFrom, keyOf, linkTo, type UrlParams } from '../../shared/search/filter-url';
+import { injectSavedPoint } from './saved-point';
 
 const PATH = '/search';
 const isSearch = (url: string): boolean => url.split(/[?#]/)[0] === PATH;
@@ -19,6 +20,11 @@ export class SearchState {
   private readonly location = inject(DeviceLocation);
   private readonly chosen = signal<SearchFilter>({}, { equal: sameSearch });
   private readonly wantsMap = signal(false);
+  private readonly savedId = signal<string | undefined>(undefined);
+
+  readonly saved = injectSavedPoint(this.savedId);
+  /** Where distance counts from. */
+  readonly origin = computed(() => (this.saved.id() ? this.saved.point() : this.location.position()));
 
   /** As chosen, without the position. */
   readonly filter = this.chosen.asReadonly();
@@ -36,10 +42,10 @@ export class SearchState {
     });
   }
 
-  /** Distance counts from the device. Without its position, the distance filter and sort are left out. */
-  located(filter: SearchFilter): SearchFilter {
-    const position = this.location.position();
-    if (position) return { ...filter, lat: position.lat, lon: position.lon };
+  /** Without an origin, the distance filter and sort are left out. */
+  private located(filter: SearchFilter): SearchFilter {
+    const origin = this.origin();
+    if (origin) return { ...filter, lat: origin.lat, lon: origin.lon };
     return {
       ...withoutGroup(filter, 'distance'),
       ...(filter.sort === 'distance' && { sort: undefined, order: undefined }),
@@ -51,13 +57,9 @@ export class SearchState {
     const heading = this.router.currentNavigation()?.extractedUrl;
     if (!isSearch(heading ? this.router.serializeUrl(heading) : this.router.url)) return;
 
-    const params = paramsOf(filter);
-    this.chosen.set(filterFrom(params));
-    this.wantsMap.set(isMapShown);
-    void this.router.navigate([PATH], {
-      queryParams: { ...params, ...(isMapShown && { view: 'map' }) },
-      replaceUrl: true,
-    });
+    const queryParams = { ...linkTo(filter, this.savedId()), ...(isMapShown && { view: 'map' }) };
+    this.follow(queryParams);
+    void this.router.navigate([PATH], { queryParams, replaceUrl: true });
   }
 
   change(part: SearchFilter): void {
@@ -78,9 +80,12 @@ export class SearchState {
   }
 
   private readUrl(url: string): void {
-    if (!isSearch(url)) return;
-    const { queryParams } = this.router.parseUrl(url);
-    this.chosen.set(filterFrom(queryParams));
-    this.wantsMap.set(queryParams['view'] === 'map');
+    if (isSearch(url)) this.follow(this.router.parseUrl(url).queryParams);
+  }
+
+  private follow(params: UrlParams): void {
+    this.chosen.set(filterFrom(params));
+    this.savedId.set(params['saved']);
+    this.wantsMap.set(params['view'] === 'map');
   }
 }

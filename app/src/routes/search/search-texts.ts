@@ -12,6 +12,10 @@ export const searchTexts = {
   types: { en: 'Type', ru: 'Тип' },
   price: { en: 'Price', ru: 'Цена' },
   area: { en: 'Area', ru: 'Площадь' },
+  ofSavedPoint: {
+    en: (within: string) => `${within} of the saved point`,
+    ru: (within: string) => `${within} от сохранённой точки`,
+  },
   remove: { en: (name: string) => `Remove filter: ${name}`, ru: (name: string) => `Убрать фильтр: ${name}` },
   found: {
     en: (count: number) => countEn(count, 'listing'),

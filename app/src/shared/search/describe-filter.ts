@@ -14,7 +14,7 @@ const texts = {
   metro: { en: (name: string) => `${name} metro`, ru: (name: string) => `м. ${name}` },
   toMetro: { en: (n: string) => `${n} min to metro`, ru: (n: string) => `До метро ${n} мин` },
   allIn: { en: 'All-in', ru: 'Всё включено' },
-  within: { en: (km: string) => `Within ${km} km`, ru: (km: string) => `В радиусе ${km} км` },
+  within: { en: (km: string) => `Within ${km} km`, ru: (km: string) => `В радиусе ${km}\u00a0км` },
   mapArea: { en: 'Map area', ru: 'Область на карте' },
   added: {
     en: (days: number) => `Added within ${countEn(days, 'day')}`,

@@ -10,6 +10,11 @@ export function paramsOf(filter: SearchFilter): UrlParams {
   );
 }
 
+/** A distance counts from the point of the saved search that it came with, so the link names that search. */
+export function linkTo(filter: SearchFilter, savedId: string | undefined): UrlParams {
+  return { ...paramsOf(filter), ...(savedId && filter.maxDistanceKm && { saved: savedId }) };
+}
+
 export function keyOf(filter: SearchFilter): string {
   return new URLSearchParams(paramsOf(filter)).toString();
 }

@@ -37,15 +37,10 @@
 
       <h3>{{ t().where }}</h3>
       <div class="columns">
-        <kv-number-field
-          [field]="fields.maxDistanceKm"
-          [label]="t().distance"
-          [unit]="t().km"
-          [disabled]="!position()"
-        />
+        <kv-number-field [field]="fields.maxDistanceKm" [label]="t().distance" [unit]="t().km" [disabled]="!origin()" />
         <kv-number-field [field]="fields.maxMetroMinutes" [label]="t().metroMinutes" [unit]="t().minutes" />
       </div>
-      @if (!position()) {
+      @if (!origin()) {
         <kv-location-hint />
       }
 

@@ -8,7 +8,6 @@ import { searchApi } from '#shared/search/search-api';
 import { SearchFilter, withoutGroup, type FilterGroup } from '#shared/search/search-filter';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
-import { DeviceLocation } from '../../../services/device/device-location';
 import { ChipsField } from '../../../shared/forms/chips-field';
 import { createForm } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
@@ -38,7 +37,7 @@ export class FilterSheet {
   private readonly api = inject(Api);
   private readonly state = inject(SearchState);
   private readonly language = injectLanguage();
-  protected readonly position = inject(DeviceLocation).position;
+  protected readonly origin = this.state.origin;
   protected readonly t = injectTexts(filterTexts);
   protected readonly form = createForm(SearchFilter, draftOf({}));
   protected readonly choices = {
@@ -74,8 +73,8 @@ export class FilterSheet {
       if (this.open()) untracked(() => this.form.reset(draftOf(this.state.query())));
     });
     effect(() => {
-      const position = this.position();
-      if (position) untracked(() => this.form.patch(position));
+      const origin = this.origin();
+      if (origin) untracked(() => this.form.patch(origin));
     });
   }
 

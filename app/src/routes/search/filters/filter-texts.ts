@@ -16,7 +16,7 @@ export const filterTexts = {
   lowest: { en: 'Lower bound', ru: 'Нижняя граница' },
   highest: { en: 'Upper bound', ru: 'Верхняя граница' },
   where: { en: 'Location', ru: 'Расположение' },
-  distance: { en: 'Maximum distance', ru: 'Не дальше от меня' },
+  distance: { en: 'Maximum distance', ru: 'Радиус поиска' },
   metroMinutes: { en: 'Walk to metro, at most', ru: 'Пешком до метро' },
   premises: { en: 'Premises', ru: 'Помещение' },
   power: { en: 'Power, from', ru: 'Мощность от' },

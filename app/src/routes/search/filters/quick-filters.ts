@@ -32,13 +32,14 @@ export class QuickFilters {
   protected readonly inUse = computed(() =>
     groupsInUse(this.state.query())
       .filter((group) => group !== 'q')
-      .map((group) => ({ group, text: describeGroup(this.state.query(), group, this.language()) })),
+      .map((group) => ({ group, text: this.describe(group) })),
   );
 
-  /** A saved search or a link may ask for a distance that cannot be measured. The wider results must say so. */
+  /** A link may ask for a distance that cannot be measured. The wider results must say so. */
   protected readonly unapplied = computed(() => {
     const filter = this.state.filter();
-    if (filter.maxDistanceKm === undefined || this.location.position() || this.location.locating()) return undefined;
+    const isOriginComing = this.location.locating() || this.state.saved.isAwaited();
+    if (filter.maxDistanceKm === undefined || this.state.origin() || isOriginComing) return undefined;
     return describeGroup(filter, 'distance', this.language());
   });
 
@@ -49,4 +50,9 @@ export class QuickFilters {
   protected readonly quick = computed(() =>
     QUICK_GROUPS.map((group) => ({ group, text: this.inUse().find((used) => used.group === group)?.text })),
   );
+
+  private describe(group: FilterGroup): string {
+    const text = describeGroup(this.state.query(), group, this.language());
+    return group === 'distance' && this.state.saved.id() ? this.t().ofSavedPoint(text) : text;
+  }
 }

@@ -5,23 +5,32 @@
       <div class="choice" [class.current]="isCurrent">
         <button
           type="button"
-          class="name grow"
+          class="name"
           [attr.aria-pressed]="isCurrent"
-          [disabled]="sort === 'distance' && !position()"
+          [disabled]="sort === 'distance' && !origin()"
           (click)="choose(sort, isCurrent ? current().order : undefined)"
         >
-          <ion-icon aria-hidden="true" [icon]="icons.checkmark" />
+          <ion-icon aria-hidden="true" [icon]="checkmark" />
           {{ names[sort].name | text }}
         </button>
         @if (isCurrent) {
-          <button type="button" class="btn small plain" (click)="choose(sort, reverse())">
-            <ion-icon aria-hidden="true" [icon]="icons.swapVertical" />{{ names[sort][reverse()] | text }}
-          </button>
+          <div class="cluster">
+            @for (order of orders(); track order) {
+              <button
+                type="button"
+                class="pill"
+                [attr.aria-pressed]="order === current().order"
+                (click)="choose(sort, order)"
+              >
+                {{ names[sort][order] | text }}
+              </button>
+            }
+          </div>
         }
       </div>
     }
   </div>
-  @if (!position()) {
+  @if (!origin()) {
     <kv-location-hint />
   }
 </kv-sheet>

@@ -1,6 +1,4 @@
 .choice {
-  display: flex;
-  align-items: center;
   border-radius: var(--kv-radius-control);
 
   &:hover,
@@ -9,7 +7,6 @@
   }
 
   &.current {
-    font-weight: 600;
     background: var(--kv-action-soft);
   }
 
@@ -20,15 +17,20 @@
 
 .name {
   display: flex;
-  gap: 0.5rem;
+  gap: 8px;
   align-items: center;
-  min-height: 3rem;
-  padding: 0 0.625rem;
+  width: 100%;
+  min-height: 48px;
+  padding: 4px 10px;
   font: inherit;
   color: var(--kv-ink);
   text-align: start;
   cursor: pointer;
   background: none;
+
+  &[aria-pressed='true'] {
+    font-weight: 600;
+  }
 
   &:disabled {
     cursor: default;
@@ -37,7 +39,11 @@
 
   ion-icon {
     flex: none;
-    font-size: 1.25rem;
+    font-size: 20px;
     color: var(--kv-action);
   }
+}
+
+.cluster {
+  padding: 0 10px 12px;
 }

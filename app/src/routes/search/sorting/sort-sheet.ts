@@ -1,9 +1,8 @@
 import { Component, computed, inject, model } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { checkmark, swapVertical } from 'ionicons/icons';
+import { checkmark } from 'ionicons/icons';
 import type { Texts } from '#shared/language/language';
-import { SORTS, type Order, type Sort } from '#shared/search/search-filter';
-import { DeviceLocation } from '../../../services/device/device-location';
+import { defaultOrder, SORTS, type Order, type Sort } from '#shared/search/search-filter';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
@@ -23,13 +22,15 @@ export class SortSheet {
   readonly open = model.required<boolean>();
 
   private readonly state = inject(SearchState);
-  protected readonly position = inject(DeviceLocation).position;
+  protected readonly origin = this.state.origin;
   protected readonly t = injectTexts(texts);
-  protected readonly icons = { checkmark, swapVertical };
+  protected readonly checkmark = checkmark;
   protected readonly sorts = SORTS;
   protected readonly names = sortNames;
   protected readonly current = computed(() => sortInUse(this.state.query()));
-  protected readonly reverse = computed<Order>(() => (this.current().order === 'asc' ? 'desc' : 'asc'));
+  protected readonly orders = computed((): Order[] =>
+    defaultOrder(this.current().sort) === 'asc' ? ['asc', 'desc'] : ['desc', 'asc'],
+  );
 
   protected choose(sort: Sort, order?: Order): void {
     this.state.change({ sort, order });

@@ -4,8 +4,8 @@ import { DEFAULT_SORT, defaultOrder, type Order, type SearchFilter, type Sort } 
 export const sortNames: Record<Sort, Record<Order | 'name', Text>> = {
   distance: {
     name: { en: 'Distance', ru: 'По расстоянию' },
-    asc: { en: 'Nearest first', ru: 'Ближе ко мне' },
-    desc: { en: 'Farthest first', ru: 'Дальше от меня' },
+    asc: { en: 'Nearest first', ru: 'Сначала ближние' },
+    desc: { en: 'Farthest first', ru: 'Сначала дальние' },
   },
   popularity: {
     name: { en: 'Popularity', ru: 'По популярности' },
