@@ -139,3 +139,21 @@ test('the last results show before any reply comes, and stay offline', async ({ 
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
   await expect(page.getByRole('combobox', { name: 'Search' })).toHaveValue('');
 });
+
+test('a sheet whose code cannot be fetched says so, and Retry keeps the search', async ({ market, open }) => {
+  await market.publish({ city: 'Псков' });
+  const page = await open('/search?city=Псков');
+  await expect(cardsOn(page)).toHaveCount(1);
+  await page.waitForLoadState('networkidle');
+  await page.route('**/chunk-*.js', (route) => route.abort());
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  const notice = page.getByRole('alert').filter({ hasText: 'This needs a connection.' });
+  await expect(notice.getByRole('button', { name: 'Retry' })).toBeDisabled();
+
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await Promise.all([page.waitForEvent('load'), notice.getByRole('button', { name: 'Retry' }).click()]);
+  await expect((await openFilters(page)).getByRole('button', { name: 'Show 1 listing' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove filter: Псков', includeHidden: true })).toBeAttached();
+});

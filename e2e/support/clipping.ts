@@ -3,6 +3,8 @@ export function findClipping(): string[] {
   const SLACK_PX = 1.5;
   const SKIPPED = '.visually-hidden, .ion-page-hidden, kv-map .canvas, kv-photo-viewer';
   const BOXES = '.btn, .pill, .chip, .card, .control, .list-row, td, th';
+  /** A figure, or a word too short to have an excuse for breaking. */
+  const UNBREAKABLE = /\d+(?:[\u00a0\u202f]\d+)+|(?<![\p{L}\d@.])\p{L}{2,11}(?![\p{L}\d@.])/gu;
   const found = new Set<string>();
 
   const report = (fault: string, element: Element): void => {
@@ -15,6 +17,8 @@ export function findClipping(): string[] {
     (box.matches(':has(> table), kv-photo-strip > *') || (display === 'flex' && flexDirection === 'row'));
   const endsInEllipsis = (style: CSSStyleDeclaration): boolean =>
     style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
+
+  const lineCount = (range: Range): number => new Set(Array.from(range.getClientRects(), ({ top }) => top)).size;
 
   function checkWithinAncestors(element: Element, rect: DOMRect, first: Element | null): void {
     let canScrollDown = false;
@@ -34,11 +38,11 @@ export function findClipping(): string[] {
     const range = new Range();
     range.selectNodeContents(text);
     checkWithinAncestors(element, range.getBoundingClientRect(), element);
-    for (const { 0: figure, index } of text.data.matchAll(/\d+(?:[\u00a0\u202f]\d+)+/g)) {
+    if (lineCount(range) < 2 || getComputedStyle(element).hyphens === 'auto') return;
+    for (const { 0: word, index } of text.data.matchAll(UNBREAKABLE)) {
       range.setStart(text, index);
-      range.setEnd(text, index + figure.length);
-      const lines = new Set(Array.from(range.getClientRects(), ({ top }) => top));
-      if (lines.size > 1) report('A figure breaks across lines', element);
+      range.setEnd(text, index + word.length);
+      if (lineCount(range) > 1) return report(`“${word}” breaks across lines`, element);
     }
   }
 
@@ -47,7 +51,7 @@ export function findClipping(): string[] {
     if (element.matches(`${BOXES}, button`)) {
       checkWithinAncestors(element, element.getBoundingClientRect(), element.parentElement);
     }
-    if (element.matches('.with-unit input, .price.truncate') && element.scrollWidth > element.clientWidth + SLACK_PX) {
+    if (element.matches('.with-unit input') && element.scrollWidth > element.clientWidth + SLACK_PX) {
       report('A figure is cut short', element);
     }
     for (const node of element.childNodes) if (node instanceof Text && node.data.trim()) checkText(element, node);

@@ -2,20 +2,24 @@
 
 // On a phone a row's name stands above its values, which leaves the width to two columns.
 table {
-  min-width: calc(var(--count) * 8.75rem);
+  display: grid;
+  grid-template-columns: repeat(var(--count), minmax(min-content, 1fr));
+  min-width: min-content;
 }
 
+thead,
+tbody,
 tr {
   display: grid;
-  grid-template-columns: repeat(var(--count), minmax(0, 1fr));
+  grid-column: 1 / -1;
+  grid-template-columns: subgrid;
 }
 
 th,
 td {
-  padding: 0 0.5rem 0.5rem 0;
+  padding: 0 12px 0.5rem 0;
   text-align: left;
   white-space: normal;
-  overflow-wrap: anywhere;
 }
 
 tr > :first-child {
@@ -28,6 +32,7 @@ tbody th {
 }
 
 thead th {
+  min-width: 140px;
   font-size: 0.875rem;
 }
 
@@ -47,8 +52,8 @@ kv-photo {
 }
 
 @media (min-width: 992px) {
-  tr {
-    grid-template-columns: 14rem repeat(var(--count), minmax(0, 1fr));
+  table {
+    grid-template-columns: min(14rem, 25vw) repeat(var(--count), minmax(min-content, 1fr));
   }
 
   tr > :first-child {

@@ -12,20 +12,16 @@ li {
   &::before {
     content: '';
     position: absolute;
-    inset: 0.375rem 0.375rem auto auto;
-    width: 2.75rem;
-    height: 2.75rem;
+    inset: 9px 9px auto auto;
+    width: 38px;
+    height: 38px;
     border-radius: 50%;
     background: var(--kv-surface);
   }
 
   input {
     position: absolute;
-    inset: 1rem 1rem auto auto;
-    width: 1.5rem;
-    height: 1.5rem;
-    margin: 0;
-    accent-color: var(--kv-action-fill);
+    inset: 17px 17px auto auto;
   }
 }
 

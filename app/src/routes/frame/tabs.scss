@@ -3,8 +3,7 @@ ion-tab-bar {
   --border: 1px solid var(--kv-line);
   --color: var(--kv-muted);
   --color-selected: var(--kv-action);
-  height: 3.5rem;
-  max-height: 76px;
+  height: 56px;
 }
 
 ion-tab-button {

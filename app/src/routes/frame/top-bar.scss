@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  min-height: 3.75rem;
+  min-height: 60px;
   padding: var(--ion-safe-area-top) 1rem 0;
   border-bottom: 1px solid var(--kv-line);
   background: var(--kv-surface);
@@ -20,7 +20,7 @@ a:not(.btn) {
   display: flex;
   align-items: center;
   gap: 0.375rem;
-  min-height: 2.75rem;
+  min-height: 44px;
   border-radius: var(--kv-radius-control);
   color: var(--kv-ink);
   text-decoration: none;
@@ -33,7 +33,7 @@ a:not(.btn) {
 }
 
 nav a:not(.btn) {
-  padding: 0 0.75rem;
+  padding: 0 12px;
   font-weight: 500;
 
   &:hover {

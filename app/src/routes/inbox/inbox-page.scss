@@ -4,7 +4,7 @@
 
   > ion-icon {
     box-sizing: content-box;
-    padding: 0.5rem;
+    padding: 8px;
     border-radius: 50%;
     background: var(--kv-field);
   }

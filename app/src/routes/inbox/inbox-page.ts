@@ -9,6 +9,7 @@ import {
   chatbubbleOutline,
   checkmarkDoneOutline,
   documentTextOutline,
+  heartOutline,
   notificationsOutline,
   pricetagOutline,
   searchOutline,
@@ -66,7 +67,9 @@ export class InboxPage {
   protected readonly rows = computed(() =>
     this.inbox.items().map((notification) => ({
       ...notification,
-      icon: TOPIC_ICONS[notificationKinds[notification.kind].topic],
+      icon: notification.kind.startsWith('favourite')
+        ? heartOutline
+        : TOPIC_ICONS[notificationKinds[notification.kind].topic],
       headline: headlineOf(notification, this.language()),
       lines: linesOf(notification, this.language(), (time) => meetingTime(time, this.language())),
       screen: screenOf(notification),

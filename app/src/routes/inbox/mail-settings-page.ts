@@ -30,7 +30,7 @@ const TOPICS = Object.entries(NOTIFICATION_TOPICS).map(([topic, name]) => ({
       padding-block: 0.375rem;
     }
     .kind {
-      padding-left: 1rem;
+      padding-left: 16px;
     }
   `,
   template: `

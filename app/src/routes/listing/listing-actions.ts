@@ -33,7 +33,7 @@ import { listingTexts } from './listing-texts';
       display: flex;
       flex: 1;
       flex-wrap: wrap;
-      gap: 0.5rem;
+      gap: 8px;
     }
 
     .btn {

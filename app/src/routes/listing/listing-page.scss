@@ -22,9 +22,10 @@
 
 .badges {
   position: absolute;
-  inset: 0.75rem auto auto 0.75rem;
+  inset: 12px 12px auto;
   display: flex;
-  gap: 0.375rem;
+  flex-wrap: wrap;
+  gap: 6px;
   pointer-events: none;
 }
 
@@ -53,7 +54,7 @@ footer {
 
 @media (min-width: 992px) {
   .layout {
-    grid-template-columns: minmax(0, 1fr) 24rem;
+    grid-template-columns: minmax(0, 1fr) min(24rem, 50%);
     grid-template-rows: auto 1fr;
     column-gap: 1.25rem;
     align-items: start;

@@ -17,7 +17,13 @@ import { signInListTexts } from './privacy-texts';
   imports: [IonIcon, DatePipe, LoadMore, ReadState],
   templateUrl: './sign-in-list.html',
   styles: `
-    .list-row .small {
+    .list-row {
+      flex-wrap: wrap;
+    }
+    .grow {
+      flex-basis: 7rem;
+    }
+    span.small {
       display: block;
     }
   `,

@@ -1,9 +1,9 @@
 article > a {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  display: flex;
+  flex-wrap: wrap;
   gap: 0.25rem 0.75rem;
   align-items: start;
-  padding: 1rem;
+  padding: 16px;
   color: inherit;
   text-decoration: none;
   overflow-wrap: anywhere;
@@ -14,20 +14,19 @@ article > a {
   }
 }
 
-article h2,
-article p {
-  margin: 0;
+article h2 {
+  flex: 1 1 10rem;
 }
 
 article p {
-  grid-column: 1 / -1;
+  width: 100%;
 }
 
 footer {
   display: flex;
-  gap: 0.375rem;
+  gap: 6px;
   align-items: center;
-  padding: 0 0.375rem 0 1rem;
+  padding: 0 6px 0 16px;
   color: var(--kv-muted);
   border-top: 1px solid var(--kv-line);
 }

@@ -18,7 +18,12 @@
           </label>
           <a class="grow" routerLink="/calculator" [queryParams]="{ scenario: scenario.id }">
             <b class="clamped">{{ name }}</b>
-            <p>{{ scenario.price | money }} · IRR&nbsp;{{ scenario.result.irrPct | percent }}</p>
+            @let price = scenario.price | money;
+            <p>
+              <span class="fitted" [style.--letters]="price.length">{{ price }}</span> ·&nbsp;IRR&nbsp;{{
+                scenario.result.irrPct | percent
+              }}
+            </p>
             <p class="small muted truncate">
               {{ scenario.createdAt | date }} · {{ scenario.areaM2 | area }}
               @if (scenario.name) {

@@ -41,6 +41,7 @@ const texts = {
     a.grow {
       color: inherit;
       text-decoration: none;
+      container-type: inline-size;
     }
   `,
 })

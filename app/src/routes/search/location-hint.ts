@@ -42,10 +42,15 @@ const texts = {
   styles: `
     :host {
       display: flex;
+      flex-wrap: wrap;
+      justify-content: end;
       align-items: center;
-      padding: 0.5rem 0.25rem 0.5rem 0.75rem;
+      padding: 8px 4px 8px 12px;
       background: var(--kv-action-soft);
       border-radius: var(--kv-radius-control);
+    }
+    .grow {
+      flex-basis: 8rem;
     }
   `,
 })

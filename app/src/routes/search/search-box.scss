@@ -3,16 +3,16 @@
 
   > ion-icon {
     position: absolute;
-    top: calc(50% - 0.5625rem);
-    left: 0.75rem;
-    font-size: 1.125rem;
+    top: calc(50% - 9px);
+    left: 12px;
+    font-size: 18px;
     color: var(--kv-muted);
     pointer-events: none;
   }
 }
 
 input {
-  padding-inline: 2.5rem 2.75rem;
+  padding-inline: 40px 44px;
   text-overflow: ellipsis;
 
   &:placeholder-shown {
@@ -22,7 +22,7 @@ input {
 
 button {
   position: absolute;
-  top: calc(50% - 1.375rem);
+  top: calc(50% - 22px);
   right: 0;
   color: var(--kv-muted);
 }

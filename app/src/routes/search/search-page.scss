@@ -14,8 +14,9 @@
 .query {
   position: relative;
   display: flex;
-  gap: 0.25rem;
-  margin: 0 0.5rem 0 0.75rem;
+  align-items: center;
+  gap: 4px;
+  margin: 0 8px 0 12px;
 }
 
 .panes {
@@ -33,23 +34,32 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  min-height: 2.75rem;
-  padding: 0 0.25rem 0 1rem;
+  min-height: 44px;
+  padding: 0 4px 0 16px;
+
+  .btn {
+    margin-left: auto;
+  }
 }
 
 .state {
   flex: 1;
-  padding: 0 0.75rem 4.5rem;
+  padding: 0 12px 4.5rem;
   overflow-y: auto;
 }
 
 .notice {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   margin: 0;
-  padding: 0.25rem 0.25rem 0.25rem 1rem;
+  padding: 4px 4px 4px 16px;
   color: var(--kv-waiting);
   background: var(--kv-waiting-soft);
+
+  .grow {
+    flex-basis: 10rem;
+  }
 }
 
 .unloaded {
@@ -60,7 +70,7 @@
 
 .toggle {
   position: absolute;
-  bottom: 1.25rem;
+  bottom: 20px;
   left: 50%;
   z-index: 1;
   border-radius: 2rem;
@@ -69,14 +79,14 @@
 }
 
 @media (min-width: 992px) {
-  .controls {
+  .controls,
+  .split {
     display: grid;
-    grid-template-columns: 31rem minmax(0, 1fr);
-    align-items: center;
-    padding-bottom: 0.25rem;
+    grid-template-columns: min(31rem, 60%) minmax(0, 1fr);
   }
 
-  .split {
-    grid-template-columns: 31rem minmax(0, 1fr);
+  .controls {
+    align-items: center;
+    padding-bottom: 0.25rem;
   }
 }

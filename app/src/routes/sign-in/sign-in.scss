@@ -5,12 +5,12 @@
 
 .logo {
   color: var(--kv-action);
-  font-size: 2.5rem;
+  font-size: 40px;
 }
 
 h2 {
   margin-bottom: -0.5rem;
-  font-size: 1.375rem;
+  font-size: calc(var(--kv-heading-size) + 2px);
 }
 
 .code {

@@ -19,6 +19,7 @@ import { LabelledField } from './labelled-field';
         autocomplete="off"
         [id]="id"
         [value]="typed()"
+        [style.--letters]="typed().length || null"
         [placeholder]="placeholder()"
         [disabled]="disabled()"
         [attr.inputmode]="signed() ? 'text' : 'decimal'"

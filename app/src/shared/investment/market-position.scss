@@ -18,7 +18,15 @@
 }
 
 dl {
-  display: grid;
-  grid-template-columns: repeat(3, minmax(0, 1fr));
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem 4px;
   text-align: center;
+
+  div {
+    display: flex;
+    flex: 1 1 5.5rem;
+    flex-direction: column-reverse;
+    justify-content: start;
+  }
 }

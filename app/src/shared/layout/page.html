@@ -6,7 +6,7 @@
         <ion-icon aria-hidden="true" [icon]="backIcon" />
       </button>
     }
-    <h1 [class.visually-hidden]="hideHeading()">{{ heading() }}</h1>
+    <h1 class="clamped" [class.visually-hidden]="hideHeading()">{{ heading() }}</h1>
     <div class="actions"><ng-content select="[slot=actions]" /></div>
   </div>
   <div class="below-title column"><ng-content select="[slot=header]" /></div>

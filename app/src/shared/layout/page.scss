@@ -27,20 +27,22 @@
 
 .title-row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  min-height: 3.5rem;
+  min-height: 56px;
 
   &.bare {
-    min-height: 0.75rem;
+    min-height: 12px;
   }
 }
 
 h1 {
-  overflow: hidden;
-  padding-inline: 0.25rem;
-  font-size: 1.25rem;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  flex: 1 1 min-content;
+  max-width: calc(100% - 30px);
+  padding: 2px 4px;
+  font-size: var(--kv-heading-size);
+  line-height: 1.2;
+  overflow-wrap: break-word;
 }
 
 .back {
@@ -58,8 +60,8 @@ h1 {
 .below-title {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 0.5rem;
-  padding-bottom: 0.625rem;
+  gap: 8px;
+  padding-bottom: 10px;
 
   &:empty {
     display: none;
@@ -84,8 +86,8 @@ h1 {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0.5rem;
-  padding-block: 0.75rem calc(0.75rem + var(--kv-bottom-inset));
+  gap: 8px;
+  padding-block: 12px calc(12px + var(--kv-bottom-inset));
 
   &:empty {
     display: none;

@@ -1,8 +1,8 @@
 :host {
   display: flex;
   flex-direction: column;
-  max-height: calc(100vh - 2rem - var(--ion-safe-area-top));
-  max-height: calc(100dvh - 2rem - var(--ion-safe-area-top));
+  max-height: calc(100vh - 32px - var(--ion-safe-area-top));
+  max-height: calc(100dvh - 32px - var(--ion-safe-area-top));
   padding-bottom: var(--ion-safe-area-bottom);
 }
 
@@ -10,11 +10,12 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 0.625rem 0.375rem 0.25rem 1rem;
+  padding: 10px 6px 4px 16px;
 }
 
 h2 {
-  font-size: 1.25rem;
+  min-width: 0;
+  font-size: var(--kv-heading-size);
 }
 
 .body {
@@ -22,15 +23,15 @@ h2 {
   grid-template-columns: minmax(0, 1fr);
   gap: 1rem;
   overflow-y: auto;
-  padding: 0.25rem 1rem 1rem;
+  padding: 4px 16px 16px;
   overscroll-behavior: contain;
 }
 
 .bar-row {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem;
-  padding: 0.75rem 1rem;
+  gap: 8px;
+  padding: 12px 16px;
   border-top: 1px solid var(--kv-line);
 }
 

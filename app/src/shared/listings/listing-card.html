@@ -8,7 +8,9 @@
 <div class="text">
   <a [routerLink]="link()">
     <span class="prices">
-      <span class="price">{{ line.price }}</span>
+      <span class="price"
+        ><span class="fitted" [style.--letters]="line.price.length">{{ line.price }}</span></span
+      >
       <span class="muted small">{{ line.perM2 }}</span>
     </span>
     <span class="summary">{{ line.summary }}</span>

@@ -1,20 +1,25 @@
 :host {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   justify-items: center;
   gap: 0.5rem;
   max-width: 26rem;
   margin-inline: auto;
-  padding: 2.5rem 1rem;
+  padding: 40px 16px;
   text-align: center;
 }
 
 ion-icon {
   margin-bottom: 0.5rem;
-  padding: 1.125rem;
-  border-radius: 1.25rem;
+  padding: 18px;
+  border-radius: 20px;
   background: var(--kv-action-soft);
   color: var(--kv-action);
-  font-size: 2rem;
+  font-size: 32px;
+}
+
+:host > * {
+  max-width: 100%;
 }
 
 h2 {

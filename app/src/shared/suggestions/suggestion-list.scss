@@ -11,11 +11,11 @@
 
 button {
   display: flex;
-  gap: 0.75rem;
+  gap: 12px;
   align-items: center;
   width: 100%;
   min-height: 2.75rem;
-  padding: 0.375rem 0.625rem;
+  padding: 6px 10px;
   font: inherit;
   color: var(--kv-ink);
   text-align: start;
@@ -37,6 +37,6 @@ button {
 
 ion-icon {
   flex: none;
-  font-size: 1.25rem;
+  font-size: 20px;
   color: var(--kv-muted);
 }

@@ -76,6 +76,12 @@ ion-icon {
   line-height: 1.25;
 }
 
+// A sum of `--letters` characters shrinks to fit its container, since a broken figure is misread.
+.fitted {
+  display: inline-block;
+  font-size: min(1em, max(16px, 172cqw / var(--letters, 1)));
+}
+
 .muted {
   color: var(--kv-muted);
 }

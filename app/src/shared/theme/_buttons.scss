@@ -19,7 +19,7 @@
   display: inline-flex;
   align-items: center;
   justify-content: center;
-  gap: 0.375rem;
+  gap: 6px;
   text-align: center;
   text-decoration: none;
   user-select: none;
@@ -31,8 +31,9 @@
 }
 
 .btn {
-  min-height: 3rem;
-  padding: 0.375rem 1.125rem;
+  max-width: 100%;
+  min-height: 48px;
+  padding: 8px 18px;
   border-radius: var(--kv-radius-control);
   background-color: var(--kv-action-soft);
   color: var(--kv-action);
@@ -66,8 +67,8 @@
 
   &.small {
     @include thumb-sized;
-    min-height: 2.375rem;
-    padding-inline: 0.875rem;
+    min-height: 38px;
+    padding: 6px 14px;
     font-size: 0.875rem;
   }
 
@@ -97,8 +98,8 @@
   @include thumb-sized;
   flex: none;
   max-width: 100%;
-  min-height: 2.25rem;
-  padding: 0.25rem 0.875rem;
+  min-height: 36px;
+  padding: 4px 14px;
   border: 1px solid var(--kv-line);
   border-radius: 1.125rem;
   background-color: var(--kv-surface);
@@ -117,11 +118,15 @@
 
 .pills {
   display: flex;
-  gap: 0.375rem;
+  gap: 6px;
   overflow-x: auto;
   margin: -0.25rem calc(-1 * var(--kv-gutter));
   padding: 0.25rem var(--kv-gutter);
   scrollbar-width: none;
+
+  .pill {
+    max-width: none;
+  }
 }
 
 .link {

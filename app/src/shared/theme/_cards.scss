@@ -55,8 +55,8 @@
   align-items: center;
   gap: 12px;
   width: 100%;
-  min-height: 3.25rem;
-  padding: 0.625rem 16px;
+  min-height: 52px;
+  padding: 10px 16px;
   color: inherit;
   text-align: left;
   text-decoration: none;
@@ -64,7 +64,7 @@
 
   > ion-icon {
     color: var(--kv-muted);
-    font-size: 1.25rem;
+    font-size: 20px;
   }
 
   &.selected {
@@ -83,8 +83,8 @@
   align-items: center;
   gap: 0.25rem;
   max-width: 100%;
-  padding: 0.1875rem 0.5rem;
-  border-radius: 0.5rem;
+  padding: 3px 8px;
+  border-radius: 8px;
   background: var(--kv-field);
   color: var(--kv-muted);
   font-size: 0.75rem;

@@ -25,8 +25,8 @@
 
 .control {
   width: 100%;
-  min-height: 3rem;
-  padding: 0.625rem 0.875rem;
+  min-height: 48px;
+  padding: 10px 14px;
   border: 1px solid var(--kv-line);
   border-radius: var(--kv-radius-control);
   background-color: var(--kv-field);
@@ -69,46 +69,85 @@ select.control {
     transparent 40%,
     var(--kv-muted) 42% 58%,
     transparent 60%;
-  padding-right: 2.25rem;
+  padding-right: 36px;
   background-image: linear-gradient(45deg, $stroke), linear-gradient(135deg, $stroke);
   background-position:
-    right 1.3125rem center,
-    right 0.9375rem center;
+    right 21px center,
+    right 15px center;
   background-repeat: no-repeat;
-  background-size: 0.4375rem 0.4375rem;
+  background-size: 7px 7px;
   text-overflow: ellipsis;
 }
 
 .with-unit {
   display: flex;
   align-items: center;
-  gap: 0.375rem;
+  gap: 6px;
   padding-block: 0;
   white-space: nowrap;
+  container-type: inline-size;
 
   input {
     flex: 1;
     align-self: stretch;
     width: 0;
+    min-height: 1.75em;
     padding: 0;
     border: 0;
     background: none;
+    font-size: clamp(16px, (100cqw - 1.25em) * 1.75 / var(--letters, 1), 1em);
     outline: none;
   }
 }
 
-input:is([type='checkbox'], [type='radio']) {
+input[type='checkbox'] {
+  display: inline-grid;
   flex: none;
-  width: 1.375rem;
-  height: 1.375rem;
+  width: 22px;
+  height: 22px;
   margin: 0;
-  accent-color: var(--kv-action-fill);
+  border: 1.5px solid var(--kv-edge);
+  border-radius: 6px;
+  background: var(--kv-surface);
+  appearance: none;
+  cursor: pointer;
+  place-content: center;
+
+  &:is(:checked, :indeterminate) {
+    border-color: transparent;
+    background: var(--kv-action-fill);
+
+    // Drawn with borders, which a high-contrast mode keeps.
+    &::before {
+      width: 11px;
+      border-bottom: 2px solid var(--kv-on-action);
+      content: '';
+    }
+  }
+
+  &:checked:not(:indeterminate)::before {
+    height: 6px;
+    margin-top: -3px;
+    border-left: 2px solid var(--kv-on-action);
+    rotate: -45deg;
+  }
+
+  &[aria-invalid='true'] {
+    border-color: var(--kv-danger);
+  }
+
+  &:disabled {
+    cursor: not-allowed;
+    opacity: 0.45;
+  }
 }
 
 .tick {
   display: flex;
   align-items: center;
-  gap: 0.75rem;
-  min-height: 2.75rem;
+  gap: 12px;
+  min-height: 44px;
+  padding-block: 4px;
+  overflow-wrap: anywhere;
   cursor: pointer;
 }

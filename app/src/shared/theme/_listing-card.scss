@@ -6,6 +6,7 @@
   border-radius: var(--kv-radius);
   background: var(--kv-surface);
   isolation: isolate;
+  container-type: inline-size;
 
   kv-photo {
     flex: 1;
@@ -17,7 +18,7 @@
     align-content: center;
     justify-items: start;
     gap: 0.125rem;
-    padding: 0.75rem 0.875rem;
+    padding: 12px 14px;
 
     > * {
       max-width: 100%;
@@ -31,6 +32,8 @@
 
   a {
     display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    justify-self: stretch;
     color: inherit;
     text-decoration: none;
     outline: none;
@@ -65,6 +68,7 @@
     flex-wrap: wrap;
     align-items: baseline;
     gap: 0 0.375rem;
+    container-type: inline-size;
   }
 
   // A long type's name must not push the area out of sight.
@@ -86,10 +90,10 @@
 
   .badges {
     position: absolute;
-    top: 0.625rem;
-    left: 0.625rem;
+    inset: 10px 54px auto 10px;
     display: flex;
-    gap: 0.25rem;
+    flex-wrap: wrap;
+    gap: 4px;
 
     .chip {
       background: var(--kv-surface);
@@ -103,15 +107,26 @@
   kv-favourite-button {
     position: absolute;
     z-index: 2;
-    top: 0.375rem;
-    right: 0.375rem;
+    top: 6px;
+    right: 6px;
+  }
+
+  // With large text, the photo gives way to the words.
+  @container (width < 14rem) {
+    &.vertical .summary {
+      -webkit-line-clamp: 3;
+    }
+
+    &.vertical .text .chip {
+      white-space: normal;
+    }
   }
 
   &.horizontal {
     flex-direction: row;
 
     kv-photo {
-      flex: 0 0 clamp(7.5rem, 34%, 12.5rem);
+      flex: 0 0 clamp(7.5rem, 34%, 200px);
     }
 
     .text {
@@ -121,7 +136,7 @@
     }
 
     .prices {
-      padding-right: 1.75rem;
+      padding-right: 28px;
     }
 
     .price {
@@ -129,15 +144,23 @@
     }
 
     .badges {
-      inset: 0.5rem auto 0.5rem 0.5rem;
+      inset: 8px auto 8px 8px;
       flex-direction: column;
       align-items: start;
       justify-content: space-between;
     }
 
     kv-favourite-button {
-      top: 0.125rem;
-      right: 0.125rem;
+      top: 2px;
+      right: 2px;
+    }
+
+    // Large text needs the whole width.
+    @container (width < 18rem) {
+      kv-photo,
+      .badges {
+        display: none;
+      }
     }
   }
 }

@@ -21,7 +21,7 @@ ion-modal.sheet {
   --width: min(100%, 36rem);
   --height: auto;
   --background: var(--kv-surface);
-  --border-radius: 1.25rem 1.25rem 0 0;
+  --border-radius: 20px 20px 0 0;
   --backdrop-opacity: 0.45;
   align-items: end;
 
@@ -31,7 +31,7 @@ ion-modal.sheet {
   }
 
   @media (min-width: 992px) {
-    --border-radius: 1.25rem;
+    --border-radius: 20px;
     align-items: center;
   }
 }

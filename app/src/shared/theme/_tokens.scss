@@ -33,8 +33,10 @@ $colours: (
 
 :root {
   @include palette(1);
-  --kv-radius: 1rem;
-  --kv-radius-control: 0.75rem;
+  --kv-radius: 16px;
+  --kv-radius-control: 12px;
+  // Text that is large already grows half as fast as the rest, as on Android.
+  --kv-heading-size: calc(0.625rem + 10px);
   --kv-gutter: 12px;
   --kv-shadow: 0 4px 16px #0c141d33;
   --kv-bottom-inset: var(--ion-safe-area-bottom);

@@ -8,9 +8,9 @@ import { paintedPhoto } from './first-paint.ts';
 /** The measures of the app's details screen. A browser test compares the two. */
 const STYLES = new Html(`<style>
 #kv-first-paint { position: fixed; inset: 0; z-index: 1; overflow: auto; background: var(--kv-ground) }
-#kv-first-paint header { height: 3.5rem; padding: 0 .75rem 0 2.875rem; background: var(--kv-surface); font-size: 1.25rem; font-weight: 700; letter-spacing: -.01em; line-height: 3.5rem }
+#kv-first-paint header { height: 56px; padding: 0 12px 0 46px; background: var(--kv-surface); font-size: var(--kv-heading-size); font-weight: 700; letter-spacing: -.01em; line-height: 56px }
 #kv-first-paint img { display: block; width: 100%; max-height: 28rem; aspect-ratio: 3 / 2; background: var(--kv-field); object-fit: cover }
-#kv-first-paint section { padding: 1rem; background: var(--kv-surface) }
+#kv-first-paint section { padding: 16px; background: var(--kv-surface) }
 #kv-first-paint .price { font-size: 1.625rem; line-height: 2rem }
 #kv-first-paint .chip { margin-top: .375rem }
 #kv-first-paint h1 { margin: .5rem 0 .125rem; font-size: 1.0625rem; font-weight: 500; line-height: 1.375rem }
@@ -18,7 +18,7 @@ const STYLES = new Html(`<style>
 #kv-first-paint dl div { display: flex; flex-direction: column-reverse }
 #kv-first-paint dd { font-weight: 700 }
 @media (min-width: 992px) {
-  #kv-first-paint { border-top: 3.75rem solid var(--kv-surface) }
+  #kv-first-paint { border-top: 60px solid var(--kv-surface) }
   #kv-first-paint > * { max-width: 72rem; margin-inline: auto }
   #kv-first-paint header { margin-top: .75rem; background: none; font-size: 1.5rem }
   #kv-first-paint main { display: grid; grid-template-columns: minmax(0, 1fr) 24rem; gap: 1.25rem; align-items: start; padding: .25rem .75rem }

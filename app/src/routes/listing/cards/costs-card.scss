@@ -1,6 +1,6 @@
 .total {
-  margin-inline: -0.5rem;
-  padding: 0.625rem 0.5rem;
+  margin-inline: -8px;
+  padding: 10px 8px;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
   font-weight: 600;

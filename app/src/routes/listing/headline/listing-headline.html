@@ -1,4 +1,6 @@
-<p class="price">{{ lines().price }}</p>
+<p class="price">
+  <span class="fitted" [style.--letters]="lines().price.length">{{ lines().price }}</span>
+</p>
 <!-- The market position comes later, and must not wrap the line and move the page. -->
 <p class="muted small" [class.truncate]="marketPosition()">{{ lines().perM2 + marketPosition() }}</p>
 @if (lines().allIn; as allIn) {

@@ -1,9 +1,11 @@
 :host {
   display: block;
+  container-type: inline-size;
 }
 
 .price {
   font-size: 1.625rem;
+  display: flex;
   line-height: 2rem;
 }
 

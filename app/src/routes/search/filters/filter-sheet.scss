@@ -23,12 +23,20 @@ h3 {
 }
 
 .bar {
-  display: grid;
-  flex: 1;
-  grid-template-columns: auto minmax(0, 1fr);
-  gap: 0.5rem;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  min-width: 0;
+
+  .soft {
+    flex: 1 1 auto;
+  }
+
+  .primary {
+    flex: 100 1 10rem;
+  }
 }
 
 kv-drop-filter {
-  grid-column: 1 / -1;
+  width: 100%;
 }

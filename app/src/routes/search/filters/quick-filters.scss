@@ -1,6 +1,6 @@
 .pills {
   margin: 0;
-  padding: 0.5rem 0.75rem;
+  padding: 8px 12px;
 }
 
 .set {
@@ -10,9 +10,9 @@
 }
 
 .truncate {
-  max-width: 14rem;
+  max-width: 17rem;
 }
 
 kv-location-hint {
-  margin: 0 0.75rem 0.5rem;
+  margin: 0 12px 8px;
 }

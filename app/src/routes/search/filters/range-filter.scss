@@ -1,4 +1,4 @@
-$thumb: 1.75rem;
+$thumb: 28px;
 
 @mixin thumb {
   box-sizing: border-box;
@@ -32,14 +32,14 @@ p {
 
 .histogram {
   position: relative;
-  height: 4.5rem;
+  height: 72px;
 }
 
 .bars {
   display: flex;
   gap: 2px;
   align-items: end;
-  height: 3.25rem;
+  height: 52px;
   margin: 0 calc($thumb / 2);
   border-bottom: 2px solid var(--kv-line);
 
@@ -62,9 +62,9 @@ p {
 // The two sliders lie on one track, and only their thumbs take the pointer.
 input {
   position: absolute;
-  top: 1.8125rem;
+  top: 29px;
   width: 100%;
-  height: 2.75rem;
+  height: 44px;
   margin: 0;
   pointer-events: none;
   background: none;

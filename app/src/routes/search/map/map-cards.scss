@@ -10,14 +10,17 @@
 header {
   display: flex;
   align-items: center;
-  padding-left: 0.875rem;
+  padding-left: 14px;
 }
 
 .cards {
-  padding: 0 0.375rem;
+  padding: 0 6px;
   overflow-y: auto;
 }
 
 kv-listing-card {
-  margin-bottom: 0.375rem;
+  // These do not scroll virtually, so a long price may take another line.
+  height: auto !important;
+  min-height: 9rem;
+  margin-bottom: 6px;
 }

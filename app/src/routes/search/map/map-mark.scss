@@ -1,12 +1,12 @@
-// The button is the thumb's 44 px; the span is what shows.
+// The button is the thumb's 44 px; the span is what shows. Like the map's own labels, marks keep their size.
 button {
   display: grid;
   place-items: center;
-  min-width: 2.75rem;
-  height: 2.75rem;
+  min-width: 44px;
+  height: 44px;
   padding: 0;
   font: inherit;
-  font-size: 0.8125rem;
+  font-size: 13px;
   font-weight: 700;
   white-space: nowrap;
   cursor: pointer;
@@ -26,7 +26,7 @@ button {
 }
 
 .price-mark span {
-  padding: 0.3125rem 0.625rem;
+  padding: 5px 10px;
   line-height: 1.25;
   color: var(--kv-ink);
   background: var(--kv-surface);
@@ -34,9 +34,9 @@ button {
 }
 
 .cluster-mark span {
-  min-width: 2.5rem;
-  padding: 0 0.5rem;
-  line-height: 2.25rem;
+  min-width: 40px;
+  padding: 0 8px;
+  line-height: 36px;
   color: var(--kv-surface);
   background: var(--kv-ink);
   border: 2px solid var(--kv-surface);

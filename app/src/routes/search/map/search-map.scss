@@ -15,13 +15,14 @@
 
 .note {
   position: absolute;
-  top: 0.75rem;
-  left: 0.75rem;
+  top: 12px;
+  left: 12px;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  max-width: calc(100% - 5rem);
-  min-height: 2.75rem;
-  padding: 0 0.75rem;
+  max-width: calc(100% - 80px);
+  min-height: 44px;
+  padding: 0 12px;
   font-size: 0.875rem;
   background: var(--kv-surface);
   border-radius: var(--kv-radius-control);
@@ -30,16 +31,17 @@
 
 kv-map-cards {
   position: absolute;
-  inset: auto 0.75rem 5rem;
+  inset: auto 12px 80px;
   max-width: 28rem;
-  max-height: calc(100% - 9rem);
+  max-height: calc(100% - 92px);
   margin: 0 auto;
 
   @media (min-width: 992px) {
-    bottom: 2rem;
+    bottom: 32px;
+    max-height: max(50% - 56px, 13rem);
   }
 
   &.above {
-    inset-block: 0.75rem auto;
+    inset-block: 12px auto;
   }
 }

@@ -15,15 +15,16 @@ cdk-virtual-scroll-viewport {
 .cards {
   display: grid;
   grid-template-columns: repeat(var(--columns), minmax(0, 1fr));
-  gap: 0.75rem;
-  padding: 0.125rem 0.75rem 0.625rem;
+  gap: 12px;
+  padding: 2px 12px 10px;
 }
 
 .end {
   display: grid;
   grid-column: 1 / -1;
   gap: 0.5rem;
-  place-content: start center;
+  align-content: start;
+  justify-items: center;
   padding-top: 1rem;
   text-align: center;
 }

@@ -23,10 +23,12 @@ import { injectRenderSteps } from '../../../utils/render-steps';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
 
-const GAP_REM = 0.75;
+const GAP_PX = 12;
 const LEAST_WIDTH_REM = { vertical: 19, horizontal: 28 };
 const ROWS_AHEAD = 10;
 const BUFFER_STEP = 3;
+
+const textSizePx = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
 
 /** Draws only the rows near the view, so 2,000 cards scroll like 20. */
 @Component({
@@ -41,7 +43,7 @@ export class ResultList {
 
   private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
   protected readonly isWide = injectIsWide();
-  private readonly remPx = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  private readonly remPx = signal(textSizePx());
   private readonly widthPx = signal(0);
   private readonly step = injectRenderSteps(BUFFER_STEP);
   protected readonly state = inject(SearchState);
@@ -50,11 +52,11 @@ export class ResultList {
   protected readonly topRow = signal(0);
 
   protected readonly layout = computed(() => (this.isWide() ? 'horizontal' : 'vertical'));
-  protected readonly rowPx = computed(() => (CARD_HEIGHT_REM[this.layout()] + GAP_REM) * this.remPx);
+  protected readonly rowPx = computed(() => CARD_HEIGHT_REM[this.layout()] * this.remPx() + GAP_PX);
   /** The rows in sight are drawn first, and those just beyond it in a later task. */
   protected readonly bufferPx = computed(() => (this.step() < BUFFER_STEP ? 0 : this.rowPx()));
   protected readonly columns = computed(() =>
-    Math.max(1, Math.floor(this.widthPx() / this.remPx / LEAST_WIDTH_REM[this.layout()])),
+    Math.max(1, Math.floor(this.widthPx() / this.remPx() / LEAST_WIDTH_REM[this.layout()])),
   );
 
   /** The last row has no cards: it shows what comes next, and keeps the Map button off the last card. */
@@ -80,6 +82,7 @@ export class ResultList {
     // Behind another screen or the map the list has no size, so it is measured again when it shows.
     const resizes = new ResizeObserver(([entry]) => {
       if (!entry?.contentRect.width) return;
+      this.remPx.set(textSizePx());
       this.widthPx.set(entry.contentRect.width);
       this.viewport().checkViewportSize();
     });
