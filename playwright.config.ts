@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findBrowser } from './scripts/setup/browser.ts';
+import { launchOptions } from './scripts/setup/launch-options.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,14 +12,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 15_000,
-    launchOptions: {
-      executablePath: findBrowser(),
-      args: [
-        '--disable-quic',
-        '--enable-unsafe-swiftshader',
-        // Whatever a page or its service worker asks for, only loopback can be reached.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      ],
-    },
+    launchOptions: launchOptions(),
   },
 });

@@ -6,7 +6,7 @@ import { screens } from '#shared/site/screens';
 import { newDevice } from '../e2e/support/device.ts';
 import { prepareDemo } from '../server/src/services/demo/prepare-demo.ts';
 import { openMarketplace } from '../server/test/open-marketplace.ts';
-import { findBrowser } from './setup/browser.ts';
+import { launchOptions } from './setup/launch-options.ts';
 
 // Draws the README's picture from the demo. The app must be built.
 
@@ -22,7 +22,7 @@ const tenanted = await seeker.call(searchApi.list, { query: { tenanted: true, ty
 const listingId = tenanted.items[0]?.id ?? '';
 const dealId = (await seeker.call(dealsApi.mine)).items.find(({ stage }) => stage === 'documents_check')?.id ?? '';
 
-const browser = await chromium.launch({ executablePath: findBrowser() });
+const browser = await chromium.launch(launchOptions());
 const device = await newDevice(browser, await market.listen(), { as: seeker, language: 'ru' }, console.error);
 
 async function phone(path: string, prepare?: (page: Page) => Promise<void>): Promise<Buffer> {

@@ -14,6 +14,15 @@ const CACHE = join(import.meta.dirname, '../../.cache');
 
 const connectionTo = (pglite: PGlite) => pgliteConnection({ current: async () => pglite, close: () => pglite.close() });
 
+/** Together with the default 128 MB of buffers, they would double the time that each test takes to load its database. */
+async function dropTemplates(pglite: PGlite) {
+  for (const name of ['template0', 'template1']) {
+    await pglite.exec(`alter database ${name} is_template false`);
+    await pglite.exec(`drop database ${name}`);
+  }
+  await pglite.exec('checkpoint');
+}
+
 /** Making a database takes seconds and loading one a fraction of that, so the migrated empty one is kept. */
 async function emptyDatabase() {
   const lock = await readFile(join(import.meta.dirname, '../../package-lock.json'), 'utf8');
@@ -26,6 +35,7 @@ async function emptyDatabase() {
     const connection = connectionTo(pglite);
     await migrate(connection.db);
     await (await new PgBoss(connection.queue).start()).stop();
+    await dropTemplates(pglite);
     const dump = await pglite.dumpDataDir('none');
     await connection.close();
     await mkdir(CACHE, { recursive: true });
@@ -40,7 +50,8 @@ let empty: Promise<Blob> | undefined;
 
 export async function memoryDatabase() {
   empty ??= emptyDatabase();
-  return connectionTo(await PGlite.create({ loadDataDir: await empty }));
+  const startParams = [...PGlite.defaultStartParams, '-c', 'shared_buffers=16MB'];
+  return connectionTo(await PGlite.create({ loadDataDir: await empty, startParams }));
 }
 
 export async function unmigratedDatabase() {
