@@ -1,17 +1,22 @@
 # One machine: Caddy for HTTPS, two Kvadrat processes and PostgreSQL. Settings go in .env: see docs/operations.md.
 name: kvadrat
 
+# Docker's default keeps logs for ever, until the disk is full.
+x-common: &common
+  restart: unless-stopped
+  logging: { driver: local }
+
 services:
   proxy:
     image: caddy:2
-    restart: unless-stopped
+    <<: *common
     ports: ['80:80', '443:443']
     volumes: ['certificates:/data']
     configs: [{ source: caddyfile, target: /etc/caddy/Caddyfile }]
 
   kvadrat:
     build: .
-    restart: unless-stopped
+    <<: *common
     deploy: { replicas: 2 }
     stop_grace_period: 30s
     env_file: .env
@@ -28,7 +33,7 @@ services:
 
   postgres:
     image: postgres:17
-    restart: unless-stopped
+    <<: *common
     environment:
       POSTGRES_USER: kvadrat
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
@@ -41,6 +46,14 @@ services:
 configs:
   caddyfile:
     content: |
+      {
+        # Caddy's errors would name the visitor's address and URL, which may hold a position.
+        log {
+          format filter {
+            request delete
+          }
+        }
+      }
       ${DOMAIN} {
         encode zstd gzip
         reverse_proxy {

@@ -17,7 +17,7 @@ export interface Launch {
 const FROM_SOURCE = [process.execPath, join(import.meta.dirname, '../src/main.ts')];
 
 /** Starts `kvadrat ARGS` with none of the developer's own settings. */
-function spawnKvadrat(args: string[], environment: Environment, { command = FROM_SOURCE, cwd }: Launch = {}) {
+export function spawnKvadrat(args: string[], environment: Environment, { command = FROM_SOURCE, cwd }: Launch = {}) {
   const [program = '', ...before] = command;
   const { PATH, HOME, TMPDIR } = process.env;
   const env = { PATH, HOME, TMPDIR, PORT: '0', RATE_LIMIT_FACTOR: '100000', ...environment };

@@ -1,8 +1,7 @@
 import { fromKysely, PgBoss, type ConstructorOptions, type JobInsert, type Queue, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
-import { outageOf } from './outage.ts';
-import { SteadyListener } from './steady-listener.ts';
+import { listenSteadily } from './steady-listener.ts';
 
 /** A kind of background work. It may run more than once, so it must be safe to repeat. */
 export interface Job<Data extends object = object> {
@@ -83,22 +82,8 @@ export class Jobs {
   }
 
   /** Hears `NOTIFY` from every process. `onConnect` also runs after a reconnect, when some may have been missed. */
-  async listen(
-    channel: string,
-    onNotify: (payload: string) => void,
-    onConnect: () => void,
-  ): Promise<() => Promise<void>> {
-    const listener = new SteadyListener(async () => this.boss.getDb().listen?.(channel, onNotify, onConnect));
-    await listener.subscribe();
-    // The queue reconnects by itself, but waits up to 30 seconds between tries.
-    const renewAfterOutage = (error: Error): void => {
-      if (outageOf(error) === 'database_unavailable' || error.message.startsWith('LISTEN')) listener.renew();
-    };
-    this.boss.on('error', renewAfterOutage);
-    return () => {
-      this.boss.off('error', renewAfterOutage);
-      return listener.close();
-    };
+  listen(channel: string, onNotify: (payload: string) => void, onConnect: () => void): Promise<() => Promise<void>> {
+    return listenSteadily(this.boss, async () => this.boss.getDb().listen?.(channel, onNotify, onConnect));
   }
 
   close(): Promise<void> {

@@ -19,3 +19,10 @@ it('logs an error without the addresses, keys and rows that it carries', () => {
     cause: { code: '22P02', message: 'invalid input syntax for type uuid: [hidden]' },
   });
 });
+
+it('logs the reason of an error that is a plain object, as the job queue’s are', () => {
+  let line = '';
+  const err = { message: 'connect ECONNREFUSED', code: 'ECONNREFUSED', detail: 'Анна' };
+  openLog('error', { write: (text) => (line += text) }).error({ err }, 'failed');
+  expect(JSON.parse(line).err).toEqual({ message: 'connect ECONNREFUSED', code: 'ECONNREFUSED' });
+});

@@ -5,9 +5,12 @@ import { codeOf } from '../utils/errors.ts';
 const PRIVATE = /[^\s<>"']+@[^\s<>"']+|\b\w+:\/\/\S+|(?<=: )"[^]*"/g;
 const MAX_CAUSES = 4;
 
+/** The job queue reports its workers' errors as plain objects. */
+const isErrorLike = (error: unknown): error is Error => typeof (error as Partial<Error> | null)?.message === 'string';
+
 /** Only chosen fields: drivers hang rows, parameters and whole connections on their errors. */
 function describeError(error: unknown, depth = 0): object {
-  if (!(error instanceof Error)) return { type: typeof error };
+  if (!isErrorLike(error)) return { type: typeof error };
   return {
     type: error.name,
     code: codeOf(error),

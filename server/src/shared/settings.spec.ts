@@ -9,6 +9,9 @@ it.each([
   ['S3_URL', 'https://127.0.0.1/bucket'],
   ['S3_URL', 'https://key:hunter2@127.0.0.1'],
   ['MAPBOX_TOKEN', 'sk.hunter2'],
+  ['PUBLIC_URL', 'https://example.ru/kvadrat'],
+  ['MAIL_FROM', 'Kvadrat'],
+  ['ALLOWED_EMAIL_DOMAINS', 'mail.ru, @yandex.ru'],
   ['TRUST_PROXY', 'true'],
   ['CURATOR_EMAILS', 'anna@example.com, boris'],
 ])('names a wrong %s without repeating it', (name, value) => {

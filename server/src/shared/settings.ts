@@ -12,7 +12,7 @@ const commaList = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
 
 const WebAddress = z.url({ protocol: /^https?$/ });
 
-const Port = z.coerce.number().int().min(0).max(65_535);
+const Port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 
 const S3Address = WebAddress.regex(
   /^\w+:\/\/[^:/]+:[^/]+@[^/]+\/[^/?]/,
@@ -27,15 +27,20 @@ const Proxy = z.union(
 const Environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: Port.default(8080),
-  PUBLIC_URL: WebAddress.optional(),
+  PUBLIC_URL: WebAddress.regex(/^\w+:\/\/[^/?#@]+\/*$/, 'must have no path, as in https://example.ru').optional(),
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   S3_URL: S3Address.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/[^\s<]@[^\s>]/, 'must look like Kvadrat <mail@example.ru>')
+    .optional(),
   CURATOR_EMAILS: commaList(Email),
-  ALLOWED_EMAIL_DOMAINS: commaList(z.string().toLowerCase()),
+  ALLOWED_EMAIL_DOMAINS: commaList(
+    z.string().toLowerCase().regex(z.regexes.domain, 'must be domains, such as mail.ru'),
+  ),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   TRUST_PROXY: commaList(Proxy),
   METRICS_HOST: z.string().default('127.0.0.1'),

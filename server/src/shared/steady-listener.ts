@@ -1,47 +1,41 @@
 import { setTimeout } from 'node:timers/promises';
+import type { PgBoss } from 'pg-boss';
 import { SECOND } from '#shared/time/durations';
+import { codeOf } from '../utils/errors.ts';
 
-interface Subscription {
-  close(): Promise<void>;
-}
+type Subscribe = () => Promise<{ close(): Promise<void> } | undefined>;
 
-/** Replaces a subscription that may be broken as soon as a new one can be had. */
-export class SteadyListener {
-  readonly #subscribe: () => Promise<Subscription | undefined>;
-  readonly #closing = new AbortController();
-  #subscription: Subscription | undefined;
-  #renewing: Promise<void> | undefined;
+/** An open connection broke. A pool that is merely busy or refused says nothing about the listener. */
+const BROKEN = /^(57P0[12]|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated unexpectedly|LISTEN)/;
 
-  constructor(subscribe: () => Promise<Subscription | undefined>) {
-    this.#subscribe = subscribe;
-  }
+/**
+ * Subscribes, and after a broken connection tries again every second: by itself the queue would wait up to 30 between
+ * tries. Gives the function that stops it.
+ */
+export async function listenSteadily(boss: PgBoss, subscribe: Subscribe): Promise<() => Promise<void>> {
+  const stopping = new AbortController();
+  let subscription = await subscribe();
+  let renewing: Promise<void> | undefined;
 
-  async subscribe(): Promise<void> {
-    const old = this.#subscription;
-    this.#subscription = await this.#subscribe();
-    await old?.close();
-  }
-
-  renew(): void {
-    this.#renewing ??= this.#keepTrying().finally(() => (this.#renewing = undefined));
-  }
-
-  async close(): Promise<void> {
-    this.#closing.abort();
-    await this.#renewing;
-    await this.#subscription?.close();
-  }
-
-  async #keepTrying(): Promise<void> {
-    const { signal } = this.#closing;
-    while (!signal.aborted) {
-      try {
-        await setTimeout(SECOND, undefined, { signal });
-        await this.subscribe();
-        return;
-      } catch {
-        // The database is still down, which the queue logs.
-      }
+  async function renew(): Promise<void> {
+    await subscription?.close();
+    subscription = undefined;
+    while (!subscription && !stopping.signal.aborted) {
+      subscription = await setTimeout(SECOND, undefined, { signal: stopping.signal })
+        .then(subscribe)
+        .catch(() => undefined);
     }
   }
+
+  function onError(error: Error): void {
+    if (BROKEN.test(codeOf(error) ?? error.message)) renewing ??= renew().finally(() => (renewing = undefined));
+  }
+
+  boss.on('error', onError);
+  return async () => {
+    boss.off('error', onError);
+    stopping.abort();
+    await renewing;
+    await subscription?.close();
+  };
 }

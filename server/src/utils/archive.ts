@@ -22,7 +22,7 @@ function addTo(hash: Hash, { name, content }: Entry): void {
 }
 
 /** Writes a `.tar.gz` that only its owner can read, and that appears whole or not at all. */
-export async function writeArchive(path: string, entries: AsyncIterable<Entry>): Promise<void> {
+export async function writeArchive(path: string, entries: AsyncIterable<Entry>, signal?: AbortSignal): Promise<void> {
   const unfinished = `${path}.${randomUUID().slice(0, 8)}.part`;
   const tar = pack();
   const add = ({ name, content }: Entry): Promise<void> =>
@@ -32,6 +32,7 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>):
   const fill = async (): Promise<void> => {
     const hash = createHash('sha256');
     for await (const entry of entries) {
+      signal?.throwIfAborted();
       addTo(hash, entry);
       await add(entry);
     }

@@ -1,11 +1,18 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { searchApi } from '#shared/search/search-api';
+import { until } from '../../../scripts/peers/loopback.ts';
 import { Postgres } from '../../../scripts/peers/postgres.ts';
 import { SeaweedFs } from '../../../scripts/peers/seaweedfs.ts';
+import { connect } from '../../src/shared/database/connect.ts';
+import { migrate } from '../../src/shared/database/migrate.ts';
+import { migrations } from '../../src/shared/database/migrations/migrations.ts';
+import { openLog } from '../../src/shared/log.ts';
+import { readSettings } from '../../src/shared/settings.ts';
 import { readArchive } from '../../src/utils/archive.ts';
 import { sha256 } from '../../src/utils/hash.ts';
-import { startKvadrat, type Environment } from '../kvadrat-process.ts';
+import { spawnKvadrat, startKvadrat, type Environment } from '../kvadrat-process.ts';
 import { scratchFolder } from '../scratch-folder.ts';
 import { BUILT, runBuilt, startBuilt } from './built-server.ts';
 import { lostOf, startWriting, type Saved } from './writers.ts';
@@ -59,6 +66,31 @@ it('restores under no running server, and over no data', async () => {
   expect((await runBuilt(['restore', backup], unused)).stderr).toContain('Stop it first');
   await unusedServer.stop();
   expect(await runBuilt(['restore', backup], unused)).toMatchObject(SUCCESS);
+});
+
+it('leaves nothing behind when a backup is interrupted', async () => {
+  const [DATA_DIR, folder] = [scratchFolder(), scratchFolder()];
+  await using server = await startBuilt({ DATA_DIR });
+  const inControl = () => readdirSync(join(DATA_DIR, 'control'));
+  const backup = spawnKvadrat(['backup', join(folder, 'backup.tar.gz')], { DATA_DIR }, { command: BUILT });
+  await until('copy of the database', () => inControl().length > 1);
+  backup.child.kill('SIGINT');
+
+  expect(await backup.ended).toMatchObject({ exitCode: 1, stderr: 'kvadrat: interrupted\n' });
+  expect([inControl(), readdirSync(folder)]).toEqual([['socket'], []]);
+  expect(await server.stop()).toMatchObject({ exitCode: 0 });
+});
+
+it('leaves an upgrade to the server: no other command migrates an older database', async () => {
+  await using postgres = await Postgres.start();
+  const home = { DATA_DIR: scratchFolder(), DATABASE_URL: await postgres.createDatabase() };
+  const old = await connect(readSettings(home), openLog('silent'));
+  await migrate(old.db, Object.keys(migrations).at(-2)).finally(() => old.close());
+
+  expect((await runBuilt(['curator', 'list'], home)).stderr).toContain('from an older version');
+  expect((await runBuilt(['doctor'], home)).stdout).toMatch(/1\smigration will run/);
+  await (await startBuilt(home)).stop();
+  expect(await runBuilt(['curator', 'list'], home)).toMatchObject(SUCCESS);
 });
 
 it('carries every row and file of the demo through a backup unchanged', async () => {

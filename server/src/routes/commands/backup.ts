@@ -11,7 +11,7 @@ import { connect } from '../../shared/database/connect.ts';
 import { openLog } from '../../shared/log.ts';
 import type { Settings } from '../../shared/settings.ts';
 import { copyLiveFolder } from '../../utils/copy-live-folder.ts';
-import { commandSettings } from './command-settings.ts';
+import { commandSettings, requireDatabase } from './command-settings.ts';
 import { askServer } from './tasks/run-task.ts';
 import { controlFolder } from './tasks/socket-path.ts';
 import { task } from './tasks/task.ts';
@@ -28,13 +28,22 @@ export const copyDatabaseTask = task('copy-database', async ({ settings }, _inpu
   return DATA_DIR;
 });
 
+/** Lets Ctrl-C and a timer's SIGTERM unwind the backup, which removes its copy of the database and its unfinished file. */
+function interruption(): AbortSignal {
+  const stop = new AbortController();
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => stop.abort(new Error('interrupted')));
+  return stop.signal;
+}
+
 async function backUp(settings: Settings, path: string): Promise<BackupReport> {
+  const signal = interruption();
   await using held = new AsyncDisposableStack();
   const copy = (await askServer(settings, copyDatabaseTask, null))?.result;
   if (copy) held.defer(() => rm(copy, { recursive: true, force: true }));
   const connection = await connect({ ...settings, DATA_DIR: copy ?? settings.DATA_DIR }, openLog('error'));
   held.defer(() => connection.close());
-  return await writeBackup({ db: connection.db, store: await openFileStore(settings), isDemo: settings.isDemo }, path);
+  const store = await openFileStore(settings);
+  return await writeBackup({ db: connection.db, store, isDemo: settings.isDemo, signal }, path);
 }
 
 const describe = ({ rows, jobs, files }: Contents): string => `${rows} rows, ${jobs} pending jobs and ${files} files`;
@@ -46,9 +55,7 @@ export const backupCommand = new Command('backup')
     const settings = commandSettings();
     if (existsSync(file)) throw new Error(`${file} exists, and a backup is never overwritten`);
     if (!existsSync(dirname(resolve(file)))) throw new Error(`there is no folder ${dirname(file)}`);
-    if (!settings.DATABASE_URL && !existsSync(databaseFolder(settings))) {
-      throw new Error(`there is nothing to back up in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL`);
-    }
+    requireDatabase(settings);
     const { missing, ...contents } = await backUp(settings, file);
     console.log(`Saved ${describe(contents)} in ${file}`);
     if (missing.length > 0) {

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { Email } from '#shared/accounts/user';
 import { grantCurator, listCurators, revokeCurator } from '../../services/accounts/curators.ts';
+import { commandSettings, requireDatabase } from './command-settings.ts';
 import { runTask } from './tasks/run-task.ts';
 import { task } from './tasks/task.ts';
 
@@ -32,6 +33,7 @@ curatorCommand
   .description('take the role away, at once')
   .argument('<email>', 'their address', parseEmail)
   .action(async (email: string) => {
+    requireDatabase(commandSettings());
     await runTask(revoke, email);
     console.log(`${email} is no longer a curator`);
   });
@@ -40,5 +42,6 @@ curatorCommand
   .command('list')
   .description('print the address of each curator')
   .action(async () => {
+    requireDatabase(commandSettings());
     for (const email of await runTask(list, null)) console.log(email);
   });

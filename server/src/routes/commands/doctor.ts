@@ -1,33 +1,33 @@
-import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { Refusal } from '#shared/http/refusal';
+import { checkDatabase } from '../../services/doctor/check-database.ts';
 import * as checkups from '../../services/doctor/checkups.ts';
-import { databaseFolder } from '../../shared/data-folder.ts';
+import type { Finding } from '../../services/doctor/finding.ts';
 import { connect } from '../../shared/database/connect.ts';
 import { openLog } from '../../shared/log.ts';
 import type { Settings } from '../../shared/settings.ts';
 import { messageOf } from '../../utils/errors.ts';
-import { commandSettings } from './command-settings.ts';
+import { commandSettings, hasDatabase } from './command-settings.ts';
 import { askServer } from './tasks/run-task.ts';
 import { task } from './tasks/task.ts';
 
-type Checkup = (settings: Settings) => checkups.Finding | Promise<checkups.Finding>;
+type Checkup = (settings: Settings) => Finding | Promise<Finding>;
 
-export const checkDatabaseTask = task('check-database', ({ db }, _input: null) => checkups.checkDatabase(db));
+export const checkDatabaseTask = task('check-database', (services, _input: null) => checkDatabase(services));
 
-const checkDatabase: Checkup = async (settings) => {
-  if (!settings.DATABASE_URL && !existsSync(databaseFolder(settings))) {
+const reachDatabase: Checkup = async (settings) => {
+  if (!hasDatabase(settings)) {
     return { seen: `embedded, and will be made in ${settings.DATA_DIR} at the first start` };
   }
   const answer = await askServer(settings, checkDatabaseTask, null);
   if (answer) return answer.result;
   const connection = await connect(settings, openLog('silent'));
-  return checkups.checkDatabase(connection.db).finally(() => connection.close());
+  return checkDatabase({ db: connection.db, settings }).finally(() => connection.close());
 };
 
 const CHECKUPS: Record<string, Checkup> = {
   settings: checkups.checkSettings,
-  database: checkDatabase,
+  database: reachDatabase,
   files: checkups.checkFiles,
   disk: checkups.checkDisk,
   mail: checkups.checkMail,

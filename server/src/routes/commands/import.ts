@@ -1,16 +1,23 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Command, Option } from 'commander';
 import { DEAL_KINDS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { RENT_UNITS } from '#shared/listings/prices';
 import { dryRun, type ImportResult } from '../../services/imports/dry-run.ts';
-import { commandSettings } from './command-settings.ts';
+import { commandSettings, requireDatabase } from './command-settings.ts';
 import { wholeImport, type ImportInput } from './import-input.ts';
 import { jsonReport, textReport } from './import-report.ts';
 
 /** Without an owner there is no database, so none of the server is loaded. */
 async function run(input: ImportInput): Promise<ImportResult> {
-  if (input.owner) return (await import('./import-task.ts')).importForOwner(input);
+  for (const path of [input.file, input.photos]) {
+    if (path && !existsSync(path)) throw new Error(`there is no file ${path}`);
+  }
+  if (input.owner) {
+    requireDatabase(commandSettings());
+    return (await import('./import-task.ts')).importForOwner(input);
+  }
   if (!input.dryRun) throw new Error('import needs --owner EMAIL, or --dry-run');
   return dryRun(commandSettings(), await wholeImport(input), []);
 }

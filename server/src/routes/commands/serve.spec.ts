@@ -1,4 +1,4 @@
-import { statSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
@@ -46,4 +46,15 @@ it.each([
   const DATA_DIR = scratchFolder();
   writeFileSync(join(DATA_DIR, 'kind'), kind);
   expect(await runKvadrat(args, { DATA_DIR })).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(reason) });
+});
+
+it.each([
+  [['curator', 'list'], 'there is no database'],
+  [['backup', 'copy.tar.gz'], 'there is no database'],
+  [['import', import.meta.filename, '--owner', 'anna@example.com'], 'there is no database'],
+  [['import', 'rows.csv', '--dry-run'], 'there is no file'],
+])('says what %j lacks in an empty folder, and makes nothing there', async (args, reason) => {
+  const cwd = scratchFolder();
+  expect(await runKvadrat(args, {}, { cwd })).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(reason) });
+  expect(readdirSync(cwd)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { User } from '#shared/accounts/user';
 import type { Core } from '../../shared/core.ts';
 import type { Settings } from '../../shared/settings.ts';
+import { recheckStreams } from '../live/announce.ts';
 
 /** The role of the `users` row in a query. It is never stored, so a revoked role stops at once. */
 export function userRole({ CURATOR_EMAILS }: Settings): RawBuilder<User['role']> {
@@ -21,6 +22,8 @@ export async function revokeCurator({ db, settings }: Pick<Core, 'db' | 'setting
   if (settings.CURATOR_EMAILS.includes(email)) throw new Error(`${email} is in CURATOR_EMAILS: remove it there`);
   const revoked = await db.deleteFrom('curatorGrants').where('email', '=', email).returning('email').executeTakeFirst();
   if (!revoked) throw new Error(`${email} is not a curator`);
+  const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  if (user) await recheckStreams(db, user.id);
 }
 
 export async function listCurators({ db, settings }: Pick<Core, 'db' | 'settings'>): Promise<string[]> {

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { DAY, HOUR, MINUTE } from '#shared/time/durations';
+import { listen } from '../../../test/actors/live.ts';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Marketplace } from '../../../test/open-marketplace.ts';
 import { Person } from '../../../test/person.ts';
@@ -184,9 +185,13 @@ it('ends a sign-in when told to, a curator’s after 12 hours, and an idle one a
   expect(await market.services.db.selectFrom('signIns').select('id').execute()).toEqual([]);
 });
 
-it('stops a revoked curator at once', async () => {
-  const { owner, curator, services } = await marketplace();
+it('stops a revoked curator at once, and ends their live events', async () => {
+  const market = await marketplace();
+  const { owner, curator, services } = market;
   const submitted = await owner.submitListing();
+  const untilEnd = await listen(await market.listen(), curator);
   await revokeCurator(services, curator.email);
+  await owner.submitListing();
+  expect(await untilEnd()).toEqual([]);
   await expect(curator.approve(submitted)).rejects.toThrow('403');
 });

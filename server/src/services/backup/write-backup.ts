@@ -3,9 +3,8 @@ import type { Database } from '../../shared/database/database.ts';
 import { appliedMigrations } from '../../shared/database/migrate.ts';
 import { VERSION } from '../../shared/version.ts';
 import { writeArchive, type Entry } from '../../utils/archive.ts';
-import { codeOf } from '../../utils/errors.ts';
 import { keysOf } from '../files/file-keys.ts';
-import type { FileStore } from '../storage/file-store.ts';
+import { findFile, type FileStore } from '../storage/file-store.ts';
 import { catalogueOf, sequencesOf } from './catalogue.ts';
 import { MANIFEST, type Contents, type Manifest } from './manifest.ts';
 
@@ -13,6 +12,7 @@ export interface BackupSource {
   db: Database;
   store: FileStore;
   isDemo: boolean;
+  signal?: AbortSignal;
 }
 
 export interface BackupReport extends Contents {
@@ -75,13 +75,9 @@ async function* jobEntries(tx: Database, report: BackupReport): AsyncGenerator<E
 
 async function* fileEntries(tx: Database, store: FileStore, report: BackupReport): AsyncGenerator<Entry> {
   const read = async (key: string): Promise<Entry[]> => {
-    try {
-      return [{ name: `files/${key}`, content: await store.get(key) }];
-    } catch (error) {
-      if (codeOf(error) !== 'not_found') throw error;
-      report.missing.push(key);
-      return [];
-    }
+    const content = await findFile(store, key);
+    if (!content) report.missing.push(key);
+    return content ? [{ name: `files/${key}`, content }] : [];
   };
   const query = sql<Parameters<typeof keysOf>[0]>`select id, kind from files`;
   for await (const files of batchesOf(tx, query, FILES_AT_ONCE)) {
@@ -92,7 +88,7 @@ async function* fileEntries(tx: Database, store: FileStore, report: BackupReport
 }
 
 /** Copies everything as of one instant. It holds one connection throughout, and on PostgreSQL blocks nobody. */
-export async function writeBackup({ db, store, isDemo }: BackupSource, path: string): Promise<BackupReport> {
+export async function writeBackup({ db, store, isDemo, signal }: BackupSource, path: string): Promise<BackupReport> {
   const report: BackupReport = { rows: 0, jobs: 0, files: 0, missing: [] };
   async function* entries(tx: Database): AsyncGenerator<Entry> {
     const manifest = await manifestOf(tx, isDemo);
@@ -102,6 +98,6 @@ export async function writeBackup({ db, store, isDemo }: BackupSource, path: str
     yield* fileEntries(tx, store, report);
   }
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  await snapshot.execute((tx) => writeArchive(path, entries(tx)));
+  await snapshot.execute((tx) => writeArchive(path, entries(tx), signal));
   return report;
 }

@@ -1,31 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { createTransport } from 'nodemailer';
 import { SECOND } from '#shared/time/durations';
 import { APP_FOLDER } from '../../shared/app-build.ts';
 import { DISK_RESERVE } from '../../shared/data-folder.ts';
-import type { Database } from '../../shared/database/database.ts';
-import { appliedMigrations } from '../../shared/database/migrate.ts';
-import { migrations } from '../../shared/database/migrations/migrations.ts';
 import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
 import { checkServiceAreaFile } from '../places/service-area.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
-
-/** What a checkup saw. One that finds a fault throws. */
-export interface Finding {
-  seen: string;
-  warnings?: string[];
-}
+import { warningsIf, type Finding } from './finding.ts';
 
 const LOW_DISK = 1024 * MEGABYTE;
-
-function warningsIf(conditions: Record<string, unknown>): string[] {
-  return Object.keys(conditions).filter((warning) => conditions[warning]);
-}
 
 export function checkSettings(settings: Settings): Finding {
   requireSafeToServe(settings);
@@ -33,6 +20,7 @@ export function checkSettings(settings: Settings): Finding {
   const { protocol, hostname } = new URL(settings.PUBLIC_URL);
   const isPublic = !isLoopback(hostname);
   const warnings = warningsIf({
+    'PUBLIC_URL is not set, so the links in mail lead nowhere': ['0.0.0.0', '[::]'].includes(hostname),
     'PUBLIC_URL is not https, so tokens travel in the clear': isPublic && protocol !== 'https:',
     'TRUST_PROXY is not set, so everybody behind a proxy shares one rate limit':
       isPublic && !settings.TRUST_PROXY.length,
@@ -40,19 +28,6 @@ export function checkSettings(settings: Settings): Finding {
       isPublic && !(settings.POLICY_URL && settings.TERMS_URL && settings.CONTACT_EMAIL),
   });
   return { seen: `the address is ${settings.PUBLIC_URL}`, warnings };
-}
-
-/** Reads only, so a new version can be tried against the database of the old. */
-export async function checkDatabase(db: Database): Promise<Finding> {
-  const { rows } = await sql<{ version: string; isReadOnly: boolean }>`
-    select current_setting('server_version') as version,
-      current_setting('transaction_read_only')::boolean as is_read_only`.execute(db);
-  if (rows[0]?.isReadOnly) throw new Error('it is read-only');
-  const applied = await appliedMigrations(db);
-  if (applied.some((name) => !(name in migrations))) throw new Error('a newer Kvadrat has migrated it');
-  const pending = Object.keys(migrations).length - applied.length;
-  const schema = pending ? `${pending} migrations will run at the next start` : 'schema up to date';
-  return { seen: `PostgreSQL ${rows[0]?.version ?? ''}, ${schema}` };
 }
 
 export async function checkFiles(settings: Settings): Promise<Finding> {

@@ -12,7 +12,8 @@ import { PERSONAL_DATA } from './personal-data.ts';
 
 export type ErasureNeeds = Core & WithStore;
 
-export const eraseJob: Job<{ userId: string }> = { name: 'erase-account' };
+/** Tried for twelve days, where other jobs give up after half a day. */
+export const eraseJob: Job<{ userId: string }> = { name: 'erase-account', queue: { retryLimit: 300 } };
 
 const LISTINGS_AT_ONCE = 50;
 const FILES_AT_ONCE = 50;

@@ -7,7 +7,13 @@ import type { Download } from '../../shared/download.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { photoKey } from '../files/file-keys.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
+import { findFile } from '../storage/file-store.ts';
 import { EXPORTED, extractOf, type ExportedTable } from './personal-data.ts';
+
+interface Entry {
+  name: string;
+  input: Buffer | AsyncIterable<Buffer>;
+}
 
 const BATCH = 200;
 
@@ -35,24 +41,29 @@ async function* jsonOf(db: Database, table: ExportedTable, userId: string): Asyn
   yield Buffer.from('\n]\n');
 }
 
-/** Rows and files are read as the archive is sent, so an agency's export takes little memory. */
-export function exportAccount({ db, clock, store }: FileNeeds, { id: userId }: Actor): Download {
-  const lastModified = clock.now();
+function placeOf({ id, kind, name }: StoredFile): { key: string; name: string } {
+  return kind === 'photo'
+    ? { key: photoKey(id, 'large'), name: `photos/${id}.webp` }
+    : { key: id, name: `documents/${id} ${name.replace(/[\p{Cc}/\\]/gu, ' ')}` };
+}
 
-  async function* entries(): AsyncGenerator<{
-    name: string;
-    input: Buffer | AsyncIterable<Buffer>;
-    lastModified: Date;
-  }> {
-    for (const table of Object.keys(EXPORTED) as ExportedTable[]) {
-      yield { name: `records/${table}.json`, input: jsonOf(db, table, userId), lastModified };
-    }
-    for await (const { id, kind, name } of rowsOf<StoredFile>(db, 'files', userId)) {
-      yield kind === 'photo'
-        ? { name: `photos/${id}.webp`, input: await store.get(photoKey(id, 'large')), lastModified }
-        : { name: `documents/${id} ${name.replace(/[\p{Cc}/\\]/gu, ' ')}`, input: await store.get(id), lastModified };
-    }
+/** A file that the store has lost is named in `missing.txt`, and does not cost the person all the others. */
+async function* entriesOf({ db, store }: FileNeeds, userId: string): AsyncGenerator<Entry> {
+  for (const table of Object.keys(EXPORTED) as ExportedTable[]) {
+    yield { name: `records/${table}.json`, input: jsonOf(db, table, userId) };
   }
-  const name = `kvadrat-${lastModified.toISOString().slice(0, 10)}.zip`;
-  return { body: Readable.from(makeZip(entries())), type: 'application/zip', name };
+  const missing = [];
+  for await (const file of rowsOf<StoredFile>(db, 'files', userId)) {
+    const { key, name } = placeOf(file);
+    const input = await findFile(store, key);
+    if (input) yield { name, input };
+    else missing.push(name);
+  }
+  if (missing.length > 0) yield { name: 'missing.txt', input: Buffer.from(missing.join('\n')) };
+}
+
+/** Rows and files are read as the archive is sent, so an agency's export takes little memory. */
+export function exportAccount(needs: FileNeeds, actor: Actor): Download {
+  const name = `kvadrat-${needs.clock.now().toISOString().slice(0, 10)}.zip`;
+  return { body: Readable.from(makeZip(entriesOf(needs, actor.id))), type: 'application/zip', name };
 }

@@ -8,7 +8,7 @@ import { readDeal } from '../../../test/actors/deals.ts';
 import { listen } from '../../../test/actors/live.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { keysOf } from '../files/file-keys.ts';
+import { keysOf, photoKey } from '../files/file-keys.ts';
 import { PERSONAL_DATA } from './personal-data.ts';
 
 async function columnsNamingPeople(db: Database) {
@@ -104,6 +104,15 @@ it('exports what is hers and nothing private of others, then deletes all but her
   const fresh = await anna.call(api.accounts.verifyCode, { body: { ...ANNA, code: market.codeFor(ANNA.email) } });
   expect(fresh).toMatchObject({ isNew: true, user: { name: '', role: 'user' } });
   expect(fresh.user.id).not.toBe(anna.id);
+});
+
+it('exports the rest when the store has lost a file, and names that one', async () => {
+  const { owner, services } = await marketplace();
+  const [lost, kept] = [await owner.uploadPhoto(), await owner.uploadPhoto()];
+  await services.store.delete(photoKey(lost, 'large'));
+  const archive = unzipSync((await owner.attempt(api.privacy.export)).bytes);
+  expect(Object.keys(archive)).toContain(`photos/${kept}.webp`);
+  expect(Buffer.from(archive['missing.txt'] ?? []).toString()).toBe(`photos/${lost}.webp`);
 });
 
 it('deletes an agency of 5,000 listings in short steps, and finishes after the file store has failed', async () => {

@@ -1,3 +1,5 @@
+import { codeOf } from '../../utils/errors.ts';
+
 /** Bytes by key. A key is a file's id, with a suffix for each size of a photo. */
 export interface FileStore {
   /** The bytes are safe on return. */
@@ -9,4 +11,12 @@ export interface FileStore {
 
 export interface WithStore {
   store: FileStore;
+}
+
+/** Gives nothing for a key that the store lacks. */
+export function findFile(store: FileStore, key: string): Promise<Buffer | undefined> {
+  return store.get(key).catch((error: unknown) => {
+    if (codeOf(error) !== 'not_found') throw error;
+    return undefined;
+  });
 }

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { openServices } from '../../../services/services.ts';
+import type { Database } from '../../../shared/database/database.ts';
+import { appliedMigrations, migrate } from '../../../shared/database/migrate.ts';
+import { migrations } from '../../../shared/database/migrations/migrations.ts';
 import type { Settings } from '../../../shared/settings.ts';
 import { codeOf } from '../../../utils/errors.ts';
 import { commandSettings } from '../command-settings.ts';
@@ -42,6 +45,15 @@ export async function askServer<Input, Progress, Result>(
   throw new Error('the server stopped before it had finished');
 }
 
+/** An upgrade is left to `serve`: a command must not change the schema under servers of the old version. */
+async function prepareWithoutUpgrading(db: Database): Promise<void> {
+  const applied = await appliedMigrations(db);
+  if (applied.length > 0 && applied.length < Object.keys(migrations).length) {
+    throw new Error('the database is from an older version. Upgrade it first, by starting `kvadrat serve`');
+  }
+  await migrate(db);
+}
+
 /** Runs a task in the server that holds the embedded database, or else in this process. */
 export async function runTask<Input, Progress, Result>(
   task: Task<Input, Progress, Result>,
@@ -51,6 +63,6 @@ export async function runTask<Input, Progress, Result>(
   const settings = commandSettings();
   const answer = await askServer(settings, task, input, onProgress);
   if (answer) return answer.result;
-  const services = await openServices(settings);
+  const services = await openServices(settings, { prepare: prepareWithoutUpgrading });
   return task.run(services, input, onProgress).finally(() => services.close());
 }

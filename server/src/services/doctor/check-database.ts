@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { countEn } from '#shared/language/plural';
+import type { Core } from '../../shared/core.ts';
+import { appliedMigrations } from '../../shared/database/migrate.ts';
+import { migrations } from '../../shared/database/migrations/migrations.ts';
+import { listCurators } from '../accounts/curators.ts';
+import { keysOf } from '../files/file-keys.ts';
+import { findFile } from '../storage/file-store.ts';
+import { openFileStore } from '../storage/open-file-store.ts';
+import { warningsIf, type Finding } from './finding.ts';
+
+type Needs = Pick<Core, 'db' | 'settings'>;
+
+/** An empty store passes the checkup of files, though every photo is elsewhere. One that is down fails there. */
+async function requireOwnStore({ db, settings }: Needs): Promise<void> {
+  const files = await db.selectFrom('files').select(['id', 'kind']).limit(3).execute();
+  if (files.length === 0) return;
+  const store = await openFileStore(settings);
+  const found = await Promise.all(files.flatMap(keysOf).map((key) => findFile(store, key).catch(() => 'unknown')));
+  if (!found.some(Boolean)) throw new Error('it names files that the store lacks. Check S3_URL and DATA_DIR');
+}
+
+/** Reads only, so a new version can be tried against the database of the old. */
+export async function checkDatabase(needs: Needs): Promise<Finding> {
+  const { rows } = await sql<{ version: string; isReadOnly: boolean }>`
+    select current_setting('server_version') as version,
+      current_setting('transaction_read_only')::boolean as is_read_only`.execute(needs.db);
+  if (rows[0]?.isReadOnly) throw new Error('it is read-only');
+  const server = `PostgreSQL ${rows[0]?.version ?? ''}`;
+
+  const applied = await appliedMigrations(needs.db);
+  if (applied.some((name) => !(name in migrations))) throw new Error('a newer Kvadrat has migrated it');
+  const pending = Object.keys(migrations).length - applied.length;
+  if (pending > 0) return { seen: `${server}, ${countEn(pending, 'migration')} will run at the next start` };
+
+  await requireOwnStore(needs);
+  const curators = await listCurators(needs);
+  return {
+    seen: `${server}, schema up to date`,
+    warnings: warningsIf({ 'there is no curator, so nothing can be published': curators.length === 0 }),
+  };
+}
