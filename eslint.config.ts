@@ -55,7 +55,12 @@ export default defineConfig(
   })),
   {
     files: ['**/*.{js,ts}'],
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }] },
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, ignoreUsingDeclarations: true, argsIgnorePattern: '^_' },
+      ],
+    },
   },
   { files: ['bin/*.js'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
