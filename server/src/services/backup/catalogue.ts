@@ -26,7 +26,7 @@ export async function sequencesOf(db: Database): Promise<Record<string, string>>
   return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
 }
 
-/** Statements that lift the foreign keys and triggers, so that tables load in any order, and that put them back. */
+/** Statements that lift the foreign keys, triggers and plain indexes, so that tables load fast and in any order, and that put them back. */
 export async function guardsOf(db: Database): Promise<{ lift: string; reinstate: string }[]> {
   const { rows } = await sql<{ lift: string; reinstate: string }>`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as lift,
@@ -36,6 +36,10 @@ export async function guardsOf(db: Database): Promise<{ lift: string; reinstate:
     select format('alter table %s disable trigger %I', tgrelid::regclass, tgname),
       format('alter table %s enable trigger %I', tgrelid::regclass, tgname)
     from pg_trigger join pg_class on pg_class.oid = tgrelid
-    where not tgisinternal and relnamespace = current_schema()::regnamespace`.execute(db);
+    where not tgisinternal and relnamespace = current_schema()::regnamespace
+    union all
+    select format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+    from pg_index join pg_class on pg_class.oid = indexrelid
+    where not indisunique and not indisexclusion and relnamespace = current_schema()::regnamespace`.execute(db);
   return rows;
 }

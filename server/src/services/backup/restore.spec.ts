@@ -1,15 +1,18 @@
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { dealsApi } from '#shared/deals/deals-api';
 import { filesApi } from '#shared/files/files-api';
 import { searchApi } from '#shared/search/search-api';
 import { until } from '../../../../scripts/peers/loopback.ts';
+import { marketplace } from '../../../test/marketplace.ts';
 import { Person } from '../../../test/person.ts';
 import { scratchFolder } from '../../../test/scratch-folder.ts';
 import { unmigratedDatabase } from '../../../test/test-database.ts';
 import { buildHttpServer } from '../../routes/http/serving/http-server.ts';
+import type { Database } from '../../shared/database/database.ts';
 import { readSettings } from '../../shared/settings.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { readArchive, writeArchive } from '../../utils/archive.ts';
@@ -52,6 +55,21 @@ it.each(KEPT.map((path) => [basename(path), path]))(
     await until('mail that was waiting', () => terminal.some((line) => line.startsWith('mail for owner@example.com')));
   },
 );
+
+it('puts back every index, constraint and trigger that it lifts', async () => {
+  const schemaOf = async (db: Database) => {
+    const { rows } = await sql<{ line: string }>`
+      select indexdef as line from pg_indexes where schemaname = 'public'
+      union all select conname || pg_get_constraintdef(oid) from pg_constraint where connamespace = 'public'::regnamespace
+      union all select tgname || tgenabled::text from pg_trigger where not tgisinternal`.execute(db);
+    return rows.map(({ line }) => line).sort();
+  };
+  const connection = await unmigratedDatabase();
+  onTestFinished(() => connection.close());
+  const leftOpen = { connection: { ...connection, close: async () => undefined } };
+  await restore(readSettings({ DATA_DIR: scratchFolder() }), KEPT[0]!, leftOpen);
+  expect(await schemaOf(connection.db)).toEqual(await schemaOf((await marketplace()).services.db));
+});
 
 const DAMAGE: Record<string, (bytes: Buffer) => Buffer> = {
   empty: () => Buffer.alloc(0),

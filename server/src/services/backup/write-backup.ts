@@ -51,10 +51,10 @@ const jsonEntry = (name: string, value: unknown): Entry => ({ name, content: Buf
 async function* rowEntries(tx: Database, { tables }: Manifest, report: BackupReport): AsyncGenerator<Entry> {
   for (const [table, columns] of Object.entries(tables)) {
     const texts = columns.map((column) => `${column}::text`).join();
-    const query = sql.raw<{ row: unknown }>(`select to_json(array[${texts}]) as row from ${table}`);
+    const query = sql.raw<{ row: string }>(`select to_json(array[${texts}])::text as row from ${table}`);
     for await (const batch of batchesOf(tx, query, ROWS_PER_ENTRY)) {
       const rows = batch.map(({ row }) => row);
-      yield jsonEntry(`tables/${table}/${report.rows}.json`, rows);
+      yield { name: `tables/${table}/${report.rows}.json`, content: Buffer.from(`[${rows.join()}]`) };
       report.rows += rows.length;
     }
   }
