@@ -75,6 +75,7 @@ test('a curator works through the queue from the keyboard', async ({ market, ope
       fieldRemarks: { areaM2: 'The extract says 600', description: expect.stringContaining('Remove phones') },
     });
     await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page.locator('kv-review-panel .reading')).toBeFocused();
   });
 
   await test.step('ticks and approves, and the held key does not approve the next one', async () => {

@@ -26,11 +26,15 @@ async function look(page: Page, lastText: string, { withAxe = false } = {}) {
   });
 }
 
+async function closeSheet(page: Page) {
+  await page.getByRole('button', { name: 'Закрыть' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 async function lookAtSheet(page: Page, opener: RegExp, lastText: string, options?: { withAxe: boolean }) {
   await page.getByRole('button', { name: opener }).first().click();
   await look(page, lastText, options);
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await closeSheet(page);
 }
 
 test('an owner’s screens hold long titles and large prices at 360 px and 200% text', async ({ market, open }) => {
@@ -55,6 +59,15 @@ test('an owner’s screens hold long titles and large prices at 360 px and 200% 
   await look(page, 'Ваш ход', { withAxe: true });
   await page.getByRole('link', { name: /Ваш ход/ }).click();
   await look(page, 'Собственник принял заявку');
+  await page.getByRole('button', { name: /^Многофункциональное/ }).click();
+  await look(page, 'Открыть объявление');
+  const snapshot = page.locator('kv-sheet-frame');
+  const [photos, title] = [
+    await snapshot.locator('kv-gallery').boundingBox(),
+    await snapshot.locator('h3').boundingBox(),
+  ];
+  expect(title!.y, 'the title is under the photos').toBeGreaterThan(photos!.y + photos!.height);
+  await closeSheet(page);
   await lookAtSheet(page, /^Свои условия/, 'Отправить предложение');
   await lookAtSheet(page, /^Выписка из ЕГРН/, 'Версия 1', { withAxe: true });
 });
@@ -80,7 +93,7 @@ test('the desk holds them too', async ({ market, open }) => {
     ['Сделки', 'Ваш ход', true],
     ['Встречи', 'Подписание', false],
     ['Жалобы', 'На кого', false],
-    ['Аккаунты', 'Заблокированных нет', true],
+    ['Аккаунты', 'Блокировок нет', true],
     ['Сводка', 'Сделки по этапам', false],
   ] as const;
   for (const [name, lastText, withAxe] of tabs) {

@@ -6,18 +6,18 @@ input[type='search'] {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 1rem;
-  padding: 0.25rem 1rem 0.25rem 0.9375rem;
+  gap: 0 16px;
+  padding: 4px 16px 4px 15px;
   font-size: 0.875rem;
 }
 
 .tick {
   flex-basis: 9rem;
-  gap: 1.0625rem;
+  gap: 17px;
 }
 
 .icon-btn {
-  margin-top: 0.25rem;
+  margin-top: 4px;
   color: var(--kv-muted);
   font-size: 1.125rem;
 }

@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 1.25rem;
+  gap: 20px;
 
   @media (min-width: 992px) {
     grid-template-columns: minmax(0, 1fr) 24rem;
@@ -13,13 +13,13 @@
   display: flex;
   overflow-x: auto;
   scrollbar-width: none;
-  margin-bottom: -0.625rem;
+  margin-bottom: -10px;
 
   button {
     flex: 1 0 auto;
     padding-inline: 12px;
     outline-offset: -2px;
-    min-height: 2.75rem;
+    min-height: 44px;
     border-bottom: 2px solid transparent;
     color: var(--kv-muted);
     font-weight: 600;

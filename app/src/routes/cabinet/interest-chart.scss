@@ -1,13 +1,13 @@
 .totals {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.375rem;
+  gap: 6px;
 }
 
 button {
   display: grid;
   flex: 1;
-  padding: 0.5rem 0.625rem;
+  padding: 8px 10px;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
   text-align: left;

@@ -14,7 +14,7 @@ import { cabinetTexts } from './cabinet-texts';
   selector: 'kv-listing-figures',
   imports: [IonIcon, NumberPipe],
   host: { class: 'small' },
-  styles: ':host { display: grid; gap: 0.125rem; } .figures { gap: 0.875rem; } .figures > * { gap: 0.25rem; }',
+  styles: ':host { display: grid; gap: 2px; } .figures { gap: 14px; } .figures > * { gap: 4px; }',
   template: `
     @if (todo(); as todo) {
       <span class="text-waiting">{{ todo }}</span>

@@ -22,7 +22,7 @@ import { curatorDealsTexts } from './curator-deals-texts';
     time,
     .grow {
       display: grid;
-      gap: 0.125rem;
+      gap: 2px;
       overflow-wrap: anywhere;
     }
     time {

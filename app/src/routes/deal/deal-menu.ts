@@ -9,6 +9,7 @@ import { injectTexts } from '../../shared/language/current-language';
 import { DealRoom } from './deal-room';
 
 const texts = {
+  title: { en: 'Deal', ru: 'Сделка' },
   more: { en: 'More actions', ru: 'Другие действия' },
   dossier: { en: 'Download the dossier', ru: 'Скачать досье сделки' },
   report: { en: 'Report the other side', ru: 'Пожаловаться на другую сторону' },
@@ -43,10 +44,10 @@ export class DealMenu {
   protected readonly icon = ellipsisHorizontal;
 
   protected async choose(): Promise<void> {
-    const { actions, hasBlocked, listing } = this.deal();
-    const { dossier, report, block, unblock } = this.t();
+    const { actions, hasBlocked } = this.deal();
+    const { title, dossier, report, block, unblock } = this.t();
     const forSides = actions.includes('report') && { report, block: hasBlocked ? unblock : block };
-    const choice = await this.choices.choose<string>(listing.title, { dossier, ...forSides });
+    const choice = await this.choices.choose<string>(title, { dossier, ...forSides });
     if (choice === 'dossier') this.room.download('dossier');
     if (choice === 'report') this.room.sheets.next({ sheet: 'report' });
     if (choice === 'block') await (hasBlocked ? this.unblock() : this.block());

@@ -3,7 +3,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
-  gap: 0.75rem;
+  gap: 12px;
 }
 
 .to-messages {
@@ -19,12 +19,12 @@
 @media (min-width: 992px) {
   .room {
     grid-template: minmax(0, 1fr) / repeat(2, minmax(0, 1fr));
-    gap: 1rem;
+    gap: 16px;
     width: 100%;
     max-width: 72rem;
     height: 100%;
     margin-inline: auto;
-    padding: 0.25rem var(--kv-gutter) 1rem;
+    padding: 4px var(--kv-gutter) 16px;
   }
 
   .overview {
@@ -44,7 +44,7 @@
   }
 
   kv-composer {
-    padding: 0.75rem;
+    padding: 12px;
     border-top: 1px solid var(--kv-line);
   }
 }

@@ -1,17 +1,8 @@
-@mixin for-screen-readers {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
-  white-space: nowrap;
-}
-
 :host {
   display: grid;
   container-type: inline-size;
-  gap: 0.375rem;
-  padding-inline: 0.25rem;
+  gap: 6px;
+  padding-inline: 4px;
 }
 
 ol {
@@ -73,21 +64,21 @@ p {
 // In rem, since large text leaves no room for the names on a desktop either.
 @container (width < 58rem) {
   .name {
-    @include for-screen-readers;
+    display: none;
   }
 }
 
 @container (width >= 58rem) {
   .name {
-    padding-inline: 0.5rem 0.75rem;
+    padding-inline: 8px 12px;
     font-size: 0.875rem;
   }
 
   li:not(:last-child)::after {
-    margin-right: 0.75rem;
+    margin-right: 12px;
   }
 
   p {
-    @include for-screen-readers;
+    display: none;
   }
 }

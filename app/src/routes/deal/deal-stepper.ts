@@ -32,11 +32,12 @@ const COMES_NEXT: Partial<Record<DealStage, Text>> = {
               {{ $index + 1 }}
             }
           </span>
-          <span class="name">{{ names[each] | text }}</span>
+          <span class="name" aria-hidden="true">{{ names[each] | text }}</span>
+          <span class="visually-hidden">{{ names[each] | text }}</span>
         </li>
       }
     </ol>
-    <p class="small" role="status">
+    <p class="small">
       @if (stage(); as stage) {
         <b>{{ names[stage] | text }}</b>
         @if (comesNext[stage]; as next) {
@@ -44,6 +45,11 @@ const COMES_NEXT: Partial<Record<DealStage, Text>> = {
         }
       }
     </p>
+    <span class="visually-hidden" role="status">
+      @if (stage(); as stage) {
+        {{ names[stage] | text }}
+      }
+    </span>
   `,
 })
 export class DealStepper {

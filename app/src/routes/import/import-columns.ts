@@ -13,7 +13,7 @@ import { importTexts } from './import-texts';
   selector: 'kv-import-columns',
   imports: [SelectField, Sheet],
   templateUrl: './import-columns.html',
-  styles: '.chip { flex: initial; } .cluster { gap: 0.25rem; } s { font-weight: 400; }',
+  styles: '.chip { flex: initial; } .cluster { gap: 4px; } s { font-weight: 400; }',
 })
 export class ImportColumns {
   readonly layouts = input.required<Layout[]>();

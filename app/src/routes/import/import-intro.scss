@@ -1,6 +1,6 @@
 .drop {
   justify-items: center;
-  padding: 2rem 20px;
+  padding: 32px 20px;
   border: 2px dashed var(--kv-line);
   text-align: center;
 
@@ -19,18 +19,18 @@
 
   .btn {
     min-width: min(13rem, 100%);
-    margin-top: 0.5rem;
+    margin-top: 8px;
   }
 }
 
 ol {
-  gap: 1rem;
+  gap: 16px;
 }
 
 li {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
-  column-gap: 0.75rem;
+  column-gap: 12px;
   counter-increment: step;
 
   &::before {

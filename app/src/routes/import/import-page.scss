@@ -1,15 +1,15 @@
 .sending {
-  gap: 0.375rem;
+  gap: 6px;
 }
 
 .split {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 0.75rem;
+  gap: 12px;
 
   @media (min-width: 992px) {
     grid-template-columns: 24rem minmax(0, 1fr);
-    gap: 1.25rem;
+    gap: 20px;
   }
 }

@@ -1,13 +1,17 @@
 :host {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 0.25rem;
-  padding: 0.75rem 1rem;
+  gap: 4px;
+  padding: 12px 16px;
 }
 
 .headline {
   flex-wrap: wrap;
   row-gap: 0;
+}
+
+.headline > .truncate {
+  flex-basis: 8rem;
 }
 
 .sum {
@@ -16,7 +20,7 @@
 
 .note {
   justify-self: start;
-  padding: 0.1875rem 0.5rem;
+  padding: 3px 8px;
   border-radius: 0.5rem;
   background: var(--kv-field);
 }

@@ -19,7 +19,7 @@ import { importTexts } from './import-texts';
   selector: 'kv-missing-listings',
   imports: [TickedListing],
   host: { '[hidden]': 'missing.items().length === 0' },
-  styles: '.card.flush > .stack { gap: 0.375rem; padding: 1rem; }',
+  styles: '.card.flush > .stack { gap: 6px; padding: 16px; }',
   template: `
     <section class="card flush">
       <div class="stack">

@@ -23,7 +23,7 @@ a {
 .progress {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 0.1875rem;
+  gap: 3px;
 }
 
 .lines {
@@ -44,6 +44,10 @@ a {
 
 // Large text needs the whole width.
 @container (max-width: 13rem) {
+  .lines {
+    --lines: 4;
+  }
+
   .cover {
     display: none;
   }
@@ -61,6 +65,6 @@ a {
 
   .lines {
     grid-template-columns: repeat(2, minmax(0, 1fr));
-    gap: 1.5rem;
+    gap: 24px;
   }
 }

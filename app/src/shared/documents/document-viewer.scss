@@ -44,7 +44,7 @@ img {
 }
 
 figcaption {
-  margin-top: 0.25rem;
+  margin-top: 4px;
 }
 
 @media (min-width: 992px) {

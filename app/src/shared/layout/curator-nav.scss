@@ -1,6 +1,6 @@
 :host {
   display: block;
-  margin-bottom: -0.625rem;
+  margin-bottom: -10px;
 }
 
 nav {
@@ -14,7 +14,7 @@ a {
   display: flex;
   flex: none;
   align-items: center;
-  min-height: 2.75rem;
+  min-height: 44px;
   padding-inline: 12px;
   color: var(--kv-muted);
   font-weight: 600;

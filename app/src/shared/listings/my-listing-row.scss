@@ -24,14 +24,14 @@ kv-photo {
 }
 
 .cluster {
-  row-gap: 0.125rem;
+  row-gap: 2px;
 }
 
 .lines {
   display: flex;
   flex: 1;
   flex-direction: column;
-  gap: 0.125rem;
+  gap: 2px;
   min-width: 0;
 }
 
@@ -42,6 +42,10 @@ kv-photo {
 
 // Large text needs the whole width.
 @container (max-width: 13rem) {
+  .lines {
+    --lines: 4;
+  }
+
   .cover {
     display: none;
   }

@@ -11,14 +11,30 @@ const texts = { select: { en: 'Select', ru: 'Выбрать' } };
   imports: [MyListingRow],
   styles: `
     :host {
-      display: flex;
-      align-items: flex-start;
+      display: block;
+      container-type: inline-size;
       border-top: 1px solid var(--kv-line);
-      --kv-row-inset: 0.125rem;
+      --kv-row-inset: 2px;
+    }
+    div {
+      display: grid;
+      grid-template-columns: auto minmax(0, 1fr) auto;
+      align-items: start;
+    }
+    /* With large text the lines need the width, so what is beside them goes under the tick box. */
+    @container (max-width: 16rem) {
+      div {
+        grid-template: auto 1fr / auto minmax(0, 1fr);
+        place-items: start center;
+      }
+      kv-my-listing-row {
+        grid-row: span 2;
+        margin-right: 8px;
+        justify-self: stretch;
+      }
     }
     label {
       display: grid;
-      flex: none;
       place-items: center;
       width: 52px;
       height: 84px;
@@ -26,12 +42,14 @@ const texts = { select: { en: 'Select', ru: 'Выбрать' } };
     }
   `,
   template: `
-    <label>
-      <input type="checkbox" [checked]="ticked()" (change)="toggled.emit()" />
-      <span class="visually-hidden">{{ t().select }} {{ listing().title }}</span>
-    </label>
-    <kv-my-listing-row class="grow" [listing]="listing()"><ng-content /></kv-my-listing-row>
-    <ng-content select="[slot=end]" />
+    <div>
+      <label>
+        <input type="checkbox" [checked]="ticked()" (change)="toggled.emit()" />
+        <span class="visually-hidden">{{ t().select }} {{ listing().title }}</span>
+      </label>
+      <kv-my-listing-row [listing]="listing()"><ng-content /></kv-my-listing-row>
+      <ng-content select="[slot=end]" />
+    </div>
   `,
 })
 export class TickedListing {

@@ -20,11 +20,11 @@ import { accountTexts } from './account-texts';
   styles: `
     .row {
       align-items: center;
-      min-height: 2.75rem;
+      min-height: 44px;
     }
     a {
       overflow-wrap: anywhere;
-      padding-block: 0.75rem;
+      padding-block: 12px;
     }
   `,
   imports: [Sheet, ReadState, DatePipe],

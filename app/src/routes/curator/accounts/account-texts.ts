@@ -30,7 +30,7 @@ export const accountTexts = {
   findLabel: { en: 'Find by the whole e-mail address', ru: 'Найти по полному адресу почты' },
   find: { en: 'Find', ru: 'Найти' },
   suspendedList: { en: 'Suspended accounts', ru: 'Заблокированные аккаунты' },
-  noneSuspended: { en: 'Nobody is suspended', ru: 'Заблокированных нет' },
+  noneSuspended: { en: 'Nobody is suspended', ru: 'Блокировок нет' },
   noneSuspendedText: {
     en: 'Open an account from a report or a submission, or find it here.',
     ru: 'Аккаунт можно открыть из жалобы или заявки либо найти здесь.',

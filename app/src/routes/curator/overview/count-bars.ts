@@ -25,7 +25,7 @@ export interface CountBar {
     :host {
       display: grid;
       grid-template-columns: minmax(min-content, 11rem) minmax(15%, 1fr) auto;
-      gap: 0.625rem 0.75rem;
+      gap: 10px 12px;
       align-items: center;
     }
     .track {

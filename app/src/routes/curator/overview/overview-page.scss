@@ -1,7 +1,7 @@
 .figures {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(max(7.5rem, 40%), 1fr));
-  gap: 1rem;
+  gap: 16px;
   margin: 0;
 
   @media (min-width: 992px) {
@@ -23,7 +23,7 @@ dd {
 .charts {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
-  gap: 0.75rem;
+  gap: 12px;
 }
 
 .charts > * {
@@ -31,5 +31,5 @@ dd {
 }
 
 .note {
-  margin-top: 0.75rem;
+  margin-top: 12px;
 }

@@ -1,5 +1,5 @@
 details {
-  margin-bottom: 0.75rem;
+  margin-bottom: 12px;
 }
 
 summary {
@@ -48,15 +48,15 @@ details[open] ion-icon {
     display: flex;
     flex-wrap: wrap;
     grid-area: keys;
-    gap: 0.375rem 0.75rem;
+    gap: 6px 12px;
     margin: 0;
-    padding: 0.75rem 1rem;
+    padding: 12px 16px;
     border-top: 1px solid var(--kv-line);
     background: var(--kv-surface);
   }
 
   kbd {
-    padding: 0 0.3125rem;
+    padding: 0 5px;
     border-radius: 0.25rem;
     background: var(--kv-field);
     color: var(--kv-ink);

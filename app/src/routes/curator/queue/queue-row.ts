@@ -41,7 +41,7 @@ import { queueTexts } from './queue-texts';
     .list-row {
       display: grid;
       grid-template-columns: minmax(0, 1fr);
-      gap: 0.125rem;
+      gap: 2px;
     }
     .chip {
       justify-self: start;

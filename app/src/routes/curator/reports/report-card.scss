@@ -10,9 +10,9 @@ p {
 dl {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
-  gap: 0 1rem;
+  gap: 0 16px;
   align-items: baseline;
-  margin: -0.25rem 0 0;
+  margin: -4px 0 0;
 }
 
 dt {
@@ -22,15 +22,15 @@ dt {
 dd {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 0.5rem;
+  gap: 0 8px;
   align-items: baseline;
-  min-height: 2.75rem;
+  min-height: 44px;
   margin: 0;
   overflow-wrap: anywhere;
 }
 
 .link {
-  padding-block: 0.75rem;
+  padding-block: 12px;
   text-align: left;
 }
 

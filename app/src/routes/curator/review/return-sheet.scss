@@ -1,16 +1,16 @@
 .note {
   display: flex;
-  gap: 0.25rem;
+  gap: 4px;
   align-items: flex-end;
 }
 
 label {
   display: grid;
-  gap: 0.25rem;
+  gap: 4px;
 }
 
 label textarea {
-  min-height: 3rem;
+  min-height: 48px;
   resize: none;
   field-sizing: content;
 }

@@ -152,9 +152,10 @@ export class ReturnSheet {
     const options = { form: this.form, done: this.t().done };
     const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
     if (returned) {
-      this.open.set(false);
       this.keepsDraft.set(false);
       this.drafts.remove(this.draftKey());
+      // An open sheet holds the focus, which the next submission is about to take.
+      await this.fields().nativeElement.closest('ion-modal')?.dismiss();
     }
     this.finished.emit(returned);
   }

@@ -1,7 +1,7 @@
 :host {
   display: flex;
   flex-direction: column;
-  gap: 0.5rem;
+  gap: 8px;
   overflow-wrap: anywhere;
 }
 
@@ -21,10 +21,10 @@ ins {
 }
 
 .words {
-  padding-left: 0.625rem;
+  padding-left: 10px;
   border-left: 2px solid var(--kv-line);
 }
 
 .words del + ins {
-  margin-left: 0.25rem;
+  margin-left: 4px;
 }

@@ -6,19 +6,11 @@
 label,
 .file {
   display: flex;
-  gap: 0.625rem;
+  gap: 10px;
   align-items: center;
   width: 100%;
-  min-height: 2.75rem;
+  min-height: 44px;
   cursor: pointer;
-}
-
-input {
-  flex: none;
-  width: 1.25rem;
-  height: 1.25rem;
-  margin: 0;
-  accent-color: var(--kv-done);
 }
 
 .file {
@@ -45,7 +37,7 @@ input {
 
 label {
   flex: 1 1 10rem;
-  padding-block: 0.25rem;
+  padding-block: 4px;
 }
 
 .when {
@@ -53,5 +45,5 @@ label {
 }
 
 h3:not(:first-child) {
-  margin-top: 0.75rem;
+  margin-top: 12px;
 }

@@ -9,7 +9,10 @@
   <div class="lead">
     @if (listing.price !== null && listing.pricePerM2 !== null) {
       <p class="prices">
-        <span class="price">{{ listing.price | price: listing.dealKind }}</span>
+        @let price = listing.price | price: listing.dealKind;
+        <span class="price"
+          ><span class="fitted" [style.--letters]="price.length">{{ price }}</span></span
+        >
         <span class="muted small">{{ listing.pricePerM2 | pricePerM2 }}</span>
       </p>
     }

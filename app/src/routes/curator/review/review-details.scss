@@ -1,7 +1,7 @@
 :host {
   display: flex;
   flex-direction: column;
-  gap: 0.75rem;
+  gap: 12px;
   container-type: inline-size;
 }
 
@@ -20,7 +20,7 @@ kv-pin-map {
 .lead {
   display: flex;
   flex-direction: column;
-  gap: 0.375rem;
+  gap: 6px;
   min-width: 0;
   padding: 16px;
 
@@ -30,15 +30,16 @@ kv-pin-map {
 }
 
 .prices {
+  container-type: inline-size;
   display: flex;
   flex-wrap: wrap;
-  gap: 0 0.375rem;
+  gap: 0 6px;
   align-items: baseline;
 }
 
 .inset {
   margin: 0;
-  padding: 16px 16px 0.5rem;
+  padding: 16px 16px 8px;
 }
 
 .head,
@@ -49,7 +50,7 @@ kv-pin-map {
 }
 
 .halves {
-  gap: 0.75rem;
+  gap: 12px;
 }
 
 @container (min-width: 40rem) {

@@ -29,7 +29,7 @@ const GROUPS = ['main', 'costs', 'premises', 'building', 'tenant'] as const;
   `,
   styles: `
     h3:not(:first-child) {
-      margin-top: 0.5rem;
+      margin-top: 8px;
     }
   `,
 })

@@ -19,8 +19,8 @@ import { reviewTexts } from './review-texts';
     }
     a {
       display: inline-block;
-      margin-block: -0.75rem;
-      padding-block: 0.75rem;
+      margin-block: -12px;
+      padding-block: 12px;
     }
     p {
       margin: 0;

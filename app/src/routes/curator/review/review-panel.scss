@@ -9,7 +9,7 @@
 .reading {
   position: relative;
   flex: 1;
-  padding: 0.75rem max(0.75rem, 50% - 36rem);
+  padding: 12px max(12px, 50% - 36rem);
   overflow-y: auto;
   outline: none;
 }
@@ -17,9 +17,9 @@
 .decision {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem;
+  gap: 8px;
   align-items: center;
-  padding: 0.625rem max(0.75rem, 50% - 36rem);
+  padding: 10px max(12px, 50% - 36rem);
   border-top: 1px solid var(--kv-line);
   background: var(--kv-surface);
 

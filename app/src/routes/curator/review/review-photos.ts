@@ -13,7 +13,7 @@ import { Photo } from '../../../shared/photos/photo';
     :host {
       display: flex;
       flex-wrap: wrap;
-      gap: 0.25rem;
+      gap: 4px;
     }
     kv-photo {
       width: 4rem;

@@ -16,16 +16,16 @@ import { documentStatuses, documentTexts } from './document-texts';
   host: { role: 'group', '[attr.aria-label]': 't().documents' },
   styles: `
     :host {
-      margin: -0.25rem -16px;
+      margin: -4px -16px;
     }
     :host(:empty) {
       display: none;
     }
     .list-row {
       flex-wrap: wrap;
-      gap: 0.25rem 0.5rem;
-      min-height: 2.75rem;
-      padding-block: 0.25rem;
+      gap: 4px 8px;
+      min-height: 44px;
+      padding-block: 4px;
       font-size: 0.9375rem;
     }
     .list-row > ion-icon {

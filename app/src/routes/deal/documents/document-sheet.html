@@ -11,7 +11,7 @@
     @let status = words.documentStatuses[document.status];
     <div class="card version">
       <div class="row">
-        <kv-file-button [documentId]="document.id" [name]="document.name" [bytes]="document.bytes" />
+        <kv-file-button class="grow" [documentId]="document.id" [name]="document.name" [bytes]="document.bytes" />
         @if ($first || document.status !== 'uploaded') {
           <span class="chip" [class]="status.tone">{{ status | text }}</span>
         }

@@ -22,7 +22,7 @@ import { FileButton } from './file-button';
   imports: [DatePipe, FileButton, LoadMore, LowerCasePipe, Sheet, TextPipe],
   templateUrl: './document-sheet.html',
   styles:
-    '.version { gap: 0.25rem; padding: 0.5rem 0.75rem; background: var(--kv-ground); } .row { align-items: center; }',
+    '.version { gap: 4px; padding: 8px 12px; background: var(--kv-ground); } .row { align-items: center; } .row > kv-file-button:first-child { flex-basis: 10rem; }',
 })
 export class DocumentSheet {
   readonly deal = input.required<Deal>();

@@ -18,7 +18,7 @@ const texts = {
     button {
       display: flex;
       align-items: center;
-      gap: 0.5rem;
+      gap: 8px;
       min-height: 44px;
       color: inherit;
       text-align: left;

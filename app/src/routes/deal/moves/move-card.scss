@@ -1,7 +1,7 @@
 :host {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 0.375rem;
+  gap: 6px;
 }
 
 h2 {
@@ -12,8 +12,8 @@ h2 {
 .buttons {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem;
-  margin-top: 0.375rem;
+  gap: 8px;
+  margin-top: 6px;
 
   &:empty {
     display: none;

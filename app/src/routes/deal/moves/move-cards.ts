@@ -16,7 +16,7 @@ import { StepCard } from './step-card';
   selector: 'kv-move-cards',
   imports: [MoveLabel, AppointmentCard, OfferCard, OutcomeCard, StepCard],
   host: { class: 'stack', tabindex: '-1' },
-  styles: ':host { scroll-margin-top: 1rem; outline: none; } .card { gap: 0.25rem; }',
+  styles: ':host { scroll-margin-top: 1rem; outline: none; } .card { gap: 4px; }',
   template: `
     @if (!isOpen(deal().stage)) {
       <kv-outcome-card [deal]="deal()" />

@@ -29,7 +29,7 @@ const NOT_COMPARED: readonly string[] = ['description', 'photos', 'floorPlan'];
 
 @Component({
   selector: 'kv-deal-alerts',
-  styles: ':host { display: contents; } .card { gap: 0.375rem; } ins { font-weight: 600; text-decoration: none; }',
+  styles: ':host { display: contents; } .card { gap: 6px; } ins { font-weight: 600; text-decoration: none; }',
   template: `
     @if (deal().termsChangedAt && deal().isReserved) {
       <section class="card waiting">

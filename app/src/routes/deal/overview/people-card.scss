@@ -16,7 +16,7 @@
 }
 
 .list-row {
-  min-height: 2.75rem;
+  min-height: 44px;
 
   &:disabled {
     opacity: 0.45;
@@ -30,8 +30,8 @@
 .person {
   flex-wrap: wrap;
   gap: 0;
-  padding-block: 0.375rem;
-  padding-right: 0.375rem;
+  padding-block: 6px;
+  padding-right: 6px;
 }
 
 .contacts {

@@ -23,7 +23,7 @@ const texts = { days: { en: 'Days', ru: 'Дни' }, hours: { en: 'Hours', ru: '�
     .hours {
       display: grid;
       grid-template-columns: repeat(auto-fill, minmax(min(4.5rem, 40%), 1fr));
-      gap: 0.5rem;
+      gap: 8px;
     }
   `,
   template: `

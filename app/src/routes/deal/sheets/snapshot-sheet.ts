@@ -36,7 +36,7 @@ const NOT_ROWS: FactName[] = [
     @let listing = deal().listing;
     <kv-sheet [(open)]="open" [heading]="t().title">
       @if (open()) {
-        <kv-gallery [photoIds]="pictures()" [label]="listing.title" private />
+        <div><kv-gallery [photoIds]="pictures()" [label]="listing.title" private /></div>
         <h3>{{ listing.title }}</h3>
         <p class="muted user-text">{{ address() }}</p>
         <p class="user-text">{{ listing.description }}</p>

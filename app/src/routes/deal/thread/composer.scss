@@ -8,7 +8,7 @@
 progress,
 p {
   width: 100%;
-  margin-bottom: 0.25rem;
+  margin-bottom: 4px;
   text-align: right;
 }
 
@@ -30,7 +30,7 @@ p {
     display: block;
     max-height: 9rem;
     overflow: hidden;
-    padding: calc(0.75rem - 1px) 14px;
+    padding: calc(12px - 1px) 14px;
     border: 1px solid;
     font-size: 1rem;
     line-height: 1.5;
@@ -44,7 +44,7 @@ p {
 textarea.control {
   position: absolute;
   height: 100%;
-  padding: calc(0.75rem - 1px) 14px;
+  padding: calc(12px - 1px) 14px;
   line-height: 1.5;
   resize: none;
 

@@ -11,7 +11,7 @@
 :host(.event) {
   justify-self: center;
   max-width: 90%;
-  padding-block: 0.125rem;
+  padding-block: 2px;
   font-size: 0.8125rem;
   text-align: center;
   text-wrap: balance;
@@ -20,7 +20,7 @@
 :host(:not(.event)) {
   justify-self: start;
   max-width: 85%;
-  padding: 0.5rem 0.75rem;
+  padding: 8px 12px;
   border-radius: var(--kv-radius);
   background: var(--bubble, var(--kv-surface));
 }

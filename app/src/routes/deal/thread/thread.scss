@@ -6,11 +6,11 @@
 .invite {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 0.5rem;
+  gap: 8px;
 }
 
 .day {
-  margin-top: 0.25rem;
+  margin-top: 4px;
   color: var(--kv-muted);
   font-size: 0.75rem;
   font-weight: 600;
@@ -19,14 +19,14 @@
 
 .invite {
   justify-items: center;
-  padding: 0.5rem 1rem 0;
+  padding: 8px 16px 0;
   text-align: center;
 }
 
 // It overlaps the last line, so that seeing that line counts as being at the end.
 .end {
   height: 2rem;
-  margin-top: -2.5rem;
+  margin-top: -40px;
   pointer-events: none;
   scroll-margin-bottom: 1rem;
 }
@@ -38,7 +38,7 @@
     flex-direction: column-reverse;
     height: 100%;
     overflow-y: auto;
-    padding: 1rem;
+    padding: 16px;
     outline-offset: -2px;
     scrollbar-width: thin;
   }

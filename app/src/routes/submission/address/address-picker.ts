@@ -49,7 +49,7 @@ function textField(
 @Component({
   selector: 'kv-address-picker',
   templateUrl: './address-picker.html',
-  styles: 'kv-pin-map { height: 15rem; margin-bottom: 0.375rem; }',
+  styles: 'kv-pin-map { height: 15rem; margin-bottom: 6px; }',
   host: { class: 'stack' },
   imports: [AddressField, TextField, FieldProblem, PinMap],
 })

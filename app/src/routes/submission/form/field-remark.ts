@@ -20,8 +20,8 @@ import { ListingEditor } from './listing-editor';
     }
 
     p {
-      margin: 0.375rem 0 0;
-      padding: 0.5rem 0.75rem;
+      margin: 6px 0 0;
+      padding: 8px 12px;
       border-radius: var(--kv-radius-control);
       background: var(--kv-waiting-soft);
       color: var(--kv-waiting);

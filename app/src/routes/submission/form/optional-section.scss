@@ -2,10 +2,10 @@ summary {
   display: flex;
   flex-wrap: wrap;
   justify-content: end;
-  gap: 0.25rem 0.5rem;
+  gap: 4px 8px;
   align-items: center;
-  min-height: 3.25rem;
-  padding: 0.5rem 16px;
+  min-height: 52px;
+  padding: 8px 16px;
   outline-offset: -2px;
   list-style: none;
   cursor: pointer;
@@ -33,5 +33,5 @@ ion-icon {
 }
 
 .content {
-  padding: 0.25rem 16px 16px;
+  padding: 4px 16px 16px;
 }

@@ -1,18 +1,18 @@
 .restored {
   display: flex;
-  gap: 0.5rem;
+  gap: 8px;
   align-items: center;
-  padding-block: 0.375rem;
+  padding-block: 6px;
 }
 
 .intro {
-  margin: 0.125rem 0.25rem 0;
+  margin: 2px 4px 0;
 }
 
 .fields {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
-  gap: 1rem 0.75rem;
+  gap: 16px 12px;
   // Controls line up under labels of one or two lines, until something is written beneath one of them.
   align-items: end;
 

@@ -1,7 +1,7 @@
 .tiles {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(6rem, 100%), 1fr));
-  gap: 0.5rem;
+  gap: 8px;
 }
 
 .tile,
@@ -12,7 +12,7 @@
 
 .add {
   flex-direction: column;
-  padding: 0.25rem;
+  padding: 4px;
   font-size: 0.8125rem;
 
   ion-icon {
@@ -21,7 +21,7 @@
 
   &:only-child {
     grid-column: 1 / -1;
-    min-height: 6rem;
+    min-height: 96px;
     aspect-ratio: auto;
     font-size: 0.9375rem;
   }
@@ -64,7 +64,7 @@
 }
 
 .tile > .chip {
-  padding-inline: 0.375rem;
+  padding-inline: 6px;
   font-size: 0.6875rem;
   pointer-events: none;
 }

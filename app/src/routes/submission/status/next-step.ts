@@ -42,7 +42,7 @@ export function situationOf({ status, confirmedAt, isSample }: Listing): Listing
     }
 
     .remark {
-      padding: 0.625rem 0.75rem;
+      padding: 10px 12px;
       border-radius: var(--kv-radius-control);
       background: var(--kv-waiting-soft);
     }

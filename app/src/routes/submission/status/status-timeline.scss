@@ -9,7 +9,7 @@ li {
 
   position: relative;
   display: grid;
-  padding: 0 0 0.875rem 1.5rem;
+  padding: 0 0 14px 24px;
 
   &::before,
   &:not(:last-child)::after {
@@ -49,8 +49,8 @@ li {
 }
 
 li p {
-  margin: 0.375rem 0 0;
-  padding: 0.5rem 0.75rem;
+  margin: 6px 0 0;
+  padding: 8px 12px;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
 }

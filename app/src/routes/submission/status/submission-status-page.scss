@@ -1,7 +1,7 @@
 .subject {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.875rem;
+  gap: 14px;
   align-items: center;
   color: inherit;
   text-decoration: none;
@@ -11,10 +11,11 @@
   }
 
   .grow {
+    --lines: 4;
     display: grid;
     flex-basis: 9rem;
     grid-template-columns: minmax(0, 1fr);
-    gap: 0.125rem;
+    gap: 2px;
   }
 
   kv-status-chip {
@@ -28,8 +29,8 @@ kv-photo {
 
 .cover {
   flex: none;
-  width: 5.5rem;
-  height: 5.5rem;
+  width: 88px;
+  height: 88px;
   overflow: hidden;
   border-radius: var(--kv-radius-control);
   background: var(--kv-field);
