@@ -4,6 +4,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { searchApi } from '#shared/search/search-api';
 import { DAY } from '#shared/time/durations';
 import { marketplace } from '../../../test/marketplace.ts';
+import { photoKey } from '../files/file-keys.ts';
 import { prepareDemo } from './prepare-demo.ts';
 
 it('makes about 300 samples in a dozen cities, every status and every stage, once and for good', async () => {
@@ -22,6 +23,15 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
     .execute();
   expect(new Set(listings.map(({ city }) => city)).size).toBe(12);
   expect(listings.every(({ isSample }) => isSample)).toBe(true);
+
+  for (const { id, sha256 } of await services.db
+    .selectFrom('files')
+    .selectAll()
+    .where('kind', '=', 'photo')
+    .execute()) {
+    expect(sha256).toHaveLength(64);
+    expect((await services.store.get(photoKey(id, 'small'))).length).toBeGreaterThan(0);
+  }
 
   const statuses = (await owner.call(cabinetApi.listings)).items.map(({ status }) => status);
   expect([...new Set(statuses)].sort()).toEqual(['archived', 'draft', 'in_review', 'published', 'returned']);
