@@ -1,4 +1,13 @@
-import { afterRenderEffect, Component, inject, input, resource, viewChild, type ElementRef } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  DestroyRef,
+  inject,
+  input,
+  resource,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
 import { Appearance } from '../layout/appearance';
 import type { BarSeries } from './draw-bars';
 
@@ -51,6 +60,8 @@ export class BarChart {
   readonly axisFormat = input<(value: number) => string>();
 
   constructor() {
+    let free: (() => void) | undefined;
+    inject(DestroyRef).onDestroy(() => free?.());
     afterRenderEffect((onCleanup) => {
       // Read so that the bars are drawn again in the other theme's colours.
       this.appearance.isDark();
@@ -61,7 +72,10 @@ export class BarChart {
         format: this.format(),
         axisFormat: this.axisFormat(),
       };
-      onCleanup(this.library.value().drawBars(this.canvas().nativeElement, bars));
+      const { drawBars } = this.library.value();
+      // In a task of its own, so that a key pressed meanwhile waits for only half of the redrawing.
+      const drawing = setTimeout(() => (free = drawBars(this.canvas().nativeElement, bars)));
+      onCleanup(() => clearTimeout(drawing));
     });
   }
 }

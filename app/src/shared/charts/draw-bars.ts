@@ -1,4 +1,12 @@
-import { BarController, BarElement, CategoryScale, Chart, LinearScale, Tooltip } from 'chart.js';
+import {
+  BarController,
+  BarElement,
+  CategoryScale,
+  Chart,
+  LinearScale,
+  Tooltip,
+  type ChartConfiguration,
+} from 'chart.js';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale, Tooltip);
 
@@ -16,8 +24,10 @@ export interface Bars {
   axisFormat?: (value: number) => string;
 }
 
-/** Draws in the theme's present colours, and gives the function that frees the canvas. */
-export function drawBars(canvas: HTMLCanvasElement, { labels, series, format, axisFormat = format }: Bars): () => void {
+function describeChart(
+  canvas: HTMLCanvasElement,
+  { labels, series, format, axisFormat = format }: Bars,
+): ChartConfiguration<'bar'> {
   const style = getComputedStyle(canvas);
   const colour = (token: string): string => style.getPropertyValue(`--kv-${token}`);
   const ticks = { color: colour('muted'), font: { family: style.fontFamily } };
@@ -29,7 +39,7 @@ export function drawBars(canvas: HTMLCanvasElement, { labels, series, format, ax
     maxBarThickness: 32,
   }));
 
-  const chart = new Chart(canvas, {
+  return {
     type: 'bar',
     data: { labels: [...labels], datasets },
     options: {
@@ -54,6 +64,14 @@ export function drawBars(canvas: HTMLCanvasElement, { labels, series, format, ax
         tooltip: { callbacks: { label: ({ dataset, parsed }) => `${dataset.label ?? ''}: ${format(parsed.y ?? 0)}` } },
       },
     },
-  });
+  };
+}
+
+/** Draws in the theme's present colours, over the canvas's earlier bars. Gives the function that frees the canvas. */
+export function drawBars(canvas: HTMLCanvasElement, bars: Bars): () => void {
+  const description = describeChart(canvas, bars);
+  const earlier = Chart.getChart(canvas);
+  if (earlier) Object.assign(earlier, { data: description.data, options: description.options }).update();
+  const chart = earlier ?? new Chart(canvas, description);
   return () => chart.destroy();
 }

@@ -13,6 +13,7 @@ import { createForm } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
+import { nextTask } from '../../../utils/next-task';
 import { LocationHint } from '../location-hint';
 import { DropFilter } from '../results/drop-filter';
 import { SearchState } from '../search-state';
@@ -93,10 +94,12 @@ export class FilterSheet {
     else this.drop(section);
   }
 
-  protected apply(): void {
+  protected async apply(): Promise<void> {
     const filter = this.form.validate();
     if (!filter) return;
-    this.state.set(filter);
     this.open.set(false);
+    // The sheet starts to close in the tap's own frame, and the search changes after it.
+    await nextTask();
+    this.state.set(filter);
   }
 }
