@@ -1,8 +1,8 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
+import { Mutex } from 'async-mutex';
 import { Subject, type Observable } from 'rxjs';
 import { favouritesApi } from '#shared/favourites/favourites-api';
 import type { FavouriteMarks } from '../shared/listings/favourite-marks';
-import { TaskQueue } from '../utils/task-queue';
 import { Api } from './api/api';
 import { injectRead } from './api/read';
 import { injectWrite } from './api/write';
@@ -14,7 +14,7 @@ export class Favourites implements FavouriteMarks {
   private readonly api = inject(Api);
   private readonly session = inject(Session);
   private readonly saving = injectWrite();
-  private readonly queue = new TaskQueue();
+  private readonly queue = new Mutex();
   private readonly unconfirmed = signal<{ listingId: string; isSaved: boolean }[]>([]);
   private readonly confirmed = injectRead(() => (this.session.userId() ? this.api.call(favouritesApi.ids) : null), {
     cache: () => ({ key: 'favourite-ids', scope: 'private' }),
@@ -37,7 +37,7 @@ export class Favourites implements FavouriteMarks {
     const tap = { listingId, isSaved: !this.has(listingId) };
     if (!(await this.session.requireUser())) return;
     this.unconfirmed.update((taps) => [...taps, tap]);
-    await this.queue.add(() => this.save(listingId, tap.isSaved));
+    await this.queue.runExclusive(() => this.save(listingId, tap.isSaved));
     this.unconfirmed.update((taps) => taps.filter((other) => other !== tap));
   }
 

@@ -1,6 +1,6 @@
 import { Component, inject } from '@angular/core';
 import { ChipsField } from '../../shared/forms/chips-field';
-import { fieldOver } from '../../shared/forms/field-over';
+import { fieldOver } from './field-over';
 import { optionsOf } from '../../shared/forms/options';
 import { CurrentLanguage, injectTexts } from '../../shared/language/current-language';
 import { Appearance } from '../../shared/layout/appearance';

@@ -1,7 +1,7 @@
 import { Component, input } from '@angular/core';
 import type { Market } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
-import { MarketPosition } from '../../shared/investment/market-position';
+import { MarketPosition } from './cards/market-position';
 import { injectTexts } from '../../shared/language/current-language';
 import { Gallery } from '../../shared/photos/gallery';
 import { injectRenderSteps } from '../../utils/render-steps';

@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
+import { Mutex } from 'async-mutex';
 import { toBase64 } from '../../utils/base64';
-import { TaskQueue } from '../../utils/task-queue';
 
 /** Private to the app, never purged by the system, and left out of cloud backups. */
 const directory = Directory.LibraryNoCloud;
@@ -10,7 +10,7 @@ const SHARED_FOLDER = 'shared';
 /** The app's own files. Changes go one at a time, and a read sees every change asked for before it. */
 @Injectable({ providedIn: 'root' })
 export class DeviceFiles {
-  private readonly queues = new Map<string, TaskQueue>();
+  private readonly queues = new Map<string, Mutex>();
   private isSealed = false;
 
   /** Stops all writing until the app restarts, so that a late reply cannot bring back what is being erased. */
@@ -59,9 +59,9 @@ export class DeviceFiles {
   }
 
   private inTurn<T>(folder: string, task: () => Promise<T>): Promise<T> {
-    const queue = this.queues.get(folder) ?? new TaskQueue();
+    const queue = this.queues.get(folder) ?? new Mutex();
     this.queues.set(folder, queue);
-    return queue.add(task);
+    return queue.runExclusive(task);
   }
 }
 

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
+import { Mutex } from 'async-mutex';
 import { injectTexts } from '../../shared/language/current-language';
 import { fileNameFor } from '../../utils/file-name-for';
-import { TaskQueue } from '../../utils/task-queue';
 import { DeviceFiles } from '../device/device-files';
 import { Toasts } from '../overlays/toasts';
 import { DRAFTS_FOLDER } from './offline-store';
@@ -19,27 +19,27 @@ export class Drafts {
   private readonly files = inject(DeviceFiles);
   private readonly toasts = inject(Toasts);
   private readonly t = injectTexts(texts);
-  private readonly queue = new TaskQueue();
+  private readonly queue = new Mutex();
   private readonly unwritten = new Map<string, unknown>();
 
   load<T>(key: string): Promise<T | undefined> {
-    return this.queue.add(() => this.files.read<T>(DRAFTS_FOLDER, fileNameFor(key)));
+    return this.queue.runExclusive(() => this.files.read<T>(DRAFTS_FOLDER, fileNameFor(key)));
   }
 
   /** Cheap enough for every keystroke: of the values that wait for the disk, only the last is written. */
   save(key: string, value: unknown): void {
     this.unwritten.set(key, value);
-    this.queue.add(() => this.writeLatest(key)).catch(() => this.toasts.show(this.t().notSaved));
+    this.queue.runExclusive(() => this.writeLatest(key)).catch(() => this.toasts.show(this.t().notSaved));
   }
 
   remove(key: string): void {
     this.unwritten.delete(key);
-    void this.queue.add(() => this.files.remove(DRAFTS_FOLDER, fileNameFor(key)));
+    void this.queue.runExclusive(() => this.files.remove(DRAFTS_FOLDER, fileNameFor(key)));
   }
 
   /** Resolves when everything saved so far is on the disk. */
   settled(): Promise<void> {
-    return this.queue.add(() => Promise.resolve());
+    return this.queue.runExclusive(() => Promise.resolve());
   }
 
   private async writeLatest(key: string): Promise<void> {

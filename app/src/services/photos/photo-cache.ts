@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
+import { Mutex } from 'async-mutex';
 import { firstValueFrom } from 'rxjs';
 import { filesApi, type PhotoSize } from '#shared/files/files-api';
 import { pathOf } from '#shared/http/endpoint';
 import type { PhotoSource } from '../../shared/photos/photo-source';
 import { fromBase64, toBase64 } from '../../utils/base64';
-import { TaskQueue } from '../../utils/task-queue';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { apiUrl } from '../api/api-url';
@@ -20,7 +20,7 @@ const entryOf = (id: string, isPrivate: boolean): StoreEntry => ({
 export class PhotoCache implements PhotoSource {
   private readonly api = inject(Api);
   private readonly store = inject(OfflineStore);
-  private readonly queue = new TaskQueue();
+  private readonly queue = new Mutex();
   private readonly kept = new Set<string>();
 
   /** A picture must be asked for as `keep` asks, with an `Origin` or without, or the browser's cache misses. */
@@ -37,7 +37,7 @@ export class PhotoCache implements PhotoSource {
       const reply = await fetch(shownUrl, { cache: 'force-cache', priority: 'low' });
       if (reply.ok) await this.put(id, await reply.blob(), false);
     };
-    this.queue.add(copy).catch(() => this.kept.delete(id));
+    this.queue.runExclusive(copy).catch(() => this.kept.delete(id));
   }
 
   async fetchPrivate(id: string, size: PhotoSize): Promise<Blob | undefined> {

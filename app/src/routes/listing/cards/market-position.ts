@@ -3,10 +3,10 @@ import { RouterLink } from '@angular/router';
 import type { Market } from '#shared/investment/investment-api';
 import { percentAboveMedian } from '#shared/investment/median-gap';
 import { countEn, countRu } from '#shared/language/plural';
-import { injectTexts } from '../language/current-language';
-import { MoneyPipe, PricePerM2Pipe } from '../language/pipes';
-import { boxAroundCircle } from '../map/camera';
-import { paramsOf } from '../search/filter-url';
+import { injectTexts } from '../../../shared/language/current-language';
+import { MoneyPipe, PricePerM2Pipe } from '../../../shared/language/pipes';
+import { boxAroundCircle } from '../../../shared/map/camera';
+import { paramsOf } from '../../../shared/search/filter-url';
 
 const texts = {
   heading: { en: 'Against the market', ru: 'Цена на фоне рынка' },
