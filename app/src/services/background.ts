@@ -4,12 +4,14 @@ import { isNative } from './device/is-native';
 import { followKeyboard } from './device/keyboard';
 import { handleBackButton, openLinks } from './device/native-navigation';
 import { matchSystemBars } from './device/system-bars';
+import { moveFocusBetweenScreens } from './keyboard-focus';
 import { RouteRecovery } from './route-recovery';
 import { syncProfile } from './session/profile-sync';
 
 /** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
 export function startBackground(): void {
   syncProfile();
+  moveFocusBetweenScreens();
   if (isNative) {
     handleBackButton();
     openLinks();

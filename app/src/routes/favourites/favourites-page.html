@@ -1,4 +1,4 @@
-<kv-page [heading]="t().title" width="wide" [refresh]="list.reload" [savedAt]="list.savedAt()">
+<kv-page [heading]="t().title" width="wide" [endless]="isChoosing()" [refresh]="list.reload" [savedAt]="list.savedAt()">
   @if (availableIds().length > 1 || isChoosing()) {
     <button slot="actions" type="button" class="btn plain small" (click)="toggleChoosing()">
       {{ isChoosing() ? t().cancel : t().compare }}

@@ -11,6 +11,12 @@ ion-tab-button {
   --padding-end: 0;
   min-width: 0;
   letter-spacing: 0;
+
+  &::part(native):focus-visible {
+    border-radius: var(--kv-radius-control);
+    outline: 2px solid var(--kv-action);
+    outline-offset: -2px;
+  }
 }
 
 ion-icon {

@@ -17,6 +17,16 @@
         <kv-quick-filters (opened)="openFilters($event)" />
       </div>
 
+      <!-- Before the list, whose end a keyboard never reaches. -->
+      @if (!isWide()) {
+        <button type="button" class="btn dark toggle" (click)="showMap(!hasMap())">
+          <ion-icon aria-hidden="true" [icon]="hasMap() ? icons.list : icons.map" />
+          {{ hasMap() ? t().list : t().map }}
+        </button>
+      } @else if (hasMap()) {
+        <button type="button" class="btn dark toggle skip" (click)="mapPane.focus()">{{ t().skipToMap }}</button>
+      }
+
       <div class="panes" [class.split]="hasMap() && hasList()">
         <section class="list" [attr.aria-label]="t().results" [hidden]="!hasList()">
           @if (hasMapFailed()) {
@@ -56,21 +66,16 @@
           }
         </section>
 
-        @if (hasMap()) {
-          @defer (on immediate) {
-            <kv-search-map (failed)="hasMapFailed.set(true)" />
-          } @error {
-            <p class="notice" role="alert">{{ t().mapFailed }}</p>
+        <div #mapPane class="map" tabindex="-1" [hidden]="!hasMap()">
+          @if (hasMap()) {
+            @defer (on immediate) {
+              <kv-search-map (failed)="hasMapFailed.set(true)" />
+            } @error {
+              <p class="notice" role="alert">{{ t().mapFailed }}</p>
+            }
           }
-        }
+        </div>
       </div>
-
-      @if (!isWide()) {
-        <button type="button" class="btn dark toggle" (click)="showMap(!hasMap())">
-          <ion-icon aria-hidden="true" [icon]="hasMap() ? icons.list : icons.map" />
-          {{ hasMap() ? t().list : t().map }}
-        </button>
-      }
     </div>
   }
 

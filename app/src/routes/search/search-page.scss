@@ -19,9 +19,16 @@
   margin: 0 8px 0 12px;
 }
 
-.panes {
+.panes,
+.map {
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
+}
+
+// Keeps the map's own layers under the List button.
+.map {
+  outline: none;
+  isolation: isolate;
 }
 
 .list:not([hidden]) {

@@ -25,6 +25,7 @@ export const searchTexts = {
   sortBy: { en: (name: string) => `Sort: ${name}`, ru: (name: string) => `Сортировка: ${name}` },
   save: { en: 'Save this search', ru: 'Сохранить поиск' },
   map: { en: 'Map', ru: 'Карта' },
+  skipToMap: { en: 'Skip to the map', ru: 'Перейти к карте' },
   list: { en: 'List', ru: 'Список' },
   mapFailed: {
     en: 'The map could not be loaded, so here is the list.',

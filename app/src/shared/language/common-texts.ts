@@ -1,5 +1,6 @@
 export const commonTexts = {
   appName: { en: 'Kvadrat', ru: 'Квадрат' },
+  skipList: { en: 'Skip the list', ru: 'Пропустить список' },
   back: { en: 'Back', ru: 'Назад' },
   cancel: { en: 'Cancel', ru: 'Отмена' },
   close: { en: 'Close', ru: 'Закрыть' },

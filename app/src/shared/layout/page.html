@@ -6,10 +6,13 @@
         <ion-icon aria-hidden="true" [icon]="backIcon" />
       </button>
     }
-    <h1 class="clamped" [class.visually-hidden]="hideHeading()">{{ heading() }}</h1>
+    <h1 class="clamped" tabindex="-1" [class.visually-hidden]="hideHeading()">{{ heading() }}</h1>
     <div class="actions"><ng-content select="[slot=actions]" /></div>
   </div>
   <div class="below-title column"><ng-content select="[slot=header]" /></div>
+  @if (endless()) {
+    <button type="button" class="btn dark skip" (click)="bar.focus()">{{ t().skipList }}</button>
+  }
 </div>
 
 <ion-content [scrollY]="!fill()">
@@ -21,6 +24,6 @@
   }
 }
 
-<div class="bar">
+<div #bar class="bar" tabindex="-1">
   <div class="bar-row column"><ng-content select="[slot=bar]" /></div>
 </div>

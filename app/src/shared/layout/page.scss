@@ -45,6 +45,18 @@ h1 {
   overflow-wrap: break-word;
 }
 
+h1,
+.bar {
+  outline: none;
+}
+
+.skip {
+  position: absolute;
+  top: calc(4px + var(--ion-safe-area-top));
+  left: 50%;
+  translate: -50%;
+}
+
 .back {
   margin-inline: -10px -4px;
 }

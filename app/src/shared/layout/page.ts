@@ -27,6 +27,8 @@ export class Page {
   readonly savedAt = input<string>();
   /** The screen lays out and scrolls the content area itself. */
   readonly fill = input(false, { transform: booleanAttribute });
+  /** A keyboard would never pass the content, so it is offered a way to the bar. */
+  readonly endless = input(false);
   readonly hideHeading = input(false, { transform: booleanAttribute });
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;

@@ -72,6 +72,11 @@
     font-size: 0.875rem;
   }
 
+  // Out of sight, until a keyboard reaches it.
+  &.skip:not(:focus) {
+    clip-path: inset(50%);
+  }
+
   &.block {
     display: flex;
     width: 100%;

@@ -4,7 +4,7 @@
       {{ page.total === 1 ? page.items[0]?.title : search().found(page.total) }}
     }
   </b>
-  <button type="button" class="icon-btn" [attr.aria-label]="common().close" (click)="closed.emit()">
+  <button type="button" class="icon-btn" [attr.aria-label]="common().close" (click)="close()">
     <ion-icon aria-hidden="true" [icon]="closeIcon" />
   </button>
 </header>

@@ -1,4 +1,4 @@
-import { Component, inject, input, output } from '@angular/core';
+import { afterRenderEffect, Component, ElementRef, inject, input, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { close } from 'ionicons/icons';
 import { map } from 'rxjs';
@@ -21,7 +21,7 @@ import { searchMapTexts } from './search-map-texts';
   templateUrl: './map-cards.html',
   styleUrl: './map-cards.scss',
   imports: [IonIcon, ListingCardView, LoadMore, ReadState],
-  host: { role: 'region', '[attr.aria-label]': 't().chosen', '(document:keydown.escape)': 'closed.emit()' },
+  host: { role: 'region', tabindex: '-1', '[attr.aria-label]': 't().chosen', '(keydown.escape)': 'close()' },
 })
 export class MapCards {
   readonly mark = input.required<Mark>();
@@ -29,6 +29,7 @@ export class MapCards {
   readonly closed = output();
 
   private readonly api = inject(Api);
+  private opener: HTMLElement | null = null;
   protected readonly t = injectTexts(searchMapTexts);
   protected readonly search = injectTexts(searchTexts);
   protected readonly common = injectTexts(commonTexts);
@@ -42,4 +43,18 @@ export class MapCards {
       .call(searchApi.card, { params: { id: mark.id } })
       .pipe(map((card) => ({ items: [card], total: 1, nextCursor: null })));
   });
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterRenderEffect(() => {
+      this.mark();
+      this.opener = document.activeElement as HTMLElement | null;
+      host.focus({ preventScroll: true });
+    });
+  }
+
+  protected close(): void {
+    this.opener?.focus({ preventScroll: true });
+    this.closed.emit();
+  }
 }

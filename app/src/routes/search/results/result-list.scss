@@ -6,6 +6,8 @@
 cdk-virtual-scroll-viewport {
   height: 100%;
   overscroll-behavior: contain;
+  // A card that gets the focus must not stay under the Map button.
+  scroll-padding-bottom: 7rem;
 
   ::ng-deep .cdk-virtual-scroll-content-wrapper {
     width: 100%;
