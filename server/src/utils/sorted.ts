@@ -20,6 +20,12 @@ export function intervalOf(edges: Float64Array, value: number): number {
   return low;
 }
 
+/** The greatest number below this one, which turns "less than" into "at most". Infinities stay as they are. */
+export function justBelow(value: number): number {
+  // The step is from 0.6 to 1.2 of the gap between neighbours, so it rounds to one gap.
+  return Number.isFinite(value) ? value - Math.max(Math.abs(value) * Number.EPSILON * 0.6, Number.MIN_VALUE) : value;
+}
+
 /** Interpolates between the two nearest of the sorted values, as PostgreSQL's `percentile_cont` does. */
 export function quantile(sorted: ArrayLike<number>, share: number): number {
   const position = (sorted.length - 1) * share;

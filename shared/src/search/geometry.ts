@@ -17,6 +17,8 @@ export function distanceKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-export function isInBox({ lat, lon }: Point, [west, south, east, north]: Box): boolean {
-  return lat >= south && lat <= north && (west <= east ? lon >= west && lon <= east : lon >= west || lon <= east);
+export function isInBox({ lat, lon }: Point, box: Box): boolean {
+  // Search runs this for thousands of points, where branches and destructuring an array would cost the most.
+  const sides = +(lon >= box[0]) + +(lon <= box[2]) + +(box[0] > box[2]);
+  return (+(lat >= box[1]) & +(lat <= box[3]) & +(sides >= 2)) === 1;
 }

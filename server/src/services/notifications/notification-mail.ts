@@ -4,6 +4,7 @@ import { translate, type Language } from '#shared/language/language';
 import { notificationKinds } from '#shared/notifications/notification-kinds';
 import { headlineOf, linesOf, screenOf } from '#shared/notifications/notification-wording';
 import { notificationsApi } from '#shared/notifications/notifications-api';
+import { MOSCOW_ZONE } from '#shared/time/moscow';
 import type { Core } from '../../shared/core.ts';
 import type { Tables } from '../../shared/database/database.ts';
 import type { Job } from '../../shared/jobs.ts';
@@ -25,7 +26,7 @@ const texts = {
 };
 
 function moscowTime(time: string, language: Language): string {
-  const style = { dateStyle: 'long', timeStyle: 'short', timeZone: 'Europe/Moscow' } as const;
+  const style = { dateStyle: 'long', timeStyle: 'short', timeZone: MOSCOW_ZONE } as const;
   return `${new Date(time).toLocaleString(language === 'en' ? 'en-GB' : 'ru', style)} ${texts.moscowTime[language]}`;
 }
 

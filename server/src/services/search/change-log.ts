@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
-import { prepared } from '../../shared/database/prepared.ts';
+import { columnOf, prepared } from '../../shared/database/prepared.ts';
 import type { Catalogue } from './catalogue.ts';
 import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
 
 export interface ClockReading {
   epoch: string;
   version: number;
+}
+
+export function isSameReading(one: ClockReading, other: ClockReading): boolean {
+  return one.epoch === other.epoch && one.version === other.version;
 }
 
 const BATCH = 500;
@@ -29,25 +33,25 @@ export async function restartSearch(tx: Database): Promise<void> {
 interface Change {
   listingId: string;
   version: number;
-  factsVersion: number;
   popularity: number | null;
   /** Only when the listing is published and more than its popularity has changed. */
   facts: EntryRow | null;
 }
 
-const FACTS = sql.join(ENTRY_COLUMNS.map((column) => sql`${sql.lit(column)}, ${sql.ref(column)}`));
+const FACTS = ENTRY_COLUMNS.map((field) => `'${field}', ${columnOf(field)}`).join();
+
+const changesAfter = prepared(`
+  select listing_id, version, popularity,
+    case when id is not null and facts_version > $1 then json_build_object(${FACTS}) end as facts
+  from (
+    select * from search_changes where (version, listing_id) > ($2, $3) order by version, listing_id limit ${BATCH}
+  ) changes left join listings on id = listing_id and status = 'published'
+  order by version, listing_id`);
 
 /** Applies every change after a version, and gives the version reached. Applying one twice does no harm. */
 export async function replayChanges(db: Database, catalogue: Catalogue, since: number): Promise<number> {
   for (let last = { version: since, listingId: LAST_ID }; ;) {
-    const { rows } = await sql<Change>`
-      select listing_id, version, facts_version, popularity,
-        case when id is not null and facts_version > ${since} then json_build_object(${FACTS}) end as facts
-      from (
-        select * from search_changes where (version, listing_id) > (${last.version}, ${last.listingId})
-        order by version, listing_id limit ${BATCH}
-      ) changes left join listings on id = listing_id and status = 'published'
-      order by version, listing_id`.execute(db);
+    const { rows } = await db.executeQuery<Change>(changesAfter(since, last.version, last.listingId));
     for (const { listingId, popularity, facts } of rows) {
       if (facts) catalogue.put(entryOf(facts));
       else if (popularity === null) catalogue.remove(listingId);

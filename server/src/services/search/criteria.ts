@@ -1,13 +1,14 @@
-import type { Box, Point } from '#shared/search/geometry';
+import type { Point } from '#shared/search/geometry';
 import { FILTER_BOUNDS, type BoundedField, type SearchFilter } from '#shared/search/search-filter';
 import { DAY } from '#shared/time/durations';
-import { tag, type NumberField } from './entry.ts';
+import { tag, type RankedField } from './entry.ts';
+import { BoxRegion, CircleRegion, type Region } from './shards/regions.ts';
 import { streetKey } from './words/streets.ts';
 import { formsOf } from './words/word-forms.ts';
 import { nameKey, wordsOf } from './words/words.ts';
 
 export interface Range {
-  field: NumberField;
+  field: RankedField;
   from: number;
   to: number;
 }
@@ -20,8 +21,7 @@ export interface Criteria {
   /** Each group needs one of its patterns. */
   terms: TermPattern[][];
   ranges: Range[];
-  box?: Box;
-  circle?: Point & { radiusKm: number };
+  regions: Region[];
 }
 
 /** «склад в Казани» should find a text that says «Казань, склад». «без» and «не» are not here: they change the sense. */
@@ -53,8 +53,8 @@ function termGroups(filter: SearchFilter): TermPattern[][] {
   if (street) groups.push([tag('street', streetKey(street))]);
   if (metroStation) groups.push([tag('metro', nameKey(metroStation))]);
   if (city) groups.push([tag('city', nameKey(city))]);
-  if (dealKind) groups.push([tag('deal', dealKind)]);
   if (types?.length) groups.push(types.map((type) => tag('type', type)));
+  if (dealKind) groups.push([tag('deal', dealKind)]);
   if (tenanted !== undefined) groups.push([tag('tenanted', tenanted)]);
   for (const feature of features) groups.push([tag('has', feature)]);
   if (q) groups.push(...wordGroups(q));
@@ -80,6 +80,8 @@ export function positionOf({ lat, lon }: SearchFilter): Point | undefined {
 export function criteriaOf(filter: SearchFilter, now: Date): Criteria {
   const { maxDistanceKm: radiusKm, bbox } = filter;
   const position = positionOf(filter);
-  const circle = position && radiusKm !== undefined ? { ...position, radiusKm } : undefined;
-  return { terms: termGroups(filter), ranges: rangesOf(filter, now), box: bbox, circle };
+  const regions: Region[] = [];
+  if (position && radiusKm !== undefined) regions.push(new CircleRegion({ ...position, radiusKm }));
+  if (bbox) regions.push(new BoxRegion(bbox));
+  return { terms: termGroups(filter), ranges: rangesOf(filter, now), regions };
 }

@@ -5,8 +5,12 @@ import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { streetKey, streetOf } from './words/streets.ts';
 import { nameKey, wordsOf } from './words/words.ts';
 
-export type NumberField = BoundedField | 'publishedAt' | 'lat' | 'lon';
-export const NUMBER_FIELDS = [...Object.keys(FILTER_BOUNDS), 'publishedAt', 'lat', 'lon'] as NumberField[];
+/** The numbers that searches bound or sort by. */
+export type RankedField = BoundedField | 'publishedAt';
+export const RANKED_FIELDS = [...Object.keys(FILTER_BOUNDS), 'publishedAt'] as RankedField[];
+
+export type NumberField = RankedField | 'lat' | 'lon';
+export const NUMBER_FIELDS: NumberField[] = [...RANKED_FIELDS, 'lat', 'lon'];
 
 const TEXT_FIELDS = ['title', 'description', 'address', 'city', 'metroStation'] as const;
 

@@ -69,8 +69,8 @@ export class Gazetteer {
       const place = number && this.#places[number - 1];
       if (!place) continue;
       place.count += sign;
-      place.latSum += sign * shard.columns.lat.at(slot);
-      place.lonSum += sign * shard.columns.lon.at(slot);
+      place.latSum += sign * (shard.positions.lats[slot] ?? 0);
+      place.lonSum += sign * (shard.positions.lons[slot] ?? 0);
     }
   }
 

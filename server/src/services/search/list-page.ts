@@ -2,27 +2,19 @@ import * as z from 'zod';
 import { DEFAULT_PAGE_SIZE } from '#shared/http/page';
 import { distanceKm } from '#shared/search/geometry';
 import type { SearchQuery } from '#shared/search/search-api';
-import { DEFAULT_SORT, defaultOrder, SORTS, type Sort } from '#shared/search/search-filter';
+import { DEFAULT_SORT, defaultOrder, SORTS } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
 import { Id } from '#shared/validation/fields';
 import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
+import { whileAsking } from '../../utils/while-asking.ts';
+import { isSameReading } from './change-log.ts';
 import { criteriaOf, positionOf } from './criteria.ts';
-import type { NumberField } from './entry.ts';
 import type { LiveCatalogue } from './live-catalogue.ts';
-import { scanPage, type Ordering } from './scans/page-scan.ts';
+import { orderingOf, scanPage } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
 import type { Shard } from './shards/shard.ts';
 import { readWrittenCards } from './written-cards.ts';
-
-const SORT_FIELDS: Record<Exclude<Sort, 'distance'>, NumberField> = {
-  popularity: 'popularity',
-  area: 'areaM2',
-  price: 'price',
-  pricePerM2: 'pricePerM2',
-  allInPrice: 'allInPrice',
-  newest: 'publishedAt',
-};
 
 /** A cursor names its order, and is refused in any other. */
 const CURSORS = new Map(
@@ -34,34 +26,42 @@ const CURSORS = new Map(
 
 const ATTEMPTS = 4;
 
-interface FoundPage extends Omit<SearchPage, 'items'> {
+type Summary = Omit<SearchPage, 'items'>;
+
+interface FoundPage {
   hits: { id: string; distanceKm?: number }[];
+  /** Most of a broad search's work is in the total, so it is left until the cards are on their way. */
+  summarise: () => Summary;
 }
 
 function findPage(shards: readonly Shard[], query: SearchQuery, now: Date): FoundPage {
   const { sort = DEFAULT_SORT, order = defaultOrder(sort), limit = DEFAULT_PAGE_SIZE, cursor } = query;
   const here = positionOf(query);
-  const by = sort === 'distance' ? (here ?? SORT_FIELDS.newest) : SORT_FIELDS[sort];
-  const ordering: Ordering = { by, sign: order === 'asc' ? 1 : -1 };
   const name = `${sort} ${order}`;
   const given = cursor ? decodeCursor(cursor, CURSORS.get(name) ?? z.never()) : undefined;
   const after = given && { key: given[1], id: given[2] };
 
-  const { total, leaders } = scanPage(shards, criteriaOf(query, now), ordering, limit + 1, after);
+  const { leaders, countMatches } = scanPage(shards, criteriaOf(query, now), orderingOf(query), limit + 1, after);
   const hits = leaders.slice(0, limit).map(({ shard, slot }) => ({
     id: shard.ids.at(slot),
-    distanceKm: here && distanceKm(here, shard.pointAt(slot)),
+    distanceKm: here && distanceKm(here, shard.positions.at(slot)),
   }));
   const nextCursor = leaders.length > limit ? encodeCursor([name, leaders[limit - 1]?.key, hits.at(-1)?.id]) : null;
-  return { hits, total, nextCursor, relaxation: total === 0 ? bestRelaxation(shards, query, now) : undefined };
+  const summaryOf = (total: number): Summary => ({
+    total,
+    nextCursor,
+    relaxation: total === 0 ? bestRelaxation(shards, query, now) : undefined,
+  });
+  let summary: Summary | undefined;
+  return { hits, summarise: () => (summary ??= summaryOf(countMatches())) };
 }
 
-function written({ hits, ...rest }: FoundPage, cards: Map<string, string>): string {
+function written({ hits, summarise }: FoundPage, cards: Map<string, string>): string {
   const items = hits.flatMap(({ id, distanceKm }) => {
     const card = cards.get(id) ?? [];
     return distanceKm === undefined || Array.isArray(card) ? card : `${card.slice(0, -1)},"distanceKm":${distanceKm}}`;
   });
-  return `{"items":[${items.join()}],${JSON.stringify(rest).slice(1)}`;
+  return `{"items":[${items.join()}],${JSON.stringify(summarise()).slice(1)}`;
 }
 
 /**
@@ -79,8 +79,8 @@ export async function writeSearchPage(
   let page = findPage(first.catalogue.shards, query, now);
   for (let attempt = 1; ; attempt++) {
     const ids = page.hits.map(({ id }) => id);
-    const { cards, ...clock } = await readWrittenCards(db, ids);
-    if (clock.epoch === scanned.epoch && clock.version === scanned.version) return written(page, cards);
+    const [{ cards, ...clock }] = await whileAsking(readWrittenCards(db, ids), page.summarise);
+    if (isSameReading(clock, scanned)) return written(page, cards);
     // A rescan is fresh enough. What has left search since then is left out, and not chased for ever.
     if (attempt > 1 && (cards.size === ids.length || attempt === ATTEMPTS)) return written(page, cards);
 

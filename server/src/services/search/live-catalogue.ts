@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { Database } from '../../shared/database/database.ts';
 import { collectGarbage, limitHeapGrowth } from '../../utils/lean-heap.ts';
+import { whileAsking } from '../../utils/while-asking.ts';
+import { buildMissingShards } from './build-shards.ts';
 import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
-import { readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
+import { isSameReading, readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { loadShard, storeShard } from './stored-shards.ts';
 
 /** Memory peaks as the last shards load, so the garbage of the earlier ones is dropped first. */
@@ -33,10 +35,17 @@ export class LiveCatalogue {
     return this.reach(await readClock(this.#db));
   }
 
+  /** Scans while the clock is being read, and again in the rare case that the catalogue was behind. */
+  async scanCurrent<Found>(scan: (catalogue: Catalogue) => Found): Promise<Found> {
+    const known = { ...(this.#held ?? (await this.current())) };
+    const [clock, found] = await whileAsking(readClock(this.#db), () => scan(known.catalogue));
+    return isSameReading(clock, known) ? found : scan((await this.reach(clock)).catalogue);
+  }
+
   /** With every change up to a reading of the clock. */
   async reach(clock: ClockReading): Promise<Readonly<Held>> {
     const held = this.#held;
-    if (held?.epoch === clock.epoch && held.version === clock.version) return held;
+    if (held && isSameReading(held, clock)) return held;
     return this.#changing.runExclusive(() => this.#catchUp(clock));
   }
 
@@ -46,13 +55,11 @@ export class LiveCatalogue {
       const held = this.#held;
       const number = SHARD_NUMBERS.find((each) => held?.catalogue.isWorn(each));
       // Wrapped, so that the lock is not held while the bytes travel.
-      return { storing: held && number !== undefined && this.#store(held, number) };
+      return {
+        storing: held && number !== undefined && storeShard(this.#db, number, held.catalogue.export(number), held),
+      };
     });
     await storing;
-  }
-
-  #store(held: Held, number: number): Promise<void> {
-    return storeShard(this.#db, number, held.catalogue.export(number), held);
   }
 
   async #catchUp(reading: ClockReading): Promise<Held> {
@@ -71,6 +78,7 @@ export class LiveCatalogue {
   }
 
   async #load(clock: ClockReading): Promise<Held> {
+    await buildMissingShards(this.#db);
     const catalogue = new Catalogue();
     const versions = new Map<number, number>();
     const waiting = SHARD_NUMBERS.values();
@@ -87,10 +95,8 @@ export class LiveCatalogue {
     await Promise.all([takeStored(), takeStored()]);
     limitHeapGrowth();
 
-    for (const number of SHARD_NUMBERS.filter((each) => !versions.has(each))) {
+    for (const number of SHARD_NUMBERS.filter((each) => !versions.has(each)))
       await readListings(this.#db, catalogue, number);
-      if (catalogue.isWorn(number)) await this.#store({ ...clock, catalogue }, number);
-    }
     return { epoch: clock.epoch, version: Math.min(clock.version, ...versions.values()), catalogue };
   }
 }

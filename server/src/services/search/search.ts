@@ -5,7 +5,6 @@ import type { Facets, MapView, SearchSuggestion } from '#shared/search/search-re
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
-import { criteriaOf } from './criteria.ts';
 import { writeSearchPage } from './list-page.ts';
 import { LiveCatalogue } from './live-catalogue.ts';
 import { scanFacets } from './scans/facet-scan.ts';
@@ -38,16 +37,16 @@ export class Search {
     return writeSearchPage(this.#core.db, this.#live, query, this.#core.clock.now());
   }
 
-  async facets(filter: SearchFilter): Promise<Facets> {
-    const { shards } = (await this.#live.current()).catalogue;
+  facets(filter: SearchFilter): Promise<Facets> {
     const now = this.#core.clock.now();
-    const facets = scanFacets(shards, filter, now);
-    return facets.total > 0 ? facets : { ...facets, relaxation: bestRelaxation(shards, filter, now) };
+    return this.#live.scanCurrent(({ shards }) => {
+      const facets = scanFacets(shards, filter, now);
+      return facets.total > 0 ? facets : { ...facets, relaxation: bestRelaxation(shards, filter, now) };
+    });
   }
 
-  async map(query: MapQuery): Promise<MapView> {
-    const { shards } = (await this.#live.current()).catalogue;
-    return scanMap(shards, criteriaOf(query, this.#core.clock.now()), query.zoom);
+  map(query: MapQuery): Promise<MapView> {
+    return this.#live.scanCurrent(({ shards }) => scanMap(shards, query, this.#core.clock.now()));
   }
 
   async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {

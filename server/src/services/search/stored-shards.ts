@@ -1,11 +1,11 @@
-import { sql } from 'kysely';
-import type { Database } from '../../shared/database/database.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../shared/database/database.ts';
 import { collectGarbage } from '../../utils/lean-heap.ts';
 import type { ClockReading } from './change-log.ts';
 import { shardFromBytes, shardToBytes, type PortableShard } from './shards/shard-bytes.ts';
 
 /** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
-const FORMAT = `2 node ${Number.parseInt(process.versions.node)}`;
+const FORMAT = '4';
 
 const SLICE_BYTES = 256 * 1024;
 const COLLECT_EVERY_BYTES = 8 * SLICE_BYTES;
@@ -17,6 +17,17 @@ export async function storeShard(db: Database, number: number, shard: PortableSh
     values (${number}, ${FORMAT}, ${at.epoch}, ${at.version}, ${head}, ${data})
     on conflict (number) do update set (format, epoch, version, head, data) =
       (excluded.format, excluded.epoch, excluded.version, excluded.head, excluded.data)`.execute(db);
+}
+
+/** The shards that this program can load, and that are no newer than the listings. */
+function usable(db: Database): SelectQueryBuilder<Tables, 'searchShards', object> {
+  return db.selectFrom('searchShards').where('format', '=', FORMAT)
+    .where(sql<boolean>`exists (select from search_clock clock
+      where clock.epoch = search_shards.epoch and clock.version >= search_shards.version)`);
+}
+
+export async function storedNumbers(db: Database): Promise<Set<number>> {
+  return new Set((await usable(db).select('number').execute()).map(({ number }) => number));
 }
 
 /** In slices: read whole, a value is held several times over on its way, and the process never gives that memory back. */
@@ -40,11 +51,9 @@ export function loadShard(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
-      const stored = await tx
-        .selectFrom('searchShards')
+      const stored = await usable(tx)
         .select(['version', sql<number>`length(head)`.as('head'), sql<number>`length(data)`.as('data')])
-        .where((row) => row.and({ number, epoch, format: FORMAT }))
-        .where('version', '<=', tx.selectFrom('searchClock').select('version'))
+        .where((row) => row.and({ number, epoch }))
         .executeTakeFirst();
       if (!stored) return undefined;
       const head = await readBytes(tx, number, 'head', stored.head);

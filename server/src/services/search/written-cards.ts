@@ -1,10 +1,10 @@
 import type { Database } from '../../shared/database/database.ts';
-import { prepared } from '../../shared/database/prepared.ts';
+import { columnOf, prepared } from '../../shared/database/prepared.ts';
 import { CARD_COLUMNS } from '../listings/cards.ts';
 import type { ClockReading } from './change-log.ts';
 
 function selected(field: string): string {
-  const column = field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+  const column = columnOf(field);
   const value =
     field === 'publishedAt' ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
   return `${value} as "${field}"`;
@@ -13,7 +13,7 @@ function selected(field: string): string {
 const cardsAndClock = prepared(`
   select epoch, version, (
     select string_agg(to_json(card)::text, E'\\n')
-    from (select ${CARD_COLUMNS.map(selected).join()} from listings where id = any($1::uuid[]) and status = 'published') card
+    from (select ${CARD_COLUMNS.map(selected).join()} from listings where id = any(string_to_array($1, ',')::uuid[]) and status = 'published') card
   ) as cards from search_clock`);
 
 const ID_AT = '{"id":"'.length;
@@ -28,7 +28,7 @@ export async function readWrittenCards(
   ids: readonly string[],
 ): Promise<ClockReading & { cards: Map<string, string> }> {
   type Row = ClockReading & { cards: string | null };
-  const { rows } = await db.executeQuery<Row>(cardsAndClock(ids));
+  const { rows } = await db.executeQuery<Row>(cardsAndClock(ids.join()));
   const { epoch, version, cards } = rows[0] as Row;
   const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
   return { epoch, version, cards: new Map(byId) };

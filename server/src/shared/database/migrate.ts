@@ -14,6 +14,8 @@ function migrationOf(statements: readonly string[]): Migration {
 
 /** Brings the schema up to date, or up to `last`, in one transaction. Processes that start together take turns. */
 export async function migrate(db: Database, last?: string): Promise<void> {
+  if ((await appliedMigrations(db)).some((name) => !(name in migrations)))
+    throw new Error('a newer Kvadrat has migrated this database. Run that version, or restore a backup');
   const all = Object.entries(migrations).map(([name, statements]) => [name, migrationOf(statements)] as const);
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(all)) };
   const migrator = new Migrator({ db: db.withoutPlugins(), provider });

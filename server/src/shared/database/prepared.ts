@@ -9,6 +9,11 @@ export function prepared(text: string): (...values: unknown[]) => CompiledQuery 
   return (...values) => CompiledQuery.raw(text, values);
 }
 
+/** A field's column, for a statement that is written out whole. */
+export function columnOf(field: string): string {
+  return field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+}
+
 /** Kysely cannot name a statement, which is how `pg` is told to keep its plan, so the connection does. */
 export function keepPreparedPlans(client: pg.PoolClient): void {
   const query = client.query.bind(client) as (statement: unknown, ...rest: unknown[]) => unknown;

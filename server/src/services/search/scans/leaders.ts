@@ -1,4 +1,5 @@
 import { compareIds, packId } from '../shards/id-column.ts';
+import type { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 
 /** A place in an order: lower keys come first, and among equal keys lower ids. */
@@ -13,19 +14,30 @@ export interface Leader {
   slot: number;
 }
 
+/** How a shard's listings compete to lead, in one order. */
+export interface Contest {
+  /** Drops slots that cannot lead. Until there are enough leaders, the selection must hold only matches. */
+  keepContenders(shard: Shard, selection: Selection): void;
+  offer(shard: Shard, matches: Selection): void;
+}
+
 /** The first few of the listings offered that come after a position. */
 export class Leaders {
   /** Keys outside these two need not be offered. */
   readonly lowestKey: number;
   highestKey = Infinity;
   readonly #afterId: Uint32Array | undefined;
-  readonly #wanted: number;
+  readonly wanted: number;
   readonly found: Leader[] = [];
 
   constructor(wanted: number, after: Position | undefined) {
-    this.#wanted = wanted;
+    this.wanted = wanted;
     this.lowestKey = after?.key ?? -Infinity;
     this.#afterId = after && packId(after.id);
+  }
+
+  get isFull(): boolean {
+    return this.found.length === this.wanted;
   }
 
   offer(key: number, shard: Shard, slot: number): void {
@@ -39,11 +51,11 @@ export class Leaders {
       const ahead = leaders[place - 1] as Leader;
       if ((ahead.key - key || compareIds(ahead.shard.ids.words, ahead.slot, ids, slot)) < 0) break;
     }
-    if (place === this.#wanted) return;
-    if (leaders.length === this.#wanted) leaders.pop();
+    if (place === this.wanted) return;
+    if (this.isFull) leaders.pop();
     const leader = { key, shard, slot };
     for (let at = leaders.push(leader) - 1; at > place; at--) leaders[at] = leaders[at - 1] as Leader;
     leaders[place] = leader;
-    if (leaders.length === this.#wanted) this.highestKey = (leaders.at(-1) as Leader).key;
+    if (this.isFull) this.highestKey = (leaders.at(-1) as Leader).key;
   }
 }

@@ -1,6 +1,7 @@
+import type { MapQuery } from '#shared/search/search-api';
 import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
 import { countInWord, hasBit, lowestBit } from '../../../utils/bits.ts';
-import type { Criteria } from '../criteria.ts';
+import { criteriaOf } from '../criteria.ts';
 import { tag } from '../entry.ts';
 import type { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
@@ -56,8 +57,8 @@ class Cell {
 }
 
 function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGrid, cells: (Cell | undefined)[]): void {
-  const { lats, lons } = shard;
-  const { boxes } = shard.positions;
+  const { lats, lons } = shard.positions;
+  const { boxes } = shard.positions.blocks;
   // The next listing is a neighbour, so it is usually within the bounds of the last one's cell.
   let cell: Cell | undefined;
   for (let at = 0; at < length; at++) {
@@ -79,7 +80,7 @@ function pinsOf(cells: Cell[]): MapPin[] {
     const forSale = shard.postings.find([tag('deal', 'sale')]);
     return own.map(({ firstSlot: slot }): MapPin => {
       const dealKind = hasBit(forSale, slot) ? 'sale' : 'rent';
-      return { id: shard.ids.at(slot), ...shard.pointAt(slot), price: shard.columns.price.at(slot), dealKind };
+      return { id: shard.ids.at(slot), ...shard.positions.at(slot), price: shard.columns.price.at(slot), dealKind };
     });
   });
 }
@@ -90,8 +91,9 @@ function clusterOf({ count, latSum, lonSum, west, south, east, north, isOnePoint
   return { lat, lon, count, bbox: [west, south, east, north], isOnePoint };
 }
 
-export function scanMap(shards: readonly Shard[], criteria: Criteria, zoom: number): MapView {
-  const grid = new MapGrid(criteria.box ?? [-180, -90, 180, 90], zoom);
+export function scanMap(shards: readonly Shard[], query: MapQuery, now: Date): MapView {
+  const criteria = criteriaOf(query, now);
+  const grid = new MapGrid(query.bbox ?? [-180, -90, 180, 90], query.zoom);
   const cells = new Array<Cell | undefined>(grid.size).fill(undefined);
   for (const shard of shards) gather(shard, select(shard, criteria), grid, cells);
 

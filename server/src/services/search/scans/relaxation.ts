@@ -13,8 +13,7 @@ function together(parts: Criteria[]): Criteria {
   return {
     terms: parts.flatMap(({ terms }) => terms),
     ranges: parts.flatMap(({ ranges }) => ranges),
-    box: parts.find(({ box }) => box)?.box,
-    circle: parts.find(({ circle }) => circle)?.circle,
+    regions: parts.flatMap(({ regions }) => regions),
   };
 }
 

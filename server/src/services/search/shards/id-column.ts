@@ -1,9 +1,12 @@
 export const ID_WORDS = 4;
 
+const bytes = Buffer.alloc(16);
+const view = new DataView(bytes.buffer);
+
 /** A UUID as four numbers, which compare as its text does. */
 export function packId(id: string): Uint32Array {
-  const hex = id.replaceAll('-', '');
-  return Uint32Array.from([0, 8, 16, 24], (start) => Number.parseInt(hex.slice(start, start + 8), 16));
+  bytes.write(id.replaceAll('-', ''), 'hex');
+  return Uint32Array.of(view.getUint32(0), view.getUint32(4), view.getUint32(8), view.getUint32(12));
 }
 
 export function compareIds(ids: Uint32Array, slot: number, otherIds: Uint32Array, otherSlot: number): number {
@@ -26,8 +29,7 @@ export class IdColumn {
   }
 
   at(slot: number): string {
-    const bytes = Buffer.allocUnsafe(16);
-    for (let word = 0; word < ID_WORDS; word++) bytes.writeUInt32BE(this.words[slot * ID_WORDS + word] ?? 0, word * 4);
+    for (let word = 0; word < ID_WORDS; word++) view.setUint32(word * 4, this.words[slot * ID_WORDS + word] ?? 0);
     const hex = bytes.toString('hex');
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }

@@ -1,35 +1,39 @@
-import type { NumberField } from '../entry.ts';
+import type { RankedField } from '../entry.ts';
 
-/** How many parts of a unit nearly all of a field's values are whole in. The fields that are not here need all 64 bits. */
-const SCALES: Partial<Record<NumberField, number>> = {
-  areaM2: 100,
-  price: 1,
-  pricePerM2: 1,
-  allInPrice: 1,
-  popularity: 1,
-  powerKw: 100,
-  ceilingM: 100,
-  yieldPct: 10,
-  metroMinutes: 1,
+type Codes = Int16Array | Int32Array | Float64Array;
+type CodeArray = Int16ArrayConstructor | Int32ArrayConstructor | Float64ArrayConstructor;
+
+/** The narrowest array that nearly all of a field's values fit, and how many parts of a unit they are whole in. */
+const CODINGS: Record<RankedField, [CodeArray, scale: number]> = {
+  areaM2: [Int32Array, 100],
+  price: [Int32Array, 1],
+  pricePerM2: [Int32Array, 1],
+  allInPrice: [Int32Array, 1],
+  popularity: [Int16Array, 1],
+  powerKw: [Int16Array, 10],
+  ceilingM: [Int16Array, 100],
+  yieldPct: [Int16Array, 10],
+  metroMinutes: [Int16Array, 1],
+  publishedAt: [Float64Array, 1],
 };
 
-const UNSTATED = -(2 ** 30) + 1;
-const ODD = UNSTATED - 1;
+const UNSTATED = -1;
+const ODD = -2;
 
-export function codeArrayOf(field: NumberField): Int32ArrayConstructor | Float64ArrayConstructor {
-  return SCALES[field] ? Int32Array : Float64Array;
+export function codeArrayOf(field: RankedField): CodeArray {
+  return CODINGS[field][0];
 }
 
-/** One number for each slot, exactly: in half the memory where it fits a scaled integer, and in `odd` where it does not. */
+/** One number for each slot, exactly: as a scaled integer where it fits, and in `odd` where it does not. */
 export class Numbers {
-  readonly codes: Int32Array | Float64Array;
+  readonly codes: Codes;
   readonly odd: Map<number, number>;
   readonly #scale: number;
 
-  constructor(field: NumberField, codes: Int32Array | Float64Array, odd = new Map<number, number>()) {
+  constructor(field: RankedField, codes: Codes, odd = new Map<number, number>()) {
     this.codes = codes;
     this.odd = odd;
-    this.#scale = SCALES[field] ?? 1;
+    this.#scale = CODINGS[field][1];
   }
 
   /** `NaN` where not stated. */

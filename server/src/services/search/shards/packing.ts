@@ -1,9 +1,11 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { listBits } from '../../../utils/bits.ts';
-import { NUMBER_FIELDS, tag } from '../entry.ts';
+import { RANKED_FIELDS, tag } from '../entry.ts';
 import { ID_WORDS } from './id-column.ts';
 import { codeArrayOf, Numbers } from './numbers.ts';
 import { packTerms } from './packed-terms.ts';
+import { appendRenumbered } from './postings.ts';
+import { slotArrayOf, type Ranking, type Slots } from './ranking.ts';
 import { forEachField, PLACES_PER_SLOT, Shard, type ShardData } from './shard.ts';
 
 const CURVE_SIDE = 2 ** 20;
@@ -26,21 +28,30 @@ function alongCurve(lat: number, lon: number): number {
   return distance;
 }
 
-function blankData(size: number, room: number): Omit<ShardData, 'terms'> {
+function blankData(size: number, room: number): Omit<ShardData, 'terms' | 'rankings'> {
   const capacity = Math.ceil((size + room) / 32) * 32;
   return {
     size,
     ids: new Uint32Array(capacity * ID_WORDS),
+    lats: new Float64Array(capacity),
+    lons: new Float64Array(capacity),
     numbers: forEachField((field) => new Numbers(field, new (codeArrayOf(field))(capacity))),
     places: new Uint32Array(capacity * PLACES_PER_SLOT),
   };
 }
 
 export function emptyShard(room: number): Shard {
-  return new Shard({ ...blankData(0, room), terms: packTerms([], 0) });
+  const data = blankData(0, room);
+  const rankings = forEachField(() => new (slotArrayOf(room))(data.lats.length));
+  return new Shard({ ...data, rankings, terms: packTerms([], 0) });
 }
 
-function reorder(from: Uint32Array, to: Uint32Array, order: number[], width: number): void {
+function reorder<Column extends Uint32Array | Float64Array>(
+  from: Column,
+  to: Column,
+  order: number[],
+  width: number,
+): void {
   for (let slot = 0; slot < order.length; slot++) {
     const source = (order[slot] ?? 0) * width;
     for (let part = 0; part < width; part++) to[slot * width + part] = from[source + part] ?? 0;
@@ -48,13 +59,18 @@ function reorder(from: Uint32Array, to: Uint32Array, order: number[], width: num
 }
 
 /** Nearly every search names a deal kind and a type, so those come first; then neighbours lie together. */
-function packingOrder({ alive, size, columns: { lat, lon }, postings }: Shard): number[] {
-  const keys = new Float64Array(size).map((_, slot) => alongCurve(lat.at(slot), lon.at(slot)));
+function packingOrder({ alive, size, positions: { lats, lons }, postings }: Shard): number[] {
+  const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
   const tags = [...PROPERTY_TYPES.map((type) => tag('type', type)), tag('deal', 'sale')];
   for (const [rank, term] of tags.entries()) {
     for (const slot of listBits(postings.find([term]))) keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2;
   }
   return listBits(alive).sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
+}
+
+function renumbered({ slots, length }: Ranking, newSlots: Int32Array, capacity: number, spare: number): Slots {
+  const kept = new (slotArrayOf(capacity))(length + spare);
+  return kept.slice(0, appendRenumbered(slots.subarray(0, length), newSlots, kept, 0) + spare);
 }
 
 /** A shard's live listings in their best order, with room for more. */
@@ -66,9 +82,15 @@ export function packShard(shard: Shard, room: number): ShardData {
   const data = blankData(order.length, room);
   reorder(shard.ids.words, data.ids, order, ID_WORDS);
   reorder(shard.places, data.places, order, PLACES_PER_SLOT);
-  for (const field of NUMBER_FIELDS) {
+  reorder(shard.positions.lats, data.lats, order, 1);
+  reorder(shard.positions.lons, data.lons, order, 1);
+  for (const field of RANKED_FIELDS) {
     const [from, to] = [shard.columns[field], data.numbers[field]];
     order.forEach((old, slot) => to.set(slot, from.at(old)));
   }
-  return { ...data, terms: packTerms(shard.postings.renumbered(newSlots), data.numbers.lat.codes.length) };
+  const capacity = data.lats.length;
+  const rankings = forEachField((field) =>
+    renumbered(shard.columns[field].ranking, newSlots, capacity, capacity - data.size),
+  );
+  return { ...data, rankings, terms: packTerms(shard.postings.renumbered(newSlots), capacity) };
 }

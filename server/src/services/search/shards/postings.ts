@@ -1,37 +1,8 @@
 import { addBit, emptyBits, type Bits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
 import type { TermPattern } from '../criteria.ts';
+import { FreshTerms } from './fresh-terms.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
-import type { Selection } from './selection.ts';
-
-/** The terms of the listings that came after the shard was packed. */
-class FreshTerms implements TermList {
-  readonly #slots = new Map<string, number[]>();
-  readonly #sorted: string[] = [];
-
-  get size(): number {
-    return this.#sorted.length;
-  }
-
-  add(term: string, slot: number): void {
-    const slots = this.#slots.get(term);
-    if (slots) return void slots.push(slot);
-    this.#slots.set(term, [slot]);
-    this.#sorted.splice(firstFrom(this, term), 0, term);
-  }
-
-  termAt(index: number): string {
-    return this.#sorted[index] ?? '';
-  }
-
-  slotsAt(index: number): number[] {
-    return this.#slots.get(this.termAt(index)) ?? [];
-  }
-
-  mark(index: number, bits: Bits): void {
-    for (const slot of this.slotsAt(index)) addBit(bits, slot);
-  }
-}
 
 function firstFrom(list: TermList, term: string): number {
   return bisect(list.size, (index) => list.termAt(index) < term);
@@ -84,11 +55,12 @@ export class Postings {
     return bits;
   }
 
-  narrow(selection: Selection, patterns: readonly TermPattern[]): void {
+  /** As `find`, in two parts that may be one. Two common terms are then used where they lie. */
+  findInTwo(patterns: readonly TermPattern[]): [Bits, Bits] {
     const first = patterns.length === 2 && this.#bitmapOf(patterns[0]);
     const second = first && this.#bitmapOf(patterns[1]);
     const bits = second ? first : this.find(patterns);
-    selection.keepAny(bits, second || bits);
+    return [bits, second || bits];
   }
 
   #bitmapOf(pattern: TermPattern | undefined): Bits | undefined {
@@ -113,10 +85,15 @@ export class Postings {
   }
 }
 
-function appendRenumbered(old: readonly number[], newSlots: Int32Array, slots: Int32Array, start: number): number {
+export function appendRenumbered(
+  old: ArrayLike<number>,
+  newSlots: Int32Array,
+  slots: Record<number, number>,
+  start: number,
+): number {
   let end = start;
-  for (const slot of old) {
-    const newSlot = newSlots[slot] ?? -1;
+  for (let at = 0; at < old.length; at++) {
+    const newSlot = newSlots[old[at] ?? 0] ?? -1;
     if (newSlot >= 0) slots[end++] = newSlot;
   }
   return end;

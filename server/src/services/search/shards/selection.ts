@@ -9,19 +9,24 @@ export class Selection {
   words = new Int32Array(0);
   length = 0;
 
-  /** Starts again with the slots that are in both. */
-  reset(bits: Bits, other: Bits): this {
-    this.#makeRoom(bits.length);
+  /** Starts again with nothing, and room for a shard's blocks. */
+  clear(blocks: number): this {
+    this.#makeRoom(blocks);
+    this.length = 0;
+    return this;
+  }
+
+  /** Adds the live slots that are in either, from one block up to another. Blocks must come in order. */
+  addAny(alive: Bits, bits: Bits, other: Bits, start: number, end: number): void {
     const { blocks, words } = this;
-    let kept = 0;
-    for (let block = 0; block < bits.length; block++) {
-      const word = other[block] ?? 0;
+    let kept = this.length;
+    for (let block = start; block < end; block++) {
+      const word = (bits[block] ?? 0) | (other[block] ?? 0);
       if (word === 0) continue;
       blocks[kept] = block;
-      words[kept++] = word & (bits[block] ?? 0);
+      words[kept++] = word & (alive[block] ?? 0);
     }
     this.length = kept;
-    return this;
   }
 
   copy(other: Selection): this {
@@ -60,14 +65,29 @@ export class Selection {
     this.length = kept;
   }
 
+  /** Keeps the slots that are in one or all of the three. */
+  keepOdd(first: Bits, second: Bits, third: Bits): void {
+    const { blocks, words, length } = this;
+    let kept = 0;
+    for (let at = 0; at < length; at++) {
+      const block = blocks[at] ?? 0;
+      const word = (words[at] ?? 0) & ((first[block] ?? 0) ^ (second[block] ?? 0) ^ (third[block] ?? 0));
+      blocks[kept] = block;
+      words[kept] = word;
+      kept += (word | -word) >>> 31;
+    }
+    this.length = kept;
+  }
+
   /** Forgets the blocks whose words were cleared in place. */
   dropEmpty(): void {
     const { blocks, words, length } = this;
     let kept = 0;
     for (let at = 0; at < length; at++) {
-      if (words[at] === 0) continue;
+      const word = words[at] ?? 0;
       blocks[kept] = blocks[at] ?? 0;
-      words[kept++] = words[at] ?? 0;
+      words[kept] = word;
+      kept += (word | -word) >>> 31;
     }
     this.length = kept;
   }

@@ -1,6 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
-import { NUMBER_FIELDS, type NumberField } from '../entry.ts';
+import { RANKED_FIELDS, type RankedField } from '../entry.ts';
 import { codeArrayOf, Numbers } from './numbers.ts';
+import { slotArrayOf, type Slots } from './ranking.ts';
 import { forEachField, type ShardData } from './shard.ts';
 
 /** A shard as another process can take it in: its places are numbered by its own list of labels. */
@@ -16,14 +17,26 @@ interface Head extends Pick<PortableShard, 'size' | 'labels'> {
   text: string;
   commonTerms: number[];
   lengths: number[];
-  odd: Record<NumberField, Numbers['odd']>;
+  odd: Record<RankedField, Numbers['odd']>;
 }
 
-export function shardToBytes({ size, labels, numbers, ids, places, terms }: PortableShard): ShardBytes {
+export function shardToBytes(shard: PortableShard): ShardBytes {
+  const { size, labels, lats, lons, numbers, rankings, ids, places, terms } = shard;
   const { text, textStarts, gapStarts, bitmaps, gaps } = terms;
-  // The capacity is even and the bytes come last, which keeps each array aligned.
-  const columns = NUMBER_FIELDS.map((field) => numbers[field].codes);
-  const arrays = [...columns, ids, places, textStarts, gapStarts, ...bitmaps.values(), gaps];
+  // The capacity is a multiple of 32 and the uneven arrays come last, which keeps each array aligned.
+  const columns = RANKED_FIELDS.map((field) => numbers[field].codes);
+  const arrays = [
+    lats,
+    lons,
+    ...columns,
+    ids,
+    places,
+    textStarts,
+    gapStarts,
+    ...bitmaps.values(),
+    ...Object.values(rankings),
+    gaps,
+  ];
   const head: Head = {
     size,
     labels,
@@ -46,14 +59,19 @@ export function shardFromBytes({ head, data }: ShardBytes): PortableShard {
     offset += view.byteLength;
     return view;
   }
+  const [lats, lons] = [next(Float64Array), next(Float64Array)];
   const numbers = forEachField((field) => new Numbers(field, next<Numbers['codes']>(codeArrayOf(field)), odd[field]));
   const [ids, places] = [next(Uint32Array), next(Uint32Array)];
   const [textStarts, gapStarts] = [next(Uint32Array), next(Uint32Array)];
   const bitmaps = new Map(commonTerms.map((term) => [term, next(Int32Array)]));
+  const rankings = forEachField(() => next<Slots>(slotArrayOf(lats.length)));
   return {
     size,
     labels,
+    lats,
+    lons,
     numbers,
+    rankings,
     ids,
     places,
     terms: { text, textStarts, gapStarts, bitmaps, gaps: next(Uint8Array) },

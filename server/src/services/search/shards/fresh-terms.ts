@@ -1,0 +1,49 @@
+import { addBit, type Bits } from '../../../utils/bits.ts';
+import { bisect } from '../../../utils/sorted.ts';
+import type { TermList } from './packed-terms.ts';
+
+/** Past this many new terms, as when a whole shard is read, one sort is quicker than placing each. */
+const PLACED_ONE_BY_ONE = 256;
+
+/** The terms of the listings that came after the shard was packed. */
+export class FreshTerms implements TermList {
+  readonly #slots = new Map<string, number[]>();
+  #sorted: string[] = [];
+  #unplaced: string[] = [];
+
+  get size(): number {
+    return this.#slots.size;
+  }
+
+  add(term: string, slot: number): void {
+    const slots = this.#slots.get(term);
+    if (slots) return void slots.push(slot);
+    this.#slots.set(term, [slot]);
+    this.#unplaced.push(term);
+  }
+
+  termAt(index: number): string {
+    if (this.#unplaced.length > 0) this.#place();
+    return this.#sorted[index] ?? '';
+  }
+
+  slotsAt(index: number): number[] {
+    return this.#slots.get(this.termAt(index)) ?? [];
+  }
+
+  mark(index: number, bits: Bits): void {
+    for (const slot of this.slotsAt(index)) addBit(bits, slot);
+  }
+
+  #place(): void {
+    const [sorted, terms] = [this.#sorted, this.#unplaced];
+    this.#unplaced = [];
+    if (terms.length > PLACED_ONE_BY_ONE) return void (this.#sorted = sorted.concat(terms).sort());
+    for (const term of terms)
+      sorted.splice(
+        bisect(sorted.length, (index) => (sorted[index] ?? '') < term),
+        0,
+        term,
+      );
+  }
+}
