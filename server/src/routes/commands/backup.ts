@@ -68,5 +68,8 @@ export const restoreCommand = new Command('restore')
   .description('fill an empty installation from a backup')
   .argument('<file>', 'made by `kvadrat backup`')
   .action(async (file: string) => {
-    console.log(`Restored ${describe(await restore(commandSettings(), file))}`);
+    await restore(commandSettings(), file, {}, (contents) => {
+      console.log(`Restored ${describe(contents)}. Preparing search…`);
+    });
+    console.log('Ready to serve');
   });
