@@ -89,6 +89,7 @@ test('the desk holds them too', async ({ market, open }) => {
     .getByRole('link', { name: 'Назад' })
     .or(page.getByRole('button', { name: 'Назад' }))
     .click();
+  const sections = page.getByRole('navigation', { name: 'Разделы куратора' });
   const tabs = [
     ['Сделки', 'Ваш ход', true],
     ['Встречи', 'Подписание', false],
@@ -97,10 +98,9 @@ test('the desk holds them too', async ({ market, open }) => {
     ['Сводка', 'Сделки по этапам', false],
   ] as const;
   for (const [name, lastText, withAxe] of tabs) {
-    await page.getByRole('navigation', { name: 'Разделы куратора' }).getByRole('link', { name }).click();
-    await expect(page.locator('kv-curator-nav [aria-current]:visible', { hasText: name })).toBeInViewport({
-      ratio: 0.9,
-    });
+    await sections.getByRole('link', { name }).click();
+    await expect(shown(page, lastText)).toBeVisible();
+    await expect(sections.getByRole('link', { name })).toBeInViewport({ ratio: 0.9 });
     await look(page, lastText, { withAxe });
   }
 });

@@ -1,6 +1,12 @@
 @let showsList = isWide() || section() === 'listings';
 @let progress = list.progress();
-<kv-page [heading]="t().title" back="/account" width="wide" [refresh]="list.read.reload">
+<kv-page
+  [heading]="t().title"
+  back="/account"
+  width="wide"
+  [refresh]="list.read.reload"
+  [endless]="showsList && list.offers().length > 0"
+>
   <a slot="actions" class="btn small" routerLink="/import">{{ t().import }}</a>
   <a slot="actions" class="icon-btn" routerLink="/submissions/new" [attr.aria-label]="t().add">
     <ion-icon aria-hidden="true" [icon]="addIcon" />

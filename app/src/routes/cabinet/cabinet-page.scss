@@ -5,7 +5,7 @@
   gap: 20px;
 
   @media (min-width: 992px) {
-    grid-template-columns: minmax(0, 1fr) 24rem;
+    grid-template-columns: minmax(0, 1fr) min(24rem, 40%);
   }
 }
 

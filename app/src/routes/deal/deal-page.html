@@ -24,6 +24,7 @@
   @if (deal) {
     <kv-deal-menu slot="actions" [deal]="deal" />
   }
+  <p slot="header" class="subject muted truncate wide-only">{{ deal?.listing?.title }}</p>
   <kv-deal-stepper slot="header" [stage]="deal?.stage" />
 
   <div class="room">

@@ -6,6 +6,11 @@
   gap: 12px;
 }
 
+.subject {
+  min-height: 1lh;
+  margin: -8px 4px 4px;
+}
+
 .to-messages {
   position: relative;
 

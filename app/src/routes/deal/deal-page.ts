@@ -71,10 +71,7 @@ export class DealPage {
   protected readonly heading = computed(() => {
     const [deal, language] = [this.room.deal.value(), this.language()];
     if (!deal) return this.t().deal;
-    const { areaM2, title } = deal.listing;
-    return [kindNames[deal.kind][language], formatArea(areaM2, language), ...(this.isWide() ? [title] : [])].join(
-      ' · ',
-    );
+    return `${kindNames[deal.kind][language]} · ${formatArea(deal.listing.areaM2, language)}`;
   });
   protected readonly back = computed(() => (this.room.deal.value()?.party === 'curator' ? '/curator/deals' : '/deals'));
   protected readonly canWrite = computed(() =>

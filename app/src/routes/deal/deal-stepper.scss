@@ -61,14 +61,14 @@ p {
   min-height: 1lh;
 }
 
-// In rem, since large text leaves no room for the names on a desktop either.
-@container (width < 58rem) {
+// In em, since large text leaves no room for the names on a desktop either.
+@container (width < 62em) {
   .name {
     display: none;
   }
 }
 
-@container (width >= 58rem) {
+@container (width >= 62em) {
   .name {
     padding-inline: 8px 12px;
     font-size: 0.875rem;

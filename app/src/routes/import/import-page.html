@@ -1,6 +1,12 @@
 @let shown = current.value();
 @let uploaded = current.uploaded();
-<kv-page [heading]="t().title" back="/cabinet" [width]="shown ? 'wide' : 'column'" [refresh]="current.read.reload">
+<kv-page
+  [heading]="t().title"
+  back="/cabinet"
+  [width]="shown ? 'wide' : 'column'"
+  [refresh]="current.read.reload"
+  [endless]="!!shown"
+>
   @if (uploaded !== undefined) {
     <div slot="header" class="stack sending" role="status">
       <b>{{ uploaded < 1 ? t().uploading : t().reading }}</b>

@@ -9,7 +9,7 @@
   gap: 12px;
 
   @media (min-width: 992px) {
-    grid-template-columns: 24rem minmax(0, 1fr);
+    grid-template-columns: min(24rem, 45%) minmax(0, 1fr);
     gap: 20px;
   }
 }

@@ -43,7 +43,7 @@ a {
 }
 
 // Large text needs the whole width.
-@container (max-width: 13rem) {
+@container (max-width: 13em) {
   .lines {
     --lines: 4;
   }
@@ -58,7 +58,7 @@ a {
   }
 }
 
-@container (min-width: 50rem) {
+@container (min-width: 50em) {
   a {
     align-items: center;
   }

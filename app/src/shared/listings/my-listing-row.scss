@@ -41,7 +41,7 @@ kv-photo {
 }
 
 // Large text needs the whole width.
-@container (max-width: 13rem) {
+@container (max-width: 13em) {
   .lines {
     --lines: 4;
   }

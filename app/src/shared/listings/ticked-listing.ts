@@ -21,8 +21,8 @@ const texts = { select: { en: 'Select', ru: 'Выбрать' } };
       grid-template-columns: auto minmax(0, 1fr) auto;
       align-items: start;
     }
-    /* With large text the lines need the width, so what is beside them goes under the tick box. */
-    @container (max-width: 16rem) {
+    /* On a phone the lines need the width, so what is beside them goes under the tick box. */
+    @container (max-width: 28em) {
       div {
         grid-template: auto 1fr / auto minmax(0, 1fr);
         place-items: start center;
@@ -37,7 +37,7 @@ const texts = { select: { en: 'Select', ru: 'Выбрать' } };
       display: grid;
       place-items: center;
       width: 52px;
-      height: 84px;
+      height: 64px;
       cursor: pointer;
     }
   `,

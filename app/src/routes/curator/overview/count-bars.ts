@@ -36,7 +36,7 @@ export interface CountBar {
       background: var(--kv-field);
     }
     /* Large text leaves no room for the bars. */
-    @container (max-width: 14rem) {
+    @container (max-width: 14em) {
       :host {
         grid-template-columns: minmax(0, 1fr) auto;
       }

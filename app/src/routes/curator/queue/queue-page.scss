@@ -15,7 +15,7 @@ details[open] ion-icon {
   .desk {
     display: grid;
     flex: 1;
-    grid-template: 'queue review' minmax(0, 1fr) 'keys review' auto / 20rem minmax(0, 1fr);
+    grid-template: 'queue review' minmax(0, 1fr) 'keys review' auto / min(20rem, 35%) minmax(0, 1fr);
     height: 100%;
     min-height: 0;
     border-top: 1px solid var(--kv-line);

@@ -34,7 +34,7 @@ dd {
   text-align: left;
 }
 
-@container (max-width: 15rem) {
+@container (max-width: 15em) {
   dl {
     grid-template-columns: minmax(0, 1fr);
   }

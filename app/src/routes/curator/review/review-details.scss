@@ -53,7 +53,7 @@ kv-pin-map {
   gap: 12px;
 }
 
-@container (min-width: 40rem) {
+@container (min-width: 40em) {
   .head {
     grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
   }

@@ -1,6 +1,6 @@
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(6rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(6rem, 45%), 1fr));
   gap: 8px;
 }
 
