@@ -1,5 +1,5 @@
 import type { Database } from '../../shared/database/database.ts';
-import { collectGarbage } from '../../utils/lean-heap.ts';
+import { limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
 import { readClock, readListings } from './change-log.ts';
 import { storedNumbers, storeShard } from './stored-shards.ts';
@@ -17,6 +17,7 @@ async function buildShard(db: Database, number: number): Promise<boolean> {
 /** Stores each shard that is not stored yet, so that every start is quick. One at a time, which takes little memory. */
 export async function buildMissingShards(db: Database): Promise<void> {
   for (const number of new Set(SHARD_NUMBERS).difference(await storedNumbers(db))) {
-    if (await buildShard(db, number)) collectGarbage('major');
+    limitHeapGrowth();
+    if (await buildShard(db, number)) releaseMemory();
   }
 }

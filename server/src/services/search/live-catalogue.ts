@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Database } from '../../shared/database/database.ts';
-import { collectGarbage, limitHeapGrowth } from '../../utils/lean-heap.ts';
+import { limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
 import { buildMissingShards } from './build-shards.ts';
 import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
@@ -8,7 +8,7 @@ import { isSameReading, readClock, readListings, replayChanges, type ClockReadin
 import { loadShard, storeShard } from './stored-shards.ts';
 
 /** Memory peaks as the last shards load, so the garbage of the earlier ones is dropped first. */
-const COLLECT_AFTER = [11, 14];
+const COLLECT_AFTER = [10, 14, 16];
 
 /** A catalogue with every change up to the version. */
 interface Held extends ClockReading {
@@ -88,7 +88,7 @@ export class LiveCatalogue {
         if (!stored) continue;
         catalogue.import(number, stored.shard);
         versions.set(number, stored.version);
-        if (COLLECT_AFTER.includes(versions.size)) collectGarbage('major');
+        if (COLLECT_AFTER.includes(versions.size)) releaseMemory();
       }
     };
     // Two at once, so that the database sends one while this process takes in the other.

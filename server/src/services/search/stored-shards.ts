@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../shared/database/database.ts';
-import { collectGarbage } from '../../utils/lean-heap.ts';
+import { collectYoungGarbage } from '../../utils/lean-heap.ts';
 import type { ClockReading } from './change-log.ts';
 import { shardFromBytes, shardToBytes, type PortableShard } from './shards/shard-bytes.ts';
 
@@ -37,7 +37,7 @@ async function readBytes(tx: Database, number: number, column: 'head' | 'data', 
     const slice = sql<string>`encode(substring(${sql.ref(column)} from ${at + 1}::int for ${SLICE_BYTES}::int), 'hex')`;
     const query = tx.selectFrom('searchShards').select(slice.as('hex')).where('number', '=', number);
     bytes.write((await query.executeTakeFirstOrThrow()).hex, at, 'hex');
-    if (at % COLLECT_EVERY_BYTES === 0) collectGarbage('minor');
+    if (at % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
   }
   return bytes;
 }
