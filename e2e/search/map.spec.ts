@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { openStandIn, type Answer } from '../../server/test/stand-in.ts';
-import { expect, expectAccessible, test } from '../support/test.ts';
+import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
 
 const NOTICE = 'The map could not be loaded, so here is the list.';
@@ -65,6 +65,7 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   const chosen = page.getByRole('region', { name: 'At this point' }).getByRole('article');
   await expect(chosen).toHaveText([/этаж/, /этаж/]);
   await expectAccessible(page);
+  await expectFits(page);
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: '12,5 млн' }).click();
   await expect(chosen).toHaveText([/Отдельный дом/]);

@@ -31,9 +31,10 @@ export async function expectAccessible(page: Page): Promise<void> {
 /** Narrows the open screen to a small phone's, at the usual text size and at twice that, and then puts it back. */
 export async function expectFits(page: Page): Promise<void> {
   const viewport = page.viewportSize() ?? SMALL_PHONE;
-  await page.setViewportSize(SMALL_PHONE);
   for (const textSize of ['200%', '100%']) {
     await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+    // After the text size, since Chromium asks its container queries again only on a resize.
+    await page.setViewportSize(SMALL_PHONE);
     await settle(page);
     await expect.poll(() => page.evaluate(findClipping), `Clipped at 360 px and ${textSize} text`).toEqual([]);
   }

@@ -28,8 +28,6 @@ const SCREENS = [
   selector: 'kv-account-links',
   imports: [RouterLink, IonIcon, OperatorLinks],
   host: { class: 'stack' },
-  // With large text, the words need the room more than the icons do.
-  styles: '.list-row > ion-icon { flex: none; font-size: 20px; }',
   template: `
     <nav class="card flush" [attr.aria-label]="t().more">
       @for (link of screens(); track link.name) {

@@ -4,7 +4,7 @@
   gap: 0.75rem 1.5rem;
 
   @media (min-width: 992px) {
-    grid-template-columns: minmax(0, 1fr) minmax(0, 24rem);
+    grid-template-columns: minmax(0, 1fr) min(24rem, 45%);
 
     .btn {
       justify-self: start;

@@ -68,7 +68,7 @@ footer {
     position: sticky;
     top: 0;
     // In a low window the last checks would stay out of sight until the page ends.
-    max-height: calc(100dvh - 8.5rem);
+    max-height: calc(100dvh - 112px - 1.5rem);
     overflow-y: auto;
     scrollbar-width: thin;
     grid-area: 1 / 2 / span 2;

@@ -112,12 +112,12 @@
   }
 
   // With large text, the photo gives way to the words.
-  @container (width < 14rem) {
-    &.vertical .summary {
+  @container (width < 15em) {
+    .summary {
       -webkit-line-clamp: 3;
     }
 
-    &.vertical .text .chip {
+    .text .chip {
       white-space: normal;
     }
   }
@@ -156,7 +156,7 @@
     }
 
     // Large text needs the whole width.
-    @container (width < 18rem) {
+    @container (width < 19em) {
       kv-photo,
       .badges {
         display: none;

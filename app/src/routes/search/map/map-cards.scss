@@ -4,6 +4,7 @@
   overflow: hidden;
   background: var(--kv-ground);
   border-radius: var(--kv-radius);
+  outline: none;
   box-shadow: var(--kv-shadow);
 }
 
