@@ -15,6 +15,7 @@ test('filters, submits in bulk, copies and exports', async ({ market, open }) =>
   await page.getByRole('checkbox', { name: 'Выбрать все: 2' }).click();
   await screenshot(page, 'cabinet-selected');
   await page.getByRole('button', { name: 'Пропустить список' }).press('Enter');
+  await page.keyboard.press('Tab');
   await expect(page.getByRole('button', { name: 'На проверку · 2' })).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert').filter({ hasText: 'Склад без фото' })).toContainText(
