@@ -7,10 +7,9 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { filesApi } from '#shared/files/files-api';
 import { searchApi } from '#shared/search/search-api';
 import { until } from '../../../../scripts/peers/loopback.ts';
-import { marketplace } from '../../../test/marketplace.ts';
 import { Person } from '../../../test/person.ts';
 import { scratchFolder } from '../../../test/scratch-folder.ts';
-import { unmigratedDatabase } from '../../../test/test-database.ts';
+import { memoryDatabase, unmigratedDatabase } from '../../../test/test-database.ts';
 import { buildHttpServer } from '../../routes/http/serving/http-server.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { readSettings } from '../../shared/settings.ts';
@@ -68,7 +67,9 @@ it('puts back every index, constraint and trigger that it lifts', async () => {
   onTestFinished(() => connection.close());
   const leftOpen = { connection: { ...connection, close: async () => undefined } };
   await restore(readSettings({ DATA_DIR: scratchFolder() }), KEPT[0]!, leftOpen);
-  expect(await schemaOf(connection.db)).toEqual(await schemaOf((await marketplace()).services.db));
+  const fresh = await memoryDatabase();
+  onTestFinished(() => fresh.close());
+  expect(await schemaOf(connection.db)).toEqual(await schemaOf(fresh.db));
 });
 
 const DAMAGE: Record<string, (bytes: Buffer) => Buffer> = {
