@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { field } from '../listings/form-steps.ts';
 import { untilStored } from '../phone/offline-steps.ts';
 import { signInOnScreen } from '../support/sign-in.ts';
@@ -23,6 +24,27 @@ test('a new account goes through Profile setup, and on to the screen that asked 
   await consent.check();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
+test('after many codes, a long one is typed whole before it is sent', async ({ newMarket, open }) => {
+  const market = await newMarket({ RATE_LIMIT_FACTOR: '0.05' });
+  const { email } = market.seeker;
+  await market.guest.call(accountsApi.requestCode, { body: { email }, remoteAddress: '192.0.2.1' });
+  const page = await open('/sign-in?next=/scenarios', { market });
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Enter the 16-digit code')).toBeVisible();
+
+  const tries: unknown[] = [];
+  page.on('request', (request) => request.url().endsWith(accountsApi.verifyCode.path) && tries.push(request));
+  const typed = market.codeFor(email).replace(/\d{4}(?=\d)/g, '$& ');
+  const code = page.getByRole('textbox', { name: 'Code' });
+  await code.pressSequentially(typed.slice(0, -1), { delay: 20 });
+  await page.setViewportSize({ width: 360, height: 740 });
+  expect(await code.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+  await code.press(typed.slice(-1));
+  await expect(page.getByRole('heading', { name: 'Saved scenarios' })).toBeVisible();
+  expect(tries).toHaveLength(1);
 });
 
 test('a wrong code is shown beside its field, and Back returns to what was being browsed', async ({ market, open }) => {

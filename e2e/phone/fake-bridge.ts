@@ -8,7 +8,7 @@ const PLUGINS = {
   App: ['minimizeApp'],
   Camera: ['checkPermissions', 'takePhoto', 'chooseFromGallery'],
   Dialog: ['confirm'],
-  Filesystem: ['readFile', 'writeFile', 'deleteFile', 'rmdir', 'readdir'],
+  Filesystem: ['readFile', 'writeFile', 'appendFile', 'deleteFile', 'rmdir', 'readdir'],
   Geolocation: ['checkPermissions', 'getCurrentPosition'],
   Keyboard: [],
   NativeSettings: ['open'],
@@ -74,6 +74,8 @@ export class FakePhone {
       this.files.set(pathOf(file), String(file.data)),
       { uri: `file:///${pathOf(file)}` }
     ),
+    'Filesystem.appendFile': (file) =>
+      void this.files.set(pathOf(file), (this.files.get(pathOf(file)) ?? '') + String(file.data)),
     'Filesystem.deleteFile': (file) => this.files.delete(pathOf(file)) || missingFile(file),
     'Filesystem.rmdir': (folder) => this.within(folder).forEach(([path]) => this.files.delete(path)),
     'Filesystem.readdir': (folder) => ({

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { samplePhoto } from '../../server/test/person.ts';
 import { button, field, shown } from '../listings/form-steps.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
@@ -117,4 +118,17 @@ test('signing out asks in the system dialog, and leaves nothing private on the p
   expect(phone.callsTo('Dialog.confirm')).toMatchObject([{ title: 'Sign out?', okButtonTitle: 'Sign out' }]);
   for (const secret of ['Тайный черновик', owner.token, owner.email]) expect(stored()).not.toContain(secret);
   await expect(owner.draftListing()).rejects.toThrow('401');
+});
+
+test('a large export reaches the share sheet whole, in slices', async ({ market, open }) => {
+  const archive = randomBytes(3_500_000);
+  const phone = new FakePhone();
+  const page = await open('/privacy', { as: market.seeker, prepare: phone.install });
+  await page.route('**/me/export', async (route) => route.fulfill({ response: await route.fetch(), body: archive }));
+  await button(page, 'Download my data').click();
+
+  await expect.poll(() => phone.callsTo('Share.share')).toHaveLength(1);
+  expect(phone.callsTo('Filesystem.appendFile')).toHaveLength(1);
+  const [, written = ''] = [...phone.files].find(([path]) => path.includes('shared/')) ?? [];
+  expect(Buffer.from(written, 'base64').equals(archive)).toBe(true);
 });

@@ -11,7 +11,7 @@ import { Connectivity } from './connectivity';
 import { AppLifecycle } from './device/app-lifecycle';
 import { Session } from './session/session';
 
-const LONGEST_PAUSE = 30 * SECOND;
+const LONGEST_PAUSE = 10 * SECOND;
 
 /** Grows with each failure, and is spread out so that a restarted server is not met by everyone at once. */
 function pause(failures: number): Observable<unknown> {
@@ -45,10 +45,11 @@ export class LiveUpdates {
   readonly reconnected = this.opened.asObservable();
 
   on(topic: LiveEvent['topic']): Observable<LiveEvent> {
-    return this.events.pipe(filter((event) => event.topic === topic));
+    return this.events.pipe(filter((event): event is LiveEvent => event?.topic === topic));
   }
 
-  private stream(token: string): Observable<LiveEvent> {
+  /** Gives `null` on opening, so that even a quiet stream ends the run of failures. */
+  private stream(token: string): Observable<LiveEvent | null> {
     return new Observable((subscriber) => {
       const stop = new AbortController();
       const listen = async (): Promise<void> => {
@@ -60,6 +61,7 @@ export class LiveUpdates {
         if (!reply.ok || !reply.body) throw new Error(`The event stream was refused with ${reply.status}`);
         if (this.hasOpened) this.opened.next();
         this.hasOpened = true;
+        subscriber.next(null);
         await readEventStream(reply.body, (data) => subscriber.next(JSON.parse(data) as LiveEvent));
       };
       listen().then(

@@ -4,12 +4,13 @@
     @if (sentTo(); as email) {
       <h2>{{ t().checkMail }}</h2>
       <p class="muted">
-        {{ t().sentTo }} <b class="user-text">{{ email }}</b>
+        {{ isLong() ? t().longSentTo : t().sentTo }} <b class="user-text">{{ email }}</b>
       </p>
       <kv-text-field
         class="code"
         inputmode="numeric"
         autocomplete="one-time-code"
+        [class.long]="isLong()"
         [field]="form.fields.code"
         [label]="t().code"
         [hint]="site()?.isDemo ? t().demoHint : undefined"

@@ -1,6 +1,16 @@
-import { afterRenderEffect, Component, effect, ElementRef, inject, input, signal, untracked } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { accountsApi } from '#shared/accounts/accounts-api';
+import { accountsApi, CODE_DIGITS } from '#shared/accounts/accounts-api';
 import { Api } from '../../services/api/api';
 import type { ApiFailure } from '../../services/api/api-failure';
 import { injectWrite } from '../../services/api/write';
@@ -34,13 +44,16 @@ export class SignInPage {
   protected readonly form = createForm(accountsApi.verifyCode.body, { email: '', code: '' });
   protected readonly sending = injectWrite();
   protected readonly sentTo = signal<string | undefined>(undefined);
+  protected readonly digits = signal<number>(CODE_DIGITS.short);
+  protected readonly isLong = computed(() => this.digits() > CODE_DIGITS.short);
 
   constructor() {
     afterRenderEffect(() => {
       if (this.sentTo()) this.focusField();
     });
     effect(() => {
-      if (/^(\D*\d){6}\D*$/.test(this.form.fields.code.value())) untracked(() => void this.verify());
+      const typed = this.form.fields.code.value().replace(/\D/g, '');
+      if (typed.length === this.digits()) untracked(() => void this.verify());
     });
   }
 
@@ -63,6 +76,7 @@ export class SignInPage {
     });
     if (!sent) return;
     this.form.reset({ email: body.email, code: '' });
+    this.digits.set(sent.digits);
     this.sentTo.set(body.email);
   }
 

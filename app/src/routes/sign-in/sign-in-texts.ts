@@ -9,6 +9,10 @@ export const signInTexts = {
   sendCode: { en: 'Send code', ru: 'Получить код' },
   checkMail: { en: 'Check your mail', ru: 'Проверьте почту' },
   sentTo: { en: 'We sent a 6-digit code to', ru: 'Мы отправили код из 6 цифр на' },
+  longSentTo: {
+    en: 'Enter the 16-digit code from the latest mail to',
+    ru: 'Введите код из 16 цифр из последнего письма на',
+  },
   code: { en: 'Code', ru: 'Код из письма' },
   signIn: { en: 'Sign in', ru: 'Войти' },
   sendAgain: { en: 'Send a new code', ru: 'Отправить новый код' },

@@ -16,6 +16,11 @@ h2 {
 .code {
   --kv-control-size: 1.5rem;
   --kv-control-spacing: 0.3em;
+
+  &.long {
+    --kv-control-size: min(1.25rem, 6vw);
+    --kv-control-spacing: 0;
+  }
 }
 
 .links {

@@ -6,6 +6,8 @@ import { toBase64 } from '../../utils/base64';
 /** Private to the app, never purged by the system, and left out of cloud backups. */
 const directory = Directory.LibraryNoCloud;
 const SHARED_FOLDER = 'shared';
+/** A whole export as one string could exhaust a phone's memory on its way to the plugin. */
+const SLICE_BYTES = 3 * 1024 * 1024;
 
 /** The app's own files. Changes go one at a time, and a read sees every change asked for before it. */
 @Injectable({ providedIn: 'root' })
@@ -49,9 +51,13 @@ export class DeviceFiles {
   async writeForSharing(file: File): Promise<string> {
     await this.removeShared();
     const path = `${SHARED_FOLDER}/${file.name.replace(/[/\\]|^\.+/g, '_')}`;
-    return (
-      await Filesystem.writeFile({ directory: Directory.Cache, path, data: await toBase64(file), recursive: true })
-    ).uri;
+    const place = { directory: Directory.Cache, path };
+    const slice = (start: number): Promise<string> => toBase64(file.slice(start, start + SLICE_BYTES));
+    const { uri } = await Filesystem.writeFile({ ...place, data: await slice(0), recursive: true });
+    for (let start = SLICE_BYTES; start < file.size; start += SLICE_BYTES) {
+      await Filesystem.appendFile({ ...place, data: await slice(start) });
+    }
+    return uri;
   }
 
   async removeShared(): Promise<void> {
