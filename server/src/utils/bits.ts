@@ -45,10 +45,8 @@ export function unite(bits: Bits, other: Bits): void {
   for (let at = 0; at < other.length; at++) bits[at] = (bits[at] ?? 0) | (other[at] ?? 0);
 }
 
-export function listBits(bits: Bits): number[] {
-  const indexes: number[] = [];
+export function forEachBit(bits: Bits, visit: (index: number) => void): void {
   for (let at = 0; at < bits.length; at++) {
-    for (let word = bits[at] ?? 0; word !== 0; word &= word - 1) indexes.push(at * 32 + lowestBit(word));
+    for (let word = bits[at] ?? 0; word !== 0; word &= word - 1) visit(at * 32 + lowestBit(word));
   }
-  return indexes;
 }

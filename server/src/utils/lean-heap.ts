@@ -16,6 +16,11 @@ export function collectYoungGarbage(): void {
   collect({ type: 'minor' });
 }
 
+/** Frees old buffers too. */
+export function collectGarbage(): void {
+  collect({ type: 'major' });
+}
+
 /** Frees all garbage and gives its pages back to the system. It drops compiled code too, so it is for start-up. */
 export function releaseMemory(): void {
   collect({ type: 'major', flavor: 'last-resort' });

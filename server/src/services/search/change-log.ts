@@ -40,11 +40,13 @@ interface Change {
 
 const FACTS = ENTRY_COLUMNS.map((field) => `'${field}', ${columnOf(field)}`).join();
 
+/** The subqueries hide the values from the planner, which would otherwise plan anew for each. */
 const changesAfter = prepared(`
   select listing_id, version, popularity,
     case when id is not null and facts_version > $1 then json_build_object(${FACTS}) end as facts
   from (
-    select * from search_changes where (version, listing_id) > ($2, $3) order by version, listing_id limit ${BATCH}
+    select * from search_changes where (version, listing_id) > ((select $2::bigint), (select $3::uuid))
+    order by version, listing_id limit ${BATCH}
   ) changes left join listings on id = listing_id and status = 'published'
   order by version, listing_id`);
 

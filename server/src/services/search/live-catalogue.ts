@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Database } from '../../shared/database/database.ts';
-import { limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
+import { collectGarbage, limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
 import { buildMissingShards } from './build-shards.ts';
 import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
@@ -8,7 +8,7 @@ import { isSameReading, readClock, readListings, replayChanges, type ClockReadin
 import { loadShard, storeShard } from './stored-shards.ts';
 
 /** Memory peaks as the last shards load, so the garbage of the earlier ones is dropped first. */
-const COLLECT_AFTER = [10, 14, 16];
+const COLLECT_AFTER = [11, 14];
 
 /** A catalogue with every change up to the version. */
 interface Held extends ClockReading {
@@ -54,10 +54,13 @@ export class LiveCatalogue {
     const { storing } = await this.#changing.runExclusive(() => {
       const held = this.#held;
       const number = SHARD_NUMBERS.find((each) => held?.catalogue.isWorn(each));
+      if (!held || number === undefined) return {};
+      // Each step leaves tens of megabytes of garbage, which would add up.
+      collectGarbage();
+      const shard = held.catalogue.export(number);
+      collectGarbage();
       // Wrapped, so that the lock is not held while the bytes travel.
-      return {
-        storing: held && number !== undefined && storeShard(this.#db, number, held.catalogue.export(number), held),
-      };
+      return { storing: storeShard(this.#db, number, shard, held) };
     });
     await storing;
   }
@@ -94,6 +97,7 @@ export class LiveCatalogue {
     // Two at once, so that the database sends one while this process takes in the other.
     await Promise.all([takeStored(), takeStored()]);
     limitHeapGrowth();
+    if (versions.size === SHARD_NUMBERS.length) releaseMemory();
 
     for (const number of SHARD_NUMBERS.filter((each) => !versions.has(each)))
       await readListings(this.#db, catalogue, number);

@@ -2,21 +2,70 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { collectYoungGarbage } from '../../utils/lean-heap.ts';
 import type { ClockReading } from './change-log.ts';
-import { shardFromBytes, shardToBytes, type PortableShard } from './shards/shard-bytes.ts';
+import { shardFromBytes, shardToBytes, type PortableShard, type ShardBytes } from './shards/shard-bytes.ts';
 
 /** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
-const FORMAT = '4';
+const FORMAT = '1';
 
-const SLICE_BYTES = 256 * 1024;
-const COLLECT_EVERY_BYTES = 8 * SLICE_BYTES;
+/** A larger value would become a string that V8 keeps until a full collection, and loading would leave hundreds. */
+const SLICE_BYTES = 32 * 1024;
+const SLICES_AT_ONCE = 8;
+const BATCH_BYTES = SLICES_AT_ONCE * SLICE_BYTES;
+const COLLECT_EVERY_BYTES = 8 * BATCH_BYTES;
 
-export async function storeShard(db: Database, number: number, shard: PortableShard, at: ClockReading): Promise<void> {
+type Part = keyof ShardBytes;
+
+async function inBatches(length: number, move: (start: number, end: number) => Promise<unknown>): Promise<void> {
+  for (let start = 0; start < length; start += BATCH_BYTES) {
+    await move(start, Math.min(start + BATCH_BYTES, length));
+    if (start % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
+  }
+}
+
+function writeBytes(tx: Database, number: number, part: Part, bytes: Uint8Array): Promise<void> {
+  return inBatches(bytes.length, (first, end) => {
+    const slices = [];
+    for (let start = first; start < end; start += SLICE_BYTES)
+      slices.push({ number, part, start, bytes: bytes.subarray(start, start + SLICE_BYTES) });
+    return tx.insertInto('searchShardSlices').values(slices).execute();
+  });
+}
+
+async function readBytes(tx: Database, number: number, part: Part, length: number): Promise<Buffer> {
+  const bytes = Buffer.allocUnsafeSlow(length);
+  await inBatches(length, async (first, end) => {
+    const slices = await tx
+      .selectFrom('searchShardSlices')
+      .select(['start', sql<string>`encode(bytes, 'hex')`.as('hex')])
+      .where((row) => row.and({ number, part }).and(row.between('start', first, end - 1)))
+      .execute();
+    for (const { start, hex } of slices) bytes.write(hex, start, 'hex');
+  });
+  return bytes;
+}
+
+/** Takes its copy of the shard before it returns. */
+export function storeShard(db: Database, number: number, shard: PortableShard, at: ClockReading): Promise<void> {
   const { head, data } = shardToBytes(shard);
-  await sql`
-    insert into search_shards (number, format, epoch, version, head, data)
-    values (${number}, ${FORMAT}, ${at.epoch}, ${at.version}, ${head}, ${data})
-    on conflict (number) do update set (format, epoch, version, head, data) =
-      (excluded.format, excluded.epoch, excluded.version, excluded.head, excluded.data)`.execute(db);
+  const row = {
+    number,
+    format: FORMAT,
+    epoch: at.epoch,
+    version: at.version,
+    headLength: head.length,
+    dataLength: data.length,
+  };
+  return db.transaction().execute(async (tx) => {
+    // The row's lock makes processes that store the same shard take turns.
+    await tx
+      .insertInto('searchShards')
+      .values(row)
+      .onConflict((same) => same.column('number').doUpdateSet(row))
+      .execute();
+    await tx.deleteFrom('searchShardSlices').where('number', '=', number).execute();
+    await writeBytes(tx, number, 'head', head);
+    await writeBytes(tx, number, 'data', data);
+  });
 }
 
 /** The shards that this program can load, and that are no newer than the listings. */
@@ -30,18 +79,6 @@ export async function storedNumbers(db: Database): Promise<Set<number>> {
   return new Set((await usable(db).select('number').execute()).map(({ number }) => number));
 }
 
-/** In slices: read whole, a value is held several times over on its way, and the process never gives that memory back. */
-async function readBytes(tx: Database, number: number, column: 'head' | 'data', length: number): Promise<Buffer> {
-  const bytes = Buffer.allocUnsafeSlow(length);
-  for (let at = 0; at < length; at += SLICE_BYTES) {
-    const slice = sql<string>`encode(substring(${sql.ref(column)} from ${at + 1}::int for ${SLICE_BYTES}::int), 'hex')`;
-    const query = tx.selectFrom('searchShards').select(slice.as('hex')).where('number', '=', number);
-    bytes.write((await query.executeTakeFirstOrThrow()).hex, at, 'hex');
-    if (at % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
-  }
-  return bytes;
-}
-
 export function loadShard(
   db: Database,
   number: number,
@@ -52,12 +89,12 @@ export function loadShard(
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
       const stored = await usable(tx)
-        .select(['version', sql<number>`length(head)`.as('head'), sql<number>`length(data)`.as('data')])
+        .select(['version', 'headLength', 'dataLength'])
         .where((row) => row.and({ number, epoch }))
         .executeTakeFirst();
       if (!stored) return undefined;
-      const head = await readBytes(tx, number, 'head', stored.head);
-      const data = await readBytes(tx, number, 'data', stored.data);
+      const head = await readBytes(tx, number, 'head', stored.headLength);
+      const data = await readBytes(tx, number, 'data', stored.dataLength);
       return { shard: shardFromBytes({ head, data }), version: stored.version };
     });
 }

@@ -27,12 +27,12 @@ export class FreshTerms implements TermList {
     return this.#sorted[index] ?? '';
   }
 
-  slotsAt(index: number): number[] {
-    return this.#slots.get(this.termAt(index)) ?? [];
+  forEachSlot(index: number, visit: (slot: number) => void): void {
+    for (const slot of this.#slots.get(this.termAt(index)) ?? []) visit(slot);
   }
 
   mark(index: number, bits: Bits): void {
-    for (const slot of this.slotsAt(index)) addBit(bits, slot);
+    this.forEachSlot(index, (slot) => addBit(bits, slot));
   }
 
   #place(): void {

@@ -1,10 +1,10 @@
-import { addBit, emptyBits, listBits, unite, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, forEachBit, unite, type Bits } from '../../../utils/bits.ts';
 
 /** Terms in order, each with the slots that have it. */
 export interface TermList {
   readonly size: number;
   termAt(index: number): string;
-  slotsAt(index: number): readonly number[];
+  forEachSlot(index: number, visit: (slot: number) => void): void;
   mark(index: number, bits: Bits): void;
 }
 
@@ -35,12 +35,10 @@ export class PackedTerms implements TermList {
     return text.slice(textStarts[index], textStarts[index + 1]);
   }
 
-  slotsAt(index: number): number[] {
+  forEachSlot(index: number, visit: (slot: number) => void): void {
     const bitmap = this.data.bitmaps.get(index);
-    if (bitmap) return listBits(bitmap);
-    const slots: number[] = [];
-    this.#readGaps(index, (slot) => slots.push(slot));
-    return slots;
+    if (bitmap) forEachBit(bitmap, visit);
+    else this.#readGaps(index, visit);
   }
 
   mark(index: number, bits: Bits): void {
@@ -66,7 +64,7 @@ export function packTerms(terms: Iterable<[term: string, slots: Int32Array]>, ca
   const texts: string[] = [];
   const [textStarts, gapStarts] = [[0], [0]];
   const bitmaps = new Map<number, Bits>();
-  let gaps = new Uint8Array(0);
+  let gaps = Buffer.alloc(0);
   let [textLength, length] = [0, 0];
 
   for (const [term, slots] of terms) {
@@ -76,7 +74,7 @@ export function packTerms(terms: Iterable<[term: string, slots: Int32Array]>, ca
       bitmaps.set(texts.length, bitmap);
     } else {
       const needed = length + slots.length * 5;
-      if (needed > gaps.length) gaps = new Uint8Array(gaps.buffer.transferToFixedLength(needed * 2));
+      if (needed > gaps.length) gaps = Buffer.concat([gaps], needed * 2);
       length = writeGaps(slots.sort(), gaps, length);
     }
     texts.push(term);
@@ -86,7 +84,7 @@ export function packTerms(terms: Iterable<[term: string, slots: Int32Array]>, ca
   return {
     text: texts.join(''),
     textStarts: Uint32Array.from(textStarts),
-    gaps: gaps.slice(0, length),
+    gaps: new Uint8Array(gaps.subarray(0, length)),
     gapStarts: Uint32Array.from(gapStarts),
     bitmaps,
   };

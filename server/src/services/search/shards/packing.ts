@@ -1,10 +1,9 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
-import { listBits } from '../../../utils/bits.ts';
+import { forEachBit } from '../../../utils/bits.ts';
 import { RANKED_FIELDS, tag } from '../entry.ts';
 import { ID_WORDS } from './id-column.ts';
 import { codeArrayOf, Numbers } from './numbers.ts';
 import { packTerms } from './packed-terms.ts';
-import { appendRenumbered } from './postings.ts';
 import { slotArrayOf, type Ranking, type Slots } from './ranking.ts';
 import { forEachField, PLACES_PER_SLOT, Shard, type ShardData } from './shard.ts';
 
@@ -63,14 +62,21 @@ function packingOrder({ alive, size, positions: { lats, lons }, postings }: Shar
   const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
   const tags = [...PROPERTY_TYPES.map((type) => tag('type', type)), tag('deal', 'sale')];
   for (const [rank, term] of tags.entries()) {
-    for (const slot of listBits(postings.find([term]))) keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2;
+    forEachBit(postings.find([term]), (slot) => (keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2));
   }
-  return listBits(alive).sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
+  const slots: number[] = [];
+  forEachBit(alive, (slot) => slots.push(slot));
+  return slots.sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
 }
 
 function renumbered({ slots, length }: Ranking, newSlots: Int32Array, capacity: number, spare: number): Slots {
   const kept = new (slotArrayOf(capacity))(length + spare);
-  return kept.slice(0, appendRenumbered(slots.subarray(0, length), newSlots, kept, 0) + spare);
+  let count = 0;
+  for (let rank = 0; rank < length; rank++) {
+    const newSlot = newSlots[slots[rank] ?? 0] ?? -1;
+    if (newSlot >= 0) kept[count++] = newSlot;
+  }
+  return kept.subarray(0, count + spare);
 }
 
 /** A shard's live listings in their best order, with room for more. */

@@ -71,30 +71,20 @@ export class Postings {
   *renumbered(newSlots: Int32Array): Generator<[string, Int32Array]> {
     const cursors = [this.#packed, this.#fresh].map((list: TermList) => ({ list, index: 0 }));
     const slots = new Int32Array(newSlots.length);
+    let count = 0;
+    const append = (slot: number): void => {
+      const newSlot = newSlots[slot] ?? -1;
+      if (newSlot >= 0) slots[count++] = newSlot;
+    };
     for (;;) {
       const open = cursors.filter(({ list, index }) => index < list.size);
       const [term] = open.map(({ list, index }) => list.termAt(index)).sort();
       if (term === undefined) return;
-      let count = 0;
+      count = 0;
       for (const cursor of open) {
-        if (cursor.list.termAt(cursor.index) === term)
-          count = appendRenumbered(cursor.list.slotsAt(cursor.index++), newSlots, slots, count);
+        if (cursor.list.termAt(cursor.index) === term) cursor.list.forEachSlot(cursor.index++, append);
       }
       if (count > 0) yield [term, slots.subarray(0, count)];
     }
   }
-}
-
-export function appendRenumbered(
-  old: ArrayLike<number>,
-  newSlots: Int32Array,
-  slots: Record<number, number>,
-  start: number,
-): number {
-  let end = start;
-  for (let at = 0; at < old.length; at++) {
-    const newSlot = newSlots[old[at] ?? 0] ?? -1;
-    if (newSlot >= 0) slots[end++] = newSlot;
-  }
-  return end;
 }

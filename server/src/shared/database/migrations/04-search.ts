@@ -24,11 +24,17 @@ export const search = [
     format text not null,
     epoch uuid not null,
     version bigint not null,
-    head bytea not null,
-    data bytea not null
+    head_length int not null,
+    data_length int not null
   )`,
-  // Uncompressed, so that a slice can be read without the rest.
-  `alter table search_shards alter head set storage external, alter data set storage external`,
+  `create table search_shard_slices (
+    number int not null references search_shards on delete cascade,
+    part text not null,
+    start int not null,
+    bytes bytea not null,
+    primary key (number, part, start)
+  )`,
+  `alter table search_shard_slices alter bytes set storage external`,
   // Deferred to the commit, so the clock is the last lock that a transaction takes, and versions follow commits.
   `create function log_search_change() returns trigger language plpgsql as $$
   declare

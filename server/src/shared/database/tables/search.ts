@@ -6,5 +6,13 @@ export interface SearchTables {
   /** Each listing's last change, and its last change of more than popularity. One row a listing, so it needs no pruning. */
   searchChanges: { listingId: string; version: number; factsVersion: number };
   /** A cache, from which a process starts without reading every listing. */
-  searchShards: { number: number; format: string; epoch: string; version: number; head: Uint8Array; data: Uint8Array };
+  searchShards: {
+    number: number;
+    format: string;
+    epoch: string;
+    version: number;
+    headLength: number;
+    dataLength: number;
+  };
+  searchShardSlices: { number: number; part: 'head' | 'data'; start: number; bytes: Uint8Array };
 }
