@@ -3,9 +3,9 @@ import { FILTER_BOUNDS, type BoundedField, type SearchFilter } from '#shared/sea
 import { DAY } from '#shared/time/durations';
 import { tag, type RankedField } from './entry.ts';
 import { BoxRegion, CircleRegion, type Region } from './shards/regions.ts';
-import { streetKey } from './words/streets.ts';
+import { addressWords, fullFormOf, streetKey } from './words/streets.ts';
 import { formsOf } from './words/word-forms.ts';
-import { nameKey, wordsOf } from './words/words.ts';
+import { nameKey } from './words/words.ts';
 
 export interface Range {
   field: RankedField;
@@ -24,8 +24,8 @@ export interface Criteria {
   regions: Region[];
 }
 
-/** «склад в Казани» should find a text that says «Казань, склад». «без» and «не» are not here: they change the sense. */
-const SMALL_WORDS = new Set('в во на у с со к по для под от до из за и или около возле рядом'.split(' '));
+/** «склад в Казани» should find a text that says «Казань, склад», and «г. Казань» too. «без» and «не» are not here: they change the sense. */
+const SMALL_WORDS = new Set('в во на у с со к по для под от до из за и или около возле рядом г м д'.split(' '));
 
 const BOUNDS = Object.entries(FILTER_BOUNDS) as [BoundedField, (typeof FILTER_BOUNDS)[BoundedField]][];
 
@@ -39,12 +39,15 @@ function wordPattern(word: string, isLast: boolean): TermPattern {
 
 /** Text without a word in it finds nothing. */
 function wordGroups(text: string): TermPattern[][] {
-  const typed = wordsOf(text);
+  const typed = addressWords(text);
   if (typed.length === 0) return [[]];
   const telling = typed.filter((word) => !SMALL_WORDS.has(word));
   const words = new Set(telling.length > 0 ? telling : typed);
   const finished = new Set(typed.slice(0, -1));
-  return [...words].map((word) => [wordPattern(word, !finished.has(word))]);
+  return [...words].map((word) => {
+    const [pattern, fullForm] = [wordPattern(word, !finished.has(word)), fullFormOf(word)];
+    return fullForm ? [pattern, fullForm] : [pattern];
+  });
 }
 
 function termGroups(filter: SearchFilter): TermPattern[][] {

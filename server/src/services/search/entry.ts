@@ -75,6 +75,10 @@ export function entryOf(row: EntryRow): Entry {
   const texts = [...TEXT_FIELDS.map((field) => row[field]), row.type && TYPE_WORDS[row.type]];
   const terms = new Set([
     ...wordsOf(texts.join(' ')),
+    // The street's key spells out «ул.» and «пр-т».
+    ...places.flatMap(({ kind, nameKey }) =>
+      kind === 'street' ? nameKey.split(' ') : kind === 'metro' ? 'метро' : [],
+    ),
     ...places.map((place) => tag(place.kind, place.nameKey)),
     ...FEATURES.filter((feature) => row[feature]).map((feature) => tag('has', feature)),
     tag('type', row.type ?? ''),

@@ -2,7 +2,8 @@ import type { SuggestionQuery } from '#shared/search/search-api';
 import type { SearchSuggestion } from '#shared/search/search-results';
 import type { PlaceName } from './entry.ts';
 import { PLACES_PER_SLOT, type Shard } from './shards/shard.ts';
-import { nameKey, wordsOf } from './words/words.ts';
+import { addressWords, fullFormOf } from './words/streets.ts';
+import { nameKey } from './words/words.ts';
 
 const MAX_SUGGESTIONS = 10;
 /** Half a surrogate pair and a NUL: no listing's text holds either. */
@@ -17,6 +18,16 @@ interface Place {
   count: number;
   latSum: number;
   lonSum: number;
+}
+
+interface Ranked {
+  place: Place;
+  /** Its count, or below zero when it is in another city than the seeker's. */
+  rank: number;
+}
+
+function byRank(a: Ranked, b: Ranked): number {
+  return b.rank - a.rank || (a.place.key < b.place.key ? -1 : 1);
 }
 
 export function labelOf({ kind, name, nameKey, city, cityKey }: PlaceName): string {
@@ -76,18 +87,26 @@ export class Gazetteer {
 
   /** Each typed word must begin a word of the place or of its city, and one at least a word of the place. */
   suggest({ q = '', city }: SuggestionQuery): SearchSuggestion[] {
-    const typed = wordsOf(q).map((word) => ` ${word}`);
+    const typed = addressWords(q).map((word) => [word, fullFormOf(word) ?? word].map((form) => ` ${form}`));
     const home = `:${nameKey(city ?? '')}`;
     const isCity = (key: string): boolean => key.includes('|city:');
     const fits = (key: string): boolean => {
       if (typed.length === 0) return q === '' && isCity(key);
-      const words = key.slice(0, key.lastIndexOf('|'));
-      return typed.every((word) => words.includes(word)) && typed.some((word) => key.indexOf(word) < key.indexOf('|'));
+      const comesBefore = (end: number) => (forms: string[]) => forms.some((form) => key.lastIndexOf(form, end) >= 0);
+      return typed.every(comesBefore(key.lastIndexOf('|'))) && typed.some(comesBefore(key.indexOf('|')));
     };
-    const ranked = this.#places
-      .filter(({ count, key }) => count > 0 && fits(key))
-      .map((place) => ({ place, isFirst: Number(!city || isCity(place.key) || place.key.endsWith(home)) }))
-      .sort((a, b) => b.isFirst - a.isFirst || b.place.count - a.place.count || (a.place.key < b.place.key ? -1 : 1));
-    return ranked.slice(0, MAX_SUGGESTIONS).map(({ place }) => suggestionOf(place));
+    const rankOf = ({ key, count }: Place): number => (!city || isCity(key) || key.endsWith(home) ? count : -1 / count);
+
+    // «ул» fits most streets, so only the best few are kept in order.
+    const best: Ranked[] = [];
+    for (const place of this.#places) {
+      const last = best[MAX_SUGGESTIONS - 1];
+      if (place.count === 0 || (last && place.count < last.rank) || !fits(place.key)) continue;
+      const ranked = { place, rank: rankOf(place) };
+      if (last && byRank(last, ranked) < 0) continue;
+      best.push(ranked);
+      best.sort(byRank).splice(MAX_SUGGESTIONS);
+    }
+    return best.map(({ place }) => suggestionOf(place));
   }
 }

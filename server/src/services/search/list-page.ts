@@ -87,6 +87,6 @@ export async function writeSearchPage(
     const { catalogue, ...reached } = await live.reach(clock);
     scanned = reached;
     page = findPage(catalogue.shards, query, now);
-    if (page.hits.every(({ id }) => cards.has(id))) return written(page, cards);
+    if (isSameReading(clock, scanned) && page.hits.every(({ id }) => cards.has(id))) return written(page, cards);
   }
 }

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { collectGarbage, limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
@@ -18,11 +19,13 @@ interface Held extends ClockReading {
 /** Keeps this process's catalogue level with the database. */
 export class LiveCatalogue {
   readonly #db: Database;
+  readonly #log: Core['log'];
   readonly #changing = new Mutex();
   #held: Held | undefined;
 
-  constructor(db: Database) {
+  constructor({ db, log }: Pick<Core, 'db' | 'log'>) {
     this.#db = db;
+    this.#log = log;
   }
 
   /** What is held now, which may be behind. */
@@ -47,6 +50,12 @@ export class LiveCatalogue {
     const held = this.#held;
     if (held && isSameReading(held, clock)) return held;
     return this.#changing.runExclusive(() => this.#catchUp(clock));
+  }
+
+  /** Catches up with an announced version, before any request has to. */
+  async follow(version: number): Promise<void> {
+    const held = this.#held;
+    if (held && held.version < version && !this.#changing.isLocked()) await this.reach({ epoch: held.epoch, version });
   }
 
   /** Packs one shard that has changed much, and stores it for the next start. */
@@ -81,7 +90,8 @@ export class LiveCatalogue {
   }
 
   async #load(clock: ClockReading): Promise<Held> {
-    await buildMissingShards(this.#db);
+    // A database that takes no writes, as on a full disk, can still be searched.
+    await buildMissingShards(this.#db).catch((err: unknown) => this.#log.error({ err }, 'search was not stored'));
     const catalogue = new Catalogue();
     const versions = new Map<number, number>();
     const waiting = SHARD_NUMBERS.values();

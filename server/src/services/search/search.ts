@@ -13,23 +13,32 @@ import { bestRelaxation } from './scans/relaxation.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 
 const TIDY_EVERY = 5 * SECOND;
+/** Where the trigger on `listings` announces each new version. */
+const CHANGES_CHANNEL = 'kvadrat_search';
+
+type Needs = Pick<Core, 'db' | 'clock' | 'log' | 'jobs'>;
 
 /** Search over the published listings. Every answer reflects all that was committed before it was asked for. */
 export class Search {
-  readonly #core: Pick<Core, 'db' | 'clock' | 'log'>;
+  readonly #core: Needs;
   readonly #live: LiveCatalogue;
   readonly #closing = new AbortController();
   #tidying: Promise<void> | undefined;
+  #stopListening: (() => Promise<void>) | undefined;
 
-  constructor(core: Pick<Core, 'db' | 'clock' | 'log'>) {
+  constructor(core: Needs) {
     this.#core = core;
-    this.#live = new LiveCatalogue(core.db);
+    this.#live = new LiveCatalogue(core);
   }
 
   /** Loads now what the first search would, and keeps it in good order from here on. */
   async start(): Promise<void> {
     await this.#live.current();
     this.#tidying ??= this.#keepTidy();
+    // Only for speed: each answer still checks the clock, so a missed announcement does no harm.
+    const follow = (version: string): void =>
+      void this.#live.follow(Number(version)).catch((err: unknown) => this.#report(err));
+    this.#stopListening ??= await this.#core.jobs.listen(CHANGES_CHANNEL, follow, () => undefined);
   }
 
   /** A `SearchPage` as JSON text. */
@@ -67,13 +76,18 @@ export class Search {
 
   async close(): Promise<void> {
     this.#closing.abort();
+    await this.#stopListening?.();
     await this.#tidying;
   }
 
   async #keepTidy(): Promise<void> {
     const { signal } = this.#closing;
     while (await sleep(TIDY_EVERY, true, { signal }).catch(() => false)) {
-      await this.tidy().catch((err: unknown) => this.#core.log.error({ err }, 'search was not tidied'));
+      await this.tidy().catch((err: unknown) => this.#report(err));
     }
+  }
+
+  #report(err: unknown): void {
+    this.#core.log.error({ err }, 'search fell behind');
   }
 }

@@ -4,7 +4,8 @@ import type { Numbers } from './numbers.ts';
 import type { Ranking } from './ranking.ts';
 import type { Selection } from './selection.ts';
 
-const BINS = 16;
+/** A bin holds this share of the slots, so a number that few listings state has few bins. */
+const BIN_SHARE = 1 / 16;
 
 /** Reading a block's values costs about as much as passing this many ranks. */
 const RANKS_PER_BLOCK = 32;
@@ -24,7 +25,7 @@ export class RankedColumn {
   readonly #atLeast: Bits[];
 
   constructor(values: Numbers, ranking: Ranking) {
-    const bins = Math.min(BINS, Math.ceil((ranking.length + 1) / 32));
+    const bins = Math.ceil((ranking.length + 1) / Math.max(32, values.codes.length * BIN_SHARE));
     this.values = values;
     this.ranking = ranking;
     this.#starts = Int32Array.from({ length: bins + 1 }, (_, bin) => (bin * ranking.length) / bins);

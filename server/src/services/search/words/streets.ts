@@ -17,12 +17,27 @@ const NOT_A_STREET = /^(м\.|метро |р-н |район |г\.|город )|(�
 const HOUSE_AT_END = /\s+(?:д\.?\s*|дом\s+)?\d+[а-я]?(?:\s*(?:\/|к|корп|с|стр)\.?\s*\d+)*$/i;
 const HOUSE = /^(?:д\.?\s*|дом\s+)?\d/i;
 
+const HYPHENATED = new Map([
+  ['пр-т', 'проспект'],
+  ['пр-кт', 'проспект'],
+  ['пр-д', 'проезд'],
+  ['б-р', 'бульвар'],
+]);
+
+/** As `wordsOf`, but the short forms that a hyphen would cut in two are spelled out. */
+export function addressWords(text: string): string[] {
+  return wordsOf(
+    text.replace(/(?<!\p{L})\p{L}{1,2}-\p{L}{1,2}(?!\p{L})/gu, (short) => HYPHENATED.get(short.toLowerCase()) ?? short),
+  );
+}
+
+/** «улица» for «ул». */
+export function fullFormOf(word: string): string | undefined {
+  return SHORT_FORMS.get(word);
+}
+
 function streetWords(street: string): string[] {
-  const spelled = street
-    .replace(/пр-к?т/i, 'проспект')
-    .replace(/пр-д/i, 'проезд')
-    .replace(/б-р/i, 'бульвар');
-  return wordsOf(spelled).map((word) => SHORT_FORMS.get(word) ?? word);
+  return addressWords(street).map((word) => fullFormOf(word) ?? word);
 }
 
 /** One spelling for a street: «ул. Ленина» and «Ленина улица» have the same. */

@@ -44,7 +44,7 @@ export const search = [
     if not is_of_facts and old.popularity = new.popularity then return null; end if;
     if tick is null then
       update search_clock set version = version + 1 returning version into tick;
-      perform set_config('kvadrat.search_version', tick::text, true);
+      perform set_config('kvadrat.search_version', tick::text, true), pg_notify('kvadrat_search', tick::text);
     end if;
     insert into search_changes as logged values (coalesce(new.id, old.id), tick, case when is_of_facts then tick else 0 end)
     on conflict (listing_id) do update
