@@ -9,7 +9,10 @@ export type AlertMode = (typeof ALERT_MODES)[number];
 
 export const NewSavedSearch = z.object({
   name: text(100).min(1),
-  filter: SearchFilter.describe('The search query’s names. A position is kept rounded to about a kilometre'),
+  // Strict, since a misspelt name would otherwise save a search for everything.
+  filter: SearchFilter.strict().describe(
+    'The search query’s names. A position is kept rounded to about a kilometre, and a distance as at least one',
+  ),
   alerts: z.enum(ALERT_MODES).optional().describe('`instant` unless given'),
 });
 export type NewSavedSearch = z.output<typeof NewSavedSearch>;

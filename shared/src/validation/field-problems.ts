@@ -51,6 +51,10 @@ function describe(issue: z.core.$ZodIssue): Text {
       const allowed = issue.values.map(String).join(', ');
       return issue.input == null ? REQUIRED : { en: `Must be one of: ${allowed}`, ru: `Допустимо: ${allowed}` };
     }
+    case 'unrecognized_keys': {
+      const names = issue.keys.join(', ');
+      return { en: `Unknown names: ${names}`, ru: `Неизвестные поля: ${names}` };
+    }
     default:
       return WRONG;
   }

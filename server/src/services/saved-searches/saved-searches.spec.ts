@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import type { NewSavedSearch } from '#shared/saved-searches/saved-search';
+import { distanceKm } from '#shared/search/geometry';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { MINUTE } from '#shared/time/durations';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
@@ -39,10 +40,17 @@ it('keeps a search for its owner alone, with the position blurred', async () => 
   expect((await seeker.call(savedSearchesApi.list)).items).toEqual([]);
 });
 
+it('keeps a small circle wide enough to hold the spot that it was saved at', async () => {
+  const here = { lat: 55.7549, lon: 37.6249 };
+  const { filter } = await save(await market.newPerson(), 'Рядом', { ...here, maxDistanceKm: 0.5 });
+  expect(distanceKm(here, { lat: filter.lat!, lon: filter.lon! })).toBeLessThan(filter.maxDistanceKm!);
+});
+
 it('refuses a wrong filter, and the fifty-first search even when they come at once', async () => {
   const seeker = await market.newPerson();
   const attempt = (filter: object) => seeker.attempt(savedSearchesApi.create, { body: { name: 'Поиск', filter } });
   expect((await attempt({ areaFrom: 9, areaTo: 1 })).body.fields).toHaveProperty(['filter.areaFrom']);
+  expect((await attempt({ citi: 'Казань', priceMax: 5 })).body.fields.filter).toContain('citi, priceMax');
   const replies = await Promise.all(Array.from({ length: 53 }, () => attempt({ city: 'Нигде' })));
   const refused = replies.filter(({ status }) => status >= 400);
   expect(refused.map(({ body }) => body.code)).toEqual(Array(3).fill('too_many_saved_searches'));

@@ -15,7 +15,12 @@ import { nameKey } from '../search/words/words.ts';
 function storedFilter(filter: SearchFilter): { filter: string; cityKey: string | null } {
   const position = positionOf(filter);
   const blurred = position && { lat: roundHalfUp(position.lat, 2), lon: roundHalfUp(position.lon, 2) };
-  return { filter: JSON.stringify({ ...filter, ...blurred }), cityKey: filter.city ? nameKey(filter.city) : null };
+  // A smaller circle around the blurred point could miss the very spot that the seeker stood on.
+  const maxDistanceKm = filter.maxDistanceKm === undefined ? undefined : Math.max(1, filter.maxDistanceKm);
+  return {
+    filter: JSON.stringify({ ...filter, ...blurred, maxDistanceKm }),
+    cityKey: filter.city ? nameKey(filter.city) : null,
+  };
 }
 
 const NEW_COUNT = sql<number>`(

@@ -15,6 +15,11 @@ function roomFor(size: number): number {
   return 64 + Math.ceil(size / 32);
 }
 
+/** A shard is packed again when it has changed by half of the room that packing leaves. */
+export function wearLimit(size: number): number {
+  return roomFor(size) / 2;
+}
+
 function shardNumberOf(id: string): number {
   return Number.parseInt(id.charAt(0), 16);
 }
@@ -52,9 +57,8 @@ export class Catalogue {
     this.shards[number] = new Shard(packShard(this.#shard(number), roomFor(0) + listings));
   }
 
-  /** Whether a shard has changed by half of the room that packing leaves. */
   isWorn(number: number): boolean {
-    return (this.#wear[number] ?? 0) > roomFor(this.#shard(number).size) / 2;
+    return (this.#wear[number] ?? 0) > wearLimit(this.#shard(number).size);
   }
 
   /** Packs a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */

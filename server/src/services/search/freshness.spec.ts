@@ -5,6 +5,7 @@ import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 import { openServices } from '../services.ts';
 import { restartSearch } from './change-log.ts';
+import { Search } from './search.ts';
 
 const market = sharedMarketplace();
 
@@ -68,6 +69,16 @@ it('starts afresh when the database is restored, or put back in time', async () 
   expect(await ids(guest, { priceTo: 2 })).toEqual([id]);
   await quietly(restartSearch, 1);
   expect(await ids(guest, { priceTo: 1 })).toEqual([id]);
+});
+
+it('searches a database that refuses to store shards', async () => {
+  const { publish, services } = await marketplace();
+  const { id } = await publish();
+  await sql`
+    insert into listings select (jsonb_populate_record(listings, jsonb_build_object('id', '0' || substr(md5(n::text), 2)))).*
+    from listings, generate_series(1, 99) n where id = ${id}`.execute(services.db);
+  await sql`alter table search_shard_slices add check (false)`.execute(services.db);
+  expect((await new Search(services).facets({})).total).toBe(100);
 });
 
 it.runIf(process.env.TEST_DATABASE_URL)('is never stale on a second server, with writers at once', async () => {

@@ -39,7 +39,15 @@ beforeAll(async () => {
     extraction: true,
     powerKw: 30,
   });
-  await market.publish({ title: OFFICE, areaM2: 50, price: 5_000_000, tenantRent: 50_000, lat: 55.76, lon: 37.6 });
+  await market.publish({
+    title: OFFICE,
+    address: 'Москва, Невский пр-кт, 1',
+    areaM2: 50,
+    price: 5_000_000,
+    tenantRent: 50_000,
+    lat: 55.76,
+    lon: 37.6,
+  });
 });
 
 describe('words', () => {
@@ -49,6 +57,11 @@ describe('words', () => {
     ['склад в Казани', STORE],
     ['участка пандусы', STORE],
     ['скл', STORE],
+    ['г. Казань, улица Ленина, д. 5', STORE],
+    ['ул. Мясницкая', CAFE],
+    ['метро чистые', CAFE],
+    ['Невский проспект', OFFICE],
+    ['пр-т Невский', OFFICE],
     ['warehouse', STORE],
     ['100%', STORE],
     ['ресторана подвале', CAFE],
@@ -130,6 +143,8 @@ it('suggests cities, stations and streets, each with the filter that finds its l
     { name: 'Казань', count: 1, lat: 55.79, lon: 49.12 },
   ]);
   expect(await suggest('метро пруд')).toMatchObject([{ kind: 'metro', name: 'Чистые пруды', city: 'Москва' }]);
+  for (const q of ['Невский пр-кт', 'проспект невс', 'пр. Невский'])
+    expect(await suggest(q)).toMatchObject([{ name: 'Невский пр-кт' }]);
   const [street, ...others] = await suggest('москва мясн');
   expect(street).toMatchObject({ kind: 'street', name: 'Мясницкая улица', count: 1 });
   expect(others.map(({ name }) => name)).toEqual([]);
