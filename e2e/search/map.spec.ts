@@ -79,6 +79,21 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   await expect(page.getByText('4 listings')).toBeVisible();
 });
 
+test('a worker that cannot be fetched gives the list with a notice, and Retry draws the map', async ({
+  market,
+  open,
+}) => {
+  await market.publish();
+  const page = await open('/search');
+  await page.context().route('**/map-workers/**', (route) => route.abort());
+  await page.getByRole('button', { name: 'Map' }).click();
+  await expect(page.getByText(NOTICE)).toBeVisible();
+
+  await page.context().unroute('**/map-workers/**');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.locator('kv-map')).toHaveAttribute('aria-busy', 'false');
+});
+
 test('a city’s name moves out from under a cluster', async ({ market, open }) => {
   // From afar, the first pair stands on Moscow and the second just under it.
   for (const lat of [55.75, 55.75, 52.6, 52.6]) await market.publish({ lat, lon: 37.6 });

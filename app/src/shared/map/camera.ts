@@ -41,8 +41,10 @@ export function startingAt(camera: Camera): Partial<MapOptions> {
 }
 
 /** Counts the western hemisphere as lying east of 180°, as Chukotka does. */
+export const eastward = (lon: number): number => (lon < -90 ? lon + 360 : lon);
+
 export function boxAround(points: readonly Point[]): Box {
-  const lons = points.map(({ lon }) => (lon < -90 ? lon + 360 : lon));
+  const lons = points.map(({ lon }) => eastward(lon));
   const lats = points.map(({ lat }) => lat);
   return [wrapped(Math.min(...lons)), Math.min(...lats), wrapped(Math.max(...lons)), Math.max(...lats)];
 }

@@ -1,4 +1,4 @@
-import { Map as LibraryMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import { getGlobalDispatcher, Map as LibraryMap, Marker, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import css from 'maplibre-gl/dist/maplibre-gl.css' with { loader: 'text' };
 import { addFootprintImages } from './footprints';
 import { addStyleSheet, workerUrl, type MapLibrary, type MapLook } from './map-library';
@@ -6,6 +6,8 @@ import { addGridImages, overviewStyle } from './overview-style';
 
 addStyleSheet(css);
 setWorkerUrl(workerUrl('maplibre/maplibre-gl-worker.mjs'));
+// A worker that cannot be fetched fails each map, which says so. Unheard here, it would also be logged as an error.
+getGlobalDispatcher().on('error', () => undefined);
 
 /** MapLibre on the operator's street style, or on the bundled overview. */
 export function maplibreLibrary(styleUrl: string | null): MapLibrary {

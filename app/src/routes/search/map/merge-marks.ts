@@ -18,14 +18,15 @@ export function cornersOf(mark: Mark): Point[] {
   ];
 }
 
-const countOf = (mark: Mark): number => (isPin(mark) ? 1 : mark.count);
+export const pxPerDegree = (zoom: number): number => (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / 360;
+export const countOf = (mark: Mark): number => (isPin(mark) ? 1 : mark.count);
 const widthOf = (mark: Mark): number => (isPin(mark) ? MARK_PX.pin : MARK_PX.cluster);
 
 function overlap(one: Mark, other: Mark, zoom: number): boolean {
-  const pxPerDegree = (WORLD_PX_AT_ZOOM_0 * 2 ** zoom) / 360;
+  const scale = pxPerDegree(zoom);
   return (
-    Math.abs(one.lon - other.lon) * pxPerDegree < (widthOf(one) + widthOf(other)) / 2 &&
-    (Math.abs(one.lat - other.lat) * pxPerDegree) / Math.cos(one.lat * RADIANS) < MARK_PX.height
+    Math.abs(one.lon - other.lon) * scale < (widthOf(one) + widthOf(other)) / 2 &&
+    (Math.abs(one.lat - other.lat) * scale) / Math.cos(one.lat * RADIANS) < MARK_PX.height
   );
 }
 

@@ -2,32 +2,25 @@ import { Component, computed, effect, inject, linkedSignal, output, signal, untr
 import type { Box } from '#shared/search/geometry';
 import { searchApi } from '#shared/search/search-api';
 import { withoutGroup } from '#shared/search/search-filter';
-import type { MapView } from '#shared/search/search-results';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { DeviceLocation } from '../../../services/device/device-location';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
-import { boxAround, WHOLE_COUNTRY, type Camera } from '../../../shared/map/camera';
+import type { Camera } from '../../../shared/map/camera';
 import type { Footprint } from '../../../shared/map/footprints';
 import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
 import { MapMarker } from '../../../shared/map/map-marker';
 import { sameSearch, SearchState } from '../search-state';
+import { framing, PADDING } from './framing';
 import { MapCards } from './map-cards';
 import { MapMark } from './map-mark';
-import { cornersOf, isPin, mergeMarks, type Mark } from './merge-marks';
+import { isPin, mergeMarks, type Mark } from './merge-marks';
 import { searchMapTexts } from './search-map-texts';
 
 const WORLD: Box = [-180, -90, 180, 90];
-/** Keeps marks clear of the zoom buttons and the List button. */
-const PADDING = { top: 40, right: 104, bottom: 100, left: 56 };
 /** From here on a cluster is listed, since the closest zoom may not part it. */
 const LAST_CLUSTER_ZOOM = 16.5;
-
-function framing({ pins, clusters }: MapView): Camera | undefined {
-  const points = [...pins, ...clusters].flatMap(cornersOf);
-  return points.length > 0 ? { box: boxAround(points), padding: PADDING, maxZoom: 13 } : undefined;
-}
 
 /** From afar one cell spans cities that are days apart, so finer ones are asked for. Marks that overlap are joined here. */
 const detailAt = (zoom: number): number => (zoom < 5 ? zoom + 2 : zoom);
@@ -100,7 +93,8 @@ export class SearchMap {
     effect(() => {
       const found = this.everywhere.value();
       if (this.area() || !(found ?? this.everywhere.failure())) return;
-      this.camera.update((camera) => (found && framing(found)) ?? camera ?? WHOLE_COUNTRY);
+      const marks = found ? [...found.pins, ...found.clusters] : [];
+      this.camera.update((camera) => (camera && marks.length === 0 ? camera : framing(marks, innerWidth)));
     });
   }
 
