@@ -1,6 +1,6 @@
 import { dealsApi } from '#shared/deals/deals-api';
 import { dealAt, moscowTime, proposeSigning, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
-import { expect, test } from '../support/test.ts';
+import { expect, expectAccessible, test } from '../support/test.ts';
 import { press, pressInSheet, sheet, withReason, write } from './room-steps.ts';
 
 test('a long thread opens on the move, is read at its end, and keeps a draft through going offline', async ({
@@ -74,8 +74,11 @@ test('an owner reports and blocks a seeker, and cancels the deal', async ({ mark
   const page = await open(`/deals/${deal.id}`, { as: market.owner });
 
   await press(page, 'More actions');
+  await expect(sheet(page).getByRole('button', { name: 'Report the other side' })).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Report the other side');
   await press(page, 'Rudeness or spam');
+  await expectAccessible(page);
   await pressInSheet(page, 'Send the report');
   await press(page, 'More actions');
   await press(page, 'Block new requests');

@@ -61,6 +61,7 @@ test('lets the owner correct columns and units, in Russian on a phone', async ({
   await expect(page.getByText('× 120 м² ÷ 12 = 150 000 ₽/мес')).toBeVisible();
   await page.getByRole('button', { name: 'Изменить столбцы' }).click();
   await page.getByLabel('Где').selectOption('address');
+  await expectAccessible(page);
   await screenshot(page, 'import-columns');
   await page.getByRole('button', { name: 'Применить' }).click();
   await expect(page.getByText('120 м² · Казань, ул. Баумана, 1')).toBeVisible();

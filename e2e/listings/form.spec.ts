@@ -1,7 +1,7 @@
 import type { Marketplace } from '../../server/test/open-marketplace.ts';
 import type { Person } from '../../server/test/person.ts';
 import { signInOnScreen } from '../support/sign-in.ts';
-import { expect, test } from '../support/test.ts';
+import { expect, expectAccessible, test } from '../support/test.ts';
 import { addOnePhoto, answer, button, field, fillShortForm, shown } from './form-steps.ts';
 
 const IN_REVIEW = 'A curator is checking it';
@@ -104,6 +104,8 @@ test('an edit of a published listing stays on the device until the warning is ac
   await answer(page, 'Send to review');
   await expect(shown(page, IN_REVIEW)).toBeVisible();
   await button(page, 'Withdraw').click();
+  await expect(page.getByRole('dialog').or(page.getByRole('alertdialog'))).toBeVisible();
+  await expectAccessible(page);
   await answer(page, 'Withdraw');
   await expect(shown(page, 'Only you see this draft')).toBeVisible();
   expect(await market.owner.listing(id)).toMatchObject({ status: 'draft', price: 9_000_000 });
