@@ -60,7 +60,7 @@ test('an owner’s screens hold long titles and large prices at 360 px and 200% 
   await page.getByRole('link', { name: /Ваш ход/ }).click();
   await look(page, 'Собственник принял заявку');
   await page.getByRole('button', { name: /^Многофункциональное/ }).click();
-  await look(page, 'Открыть объявление');
+  await look(page, 'Открыть объявление', { withAxe: true });
   const snapshot = page.locator('kv-sheet-frame');
   const [photos, title] = [
     await snapshot.locator('kv-gallery').boundingBox(),
@@ -111,4 +111,8 @@ test('a small phone shows the whole of a typed sum', async ({ market, open }) =>
   await page.setViewportSize({ width: 360, height: 740 });
   await unfold(page, 'Sitting tenant');
   expect(await field(page, 'Tenant’s rent').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+  await field(page, 'Tenant’s rent').fill('480000000000');
+  await expectFits(page);
+  await field(page, 'Tenant’s rent').blur();
+  await expectFits(page);
 });

@@ -86,3 +86,23 @@ test('a guest’s screens fit a small phone', async ({ open }) => {
   await expectFits(page);
   await expectAccessible(page);
 });
+
+test('a sum of twelve digits shows whole in its field, as typed and once spaced', async ({ market, open }) => {
+  const { id } = await market.publish();
+  const page = await open(`/calculator?listing=${id}`, { as: market.owner, language: 'ru' });
+  async function checkSum(name: string) {
+    const sum = page.getByRole('textbox', { name }).first();
+    await sum.fill('480000000000');
+    await expectFits(page);
+    await sum.blur();
+    await expect(sum).toHaveValue(/^480\s000\s000\s000$/);
+    await expectFits(page);
+  }
+
+  await checkSum('Аренда в месяц');
+  await page.goto('/submissions/new');
+  await checkSum('Цена');
+  await page.goto('/search');
+  await press(page, 'Цена');
+  await checkSum('До');
+});

@@ -157,3 +157,27 @@ test('a sheet whose code cannot be fetched says so, and Retry keeps the search',
   await expect((await openFilters(page)).getByRole('button', { name: 'Show 1 listing' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Remove filter: Псков', includeHidden: true })).toBeAttached();
 });
+
+test('choosing Rent hides the tenant and yield filters, and drops their values', async ({ market, open }) => {
+  await market.publish({ title: 'С арендатором', tenantRent: 100_000 });
+  await market.publish({ title: 'В аренду', dealKind: 'rent' });
+  const forInvestors = '/search?tenanted=true&minYieldPct=5';
+  const page = await open(forInvestors);
+  const rent = page.getByRole('button', { name: 'Rent', exact: true });
+
+  const sheet = await openFilters(page);
+  const minYield = sheet.getByRole('textbox', { name: /yield/i });
+  await expect(minYield).toHaveValue('5');
+  await rent.click();
+  await expect(minYield).toBeHidden();
+  await expect(sheet.getByRole('group', { name: /tenant/i })).toBeHidden();
+  await sheet.getByRole('button', { name: 'Show 1 listing' }).click();
+  await expect(page).toHaveURL(/\/search\?dealKind=rent$/);
+
+  await page.goto(forInvestors);
+  await page.getByRole('button', { name: 'Rent or buy' }).click();
+  await rent.click();
+  await page.getByRole('button', { name: 'Show 1 listing' }).click();
+  await expect(page).toHaveURL(/\/search\?dealKind=rent$/);
+  await expect(cardsOn(page)).toHaveText([/В аренду/]);
+});

@@ -1,13 +1,13 @@
 import type { CanActivateFn, Routes } from '@angular/router';
 import { curatorsOnly, hasAccount, signedIn } from '../services/session/guards';
-import { nextTask } from '../utils/next-task';
+import { afterPaint } from '../utils/after-paint';
 import { Tabs } from './frame/tabs';
 
 /** Fetched ahead of use, so that the screen opens when the network has gone. */
 const preloaded = { preload: true };
 
-/** For the screens that a visit starts on: running their code and drawing them would make one long task. */
-const afterPause: CanActivateFn = () => nextTask().then(() => true);
+/** Drawing these screens takes long, so it shares neither a task with loading their code nor a frame with the tap that asks for them. */
+const afterPause: CanActivateFn = () => afterPaint().then(() => true);
 
 // prettier-ignore
 export const appRoutes: Routes = [

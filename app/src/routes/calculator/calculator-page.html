@@ -1,9 +1,9 @@
 <kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="source().savedAt()">
   <div slot="header" class="pills">
-    <button type="button" class="pill" [attr.aria-pressed]="!form().isFull()" (click)="form().chosenMode.set('basic')">
+    <button type="button" class="pill" [attr.aria-pressed]="!isFullPressed()" (click)="chooseMode('basic')">
       {{ t().basic }}
     </button>
-    <button type="button" class="pill" [attr.aria-pressed]="form().isFull()" (click)="form().chosenMode.set('full')">
+    <button type="button" class="pill" [attr.aria-pressed]="isFullPressed()" (click)="chooseMode('full')">
       {{ t().full }}
     </button>
   </div>

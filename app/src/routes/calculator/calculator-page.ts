@@ -19,6 +19,7 @@ import { AreaPipe, TextPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { afterPaint } from '../../utils/after-paint';
 import { injectSettled } from '../../utils/render-steps';
 import { calculatorTexts } from './calculator-texts';
 import { CashFlow } from './cash-flow';
@@ -91,6 +92,7 @@ export class CalculatorPage {
 
   private readonly address = computed(() => this.scenario() ?? this.listing());
   protected readonly form = computed(() => (this.address(), new ScenarioForm()));
+  protected readonly isFullPressed = linkedSignal(() => this.form().isFull());
   /** Saving again changes the same scenario, until it is given another name. */
   private readonly lastSaved = linkedSignal({
     source: this.address,
@@ -126,6 +128,14 @@ export class CalculatorPage {
         else if (listing && !this.scenario()) form.fillFromListing(listing);
       });
     });
+  }
+
+  /** The pill answers in the tap's own frame, and the mode's many fields are drawn after it. */
+  protected async chooseMode(mode: 'basic' | 'full'): Promise<void> {
+    const form = this.form();
+    this.isFullPressed.set(mode === 'full');
+    await afterPaint();
+    form.chosenMode.set(mode);
   }
 
   protected async save(): Promise<void> {

@@ -1,7 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import { inputNames } from '#shared/investment/investment-texts';
 import { regimeNames } from '#shared/investment/tax-regimes';
-import { NumberField } from '../../shared/forms/number-field';
+import { needsWholeRow, NumberField } from '../../shared/forms/number-field';
 import { optionsOf } from '../../shared/forms/options';
 import { SelectField } from '../../shared/forms/select-field';
 import { injectTexts } from '../../shared/language/current-language';
@@ -75,9 +75,8 @@ export class ScenarioFields {
   protected readonly needed: InputName[] = ['price', 'monthlyRent', 'years'];
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
 
-  /** Half a phone's width would cut off a billion. */
   protected isLong(name: Group['names'][number]): boolean {
-    return OFTEN_BILLIONS.includes(name) || (this.form().fields[name].value() ?? 0) >= 1e9;
+    return OFTEN_BILLIONS.includes(name) || needsWholeRow(this.form().fields[name].value());
   }
 
   protected unitOf(name: InputName): string {

@@ -2,6 +2,7 @@ import { computed, signal, type Signal } from '@angular/core';
 import type * as z from 'zod';
 import type { Text } from '#shared/language/language';
 import { check } from '#shared/validation/field-problems';
+import { afterPaint } from '../../utils/after-paint';
 
 /** Our own words in every language, or the server's in the reader's. */
 export type Problem = Text | string;
@@ -92,12 +93,10 @@ function without(problems: Problems, names: string[]): Problems {
 
 /** Waits for the frame that draws the problems. Screens kept alive behind this one have no boxes. */
 export function focusFirstProblem(): void {
-  requestAnimationFrame(() =>
-    setTimeout(() => {
-      const problems = [...document.querySelectorAll('kv-field-problem.shown')];
-      const field = problems.find((problem) => problem.getClientRects().length > 0)?.parentElement;
-      field?.querySelector<HTMLElement>('input, textarea, select, button')?.focus({ preventScroll: true });
-      field?.scrollIntoView({ block: 'center' });
-    }),
-  );
+  void afterPaint().then(() => {
+    const problems = [...document.querySelectorAll('kv-field-problem.shown')];
+    const field = problems.find((problem) => problem.getClientRects().length > 0)?.parentElement;
+    field?.querySelector<HTMLElement>('input, textarea, select, button')?.focus({ preventScroll: true });
+    field?.scrollIntoView({ block: 'center' });
+  });
 }

@@ -5,6 +5,9 @@ import { injectLanguage } from '../language/current-language';
 import { FieldProblem } from './field-problem';
 import { LabelledField } from './labelled-field';
 
+/** Half a phone's width would cut off a billion. */
+export const needsWholeRow = (value: number | null | undefined): boolean => (value ?? 0) >= 1e9;
+
 /** Takes a number as people type it, such as `1 200 000` or `75,5`. Empty is null. */
 @Component({
   selector: 'kv-number-field',
@@ -13,13 +16,12 @@ import { LabelledField } from './labelled-field';
     <div class="field-head">
       <label [for]="id">{{ label() }}</label>
     </div>
-    <div class="control with-unit">
+    <div class="control with-unit" [style.--letters]="typed().length + (unit()?.length ?? 0) || null">
       <input
         #line
         autocomplete="off"
         [id]="id"
         [value]="typed()"
-        [style.--letters]="typed().length || null"
         [placeholder]="placeholder()"
         [disabled]="disabled()"
         [attr.inputmode]="signed() ? 'text' : 'decimal'"

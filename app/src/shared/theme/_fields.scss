@@ -87,15 +87,20 @@ select.control {
   white-space: nowrap;
   container-type: inline-size;
 
+  // With large text, a long figure and its unit shrink together to fit.
+  > input,
+  > span {
+    font-size: clamp(16px, (100cqw - 8px) * 1.55 / var(--letters, 1), 1em);
+  }
+
   input {
     flex: 1;
     align-self: stretch;
     width: 0;
-    min-height: 1.75em;
+    min-height: 1.75rem;
     padding: 0;
     border: 0;
     background: none;
-    font-size: clamp(16px, (100cqw - 1.25em) * 1.75 / var(--letters, 1), 1em);
     outline: none;
   }
 }

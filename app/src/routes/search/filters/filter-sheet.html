@@ -19,7 +19,7 @@
     @if (shows('price')) {
       <kv-range-filter
         unit="₽"
-        [label]="fields.dealKind.value() === 'rent' ? t().rent : t().price"
+        [label]="isRent() ? t().rent : t().price"
         [from]="fields.priceFrom"
         [to]="fields.priceTo"
         [bars]="facets.value()?.price ?? []"
@@ -51,9 +51,11 @@
       </div>
       <kv-chips-field multiple [field]="fields.features" [label]="t().features" [options]="choices.features" />
 
-      <h3>{{ t().investment }}</h3>
-      <kv-chips-field [field]="fields.tenanted" [label]="t().tenanted" [options]="choices.tenants" />
-      <kv-number-field unit="%" [field]="fields.minYieldPct" [label]="t().yield" />
+      @if (!isRent()) {
+        <h3>{{ t().investment }}</h3>
+        <kv-chips-field [field]="fields.tenanted" [label]="t().tenanted" [options]="choices.tenants" />
+        <kv-number-field unit="%" [field]="fields.minYieldPct" [label]="t().yield" />
+      }
 
       <h3>{{ t().listing }}</h3>
       <kv-chips-field [field]="fields.addedWithinDays" [label]="t().added" [options]="choices.periods" />

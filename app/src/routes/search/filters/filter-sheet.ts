@@ -13,7 +13,7 @@ import { createForm } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
-import { nextTask } from '../../../utils/next-task';
+import { afterPaint } from '../../../utils/after-paint';
 import { LocationHint } from '../location-hint';
 import { DropFilter } from '../results/drop-filter';
 import { SearchState } from '../search-state';
@@ -48,6 +48,7 @@ export class FilterSheet {
     features: FEATURES.map((value) => ({ value, label: factLabels[value] })),
   };
 
+  protected readonly isRent = computed(() => this.form.fields.dealKind.value() === 'rent');
   protected readonly draft = computed(() => SearchFilter.safeParse(this.form.value()).data);
 
   protected readonly facets = injectRead(
@@ -77,6 +78,11 @@ export class FilterSheet {
       const origin = this.origin();
       if (origin) untracked(() => this.form.patch(origin));
     });
+    // Only premises for sale have a sitting tenant or a yield.
+    effect(() => {
+      const { tenanted, minYieldPct } = this.form.value();
+      if (this.isRent() && (tenanted ?? minYieldPct) !== null) this.form.patch({ tenanted: null, minYieldPct: null });
+    });
   }
 
   protected shows(section: FilterSection): boolean {
@@ -99,7 +105,7 @@ export class FilterSheet {
     if (!filter) return;
     this.open.set(false);
     // The sheet starts to close in the tap's own frame, and the search changes after it.
-    await nextTask();
+    await afterPaint();
     this.state.set(filter);
   }
 }

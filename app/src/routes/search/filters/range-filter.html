@@ -36,7 +36,7 @@
       }
     </div>
   }
-  <div class="columns">
+  <div class="columns" [class.long]="isLong()">
     <kv-number-field [field]="from()" [label]="t().from" [unit]="unit()" />
     <kv-number-field [field]="to()" [label]="t().to" [unit]="unit()" />
   </div>

@@ -79,6 +79,6 @@ input {
   }
 }
 
-.columns {
-  align-items: start;
+.long {
+  grid-template-columns: repeat(auto-fit, minmax(min(12rem, 100%), 1fr));
 }

@@ -1,7 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import type { Bar } from '#shared/search/search-results';
 import type { Field } from '../../../shared/forms/form';
-import { NumberField } from '../../../shared/forms/number-field';
+import { needsWholeRow, NumberField } from '../../../shared/forms/number-field';
 import { injectTexts } from '../../../shared/language/current-language';
 import { filterTexts } from './filter-texts';
 
@@ -21,6 +21,7 @@ export class RangeFilter {
   readonly bars = input<readonly Bar[]>();
 
   protected readonly t = injectTexts(filterTexts);
+  protected readonly isLong = computed(() => [this.from().value(), this.to().value()].some(needsWholeRow));
   protected readonly count = computed(() => this.bars()?.length ?? 0);
   protected readonly tallest = computed(() => Math.max(1, ...(this.bars() ?? []).map(({ count }) => count)));
   protected readonly low = computed(() => this.barsWhere(({ to }) => to <= (this.from().value() ?? 0)));
