@@ -1,3 +1,4 @@
+import { Location } from '@angular/common';
 import { inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { App } from '@capacitor/app';
@@ -12,10 +13,11 @@ const APP_SCHEME = 'kvadrat://';
 
 /** Android's back button closes a sheet, then walks back to Search, then leaves the app. */
 export function handleBackButton(): void {
-  const router = inject(Router);
+  const location = inject(Location);
   const back = inject(BackNavigation);
   inject(Platform).backButton.subscribeWithPriority(BACK_PRIORITY, () => {
-    if (router.url.startsWith(HOME)) void App.minimizeApp();
+    // The router's own URL lags behind the history, so a quick second press would step back too far.
+    if (location.path().startsWith(HOME)) void App.minimizeApp();
     else back.goBack(HOME);
   });
 }
