@@ -15,9 +15,9 @@ function roomFor(size: number): number {
   return 64 + Math.ceil(size / 32);
 }
 
-/** A shard is packed again when it has changed by half of the room that packing leaves. */
+/** A shard is packed again when it has changed by this much. More would slow a start, which replays the changes. */
 export function wearLimit(size: number): number {
-  return roomFor(size) / 2;
+  return roomFor(size) / 3;
 }
 
 function shardNumberOf(id: string): number {
