@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { countEn } from '#shared/language/plural';
 import type { Core } from '../../shared/core.ts';
-import { appliedMigrations } from '../../shared/database/migrate.ts';
-import { migrations } from '../../shared/database/migrations/migrations.ts';
+import { schemaAge } from '../../shared/database/migrate.ts';
 import { listCurators } from '../accounts/curators.ts';
 import { keysOf } from '../files/file-keys.ts';
 import { findFile } from '../storage/file-store.ts';
@@ -28,9 +27,8 @@ export async function checkDatabase(needs: Needs): Promise<Finding> {
   if (rows[0]?.isReadOnly) throw new Error('it is read-only');
   const server = `PostgreSQL ${rows[0]?.version ?? ''}`;
 
-  const applied = await appliedMigrations(needs.db);
-  if (applied.some((name) => !(name in migrations))) throw new Error('a newer Kvadrat has migrated it');
-  const pending = Object.keys(migrations).length - applied.length;
+  const { isNewer, pending } = await schemaAge(needs.db);
+  if (isNewer) throw new Error('a newer Kvadrat has migrated it');
   if (pending > 0) return { seen: `${server}, ${countEn(pending, 'migration')} will run at the next start` };
 
   await requireOwnStore(needs);

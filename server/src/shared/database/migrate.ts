@@ -14,7 +14,7 @@ function migrationOf(statements: readonly string[]): Migration {
 
 /** Brings the schema up to date, or up to `last`, in one transaction. Processes that start together take turns. */
 export async function migrate(db: Database, last?: string): Promise<void> {
-  if ((await appliedMigrations(db)).some((name) => !(name in migrations)))
+  if ((await schemaAge(db)).isNewer)
     throw new Error('a newer Kvadrat has migrated this database. Run that version, or restore a backup');
   const all = Object.entries(migrations).map(([name, statements]) => [name, migrationOf(statements)] as const);
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(all)) };
@@ -28,4 +28,14 @@ export async function appliedMigrations(db: Database): Promise<string[]> {
   if (table.rows.length === 0) return [];
   const { rows } = await sql<{ name: string }>`select name from kysely_migration order by name`.execute(db);
   return rows.map(({ name }) => name);
+}
+
+/** How the database's schema stands to this program's. */
+export async function schemaAge(db: Database): Promise<{ isEmpty: boolean; isNewer: boolean; pending: number }> {
+  const applied = await appliedMigrations(db);
+  return {
+    isEmpty: applied.length === 0,
+    isNewer: applied.some((name) => !(name in migrations)),
+    pending: Object.keys(migrations).length - applied.length,
+  };
 }

@@ -3,8 +3,7 @@ import { connect, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { openServices } from '../../../services/services.ts';
 import type { Database } from '../../../shared/database/database.ts';
-import { appliedMigrations, migrate } from '../../../shared/database/migrate.ts';
-import { migrations } from '../../../shared/database/migrations/migrations.ts';
+import { migrate, schemaAge } from '../../../shared/database/migrate.ts';
 import type { Settings } from '../../../shared/settings.ts';
 import { codeOf } from '../../../utils/errors.ts';
 import { commandSettings } from '../command-settings.ts';
@@ -47,8 +46,8 @@ export async function askServer<Input, Progress, Result>(
 
 /** An upgrade is left to `serve`: a command must not change the schema under servers of the old version. */
 async function prepareWithoutUpgrading(db: Database): Promise<void> {
-  const applied = await appliedMigrations(db);
-  if (applied.length > 0 && applied.length < Object.keys(migrations).length) {
+  const { isEmpty, pending } = await schemaAge(db);
+  if (!isEmpty && pending > 0) {
     throw new Error('the database is from an older version. Upgrade it first, by starting `kvadrat serve`');
   }
   await migrate(db);

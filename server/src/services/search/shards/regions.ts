@@ -14,21 +14,21 @@ export interface Region {
 }
 
 export class BoxRegion implements Region {
-  readonly box: Box;
+  readonly #box: Box;
 
   constructor(box: Box) {
-    this.box = box;
+    this.#box = box;
   }
 
   overlap(bounds: Bounds, group: number): Overlap {
-    return bounds.overlap(group, this.box);
+    return bounds.overlap(group, this.#box);
   }
 
   within(positions: Positions, block: number, word: number): number {
     let kept = 0;
     for (let rest = word; rest !== 0; rest &= rest - 1) {
       const bit = lowestBit(rest);
-      kept |= +isInBox(positions.at(block * 32 + bit), this.box) << bit;
+      kept |= +isInBox(positions.at(block * 32 + bit), this.#box) << bit;
     }
     return kept;
   }
