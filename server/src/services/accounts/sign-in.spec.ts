@@ -6,6 +6,7 @@ import { listen } from '../../../test/actors/live.ts';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Marketplace } from '../../../test/open-marketplace.ts';
 import { Person } from '../../../test/person.ts';
+import { announce } from '../live/announce.ts';
 import { revokeCurator } from './curators.ts';
 
 async function askForCode(market: Marketplace, email: string, person = new Person(market.app)) {
@@ -194,4 +195,16 @@ it('stops a revoked curator at once, and ends their live events', async () => {
   await owner.submitListing();
   expect(await untilEnd()).toEqual([]);
   await expect(curator.approve(submitted)).rejects.toThrow('403');
+});
+
+it('sends a revoked curator no event that comes right behind the revocation', async () => {
+  const market = await marketplace();
+  const { owner, curator, services } = market;
+  const { id: listingId } = await owner.submitListing();
+  const untilEnd = await listen(await market.listen(), curator);
+  await services.db.transaction().execute(async (db) => {
+    await revokeCurator({ ...services, db }, curator.email);
+    await announce(db, { userIds: [], curators: true }, { topic: 'listing', listingId });
+  });
+  expect(await untilEnd()).toEqual([]);
 });

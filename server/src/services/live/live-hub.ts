@@ -10,6 +10,8 @@ interface Listener {
   actor: Actor;
   token: string;
   stream: PassThrough;
+  /** Events wait for this, or one right behind a revocation would overtake the check that ends the stream. */
+  rechecked: Promise<unknown>;
 }
 
 /** Proxies close a connection that stays silent for a minute. */
@@ -32,7 +34,7 @@ export class LiveHub {
     const own = this.#byUser.get(actor.id) ?? new Set();
     if (own.size >= STREAMS_PER_USER) throw new Throttled(HEARTBEAT);
 
-    const listener = { actor, token, stream: new PassThrough() };
+    const listener = { actor, token, stream: new PassThrough(), rechecked: Promise.resolve() };
     this.#byUser.set(actor.id, own.add(listener));
     if (actor.role === 'curator') this.#curators.add(listener);
     const heartbeat = setInterval(() => void this.#beat(listener), HEARTBEAT);
@@ -72,14 +74,14 @@ export class LiveHub {
   #deliver(announcement: Announcement): void {
     if ('recheckUserId' in announcement) {
       for (const listener of this.#byUser.get(announcement.recheckUserId) ?? []) {
-        this.#recheck(listener).catch(() => listener.stream.end());
+        listener.rechecked = listener.rechecked.then(() => this.#recheck(listener)).catch(() => listener.stream.end());
       }
       return;
     }
     const named = announcement.userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
     for (const listener of new Set([...named, ...(announcement.curators ? this.#curators : [])])) {
       if (announcement.exceptIds?.includes(listener.actor.id)) continue;
-      write(listener, `data: ${JSON.stringify(announcement.event)}`);
+      void listener.rechecked.then(() => write(listener, `data: ${JSON.stringify(announcement.event)}`));
     }
   }
 
