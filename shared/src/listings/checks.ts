@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { DAY } from '../time/durations.ts';
 import { Instant } from '../validation/fields.ts';
-import type { FactName } from './listing-facts.ts';
+import { changedFacts, type FactName, type ListingFacts } from './listing-facts.ts';
 
 export const CHECK_KINDS = ['ownership', 'area_address', 'photos', 'encumbrances', 'lease'] as const;
 export type CheckKind = (typeof CHECK_KINDS)[number];
@@ -10,17 +10,22 @@ export type CheckKind = (typeof CHECK_KINDS)[number];
 export const Checks = z.partialRecord(z.enum(CHECK_KINDS), Instant);
 export type Checks = z.output<typeof Checks>;
 
-const WHICH_PREMISES: FactName[] = ['address', 'city', 'lat', 'lon', 'floor', 'cadastralNumber'];
+/** No document names the pin, so only the check of the address rests on it. */
+const WHERE: FactName[] = ['address', 'city', 'floor'];
+const WHICH_PREMISES: FactName[] = [...WHERE, 'cadastralNumber'];
 
 const RESTS_ON: Record<CheckKind, FactName[]> = {
   ownership: WHICH_PREMISES,
-  area_address: [...WHICH_PREMISES, 'areaM2'],
-  photos: [...WHICH_PREMISES, 'photos', 'floorPlan'],
+  area_address: [...WHICH_PREMISES, 'lat', 'lon', 'areaM2'],
+  photos: [...WHERE, 'photos', 'floorPlan'],
   encumbrances: WHICH_PREMISES,
   lease: [...WHICH_PREMISES, 'dealKind', 'tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
 };
 
-export function checksSurviving(checks: Checks, changed: readonly FactName[]): Checks {
+const inAnyOrder = (facts: ListingFacts): ListingFacts => ({ ...facts, photos: facts.photos.toSorted() });
+
+export function checksSurviving({ checks, ...before }: ListingFacts & { checks: Checks }, after: ListingFacts): Checks {
+  const changed = changedFacts(inAnyOrder(before), inAnyOrder(after));
   const kept = CHECK_KINDS.filter((kind) => checks[kind] && !RESTS_ON[kind].some((fact) => changed.includes(fact)));
   return Object.fromEntries(kept.map((kind) => [kind, checks[kind]]));
 }

@@ -60,15 +60,14 @@ export async function changeListing(
   const listing = await lockOwnListing(work, actor, id);
   if (!listingActions(listing, ['owner']).includes('edit')) throw new Refusal('listing_locked');
   const facts = { ...factsOf(listing), ...given };
-  const changed = changedFacts(listing, facts);
-  if (changed.length === 0) return presentListing(listing, actor);
+  if (changedFacts(listing, facts).length === 0) return presentListing(listing, actor);
   if (revision !== undefined) requireRevision(listing, revision);
 
   const saved = await saveListing(work, id, {
     ...facts,
     ...derivedPrices(facts),
     revision: listing.revision + 1,
-    checks: JSON.stringify(checksSurviving(listing.checks, changed)),
+    checks: JSON.stringify(checksSurviving(listing, facts)),
   });
   await holdPictures(work, saved, picturesOf(listing));
   return presentListing(saved.status === 'published' ? await sendToReview(work, actor, saved, 'revise') : saved, actor);

@@ -5,7 +5,6 @@ import { defer } from 'rxjs';
 import { CHECK_KINDS, checksSurviving } from '#shared/listings/checks';
 import { FACT_GROUPS, factsToShow } from '#shared/listings/fact-groups';
 import { checkNames, factLabels } from '#shared/listings/fact-texts';
-import { changedFacts } from '#shared/listings/listing-facts';
 import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
 import { Connectivity } from '../../../services/connectivity';
@@ -127,7 +126,7 @@ export class SubmissionFormPage implements OnInit {
     const published = this.editor.base();
     if (!published || !this.isPublished()) return true;
     const { reviseTitle: title, reviseWarning, ticksLost, revise: confirm } = this.t();
-    const kept = checksSurviving(published.checks, changedFacts(published, this.editor.form.value()));
+    const kept = checksSurviving(published, this.editor.form.value());
     const lost = CHECK_KINDS.filter((kind) => published.checks[kind] && !kept[kind]).map(
       (kind) => this.checkNames()[kind],
     );
