@@ -33,6 +33,24 @@ it('queues a published listing’s new evidence, until a curator reads it or the
   expect((await curator.attempt(deskApi.recheck, { params: own, body: { revision: own.revision } })).status).toBe(403);
 });
 
+it('drops a listing from the queue when its owner removes the last new document', async () => {
+  const { owner, curator, clock } = market;
+  const submitted = await owner.submitListing();
+  await attach(submitted);
+  const params = await curator.approve(submitted);
+  const evidenceIds: string[] = [];
+  for (const seed of [2, 3]) {
+    const file = { name: 'lease.jpg', bytes: await samplePhoto(seed) };
+    evidenceIds.push((await owner.call(trustApi.addEvidence, { params, file })).id);
+    clock.advance(MINUTE);
+  }
+  for (const evidenceId of evidenceIds) {
+    expect(await waiting()).toContain(params.id);
+    await owner.call(trustApi.deleteEvidence, { params: { id: params.id, evidenceId } });
+  }
+  expect(await waiting()).not.toContain(params.id);
+});
+
 it('renews, adds and takes back ticks, and moves no other date', async () => {
   const { owner, curator, guest, clock } = market;
   const params = await owner.submitListing();

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import { rolesInListing } from '#shared/listings/listing-workflow';
 import { MAX_EVIDENCE, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
@@ -109,6 +110,18 @@ export async function downloadEvidence(
   return readDocument(needs, found(all.find((evidence) => evidence.id === evidenceId)));
 }
 
+/** With its new documents gone, a published listing has nothing for a curator to read. */
+async function withdrawRecheck({ tx }: Work, listingId: string): Promise<void> {
+  const newEvidence = tx.selectFrom('evidence').select('id').where('listingId', '=', listingId);
+  const withdrawn = await tx
+    .deleteFrom('recheckRequests')
+    .where('listingId', '=', listingId)
+    .where(({ not, exists }) => not(exists(newEvidence.where('createdAt', '>=', sql<string>`requested_at`))))
+    .returning('listingId')
+    .executeTakeFirst();
+  if (withdrawn) await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
+}
+
 export async function deleteEvidence(work: Work, actor: Actor, id: string, evidenceId: string): Promise<void> {
   requireOwner(await lockVisibleListing(work, actor, id), actor);
   await work.tx
@@ -116,4 +129,5 @@ export async function deleteEvidence(work: Work, actor: Actor, id: string, evide
     .where((row) => row.and({ id: evidenceId, listingId: id }))
     .execute();
   await releaseFiles(work, { holder: 'evidence', holderId: id }, [evidenceId]);
+  await withdrawRecheck(work, id);
 }
