@@ -27,7 +27,10 @@ test('an opened listing is kept for offline use, until it is known to be gone', 
 
 test('details lead on to similar premises nearby, judged for the same business', async ({ market, open }) => {
   const place = { city: 'Казань', lat: 55.79, lon: 49.12 };
-  const [{ id }, similar] = [await market.publish(place), await market.publish({ ...place, areaM2: 150 })];
+  const [{ id }, similar] = [
+    await market.publish(place),
+    await market.publish({ ...place, areaM2: 150, tenantLeaseEnd: '2099-03-01' }),
+  ];
   await market.publish({ ...place, areaM2: 500 });
   const page = await open(`/listings/${id}`);
   const cafe = page.getByRole('button', { name: /^Café/ });
@@ -37,6 +40,7 @@ test('details lead on to similar premises nearby, judged for the same business',
   await expect(page).toHaveURL(`/listings/${similar.id}`);
   await expect(page.getByRole('heading', { name: /Sale · 150/ })).toBeVisible();
   await expect(cafe).toHaveAttribute('aria-pressed', 'true');
+  await expect(page.locator('kv-income-card')).toContainText(/rent\s*not stated\s*Lease ends\s*01\.03\.2099/);
 });
 
 test('a curator archives a listing, and its owner is told why', async ({ market, open }) => {

@@ -42,3 +42,8 @@ export function factsToShow(group: FactGroup, facts: ListingFacts): FactName[] {
     (name) => suitsListing(name, facts) || (facts[name] !== null && suitsDealKind(name, facts.dealKind)),
   );
 }
+
+/** Any term of a lease says that there is a tenant, even when the owner keeps the rent to themselves. */
+export function hasSittingTenant(facts: Pick<ListingFacts, 'dealKind' | (typeof FACT_GROUPS.tenant)[number]>): boolean {
+  return facts.dealKind === 'sale' && FACT_GROUPS.tenant.some((name) => Boolean(facts[name]));
+}

@@ -1,6 +1,6 @@
 @let shown = listing();
 @if (step() >= 1) {
-  @if (shown.yieldPct !== null) {
+  @if (hasSittingTenant(shown)) {
     <kv-income-card [listing]="shown" />
   }
   @if (shown.price !== null) {

@@ -1,5 +1,6 @@
 import { Component, input } from '@angular/core';
 import type { Market } from '#shared/investment/investment-api';
+import { hasSittingTenant } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
 import { MarketPosition } from './cards/market-position';
 import { injectTexts } from '../../shared/language/current-language';
@@ -31,5 +32,6 @@ export class ListingParticulars {
   readonly market = input<Market>();
 
   protected readonly t = injectTexts(listingTexts);
+  protected readonly hasSittingTenant = hasSittingTenant;
   protected readonly step = injectRenderSteps(4);
 }

@@ -28,6 +28,7 @@ export const cardTexts = {
     en: 'A year of rent against the price, before costs and taxes.',
     ru: 'Аренда за год, делённая на цену, без учёта расходов и налогов.',
   },
+  noYield: { en: 'The yield is unknown without the rent.', ru: 'Без арендной платы доходность не рассчитать.' },
   ownersWord: { en: 'The curator has not seen the lease.', ru: 'Договор куратор не проверял.' },
 
   priceHistory: { en: 'Price history', ru: 'История цены' },

@@ -13,15 +13,20 @@ import { FactRows } from './fact-rows';
   template: `
     <h2>{{ t().income }}</h2>
     <kv-fact-rows [names]="['tenantRent']" [facts]="listing()" />
-    <div class="row">
-      <span>{{ t().leaseYield }}</span>
-      <b [class.text-done]="listing().checks.lease">{{ listing().yieldPct ?? 0 | percent }}</b>
-    </div>
+    @let yieldPct = listing().yieldPct;
+    @if (yieldPct !== null) {
+      <div class="row">
+        <span>{{ t().leaseYield }}</span>
+        <b [class.text-done]="listing().checks.lease">{{ yieldPct | percent }}</b>
+      </div>
+    }
     <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct']" [facts]="listing()" />
     @if (hasLeaseEnded()) {
       <p class="text-waiting small">{{ t().leaseEnded }}</p>
     }
-    <p class="muted small">{{ t().yieldMethod }} {{ listing().checks.lease ? '' : t().ownersWord }}</p>
+    <p class="muted small">
+      {{ yieldPct === null ? t().noYield : t().yieldMethod }} {{ listing().checks.lease ? '' : t().ownersWord }}
+    </p>
   `,
 })
 export class IncomeCard {
