@@ -1,6 +1,6 @@
 import { translate, type Language } from '../language/language.ts';
 import { formatNumber, formatPercent } from '../language/numbers.ts';
-import { formatPrice, formatPricePerM2, listingSummary } from './listing-texts.ts';
+import { formatAllIn, formatPrice, formatPricePerM2, listingSummary } from './listing-texts.ts';
 import type { ListingCard } from './listing.ts';
 
 const kmDigits = (km: number): number => (km < 10 ? 1 : 0);
@@ -33,9 +33,10 @@ export interface CardLines {
   sample: string;
 }
 
-function noteOn({ price, allInPrice, dealKind, yieldPct }: ListingCard, language: Language): CardLines['note'] {
+function noteOn(card: ListingCard, language: Language): CardLines['note'] {
+  const { price, allInPrice, yieldPct } = card;
   if (allInPrice !== price) {
-    return { tone: 'waiting', text: `${texts.allIn[language]} ${formatPrice(allInPrice, dealKind, language)}` };
+    return { tone: 'waiting', text: `${texts.allIn[language]} ${formatAllIn(allInPrice, card, language)}` };
   }
   if (yieldPct === null) return null;
   return { tone: 'action', text: `${texts.yield[language]} ${formatPercent(yieldPct, language)}` };

@@ -2,7 +2,7 @@ import { translate, type Language } from '../language/language.ts';
 import { roundHalfUp } from '../language/numbers.ts';
 import { formatFact } from './fact-format.ts';
 import type { ListingFacts } from './listing-facts.ts';
-import { formatPrice, formatPricePerM2 } from './listing-texts.ts';
+import { formatAllIn, formatPrice, formatPricePerM2 } from './listing-texts.ts';
 import type { DerivedPrices } from './prices.ts';
 
 const texts = {
@@ -47,7 +47,7 @@ export function listingHeadline(listing: ListingFacts & DerivedPrices, language:
     price: price === null ? '' : formatPrice(price, dealKind, language),
     perM2: pricePerM2 === null ? '' : formatPricePerM2(pricePerM2, language) + yearly,
     allIn:
-      allInPrice === null || allInPrice === price ? '' : `${t.allIn}: ${formatPrice(allInPrice, dealKind, language)}`,
+      allInPrice === null || allInPrice === price ? '' : `${t.allIn}: ${formatAllIn(allInPrice, listing, language)}`,
     title: listing.title,
     address: fullAddress(listing),
     keyFacts: KEY_FACTS.filter((name) => listing[name] !== null).map((name) => ({

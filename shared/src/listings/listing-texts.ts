@@ -2,6 +2,7 @@ import type { Language, Text } from '../language/language.ts';
 import { formatArea, formatMoney } from '../language/numbers.ts';
 import type { DealKind, ListingFacts, PropertyType } from './listing-facts.ts';
 import type { ListingStatus } from './listing-workflow.ts';
+import { isAllInLowerBound, type Costs } from './prices.ts';
 
 export const typeNames: Record<PropertyType, Text> = {
   office: { en: 'Office', ru: 'Офис' },
@@ -46,4 +47,12 @@ export function listingSummary(
     areaM2 && formatArea(areaM2, language),
   ];
   return parts.filter(Boolean).join(' · ');
+}
+
+const FROM: Text = { en: 'from', ru: 'от' };
+
+/** «от 337 500 ₽/мес» while VAT or running costs are not stated. */
+export function formatAllIn(roubles: number, costs: Costs, language: Language): string {
+  const price = formatPrice(roubles, costs.dealKind, language);
+  return isAllInLowerBound(costs) ? `${FROM[language]} ${price}` : price;
 }

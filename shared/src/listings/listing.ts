@@ -43,6 +43,8 @@ export const ListingCard = Listing.pick({
   metroMinutes: true,
   floor: true,
   photos: true,
+  vat: true,
+  runningCosts: true,
   yieldPct: true,
   popularity: true,
   isSample: true,

@@ -10,16 +10,21 @@ export function monthlyRent(amount: number, unit: RentUnit, areaM2: number): num
   return roundHalfUp(amount * { month: 1, m2_month: areaM2, m2_year: areaM2 / 12 }[unit], 2);
 }
 
-type Costs = Pick<ListingFacts, 'dealKind' | 'vat' | 'runningCosts'> & { price: number };
+export type Costs = Pick<ListingFacts, 'dealKind' | 'vat' | 'runningCosts'>;
 
 /** For rent, the price plus running costs; for a sale, the price; VAT on top when it is `added`. */
-export function priceBreakdown({ dealKind, price, vat, runningCosts }: Costs): {
+export function priceBreakdown({ dealKind, price, vat, runningCosts }: Costs & { price: number }): {
   addedVat: number;
   allInPrice: number;
 } {
   const beforeVat = price + (dealKind === 'rent' ? (runningCosts ?? 0) : 0);
   const addedVat = vat === 'added' ? roundHalfUp((beforeVat * TAX_RATES.vat.percent) / 100, 2) : 0;
   return { addedVat, allInPrice: roundHalfUp(beforeVat + addedVat, 2) };
+}
+
+/** A cost that is not stated is not counted, yet it may be charged. */
+export function isAllInLowerBound({ dealKind, vat, runningCosts }: Costs): boolean {
+  return vat === null || (dealKind === 'rent' && runningCosts === null);
 }
 
 export interface DerivedPrices {

@@ -7,23 +7,20 @@
 <section class="card flush head">
   <kv-gallery private [photoIds]="listing.photos" [label]="listing.title" />
   <div class="lead">
-    @if (listing.price !== null && listing.pricePerM2 !== null) {
+    @if (headline().price; as price) {
       <p class="prices">
-        @let price = listing.price | price: listing.dealKind;
         <span class="price"
           ><span class="fitted" [style.--letters]="price.length">{{ price }}</span></span
         >
-        <span class="muted small">{{ listing.pricePerM2 | pricePerM2 }}</span>
+        <span class="muted small">{{ headline().perM2 }}</span>
       </p>
     }
     <h2 class="user-text">{{ listing.title }}</h2>
     <p>{{ summary() }}</p>
-    <p class="muted user-text">{{ address() }}</p>
-    @if (listing.allInPrice !== null && listing.allInPrice !== listing.price) {
+    <p class="muted user-text">{{ headline().address }}</p>
+    @if (headline().allIn; as allIn) {
       <p>
-        <span class="small"
-          >{{ t().allIn }}: <b>{{ listing.allInPrice | price: listing.dealKind }}</b></span
-        >
+        <b class="small">{{ allIn }}</b>
       </p>
     }
     @if (flagKinds().length > 0) {

@@ -1,11 +1,11 @@
 import { Component, computed, inject, input, output, signal } from '@angular/core';
 import type { Review } from '#shared/desk/review';
 import { factLabels, pointSourceNames } from '#shared/listings/fact-texts';
-import { fullAddress } from '#shared/listings/headline';
+import { listingHeadline } from '#shared/listings/headline';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { DatePipe, PricePerM2Pipe, PricePipe, TextPipe } from '../../../shared/language/pipes';
+import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { PinMap } from '../../../shared/map/pin-map';
 import { Gallery } from '../../../shared/photos/gallery';
 import { AccountRow } from '../accounts/account-row';
@@ -31,8 +31,6 @@ import { reviewTexts } from './review-texts';
     AccountRow,
     AccountSheet,
     DatePipe,
-    PricePipe,
-    PricePerM2Pipe,
     TextPipe,
   ],
 })
@@ -47,7 +45,7 @@ export class ReviewDetails {
   protected readonly pointSourceNames = pointSourceNames;
   protected readonly openAccountId = signal<string | undefined>(undefined);
   protected readonly summary = computed(() => listingSummary(this.review().listing, this.language()));
-  protected readonly address = computed(() => fullAddress(this.review().listing));
+  protected readonly headline = computed(() => listingHeadline(this.review().listing, this.language()));
   protected readonly point = computed(() => {
     const { lat, lon } = this.review().listing;
     return lat === null || lon === null ? undefined : { lat, lon };

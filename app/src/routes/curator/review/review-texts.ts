@@ -19,7 +19,6 @@ export const reviewTexts = {
     en: (name: string, time: string) => `Taken by ${name} until ${time}. You can still decide.`,
     ru: (name: string, time: string) => `До ${time} заявку проверяет ${name}. Вы тоже можете принять решение.`,
   },
-  allIn: { en: 'All-in', ru: 'Всё включено' },
   description: { en: 'Description', ru: 'Описание' },
   place: { en: 'On the map', ru: 'На карте' },
   main: { en: 'Main facts', ru: 'Основное' },

@@ -1,7 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import { FACT_GROUPS, suitsListing } from '#shared/listings/fact-groups';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
-import { priceBreakdown } from '#shared/listings/prices';
+import { isAllInLowerBound, priceBreakdown } from '#shared/listings/prices';
 import { TAX_RATES } from '#shared/tax/tax-rates';
 import { cashToMoveIn } from '#shared/trust/move-in';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -29,9 +29,7 @@ export class CostsCard {
   protected readonly priced = computed(() => ({ ...this.facts(), price: this.facts().price ?? 0 }));
   protected readonly breakdown = computed(() => priceBreakdown(this.priced()));
   protected readonly cash = computed(() => cashToMoveIn(this.priced()));
-  protected readonly isAllInLowerBound = computed(
-    () => this.facts().vat === null || (this.isRent() && this.facts().runningCosts === null),
-  );
+  protected readonly isAllInLowerBound = computed(() => isAllInLowerBound(this.facts()));
   protected readonly paidAtOnce = computed(() => PAID_AT_ONCE.filter((name) => suitsListing(name, this.facts())));
   protected readonly otherTerms = computed(() => {
     const summed = this.isRent() ? IN_RENT_SUM : IN_SALE_SUM;

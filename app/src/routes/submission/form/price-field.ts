@@ -1,7 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { roundHalfUp } from '#shared/language/numbers';
 import { factLabels } from '#shared/listings/fact-texts';
-import { formatPrice, formatPricePerM2 } from '#shared/listings/listing-texts';
+import { formatAllIn, formatPrice, formatPricePerM2 } from '#shared/listings/listing-texts';
 import { derivedPrices, RENT_UNITS } from '#shared/listings/prices';
 import { ChipsField } from '../../../shared/forms/chips-field';
 import { NumberField } from '../../../shared/forms/number-field';
@@ -42,8 +42,11 @@ export class PriceField {
     const { pricePerM2, allInPrice } = derivedPrices(facts);
     if (this.typed.unit.value() !== 'month' && !facts.areaM2) return this.t().areaFirst;
     if (!facts.price || !facts.areaM2 || pricePerM2 === null || allInPrice === null) return '';
-    const shown = (roubles: number): string => formatPrice(roubles, facts.dealKind, this.language());
-    const allIn = allInPrice === roundHalfUp(facts.price, 2) ? '' : ` · ${this.t().allIn} ${shown(allInPrice)}`;
-    return `${this.t().seekersSee}: ${shown(facts.price)} · ${formatPricePerM2(pricePerM2, this.language())}${allIn}`;
+    const language = this.language();
+    const allIn =
+      allInPrice === roundHalfUp(facts.price, 2)
+        ? ''
+        : ` · ${this.t().allIn} ${formatAllIn(allInPrice, facts, language)}`;
+    return `${this.t().seekersSee}: ${formatPrice(facts.price, facts.dealKind, language)} · ${formatPricePerM2(pricePerM2, language)}${allIn}`;
   });
 }
