@@ -1,17 +1,17 @@
 <cdk-virtual-scroll-viewport
   [itemSize]="rowPx()"
   [minBufferPx]="bufferPx()"
-  [maxBufferPx]="2 * bufferPx()"
+  [maxBufferPx]="bufferPx()"
   [attr.aria-busy]="list().loading()"
   (scrolledIndexChange)="topRow.set($event)"
 >
   <div
-    *cdkVirtualFor="let cards of rows(); let row = index; trackBy: rowKey; templateCacheSize: 0"
+    *cdkVirtualFor="let cards of rows(); let row = index; trackBy: rowKey"
     class="cards"
     [style.height.px]="rowPx()"
     [style.--columns]="columns()"
   >
-    @for (card of cards; track card.id) {
+    @for (card of cards; track $index) {
       <kv-listing-card
         [listing]="card"
         [layout]="layout()"

@@ -30,7 +30,10 @@ const BUFFER_STEP = 3;
 
 const textSizePx = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
 
-/** Draws only the rows near the view, so 2,000 cards scroll like 20. */
+/**
+ * Draws only the rows near the view, so 2,000 cards scroll like 20. Rows come one at a time and reuse the cards of those
+ * that left, since making two new cards takes a slow phone a whole frame.
+ */
 @Component({
   selector: 'kv-result-list',
   templateUrl: './result-list.html',
