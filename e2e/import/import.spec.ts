@@ -30,8 +30,9 @@ test('takes a 300-row workbook with a photo archive to the curator’s queue', a
   await expect(page.getByRole('button', { name: 'New · 300' })).toBeVisible({ timeout: 30_000 });
   await screenshot(page, 'import-preview-wide');
 
+  await page.locator('kv-import-row').nth(15).scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: 'Import 300 listings' }).click();
-  await expect(page.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Importing' })).toBeInViewport();
   await screenshot(page, 'import-running-wide');
   await page.getByRole('button', { name: 'Submit 300 for review' }).click({ timeout: 90_000 });
   await expect(page.getByRole('status').filter({ hasText: /Sent to review\s*300/ })).toBeVisible({ timeout: 60_000 });

@@ -23,7 +23,7 @@
     <kv-import-intro />
   } @else {
     <div class="split">
-      <div class="stack">
+      <div class="stack" [class.pinned]="shown.state !== 'preview'">
         <kv-import-status [import]="shown" />
         @if (shown.state === 'preview') {
           <kv-import-settings [import]="shown" />

@@ -11,5 +11,10 @@
   @media (min-width: 992px) {
     grid-template-columns: min(24rem, 45%) minmax(0, 1fr);
     gap: 20px;
+
+    .pinned {
+      position: sticky;
+      top: 0.25rem;
+    }
   }
 }

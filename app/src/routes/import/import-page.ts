@@ -1,4 +1,4 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, effect, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
@@ -31,6 +31,7 @@ import { MissingListings } from './missing-listings';
   host: { '(dragover)': '$event.preventDefault()', '(drop)': 'takeDropped($event)' },
 })
 export class ImportPage {
+  private readonly page = viewChild.required(Page);
   protected readonly current = inject(CurrentImport);
   protected readonly t = injectTexts(importTexts);
 
@@ -38,6 +39,13 @@ export class ImportPage {
     const counts = this.current.value()?.counts;
     return counts ? counts.new + counts.changed + counts.incomplete : 0;
   });
+
+  constructor() {
+    // The bar can start a run from far down the rows, and its progress is at the top.
+    effect(() => {
+      if (this.current.isRunning()) this.page().scrollToTop();
+    });
+  }
 
   protected takeDropped(event: DragEvent): void {
     event.preventDefault();

@@ -42,6 +42,10 @@ export class Page {
     effect(() => this.nameDocument());
   }
 
+  scrollToTop(): void {
+    void this.content().scrollToTop();
+  }
+
   scrollToBottom(): void {
     void this.content().scrollToBottom();
   }
