@@ -16,6 +16,7 @@ test('an investor works out the highest price worth paying, saves it and offers 
   await page.getByRole('button', { name: 'With tax and loan' }).click();
   await expect(page.getByLabel('Expected monthly rent')).toHaveValue(/420\s000/);
   await expect(page.getByText('Enter the deposit rate')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Cumulative cash flow' })).toBeInViewport({ ratio: 1 });
 
   await page.getByLabel('Deposit rate').fill('10');
   await expect(page.getByText('Beats a deposit')).toBeVisible();
@@ -101,6 +102,10 @@ test('favourites are compared, and a rent is never called cheaper than a sale', 
   await page.goto(`/compare?listings=${sale.id},${dearer.id},${rent.id}`);
   await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽', '12 000 000 ₽', '90 000 ₽ per month']);
   await expect(cells(/^Power/)).toHaveText(['15 kW', '35 kW (best)', 'not stated']);
+  await page.setViewportSize({ width: 390, height: 440 });
+  await page.getByText('The best value in a row').scrollIntoViewIfNeeded();
+  await expect(cells(/^Price/).first()).not.toBeInViewport();
+  await expect(page.getByRole('columnheader').first().getByText(sale.title)).toBeInViewport({ ratio: 1 });
 });
 
 test('the market position links to the listings around this one, wherever the reader is', async ({ market, open }) => {

@@ -31,6 +31,9 @@
             [listing]="premises.listing()"
           />
         }
+        @if (form().isFull()) {
+          <kv-cash-flow [inputs]="analysed()" />
+        }
       </div>
 
       <div class="stack inputs">
@@ -53,7 +56,6 @@
 
       @if (form().isFull() && analysed(); as inputs) {
         <div class="stack analysis">
-          <kv-cash-flow [inputs]="inputs" />
           <section class="card">
             <h2>{{ t().firstYear }}</h2>
             <kv-figure-list

@@ -61,7 +61,8 @@ export const calculatorTexts = {
 
   firstYear: { en: 'The first year', ru: 'Первый год' },
   cumulative: { en: 'Cumulative cash flow', ru: 'Накопленный денежный поток' },
-  withResale: { en: 'The last year includes the resale.', ru: 'Последний год включает продажу помещения.' },
+  noChart: { en: 'The chart appears once the fields are filled in.', ru: 'График появится, когда вы заполните поля.' },
+  withResale: { en: 'The last year includes the resale.', ru: 'В последнем году учтена продажа.' },
   now: { en: 'now', ru: 'сейчас' },
   byYear: { en: 'Year by year', ru: 'По годам' },
   sensitivity: { en: 'IRR at another rent and vacancy', ru: 'IRR при другой аренде и простое' },

@@ -10,24 +10,51 @@ import { calculatorTexts } from './calculator-texts';
 
 const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayments', 'interest', 'resale'] as const;
 
+/** It stands above the fields, so it keeps its height while they are incomplete: nothing moves under a typing finger. */
 @Component({
   selector: 'kv-cash-flow',
   imports: [BarChart],
   host: { class: 'card' },
   styleUrl: '../../shared/investment/figure-table.scss',
+  styles: `
+    .plot {
+      height: clamp(8rem, 18vh, 12rem);
+    }
+    .blank {
+      display: grid;
+      place-items: center;
+      padding: 12px;
+      border-radius: var(--kv-radius-control);
+      background: var(--kv-ground);
+      text-align: center;
+    }
+  `,
   template: `
     <h2>{{ t().cumulative }}</h2>
-    <kv-bar-chart
-      [label]="t().cumulative"
-      [labels]="labels()"
-      [series]="series()"
-      [format]="format"
-      [axisFormat]="shortMoney"
-    />
-    <p class="small muted">{{ t().withResale }}</p>
-    <button type="button" class="link" [attr.aria-expanded]="isOpen()" (click)="isOpen.set(!isOpen())">
-      {{ t().byYear }}
-    </button>
+    @if (inputs()) {
+      <kv-bar-chart
+        class="plot"
+        [label]="t().cumulative"
+        [labels]="labels()"
+        [series]="series()"
+        [format]="format"
+        [axisFormat]="shortMoney"
+      />
+    } @else {
+      <p class="plot blank small muted">{{ t().noChart }}</p>
+    }
+    <div class="row">
+      <p class="small muted">{{ t().withResale }}</p>
+      <button
+        type="button"
+        class="link"
+        [disabled]="!inputs()"
+        [attr.aria-expanded]="isOpen()"
+        (click)="isOpen.set(!isOpen())"
+      >
+        {{ t().byYear }}
+      </button>
+    </div>
     @if (isOpen()) {
       <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().byYear">
         <table>
@@ -55,27 +82,29 @@ const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayme
   `,
 })
 export class CashFlow {
-  readonly inputs = input.required<ScenarioInputs>();
+  readonly inputs = input.required<ScenarioInputs | undefined>();
 
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly names = injectTexts(yearColumnNames);
   protected readonly format = formatRoubles;
   protected readonly shortMoney = shortMoney;
   protected readonly isOpen = signal(false);
-  private readonly projection = computed(() => project(this.inputs()));
+  private readonly projection = computed(() => {
+    const inputs = this.inputs();
+    return inputs && project(inputs);
+  });
+  private readonly flows = computed(() => this.projection()?.flows ?? []);
 
-  protected readonly labels = computed(() =>
-    this.projection().flows.map((_, year) => (year ? String(year) : this.t().now)),
-  );
+  protected readonly labels = computed(() => this.flows().map((_, year) => (year ? String(year) : this.t().now)));
   protected readonly series = computed(() => [
-    { name: this.t().cumulative, values: cumulative(this.projection().flows), tone: 'signed' as const },
+    { name: this.t().cumulative, values: cumulative(this.flows()), tone: 'signed' as const },
   ]);
   protected readonly rows = computed((): Partial<Record<(typeof COLUMNS)[number], number>>[] => {
-    const { flows, years, resale } = this.projection();
-    return flows.map((cashFlow, year) => ({
+    const { years = [], resale } = this.projection() ?? {};
+    return this.flows().map((cashFlow, year) => ({
       ...years[year - 1],
       cashFlow,
-      resale: year === years.length ? resale.proceeds : 0,
+      resale: year === years.length ? resale?.proceeds : 0,
     }));
   });
   protected readonly columns = computed(() => COLUMNS.filter((column) => this.rows().some((row) => row[column])));

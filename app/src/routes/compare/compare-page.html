@@ -1,6 +1,7 @@
-<kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="compared.savedAt()">
+@let hasTable = table().columns.length > 1;
+<kv-page width="wide" [fill]="hasTable" [heading]="t().title" [back]="back()" [savedAt]="compared.savedAt()">
   <kv-read-state [read]="compared" />
-  @if (table().columns.length > 1) {
+  @if (hasTable) {
     <div class="card">
       <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().title">
         <table [style.--count]="table().columns.length">
@@ -35,9 +36,9 @@
             }
           </tbody>
         </table>
+        <p class="small muted">{{ t().legend }}</p>
       </div>
     </div>
-    <p class="small muted">{{ t().legend }}</p>
   } @else if (compared.value()) {
     <kv-empty-state [icon]="icon" [heading]="t().tooFew" [text]="t().advice">
       <a class="btn primary" [routerLink]="back()">{{ t().choose }}</a>
