@@ -85,6 +85,12 @@ test('a guest’s screens fit a small phone', async ({ open }) => {
   await expect(page.getByRole('textbox', { name: 'Код' })).toBeFocused();
   await expectFits(page);
   await expectAccessible(page);
+
+  const heading = page.getByRole('heading', { name: 'Проверьте почту' });
+  await expect(heading).toHaveCSS('hyphens', 'manual');
+  await page.addStyleTag({ content: 'html { font-size: 200% !important }' });
+  await page.setViewportSize({ width: 360, height: 740 });
+  await expect(heading).toHaveCSS('hyphens', 'auto');
 });
 
 test('a sum of twelve digits shows whole in its field, as typed and once spaced', async ({ market, open }) => {

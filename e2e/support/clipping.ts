@@ -17,6 +17,8 @@ export function findClipping(): string[] {
     (box.matches(':has(> table), kv-photo-strip > *') || (display === 'flex' && flexDirection === 'row'));
   const endsInEllipsis = (style: CSSStyleDeclaration): boolean =>
     style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
+  const hyphenatesShortWords = (style: CSSStyleDeclaration): boolean =>
+    style.hyphens === 'auto' && style.getPropertyValue('hyphenate-limit-chars') === 'auto';
 
   const lineCount = (range: Range): number => new Set(Array.from(range.getClientRects(), ({ top }) => top)).size;
 
@@ -38,7 +40,7 @@ export function findClipping(): string[] {
     const range = new Range();
     range.selectNodeContents(text);
     checkWithinAncestors(element, range.getBoundingClientRect(), element);
-    if (lineCount(range) < 2 || getComputedStyle(element).hyphens === 'auto') return;
+    if (lineCount(range) < 2 || hyphenatesShortWords(getComputedStyle(element))) return;
     for (const { 0: word, index } of text.data.matchAll(UNBREAKABLE)) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);

@@ -11,6 +11,18 @@ body {
   overflow-wrap: break-word;
 }
 
+ion-app {
+  container: screen / inline-size;
+}
+
+// With large text, a long Russian word is wider than its line.
+@container screen (width < 20em) {
+  ion-app > :lang(ru) {
+    hyphens: auto;
+    hyphenate-limit-chars: 12 3 3;
+  }
+}
+
 h1,
 h2,
 h3,
