@@ -6,9 +6,15 @@
     class="icon-btn"
     [attr.aria-label]="t().zoom"
     [attr.aria-pressed]="isZoomed()"
-    (click)="isZoomed.set(!isZoomed())"
+    (click)="toggleZoom()"
   >
-    <ion-icon aria-hidden="true" [icon]="icons.searchOutline" />
+    <svg aria-hidden="true" viewBox="0 0 24 24">
+      <circle cx="10.5" cy="10.5" r="7.5" />
+      <path d="M16 16l5 5M7.5 10.5h6" />
+      @if (!isZoomed()) {
+        <path d="M10.5 7.5v6" />
+      }
+    </svg>
   </button>
   <button type="button" class="icon-btn" [attr.aria-label]="t().download" (click)="document().download()">
     <ion-icon aria-hidden="true" [icon]="icons.downloadOutline" />
@@ -18,7 +24,7 @@
   </button>
 </div>
 
-<section class="reading" tabindex="0" [attr.aria-label]="t().pages">
+<section #reading class="reading" tabindex="0" [attr.aria-label]="t().pages">
   @if (document().facts.length > 0) {
     <div class="card facts">
       <h3>{{ t().compare }}</h3>
@@ -30,14 +36,14 @@
       }
     </div>
   }
-  <div class="stack pages" [class.zoomed]="isZoomed()">
+  <div #sheets class="stack pages" [class.zoomed]="isZoomed()" (dblclick)="toggleZoom($event)">
     @for (page of pages.items(); track page.url) {
       @let caption = t().page($index + 1, pages.count());
       <figure>
-        <img [src]="page.url" [alt]="page.words || caption" (error)="pages.moreFailed.set(true)" />
         @if (pages.count() > 1) {
           <figcaption class="muted small">{{ caption }}</figcaption>
         }
+        <img [src]="page.url" [alt]="page.words || caption" (error)="pages.moreFailed.set(true)" />
       </figure>
     }
     @if (pages.moreFailed()) {

@@ -11,6 +11,14 @@
   background: var(--kv-surface);
 }
 
+svg {
+  width: 1em;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-width: 1.5;
+}
+
 [aria-pressed='true'] {
   background-color: var(--kv-action-soft);
   color: var(--kv-action);
@@ -24,6 +32,7 @@
   place-content: start center;
   align-items: start;
   overflow: auto;
+  overflow-anchor: none;
   padding: var(--kv-gutter) var(--kv-gutter) calc(var(--kv-gutter) + var(--ion-safe-area-bottom));
   outline-offset: -2px;
 }
@@ -31,6 +40,10 @@
 .facts {
   position: sticky;
   left: 0;
+}
+
+.pages {
+  touch-action: manipulation;
 }
 
 .zoomed {
@@ -44,7 +57,7 @@ img {
 }
 
 figcaption {
-  margin-top: 4px;
+  margin-bottom: 4px;
 }
 
 @media (min-width: 992px) {

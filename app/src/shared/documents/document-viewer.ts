@@ -1,6 +1,6 @@
-import { Component, input, signal } from '@angular/core';
+import { afterNextRender, Component, inject, Injector, input, signal, viewChild, type ElementRef } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { closeOutline, downloadOutline, searchOutline } from 'ionicons/icons';
+import { closeOutline, downloadOutline } from 'ionicons/icons';
 import type { Texts } from '#shared/language/language';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
@@ -42,7 +42,29 @@ const texts = {
 export class DocumentViewer {
   readonly document = input.required<ViewedDocument>();
 
+  private readonly injector = inject(Injector);
+  private readonly reading = viewChild.required<ElementRef<HTMLElement>>('reading');
+  private readonly sheets = viewChild.required<ElementRef<HTMLElement>>('sheets');
   protected readonly t = injectTexts(texts);
-  protected readonly icons = { closeOutline, downloadOutline, searchOutline };
+  protected readonly icons = { closeOutline, downloadOutline };
   protected readonly isZoomed = signal(false);
+
+  /** What was under the double tap, or else in the view's top left corner, stays there. */
+  protected toggleZoom(tap?: MouseEvent): void {
+    const [reading, sheets] = [this.reading().nativeElement, this.sheets().nativeElement];
+    const { x, y } = tap ?? reading.getBoundingClientRect();
+    const before = sheets.getBoundingClientRect();
+    const [across, down] = [Math.max(0, x - before.x), Math.max(0, y - before.y)];
+    this.isZoomed.update((isZoomed) => !isZoomed);
+    afterNextRender(
+      () => {
+        const after = sheets.getBoundingClientRect();
+        reading.scrollBy(
+          after.x - before.x + across * (after.width / before.width - 1),
+          after.y - before.y + down * (after.height / before.height - 1),
+        );
+      },
+      { injector: this.injector },
+    );
+  }
 }
