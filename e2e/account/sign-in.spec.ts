@@ -39,7 +39,8 @@ test('after many codes, a long one is typed whole before it is sent', async ({ n
   page.on('request', (request) => request.url().endsWith(accountsApi.verifyCode.path) && tries.push(request));
   const typed = market.codeFor(email).replace(/\d{4}(?=\d)/g, '$& ');
   const code = page.getByRole('textbox', { name: 'Code' });
-  await code.pressSequentially(typed.slice(0, -1), { delay: 20 });
+  await code.pressSequentially(typed.slice(0, -1).replaceAll(' ', ''), { delay: 20 });
+  await expect(code).toHaveValue(typed.slice(0, -1));
   await page.setViewportSize({ width: 360, height: 740 });
   expect(await code.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
   await code.press(typed.slice(-1));

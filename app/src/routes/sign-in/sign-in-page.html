@@ -13,11 +13,18 @@
         [class.long]="isLong()"
         [field]="form.fields.code"
         [label]="t().code"
-        [hint]="site()?.isDemo ? t().demoHint : undefined"
+        [placeholder]="isLong() ? '0000 0000 0000 0000' : ''"
+        [hint]="site()?.isDemo ? t().demoHint : isLong() ? t().whyLong : undefined"
+        (input)="spaceLongCode($event)"
       />
       <button type="submit" class="btn primary" [disabled]="sending.disabled()">{{ t().signIn }}</button>
       <div class="cluster links">
-        <button type="button" class="link" [disabled]="sending.disabled()" (click)="sendCode(t().sentAgain)">
+        <button
+          type="button"
+          class="link"
+          [disabled]="sending.disabled()"
+          (click)="sendCode(isLong() ? t().latestWorks : t().sentAgain)"
+        >
           {{ t().sendAgain }}
         </button>
         <button type="button" class="link" (click)="sentTo.set(undefined)">{{ t().changeEmail }}</button>

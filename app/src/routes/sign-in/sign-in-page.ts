@@ -11,6 +11,7 @@ import {
 } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
 import { accountsApi, CODE_DIGITS } from '#shared/accounts/accounts-api';
+import { inFours } from '#shared/accounts/in-fours';
 import { Api } from '../../services/api/api';
 import type { ApiFailure } from '../../services/api/api-failure';
 import { injectWrite } from '../../services/api/write';
@@ -22,6 +23,8 @@ import { TextField } from '../../shared/forms/text-field';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { signInTexts } from './sign-in-texts';
+
+const digitsOf = (typed: string): string => typed.replace(/\D/g, '');
 
 @Component({
   selector: 'kv-sign-in-page',
@@ -52,7 +55,7 @@ export class SignInPage {
       if (this.sentTo()) this.focusField();
     });
     effect(() => {
-      const typed = this.form.fields.code.value().replace(/\D/g, '');
+      const typed = digitsOf(this.form.fields.code.value());
       if (typed.length === this.digits()) untracked(() => void this.verify());
     });
   }
@@ -64,6 +67,15 @@ export class SignInPage {
   protected submit(event: Event): void {
     event.preventDefault();
     void (this.sentTo() ? this.verify() : this.sendCode());
+  }
+
+  /** The caret stays after the digit that it followed. */
+  protected spaceLongCode({ target: input }: Event): void {
+    if (!this.isLong() || !(input instanceof HTMLInputElement)) return;
+    const caret = inFours(digitsOf(input.value.slice(0, input.selectionEnd ?? undefined))).length;
+    input.value = inFours(digitsOf(input.value));
+    input.setSelectionRange(caret, caret);
+    this.form.fields.code.set(input.value);
   }
 
   protected async sendCode(done?: string): Promise<void> {

@@ -13,10 +13,15 @@ export const signInTexts = {
     en: 'Enter the 16-digit code from the latest mail to',
     ru: 'Введите код из 16 цифр из последнего письма на',
   },
+  whyLong: {
+    en: 'Many codes have been asked for lately, so this one is longer than usual.',
+    ru: 'Код часто запрашивали, поэтому он длиннее обычного.',
+  },
   code: { en: 'Code', ru: 'Код из письма' },
   signIn: { en: 'Sign in', ru: 'Войти' },
   sendAgain: { en: 'Send a new code', ru: 'Отправить новый код' },
   sentAgain: { en: 'A new code is on its way', ru: 'Новый код отправлен' },
+  latestWorks: { en: 'Use the code from the latest mail', ru: 'Введите код из последнего письма' },
   changeEmail: { en: 'Change e-mail', ru: 'Изменить почту' },
   demoHint: {
     en: 'This demo sends no mail. The code is printed in the terminal where the server runs.',
