@@ -16,7 +16,11 @@ test('a curator ticks new evidence on a published listing, and renews an old che
     .execute();
   const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
   await market.owner.call(trustApi.addEvidence, { params, query: { kind: 'egrn' }, file });
+  const second = await market.publish({ title: 'With a lease', floor: 2 });
+  await market.owner.call(trustApi.addEvidence, { params: second, file });
+  await market.owner.submitListing({ title: 'A new submission' });
   const page = await open('/curator', { as: market.curator, wide: true });
+  const opened = (name: string) => page.getByRole('heading', { name, exact: true });
 
   await shown(page, 'Published, with new evidence').click();
   await page.getByRole('link', { name: /With a fresh extract/ }).click();
@@ -25,11 +29,18 @@ test('a curator ticks new evidence on a published listing, and renews an old che
   await screenshot(page, 'desk-recheck');
   await page.getByRole('button', { name: /^Renew/ }).click();
   await page.getByRole('checkbox', { name: 'Encumbrances' }).check();
-  await button(page, 'Save ticks').click();
+  await expect(button(page, 'Save ticks')).toBeEnabled();
+  await page.keyboard.press('s');
 
+  await expect(opened('With a lease')).toBeVisible();
   await expect(page.getByRole('link', { name: /With a fresh extract/ })).toHaveCount(0);
   const { checks, updatedAt } = await market.guest.listing(params.id);
   expect(checks).toEqual({ ownership: updatedAt, encumbrances: updatedAt, photos: old });
+
+  await button(page, 'Save ticks').click();
+  await expect(opened('A new submission')).toBeVisible();
+  await market.owner.call(trustApi.addEvidence, { params: second, file });
+  await expect(shown(page, 'Published, with new evidence · 1')).toBeVisible();
 });
 
 test('the listings to check again go on past their first page', async ({ market, open }) => {

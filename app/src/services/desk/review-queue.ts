@@ -1,28 +1,34 @@
 import { computed, inject, signal } from '@angular/core';
-import { deskApi } from '#shared/desk/desk-api';
+import type { deskApi } from '#shared/desk/desk-api';
 import type { QueueItem } from '#shared/desk/review';
+import type { Page } from '#shared/http/page';
+import type { Listing } from '#shared/listings/listing';
 import { Api } from '../api/api';
-import { injectPagedRead } from '../api/paged-read';
+import { injectPagedRead, type PagedRead } from '../api/paged-read';
 import { Session } from '../session/session';
 import { onDeskChange } from './desk-changes';
 
-const PAGE_SIZE = 50;
+/** New evidence brings the same revision back, at a later time. */
+type Version = Pick<Listing, 'id' | 'revision' | 'submittedAt'>;
+const keyOf = ({ id, revision, submittedAt }: Version): string => [id, revision, submittedAt].join();
 
-type Version = Pick<QueueItem, 'id' | 'revision'>;
-const keyOf = ({ id, revision }: Version): string => `${id} ${revision}`;
-
-/** The live queue of one screen. Make it in an injection context. */
+/** A live list that waits for a curator. Make it in an injection context. */
 export class ReviewQueue {
   private readonly api = inject(Api);
   private readonly session = inject(Session);
   /** A reply that was on its way during a decision must not bring the submission back. */
   private readonly decided = signal<ReadonlySet<string>>(new Set());
 
-  readonly list = injectPagedRead((cursor) => this.api.call(deskApi.queue, { query: { cursor, limit: PAGE_SIZE } }));
+  readonly list: PagedRead<Page<QueueItem>>;
   readonly items = computed(() => this.list.items().filter((item) => !this.decided().has(keyOf(item))));
 
-  constructor() {
+  constructor(endpoint: (typeof deskApi)['queue' | 'rechecks'], limit?: number) {
+    this.list = injectPagedRead((cursor) => this.api.call(endpoint, { query: { cursor, limit } }));
     onDeskChange(['listing'], this.list.reload);
+  }
+
+  find(id: string | undefined): QueueItem | undefined {
+    return this.items().find((item) => item.id === id);
   }
 
   /** The first submission after this one, going round, that no other curator has taken. */
@@ -38,10 +44,7 @@ export class ReviewQueue {
     return items[items.findIndex((item) => item.id === id) + step]?.id;
   }
 
-  /** Drops a submission that has been decided, and names the one to open next. */
-  finish(version: Version): string | undefined {
-    const next = this.nextFree(version.id);
+  drop(version: Version): void {
     this.decided.update((keys) => new Set(keys).add(keyOf(version)));
-    return next;
   }
 }

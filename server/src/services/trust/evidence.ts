@@ -116,7 +116,7 @@ async function withdrawRecheck({ tx }: Work, listingId: string): Promise<void> {
   const withdrawn = await tx
     .deleteFrom('recheckRequests')
     .where('listingId', '=', listingId)
-    .where(({ not, exists }) => not(exists(newEvidence.where('createdAt', '>=', sql<string>`requested_at`))))
+    .where((row) => row.not(row.exists(newEvidence.where('createdAt', '>=', sql<string>`requested_at`))))
     .returning('listingId')
     .executeTakeFirst();
   if (withdrawn) await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });

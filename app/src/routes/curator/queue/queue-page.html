@@ -4,16 +4,16 @@
       @if (rechecks.items().length; as count) {
         <details class="card flush">
           <summary class="list-row">
-            <b class="grow">{{ t().rechecks }} · {{ count }}{{ rechecks.hasMore() ? '+' : '' }}</b>
+            <b class="grow">{{ t().rechecks }} · {{ count }}{{ rechecks.list.hasMore() ? '+' : '' }}</b>
             <ion-icon aria-hidden="true" [icon]="icons.chevronDown" />
           </summary>
           @for (item of rechecks.items(); track item.id) {
             <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
           }
           <!-- Loading on scroll would keep pushing the queue out of reach. -->
-          @if (rechecks.hasMore()) {
-            <button type="button" class="btn plain block" (click)="rechecks.loadMore()">
-              {{ rechecks.moreFailed() ? t().retry : t().showMore }}
+          @if (rechecks.list.hasMore()) {
+            <button type="button" class="btn plain block" (click)="rechecks.list.loadMore()">
+              {{ rechecks.list.moreFailed() ? t().retry : t().showMore }}
             </button>
           }
         </details>
@@ -37,25 +37,24 @@
           <kv-review-panel
             [listingId]="id"
             [nextId]="next()"
-            (decided)="show(queue.finish($event))"
+            (decided)="show(work.finish($event))"
             (skipped)="show(next())"
           />
         }
-      } @else if (queue.items().length > 0) {
+      } @else if (next() ?? queue.items()[0]?.id; as first) {
         <kv-empty-state [icon]="icons.documentTextOutline" [heading]="t().choose" [text]="t().chooseText">
-          <button
-            type="button"
-            class="btn primary"
-            aria-keyshortcuts="N"
-            (click)="show(next() ?? queue.items()[0]?.id)"
-          >
+          <button type="button" class="btn primary" aria-keyshortcuts="N" (click)="show(first)">
             {{ t().start }}
           </button>
         </kv-empty-state>
       }
       <p class="keys muted small">
-        <span><kbd>A</kbd> {{ t().keyApprove }}</span>
-        <span><kbd>R</kbd> {{ t().keyReturn }}</span>
+        @if (rechecks.find(open())) {
+          <span><kbd>S</kbd> {{ t().keySave }}</span>
+        } @else {
+          <span><kbd>A</kbd> {{ t().keyApprove }}</span>
+          <span><kbd>R</kbd> {{ t().keyReturn }}</span>
+        }
         <span><kbd>1–5</kbd> {{ t().keyTicks }}</span>
         <span><kbd>E</kbd> {{ t().keyEvidence }}</span>
         <span><kbd>J</kbd> <kbd>K</kbd> {{ t().keyMove }}</span>

@@ -4,13 +4,8 @@ import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkDoneOutline, chevronDown, documentTextOutline } from 'ionicons/icons';
 import { interval, map } from 'rxjs';
-import { deskApi } from '#shared/desk/desk-api';
 import { MINUTE } from '#shared/time/durations';
-import { Api } from '../../../services/api/api';
-import { injectPagedRead } from '../../../services/api/paged-read';
-import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
-import { ReviewQueue } from '../../../services/desk/review-queue';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { CuratorPage } from '../../../shared/layout/curator-page';
@@ -18,6 +13,7 @@ import { injectIsWide } from '../../../shared/layout/viewport';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
+import { DeskWork } from '../desk-work';
 import { ReviewPanel } from '../review/review-panel';
 import { useShortcuts } from '../shortcuts';
 import { QueueRow } from './queue-row';
@@ -30,7 +26,6 @@ import { queueTexts } from './queue-texts';
   imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
 })
 export class QueuePage {
-  private readonly api = inject(Api);
   private readonly router = inject(Router);
   /** The submission beside the queue. It is a query parameter, so the screen and its scroll position stay. */
   readonly open = input<string>();
@@ -39,22 +34,25 @@ export class QueuePage {
   protected readonly icons = { checkmarkDoneOutline, chevronDown, documentTextOutline };
   protected readonly counts = inject(DeskCounts).value;
   protected readonly isWide = injectIsWide();
-  protected readonly queue = new ReviewQueue();
-  protected readonly rechecks = injectPagedRead((cursor) => this.api.call(deskApi.rechecks, { query: { cursor } }));
-  protected readonly refresh = (): Promise<unknown> => Promise.all([this.queue.list.reload(), this.rechecks.reload()]);
-  protected readonly next = computed(() => this.queue.nextFree(this.open()));
+  protected readonly work = new DeskWork();
+  protected readonly queue = this.work.submissions;
+  protected readonly rechecks = this.work.rechecks;
+  protected readonly refresh = (): Promise<unknown> =>
+    Promise.all([this.queue.list.reload(), this.rechecks.list.reload()]);
+  protected readonly next = computed(() => this.work.nextFree(this.open()));
   protected readonly now = toSignal(interval(MINUTE).pipe(map(() => Date.now())), { initialValue: Date.now() });
   private readonly rows = viewChild<ElementRef<HTMLElement>>('rows');
 
   constructor() {
-    onDeskChange(['listing'], this.rechecks.reload);
     useShortcuts({
-      j: () => this.moveTo(this.queue.neighbour(this.open(), 1)),
-      k: () => this.moveTo(this.queue.neighbour(this.open(), -1)),
+      j: () => this.moveTo(this.work.listOf(this.open()).neighbour(this.open(), 1)),
+      k: () => this.moveTo(this.work.listOf(this.open()).neighbour(this.open(), -1)),
       n: () => this.moveTo(this.next()),
     });
     afterRenderEffect(() => {
-      if (this.open()) this.rows()?.nativeElement.querySelector('.selected')?.scrollIntoView({ block: 'nearest' });
+      const row = this.open() ? this.rows()?.nativeElement.querySelector('.selected') : undefined;
+      row?.closest('details')?.toggleAttribute('open', true);
+      row?.scrollIntoView({ block: 'nearest' });
     });
   }
 

@@ -16,6 +16,7 @@ export const queueTexts = {
   start: { en: 'Open the oldest', ru: 'Открыть самую давнюю' },
   keyApprove: { en: 'approve', ru: 'опубликовать' },
   keyReturn: { en: 'return', ru: 'вернуть' },
+  keySave: { en: 'save', ru: 'сохранить' },
   keyTicks: { en: 'ticks', ru: 'отметки' },
   keyEvidence: { en: 'evidence', ru: 'документ' },
   keyMove: { en: 'down, up', ru: 'ниже, выше' },

@@ -1,8 +1,8 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { ReviewQueue } from '../../../services/desk/review-queue';
 import { injectTexts } from '../../../shared/language/current-language';
 import { Page } from '../../../shared/layout/page';
+import { DeskWork } from '../desk-work';
 import { ReviewPanel } from './review-panel';
 import { reviewTexts } from './review-texts';
 
@@ -14,7 +14,7 @@ import { reviewTexts } from './review-texts';
       <kv-review-panel
         [listingId]="id()"
         [nextId]="next()"
-        (decided)="show(queue.finish($event))"
+        (decided)="show(work.finish($event))"
         (skipped)="show(next())"
       />
     </kv-page>
@@ -26,8 +26,8 @@ export class ReviewPage {
   readonly id = input.required<string>();
 
   protected readonly t = injectTexts(reviewTexts);
-  protected readonly queue = new ReviewQueue();
-  protected readonly next = computed(() => this.queue.nextFree(this.id()));
+  protected readonly work = new DeskWork();
+  protected readonly next = computed(() => this.work.nextFree(this.id()));
 
   protected show(id: string | undefined): void {
     if (id) void this.navigation.navigateForward(['/curator/submissions', id], { replaceUrl: true });

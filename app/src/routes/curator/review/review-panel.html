@@ -37,8 +37,8 @@
       <p role="status"><kv-status-chip [status]="review.listing.status" /></p>
       <button type="button" class="btn soft" (click)="skipped.emit()">{{ nextId() ? t().next : t().toQueue }}</button>
       @if (isPublished()) {
-        <button type="button" class="btn primary" [disabled]="writing.disabled()" (click)="saveTicks(review.listing)">
-          {{ t().saveTicks }}
+        <button type="button" class="btn primary" aria-keyshortcuts="S" [disabled]="!canSave()" (click)="saveTicks()">
+          {{ t().saveTicks }}<span class="wide-only" aria-hidden="true">· S</span>
         </button>
       }
     } @else if (isOvertaken()) {

@@ -92,13 +92,20 @@ export class ReviewPanel {
   protected readonly isReturning = signal(false);
   protected readonly canDecide = computed(() => this.isWaiting() && !this.isOvertaken() && !this.writing.disabled());
   protected readonly canApprove = computed(() => this.canDecide() && this.hasSettled() === true);
+  protected readonly canSave = computed(
+    () => this.isPublished() && !this.writing.disabled() && this.hasSettled() === true,
+  );
 
   private readonly reading = viewChild.required<ElementRef<HTMLElement>>('reading');
 
   constructor() {
     // Space and the arrows then scroll the submission, and a screen reader starts at its top.
     afterNextRender(() => this.reading().nativeElement.focus({ preventScroll: true }));
-    useShortcuts({ a: () => this.approve(), r: () => this.isReturning.set(this.canDecide()) });
+    useShortcuts({
+      a: () => this.approve(),
+      s: () => this.saveTicks(),
+      r: () => this.isReturning.set(this.canDecide()),
+    });
     inject(LiveUpdates)
       .on('listing')
       .pipe(
@@ -131,11 +138,11 @@ export class ReviewPanel {
     );
   }
 
-  protected async saveTicks(listing: Listing): Promise<void> {
+  protected async saveTicks(): Promise<void> {
+    const listing = this.review()?.listing;
+    if (!listing || !this.canSave()) return;
     const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks()) };
-    const saved = await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved });
-    await this.read.reload();
-    if (saved) this.ticks.set({});
+    this.conclude(await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved }));
   }
 
   protected async archive(id: string): Promise<void> {
