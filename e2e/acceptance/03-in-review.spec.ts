@@ -15,6 +15,6 @@ test('Acceptance check 3: a submission shows "In review", and is not in Search',
   await expect(page.getByRole('link', { name: submitted })).toContainText('In review');
 
   await page.goto('/search?sort=newest');
-  await expect(page.locator(`a[href="/listings/${id}"]`)).toBeVisible();
+  await expect(page.locator(`kv-result-list a[href="/listings/${id}"]`)).toBeVisible();
   await expect(page.locator(`a[href="/listings/${submittedId}"]`)).toHaveCount(0);
 });
