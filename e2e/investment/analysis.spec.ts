@@ -95,12 +95,13 @@ test('favourites are compared, and a rent is never called cheaper than a sale', 
   ];
   const page = await open(`/compare?listings=${sale.id},${dearer.id}`);
   const cells = (name: RegExp) => page.getByRole('row', { name }).getByRole('cell');
-  await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽ (best)', '12 000 000 ₽']);
+  await expect(cells(/^Price(?! per)/)).toHaveText(['10 000 000 ₽ (best)', '12 000 000 ₽']);
+  await expect(cells(/^All included/)).toHaveText(['from 10 000 000 ₽', 'from 12 000 000 ₽']);
   await expect(cells(/^All included/).last()).toBeInViewport({ ratio: 1 });
   await screenshot(page, 'compare-listings');
 
   await page.goto(`/compare?listings=${sale.id},${dearer.id},${rent.id}`);
-  await expect(cells(/^All included/)).toHaveText(['10 000 000 ₽', '12 000 000 ₽', '90 000 ₽ per month']);
+  await expect(cells(/^Price(?! per)/)).toHaveText(['10 000 000 ₽', '12 000 000 ₽', '90 000 ₽ per month']);
   await expect(cells(/^Power/)).toHaveText(['15 kW', '35 kW (best)', 'not stated']);
   await page.setViewportSize({ width: 390, height: 440 });
   await page.getByText('The best value in a row').scrollIntoViewIfNeeded();

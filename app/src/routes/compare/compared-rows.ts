@@ -4,11 +4,12 @@ import { shownResult } from '#shared/investment/scenario-result';
 import { regimeNames } from '#shared/investment/tax-regimes';
 import type { Language, Text } from '#shared/language/language';
 import { formatPercent } from '#shared/language/numbers';
+import { isAllInLowerBound } from '#shared/listings/prices';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels, NOT_STATED } from '#shared/listings/fact-texts';
 import type { Listing } from '#shared/listings/listing';
 import { FEATURES, type FactName } from '#shared/listings/listing-facts';
-import { formatPrice, formatPricePerM2 } from '#shared/listings/listing-texts';
+import { formatAllIn, formatPrice, formatPricePerM2 } from '#shared/listings/listing-texts';
 import { formatFigure, formatRoubles, formatYears } from '../../shared/investment/format-figure';
 
 type Better = 'less' | 'more';
@@ -57,7 +58,13 @@ export function listingRows(listings: Listing[], language: Language): ComparedRo
   const price = (roubles: number, { dealKind }: Listing): string => formatPrice(roubles, dealKind, language);
   return [
     row(factLabels.price, (listing) => listing.price, price, cheaper),
-    row(ALL_IN, (listing) => listing.allInPrice, price, cheaper),
+    row(
+      ALL_IN,
+      (listing) => listing.allInPrice,
+      (roubles, listing) => formatAllIn(roubles, listing, language),
+      // A sum that leaves out an unstated cost may not be the least in the end.
+      listings.some(isAllInLowerBound) ? undefined : cheaper,
+    ),
     row(
       PER_M2,
       (listing) => listing.pricePerM2,

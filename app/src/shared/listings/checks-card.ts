@@ -3,6 +3,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmark, ellipseOutline, shieldCheckmark, timeOutline } from 'ionicons/icons';
 import type { Texts } from '#shared/language/language';
 import { CHECK_KINDS, isOldCheck } from '#shared/listings/checks';
+import { hasSittingTenant } from '#shared/listings/fact-groups';
 import { checkNames } from '#shared/listings/fact-texts';
 import type { Listing } from '#shared/listings/listing';
 import { injectTexts } from '../language/current-language';
@@ -41,8 +42,8 @@ export class ChecksCard {
 
   /** Without a sitting tenant there is no lease to check. */
   protected readonly missing = computed(() => {
-    const { checks, tenantRent } = this.listing();
-    return CHECK_KINDS.filter((kind) => !checks[kind] && (kind !== 'lease' || tenantRent)).map(
+    const listing = this.listing();
+    return CHECK_KINDS.filter((kind) => !listing.checks[kind] && (kind !== 'lease' || hasSittingTenant(listing))).map(
       (kind) => checkNames[kind],
     );
   });
