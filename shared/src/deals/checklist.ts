@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { hasSittingTenant } from '../listings/fact-groups.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { PARTIES, type DealStage, type Party } from './deal-workflow.ts';
 
@@ -46,7 +47,7 @@ export type ChecklistItem = z.output<typeof ChecklistItem>;
 interface DealFacts {
   kind: 'purchase' | 'rent';
   terms: { termMonths: number | null };
-  listing: { tenantRent: number | null };
+  listing: Parameters<typeof hasSittingTenant>[0];
 }
 
 /** Civil Code, article 651: a lease of a year or more is registered by the state. */
@@ -56,7 +57,7 @@ const requirements: Record<ItemName, { owedBy: Party; afterSigning?: true; when?
   egrn_extract: { owedBy: 'owner' },
   title_document: { owedBy: 'owner', when: ({ kind }) => kind === 'purchase' },
   floor_plan: { owedBy: 'owner' },
-  tenant_lease: { owedBy: 'owner', when: ({ kind, listing }) => kind === 'purchase' && Boolean(listing.tenantRent) },
+  tenant_lease: { owedBy: 'owner', when: ({ kind, listing }) => kind === 'purchase' && hasSittingTenant(listing) },
   owner_details: { owedBy: 'owner' },
   seeker_details: { owedBy: 'seeker' },
   draft_contract: { owedBy: 'curator' },

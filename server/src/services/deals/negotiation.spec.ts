@@ -69,6 +69,11 @@ it('asks for state registration of a lease from twelve months, and of every purc
   expect(await isRegistered(await dealAt(market, 'requested'))).toBe(true);
 });
 
+it('asks for the lease of a sitting tenant whose rent is not stated', async () => {
+  const { checklist } = await dealAt(market, 'requested', { dealKind: 'sale', tenantLeaseEnd: '2031-05-01' });
+  expect(checklist.map(({ item }) => item)).toContain('tenant_lease');
+});
+
 it('keeps each version of a document, and lets the curator judge the latest', async () => {
   const { seeker, owner, curator } = market;
   const deal = await dealAt(market, 'documents_check');
