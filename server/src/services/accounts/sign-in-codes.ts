@@ -1,3 +1,4 @@
+import { inFours } from '#shared/accounts/in-fours';
 import { CODE_DIGITS, type CodeSent } from '#shared/accounts/accounts-api';
 import type { User } from '#shared/accounts/user';
 import { Refusal } from '#shared/http/refusal';
@@ -57,7 +58,7 @@ async function mayHaveShortCode(core: Core, visitor: Visitor, email: string): Pr
 function mailOf(to: string, code: string, language: Language): Mail {
   const { subject, advice, whyLong } = translate(texts, language);
   const isLong = code.length === CODE_DIGITS.long;
-  const shown = isLong ? code.replace(/\d{4}(?!$)/g, '$& ') : code;
+  const shown = isLong ? inFours(code) : code;
   const mail = letter({ language, subject: subject(shown), paragraphs: isLong ? [advice, whyLong] : [advice] });
   return { ...mail, to, terminalLine: `sign-in code for ${to}: ${shown}` };
 }
