@@ -1,7 +1,7 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { SECOND } from '#shared/time/durations';
+import { MINUTE, SECOND } from '#shared/time/durations';
 import { messageOf } from '../../utils/errors.ts';
 import { COLUMN_PARSERS } from './columns.ts';
 import { databaseOn, type Connection } from './connection.ts';
@@ -32,6 +32,8 @@ export async function openPostgres(connectionString: string, max: number, log: L
   const pool = new pg.Pool({
     ...reach,
     max,
+    // A new connection must plan its statements and map the shared buffers again, which slows its first thousands of searches.
+    idleTimeoutMillis: 10 * MINUTE,
     types,
     application_name: 'kvadrat',
     keepAliveInitialDelayMillis: 10 * SECOND,
