@@ -45,6 +45,7 @@ export const anyListing = fc
     powerKw: orNull(small),
     ceilingM: orNull(small),
     tenantRent: orNull(steps(4, 20_000, 0)),
+    tenantLeaseEnd: fc.constantFrom(null, null, '2031-05-01'),
     parking: orNull(fc.boolean()),
     extraction: orNull(fc.boolean()),
     popularity: fc.oneof(fc.constant(0), steps(40, 1)),
@@ -52,10 +53,7 @@ export const anyListing = fc
   })
   .map(({ place, ...facts }) => ({ ...facts, ...place, ...derivedPrices({ ...EMPTY_FACTS, ...facts }) }));
 
-/** Most ids begin alike, so that a few shards grow large enough to be binned, packed and stored. */
-export const anyId = fc
-  .tuple(fc.constantFrom(...'000000007777777f3a'), fc.noBias(fc.uuid()))
-  .map(([first, id]) => first + id.slice(1));
+export const anyId = fc.noBias(fc.uuid());
 
 export const anyBox = fc.oneof(
   fc.constantFrom<Box>([-180, -90, 180, 90], [19, 41, -169, 82], [38, 0, 37.6, 80]),

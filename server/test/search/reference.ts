@@ -52,7 +52,7 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       same(filter.city, row.city) &&
       same(filter.metroStation, row.metroStation) &&
       same(filter.street, row.address.split(', ')[1]) &&
-      same(filter.tenanted, row.dealKind === 'sale' && Boolean(row.tenantRent)) &&
+      same(filter.tenanted, row.dealKind === 'sale' && Boolean(row.tenantRent || row.tenantLeaseEnd)) &&
       (!filter.types?.length || filter.types.some((type) => type === row.type)) &&
       FEATURES.every((feature) => !filter.features?.includes(feature) || row[feature]) &&
       within(row.areaM2, filter.areaFrom, filter.areaTo) &&

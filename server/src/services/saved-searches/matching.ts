@@ -27,7 +27,7 @@ const JUDGED_AT_ONCE = 200;
 function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
   const shard = emptyShard(1);
   shard.add(entryOf(listing), []);
-  const finds = (filter: SearchFilter): boolean => countMatches([shard], criteriaOf(filter, now)) > 0;
+  const finds = (filter: SearchFilter): boolean => countMatches(shard, criteriaOf(filter, now)) > 0;
   return ({ q, ...rest }) => finds(rest) && (!q || finds({ q }));
 }
 

@@ -1,72 +1,70 @@
 import { countBits } from '../../utils/bits.ts';
 import type { Entry } from './entry.ts';
 import { Gazetteer, labelOf } from './gazetteer.ts';
+import { RecentChanges } from './recent-changes.ts';
+import { packId } from './shards/id-column.ts';
 import { emptyShard, packShard } from './shards/packing.ts';
 import type { PortableShard } from './shards/shard-bytes.ts';
-import { Shard } from './shards/shard.ts';
-
-/** A listing's shard is the first digit of its id. Packing or loading one then takes little time and memory. */
-export const SHARD_NUMBERS = Array.from({ length: 16 }, (_, number) => number);
+import { Shard, type ShardData } from './shards/shard.ts';
+import { SHARD_NUMBERS, shardNumberOf } from './territories.ts';
+import { roomFor, Wear } from './wear.ts';
 
 /** A change of popularity leaves nothing behind and is quick to replay. */
 const POPULARITY_WEAR = 1 / 16;
-
-function roomFor(size: number): number {
-  return 64 + Math.ceil(size / 32);
-}
-
-/** A shard is packed again when it has changed by this much. More would slow a start, which replays the changes. */
-export function wearLimit(size: number): number {
-  return roomFor(size) / 3;
-}
-
-function shardNumberOf(id: string): number {
-  return Number.parseInt(id.charAt(0), 16);
-}
 
 /** All the published listings, in memory. */
 export class Catalogue {
   readonly shards = SHARD_NUMBERS.map(() => emptyShard(32));
   readonly gazetteer = new Gazetteer();
-  /** How much each shard has changed since it was loaded or exported. */
-  readonly #wear = SHARD_NUMBERS.map(() => 0);
+  readonly changes = new RecentChanges();
+  readonly #wear = new Wear();
 
   put(entry: Entry): void {
     this.remove(entry.id);
-    const number = shardNumberOf(entry.id);
+    const number = shardNumberOf(entry);
+    if (number === undefined) return;
     const { size, capacity } = this.#shard(number);
     if (size === capacity) this.makeRoom(number, size / 4);
     const shard = this.#shard(number);
     const places = entry.places.map((place) => this.gazetteer.numberOf(labelOf(place)));
-    this.gazetteer.count(shard, shard.add(entry, places), 1);
-    this.#addWear(number, 1);
+    const slot = shard.add(entry, places);
+    this.gazetteer.count(shard, slot, 1);
+    this.changes.add({ shard, slot });
+    this.#wear.add(number, 1);
   }
 
   remove(id: string): void {
     this.#change(id, 1 / 2, (shard, slot) => {
       this.gazetteer.count(shard, slot, -1);
       shard.remove(slot);
+      this.changes.add({ shard, slot });
     });
   }
 
   setPopularity(id: string, popularity: number): void {
-    this.#change(id, POPULARITY_WEAR, (shard, slot) => shard.columns.popularity.set(slot, popularity));
+    this.#change(id, POPULARITY_WEAR, (shard, slot) => {
+      shard.columns.popularity.set(slot, popularity);
+      this.changes.add();
+    });
   }
 
   makeRoom(number: number, listings: number): void {
-    this.shards[number] = new Shard(packShard(this.#shard(number), roomFor(0) + listings));
+    this.#replace(number, packShard(this.#shard(number), roomFor(0) + listings));
   }
 
   isWorn(number: number): boolean {
-    return (this.#wear[number] ?? 0) > wearLimit(this.#shard(number).size);
+    return this.#wear.isWorn(
+      number,
+      this.shards.map(({ size }) => size),
+    );
   }
 
   /** Packs a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */
   export(number: number): PortableShard {
     const old = this.#shard(number);
-    const data = packShard(old, roomFor(countBits(old.alive)));
-    this.shards[number] = new Shard(data);
-    this.#wear[number] = 0;
+    const data = packShard(old, roomFor(countBits(old.alive.words)));
+    this.#replace(number, data);
+    this.#wear.reset(number);
     const used = [...new Set([0, ...new Set(data.places)])];
     const own = new Map(used.map((place, index) => [place, index]));
     const labels = this.gazetteer.labelsOf(used.slice(1));
@@ -87,15 +85,19 @@ export class Catalogue {
     return this.shards[number] as Shard;
   }
 
+  /** A listing that moved between the storing of two shards is in both, until that change is replayed. */
   #change(id: string, wear: number, change: (shard: Shard, slot: number) => void): void {
-    const number = shardNumberOf(id);
-    const slot = this.#shard(number).slotOf(id);
-    if (slot === undefined) return;
-    change(this.#shard(number), slot);
-    this.#addWear(number, wear);
+    const packed = packId(id);
+    for (const number of SHARD_NUMBERS) {
+      const slot = this.#shard(number).slotOf(packed);
+      if (slot === undefined) continue;
+      change(this.#shard(number), slot);
+      this.#wear.add(number, wear);
+    }
   }
 
-  #addWear(number: number, wear: number): void {
-    this.#wear[number] = (this.#wear[number] ?? 0) + wear;
+  #replace(number: number, data: ShardData): void {
+    this.shards[number] = new Shard(data);
+    this.changes.forget();
   }
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../shared/database/database.ts';
 import { columnOf, prepared } from '../../shared/database/prepared.ts';
 import type { Catalogue } from './catalogue.ts';
 import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
+import { isInShard } from './territories.ts';
 
 export interface ClockReading {
   epoch: string;
@@ -22,12 +23,9 @@ export async function readClock(db: Database): Promise<ClockReading> {
   return (await db.executeQuery(clockQuery())).rows[0] as ClockReading;
 }
 
-/** Has every process rebuild its search from the listings. For writes that went past the triggers, as a restore's may. */
+/** Writes the cards again, and has every process rebuild its search. For writes that went past the triggers, as a restore's do. */
 export async function restartSearch(tx: Database): Promise<void> {
-  await tx.deleteFrom('searchShards').execute();
-  await sql`insert into search_clock default values on conflict (is_only) do update set epoch = excluded.epoch`.execute(
-    tx,
-  );
+  await sql`call restart_search()`.execute(tx);
 }
 
 interface Change {
@@ -66,19 +64,11 @@ export async function replayChanges(db: Database, catalogue: Catalogue, since: n
 
 /** Reads one shard's listings themselves, in batches between which requests are served. */
 export async function readListings(db: Database, catalogue: Catalogue, shardNumber: number): Promise<void> {
-  const digit = shardNumber.toString(16);
-  const published = db
-    .selectFrom('listings')
-    .where('status', '=', 'published')
-    .where('id', '<=', digit + LAST_ID.slice(1));
-  let rest = published.where('id', '>=', digit + LAST_ID.slice(1).replaceAll('f', '0'));
-  const { count } = await rest.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
-  catalogue.makeRoom(shardNumber, count);
-
-  for (let isMore = count > 0; isMore;) {
-    const rows = await rest.select(ENTRY_COLUMNS).orderBy('id').limit(BATCH).execute();
-    for (const row of rows) catalogue.put(entryOf(row));
-    rest = published.where('id', '>', rows.at(-1)?.id ?? LAST_ID);
-    isMore = rows.length === BATCH;
+  const own = db.selectFrom('listings').where(isInShard(shardNumber));
+  const ids = (await own.select('id').execute()).map(({ id }) => id);
+  catalogue.makeRoom(shardNumber, ids.length);
+  for (let start = 0; start < ids.length; start += BATCH) {
+    const batch = own.where(sql<boolean>`id = any(${ids.slice(start, start + BATCH)}::uuid[])`);
+    for (const row of await batch.select(ENTRY_COLUMNS).execute()) catalogue.put(entryOf(row));
   }
 }

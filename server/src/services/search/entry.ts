@@ -1,3 +1,4 @@
+import { FACT_GROUPS, hasSittingTenant } from '#shared/listings/fact-groups';
 import { FEATURES, type PropertyType } from '#shared/listings/listing-facts';
 import { FILTER_BOUNDS, type BoundedField } from '#shared/search/search-filter';
 import type { SearchSuggestion } from '#shared/search/search-results';
@@ -18,7 +19,7 @@ export const ENTRY_COLUMNS = [
   'id',
   'type',
   'dealKind',
-  'tenantRent',
+  ...FACT_GROUPS.tenant,
   ...NUMBER_FIELDS,
   ...TEXT_FIELDS,
   ...FEATURES,
@@ -83,7 +84,7 @@ export function entryOf(row: EntryRow): Entry {
     ...FEATURES.filter((feature) => row[feature]).map((feature) => tag('has', feature)),
     tag('type', row.type ?? ''),
     tag('deal', row.dealKind ?? ''),
-    tag('tenanted', row.dealKind === 'sale' && Boolean(row.tenantRent)),
+    tag('tenanted', hasSittingTenant(row)),
   ]);
   return { id: row.id, numbers, terms, places };
 }

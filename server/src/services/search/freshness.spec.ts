@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { searchApi, type SearchQuery } from '#shared/search/search-api';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
+import type { Database } from '../../shared/database/database.ts';
 import { openServices } from '../services.ts';
 import { restartSearch } from './change-log.ts';
 import { Search } from './search.ts';
@@ -11,6 +12,13 @@ const market = sharedMarketplace();
 
 async function ids(person: Person, query: SearchQuery) {
   return (await person.call(searchApi.list, { query })).items.map(({ id }) => id);
+}
+
+/** Makes a hundred of it, which is enough for shards to be stored. */
+function copyListing(db: Database, id: string) {
+  return sql`
+    insert into listings select (jsonb_populate_record(listings, jsonb_build_object('id', md5(n::text)))).*
+    from listings, generate_series(1, 99) n where id = ${id}`.execute(db);
 }
 
 it('shows an approved listing, and hides an edited or archived one, in the very next request', async () => {
@@ -35,6 +43,20 @@ it('shows an approved listing, and hides an edited or archived one, in the very 
   expect(await ids(guest, { q: 'мансарды' })).toEqual([submitted.id]);
   await owner.archiveListing(submitted.id);
   expect(await totals()).toEqual([0, 0, 0, 0]);
+});
+
+it('follows a change to any fact that a card shows or a filter reads', async () => {
+  const { guest, publish, services } = market;
+  const { id } = await publish({ city: 'Псков', dealKind: 'sale' });
+  const update = (facts: object) => services.db.updateTable('listings').set(facts).where('id', '=', id).execute();
+  for (const facts of [{ floor: 7 }, { vat: 'none' }, { runningCosts: 5 }, { isSample: true }, { popularity: 9 }]) {
+    await update(facts);
+    expect((await guest.call(searchApi.list, { query: { city: 'Псков' } })).items).toMatchObject([facts]);
+  }
+  await update({ tenantLeaseEnd: '2031-05-01' });
+  expect(await ids(guest, { city: 'Псков', tenanted: true })).toEqual([id]);
+  await update({ status: 'archived' });
+  expect((await sql`select from search_cards where id = ${id}`.execute(services.db)).rows).toEqual([]);
 });
 
 it('neither repeats nor skips a listing while others come and go between pages', async () => {
@@ -68,15 +90,29 @@ it('starts afresh when the database is restored, or put back in time', async () 
   await quietly((tx) => tx.updateTable('searchClock').set({ version: 0 }).execute(), 2);
   expect(await ids(guest, { priceTo: 2 })).toEqual([id]);
   await quietly(restartSearch, 1);
-  expect(await ids(guest, { priceTo: 1 })).toEqual([id]);
+  expect((await guest.call(searchApi.list, { query: { priceTo: 1 } })).items).toMatchObject([{ id, price: 1 }]);
+});
+
+it('finds a listing once after it has moved between two shards that were stored at different times', async () => {
+  const { publish, services } = await marketplace();
+  const { db } = services;
+  const { id } = await publish({ lon: 37.62 });
+  await copyListing(db, id);
+  await services.search.tidy();
+  await db.updateTable('listings').set({ lon: 30.3 }).where('id', '=', id).execute();
+  await db.deleteFrom('searchShards').where('number', 'in', [0, 12]).execute();
+  const restarted = new Search(services);
+  expect((await restarted.facets({})).total).toBe(100);
+  expect((await restarted.facets({ bbox: [30, 0, 31, 90] })).total).toBe(1);
+
+  await db.updateTable('listings').set({ lon: null }).where('id', '=', id).execute();
+  expect((await restarted.facets({})).total).toBe(99);
 });
 
 it('searches a database that refuses to store shards', async () => {
   const { publish, services } = await marketplace();
   const { id } = await publish();
-  await sql`
-    insert into listings select (jsonb_populate_record(listings, jsonb_build_object('id', '0' || substr(md5(n::text), 2)))).*
-    from listings, generate_series(1, 99) n where id = ${id}`.execute(services.db);
+  await copyListing(services.db, id);
   await sql`alter table search_shard_slices add check (false)`.execute(services.db);
   expect((await new Search(services).facets({})).total).toBe(100);
 });

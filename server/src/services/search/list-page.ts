@@ -8,12 +8,13 @@ import { Id } from '#shared/validation/fields';
 import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
+import type { Catalogue } from './catalogue.ts';
 import { isSameReading } from './change-log.ts';
 import { criteriaOf, positionOf } from './criteria.ts';
 import type { LiveCatalogue } from './live-catalogue.ts';
 import { orderingOf, scanPage } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
-import type { Shard } from './shards/shard.ts';
+import { shardsFor } from './territories.ts';
 import { readWrittenCards } from './written-cards.ts';
 
 /** A cursor names its order, and is refused in any other. */
@@ -32,16 +33,22 @@ interface FoundPage {
   hits: { id: string; distanceKm?: number }[];
   /** Most of a broad search's work is in the total, so it is left until the cards are on their way. */
   summarise: () => Summary;
+  /** Whether the catalogue has had no change since that bears on this page. */
+  holdsIn: (current: Catalogue) => boolean;
 }
 
-function findPage(shards: readonly Shard[], query: SearchQuery, now: Date): FoundPage {
+function findPage(catalogue: Catalogue, query: SearchQuery, now: Date): FoundPage {
+  const { shards, changes } = catalogue;
+  const changesSeen = changes.count;
+  const criteria = criteriaOf(query, now);
   const { sort = DEFAULT_SORT, order = defaultOrder(sort), limit = DEFAULT_PAGE_SIZE, cursor } = query;
   const here = positionOf(query);
   const name = `${sort} ${order}`;
   const given = cursor ? decodeCursor(cursor, CURSORS.get(name) ?? z.never()) : undefined;
   const after = given && { key: given[1], id: given[2] };
 
-  const { leaders, countMatches } = scanPage(shards, criteriaOf(query, now), orderingOf(query), limit + 1, after);
+  const own = shardsFor(shards, query.dealKind);
+  const { leaders, countMatches } = scanPage(own, criteria, orderingOf(query), limit + 1, after);
   const hits = leaders.slice(0, limit).map(({ shard, slot }) => ({
     id: shard.ids.at(slot),
     distanceKm: here && distanceKm(here, shard.positions.at(slot)),
@@ -53,20 +60,31 @@ function findPage(shards: readonly Shard[], query: SearchQuery, now: Date): Foun
     relaxation: total === 0 ? bestRelaxation(shards, query, now) : undefined,
   });
   let summary: Summary | undefined;
-  return { hits, summarise: () => (summary ??= summaryOf(countMatches())) };
+  return {
+    hits,
+    summarise: () => (summary ??= summaryOf(countMatches())),
+    // An empty page names a filter to drop, which rests on listings that do not match.
+    holdsIn: (current) => current === catalogue && hits.length > 0 && !changes.mayTouch(criteria, changesSeen),
+  };
 }
 
+/** In one join, since each further copy of the text is 20 kB of garbage. */
 function written({ hits, summarise }: FoundPage, cards: Map<string, string>): string {
-  const items = hits.flatMap(({ id, distanceKm }) => {
-    const card = cards.get(id) ?? [];
-    return distanceKm === undefined || Array.isArray(card) ? card : `${card.slice(0, -1)},"distanceKm":${distanceKm}}`;
-  });
-  return `{"items":[${items.join()}],${JSON.stringify(summarise()).slice(1)}`;
+  const parts = ['{"items":['];
+  for (const { id, distanceKm } of hits) {
+    const card = cards.get(id);
+    if (card === undefined) continue;
+    if (parts.length > 1) parts.push(',');
+    if (distanceKm === undefined) parts.push(card);
+    else parts.push(card.slice(0, -1), `,"distanceKm":${distanceKm}}`);
+  }
+  parts.push('],', JSON.stringify(summarise()).slice(1));
+  return parts.join('');
 }
 
 /**
  * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the catalogue was behind, which saves
- * a round trip. If it was, it catches up and scans again; the cards are read again only if the page has others.
+ * a round trip. If it was, it catches up, and scans again if a change bears on the search; the cards are read again only if the page has others.
  */
 export async function writeSearchPage(
   db: Database,
@@ -76,7 +94,7 @@ export async function writeSearchPage(
 ): Promise<string> {
   const first = live.lastKnown() ?? (await live.current());
   let scanned = { epoch: first.epoch, version: first.version };
-  let page = findPage(first.catalogue.shards, query, now);
+  let page = findPage(first.catalogue, query, now);
   for (let attempt = 1; ; attempt++) {
     const ids = page.hits.map(({ id }) => id);
     const [{ cards, ...clock }] = await whileAsking(readWrittenCards(db, ids), page.summarise);
@@ -86,7 +104,7 @@ export async function writeSearchPage(
 
     const { catalogue, ...reached } = await live.reach(clock);
     scanned = reached;
-    page = findPage(catalogue.shards, query, now);
+    if (!page.holdsIn(catalogue)) page = findPage(catalogue, query, now);
     if (isSameReading(clock, scanned) && page.hits.every(({ id }) => cards.has(id))) return written(page, cards);
   }
 }

@@ -4,12 +4,13 @@ import type { Database } from '../../shared/database/database.ts';
 import { collectGarbage, limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
 import { buildMissingShards } from './build-shards.ts';
-import { Catalogue, SHARD_NUMBERS } from './catalogue.ts';
+import { Catalogue } from './catalogue.ts';
 import { isSameReading, readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { loadShard, storeShard } from './stored-shards.ts';
+import { SHARD_NUMBERS } from './territories.ts';
 
 /** Memory peaks as the last shards load, so the garbage of the earlier ones is dropped first. */
-const COLLECT_AFTER = [11, 14];
+const COLLECT_AFTER = [12, 16];
 
 /** A catalogue with every change up to the version. */
 interface Held extends ClockReading {
@@ -82,7 +83,8 @@ export class LiveCatalogue {
     if (isAheadOf(clock)) this.#held = undefined;
 
     const held = this.#held ?? (await this.#load(clock));
-    if (held.version < clock.version) {
+    // Listings may have moved between shards while those were read.
+    if (held !== this.#held || held.version < clock.version) {
       const reached = await replayChanges(this.#db, held.catalogue, held.version);
       held.version = Math.max(reached, clock.version);
     }

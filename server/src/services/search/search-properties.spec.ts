@@ -104,10 +104,17 @@ it('equals a naive search through random publishing, editing and archiving', { t
       fc.record({ status: fc.constantFrom('archived', 'in_review', 'published') }),
       fc.record({ popularity: fc.nat(50) }),
     );
-    for (const [id, update] of await draw(fc.tuple(fc.constantFrom(...ids), change), 80))
-      await db.updateTable('listings').set(update).where('id', '=', id).execute();
+    let rows = (await db.selectFrom('listings').selectAll().where('status', '=', 'published').execute()) as Row[];
+    const edits = await draw(fc.tuple(fc.constantFrom(...ids), change, anyFilter), 80);
+    for (const [index, [id, update, filter]] of edits.entries()) {
+      const row = await db.updateTable('listings').set(update).where('id', '=', id).returningAll().execute();
+      rows = [...rows.filter((each) => each.id !== id), ...(row as Row[])].filter(
+        ({ status }) => status === 'published',
+      );
+      // These lists are one change behind when they are asked for.
+      if (index >= 55) await checkList(services.search, rows, filter, 40);
+    }
 
-    const rows = (await db.selectFrom('listings').selectAll().where('status', '=', 'published').execute()) as Row[];
     // One has followed every change. The other starts now, from the stored shards and the log.
     for (const search of [services.search, new Search(services)]) {
       const asking = fc.asyncProperty(

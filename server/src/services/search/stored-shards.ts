@@ -5,7 +5,7 @@ import type { ClockReading } from './change-log.ts';
 import { shardFromBytes, shardToBytes, type PortableShard, type ShardBytes } from './shards/shard-bytes.ts';
 
 /** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
-const FORMAT = '1';
+const FORMAT = '3';
 
 /** A larger value would become a string that V8 keeps until a full collection, and loading would leave hundreds. */
 const SLICE_BYTES = 32 * 1024;

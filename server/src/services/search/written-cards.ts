@@ -1,19 +1,10 @@
 import type { Database } from '../../shared/database/database.ts';
-import { columnOf, prepared } from '../../shared/database/prepared.ts';
-import { CARD_COLUMNS } from '../listings/cards.ts';
+import { prepared } from '../../shared/database/prepared.ts';
 import type { ClockReading } from './change-log.ts';
-
-function selected(field: string): string {
-  const column = columnOf(field);
-  const value =
-    field === 'publishedAt' ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
-  return `${value} as "${field}"`;
-}
 
 const cardsAndClock = prepared(`
   select epoch, version, (
-    select string_agg(to_json(card)::text, E'\\n')
-    from (select ${CARD_COLUMNS.map(selected).join()} from listings where id = any(string_to_array($1, ',')::uuid[]) and status = 'published') card
+    select string_agg(card, E'\\n') from search_cards where id = any(string_to_array($1, ',')::uuid[])
   ) as cards from search_clock`);
 
 const ID_AT = '{"id":"'.length;

@@ -1,84 +1,100 @@
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { lowestBit } from '../../../utils/bits.ts';
+import type { Criteria } from '../criteria.ts';
 import type { Bounds } from '../shards/bounds.ts';
 import { runOf, type Positions } from '../shards/positions.ts';
 import type { Region } from '../shards/regions.ts';
-import type { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { surelyBeyond, surelyWithin, vectorOf, type Vector } from '../shards/vectors.ts';
+import { dropIf, listedSlots, listSlots } from '../shards/slot-list.ts';
+import { squaredChord, surelyBeyond, surelyWithin, vectorOf, type Ball } from '../shards/vectors.ts';
 import type { Contest, Leaders } from './leaders.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
+import { settle } from './select.ts';
+
+const { words, blocks } = selection.arrays;
+const slots = listedSlots;
 
 /** Only listings in a ring around the point can lead, and the ring tightens with every new leader. */
-export class DistanceContest implements Contest, Region {
+export class DistanceContest implements Contest, Omit<Region, 'holds'> {
   readonly #leaders: Leaders;
+  readonly #criteria: Criteria;
   readonly #from: Point;
-  readonly #centre: Vector;
+  readonly #ring: Ball;
   readonly #sign: 1 | -1;
-  #inner = 0;
-  #outer = Infinity;
 
-  constructor(leaders: Leaders, from: Point, sign: 1 | -1) {
+  constructor(leaders: Leaders, criteria: Criteria, from: Point, sign: 1 | -1) {
     this.#leaders = leaders;
+    this.#criteria = criteria;
     this.#from = from;
-    this.#centre = vectorOf(from);
+    this.#ring = { centre: vectorOf(from), inner: 0, outer: Infinity };
     this.#sign = sign;
     this.#tightenRing();
   }
 
-  keepContenders({ positions }: Shard, selection: Selection): void {
-    if (!this.#leaders.isFull) return;
-    narrowToRuns(positions, selection, this);
-    narrowToRegion(positions, selection, this);
+  bestFirst(shards: readonly Shard[]): readonly Shard[] {
+    // A shard is a strip of longitude, so one of its listings tells roughly how far off it lies.
+    const gap = ({ positions }: Shard): number => Math.abs((positions.lons[0] ?? 0) - this.#from.lon) * this.#sign;
+    return shards.toSorted((a, b) => gap(a) - gap(b));
+  }
+
+  enter(shard: Shard): void {
+    if (this.#leaders.isFull) {
+      narrowToRuns(shard.positions, this);
+      narrowToRegion(shard.positions, this);
+      settle(shard, this.#criteria);
+    }
+    this.#offerAll(shard);
   }
 
   /** Visits the most promising runs first, so that the leaders are good early and most blocks are passed over. */
-  offer(shard: Shard, { blocks, words, length }: Selection): void {
+  #offerAll(shard: Shard): void {
     const { runs } = shard.positions;
+    const listed = selection.listBlocks();
+    const { centre } = this.#ring;
     const visits: { run: number; start: number; promise: number }[] = [];
-    for (let start = 0; start < length; start++) {
-      const run = runOf(blocks[start] ?? 0);
+    for (let start = 0; start < listed; start++) {
+      const block = blocks[start] ?? 0;
+      const run = runOf(block);
       if (run === visits.at(-1)?.run) continue;
-      const promise = this.#sign > 0 ? -runs.nearestIn(run, this.#centre) : runs.farthestIn(run, this.#centre);
+      const promise = -runs.chordTo(run, centre) * this.#sign;
       visits.push({ run, start, promise });
     }
     for (const { run, start } of visits.sort((a, b) => b.promise - a.promise)) {
       if (this.overlap(runs, run) === 'none') continue;
-      for (let at = start; at < length && runOf(blocks[at] ?? 0) === run; at++)
-        this.#offerBlock(shard, blocks[at] ?? 0, words[at] ?? 0);
+      for (let at = start; at < listed && runOf(blocks[at] ?? 0) === run; at++)
+        this.#offerBlock(shard, blocks[at] ?? 0);
     }
   }
 
   overlap(bounds: Bounds, group: number): 'part' | 'none' {
-    const centre = this.#centre;
-    return bounds.nearestIn(group, centre) > this.#outer || bounds.farthestIn(group, centre) < this.#inner
-      ? 'none'
-      : 'part';
+    return bounds.overlapBall(group, this.#ring) === 'part' ? 'part' : 'none';
   }
 
-  within(positions: Positions, block: number, word: number): number {
-    let kept = 0;
-    for (let rest = word; rest !== 0; rest &= rest - 1) {
-      const slot = block * 32 + lowestBit(rest);
-      const chord = positions.squaredChord(slot, this.#centre);
-      kept |= (+(chord >= this.#inner) & +(chord <= this.#outer)) << slot;
+  dropOutside({ vectors }: Positions, count: number): void {
+    const { centre, inner, outer } = this.#ring;
+    for (let at = 0; at < count; at++) {
+      const slot = slots[at] ?? 0;
+      const chord = squaredChord(vectors, slot, centre);
+      dropIf(slot, +(chord < inner) | +(chord > outer));
     }
-    return kept;
   }
 
-  #offerBlock(shard: Shard, block: number, word: number): void {
+  #offerBlock(shard: Shard, block: number): void {
     const { positions } = shard;
     if (this.overlap(positions.blocks, block) === 'none') return;
-    for (let rest = this.within(positions, block, word); rest !== 0; rest &= rest - 1) {
+    this.dropOutside(positions, listSlots(block, words[block] ?? 0, 0));
+    for (let rest = words[block] ?? 0; rest !== 0; rest &= rest - 1) {
       const slot = block * 32 + lowestBit(rest);
-      this.#leaders.offer(distanceKm(this.#from, positions.at(slot)) * this.#sign, shard, slot);
+      const key = distanceKm(this.#from, positions.at(slot)) * this.#sign;
+      if (this.#leaders.admits(key, shard, slot)) this.#leaders.add(key, shard, slot);
     }
     this.#tightenRing();
   }
 
   #tightenRing(): void {
     const { lowestKey, highestKey } = this.#leaders;
-    this.#inner = surelyWithin(this.#sign > 0 ? lowestKey : -highestKey);
-    this.#outer = surelyBeyond(this.#sign > 0 ? highestKey : -lowestKey);
+    this.#ring.inner = surelyWithin(this.#sign > 0 ? lowestKey : -highestKey);
+    this.#ring.outer = surelyBeyond(this.#sign > 0 ? highestKey : -lowestKey);
   }
 }

@@ -5,19 +5,21 @@ import { lowestBit } from '../../../utils/bits.ts';
 import { criteriaOf } from '../criteria.ts';
 import { tag } from '../entry.ts';
 import { BAR_EDGES } from '../shards/bars.ts';
-import { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
+import { shardsFor } from '../territories.ts';
 import { narrow, select } from './select.ts';
 
 const TYPE_TAGS = PROPERTY_TYPES.map((type) => ({ type, patterns: [tag('type', type)] }));
 
-const subset = new Selection();
+const { words, blocks } = selection.arrays;
+const matches = new selection.Saved();
 
-function tally({ blocks, words, length }: Selection, bars: Uint8Array, counts: Int32Array): void {
-  for (let at = 0; at < length; at++) {
-    const first = (blocks[at] ?? 0) * 32;
-    for (let word = words[at] ?? 0; word !== 0; word &= word - 1) {
-      const bar = bars[first + lowestBit(word)] ?? 0;
+function tally(bars: Uint8Array, counts: Int32Array): void {
+  for (let at = 0, listed = selection.listBlocks(); at < listed; at++) {
+    const block = blocks[at] ?? 0;
+    for (let word = words[block] ?? 0; word !== 0; word &= word - 1) {
+      const bar = bars[block * 32 + lowestBit(word)] ?? 0;
       counts[bar] = (counts[bar] ?? 0) + 1;
     }
   }
@@ -38,12 +40,22 @@ export function scanFacets(shards: readonly Shard[], filter: SearchFilter, now: 
   const [prices, areas] = [new Int32Array(BAR_EDGES.length), new Int32Array(BAR_EDGES.length)];
   const byType = Object.fromEntries(PROPERTY_TYPES.map((type) => [type, 0])) as Facets['types'];
 
-  for (const shard of shards) {
-    const matches = select(shard, common);
-    tally(narrow(shard, subset.copy(matches), butPrice), shard.bars.price, prices);
-    tally(narrow(shard, subset.copy(matches), butArea), shard.bars.areaM2, areas);
-    narrow(shard, matches, butTypes);
-    for (const { type, patterns } of TYPE_TAGS) byType[type] += matches.countIn(shard.postings.find(patterns));
+  for (const shard of shardsFor(shards, filter.dealKind)) {
+    select(shard, common);
+    matches.save();
+    narrow(shard, butPrice);
+    tally(shard.bars.price, prices);
+    matches.restore();
+    narrow(shard, butArea);
+    tally(shard.bars.areaM2, areas);
+    matches.restore();
+    narrow(shard, butTypes);
+    matches.save();
+    for (const { type, patterns } of TYPE_TAGS) {
+      matches.restore();
+      selection.keepAny(shard.postings.find(patterns));
+      byType[type] += selection.count();
+    }
   }
   const chosen = PROPERTY_TYPES.filter((type) => !types?.length || types.includes(type));
   const total = chosen.reduce((sum, type) => sum + byType[type], 0);

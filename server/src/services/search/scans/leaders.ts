@@ -1,5 +1,4 @@
 import { compareIds, packId } from '../shards/id-column.ts';
-import type { Selection } from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 
 /** A place in an order: lower keys come first, and among equal keys lower ids. */
@@ -16,9 +15,10 @@ export interface Leader {
 
 /** How a shard's listings compete to lead, in one order. */
 export interface Contest {
-  /** Drops slots that cannot lead. Until there are enough leaders, the selection must hold only matches. */
-  keepContenders(shard: Shard, selection: Selection): void;
-  offer(shard: Shard, matches: Selection): void;
+  /** Good leaders early spare work in the later shards. */
+  bestFirst(shards: readonly Shard[]): readonly Shard[];
+  /** Uses up the selection, which is rough once there are enough leaders, and settled until then. */
+  enter(shard: Shard): void;
 }
 
 /** The first few of the listings offered that come after a position. */
@@ -40,22 +40,25 @@ export class Leaders {
     return this.found.length === this.wanted;
   }
 
-  offer(key: number, shard: Shard, slot: number): void {
-    const ids = shard.ids.words;
-    if (key < this.lowestKey) return;
-    if (key === this.lowestKey && this.#afterId && compareIds(ids, slot, this.#afterId, 0) <= 0) return;
+  admits(key: number, { ids: { words: ids } }: Shard, slot: number): boolean {
+    if (key < this.lowestKey || key > this.highestKey) return false;
+    if (key === this.lowestKey && this.#afterId && compareIds(ids, slot, this.#afterId, 0) <= 0) return false;
+    return !this.isFull || !this.#isAhead(this.wanted - 1, key, ids, slot);
+  }
 
+  /** It must be admitted. */
+  add(key: number, shard: Shard, slot: number): void {
     const leaders = this.found;
-    let place = leaders.length;
-    for (; place > 0; place--) {
-      const ahead = leaders[place - 1] as Leader;
-      if ((ahead.key - key || compareIds(ahead.shard.ids.words, ahead.slot, ids, slot)) < 0) break;
-    }
-    if (place === this.wanted) return;
     if (this.isFull) leaders.pop();
-    const leader = { key, shard, slot };
-    for (let at = leaders.push(leader) - 1; at > place; at--) leaders[at] = leaders[at - 1] as Leader;
-    leaders[place] = leader;
+    let place = leaders.length;
+    for (; place > 0 && !this.#isAhead(place - 1, key, shard.ids.words, slot); place--)
+      leaders[place] = leaders[place - 1] as Leader;
+    leaders[place] = { key, shard, slot };
     if (this.isFull) this.highestKey = (leaders.at(-1) as Leader).key;
+  }
+
+  #isAhead(place: number, key: number, ids: Uint32Array, slot: number): boolean {
+    const leader = this.found[place] as Leader;
+    return (leader.key - key || compareIds(leader.shard.ids.words, leader.slot, ids, slot)) < 0;
   }
 }

@@ -3,13 +3,16 @@ import type { MapCluster, MapPin, MapView } from '#shared/search/search-results'
 import { countInWord, hasBit, lowestBit } from '../../../utils/bits.ts';
 import { criteriaOf } from '../criteria.ts';
 import { tag } from '../entry.ts';
-import type { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
+import { shardsFor } from '../territories.ts';
 import { MapGrid } from './map-grid.ts';
 import { select } from './select.ts';
 
 /** Past this many, a cell takes a block within its bounds at once. Count and bounds stay exact, the centre nearly so. */
 const CROWDED = 64;
+
+const { words, blocks } = selection.arrays;
 
 class Cell {
   count = 0;
@@ -56,15 +59,15 @@ class Cell {
   }
 }
 
-function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGrid, cells: (Cell | undefined)[]): void {
+function gather(shard: Shard, grid: MapGrid, cells: (Cell | undefined)[]): void {
   const { lats, lons } = shard.positions;
   const { boxes } = shard.positions.blocks;
   // The next listing is a neighbour, so it is usually within the bounds of the last one's cell.
   let cell: Cell | undefined;
-  for (let at = 0; at < length; at++) {
+  for (let at = 0, listed = selection.listBlocks(); at < listed; at++) {
     const block = blocks[at] ?? 0;
-    let word = words[at] ?? 0;
-    if (word === 0 || cell?.takeBlock(boxes, block, word)) continue;
+    let word = words[block] ?? 0;
+    if (cell?.takeBlock(boxes, block, word)) continue;
     for (; word !== 0; word &= word - 1) {
       const slot = block * 32 + lowestBit(word);
       const lat = lats[slot] ?? 0;
@@ -77,7 +80,7 @@ function gather(shard: Shard, { blocks, words, length }: Selection, grid: MapGri
 
 function pinsOf(cells: Cell[]): MapPin[] {
   return [...Map.groupBy(cells, (cell) => cell.firstShard)].flatMap(([shard, own]) => {
-    const forSale = shard.postings.find([tag('deal', 'sale')]);
+    const forSale = shard.postings.find([tag('deal', 'sale')]).words;
     return own.map(({ firstSlot: slot }): MapPin => {
       const dealKind = hasBit(forSale, slot) ? 'sale' : 'rent';
       return { id: shard.ids.at(slot), ...shard.positions.at(slot), price: shard.columns.price.at(slot), dealKind };
@@ -95,7 +98,10 @@ export function scanMap(shards: readonly Shard[], query: MapQuery, now: Date): M
   const criteria = criteriaOf(query, now);
   const grid = new MapGrid(query.bbox ?? [-180, -90, 180, 90], query.zoom);
   const cells = new Array<Cell | undefined>(grid.size).fill(undefined);
-  for (const shard of shards) gather(shard, select(shard, criteria), grid, cells);
+  for (const shard of shardsFor(shards, query.dealKind)) {
+    select(shard, criteria);
+    gather(shard, grid, cells);
+  }
 
   const filled = cells.filter((cell) => cell !== undefined);
   return {

@@ -1,54 +1,88 @@
-import { lowestBit } from '../../../utils/bits.ts';
-import { justBelow } from '../../../utils/sorted.ts';
+import { hasBit } from '../../../utils/bits.ts';
+import type { Criteria } from '../criteria.ts';
 import type { RankedField } from '../entry.ts';
-import type { RankedColumn } from '../shards/ranked-column.ts';
-import type { Selection } from '../shards/selection.ts';
+import type { Slots } from '../shards/ranking.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
+import { listedSlots, listSelected } from '../shards/slot-list.ts';
 import type { Contest, Leaders } from './leaders.ts';
+import { isMatch, settle } from './select.ts';
+
+/** A walk through the ranking pays when more than this share of a shard is selected, and less than this share can lead. */
+const WALKING_SHARE = 1 / 64;
+
+const { words } = selection.arrays;
+const slots = listedSlots;
+
+function nextWithBit(ranked: Slots, from: number, stop: number, step: number): number {
+  let rank = from;
+  while (rank !== stop && !hasBit(words, ranked[rank] ?? 0)) rank += step;
+  return rank;
+}
 
 export class NumberContest implements Contest {
   readonly #leaders: Leaders;
+  readonly #criteria: Criteria;
   readonly #field: RankedField;
   readonly #sign: 1 | -1;
 
-  constructor(leaders: Leaders, field: RankedField, sign: 1 | -1) {
+  constructor(leaders: Leaders, criteria: Criteria, field: RankedField, sign: 1 | -1) {
     this.#leaders = leaders;
+    this.#criteria = criteria;
     this.#field = field;
     this.#sign = sign;
   }
 
-  keepContenders(shard: Shard, selection: Selection): void {
+  bestFirst(shards: readonly Shard[]): readonly Shard[] {
+    // Sales come last and cost the most. For the other numbers, any order does.
+    return this.#sign > 0 ? shards : shards.toReversed();
+  }
+
+  enter(shard: Shard): void {
     const column = shard.columns[this.#field];
     const { lowestKey, highestKey, isFull } = this.#leaders;
-    // An equal key cannot win: shards come in the order of their ids.
-    const lastKey = isFull ? justBelow(highestKey) : this.#sureKey(column, selection);
-    if (this.#sign > 0) column.narrow(selection, lowestKey, lastKey);
-    else column.narrow(selection, -lastKey, -lowestKey);
-  }
+    const asked = this.#criteria.ranges.find(({ field }) => field === this.#field);
+    const from = Math.max(this.#sign > 0 ? lowestKey : -highestKey, asked?.from ?? -Infinity);
+    const to = Math.min(this.#sign > 0 ? highestKey : -lowestKey, asked?.to ?? Infinity);
+    if (from > to) return;
 
-  offer(shard: Shard, { blocks, words, length }: Selection): void {
-    const column = shard.columns[this.#field];
-    const leaders = this.#leaders;
-    for (let at = 0; at < length; at++) {
-      for (let word = words[at] ?? 0; word !== 0; word &= word - 1) {
-        const slot = (blocks[at] ?? 0) * 32 + lowestBit(word);
-        const key = column.at(slot) * this.#sign;
-        if (key <= leaders.highestKey) leaders.offer(key, shard, slot);
+    if (selection.estimate() > shard.size * WALKING_SHARE) {
+      const start = column.firstRankFrom(from);
+      const end = column.firstRankAbove(to);
+      if (!isFull || end - start < shard.size * WALKING_SHARE) {
+        this.#walk(shard, start, end);
+        return;
       }
     }
+    column.narrowRoughly(from, to);
+    column.settle(from, to);
+    if (isFull) settle(shard, this.#criteria);
+    this.#offerAll(shard);
   }
 
-  /** A key that enough of the matches surely do not pass, judged by the bins that lie wholly after the page's start. */
-  #sureKey(column: RankedColumn, matches: Selection): number {
-    const { edges } = column;
-    const { lowestKey, wanted } = this.#leaders;
+  /** Goes through the ranks from their better end, until a selected slot is too far back to lead. */
+  #walk(shard: Shard, start: number, end: number): void {
+    const column = shard.columns[this.#field];
+    const ranked = column.ranking.slots;
+    const leaders = this.#leaders;
     const sign = this.#sign;
-    const startBin = column.binOf(sign > 0 ? lowestKey : justBelow(-lowestKey));
-    let found = 0;
-    for (let bin = startBin + (lowestKey > -Infinity ? sign : 0); bin >= 0 && bin < edges.length; bin += sign) {
-      found += matches.countIn(column.atLeast(bin)) - matches.countIn(column.atLeast(bin + 1));
-      if (found >= wanted) return sign > 0 ? (edges[bin + 1] ?? Infinity) : -(edges[bin] ?? -Infinity);
+    const stop = sign > 0 ? end : start - 1;
+    for (let rank = sign > 0 ? start : end - 1; (rank = nextWithBit(ranked, rank, stop, sign)) !== stop; rank += sign) {
+      const slot = ranked[rank] ?? 0;
+      if (!selection.isInRuns(slot)) continue;
+      const key = column.at(slot) * sign;
+      if (key > leaders.highestKey) return;
+      if (leaders.admits(key, shard, slot) && isMatch(shard, slot, this.#criteria)) leaders.add(key, shard, slot);
     }
-    return Infinity;
+  }
+
+  #offerAll(shard: Shard): void {
+    const column = shard.columns[this.#field];
+    const leaders = this.#leaders;
+    for (let at = 0, count = listSelected(); at < count; at++) {
+      const slot = slots[at] ?? 0;
+      const key = column.at(slot) * this.#sign;
+      if (leaders.admits(key, shard, slot)) leaders.add(key, shard, slot);
+    }
   }
 }

@@ -4,9 +4,10 @@ import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import { anyFilter, anyId, anyListing, NOW } from '../../../../test/search/arbitraries.ts';
 import { matching, sortedIds, type Row } from '../../../../test/search/reference.ts';
-import { Catalogue, SHARD_NUMBERS } from '../catalogue.ts';
+import { Catalogue } from '../catalogue.ts';
 import { criteriaOf } from '../criteria.ts';
 import { entryOf } from '../entry.ts';
+import { SHARD_NUMBERS } from '../territories.ts';
 import { orderingOf, scanPage } from './page-scan.ts';
 
 const now = new Date(NOW);

@@ -2,12 +2,12 @@ import type { Point } from '#shared/search/geometry';
 import { DEFAULT_SORT, defaultOrder, type SearchFilter, type Sort } from '#shared/search/search-filter';
 import { positionOf, type Criteria } from '../criteria.ts';
 import type { RankedField } from '../entry.ts';
-import { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { DistanceContest } from './distance-contest.ts';
 import { Leaders, type Leader, type Position } from './leaders.ts';
 import { NumberContest } from './number-contest.ts';
-import { selectRoughly, settle } from './select.ts';
+import { narrowRoughly, settle } from './select.ts';
 
 /** A listing's key is its number, or its distance from the point, times the sign. */
 interface Ordering {
@@ -30,6 +30,10 @@ export function orderingOf(filter: SearchFilter): Ordering {
   return { by, sign: order === 'asc' ? 1 : -1 };
 }
 
+/** Copies are used again, since a new one costs more than the test that it is kept for. */
+const spare: selection.Saved[] = [];
+const MAX_SPARE = 64;
+
 interface PageScan {
   leaders: readonly Leader[];
   /** Does the rest of the work, which the caller can leave until it has asked for the leaders' cards. */
@@ -46,23 +50,30 @@ export function scanPage(
 ): PageScan {
   const leaders = new Leaders(wanted, after);
   const contest =
-    typeof by === 'string' ? new NumberContest(leaders, by, sign) : new DistanceContest(leaders, by, sign);
-  const uncounted: { shard: Shard; rough: Selection }[] = [];
+    typeof by === 'string'
+      ? new NumberContest(leaders, criteria, by, sign)
+      : new DistanceContest(leaders, criteria, by, sign);
+  const uncounted: { shard: Shard; rough: selection.Saved }[] = [];
   let counted = 0;
-  for (const shard of shards) {
-    const selection = selectRoughly(shard, criteria);
-    if (selection.length === 0) continue;
-    if (leaders.isFull) {
-      uncounted.push({ shard, rough: new Selection().copy(selection) });
-      contest.keepContenders(shard, selection);
-      settle(shard, selection, criteria);
-    } else {
-      counted += settle(shard, selection, criteria).count();
-      contest.keepContenders(shard, selection);
+  for (const shard of contest.bestFirst(shards)) {
+    selection.start(shard.alive);
+    narrowRoughly(shard, criteria);
+    if (selection.isEmpty()) continue;
+    if (leaders.isFull) uncounted.push({ shard, rough: (spare.pop() ?? new selection.Saved()).save() });
+    else {
+      settle(shard, criteria);
+      counted += selection.count();
     }
-    contest.offer(shard, selection);
+    contest.enter(shard);
   }
-  const countMatches = (): number =>
-    uncounted.reduce((count, { shard, rough }) => count + settle(shard, rough, criteria).count(), counted);
+  const countMatches = (): number => {
+    for (const { shard, rough } of uncounted.splice(0)) {
+      rough.restore();
+      if (spare.length < MAX_SPARE) spare.push(rough);
+      settle(shard, criteria);
+      counted += selection.count();
+    }
+    return counted;
+  };
   return { leaders: leaders.found, countMatches };
 }

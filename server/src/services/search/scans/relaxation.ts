@@ -1,13 +1,13 @@
 import { FILTER_GROUPS, groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
 import { criteriaOf, type Criteria } from '../criteria.ts';
-import { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { narrow, select } from './select.ts';
+import { SHARD_NUMBERS } from '../territories.ts';
+import { narrow } from './select.ts';
 
-/** The slots that meet the groups so far. */
-const passing = new Selection();
-const trial = new Selection();
+/** Each shard's slots that meet the groups so far. */
+const passing = SHARD_NUMBERS.map(() => new selection.Saved());
 
 function together(parts: Criteria[]): Criteria {
   return {
@@ -28,17 +28,26 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
     const own = Object.fromEntries(FILTER_GROUPS[group].map((name) => [name, filter[name]]));
     return criteriaOf({ lat: filter.lat, lon: filter.lon, ...own }, now);
   });
-  const steps = parts.map((own, index) => ({ own, later: together(parts.slice(index + 1)), total: 0 }));
 
-  for (const shard of shards) {
-    for (const [index, step] of steps.entries()) {
-      const without = index === 0 ? select(shard, step.later) : narrow(shard, trial.copy(passing), step.later);
-      step.total += without.count();
-      if (index === 0) passing.copy(select(shard, step.own));
-      else narrow(shard, passing, step.own);
-      if (passing.length === 0) break;
+  let best: SearchPage['relaxation'];
+  for (const [step, drop] of groups.entries()) {
+    const later = together(parts.slice(step + 1));
+    let [total, left] = [0, 0];
+    for (const [number, shard] of shards.entries()) {
+      const saved = passing[number] as selection.Saved;
+      const countWith = (criteria: Criteria): number => {
+        if (step === 0) selection.start(shard.alive);
+        else saved.restore();
+        narrow(shard, criteria);
+        return selection.count();
+      };
+      total += countWith(later);
+      left += countWith(parts[step] as Criteria);
+      saved.save();
     }
+    if (total > (best?.total ?? 0)) best = { drop, total };
+    // Dropping a later group finds only some of what is left.
+    if (left <= (best?.total ?? 0)) break;
   }
-  const options = groups.map((drop, index) => ({ drop, total: steps[index]?.total ?? 0 }));
-  return options.filter(({ total }) => total > 0).sort((a, b) => b.total - a.total)[0];
+  return best;
 }

@@ -1,56 +1,48 @@
 import type { Criteria } from '../criteria.ts';
-import { RUN_BLOCKS, runOf } from '../shards/positions.ts';
-import { Selection } from '../shards/selection.ts';
+import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
 
 /** The cheap tests, which leave a few slots too many. */
-function narrowRoughly(shard: Shard, selection: Selection, criteria: Criteria, firstTerm: number): Selection {
-  const { terms, ranges } = criteria;
-  for (let at = firstTerm; at < terms.length && selection.length > 0; at++)
-    selection.keepAny(...shard.postings.findInTwo(terms[at] ?? []));
-  if (selection.length === 0) return selection;
-  for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(selection, from, to);
-  return selection;
+export function narrowRoughly(shard: Shard, { regions, terms, ranges }: Criteria): void {
+  for (const region of regions) narrowToRuns(shard.positions, region);
+  for (const patterns of terms) {
+    if (selection.isEmpty()) return;
+    const [bits, other] = shard.postings.findInTwo(patterns);
+    selection.keepAny(bits, other);
+  }
+  if (selection.isEmpty()) return;
+  for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(from, to);
 }
 
 /** Drops what the cheap tests let through wrongly. */
-export function settle({ positions, columns }: Shard, selection: Selection, { regions, ranges }: Criteria): Selection {
-  if (selection.length === 0) return selection;
-  for (const region of regions) narrowToRegion(positions, selection, region);
-  for (const { field, from, to } of ranges) columns[field].narrow(selection, from, to);
-  return selection;
+export function settle({ positions, columns }: Shard, { regions, ranges }: Criteria): void {
+  if (selection.isEmpty()) return;
+  for (const region of regions) narrowToRegion(positions, region);
+  for (const { field, from, to } of ranges) columns[field].settle(from, to);
 }
 
-/** Keeps those of the slots that meet the criteria. */
-export function narrow(shard: Shard, selection: Selection, criteria: Criteria): Selection {
-  for (const region of criteria.regions) narrowToRuns(shard.positions, selection, region);
-  return settle(shard, narrowRoughly(shard, selection, criteria, 0), criteria);
-}
-
-/** A scan never awaits, so all can use one. */
-const matches = new Selection();
-
-/** The slots that may match, to be settled. They hold until the next call. */
-export function selectRoughly(shard: Shard, criteria: Criteria): Selection {
-  const { alive, positions, postings } = shard;
-  const [first] = criteria.terms;
-  const [region] = criteria.regions;
-  const [bits, other] = first ? postings.findInTwo(first) : [alive, alive];
-  const step = region ? RUN_BLOCKS : alive.length;
-  matches.clear(alive.length);
-  for (let block = 0; block < alive.length; block += step) {
-    if (region?.overlap(positions.runs, runOf(block)) === 'none') continue;
-    matches.addAny(alive, bits, other, block, Math.min(block + step, alive.length));
+/** Whether one slot that passed the cheap tests would be left by `settle`. */
+export function isMatch({ positions, columns }: Shard, slot: number, { regions, ranges }: Criteria): boolean {
+  for (const { field, from, to } of ranges) {
+    const value = columns[field].at(slot);
+    if (value < from || value > to) return false;
   }
-  return narrowRoughly(shard, matches, criteria, 1);
+  return regions.every((region) => region.holds(positions.at(slot)));
 }
 
-/** The slots that match. They hold until the next call. */
-export function select(shard: Shard, criteria: Criteria): Selection {
-  return settle(shard, selectRoughly(shard, criteria), criteria);
+/** Keeps those of the selected slots that meet the criteria. */
+export function narrow(shard: Shard, criteria: Criteria): void {
+  narrowRoughly(shard, criteria);
+  settle(shard, criteria);
 }
 
-export function countMatches(shards: readonly Shard[], criteria: Criteria): number {
-  return shards.reduce((count, shard) => count + select(shard, criteria).count(), 0);
+export function select(shard: Shard, criteria: Criteria): void {
+  selection.start(shard.alive);
+  narrow(shard, criteria);
+}
+
+export function countMatches(shard: Shard, criteria: Criteria): number {
+  select(shard, criteria);
+  return selection.count();
 }

@@ -3,7 +3,10 @@ import type { SearchFilter } from '#shared/search/search-filter';
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { quantile } from '../../../utils/sorted.ts';
 import { criteriaOf, type Criteria } from '../criteria.ts';
+import { packId } from '../shards/id-column.ts';
 import type { Shard } from '../shards/shard.ts';
+import { listedSlots, listSelected } from '../shards/slot-list.ts';
+import { shardsFor } from '../territories.ts';
 import { select } from './select.ts';
 
 export interface Premises extends Pick<CompleteFacts, 'dealKind' | 'type' | 'lat' | 'lon' | 'areaM2'> {
@@ -16,13 +19,13 @@ const ENOUGH = 8;
 const FEWEST = 5;
 
 function pricesPerM2(shards: readonly Shard[], criteria: Criteria, exceptId: string | undefined): Float64Array {
-  const prices = shards.flatMap((shard) => {
-    const own = exceptId && shard.slotOf(exceptId);
-    const slots = select(shard, criteria)
-      .slots()
-      .filter((slot) => slot !== own);
-    return slots.map((slot) => shard.columns.pricePerM2.at(slot));
-  });
+  const prices: number[] = [];
+  for (const shard of shards) {
+    const own = exceptId && shard.slotOf(packId(exceptId));
+    select(shard, criteria);
+    for (const slot of listedSlots.subarray(0, listSelected()))
+      if (slot !== own) prices.push(shard.columns.pricePerM2.at(slot));
+  }
   return Float64Array.from(prices).sort();
 }
 
@@ -32,7 +35,7 @@ export function scanSimilar(shards: readonly Shard[], premises: Premises, now: D
   const alike = { dealKind, types: [type], areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2), lat, lon };
   for (const radiusKm of RADII_KM) {
     const filter: SearchFilter = { ...alike, maxDistanceKm: radiusKm };
-    const prices = pricesPerM2(shards, criteriaOf(filter, now), exceptId);
+    const prices = pricesPerM2(shardsFor(shards, dealKind), criteriaOf(filter, now), exceptId);
     if (prices.length < (radiusKm === RADII_KM.at(-1) ? FEWEST : ENOUGH)) continue;
     const at = (share: number): number => Math.round(quantile(prices, share));
     return {

@@ -1,5 +1,5 @@
 import type { Box, Point } from '#shared/search/geometry';
-import type { Vector } from './vectors.ts';
+import type { Ball, Vector } from './vectors.ts';
 
 export type Overlap = 'whole' | 'part' | 'none';
 
@@ -43,35 +43,36 @@ export class Bounds {
     return isBetween && south >= box[1] && north <= box[3] ? 'whole' : 'part';
   }
 
-  /** No slot of the group has a shorter squared chord. */
-  nearestIn(group: number, from: Vector): number {
+  /** How much of a group lies in a ball. It gives no distances, which V8 would box as they left the call. */
+  overlapBall(group: number, { centre, inner, outer }: Ball): Overlap {
     const cubes = this.#cubes;
     const at = group * 6;
-    const x = outside(from.x, cubes[at] ?? 0, cubes[at + 3] ?? 0);
-    const y = outside(from.y, cubes[at + 1] ?? 0, cubes[at + 4] ?? 0);
-    const z = outside(from.z, cubes[at + 2] ?? 0, cubes[at + 5] ?? 0);
-    return x * x + y * y + z * z;
+    const halfX = ((cubes[at + 3] ?? 0) - (cubes[at] ?? 0)) / 2;
+    const halfY = ((cubes[at + 4] ?? 0) - (cubes[at + 1] ?? 0)) / 2;
+    const halfZ = ((cubes[at + 5] ?? 0) - (cubes[at + 2] ?? 0)) / 2;
+    const x = Math.abs(centre.x - (cubes[at] ?? 0) - halfX);
+    const y = Math.abs(centre.y - (cubes[at + 1] ?? 0) - halfY);
+    const z = Math.abs(centre.z - (cubes[at + 2] ?? 0) - halfZ);
+    if (square(aboveZero(x - halfX)) + square(aboveZero(y - halfY)) + square(aboveZero(z - halfZ)) > outer)
+      return 'none';
+    return square(x + halfX) + square(y + halfY) + square(z + halfZ) < inner ? 'whole' : 'part';
   }
 
-  /** No slot of the group has a longer squared chord. */
-  farthestIn(group: number, from: Vector): number {
-    const cubes = this.#cubes;
-    const at = group * 6;
-    const x = across(from.x, cubes[at] ?? 0, cubes[at + 3] ?? 0);
-    const y = across(from.y, cubes[at + 1] ?? 0, cubes[at + 4] ?? 0);
-    const z = across(from.z, cubes[at + 2] ?? 0, cubes[at + 5] ?? 0);
-    return x * x + y * y + z * z;
+  /** The squared chord to the middle of a group. */
+  chordTo(group: number, from: Vector): number {
+    const middle = (axis: number): number =>
+      ((this.#cubes[group * 6 + axis] ?? 0) + (this.#cubes[group * 6 + axis + 3] ?? 0)) / 2;
+    return square(middle(0) - from.x) + square(middle(1) - from.y) + square(middle(2) - from.z);
   }
 }
 
-function outside(value: number, least: number, greatest: number): number {
-  // The greater of the gap and zero, without a branch.
-  const gap = Math.abs(value - (least + greatest) / 2) - (greatest - least) / 2;
-  return (gap + Math.abs(gap)) / 2;
+function square(value: number): number {
+  return value * value;
 }
 
-function across(value: number, least: number, greatest: number): number {
-  return Math.abs(value - (least + greatest) / 2) + (greatest - least) / 2;
+/** The greater of the value and zero, without a branch. */
+function aboveZero(value: number): number {
+  return (value + Math.abs(value)) / 2;
 }
 
 function stretch(bounds: Float32Array | Float64Array, at: number, gap: number, value: number, isFirst: boolean): void {

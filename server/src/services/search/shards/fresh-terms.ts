@@ -1,6 +1,6 @@
-import { addBit, type Bits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
 import type { TermList } from './packed-terms.ts';
+import type { SlotSet } from './slot-set.ts';
 
 /** Past this many new terms, as when a whole shard is read, one sort is quicker than placing each. */
 const PLACED_ONE_BY_ONE = 256;
@@ -31,8 +31,8 @@ export class FreshTerms implements TermList {
     for (const slot of this.#slots.get(this.termAt(index)) ?? []) visit(slot);
   }
 
-  mark(index: number, bits: Bits): void {
-    this.forEachSlot(index, (slot) => addBit(bits, slot));
+  mark(index: number, slots: SlotSet): void {
+    this.forEachSlot(index, (slot) => slots.add(slot));
   }
 
   #place(): void {

@@ -4,7 +4,9 @@ const bytes = Buffer.alloc(16);
 const view = new DataView(bytes.buffer);
 
 /** A UUID as four numbers, which compare as its text does. */
-export function packId(id: string): Uint32Array {
+export type PackedId = Uint32Array;
+
+export function packId(id: string): PackedId {
   bytes.write(id.replaceAll('-', ''), 'hex');
   return Uint32Array.of(view.getUint32(0), view.getUint32(4), view.getUint32(8), view.getUint32(12));
 }
@@ -40,8 +42,8 @@ export class IdColumn {
   }
 
   /** Below zero when the id is not here. */
-  slotOf(id: string): number {
-    return this.#table[this.#placeOf(packId(id), 0)] ?? -1;
+  slotOf(id: PackedId): number {
+    return this.#table[this.#placeOf(id, 0)] ?? -1;
   }
 
   #placeOf(ids: Uint32Array, slot: number): number {

@@ -1,11 +1,12 @@
-import { addBit, emptyBits, forEachBit, unite, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, forEachBit, type Bits } from '../../../utils/bits.ts';
+import { SlotSet } from './slot-set.ts';
 
 /** Terms in order, each with the slots that have it. */
 export interface TermList {
   readonly size: number;
   termAt(index: number): string;
   forEachSlot(index: number, visit: (slot: number) => void): void;
-  mark(index: number, bits: Bits): void;
+  mark(index: number, slots: SlotSet): void;
 }
 
 export interface PackedTermsData {
@@ -24,10 +25,13 @@ const COMMON_SHARE = 1 / 20;
 export class PackedTerms implements TermList {
   readonly data: PackedTermsData;
   readonly size: number;
+  /** The terms that have bitmaps. */
+  readonly common: Map<number, SlotSet>;
 
   constructor(data: PackedTermsData) {
     this.data = data;
     this.size = data.textStarts.length - 1;
+    this.common = new Map([...data.bitmaps].map(([index, bits]) => [index, new SlotSet(bits)]));
   }
 
   termAt(index: number): string {
@@ -41,10 +45,10 @@ export class PackedTerms implements TermList {
     else this.#readGaps(index, visit);
   }
 
-  mark(index: number, bits: Bits): void {
-    const bitmap = this.data.bitmaps.get(index);
-    if (bitmap) unite(bits, bitmap);
-    else this.#readGaps(index, (slot) => addBit(bits, slot));
+  mark(index: number, slots: SlotSet): void {
+    const common = this.common.get(index);
+    if (common) slots.addAll(common);
+    else this.#readGaps(index, (slot) => slots.add(slot));
   }
 
   #readGaps(index: number, visit: (slot: number) => void): void {

@@ -57,15 +57,17 @@ function reorder<Column extends Uint32Array | Float64Array>(
   }
 }
 
-/** Nearly every search names a deal kind and a type, so those come first; then neighbours lie together. */
+/** Most searches name a type, so that comes first; then neighbours lie together. */
 function packingOrder({ alive, size, positions: { lats, lons }, postings }: Shard): number[] {
   const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
-  const tags = [...PROPERTY_TYPES.map((type) => tag('type', type)), tag('deal', 'sale')];
-  for (const [rank, term] of tags.entries()) {
-    forEachBit(postings.find([term]), (slot) => (keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2));
+  for (const [rank, type] of PROPERTY_TYPES.entries()) {
+    forEachBit(
+      postings.find([tag('type', type)]).words,
+      (slot) => (keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2),
+    );
   }
   const slots: number[] = [];
-  forEachBit(alive, (slot) => slots.push(slot));
+  forEachBit(alive.words, (slot) => slots.push(slot));
   return slots.sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
 }
 

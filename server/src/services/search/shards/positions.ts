@@ -1,8 +1,10 @@
 import type { Point } from '#shared/search/geometry';
 import { Bounds } from './bounds.ts';
-import { vectorOf, type Vector } from './vectors.ts';
+import { vectorOf } from './vectors.ts';
 
 export const RUN_BLOCKS = 16;
+/** Four million listings to a shard. Room that is never written takes no memory. */
+export const MAX_BLOCKS = 2 ** 17;
 
 export function runOf(block: number): number {
   return (block / RUN_BLOCKS) | 0;
@@ -14,14 +16,14 @@ export class Positions {
   readonly lons: Float64Array;
   readonly blocks: Bounds;
   readonly runs: Bounds;
-  readonly #vectors: Float32Array;
+  readonly vectors: Float32Array;
 
   constructor(lats: Float64Array, lons: Float64Array) {
     this.lats = lats;
     this.lons = lons;
     this.blocks = new Bounds(lats.length, 32);
     this.runs = new Bounds(lats.length, 32 * RUN_BLOCKS);
-    this.#vectors = new Float32Array(lats.length * 3);
+    this.vectors = new Float32Array(lats.length * 3);
   }
 
   at(slot: number): Point {
@@ -33,18 +35,10 @@ export class Positions {
     const vector = vectorOf(point);
     this.lats[slot] = point.lat;
     this.lons[slot] = point.lon;
-    this.#vectors[slot * 3] = vector.x;
-    this.#vectors[slot * 3 + 1] = vector.y;
-    this.#vectors[slot * 3 + 2] = vector.z;
+    this.vectors[slot * 3] = vector.x;
+    this.vectors[slot * 3 + 1] = vector.y;
+    this.vectors[slot * 3 + 2] = vector.z;
     this.blocks.add(slot, point, vector);
     this.runs.add(slot, point, vector);
-  }
-
-  squaredChord(slot: number, from: Vector): number {
-    const vectors = this.#vectors;
-    const x = (vectors[slot * 3] ?? 0) - from.x;
-    const y = (vectors[slot * 3 + 1] ?? 0) - from.y;
-    const z = (vectors[slot * 3 + 2] ?? 0) - from.z;
-    return x * x + y * y + z * z;
   }
 }

@@ -1,23 +1,24 @@
-import { addBit, emptyBits, type Bits } from '../../../utils/bits.ts';
+import { emptyBits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
 import type { TermPattern } from '../criteria.ts';
 import { FreshTerms } from './fresh-terms.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
+import { SlotSet } from './slot-set.ts';
 
 function firstFrom(list: TermList, term: string): number {
   return bisect(list.size, (index) => list.termAt(index) < term);
 }
 
-function markPattern(list: TermList, pattern: TermPattern, bits: Bits): void {
+function markPattern(list: TermList, pattern: TermPattern, slots: SlotSet): void {
   if (typeof pattern === 'string') {
     const index = firstFrom(list, pattern);
-    if (index < list.size && list.termAt(index) === pattern) list.mark(index, bits);
+    if (index < list.size && list.termAt(index) === pattern) list.mark(index, slots);
     return;
   }
   for (let index = firstFrom(list, pattern.head); index < list.size; index++) {
     const term = list.termAt(index);
     if (!term.startsWith(pattern.head)) return;
-    if (pattern.accepts(term)) list.mark(index, bits);
+    if (pattern.accepts(term)) list.mark(index, slots);
   }
 }
 
@@ -26,44 +27,44 @@ export class Postings {
   readonly #packed: PackedTerms;
   readonly #fresh = new FreshTerms();
   /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
-  readonly #common: Map<string, Bits>;
-  readonly #found: Bits;
+  readonly #common: Map<string, SlotSet>;
+  readonly #found: SlotSet;
 
   constructor(data: PackedTermsData, capacity: number) {
     this.#packed = new PackedTerms(data);
-    this.#common = new Map([...data.bitmaps].map(([index, bits]) => [this.#packed.termAt(index), bits]));
-    this.#found = emptyBits(capacity);
+    this.#common = new Map([...this.#packed.common].map(([index, slots]) => [this.#packed.termAt(index), slots]));
+    this.#found = new SlotSet(emptyBits(capacity));
   }
 
   add(terms: Iterable<string>, slot: number): void {
     for (const term of terms) {
-      const bits = this.#common.get(term);
-      if (bits) addBit(bits, slot);
+      const common = this.#common.get(term);
+      if (common) common.add(slot);
       else this.#fresh.add(term, slot);
     }
   }
 
   /** The slots that have any of the patterns. Read them before the next call, and leave them as they are. */
-  find(patterns: readonly TermPattern[]): Bits {
+  find(patterns: readonly TermPattern[]): SlotSet {
     const common = patterns.length === 1 && this.#bitmapOf(patterns[0]);
     if (common) return common;
-    const bits = this.#found.fill(0);
+    const found = this.#found.clear();
     for (const pattern of patterns) {
-      markPattern(this.#packed, pattern, bits);
-      markPattern(this.#fresh, pattern, bits);
+      markPattern(this.#packed, pattern, found);
+      markPattern(this.#fresh, pattern, found);
     }
-    return bits;
+    return found;
   }
 
   /** As `find`, in two parts that may be one. Two common terms are then used where they lie. */
-  findInTwo(patterns: readonly TermPattern[]): [Bits, Bits] {
+  findInTwo(patterns: readonly TermPattern[]): [SlotSet, SlotSet] {
     const first = patterns.length === 2 && this.#bitmapOf(patterns[0]);
     const second = first && this.#bitmapOf(patterns[1]);
-    const bits = second ? first : this.find(patterns);
-    return [bits, second || bits];
+    const slots = second ? first : this.find(patterns);
+    return [slots, second || slots];
   }
 
-  #bitmapOf(pattern: TermPattern | undefined): Bits | undefined {
+  #bitmapOf(pattern: TermPattern | undefined): SlotSet | undefined {
     return typeof pattern === 'string' ? this.#common.get(pattern) : undefined;
   }
 

@@ -1,17 +1,18 @@
-import { addBit, emptyBits, hasBit, lowestBit, removeBit, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, hasBit, removeBit, type Bits } from '../../../utils/bits.ts';
 import { intervalOf, justBelow } from '../../../utils/sorted.ts';
 import type { Numbers } from './numbers.ts';
 import type { Ranking } from './ranking.ts';
-import type { Selection } from './selection.ts';
+import * as selection from './selection.ts';
+import { dropIf, listedSlots, listSlots } from './slot-list.ts';
+
+const { words, blocks } = selection.arrays;
+const slots = listedSlots;
 
 /** A bin holds this share of the slots, so a number that few listings state has few bins. */
 const BIN_SHARE = 1 / 16;
 
-/** Reading a block's values costs about as much as passing this many ranks. */
-const RANKS_PER_BLOCK = 32;
-
-/** A scan never awaits, so all columns can use one. */
-let flipped = emptyBits(0);
+/** Settling by values costs as much for each selected slot as dropping this many ranks of an end bin. */
+const RANKS_PER_SLOT = 10;
 
 /** One number of every listing. Its ranking is cut into equal bins, with a bitmap each, so a range examines only its end bins. */
 export class RankedColumn {
@@ -32,7 +33,7 @@ export class RankedColumn {
     this.edges = Float64Array.from({ length: bins }, (_, bin) => (bin ? ranking.valueAt(this.#start(bin)) : -Infinity));
     this.#atLeast = [emptyBits(values.codes.length)];
     for (let bin = bins - 1; bin >= 0; bin--)
-      this.#atLeast.unshift(ranking.flip(this.atLeast(0).slice(), this.#start(bin), this.#start(bin + 1)));
+      this.#atLeast.unshift(ranking.mark(this.atLeast(0).slice(), this.#start(bin), this.#start(bin + 1)));
   }
 
   atLeast(bin: number): Bits {
@@ -53,67 +54,61 @@ export class RankedColumn {
     this.values.set(slot, value);
     if (Number.isNaN(value)) return;
     const own = this.binOf(value);
-    this.ranking.insert(this.#firstAbove(value, own), slot);
+    this.ranking.insert(this.firstRankAbove(value), slot);
     for (let bin = 0; bin <= own; bin++) addBit(this.atLeast(bin), slot);
     this.#shiftStarts(own, 1);
   }
 
   /** Drops the bins that lie wholly outside the range, which is inclusive. */
-  narrowRoughly(selection: Selection, from: number, to: number): void {
+  narrowRoughly(from: number, to: number): void {
     selection.keepBetween(this.atLeast(this.binOf(justBelow(from))), this.atLeast(this.binOf(to) + 1));
   }
 
-  narrow(selection: Selection, from: number, to: number): void {
-    if (from > to) return void (selection.length = 0);
-    const isFew = selection.length * RANKS_PER_BLOCK < this.ranking.length / this.edges.length;
-    if (isFew) this.#narrowByValues(selection, from, to);
-    else this.#narrowByRanks(selection, from, to);
+  /** Drops what `narrowRoughly` left of the end bins wrongly. */
+  settle(from: number, to: number): void {
+    const isFew = selection.estimate() * RANKS_PER_SLOT < this.ranking.length / this.edges.length;
+    if (isFew) this.#settleByValues(from, to);
+    else this.#settleByRanks(from, to);
   }
 
-  #narrowByValues(selection: Selection, from: number, to: number): void {
-    this.narrowRoughly(selection, from, to);
+  firstRankFrom(value: number): number {
+    return value === -Infinity ? 0 : this.firstRankAbove(justBelow(value));
+  }
+
+  firstRankAbove(value: number): number {
+    if (value === Infinity) return this.ranking.length;
+    const bin = this.binOf(value);
+    return this.ranking.firstAbove(value, this.#start(bin), this.#start(bin + 1));
+  }
+
+  #settleByRanks(from: number, to: number): void {
+    const { ranking } = this;
+    if (from > -Infinity) ranking.deselect(this.#start(this.binOf(justBelow(from))), this.firstRankFrom(from));
+    if (to < Infinity) ranking.deselect(this.firstRankAbove(to), this.#start(this.binOf(to) + 1));
+  }
+
+  #settleByValues(from: number, to: number): void {
     const { values } = this;
-    const { blocks, words, length } = selection;
     const surelyReach = this.atLeast(from === -Infinity ? 0 : this.binOf(justBelow(from)) + 1);
     const mayExceed = this.atLeast(to === Infinity ? this.edges.length : this.binOf(to));
-    for (let at = 0; at < length; at++) {
+    let doubtful = 0;
+    for (let at = 0, listed = selection.listBlocks(); at < listed; at++) {
       const block = blocks[at] ?? 0;
-      let word = words[at] ?? 0;
-      let doubt = word & (~(surelyReach[block] ?? 0) | (mayExceed[block] ?? 0));
-      for (; doubt !== 0; doubt &= doubt - 1) {
-        const bit = lowestBit(doubt);
-        const value = values.at(block * 32 + bit);
-        // Without a branch, which would go either way as often.
-        word ^= (+(value < from) | +(value > to)) << bit;
-      }
-      words[at] = word;
+      doubtful = listSlots(
+        block,
+        (words[block] ?? 0) & (~(surelyReach[block] ?? 0) | (mayExceed[block] ?? 0)),
+        doubtful,
+      );
     }
-  }
-
-  /** Takes the bins between the borders nearest to the bounds, and flips the slots that lie between border and bound. */
-  #narrowByRanks(selection: Selection, from: number, to: number): void {
-    if (flipped.length < this.atLeast(0).length) flipped = emptyBits(this.values.codes.length);
-    flipped.fill(0);
-    const low = from === -Infinity ? 0 : this.#flipToBorder(justBelow(from));
-    const high = to === Infinity ? this.edges.length : this.#flipToBorder(to);
-    selection.keepOdd(this.atLeast(low), this.atLeast(high), flipped);
-  }
-
-  /** Gives the bin whose start is nearest to the first rank above the value. */
-  #flipToBorder(value: number): number {
-    const bin = this.binOf(value);
-    const rank = this.#firstAbove(value, bin);
-    const border = rank - this.#start(bin) < this.#start(bin + 1) - rank ? bin : bin + 1;
-    this.ranking.flip(flipped, Math.min(rank, this.#start(border)), Math.max(rank, this.#start(border)));
-    return border;
+    for (let at = 0; at < doubtful; at++) {
+      const slot = slots[at] ?? 0;
+      const value = values.at(slot);
+      dropIf(slot, +(value < from) | +(value > to));
+    }
   }
 
   #start(bin: number): number {
     return this.#starts[bin] ?? 0;
-  }
-
-  #firstAbove(value: number, bin: number): number {
-    return this.ranking.firstAbove(value, this.#start(bin), this.#start(bin + 1));
   }
 
   #unrank(slot: number): void {

@@ -1,5 +1,8 @@
-import { flipBit, type Bits } from '../../../utils/bits.ts';
+import { addBit, removeBit, type Bits } from '../../../utils/bits.ts';
 import type { Numbers } from './numbers.ts';
+import { arrays } from './selection.ts';
+
+const { words } = arrays;
 
 export type Slots = Uint16Array | Uint32Array;
 
@@ -35,11 +38,17 @@ export class Ranking {
     return low;
   }
 
-  /** Flips the bits of the slots from one rank up to another. */
-  flip(bits: Bits, start: number, end: number): Bits {
+  /** Adds the slots from one rank up to another. */
+  mark(bits: Bits, start: number, end: number): Bits {
     const { slots } = this;
-    for (let rank = start; rank < end; rank++) flipBit(bits, slots[rank] ?? 0);
+    for (let rank = start; rank < end; rank++) addBit(bits, slots[rank] ?? 0);
     return bits;
+  }
+
+  /** Takes the slots from one rank up to another out of the selection. */
+  deselect(start: number, end: number): void {
+    const { slots } = this;
+    for (let rank = start; rank < end; rank++) removeBit(words, slots[rank] ?? 0);
   }
 
   insert(rank: number, slot: number): void {

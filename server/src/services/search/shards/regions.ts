@@ -1,16 +1,19 @@
 import { distanceKm, isInBox, type Box, type Point } from '#shared/search/geometry';
-import { lowestBit } from '../../../utils/bits.ts';
 import type { Bounds, Overlap } from './bounds.ts';
 import type { Positions } from './positions.ts';
-import { surelyBeyond, surelyWithin, vectorOf, type Vector } from './vectors.ts';
+import { dropIf, listedSlots } from './slot-list.ts';
+import { squaredChord, surelyBeyond, surelyWithin, vectorOf, type Ball } from './vectors.ts';
 
 export type Circle = Point & { radiusKm: number };
+
+const slots = listedSlots;
 
 /** A part of the map that listings must lie in. */
 export interface Region {
   overlap(bounds: Bounds, group: number): Overlap;
-  /** Those of a block's slots that lie in it. */
-  within(positions: Positions, block: number, word: number): number;
+  holds(point: Point): boolean;
+  /** Takes out of the selection those of the listed slots that lie outside. */
+  dropOutside(positions: Positions, count: number): void;
 }
 
 export class BoxRegion implements Region {
@@ -24,44 +27,50 @@ export class BoxRegion implements Region {
     return bounds.overlap(group, this.#box);
   }
 
-  within(positions: Positions, block: number, word: number): number {
-    let kept = 0;
-    for (let rest = word; rest !== 0; rest &= rest - 1) {
-      const bit = lowestBit(rest);
-      kept |= +isInBox(positions.at(block * 32 + bit), this.#box) << bit;
+  holds(point: Point): boolean {
+    return isInBox(point, this.#box);
+  }
+
+  dropOutside(positions: Positions, count: number): void {
+    for (let at = 0; at < count; at++) {
+      const slot = slots[at] ?? 0;
+      dropIf(slot, +!this.holds(positions.at(slot)));
     }
-    return kept;
   }
 }
 
 export class CircleRegion implements Region {
   readonly circle: Circle;
-  readonly #centre: Vector;
-  readonly #inner: number;
-  readonly #outer: number;
+  readonly #ball: Ball;
 
   constructor(circle: Circle) {
+    const { radiusKm } = circle;
     this.circle = circle;
-    this.#centre = vectorOf(circle);
-    this.#inner = surelyWithin(circle.radiusKm);
-    this.#outer = surelyBeyond(circle.radiusKm);
+    this.#ball = { centre: vectorOf(circle), inner: surelyWithin(radiusKm), outer: surelyBeyond(radiusKm) };
   }
 
   overlap(bounds: Bounds, group: number): Overlap {
-    if (bounds.nearestIn(group, this.#centre) > this.#outer) return 'none';
-    return bounds.farthestIn(group, this.#centre) < this.#inner ? 'whole' : 'part';
+    return bounds.overlapBall(group, this.#ball);
   }
 
-  within(positions: Positions, block: number, word: number): number {
-    const circle = this.circle;
-    let kept = 0;
-    for (let rest = word; rest !== 0; rest &= rest - 1) {
-      const slot = block * 32 + lowestBit(rest);
-      const chord = positions.squaredChord(slot, this.#centre);
-      // Without a branch, but for the rare slot at the very edge.
-      const isAtEdge = +(chord >= this.#inner) & +(chord <= this.#outer);
-      kept |= +(isAtEdge ? distanceKm(circle, positions.at(slot)) <= circle.radiusKm : chord < this.#inner) << slot;
+  holds(point: Point): boolean {
+    return distanceKm(this.circle, point) <= this.circle.radiusKm;
+  }
+
+  dropOutside(positions: Positions, count: number): void {
+    const { vectors } = positions;
+    const { centre, inner, outer } = this.#ball;
+    let atEdge = 0;
+    for (let at = 0; at < count; at++) {
+      const slot = slots[at] ?? 0;
+      const chord = squaredChord(vectors, slot, centre);
+      dropIf(slot, +(chord > outer));
+      slots[atEdge] = slot;
+      atEdge += +(chord >= inner) & +(chord <= outer);
     }
-    return kept;
+    for (let at = 0; at < atEdge; at++) {
+      const slot = slots[at] ?? 0;
+      dropIf(slot, +!this.holds(positions.at(slot)));
+    }
   }
 }

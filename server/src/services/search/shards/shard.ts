@@ -1,14 +1,15 @@
 import type { Point } from '#shared/search/geometry';
-import { addBit, emptyBits, hasBit, removeBit, type Bits } from '../../../utils/bits.ts';
+import { emptyBits, hasBit, removeBit } from '../../../utils/bits.ts';
 import { RANKED_FIELDS, type Entry, type RankedField } from '../entry.ts';
 import { barOf, type HistogramField } from './bars.ts';
-import { IdColumn } from './id-column.ts';
+import { IdColumn, type PackedId } from './id-column.ts';
 import type { Numbers } from './numbers.ts';
 import type { PackedTermsData } from './packed-terms.ts';
 import { Positions } from './positions.ts';
 import { Postings } from './postings.ts';
 import { RankedColumn } from './ranked-column.ts';
 import { Ranking, type Slots } from './ranking.ts';
+import { SlotSet } from './slot-set.ts';
 
 export const PLACES_PER_SLOT = 3;
 
@@ -32,7 +33,7 @@ export function forEachField<Value>(make: (field: RankedField) => Value): Record
 /** Some of the published listings, as columns. A listing takes the next slot when it comes, and leaves it dead. */
 export class Shard {
   readonly capacity: number;
-  readonly alive: Bits;
+  readonly alive: SlotSet;
   readonly ids: IdColumn;
   readonly columns: Record<RankedField, RankedColumn>;
   readonly bars: Record<HistogramField, Uint8Array>;
@@ -44,7 +45,7 @@ export class Shard {
   constructor({ size, ids, lats, lons, numbers, rankings, places, terms }: ShardData) {
     const capacity = lats.length;
     this.capacity = capacity;
-    this.alive = emptyBits(capacity);
+    this.alive = new SlotSet(emptyBits(capacity));
     this.ids = new IdColumn(ids, size);
     this.columns = forEachField((field) => {
       const [values, slots] = [numbers[field], rankings[field]];
@@ -57,9 +58,9 @@ export class Shard {
     while (this.size < size) this.#openSlot(this.positions.at(this.size));
   }
 
-  slotOf(id: string): number | undefined {
+  slotOf(id: PackedId): number | undefined {
     const slot = this.ids.slotOf(id);
-    return slot >= 0 && hasBit(this.alive, slot) ? slot : undefined;
+    return slot >= 0 && hasBit(this.alive.words, slot) ? slot : undefined;
   }
 
   /** There must be room, and the listing must not be here. */
@@ -74,12 +75,12 @@ export class Shard {
   }
 
   remove(slot: number): void {
-    removeBit(this.alive, slot);
+    removeBit(this.alive.words, slot);
   }
 
   #openSlot(point: Point): void {
     const slot = this.size++;
-    addBit(this.alive, slot);
+    this.alive.add(slot);
     this.bars.price[slot] = barOf(this.columns.price.at(slot));
     this.bars.areaM2[slot] = barOf(this.columns.areaM2.at(slot));
     this.positions.set(slot, point);
