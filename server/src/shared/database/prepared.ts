@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 
@@ -17,10 +18,12 @@ export function columnOf(field: string): string {
 /** Kysely cannot name a statement, which is how `pg` is told to keep its plan, so the connection does. */
 export function keepPreparedPlans(client: pg.PoolClient): void {
   const query = client.query.bind(client) as (statement: unknown, ...rest: unknown[]) => unknown;
+  // V8 makes the callback of `pg`'s own promise in the old heap, where it keeps each result until a full collection.
+  const queryByCallback = promisify(query) as typeof query;
   Object.assign(client, {
     query(statement: unknown, ...rest: unknown[]): unknown {
       const name = statementNames.get(statement as string);
-      return query(name ? { name, text: statement } : statement, ...rest);
+      return name ? queryByCallback({ name, text: statement }, ...rest) : query(statement, ...rest);
     },
   });
 }
