@@ -84,7 +84,8 @@ function written({ hits, summarise }: FoundPage, cards: Map<string, string>): st
 
 /**
  * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the catalogue was behind, which saves
- * a round trip. If it was, it catches up, and scans again if a change bears on the search; the cards are read again only if the page has others.
+ * a round trip. If it was, it catches up, and scans again if a change bears on the search. The cards are read again
+ * only if the page then has others.
  */
 export async function writeSearchPage(
   db: Database,
