@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
 import { columnOf, prepared } from '../../shared/database/prepared.ts';
+import { inBatches } from '../../utils/batches.ts';
 import type { Catalogue } from './catalogue.ts';
 import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
 import { isInShard } from './territories.ts';
@@ -67,8 +68,8 @@ export async function readListings(db: Database, catalogue: Catalogue, shardNumb
   const own = db.selectFrom('listings').where(isInShard(shardNumber));
   const ids = (await own.select('id').execute()).map(({ id }) => id);
   catalogue.makeRoom(shardNumber, ids.length);
-  for (let start = 0; start < ids.length; start += BATCH) {
-    const batch = own.where(sql<boolean>`id = any(${ids.slice(start, start + BATCH)}::uuid[])`);
-    for (const row of await batch.select(ENTRY_COLUMNS).execute()) catalogue.put(entryOf(row));
+  for await (const batch of inBatches(ids, BATCH)) {
+    const rows = own.select(ENTRY_COLUMNS).where(sql<boolean>`id = any(${batch}::uuid[])`);
+    for (const row of await rows.execute()) catalogue.put(entryOf(row));
   }
 }

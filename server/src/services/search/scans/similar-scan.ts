@@ -20,8 +20,9 @@ const FEWEST = 5;
 
 function pricesPerM2(shards: readonly Shard[], criteria: Criteria, exceptId: string | undefined): Float64Array {
   const prices: number[] = [];
+  const except = exceptId && packId(exceptId);
   for (const shard of shards) {
-    const own = exceptId && shard.slotOf(packId(exceptId));
+    const own = except && shard.slotOf(except);
     select(shard, criteria);
     for (const slot of listedSlots.subarray(0, listSelected()))
       if (slot !== own) prices.push(shard.columns.pricePerM2.at(slot));
