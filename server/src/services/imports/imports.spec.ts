@@ -30,6 +30,22 @@ async function importAndPublish(owner: Person, ...numbers: number[]) {
   return imported.rows.map(({ listingId }) => listingId!);
 }
 
+/** Holds two workers until both have read their rows. Left to themselves, the later one may get other rows. */
+function readingTheSameRows() {
+  const bothRead = Promise.withResolvers<void>();
+  let readers = 0;
+  const db = market.services.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (!result.rows.some((row) => 'plan' in row)) return result;
+      if (++readers === 2) bothRead.resolve();
+      await bothRead.promise;
+      return result;
+    },
+  });
+  return { ...market.services, db };
+}
+
 it('previews first, makes drafts, and sends only the complete ones to the curator', async () => {
   const owner = await market.newPerson();
   const file = table(agencyRow(1), agencyRow(2), agencyRow(3).with(5, ''), agencyRow(4).with(1, 'Квартира'));
@@ -140,7 +156,8 @@ it('resumes after an interruption, with two workers at once, and makes no duplic
   const file = table(...Array.from({ length: 18 }, (_, number) => withoutId(agencyRow(number))));
   const { id } = await previewFile(owner, file);
   await inTransaction(market.services, (work) => startImport(work, { id: owner.id, role: 'user' }, id));
-  await Promise.all([advanceImport(market.services, id, 0), advanceImport(market.services, id, 0)]);
+  const needs = readingTheSameRows();
+  await Promise.all([advanceImport(needs, id, 0), advanceImport(needs, id, 0)]);
   expect((await owner.call(importsApi.latest)).latest).toMatchObject({
     state: 'writing',
     progress: { done: 5, total: 18 },
