@@ -17,10 +17,21 @@ const ONLINE = new RegExp(
   'giu',
 );
 
-const SEPARATOR = String.raw`[\s().\u2010-\u2015-]{0,3}`;
+const DASH = String.raw`[\u2010-\u2015-]`;
+const SEPARATOR = String.raw`(?:[\s()._]|${DASH}){0,3}`;
+/** A company's tax number has ten digits, as a phone has. */
+const NOT_A_TAX_NUMBER = String.raw`(?<!ИНН(?:/КПП)?[\s:№]{0,3})`;
 const PHONE = new RegExp(
-  String.raw`(?<![\d+]|\d:)(?:\+\d(?:${SEPARATOR}\d){9,12}|(?:[78]${SEPARATOR})?\(?[3489](?:${SEPARATOR}\d){9})(?!:?\d)`,
-  'gu',
+  String.raw`(?<![\d+]|\d:)${NOT_A_TAX_NUMBER}(?:\+\d(?:${SEPARATOR}\d){9,12}|(?:[78]${SEPARATOR})?\(?[3489](?:${SEPARATOR}\d){9})(?!:?\d)`,
+  'giu',
+);
+/** Without an area code, digits are a phone only when they are grouped as one, or announced as one. */
+const LOCAL_PHONE = new RegExp(
+  [
+    String.raw`(?<![\p{L}\d]|\d${DASH})[2-9]\d\d${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|\s?(?:м|кв))`,
+    String.raw`(?<=(?<!\p{L})(?:тел|телефон[ыу]?|(?:по)?звонит[еь]|phone|call)[\s.:]{0,3})[2-9](?:(?: |${DASH})?\d){4,6}(?![:\d])`,
+  ].join('|'),
+  'giu',
 );
 const SUM_IN_THOUSANDS = /^\d{1,3}(?:[\s.]\d{3})+$/u;
 
@@ -30,7 +41,8 @@ function isPhone(digits: string): boolean {
 
 export function contactsIn(text: string): string[] {
   const phones = (text.match(PHONE) ?? []).filter(isPhone);
-  return [...new Set([...phones, ...(text.match(ONLINE) ?? [])])].slice(0, MOST);
+  const localPhones = text.replace(PHONE, '…').match(LOCAL_PHONE) ?? [];
+  return [...new Set([...phones, ...localPhones, ...(text.match(ONLINE) ?? [])])].slice(0, MOST);
 }
 
 export function contactFlags(facts: ListingFacts): ContactsInText[] {
