@@ -61,6 +61,14 @@ it('flags the same cadastral number and deal kind, but not an archived offer', a
   ]);
 });
 
+it('reads a cadastral number alike, whatever its leading zeros', async () => {
+  const { id } = await market.publish({ ...newPlace(), cadastralNumber: '50:10:0010405:120' });
+  const duplicatesOf = (cadastralNumber: string) => flagsOf('duplicate', { ...newPlace(), cadastralNumber });
+  expect(await duplicatesOf('50:10:010405:0120')).toMatchObject([{ listingId: id, reasons: ['cadastral_number'] }]);
+  expect(await duplicatesOf('50:10:0010405:12')).toEqual([]);
+  expect(await duplicatesOf('50:01:0010405:120')).toEqual([]);
+});
+
 it.each<[string, number, number, Partial<ListingFacts>, number[]]>([
   ['49 m south', -49, 0, {}, [49]],
   ['42 m north-west, 3% larger', 30, -30, { areaM2: 103 }, [42]],

@@ -12,7 +12,9 @@ async function withSameNumber(db: Database, { id, cadastralNumber, dealKind }: L
   const rows = await db
     .selectFrom('listings')
     .select('id')
-    .where((row) => row.and({ cadastralNumber, dealKind }))
+    .where('cadastralNumber', 'is not', null)
+    .where(sql<boolean>`cadastral_key(cadastral_number) = cadastral_key(${cadastralNumber})`)
+    .where('dealKind', '=', dealKind)
     .where(IS_ON_OFFER)
     .where('id', '!=', id)
     .limit(MOST)

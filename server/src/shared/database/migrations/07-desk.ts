@@ -29,6 +29,10 @@ export const desk = [
   `create index listings_by_spot on listings
     ((listing_spot(point_source, address, lat, lon) collate "C"), deal_kind, area_m2)
     where status in ('in_review', 'returned', 'published')`,
-  `create index listings_by_cadastral_number on listings (cadastral_number, deal_kind) where cadastral_number is not null`,
+  // The same number is written with more or fewer leading zeros in each of its parts.
+  `create function cadastral_key(number text) returns text language sql immutable parallel safe
+    return regexp_replace(number, '(^|:)0+', '\\1', 'g')`,
+  `create index listings_by_cadastral_number on listings (cadastral_key(cadastral_number), deal_kind)
+    where cadastral_number is not null`,
   `create index files_by_look on files ((left(look_hash, 8) collate "C")) where look_hash is not null`,
 ];
