@@ -2,7 +2,12 @@ import * as z from 'zod';
 import { DEAL_STAGES } from '../deals/deal-workflow.ts';
 import { Instant } from '../validation/fields.ts';
 
-export const DeskCounts = z.object({ submissions: z.int(), deals: z.int(), reports: z.int() });
+export const DeskCounts = z.object({
+  submissions: z.int(),
+  rechecks: z.int().describe('Published listings with new evidence'),
+  deals: z.int(),
+  reports: z.int(),
+});
 export type DeskCounts = z.output<typeof DeskCounts>;
 
 export const OVERVIEW_DAYS = 7;

@@ -1,5 +1,6 @@
-import { afterRenderEffect, Component, input, signal, viewChild, type ElementRef } from '@angular/core';
+import { afterRenderEffect, Component, computed, input, signal, viewChild, type ElementRef } from '@angular/core';
 import { RouterLink, RouterLinkActive } from '@angular/router';
+import type { DeskCounts } from '#shared/desk/overview';
 import { injectTexts } from '../language/current-language';
 import { NumberPipe } from '../language/pipes';
 
@@ -36,7 +37,7 @@ const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'accounts', 'over
           }"
         >
           {{ t()[section] }}
-          @if (counts()?.[section]; as count) {
+          @if (waiting()[section]; as count) {
             · {{ count | number }}
           }
         </a>
@@ -45,10 +46,14 @@ const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'accounts', 'over
   `,
 })
 export class CuratorNav {
-  readonly counts = input<Partial<Record<(typeof SECTIONS)[number], number>>>();
+  readonly counts = input<DeskCounts>();
 
   protected readonly t = injectTexts(texts);
   protected readonly sections = SECTIONS;
+  protected readonly waiting = computed((): Partial<Record<(typeof SECTIONS)[number], number>> => {
+    const counts = this.counts();
+    return counts ? { ...counts, submissions: counts.submissions + counts.rechecks } : {};
+  });
   protected readonly current = signal<HTMLElement | undefined>(undefined);
   private readonly row = viewChild.required<ElementRef<HTMLElement>>('row');
 

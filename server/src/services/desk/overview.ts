@@ -6,6 +6,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { waitingListings } from './queue.ts';
+import { rechecksFor } from './rechecks.ts';
 import { reportsFor } from './reports.ts';
 
 const COUNT = sql<number>`count(*)`.as('count');
@@ -15,6 +16,7 @@ export function readCounts(db: Database, actor: Actor): Promise<DeskCounts> {
   return db
     .selectNoFrom([
       waitingListings(db).where('ownerId', '!=', actor.id).select(COUNT).as('submissions'),
+      rechecksFor(db, actor).select(COUNT).as('rechecks'),
       deals.select(COUNT).as('deals'),
       reportsFor(db, actor).where('status', '=', 'open').select(COUNT).as('reports'),
     ])

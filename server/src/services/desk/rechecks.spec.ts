@@ -23,6 +23,7 @@ it('queues a published listing’s new evidence, until a curator reads it or the
   const own = await (await market.newCurator('Ольга')).approve(await curator.submitListing());
   await attach(own, curator);
   expect(await waiting()).toEqual([read.id, edited.id, archived.id]);
+  expect(await curator.call(deskApi.counts)).toMatchObject({ submissions: 1, rechecks: 3 });
 
   await curator.call(deskApi.recheck, { params: read, body: { revision: read.revision } });
   await curator.approve(await owner.changeListing(edited.id, { price: 1 }));

@@ -1,3 +1,4 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { QueueItem } from '#shared/desk/review';
 import type { Page, PageQuery } from '#shared/http/page';
 import { Refusal } from '#shared/http/refusal';
@@ -5,25 +6,32 @@ import { checksAfter } from '#shared/listings/checks';
 import type { Listing } from '#shared/listings/listing';
 import type { Approval } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
-import type { Database } from '../../shared/database/database.ts';
+import type { Database, Tables } from '../../shared/database/database.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { lockVisibleListing, presentListing, requireRevision, saveListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
 import { QUEUE_COLUMNS } from './queue.ts';
 
+export function rechecksFor(
+  db: Database,
+  actor: Actor,
+): SelectQueryBuilder<Tables, 'recheckRequests' | 'listings', object> {
+  return db
+    .selectFrom('recheckRequests')
+    .innerJoin('listings', 'id', 'listingId')
+    .whereRef('listings.revision', '=', 'recheckRequests.revision')
+    .where('status', '=', 'published')
+    .where('ownerId', '!=', actor.id);
+}
+
 export async function listRechecks(db: Database, actor: Actor, query: PageQuery): Promise<Page<QueueItem>> {
   const { items, nextCursor } = await readPage(
     query,
     TimeCursor,
     (after, limit) =>
-      db
-        .selectFrom('recheckRequests')
-        .innerJoin('listings', 'id', 'listingId')
+      rechecksFor(db, actor)
         .select([...QUEUE_COLUMNS, 'requestedAt as submittedAt'])
-        .whereRef('listings.revision', '=', 'recheckRequests.revision')
-        .where('status', '=', 'published')
-        .where('ownerId', '!=', actor.id)
         .$call(oldestFirst('requestedAt', 'listingId', after))
         .limit(limit)
         .execute(),
