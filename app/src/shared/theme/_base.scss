@@ -1,6 +1,12 @@
 html {
   font-family: var(--ion-font-family);
   -webkit-font-smoothing: antialiased;
+
+  // iOS gives a page the reader's text size only through its system font, whose size `rem` then follows.
+  @supports (-webkit-touch-callout: none) {
+    font: var(--ion-dynamic-font);
+    font-family: var(--ion-font-family);
+  }
 }
 
 body {
