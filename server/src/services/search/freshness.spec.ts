@@ -6,6 +6,8 @@ import type { Person } from '../../../test/person.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { openServices } from '../services.ts';
 import { restartSearch } from './change-log.ts';
+import { LiveCatalogue } from './live-catalogue.ts';
+import { scanFacets } from './scans/facet-scan.ts';
 import { Search } from './search.ts';
 
 const market = sharedMarketplace();
@@ -107,6 +109,21 @@ it('finds a listing once after it has moved between two shards that were stored 
 
   await db.updateTable('listings').set({ lon: null }).where('id', '=', id).execute();
   expect((await restarted.facets({})).total).toBe(99);
+});
+
+it('finds a listing that moves, during a start, into a shard that was already read', async () => {
+  const { publish, services } = await marketplace();
+  const [first, moving] = [await publish({ lat: 59.93, lon: 30.3 }), await publish({ lon: 37.62 })];
+  const db = services.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (result.rows.some((row) => row.id === first.id && 'lon' in row))
+        await services.db.updateTable('listings').set({ lon: 30.3 }).where('id', '=', moving.id).execute();
+      return result;
+    },
+  });
+  const { catalogue } = await new LiveCatalogue({ ...services, db }).current();
+  expect(scanFacets(catalogue.shards, { bbox: [30, 0, 31, 90] }, new Date()).total).toBe(2);
 });
 
 it('searches a database that refuses to store shards', async () => {
