@@ -59,6 +59,10 @@ const Step = fc.record({
 });
 const Rounds = fc.array(fc.array(Step, { minLength: 6, maxLength: 6 }), { minLength: 12, maxLength: 12 });
 
+/** What random rounds reach depends on who wins each race. These two reach a contested signing and a cancellation, whoever does. */
+const NECK_AND_NECK = Array.from({ length: 12 }, () => [0, 1].map((deal) => ({ deal, person: 0, deed: null })));
+const SEEKER_CANCELS = [[{ deal: 0, person: 0, deed: 'cancel' as const }]];
+
 async function expectSoundHistory(deal: Deal) {
   const { items } = await market.owner.call(dealsApi.timeline, { params: deal, query: { limit: 100 } });
   let stage = 'none';
@@ -122,7 +126,8 @@ it('keeps its promises under random, concurrent actions by two seekers, an owner
       }
     }
   });
-  await fc.assert(property, { seed: 20270105, numRuns: 8, endOnFailure: true });
+  const examples = [[NECK_AND_NECK], [SEEKER_CANCELS]];
+  await fc.assert(property, { seed: 20270105, examples, numRuns: 8 + examples.length, endOnFailure: true });
 
   for (const reached of ['listing_reserved', 'cancel', 'signed', 'completed']) expect(outcomes).toContain(reached);
 }, 120_000);
