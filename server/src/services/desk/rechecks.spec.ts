@@ -1,9 +1,11 @@
 import { expect, it } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { deskApi } from '#shared/desk/desk-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { HOUR, MINUTE } from '#shared/time/durations';
 import { trustApi } from '#shared/trust/trust-api';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
+import { listen } from '../../../test/actors/live.ts';
+import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import { samplePhoto, type Person } from '../../../test/person.ts';
 
 const market = sharedMarketplace();
@@ -32,6 +34,18 @@ it('queues a published listing’s new evidence, until a curator reads it or the
   await attach(edited);
   expect(await waiting()).toEqual([edited.id]);
   expect((await curator.attempt(deskApi.recheck, { params: own, body: { revision: own.revision } })).status).toBe(403);
+});
+
+it('tells an open desk when a listing with new evidence is archived', async () => {
+  const own = await marketplace();
+  const untilEnd = await listen(await own.listen(), own.curator);
+  const listing = await own.publish();
+  await attach(listing, own.owner);
+  await own.owner.archiveListing(listing.id);
+  await own.curator.call(accountsApi.signOut);
+
+  const steps = ['submitted', 'approved', 'given evidence', 'archived'];
+  expect(await untilEnd()).toEqual(steps.map(() => ({ topic: 'listing', listingId: listing.id })));
 });
 
 it('drops a listing from the queue when its owner removes the last new document', async () => {

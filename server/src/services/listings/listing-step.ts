@@ -36,7 +36,8 @@ export async function takeListingStep(
     note,
     ...step,
   });
-  const curators = step.from === 'in_review' || step.to === 'in_review';
+  // A published listing may be at the desk too, waiting with new evidence.
+  const curators = step.from === 'published' || step.from === 'in_review' || step.to === 'in_review';
   await announce(work.tx, { userIds: [listing.ownerId], curators }, { topic: 'listing', listingId: listing.id });
   return saveListing(work, listing.id, { ...update, status: step.to });
 }
