@@ -50,6 +50,16 @@ test('an owner states the real price and the facts, attaches evidence, and fixes
   expect(await market.owner.listing(params.id)).toMatchObject({ price: 300_000, powerKw: 35 });
 });
 
+test('a saved rent is converted between units, also after its area is corrected', async ({ market, open }) => {
+  const { id } = await market.publish({ dealKind: 'rent', areaM2: 75, price: 300_000 });
+  const page = await open(`/submissions/${id}/edit`, { as: market.owner });
+  await choose(page, 'Rent is given', 'per m² a year');
+  await field(page, 'Area').fill('80');
+  await expect(shown(page, /320\s000\s₽ per month/)).toBeVisible();
+  await choose(page, 'Rent is given', 'per month');
+  await expect(field(page, 'Rent')).toHaveValue(/^320\s000$/);
+});
+
 test('an owner confirms an old offer with one tap, archives it, and relists it', async ({ market, open }) => {
   const { id } = await market.publish();
   const confirmedAt = shifted(new Date(), -31 * DAY);

@@ -19,6 +19,7 @@ export function injectTypedPrice(
   const amount = computed(() => (unit() === 'month' ? price.value() : rate()));
   /** The price as this control last set it. Any other came from elsewhere, such as the server or Discard. */
   let own: number | null | undefined;
+  let wasTyped = false;
 
   function enter(typed: number | null): void {
     rate.set(typed);
@@ -28,11 +29,17 @@ export function injectTypedPrice(
     price.set(own);
   }
 
+  function type(typed: number | null): void {
+    wasTyped = true;
+    enter(typed);
+  }
+
   /** A number that was just typed takes the new unit; a saved rent is converted, so that a tap never changes it. */
   function chooseUnit(next: RentUnit): void {
     const [shown, monthly, areaM2] = [amount(), price.value(), area()];
     unit.set(next);
-    if (monthly === own || monthly === null || !areaM2) enter(shown);
+    wasTyped &&= monthly === own;
+    if (wasTyped || monthly === null || !areaM2) enter(shown);
     else rate.set(roundHalfUp((monthly * (next === 'm2_year' ? 12 : 1)) / areaM2, 2));
   }
 
@@ -47,7 +54,7 @@ export function injectTypedPrice(
   });
 
   return {
-    amount: { ...price, value: amount, set: enter },
+    amount: { ...price, value: amount, set: type },
     unit: { value: unit, problem: signal(undefined), set: chooseUnit, setUnreadable: () => undefined },
   };
 }
