@@ -111,6 +111,45 @@ test('a curator works through the queue from the keyboard', async ({ market, ope
   });
 });
 
+test('a laptop shows what changed, the flags, the ticks and the decision without scrolling', async ({
+  market,
+  open,
+}) => {
+  const { owner, seeker, curator } = market;
+  const cadastralNumber = '77:01:0001001:1234';
+  const story = 'Тёплый склад с ровным полом, рампой и удобным подъездом для фур. '.repeat(20);
+  await market.publish({ title: 'Склад у трассы', cadastralNumber }, seeker);
+  const params = await owner.submitListing({
+    title: 'Тёплый склад с воротами рядом с Ленинградским шоссе',
+    description: `${story}Звоните: 8 916 123-45-67. ${story}`,
+    areaM2: 6000,
+    cadastralNumber,
+    pointSource: 'manual',
+    photos: [await owner.uploadPhoto(await samplePhoto(1)), await owner.uploadPhoto(await samplePhoto(2))],
+  });
+  for (const kind of ['egrn', 'lease'] as const) {
+    const file = { name: `${kind}.pdf`, bytes: readablePdf([kind]) };
+    await owner.call(trustApi.addEvidence, { params, query: { kind }, file });
+  }
+  const remarks = { remark: 'Исправьте площадь и уберите телефон', fieldRemarks: { areaM2: 'В выписке 600 м²' } };
+  await curator.call(listingsApi.return, { params, body: { revision: params.revision, ...remarks } });
+  await owner.changeListing(params.id, { areaM2: 600, description: story + story });
+  await owner.call(listingsApi.submit, { params });
+  const page = await open(`/curator?open=${params.id}`, { as: curator, wide: true, language: 'ru' });
+
+  await expect(page.getByRole('deletion').first()).toContainText('8 916 123-45-67');
+  for (const size of [
+    { width: 1280, height: 800 },
+    { width: 1366, height: 768 },
+  ]) {
+    await page.setViewportSize(size);
+    await screenshot(page, `desk-laptop-${size.width}`);
+    for (const part of ['kv-review-changes', 'kv-review-flags', 'kv-review-checks', '.decision']) {
+      await expect(page.locator(part), `${part} at ${size.width} px`).toBeInViewport({ ratio: 0.99 });
+    }
+  }
+});
+
 test('on a phone a curator sees who took a submission, and cannot approve a version unseen', async ({
   market,
   open,

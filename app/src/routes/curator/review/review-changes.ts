@@ -1,11 +1,12 @@
 import { Component, computed, input } from '@angular/core';
-import { diffWords, type Change } from 'diff';
+import type { Change } from 'diff';
 import type { LastSeen } from '#shared/desk/review';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
 import { FACT_NAMES, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { changedWords } from './changed-words';
 import { ReviewPhotos } from './review-photos';
 import { reviewTexts } from './review-texts';
 
@@ -17,9 +18,6 @@ interface Line {
   words?: Change[];
   pictures?: { added: string[]; removed: string[] };
 }
-
-/** Left to itself, the library takes each Cyrillic letter for a word. */
-const BY_WORD = { intlSegmenter: new Intl.Segmenter('ru', { granularity: 'word' }) };
 
 const HEADINGS = {
   returned: 'changedSinceReturn',
@@ -58,7 +56,7 @@ export class ReviewChanges {
 
   private changeOf(name: FactName): Partial<Line> {
     const [before, after] = [this.lastSeen().facts, this.listing()];
-    if (name === 'title' || name === 'description') return { words: diffWords(before[name], after[name], BY_WORD) };
+    if (name === 'title' || name === 'description') return { words: changedWords(before[name], after[name]) };
     if (name !== 'photos' && name !== 'floorPlan') {
       return {
         values: { from: formatFact(name, before, this.language()), to: formatFact(name, after, this.language()) },

@@ -1,16 +1,3 @@
-@if (review().evidence.length > 0) {
-  <h3>{{ t().evidence }}</h3>
-  @for (file of review().evidence; track file.id) {
-    <button type="button" class="file" aria-keyshortcuts="E" [attr.aria-busy]="opening.busy()" (click)="open(file)">
-      <ion-icon aria-hidden="true" [icon]="fileIcon" />
-      <span class="grow">
-        <b>{{ kindNames[file.kind] | text }}</b>
-        <span class="when muted small truncate">{{ file.createdAt | date: 'day' }} · {{ file.name }}</span>
-      </span>
-    </button>
-  }
-}
-
 <h3>{{ t().checks }}</h3>
 @for (row of rows(); track row.kind) {
   <div class="tick">
@@ -40,3 +27,16 @@
   </div>
 }
 <p class="muted small">{{ review().evidence.length > 0 ? '' : t().noEvidence }} {{ t().checksHint }}</p>
+
+@if (review().evidence.length > 0) {
+  <h3>{{ t().evidence }}</h3>
+  @for (file of review().evidence; track file.id) {
+    <button type="button" class="file" aria-keyshortcuts="E" [attr.aria-busy]="opening.busy()" (click)="open(file)">
+      <ion-icon aria-hidden="true" [icon]="fileIcon" />
+      <span class="grow">
+        <b>{{ kindNames[file.kind] | text }}</b>
+        <span class="when muted small truncate">{{ file.createdAt | date: 'day' }} · {{ file.name }}</span>
+      </span>
+    </button>
+  }
+}

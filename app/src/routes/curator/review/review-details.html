@@ -4,40 +4,40 @@
   <p class="card waiting small">{{ t().takenBy(taker.name, taker.until | date: 'time') }}</p>
 }
 
-<section class="card flush head">
-  <kv-gallery private [photoIds]="listing.photos" [label]="listing.title" />
-  <div class="lead">
-    @if (headline().price; as price) {
-      <p class="prices">
-        <span class="price"
-          ><span class="fitted" [style.--letters]="price.length">{{ price }}</span></span
-        >
-        <span class="muted small">{{ headline().perM2 }}</span>
-      </p>
-    }
-    <h2 class="user-text">{{ listing.title }}</h2>
-    <p>{{ summary() }}</p>
-    <p class="muted user-text">{{ headline().address }}</p>
-    @if (headline().allIn; as allIn) {
-      <p>
-        <b class="small">{{ allIn }}</b>
-      </p>
-    }
-    @if (flagKinds().length > 0) {
-      <p class="cluster">
-        @for (kind of flagKinds(); track kind) {
-          <span class="chip waiting">{{ t()[kind] }}</span>
-        }
-      </p>
-    }
-    @if (listing.photos.length > 1) {
-      <kv-review-photos [photoIds]="listing.photos" [label]="labels.photos | text" />
-    }
-  </div>
-</section>
+<div class="parts">
+  <section class="card flush head">
+    <kv-gallery private [photoIds]="listing.photos" [label]="listing.title" />
+    <div class="lead">
+      @if (headline().price; as price) {
+        <p class="prices">
+          <span class="price"
+            ><span class="fitted" [style.--letters]="price.length">{{ price }}</span></span
+          >
+          <span class="muted small">{{ headline().perM2 }}</span>
+        </p>
+      }
+      <h2 class="user-text">{{ listing.title }}</h2>
+      <p>{{ summary() }}</p>
+      <p class="muted user-text">{{ headline().address }}</p>
+      @if (headline().allIn; as allIn) {
+        <p>
+          <b class="small">{{ allIn }}</b>
+        </p>
+      }
+      @if (flagKinds().length > 0) {
+        <p class="cluster">
+          @for (kind of flagKinds(); track kind) {
+            <span class="chip waiting">{{ t()[kind] }}</span>
+          }
+        </p>
+      }
+      @if (listing.photos.length > 1) {
+        <kv-review-photos [photoIds]="listing.photos" [label]="labels.photos | text" />
+      }
+    </div>
+  </section>
 
-<div class="halves">
-  <div class="stack">
+  <div class="stack claims">
     @if (review().lastSeen; as lastSeen) {
       <kv-review-changes
         class="card accent"
@@ -54,16 +54,15 @@
       <p class="user-text">{{ listing.description }}</p>
     </section>
     <kv-review-facts class="card" [listing]="listing" />
+  </div>
+
+  <div class="stack place">
     @if (listing.floorPlan; as plan) {
       <section class="card">
         <h3>{{ labels.floorPlan | text }}</h3>
         <kv-gallery private fit="contain" [photoIds]="[plan]" [label]="labels.floorPlan | text" />
       </section>
     }
-  </div>
-
-  <div class="stack">
-    <ng-content />
     @if (point(); as point) {
       <section class="card">
         <h3>{{ t().place }}</h3>
@@ -76,6 +75,10 @@
         </p>
       </section>
     }
+  </div>
+
+  <div class="stack verdict">
+    <ng-content />
     <section class="card flush">
       <h3 class="inset">{{ t().owner }}</h3>
       <kv-account-row [account]="review().owner" (opened)="openAccountId.set($event)" />

@@ -43,17 +43,33 @@ kv-pin-map {
 }
 
 .head,
-.halves {
+.parts {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
 }
 
-.halves {
+.parts {
   gap: 12px;
 }
 
+.place:empty {
+  display: none;
+}
+
 @container (min-width: 40em) {
+  .parts {
+    grid-template: 'head head' auto 'claims verdict' auto 'place verdict' 1fr / minmax(0, 1fr) minmax(0, 1fr);
+  }
+
+  @each $part in head, claims, place, verdict {
+    .#{$part} {
+      grid-area: $part;
+    }
+  }
+}
+
+@container (40em <= width < 58em) {
   .head {
     grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
   }
@@ -62,8 +78,11 @@ kv-pin-map {
     align-self: stretch;
     width: 100%;
   }
+}
 
-  .halves {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+// A laptop is short and wide, so the changes and the ticks start at the top, beside the photo.
+@container (min-width: 58em) {
+  .parts {
+    grid-template: 'head claims verdict' auto 'place claims verdict' 1fr / minmax(0, 3fr) minmax(0, 4fr) minmax(0, 3fr);
   }
 }
