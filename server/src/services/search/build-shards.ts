@@ -8,7 +8,7 @@ import { SHARD_NUMBERS } from './territories.ts';
 /** Fewer listings are read sooner than their shards are stored. */
 const FEWEST_STORED = 64;
 /** A smaller shard leaves too little garbage to be worth a collection. */
-const LARGE_SHARD = 1000;
+export const LARGE_SHARD = 1000;
 
 /** Gives the shard's size. */
 async function buildShard(db: Database, number: number): Promise<number> {

@@ -3,7 +3,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { collectGarbage, limitHeapGrowth, releaseMemory } from '../../utils/lean-heap.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
-import { buildMissingShards } from './build-shards.ts';
+import { buildMissingShards, LARGE_SHARD } from './build-shards.ts';
 import { Catalogue } from './catalogue.ts';
 import { isSameReading, readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { loadShard, storeShard } from './stored-shards.ts';
@@ -65,10 +65,11 @@ export class LiveCatalogue {
       const held = this.#held;
       const number = SHARD_NUMBERS.find((each) => held?.catalogue.isWorn(each));
       if (!held || number === undefined) return {};
-      // Each step leaves tens of megabytes of garbage, which would add up.
-      collectGarbage();
+      // Each step on a large shard leaves tens of megabytes of garbage, which would add up.
+      const isLarge = (held.catalogue.shards[number]?.size ?? 0) > LARGE_SHARD;
+      if (isLarge) collectGarbage();
       const shard = held.catalogue.export(number);
-      collectGarbage();
+      if (isLarge) collectGarbage();
       // Wrapped, so that the lock is not held while the bytes travel.
       return { storing: storeShard(this.#db, number, shard, held) };
     });
