@@ -1,24 +1,28 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Bar, Facets } from '#shared/search/search-results';
+import { lowestBit } from '../../../utils/bits.ts';
 import { criteriaOf } from '../criteria.ts';
 import { tag } from '../entry.ts';
 import { BAR_EDGES } from '../shards/bars.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { listedSlots, listSelected } from '../shards/slot-list.ts';
 import { shardsFor } from '../territories.ts';
 import { narrow, select } from './select.ts';
 
 const TYPE_TAGS = PROPERTY_TYPES.map((type) => ({ type, patterns: [tag('type', type)] }));
 
-const slots = listedSlots;
+const { words, blocks } = selection.arrays;
 const matches = new selection.Saved();
 
+/** Listing the slots first would be a second pass, which makes broad facets a quarter slower. */
 function tally(bars: Uint8Array, counts: Int32Array): void {
-  for (let at = 0, listed = listSelected(); at < listed; at++) {
-    const bar = bars[slots[at] ?? 0] ?? 0;
-    counts[bar] = (counts[bar] ?? 0) + 1;
+  for (let at = 0, listed = selection.listBlocks(); at < listed; at++) {
+    const block = blocks[at] ?? 0;
+    for (let word = words[block] ?? 0; word !== 0; word &= word - 1) {
+      const bar = bars[block * 32 + lowestBit(word)] ?? 0;
+      counts[bar] = (counts[bar] ?? 0) + 1;
+    }
   }
 }
 
