@@ -123,7 +123,8 @@ export async function openMarketplace(environment: Record<string, string> = {}) 
       await app.close();
       await services.close();
       await postgres?.drop();
-      await rm(dataDir, { recursive: true, force: true });
+      // An upload that the browser gave up on may still be writing its file.
+      await rm(dataDir, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }
