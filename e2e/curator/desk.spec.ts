@@ -42,10 +42,17 @@ test('a curator works through the queue from the keyboard', async ({ market, ope
     await page.keyboard.press('e');
     const viewer = page.locator('kv-document-viewer');
     await expect(viewer).toContainText(/Area\s*6,000\sm²/);
-    const firstPage = await viewer.getByRole('img', { name: 'Area 600' }).screenshot();
-    const { channels } = await sharp(firstPage).stats();
+    // A screenshot of something taller than the window resizes it for a moment, which moves the focus.
+    const firstPage = await viewer.getByRole('img', { name: 'Area 600' }).evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const canvas = new OffscreenCanvas(image.naturalWidth, image.naturalHeight);
+      canvas.getContext('2d')!.drawImage(image, 0, 0);
+      return [...(await (await canvas.convertToBlob()).bytes())];
+    });
+    const { channels } = await sharp(Buffer.from(firstPage)).stats();
     expect(channels[0]?.stdev, 'the page has ink on it').toBeGreaterThan(50);
     await expectAccessible(page);
+    await expect(viewer.getByRole('region', { name: 'Pages' })).toBeFocused();
     await page.keyboard.press('End');
     await expect(viewer.getByRole('img', { name: 'No encumbrances' })).toBeVisible();
     await page.keyboard.press('Escape');
