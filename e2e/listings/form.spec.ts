@@ -1,6 +1,6 @@
 import type { Marketplace } from '../../server/test/open-marketplace.ts';
 import type { Person } from '../../server/test/person.ts';
-import { signInOnScreen } from '../support/sign-in.ts';
+import { expireOnSending, signInOnScreen } from '../support/sign-in.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { addOnePhoto, answer, button, field, fillShortForm, shown } from './form-steps.ts';
 
@@ -34,7 +34,7 @@ test('an expired sign-in does not lose the form, and Submit carries on', async (
   const { id } = await owner.draftListing();
   const page = await open(`/submissions/${id}/edit`, { as: owner });
   await field(page, 'Title').fill('Набрано до выхода');
-  await market.services.db.deleteFrom('signIns').where('userId', '=', owner.id).execute();
+  await expireOnSending(page, owner);
   await button(page, 'Submit').click();
   await signInOnScreen(page, market, owner.email);
 

@@ -4,7 +4,7 @@ import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { dealAt } from '../../server/test/actors/deals.ts';
 import { addOnePhoto, button, field, fillShortForm, shown } from '../listings/form-steps.ts';
-import { signInOnScreen } from '../support/sign-in.ts';
+import { expireOnSending, signInOnScreen } from '../support/sign-in.ts';
 import { expect, screenshot, test } from '../support/test.ts';
 
 /** The button's request reaches the server, and the app is killed before the reply. Gives the app started again. */
@@ -88,7 +88,7 @@ test('a token that expires under a form leads to Sign-in, and Submit carries on 
   const page = await open('/submissions/new', { as: owner });
   await fillShortForm(page, 'Пережил повторный вход');
   await addOnePhoto(page);
-  await owner.call(accountsApi.signOut);
+  await expireOnSending(page, owner);
 
   await button(page, 'Submit').click();
   await signInOnScreen(page, market, owner.email);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import type { Marketplace } from '../../server/test/open-marketplace.ts';
+import type { Person } from '../../server/test/person.ts';
 
 /** Fills in the Sign-in screen, which is already open, with the code that the server printed. */
 export async function signInOnScreen(page: Page, market: Marketplace, email: string): Promise<void> {
@@ -8,4 +10,13 @@ export async function signInOnScreen(page: Page, market: Marketplace, email: str
   const code = page.getByRole('textbox', { name: 'Code' });
   await code.waitFor();
   await code.fill(market.codeFor(email));
+}
+
+/** Ends the sign-in as a listing is sent. Any sooner, and a read in the background could lead to signing in first. */
+export async function expireOnSending(page: Page, person: Person): Promise<void> {
+  let expiry: Promise<unknown> | undefined;
+  await page.route(/\/api\/listings\b/, async (route) => {
+    if (route.request().method() !== 'GET') await (expiry ??= person.call(accountsApi.signOut));
+    await route.fallback();
+  });
 }
