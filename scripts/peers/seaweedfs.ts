@@ -17,6 +17,7 @@ export class SeaweedFs implements AsyncDisposable {
   readonly #secret = randomUUID();
   readonly #ports: number[];
   readonly #process: ChildProcess;
+  readonly #kill = (): boolean => this.#process.kill('SIGKILL');
 
   private constructor(ports: number[]) {
     this.#ports = ports;
@@ -30,6 +31,7 @@ export class SeaweedFs implements AsyncDisposable {
       ...['-master.volumeSizeLimitMB=256', '-volume.max=32', '-volume.minFreeSpace=100MiB'],
     ];
     this.#process = spawn(findWeed() ?? 'weed', ['server', ...flags], { cwd: this.#folder, stdio: 'ignore' });
+    process.once('exit', this.#kill);
   }
 
   static async start(): Promise<SeaweedFs> {
@@ -59,7 +61,8 @@ export class SeaweedFs implements AsyncDisposable {
   }
 
   async [Symbol.asyncDispose](): Promise<void> {
-    if (this.#process.kill('SIGKILL')) await once(this.#process, 'exit');
+    process.off('exit', this.#kill);
+    if (this.#kill()) await once(this.#process, 'exit');
     rmSync(this.#folder, { recursive: true, force: true });
   }
 }
