@@ -11,6 +11,7 @@ import { statusNames } from '#shared/listings/listing-texts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
+import '../../utils/keep-wasm-code.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { knownListings } from '../imports/planning/known-listings.ts';

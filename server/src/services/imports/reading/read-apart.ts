@@ -5,6 +5,7 @@ import { Semaphore } from 'async-mutex';
 import { Refusal } from '#shared/http/refusal';
 import type { ImportOptions } from '#shared/imports/import';
 import { MINUTE } from '#shared/time/durations';
+import '../../../utils/keep-wasm-code.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import type { FileShape } from './read-file.ts';
 import type { ReadingMessage, ReadingTask } from './reading-worker.ts';
