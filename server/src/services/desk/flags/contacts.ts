@@ -1,6 +1,6 @@
-import { isValidPhoneNumber } from 'libphonenumber-js';
 import { TEXT_FACTS, type ContactsInText } from '#shared/desk/flags';
 import type { ListingFacts } from '#shared/listings/listing-facts';
+import { phonesIn } from './phones.ts';
 
 const MOST = 5;
 
@@ -17,50 +17,8 @@ const ONLINE = new RegExp(
   'giu',
 );
 
-const DASH = String.raw`[\u2010-\u2015-]`;
-const SEPARATOR = String.raw`(?:[\s()._]|${DASH}){0,3}`;
-const TEN_DIGITS = String.raw`\(?[3489](?:${SEPARATOR}\d){9}`;
-const standingAlone = (digits: string): RegExp => new RegExp(String.raw`(?<![\d+]|\d:)(?:${digits})(?!:?\d)`, 'giu');
-
-const PHONE_WITH_PREFIX = standingAlone(
-  String.raw`\+7(?:${SEPARATOR}\d){10}|\+\d(?:${SEPARATOR}\d){9,12}|[78]${SEPARATOR}${TEN_DIGITS}`,
-);
-/** A company's tax number has ten digits, as a phone has. */
-const TAX_NUMBER = String.raw`(?<=(?<!\p{L})ИНН(?:/КПП| \p{L}{1,20})?(?:[\s:№]|${DASH}){0,3})\d{10}`;
-const PHONE_WITH_AREA_CODE = standingAlone(`(?!${TAX_NUMBER})${TEN_DIGITS}`);
-
-const ANNOUNCEMENT = String.raw`(?<!\p{L})(?:тел\.?|факс|телефон[ыу]?(?: для \p{L}{1,10})?|(?:по)?звонит[еь]|phone|call)(?:[\s:!]|${DASH}){0,3}`;
-const OPENING_HOURS = String.raw`\d[.-][03]0${DASH}\d\d[.-][03]0`;
-const UNIT = String.raw`\s?(?:₽|(?:м|кв|метр\p{L}*|руб\p{L}*)(?!\p{L}))`;
-/** Without an area code, digits are a phone only when they are grouped as one, or announced as one. */
-const LOCAL_PHONE = new RegExp(
-  [
-    String.raw`(?<![\p{L}\d]|\d${DASH})[2-9]\d\d${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
-    String.raw`(?<=${ANNOUNCEMENT})(?!${OPENING_HOURS})[2-9](?:(?:[ .]|${DASH})?\d){4,6}(?![:\d]|${UNIT})`,
-  ].join('|'),
-  'giu',
-);
-const SUM_IN_THOUSANDS = /^\+?\d{1,3}(?:[\s.]\d{3})+$/u;
-
-/** A plus sign is proof enough: a foreign number's length is unknown, so its match may take in the digits after it. */
-function isPhone(digits: string): boolean {
-  return (
-    !SUM_IN_THOUSANDS.test(digits) && (digits.startsWith('+') || isValidPhoneNumber(digits.replace(/\D/g, ''), 'RU'))
-  );
-}
-
 export function contactsIn(text: string): string[] {
-  const phones = new Set<string>();
-  let rest = text;
-  // The surest form goes first, so that an office's number before a phone does not swallow its first digits.
-  for (const form of [PHONE_WITH_PREFIX, PHONE_WITH_AREA_CODE]) {
-    rest = rest.replace(form, (digits) => {
-      if (!isPhone(digits)) return digits;
-      phones.add(digits);
-      return '…';
-    });
-  }
-  return [...new Set([...phones, ...(rest.match(LOCAL_PHONE) ?? []), ...(text.match(ONLINE) ?? [])])].slice(0, MOST);
+  return [...new Set([...phonesIn(text), ...(text.match(ONLINE) ?? [])])].slice(0, MOST);
 }
 
 export function contactFlags(facts: ListingFacts): ContactsInText[] {
