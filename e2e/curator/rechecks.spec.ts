@@ -44,6 +44,20 @@ test('a curator ticks new evidence on a published listing, and renews an old che
   await expect(shown(page, 'Published, with new evidence · 1')).toBeVisible();
 });
 
+test('a colleague sees who has opened new evidence, and their open-next passes over it', async ({ market, open }) => {
+  const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
+  const [first, second] = [await market.publish({ title: 'The first' }), await market.publish({ title: 'The second' })];
+  for (const params of [first, second]) await market.owner.call(trustApi.addEvidence, { params, file });
+  await open(`/curator/submissions/${first.id}`, { as: await market.newCurator('Olga') });
+
+  const page = await open('/curator', { as: market.curator, wide: true });
+  await shown(page, 'Published, with new evidence').click();
+  await expect(page.getByRole('link', { name: /The first.*Taken by Olga/ })).toBeVisible();
+  await page.keyboard.press('n');
+  await expect(page.getByRole('heading', { name: 'The second', exact: true })).toBeVisible();
+  await screenshot(page, 'desk-recheck-taken');
+});
+
 test('the listings to check again go on past their first page', async ({ market, open }) => {
   const file = { name: 'egrn.jpg', bytes: await samplePhoto() };
   for (let number = 1; number <= 21; number++) {
@@ -51,7 +65,7 @@ test('the listings to check again go on past their first page', async ({ market,
     await market.owner.call(trustApi.addEvidence, { params, file });
   }
   const page = await open('/curator', { as: market.curator });
-  await shown(page, 'Published, with new evidence · 20+').click();
+  await shown(page, 'Published, with new evidence · 21').click();
   await button(page, 'Show more').click();
   await page.getByRole('link', { name: /Premises 21/ }).click();
   await page.getByRole('button', { name: /egrn\.jpg/ }).click();

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { deskApi } from '#shared/desk/desk-api';
 import { listAccounts, readAccount } from '../../services/desk/accounts.ts';
-import { takeSubmission } from '../../services/desk/claims.ts';
+import { takeListing } from '../../services/desk/claims.ts';
 import { readCounts, readOverview } from '../../services/desk/overview.ts';
 import { listQueue } from '../../services/desk/queue.ts';
 import { listRechecks, recheckListing } from '../../services/desk/rechecks.ts';
@@ -15,8 +15,8 @@ export function deskRoutes(app: FastifyInstance, services: Services): void {
   serve(app, deskApi, {
     queue: ({ actor, query }) => listQueue(services, actor, query),
     review: ({ actor, params }) => readReview(services, actor, params.id),
-    take: ({ actor, params, transact }) => transact((work) => takeSubmission(work, actor, params.id)),
-    rechecks: ({ actor, query }) => listRechecks(services.db, actor, query),
+    take: ({ actor, params, transact }) => transact((work) => takeListing(work, actor, params.id)),
+    rechecks: ({ actor, query }) => listRechecks(services, actor, query),
     recheck: ({ actor, params, body, transact }) => transact((work) => recheckListing(work, actor, params.id, body)),
     counts: ({ actor }) => readCounts(services.db, actor),
     overview: () => readOverview(services),

@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
 import type { Taker } from '#shared/desk/review';
+import type { Page } from '#shared/http/page';
+import { Refusal } from '#shared/http/refusal';
 import { MINUTE, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
 import { findVisibleListing } from '../listings/listing-rows.ts';
-import { allowedStep } from '../listings/listing-step.ts';
 import { announce } from '../live/announce.ts';
 
 const TAKEN_FOR = 30 * MINUTE;
 
-/** Who has taken each of these submissions, by listing id. */
+const IS_WAITING = sql<boolean>`(status = 'in_review' or status = 'published' and exists (
+  select from recheck_requests request where (request.listing_id, request.revision) = (listings.id, listings.revision)))`;
+
+/** Who has taken each of these listings, by its id. A claim counts only while the listing waits for a curator. */
 export async function takersOf(db: Database, now: Date, listingIds: string[]): Promise<Map<string, Taker>> {
   const rows = await db
     .selectFrom('reviewClaims')
@@ -19,15 +24,29 @@ export async function takersOf(db: Database, now: Date, listingIds: string[]): P
     .select(['listingId', 'users.id', 'users.name', 'until'])
     .where(sql<boolean>`listing_id = any(${listingIds}::uuid[])`)
     .whereRef('reviewClaims.revision', '=', 'listings.revision')
-    .where('status', '=', 'in_review')
+    .where(IS_WAITING)
     .where('until', '>', now.toISOString())
     .execute();
   return new Map(rows.map(({ listingId, ...taker }) => [listingId, taker]));
 }
 
-export async function takeSubmission({ tx, now }: Work, actor: Actor, id: string): Promise<{ takenBy: Taker | null }> {
+export async function withTakers<Item extends { id: string }>(
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  { items, nextCursor }: Page<Item>,
+): Promise<Page<Item & { takenBy: Taker | null }>> {
+  const ids = items.map(({ id }) => id);
+  const takers = await takersOf(db, clock.now(), ids);
+  return { items: items.map((item) => ({ ...item, takenBy: takers.get(item.id) ?? null })), nextCursor };
+}
+
+export async function releaseClaim({ tx }: Work, listingId: string): Promise<void> {
+  await tx.deleteFrom('reviewClaims').where('listingId', '=', listingId).execute();
+}
+
+export async function takeListing({ tx, now }: Work, actor: Actor, id: string): Promise<{ takenBy: Taker | null }> {
   const listing = await findVisibleListing(tx, actor, id);
-  allowedStep(actor, listing, 'approve');
+  if (listing.ownerId === actor.id) throw new Refusal('forbidden');
+  if (listing.status !== 'in_review' && listing.status !== 'published') throw new Refusal('wrong_state');
   const claim = { revision: listing.revision, curatorId: actor.id, until: shifted(now, TAKEN_FOR) };
   const taken = await tx
     .insertInto('reviewClaims')

@@ -5,7 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { takersOf } from './claims.ts';
+import { withTakers } from './claims.ts';
 
 export function waitingListings(db: Database): SelectQueryBuilder<Tables, 'listings', object> {
   return db.selectFrom('listings').where('status', '=', sql.lit('in_review' as const));
@@ -17,15 +17,15 @@ const IS_RESUBMITTED = sql<boolean>`(
   select count(decision) > 0 from listing_revisions where listing_id = listings.id)`;
 
 export async function listQueue(
-  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  needs: Pick<Core, 'db' | 'clock'>,
   actor: Actor,
   query: PageQuery,
 ): Promise<Page<QueueItem>> {
-  const { items, nextCursor } = await readPage(
+  const page = await readPage(
     query,
     TimeCursor,
     (after, limit) =>
-      waitingListings(db)
+      waitingListings(needs.db)
         .select([...QUEUE_COLUMNS, 'submittedAt'])
         .select(IS_RESUBMITTED.as('isResubmitted'))
         .$narrowType<{ submittedAt: string }>()
@@ -35,10 +35,5 @@ export async function listQueue(
         .execute(),
     (row) => [row.submittedAt, row.id],
   );
-  const takers = await takersOf(
-    db,
-    clock.now(),
-    items.map(({ id }) => id),
-  );
-  return { items: items.map((item) => ({ ...item, takenBy: takers.get(item.id) ?? null })), nextCursor };
+  return withTakers(needs, page);
 }

@@ -36,6 +36,36 @@ it('queues a published listing’s new evidence, until a curator reads it or the
   expect((await curator.attempt(deskApi.recheck, { params: own, body: { revision: own.revision } })).status).toBe(403);
 });
 
+it('marks new evidence as taken by whoever opens it, and not by whoever decided before', async () => {
+  const { owner, curator, newCurator } = await marketplace();
+  const colleague = await newCurator('Ольга');
+  const params = await owner.submitListing();
+  const takers = async () => [
+    (await curator.call(deskApi.rechecks)).items[0]?.takenBy?.id,
+    (await curator.call(deskApi.review, { params })).takenBy?.id,
+  ];
+  const free = [undefined, undefined];
+
+  await curator.call(deskApi.take, { params });
+  await curator.approve(params);
+  expect(await curator.call(deskApi.take, { params })).toEqual({ takenBy: null });
+  await attach(params, owner);
+  expect(await takers()).toEqual(free);
+
+  await colleague.call(deskApi.take, { params });
+  await curator.call(deskApi.take, { params });
+  await attach(params, owner);
+  expect(await takers()).toEqual([colleague.id, colleague.id]);
+
+  await curator.call(deskApi.recheck, { params, body: { revision: params.revision } });
+  expect(await takers()).toEqual(free);
+  await attach(params, owner);
+  expect(await takers()).toEqual(free);
+
+  const returned = await curator.returnListing(await owner.submitListing(), 'Wrong area');
+  expect((await curator.attempt(deskApi.take, { params: returned })).status).toBe(409);
+});
+
 it('tells an open desk when a listing with new evidence is archived', async () => {
   const own = await marketplace();
   const untilEnd = await listen(await own.listen(), own.curator);

@@ -6,11 +6,13 @@ import { checksAfter } from '#shared/listings/checks';
 import type { Listing } from '#shared/listings/listing';
 import type { Approval } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
+import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { lockVisibleListing, presentListing, requireRevision, saveListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
+import { withTakers } from './claims.ts';
 import { QUEUE_COLUMNS } from './queue.ts';
 
 export function rechecksFor(
@@ -25,19 +27,23 @@ export function rechecksFor(
     .where('ownerId', '!=', actor.id);
 }
 
-export async function listRechecks(db: Database, actor: Actor, query: PageQuery): Promise<Page<QueueItem>> {
+export async function listRechecks(
+  needs: Pick<Core, 'db' | 'clock'>,
+  actor: Actor,
+  query: PageQuery,
+): Promise<Page<QueueItem>> {
   const { items, nextCursor } = await readPage(
     query,
     TimeCursor,
     (after, limit) =>
-      rechecksFor(db, actor)
+      rechecksFor(needs.db, actor)
         .select([...QUEUE_COLUMNS, 'requestedAt as submittedAt'])
         .$call(oldestFirst('requestedAt', 'listingId', after))
         .limit(limit)
         .execute(),
     (row) => [row.submittedAt, row.id],
   );
-  return { items: items.map((item) => ({ ...item, isResubmitted: false, takenBy: null })), nextCursor };
+  return withTakers(needs, { items: items.map((item) => ({ ...item, isResubmitted: false })), nextCursor });
 }
 
 /** With no tick changed, it only says that the new evidence was read. */

@@ -7,6 +7,7 @@ import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
+import { releaseClaim } from '../desk/claims.ts';
 import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
@@ -47,18 +48,22 @@ export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, 
 }
 
 /** A curator who has the submission open sees the document arrive, and a published listing waits for new ticks. */
-async function showToCurators({ tx, now }: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
+async function showToCurators(work: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
+  const { tx, now } = work;
   if (status !== 'published' && status !== 'in_review') return;
   await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
   if (status !== 'published') return;
   const request = { revision, requestedAt: now };
-  await tx
+  const startedWaiting = await tx
     .insertInto('recheckRequests')
     .values({ listingId, ...request })
     .onConflict((conflict) =>
       conflict.column('listingId').doUpdateSet(request).where('recheckRequests.revision', '<', revision),
     )
-    .execute();
+    .returning('listingId')
+    .executeTakeFirst();
+  // Whoever took this revision earlier has finished with it.
+  if (startedWaiting) await releaseClaim(work, listingId);
 }
 
 async function twinOf(

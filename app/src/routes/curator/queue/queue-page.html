@@ -4,7 +4,7 @@
       @if (rechecks.items().length; as count) {
         <details class="card flush">
           <summary class="list-row">
-            <b class="grow">{{ t().rechecks }} · {{ count }}{{ rechecks.list.hasMore() ? '+' : '' }}</b>
+            <b class="grow">{{ t().rechecks }} · {{ (rechecks.list.hasMore() && counts()?.rechecks) || count }}</b>
             <ion-icon aria-hidden="true" [icon]="icons.chevronDown" />
           </summary>
           @for (item of rechecks.items(); track item.id) {

@@ -64,7 +64,8 @@ export class ReviewPanel {
   );
   private readonly revision = computed(() => this.review()?.listing.revision);
   protected readonly isWaiting = computed(() => this.review()?.listing.actions.includes('approve') ?? false);
-  protected readonly isPublished = computed(() => this.review()?.listing.status === 'published');
+  private readonly status = computed(() => this.review()?.listing.status);
+  protected readonly isPublished = computed(() => this.status() === 'published');
 
   /** The revision that the curator is looking at. A newer one needs a deliberate look before any decision. */
   protected readonly seenRevision = linkedSignal<number | undefined, number | undefined>({
@@ -114,9 +115,9 @@ export class ReviewPanel {
       )
       .subscribe(() => void this.read.reload());
     // Taking is only a courtesy to colleagues, so its failure is not worth the curator's attention.
-    toObservable(this.isWaiting)
+    toObservable(this.status)
       .pipe(
-        filter(Boolean),
+        filter((status) => status === 'in_review' || status === 'published'),
         switchMap(() =>
           this.api.call(deskApi.take, { params: { id: this.listingId() } }).pipe(catchError(() => EMPTY)),
         ),
