@@ -14,16 +14,16 @@ const PHONE_WITH_PREFIX = standingAlone(
 const TAX_NUMBER = String.raw`(?<=(?<!\p{L})ИНН(?:/КПП| \p{L}{1,20})?(?:[\s:№]|${DASH}){0,3})\d{10}`;
 const PHONE_WITH_AREA_CODE = standingAlone(`(?!${TAX_NUMBER})${TEN_DIGITS}`);
 
-const ANNOUNCEMENT = String.raw`(?<!\p{L})(?:тел\.?(?: ?\d:)?|(?<!\d ?)т\.|факс|телефон[ыу]?(?: для \p{L}{1,10})?|(?:по)?звонит[еь]|phone|call)(?:[\s:!]|${DASH}){0,3}`;
+const ANNOUNCEMENT = String.raw`(?<!\p{L})(?:тел\.?|факс|телефон[ыу]?(?: для \p{L}{1,10})?|(?:по)?звонит[еь]|phone|call)(?: ?\d:)?(?:[\s:!]|${DASH}){0,3}`;
 const OPENING_HOURS = String.raw`\d[.-][03]0${DASH}\d\d[.-][03]0`;
 const UNIT = String.raw`\s?(?:₽|(?:м|кв|метр\p{L}*|руб\p{L}*)(?!\p{L}))`;
-/** «Офисы 200-50-30» lists areas. */
-const PREMISES = String.raw`(?<!\p{L})(?:офисы|блоки|помещения|кабинеты|площад(?:и|ью))(?: по)?\s`;
 /** Without an area code, digits are a phone only when they are grouped as one, or announced as one. */
 const LOCAL_PHONE = new RegExp(
   [
-    String.raw`(?<![\p{L}\d]|\d${DASH}|${PREMISES})[2-9]\d\d${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
+    String.raw`(?<![\p{L}\d]|\d${DASH})[2-9]\d\d${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
     String.raw`(?<=${ANNOUNCEMENT})(?!${OPENING_HOURS})[2-9](?:(?:[ .]|${DASH})?\d){4,6}(?![:\d]|${UNIT})`,
+    // «Т.» is also a tonne, so the digits must be grouped as well.
+    String.raw`(?<=(?<!\p{L})т\.\s?)[2-9]\d?${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
   ].join('|'),
   'giu',
 );
