@@ -13,8 +13,7 @@ export function rereadOnDealChange(reread: () => unknown, dealId?: () => string 
   const live = inject(LiveUpdates);
   const { online } = inject(Connectivity);
   const screen = injectScreenPresence();
-  const changes = live.on('deal').pipe(filter((event) => !dealId || event.dealId === dealId()));
-  merge(changes, live.reconnected, interval(POLL))
+  merge(live.on('deal', dealId), interval(POLL))
     .pipe(
       // A curator's list hears of every deal there is.
       auditTime(dealId ? 50 : SECOND),

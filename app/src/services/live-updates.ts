@@ -1,6 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
-import { EMPTY, filter, Observable, repeat, retry, share, Subject, switchMap, timer } from 'rxjs';
+import { EMPTY, filter, merge, Observable, repeat, retry, share, Subject, switchMap, timer } from 'rxjs';
 import { pathOf } from '#shared/http/endpoint';
 import { liveApi, type LiveEvent } from '#shared/live/live-api';
 import { SECOND } from '#shared/time/durations';
@@ -25,8 +25,8 @@ export class LiveUpdates {
   private readonly headers = inject(RequestHeaders);
   private readonly online = inject(Connectivity).online;
   private readonly isActive = inject(AppLifecycle).isActive;
-  private readonly opened = new Subject<void>();
-  private hasOpened = false;
+  private readonly reopened = new Subject<void>();
+  private tries = 0;
 
   // A hidden tab gives up its stream: a browser allows only six connections to a server.
   private readonly events = toObservable(computed(() => this.online() && this.isActive() && this.session.token())).pipe(
@@ -41,17 +41,21 @@ export class LiveUpdates {
     share(),
   );
 
-  /** The stream is back after a break, in which events may have been missed. */
-  readonly reconnected = this.opened.asObservable();
-
-  on(topic: LiveEvent['topic']): Observable<LiveEvent> {
-    return this.events.pipe(filter((event): event is LiveEvent => event?.topic === topic));
+  /** Fires on a change to the topic, or to its one record with this id, and after a break that may have hidden one. */
+  on(topic: LiveEvent['topic'], id?: () => string | undefined): Observable<unknown> {
+    const changes = this.events.pipe(
+      filter(
+        (event) => event?.topic === topic && (!id || (topic === 'deal' ? event.dealId : event.listingId) === id()),
+      ),
+    );
+    return merge(changes, this.reopened);
   }
 
   /** Gives `null` on opening, so that even a quiet stream ends the run of failures. */
   private stream(token: string): Observable<LiveEvent | null> {
     return new Observable((subscriber) => {
       const stop = new AbortController();
+      const followsBreak = this.tries++ > 0;
       const listen = async (): Promise<void> => {
         const reply = await fetch(apiUrl(pathOf(liveApi.events, {})), {
           headers: this.headers.current(),
@@ -59,8 +63,7 @@ export class LiveUpdates {
         });
         if (reply.status === 401) this.session.expire(token);
         if (!reply.ok || !reply.body) throw new Error(`The event stream was refused with ${reply.status}`);
-        if (this.hasOpened) this.opened.next();
-        this.hasOpened = true;
+        if (followsBreak) this.reopened.next();
         subscriber.next(null);
         await readEventStream(reply.body, (data) => subscriber.next(JSON.parse(data) as LiveEvent));
       };

@@ -1,7 +1,6 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { personCircleOutline } from 'ionicons/icons';
-import { merge } from 'rxjs';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
@@ -65,8 +64,8 @@ export class AccountPage {
   protected readonly refresh = (): Promise<unknown> => Promise.all([this.submissions.reload(), this.deals.reload()]);
 
   constructor() {
-    const live = inject(LiveUpdates);
-    merge(live.on('listing'), live.reconnected)
+    inject(LiveUpdates)
+      .on('listing')
       .pipe(takeUntilDestroyed())
       .subscribe(() => void this.submissions.reload());
     rereadOnDealChange(this.deals.reload);

@@ -1,6 +1,5 @@
 import { computed, DOCUMENT, inject, signal, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { filter } from 'rxjs';
 import type { Listing } from '#shared/listings/listing';
 import { listingsApi } from '#shared/listings/listings-api';
 import { nextTask } from '../../utils/next-task';
@@ -40,11 +39,8 @@ export function injectListing(id: () => string | undefined): ListingRead {
   );
 
   inject(LiveUpdates)
-    .on('listing')
-    .pipe(
-      filter(({ listingId }) => listingId === id()),
-      takeUntilDestroyed(),
-    )
+    .on('listing', id)
+    .pipe(takeUntilDestroyed())
     .subscribe(() => void read.reload());
 
   const isGone = computed(() => [400, 404].includes(read.failure()?.status ?? 0));

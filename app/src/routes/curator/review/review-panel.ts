@@ -108,9 +108,9 @@ export class ReviewPanel {
       r: () => this.isReturning.set(this.canDecide()),
     });
     inject(LiveUpdates)
-      .on('listing')
+      .on('listing', this.listingId)
       .pipe(
-        filter(({ listingId }) => listingId === this.listingId() && !this.writing.busy()),
+        filter(() => !this.writing.busy()),
         takeUntilDestroyed(),
       )
       .subscribe(() => void this.read.reload());
