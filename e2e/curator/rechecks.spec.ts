@@ -1,4 +1,5 @@
 import { accountsApi } from '#shared/accounts/accounts-api';
+import { deskApi } from '#shared/desk/desk-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { DAY, shifted } from '#shared/time/durations';
 import { trustApi } from '#shared/trust/trust-api';
@@ -40,7 +41,7 @@ test('a curator ticks new evidence on a published listing, and renews an old che
 
   await button(page, 'Save ticks').click();
   await expect(opened('A new submission')).toBeVisible();
-  await market.owner.call(trustApi.addEvidence, { params: second, file });
+  await market.owner.call(trustApi.addEvidence, { params: second, file: { ...file, bytes: await samplePhoto(2) } });
   await expect(shown(page, 'Published, with new evidence · 1')).toBeVisible();
 });
 
@@ -49,6 +50,8 @@ test('a colleague sees who has opened new evidence, and their open-next passes o
   const [first, second] = [await market.publish({ title: 'The first' }), await market.publish({ title: 'The second' })];
   for (const params of [first, second]) await market.owner.call(trustApi.addEvidence, { params, file });
   await open(`/curator/submissions/${first.id}`, { as: await market.newCurator('Olga') });
+  const taker = async (params: { id: string }) => (await market.curator.call(deskApi.review, { params })).takenBy?.name;
+  await expect.poll(() => taker(first)).toBe('Olga');
 
   const page = await open('/curator', { as: market.curator, wide: true });
   await shown(page, 'Published, with new evidence').click();
@@ -56,6 +59,11 @@ test('a colleague sees who has opened new evidence, and their open-next passes o
   await page.keyboard.press('n');
   await expect(page.getByRole('heading', { name: 'The second', exact: true })).toBeVisible();
   await screenshot(page, 'desk-recheck-taken');
+
+  await expect.poll(() => taker(second)).toBeDefined();
+  const third = await open('/curator', { as: await market.newCurator(), wide: true });
+  await button(third, 'Open the oldest').click();
+  await expect(shown(third, 'Taken by Olga until')).toBeVisible();
 });
 
 test('the listings to check again go on past their first page', async ({ market, open }) => {

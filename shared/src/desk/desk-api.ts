@@ -35,8 +35,7 @@ export const deskApi = {
     method: 'POST',
     path: '/listings/:id/take',
     access: 'curator',
-    summary:
-      'Mark a waiting listing as taken for 30 minutes, unless another curator has it. This never blocks a decision',
+    summary: 'Mark a listing as taken for 30 minutes, unless another curator has it. This never blocks a decision',
     params: ById,
     response: Review.pick({ takenBy: true }),
   },

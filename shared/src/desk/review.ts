@@ -41,6 +41,9 @@ export const Review = z.object({
     .describe('The last ten, newest first'),
   owner: AccountSummary,
   evidence: z.array(Evidence),
+  newEvidenceSince: Instant.nullable().describe(
+    'On a published listing, no curator has read the documents from then on',
+  ),
   takenBy: Taker.nullable(),
 });
 export type Review = z.output<typeof Review>;

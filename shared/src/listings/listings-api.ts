@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
-import { ById, text } from '../validation/fields.ts';
+import { MAX_EVIDENCE } from '../trust/evidence.ts';
+import { ById, Id, text } from '../validation/fields.ts';
 import { StatusEvent } from '../workflow/status-event.ts';
 import { CHECK_KINDS } from './checks.ts';
 import { ListingFacts } from './listing-facts.ts';
@@ -14,6 +15,11 @@ export const Approval = z.object({
   revision: Revision,
   checks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('What was verified now'),
   dropChecks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('Earlier ticks to take back'),
+  evidenceIds: z
+    .array(Id)
+    .max(MAX_EVIDENCE)
+    .optional()
+    .describe('The documents that the caller saw. Any other gives 409'),
 });
 export type Approval = z.output<typeof Approval>;
 

@@ -7,6 +7,11 @@ export const trustRefusals = {
     en: `A listing may have ${MAX_EVIDENCE} documents. Remove one to add another`,
     ru: `К объявлению можно приложить не больше ${MAX_EVIDENCE} документов. Удалите лишний`,
   },
+  unseen_evidence: {
+    status: 409,
+    en: 'The owner has attached another document. Read it first',
+    ru: 'Собственник приложил ещё один документ. Сначала прочитайте его',
+  },
   already_reported: {
     status: 409,
     en: 'You have already reported this, and a curator will look at it',

@@ -12,10 +12,9 @@ import { announce } from '../live/announce.ts';
 
 const TAKEN_FOR = 30 * MINUTE;
 
-const IS_WAITING = sql<boolean>`(status = 'in_review' or status = 'published' and exists (
-  select from recheck_requests request where (request.listing_id, request.revision) = (listings.id, listings.revision)))`;
+const TAKEABLE = ['in_review', 'published'] as const;
 
-/** Who has taken each of these listings, by its id. A claim counts only while the listing waits for a curator. */
+/** Who has taken each of these listings, by its id. */
 export async function takersOf(db: Database, now: Date, listingIds: string[]): Promise<Map<string, Taker>> {
   const rows = await db
     .selectFrom('reviewClaims')
@@ -24,7 +23,7 @@ export async function takersOf(db: Database, now: Date, listingIds: string[]): P
     .select(['listingId', 'users.id', 'users.name', 'until'])
     .where(sql<boolean>`listing_id = any(${listingIds}::uuid[])`)
     .whereRef('reviewClaims.revision', '=', 'listings.revision')
-    .where(IS_WAITING)
+    .where('status', 'in', TAKEABLE)
     .where('until', '>', now.toISOString())
     .execute();
   return new Map(rows.map(({ listingId, ...taker }) => [listingId, taker]));
@@ -46,7 +45,7 @@ export async function releaseClaim({ tx }: Work, listingId: string): Promise<voi
 export async function takeListing({ tx, now }: Work, actor: Actor, id: string): Promise<{ takenBy: Taker | null }> {
   const listing = await findVisibleListing(tx, actor, id);
   if (listing.ownerId === actor.id) throw new Refusal('forbidden');
-  if (listing.status !== 'in_review' && listing.status !== 'published') throw new Refusal('wrong_state');
+  if (!TAKEABLE.some((status) => status === listing.status)) throw new Refusal('wrong_state');
   const claim = { revision: listing.revision, curatorId: actor.id, until: shifted(now, TAKEN_FOR) };
   const taken = await tx
     .insertInto('reviewClaims')

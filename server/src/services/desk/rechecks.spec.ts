@@ -10,9 +10,13 @@ import { samplePhoto, type Person } from '../../../test/person.ts';
 
 const market = sharedMarketplace();
 
-async function attach(params: { id: string }, by: Person = market.owner) {
-  await by.call(trustApi.addEvidence, { params, file: { name: 'egrn.jpg', bytes: await samplePhoto() } });
+let lastSeed = 100;
+
+async function attach(params: { id: string }, by: Person = market.owner, seed = ++lastSeed) {
+  const file = { name: 'egrn.jpg', bytes: await samplePhoto(seed) };
+  const evidence = await by.call(trustApi.addEvidence, { params, file });
   market.clock.advance(MINUTE);
+  return evidence;
 }
 
 const waiting = async () => (await market.curator.call(deskApi.rechecks)).items.map(({ id }) => id);
@@ -36,7 +40,7 @@ it('queues a published listing’s new evidence, until a curator reads it or the
   expect((await curator.attempt(deskApi.recheck, { params: own, body: { revision: own.revision } })).status).toBe(403);
 });
 
-it('marks new evidence as taken by whoever opens it, and not by whoever decided before', async () => {
+it('marks a published listing as taken from its opening to its saving', async () => {
   const { owner, curator, newCurator } = await marketplace();
   const colleague = await newCurator('Ольга');
   const params = await owner.submitListing();
@@ -48,22 +52,38 @@ it('marks new evidence as taken by whoever opens it, and not by whoever decided 
 
   await curator.call(deskApi.take, { params });
   await curator.approve(params);
-  expect(await curator.call(deskApi.take, { params })).toEqual({ takenBy: null });
-  await attach(params, owner);
+  const wrong = await attach(params, owner);
   expect(await takers()).toEqual(free);
 
   await colleague.call(deskApi.take, { params });
-  await curator.call(deskApi.take, { params });
+  await owner.call(trustApi.deleteEvidence, { params: { id: params.id, evidenceId: wrong.id } });
   await attach(params, owner);
+  await curator.call(deskApi.take, { params });
   expect(await takers()).toEqual([colleague.id, colleague.id]);
 
   await curator.call(deskApi.recheck, { params, body: { revision: params.revision } });
-  expect(await takers()).toEqual(free);
   await attach(params, owner);
   expect(await takers()).toEqual(free);
 
   const returned = await curator.returnListing(await owner.submitListing(), 'Wrong area');
   expect((await curator.attempt(deskApi.take, { params: returned })).status).toBe(409);
+});
+
+it('refuses a decision that would pass over a document, and asks for no second reading of the same one', async () => {
+  const { owner, curator } = market;
+  const params = await owner.submitListing();
+  const evidenceIds: string[] = [];
+  for (const [seed, endpoint] of [listingsApi.approve, deskApi.recheck].entries()) {
+    const decide = () => curator.attempt(endpoint, { params, body: { revision: params.revision, evidenceIds } });
+    const late = await attach(params, owner, seed);
+    expect(await decide()).toMatchObject({ status: 409, body: { code: 'unseen_evidence' } });
+    const { newEvidenceSince } = await curator.call(deskApi.review, { params });
+    expect(newEvidenceSince).toBe(endpoint === deskApi.recheck ? late.createdAt : null);
+    evidenceIds.push(late.id);
+    expect((await decide()).status).toBe(200);
+  }
+  await attach(params, owner, 0);
+  expect(await waiting()).not.toContain(params.id);
 });
 
 it('tells an open desk when a listing with new evidence is archived', async () => {

@@ -12,7 +12,8 @@ import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { lockVisibleListing, presentListing, requireRevision, saveListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
-import { withTakers } from './claims.ts';
+import { requireSeenEvidence } from '../trust/evidence.ts';
+import { releaseClaim, withTakers } from './claims.ts';
 import { QUEUE_COLUMNS } from './queue.ts';
 
 export function rechecksFor(
@@ -52,7 +53,9 @@ export async function recheckListing(work: Work, actor: Actor, id: string, ticks
   if (listing.ownerId === actor.id) throw new Refusal('forbidden');
   if (listing.status !== 'published') throw new Refusal('wrong_state');
   requireRevision(listing, ticks.revision);
+  await requireSeenEvidence(work, id, ticks);
 
+  await releaseClaim(work, id);
   await work.tx.deleteFrom('recheckRequests').where('listingId', '=', id).execute();
   await announce(work.tx, { userIds: [listing.ownerId], curators: true }, { topic: 'listing', listingId: id });
   const checks = JSON.stringify(checksAfter(listing.checks, ticks, work.now.toISOString()));

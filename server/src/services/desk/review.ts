@@ -10,6 +10,7 @@ import { evidenceOf } from '../trust/evidence.ts';
 import { readAccountSummary } from './accounts.ts';
 import { takersOf } from './claims.ts';
 import { flagsOf, type FlagNeeds } from './flags/flags.ts';
+import { rechecksFor } from './rechecks.ts';
 
 const MOST_REMARKS = 10;
 
@@ -51,14 +52,25 @@ export async function readReview(
   const { db, clock } = needs;
   const listing = await findVisibleListing(db, actor, id);
   if (listing.ownerId === actor.id) throw new Refusal('forbidden');
-  const [flags, lastSeen, remarks, owner, evidence, takers] = await Promise.all([
+  const [flags, lastSeen, remarks, owner, evidence, recheck, takers] = await Promise.all([
     flagsOf(needs, listing),
     lastSeenVersion(db, listing),
     earlierRemarks(db, listing),
     readAccountSummary(db, needs.settings, listing.ownerId),
     evidenceOf(db, id),
+    rechecksFor(db, actor).select('requestedAt').where('listingId', '=', id).executeTakeFirst(),
     takersOf(db, clock.now(), [id]),
   ]);
   const takenBy = takers.get(id) ?? null;
-  return { listing: presentListing(listing, actor), flags, lastSeen, remarks, owner, evidence, takenBy };
+  const newEvidenceSince = recheck?.requestedAt ?? null;
+  return {
+    listing: presentListing(listing, actor),
+    flags,
+    lastSeen,
+    remarks,
+    owner,
+    evidence,
+    newEvidenceSince,
+    takenBy,
+  };
 }

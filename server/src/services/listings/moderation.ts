@@ -4,9 +4,11 @@ import type { Approval, Return } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { releaseClaim } from '../desk/claims.ts';
 import { queueFavouriteAlerts } from '../favourites/favourites-jobs.ts';
 import { notify } from '../notifications/notify.ts';
 import { queueMatching } from '../saved-searches/queue-matching.ts';
+import { requireSeenEvidence } from '../trust/evidence.ts';
 import { presentListing } from './listing-rows.ts';
 import { takeListingStep } from './listing-step.ts';
 import { lastApprovedFacts, lockForDecision, recordDecision } from './revisions.ts';
@@ -21,6 +23,8 @@ async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listi
 
 export async function approveListing(work: Work, actor: Actor, id: string, approval: Approval): Promise<Listing> {
   const listing = await lockForDecision(work, actor, id, 'approve', approval.revision);
+  await requireSeenEvidence(work, id, approval);
+  await releaseClaim(work, id);
   const published = await takeListingStep(work, actor, listing, 'approve', {
     update: {
       publishedAt: listing.publishedAt ?? work.now,

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import { rolesInListing } from '#shared/listings/listing-workflow';
+import type { Approval } from '#shared/listings/listings-api';
 import { MAX_EVIDENCE, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
-import { releaseClaim } from '../desk/claims.ts';
 import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
@@ -36,6 +36,13 @@ export function evidenceOf(db: Database, listingId: string): Promise<Evidence[]>
     .execute();
 }
 
+/** A decision takes the listing off the desk, so a document that came meanwhile would never be read. */
+export async function requireSeenEvidence({ tx }: Work, listingId: string, { evidenceIds }: Approval): Promise<void> {
+  if (evidenceIds && (await evidenceOf(tx, listingId)).some(({ id }) => !evidenceIds.includes(id))) {
+    throw new Refusal('unseen_evidence');
+  }
+}
+
 export async function listEvidence(db: Database, actor: Actor, id: string): Promise<Evidence[]> {
   requireReader(await findVisibleListing(db, actor, id), actor);
   return evidenceOf(db, id);
@@ -48,22 +55,18 @@ export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, 
 }
 
 /** A curator who has the submission open sees the document arrive, and a published listing waits for new ticks. */
-async function showToCurators(work: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
-  const { tx, now } = work;
+async function showToCurators({ tx, now }: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
   if (status !== 'published' && status !== 'in_review') return;
   await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
   if (status !== 'published') return;
   const request = { revision, requestedAt: now };
-  const startedWaiting = await tx
+  await tx
     .insertInto('recheckRequests')
     .values({ listingId, ...request })
     .onConflict((conflict) =>
       conflict.column('listingId').doUpdateSet(request).where('recheckRequests.revision', '<', revision),
     )
-    .returning('listingId')
-    .executeTakeFirst();
-  // Whoever took this revision earlier has finished with it.
-  if (startedWaiting) await releaseClaim(work, listingId);
+    .execute();
 }
 
 async function twinOf(
@@ -91,7 +94,6 @@ export async function attachEvidence(
 ): Promise<Evidence> {
   const listing = await lockVisibleListing(work, actor, id);
   requireOwner(listing, actor);
-  await showToCurators(work, listing);
   const attached = await evidenceOf(work.tx, id);
   // An app that was closed during an upload has lost its idempotency key, so a repeat is known by its bytes.
   const twinId = await twinOf(work, id, kind, file);
@@ -102,6 +104,7 @@ export async function attachEvidence(
   const evidence = { id: file.id, listingId: id, kind, createdAt: work.now.toISOString() };
   await work.tx.insertInto('evidence').values(evidence).execute();
   await holdFiles(work, { holder: 'evidence', holderId: id }, [file.id]);
+  await showToCurators(work, listing);
   return { ...evidence, name: file.name, type: file.type, bytes: file.bytes };
 }
 

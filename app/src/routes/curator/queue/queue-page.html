@@ -41,7 +41,7 @@
             (skipped)="show(next())"
           />
         }
-      } @else if (next() ?? queue.items()[0]?.id; as first) {
+      } @else if (next() ?? queue.items()[0]?.id ?? rechecks.items()[0]?.id; as first) {
         <kv-empty-state [icon]="icons.documentTextOutline" [heading]="t().choose" [text]="t().chooseText">
           <button type="button" class="btn primary" aria-keyshortcuts="N" (click)="show(first)">
             {{ t().start }}

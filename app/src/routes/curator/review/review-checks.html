@@ -37,6 +37,9 @@
         <b>{{ kindNames[file.kind] | text }}</b>
         <span class="when muted small truncate">{{ file.createdAt | date: 'day' }} · {{ file.name }}</span>
       </span>
+      @if (isNew(file)) {
+        <span class="chip waiting">{{ t().newEvidence }}</span>
+      }
     </button>
   }
 }

@@ -45,5 +45,5 @@ label {
 }
 
 h3:not(:first-child) {
-  margin-top: 12px;
+  margin-block: 12px 6px;
 }

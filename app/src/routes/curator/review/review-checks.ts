@@ -1,4 +1,4 @@
-import { Component, computed, inject, input, model } from '@angular/core';
+import { Component, computed, inject, input, model, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { documentAttachOutline } from 'ionicons/icons';
 import type { Review } from '#shared/desk/review';
@@ -19,9 +19,10 @@ import { reviewTexts } from './review-texts';
 /** What the curator has ticked or unticked now. An earlier tick that is left alone keeps its date. */
 export type Ticks = Partial<Record<CheckKind, boolean>>;
 
-export function approvalOf({ revision }: Listing, ticks: Ticks): Approval {
+export function approvalOf({ revision }: Listing, ticks: Ticks, evidenceIds: string[] | undefined): Approval {
   return {
     revision,
+    evidenceIds,
     checks: CHECK_KINDS.filter((kind) => ticks[kind] === true),
     dropChecks: CHECK_KINDS.filter((kind) => ticks[kind] === false),
   };
@@ -38,8 +39,10 @@ export class ReviewChecks {
   private readonly documents = inject(Documents);
   private readonly language = injectLanguage();
   readonly review = input.required<Review>();
+  readonly late = input.required<Evidence[]>();
   readonly disabled = input(false);
   readonly ticks = model.required<Ticks>();
+  readonly opened = output<Evidence>();
 
   protected readonly t = injectTexts(reviewTexts);
   protected readonly fileIcon = documentAttachOutline;
@@ -73,12 +76,20 @@ export class ReviewChecks {
 
   private openNext(): void {
     const { evidence } = this.review();
-    const next = evidence[evidence.findIndex(({ id }) => id === this.lastOpenedId) + 1] ?? evidence[0];
+    const next =
+      this.late()[0] ?? evidence[evidence.findIndex(({ id }) => id === this.lastOpenedId) + 1] ?? evidence[0];
     if (next) this.open(next);
   }
 
-  protected open({ id, listingId, kind }: Evidence): void {
+  protected isNew(document: Evidence): boolean {
+    const since = this.review().newEvidenceSince;
+    return since === null ? this.late().includes(document) : document.createdAt >= since;
+  }
+
+  open(document: Evidence): void {
+    const { id, listingId, kind } = document;
     this.lastOpenedId = id;
+    this.opened.emit(document);
     const facts = factsToVerify(kind, this.review(), this.language());
     const params = { id: listingId, evidenceId: id };
     void this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts));

@@ -1,7 +1,13 @@
 <div #reading class="reading" tabindex="-1">
   @if (review(); as review) {
     <kv-review-details [review]="review" (ownerChanged)="read.reload()">
-      <kv-review-checks [review]="review" [disabled]="!isWaiting() && !isPublished()" [(ticks)]="ticks" />
+      <kv-review-checks
+        [review]="review"
+        [late]="seen.lateEvidence()"
+        [disabled]="!canTick()"
+        [(ticks)]="ticks"
+        (opened)="seen.addEvidence($event)"
+      />
       @if (review.listing.actions.includes('reject') || review.listing.actions.includes('archive')) {
         <button
           slot="end"
@@ -17,7 +23,7 @@
     <kv-return-sheet
       [review]="review"
       [(open)]="isReturning"
-      [disabled]="isOvertaken()"
+      [disabled]="seen.isOvertaken()"
       (finished)="conclude($event)"
     />
   } @else if (isWithdrawn()) {
@@ -35,17 +41,23 @@
   <div class="decision">
     @if (!isWaiting()) {
       <p role="status"><kv-status-chip [status]="review.listing.status" /></p>
+    }
+    @let isAtDesk = isWaiting() || isPublished();
+    @if (isAtDesk && seen.isOvertaken()) {
+      <p role="alert" class="text-waiting">{{ t().newVersion }}</p>
+      <button type="button" class="btn soft" (click)="seen.revision.set(review.listing.revision)">
+        {{ t().seeNewVersion }}
+      </button>
+    } @else if (isAtDesk && seen.lateEvidence()[0]; as document) {
+      <p role="alert" class="text-waiting">{{ t().lateEvidence }}</p>
+      <button type="button" class="btn soft" (click)="checks()?.open(document)">{{ t().seeLateEvidence }}</button>
+    } @else if (!isWaiting()) {
       <button type="button" class="btn soft" (click)="skipped.emit()">{{ nextId() ? t().next : t().toQueue }}</button>
       @if (isPublished()) {
         <button type="button" class="btn primary" aria-keyshortcuts="S" [disabled]="!canSave()" (click)="saveTicks()">
           {{ t().saveTicks }}<span class="wide-only" aria-hidden="true">· S</span>
         </button>
       }
-    } @else if (isOvertaken()) {
-      <p role="alert" class="text-waiting">{{ t().newVersion }}</p>
-      <button type="button" class="btn soft" (click)="seenRevision.set(review.listing.revision)">
-        {{ t().seeNewVersion }}
-      </button>
     } @else {
       <button
         type="button"

@@ -34,6 +34,7 @@ import { ReturnSheet } from './return-sheet';
 import { approvalOf, ReviewChecks, type Ticks } from './review-checks';
 import { ReviewDetails } from './review-details';
 import { reviewTexts } from './review-texts';
+import { WhatWasSeen } from './what-was-seen';
 
 /** The second half of a double tap or key bounce must not land on a submission that has only just appeared. */
 const SETTLING_MS = 500;
@@ -67,18 +68,13 @@ export class ReviewPanel {
   private readonly status = computed(() => this.review()?.listing.status);
   protected readonly isPublished = computed(() => this.status() === 'published');
 
-  /** The revision that the curator is looking at. A newer one needs a deliberate look before any decision. */
-  protected readonly seenRevision = linkedSignal<number | undefined, number | undefined>({
-    source: this.revision,
-    computation: (revision, earlier) => earlier?.value ?? revision,
-  });
-  protected readonly isOvertaken = computed(() => this.revision() !== this.seenRevision());
+  protected readonly seen = new WhatWasSeen(this.review);
   protected readonly ticks = linkedSignal<number | undefined, Ticks>({
     source: this.revision,
     computation: () => ({}),
   });
   private readonly hasSettled = toSignal(
-    toObservable(this.seenRevision).pipe(
+    toObservable(this.seen.revision).pipe(
       switchMap((revision) =>
         timer(SETTLING_MS).pipe(
           map(() => revision !== undefined),
@@ -91,12 +87,14 @@ export class ReviewPanel {
   protected readonly writing = injectWrite();
   private readonly archiving = injectArchiving();
   protected readonly isReturning = signal(false);
-  protected readonly canDecide = computed(() => this.isWaiting() && !this.isOvertaken() && !this.writing.disabled());
+  protected readonly canTick = computed(() => (this.isWaiting() || this.isPublished()) && !this.seen.isOvertaken());
+  private readonly isUpToDate = computed(() => !this.seen.isOvertaken() && this.seen.lateEvidence().length === 0);
+  private readonly canWrite = computed(() => this.isUpToDate() && !this.writing.disabled());
+  protected readonly canDecide = computed(() => this.isWaiting() && this.canWrite());
   protected readonly canApprove = computed(() => this.canDecide() && this.hasSettled() === true);
-  protected readonly canSave = computed(
-    () => this.isPublished() && !this.writing.disabled() && this.hasSettled() === true,
-  );
+  protected readonly canSave = computed(() => this.isPublished() && this.canWrite() && this.hasSettled() === true);
 
+  protected readonly checks = viewChild(ReviewChecks);
   private readonly reading = viewChild.required<ElementRef<HTMLElement>>('reading');
 
   constructor() {
@@ -117,7 +115,9 @@ export class ReviewPanel {
     // Taking is only a courtesy to colleagues, so its failure is not worth the curator's attention.
     toObservable(this.status)
       .pipe(
-        filter((status) => status === 'in_review' || status === 'published'),
+        filter(Boolean),
+        // One that is published while it is open has just been dealt with.
+        filter((status, index) => status === 'in_review' || (status === 'published' && index === 0)),
         switchMap(() =>
           this.api.call(deskApi.take, { params: { id: this.listingId() } }).pipe(catchError(() => EMPTY)),
         ),
@@ -133,7 +133,7 @@ export class ReviewPanel {
   protected async approve(): Promise<void> {
     const listing = this.review()?.listing;
     if (!listing || !this.canApprove()) return;
-    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks()) };
+    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks(), this.seen.evidenceIds()) };
     this.conclude(
       await this.writing.run(() => this.api.call(listingsApi.approve, request), { done: this.t().approved }),
     );
@@ -142,7 +142,7 @@ export class ReviewPanel {
   protected async saveTicks(): Promise<void> {
     const listing = this.review()?.listing;
     if (!listing || !this.canSave()) return;
-    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks()) };
+    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks(), this.seen.evidenceIds()) };
     this.conclude(await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved }));
   }
 

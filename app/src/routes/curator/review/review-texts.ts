@@ -14,6 +14,9 @@ export const reviewTexts = {
     ru: 'Пока заявка была открыта, собственник прислал новую версию.',
   },
   seeNewVersion: { en: 'Review the new version', ru: 'Проверить новую версию' },
+  lateEvidence: { en: 'The owner has attached another document.', ru: 'Собственник приложил ещё один документ.' },
+  seeLateEvidence: { en: 'Open the new document', ru: 'Открыть новый документ' },
+  newEvidence: { en: 'New', ru: 'Новый' },
   withdrawn: { en: 'The owner has withdrawn this submission', ru: 'Собственник отозвал эту заявку' },
   takenBy: {
     en: (name: string, time: string) => `Taken by ${name} until ${time}. You can still decide.`,
