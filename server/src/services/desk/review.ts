@@ -58,7 +58,9 @@ export async function readReview(
     earlierRemarks(db, listing),
     readAccountSummary(db, needs.settings, listing.ownerId),
     evidenceOf(db, id),
-    rechecksFor(db, actor).select('requestedAt').where('listingId', '=', id).executeTakeFirst(),
+    listing.status === 'published'
+      ? rechecksFor(db, actor).select('requestedAt').where('listingId', '=', id).executeTakeFirst()
+      : undefined,
     takersOf(db, clock.now(), [id]),
   ]);
   const takenBy = takers.get(id) ?? null;

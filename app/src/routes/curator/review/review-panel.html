@@ -42,13 +42,12 @@
     @if (!isWaiting()) {
       <p role="status"><kv-status-chip [status]="review.listing.status" /></p>
     }
-    @let isAtDesk = isWaiting() || isPublished();
-    @if (isAtDesk && seen.isOvertaken()) {
+    @if (isAtDesk() && seen.isOvertaken()) {
       <p role="alert" class="text-waiting">{{ t().newVersion }}</p>
       <button type="button" class="btn soft" (click)="seen.revision.set(review.listing.revision)">
         {{ t().seeNewVersion }}
       </button>
-    } @else if (isAtDesk && seen.lateEvidence()[0]; as document) {
+    } @else if (isAtDesk() && seen.lateEvidence()[0]; as document) {
       <p role="alert" class="text-waiting">{{ t().lateEvidence }}</p>
       <button type="button" class="btn soft" (click)="checks()?.open(document)">{{ t().seeLateEvidence }}</button>
     } @else if (!isWaiting()) {

@@ -18,7 +18,7 @@ import { arrowUndoOutline } from 'ionicons/icons';
 import { catchError, EMPTY, filter, map, startWith, switchMap, timer } from 'rxjs';
 import { deskApi } from '#shared/desk/desk-api';
 import type { Listing } from '#shared/listings/listing';
-import { listingsApi } from '#shared/listings/listings-api';
+import { listingsApi, type Approval } from '#shared/listings/listings-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { injectWrite } from '../../../services/api/write';
@@ -67,6 +67,7 @@ export class ReviewPanel {
   protected readonly isWaiting = computed(() => this.review()?.listing.actions.includes('approve') ?? false);
   private readonly status = computed(() => this.review()?.listing.status);
   protected readonly isPublished = computed(() => this.status() === 'published');
+  protected readonly isAtDesk = computed(() => this.isWaiting() || this.isPublished());
 
   protected readonly seen = new WhatWasSeen(this.review);
   protected readonly ticks = linkedSignal<number | undefined, Ticks>({
@@ -87,7 +88,7 @@ export class ReviewPanel {
   protected readonly writing = injectWrite();
   private readonly archiving = injectArchiving();
   protected readonly isReturning = signal(false);
-  protected readonly canTick = computed(() => (this.isWaiting() || this.isPublished()) && !this.seen.isOvertaken());
+  protected readonly canTick = computed(() => this.isAtDesk() && !this.seen.isOvertaken());
   private readonly isUpToDate = computed(() => !this.seen.isOvertaken() && this.seen.lateEvidence().length === 0);
   private readonly canWrite = computed(() => this.isUpToDate() && !this.writing.disabled());
   protected readonly canDecide = computed(() => this.isWaiting() && this.canWrite());
@@ -130,10 +131,14 @@ export class ReviewPanel {
     });
   }
 
+  private requestFor(listing: Listing): { params: { id: string }; body: Approval } {
+    return { params: { id: listing.id }, body: approvalOf(listing, this.ticks(), this.seen.evidenceIds()) };
+  }
+
   protected async approve(): Promise<void> {
     const listing = this.review()?.listing;
     if (!listing || !this.canApprove()) return;
-    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks(), this.seen.evidenceIds()) };
+    const request = this.requestFor(listing);
     this.conclude(
       await this.writing.run(() => this.api.call(listingsApi.approve, request), { done: this.t().approved }),
     );
@@ -142,7 +147,7 @@ export class ReviewPanel {
   protected async saveTicks(): Promise<void> {
     const listing = this.review()?.listing;
     if (!listing || !this.canSave()) return;
-    const request = { params: { id: listing.id }, body: approvalOf(listing, this.ticks(), this.seen.evidenceIds()) };
+    const request = this.requestFor(listing);
     this.conclude(await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved }));
   }
 

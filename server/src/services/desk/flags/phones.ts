@@ -17,13 +17,14 @@ const PHONE_WITH_AREA_CODE = standingAlone(`(?!${TAX_NUMBER})${TEN_DIGITS}`);
 const ANNOUNCEMENT = String.raw`(?<!\p{L})(?:тел\.?|факс|телефон[ыу]?(?: для \p{L}{1,10})?|(?:по)?звонит[еь]|phone|call)(?: ?\d:)?(?:[\s:!]|${DASH}){0,3}`;
 const OPENING_HOURS = String.raw`\d[.-][03]0${DASH}\d\d[.-][03]0`;
 const UNIT = String.raw`\s?(?:₽|(?:м|кв|метр\p{L}*|руб\p{L}*)(?!\p{L}))`;
+const LAST_TWO_PAIRS = String.raw`${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`;
 /** Without an area code, digits are a phone only when they are grouped as one, or announced as one. */
 const LOCAL_PHONE = new RegExp(
   [
-    String.raw`(?<![\p{L}\d]|\d${DASH})[2-9]\d\d${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
+    String.raw`(?<![\p{L}\d]|\d${DASH})[2-9]\d\d${LAST_TWO_PAIRS}`,
     String.raw`(?<=${ANNOUNCEMENT})(?!${OPENING_HOURS})[2-9](?:(?:[ .]|${DASH})?\d){4,6}(?![:\d]|${UNIT})`,
     // «Т.» is also a tonne, so the digits must be grouped as well.
-    String.raw`(?<=(?<!\p{L})т\.\s?)[2-9]\d?${DASH}\d\d${DASH}\d\d(?!\d|${DASH}\d|${UNIT})`,
+    String.raw`(?<=(?<!\p{L})т\.\s?)[2-9]\d?${LAST_TWO_PAIRS}`,
   ].join('|'),
   'giu',
 );
