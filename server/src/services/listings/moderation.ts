@@ -22,7 +22,7 @@ async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listi
 }
 
 export async function approveListing(work: Work, actor: Actor, id: string, approval: Approval): Promise<Listing> {
-  const listing = await lockForDecision(work, actor, id, 'approve', approval.revision);
+  const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision: approval.revision });
   await requireSeenEvidence(work, id, approval);
   await releaseClaim(work, id);
   const published = await takeListingStep(work, actor, listing, 'approve', {
@@ -53,7 +53,7 @@ export async function returnListing(
   id: string,
   { revision, remark, fieldRemarks = {} }: Return,
 ): Promise<Listing> {
-  const listing = await lockForDecision(work, actor, id, 'return', revision);
+  const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision });
   const update = { curatorRemark: remark, fieldRemarks: JSON.stringify(fieldRemarks) };
   const returned = await takeListingStep(work, actor, listing, 'return', { note: remark, update });
 

@@ -1,11 +1,12 @@
 import { Refusal } from '#shared/http/refusal';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
-import { lockListing, requireRevision } from './listing-rows.ts';
-import { allowedStep } from './listing-step.ts';
+import { staleDecision } from '../history/stale-decision.ts';
+import { lockListing } from './listing-rows.ts';
 
 export async function lastApprovedFacts(db: Database, listingId: string): Promise<CompleteFacts | undefined> {
   const last = await db
@@ -18,18 +19,24 @@ export async function lastApprovedFacts(db: Database, listingId: string): Promis
   return last?.facts;
 }
 
+/** As much of a listing as the caller says that they saw. */
+export interface Seen {
+  status?: ListingStatus;
+  revision?: number;
+}
+
+export async function requireAsSeen({ tx }: Work, actor: Actor, listing: ListingRow, seen: Seen): Promise<void> {
+  const { status = listing.status, revision = listing.revision } = seen;
+  if (status !== listing.status) throw await staleDecision(tx, actor, listing);
+  if (revision !== listing.revision) throw await staleDecision(tx, actor, listing, 'stale_revision');
+}
+
 /** A curator who had the listing open while its owner withdrew it gets a conflict, not "not found". */
-export async function lockForDecision(
-  work: Work,
-  actor: Actor,
-  id: string,
-  action: 'approve' | 'return',
-  revision: number,
-): Promise<ListingRow> {
+export async function lockForDecision(work: Work, curator: Actor, id: string, seen: Seen): Promise<ListingRow> {
   const listing = await lockListing(work, id);
-  if (listing.submittedAt === null && listing.ownerId !== actor.id) throw new Refusal('not_found');
-  allowedStep(actor, listing, action);
-  requireRevision(listing, revision);
+  if (listing.ownerId === curator.id) throw new Refusal('forbidden');
+  if (listing.submittedAt === null) throw new Refusal('not_found');
+  await requireAsSeen(work, curator, listing, seen);
   return listing;
 }
 

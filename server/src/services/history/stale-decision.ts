@@ -1,0 +1,78 @@
+import { stageNames } from '#shared/deals/deal-texts';
+import type { DealStage } from '#shared/deals/deal-workflow';
+import { Refusal } from '#shared/http/refusal';
+import type { Text } from '#shared/language/language';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
+import type { RefusalCode } from '#shared/refusals';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+
+/** A listing or a deal, which alone has a seeker. */
+interface Decided {
+  id: string;
+  ownerId: string;
+  seekerId?: string;
+}
+
+export interface Change {
+  /** A sentence in the passive, without its full stop: Russian verbs would need the doer's gender. */
+  what: Text;
+  /** Null when the service itself did it. */
+  byUserId: string | null;
+}
+
+const LISTING_CHANGES: Record<ListingStatus, Text> = {
+  draft: { en: 'The listing was taken back to drafts', ru: 'Объявление отозвано в черновики' },
+  in_review: { en: 'A new version was sent for review', ru: 'На проверку отправлена новая версия' },
+  returned: { en: 'The listing was already returned', ru: 'Объявление уже возвращено на доработку' },
+  published: { en: 'The listing was already published', ru: 'Объявление уже опубликовано' },
+  archived: { en: 'The listing was already archived', ru: 'Объявление уже в архиве' },
+};
+
+function dealChange(stage: DealStage): Text {
+  if (stage === 'cancelled') return { en: 'The deal was already cancelled', ru: 'Сделка уже отменена' };
+  const { en, ru } = stageNames[stage];
+  return { en: `The deal was already moved to “${en}”`, ru: `Сделка уже на этапе «${ru}»` };
+}
+
+async function lastStatusChange(db: Database, entityId: string): Promise<Change | undefined> {
+  const event = await db
+    .selectFrom('statusEvents')
+    .select(['entity', 'to', 'byUserId'])
+    .where('entityId', '=', entityId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!event) return undefined;
+  const what = event.entity === 'deal' ? dealChange(event.to as DealStage) : LISTING_CHANGES[event.to as ListingStatus];
+  return { what, byUserId: event.byUserId };
+}
+
+/** Everybody in a deal knows its curators by name, but an owner is not told which curator checked a listing. */
+async function doerOf(db: Database, reader: Actor, record: Decided, userId: string | null): Promise<Text> {
+  if (userId === null) return { en: 'automatically', ru: 'автоматически' };
+  if (userId === reader.id) return { en: 'by you', ru: 'вами' };
+  if (userId === record.ownerId) return { en: 'by the owner', ru: 'собственник' };
+  if (userId === record.seekerId) return { en: 'by the seeker', ru: 'автор заявки' };
+  const knowsCurators = record.seekerId !== undefined || (reader.role === 'curator' && reader.id !== record.ownerId);
+  if (!knowsCurators) return { en: 'by a curator', ru: 'куратор' };
+  const { name } = await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirstOrThrow();
+  return { en: `by curator ${name}`, ru: `куратор ${name}` };
+}
+
+/**
+ * The refusal of a decision that somebody overtook, saying who did what: `change`, or else the last change of status.
+ * The caller settles that the reader may see the record.
+ */
+export async function staleDecision(
+  db: Database,
+  reader: Actor,
+  record: Decided,
+  code: RefusalCode = 'wrong_state',
+  change?: Change,
+): Promise<Refusal> {
+  const last = change ?? (await lastStatusChange(db, record.id));
+  if (!last) return new Refusal(code);
+  const doer = await doerOf(db, reader, record, last.byUserId);
+  return new Refusal(code, { text: { en: `${last.what.en} ${doer.en}`, ru: `${last.what.ru} (${doer.ru})` } });
+}
