@@ -18,10 +18,8 @@ export function offerUpdates(): void {
   const t = injectTexts(texts);
   if (!updates.isEnabled) return;
 
-  const offer = async (): Promise<void> => {
-    if (await toasts.offer(t().ready, t().update)) location.reload();
-  };
+  const offer = (): void => toasts.offer(t().ready, { label: t().update, run: () => location.reload() });
   const ready = updates.versionUpdates.pipe(filter(({ type }) => type === 'VERSION_READY'));
-  merge(ready, updates.unrecoverable).subscribe(() => void offer());
+  merge(ready, updates.unrecoverable).subscribe(offer);
   merge(inject(AppLifecycle).resumed, interval(HOUR)).subscribe(() => void updates.checkForUpdate().catch(() => false));
 }

@@ -44,7 +44,7 @@ export class Favourites implements FavouriteMarks {
   private async save(listingId: string, isSaved: boolean): Promise<void> {
     const send = (): Observable<unknown> =>
       this.api.call(favouritesApi[isSaved ? 'add' : 'remove'], { params: { listingId } });
-    if (!(await this.saving.run(send))) return;
+    if (!(await this.saving.run(send, { retry: () => this.toggle(listingId) }))) return;
     const others = this.confirmed.value()?.listingIds.filter((id) => id !== listingId) ?? [];
     this.confirmed.set({ listingIds: isSaved ? [...others, listingId] : others });
     this.changed.next();

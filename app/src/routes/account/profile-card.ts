@@ -62,6 +62,7 @@ export class ProfileCard {
     const body = this.form.validate();
     if (!body) return;
     const user = await this.saving.run(() => this.api.call(accountsApi.changeMe, { body }), {
+      retry: () => this.save(event),
       form: this.form,
       done: this.t().saved,
     });

@@ -80,8 +80,9 @@ export class CabinetList {
       return;
     }
     const query = this.filter();
-    const all = await this.write.run(() =>
-      allPages((cursor) => this.api.call(cabinetApi.listings, { query: { ...query, cursor, limit: 100 } })),
+    const all = await this.write.run(
+      () => allPages((cursor) => this.api.call(cabinetApi.listings, { query: { ...query, cursor, limit: 100 } })),
+      { retry: () => this.toggleAll() },
     );
     if (query === this.filter()) this.selected.set(new Map(all?.map((listing) => [listing.id, listing])));
   }
@@ -89,11 +90,19 @@ export class CabinetList {
   async act(action: BulkAction, ids: string[]): Promise<void> {
     if (!(await this.bulk.isWanted(action, ids.length))) return;
     const selected = this.selected();
-    const result = await this.write.run(() =>
-      this.bulk.act(action, ids).pipe(
-        tap(({ doneCount, refused }) => this.progress.set((doneCount + refused.length) / ids.length)),
-        finalize(() => this.progress.set(undefined)),
-      ),
+    const result = await this.write.run(
+      () =>
+        this.bulk.act(action, ids).pipe(
+          tap(({ doneCount, refused }) => this.progress.set((doneCount + refused.length) / ids.length)),
+          finalize(() => this.progress.set(undefined)),
+        ),
+      {
+        retry: () =>
+          this.act(
+            action,
+            ids.filter((id) => !selected.has(id) || this.selected().has(id)),
+          ),
+      },
     );
     if (result) {
       this.refused.set(

@@ -61,10 +61,12 @@ export class CabinetListings {
   }
 
   protected saveExport(): void {
-    void this.saving.run(() => this.downloads.download(cabinetApi.export, { query: this.list.filter() }));
+    void this.saving.run(() => this.downloads.download(cabinetApi.export, { query: this.list.filter() }), {
+      retry: () => this.saveExport(),
+    });
   }
 
   protected saveTemplate(): void {
-    void this.saving.run(() => this.downloads.download(cabinetApi.template, {}));
+    void this.saving.run(() => this.downloads.download(cabinetApi.template, {}), { retry: () => this.saveTemplate() });
   }
 }

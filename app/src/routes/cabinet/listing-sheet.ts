@@ -42,7 +42,10 @@ export class ListingSheet {
     const id = this.listing()?.id;
     const copy =
       id &&
-      (await this.copying.run(() => this.api.call(cabinetApi.copy, { params: { id } }), { done: this.t().copied }));
+      (await this.copying.run(() => this.api.call(cabinetApi.copy, { params: { id } }), {
+        retry: () => this.copy(),
+        done: this.t().copied,
+      }));
     if (copy) this.leaveFor(`${screens.submission(copy.id)}/edit`);
   }
 

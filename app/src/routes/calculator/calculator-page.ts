@@ -150,7 +150,7 @@ export class CalculatorPage {
         id
           ? this.api.call(investmentApi.change, { params: { id }, body })
           : this.api.call(investmentApi.save, { body: { ...body, listingId } }),
-      { done: this.t().saved },
+      { retry: () => this.save(), done: this.t().saved },
     );
     if (!saved) return;
     this.lastSaved.set(saved);
@@ -164,6 +164,9 @@ export class CalculatorPage {
       ...inputs,
       name: this.form().name() || this.subject()?.title.slice(0, MAX_SCENARIO_NAME).toWellFormed(),
     };
-    await this.exporting.run(() => this.downloads.download(investmentApi.workbook, { body }), { guest: true });
+    await this.exporting.run(() => this.downloads.download(investmentApi.workbook, { body }), {
+      retry: () => this.exportWorkbook(),
+      guest: true,
+    });
   }
 }

@@ -50,7 +50,9 @@ export class Verdict {
   });
 
   protected async makeOffer({ listingId, price }: { listingId: string; price: number }): Promise<void> {
-    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body: { listingId } }));
+    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body: { listingId } }), {
+      retry: () => this.makeOffer(this.offer() ?? { listingId, price }),
+    });
     if (deal) await this.router.navigate([screens.deal(deal.id)], { queryParams: { offer: price } });
   }
 }

@@ -19,15 +19,15 @@ const texts = {
 } as const satisfies Texts;
 
 /** Asks for a reason and archives. Gives nothing when the curator backs out or the server refuses. */
-export function injectArchiving(): (id: string) => Promise<Listing | undefined> {
+export function injectArchiving(): (id: string, retry: () => unknown) => Promise<Listing | undefined> {
   const api = inject(Api);
   const dialogs = inject(Dialogs);
   const t = injectTexts(texts);
   const writing = injectWrite();
-  return async (id) => {
+  return async (id, retry) => {
     const { done, ...question } = t();
     const reason = await dialogs.askReason({ ...question, maxLength: 2000, danger: true });
     if (!reason) return undefined;
-    return writing.run(() => api.call(listingsApi.archive, { params: { id }, body: { reason } }), { done });
+    return writing.run(() => api.call(listingsApi.archive, { params: { id }, body: { reason } }), { retry, done });
   };
 }

@@ -7,7 +7,7 @@ import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { Api } from '../../services/api/api';
 import { Downloads } from '../../services/api/downloads';
 import { injectRead } from '../../services/api/read';
-import { injectWrite, type Write } from '../../services/api/write';
+import { injectWrite, type WriteOptions } from '../../services/api/write';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
 import { Documents } from '../../services/overlays/documents';
@@ -60,12 +60,13 @@ export class DealRoom {
 
   readonly reload = (): Promise<unknown> => Promise.all([this.deal.reload(), this.thread.reload()]);
 
-  /** Rereads after a refusal too, since the usual cause is that somebody else moved first. */
-  async change<Reply>(
-    request: (api: Api) => Observable<Reply>,
-    options?: Parameters<Write['run']>[1],
-  ): Promise<boolean> {
-    const reply = await this.writing.run(() => request(this.api), options);
+  /**
+   * Rereads after a refusal too, since the usual cause is that somebody else moved first.
+   * A request that holds anything typed needs its own `retry`.
+   */
+  async change<Reply>(request: (api: Api) => Observable<Reply>, options: Partial<WriteOptions> = {}): Promise<boolean> {
+    const retry = (): unknown => this.change(request, options);
+    const reply = await this.writing.run(() => request(this.api), { retry, ...options });
     void this.reload();
     return reply !== undefined;
   }
@@ -73,26 +74,34 @@ export class DealRoom {
   /** Asks for a file, for a checklist item or else for the thread. */
   async upload(item?: ItemName): Promise<boolean> {
     const file = await this.picker.pick(ACCEPTED);
-    if (!file) return false;
+    return !!file && this.send(file, item);
+  }
+
+  private async send(file: File, item?: ItemName): Promise<boolean> {
     if (file.size > MAX_DOCUMENT_BYTES) {
       this.toasts.show(this.t().tooLarge);
       return false;
     }
     this.uploadShare.set(0);
     const request = { params: this.params(), query: { item } };
-    const document = await this.uploading.run(() =>
-      this.api.upload(dealsApi.uploadDocument, file, request, (share) => this.uploadShare.set(share)),
+    const document = await this.uploading.run(
+      () => this.api.upload(dealsApi.uploadDocument, file, request, (share) => this.uploadShare.set(share)),
+      { retry: () => this.send(file, item) },
     );
     await this.reload();
     return document !== undefined;
   }
 
   download(name: 'calendar' | 'dossier'): void {
-    void this.downloading.run(() => this.downloads.download(dealsApi[name], { params: this.params() }));
+    void this.downloading.run(() => this.downloads.download(dealsApi[name], { params: this.params() }), {
+      retry: () => this.download(name),
+    });
   }
 
   openDocument(documentId: string): void {
     const params = { ...this.params(), documentId };
-    void this.downloading.run(() => this.documents.open(dealsApi.document, { params }));
+    void this.downloading.run(() => this.documents.open(dealsApi.document, { params }), {
+      retry: () => this.openDocument(documentId),
+    });
   }
 }

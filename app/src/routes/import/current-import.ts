@@ -94,7 +94,7 @@ export class CurrentImport {
   }
 
   private async show(request: () => Observable<Import>, onRefusal?: (failure: Error) => boolean): Promise<void> {
-    const reply = await this.write.run(request, { onRefusal });
+    const reply = await this.write.run(request, { retry: () => this.show(request, onRefusal), onRefusal });
     if (reply) this.read.set(reply);
     else await this.read.reload();
     this.rowsVersion.update((version) => version + 1);

@@ -45,6 +45,6 @@ export class ImportIntro {
   protected readonly uploadIcon = cloudUploadOutline;
 
   protected saveTemplate(): void {
-    void this.saving.run(() => this.downloads.download(cabinetApi.template, {}));
+    void this.saving.run(() => this.downloads.download(cabinetApi.template, {}), { retry: () => this.saveTemplate() });
   }
 }

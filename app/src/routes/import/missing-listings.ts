@@ -57,10 +57,11 @@ export class MissingListings {
   }
 
   protected async archive(): Promise<void> {
-    const all = await this.archiving.run(() => allPages((cursor) => this.page(cursor, 100)));
+    const options = { retry: () => this.archive() };
+    const all = await this.archiving.run(() => allPages((cursor) => this.page(cursor, 100)), options);
     const ids = (all ?? []).map(({ id }) => id).filter((id) => !this.kept().has(id));
     if (ids.length === 0 || !(await this.bulk.isWanted('archive', ids.length))) return;
-    const result = await this.archiving.run(() => this.bulk.act('archive', ids));
+    const result = await this.archiving.run(() => this.bulk.act('archive', ids), options);
     if (result) this.toasts.show(this.t().archived(result.doneCount));
     await this.missing.reload();
   }

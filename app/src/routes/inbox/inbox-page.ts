@@ -90,7 +90,8 @@ export class InboxPage {
   }
 
   protected async markAllRead(): Promise<void> {
-    if (!(await this.reading.run(() => this.api.call(notificationsApi.readAll)))) return;
+    if (!(await this.reading.run(() => this.api.call(notificationsApi.readAll), { retry: () => this.markAllRead() })))
+      return;
     this.unread.value.set(0);
     this.inbox.update((items) => items.map((item) => ({ ...item, isRead: true })));
   }

@@ -91,6 +91,9 @@ export class MailSettingsPage {
 
   protected async save(): Promise<void> {
     const body = { mutedKinds: this.muted() };
-    await this.saving.run(() => this.api.call(notificationsApi.changeSettings, { body }), { done: this.t().saved });
+    await this.saving.run(() => this.api.call(notificationsApi.changeSettings, { body }), {
+      retry: () => this.save(),
+      done: this.t().saved,
+    });
   }
 }

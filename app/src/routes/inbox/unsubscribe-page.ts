@@ -42,8 +42,7 @@ export class UnsubscribePage {
 
   protected async unsubscribe(): Promise<void> {
     const params = { key: this.key() };
-    this.isDone.set(
-      !!(await this.sending.run(() => this.api.call(notificationsApi.unsubscribe, { params }), { guest: true })),
-    );
+    const options = { retry: () => this.unsubscribe(), guest: true };
+    this.isDone.set(!!(await this.sending.run(() => this.api.call(notificationsApi.unsubscribe, { params }), options)));
   }
 }

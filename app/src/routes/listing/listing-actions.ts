@@ -56,7 +56,9 @@ export class ListingActions {
   /** The server answers with the open deal when there is one. */
   protected async startDeal(): Promise<void> {
     const body = { listingId: this.listing().id };
-    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body }));
+    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body }), {
+      retry: () => this.startDeal(),
+    });
     if (deal) await this.router.navigateByUrl(screens.deal(deal.id));
   }
 }

@@ -50,7 +50,7 @@ export class ReportSheet {
     if (!body) return;
     const report = await this.sending.run(
       () => this.api.call(trustApi.reportListing, { params: { id: this.listingId() }, body }),
-      { form: this.form, done: this.t().reported },
+      { retry: () => this.send(), form: this.form, done: this.t().reported },
     );
     if (!report) return;
     this.open.set(false);

@@ -35,13 +35,16 @@ export class PrivacyPage {
   protected readonly deleting = injectWrite();
 
   protected async download(): Promise<void> {
-    await this.exporting.run(() => this.downloads.download(privacyApi.export, {}), WITHOUT_PROFILE);
+    await this.exporting.run(() => this.downloads.download(privacyApi.export, {}), {
+      ...WITHOUT_PROFILE,
+      retry: () => this.download(),
+    });
   }
 
   protected async deleteAccount(email: string): Promise<void> {
     const { deleteQuestion: title, deleteWarning, deleteForGood: confirm } = this.t();
     if (!(await this.dialogs.confirm({ title, message: deleteWarning(email), confirm, danger: true }))) return;
-    if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), WITHOUT_PROFILE))
-      await this.exit.forgetDevice();
+    const options = { ...WITHOUT_PROFILE, retry: () => this.deleteAccount(email) };
+    if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), options)) await this.exit.forgetDevice();
   }
 }

@@ -43,9 +43,9 @@ export class SignInList {
     return device.includes('Mobile') ? phonePortraitOutline : desktopOutline;
   }
 
-  protected async end({ id }: SignIn): Promise<void> {
-    const options = { guest: true, done: this.t().ended };
-    await this.ending.run(() => this.api.call(accountsApi.endSignIn, { params: { id } }), options);
+  protected async end(signIn: SignIn): Promise<void> {
+    const options = { retry: () => this.end(signIn), guest: true, done: this.t().ended };
+    await this.ending.run(() => this.api.call(accountsApi.endSignIn, { params: { id: signIn.id } }), options);
     await this.signIns.reload();
   }
 }

@@ -86,15 +86,18 @@ export class SavedSearchesPage {
     const body = this.form.validate();
     if (!body) return;
     const request = { params: { id: this.editedId }, body };
-    if (!(await this.writing.run(() => this.api.call(savedSearchesApi.change, request), { form: this.form }))) return;
+    const options = { retry: () => this.save(), form: this.form };
+    if (!(await this.writing.run(() => this.api.call(savedSearchesApi.change, request), options))) return;
     this.isEditing.set(false);
     await this.searches.reload();
   }
 
-  protected async remove({ id, name }: SavedSearch): Promise<void> {
+  protected async remove(search: SavedSearch): Promise<void> {
+    const { id, name } = search;
     const question = { title: this.t().confirmDelete, message: name, confirm: this.common().delete, danger: true };
     if (!(await this.dialogs.confirm(question))) return;
-    if (await this.writing.run(() => this.api.call(savedSearchesApi.delete, { params: { id } })))
+    const options = { retry: () => this.remove(search) };
+    if (await this.writing.run(() => this.api.call(savedSearchesApi.delete, { params: { id } }), options))
       await this.searches.reload();
   }
 }

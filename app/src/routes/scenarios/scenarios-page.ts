@@ -61,7 +61,8 @@ export class ScenariosPage {
     this.chosen.update((ids) => (isChosen ? [...ids, id] : ids.filter((each) => each !== id)));
   }
 
-  protected async delete({ id, name, listingTitle }: Scenario): Promise<void> {
+  protected async delete(scenario: Scenario): Promise<void> {
+    const { id, name, listingTitle } = scenario;
     const question = {
       title: this.t().askDelete,
       message: name || listingTitle,
@@ -69,7 +70,8 @@ export class ScenariosPage {
       danger: true,
     };
     if (!(await this.dialogs.confirm(question))) return;
-    if (!(await this.deleting.run(() => this.api.call(investmentApi.delete, { params: { id } })))) return;
+    const options = { retry: () => this.delete(scenario) };
+    if (!(await this.deleting.run(() => this.api.call(investmentApi.delete, { params: { id } }), options))) return;
     this.choose(id, false);
     this.scenarios.update((items) => items.filter((item) => item.id !== id));
   }

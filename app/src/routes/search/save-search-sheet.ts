@@ -57,7 +57,7 @@ export class SaveSearchSheet {
     const body = { ...settings, filter: needsPosition ? query : { ...query, lat: undefined, lon: undefined } };
     // The sheet would cover Sign-in.
     if (!this.session.user()) this.open.set(false);
-    const options = { form: this.form, done: this.t().saved };
+    const options = { retry: () => this.save(), form: this.form, done: this.t().saved };
     if (await this.saving.run(() => this.api.call(savedSearchesApi.create, { body }), options)) this.open.set(false);
   }
 

@@ -37,6 +37,7 @@ export class ProfileSetupPage {
     const body = this.form.validate();
     if (!body) return;
     const user = await this.saving.run(() => this.api.call(accountsApi.changeMe, { body }), {
+      retry: () => this.save(event),
       guest: true,
       form: this.form,
     });

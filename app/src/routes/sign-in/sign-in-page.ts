@@ -82,6 +82,7 @@ export class SignInPage {
     const body = this.form.validate(accountsApi.requestCode.body);
     if (!body) return;
     const sent = await this.sending.run(() => this.api.call(accountsApi.requestCode, { body }), {
+      retry: () => this.sendCode(done),
       guest: true,
       form: this.form,
       done,
@@ -100,6 +101,7 @@ export class SignInPage {
       return code === 'wrong_code';
     };
     const reply = await this.sending.run(() => this.api.call(accountsApi.verifyCode, { body }), {
+      retry: () => this.verify(),
       guest: true,
       onRefusal,
     });

@@ -1,6 +1,7 @@
 import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { EMPTY, filter, finalize, Subscription, type Observable } from 'rxjs';
+import { StrayTaps } from '../../shared/layout/stray-taps';
 import { OfflineStore, type StoreEntry } from '../offline/offline-store';
 import { Session } from '../session/session';
 import { asFailure, type ApiFailure } from './api-failure';
@@ -29,6 +30,7 @@ export interface Read<T> {
 export function injectRead<T>(request: () => Observable<T> | null, options: ReadOptions = {}): Read<T> {
   const session = inject(Session);
   const store = inject(OfflineStore);
+  const strayTaps = inject(StrayTaps);
   const screen = injectScreenPresence();
 
   const source = computed(request);
@@ -40,6 +42,7 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   let isAnswered = false;
 
   function accept(reply: T): void {
+    if (isAnswered || untracked(savedAt)) strayTaps.watchNextRender();
     isAnswered = true;
     value.set(reply);
     failure.set(undefined);

@@ -1,12 +1,20 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import type { ToastController } from '@ionic/angular/toast-controller';
+import type { ToastButton } from '@ionic/core';
 import { closeOutline } from 'ionicons/icons';
 import { SECOND } from '#shared/time/durations';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
 
-const ACCEPTED = 'accepted';
 const READING_TIME_PER_CHARACTER = 60;
+const TIME_TO_UNDO = 5 * SECOND;
+
+interface Action {
+  label: string;
+  run: () => unknown;
+}
+
+const buttonFor = ({ label, run }: Action): ToastButton => ({ text: label, handler: () => void run() });
 
 /** Short messages, one at a time. */
 @Injectable({ providedIn: 'root' })
@@ -19,15 +27,15 @@ export class Toasts {
   private readonly t = injectTexts(commonTexts);
   private shown?: { toast: Promise<HTMLIonToastElement>; topic: unknown };
 
-  show(message: string): void {
-    void this.present({ message, duration: 3 * SECOND + message.length * READING_TIME_PER_CHARACTER });
+  show(message: string, undo?: () => unknown): void {
+    const duration = 3 * SECOND + message.length * READING_TIME_PER_CHARACTER + (undo ? TIME_TO_UNDO : 0);
+    this.present({ message, duration, buttons: undo && [buttonFor({ label: this.t().undo, run: undo })] });
   }
 
   /** Stays until it is answered, replaced, or withdrawn by its `topic`. */
-  async offer(message: string, action: string, topic?: unknown): Promise<boolean> {
+  offer(message: string, action: Action, topic?: unknown): void {
     const close = { icon: closeOutline, role: 'cancel', htmlAttributes: { 'aria-label': this.t().close } };
-    const toast = await this.present({ message, buttons: [{ text: action, role: ACCEPTED }, close] }, topic);
-    return (await toast.onWillDismiss()).role === ACCEPTED;
+    this.present({ message, buttons: [buttonFor(action), close] }, topic);
   }
 
   withdrawOffer(topic: unknown): void {
@@ -39,7 +47,7 @@ export class Toasts {
     this.shown = undefined;
   }
 
-  private present(options: Parameters<ToastController['create']>[0], topic?: unknown): Promise<HTMLIonToastElement> {
+  private present(options: Parameters<ToastController['create']>[0], topic?: unknown): void {
     this.dismiss();
     // At the top, a toast covers neither the bottom bar's buttons nor a field above the keyboard.
     const toast = this.controller
@@ -49,6 +57,5 @@ export class Toasts {
         return created;
       });
     this.shown = { toast, topic };
-    return toast;
   }
 }

@@ -21,8 +21,15 @@ export interface Form<Schema extends z.ZodType, Values extends object> {
   readonly value: Signal<Values>;
   /** Whether anything differs from the values that the form began with, or was last reset to. */
   readonly dirty: Signal<boolean>;
+  /** Those values. A draft stores them too, to know later which fields the user touched. */
+  readonly base: Signal<Values>;
   patch(part: Partial<Values>): void;
   reset(values: Values): void;
+  /**
+   * The record has changed under the form. Untouched fields follow it. A field that both changed keeps what was typed
+   * and shows the clash, with the newer value if `describe` words it. Gives the names of those fields.
+   */
+  rebase(newer: Values, describe?: (name: keyof Values & string) => Text): (keyof Values & string)[];
   /** The parsed values. Otherwise shows each problem, until it is put right, and moves to the first. */
   validate<Rules extends z.ZodType = Schema>(rules?: Rules): z.output<Rules> | undefined;
   /** Shows problems found elsewhere, each until its field is changed. */
@@ -61,13 +68,25 @@ export function createForm<Schema extends z.ZodType, Values extends object>(
   return {
     fields: Object.fromEntries(names.map((name) => [name, fieldOf(name)])) as Form<Schema, Values>['fields'],
     value,
-    dirty: computed(() => names.some((name) => JSON.stringify(value()[name]) !== JSON.stringify(pristine()[name]))),
+    dirty: computed(() => names.some((name) => differ(value()[name], pristine()[name]))),
+    base: pristine,
     patch,
     reset(values): void {
       value.set(values);
       pristine.set(values);
       enforced.set(undefined);
       reported.set({});
+    },
+    rebase(newer, describe): (keyof Values & string)[] {
+      const [typed, base] = [value(), pristine()];
+      const changed = names.filter((name) => differ(newer[name], base[name]));
+      const clashes = changed.filter((name) => differ(typed[name], base[name]) && differ(typed[name], newer[name]));
+      const following = changed.filter((name) => !clashes.includes(name));
+      pristine.set(newer);
+      patch(Object.fromEntries(following.map((name) => [name, newer[name]])) as Partial<Values>);
+      const shown = Object.fromEntries(clashes.map((name) => [name, clashWith(describe?.(name))]));
+      reported.update((problems) => ({ ...problems, ...shown }));
+      return clashes;
     },
     validate<Rules extends z.ZodType>(rules?: Rules): z.output<Rules> | undefined {
       enforced.set(rules ?? schema);
@@ -80,6 +99,15 @@ export function createForm<Schema extends z.ZodType, Values extends object>(
       reported.set(problems);
       focusFirstProblem();
     },
+  };
+}
+
+const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+function clashWith(newer: Text | undefined): Text {
+  return {
+    en: `Changed meanwhile${newer ? ` to ${newer.en}` : ''}. Check your value`,
+    ru: `Тем временем изменилось${newer ? `: ${newer.ru}` : ''}. Проверьте своё значение`,
   };
 }
 

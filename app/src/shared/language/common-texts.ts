@@ -7,6 +7,7 @@ export const commonTexts = {
   delete: { en: 'Delete', ru: 'Удалить' },
   edit: { en: 'Edit', ru: 'Изменить' },
   loading: { en: 'Loading', ru: 'Загрузка' },
+  undo: { en: 'Undo', ru: 'Вернуть' },
   retry: { en: 'Retry', ru: 'Повторить' },
   save: { en: 'Save', ru: 'Сохранить' },
   showMore: { en: 'Show more', ru: 'Показать ещё' },

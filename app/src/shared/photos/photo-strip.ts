@@ -18,10 +18,16 @@ import { galleryTexts } from './gallery-texts';
       <ng-content />
     </div>
     @if (count() > 1) {
-      <button type="button" class="icon-btn raised previous" [attr.aria-label]="t().previous" (click)="step(-1)">
+      <button
+        type="button"
+        class="icon-btn raised previous"
+        data-repeats
+        [attr.aria-label]="t().previous"
+        (click)="step(-1)"
+      >
         <ion-icon aria-hidden="true" [icon]="icons.chevronBack" />
       </button>
-      <button type="button" class="icon-btn raised next" [attr.aria-label]="t().next" (click)="step(1)">
+      <button type="button" class="icon-btn raised next" data-repeats [attr.aria-label]="t().next" (click)="step(1)">
         <ion-icon aria-hidden="true" [icon]="icons.chevronForward" />
       </button>
       <span class="chip" aria-live="polite">{{ index() + 1 }} / {{ count() }}</span>

@@ -162,3 +162,9 @@
     }
   }
 }
+
+// Set by `StrayTaps`.
+[data-held],
+[data-held] * {
+  pointer-events: none !important;
+}

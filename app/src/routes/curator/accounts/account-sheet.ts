@@ -63,7 +63,10 @@ export class AccountSheet {
   }
 
   private async take(action: AccountMeasure['action'], request: () => Observable<Account>): Promise<void> {
-    const account = await this.writing.run(request, { done: this.nameOf(action) });
+    const account = await this.writing.run(request, {
+      retry: () => this.take(action, request),
+      done: this.nameOf(action),
+    });
     if (account) this.account.set(account);
     else await this.account.reload();
     this.changed.emit();

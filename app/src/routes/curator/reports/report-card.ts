@@ -35,7 +35,7 @@ export class ReportCard {
   protected readonly writing = injectWrite();
 
   protected async archive(listingId: string): Promise<void> {
-    const listing = await this.archiving(listingId);
+    const listing = await this.archiving(listingId, () => this.archive(listingId));
     if (listing) await this.close({ status: 'resolved', resolution: listing.curatorRemark?.slice(0, MAX_RESOLUTION) });
   }
 
@@ -47,7 +47,10 @@ export class ReportCard {
 
   protected async close(body: Resolution): Promise<void> {
     const params = { id: this.report().id };
-    await this.writing.run(() => this.api.call(deskApi.resolveReport, { params, body }), { done: this.t().closed });
+    await this.writing.run(() => this.api.call(deskApi.resolveReport, { params, body }), {
+      retry: () => this.close(body),
+      done: this.t().closed,
+    });
     this.changed.emit();
   }
 }

@@ -149,7 +149,7 @@ export class ReturnSheet {
     const { id, revision } = this.review().listing;
     const fieldRemarks = Object.fromEntries([...this.notes()].filter(([, text]) => text.trim()));
     const request = { params: { id }, body: { ...valid, revision, fieldRemarks } };
-    const options = { form: this.form, done: this.t().done };
+    const options = { retry: () => this.send(), form: this.form, done: this.t().done };
     const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
     if (returned) {
       this.keepsDraft.set(false);

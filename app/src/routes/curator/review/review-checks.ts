@@ -92,6 +92,8 @@ export class ReviewChecks {
     this.opened.emit(document);
     const facts = factsToVerify(kind, this.review(), this.language());
     const params = { id: listingId, evidenceId: id };
-    void this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts));
+    void this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts), {
+      retry: () => this.open(document),
+    });
   }
 }

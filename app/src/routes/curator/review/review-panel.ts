@@ -140,7 +140,10 @@ export class ReviewPanel {
     if (!listing || !this.canApprove()) return;
     const request = this.requestFor(listing);
     this.conclude(
-      await this.writing.run(() => this.api.call(listingsApi.approve, request), { done: this.t().approved }),
+      await this.writing.run(() => this.api.call(listingsApi.approve, request), {
+        retry: () => this.approve(),
+        done: this.t().approved,
+      }),
     );
   }
 
@@ -148,11 +151,16 @@ export class ReviewPanel {
     const listing = this.review()?.listing;
     if (!listing || !this.canSave()) return;
     const request = this.requestFor(listing);
-    this.conclude(await this.writing.run(() => this.api.call(deskApi.recheck, request), { done: this.t().ticksSaved }));
+    this.conclude(
+      await this.writing.run(() => this.api.call(deskApi.recheck, request), {
+        retry: () => this.saveTicks(),
+        done: this.t().ticksSaved,
+      }),
+    );
   }
 
   protected async archive(id: string): Promise<void> {
-    this.conclude(await this.archiving(id));
+    this.conclude(await this.archiving(id, () => this.archive(id)));
   }
 
   protected conclude(listing: Listing | undefined): void {

@@ -58,7 +58,11 @@ export class AppointmentSheet {
     if (!place) return;
     const endpoint = this.purpose() === 'signing' ? dealsApi.proposeAppointment : dealsApi.proposeViewing;
     const request = { params: this.room.params(), body: { startsAt: this.startsAt(), place } };
-    const options = { form: this.form, onRefusal: (failure: ApiFailure): boolean => this.showBrokenRule(failure) };
+    const options = {
+      retry: () => this.propose(),
+      form: this.form,
+      onRefusal: (failure: ApiFailure): boolean => this.showBrokenRule(failure),
+    };
     if (!(await this.room.change((api) => api.call(endpoint, request), options))) return;
     this.form.reset(this.form.value());
     this.isOpen.set(false);

@@ -88,7 +88,8 @@ export class OfferSheet {
     const body = this.form.validate();
     if (!body) return;
     const request = { params: this.room.params(), body };
-    if (!(await this.room.change((api) => api.call(dealsApi.makeOffer, request), { form: this.form }))) return;
+    const options = { retry: () => this.send(), form: this.form };
+    if (!(await this.room.change((api) => api.call(dealsApi.makeOffer, request), options))) return;
     this.form.reset(this.form.value());
     this.isOpen.set(false);
     this.room.proposed.next();

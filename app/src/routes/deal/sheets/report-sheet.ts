@@ -50,7 +50,7 @@ export class ReportSheet {
   protected async send(): Promise<void> {
     const body = this.form.validate();
     if (!body) return;
-    const options = { form: this.form, done: this.t().sent };
+    const options = { retry: () => this.send(), form: this.form, done: this.t().sent };
     if (!(await this.room.change((api) => api.call(dealsApi.report, { params: this.room.params(), body }), options)))
       return;
     this.form.reset(EMPTY);

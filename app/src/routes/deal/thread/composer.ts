@@ -44,7 +44,9 @@ export class Composer {
     const { text, idempotencyKey } = this.draft.value();
     const endpoint = this.isNote() ? dealsApi.addNote : dealsApi.sendMessage;
     const request = { params: this.room.params(), body: { text } };
-    const sent = await this.sending.run(() => this.api.call(endpoint, request, idempotencyKey));
+    const sent = await this.sending.run(() => this.api.call(endpoint, request, idempotencyKey), {
+      retry: () => this.canSend() && this.send(),
+    });
     if (!sent) return;
     // Whatever was typed while it was on its way stays.
     this.draft.change({ text: this.draft.value().text.replace(text, '') });

@@ -43,7 +43,7 @@ export function injectThreadRead(dealId: Signal<string>): ThreadRead {
 
   async function loadEarlier(): Promise<void> {
     const cursor = shown()?.nextCursor;
-    const earlier = cursor && (await loading.run(() => page(cursor)));
+    const earlier = cursor && (await loading.run(() => page(cursor), { retry: loadEarlier }));
     const lines = shown();
     if (earlier && lines?.nextCursor === cursor) shown.set({ ...earlier, items: [...lines.items, ...earlier.items] });
   }

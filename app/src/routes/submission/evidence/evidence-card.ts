@@ -48,31 +48,42 @@ export class EvidenceCard {
 
   protected async attach(kind: EvidenceKind): Promise<void> {
     const file = await this.picker.pick('application/pdf,image/*');
-    if (!file) return;
+    if (file) await this.upload(kind, file);
+  }
+
+  private async upload(kind: EvidenceKind, file: File): Promise<void> {
     if (file.size > MAX_DOCUMENT_BYTES) {
       this.toasts.show(this.t().tooLarge);
       return;
     }
     const showProgress = (share: number): void => this.progress.set(share);
-    await this.writing.run(() =>
-      defer(this.requireId()).pipe(
-        switchMap((id) =>
-          this.api.upload(trustApi.addEvidence, file, { params: { id }, query: { kind } }, showProgress),
+    await this.writing.run(
+      () =>
+        defer(this.requireId()).pipe(
+          switchMap((id) =>
+            this.api.upload(trustApi.addEvidence, file, { params: { id }, query: { kind } }, showProgress),
+          ),
         ),
-      ),
+      { retry: () => this.upload(kind, file) },
     );
     await this.evidence.reload();
     this.progress.set(null);
   }
 
-  protected async open({ id: evidenceId, listingId: id }: Evidence): Promise<void> {
-    await this.writing.run(() => this.documents.open(trustApi.downloadEvidence, { params: { id, evidenceId } }));
+  protected async open(document: Evidence): Promise<void> {
+    const params = { id: document.listingId, evidenceId: document.id };
+    await this.writing.run(() => this.documents.open(trustApi.downloadEvidence, { params }), {
+      retry: () => this.open(document),
+    });
   }
 
-  protected async remove({ id: evidenceId, listingId: id, name }: Evidence): Promise<void> {
+  protected async remove(document: Evidence): Promise<void> {
+    const { id: evidenceId, listingId: id, name } = document;
     const { removeTitle: title, remove: confirm } = this.t();
     if (!(await this.dialogs.confirm({ title, message: name, confirm, danger: true }))) return;
-    await this.writing.run(() => this.api.call(trustApi.deleteEvidence, { params: { id, evidenceId } }));
+    await this.writing.run(() => this.api.call(trustApi.deleteEvidence, { params: { id, evidenceId } }), {
+      retry: () => this.remove(document),
+    });
     await this.evidence.reload();
   }
 }

@@ -146,7 +146,10 @@ export class SubmissionFormPage implements OnInit {
       this.toasts.show(done);
       return this.router.navigateByUrl(screens.submission(id), { replaceUrl: true });
     };
-    const hasLeft = await this.sending.run(() => defer(sendAndLeave), { form: this.form });
+    const hasLeft = await this.sending.run(() => defer(sendAndLeave), {
+      retry: () => this.send(purpose, done),
+      form: this.form,
+    });
     if (!hasLeft) await this.editor.source.read.reload();
   }
 }

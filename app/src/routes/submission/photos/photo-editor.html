@@ -83,6 +83,7 @@
         class="icon-btn"
         [disabled]="chosenIndex() === 0"
         [attr.aria-label]="t().earlier"
+        data-repeats
         (click)="moveChosen(chosenIndex() - 1)"
       >
         <ion-icon aria-hidden="true" [icon]="icons.arrowBack" />
@@ -92,6 +93,7 @@
         class="icon-btn"
         [disabled]="chosenIndex() === photos.length - 1"
         [attr.aria-label]="t().later"
+        data-repeats
         (click)="moveChosen(chosenIndex() + 1)"
       >
         <ion-icon aria-hidden="true" [icon]="icons.arrowForward" />

@@ -101,7 +101,10 @@ export class SubmissionStatusPage {
 
   protected async delete(): Promise<void> {
     if (!(await this.agreesTo('delete'))) return;
-    if (!(await this.writing.run(() => this.api.call(listingsApi.delete, this.request())))) return;
+    if (
+      !(await this.writing.run(() => this.api.call(listingsApi.delete, this.request()), { retry: () => this.delete() }))
+    )
+      return;
     this.drafts.remove(this.id());
     await this.drafts.release(this.id());
     await this.router.navigateByUrl('/account', { replaceUrl: true });
@@ -119,7 +122,7 @@ export class SubmissionStatusPage {
   }
 
   private async change(call: () => Observable<Listing>, done?: string): Promise<Listing | undefined> {
-    const changed = await this.writing.run(call, { done });
+    const changed = await this.writing.run(call, { retry: () => this.change(call, done), done });
     if (changed) this.source.read.set(changed);
     else await this.source.read.reload();
     return changed;
