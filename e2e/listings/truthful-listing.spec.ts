@@ -20,6 +20,8 @@ test('an owner states the real price and the facts, attaches evidence, and fixes
   await choose(page, 'VAT', 'Added on top');
   await field(page, 'Running costs').fill('37 500');
   await expect(shown(page, /300\s000\s₽ per month · 4\s000\s₽\/m² · all-in 411\s750\s₽/)).toBeVisible();
+  await field(page, 'VAT rate').fill('5');
+  await expect(shown(page, /all-in 354\s375\s₽/)).toBeVisible();
   await unfold(page, 'Power, ceiling and features');
   await field(page, 'Power').fill('350');
   await choose(page, 'Extraction', 'No');
@@ -34,7 +36,7 @@ test('an owner states the real price and the facts, attaches evidence, and fixes
   await expect(shown(page, 'A curator is checking it')).toBeVisible();
 
   const params = await market.curator.listing(page.url().split('/').at(-1) ?? '');
-  expect(params).toMatchObject({ price: 300_000, allInPrice: 411_750, extraction: false, parking: null });
+  expect(params).toMatchObject({ price: 300_000, vatPct: 5, allInPrice: 354_375, extraction: false, parking: null });
   expect((await market.curator.call(trustApi.listEvidence, { params })).items).toMatchObject([{ kind: 'egrn' }]);
   const body = { revision: params.revision, remark: 'Проверьте мощность', fieldRemarks: { powerKw: 'В акте 35 кВт' } };
   await market.curator.call(listingsApi.return, { params, body });

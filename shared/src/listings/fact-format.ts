@@ -37,6 +37,7 @@ const FORMATS: { [Name in FactName]?: Format<Stated<Name>> } = {
   cadastralValue: formatMoney,
   rentFreeMonths: months,
   minTermMonths: months,
+  vatPct: percent,
   indexationPct: percent,
   tenantIndexationPct: percent,
   tenantLeaseEnd: (day) => day.split('-').toReversed().join('.'),

@@ -1,8 +1,9 @@
 import { FEATURES, type DealKind, type FactName, type ListingFacts, type PropertyType } from './listing-facts.ts';
+import { withoutIdleVatRate } from './prices.ts';
 
 /** The optional facts, in the order in which the form asks for them and details show them. */
 export const FACT_GROUPS = {
-  costs: ['vat', 'runningCosts', 'deposit', 'commission', 'rentFreeMonths', 'indexationPct', 'minTermMonths'],
+  costs: ['vat', 'vatPct', 'runningCosts', 'deposit', 'commission', 'rentFreeMonths', 'indexationPct', 'minTermMonths'],
   premises: ['ceilingM', 'powerKw', 'condition', ...FEATURES],
   building: ['floorsTotal', 'buildingClass', 'metroStation', 'metroMinutes', 'cadastralNumber', 'cadastralValue'],
   tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
@@ -32,14 +33,19 @@ export function suitsDealKind(name: FactName, dealKind: DealKind | null): boolea
 }
 
 /** Whether the fact is worth asking about such premises. */
-export function suitsListing(name: FactName, { type, dealKind }: Pick<ListingFacts, 'type' | 'dealKind'>): boolean {
+export function suitsListing(
+  name: FactName,
+  { type, dealKind, vat }: Pick<ListingFacts, 'type' | 'dealKind' | 'vat'>,
+): boolean {
+  if (name === 'vatPct') return vat === 'added';
   return suitsDealKind(name, dealKind) && !(type && NOT_FOR_TYPE[type]?.includes(name));
 }
 
 /** A group's facts that suit the listing, and those that its owner stated although the type rarely has them. */
 export function factsToShow(group: FactGroup, facts: ListingFacts): FactName[] {
+  const stated = withoutIdleVatRate(facts);
   return FACT_GROUPS[group].filter(
-    (name) => suitsListing(name, facts) || (facts[name] !== null && suitsDealKind(name, facts.dealKind)),
+    (name) => suitsListing(name, facts) || (stated[name] !== null && suitsDealKind(name, facts.dealKind)),
   );
 }
 

@@ -72,6 +72,9 @@ export const ListingFacts = z.object({
   floorPlan: Id.nullable(),
 
   vat: z.enum(['included', 'added', 'none']).nullable(),
+  vatPct: Percent.positive()
+    .nullable()
+    .describe('The rate of VAT, such as 5 or 7 on the simplified tax. Left empty, it is the general rate'),
   runningCosts: Roubles.nullable().describe('Roubles a month'),
   deposit: Roubles.nullable(),
   commission: Roubles.nullable(),
@@ -141,6 +144,7 @@ export function factsOf<Facts extends ListingFacts>(listing: Facts): Pick<Facts,
   return Object.fromEntries(FACT_NAMES.map((name) => [name, listing[name]])) as Pick<Facts, FactName>;
 }
 
-export function changedFacts(before: ListingFacts, after: ListingFacts): FactName[] {
-  return FACT_NAMES.filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+/** A copy kept on a device may be older than a fact, and lacks it. */
+export function changedFacts(before: Partial<ListingFacts>, after: Partial<ListingFacts>): FactName[] {
+  return FACT_NAMES.filter((name) => JSON.stringify(before[name] ?? null) !== JSON.stringify(after[name] ?? null));
 }

@@ -21,3 +21,13 @@ it('leaves running costs out of a sale, and gives the sitting tenant’s yield',
 it('rounds a price per m² that ends in a half upwards', () => {
   expect(derivedPrices({ ...EMPTY_FACTS, price: 33, areaM2: 4.4 }).pricePerM2).toBe(8);
 });
+
+it.each([
+  ['added', 5, 354_375],
+  ['added', 7, 361_125],
+  ['added', null, 411_750],
+  ['included', 5, 337_500],
+] as const)('gives an all-in price with VAT %s at %s per cent', (vat, vatPct, allInPrice) => {
+  const rent = { ...EMPTY_FACTS, dealKind: 'rent', price: 300_000, runningCosts: 37_500, vat, vatPct } as const;
+  expect(derivedPrices(rent).allInPrice).toBe(allInPrice);
+});

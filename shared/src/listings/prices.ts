@@ -12,13 +12,23 @@ export function monthlyRent(amount: number, unit: RentUnit, areaM2: number): num
 
 export type Costs = Pick<ListingFacts, 'dealKind' | 'vat' | 'runningCosts'>;
 
+export function vatPercent({ vatPct }: Pick<ListingFacts, 'vatPct'>): number {
+  return vatPct ?? TAX_RATES.vat.percent;
+}
+
+/** VAT that is not charged has no rate, whatever was stated before. */
+export function withoutIdleVatRate(facts: ListingFacts): ListingFacts {
+  return facts.vat === 'none' ? { ...facts, vatPct: null } : facts;
+}
+
 /** For rent, the price plus running costs; for a sale, the price; VAT on top when it is `added`. */
-export function priceBreakdown({ dealKind, price, vat, runningCosts }: Costs & { price: number }): {
+export function priceBreakdown(facts: Costs & Pick<ListingFacts, 'vatPct'> & { price: number }): {
   addedVat: number;
   allInPrice: number;
 } {
+  const { dealKind, price, vat, runningCosts } = facts;
   const beforeVat = price + (dealKind === 'rent' ? (runningCosts ?? 0) : 0);
-  const addedVat = vat === 'added' ? roundHalfUp((beforeVat * TAX_RATES.vat.percent) / 100, 2) : 0;
+  const addedVat = vat === 'added' ? roundHalfUp((beforeVat * vatPercent(facts)) / 100, 2) : 0;
   return { addedVat, allInPrice: roundHalfUp(beforeVat + addedVat, 2) };
 }
 

@@ -1,6 +1,8 @@
 /** Russian tax rates in percent, each with the day from which it applies. */
 export const TAX_RATES = {
   vat: { percent: 22, since: '2026-01-01' },
+  /** What a payer of the simplified tax may charge instead. */
+  reducedVat: { percents: [5, 7], since: '2025-01-01' },
   usnIncome: { percent: 6, since: '2003-01-01' },
   usnProfit: { percent: 15, since: '2003-01-01' },
   usnProfitMinimum: { percent: 1, since: '2003-01-01' },

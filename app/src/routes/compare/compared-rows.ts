@@ -77,7 +77,7 @@ export function listingRows(listings: Listing[], language: Language): ComparedRo
       (percent) => formatPercent(percent, language),
       'more',
     ),
-    ...(['vat', 'runningCosts', 'type', 'areaM2', 'floor', 'address', 'metroStation'] as const).map((name) =>
+    ...(['vat', 'vatPct', 'runningCosts', 'type', 'areaM2', 'floor', 'address', 'metroStation'] as const).map((name) =>
       fact(name),
     ),
     fact('metroMinutes', 'less'),

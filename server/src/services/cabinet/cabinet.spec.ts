@@ -17,6 +17,7 @@ const EVERY_FACT = {
   floor: -1,
   floorsTotal: 9,
   vat: 'added',
+  vatPct: 7,
   runningCosts: 12_345.67,
   commission: 50,
   ceilingM: 3.125,

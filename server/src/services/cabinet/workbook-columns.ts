@@ -20,6 +20,7 @@ const FIRST = [
   'price',
   'priceUnit',
   'vat',
+  'vatPct',
   'description',
   'photos',
 ] as const;

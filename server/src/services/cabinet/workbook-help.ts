@@ -43,6 +43,13 @@ export const COLUMN_HELP: [ImportField, Text][] = [
     },
   ],
   ['vat', oneOf(vatNames)],
+  [
+    'vatPct',
+    {
+      en: '5 or 7 on the simplified tax. Leave empty for the general rate.',
+      ru: '5 или 7 на УСН. Для общей ставки оставьте пустым.',
+    },
+  ],
   ['description', { en: 'From 30 to 4,000 characters.', ru: 'От 30 до 4000 символов.' }],
   [
     'photos',

@@ -6,6 +6,7 @@ import { PARTIES } from '#shared/deals/deal-workflow';
 import { describeEvent } from '#shared/deals/event-texts';
 import { advertisedTerms, LEASE_TERMS } from '#shared/deals/offer';
 import { formatTerm, termNames } from '#shared/deals/terms-texts';
+import { vatLine } from '#shared/deals/vat-line';
 import { translate, type Language } from '#shared/language/language';
 import { formatArea } from '#shared/language/numbers';
 import { MOSCOW_ZONE } from '#shared/time/moscow';
@@ -69,6 +70,7 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
   });
   const formatTime = (instant: string | Date): string => clock.format(new Date(instant));
 
+  const withVat = vatLine(listing, deal.terms.price, language);
   const premises = [listing.title, formatArea(listing.areaM2, language), listing.address, listing.cadastralNumber];
   const facts = [
     [t.number, `${kindNames[kind][language]}, ${deal.id}`],
@@ -97,6 +99,7 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
       ${table(sideRows(deal, language))}
       <h2>${t.terms}</h2>
       ${table([['', html`<b>${t.advertised}</b>`, html`<b>${t.agreed}</b>`], ...termRows(deal, language)])}
+      ${withVat && html`<p>${withVat}</p>`}
       <h2>${t.timeline}</h2>
       ${table(timeline)}
       <h2>${t.documents}</h2>

@@ -4,7 +4,7 @@ import type { Listing } from '#shared/listings/listing';
 import { changedFacts, EMPTY_FACTS, factsOf, type ListingFacts } from '#shared/listings/listing-facts';
 import { listingActions } from '#shared/listings/listing-workflow';
 import type { ListingChange } from '#shared/listings/listings-api';
-import { derivedPrices } from '#shared/listings/prices';
+import { derivedPrices, withoutIdleVatRate } from '#shared/listings/prices';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
@@ -20,7 +20,7 @@ export async function createListing(
   given: Partial<ListingFacts>,
   { isSample = false } = {},
 ): Promise<Listing> {
-  const facts = { ...EMPTY_FACTS, ...given };
+  const facts = withoutIdleVatRate({ ...EMPTY_FACTS, ...given });
   const listing = await work.tx
     .insertInto('listings')
     .values({
@@ -59,7 +59,7 @@ export async function changeListing(
 ): Promise<Listing> {
   const listing = await lockOwnListing(work, actor, id);
   if (!listingActions(listing, ['owner']).includes('edit')) throw new Refusal('listing_locked');
-  const facts = { ...factsOf(listing), ...given };
+  const facts = withoutIdleVatRate({ ...factsOf(listing), ...given });
   if (changedFacts(listing, facts).length === 0) return presentListing(listing, actor);
   if (revision !== undefined) requireRevision(listing, revision);
 

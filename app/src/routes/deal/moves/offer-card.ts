@@ -6,6 +6,7 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { PricePipe } from '../../../shared/language/pipes';
 import { DealRoom } from '../deal-room';
 import { LeaseTerms } from '../overview/lease-terms';
+import { VatOnTop } from '../overview/vat-on-top';
 
 const texts = {
   offer: { en: 'Offer:', ru: 'Предложение:' },
@@ -18,7 +19,7 @@ const texts = {
 
 @Component({
   selector: 'kv-offer-card',
-  imports: [LeaseTerms, PricePipe],
+  imports: [LeaseTerms, PricePipe, VatOnTop],
   styleUrl: './move-card.scss',
   styles: '.amount { display: inline-block; }',
   template: `
@@ -26,6 +27,7 @@ const texts = {
     <h2>
       {{ t().offer }} <span class="amount">{{ offer().price | price: dealKind }}</span>
     </h2>
+    <kv-vat-on-top [listing]="deal().listing" [price]="offer().price" />
     @if (offer().price !== deal().terms.price) {
       <p class="small muted">{{ t().instead }} {{ deal().terms.price | price: dealKind }}</p>
     }

@@ -6,6 +6,7 @@ import { PricePipe } from '../../../shared/language/pipes';
 import { DealRoom } from '../deal-room';
 import { Checklist } from '../documents/checklist';
 import { LeaseTerms } from './lease-terms';
+import { VatOnTop } from './vat-on-top';
 
 const texts = {
   advertised: { en: 'Advertised price', ru: 'Цена в объявлении' },
@@ -16,7 +17,7 @@ const texts = {
 
 @Component({
   selector: 'kv-terms-card',
-  imports: [Checklist, LeaseTerms, PricePipe],
+  imports: [Checklist, LeaseTerms, PricePipe, VatOnTop],
   host: { class: 'card' },
   styles:
     '.row { flex-wrap: wrap; } .cluster > * { flex: 1; min-width: fit-content; } .cluster:empty { display: none; }',
@@ -27,6 +28,7 @@ const texts = {
       <h2>{{ price === advertised().price ? t().advertised : t().agreed }}</h2>
       <b>{{ price | price: dealKind }}</b>
     </div>
+    <kv-vat-on-top [listing]="deal().listing" [price]="price" />
     @if (price !== advertised().price) {
       <div class="row small muted">
         <span>{{ t().advertised }}</span>

@@ -10,6 +10,7 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { PricePipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
 import { DealRoom } from '../deal-room';
+import { VatOnTop } from '../overview/vat-on-top';
 import { injectSheetOpening } from './sheet-opening';
 
 const texts = {
@@ -43,7 +44,7 @@ const EMPTY: Values = {
 
 @Component({
   selector: 'kv-offer-sheet',
-  imports: [NumberField, PricePipe, Sheet, TextField],
+  imports: [NumberField, PricePipe, Sheet, TextField, VatOnTop],
   template: `
     @let isLease = deal().kind === 'rent';
     <kv-sheet [(open)]="isOpen" [heading]="t().title">
@@ -56,6 +57,7 @@ const EMPTY: Values = {
         [unit]="isLease ? t().perMonth : '₽'"
         [hint]="t().now + ' ' + (deal().terms.price | price: deal().listing.dealKind)"
       />
+      <kv-vat-on-top [listing]="deal().listing" [price]="form.value().price" />
       @if (isLease) {
         <div class="columns">
           <kv-number-field [field]="form.fields.termMonths" [label]="t().termMonths" [unit]="t().months" />

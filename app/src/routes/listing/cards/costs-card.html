@@ -8,11 +8,11 @@
 }
 @if (facts().vat === 'added') {
   <div class="row">
-    <span>{{ t().vatOnTop(vatPercent) }}</span>
+    <span>{{ t().vatOnTop(vatPercent()) }}</span>
     <b>{{ breakdown().addedVat | money }}</b>
   </div>
 } @else {
-  <kv-fact-rows [names]="['vat']" [facts]="facts()" />
+  <kv-fact-rows [names]="vatRows()" [facts]="facts()" />
 }
 @if (isRent()) {
   <div class="row total">

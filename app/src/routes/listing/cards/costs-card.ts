@@ -1,17 +1,17 @@
 import { Component, computed, input } from '@angular/core';
-import { FACT_GROUPS, suitsListing } from '#shared/listings/fact-groups';
+import { FACT_GROUPS, factsToShow, suitsListing } from '#shared/listings/fact-groups';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
-import { isAllInLowerBound, priceBreakdown } from '#shared/listings/prices';
-import { TAX_RATES } from '#shared/tax/tax-rates';
+import { isAllInLowerBound, priceBreakdown, vatPercent } from '#shared/listings/prices';
 import { cashToMoveIn } from '#shared/trust/move-in';
 import { injectTexts } from '../../../shared/language/current-language';
 import { MoneyPipe } from '../../../shared/language/pipes';
 import { cardTexts } from './card-texts';
 import { FactRows } from './fact-rows';
 
+const VAT: FactName[] = ['vat', 'vatPct'];
 const PAID_AT_ONCE: FactName[] = ['deposit', 'commission'];
-const IN_RENT_SUM: FactName[] = ['vat', 'runningCosts', ...PAID_AT_ONCE];
-const IN_SALE_SUM: FactName[] = ['vat', 'commission'];
+const IN_RENT_SUM: FactName[] = [...VAT, 'runningCosts', ...PAID_AT_ONCE];
+const IN_SALE_SUM: FactName[] = [...VAT, 'commission'];
 
 @Component({
   selector: 'kv-costs-card',
@@ -24,7 +24,8 @@ export class CostsCard {
   readonly facts = input.required<ListingFacts>();
 
   protected readonly t = injectTexts(cardTexts);
-  protected readonly vatPercent = TAX_RATES.vat.percent;
+  protected readonly vatPercent = computed(() => vatPercent(this.facts()));
+  protected readonly vatRows = computed(() => factsToShow('costs', this.facts()).filter((name) => VAT.includes(name)));
   protected readonly isRent = computed(() => this.facts().dealKind === 'rent');
   protected readonly priced = computed(() => ({ ...this.facts(), price: this.facts().price ?? 0 }));
   protected readonly breakdown = computed(() => priceBreakdown(this.priced()));

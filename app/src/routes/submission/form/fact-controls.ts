@@ -1,6 +1,8 @@
+import type { Text } from '#shared/language/language';
 import { conditionNames, NO, vatNames, YES } from '#shared/listings/fact-texts';
 import { FEATURES, ListingFacts, type FactName } from '#shared/listings/listing-facts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
+import { TAX_RATES } from '#shared/tax/tax-rates';
 import { optionsOf, type Option } from '../../../shared/forms/options';
 
 const YES_OR_NO = [
@@ -32,4 +34,11 @@ export const TEXT_CONTROLS: Partial<Record<FactName, TextControl>> = {
   metroStation: {},
   cadastralNumber: { placeholder: '77:01:0001001:1234' },
   tenantLeaseEnd: { type: 'date' },
+};
+
+export const NUMBER_HINTS: Partial<Record<FactName, Text>> = {
+  vatPct: {
+    en: `${TAX_RATES.vat.percent}% if left empty. On the simplified tax, 5 or 7`,
+    ru: `Если не указать — ${TAX_RATES.vat.percent}\u00a0%. На УСН — 5 или 7`,
+  },
 };

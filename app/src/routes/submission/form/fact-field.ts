@@ -6,7 +6,7 @@ import type { Field } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage } from '../../../shared/language/current-language';
-import { CHOICES, TEXT_CONTROLS } from './fact-controls';
+import { CHOICES, NUMBER_HINTS, TEXT_CONTROLS } from './fact-controls';
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
 import { ListingEditor } from './listing-editor';
@@ -38,7 +38,7 @@ import { ListingEditor } from './listing-editor';
       <kv-number-field
         [field]="numberField()"
         [label]="label()"
-        [hint]="hint()"
+        [hint]="hint() ?? ownHint()"
         [unit]="unit()"
         [signed]="name() === 'floor'"
       />
@@ -89,6 +89,7 @@ export class FactField {
   protected readonly textControl = computed(() => TEXT_CONTROLS[this.name()]);
   protected readonly isNullable = computed(() => EMPTY_FACTS[this.name()] === null);
   protected readonly label = computed(() => factLabels[this.name()][this.language()]);
+  protected readonly ownHint = computed(() => NUMBER_HINTS[this.name()]?.[this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
   protected readonly isMoney = computed(() => this.unit()?.startsWith('₽'));
 }

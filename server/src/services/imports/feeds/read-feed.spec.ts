@@ -82,7 +82,7 @@ it('reads a Cian feed', async () => {
       type: 'free_use',
       dealKind: 'sale',
       price: 3_600_000,
-      vat: 'none',
+      notes: expect.stringContaining('simplified tax'),
       photoNames: ['https://p.example/b', 'https://p.example/a'],
     },
     { price: 300_000, notes: expect.stringContaining('total for a month') },

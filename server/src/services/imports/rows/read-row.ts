@@ -5,7 +5,7 @@ import { ListingFacts, type PropertyType } from '#shared/listings/listing-facts'
 import { Id } from '#shared/validation/fields';
 import { oneLine, shortened } from '../../../utils/plain-text.ts';
 import type { RawRow, Source } from '../raw-row.ts';
-import { isGone, readVat } from '../values/choices.ts';
+import { isGone } from '../values/choices.ts';
 import { areaInTitle, readArea, readFloor } from '../values/measures.ts';
 import { Misread, misread } from '../values/misread.ts';
 import { readPrice, type ReadPrice } from '../values/price.ts';
@@ -14,6 +14,7 @@ import { readDealKind, readType } from './kind.ts';
 import { readPlace } from './place.ts';
 import type { FileRow } from './file-row.ts';
 import { RowBuilder } from './row-builder.ts';
+import { readTax } from './tax.ts';
 
 const GONE: Text = { en: 'no longer on offer', ru: 'больше не предлагается' };
 const FLOOR_FROM_DATE: Text = {
@@ -63,10 +64,7 @@ function readMoney(row: RowBuilder, prices: Source[], { rentUnit }: ImportOption
   row.set('price', read.price);
   row.notes.push(...read.notes);
   if (read.problem) row.problem('price', read.problem);
-
-  // A price headed «с НДС» or «без НДС» speaks for itself, unless the row says that no VAT is charged.
-  const stated = row.raw.values.vat && readVat(row.raw.values.vat);
-  row.set('vat', stated === 'none' ? stated : (read.vat ?? stated));
+  readTax(row, read);
   return read;
 }
 

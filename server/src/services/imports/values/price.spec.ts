@@ -174,12 +174,40 @@ it.each([
   ['Цена (вкл. НДС)', '150000', 'included'],
   ['Цена;НДС', '150000;не включен', 'added'],
   ['Цена;НДС', '150000;в т.ч. НДС 22%', 'included'],
-  ['Цена без НДС;Налог', '150000;УСН', 'none'],
+  ['Цена без НДС;Налог', '150000;не облагается', 'none'],
+  ['Цена;Налог', '150000;УСН, без НДС', 'none'],
   ['Цена;НДС включен', '150000;да', 'included'],
   ['Цена;НДС', '150000;без НДС', undefined],
 ])('VAT under «%s» as «%s» is %s', async (headers, cells, vat) => {
   const row = await read(headers, cells, { dealKind: 'rent' });
   expect([row.price, row.vat]).toEqual([150_000, vat]);
+});
+
+it.each([
+  ['Цена', '150000 + НДС 5%', 'added', 5],
+  ['Цена', '150000 + 7% НДС', 'added', 7],
+  ['Цена с НДС 7%', '150000', 'included', 7],
+  ['Цена без НДС 20%', '150000', 'added', 22],
+  ['Цена;НДС', '150000;сверху 5%', 'added', 5],
+  ['Цена;НДС', '150000;+7%', 'added', 7],
+  ['Цена;НДС', '150000;5%', undefined, 5],
+  ['Цена без НДС;Налог', '150000;УСН, НДС 5%', 'added', 5],
+  ['Цена без НДС;Ставка НДС', '150000;7', 'added', 7],
+  ['Цена без НДС;Ставка НДС', '150000;не облагается', 'none', undefined],
+  ['Цена без НДС;Цена с НДС 5%', '142857;150000', 'included', 5],
+])('the rate under «%s» as «%s» is %s at %s', async (headers, cells, vat, vatPct) => {
+  const row = await read(headers, cells, { dealKind: 'rent' });
+  expect([row.price, row.vat, row.vatPct, row.problems]).toEqual([150_000, vat, vatPct, '']);
+});
+
+it.each([
+  ['Цена;Налог', '150000;УСН 6%', 'simplified tax'],
+  ['Цена без НДС;Налог', '150000;УСН', 'simplified tax'],
+  ['Цена;НДС включен', '150000;нет', 'added on top or not charged'],
+])('leaves VAT under «%s» as «%s» unstated, and says why', async (headers, cells, reason) => {
+  const row = await read(headers, cells, { dealKind: 'rent' });
+  expect([row.price, row.vat, row.vatPct, row.problems]).toEqual([150_000, undefined, undefined, '']);
+  expect(row.notes).toContain(reason);
 });
 
 it('reads the unit that only a number format shows', async () => {

@@ -9,6 +9,7 @@ import { Misread, misread } from './misread.ts';
 import { disagreement, implausible, priceTexts } from './price-texts.ts';
 import { convert, NOT_ROUBLES, quoted, readQuote, type Converted, type Quote } from './quote.ts';
 import { unitOfLabel, type Unit } from './units.ts';
+import { vatRateIn } from './vat.ts';
 import { DEAL_WORDS, meaningsIn } from './vocabulary.ts';
 
 export interface Pricing {
@@ -20,6 +21,7 @@ export interface Pricing {
 export interface ReadPrice {
   price?: number;
   vat?: Unit['vat'];
+  vatPct?: number;
   /** The file prices by the square metre. */
   isRate?: boolean;
   /** The figure is what the file says, but its unit is in doubt. */
@@ -117,11 +119,18 @@ function rank({ quote, isAssumed }: Candidate): number {
   return faults.reduce((sum, fault) => sum * 2 + Number(fault), 0);
 }
 
+const GENERAL_VAT = [20, TAX_RATES.vat.percent];
+
 /** Within the rounding of a rate, or apart by VAT at today's rate or the earlier 20%. */
-function agree(one: number, other: number, areaM2 = 0): boolean {
+function agree(one: number, other: number, areaM2 = 0, vatRates: readonly number[] = GENERAL_VAT): boolean {
   const [low, high] = [Math.min(one, other), Math.max(one, other)];
-  const factors = [1, 1.2, 1 + TAX_RATES.vat.percent / 100];
-  return factors.some((factor) => Math.abs(low * factor - high) <= Math.max(high * 0.02, areaM2 / 2));
+  return [0, ...vatRates].some((rate) => Math.abs(low * (1 + rate / 100) - high) <= Math.max(high * 0.02, areaM2 / 2));
+}
+
+/** A reduced rate is as small as a slip, so it explains a gap only between prices that differ in their VAT. */
+function contradicts(one: Candidate, other: Candidate, areaM2: number | undefined): boolean {
+  const reduced = one.quote.vat === other.quote.vat ? [] : TAX_RATES.reducedVat.percents;
+  return !agree(one.roubles, other.roubles, areaM2, [...GENERAL_VAT, ...reduced]);
 }
 
 function isPlausible(price: number, { dealKind, areaM2 }: Pricing): boolean {
@@ -164,12 +173,15 @@ export function readPrice(row: RawRow, sources: Source[], pricing: Pricing): Rea
 
   const yearly = first.isAssumed && others.find((other) => agree(other.roubles, first.roubles / 12, areaM2));
   const best = yearly || first;
-  const rival = yearly ? undefined : others.find((other) => !agree(other.roubles, best.roubles, areaM2));
+  const rival = yearly ? undefined : others.find((other) => contradicts(other, best, areaM2));
   const notes = [best.note, best.isAssumed && others.length === 0 && priceTexts.takenAsMonthly].filter(
     (note) => !!note,
   );
   const isRate = candidates.some(({ quote }) => quote.basis === 'm2');
-  const found = { price: best.roubles, vat: best.quote.vat, isRate, notes };
+  const vatPct =
+    candidates.map(({ source }) => vatRateIn(source.cell.text) ?? vatRateIn(source.header)).find(Boolean) ??
+    vatRateIn(row.around.priceNote ?? '');
+  const found = { price: best.roubles, vat: best.quote.vat, vatPct, isRate, notes };
 
   if (rival)
     return { ...found, isDoubted: true, problem: disagreement(best.roubles, rival.roubles, rival.source.header) };

@@ -8,6 +8,8 @@ export interface Unit {
   period?: 'month' | 'year' | 'unclear';
   currency?: 'rub' | 'foreign';
   vat?: 'included' | 'added' | 'none';
+  /** «УСН», which alone says nothing of VAT. */
+  isSimplifiedTax?: true;
 }
 
 const RATE = '(?: ?\\(?\\d\\d? ?%\\)?)?';
@@ -21,10 +23,10 @@ const words = (alternatives: string): RegExp => word(alternatives, 'g');
 
 /** In the order of removal: longer phrases come before the words inside them. */
 const TOKENS: Token[] = [
-  [words('(?:ндс )?не облага…(?: ндс)?|без ндс,? \\(?усн|усн|упрощенк…|usn|no vat|not charged'), 'vat', 'none'],
+  [words('(?:ндс )?не облага…(?: ндс)?|без ндс,? \\(?усн|усн,? \\(?без ндс|no vat|not charged'), 'vat', 'none'],
   [
     new RegExp(
-      `(?:\\+ ?(?:ндс|vat)|${word('(?:без(?: учета)?|плюс|не вкл…\\.?|excl…\\.?|plus|net of) (?:ндс|vat)').source}|` +
+      `(?:\\+ ?(?:\\d\\d? ?% )?(?:ндс|vat)|${word('(?:без(?: учета)?|плюс|не вкл…\\.?|excl…\\.?|plus|net of) (?:ндс|vat)').source}|` +
         `${word(`(?:ндс|vat)${RATE} (?:сверху|не вкл…|отдельно|excluded|not included)`).source})${RATE}`,
       'g',
     ),
@@ -38,6 +40,7 @@ const TOKENS: Token[] = [
     'vat',
     'included',
   ],
+  [words('усн|упрощенк…|usn'), 'isSimplifiedTax', true],
   [
     words('сот(?:ка|ку|ки|ок)?|га|гектар…|sotka|hectare|sq\\.? ?ft|кв\\.? ?фут…|м3|(?:палл?ето|рабочее )?-?место'),
     'basis',

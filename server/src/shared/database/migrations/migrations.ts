@@ -9,6 +9,7 @@ import { investment } from './08-investment.ts';
 import { imports } from './09-imports.ts';
 import { notifications } from './10-notifications.ts';
 import { savedSearches } from './11-saved-searches.ts';
+import { vatRate } from './16-vat-rate.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -23,4 +24,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '09-imports': imports,
   '10-notifications': notifications,
   '11-saved-searches': savedSearches,
+  '16-vat-rate': vatRate,
 };
