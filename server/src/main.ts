@@ -1,4 +1,3 @@
-import './utils/lean-heap.ts';
 import { program } from 'commander';
 import { COMMANDS } from './routes/commands/command-table.ts';
 import { VERSION } from './shared/version.ts';

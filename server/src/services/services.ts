@@ -10,7 +10,7 @@ import type { Settings } from '../shared/settings.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
 import { Popularity } from './popularity/popularity.ts';
-import { Search } from './search/search.ts';
+import { Search, upgradeSearch } from './search/search.ts';
 import { openFileStore } from './storage/open-file-store.ts';
 import { workersOf, type WorkerNeeds } from './workers.ts';
 
@@ -33,8 +33,13 @@ export interface Surroundings {
   prepare?: (db: Core['db']) => Promise<void>;
 }
 
+async function upgrade(db: Core['db']): Promise<void> {
+  await migrate(db);
+  await upgradeSearch(db);
+}
+
 export async function openServices(settings: Settings, surroundings: Surroundings = {}): Promise<Services> {
-  const { clock = systemClock, print = console.log, prepare = migrate } = surroundings;
+  const { clock = systemClock, print = console.log, prepare = upgrade } = surroundings;
   const log = surroundings.log ?? openLog(settings.LOG_LEVEL ?? 'error');
   const connection = surroundings.connection ?? (await connect(settings, log));
   await prepare(connection.db);

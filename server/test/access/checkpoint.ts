@@ -6,7 +6,7 @@ export async function checkpoint(db: Database) {
   const { rows: tables } = await sql<{ name: string; columns: string }>`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as columns from information_schema.columns
     where table_schema = 'public' and is_generated = 'NEVER' and is_updatable = 'YES'
-      and table_name not in ('search_clock', 'search_changes', 'search_shards', 'search_shard_slices')
+      and table_name not in ('search_clock', 'search_history', 'search_changes', 'search_shards', 'search_shard_slices')
     group by table_name`.execute(db);
   const forEach = (statement: (table: (typeof tables)[number]) => string) => tables.map(statement).join('\n');
   // Foreign keys are off while the rows go back, but search must still hear of it.

@@ -18,7 +18,7 @@ export const savedSearchesApi = {
     method: 'POST',
     path: '/saved-searches',
     access: 'user',
-    summary: 'Save a search, to hear of new matches',
+    summary: 'Save a search, to hear of new matches. The same name and filter give the one already saved',
     body: NewSavedSearch,
     creates: true,
     response: SavedSearch,

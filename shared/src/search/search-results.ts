@@ -5,6 +5,8 @@ import { ListingCard } from '../listings/listing.ts';
 import { Id } from '../validation/fields.ts';
 import { BoxField, FILTER_GROUP_NAMES, FilterReply } from './search-filter.ts';
 
+export const CARD_COLUMNS = ListingCard.omit({ distanceKm: true }).keyof().options;
+
 const Relaxation = z
   .object({ drop: z.enum(FILTER_GROUP_NAMES), total: z.int() })
   .optional()

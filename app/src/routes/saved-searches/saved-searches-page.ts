@@ -58,7 +58,7 @@ export class SavedSearchesPage {
 
   constructor() {
     inject(LiveUpdates)
-      .on('notification')
+      .on('saved_search')
       .pipe(takeUntilDestroyed())
       .subscribe(() => void this.searches.reload());
   }

@@ -26,6 +26,7 @@ const texts = {
   yield: { en: (n: string) => `Yield from ${n}%`, ru: (n: string) => `Доходность от ${n}\u00a0%` },
   tenanted: { en: 'With a tenant', ru: 'С арендатором' },
   vacant: { en: 'Without a tenant', ru: 'Без арендатора' },
+  except: { en: 'Without the original listing', ru: 'Без исходного объявления' },
   everything: { en: 'All premises', ru: 'Все помещения' },
 } as const satisfies Texts;
 
@@ -62,6 +63,7 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     yield: () => t.yield(number(filter.minYieldPct)),
     features: () => filter.features?.map((feature) => factLabels[feature][language]).join(', '),
     tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
+    except: () => t.except,
   };
   return descriptions[group]() ?? '';
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../shared/database/database.ts';
 import { migrate } from '../../shared/database/migrate.ts';
 import type { Worker } from '../../shared/jobs.ts';
 import { readArchive } from '../../utils/archive.ts';
-import { restartSearch } from '../search/change-log.ts';
+import { restartSearch } from '../search/search.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { catalogueOf, guardsOf, type Catalogue } from './catalogue.ts';
 import type { Contents, Manifest } from './manifest.ts';

@@ -1,5 +1,5 @@
 import type { Settings } from '../../shared/settings.ts';
-import { buildMissingShards } from '../search/build-shards.ts';
+import { buildMissingShards } from '../search/search.ts';
 import { openServices, type Surroundings } from '../services.ts';
 import { checkBackup, requireEmpty } from './check-backup.ts';
 import { loadBackup } from './load-backup.ts';

@@ -21,7 +21,7 @@ export interface BackupReport extends Contents {
 }
 
 /** Large, and rebuilt from the listings. */
-const CACHE_TABLES = ['search_cards', 'search_shards', 'search_shard_slices'];
+const CACHE_TABLES = ['search_cards', 'search_history', 'search_shards', 'search_shard_slices'];
 
 const ROWS_PER_ENTRY = 500;
 const FILES_AT_ONCE = 8;

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { ListingCard } from '#shared/listings/listing';
+import type { ListingCard } from '#shared/listings/listing';
+import { CARD_COLUMNS } from '#shared/search/search-results';
 import type { Database } from '../../shared/database/database.ts';
-
-const CARD_COLUMNS = ListingCard.omit({ distanceKm: true }).keyof().options;
 
 /** The cards of those listings that are published, by id. */
 export async function publishedCards(db: Database, ids: readonly string[]): Promise<Map<string, ListingCard>> {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Point } from '#shared/search/geometry';
-import { nameKey, wordsOf } from '../search/words/words.ts';
+import { nameKey, wordsOf } from '#shared/language/words';
 import { generatedFile } from './generated-file.ts';
 import { townRadiusKm, type Town } from './town.ts';
 

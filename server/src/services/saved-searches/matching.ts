@@ -1,17 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { nameKey } from '#shared/language/words';
+import { derivedPrices } from '#shared/listings/prices';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Database } from '../../shared/database/database.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
-import { criteriaOf } from '../search/criteria.ts';
-import { ENTRY_COLUMNS, entryOf, type EntryRow } from '../search/entry.ts';
-import { countMatches } from '../search/scans/select.ts';
-import { emptyShard } from '../search/shards/packing.ts';
-import { nameKey } from '../search/words/words.ts';
+import { matcherOf } from '../search/search.ts';
 import type { Approved } from './queue-matching.ts';
-
-type Published = EntryRow & { ownerId: string };
 
 interface Candidate {
   id: string;
@@ -23,16 +21,21 @@ const BATCH = 2000;
 /** Requests are served between these. */
 const JUDGED_AT_ONCE = 200;
 
-/** Searches a shard that holds only this listing. Words cost the most, so they are tried last. */
-function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
-  const shard = emptyShard(1);
-  shard.add(entryOf(listing), []);
-  const finds = (filter: SearchFilter): boolean => countMatches(shard, criteriaOf(filter, now)) > 0;
-  return ({ q, ...rest }) => finds(rest) && (!q || finds({ q }));
+/** The listing as it was last published before an approval, if it ever was. */
+async function publishedBefore(db: Database, listing: ListingRow, approvedAt: string): Promise<ListingRow | undefined> {
+  const earlier = await db
+    .selectFrom('listingRevisions')
+    .select('facts')
+    .where((row) => row.and({ listingId: listing.id, decision: 'approved' }))
+    .where('decidedAt', '<', approvedAt)
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return earlier && { ...listing, ...earlier.facts, ...derivedPrices({ ...listing, ...earlier.facts }) };
 }
 
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */
-function readCandidates(db: Database, listing: Published, savedBy: string, after: number): Promise<Candidate[]> {
+function readCandidates(db: Database, listing: ListingRow, savedBy: string, after: number): Promise<Candidate[]> {
   const { city, dealKind, type, ownerId } = listing;
   return db
     .selectFrom('savedSearches')
@@ -51,42 +54,48 @@ function readCandidates(db: Database, listing: Published, savedBy: string, after
 }
 
 /** Records the matches, and tells each user who wants it at once, unless they have heard of this listing. */
-async function recordMatches(work: Work, { id: listingId, title }: Published, searchIds: string[]): Promise<void> {
-  const { rows } = await sql<{ userId: string; id: string; name: string }>`
+async function recordMatches(work: Work, { id: listingId, title }: ListingRow, searchIds: string[]): Promise<void> {
+  const { rows } = await sql<{ userId: string; id: string; name: string; isTold: boolean }>`
     with searches as (
       select id, seq, user_id, name, alerts from saved_searches where id = any(${searchIds}::uuid[]) for key share),
     matched as (
       insert into saved_search_matches (search_id, listing_id, awaits_digest)
       select id, ${listingId}, alerts = 'daily' from searches on conflict do nothing returning search_id),
-    urgent as (
-      select distinct on (user_id) user_id, id, name from searches
-      where alerts = 'instant' and id in (select * from matched) order by user_id, seq),
-    told as (insert into search_alerts select user_id, ${listingId} from urgent on conflict do nothing returning user_id)
-    select * from urgent where user_id in (select * from told)`.execute(work.tx);
+    firsts as (
+      select distinct on (user_id) user_id, id, name, alerts from searches
+      where id in (select * from matched) order by user_id, alerts <> 'instant', seq),
+    told as (
+      insert into search_alerts select user_id, ${listingId} from firsts where alerts = 'instant'
+      on conflict do nothing returning user_id)
+    select user_id, id, name, user_id in (select * from told) as is_told from firsts`.execute(work.tx);
+  await announce(work.tx, { userIds: rows.map(({ userId }) => userId) }, { topic: 'saved_search' });
+  const told = rows.filter(({ isTold }) => isTold);
   const about = { kind: 'search_match', by: null, listingId, title } as const;
   await notify(
     work,
-    ...rows.map(({ userId, id, name }) => ({ ...about, to: [userId], note: name, savedSearchId: id })),
+    ...told.map(({ userId, id, name }) => ({ ...about, to: [userId], note: name, savedSearchId: id })),
   );
 }
 
-/** Safe to repeat: a match is recorded, and a user told, only once. */
+/** An edit is news only to the searches that did not find the listing before. Safe to repeat: a match is recorded, and a user told, only once. */
 export async function matchSavedSearches(core: Transactor, { listingId, approvedAt }: Approved): Promise<void> {
   const listing = await core.db
     .selectFrom('listings')
-    .select([...ENTRY_COLUMNS, 'ownerId'])
+    .selectAll()
     .where('id', '=', listingId)
     .where('status', '=', 'published')
     .executeTakeFirst();
   if (!listing) return;
 
+  const earlier = await publishedBefore(core.db, listing, approvedAt);
   const matches = matcherOf(listing, core.clock.now());
+  const matchedBefore = earlier && matcherOf(earlier, core.clock.now());
   for (let after: number | undefined = 0; after !== undefined;) {
     const candidates = await readCandidates(core.db, listing, approvedAt, after);
     const ids: string[] = [];
     for (const [index, { id, filter }] of candidates.entries()) {
       if (index % JUDGED_AT_ONCE === 0) await setImmediate();
-      if (matches(filter)) ids.push(id);
+      if (matches(filter) && !matchedBefore?.(filter)) ids.push(id);
     }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
     after = candidates[BATCH - 1]?.seq;

@@ -1,9 +1,11 @@
 import { expect, it } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import type { NewSavedSearch } from '#shared/saved-searches/saved-search';
 import { distanceKm } from '#shared/search/geometry';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { MINUTE } from '#shared/time/durations';
+import { listen } from '../../../test/actors/live.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 
@@ -51,7 +53,7 @@ it('refuses a wrong filter, and the fifty-first search even when they come at on
   const attempt = (filter: object) => seeker.attempt(savedSearchesApi.create, { body: { name: 'Поиск', filter } });
   expect((await attempt({ areaFrom: 9, areaTo: 1 })).body.fields).toHaveProperty(['filter.areaFrom']);
   expect((await attempt({ citi: 'Казань', priceMax: 5 })).body.fields.filter).toContain('citi, priceMax');
-  const replies = await Promise.all(Array.from({ length: 53 }, () => attempt({ city: 'Нигде' })));
+  const replies = await Promise.all(Array.from({ length: 53 }, (_, areaTo) => attempt({ city: 'Нигде', areaTo })));
   const refused = replies.filter(({ status }) => status >= 400);
   expect(refused.map(({ body }) => body.code)).toEqual(Array(3).fill('too_many_saved_searches'));
 });
@@ -94,4 +96,48 @@ it('gathers a daily search’s matches into one alert, and only counts those of 
   expect(await newCount(seeker, silent)).toBe(2);
   const changed = await seeker.call(savedSearchesApi.change, { params: silent, body: { filter: { city: 'Тверь' } } });
   expect(changed.newCount).toBe(0);
+});
+
+it('keeps one search when the same is saved again, with the alerts chosen last', async () => {
+  const seeker = await market.newPerson();
+  const filter: NewSavedSearch['filter'] = { city: 'Уфа', types: ['office', 'retail'], lat: 54.731, lon: 55.961 };
+  const [first] = await Promise.all([save(seeker, 'Уфа', filter), save(seeker, 'Уфа', filter)]);
+  const again = await save(seeker, 'Уфа', { ...filter, types: ['retail', 'office'], features: [], lat: 54.732 }, 'off');
+  expect(again).toMatchObject({ id: first.id, alerts: 'off' });
+  expect((await seeker.call(savedSearchesApi.list)).items).toEqual([again]);
+
+  await save(seeker, 'Уфа', { ...filter, priceTo: 5 });
+  await save(seeker, 'Для партнёра', filter);
+  expect((await seeker.call(savedSearchesApi.list)).items).toHaveLength(3);
+});
+
+it('announces an edited listing only to the searches that it did not match before', async () => {
+  const { owner, curator, publish, clock } = market;
+  const { id } = await publish({ city: 'Калуга', price: 1000, areaM2: 10 });
+  await market.runJobs();
+  clock.advance(MINUTE);
+  const [knew, waited] = [await market.newPerson(), await market.newPerson()];
+  const wide = await save(knew, 'Калуга', { city: 'Калуга' });
+  const cheap = await save(waited, 'Дешевле', { city: 'Калуга', pricePerM2To: 90 });
+
+  await curator.approve(await owner.changeListing(id, { price: 900 }));
+  expect(await alertsOf(knew)).toEqual([]);
+  expect(await alertsOf(waited)).toMatchObject([{ listingId: id }]);
+  expect([await newCount(knew, wide), await newCount(waited, cheap)]).toEqual([0, 1]);
+});
+
+it('tells an open screen whenever a count of new matches changes, with alerts off too', async () => {
+  const { owner, curator, publish } = market;
+  const seeker = await market.newPerson();
+  const search = await save(seeker, 'Тихий', { city: 'Брянск' }, 'off');
+  const untilEnd = await listen(await market.listen(), seeker);
+
+  const { id } = await publish({ city: 'Брянск' });
+  await market.runJobs();
+  await curator.approve(await owner.changeListing(id, { price: 1 }));
+  await seeker.call(savedSearchesApi.markSeen, { params: search });
+  await owner.archiveListing(id);
+  await seeker.call(accountsApi.signOut);
+  // It matched, left for review, came back, and was seen. Leaving after that changes no count.
+  expect(await untilEnd()).toEqual(Array(4).fill({ topic: 'saved_search' }));
 });

@@ -5,10 +5,9 @@ import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { openServices } from '../services.ts';
-import { restartSearch } from './change-log.ts';
-import { LiveCatalogue } from './live-catalogue.ts';
+import { LiveIndex } from './live-index.ts';
 import { scanFacets } from './scans/facet-scan.ts';
-import { Search } from './search.ts';
+import { restartSearch, Search } from './search.ts';
 
 const market = sharedMarketplace();
 
@@ -95,6 +94,33 @@ it('starts afresh when the database is restored, or put back in time', async () 
   expect((await guest.call(searchApi.list, { query: { priceTo: 1 } })).items).toMatchObject([{ id, price: 1 }]);
 });
 
+it.each([2, 3, 4])('notices a failover to a copy that lacks three commits and has %i others', async (others) => {
+  const { publish, services } = await marketplace();
+  const { db, search } = services;
+  await copyListing(db, (await publish()).id);
+  const all = (await db.selectFrom('listings').select('id').orderBy('id').execute()).map(({ id }) => id);
+  const cheapen = async (some: string[]) => {
+    for (const id of some) await db.updateTable('listings').set({ price: 1 }).where('id', '=', id).execute();
+  };
+  const forEachTable = (statements: string) =>
+    sql.raw(`do $$ declare name text; begin
+      set local session_replication_role = replica;
+      for name in select tablename from pg_tables where tablename ~ '^(listings$|search_)'
+        loop execute format('${statements}', name); end loop;
+    end $$`);
+
+  await search.tidy();
+  await forEachTable('create table copy_%1$s as table %1$s').execute(db);
+  await cheapen(all.slice(0, 3));
+  expect((await search.facets({ priceTo: 1 })).total).toBe(3);
+  await forEachTable('delete from %1$s; insert into %1$s table copy_%1$s').execute(db);
+  const kept = all.slice(3, 3 + others);
+  await cheapen(kept);
+
+  const page = JSON.parse(await search.list({ priceTo: 1, sort: 'price' }));
+  expect(page).toMatchObject({ total: others, items: kept.map((id) => ({ id })) });
+});
+
 it('finds a listing once after it has moved between two shards that were stored at different times', async () => {
   const { publish, services } = await marketplace();
   const { db } = services;
@@ -122,8 +148,8 @@ it('finds a listing that moves, during a start, into a shard that was already re
       return result;
     },
   });
-  const { catalogue } = await new LiveCatalogue({ ...services, db }).current();
-  expect(scanFacets(catalogue.shards, { bbox: [30, 0, 31, 90] }, new Date()).total).toBe(2);
+  const { index } = await new LiveIndex({ ...services, db }).current();
+  expect(scanFacets(index.shards, { bbox: [30, 0, 31, 90] }, new Date()).total).toBe(2);
 });
 
 it('searches a database that refuses to store shards', async () => {

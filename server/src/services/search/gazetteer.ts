@@ -1,14 +1,21 @@
 import type { SuggestionQuery } from '#shared/search/search-api';
 import type { SearchSuggestion } from '#shared/search/search-results';
-import type { PlaceName } from './entry.ts';
-import { PLACES_PER_SLOT, type Shard } from './shards/shard.ts';
-import { addressWords, fullFormOf } from './words/streets.ts';
-import { nameKey } from './words/words.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import type { Shard } from './shards/shard.ts';
+import { addressWords, fullFormOf, streetKey, streetOf } from './words/streets.ts';
+import { nameKey } from '#shared/language/words';
+
+export const PLACES_PER_SLOT = 3;
 
 const MAX_SUGGESTIONS = 10;
 /** Half a surrogate pair and a NUL: no listing's text holds either. */
 const LABEL_END = '\ud800\0';
 const CONTEXT: Record<PlaceName['kind'], string> = { city: 'город', metro: 'станция метро', street: '' };
+
+export interface PlaceName extends Pick<SearchSuggestion, 'kind' | 'name' | 'city'> {
+  nameKey: string;
+  cityKey: string;
+}
 
 interface Place {
   /** Its words, each after a space; a bar; the words of its city and kind; a bar; its kind and city. */
@@ -28,6 +35,22 @@ interface Ranked {
 
 function byRank(a: Ranked, b: Ranked): number {
   return b.rank - a.rank || (a.place.key < b.place.key ? -1 : 1);
+}
+
+export function placesOf({
+  city,
+  metroStation,
+  address,
+}: Pick<ListingRow, 'city' | 'metroStation' | 'address'>): PlaceName[] {
+  const cityKey = nameKey(city);
+  const street = streetOf(address, city) ?? '';
+  const metro = metroStation ?? '';
+  const places: PlaceName[] = [
+    { kind: 'city', name: city, nameKey: cityKey, city, cityKey },
+    { kind: 'metro', name: metro, nameKey: nameKey(metro), city, cityKey },
+    { kind: 'street', name: street, nameKey: streetKey(street), city, cityKey },
+  ];
+  return places.filter((place) => place.nameKey !== '');
 }
 
 export function labelOf({ kind, name, nameKey, city, cityKey }: PlaceName): string {

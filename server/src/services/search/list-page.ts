@@ -2,20 +2,20 @@ import * as z from 'zod';
 import { DEFAULT_PAGE_SIZE } from '#shared/http/page';
 import { distanceKm } from '#shared/search/geometry';
 import type { SearchQuery } from '#shared/search/search-api';
-import { DEFAULT_SORT, defaultOrder, SORTS } from '#shared/search/search-filter';
+import { DEFAULT_SORT, defaultOrder, positionOf, SORTS } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
 import { Id } from '#shared/validation/fields';
 import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
-import type { Catalogue } from './catalogue.ts';
+import type { SearchIndex } from './search-index.ts';
 import { isSameReading } from './change-log.ts';
-import { criteriaOf, positionOf } from './criteria.ts';
-import type { LiveCatalogue } from './live-catalogue.ts';
+import { criteriaOf } from './criteria.ts';
+import type { LiveIndex } from './live-index.ts';
 import { orderingOf, scanPage } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
-import { shardsFor } from './territories.ts';
-import { readWrittenCards } from './written-cards.ts';
+import { shardsFor } from './partitions.ts';
+import { readStoredCards } from './stored-cards.ts';
 
 /** A cursor names its order, and is refused in any other. */
 const CURSORS = new Map(
@@ -33,12 +33,12 @@ interface FoundPage {
   hits: { id: string; distanceKm?: number }[];
   /** Most of a broad search's work is in the total, so it is left until the cards are on their way. */
   summarise: () => Summary;
-  /** Whether the catalogue has had no change since that bears on this page. */
-  holdsIn: (current: Catalogue) => boolean;
+  /** Whether the index has had no change since that bears on this page. */
+  holdsIn: (current: SearchIndex) => boolean;
 }
 
-function findPage(catalogue: Catalogue, query: SearchQuery, now: Date): FoundPage {
-  const { shards, changes } = catalogue;
+function findPage(index: SearchIndex, query: SearchQuery, now: Date): FoundPage {
+  const { shards, changes } = index;
   const changesSeen = changes.count;
   const criteria = criteriaOf(query, now);
   const { sort = DEFAULT_SORT, order = defaultOrder(sort), limit = DEFAULT_PAGE_SIZE, cursor } = query;
@@ -48,12 +48,12 @@ function findPage(catalogue: Catalogue, query: SearchQuery, now: Date): FoundPag
   const after = given && { key: given[1], id: given[2] };
 
   const own = shardsFor(shards, query.dealKind);
-  const { leaders, countMatches } = scanPage(own, criteria, orderingOf(query), limit + 1, after);
-  const hits = leaders.slice(0, limit).map(({ shard, slot }) => ({
+  const { top, countMatches } = scanPage(own, criteria, orderingOf(query), limit + 1, after);
+  const hits = top.slice(0, limit).map(({ shard, slot }) => ({
     id: shard.ids.at(slot),
     distanceKm: here && distanceKm(here, shard.positions.at(slot)),
   }));
-  const nextCursor = leaders.length > limit ? encodeCursor([name, leaders[limit - 1]?.key, hits.at(-1)?.id]) : null;
+  const nextCursor = top.length > limit ? encodeCursor([name, top[limit - 1]?.key, hits.at(-1)?.id]) : null;
   const summaryOf = (total: number): Summary => ({
     total,
     nextCursor,
@@ -64,7 +64,7 @@ function findPage(catalogue: Catalogue, query: SearchQuery, now: Date): FoundPag
     hits,
     summarise: () => (summary ??= summaryOf(countMatches())),
     // An empty page names a filter to drop, which rests on listings that do not match.
-    holdsIn: (current) => current === catalogue && hits.length > 0 && !changes.mayTouch(criteria, changesSeen),
+    holdsIn: (current) => current === index && hits.length > 0 && !changes.mayTouch(criteria, changesSeen),
   };
 }
 
@@ -83,29 +83,24 @@ function written({ hits, summarise }: FoundPage, cards: Map<string, string>): st
 }
 
 /**
- * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the catalogue was behind, which saves
+ * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the index was behind, which saves
  * a round trip. If it was, it catches up, and scans again if a change bears on the search. The cards are read again
  * only if the page then has others.
  */
-export async function writeSearchPage(
-  db: Database,
-  live: LiveCatalogue,
-  query: SearchQuery,
-  now: Date,
-): Promise<string> {
+export async function writeSearchPage(db: Database, live: LiveIndex, query: SearchQuery, now: Date): Promise<string> {
   const first = live.lastKnown() ?? (await live.current());
-  let scanned = { epoch: first.epoch, version: first.version };
-  let page = findPage(first.catalogue, query, now);
+  let scanned = first.clock;
+  let page = findPage(first.index, query, now);
   for (let attempt = 1; ; attempt++) {
     const ids = page.hits.map(({ id }) => id);
-    const [{ cards, ...clock }] = await whileAsking(readWrittenCards(db, ids), page.summarise);
+    const [{ cards, ...clock }] = await whileAsking(readStoredCards(db, ids), page.summarise);
     if (isSameReading(clock, scanned)) return written(page, cards);
     // A rescan is fresh enough. What has left search since then is left out, and not chased for ever.
     if (attempt > 1 && (cards.size === ids.length || attempt === ATTEMPTS)) return written(page, cards);
 
-    const { catalogue, ...reached } = await live.reach(clock);
+    const { index, clock: reached } = await live.reach(clock);
     scanned = reached;
-    if (!page.holdsIn(catalogue)) page = findPage(catalogue, query, now);
+    if (!page.holdsIn(index)) page = findPage(index, query, now);
     if (isSameReading(clock, scanned) && page.hits.every(({ id }) => cards.has(id))) return written(page, cards);
   }
 }

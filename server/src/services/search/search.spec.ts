@@ -167,4 +167,6 @@ it('describes the market around premises, widening the circle until there are en
     radiusKm: 3,
     pricePerM2: { lower: 30_000, median: 50_000, upper: 70_000 },
   });
+  const similar = await services.search.similar({ ...premises, exceptId: own.id });
+  expect((await services.search.facets(similar?.filter ?? {})).total).toBe(9);
 });

@@ -1,3 +1,4 @@
+// The only file of search that other code may import.
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { MapQuery, SearchQuery, SuggestionQuery } from '#shared/search/search-api';
 import type { SearchFilter } from '#shared/search/search-filter';
@@ -5,12 +6,19 @@ import type { Facets, MapView, SearchSuggestion } from '#shared/search/search-re
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
+import { criteriaOf } from './criteria.ts';
+import { entryOf, type EntryRow } from './entry.ts';
 import { writeSearchPage } from './list-page.ts';
-import { LiveCatalogue } from './live-catalogue.ts';
+import { LiveIndex } from './live-index.ts';
 import { scanFacets } from './scans/facet-scan.ts';
 import { scanMap } from './scans/map-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
+import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
+import { emptyShard } from './shards/compaction.ts';
+
+export { buildMissingShards } from './stored-shards.ts';
+export { restartSearch, upgradeSearch } from './triggers.ts';
 
 const TIDY_EVERY = 5 * SECOND;
 /** Where the trigger on `listings` announces each new version. */
@@ -18,17 +26,26 @@ const CHANGES_CHANNEL = 'kvadrat_search';
 
 type Needs = Pick<Core, 'db' | 'clock' | 'log' | 'jobs'>;
 
+/** Tells which filters would find a listing, by searching a shard that holds only it. */
+export function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
+  const shard = emptyShard(1);
+  shard.add(entryOf(listing), []);
+  const finds = (filter: SearchFilter): boolean => countMatches(shard, criteriaOf(filter, now)) > 0;
+  // Words cost the most, so they are tried last.
+  return ({ q, ...rest }) => finds(rest) && (!q || finds({ q }));
+}
+
 /** Search over the published listings. Every answer reflects all that was committed before it was asked for. */
 export class Search {
   readonly #core: Needs;
-  readonly #live: LiveCatalogue;
+  readonly #live: LiveIndex;
   readonly #closing = new AbortController();
   #tidying: Promise<void> | undefined;
   #stopListening: (() => Promise<void>) | undefined;
 
   constructor(core: Needs) {
     this.#core = core;
-    this.#live = new LiveCatalogue(core);
+    this.#live = new LiveIndex(core);
   }
 
   /** Loads now what the first search would, and keeps it in good order from here on. */
@@ -59,19 +76,19 @@ export class Search {
   }
 
   async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {
-    return (await this.#live.current()).catalogue.gazetteer.suggest(query);
+    return (await this.#live.current()).index.gazetteer.suggest(query);
   }
 
   /** Not for use inside a transaction. */
   async similar(premises: Premises): Promise<SimilarListings | null> {
-    const { shards } = (await this.#live.current()).catalogue;
+    const { shards } = (await this.#live.current()).index;
     return scanSimilar(shards, premises, this.#core.clock.now());
   }
 
-  /** Catches up, so that no request has much to, and packs a shard if one needs it. */
+  /** Catches up, so that no request has much to, and compacts a shard if one needs it. */
   async tidy(): Promise<void> {
     await this.#live.current();
-    await this.#live.packWornShard();
+    await this.#live.compactOneShard();
   }
 
   async close(): Promise<void> {

@@ -1,25 +1,30 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../shared/database/database.ts';
-import { collectYoungGarbage } from '../../utils/lean-heap.ts';
-import type { ClockReading } from './change-log.ts';
+import { sha256 } from '../../utils/hash.ts';
+import { isInHistory, readClock, readListings, type ClockReading } from './change-log.ts';
+import { NUMBERS, PLACES, TAGS, WORDS } from './fields.ts';
+import { PARTITIONS, SHARD_NUMBERS } from './partitions.ts';
+import { SearchIndex } from './search-index.ts';
 import { shardFromBytes, shardToBytes, type PortableShard, type ShardBytes } from './shards/shard-bytes.ts';
 
-/** Raise the number with any change to what `entryOf` makes of a listing, or to how a shard is laid out. */
-const FORMAT = '3';
+/** Raise it when the same columns come to give other terms or numbers, or a shard's bytes are laid out anew. */
+const LAYOUT = 4;
+
+const ARRAYS = Object.values(NUMBERS).map(({ array }) => array.name);
+const FORMAT = sha256(JSON.stringify([LAYOUT, NUMBERS, ARRAYS, TAGS, PLACES, WORDS, PARTITIONS])).slice(0, 16);
+
+/** Fewer listings are read sooner than their shards are stored. */
+const FEWEST_STORED = 64;
 
 /** A larger value would become a string that V8 keeps until a full collection, and loading would leave hundreds. */
 const SLICE_BYTES = 32 * 1024;
 const SLICES_AT_ONCE = 8;
 const BATCH_BYTES = SLICES_AT_ONCE * SLICE_BYTES;
-const COLLECT_EVERY_BYTES = 8 * BATCH_BYTES;
 
 type Part = keyof ShardBytes;
 
 async function inBatches(length: number, move: (start: number, end: number) => Promise<unknown>): Promise<void> {
-  for (let start = 0; start < length; start += BATCH_BYTES) {
-    await move(start, Math.min(start + BATCH_BYTES, length));
-    if (start % COLLECT_EVERY_BYTES === 0) collectYoungGarbage();
-  }
+  for (let start = 0; start < length; start += BATCH_BYTES) await move(start, Math.min(start + BATCH_BYTES, length));
 }
 
 function writeBytes(tx: Database, number: number, part: Part, bytes: Uint8Array): Promise<void> {
@@ -56,6 +61,7 @@ export function storeShard(db: Database, number: number, shard: PortableShard, a
     dataLength: data.length,
   };
   return db.transaction().execute(async (tx) => {
+    if (!(await isInHistory(tx, at))) return;
     // The row's lock makes processes that store the same shard take turns.
     await tx
       .insertInto('searchShards')
@@ -75,8 +81,15 @@ function usable(db: Database): SelectQueryBuilder<Tables, 'searchShards', object
       where clock.epoch = search_shards.epoch and clock.version >= search_shards.version)`);
 }
 
-export async function storedNumbers(db: Database): Promise<Set<number>> {
-  return new Set((await usable(db).select('number').execute()).map(({ number }) => number));
+/** Stores each shard that is not stored yet, so that every start is quick. One at a time, which takes little memory. */
+export async function buildMissingShards(db: Database): Promise<void> {
+  if (!(await db.selectFrom('listings').select('id').offset(FEWEST_STORED).limit(1).executeTakeFirst())) return;
+  const stored = (await usable(db).select('number').execute()).map(({ number }) => number);
+  for (const number of SHARD_NUMBERS.filter((each) => !stored.includes(each))) {
+    const [clock, index] = [await readClock(db), new SearchIndex()];
+    await readListings(db, index, number);
+    await storeShard(db, number, index.export(number), clock);
+  }
 }
 
 export function loadShard(

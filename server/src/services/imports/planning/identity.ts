@@ -1,6 +1,6 @@
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { sha256 } from '../../../utils/hash.ts';
-import { wordsOf } from '../../search/words/words.ts';
+import { wordsOf } from '#shared/language/words';
 import type { FileRow } from '../rows/file-row.ts';
 
 type Facts = Partial<ListingFacts>;

@@ -2,12 +2,12 @@ import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Bar, Facets } from '#shared/search/search-results';
 import { lowestBit } from '../../../utils/bits.ts';
+import { tag } from '../conditions.ts';
 import { criteriaOf } from '../criteria.ts';
-import { tag } from '../entry.ts';
 import { BAR_EDGES } from '../shards/bars.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { shardsFor } from '../territories.ts';
+import { shardsFor } from '../partitions.ts';
 import { narrow, select } from './select.ts';
 
 const TYPE_TAGS = PROPERTY_TYPES.map((type) => ({ type, patterns: [tag('type', type)] }));

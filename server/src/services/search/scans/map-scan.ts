@@ -1,11 +1,11 @@
 import type { MapQuery } from '#shared/search/search-api';
 import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
 import { countInWord, hasBit, lowestBit } from '../../../utils/bits.ts';
+import { tag } from '../conditions.ts';
 import { criteriaOf } from '../criteria.ts';
-import { tag } from '../entry.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { shardsFor } from '../territories.ts';
+import { shardsFor } from '../partitions.ts';
 import { MapGrid } from './map-grid.ts';
 import { select } from './select.ts';
 

@@ -4,21 +4,21 @@ import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import { anyFilter, anyId, anyListing, NOW } from '../../../../test/search/arbitraries.ts';
 import { matching, sortedIds, type Row } from '../../../../test/search/reference.ts';
-import { Catalogue } from '../catalogue.ts';
+import { SearchIndex } from '../search-index.ts';
 import { criteriaOf } from '../criteria.ts';
 import { entryOf } from '../entry.ts';
-import { SHARD_NUMBERS } from '../territories.ts';
+import { SHARD_NUMBERS } from '../partitions.ts';
 import { orderingOf, scanPage } from './page-scan.ts';
 
 const now = new Date(NOW);
 const PAGE = 20;
 
-function checkPages({ shards }: Catalogue, rows: Row[], filter: SearchFilter) {
+function checkPages({ shards }: SearchIndex, rows: Row[], filter: SearchFilter) {
   const expected = sortedIds(matching(rows, filter, now), filter);
   let after;
   for (let start = 0; start < 3 * PAGE && start <= expected.length; start += PAGE) {
-    const { leaders, countMatches } = scanPage(shards, criteriaOf(filter, now), orderingOf(filter), PAGE, after);
-    const found = leaders.map(({ key, shard, slot }) => ({ key, id: shard.ids.at(slot) }));
+    const { top, countMatches } = scanPage(shards, criteriaOf(filter, now), orderingOf(filter), PAGE, after);
+    const found = top.map(({ key, shard, slot }) => ({ key, id: shard.ids.at(slot) }));
     expect(found.map(({ id }) => id)).toEqual(expected.slice(start, start + PAGE));
     expect(countMatches()).toBe(expected.length);
     after = found.at(-1);
@@ -29,23 +29,23 @@ function checkPages({ shards }: Catalogue, rows: Row[], filter: SearchFilter) {
 it('equals a naive search in large shards, packed and changed since', { timeout: 120_000 }, async () => {
   const draw = <Value>(value: fc.Arbitrary<Value>, numRuns: number, seed: number) =>
     fc.sample<Value>(value, { seed, numRuns, plugins: [fc.unbiased()] });
-  const catalogue = new Catalogue();
+  const index = new SearchIndex();
   const rows = new Map<string, Row>();
 
   for (const [seed, count] of [12_000, 600].entries()) {
     for (const [id, facts] of await draw(fc.tuple(anyId, anyListing), count, seed)) {
       const row = { ...EMPTY_FACTS, ...facts, id } as Row;
       rows.set(id, row);
-      catalogue.put(entryOf(row));
+      index.put(entryOf(row));
     }
-    if (seed === 0) for (const number of SHARD_NUMBERS) catalogue.export(number);
+    if (seed === 0) for (const number of SHARD_NUMBERS) index.export(number);
     const changes = fc.tuple(fc.constantFrom(...rows.values()), fc.option(fc.nat(60)));
     for (const [row, popularity] of await draw(changes, 1500, seed)) {
       if (popularity === null) rows.delete(row.id);
-      if (popularity === null) catalogue.remove(row.id);
-      else catalogue.setPopularity(row.id, (row.popularity = popularity));
+      if (popularity === null) index.remove(row.id);
+      else index.setPopularity(row.id, (row.popularity = popularity));
     }
-    const asking = fc.property(anyFilter, (filter) => checkPages(catalogue, [...rows.values()], filter));
+    const asking = fc.property(anyFilter, (filter) => checkPages(index, [...rows.values()], filter));
     await fc.assert(asking, { seed, numRuns: 150, plugins: [fc.unbiased()] });
   }
 });

@@ -1,28 +1,19 @@
 import type { Point } from '#shared/search/geometry';
-import { DEFAULT_SORT, defaultOrder, type SearchFilter, type Sort } from '#shared/search/search-filter';
-import { positionOf, type Criteria } from '../criteria.ts';
-import type { RankedField } from '../entry.ts';
+import { DEFAULT_SORT, defaultOrder, positionOf, type SearchFilter } from '#shared/search/search-filter';
+import type { Criteria } from '../conditions.ts';
+import { SORT_FIELDS, type RankedField } from '../fields.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { DistanceContest } from './distance-contest.ts';
-import { Leaders, type Leader, type Position } from './leaders.ts';
-import { NumberContest } from './number-contest.ts';
-import { narrowRoughly, settle } from './select.ts';
+import { DistanceCollector } from './distance-collector.ts';
+import { TopK, type Hit, type Position } from './top-k.ts';
+import { NumberCollector } from './number-collector.ts';
+import { narrowRoughly, refine } from './select.ts';
 
 /** A listing's key is its number, or its distance from the point, times the sign. */
 interface Ordering {
   by: RankedField | Point;
   sign: 1 | -1;
 }
-
-const SORT_FIELDS: Record<Exclude<Sort, 'distance'>, RankedField> = {
-  popularity: 'popularity',
-  area: 'areaM2',
-  price: 'price',
-  pricePerM2: 'pricePerM2',
-  allInPrice: 'allInPrice',
-  newest: 'publishedAt',
-};
 
 export function orderingOf(filter: SearchFilter): Ordering {
   const { sort = DEFAULT_SORT, order = defaultOrder(sort) } = filter;
@@ -35,8 +26,8 @@ const spare: selection.Saved[] = [];
 const MAX_SPARE = 64;
 
 interface PageScan {
-  leaders: readonly Leader[];
-  /** Does the rest of the work, which the caller can leave until it has asked for the leaders' cards. */
+  top: readonly Hit[];
+  /** Does the rest of the work, which the caller can leave until it has asked for the top hits' cards. */
   countMatches: () => number;
 }
 
@@ -48,32 +39,32 @@ export function scanPage(
   wanted: number,
   after: Position | undefined,
 ): PageScan {
-  const leaders = new Leaders(wanted, after);
-  const contest =
+  const top = new TopK(wanted, after);
+  const collector =
     typeof by === 'string'
-      ? new NumberContest(leaders, criteria, by, sign)
-      : new DistanceContest(leaders, criteria, by, sign);
+      ? new NumberCollector(top, criteria, by, sign)
+      : new DistanceCollector(top, criteria, by, sign);
   const uncounted: { shard: Shard; rough: selection.Saved }[] = [];
   let counted = 0;
-  for (const shard of contest.bestFirst(shards)) {
+  for (const shard of collector.bestFirst(shards)) {
     selection.start(shard.alive);
     narrowRoughly(shard, criteria);
     if (selection.isEmpty()) continue;
-    if (leaders.isFull) uncounted.push({ shard, rough: (spare.pop() ?? new selection.Saved()).save() });
+    if (top.isFull) uncounted.push({ shard, rough: (spare.pop() ?? new selection.Saved()).save() });
     else {
-      settle(shard, criteria);
+      refine(shard, criteria);
       counted += selection.count();
     }
-    contest.enter(shard);
+    collector.enter(shard);
   }
   const countMatches = (): number => {
     for (const { shard, rough } of uncounted.splice(0)) {
       rough.restore();
       if (spare.length < MAX_SPARE) spare.push(rough);
-      settle(shard, criteria);
+      refine(shard, criteria);
       counted += selection.count();
     }
     return counted;
   };
-  return { leaders: leaders.found, countMatches };
+  return { top: top.found, countMatches };
 }

@@ -1,21 +1,14 @@
-import { FILTER_GROUPS, groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
+import { groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
-import { criteriaOf, type Criteria } from '../criteria.ts';
+import { together, type Criteria } from '../conditions.ts';
+import { FILTERS } from '../fields.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { SHARD_NUMBERS } from '../territories.ts';
+import { SHARD_NUMBERS } from '../partitions.ts';
 import { narrow } from './select.ts';
 
 /** Each shard's slots that meet the groups so far. */
 const passing = SHARD_NUMBERS.map(() => new selection.Saved());
-
-function together(parts: Criteria[]): Criteria {
-  return {
-    terms: parts.flatMap(({ terms }) => terms),
-    ranges: parts.flatMap(({ ranges }) => ranges),
-    regions: parts.flatMap(({ regions }) => regions),
-  };
-}
 
 /** These leave few blocks, so everything after them is cheap. */
 const NARROWEST: FilterGroup[] = ['street', 'metroStation', 'city', 'distance', 'bbox', 'q'];
@@ -24,10 +17,7 @@ const NARROWEST: FilterGroup[] = ['street', 'metroStation', 'city', 'distance', 
 export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, now: Date): SearchPage['relaxation'] {
   const inUse = groupsInUse(filter);
   const groups = [...new Set([...NARROWEST.filter((group) => inUse.includes(group)), ...inUse])];
-  const parts = groups.map((group) => {
-    const own = Object.fromEntries(FILTER_GROUPS[group].map((name) => [name, filter[name]]));
-    return criteriaOf({ lat: filter.lat, lon: filter.lon, ...own }, now);
-  });
+  const parts = groups.map((group) => together([FILTERS[group](filter, now)]));
 
   let best: SearchPage['relaxation'];
   for (const [step, drop] of groups.entries()) {

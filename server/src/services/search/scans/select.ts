@@ -1,10 +1,11 @@
-import type { Criteria } from '../criteria.ts';
+import { removeBit } from '../../../utils/bits.ts';
+import type { Criteria } from '../conditions.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
 
 /** The cheap tests, which leave a few slots too many. */
-export function narrowRoughly(shard: Shard, { regions, terms, ranges }: Criteria): void {
+export function narrowRoughly(shard: Shard, { regions, terms, ranges, exceptIds }: Criteria): void {
   for (const region of regions) narrowToRuns(shard.positions, region);
   for (const patterns of terms) {
     if (selection.isEmpty()) return;
@@ -13,16 +14,20 @@ export function narrowRoughly(shard: Shard, { regions, terms, ranges }: Criteria
   }
   if (selection.isEmpty()) return;
   for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(from, to);
+  for (const id of exceptIds) {
+    const slot = shard.slotOf(id);
+    if (slot !== undefined) removeBit(selection.arrays.words, slot);
+  }
 }
 
 /** Drops what the cheap tests let through wrongly. */
-export function settle({ positions, columns }: Shard, { regions, ranges }: Criteria): void {
+export function refine({ positions, columns }: Shard, { regions, ranges }: Criteria): void {
   if (selection.isEmpty()) return;
   for (const region of regions) narrowToRegion(positions, region);
-  for (const { field, from, to } of ranges) columns[field].settle(from, to);
+  for (const { field, from, to } of ranges) columns[field].refine(from, to);
 }
 
-/** Whether one slot that passed the cheap tests would be left by `settle`. */
+/** Whether one slot that passed the cheap tests would be left by `refine`. */
 export function isMatch({ positions, columns }: Shard, slot: number, { regions, ranges }: Criteria): boolean {
   for (const { field, from, to } of ranges) {
     const value = columns[field].at(slot);
@@ -34,7 +39,7 @@ export function isMatch({ positions, columns }: Shard, slot: number, { regions, 
 /** Keeps those of the selected slots that meet the criteria. */
 export function narrow(shard: Shard, criteria: Criteria): void {
   narrowRoughly(shard, criteria);
-  settle(shard, criteria);
+  refine(shard, criteria);
 }
 
 export function select(shard: Shard, criteria: Criteria): void {

@@ -2,11 +2,11 @@ import type { CompleteFacts } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { SimilarListings } from '#shared/search/similar-listings';
 import { quantile } from '../../../utils/sorted.ts';
-import { criteriaOf, type Criteria } from '../criteria.ts';
-import { packId } from '../shards/id-column.ts';
+import type { Criteria } from '../conditions.ts';
+import { criteriaOf } from '../criteria.ts';
 import type { Shard } from '../shards/shard.ts';
 import { listedSlots, listSelected } from '../shards/slot-list.ts';
-import { shardsFor } from '../territories.ts';
+import { shardsFor } from '../partitions.ts';
 import { select } from './select.ts';
 
 export interface Premises extends Pick<CompleteFacts, 'dealKind' | 'type' | 'lat' | 'lon' | 'areaM2'> {
@@ -18,14 +18,11 @@ const RADII_KM = [1, 3, 10, 25, 50];
 const ENOUGH = 8;
 const FEWEST = 5;
 
-function pricesPerM2(shards: readonly Shard[], criteria: Criteria, exceptId: string | undefined): Float64Array {
+function pricesPerM2(shards: readonly Shard[], criteria: Criteria): Float64Array {
   const prices: number[] = [];
-  const except = exceptId && packId(exceptId);
   for (const shard of shards) {
-    const own = except && shard.slotOf(except);
     select(shard, criteria);
-    for (const slot of listedSlots.subarray(0, listSelected()))
-      if (slot !== own) prices.push(shard.columns.pricePerM2.at(slot));
+    for (const slot of listedSlots.subarray(0, listSelected())) prices.push(shard.columns.pricePerM2.at(slot));
   }
   return Float64Array.from(prices).sort();
 }
@@ -35,8 +32,8 @@ export function scanSimilar(shards: readonly Shard[], premises: Premises, now: D
   const { dealKind, type, lat, lon, areaM2, exceptId } = premises;
   const alike = { dealKind, types: [type], areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2), lat, lon };
   for (const radiusKm of RADII_KM) {
-    const filter: SearchFilter = { ...alike, maxDistanceKm: radiusKm };
-    const prices = pricesPerM2(shardsFor(shards, dealKind), criteriaOf(filter, now), exceptId);
+    const filter: SearchFilter = { ...alike, maxDistanceKm: radiusKm, exceptId };
+    const prices = pricesPerM2(shardsFor(shards, dealKind), criteriaOf(filter, now));
     if (prices.length < (radiusKm === RADII_KM.at(-1) ? FEWEST : ENOUGH)) continue;
     const at = (share: number): number => Math.round(quantile(prices, share));
     return {

@@ -3,7 +3,7 @@ import type { Ball, Vector } from './vectors.ts';
 
 export type Overlap = 'whole' | 'part' | 'none';
 
-/** What encloses each group of consecutive slots. Packing puts neighbours in one group. */
+/** What encloses each group of consecutive slots. Compaction puts neighbours in one group. */
 export class Bounds {
   /** West, south, east and north of each group. */
   readonly boxes: Float64Array;

@@ -1,28 +1,9 @@
-import type { RankedField } from '../entry.ts';
+import { NUMBERS, type RankedField } from '../fields.ts';
 
 type Codes = Int16Array | Int32Array | Float64Array;
-type CodeArray = Int16ArrayConstructor | Int32ArrayConstructor | Float64ArrayConstructor;
-
-/** The narrowest array that nearly all of a field's values fit, and how many parts of a unit they are whole in. */
-const CODINGS: Record<RankedField, [CodeArray, scale: number]> = {
-  areaM2: [Int32Array, 100],
-  price: [Int32Array, 1],
-  pricePerM2: [Int32Array, 1],
-  allInPrice: [Int32Array, 1],
-  popularity: [Int16Array, 1],
-  powerKw: [Int16Array, 10],
-  ceilingM: [Int16Array, 100],
-  yieldPct: [Int16Array, 10],
-  metroMinutes: [Int16Array, 1],
-  publishedAt: [Float64Array, 1],
-};
 
 const UNSTATED = -1;
 const ODD = -2;
-
-export function codeArrayOf(field: RankedField): CodeArray {
-  return CODINGS[field][0];
-}
 
 /** One number for each slot, exactly: as a scaled integer where it fits, and in `odd` where it does not. */
 export class Numbers {
@@ -33,7 +14,7 @@ export class Numbers {
   constructor(field: RankedField, codes: Codes, odd = new Map<number, number>()) {
     this.codes = codes;
     this.odd = odd;
-    this.#scale = CODINGS[field][1];
+    this.#scale = NUMBERS[field].scale;
   }
 
   /** `NaN` where not stated. */

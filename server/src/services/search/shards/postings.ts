@@ -1,7 +1,7 @@
 import { emptyBits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
-import type { TermPattern } from '../criteria.ts';
-import { FreshTerms } from './fresh-terms.ts';
+import type { TermPattern } from '../conditions.ts';
+import { TermBuffer } from './term-buffer.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
 import { SlotSet } from './slot-set.ts';
 
@@ -25,7 +25,7 @@ function markPattern(list: TermList, pattern: TermPattern, slots: SlotSet): void
 /** Which slots have which word or tag. */
 export class Postings {
   readonly #packed: PackedTerms;
-  readonly #fresh = new FreshTerms();
+  readonly #buffer = new TermBuffer();
   /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
   readonly #common: Map<string, SlotSet>;
   readonly #found: SlotSet;
@@ -40,7 +40,7 @@ export class Postings {
     for (const term of terms) {
       const common = this.#common.get(term);
       if (common) common.add(slot);
-      else this.#fresh.add(term, slot);
+      else this.#buffer.add(term, slot);
     }
   }
 
@@ -51,7 +51,7 @@ export class Postings {
     const found = this.#found.clear();
     for (const pattern of patterns) {
       markPattern(this.#packed, pattern, found);
-      markPattern(this.#fresh, pattern, found);
+      markPattern(this.#buffer, pattern, found);
     }
     return found;
   }
@@ -70,7 +70,7 @@ export class Postings {
 
   /** Every term that is still in use, in order, with its slots renumbered. A new number below zero drops the slot. */
   *renumbered(newSlots: Int32Array): Generator<[string, Int32Array]> {
-    const cursors = [this.#packed, this.#fresh].map((list: TermList) => ({ list, index: 0 }));
+    const cursors = [this.#packed, this.#buffer].map((list: TermList) => ({ list, index: 0 }));
     const slots = new Int32Array(newSlots.length);
     let count = 0;
     const append = (slot: number): void => {

@@ -11,7 +11,7 @@ const slots = listedSlots;
 /** A bin holds this share of the slots, so a number that few listings state has few bins. */
 const BIN_SHARE = 1 / 16;
 
-/** Settling by values costs as much for each selected slot as dropping this many ranks of an end bin. */
+/** Refining by values costs as much for each selected slot as dropping this many ranks of an end bin. */
 const RANKS_PER_SLOT = 10;
 
 /** One number of every listing. Its ranking is cut into equal bins, with a bitmap each, so a range examines only its end bins. */
@@ -65,10 +65,10 @@ export class RankedColumn {
   }
 
   /** Drops what `narrowRoughly` left of the end bins wrongly. */
-  settle(from: number, to: number): void {
+  refine(from: number, to: number): void {
     const isFew = selection.estimate() * RANKS_PER_SLOT < this.ranking.length / this.edges.length;
-    if (isFew) this.#settleByValues(from, to);
-    else this.#settleByRanks(from, to);
+    if (isFew) this.#refineByValues(from, to);
+    else this.#refineByRanks(from, to);
   }
 
   firstRankFrom(value: number): number {
@@ -81,13 +81,13 @@ export class RankedColumn {
     return this.ranking.firstAbove(value, this.#start(bin), this.#start(bin + 1));
   }
 
-  #settleByRanks(from: number, to: number): void {
+  #refineByRanks(from: number, to: number): void {
     const { ranking } = this;
     if (from > -Infinity) ranking.deselect(this.#start(this.binOf(justBelow(from))), this.firstRankFrom(from));
     if (to < Infinity) ranking.deselect(this.firstRankAbove(to), this.#start(this.binOf(to) + 1));
   }
 
-  #settleByValues(from: number, to: number): void {
+  #refineByValues(from: number, to: number): void {
     const { values } = this;
     const surelyReach = this.atLeast(from === -Infinity ? 0 : this.binOf(justBelow(from)) + 1);
     const mayExceed = this.atLeast(to === Infinity ? this.edges.length : this.binOf(to));

@@ -1,6 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
-import { RANKED_FIELDS, type RankedField } from '../entry.ts';
-import { codeArrayOf, Numbers } from './numbers.ts';
+import { RANKED_FIELDS } from '../entry.ts';
+import { NUMBERS, type RankedField } from '../fields.ts';
+import { Numbers } from './numbers.ts';
 import { slotArrayOf, type Slots } from './ranking.ts';
 import { forEachField, type ShardData } from './shard.ts';
 
@@ -60,7 +61,7 @@ export function shardFromBytes({ head, data }: ShardBytes): PortableShard {
     return view;
   }
   const [lats, lons] = [next(Float64Array), next(Float64Array)];
-  const numbers = forEachField((field) => new Numbers(field, next<Numbers['codes']>(codeArrayOf(field)), odd[field]));
+  const numbers = forEachField((field) => new Numbers(field, next<Numbers['codes']>(NUMBERS[field].array), odd[field]));
   const [ids, places] = [next(Uint32Array), next(Uint32Array)];
   const [textStarts, gapStarts] = [next(Uint32Array), next(Uint32Array)];
   const bitmaps = new Map(commonTerms.map((term) => [term, next(Int32Array)]));

@@ -1,6 +1,8 @@
 import type { Point } from '#shared/search/geometry';
 import { emptyBits, hasBit, removeBit } from '../../../utils/bits.ts';
-import { RANKED_FIELDS, type Entry, type RankedField } from '../entry.ts';
+import { RANKED_FIELDS, type Entry } from '../entry.ts';
+import type { RankedField } from '../fields.ts';
+import { PLACES_PER_SLOT } from '../gazetteer.ts';
 import { barOf, type HistogramField } from './bars.ts';
 import { IdColumn, type PackedId } from './id-column.ts';
 import type { Numbers } from './numbers.ts';
@@ -10,8 +12,6 @@ import { Postings } from './postings.ts';
 import { RankedColumn } from './ranked-column.ts';
 import { Ranking, type Slots } from './ranking.ts';
 import { SlotSet } from './slot-set.ts';
-
-export const PLACES_PER_SLOT = 3;
 
 /** What a shard is made from, and stored as. All its arrays have the same room to spare, up to a multiple of 32 slots. */
 export interface ShardData {

@@ -14,7 +14,7 @@ export interface Ball {
   outer: number;
 }
 
-/** About 6 m: well above what single precision loses. Anything this near a limit is settled by the exact formula. */
+/** About 6 m: well above what single precision loses. Anything this near a limit is refined by the exact formula. */
 const CHORD_ERROR = 1e-6;
 
 export function vectorOf({ lat, lon }: Point): Vector {

@@ -1,4 +1,4 @@
-import { nameKey, wordsOf } from './words.ts';
+import { nameKey, wordsOf } from '#shared/language/words';
 
 const SHORT_FORMS = new Map([
   ['ул', 'улица'],

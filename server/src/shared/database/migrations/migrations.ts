@@ -10,6 +10,7 @@ import { imports } from './09-imports.ts';
 import { notifications } from './10-notifications.ts';
 import { savedSearches } from './11-saved-searches.ts';
 import { vatRate } from './16-vat-rate.ts';
+import { searchHistory } from './18-search-history.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -25,4 +26,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '10-notifications': notifications,
   '11-saved-searches': savedSearches,
   '16-vat-rate': vatRate,
+  '18-search-history': searchHistory,
 };

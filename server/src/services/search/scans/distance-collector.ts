@@ -1,6 +1,6 @@
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { lowestBit } from '../../../utils/bits.ts';
-import type { Criteria } from '../criteria.ts';
+import type { Criteria } from '../conditions.ts';
 import type { Bounds } from '../shards/bounds.ts';
 import { runOf, type Positions } from '../shards/positions.ts';
 import type { Region } from '../shards/regions.ts';
@@ -8,23 +8,23 @@ import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { dropIf, listedSlots, listSlots } from '../shards/slot-list.ts';
 import { squaredChord, surelyBeyond, surelyWithin, vectorOf, type Ball } from '../shards/vectors.ts';
-import type { Contest, Leaders } from './leaders.ts';
+import type { Collector, TopK } from './top-k.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
-import { settle } from './select.ts';
+import { refine } from './select.ts';
 
 const { words, blocks } = selection.arrays;
 const slots = listedSlots;
 
-/** Only listings in a ring around the point can lead, and the ring tightens with every new leader. */
-export class DistanceContest implements Contest, Omit<Region, 'holds'> {
-  readonly #leaders: Leaders;
+/** Only listings in a ring around the point can lead, and the ring tightens with every new top hit. */
+export class DistanceCollector implements Collector, Omit<Region, 'holds'> {
+  readonly #top: TopK;
   readonly #criteria: Criteria;
   readonly #from: Point;
   readonly #ring: Ball;
   readonly #sign: 1 | -1;
 
-  constructor(leaders: Leaders, criteria: Criteria, from: Point, sign: 1 | -1) {
-    this.#leaders = leaders;
+  constructor(top: TopK, criteria: Criteria, from: Point, sign: 1 | -1) {
+    this.#top = top;
     this.#criteria = criteria;
     this.#from = from;
     this.#ring = { centre: vectorOf(from), inner: 0, outer: Infinity };
@@ -39,15 +39,15 @@ export class DistanceContest implements Contest, Omit<Region, 'holds'> {
   }
 
   enter(shard: Shard): void {
-    if (this.#leaders.isFull) {
+    if (this.#top.isFull) {
       narrowToRuns(shard.positions, this);
       narrowToRegion(shard.positions, this);
-      settle(shard, this.#criteria);
+      refine(shard, this.#criteria);
     }
     this.#offerAll(shard);
   }
 
-  /** Visits the most promising runs first, so that the leaders are good early and most blocks are passed over. */
+  /** Visits the most promising runs first, so that the top hits are good early and most blocks are passed over. */
   #offerAll(shard: Shard): void {
     const { runs } = shard.positions;
     const listed = selection.listBlocks();
@@ -87,13 +87,13 @@ export class DistanceContest implements Contest, Omit<Region, 'holds'> {
     for (let rest = words[block] ?? 0; rest !== 0; rest &= rest - 1) {
       const slot = block * 32 + lowestBit(rest);
       const key = distanceKm(this.#from, positions.at(slot)) * this.#sign;
-      if (this.#leaders.admits(key, shard, slot)) this.#leaders.add(key, shard, slot);
+      if (this.#top.admits(key, shard, slot)) this.#top.add(key, shard, slot);
     }
     this.#tightenRing();
   }
 
   #tightenRing(): void {
-    const { lowestKey, highestKey } = this.#leaders;
+    const { lowestKey, highestKey } = this.#top;
     this.#ring.inner = surelyWithin(this.#sign > 0 ? lowestKey : -highestKey);
     this.#ring.outer = surelyBeyond(this.#sign > 0 ? highestKey : -lowestKey);
   }

@@ -7,28 +7,28 @@ export interface Position {
   id: string;
 }
 
-export interface Leader {
+export interface Hit {
   key: number;
   shard: Shard;
   slot: number;
 }
 
 /** How a shard's listings compete to lead, in one order. */
-export interface Contest {
-  /** Good leaders early spare work in the later shards. */
+export interface Collector {
+  /** Good top hits early spare work in the later shards. */
   bestFirst(shards: readonly Shard[]): readonly Shard[];
-  /** Uses up the selection, which is rough once there are enough leaders, and settled until then. */
+  /** Uses up the selection, which is rough once there are enough top hits, and refined until then. */
   enter(shard: Shard): void;
 }
 
 /** The first few of the listings offered that come after a position. */
-export class Leaders {
+export class TopK {
   /** Keys outside these two need not be offered. */
   readonly lowestKey: number;
   highestKey = Infinity;
   readonly #afterId: Uint32Array | undefined;
   readonly wanted: number;
-  readonly found: Leader[] = [];
+  readonly found: Hit[] = [];
 
   constructor(wanted: number, after: Position | undefined) {
     this.wanted = wanted;
@@ -48,17 +48,17 @@ export class Leaders {
 
   /** It must be admitted. */
   add(key: number, shard: Shard, slot: number): void {
-    const leaders = this.found;
-    if (this.isFull) leaders.pop();
-    let place = leaders.length;
+    const top = this.found;
+    if (this.isFull) top.pop();
+    let place = top.length;
     for (; place > 0 && !this.#isAhead(place - 1, key, shard.ids.words, slot); place--)
-      leaders[place] = leaders[place - 1] as Leader;
-    leaders[place] = { key, shard, slot };
-    if (this.isFull) this.highestKey = (leaders.at(-1) as Leader).key;
+      top[place] = top[place - 1] as Hit;
+    top[place] = { key, shard, slot };
+    if (this.isFull) this.highestKey = (top.at(-1) as Hit).key;
   }
 
   #isAhead(place: number, key: number, ids: Uint32Array, slot: number): boolean {
-    const leader = this.found[place] as Leader;
-    return (leader.key - key || compareIds(leader.shard.ids.words, leader.slot, ids, slot)) < 0;
+    const hit = this.found[place] as Hit;
+    return (hit.key - key || compareIds(hit.shard.ids.words, hit.slot, ids, slot)) < 0;
   }
 }

@@ -5,8 +5,8 @@ import type { SlotSet } from './slot-set.ts';
 /** Past this many new terms, as when a whole shard is read, one sort is quicker than placing each. */
 const PLACED_ONE_BY_ONE = 256;
 
-/** The terms of the listings that came after the shard was packed. */
-export class FreshTerms implements TermList {
+/** The terms of the listings that came after the shard was compacted. */
+export class TermBuffer implements TermList {
   readonly #slots = new Map<string, number[]>();
   #sorted: string[] = [];
   #unplaced: string[] = [];

@@ -3,21 +3,21 @@ import type { Entry } from './entry.ts';
 import { Gazetteer, labelOf } from './gazetteer.ts';
 import { RecentChanges } from './recent-changes.ts';
 import { packId } from './shards/id-column.ts';
-import { emptyShard, packShard } from './shards/packing.ts';
+import { emptyShard, compactShard } from './shards/compaction.ts';
 import type { PortableShard } from './shards/shard-bytes.ts';
 import { Shard, type ShardData } from './shards/shard.ts';
-import { SHARD_NUMBERS, shardNumberOf } from './territories.ts';
-import { roomFor, Wear } from './wear.ts';
+import { SHARD_NUMBERS, shardNumberOf } from './partitions.ts';
+import { roomFor, Churn } from './churn.ts';
 
 /** A change of popularity leaves nothing behind and is quick to replay. */
-const POPULARITY_WEAR = 1 / 16;
+const POPULARITY_CHURN = 1 / 16;
 
 /** All the published listings, in memory. */
-export class Catalogue {
+export class SearchIndex {
   readonly shards = SHARD_NUMBERS.map(() => emptyShard(32));
   readonly gazetteer = new Gazetteer();
   readonly changes = new RecentChanges();
-  readonly #wear = new Wear();
+  readonly #churn = new Churn();
 
   put(entry: Entry): void {
     this.remove(entry.id);
@@ -30,7 +30,7 @@ export class Catalogue {
     const slot = shard.add(entry, places);
     this.gazetteer.count(shard, slot, 1);
     this.changes.add({ shard, slot });
-    this.#wear.add(number, 1);
+    this.#churn.add(number, 1);
   }
 
   remove(id: string): void {
@@ -42,29 +42,29 @@ export class Catalogue {
   }
 
   setPopularity(id: string, popularity: number): void {
-    this.#change(id, POPULARITY_WEAR, (shard, slot) => {
+    this.#change(id, POPULARITY_CHURN, (shard, slot) => {
       shard.columns.popularity.set(slot, popularity);
       this.changes.add();
     });
   }
 
   makeRoom(number: number, listings: number): void {
-    this.#replace(number, packShard(this.#shard(number), roomFor(0) + listings));
+    this.#replace(number, compactShard(this.#shard(number), roomFor(0) + listings));
   }
 
-  isWorn(number: number): boolean {
-    return this.#wear.isWorn(
+  needsCompaction(number: number): boolean {
+    return this.#churn.needsCompaction(
       number,
       this.shards.map(({ size }) => size),
     );
   }
 
-  /** Packs a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */
+  /** Compacts a shard, and gives it out for storing. The result shares its arrays, so write it out before any change. */
   export(number: number): PortableShard {
     const old = this.#shard(number);
-    const data = packShard(old, roomFor(countBits(old.alive.words)));
+    const data = compactShard(old, roomFor(countBits(old.alive.words)));
     this.#replace(number, data);
-    this.#wear.reset(number);
+    this.#churn.reset(number);
     const used = [...new Set([0, ...new Set(data.places)])];
     const own = new Map(used.map((place, index) => [place, index]));
     const labels = this.gazetteer.labelsOf(used.slice(1));
@@ -86,13 +86,13 @@ export class Catalogue {
   }
 
   /** A listing that moved between the storing of two shards is in both, until that change is replayed. */
-  #change(id: string, wear: number, change: (shard: Shard, slot: number) => void): void {
+  #change(id: string, churn: number, change: (shard: Shard, slot: number) => void): void {
     const packed = packId(id);
     for (const number of SHARD_NUMBERS) {
       const slot = this.#shard(number).slotOf(packed);
       if (slot === undefined) continue;
       change(this.#shard(number), slot);
-      this.#wear.add(number, wear);
+      this.#churn.add(number, churn);
     }
   }
 

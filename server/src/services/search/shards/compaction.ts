@@ -1,11 +1,14 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { forEachBit } from '../../../utils/bits.ts';
-import { RANKED_FIELDS, tag } from '../entry.ts';
+import { tag } from '../conditions.ts';
+import { RANKED_FIELDS } from '../entry.ts';
+import { NUMBERS } from '../fields.ts';
+import { PLACES_PER_SLOT } from '../gazetteer.ts';
 import { ID_WORDS } from './id-column.ts';
-import { codeArrayOf, Numbers } from './numbers.ts';
+import { Numbers } from './numbers.ts';
 import { packTerms } from './packed-terms.ts';
 import { slotArrayOf, type Ranking, type Slots } from './ranking.ts';
-import { forEachField, PLACES_PER_SLOT, Shard, type ShardData } from './shard.ts';
+import { forEachField, Shard, type ShardData } from './shard.ts';
 
 const CURVE_SIDE = 2 ** 20;
 
@@ -34,7 +37,7 @@ function blankData(size: number, room: number): Omit<ShardData, 'terms' | 'ranki
     ids: new Uint32Array(capacity * ID_WORDS),
     lats: new Float64Array(capacity),
     lons: new Float64Array(capacity),
-    numbers: forEachField((field) => new Numbers(field, new (codeArrayOf(field))(capacity))),
+    numbers: forEachField((field) => new Numbers(field, new NUMBERS[field].array(capacity))),
     places: new Uint32Array(capacity * PLACES_PER_SLOT),
   };
 }
@@ -58,7 +61,7 @@ function reorder<Column extends Uint32Array | Float64Array>(
 }
 
 /** Most searches name a type, so that comes first; then neighbours lie together. */
-function packingOrder({ alive, size, positions: { lats, lons }, postings }: Shard): number[] {
+function slotOrder({ alive, size, positions: { lats, lons }, postings }: Shard): number[] {
   const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
   for (const [rank, type] of PROPERTY_TYPES.entries()) {
     forEachBit(
@@ -82,8 +85,8 @@ function renumbered({ slots, length }: Ranking, newSlots: Int32Array, capacity: 
 }
 
 /** A shard's live listings in their best order, with room for more. */
-export function packShard(shard: Shard, room: number): ShardData {
-  const order = packingOrder(shard);
+export function compactShard(shard: Shard, room: number): ShardData {
+  const order = slotOrder(shard);
   const newSlots = new Int32Array(shard.size).fill(-1);
   order.forEach((old, slot) => (newSlots[old] = slot));
 

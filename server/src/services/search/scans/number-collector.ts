@@ -1,12 +1,12 @@
 import { hasBit } from '../../../utils/bits.ts';
-import type { Criteria } from '../criteria.ts';
-import type { RankedField } from '../entry.ts';
+import type { Criteria } from '../conditions.ts';
+import type { RankedField } from '../fields.ts';
 import type { Slots } from '../shards/ranking.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { listedSlots, listSelected } from '../shards/slot-list.ts';
-import type { Contest, Leaders } from './leaders.ts';
-import { isMatch, settle } from './select.ts';
+import type { Collector, TopK } from './top-k.ts';
+import { isMatch, refine } from './select.ts';
 
 /** A walk through the ranking pays when more than this share of a shard is selected, and less than this share can lead. */
 const WALKING_SHARE = 1 / 64;
@@ -20,14 +20,14 @@ function nextWithBit(ranked: Slots, from: number, stop: number, step: number): n
   return rank;
 }
 
-export class NumberContest implements Contest {
-  readonly #leaders: Leaders;
+export class NumberCollector implements Collector {
+  readonly #top: TopK;
   readonly #criteria: Criteria;
   readonly #field: RankedField;
   readonly #sign: 1 | -1;
 
-  constructor(leaders: Leaders, criteria: Criteria, field: RankedField, sign: 1 | -1) {
-    this.#leaders = leaders;
+  constructor(top: TopK, criteria: Criteria, field: RankedField, sign: 1 | -1) {
+    this.#top = top;
     this.#criteria = criteria;
     this.#field = field;
     this.#sign = sign;
@@ -40,7 +40,7 @@ export class NumberContest implements Contest {
 
   enter(shard: Shard): void {
     const column = shard.columns[this.#field];
-    const { lowestKey, highestKey, isFull } = this.#leaders;
+    const { lowestKey, highestKey, isFull } = this.#top;
     const asked = this.#criteria.ranges.find(({ field }) => field === this.#field);
     const from = Math.max(this.#sign > 0 ? lowestKey : -highestKey, asked?.from ?? -Infinity);
     const to = Math.min(this.#sign > 0 ? highestKey : -lowestKey, asked?.to ?? Infinity);
@@ -55,8 +55,8 @@ export class NumberContest implements Contest {
       }
     }
     column.narrowRoughly(from, to);
-    column.settle(from, to);
-    if (isFull) settle(shard, this.#criteria);
+    column.refine(from, to);
+    if (isFull) refine(shard, this.#criteria);
     this.#offerAll(shard);
   }
 
@@ -64,25 +64,25 @@ export class NumberContest implements Contest {
   #walk(shard: Shard, start: number, end: number): void {
     const column = shard.columns[this.#field];
     const ranked = column.ranking.slots;
-    const leaders = this.#leaders;
+    const top = this.#top;
     const sign = this.#sign;
     const stop = sign > 0 ? end : start - 1;
     for (let rank = sign > 0 ? start : end - 1; (rank = nextWithBit(ranked, rank, stop, sign)) !== stop; rank += sign) {
       const slot = ranked[rank] ?? 0;
       if (!selection.isInRuns(slot)) continue;
       const key = column.at(slot) * sign;
-      if (key > leaders.highestKey) return;
-      if (leaders.admits(key, shard, slot) && isMatch(shard, slot, this.#criteria)) leaders.add(key, shard, slot);
+      if (key > top.highestKey) return;
+      if (top.admits(key, shard, slot) && isMatch(shard, slot, this.#criteria)) top.add(key, shard, slot);
     }
   }
 
   #offerAll(shard: Shard): void {
     const column = shard.columns[this.#field];
-    const leaders = this.#leaders;
+    const top = this.#top;
     for (let at = 0, count = listSelected(); at < count; at++) {
       const slot = slots[at] ?? 0;
       const key = column.at(slot) * this.#sign;
-      if (leaders.admits(key, shard, slot)) leaders.add(key, shard, slot);
+      if (top.admits(key, shard, slot)) top.add(key, shard, slot);
     }
   }
 }
