@@ -40,6 +40,7 @@ export const ImportSummary = z.object({
   format: z.enum(['csv', 'workbook', 'yandex', 'cian', 'avito']),
   layouts: z.array(Layout),
   ignoredSheets: z.array(z.string()).describe('Hidden, or without a header that was recognised'),
+  ignoredTags: z.array(z.string()).optional().describe('Of a feed: up to 50 tags that were not read'),
   linkedPhotoRows: z.int().describe('Rows that give addresses of photos'),
   archivePhotos: z.int(),
   missingCount: z.int().describe('Published listings that came from this feed earlier and are no longer in it'),

@@ -47,6 +47,9 @@
       </div>
     }
   }
+  @if (leftOut()) {
+    <p class="muted small user-text">{{ t().leftOut }} {{ leftOut() }}</p>
+  }
   @if (shown.ignoredSheets.length > 0) {
     <p class="muted small">{{ t().ignoredSheets }} {{ shown.ignoredSheets.join(', ') }}</p>
   }

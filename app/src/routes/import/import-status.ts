@@ -1,5 +1,6 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { OUTCOMES, type Import } from '#shared/imports/import';
+import { leftOutOf } from '#shared/imports/left-out';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { ProgressBar } from '../../shared/states/progress-bar';
@@ -18,6 +19,7 @@ export class ImportStatus {
   protected readonly current = inject(CurrentImport);
   protected readonly t = injectTexts(importTexts);
   protected readonly formatNames = formatNames;
+  protected readonly leftOut = computed(() => leftOutOf(this.import()).join(' · '));
   protected readonly rowCount = computed(() => Object.values(this.import().counts).reduce((sum, count) => sum + count));
 
   protected readonly outcomes = computed(() =>

@@ -1,4 +1,5 @@
 import { OUTCOMES, type ImportRow } from '#shared/imports/import';
+import { leftOutOf } from '#shared/imports/left-out';
 import { countEn } from '#shared/language/plural';
 import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import { derivedPrices } from '#shared/listings/prices';
@@ -51,10 +52,12 @@ export function textReport({ rows, summary, submittedCount }: ImportResult, isDr
     return lines.length > 0 ? [`${place}: ${row.outcome}`, ...lines.map((line) => `  ${line}`)] : [];
   });
   const counts = OUTCOMES.map((outcome) => `${rows.filter((row) => row.outcome === outcome).length} ${outcome}`);
+  const leftOut = leftOutOf(summary);
   const { ignoredSheets, missingCount } = summary;
   return [
     ...columns,
     ignoredSheets.length > 0 && `Sheets left out: ${ignoredSheets.join(', ')}`,
+    leftOut.length > 0 && `Not imported: ${leftOut.join('; ')}`,
     ...remarks,
     `${countEn(rows.length, 'row')}: ${counts.join(', ')}`,
     missingCount > 0 &&

@@ -12,9 +12,9 @@ import { cardTexts } from './card-texts';
   template: `
     <h2>{{ t().place }}</h2>
     <p class="user-text">{{ address() }}</p>
-    @if (facts().metroStation; as station) {
+    @if (facts().metroStation || facts().metroMinutes) {
       <p class="muted">
-        {{ t().metro }} {{ station }}
+        {{ t().metro }} {{ facts().metroStation }}
         @if (facts().metroMinutes; as minutes) {
           · {{ t().onFoot(minutes) }}
         }

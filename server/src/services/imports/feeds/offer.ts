@@ -2,12 +2,14 @@ import type { ImportField } from '#shared/imports/import-fields';
 import type { Text } from '#shared/language/language';
 import { withoutHtml, type XmlItem } from '../files/xml.ts';
 import type { RawRow, Source } from '../raw-row.ts';
+import { readCondition, readYesOrNo } from '../values/choices.ts';
 
 /** A portal's offer in our terms. A pair is a value and its unit. */
 export interface Offer {
   values: Partial<Record<ImportField, string | [value: string, unit: string]>>;
   photos: string[];
   floorPlan?: string;
+  notes?: Text[];
   skip?: Text;
 }
 
@@ -26,6 +28,22 @@ export function notCommercial(category: string): Text {
 }
 
 export const percent = (text: string): string => text && `${text.replace('%', '')}%`;
+
+export const isYes = (text: string): boolean => readYesOrNo({ cell: { text }, header: '' }) === true;
+export const isNo = (text: string): boolean => readYesOrNo({ cell: { text }, header: '' }) === false;
+
+/** Furniture makes finished premises furnished, and leaves a shell a shell. */
+export function withFurniture(condition: string, furniture: string): string {
+  const isFit = !condition || readCondition({ cell: { text: condition }, header: '' }) === 'finished';
+  return isFit && isYes(furniture) ? 'furnished' : condition;
+}
+
+/** The station that is the shortest walk away, or else the first one named. */
+export function nearestMetro(stations: { name?: string; walk?: string }[]): Offer['values'] {
+  const minutes = ({ walk }: { walk?: string }): number => Number(walk) || Number.MAX_SAFE_INTEGER;
+  const [nearest] = stations.toSorted((one, other) => minutes(one) - minutes(other));
+  return { metroStation: nearest?.name ?? '', metroMinutes: Number(nearest?.walk) === 0 ? '' : (nearest?.walk ?? '') };
+}
 
 /** The parts of an address, without those that a later part repeats. */
 export function joinAddress(parts: string[]): string {

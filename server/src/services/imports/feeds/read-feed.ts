@@ -1,4 +1,5 @@
 import { Refusal } from '#shared/http/refusal';
+import { shortened } from '../../../utils/plain-text.ts';
 import { readXml } from '../files/xml.ts';
 import type { RawRow } from '../raw-row.ts';
 import { avito } from './avito.ts';
@@ -7,6 +8,7 @@ import { rowOfOffer, type Feed } from './offer.ts';
 import { yandex } from './yandex.ts';
 
 const FEEDS = [yandex, cian, avito];
+const MAX_IGNORED_TAGS = 50;
 
 function unknownFeed(root: string): never {
   const text = {
@@ -16,14 +18,20 @@ function unknownFeed(root: string): never {
   throw new Refusal('import_unreadable', { text });
 }
 
-export function readFeed(xml: string, take: (row: RawRow) => void): Feed['format'] {
+export function readFeed(xml: string, take: (row: RawRow) => void): { format: Feed['format']; ignoredTags: string[] } {
+  const ignored = new Set<string>();
   let format: Feed['format'] | undefined;
   readXml(xml, (root) => {
     const feed = FEEDS.find((each) => each.root === root) ?? unknownFeed(root.slice(0, 40));
     format = feed.format;
     return (item) => {
-      if (item.name === feed.item) take(rowOfOffer(item.line, feed.offerOf(item)));
+      if (item.name !== feed.item) return;
+      const offer = feed.offerOf(item);
+      for (const tag of offer.skip ? [] : item.unreadTags()) {
+        if (ignored.size < MAX_IGNORED_TAGS) ignored.add(shortened(tag, 80));
+      }
+      take(rowOfOffer(item.line, offer));
     };
   });
-  return format ?? unknownFeed('…');
+  return { format: format ?? unknownFeed('…'), ignoredTags: [...ignored] };
 }

@@ -1,5 +1,8 @@
-import { DEAL_WORDS, soleMeaning } from '../values/vocabulary.ts';
-import { joinAddress, notCommercial, percent, type Feed } from './offer.ts';
+import { leaseOrDesk, NOT_PREMISES } from '../values/not-premises.ts';
+import { DEAL_WORDS, soleMeaning, vocabulary } from '../values/vocabulary.ts';
+import { isNo, joinAddress, nearestMetro, notCommercial, percent, withFurniture, type Feed } from './offer.ts';
+
+const SHOP_WINDOWS = vocabulary(['display|витринные', 'true'], ['standard|стандартные', 'false']);
 
 /** Yandex Realty's YRL. */
 export const yandex: Feed = {
@@ -12,8 +15,13 @@ export const yandex: Feed = {
     const isCommercial = /^(commercial|коммерческая)/i.test(category) && types.join() !== 'legal address';
     const period = soleMeaning(item.text('type'), DEAL_WORDS) === 'sale' ? '' : item.text('price/period');
     const address = ['region', 'locality-name', 'address'].map((part) => item.text(`location/${part}`));
+    const otherGoods = types.join() === 'business' ? NOT_PREMISES.business : leaseOrDesk(item.text('deal-status'));
+    const stations = item
+      .groups('location/metro')
+      .map((metro) => ({ name: metro['name'], walk: metro['time-on-foot'] }));
+    const water = item.text('water-supply');
     return {
-      skip: isCommercial ? undefined : notCommercial(types[0] ?? category),
+      skip: isCommercial ? otherGoods : notCommercial(types[0] ?? category),
       photos: item.all('image'),
       values: {
         externalId: item.text('@internal-id'),
@@ -24,8 +32,7 @@ export const yandex: Feed = {
         city: item.text('location/locality-name'),
         lat: item.text('location/latitude'),
         lon: item.text('location/longitude'),
-        metroStation: item.text('location/metro/name'),
-        metroMinutes: item.text('location/metro/time-on-foot'),
+        ...nearestMetro(stations),
         areaM2: [item.text('area/value'), item.text('area/unit')],
         floor: item.text('floor'),
         floorsTotal: item.text('floors-total'),
@@ -35,14 +42,15 @@ export const yandex: Feed = {
         vat: item.text('price/taxation-form'),
         deposit: percent(item.text('security-payment')),
         commission: percent(item.text('commission')),
+        minTermMonths: item.text('min-rent-period'),
         ceilingM: item.text('ceiling-height'),
         powerKw: item.text('electric-capacity'),
         separateEntrance: item.text('entrance-type'),
-        shopWindows: item.text('window-type') === 'display' ? 'true' : '',
-        waterAndDrain: item.text('water-supply'),
+        shopWindows: soleMeaning(item.text('window-type'), SHOP_WINDOWS) ?? '',
+        waterAndDrain: isNo(item.text('sewerage-supply')) ? 'false' : water,
         parking: item.text('parking'),
         buildingClass: item.text('office-class'),
-        condition: item.text('renovation'),
+        condition: withFurniture(item.text('renovation'), item.text('room-furniture')),
         cadastralNumber: item.text('cadastral-number'),
       },
     };

@@ -12,27 +12,50 @@ export class XmlItem {
   readonly name: string;
   readonly line: number;
   readonly #texts = new Map<string, string[]>();
+  readonly #groups = new Map<string, Record<string, string>[]>();
+  /** Paths as the file spells them, until they are asked for. */
+  readonly #unread = new Map<string, string>();
 
   constructor(name: string, line: number) {
     this.name = name;
     this.line = line;
   }
 
-  add(path: string, raw: string): void {
+  add(spelling: string, raw: string): void {
     const text = raw.trim() && plainText(raw.slice(0, MAX_CELL_LENGTH));
     if (!text) return;
+    const path = spelling.toLowerCase();
     const known = this.#texts.get(path);
     if (known) known.push(text);
     else this.#texts.set(path, [text]);
+    if (!path.includes('@')) this.#unread.set(path, spelling);
   }
 
   all(path: string): string[] {
+    this.#unread.delete(path);
     return this.#texts.get(path) ?? [];
   }
 
   /** The first text at this path, or `''`. */
   text(path: string): string {
-    return this.#texts.get(path)?.[0] ?? '';
+    return this.all(path)[0] ?? '';
+  }
+
+  /** Each repeat of an element, such as `location/metro`, with the texts of its own children. */
+  groups(path: string): Record<string, string>[] {
+    for (const unread of this.#unread.keys()) if (unread.startsWith(`${path}/`)) this.#unread.delete(unread);
+    return this.#groups.get(path) ?? [];
+  }
+
+  addGroup(spelling: string, children: Record<string, string>): void {
+    const path = spelling.toLowerCase();
+    const known = this.#groups.get(path);
+    if (known) known.push(children);
+    else this.#groups.set(path, [children]);
+  }
+
+  unreadTags(): Iterable<string> {
+    return this.#unread.values();
   }
 }
 
@@ -67,7 +90,7 @@ const DECLARES_ENTITIES: Text = {
 /** Hands over each child of the root as it ends, so a feed is never held as a tree. `xml` has `\n` for line ends. */
 export function readXml(xml: string, readerFor: (root: string) => (item: XmlItem) => void): void {
   if (/<!ENTITY\s/.test(xml)) throw unreadable(DECLARES_ENTITIES);
-  const open: { path: string; text: string }[] = [];
+  const open: { path: string; text: string; children?: Record<string, string> }[] = [];
   let take: ((item: XmlItem) => void) | undefined;
   let item = new XmlItem('', 1);
   let line = 1;
@@ -76,32 +99,37 @@ export function readXml(xml: string, readerFor: (root: string) => (item: XmlItem
   const parser: Parser = new Parser(
     {
       onopentag(tag, attributes) {
-        const name = tag.toLowerCase().replace(/^.*:/, '');
+        const name = tag.replace(/^.*:/, '');
         if (open.length === MAX_DEPTH) throw unreadable(cutShort(line));
-        if (open.length === 0) take = readerFor(name);
+        if (open.length === 0) take = readerFor(name.toLowerCase());
         if (open.length === 1) {
           line += xml.slice(counted, parser.startIndex).split('\n').length - 1;
           counted = parser.startIndex;
-          item = new XmlItem(name, line);
+          item = new XmlItem(name.toLowerCase(), line);
         }
         const parent = open.at(-1)?.path;
         const path = open.length < 2 ? '' : parent ? `${parent}/${name}` : name;
-        for (const [key, value] of Object.entries(attributes)) item.add(`${path}@${key.toLowerCase()}`, value);
+        for (const [key, value] of Object.entries(attributes)) item.add(`${path}@${key}`, value);
         open.push({ path, text: '' });
       },
       ontext(text) {
         const element = open.at(-1);
         if (element && open.length > 2) element.text += text;
       },
-      onclosetag(_, isImplied) {
-        const { path, text } = open.pop() ?? { path: '', text: '' };
+      onclosetag(tag, isImplied) {
+        const { path, text, children } = open.pop() ?? { path: '', text: '' };
         const parent = open.at(-1);
         const isSelfClosing = xml[parser.endIndex - 1] === '/';
         if (open.length < 2 && isImplied && !isSelfClosing) throw unreadable(cutShort(line));
         if (open.length === 1) take?.(item);
         // Markup left bare in a description still belongs to its text.
-        else if (parent && path.startsWith('description/')) parent.text += `\n${text}`;
-        else if (path) item.add(path, text);
+        else if (parent && /^description\//i.test(path)) parent.text += `\n${text}`;
+        else if (parent && path) {
+          item.add(path, text);
+          if (children) item.addGroup(path, children);
+          else if (open.length > 2)
+            (parent.children ??= {})[tag.toLowerCase().replace(/^.*:/, '')] = plainText(text.slice(0, MAX_CELL_LENGTH));
+        }
       },
     },
     { xmlMode: true },

@@ -13,7 +13,7 @@ import { readRow } from '../rows/read-row.ts';
 import { countHeaders } from '../tables/header-fields.ts';
 import { readSheets } from '../tables/read-sheets.ts';
 
-export type FileShape = Pick<ImportSummary, 'format' | 'layouts' | 'ignoredSheets'>;
+export type FileShape = Pick<ImportSummary, 'format' | 'layouts' | 'ignoredSheets' | 'ignoredTags'>;
 
 const EMPTY: Text = { en: 'The file is empty', ru: 'Файл пуст' };
 const BROKEN_WORKBOOK: Text = {
@@ -56,7 +56,7 @@ export async function readFile(
   const encodings = { userEncoding: isUtf8(bytes) ? 'utf-8' : undefined, defaultEncoding: 'windows-1251' };
   const text = decodeBuffer(bytes, encodings).replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw new Refusal('import_unreadable', { text: EMPTY });
-  if (/^\s*</.test(text)) return { format: readFeed(text, takeRaw), layouts: [], ignoredSheets: [] };
+  if (/^\s*</.test(text)) return { ...readFeed(text, takeRaw), layouts: [], ignoredSheets: [] };
   if (/^%PDF|\0.{0,20}\0/s.test(text.slice(0, 40))) throw new Refusal('import_unreadable');
   return { format: 'csv', ...readSheets([readCsv(text, countHeaders)], options, takeRaw) };
 }

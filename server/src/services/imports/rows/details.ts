@@ -41,7 +41,10 @@ const SUMS = {
 
 function sourceOf(row: RowBuilder, name: ReadFact): Source | undefined {
   const { dealKind } = row.facts;
-  return !dealKind || suitsDealKind(name, dealKind) ? row.raw.values[name] : undefined;
+  const { values } = row.raw;
+  // The only lease that a sale has is its tenant's.
+  if (name === 'tenantIndexationPct' && dealKind === 'sale') return values[name] ?? values.indexationPct;
+  return !dealKind || suitsDealKind(name, dealKind) ? values[name] : undefined;
 }
 
 /** The optional facts. One that cannot be read is a problem, and the row goes on without it. */

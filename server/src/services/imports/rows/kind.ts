@@ -3,14 +3,10 @@ import type { Text } from '#shared/language/language';
 import type { DealKind } from '#shared/listings/listing-facts';
 import type { Source } from '../raw-row.ts';
 import { misread, NOT_UNDERSTOOD } from '../values/misread.ts';
+import { leaseOrDesk, namesBusiness, NOT_PREMISES } from '../values/not-premises.ts';
 import { dealKindOfPrice, unitOfRow } from '../values/price.ts';
 import { DEAL_WORDS, meaningsIn, TYPE_WORDS } from '../values/vocabulary.ts';
 import type { RowBuilder } from './row-builder.ts';
-
-const NOT_PREMISES = {
-  housing: { en: 'Housing is not listed here', ru: 'Жильё здесь не размещается' },
-  land: { en: 'Land is not listed here', ru: 'Земельные участки здесь не размещаются' },
-} satisfies Record<string, Text>;
 
 const BOTH_KINDS: Text = {
   en: 'The row is both for sale and for rent. Choose the deal kind to import',
@@ -19,6 +15,14 @@ const BOTH_KINDS: Text = {
 
 /** A title names the thing first: «Квартира…», «Сдам офис…». Later words may only describe where it is. */
 const opening = (title: string): string => title.split(/\s+/).slice(0, 3).join(' ');
+
+/** Premises with a tenant are also sold as «готовый бизнес». Our own export holds only premises, whatever their titles. */
+function otherGoods(row: RowBuilder): Text | undefined {
+  if (row.text('listingId')) return undefined;
+  const isBusiness = !row.raw.values.tenantRent && [row.text('type'), row.text('dealKind')].some(namesBusiness);
+  if (isBusiness) return NOT_PREMISES.business;
+  return leaseOrDesk(row.text('dealKind')) ?? leaseOrDesk(row.text('type')) ?? leaseOrDesk(row.text('title'));
+}
 
 /** Sets the type, or gives the reason why the row is not commercial premises. */
 export function readType(row: RowBuilder, options: ImportOptions): Text | undefined {
@@ -36,7 +40,7 @@ export function readType(row: RowBuilder, options: ImportOptions): Text | undefi
   row.set('type', type);
   row.infer('type', options.type ?? (titled === 'housing' || titled === 'land' ? undefined : titled));
   if (text && !row.facts.type) row.set('type', misread(text, NOT_UNDERSTOOD));
-  return undefined;
+  return otherGoods(row);
 }
 
 /** «Продажа склада» as a title or a type. Only what is sold has a tenant's rent beside its price. */

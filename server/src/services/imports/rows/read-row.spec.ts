@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { csv } from '../../../../test/import-files.ts';
 import { readRows } from '../../../../test/read-rows.ts';
 
@@ -36,4 +36,63 @@ it('reads an Avito address that is given in parts', async () => {
   const address = '<Address><City>Краснодар</City><Street>ул. Красная, 5</Street></Address>';
   const feed = `<Ads><Ad><Category>Коммерческая недвижимость</Category>${address}</Ad></Ads>`;
   expect(await readRows(Buffer.from(feed))).toMatchObject([{ address: 'Краснодар, ул. Красная, 5' }]);
+});
+
+describe('the cells of Cian’s spreadsheet', () => {
+  const read = async (area: string, metro: string, price: string) =>
+    (await readRows(csv('Тип;Площадь;Метро;Цена', `Аренда офиса;${area};${metro};${price}`)))[0];
+
+  it('hold terms after the price, and the walk after the station', async () => {
+    const price =
+      '185000 руб./ За месяц, Срок аренды - Длительный, Предоплата 2 мес, Обеспечительный платеж 190000, НДС включен';
+    expect(await read('112.5, м2', 'м. Сокол (7 мин пешком)', price)).toMatchObject({
+      areaM2: 112.5,
+      price: 185_000,
+      deposit: 190_000,
+      vat: 'included',
+      metroStation: 'Сокол',
+      metroMinutes: 7,
+      problems: '',
+    });
+  });
+
+  it('hold the least part after the area, and a drive that is no walk', async () => {
+    const row = await read('210.0, 45.0, м2', 'м. Сокол (15 мин на машине)', '168000 руб./ За месяц, УСН');
+    expect(row).toMatchObject({ areaM2: 210, price: 168_000, metroStation: 'Сокол', problems: '' });
+    expect([row?.metroMinutes, row?.vat]).toEqual([undefined, undefined]);
+    expect(row?.notes).toMatch(/from 45 m²[^]*simplified tax/);
+  });
+
+  it('give a yearly rate its own period, whatever the terms are counted in', async () => {
+    const price = '18000 руб./ За м2 в год, Залог - 1 мес, Эксплуатационные расходы включены, Без комиссии';
+    expect(await read('100.0, м2', '', price)).toMatchObject({
+      price: 150_000,
+      deposit: 150_000,
+      runningCosts: 0,
+      commission: 0,
+      problems: '',
+    });
+  });
+
+  it('are not confused with two areas in a list', async () => {
+    expect((await read('45, 210', '', '168000'))?.problems).toContain('several numbers');
+  });
+});
+
+it.each([
+  ['Продажа', 'сдан в аренду (ГАБ)', false],
+  ['Продажа', 'занято арендатором', false],
+  ['Продажа', 'продано (ГАБ)', true],
+  ['Продажа', 'снято с продажи', true],
+  ['Аренда', 'сдано', true],
+  ['Аренда', 'дом сдан', false],
+  ['Аренда', 'сдан в эксплуатацию', false],
+])('a row of «%s» with the status «%s» is skipped: %s', async (kind, status, isSkipped) => {
+  const file = csv('Сделка;Площадь;Цена;Статус', `${kind};70;900000;${status}`);
+  expect(await readRows(file)).toMatchObject([{ isSkipped, isGone: isSkipped }]);
+});
+
+it('takes a sale’s indexation for its tenant’s', async () => {
+  const file = csv('Сделка;Площадь;Цена;МАП;Индексация', 'Продажа;70;29 млн;240 000;7%');
+  expect(await readRows(file)).toMatchObject([{ tenantIndexationPct: 7 }]);
 });

@@ -5,18 +5,20 @@ import { ListingFacts, type PropertyType } from '#shared/listings/listing-facts'
 import { Id } from '#shared/validation/fields';
 import { oneLine, shortened } from '../../../utils/plain-text.ts';
 import type { RawRow, Source } from '../raw-row.ts';
-import { isGone } from '../values/choices.ts';
+import { readAvailability } from '../values/choices.ts';
 import { areaInTitle, readArea, readFloor } from '../values/measures.ts';
 import { Misread, misread } from '../values/misread.ts';
 import { readPrice, type ReadPrice } from '../values/price.ts';
 import { readDetails } from './details.ts';
 import { readDealKind, readType } from './kind.ts';
+import { unpacked } from './packed-cells.ts';
 import { readPlace } from './place.ts';
 import type { FileRow } from './file-row.ts';
 import { RowBuilder } from './row-builder.ts';
 import { readTax } from './tax.ts';
 
 const GONE: Text = { en: 'no longer on offer', ru: 'больше не предлагается' };
+const TENANTED: Text = { en: 'taken as a sale with a sitting tenant', ru: 'считаем, что продаётся с арендатором' };
 const FLOOR_FROM_DATE: Text = {
   en: 'the spreadsheet had turned it into a date; check it',
   ru: 'таблица превратила значение в дату, проверьте его',
@@ -68,13 +70,22 @@ function readMoney(row: RowBuilder, prices: Source[], { rentUnit }: ImportOption
   return read;
 }
 
+/** Why the row is no longer on offer, if it is not. */
+function readStatus(row: RowBuilder): Text | undefined {
+  const { availability } = row.raw.values;
+  const status = availability && readAvailability(availability, row.facts.dealKind);
+  if (status === 'tenanted') row.notes.push(misread(row.text('availability'), TENANTED).text);
+  return status === 'gone' ? misread(row.text('availability'), GONE).text : undefined;
+}
+
 /** A spreadsheet may have saved the id `12` as `12.0`. */
 function externalIdOf(row: RowBuilder): string | null {
   return shortened(oneLine(row.text('externalId')), 200).replace(/^(\d+)[.,]0$/, '$1') || null;
 }
 
 /** The one pipeline from any format's row to a listing's facts. A skipped row is read too, as far as it can be. */
-export function readRow(raw: RawRow, options: ImportOptions): FileRow {
+export function readRow(given: RawRow, options: ImportOptions): FileRow {
+  const raw = unpacked(given);
   const row = new RowBuilder(raw);
   const defaults = raw.skip ? {} : options;
   const notPremises = readType(row, defaults);
@@ -83,8 +94,7 @@ export function readRow(raw: RawRow, options: ImportOptions): FileRow {
   readPlace(row, defaults);
   const { isRate, isDoubted } = readMoney(row, prices, options);
   readDetails(row, isRate);
-  const { availability } = raw.values;
-  const gone = availability && isGone(availability) ? misread(availability.cell.text, GONE).text : undefined;
+  const gone = readStatus(row);
   const skip = raw.skip ?? notPremises ?? gone;
   if (!skip || raw.values.title) readWords(row);
   if (skip) row.set('description', shortened(row.text('description'), 4000));

@@ -32,10 +32,11 @@ const RULES: Rule[] = [
   ['deposit', word('депозит…|обеспечит…|залог|гарантийн…|deposit')],
   ['commission', /^(размер )?(комисси|вознагражд|commission|agen[a-z]* fee)/],
   ['rentFreeMonths', word('каникул…|rent free')],
+  ['tenantIndexationPct', whole('payment indexation')],
   ['indexationPct', word('индексаци…|indexation')],
-  ['tenantLeaseEnd', whole('договор( аренды)? до|(дата )?окончани… (договора аренды|аренды|договора)|lease ends?')],
+  ['tenantLeaseEnd', whole('договор( аренды)? до|(дата )?окончани… (договора аренды|аренды|договора)|lease ends?|rent contract expire date')],
   ['minTermMonths', whole('(мин…|min…) (срок|term)( аренды| months)?')],
-  ['tenantRent', word('мап|гап|арендн… (поток|доход)|текущ… аренд…|tenant( s)? rent')],
+  ['tenantRent', word('мап|гап|арендн… (поток|доход)|текущ… аренд…|tenant( s)? rent|renter month payment')],
   ['price', whole('(цена|стоимость|ставка) (со скидкой|с учетом скидки)')],
   [null, both(MONEY, 'чел|шаг…|задат…|стар…|прежн…|предыд…|скидк…|парк…|машином…|мм|земл…|участк…|ремонт…|отделк…|балансов…|оценочн…|рыночн…|' +
     'электро…|услуг…|уборк…|дата|срок…|услови…|изменен…|коммент…|примечан…|налог…|капитализ…|доходн…|окупаем…|средн…|от|до|мин…|макс…|' +
@@ -71,6 +72,7 @@ const RULES: Rule[] = [
   ['powerKw', /мощност|^электричество$|^power|^electric capacity/],
   ['buildingClass', whole('класс( здания| бц| офиса| склада)?|(building |office )?class')],
   ['condition', whole('состояние( отделки)?|(тип |вид )?отделк[аи]|ремонт|condition|fit out|renovation')],
+  ['separateEntrance', whole('entrance additionally')],
   ['separateEntrance', whole('(отдельный )?вход|(separate )?entrance')],
   ['shopWindows', word('витрин…')],
   ['waterAndDrain', whole('мокрая точка|вода|водоснабжение')],

@@ -3,6 +3,7 @@ import { folded } from '../../../utils/plain-text.ts';
 import { filledCells, type Cell, type SheetRow } from '../files/cell.ts';
 import { withoutHtml } from '../files/xml.ts';
 import type { RawRow, Surroundings } from '../raw-row.ts';
+import { leaseOrDesk } from '../values/not-premises.ts';
 import { BLANK } from '../values/vocabulary.ts';
 import type { Column } from './columns.ts';
 import { afterHeading, textOfRow } from './surroundings.ts';
@@ -36,6 +37,9 @@ function photosIn({ text, link }: Cell): string[] {
 function spread(row: SheetRow, columns: Column[], into: RawRow): void {
   for (const { index, field, header, decimalMark, sizes } of columns) {
     const cell = row.cells[index];
+    // Avito's workbook tells a lease or a desk from premises in columns of its own.
+    if (!field && cell && /^(transaction|place) ?type$|^(тип|вид) (сделки|места)$/i.test(header))
+      into.skip ??= leaseOrDesk(cell.text);
     // A title or a description is the user's own text, whatever it looks like.
     if (!field || !cell || (BLANK.test(cell.text) && field !== 'title' && field !== 'description')) continue;
     if (field === 'photos') into.photos.push(...photosIn(cell));

@@ -1,11 +1,11 @@
-import type { ListingFacts } from '#shared/listings/listing-facts';
+import type { DealKind, ListingFacts } from '#shared/listings/listing-facts';
 import { folded } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
 import { misread, NOT_UNDERSTOOD, type Misread } from './misread.ts';
 import { meaningsIn, vocabulary } from './vocabulary.ts';
 
 const YES_OR_NO = vocabulary(
-  ['нет|без|no|false|ложь|^0$|отсутству…|не предусмотрен…|общий|common…', false],
+  ['нет|без|no|false|ложь|^[0-]$|отсутству…|не предусмотрен…|общий|common…', false],
   [
     'да|есть|yes|true|истина|^\\+$|^[1-9]\\d*|имеется|✓|✔|отдельн…|separate…|витрин…|display|' +
       'наземн…|подземн…|гостев…|бесплатн…|платн…|на улице|в здании|на территории',
@@ -41,13 +41,22 @@ export function readBuildingClass({ cell }: Source): string | Misread {
   return plus && latin < 'C' ? `${latin}+` : latin;
 }
 
-const GONE = vocabulary([
-  '(?<!не )(сдан[аоы]?|продан[аоы]?|занят[аоы]?|арендован[аоы]?|снят[аоы]?|архив…|закрыт[аоы]?)|не ?актуальн…|' +
-    'sold|leased|rented|occupied|archived',
+const WITHDRAWN = vocabulary([
+  '(?<!не )(продан[аоы]?|снят[аоы]?|архив…|закрыт[аоы]?)|не ?актуальн…|sold|archived',
+  true,
+]);
+/** A building is «сдан» once it is built. */
+const LET = vocabulary([
+  '(?<!не |дом |корпус |здание )(сдан[аоы]?(?! в эксплуатацию)|занят[аоы]?|арендован[аоы]?)|leased|rented|occupied',
   true,
 ]);
 
-/** Whether a status such as «сдано» says that the premises are no longer on offer. */
-export function isGone({ cell }: Source): boolean {
-  return meaningsIn(cell.text, GONE).length > 0;
+/** What a status such as «сдано» says of the offer. Premises that are let can still be sold. */
+export function readAvailability(
+  { cell }: Source,
+  dealKind: DealKind | null | undefined,
+): 'gone' | 'tenanted' | 'offered' {
+  if (meaningsIn(cell.text, WITHDRAWN).length > 0) return 'gone';
+  if (meaningsIn(cell.text, LET).length === 0) return 'offered';
+  return dealKind === 'sale' ? 'tenanted' : 'gone';
 }
