@@ -13,11 +13,11 @@ const LeaseTerms = z.object({
 export const LEASE_TERMS = LeaseTerms.keyof().options;
 
 /** A purchase has only a price; its other terms are null. */
-export const Terms = z.object({ price: CompleteFacts.shape.price, ...LeaseTerms.shape });
+export const Terms = z.object({ price: ListingFacts.shape.price.unwrap(), ...LeaseTerms.shape });
 export type Terms = z.output<typeof Terms>;
 
 export const NewOffer = z
-  .object({ price: Terms.shape.price, ...LeaseTerms.partial().shape, comment: text(500).nullish() })
+  .object({ price: CompleteFacts.shape.price, ...LeaseTerms.partial().shape, comment: text(500).nullish() })
   .describe('A term left out stays as in the offer being countered, or else as it stands');
 export type NewOffer = z.output<typeof NewOffer>;
 

@@ -112,6 +112,7 @@ const NO_POINT = says({
 /** What Submit demands. The server also checks that the point lies in the service area. */
 export const CompleteFacts = ListingFacts.extend({
   ...essentials,
+  price: essentials.price.min(1),
   title: ListingFacts.shape.title.min(1),
   description: ListingFacts.shape.description.min(MIN_DESCRIPTION),
   address: ListingFacts.shape.address.min(1),

@@ -73,3 +73,9 @@ it('makes one listing however often a request is repeated with its key', async (
   expect((await create('Другое')).body.code).toBe('idempotency_key_reused');
   expect((await create('Один раз', market.seeker)).body.ownerId).toBe(market.seeker.id);
 });
+
+it('does not submit a price below one rouble', async () => {
+  const draft = await market.owner.draftListing({ price: 0.001 });
+  const { status, body } = await market.owner.attempt(listingsApi.submit, { params: draft });
+  expect([status, body.fields]).toEqual([400, { price: 'At least 1' }]);
+});
