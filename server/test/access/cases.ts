@@ -162,6 +162,7 @@ const CASES: Cases = {
     copy:     [OWNER_IN_PUBLIC, on('published')],
     interest: [SIGNED_IN],
     export:   [SIGNED_IN],
+    exportChosen: [SIGNED_IN, ({ draft }) => ({ body: { ids: [draft.id] } })],
     template: [SIGNED_IN],
   },
   desk: {

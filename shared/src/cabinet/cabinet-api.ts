@@ -5,6 +5,7 @@ import { ById, Id } from '../validation/fields.ts';
 import { MyListings, MyListingsFilter, MyListingsQuery } from './my-listing.ts';
 
 const MAX_BULK = 100;
+const MAX_CHOSEN = 5000;
 export const BULK_ACTIONS = ['submit', 'confirm', 'archive', 'delete'] as const;
 export type BulkAction = (typeof BULK_ACTIONS)[number];
 
@@ -62,6 +63,14 @@ export const cabinetApi = {
     access: 'user',
     summary: 'My listings as a workbook that imports back unchanged',
     query: MyListingsFilter,
+    response: 'file',
+  },
+  exportChosen: {
+    method: 'POST',
+    path: '/me/listings/export',
+    access: 'user',
+    summary: 'The same workbook, with only these of my listings',
+    body: z.object({ ids: z.array(Id).min(1).max(MAX_CHOSEN) }),
     response: 'file',
   },
   template: {

@@ -1,4 +1,4 @@
-import type { Text } from '../language/language.ts';
+import type { Language, Text } from '../language/language.ts';
 import type { CheckKind } from './checks.ts';
 import type { FactName, ListingFacts } from './listing-facts.ts';
 
@@ -101,3 +101,9 @@ export const checkNames: Record<CheckKind, Text> = {
 export const NOT_STATED: Text = { en: 'not stated', ru: 'не указано' };
 export const YES: Text = { en: 'Yes', ru: 'Есть' };
 export const NO: Text = { en: 'No', ru: 'Нет' };
+
+/** The labels of these facts, each once. Latitude and longitude are one thing to an owner: the point. */
+export function labelsOf(names: readonly string[], language: Language): string[] {
+  const facts = names.map((name) => (name === 'lat' || name === 'lon' ? 'pointSource' : (name as FactName)));
+  return [...new Set(facts)].map((name) => factLabels[name][language]);
+}

@@ -3,6 +3,7 @@ import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-i
 import { auditTime, debounceTime, filter, finalize, tap } from 'rxjs';
 import { BULK_ACTIONS, cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
+import { labelsOf } from '#shared/listings/fact-texts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
 import { SECOND } from '#shared/time/durations';
 import { allPages } from '../../services/api/all-pages';
@@ -11,9 +12,10 @@ import { injectPagedRead } from '../../services/api/paged-read';
 import { injectScreenPresence } from '../../services/api/screen-presence';
 import { injectWrite } from '../../services/api/write';
 import { BulkListings } from '../../services/bulk-listings';
+import { rereadOnDealChange } from '../../services/deal-changes';
 import { LiveUpdates } from '../../services/live-updates';
 import { Toasts } from '../../services/overlays/toasts';
-import { injectTexts } from '../../shared/language/current-language';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { cabinetTexts } from './cabinet-texts';
 
 const TYPING_PAUSE = 250;
@@ -24,6 +26,7 @@ export class CabinetList {
   private readonly api = inject(Api);
   private readonly bulk = inject(BulkListings);
   private readonly toasts = inject(Toasts);
+  private readonly language = injectLanguage();
   private readonly t = injectTexts(cabinetTexts);
 
   readonly words = signal('');
@@ -66,6 +69,7 @@ export class CabinetList {
         takeUntilDestroyed(),
       )
       .subscribe(() => void this.read.reload());
+    rereadOnDealChange(() => this.write.busy() || this.read.reload());
   }
 
   toggle(listing: MyListing): void {
@@ -109,12 +113,20 @@ export class CabinetList {
         result.refused.map(({ id, message, fields }) => ({
           id,
           title: selected.get(id)?.title ?? '',
-          message: fields ? [...new Set(Object.values(fields))].join('; ') : message,
+          message: fields ? this.explain(fields) : message,
         })),
       );
       this.selected.set(new Map());
       this.toasts.show(this.t().doneCount(result.doneCount));
     }
     await this.read.reload();
+  }
+
+  private explain(fields: Record<string, string>): string {
+    const lines = Object.entries(fields).map(
+      ([name, problem]) =>
+        `${labelsOf([name], this.language()).join()} — ${problem.charAt(0).toLowerCase()}${problem.slice(1)}`,
+    );
+    return [...new Set(lines)].join('; ');
   }
 }

@@ -2,6 +2,7 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { businessOutline, ellipsisVertical } from 'ionicons/icons';
+import type { Observable } from 'rxjs';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { statusNames } from '#shared/listings/listing-texts';
@@ -60,10 +61,14 @@ export class CabinetListings {
     this.list.status.set(undefined);
   }
 
+  /** What is ticked, or else all that the filter shows. */
   protected saveExport(): void {
-    void this.saving.run(() => this.downloads.download(cabinetApi.export, { query: this.list.filter() }), {
-      retry: () => this.saveExport(),
-    });
+    const ids = [...this.list.selected().keys()];
+    const download = (): Observable<true> =>
+      ids.length > 0 && ids.length !== this.list.count()
+        ? this.downloads.download(cabinetApi.exportChosen, { body: { ids } })
+        : this.downloads.download(cabinetApi.export, { query: this.list.filter() });
+    void this.saving.run(download, { retry: () => this.saveExport() });
   }
 
   protected saveTemplate(): void {

@@ -1,9 +1,8 @@
 import { Component, inject } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
-import { LiveUpdates } from '../../services/live-updates';
+import { rereadOnDealChange } from '../../services/deal-changes';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { LoadMore } from '../../shared/states/load-more';
@@ -40,9 +39,6 @@ export class IncomingRequests {
   );
 
   constructor() {
-    inject(LiveUpdates)
-      .on('deal')
-      .pipe(takeUntilDestroyed())
-      .subscribe(() => void this.requests.reload());
+    rereadOnDealChange(this.requests.reload);
   }
 }

@@ -2,6 +2,7 @@ import { Component, computed, inject, input, signal } from '@angular/core';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
+import { rereadOnDealChange } from '../../services/deal-changes';
 import { BarChart } from '../../shared/charts/bar-chart';
 import type { BarSeries } from '../../shared/charts/draw-bars';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
@@ -53,4 +54,8 @@ export class InterestChart {
   protected readonly series = computed((): BarSeries[] => [
     { name: this.t()[this.measure()], values: this.days().map((day) => day[this.measure()]), tone: 'action' },
   ]);
+
+  constructor() {
+    rereadOnDealChange(this.interest.reload);
+  }
 }

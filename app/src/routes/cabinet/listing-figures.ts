@@ -2,10 +2,9 @@ import { Component, computed, input } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chatbubbleOutline, eyeOutline, heartOutline } from 'ionicons/icons';
 import type { MyListing } from '#shared/cabinet/my-listing';
-import { factLabels } from '#shared/listings/fact-texts';
-import type { FactName } from '#shared/listings/listing-facts';
+import { labelsOf } from '#shared/listings/fact-texts';
 import { isConfirmationDue } from '#shared/trust/confirmation';
-import { injectTexts } from '../../shared/language/current-language';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { NumberPipe } from '../../shared/language/pipes';
 import { cabinetTexts } from './cabinet-texts';
 
@@ -34,14 +33,12 @@ import { cabinetTexts } from './cabinet-texts';
 })
 export class ListingFigures {
   private readonly t = injectTexts(cabinetTexts);
-  private readonly labels = injectTexts(factLabels);
+  private readonly language = injectLanguage();
   readonly listing = input.required<MyListing>();
 
   protected readonly todo = computed(() => {
     const { needs, status, confirmedAt } = this.listing();
-    const names = new Set(needs.map((name) => (name === 'lat' || name === 'lon' ? 'pointSource' : (name as FactName))));
-    if (names.size > 0)
-      return `${this.t().needs} ${[...names].map((name) => this.labels()[name].toLowerCase()).join(', ')}`;
+    if (needs.length > 0) return `${this.t().needs} ${labelsOf(needs, this.language()).join(', ').toLowerCase()}`;
     return status === 'published' && isConfirmationDue(confirmedAt, new Date()) ? this.t().confirmationDue : undefined;
   });
 

@@ -21,6 +21,10 @@ export function cabinetRoutes(app: FastifyInstance, services: Services): void {
       await spend(services, WORKBOOKS, actor.id);
       return exportListings(services.db, actor, query, visitor.language);
     },
+    async exportChosen({ actor, body, visitor }) {
+      await spend(services, WORKBOOKS, actor.id);
+      return exportListings(services.db, actor, body, visitor.language);
+    },
     async template({ actor, visitor }) {
       await spend(services, WORKBOOKS, actor.id);
       return listingsTemplate(visitor.language);

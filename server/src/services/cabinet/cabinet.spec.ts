@@ -168,3 +168,14 @@ it('gives a template whose columns the import understands', async () => {
   expect(layouts[0]?.columns.filter(({ field }) => !field)).toEqual([]);
   expect(rows).toMatchObject([{ externalId: '7', listing: { type: 'warehouse', price: 300_000 } }]);
 });
+
+it('exports only the chosen listings, and never another owner’s', async () => {
+  const owner = await market.newPerson();
+  const chosen = await owner.draftListing({ title: 'Выбранное' });
+  await owner.draftListing({ title: 'Оставленное' });
+  const foreign = await market.owner.draftListing({ title: 'Чужое' });
+
+  const { bytes } = await owner.attempt(cabinetApi.exportChosen, { body: { ids: [chosen.id, foreign.id] } });
+  const values = Object.values(Object.values(read(bytes).Sheets)[0]!).map(({ v }) => v);
+  expect(['Выбранное', 'Оставленное', 'Чужое'].filter((title) => values.includes(title))).toEqual(['Выбранное']);
+});

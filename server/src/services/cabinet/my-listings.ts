@@ -12,13 +12,15 @@ import { submissionProblems } from '../listings/submission-check.ts';
 type Mine = SelectQueryBuilder<Tables, 'listings', object>;
 type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
 
+export type Selection = MyListingsFilter & { ids?: string[] };
+
 export const INTEREST_DAYS = 30;
 
 const externalId = sql<string | null>`(select external_id from listing_sources where listing_id = listings.id)`;
 
 const searchedText = sql`translate(lower(concat_ws(' ', title, city, address, cadastral_number, ${externalId})), 'ё', 'е')`;
 
-export function selectMyListings(db: Database, actor: Actor, { q = '', status }: MyListingsFilter): Mine {
+export function selectMyListings(db: Database, actor: Actor, { q = '', status, ids }: Selection): Mine {
   const words =
     q
       .toLowerCase()
@@ -28,6 +30,7 @@ export function selectMyListings(db: Database, actor: Actor, { q = '', status }:
   return db
     .selectFrom('listings')
     .where((row) => row.and({ ownerId: actor.id, status }))
+    .$if(ids !== undefined, (mine) => mine.where(sql<boolean>`listings.id = any(${ids}::uuid[])`))
     .$if(words.length > 0, (mine) => mine.where(sql<boolean>`${searchedText} like all(${patterns}::text[])`));
 }
 

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Mutex } from 'async-mutex';
-import type { MyListingsFilter } from '#shared/cabinet/my-listing';
 import { Refusal } from '#shared/http/refusal';
 import { MAX_IMPORT_ROWS } from '#shared/imports/import';
 import type { ImportField } from '#shared/imports/import-fields';
@@ -15,7 +14,7 @@ import '../../utils/keep-wasm-code.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { knownListings } from '../imports/planning/known-listings.ts';
-import { selectMyListings } from './my-listings.ts';
+import { selectMyListings, type Selection } from './my-listings.ts';
 import { COLUMNS, headerOf, valueOf, widthOf } from './workbook-columns.ts';
 import { COLUMN_HELP, sheetNames } from './workbook-help.ts';
 import type { WorkbookTask } from './workbook-worker.ts';
@@ -49,7 +48,7 @@ export async function listingsTemplate(language: Language): Promise<Download> {
 export async function exportListings(
   db: Database,
   actor: Actor,
-  filter: MyListingsFilter,
+  filter: Selection,
   language: Language,
 ): Promise<Download> {
   const { count } = await selectMyListings(db, actor, filter)

@@ -1,22 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
-import type { MyListingsFilter } from '#shared/cabinet/my-listing';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Database } from '../../../shared/database/database.ts';
 import type { ListingSource } from '../../../shared/database/tables/imports.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import { oldestFirst } from '../../../shared/paging.ts';
-import { selectMyListings } from '../../cabinet/my-listings.ts';
+import { selectMyListings, type Selection } from '../../cabinet/my-listings.ts';
 
 export type KnownListing = ListingRow & { externalId: string | null; source: ListingSource | null };
 
 const BATCH = 200;
 
 /** The owner's listings, oldest change first, so one that is edited meanwhile is met again rather than missed. */
-export async function knownListings(
-  db: Database,
-  actor: Actor,
-  filter: MyListingsFilter = {},
-): Promise<KnownListing[]> {
+export async function knownListings(db: Database, actor: Actor, filter: Selection = {}): Promise<KnownListing[]> {
   const known = new Map<string, KnownListing>();
   for (let last: KnownListing | undefined; ;) {
     const batch = await selectMyListings(db, actor, filter)
