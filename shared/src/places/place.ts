@@ -22,3 +22,8 @@ export const AddressSuggestions = z.object({
   items: z.array(AddressSuggestion).describe('Empty too when the provider refused or did not answer'),
 });
 export type AddressSuggestions = z.output<typeof AddressSuggestions>;
+
+export const DistantTowns = z
+  .object({ address: z.string().optional(), city: z.string().optional() })
+  .describe('The town that each of these names, if it is far from the point');
+export type DistantTowns = z.output<typeof DistantTowns>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
 import { text } from '../validation/fields.ts';
-import { AddressSuggestions, Place } from './place.ts';
+import { AddressSuggestions, DistantTowns, Place } from './place.ts';
 
 export const placesApi = {
   suggest: {
@@ -32,8 +32,13 @@ export const placesApi = {
     method: 'GET',
     path: '/places/point',
     access: 'user',
-    summary: 'The town that a point lies in or near, and whether it is in the service area',
-    query: z.object({ lat: z.coerce.number().min(-90).max(90), lon: z.coerce.number().min(-180).max(180) }),
-    response: z.object({ city: z.string(), isInServiceArea: z.boolean() }),
+    summary: 'The town that a point lies in or near, whether it is in the service area, and whether an address agrees',
+    query: z.object({
+      lat: z.coerce.number().min(-90).max(90),
+      lon: z.coerce.number().min(-180).max(180),
+      address: text(300).optional(),
+      city: text(100).optional(),
+    }),
+    response: z.object({ city: z.string(), isInServiceArea: z.boolean(), distant: DistantTowns }),
   },
 } as const satisfies Endpoints;

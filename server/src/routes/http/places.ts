@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { placesApi } from '#shared/places/places-api';
 import { confirmAddress, suggestAddresses } from '../../services/places/addresses.ts';
+import { distantTowns } from '../../services/places/distant-towns.ts';
 import { checkServiceAreaFile, isInServiceArea } from '../../services/places/service-area.ts';
 import { findTown, nearestTown } from '../../services/places/towns.ts';
 import type { Services } from '../../services/services.ts';
@@ -18,6 +19,7 @@ export function placesRoutes(app: FastifyInstance, services: Services): void {
     describe: ({ query }) => ({
       city: nearestTown(query).name,
       isInServiceArea: isInServiceArea(services.settings, query),
+      distant: distantTowns(query),
     }),
   });
 }

@@ -25,6 +25,11 @@ function readings(typed: string): Reading[] {
   return [...Map.groupBy(all, ({ town }) => town).values()].flatMap((sameTown) => sameTown.slice(0, 1));
 }
 
+/** The towns whose whole name stands in an address. */
+export function townsInAddress(address: string): Town[] {
+  return readings(address).flatMap(({ town, street }) => (street || townsNamed(address).includes(town) ? town : []));
+}
+
 const addressOf = ({ town, street }: Reading): string => (street ? `${town.name}, ${street}` : town.name);
 
 /** Knows towns only: the street stays as typed, and the point is the town's centre. */
