@@ -1,4 +1,4 @@
-<div role="listbox" [id]="id" [attr.aria-label]="label()" [hidden]="!isOpen()">
+<div #box role="listbox" [id]="id" [attr.aria-label]="label()" [hidden]="!isOpen()">
   @for (item of items(); track $index) {
     <button
       type="button"

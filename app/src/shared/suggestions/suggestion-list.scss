@@ -3,6 +3,8 @@
   inset: calc(100% + 0.25rem) 0 auto;
   z-index: 20;
   padding: 0.375rem;
+  // Scrolling to the list keeps its field in view.
+  scroll-margin-block: 5rem 0.5rem;
   background: var(--kv-surface);
   border: 1px solid var(--kv-line);
   border-radius: var(--kv-radius);

@@ -1,4 +1,14 @@
-import { Component, computed, input, linkedSignal, output, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  input,
+  linkedSignal,
+  output,
+  signal,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 
 export interface Suggestion {
@@ -27,6 +37,14 @@ export class SuggestionList<Item extends Suggestion = Suggestion> {
   readonly isOpen = computed(() => this.isWanted() && this.items().length > 0);
   readonly activeId = computed(() => (this.isOpen() && this.active() >= 0 ? `${this.id}-${this.active()}` : null));
   protected readonly active = linkedSignal({ source: this.items, computation: () => -1 });
+  private readonly box = viewChild.required<ElementRef<HTMLElement>>('box');
+
+  constructor() {
+    // Under a field low on the screen, the list would open behind the bottom bar or the keyboard.
+    afterRenderEffect(() => {
+      if (this.isWanted() && this.items().length > 0) this.box().nativeElement.scrollIntoView({ block: 'nearest' });
+    });
+  }
 
   onKey(event: KeyboardEvent): void {
     const count = this.items().length;

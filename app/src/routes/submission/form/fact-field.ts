@@ -17,7 +17,7 @@ import { ListingEditor } from './listing-editor';
   imports: [ChipsField, FieldRemark, NumberField, TextField],
   host: {
     '[class.whole-row]': '(choices()?.length ?? 0) > 2',
-    '[class.money]': 'isMoney()',
+    '[class.long]': 'isLong()',
     '[class.has-note]': 'hasNote()',
   },
   template: `
@@ -55,9 +55,9 @@ import { ListingEditor } from './listing-editor';
       grid-column: 1 / -1;
     }
 
-    /* Half of a phone's width does not hold a million roubles and their unit. */
+    /* Half of a phone's width does not hold a million roubles and their unit, or a cadastral number. */
     @media not all and (min-width: 992px) {
-      :host(.money) {
+      :host(.long) {
         grid-column: 1 / -1;
       }
     }
@@ -91,5 +91,5 @@ export class FactField {
   protected readonly label = computed(() => factLabels[this.name()][this.language()]);
   protected readonly ownHint = computed(() => NUMBER_HINTS[this.name()]?.[this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
-  protected readonly isMoney = computed(() => this.unit()?.startsWith('₽'));
+  protected readonly isLong = computed(() => this.name() === 'cadastralNumber' || this.unit()?.startsWith('₽'));
 }
