@@ -30,6 +30,11 @@ describe('the Android project', () => {
     );
   });
 
+  it('explains itself on a WebView that is too old for the build', () => {
+    expect(config.android.minWebViewVersion).toBe(119);
+    expect(read(`app/public/${config.server.errorPath}`)).toContain('Android System WebView');
+  });
+
   it('opens links to listings and deals', () => {
     expect(all(manifest, /android:scheme="(\w+)"/g)).toEqual(['https', 'kvadrat']);
     expect(all(manifest, /android:pathPrefix="(.+?)"/g)).toEqual(expect.arrayContaining(['/listings/', '/deals/']));

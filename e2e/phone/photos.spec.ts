@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { filesApi } from '#shared/files/files-api';
+import { heicPhoto } from '../../server/test/heic-photo.ts';
 import { button, field, fillShortForm, shown } from '../listings/form-steps.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
@@ -43,7 +44,7 @@ test('one failed photo among several is retried alone, and photos are put in ord
   await expect.poll(previews).toEqual([second, third]);
 });
 
-test('a 48-megapixel photo arrives upright; an unreadable one is named by format; the sixteenth is refused', async ({
+test('a 48-megapixel photo arrives upright; a HEIC is taken, and a broken one named; the sixteenth is refused', async ({
   market,
   open,
 }) => {
@@ -66,6 +67,11 @@ test('a 48-megapixel photo arrives upright; an unreadable one is named by format
   const { bytes } = await owner.attempt(filesApi.photo, { params: await (await uploaded).json() });
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 1200, height: 1600 });
   await expect(page.getByRole('alert')).toContainText('cannot open “IMG_1.jpg” (HEIC)');
+
+  const converted = page.waitForResponse('**/api/files');
+  await addPhotos(page, [{ name: 'IMG_2.HEIC', mimeType: 'image/heic', buffer: heicPhoto() }]);
+  const fromHeic = await owner.attempt(filesApi.photo, { params: await (await converted).json() });
+  expect(await sharp(fromHeic.bytes).metadata()).toMatchObject({ width: 192, height: 128 });
 
   await addPhotos(page, await photoFiles(15));
   await expect(page.getByRole('alert')).toContainText('The limit is 15');

@@ -1,3 +1,6 @@
+import { fileFormat } from './file-format';
+import { heicToJpeg } from './heic';
+
 /** More than any screen of ours shows, and small enough to upload from a basement. */
 export const LONGEST_SIDE = 2048;
 
@@ -13,8 +16,7 @@ function load(url: string): Promise<HTMLImageElement | undefined> {
   });
 }
 
-/** An upright JPEG of at most `maxBytes`, without the original's metadata. Undefined when the device cannot decode it. */
-export async function shrinkPhoto(original: Blob, maxBytes: number): Promise<Blob | undefined> {
+async function redraw(original: Blob, maxBytes: number): Promise<Blob | undefined> {
   const url = URL.createObjectURL(original);
   const canvas = document.createElement('canvas');
   try {
@@ -41,4 +43,15 @@ export async function shrinkPhoto(original: Blob, maxBytes: number): Promise<Blo
     // Safari frees a canvas's memory only when it is emptied.
     canvas.width = 0;
   }
+}
+
+/**
+ * An upright JPEG of at most `maxBytes`, without the original's metadata. Undefined when it cannot be decoded.
+ * It fails for a HEIC whose decoder cannot be fetched.
+ */
+export async function shrinkPhoto(original: File, maxBytes: number): Promise<Blob | undefined> {
+  const redrawn = await redraw(original, maxBytes);
+  if (redrawn || (await fileFormat(original)) !== 'HEIC') return redrawn;
+  const converted = await heicToJpeg(original);
+  return converted && redraw(converted, maxBytes);
 }

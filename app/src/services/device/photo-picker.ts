@@ -49,7 +49,7 @@ export class PhotoPicker {
   /** The plugin's web side opens the same input, but copies each file as base64 and silently drops unknown types. */
   private async pickInBrowser(origin: PhotoOrigin, limit: number): Promise<Picked> {
     const how = origin === 'camera' ? ({ capture: 'environment' } as const) : { multiple: limit > 1 };
-    return { files: await this.filePicker.pickAll({ accept: 'image/*', ...how }) };
+    return { files: await this.filePicker.pickAll({ accept: 'image/*,.heic,.heif', ...how }) };
   }
 }
 

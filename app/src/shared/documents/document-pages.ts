@@ -1,10 +1,18 @@
 import { computed, signal } from '@angular/core';
+import { heicToJpeg } from '../../utils/heic';
 import { openPdf, type Drawable } from './pdf';
 
 const PDF = 'application/pdf';
-const DRAWN_TYPES = [PDF, 'image/jpeg', 'image/png', 'image/webp'];
+const HEIC = 'image/heic';
+const DRAWN_TYPES = [PDF, HEIC, 'image/jpeg', 'image/png', 'image/webp'];
 
 export const canDraw = ({ type }: Blob): boolean => DRAWN_TYPES.includes(type);
+
+async function drawImage(file: Blob): ReturnType<Drawable['draw']> {
+  const picture = file.type === HEIC ? await heicToJpeg(file) : file;
+  if (!picture) throw new Error('The picture is damaged');
+  return { picture, words: '' };
+}
 
 /** A document's pages as pictures, drawn one at a time as the reader scrolls. */
 export class DocumentPages {
@@ -19,7 +27,7 @@ export class DocumentPages {
   readonly hasMore = computed(() => this.items().length < this.count() && !this.moreFailed());
 
   constructor(file: Blob) {
-    const image: Drawable = { pageCount: 1, draw: () => Promise.resolve({ picture: file, words: '' }) };
+    const image: Drawable = { pageCount: 1, draw: () => drawImage(file) };
     this.source = file.type === PDF ? openPdf(file) : Promise.resolve(image);
     this.loadMore();
   }

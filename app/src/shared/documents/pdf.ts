@@ -34,8 +34,8 @@ async function drawPage(page: PdfJs.PDFPageProxy): Promise<DrawnPage> {
  * The library is an asset and not a chunk, or the service worker would fetch it for everybody.
  */
 export async function openPdf(file: Blob): Promise<Drawable> {
-  const library = (await import(/* @vite-ignore */ asset('pdf.min.mjs'))) as typeof PdfJs;
-  library.GlobalWorkerOptions.workerSrc = asset('pdf.worker.min.mjs');
+  const library = (await import(/* @vite-ignore */ asset('reader.mjs'))) as typeof PdfJs;
+  library.GlobalWorkerOptions.workerSrc = asset('worker.mjs');
   // The content security policy allows no WebAssembly, so scans are decoded by the script twins at `wasmUrl`.
   const loading = library.getDocument({ data: await file.arrayBuffer(), useWasm: false, wasmUrl: asset('') });
   const close = (): Promise<void> => loading.destroy();

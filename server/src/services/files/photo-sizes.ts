@@ -2,6 +2,7 @@ import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { PHOTO_SIZES } from '#shared/files/files-api';
 import { Refusal } from '#shared/http/refusal';
 import { PHOTO_SIZE_NAMES } from './file-keys.ts';
+import { decodeHeic } from './heic.ts';
 import { lookHashOf } from './photo-look.ts';
 
 const MAX_PIXELS = 64_000_000;
@@ -21,11 +22,12 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
   };
   if (bytes.length === 0) refuse();
   const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
-  const { format, width, height } = await photo.metadata().catch(refuse);
+  const { format, compression, width, height } = await photo.metadata().catch(refuse);
   if (!PHOTO_FORMATS.has(format)) refuse();
   if (width * height > MAX_PIXELS) throw new Refusal('too_many_pixels');
 
-  const pixels = photo.resize(fit(PHOTO_SIZES.large)).flatten({ background: 'white' }).raw();
+  const readable = compression === 'hevc' ? await decodeHeic(bytes).catch(refuse) : photo;
+  const pixels = readable.resize(fit(PHOTO_SIZES.large)).flatten({ background: 'white' }).raw();
   const { data, info } = await pixels.toBuffer({ resolveWithObject: true }).catch(refuse);
   return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { filesApi } from '#shared/files/files-api';
 import { DAY } from '#shared/time/durations';
+import { heicPhoto } from '../../../test/heic-photo.ts';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import { samplePhoto, type Person } from '../../../test/person.ts';
 
@@ -27,6 +28,17 @@ it('turns a photo upright, strips its metadata and keeps it in three sizes', asy
     ['webp', 400, 800, undefined],
     ['webp', 800, 1600, undefined],
   ]);
+});
+
+it('takes a HEIC photo, and refuses one that is cut short', async () => {
+  const id = await market.owner.uploadPhoto(heicPhoto());
+  const { bytes } = await market.owner.attempt(filesApi.photo, { params: { id } });
+  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
+  expect(info).toMatchObject({ width: 192, height: 128 });
+  const brightChannels = (pixel: Buffer) => [...pixel].map((level) => level > 200);
+  expect(brightChannels(data.subarray(0, 3))).toEqual([true, false, false]);
+  expect(brightChannels(data.subarray(-3))).toEqual([false, false, true]);
+  expect((await upload(heicPhoto().subarray(0, -300))).body).toMatchObject({ code: 'not_a_photo' });
 });
 
 it('takes exactly 2,097,152 bytes and no more', async () => {

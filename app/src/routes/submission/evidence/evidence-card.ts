@@ -47,7 +47,7 @@ export class EvidenceCard {
   });
 
   protected async attach(kind: EvidenceKind): Promise<void> {
-    const file = await this.picker.pick('application/pdf,image/*');
+    const file = await this.picker.pick('application/pdf,image/*,.heic,.heif');
     if (file) await this.upload(kind, file);
   }
 

@@ -16,7 +16,7 @@ const MAX_UNPACKED_BYTES = MAX_ARCHIVE_BYTES * 1.5;
 
 const PICTURE_NAME = /\.(jpe?g|png|webp|gif|tiff?|avif|heic|heif|bmp)$/i;
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\._)/;
-const DECODABLE = ['jpg', 'png', 'webp', 'gif', 'tif', 'avif'];
+const DECODABLE = ['jpg', 'png', 'webp', 'gif', 'tif', 'avif', 'heic'];
 
 /** Stores a picture's bytes until the import runs, and gives the file's id if it had to. */
 export type Keep = (bytes: Buffer, sha256: string) => Promise<string | undefined>;

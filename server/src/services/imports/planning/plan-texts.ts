@@ -23,8 +23,8 @@ export const planTexts = {
     ru: `Нет в архиве или встречается в нём несколько раз: ${listed(names)}`,
   }),
   notPhotos: (names: string[]): Text => ({
-    en: `Not a JPEG, PNG or WebP photo of up to 25 MB: ${listed(names)}`,
-    ru: `Нужно фото JPEG, PNG или WebP до 25 МБ: ${listed(names)}`,
+    en: `Not a JPEG, PNG, WebP or HEIC photo of up to 25 MB: ${listed(names)}`,
+    ru: `Нужно фото JPEG, PNG, WebP или HEIC до 25 МБ: ${listed(names)}`,
   }),
   tooManyPhotos: { en: `The first ${MAX_PHOTOS} photos are taken`, ru: `Взяты первые ${MAX_PHOTOS} фото` },
   photosNotFetched: {

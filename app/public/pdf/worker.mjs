@@ -1,0 +1,2 @@
+import './polyfills.mjs';
+export * from './pdf.worker.min.mjs';
