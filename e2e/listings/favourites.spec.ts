@@ -1,6 +1,6 @@
 import { favouritesApi } from '#shared/favourites/favourites-api';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
-import { button, shown } from './form-steps.ts';
+import { answer, button, shown } from './form-steps.ts';
 
 test('favourites start empty, grey out what left, work offline, and lead to a comparison', async ({ market, open }) => {
   const seeker = await market.newPerson();
@@ -16,6 +16,7 @@ test('favourites start empty, grey out what left, work offline, and lead to a co
   await market.owner.changeListing(ids[0] ?? '', { title: 'Непроверенный заголовок' });
   await page.reload();
   await expect(page.getByRole('listitem').filter({ hasText: 'No longer available' })).toContainText('Офис 5');
+  await expect(shown(page, 'A curator is checking it again')).toBeVisible();
   await expect(page.getByText('Непроверенный заголовок')).toHaveCount(0);
   await expectAccessible(page);
   await screenshot(page, 'favourites');
@@ -28,6 +29,7 @@ test('favourites start empty, grey out what left, work offline, and lead to a co
   await page.reload();
 
   await page.getByRole('button', { name: 'Remove' }).click();
+  await answer(page, 'Remove');
   await expect(page.getByText('No longer available')).toHaveCount(0);
   await button(page, 'Compare').click();
   const ticks = page.getByRole('checkbox');

@@ -1,15 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Waits until the app has kept a file in this folder. In a browser, the Filesystem plugin keeps them in IndexedDB. */
+/** In a browser, the Filesystem plugin keeps its files in IndexedDB. */
+export function storedPaths(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const disc = await result(indexedDB.open('Disc'));
+    return (await result(disc.transaction('FileStorage').objectStore('FileStorage').getAllKeys())).join();
+  });
+}
+
 export async function untilStored(page: Page, folder: string): Promise<void> {
-  const paths = () =>
-    page.evaluate(async () => {
-      const result = <T>(request: IDBRequest<T>) =>
-        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const disc = await result(indexedDB.open('Disc'));
-      return (await result(disc.transaction('FileStorage').objectStore('FileStorage').getAllKeys())).join();
-    });
-  await expect.poll(paths).toContain(`/${folder}/`);
+  await expect.poll(() => storedPaths(page)).toContain(`/${folder}/`);
 }
 
 /** Waits until the service worker holds the whole app. */

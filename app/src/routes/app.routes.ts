@@ -32,7 +32,7 @@ export const appRoutes: Routes = [
   },
   { path: 'listings', canActivate: [afterPause], data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
   { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
-  { path: 'compare', loadChildren: async () => (await import('./compare/compare.routes')).routes },
+  { path: 'compare', data: preloaded, loadChildren: async () => (await import('./compare/compare.routes')).routes },
   { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },
   { path: 'submissions', canActivate: [signedIn], data: preloaded, loadChildren: async () => (await import('./submission/submission.routes')).routes },
   { path: 'deals', canActivate: [signedIn], loadChildren: async () => (await import('./deal/deal.routes')).routes },

@@ -5,13 +5,21 @@ import { followKeyboard } from './device/keyboard';
 import { handleBackButton, openLinks } from './device/native-navigation';
 import { matchSystemBars } from './device/system-bars';
 import { moveFocusBetweenScreens } from './keyboard-focus';
+import { Toasts } from './overlays/toasts';
 import { RouteRecovery } from './route-recovery';
 import { syncProfile } from './session/profile-sync';
+import { SignOut } from './session/sign-out';
 
 /** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
 export function startBackground(): void {
   syncProfile();
   moveFocusBetweenScreens();
+  const toasts = inject(Toasts);
+  void inject(SignOut)
+    .takeFarewell()
+    .then((farewell) => {
+      if (farewell) toasts.show(farewell);
+    });
   if (isNative) {
     handleBackButton();
     openLinks();

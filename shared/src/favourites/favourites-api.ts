@@ -12,6 +12,7 @@ export const Favourite = z.object({
   createdAt: Instant,
   title: z.string().describe('The last approved title'),
   listing: ListingCard.nullable().describe('Null while the listing is not published'),
+  isBeingChecked: z.boolean().describe('It is in review again, and will come back if approved'),
 });
 export type Favourite = z.output<typeof Favourite>;
 

@@ -1,9 +1,4 @@
-<kv-page
-  [heading]="t().title"
-  [width]="session.user() ? 'wide' : 'narrow'"
-  [refresh]="refresh"
-  [savedAt]="submissions.savedAt()"
->
+<kv-page [heading]="t().title" [width]="session.user() ? 'wide' : 'narrow'" [refresh]="refresh">
   @if (session.user(); as user) {
     @if (user.suspendedReason; as reason) {
       <section class="card danger">

@@ -1,4 +1,4 @@
-<kv-page width="wide" [heading]="t().title" [back]="back()" [savedAt]="source().savedAt()">
+<kv-page width="wide" [heading]="t().title" [back]="back()">
   <div slot="header" class="pills">
     <button type="button" class="pill" [attr.aria-pressed]="!isFullPressed()" (click)="chooseMode('basic')">
       {{ t().basic }}

@@ -1,6 +1,5 @@
 @let hasTable = table().columns.length > 1;
-<kv-page width="wide" [fill]="hasTable" [heading]="t().title" [back]="back()" [savedAt]="compared.savedAt()">
-  <kv-read-state [read]="compared" />
+<kv-page width="wide" [fill]="hasTable" [heading]="t().title" [back]="back()">
   @if (hasTable) {
     <div class="card">
       <div class="scroller" tabindex="0" role="region" [attr.aria-label]="t().title">
@@ -36,12 +35,14 @@
             }
           </tbody>
         </table>
-        <p class="small muted">{{ t().legend }}</p>
+        <p class="small muted">{{ t().legend }} {{ savedCards().length > 0 ? t().cardsOnly : '' }}</p>
       </div>
     </div>
   } @else if (compared.value()) {
     <kv-empty-state [icon]="icon" [heading]="t().tooFew" [text]="t().advice">
       <a class="btn primary" [routerLink]="back()">{{ t().choose }}</a>
     </kv-empty-state>
+  } @else {
+    <kv-read-state [read]="compared" />
   }
 </kv-page>

@@ -13,6 +13,16 @@
   padding-block: 0;
 }
 
+@media (max-width: 599px) {
+  .card {
+    padding-inline: 10px 4px;
+  }
+
+  td {
+    font-size: 0.8125rem;
+  }
+}
+
 .scroller > p {
   position: sticky;
   left: 0;
@@ -33,7 +43,7 @@ thead {
   }
 }
 
-// On a phone a row's name stands above its values, which leaves the width to two columns.
+// On a phone a row's name stands above its values, which leaves the width to three columns.
 table {
   display: grid;
   grid-template-columns: repeat(var(--count), minmax(min-content, 1fr));
@@ -50,7 +60,7 @@ tr {
 
 th,
 td {
-  padding: 0 12px 0.5rem 0;
+  padding: 0 6px 0.5rem 0;
   text-align: left;
   white-space: normal;
 }
@@ -70,8 +80,8 @@ thead td {
 }
 
 thead th {
-  min-width: 140px;
-  font-size: 0.875rem;
+  min-width: 6.25rem;
+  font-size: 0.8125rem;
 }
 
 a {
@@ -101,6 +111,11 @@ kv-photo {
 
   tr > :first-child {
     grid-column: auto;
+  }
+
+  th,
+  td {
+    padding-right: 12px;
   }
 
   td {

@@ -9,6 +9,7 @@ import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { asFailure } from '../../services/api/api-failure';
 import { injectRead } from '../../services/api/read';
+import { Favourites } from '../../services/favourites';
 import { MAX_COMPARED } from '../../shared/investment/comparison';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
@@ -21,6 +22,10 @@ const texts = {
   title: { en: 'Compare', ru: 'Сравнение' },
   best: { en: 'best', ru: 'лучшее значение' },
   legend: { en: 'The best value in a row is bold green.', ru: 'Лучшее значение в строке выделено жирным зелёным.' },
+  cardsOnly: {
+    en: 'Without a connection, only what the saved cards hold is compared.',
+    ru: 'Без сети сравниваются только сведения из сохранённых карточек.',
+  },
   tooFew: { en: 'Nothing to compare', ru: 'Сравнивать нечего' },
   advice: { en: 'Choose at least two that are still available.', ru: 'Выберите хотя бы два доступных варианта.' },
   choose: { en: 'Choose', ru: 'Выбрать' },
@@ -33,12 +38,13 @@ interface Column {
   photo?: string;
 }
 
+const idsIn = (list: string | undefined): string[] => [...new Set(list?.split(','))].slice(0, MAX_COMPARED);
+
 /** Reads each id in the list, and leaves out those that have gone. */
 function readEach<Item>(list: string | undefined, read: (id: string) => Observable<Item>): Observable<Item[]> {
-  const ids = [...new Set(list?.split(','))].slice(0, MAX_COMPARED);
   const orNothing = (error: unknown): Observable<Item[]> =>
     [400, 404].includes(asFailure(error).status) ? of([]) : throwError(() => error);
-  const reads = ids.map((id) =>
+  const reads = idsIn(list).map((id) =>
     read(id).pipe(
       map((item) => [item]),
       catchError(orNothing),
@@ -61,6 +67,7 @@ export class ComparePage {
   readonly scenarios = input<string>();
 
   private readonly api = inject(Api);
+  private readonly favourites = inject(Favourites);
   private readonly language = injectLanguage();
   protected readonly t = injectTexts(texts);
   protected readonly icon = gitCompareOutline;
@@ -75,8 +82,14 @@ export class ComparePage {
     { cache: () => ({ key: `compare ${this.scenarios() ?? this.listings() ?? ''}`, scope: 'private' }) },
   );
 
+  /** Offline, listings that were never compared still have their saved cards. */
+  protected readonly savedCards = computed(() => {
+    const ids = this.compared.failure() && !this.compared.value() ? idsIn(this.listings()) : [];
+    return ids.flatMap((id) => this.favourites.cardOf(id) ?? []);
+  });
+
   protected readonly table = computed(() => {
-    const { listings = [], scenarios = [] } = this.compared.value() ?? {};
+    const { listings = this.savedCards(), scenarios = [] } = this.compared.value() ?? {};
     if (scenarios.length > 0) {
       const columns = scenarios.map(({ id, name, listingTitle }): Column => ({
         title: name || listingTitle,

@@ -7,7 +7,7 @@ import { formatPercent } from '#shared/language/numbers';
 import { isAllInLowerBound } from '#shared/listings/prices';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels, NOT_STATED } from '#shared/listings/fact-texts';
-import type { Listing } from '#shared/listings/listing';
+import type { Listing, ListingCard } from '#shared/listings/listing';
 import { FEATURES, type FactName } from '#shared/listings/listing-facts';
 import { formatAllIn, formatPrice, formatPricePerM2 } from '#shared/listings/listing-texts';
 import { formatFigure, formatRoubles, formatYears } from '../../shared/investment/format-figure';
@@ -44,18 +44,19 @@ const ALL_IN = { en: 'All included', ru: 'Всё включено' };
 const PER_M2 = { en: 'Price per m²', ru: 'Цена за м²' };
 const YIELD = { en: 'Yield from the tenant', ru: 'Доходность от арендатора' };
 
-export function listingRows(listings: Listing[], language: Language): ComparedRow[] {
+export function listingRows(listings: (Listing | ListingCard)[], language: Language): ComparedRow[] {
   const row = rowMaker(listings, language);
   const fact = (name: FactName, better?: Better): ComparedRow[] =>
     row(
       factLabels[name],
-      (listing) => listing[name],
+      (listing: Partial<Listing>) => listing[name] ?? null,
       (_, listing) => formatFact(name, listing, language),
       better,
     );
   // A rent is not cheaper than a sale price.
   const cheaper = new Set(listings.map(({ dealKind }) => dealKind)).size === 1 ? 'less' : undefined;
-  const price = (roubles: number, { dealKind }: Listing): string => formatPrice(roubles, dealKind, language);
+  const price = (roubles: number, { dealKind }: Pick<Listing, 'dealKind'>): string =>
+    formatPrice(roubles, dealKind, language);
   return [
     row(factLabels.price, (listing) => listing.price, price, cheaper),
     row(

@@ -5,7 +5,6 @@
   [width]="isWide() ? 'wide' : 'column'"
   [fill]="isWide()"
   [refresh]="isWide() ? undefined : room.reload"
-  [savedAt]="room.deal.savedAt()"
 >
   @if (deal && !isWide()) {
     <button

@@ -38,7 +38,7 @@ type View = keyof typeof VIEWS;
   selector: 'kv-my-deals-page',
   imports: [RouterLink, Page, DealList, EmptyState, LoadMore, ReadState],
   template: `
-    <kv-page [heading]="t().title" back="/account" [refresh]="deals.reload" [savedAt]="deals.savedAt()">
+    <kv-page [heading]="t().title" back="/account" [refresh]="deals.reload">
       <div slot="header" class="pills">
         @for (each of views; track each) {
           <button type="button" class="pill" [attr.aria-pressed]="each === view()" (click)="view.set(each)">

@@ -1,4 +1,4 @@
-<kv-page [heading]="t().title" width="wide" [endless]="isChoosing()" [refresh]="list.reload" [savedAt]="list.savedAt()">
+<kv-page [heading]="t().title" width="wide" [endless]="isChoosing()" [refresh]="reload">
   @if (availableIds().length > 1 || isChoosing()) {
     <button slot="actions" type="button" class="btn plain small" (click)="toggleChoosing()">
       {{ isChoosing() ? t().cancel : t().compare }}
@@ -38,13 +38,11 @@
             <div class="grow">
               <b>{{ t().gone }}</b>
               <p class="user-text">{{ favourite.title }}</p>
+              @if (favourite.isBeingChecked) {
+                <p class="small">{{ t().beingChecked }}</p>
+              }
             </div>
-            <button
-              type="button"
-              class="btn plain small"
-              [disabled]="removing.disabled()"
-              (click)="remove(favourite.listingId)"
-            >
+            <button type="button" class="btn plain small" [disabled]="!online()" (click)="remove(favourite)">
               {{ t().remove }}<span class="visually-hidden">: {{ favourite.title }}</span>
             </button>
           </li>

@@ -1,13 +1,11 @@
 import { Component, computed, inject, signal } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { Router, RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { eyeOffOutline, heartOutline } from 'ionicons/icons';
-import { favouritesApi } from '#shared/favourites/favourites-api';
-import { Api } from '../../services/api/api';
-import { injectPagedRead } from '../../services/api/paged-read';
-import { injectWrite } from '../../services/api/write';
+import type { Favourite } from '#shared/favourites/favourites-api';
+import { Connectivity } from '../../services/connectivity';
 import { Favourites } from '../../services/favourites';
+import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
 import { MAX_COMPARED } from '../../shared/investment/comparison';
 import { injectTexts } from '../../shared/language/current-language';
@@ -16,11 +14,9 @@ import { ListingCardView } from '../../shared/listings/listing-card';
 import { EmptyState } from '../../shared/states/empty-state';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
+import { showOnScreen } from '../../shared/states/screen-reads';
 import { SignInInvite } from '../../shared/states/sign-in-invite';
 import { favouritesTexts } from './favourites-texts';
-
-/** Large, because the first page is what the device keeps for offline use. */
-const PAGE_SIZE = 100;
 
 @Component({
   selector: 'kv-favourites-page',
@@ -29,7 +25,7 @@ const PAGE_SIZE = 100;
   imports: [EmptyState, IonIcon, ListingCardView, LoadMore, Page, ReadState, RouterLink, SignInInvite],
 })
 export class FavouritesPage {
-  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
   private readonly router = inject(Router);
   private readonly favourites = inject(Favourites);
   protected readonly session = inject(Session);
@@ -37,12 +33,9 @@ export class FavouritesPage {
   protected readonly t = injectTexts(favouritesTexts);
   protected readonly icons = { eyeOffOutline, heartOutline };
   protected readonly maxCompared = MAX_COMPARED;
-  protected readonly removing = injectWrite();
-  protected readonly list = injectPagedRead(
-    (cursor) =>
-      this.session.userId() ? this.api.call(favouritesApi.list, { query: { cursor, limit: PAGE_SIZE } }) : null,
-    { cache: () => ({ key: 'favourites', scope: 'private' }) },
-  );
+  protected readonly online = inject(Connectivity).online;
+  protected readonly list = this.favourites.list;
+  protected readonly reload = (): Promise<void> => this.favourites.reload();
 
   protected readonly isChoosing = signal(false);
   private readonly ticked = signal<string[]>([]);
@@ -50,7 +43,11 @@ export class FavouritesPage {
   protected readonly chosen = computed(() => this.ticked().filter((id) => this.availableIds().includes(id)));
 
   constructor() {
-    this.favourites.changed.pipe(takeUntilDestroyed()).subscribe(() => void this.list.reload());
+    showOnScreen(this.list);
+  }
+
+  ionViewWillEnter(): void {
+    if (!this.list.loading()) void this.reload();
   }
 
   protected toggleChoosing(): void {
@@ -67,7 +64,9 @@ export class FavouritesPage {
     await this.router.navigate(['/compare'], { queryParams: { listings: this.chosen().join() } });
   }
 
-  protected remove(listingId: string): Promise<void> {
-    return this.favourites.toggle(listingId);
+  /** An unpublished listing cannot be saved again, so removing one that is likely to come back is asked about. */
+  protected async remove({ listingId, title, isBeingChecked }: Favourite): Promise<void> {
+    const question = { title: this.t().askRemove, message: title, confirm: this.t().remove, danger: true };
+    if (!isBeingChecked || (await this.dialogs.confirm(question))) await this.favourites.mark(listingId, false);
   }
 }

@@ -13,6 +13,11 @@ export const favouritesTexts = {
   },
   toSearch: { en: 'Find premises', ru: 'Найти помещение' },
   gone: { en: 'No longer available', ru: 'Больше недоступно' },
+  beingChecked: {
+    en: 'A curator is checking it again. It will be back here once approved.',
+    ru: 'Объявление снова проверяет куратор. После одобрения оно вернётся сюда.',
+  },
+  askRemove: { en: 'Remove from Favourites?', ru: 'Убрать из избранного?' },
   remove: { en: 'Remove', ru: 'Удалить' },
   compare: { en: 'Compare', ru: 'Сравнить' },
   cancel: { en: 'Cancel', ru: 'Отмена' },

@@ -13,7 +13,7 @@ import { injectSections } from './sections';
     <ion-tabs>
       <ion-tab-bar slot="bottom" class="phone-only">
         @for (section of sections(); track section.name) {
-          <ion-tab-button [tab]="section.name" [href]="'/' + section.name">
+          <ion-tab-button [tab]="section.name" [href]="section.url.toString()">
             <ion-icon aria-hidden="true" [icon]="section.icon" />
             <span class="label">{{ section.label }}</span>
             @if (section.badge; as badge) {

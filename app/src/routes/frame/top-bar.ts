@@ -13,7 +13,7 @@ import { injectSections } from './sections';
     <a class="brand" routerLink="/search"><span class="logo"></span>{{ t().appName }}</a>
     <nav [attr.aria-label]="t().sections">
       @for (section of sections(); track section.name) {
-        <a [routerLink]="'/' + section.name" routerLinkActive ariaCurrentWhenActive="page">
+        <a [routerLink]="section.url" routerLinkActive ariaCurrentWhenActive="page">
           {{ section.label }}
           @if (section.badge; as badge) {
             <span class="count" aria-hidden="true">{{ badge.shown }}</span>

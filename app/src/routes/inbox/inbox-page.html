@@ -1,4 +1,4 @@
-<kv-page [heading]="t().title" [refresh]="inbox.reload" [savedAt]="inbox.savedAt()">
+<kv-page [heading]="t().title" [refresh]="inbox.reload">
   @if (unread.value() > 0) {
     <button
       slot="actions"

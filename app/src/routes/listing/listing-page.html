@@ -1,10 +1,4 @@
-<kv-page
-  [heading]="heading()"
-  back="/search"
-  width="wide"
-  [refresh]="source.read.reload"
-  [savedAt]="source.read.savedAt()"
->
+<kv-page [heading]="heading()" back="/search" width="wide" [refresh]="source.read.reload">
   @if (isPublished() && listing(); as listing) {
     <div slot="actions" class="tools">
       <button type="button" class="icon-btn" [attr.aria-label]="t().share" (click)="share(listing)">
@@ -82,6 +76,16 @@
     <kv-empty-state [icon]="icons.eyeOffOutline" [heading]="t().gone" [text]="t().goneText">
       <a class="btn primary" routerLink="/search">{{ t().toSearch }}</a>
     </kv-empty-state>
+  } @else if (savedCard(); as card) {
+    <div class="saved-card stack">
+      <kv-listing-card eager [listing]="card" />
+      <div class="card">
+        <h2 class="user-text">{{ card.title }}</h2>
+        <p class="user-text">{{ card.address }}</p>
+        <p class="muted small">{{ t().restLater }}</p>
+        <button type="button" class="btn soft" (click)="source.read.reload()">{{ t().retry }}</button>
+      </div>
+    </div>
   } @else {
     <kv-read-state [read]="source.read" shape="cards" />
   }

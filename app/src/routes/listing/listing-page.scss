@@ -79,3 +79,8 @@ footer {
     padding: 1.25rem;
   }
 }
+
+.saved-card {
+  width: min(100%, 28rem);
+  margin-inline: auto;
+}

@@ -9,8 +9,10 @@ import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { Sharing } from '../../services/device/sharing';
+import { Favourites } from '../../services/favourites';
 import { injectListing } from '../../services/listings/listing-read';
 import { Session } from '../../services/session/session';
+import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
 import { replaceFirstPaint } from '../../shared/layout/first-paint';
@@ -18,6 +20,7 @@ import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { ChecksCard } from '../../shared/listings/checks-card';
 import { FavouriteButton } from '../../shared/listings/favourite-button';
+import { ListingCardView } from '../../shared/listings/listing-card';
 import { StatusChip } from '../../shared/listings/status-chip';
 import { Gallery } from '../../shared/photos/gallery';
 import { EmptyState } from '../../shared/states/empty-state';
@@ -41,6 +44,7 @@ import { ReportSheet } from './report-sheet';
     Gallery,
     IonIcon,
     ListingActions,
+    ListingCardView,
     ListingHeadline,
     ListingParticulars,
     NearbyListings,
@@ -56,14 +60,17 @@ export class ListingPage {
   private readonly sharing = inject(Sharing);
   private readonly language = injectLanguage();
   private readonly session = inject(Session);
+  private readonly favourites = inject(Favourites);
 
   readonly id = input.required<string>();
 
-  protected readonly t = injectTexts(listingTexts);
+  protected readonly t = injectTexts({ ...listingTexts, retry: commonTexts.retry });
   protected readonly icons = { checkmark, eyeOffOutline, flagOutline, shareOutline };
   protected readonly isWide = injectIsWide();
   protected readonly source = injectListing(this.id);
   protected readonly listing = this.source.listing;
+  /** Stands in for a favourite whose page cannot be fetched. */
+  protected readonly savedCard = computed(() => this.source.read.failure() && this.favourites.cardOf(this.id()));
   protected readonly isReporting = signal(false);
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');

@@ -37,6 +37,10 @@ export const listingTexts = {
 
   atDesk: { en: 'Check or archive', ru: 'Проверить или снять' },
 
+  restLater: {
+    en: 'This is your saved card. The description and the other details need a connection.',
+    ru: 'Это сохранённая карточка. Для описания и остальных сведений нужна сеть.',
+  },
   gone: { en: 'No longer available', ru: 'Объявление недоступно' },
   goneText: {
     en: 'These premises were taken off the market, or the listing is being checked again.',

@@ -45,6 +45,7 @@ export class PrivacyPage {
     const { deleteQuestion: title, deleteWarning, deleteForGood: confirm } = this.t();
     if (!(await this.dialogs.confirm({ title, message: deleteWarning(email), confirm, danger: true }))) return;
     const options = { ...WITHOUT_PROFILE, retry: () => this.deleteAccount(email) };
-    if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), options)) await this.exit.forgetDevice();
+    if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), options))
+      await this.exit.forgetDevice(this.t().deleted);
   }
 }

@@ -38,6 +38,7 @@ export const privacyTexts = {
     ru: (email: string) =>
       `Аккаунт ${email} и его объявления будут удалены, неподписанные сделки отменены. Восстановить их не получится.`,
   },
+  deleted: { en: 'Your account has been deleted', ru: 'Аккаунт удалён' },
   deleteForGood: { en: 'Delete for good', ru: 'Удалить навсегда' },
 };
 
@@ -48,7 +49,7 @@ export const signInListTexts = {
   since: { en: 'Signed in', ru: 'Вход' },
   lastSeen: { en: 'Last active', ru: 'Активность' },
   end: { en: 'Sign out', ru: 'Выйти' },
-  ended: { en: 'That device has been signed out', ru: 'На этом устройстве выполнен выход' },
+  ended: { en: 'That device has been signed out', ru: 'Вход на другом устройстве завершён' },
   advice: {
     en: 'If you do not recognise a device, sign it out and change the password of your mailbox.',
     ru: 'Если устройство вам незнакомо, выйдите на нём и смените пароль от своей почты.',

@@ -1,10 +1,4 @@
-<kv-page
-  back="/account"
-  width="column"
-  [heading]="t().title"
-  [refresh]="searches.reload"
-  [savedAt]="searches.savedAt()"
->
+<kv-page back="/account" width="column" [heading]="t().title" [refresh]="searches.reload">
   <kv-read-state [read]="searches" />
   @if (searches.value(); as page) {
     @for (search of page.items; track search.id) {

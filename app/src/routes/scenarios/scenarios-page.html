@@ -1,4 +1,4 @@
-<kv-page back="/account" [heading]="t().title" [refresh]="scenarios.reload" [savedAt]="scenarios.savedAt()">
+<kv-page back="/account" [heading]="t().title" [refresh]="scenarios.reload">
   <kv-read-state shape="rows" [read]="scenarios" />
   @if (scenarios.items().length > 0) {
     <ul class="card flush">

@@ -1,4 +1,4 @@
-<kv-page fill hideHeading width="full" [heading]="t().title" [savedAt]="results.savedAt()">
+<kv-page fill hideHeading width="full" [heading]="t().title">
   @if (step()) {
     <div class="layout" (pointerenter)="isTouched.set(true)">
       <div class="controls" role="search">
@@ -37,7 +37,9 @@
           }
           <div class="summary">
             <span class="muted" role="status">
-              @if (results.value(); as page) {
+              @if (results.isOutdated()) {
+                {{ t().searching }}
+              } @else if (results.value(); as page) {
                 {{ t().found(page.total) }}
               }
             </span>
@@ -52,9 +54,9 @@
           </div>
           @if (results.value(); as page) {
             @if (page.total > 0) {
-              <kv-result-list [list]="results" (saved)="isSaving.set(true)" />
+              <kv-result-list [class.outdated]="results.isOutdated()" [list]="results" (saved)="isSaving.set(true)" />
             } @else {
-              <kv-no-matches class="state" [relaxation]="page.relaxation" />
+              <kv-no-matches class="state" [class.outdated]="results.isOutdated()" [relaxation]="page.relaxation" />
             }
           } @else {
             <div class="state">

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
 import { withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
@@ -39,6 +39,10 @@ export class SearchState {
     this.readUrl(arriving ? this.router.serializeUrl(arriving) : this.router.url);
     this.router.events.pipe(takeUntilDestroyed()).subscribe((event) => {
       if (event instanceof NavigationEnd) this.readUrl(event.urlAfterRedirects);
+    });
+    effect(() => {
+      const { maxDistanceKm, sort } = this.filter();
+      if (maxDistanceKm !== undefined || sort === 'distance') untracked(() => void this.location.refresh());
     });
   }
 

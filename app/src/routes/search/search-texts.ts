@@ -21,6 +21,7 @@ export const searchTexts = {
     en: (count: number) => countEn(count, 'listing'),
     ru: (count: number) => countRu(count, 'помещение', 'помещения', 'помещений'),
   },
+  searching: { en: 'Searching…', ru: 'Ищем…' },
   results: { en: 'Results', ru: 'Результаты' },
   sortBy: { en: (name: string) => `Sort: ${name}`, ru: (name: string) => `Сортировка: ${name}` },
   save: { en: 'Save this search', ru: 'Сохранить поиск' },

@@ -27,7 +27,7 @@
         >
           {{ t().sendAgain }}
         </button>
-        <button type="button" class="link" (click)="sentTo.set(undefined)">{{ t().changeEmail }}</button>
+        <button type="button" class="link" (click)="awaited.giveUp()">{{ t().changeEmail }}</button>
       </div>
     } @else {
       <h2>{{ t().heading }}</h2>

@@ -1,14 +1,4 @@
-import {
-  afterRenderEffect,
-  Component,
-  computed,
-  effect,
-  ElementRef,
-  inject,
-  input,
-  signal,
-  untracked,
-} from '@angular/core';
+import { afterRenderEffect, Component, computed, effect, ElementRef, inject, input, untracked } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
 import { accountsApi, CODE_DIGITS } from '#shared/accounts/accounts-api';
 import { inFours } from '#shared/accounts/in-fours';
@@ -22,6 +12,7 @@ import { createForm } from '../../shared/forms/form';
 import { TextField } from '../../shared/forms/text-field';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
+import { AwaitedCode } from './awaited-code';
 import { signInTexts } from './sign-in-texts';
 
 const digitsOf = (typed: string): string => typed.replace(/\D/g, '');
@@ -29,6 +20,7 @@ const digitsOf = (typed: string): string => typed.replace(/\D/g, '');
 @Component({
   selector: 'kv-sign-in-page',
   imports: [Page, TextField],
+  providers: [AwaitedCode],
   templateUrl: './sign-in-page.html',
   styleUrl: './sign-in.scss',
 })
@@ -46,11 +38,16 @@ export class SignInPage {
   protected readonly site = inject(Site).config;
   protected readonly form = createForm(accountsApi.verifyCode.body, { email: '', code: '' });
   protected readonly sending = injectWrite();
-  protected readonly sentTo = signal<string | undefined>(undefined);
-  protected readonly digits = signal<number>(CODE_DIGITS.short);
+  protected readonly awaited = inject(AwaitedCode);
+  protected readonly sentTo = computed(() => this.awaited.value()?.email);
+  protected readonly digits = computed(() => this.awaited.value()?.digits ?? CODE_DIGITS.short);
   protected readonly isLong = computed(() => this.digits() > CODE_DIGITS.short);
 
   constructor() {
+    effect(() => {
+      const email = this.awaited.value()?.email;
+      if (email) untracked(() => this.form.reset({ email, code: '' }));
+    });
     afterRenderEffect(() => {
       if (this.sentTo()) this.focusField();
     });
@@ -87,10 +84,7 @@ export class SignInPage {
       form: this.form,
       done,
     });
-    if (!sent) return;
-    this.form.reset({ email: body.email, code: '' });
-    this.digits.set(sent.digits);
-    this.sentTo.set(body.email);
+    if (sent) this.awaited.expect(body.email, sent);
   }
 
   private async verify(): Promise<void> {
@@ -107,6 +101,7 @@ export class SignInPage {
     });
     if (!reply) return;
 
+    await this.awaited.markUsed();
     const { replacedAnother } = await this.session.begin(reply.token, reply.user);
     if (replacedAnother) location.replace(reply.isNew ? '/profile-setup' : '/account');
     else if (reply.isNew)

@@ -30,11 +30,9 @@ export function injectPagedRead<P extends Page<unknown>>(
   let pagesShown = 1;
   let more = Subscription.EMPTY;
 
-  function extended(shown: P): Observable<P> {
-    const { nextCursor } = shown;
-    const next = nextCursor === null ? null : untracked(() => request(nextCursor));
-    return next?.pipe(map((page) => joined(shown, page))) ?? EMPTY;
-  }
+  const pageAfter = ({ nextCursor }: P): Observable<P> =>
+    (nextCursor === null ? null : untracked(() => request(nextCursor))) ?? EMPTY;
+  const extended = (shown: P): Observable<P> => pageAfter(shown).pipe(map((page) => joined(shown, page)));
 
   const { cache, rereads } = options;
   const whileShort: ReadOptions = {
@@ -65,12 +63,12 @@ export function injectPagedRead<P extends Page<unknown>>(
     if (!shown || read.loading() || loadingMore()) return;
     loadingMore.set(true);
     moreFailed.set(false);
-    more = extended(shown)
+    more = pageAfter(shown)
       .pipe(finalize(() => loadingMore.set(false)))
       .subscribe({
-        next: (longer) => {
+        next: (page) => {
           pagesShown++;
-          read.set(longer);
+          read.set(joined(read.value() ?? shown, page));
         },
         error: () => moreFailed.set(true),
       });

@@ -1,10 +1,13 @@
 import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { EMPTY, filter, finalize, Subscription, type Observable } from 'rxjs';
+import { commonTexts } from '../../shared/language/common-texts';
+import { injectTexts } from '../../shared/language/current-language';
 import { StrayTaps } from '../../shared/layout/stray-taps';
+import { showOnScreen } from '../../shared/states/screen-reads';
 import { OfflineStore, type StoreEntry } from '../offline/offline-store';
 import { Session } from '../session/session';
-import { asFailure, type ApiFailure } from './api-failure';
+import { ApiFailure, asFailure } from './api-failure';
 import { injectScreenPresence } from './screen-presence';
 
 export interface ReadOptions {
@@ -22,6 +25,8 @@ export interface Read<T> {
   readonly failure: Signal<ApiFailure | undefined>;
   /** When the value was stored, while it comes from the device and not from the server. */
   readonly savedAt: Signal<string | undefined>;
+  /** The value is a stored one, or answers an earlier request, and its replacement is on its way. */
+  readonly isOutdated: Signal<boolean>;
   readonly reload: () => Promise<void>;
   readonly set: (value: T) => void;
 }
@@ -31,6 +36,7 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   const session = inject(Session);
   const store = inject(OfflineStore);
   const strayTaps = inject(StrayTaps);
+  const t = injectTexts(commonTexts);
   const screen = injectScreenPresence();
 
   const source = computed(request);
@@ -39,11 +45,13 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   const failure = signal<ApiFailure | undefined>(undefined);
   const savedAt = signal<string | undefined>(undefined);
   let running = Subscription.EMPTY;
-  let isAnswered = false;
+  const isAnswered = signal(false);
+  let wasAnsweredForUser = false;
 
   function accept(reply: T): void {
-    if (isAnswered || untracked(savedAt)) strayTaps.watchNextRender();
-    isAnswered = true;
+    if (untracked(value) !== undefined && untracked(() => isAnswered() || savedAt())) strayTaps.watchNextRender();
+    isAnswered.set(true);
+    wasAnsweredForUser = !!untracked(session.userId);
     value.set(reply);
     failure.set(undefined);
     savedAt.set(undefined);
@@ -51,12 +59,16 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
     if (entry) void store.write(entry, reply);
   }
 
-  function fail(cause: ApiFailure): void {
+  function fail(reported: ApiFailure): void {
+    // A guest is told that a private record does not exist, which is not so for the user whose sign-in has ended.
+    const hasLostAccess = reported.status === 404 && wasAnsweredForUser && !session.userId();
+    const cause = hasLostAccess ? new ApiFailure(401, { code: 'signed_out', message: t().signInToContinue }) : reported;
     failure.set(cause);
     const isWithdrawn = [401, 403, 404].includes(cause.status);
-    if (isWithdrawn || (!isAnswered && savedAt() === undefined)) value.set(undefined);
+    if (isWithdrawn || (!isAnswered() && savedAt() === undefined)) value.set(undefined);
     if (isWithdrawn) {
-      isAnswered = true;
+      isAnswered.set(true);
+      savedAt.set(undefined);
       const entry = options.cache?.();
       if (entry) void store.remove(entry);
     }
@@ -83,22 +95,22 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   }
 
   function set(newer: T): void {
+    // A reply that is already on its way may be older, and would undo this. A change to an old value is still old.
+    const needsReread = !running.closed || untracked(() => !isAnswered() || !!failure());
     accept(newer);
-    // A reply that is already on its way may be older, and would undo this.
-    if (!running.closed) void reload();
+    if (needsReread) void reload();
   }
 
   async function showStored(isCurrent: () => boolean): Promise<void> {
     const entry = source() && options.cache?.();
     const stored = entry && (await store.read<T>(entry));
-    if (!stored || !isCurrent() || isAnswered) return;
+    if (!stored || !isCurrent() || isAnswered()) return;
     value.set(stored.value);
     savedAt.set(stored.savedAt);
   }
 
   let lastSource: Observable<T> | null = null;
   effect((onCleanup) => {
-    // What was shown stays while the user signs in, so that a form built on it is not lost.
     const isNewRequest = source() !== lastSource;
     lastSource = source();
     session.userId();
@@ -106,12 +118,13 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
     onCleanup(() => (isCurrent = false));
     untracked(() => {
       if (isNewRequest) {
-        isAnswered = false;
+        isAnswered.set(false);
+        wasAnsweredForUser = false;
         savedAt.set(undefined);
         if (!options.keepPrevious || !source()) value.set(undefined);
         void showStored(() => isCurrent);
       }
-      if (isNewRequest || session.userId()) void reload();
+      void reload();
     });
   });
 
@@ -119,5 +132,8 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   if (rereads) screen.revisited.pipe(filter(rereads), takeUntilDestroyed()).subscribe(() => void reload());
   inject(DestroyRef).onDestroy(() => running.unsubscribe());
 
-  return { value, loading, failure, savedAt, reload, set };
+  const isOutdated = computed(() => value() !== undefined && !isAnswered() && loading());
+  const read = { value, loading, failure, savedAt, isOutdated, reload, set };
+  showOnScreen(read);
+  return read;
 }

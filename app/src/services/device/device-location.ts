@@ -1,14 +1,12 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { Geolocation } from '@capacitor/geolocation';
 import { defer, firstValueFrom, timeout } from 'rxjs';
-import { MINUTE, SECOND } from '#shared/time/durations';
+import { distanceKm, type Point } from '#shared/search/geometry';
+import { SECOND } from '#shared/time/durations';
 import { AppLifecycle } from './app-lifecycle';
 
-interface Position {
-  lat: number;
-  lon: number;
-}
-
+/** A fix wanders. Taking each would ask for the results again, and lose the seeker's place in them. */
+const LEAST_MOVE_KM = 0.2;
 const FIX_TIMEOUT = 10 * SECOND;
 /** The plugin's own timeout sometimes never fires. Ours also leaves time to answer the permission question. */
 const LONGEST_WAIT = 30 * SECOND;
@@ -21,7 +19,9 @@ const isDenial = (error: unknown): boolean => DENIALS.includes((error as { code?
 @Injectable({ providedIn: 'root' })
 export class DeviceLocation {
   private readonly state = signal<'prompt' | 'granted' | 'denied'>('prompt');
-  private readonly found = signal<Position | null>(null, { equal: (a, b) => a?.lat === b?.lat && a?.lon === b?.lon });
+  private readonly found = signal<Point | null>(null, {
+    equal: (a, b) => (a && b ? distanceKm(a, b) < LEAST_MOVE_KM : a === b),
+  });
   private readonly isLocating = signal(false);
 
   readonly permission = this.state.asReadonly();
@@ -29,14 +29,14 @@ export class DeviceLocation {
   readonly locating = this.isLocating.asReadonly();
 
   constructor() {
-    void this.checkPermission();
-    inject(AppLifecycle).resumed.subscribe(() => void this.checkPermission());
+    void this.refresh();
+    inject(AppLifecycle).resumed.subscribe(() => void this.refresh());
   }
 
-  async locate(): Promise<Position | null> {
+  async locate(): Promise<Point | null> {
     this.isLocating.set(true);
     try {
-      const fix = defer(() => Geolocation.getCurrentPosition({ timeout: FIX_TIMEOUT, maximumAge: 5 * MINUTE }));
+      const fix = defer(() => Geolocation.getCurrentPosition({ timeout: FIX_TIMEOUT }));
       const { coords } = await firstValueFrom(fix.pipe(timeout(LONGEST_WAIT)));
       this.state.set('granted');
       this.found.set({ lat: coords.latitude, lon: coords.longitude });
@@ -48,12 +48,13 @@ export class DeviceLocation {
     return this.found();
   }
 
-  private async checkPermission(): Promise<void> {
+  /** Reads the position again, if that is allowed already. */
+  async refresh(): Promise<void> {
     try {
       const { coarseLocation } = await Geolocation.checkPermissions();
       if (coarseLocation === 'denied') this.deny();
       else this.state.set(coarseLocation === 'granted' ? 'granted' : 'prompt');
-      if (coarseLocation === 'granted' && !this.found()) await this.locate();
+      if (coarseLocation === 'granted' && !this.isLocating()) await this.locate();
     } catch (error) {
       if (isDenial(error)) this.deny();
     }

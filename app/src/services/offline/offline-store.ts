@@ -10,10 +10,13 @@ const MEGABYTE = 1024 * 1024;
 const LIMITS = {
   public: { files: 100, bytes: 5 * MEGABYTE },
   private: { files: 100, bytes: 5 * MEGABYTE },
+  /** On their own, so that nothing that is merely browsed pushes them out. */
+  favourites: { files: 10, bytes: 5 * MEGABYTE },
   'public-photos': { files: 200, bytes: 20 * MEGABYTE },
   'private-photos': { files: 60, bytes: 10 * MEGABYTE },
 };
 type Scope = keyof typeof LIMITS;
+const PRIVATE_SCOPES: Scope[] = ['private', 'favourites', 'private-photos'];
 
 /** What the user made and has not sent yet. It is never dropped to make room. */
 export const DRAFTS_FOLDER = 'drafts';
@@ -60,8 +63,13 @@ export class OfflineStore {
     return this.files.remove(scope, fileNameFor(key));
   }
 
+  /** Removes what only the signed-in user may read. Their drafts stay. */
+  async clearPrivateCopies(): Promise<void> {
+    await Promise.all(PRIVATE_SCOPES.map((scope) => this.files.removeFolder(scope)));
+  }
+
   /** The public part goes too: it shows what the user searched for and opened, their own unpublished listings included. */
-  async clearPrivate(): Promise<void> {
+  async clearAll(): Promise<void> {
     this.files.seal();
     const folders = [...Object.keys(LIMITS), DRAFTS_FOLDER];
     await Promise.all([...folders.map((folder) => this.files.removeFolder(folder)), this.files.removeShared()]);

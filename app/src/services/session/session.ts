@@ -6,11 +6,8 @@ import { SignInTrip } from './sign-in-trip';
 
 const KEY = 'session';
 
-/** The user outlives an expired token, so that their drafts are kept for them and from anybody else. */
-interface Stored {
-  token: string | null;
-  user: User;
-}
+/** The user's id outlives an ended sign-in, so that their drafts are kept for them and from anybody else. */
+type Stored = { token: string; user: User } | { token: null; user: Pick<User, 'id'> };
 
 @Injectable({ providedIn: 'root' })
 export class Session {
@@ -20,7 +17,10 @@ export class Session {
   private readonly stored = signal<Stored | undefined>(undefined);
 
   readonly token = computed(() => this.stored()?.token ?? null);
-  readonly user = computed(() => (this.token() ? (this.stored()?.user ?? null) : null));
+  readonly user = computed(() => {
+    const stored = this.stored();
+    return stored?.token ? stored.user : null;
+  });
   readonly userId = computed(() => this.user()?.id ?? null);
   readonly isCurator = computed(() => this.user()?.role === 'curator');
   /** Signed in, with Profile setup done. */
@@ -34,25 +34,28 @@ export class Session {
   async begin(token: string, user: User): Promise<{ replacedAnother: boolean }> {
     const previous = this.stored()?.user;
     const replacedAnother = !!previous && previous.id !== user.id;
-    if (replacedAnother) await this.store.clearPrivate();
+    if (replacedAnother) await this.store.clearAll();
     await this.keep({ token, user });
     return { replacedAnother };
   }
 
   setUser(user: User): void {
-    if (user.id === this.userId()) void this.keep({ token: this.token(), user });
+    const token = this.token();
+    if (token && user.id === this.userId()) void this.keep({ token, user });
   }
 
   /** Takes the token that was refused, since a late 401 must not end a newer sign-in. */
   expire(token: string | null): void {
     const stored = this.stored();
-    if (token && stored?.token === token) void this.keep({ ...stored, token: null });
+    if (!token || stored?.token !== token) return;
+    void this.keep({ token: null, user: { id: stored.user.id } });
+    void this.store.clearPrivateCopies();
   }
 
   async erase(): Promise<void> {
     this.stored.set(undefined);
     await this.settings.remove(KEY);
-    await this.store.clearPrivate();
+    await this.store.clearAll();
   }
 
   /** Goes through Sign-in and Profile setup if they are due, and comes back. False when the user gave up. */

@@ -8,6 +8,7 @@ export const commonTexts = {
   edit: { en: 'Edit', ru: 'Изменить' },
   loading: { en: 'Loading', ru: 'Загрузка' },
   undo: { en: 'Undo', ru: 'Вернуть' },
+  signInToContinue: { en: 'Sign in to continue', ru: 'Войдите, чтобы продолжить' },
   retry: { en: 'Retry', ru: 'Повторить' },
   save: { en: 'Save', ru: 'Сохранить' },
   showMore: { en: 'Show more', ru: 'Показать ещё' },

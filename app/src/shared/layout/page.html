@@ -1,5 +1,5 @@
 <div class="header">
-  <kv-offline-banner [savedAt]="savedAt()" />
+  <kv-freshness-banner />
   <div class="title-row column" [class.bare]="hideHeading() && !back()">
     @if (back(); as fallback) {
       <button type="button" class="icon-btn back" [attr.aria-label]="t().back" (click)="navigation.goBack(fallback)">

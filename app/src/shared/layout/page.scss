@@ -20,6 +20,7 @@
 }
 
 .header {
+  position: relative;
   z-index: 2;
   padding-top: var(--ion-safe-area-top);
   background: var(--kv-surface);

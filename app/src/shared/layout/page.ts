@@ -5,13 +5,13 @@ import { chevronBack } from 'ionicons/icons';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
 import { BackNavigation } from './back-navigation';
-import { OfflineBanner } from './offline-banner';
+import { FreshnessBanner } from './freshness-banner';
 import { PullToRefresh } from './pull-to-refresh';
 
 /** The frame of every screen: header, Offline banner, content and bottom bar. */
 @Component({
   selector: 'kv-page',
-  imports: [IonContent, IonIcon, OfflineBanner, PullToRefresh],
+  imports: [IonContent, IonIcon, FreshnessBanner, PullToRefresh],
   templateUrl: './page.html',
   styleUrl: './page.scss',
   host: { class: 'ion-page', '[attr.data-width]': 'width()', '(document:ionViewDidEnter)': 'nameDocument()' },
@@ -23,8 +23,6 @@ export class Page {
   readonly width = input<'narrow' | 'column' | 'wide' | 'full'>('column');
   /** Turns on pull to refresh. */
   readonly refresh = input<() => Promise<unknown>>();
-  /** The age of what is shown, for the Offline banner. */
-  readonly savedAt = input<string>();
   /** The screen lays out and scrolls the content area itself. */
   readonly fill = input(false, { transform: booleanAttribute });
   /** A keyboard would never pass the content, so it is offered a way to the bar. */

@@ -48,7 +48,7 @@ export class StrayTaps {
   private readonly injector = inject(Injector);
   private readonly releases = new WeakMap<Element, ReturnType<typeof setTimeout>>();
   private press?: Tap & { isSecond: boolean };
-  private lastTap?: Tap;
+  private lastTap?: Tap & { hasScrolled: () => boolean };
   private isWatching = false;
 
   constructor() {
@@ -84,7 +84,8 @@ export class StrayTaps {
 
   private notePress({ clientX: x, clientY: y }: PointerEvent): void {
     const [at, last] = [performance.now(), this.lastTap];
-    const isSecond = !!last && at - last.at < SETTLING_MS && Math.hypot(x - last.x, y - last.y) < FINGER_SLIP;
+    const isSecond =
+      !!last && at - last.at < SETTLING_MS && Math.hypot(x - last.x, y - last.y) < FINGER_SLIP && !last.hasScrolled();
     this.press = { x, y, at, isSecond };
   }
 
@@ -101,7 +102,11 @@ export class StrayTaps {
     const [control, press] = [controlOf(event), this.press];
     this.press = undefined;
     if (!control || !press || event.defaultPrevented || event.detail === 0 || control.closest(REPEATS)) return;
-    this.lastTap = { ...press, at: performance.now() };
+    const around = event.composedPath().filter((node) => node instanceof Element);
+    const offsets = (): string => around.map((element) => [element.scrollTop, element.scrollLeft]).join();
+    const offsetsAtTap = offsets();
+    const hasScrolled = (): boolean => control.getClientRects().length > 0 && offsets() !== offsetsAtTap;
+    this.lastTap = { ...press, at: performance.now(), hasScrolled };
     this.holdWhatComesUnder(this.lastTap, control);
   }
 

@@ -16,7 +16,7 @@ const texts = { favourite: { en: 'Favourite', ru: 'В избранное' } };
       [class.text-danger]="isSaved()"
       [attr.aria-label]="t().favourite"
       [attr.aria-pressed]="isSaved()"
-      (click)="marks.toggle(listingId())"
+      (click)="marks.mark(listingId(), !isSaved())"
     >
       <ion-icon aria-hidden="true" [icon]="isSaved() ? icons.heart : icons.heartOutline" />
     </button>

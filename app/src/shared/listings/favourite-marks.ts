@@ -1,5 +1,5 @@
 /** Which listings carry a heart. */
 export abstract class FavouriteMarks {
   abstract has(listingId: string): boolean;
-  abstract toggle(listingId: string): Promise<void>;
+  abstract mark(listingId: string, isSaved: boolean): Promise<void>;
 }

@@ -1,16 +1,10 @@
-import { Component, computed, input, type Signal } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import { alertCircleOutline, cloudOfflineOutline } from 'ionicons/icons';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
 import { EmptyState } from './empty-state';
+import type { Reading } from './screen-reads';
 import { Skeleton, type SkeletonShape } from './skeleton';
-
-interface Reading {
-  readonly value: Signal<unknown>;
-  readonly loading: Signal<boolean>;
-  readonly failure: Signal<{ status: number; message: string } | undefined>;
-  readonly reload: () => Promise<void>;
-}
 
 const texts = {
   retry: commonTexts.retry,

@@ -79,3 +79,9 @@
     --kv-bottom-inset: 0px;
   }
 }
+
+// Results that are being replaced. The delay spares a quick reply the flicker.
+.outdated {
+  opacity: 0.45;
+  transition: opacity 0.15s 0.25s;
+}

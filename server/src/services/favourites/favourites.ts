@@ -13,6 +13,8 @@ const lastApprovedTitle = sql<string | null>`(
   select facts ->> 'title' from listing_revisions
   where listing_id = favourites.listing_id and decision = 'approved' order by revision desc limit 1)`;
 
+const isBeingChecked = sql<boolean>`(select status = 'in_review' from listings where id = favourites.listing_id)`;
+
 export async function listFavourites(db: Database, actor: Actor, query: PageQuery): Promise<Page<Favourite>> {
   const page = await readPage(
     query,
@@ -20,7 +22,13 @@ export async function listFavourites(db: Database, actor: Actor, query: PageQuer
     (after, limit) =>
       db
         .selectFrom('favourites')
-        .select(['userId', 'listingId', 'createdAt', lastApprovedTitle.as('title')])
+        .select([
+          'userId',
+          'listingId',
+          'createdAt',
+          lastApprovedTitle.as('title'),
+          isBeingChecked.as('isBeingChecked'),
+        ])
         .where('userId', '=', actor.id)
         .$call(newestFirst('createdAt', 'listingId', after))
         .limit(limit)
@@ -56,7 +64,7 @@ export async function addFavourite({ tx, now }: Work, actor: Actor, listingId: s
     .returningAll()
     .executeTakeFirstOrThrow();
   await markPopularityDue(tx, [listingId]);
-  return { ...favourite, title: listing.title, listing };
+  return { ...favourite, title: listing.title, listing, isBeingChecked: false };
 }
 
 export async function removeFavourite({ tx }: Work, actor: Actor, listingId: string): Promise<void> {

@@ -24,4 +24,8 @@ kv-listing-card {
   height: auto !important;
   min-height: 9rem;
   margin-bottom: 6px;
+
+  ::ng-deep .text .chip {
+    white-space: normal;
+  }
 }

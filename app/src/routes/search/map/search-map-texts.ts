@@ -1,8 +1,13 @@
 import type { Texts } from '#shared/language/language';
+import { formatNumber } from '#shared/language/numbers';
 
 export const searchMapTexts = {
   label: { en: 'Map of the results', ru: 'Карта результатов' },
   here: { en: 'You are here', ru: 'Вы здесь' },
+  inView: {
+    en: (count: number) => `In view: ${formatNumber(count, 'en')}`,
+    ru: (count: number) => `На карте: ${formatNumber(count, 'ru')}`,
+  },
   empty: { en: 'Nothing matches in this area', ru: 'В этой области ничего не найдено' },
   showAll: { en: 'Show all', ru: 'Показать все' },
   pinsFailed: { en: 'Could not load the listings', ru: 'Не удалось загрузить объявления' },

@@ -28,6 +28,8 @@
       <button type="button" class="btn small plain" (click)="state.drop('bbox')">{{ t().showAll }}</button>
     }
   </div>
+} @else if (!isWide() && !marks.isOutdated() && marks.value(); as view) {
+  <div class="note" role="status">{{ t().inView(view.total) }}</div>
 }
 
 @if (chosen(); as mark) {

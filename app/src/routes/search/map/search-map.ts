@@ -7,6 +7,7 @@ import { injectRead } from '../../../services/api/read';
 import { DeviceLocation } from '../../../services/device/device-location';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
+import { injectIsWide } from '../../../shared/layout/viewport';
 import type { Camera } from '../../../shared/map/camera';
 import type { Footprint } from '../../../shared/map/footprints';
 import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
@@ -42,6 +43,7 @@ export class SearchMap {
   protected readonly position = inject(DeviceLocation).position;
   protected readonly t = injectTexts(searchMapTexts);
   protected readonly common = injectTexts(commonTexts);
+  protected readonly isWide = injectIsWide();
   protected readonly camera = signal<Camera | undefined>(undefined);
 
   protected readonly matching = computed(

@@ -71,6 +71,8 @@ export class ResultList {
   });
 
   constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    let isTopDue = false;
     effect(() => {
       const list = this.list();
       const isNearEnd = this.topRow() + ROWS_AHEAD >= this.rows().length;
@@ -80,16 +82,19 @@ export class ResultList {
     effect(() => {
       this.state.filter();
       this.viewport().scrollToOffset(0);
+      isTopDue = host.offsetWidth === 0;
     });
 
-    // Behind another screen or the map the list has no size, so it is measured again when it shows.
+    // Behind another screen or the map the list has no size and cannot scroll, so both wait until it shows.
     const resizes = new ResizeObserver(([entry]) => {
       if (!entry?.contentRect.width) return;
       this.remPx.set(textSizePx());
       this.widthPx.set(entry.contentRect.width);
       this.viewport().checkViewportSize();
+      if (isTopDue) this.viewport().scrollToOffset(0);
+      isTopDue = false;
     });
-    resizes.observe(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement);
+    resizes.observe(host);
     inject(DestroyRef).onDestroy(() => resizes.disconnect());
   }
 

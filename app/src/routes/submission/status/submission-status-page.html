@@ -1,11 +1,5 @@
 @let actions = listing()?.actions ?? [];
-<kv-page
-  [heading]="t().heading"
-  back="/account"
-  width="column"
-  [refresh]="source.read.reload"
-  [savedAt]="source.read.savedAt()"
->
+<kv-page [heading]="t().heading" back="/account" width="column" [refresh]="source.read.reload">
   @if (listing(); as listing) {
     <a class="card subject" [routerLink]="screens.listing(listing.id)">
       <div class="cover">
