@@ -17,6 +17,7 @@ export const Scenario = ScenarioFields.extend({
   listingId: Id,
   name: z.string(),
   listingTitle: z.string().describe('As it was when the scenario was saved'),
+  isOnSale: z.boolean().optional().describe('The listing is still published for sale'),
   areaM2: z.number(),
   result: ScenarioResult,
   createdAt: Instant,
@@ -44,7 +45,8 @@ export const investmentApi = {
     method: 'POST',
     path: '/scenarios',
     access: 'user',
-    summary: 'Save a scenario for a published sale. Extras that are left out are zero',
+    summary:
+      'Save a scenario for a published sale, or one that I have a scenario of. Extras that are left out are zero',
     body: NamedInputs.extend({ listingId: Id }),
     creates: true,
     response: Scenario,

@@ -12,6 +12,7 @@ export const inputNames: Record<keyof ScenarioInputs, Text> = {
   years: { en: 'Horizon, years', ru: 'Горизонт, лет' },
   rentGrowthPct: { en: 'Rent growth', ru: 'Рост аренды' },
   costGrowthPct: { en: 'Expense growth', ru: 'Рост расходов' },
+  marketValue: { en: 'Market value today', ru: 'Рыночная стоимость сегодня' },
   valueGrowthPct: { en: 'Value growth', ru: 'Рост стоимости' },
   cadastralValue: { en: 'Cadastral value', ru: 'Кадастровая стоимость' },
   propertyTaxPct: { en: 'Property tax rate', ru: 'Налог на имущество' },
@@ -65,6 +66,8 @@ export const irrProblems: Record<'none' | 'several', Text> = {
 };
 
 export const LEFT_OUT: Text = {
-  en: 'Left out: VAT, depreciation, and deducting the purchase from taxable income. This is an estimate, not tax advice.',
-  ru: 'Не учтены: НДС, амортизация и вычет стоимости покупки из налоговой базы. Это оценка, а не налоговая консультация.',
+  en: 'Left out: VAT on the rent and the resale, depreciation, and deducting the purchase from taxable income. This is an estimate, not tax advice.',
+  ru: 'Не учтены: НДС с аренды и продажи, амортизация и вычет стоимости покупки из налоговой базы. Это оценка, а не налоговая консультация.',
 };
+
+export const NO_LONGER_ON_SALE: Text = { en: 'The listing is no longer available', ru: 'Объявление больше недоступно' };

@@ -23,6 +23,7 @@ export type BasicInputs = z.output<typeof BasicInputs>;
 const Extras = z.object({
   rentGrowthPct: Growth,
   costGrowthPct: Growth,
+  marketValue: BasicInputs.shape.price.nullish().describe('What the resale grows from. Left empty, it is the price'),
   valueGrowthPct: Growth,
   cadastralValue: Roubles,
   propertyTaxPct: Percent,
@@ -37,6 +38,7 @@ const Extras = z.object({
 export const NO_EXTRAS: z.output<typeof Extras> = {
   rentGrowthPct: 0,
   costGrowthPct: 0,
+  marketValue: null,
   valueGrowthPct: 0,
   cadastralValue: 0,
   propertyTaxPct: 0,
@@ -64,5 +66,5 @@ export const ScenarioInputs = ScenarioFields.refine(
 export type ScenarioInputs = z.output<typeof ScenarioInputs>;
 
 export function hasExtras(inputs: ScenarioInputs): boolean {
-  return Extras.keyof().options.some((name) => inputs[name] !== NO_EXTRAS[name]);
+  return Extras.keyof().options.some((name) => (inputs[name] ?? null) !== NO_EXTRAS[name]);
 }

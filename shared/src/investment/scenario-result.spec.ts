@@ -4,7 +4,7 @@ import { project, yearOf } from './cash-flows.ts';
 import { loanYear } from './loan.ts';
 import { irr, npv } from './returns.ts';
 import { NO_EXTRAS, ScenarioInputs, TAX_REGIMES } from './scenario-inputs.ts';
-import { ScenarioResult, scenarioResult } from './scenario-result.ts';
+import { ScenarioResult, scenarioResult, shownResult } from './scenario-result.ts';
 
 const CHECK_8 = {
   ...NO_EXTRAS,
@@ -78,6 +78,23 @@ it('takes the minimum of 1% in a year of loss, and nothing from a company', () =
   expect(yearOf({ ...loss, taxRegime: 'company' }, 1).tax).toBe(0);
 });
 
+// Worked by hand: income 1,440,000, and a resale at cost or 10% above it.
+it.each([
+  ['usn_profit', { monthlyCosts: 100_000 }, 114_400],
+  ['usn_profit', { monthlyCosts: 20_000 }, 180_000],
+  ['usn_profit', { monthlyCosts: 130_000, valueGrowthPct: 10 }, 132_000],
+  ['company', { monthlyCosts: 130_000, valueGrowthPct: 10 }, 220_000],
+] as const)('taxes the year of a resale as one under %s with %j', (taxRegime, given, tax) => {
+  const { years, resale } = project({ ...CHECK_8, years: 1, taxRegime, ...given });
+  expect(years[0].tax + resale.tax).toBeCloseTo(tax, 2);
+});
+
+it('shows a yield after tax only once a regime is chosen', () => {
+  const shown = (inputs: ScenarioInputs) => shownResult(inputs, scenarioResult(inputs)).afterTaxYieldPct;
+  expect(shown(CHECK_8)).toBeNull();
+  expect(shown({ ...CHECK_8, taxRegime: 'company' })).toBe(9);
+});
+
 it('repays the rest of a loan at resale, and pays nothing after its term', () => {
   const loan = { ...CHECK_8, years: 3, loanAmount: 6_000_000 };
   expect(project({ ...loan, loanYears: 6 }).flows.map(Math.round)).toEqual([-4_000_000, 200_000, 200_000, 7_200_000]);
@@ -115,7 +132,7 @@ describe('for any inputs', () => {
       .map((inputs) => ScenarioInputs.parse({ ...inputs, loanAmount: inputs.loanAmount * inputs.price }));
   const plausible = inputsOf(between, 20_000_000, 15);
 
-  it('the full mode without extras agrees with the basic one', () => {
+  it('the full mode without extras agrees with the basic one', async () => {
     const agrees = (given: ScenarioInputs) => {
       const result = scenarioResult({ ...given, ...NO_EXTRAS });
       expect(result.afterTaxYieldPct).toBeCloseTo(result.netYieldPct, 6);
@@ -123,10 +140,10 @@ describe('for any inputs', () => {
       if (result.paybackYears !== null && result.paybackYears < 100)
         expect(result.ownPaybackYears).toBeCloseTo(result.paybackYears, 6);
     };
-    fc.assert(fc.property(plausible, agrees), runs);
+    await fc.assert(fc.property(plausible, agrees), runs);
   });
 
-  it('NPV is zero at the walk-away price and at the IRR, and the first year breaks even at the break-even rent', () => {
+  it('NPV is zero at the walk-away price and at the IRR, and the first year breaks even at the break-even rent', async () => {
     const balances = (inputs: ScenarioInputs) => {
       const { walkAwayPrice, irrPct, breakEvenRent } = scenarioResult(inputs);
       const npvAt = (pricePaid: number) => npv(inputs.depositRatePct, project(inputs, { pricePaid }).flows);
@@ -136,11 +153,26 @@ describe('for any inputs', () => {
       if (breakEvenRent !== null)
         expect(Math.abs(yearOf({ ...inputs, monthlyRent: breakEvenRent }, 1).cashFlow)).toBeLessThan(1);
     };
-    fc.assert(fc.property(plausible, balances), runs);
+    await fc.assert(fc.property(plausible, balances), runs);
   });
 
-  it('no figure is NaN or infinite, even at the limits', () => {
+  it('paying the walk-away price for premises of the same market value leaves it as it was, and NPV at zero', async () => {
+    const stays = (given: ScenarioInputs) => {
+      const inputs = { ...given, marketValue: given.price };
+      const { walkAwayPrice } = scenarioResult(inputs);
+      if (walkAwayPrice === null) return;
+      const paid = scenarioResult({ ...inputs, price: walkAwayPrice });
+      expect(Math.abs(paid.npv)).toBeLessThan(1);
+      expect(Math.abs((paid.walkAwayPrice ?? 0) - walkAwayPrice)).toBeLessThan(1);
+    };
+    await fc.assert(fc.property(plausible, stays), runs);
+  });
+
+  it('no figure is NaN or infinite, even at the limits', async () => {
     const isFinite = (inputs: ScenarioInputs) => ScenarioResult.safeParse(scenarioResult(inputs)).success;
-    fc.assert(fc.property(fc.oneof(plausible, inputsOf(anywhere, 1e12, 50)), isFinite), { ...runs, numRuns: 2000 });
+    await fc.assert(fc.property(fc.oneof(plausible, inputsOf(anywhere, 1e12, 50)), isFinite), {
+      ...runs,
+      numRuns: 2000,
+    });
   });
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { BasicResult, basicResult, HALF_KOPECK } from './basic-result.ts';
 import { bisect } from './bisect.ts';
-import { cumulative, project, yearOf, type Projection } from './cash-flows.ts';
+import { cumulative, project, yearOf } from './cash-flows.ts';
 import { irr, npv } from './returns.ts';
 import type { ScenarioInputs } from './scenario-inputs.ts';
 import { regimeRates } from './tax-regimes.ts';
@@ -25,11 +25,13 @@ export type ScenarioResult = z.output<typeof ScenarioResult>;
 const ratio = (amount: number, base: number): number | null => (base >= HALF_KOPECK ? amount / base : null);
 
 /** NPV falls by a rouble for each rouble paid; below the resale value, part of that comes back as less tax on the gain. */
-function walkAwayPrice(inputs: ScenarioInputs, { resale }: Projection): number | null {
-  const gainTaxToday =
-    regimeRates[inputs.taxRegime].profitTaxPct / 100 / (1 + inputs.depositRatePct / 100) ** inputs.years;
-  const npvIfFree = npv(inputs.depositRatePct, project(inputs, { pricePaid: 0 }).flows);
-  const price = Math.min(npvIfFree / (1 - gainTaxToday), npvIfFree + gainTaxToday * resale.value);
+function walkAwayPrice(inputs: ScenarioInputs): number | null {
+  const { flows, lastTax } = project(inputs, { pricePaid: 0 });
+  const { least, onAll } = lastTax;
+  const discount = (1 + inputs.depositRatePct / 100) ** -inputs.years;
+  const gainTaxToday = (regimeRates[inputs.taxRegime].profitTaxPct / 100) * discount;
+  const untaxed = npv(inputs.depositRatePct, flows) + Math.max(least, onAll) * discount;
+  const price = Math.min(untaxed - least * discount, (untaxed - onAll * discount) / (1 - gainTaxToday));
   return price > 0 ? price : null;
 }
 
@@ -53,14 +55,13 @@ function ownPaybackYears(inputs: ScenarioInputs, ownMoney: number): number | nul
 }
 
 export function scenarioResult(inputs: ScenarioInputs): ScenarioResult {
-  const projection = project(inputs);
-  const { ownMoney, flows } = projection;
+  const { ownMoney, flows } = project(inputs);
   const { income, costs, propertyTax, tax, loanPayments, cashFlow } = yearOf(inputs, 1);
   return {
     ...basicResult(inputs),
     ...irr(flows),
     npv: npv(inputs.depositRatePct, flows),
-    walkAwayPrice: walkAwayPrice(inputs, projection),
+    walkAwayPrice: walkAwayPrice(inputs),
     afterTaxYieldPct: ((income - costs - propertyTax - tax) / (inputs.price + inputs.oneTimeCosts)) * 100,
     cashOnCashPct: ratio(cashFlow * 100, ownMoney),
     debtCover: ratio(income - costs - propertyTax, loanPayments),
@@ -69,9 +70,16 @@ export function scenarioResult(inputs: ScenarioInputs): ScenarioResult {
   };
 }
 
-export type ShownResult = Omit<ScenarioResult, 'npv'> & { npv: number | null };
+export type ShownResult = Omit<ScenarioResult, 'npv' | 'afterTaxYieldPct'> & {
+  npv: number | null;
+  afterTaxYieldPct: number | null;
+};
 
-/** Without a deposit rate, NPV and the walk-away price would flatter any purchase, so people are not shown them. */
-export function shownResult({ depositRatePct }: ScenarioInputs, result: ScenarioResult): ShownResult {
-  return depositRatePct > 0 ? result : { ...result, npv: null, walkAwayPrice: null };
+/** Without a deposit rate or a tax regime, the figures that rest on them would flatter any purchase, so people are not shown them. */
+export function shownResult({ depositRatePct, taxRegime }: ScenarioInputs, result: ScenarioResult): ShownResult {
+  return {
+    ...result,
+    ...(depositRatePct === 0 && { npv: null, walkAwayPrice: null }),
+    ...(taxRegime === 'none' && { afterTaxYieldPct: null }),
+  };
 }

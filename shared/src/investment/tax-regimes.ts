@@ -2,7 +2,7 @@ import type { Text } from '../language/language.ts';
 import { TAX_RATES } from '../tax/tax-rates.ts';
 import type { TaxRegime } from './scenario-inputs.ts';
 
-/** A year's tax is the larger of the first two. A resale pays the third on the whole, and the second on a gain. */
+/** A year's tax is the larger of the first two. A resale adds the third, on its whole, to the first, and its gain to the profit. */
 export interface RegimeRates {
   incomeTaxPct: number;
   profitTaxPct: number;
@@ -19,7 +19,7 @@ const [income, profit, minimum, company] = [
 export const regimeRates: Record<TaxRegime, RegimeRates> = {
   none: { incomeTaxPct: 0, profitTaxPct: 0, resaleTaxPct: 0 },
   usn_income: { incomeTaxPct: income, profitTaxPct: 0, resaleTaxPct: income },
-  usn_profit: { incomeTaxPct: minimum, profitTaxPct: profit, resaleTaxPct: 0 },
+  usn_profit: { incomeTaxPct: minimum, profitTaxPct: profit, resaleTaxPct: minimum },
   company: { incomeTaxPct: 0, profitTaxPct: company, resaleTaxPct: 0 },
 };
 

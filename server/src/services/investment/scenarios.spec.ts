@@ -1,4 +1,5 @@
 import { read, utils } from '@e965/xlsx';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { investmentApi } from '#shared/investment/investment-api';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
@@ -35,7 +36,9 @@ it('saves, changes and deletes a scenario that nobody else can reach', async () 
   }
 
   await market.owner.changeListing(listing.id, { title: 'Ещё не проверено' });
-  expect((await seeker.call(investmentApi.list)).items).toEqual([{ ...changed, listingTitle: listing.title }]);
+  expect((await seeker.call(investmentApi.list)).items).toEqual([
+    { ...changed, listingTitle: listing.title, isOnSale: false },
+  ]);
   await seeker.call(investmentApi.delete, { params });
   expect((await seeker.call(investmentApi.list)).items).toEqual([]);
 });
@@ -54,6 +57,41 @@ it.each([
 it('is for sales only', async () => {
   const body = { ...BASIC, listingId: (await market.publish({ dealKind: 'rent' })).id };
   expect((await market.seeker.attempt(investmentApi.save, { body })).body.code).toBe('not_for_sale');
+});
+
+it('says when a scenario’s listing has gone, and lets only its holder save another for it', async () => {
+  const [investor, listing] = [await market.newPerson(), await market.publish()];
+  const body = { ...BASIC, listingId: listing.id };
+  const params = await investor.call(investmentApi.save, { body });
+  expect(params.isOnSale).toBe(true);
+
+  await market.owner.changeListing(listing.id, { title: 'Ещё не проверено' });
+  expect(await investor.call(investmentApi.get, { params })).toMatchObject({ isOnSale: false });
+  expect(await investor.call(investmentApi.save, { body })).toMatchObject({
+    listingTitle: listing.title,
+    isOnSale: false,
+  });
+  expect((await market.seeker.attempt(investmentApi.save, { body })).status).toBe(404);
+});
+
+it('resells at the price when a scenario has no market value, as those stored without one', async () => {
+  const body = { ...BASIC, listingId: (await market.publish()).id, depositRatePct: 12, marketValue: 20_000_000 };
+  const params = await market.seeker.call(investmentApi.save, { body });
+  expect(params.result.npv).toBeCloseTo(10_000_000 / 1.12 ** 10, 2);
+
+  await sql`update scenarios set inputs = inputs - 'marketValue'`.execute(market.services.db);
+  expect(await market.seeker.call(investmentApi.get, { params })).toMatchObject({
+    marketValue: null,
+    result: { npv: expect.closeTo(0, 2) },
+  });
+});
+
+it('names the Russian workbook’s sheets in Russian', async () => {
+  const { bytes } = await market.guest.attempt(investmentApi.workbook, {
+    body: BASIC,
+    headers: { 'accept-language': 'ru' },
+  });
+  expect(read(bytes).SheetNames).toEqual(['Расчёт', 'По годам']);
 });
 
 it('keeps a name that looks like a formula as text in the workbook', async () => {

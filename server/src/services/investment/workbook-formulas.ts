@@ -4,8 +4,6 @@ import { MAX_YEARS } from '#shared/investment/scenario-inputs';
 
 // The model of `#shared/investment` as a spreadsheet. Each input is a named cell, called as in the API.
 
-export const YEARS_SHEET = 'Years';
-
 /** The Years sheet from column A. Row 2 is year 0, and rows go on to the longest horizon, which is an input too. */
 export const YEAR_COLUMNS = [
   'year',
@@ -20,11 +18,23 @@ export const YEAR_COLUMNS = [
   'cashFlow',
 ] as const satisfies (keyof Year | 'resale')[];
 
-const RESALE = '(price*(1+valueGrowthPct/100)^years)';
+const RESALE = '(IF(marketValue>0,marketValue,price)*(1+valueGrowthPct/100)^years)';
 const LOAN_RATE = 'loanRatePct/1200';
 const MONTHLY_PAYMENT = `PMT(${LOAN_RATE},loanYears*12,-loanAmount)`;
 
 export const OWN_MONEY = '(price+oneTimeCosts-loanAmount)';
+
+/** `at` gives the last year's cell in a column. The tax of that year with its resale is the larger of the two. */
+function lastTax(at: (column: string) => string): { least: string; onAll: string } {
+  const profit = `(${['B', 'C', 'D', 'G'].map(at).join('-')})`;
+  return {
+    least: `(MAX(${at('B')}*incomeTaxPct+${RESALE}*resaleTaxPct,${profit}*profitTaxPct)/100)`,
+    onAll: `((${profit}+${RESALE})*profitTaxPct/100)`,
+  };
+}
+
+const taxDue = ({ least, onAll }: ReturnType<typeof lastTax>): string =>
+  `MAX(${least},${onAll}-price*profitTaxPct/100)`;
 
 export function yearFormulas(year: number): Record<Exclude<(typeof YEAR_COLUMNS)[number], 'year'>, string> {
   const row = year + 2;
@@ -39,31 +49,39 @@ export function yearFormulas(year: number): Record<Exclude<(typeof YEAR_COLUMNS)
     loanBalance: owed(`PV(${LOAN_RATE},(loanYears-A${row})*12,-${MONTHLY_PAYMENT})`),
     interest: owed(`E${row}-(F${row - 1}-F${row})`),
     tax: `MAX(B${row}*incomeTaxPct,(${beforeTax}-G${row})*profitTaxPct)/100`,
-    resale: `IF(A${row}=years,${RESALE}*(1-resaleTaxPct/100)-MAX(${RESALE}-price,0)*profitTaxPct/100-F${row},0)`,
+    resale: `IF(A${row}=years,${RESALE}-${taxDue(lastTax((column) => column + String(row)))}+H${row}-F${row},0)`,
     cashFlow: `${beforeTax}-H${row}-E${row}+I${row}`,
   };
 }
 
-const first = (column: string): string => `${YEARS_SHEET}!${column}3`;
-const flowsFrom = (row: number): string => `${YEARS_SHEET}!J${row}:J${MAX_YEARS + 2}`;
 const INVESTED = '(price+oneTimeCosts)';
-const OUTGOINGS = `(${first('C')}+${first('D')}+${first('E')})`;
-const DEDUCTED = `(${first('C')}+${first('D')}+${first('G')})`;
-const GAIN_TAX_TODAY = '(profitTaxPct/100/(1+depositRatePct/100)^years)';
-const WITHOUT_GAIN_TAX = `(npv_+price+${GAIN_TAX_TODAY}*MAX(${RESALE}-price,0))`;
-const WALK_AWAY = `MIN(${WITHOUT_GAIN_TAX},(${WITHOUT_GAIN_TAX}-${GAIN_TAX_TODAY}*${RESALE})/(1-${GAIN_TAX_TODAY}))`;
+const DISCOUNT = '(1+depositRatePct/100)^(-years)';
+
+function walkAwayFormula(yearsSheet: string): string {
+  const tax = lastTax((column) => `INDEX(${yearsSheet}!${column}3:${column}${MAX_YEARS + 2},years)`);
+  const untaxed = `(npv_+price+${DISCOUNT}*${taxDue(tax)})`;
+  return `MIN(${untaxed}-${DISCOUNT}*${tax.least},(${untaxed}-${DISCOUNT}*${tax.onAll})/(1-${DISCOUNT}*profitTaxPct/100))`;
+}
 
 export const NO_FIGURE = '—';
 
 const orNothing = (condition: string, formula: string): string => `IF(${condition},${formula},"${NO_FIGURE}")`;
 
 /** A result's cell is named with a trailing underscore, since `npv` is also a function. */
-export function figureFormulas(irr: {
-  guessPct: number;
-  isAmbiguous: boolean;
-}): Record<Exclude<Figure, 'ownPaybackYears'>, string> {
+export function figureFormulas(
+  yearsSheet: string,
+  irr: {
+    guessPct: number;
+    isAmbiguous: boolean;
+  },
+): Record<Exclude<Figure, 'ownPaybackYears'>, string> {
+  const first = (column: string): string => `${yearsSheet}!${column}3`;
+  const flowsFrom = (row: number): string => `${yearsSheet}!J${row}:J${MAX_YEARS + 2}`;
+  const outgoings = `(${first('C')}+${first('D')}+${first('E')})`;
+  const deducted = `(${first('C')}+${first('D')}+${first('G')})`;
+  const walkAway = walkAwayFormula(yearsSheet);
   const rate = `IFERROR(IRR(${flowsFrom(2)},${irr.guessPct / 100})*100,"${NO_FIGURE}")`;
-  const turnsNegative = `SUMPRODUCT((${YEARS_SHEET}!J2:J${MAX_YEARS + 1}>0)*(${flowsFrom(3)}<0))`;
+  const turnsNegative = `SUMPRODUCT((${yearsSheet}!J2:J${MAX_YEARS + 1}>0)*(${flowsFrom(3)}<0))`;
   return {
     netIncome: `${first('B')}-${first('C')}`,
     grossYieldPct: `${first('B')}/${INVESTED}*100`,
@@ -72,13 +90,16 @@ export function figureFormulas(irr: {
     profit: 'netIncome_*years-oneTimeCosts',
     irrPct: irr.isAmbiguous ? orNothing(`${turnsNegative}=0`, rate) : rate,
     npv: orNothing('depositRatePct>0', `NPV(depositRatePct/100,${flowsFrom(3)})-${OWN_MONEY}`),
-    walkAwayPrice: orNothing('depositRatePct>0', orNothing(`${WALK_AWAY}>0`, WALK_AWAY)),
-    afterTaxYieldPct: `(netIncome_-${first('D')}-${first('H')})/${INVESTED}*100`,
+    walkAwayPrice: orNothing('depositRatePct>0', orNothing(`${walkAway}>0`, walkAway)),
+    afterTaxYieldPct: orNothing(
+      'incomeTaxPct+profitTaxPct>0',
+      `(netIncome_-${first('D')}-${first('H')})/${INVESTED}*100`,
+    ),
     cashOnCashPct: orNothing(`${OWN_MONEY}>0`, `(${first('J')}-${first('I')})/${OWN_MONEY}*100`),
     debtCover: orNothing(`${first('E')}>0`, `(netIncome_-${first('D')})/${first('E')}`),
     breakEvenRent: orNothing(
       'vacancyPct<100',
-      `MAX(${OUTGOINGS}/(1-incomeTaxPct/100),(${OUTGOINGS}-${DEDUCTED}*profitTaxPct/100)/(1-profitTaxPct/100))/12/(1-vacancyPct/100)`,
+      `MAX(${outgoings}/(1-incomeTaxPct/100),(${outgoings}-${deducted}*profitTaxPct/100)/(1-profitTaxPct/100))/12/(1-vacancyPct/100)`,
     ),
   };
 }

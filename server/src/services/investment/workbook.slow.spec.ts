@@ -37,6 +37,13 @@ const CASES = [
   [{ ...FULL, taxRegime: 'usn_income' }, {}],
   [{ ...FULL, ...LOAN, taxRegime: 'usn_profit' }, {}],
   [{ ...FULL, ...LOAN, taxRegime: 'company', loanYears: 4, loanRatePct: 0, valueGrowthPct: -3 }, {}],
+  [{ ...FULL, ...LOAN, taxRegime: 'usn_profit', years: 2, valueGrowthPct: 0 }, {}],
+  [{ ...FULL, taxRegime: 'usn_profit', price: 31_000_000, marketValue: 40_000_000 }, {}],
+  [{ ...FULL, ...LOAN, taxRegime: 'company', monthlyRent: 100_000, years: 3, marketValue: 45_000_000 }, {}],
+  [
+    { ...FULL, taxRegime: 'usn_profit', marketValue: 40_000_000 },
+    { price: 33_000_000, years: 1 },
+  ],
   [{ ...FULL, monthlyRent: 0, valueGrowthPct: -50 }, {}],
   [{ ...BASIC, monthlyRent: 900_000, monthlyCosts: 100_000, costGrowthPct: 18, years: 20, valueGrowthPct: -10 }, {}],
   [
@@ -48,7 +55,7 @@ const CASES = [
 function named(book: WorkBook, name: string) {
   const [sheet, address] = book
     .Workbook!.Names!.find(({ Name }) => Name === name)!
-    .Ref.replaceAll('$', '')
+    .Ref.replace(/[$']/g, '')
     .split('!');
   return book.Sheets[sheet][address];
 }
@@ -81,7 +88,7 @@ it('LibreOffice, recalculating a workbook, gets the app’s figures', async () =
     ]);
     expect(calculated, `case ${index}`).toEqual(expected);
     const { flows } = project(inputs);
-    expect(flows.map((_, year) => book.Sheets.Years[`J${year + 2}`].v)).toEqual(
+    expect(flows.map((_, year) => book.Sheets['По годам'][`J${year + 2}`].v)).toEqual(
       flows.map((flow) => expect.closeTo(flow, 2)),
     );
   }

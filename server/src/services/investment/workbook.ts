@@ -9,17 +9,19 @@ import type { Language, Text } from '#shared/language/language';
 import type { Download } from '../../shared/download.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { completeInputs } from './scenarios.ts';
-import { figureFormulas, NO_FIGURE, OWN_MONEY, YEAR_COLUMNS, yearFormulas, YEARS_SHEET } from './workbook-formulas.ts';
+import { figureFormulas, NO_FIGURE, OWN_MONEY, YEAR_COLUMNS, yearFormulas } from './workbook-formulas.ts';
 
-const SUMMARY_SHEET = 'Scenario';
+const SUMMARY_SHEET: Text = { en: 'Scenario', ru: 'Расчёт' };
+const YEARS_SHEET: Text = { en: 'Years', ru: 'По годам' };
 const MONEY = '#,##0';
 
 const labels: Record<string, Text> = {
   ...inputNames,
   ...figureNames,
+  marketValue: { en: 'Market value today (0 for the price)', ru: 'Рыночная стоимость сегодня (0 — равна цене)' },
   incomeTaxPct: { en: 'Tax on income, at least', ru: 'Налог с дохода, не меньше' },
   profitTaxPct: { en: 'Tax on profit and on a gain', ru: 'Налог с прибыли и прироста стоимости' },
-  resaleTaxPct: { en: 'Tax on the whole resale', ru: 'Налог со всей суммы продажи' },
+  resaleTaxPct: { en: 'Tax on the whole resale, at least', ru: 'Налог со всей суммы продажи, не меньше' },
   title: { en: 'Investment scenario', ru: 'Расчёт инвестиции' },
   inputs: { en: 'INPUTS: change any, and the rest follows', ru: 'ИСХОДНЫЕ ДАННЫЕ: измените любое, и расчёт обновится' },
   results: { en: 'RESULTS', ru: 'РЕЗУЛЬТАТЫ' },
@@ -47,7 +49,10 @@ function summaryLines(title: string, inputs: ScenarioInputs, language: Language)
 
   const { taxRegime, ...numbers } = inputs;
   const result = shownResult(inputs, scenarioResult(inputs));
-  const formulas = figureFormulas({ guessPct: result.irrPct ?? 10, isAmbiguous: result.irrProblem === 'several' });
+  const formulas = figureFormulas(`'${YEARS_SHEET[language]}'`, {
+    guessPct: result.irrPct ?? 10,
+    isAmbiguous: result.irrProblem === 'several',
+  });
   const figures = (Object.keys(formulas) as (keyof typeof formulas)[]).map((key) => ({
     name: `${key}_`,
     cells: [label(key), cell(result[key], formatOf(key), formulas[key])],
@@ -56,7 +61,7 @@ function summaryLines(title: string, inputs: ScenarioInputs, language: Language)
     { cells: [title] },
     { cells: [] },
     { cells: [label('inputs')] },
-    ...inputLines(numbers),
+    ...inputLines({ ...numbers, marketValue: numbers.marketValue ?? 0 }),
     { cells: [`${label('taxRegime')}: ${regimeNames[taxRegime][language]}`] },
     ...inputLines(regimeRates[taxRegime]),
     { cells: [] },
@@ -104,7 +109,7 @@ export async function scenarioWorkbook({ name, ...given }: NamedInputs, language
       lines.map(({ cells }) => cells),
       [56, 20],
     ),
-    SUMMARY_SHEET,
+    SUMMARY_SHEET[language],
   );
   utils.book_append_sheet(
     book,
@@ -112,10 +117,12 @@ export async function scenarioWorkbook({ name, ...given }: NamedInputs, language
       yearRows(inputs, language),
       YEAR_COLUMNS.map((_, index) => (index ? 21 : 6)),
     ),
-    YEARS_SHEET,
+    YEARS_SHEET[language],
   );
   book.Workbook = {
-    Names: lines.flatMap((line, row) => (line.name ? { Name: line.name, Ref: `${SUMMARY_SHEET}!$B$${row + 1}` } : [])),
+    Names: lines.flatMap((line, row) =>
+      line.name ? { Name: line.name, Ref: `'${SUMMARY_SHEET[language]}'!$B$${row + 1}` } : [],
+    ),
   };
   return {
     body: write(book, { type: 'buffer', bookType: 'xlsx', compression: true }) as Buffer,
