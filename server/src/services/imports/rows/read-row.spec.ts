@@ -17,6 +17,7 @@ it.each([
   ['the longitude first', 'Площадь;Город;Координаты', '60;Тюмень;65.53 57.15', { lat: 57.15, lon: 65.53 }],
   ['the latitude first', 'Площадь;Город;Координаты', '60;Тюмень;57.15 65.53', { lat: 57.15, notes: '' }],
   ['English figures', 'Area;Rent per month', '1,250.5;945,000', { areaM2: 1250.5, price: 945_000 }],
+  ['a tenant’s rent written as the price is', 'Площадь;Цена;МАП', '60;41,000,000;350,000', { tenantRent: 350_000 }],
   ['a fit-out yet to be done', 'Площадь;Отделка;OPEX', '60;под чистовую;вкл.', { condition: 'shell', runningCosts: 0 }],
 ])('reads %s', async (_, headers, cells, facts) => {
   expect(await readRows(csv(headers, cells))).toMatchObject([{ ...facts, problems: '' }]);

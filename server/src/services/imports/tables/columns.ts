@@ -13,6 +13,17 @@ export type Column = Layout['columns'][number] & Pick<Source, 'decimalMark' | 's
 const SAMPLE_SIZE = 200;
 const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'priceUnit', 'photos'];
 
+const FIGURES: readonly (ImportField | null)[] = [
+  'areaM2',
+  'price',
+  'pricePerM2',
+  'runningCosts',
+  'deposit',
+  'commission',
+  'tenantRent',
+  'cadastralValue',
+];
+
 const BESIDE_UNITS = word('за|в|per|a|цена|ставка', 'g');
 const OTHER_SUMS = /коммун|эксплуат|opex|парк|электр|услуг/i;
 
@@ -109,8 +120,8 @@ export function columnsOf(
     taken.add(column.field);
   }
   const area = columns.findIndex(({ field }) => field === 'areaM2');
-  // «1,250.5» among the areas shows how the prices beside it are written too.
-  const figures = columns.filter(({ field }) => field === 'price' || field === 'areaM2');
+  // «1,250.5» among the areas shows how the sums beside it are written too.
+  const figures = columns.filter(({ field }) => FIGURES.includes(field));
   const tableMark = decimalMarkOf(figures.flatMap(({ index }) => samplesOf(tables, index)));
   for (const column of figures) column.decimalMark ??= tableMark;
   return columns
