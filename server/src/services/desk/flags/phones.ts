@@ -28,6 +28,18 @@ const LOCAL_PHONE = new RegExp(
   ].join('|'),
   'giu',
 );
+
+const SIZED_THINGS = String.raw`(?<!\p{L})(?:площад\p{L}{1,3}|метражи?|нарезка|офисы|кабинеты|блоки|секции|боксы|склады)`;
+const ROUND_SIZE = String.raw`[1-9]\d{0,3}[05]`;
+const SIZE = String.raw`[1-9]\d{1,4}`;
+/** Areas in a row: round numbers after a word such as «офисы», or any numbers before their unit. */
+const LIST_OF_AREAS = new RegExp(
+  [
+    String.raw`(?<=${SIZED_THINGS}:?\s)${ROUND_SIZE}(?:(?: |${DASH})${ROUND_SIZE}){2,9}(?!(?: |${DASH})?\d)`,
+    String.raw`(?<!\d${SEPARATOR})${SIZE}(?: ${SIZE}){2,9}(?=\s?(?:м[²2]|кв\.?\s?м))`,
+  ].join('|'),
+  'giu',
+);
 const SUM_IN_THOUSANDS = /^\+?\d{1,3}(?:[\s.]\d{3})+$/u;
 
 /** A plus sign is proof enough: a foreign number's length is unknown, so its match may take in the digits after it. */
@@ -39,7 +51,7 @@ function isPhone(digits: string): boolean {
 
 export function phonesIn(text: string): string[] {
   const phones = new Set<string>();
-  let rest = text;
+  let rest = text.replace(LIST_OF_AREAS, '…');
   // The surest form goes first, so that an office's number before a phone does not swallow its first digits.
   for (const form of [PHONE_WITH_PREFIX, PHONE_WITH_AREA_CODE]) {
     rest = rest.replace(form, (digits) => {
