@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { FieldRemarks } from '../listings/listing.ts';
 import { Id, Instant } from '../validation/fields.ts';
 
 export const StatusEvent = z.object({
@@ -9,6 +10,7 @@ export const StatusEvent = z.object({
   to: z.string(),
   byUserId: Id.nullable().describe('Null when the service itself made the step'),
   note: z.string().nullable(),
+  fieldRemarks: FieldRemarks.nullable().describe('On the return of a listing'),
   at: Instant,
 });
 export type StatusEvent = z.output<typeof StatusEvent>;

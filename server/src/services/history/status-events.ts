@@ -1,10 +1,12 @@
+import { sql } from 'kysely';
 import type { Page, PageQuery } from '#shared/http/page';
+import type { FieldRemarks } from '#shared/listings/listing';
 import type { StatusEvent } from '#shared/workflow/status-event';
 import type { Database } from '../../shared/database/database.ts';
 import { readPage, SeqCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 
-type NewEvent = Omit<StatusEvent, 'id' | 'at' | 'note'> & { note?: string | null };
+type NewEvent = Omit<StatusEvent, 'id' | 'at' | 'note' | 'fieldRemarks'> & { note?: string | null };
 
 export async function recordStatusEvent({ tx, now }: Work, event: NewEvent): Promise<void> {
   await tx
@@ -12,6 +14,12 @@ export async function recordStatusEvent({ tx, now }: Work, event: NewEvent): Pro
     .values({ ...event, at: now })
     .execute();
 }
+
+/** A return's remarks on fields are kept with the revision that it decided. */
+export const FIELD_REMARKS = sql<FieldRemarks | null>`(
+  select field_remarks from listing_revisions
+  where status_events."to" = 'returned' and listing_id = entity_id and decision = 'returned' and decided_at = at
+  order by revision desc limit 1)`.as('fieldRemarks');
 
 /** Newest first. The caller settles who may see them. */
 export function listStatusEvents(db: Database, entityId: string, query: PageQuery): Promise<Page<StatusEvent>> {
@@ -22,6 +30,7 @@ export function listStatusEvents(db: Database, entityId: string, query: PageQuer
       db
         .selectFrom('statusEvents')
         .selectAll()
+        .select(FIELD_REMARKS)
         .where('entityId', '=', entityId)
         .where('seq', '<', after)
         .orderBy('seq', 'desc')

@@ -77,3 +77,20 @@ it('drops only the ticks that rest on an edited fact', async () => {
   const edited = await curator.approve(await owner.changeListing(id, { areaM2: 120, price: 11_000_000 }));
   expect(Object.keys(edited.checks).sort()).toEqual(['ownership', 'photos']);
 });
+
+it('keeps each return’s remarks on fields in the timeline', async () => {
+  const { owner, curator } = market;
+  const params = await owner.draftListing();
+  for (const fieldRemarks of [{ areaM2: 'The extract says 600' }, { price: 'Per month, please' }]) {
+    const { revision } = await owner.call(listingsApi.submit, { params });
+    await curator.call(listingsApi.return, { params, body: { revision, remark: 'See the fields', fieldRemarks } });
+  }
+  const { items } = await owner.call(listingsApi.timeline, { params });
+  expect(items.map(({ fieldRemarks }) => fieldRemarks)).toEqual([
+    { price: 'Per month, please' },
+    null,
+    { areaM2: 'The extract says 600' },
+    null,
+    null,
+  ]);
+});
