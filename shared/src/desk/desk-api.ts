@@ -13,6 +13,11 @@ import { QueueItem, Review } from './review.ts';
 export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().optional() });
 export type AccountsQuery = z.output<typeof AccountsQuery>;
 
+export const Recheck = Approval.extend({
+  recheckCount: z.int().min(0).optional().describe('As in the review that the caller saw. Any other gives 409'),
+});
+export type Recheck = z.output<typeof Recheck>;
+
 const read = { method: 'GET', access: 'curator' } as const;
 const measure = { method: 'POST', access: 'curator', params: ById, response: Account } as const;
 
@@ -39,6 +44,14 @@ export const deskApi = {
     params: ById,
     response: Review.pick({ takenBy: true }),
   },
+  leave: {
+    method: 'DELETE',
+    path: '/listings/:id/take',
+    access: 'curator',
+    summary: 'Free a listing that the caller has taken',
+    params: ById,
+    response: 'nothing',
+  },
   rechecks: {
     ...read,
     path: '/curator/rechecks',
@@ -52,7 +65,7 @@ export const deskApi = {
     access: 'curator',
     summary: 'Add, renew or take back a published listing’s ticks. It stays published',
     params: ById,
-    body: Approval,
+    body: Recheck,
     response: Listing,
   },
   counts: { ...read, path: '/curator/counts', summary: 'How much waits on each tab of the desk', response: DeskCounts },
@@ -76,6 +89,14 @@ export const deskApi = {
     summary: 'Close a report as resolved or dismissed',
     params: ById,
     body: Resolution,
+    response: Report,
+  },
+  reopenReport: {
+    method: 'POST',
+    path: '/curator/reports/:id/reopen',
+    access: 'curator',
+    summary: 'Undo the dismissal of a report',
+    params: ById,
     response: Report,
   },
   accounts: {

@@ -9,6 +9,7 @@ export const DeskReport = Report.extend({
   subjectName: z.string(),
   isSubjectSuspended: z.boolean(),
   listingTitle: z.string().nullable().describe('Null once the listing is a draft again, which is private'),
+  listingRevision: z.int().nullable(),
   listingStatus: z.enum(LISTING_STATUSES).nullable(),
 });
 export type DeskReport = z.output<typeof DeskReport>;

@@ -15,14 +15,15 @@ export const listingWorkflow = workflow({
   reject:   { from: ['in_review'],         to: 'archived',  by: ['curator'] },
   revise:   { from: ['published'],         to: 'in_review', by: ['owner'] },
   archive:  { from: ['published'],         to: 'archived',  by: ['owner', 'curator'] },
+  abandon:  { from: ['draft', 'returned'], to: 'archived',  by: ['owner'] },
   relist:   { from: ['archived'],          to: 'draft',     by: ['owner'] },
   close:    { from: ['draft', 'in_review', 'returned', 'published'], to: 'archived', by: ['service'] },
 });
 
 export type ListingStep = keyof typeof listingWorkflow.table;
 
-/** The steps, and what else can be done without a change of status. */
-export type ListingAction = ListingStep | 'edit' | 'delete' | 'confirm';
+/** The steps, and what else can be done without a change of status. To its owner, abandoning a listing is archiving it. */
+export type ListingAction = Exclude<ListingStep, 'abandon'> | 'edit' | 'delete' | 'confirm';
 
 /** On their own listing a curator is an ordinary user. */
 export function rolesInListing(ownerId: string, viewer: { id: string; role: string } | null): ListingRole[] {
@@ -34,7 +35,10 @@ export function listingActions(
   { status, submittedAt }: { status: ListingStatus; submittedAt: string | null },
   roles: readonly ListingRole[],
 ): ListingAction[] {
-  const actions: ListingAction[] = listingWorkflow.actions(status, roles);
+  const actions = listingWorkflow.actions(status, roles).flatMap((step): ListingAction[] => {
+    if (step !== 'abandon') return [step];
+    return submittedAt === null ? [] : ['archive'];
+  });
   if (!roles.includes('owner')) return actions;
   if (actions.includes('submit') || actions.includes('revise')) actions.push('edit');
   if (status === 'draft' && submittedAt === null) actions.push('delete');

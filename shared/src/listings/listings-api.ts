@@ -6,20 +6,18 @@ import { ById, Id, text } from '../validation/fields.ts';
 import { StatusEvent } from '../workflow/status-event.ts';
 import { CHECK_KINDS } from './checks.ts';
 import { ListingFacts } from './listing-facts.ts';
+import { LISTING_STATUSES } from './listing-workflow.ts';
 import { Listing } from './listing.ts';
 
 const Revision = z.int().min(1).describe('The revision that the caller saw');
+const EvidenceIds = z.array(Id).max(MAX_EVIDENCE).describe('The documents that the caller saw. Any other gives 409');
 const Remark = text(2000).min(10);
 
 export const Approval = z.object({
   revision: Revision,
   checks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('What was verified now'),
   dropChecks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('Earlier ticks to take back'),
-  evidenceIds: z
-    .array(Id)
-    .max(MAX_EVIDENCE)
-    .optional()
-    .describe('The documents that the caller saw. Any other gives 409'),
+  evidenceIds: EvidenceIds.optional(),
 });
 export type Approval = z.output<typeof Approval>;
 
@@ -27,8 +25,16 @@ export const Return = z.object({
   revision: Revision,
   remark: Remark,
   fieldRemarks: z.partialRecord(ListingFacts.keyof(), text(500).min(1)).optional(),
+  evidenceIds: EvidenceIds.optional(),
 });
 export type Return = z.output<typeof Return>;
+
+export const Archiving = z.object({
+  reason: text(2000).optional(),
+  revision: Revision.optional(),
+  status: z.enum(LISTING_STATUSES).optional().describe('The status that the caller saw. Any other gives 409'),
+});
+export type Archiving = z.output<typeof Archiving>;
 
 export const ListingChange = ListingFacts.partial().extend({ revision: Revision.optional() });
 export type ListingChange = z.output<typeof ListingChange>;
@@ -72,8 +78,9 @@ export const listingsApi = {
   archive: {
     ...step,
     path: '/listings/:id/archive',
-    summary: 'Archive, cancelling unsigned deals. From review, a curator gives a reason',
-    body: z.object({ reason: text(2000).optional() }),
+    summary:
+      'Archive, cancelling unsigned deals. A curator’s archiving resolves its reports, and from review needs a reason',
+    body: Archiving,
   },
   relist: { ...step, path: '/listings/:id/relist', summary: 'Turn an archived listing into a draft' },
   approve: { ...step, access: 'curator', path: '/listings/:id/approve', summary: 'Publish', body: Approval },

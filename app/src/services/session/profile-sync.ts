@@ -1,9 +1,12 @@
-import { effect, inject, untracked } from '@angular/core';
+import { computed, effect, inject, untracked } from '@angular/core';
+import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
+import { EMPTY, switchMap } from 'rxjs';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { injectLanguage } from '../../shared/language/current-language';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { injectRead } from '../api/read';
+import { LiveUpdates } from '../live-updates';
 import { Session } from './session';
 
 /** Learns of a changed role or a suspension, and tells the server in which language to write to the user. */
@@ -12,6 +15,15 @@ export function syncProfile(): void {
   const session = inject(Session);
   const language = injectLanguage();
   const profile = injectRead(() => (session.isReady() ? api.call(accountsApi.me) : null));
+
+  // The lifting of a suspension comes with a notification.
+  const notified = inject(LiveUpdates).on('notification');
+  toObservable(computed(() => Boolean(profile.value()?.suspendedReason)))
+    .pipe(
+      switchMap((isSuspended) => (isSuspended ? notified : EMPTY)),
+      takeUntilDestroyed(),
+    )
+    .subscribe(() => void profile.reload());
 
   effect(() => {
     const user = profile.value();

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { deskApi } from '#shared/desk/desk-api';
 import { listAccounts, readAccount } from '../../services/desk/accounts.ts';
-import { takeListing } from '../../services/desk/claims.ts';
+import { leaveListing, takeListing } from '../../services/desk/claims.ts';
 import { readCounts, readOverview } from '../../services/desk/overview.ts';
 import { listQueue } from '../../services/desk/queue.ts';
 import { listRechecks, recheckListing } from '../../services/desk/rechecks.ts';
-import { listReports, resolveReport } from '../../services/desk/reports.ts';
+import { listReports, reopenReport, resolveReport } from '../../services/desk/reports.ts';
 import { readReview } from '../../services/desk/review.ts';
 import { endAccountSignIns, restoreAccount, suspendAccount } from '../../services/desk/suspension.ts';
 import type { Services } from '../../services/services.ts';
@@ -16,6 +16,7 @@ export function deskRoutes(app: FastifyInstance, services: Services): void {
     queue: ({ actor, query }) => listQueue(services, actor, query),
     review: ({ actor, params }) => readReview(services, actor, params.id),
     take: ({ actor, params, transact }) => transact((work) => takeListing(work, actor, params.id)),
+    leave: ({ actor, params, transact }) => transact((work) => leaveListing(work, actor, params.id)),
     rechecks: ({ actor, query }) => listRechecks(services, actor, query),
     recheck: ({ actor, params, body, transact }) => transact((work) => recheckListing(work, actor, params.id, body)),
     counts: ({ actor }) => readCounts(services.db, actor),
@@ -23,6 +24,7 @@ export function deskRoutes(app: FastifyInstance, services: Services): void {
     reports: ({ actor, query }) => listReports(services.db, actor, query),
     resolveReport: ({ actor, params, body, transact }) =>
       transact((work) => resolveReport(work, actor, params.id, body)),
+    reopenReport: ({ actor, params, transact }) => transact((work) => reopenReport(work, actor, params.id)),
     accounts: ({ query }) => listAccounts(services, query),
     account: ({ params }) => readAccount(services.db, services.settings, params.id),
     suspend: ({ actor, params, body, transact }) =>

@@ -17,8 +17,7 @@ export function listingsRoutes(app: FastifyInstance, services: Services): void {
     submit: ({ actor, params, transact }) => transact((work) => submitListing(work, actor, params.id)),
     withdraw: ({ actor, params, transact }) => transact((work) => backToDraft(work, actor, params.id, 'withdraw')),
     relist: ({ actor, params, transact }) => transact((work) => backToDraft(work, actor, params.id, 'relist')),
-    archive: ({ actor, params, body, transact }) =>
-      transact((work) => archiveListing(work, actor, params.id, body.reason)),
+    archive: ({ actor, params, body, transact }) => transact((work) => archiveListing(work, actor, params.id, body)),
     approve: ({ actor, params, body, transact }) => transact((work) => approveListing(work, actor, params.id, body)),
     return: ({ actor, params, body, transact }) => transact((work) => returnListing(work, actor, params.id, body)),
     timeline: ({ actor, params, query }) => listingTimeline(services, actor, params.id, query),

@@ -67,3 +67,12 @@ export async function takeListing({ tx, now }: Work, actor: Actor, id: string): 
   if (taken) await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId: id });
   return { takenBy: (await takersOf(tx, now, [id])).get(id) ?? null };
 }
+
+export async function leaveListing({ tx }: Work, actor: Actor, listingId: string): Promise<void> {
+  const left = await tx
+    .deleteFrom('reviewClaims')
+    .where((row) => row.and({ listingId, curatorId: actor.id }))
+    .returning('listingId')
+    .executeTakeFirst();
+  if (left) await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
+}

@@ -1,5 +1,5 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { DeskReport, ReportsQuery, Resolution } from '#shared/desk/reports';
+import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { MAX_RESOLUTION, type DeskReport, type ReportsQuery, type Resolution } from '#shared/desk/reports';
 import type { Page } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Report } from '#shared/trust/report';
@@ -7,6 +7,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
+import { staleDecision } from '../history/stale-decision.ts';
 import { announce } from '../live/announce.ts';
 
 /** A curator neither sees reports about themselves nor judges their own. */
@@ -33,7 +34,11 @@ export function listReports(
         )
         .selectAll('reports')
         .select(['reporter.name as reporterName', 'subject.name as subjectName'])
-        .select(['listings.title as listingTitle', 'listings.status as listingStatus'])
+        .select([
+          'listings.title as listingTitle',
+          'listings.status as listingStatus',
+          'listings.revision as listingRevision',
+        ])
         .select(sql<boolean>`subject.suspended_reason is not null`.as('isSubjectSuspended'))
         .where('reports.status', '=', status)
         .$call(inOrder('reports.createdAt', 'reports.id', after))
@@ -43,16 +48,63 @@ export function listReports(
   );
 }
 
-export async function resolveReport({ tx, now }: Work, actor: Actor, id: string, outcome: Resolution): Promise<Report> {
-  const report = found(
-    await reportsFor(tx, actor).select('status').where('id', '=', id).forUpdate().executeTakeFirst(),
+export function openReportsOn(db: Database, actor: Actor, listingId: string): ReturnType<typeof reportsFor> {
+  return reportsFor(db, actor).where((row) => row.and({ listingId, status: 'open' }));
+}
+
+const CLOSINGS = {
+  resolved: { en: 'The report was already resolved', ru: 'Жалоба уже решена' },
+  dismissed: { en: 'The report was already dismissed', ru: 'Жалоба уже отклонена' },
+};
+
+/** An open report always passes. A closed one passes only with this status, and otherwise says who closed it. */
+async function lockReport({ tx }: Work, actor: Actor, id: string, orElse?: Resolution['status']): Promise<void> {
+  const { status, subjectUserId, resolvedBy } = found(
+    await reportsFor(tx, actor).selectAll().where('id', '=', id).forUpdate().executeTakeFirst(),
   );
-  if (report.status !== 'open') throw new Refusal('wrong_state');
-  await announce(tx, { userIds: [], curators: true }, { topic: 'listing' });
-  return tx
+  if (status === 'open' || status === orElse) return;
+  const closing = { what: CLOSINGS[status], byUserId: resolvedBy };
+  throw await staleDecision(tx, actor, { id, ownerId: subjectUserId }, 'wrong_state', closing);
+}
+
+async function saveReport({ tx }: Work, id: string, update: Updateable<Tables['reports']>): Promise<Report> {
+  const report = await tx
     .updateTable('reports')
-    .set({ ...outcome, resolvedBy: actor.id, resolvedAt: now })
+    .set(update)
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId: report.listingId ?? undefined });
+  return report;
+}
+
+export async function resolveReport(work: Work, actor: Actor, id: string, outcome: Resolution): Promise<Report> {
+  await lockReport(work, actor, id);
+  return saveReport(work, id, { ...outcome, resolvedBy: actor.id, resolvedAt: work.now });
+}
+
+const UNIQUE_VIOLATION = '23505';
+
+export async function reopenReport(work: Work, actor: Actor, id: string): Promise<Report> {
+  await lockReport(work, actor, id, 'dismissed');
+  try {
+    return await saveReport(work, id, { status: 'open', resolution: null, resolvedBy: null, resolvedAt: null });
+  } catch (error) {
+    throw (error as { code?: unknown }).code === UNIQUE_VIOLATION ? new Refusal('reported_again') : error;
+  }
+}
+
+/** A curator who takes a listing down has answered every report on it. */
+export async function resolveListingReports(
+  { tx, now }: Work,
+  actor: Actor,
+  listingId: string,
+  reason?: string,
+): Promise<void> {
+  await tx
+    .updateTable('reports')
+    .set({ status: 'resolved', resolution: reason?.slice(0, MAX_RESOLUTION), resolvedBy: actor.id, resolvedAt: now })
+    .where('id', 'in', openReportsOn(tx, actor, listingId).select('id'))
+    .where('status', '=', 'open')
+    .execute();
 }

@@ -3,7 +3,7 @@ import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
 import { cancelUserDeals } from '../deals/cancel-user-deals.ts';
-import { recheckStreams } from '../live/announce.ts';
+import { announce, recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { readAccount, readAccountSummary } from './accounts.ts';
 import { archiveBatch, clearMarketJob } from './desk-jobs.ts';
@@ -22,6 +22,7 @@ async function recordMeasure(
   reason?: string,
 ): Promise<Account> {
   await tx.insertInto('accountMeasures').values({ userId, action, reason, curatorId: actor.id, at: now }).execute();
+  await announce(tx, { userIds: [], curators: true }, { topic: 'listing' });
   return readAccount(tx, settings, userId);
 }
 

@@ -7,7 +7,7 @@ import type { RefusalCode } from '#shared/refusals';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 
-/** A listing or a deal, which alone has a seeker. */
+/** A listing, a report or a deal, which alone has a seeker. */
 interface Decided {
   id: string;
   ownerId: string;
@@ -60,10 +60,20 @@ async function doerOf(db: Database, reader: Actor, record: Decided, userId: stri
   return { en: `by curator ${name}`, ru: `куратор ${name}` };
 }
 
-/**
- * The refusal of a decision that somebody overtook, saying who did what: `change`, or else the last change of status.
- * The caller settles that the reader may see the record.
- */
+/** Words `change`, or else the record's last change of status. The caller settles that the reader may see the record. */
+export async function whoDidWhat(
+  db: Database,
+  reader: Actor,
+  record: Decided,
+  change?: Change,
+): Promise<Text | undefined> {
+  const last = change ?? (await lastStatusChange(db, record.id));
+  if (!last) return undefined;
+  const doer = await doerOf(db, reader, record, last.byUserId);
+  return { en: `${last.what.en} ${doer.en}`, ru: `${last.what.ru} (${doer.ru})` };
+}
+
+/** The refusal of a decision that somebody overtook, saying who did what. */
 export async function staleDecision(
   db: Database,
   reader: Actor,
@@ -71,8 +81,5 @@ export async function staleDecision(
   code: RefusalCode = 'wrong_state',
   change?: Change,
 ): Promise<Refusal> {
-  const last = change ?? (await lastStatusChange(db, record.id));
-  if (!last) return new Refusal(code);
-  const doer = await doerOf(db, reader, record, last.byUserId);
-  return new Refusal(code, { text: { en: `${last.what.en} ${doer.en}`, ru: `${last.what.ru} (${doer.ru})` } });
+  return new Refusal(code, { text: await whoDidWhat(db, reader, record, change) });
 }

@@ -1,26 +1,41 @@
 import { Refusal } from '#shared/http/refusal';
 import type { Listing } from '#shared/listings/listing';
+import type { ListingStep } from '#shared/listings/listing-workflow';
+import type { Archiving } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { cancelListingDeals } from '../deals/cancel-listing-deals.ts';
+import { resolveListingReports } from '../desk/reports.ts';
 import { notify } from '../notifications/notify.ts';
-import { lockVisibleListing, presentListing } from './listing-rows.ts';
+import { presentListing } from './listing-rows.ts';
 import { takeListingStep } from './listing-step.ts';
-import { recordDecision } from './revisions.ts';
+import { lockAsSeen, recordDecision } from './revisions.ts';
 
 const REASON_NEEDED = { en: 'Tell the owner why', ru: 'Объясните собственнику причину' };
 
-export async function archiveListing(work: Work, actor: Actor, id: string, reason?: string): Promise<Listing> {
-  const listing = await lockVisibleListing(work, actor, id);
+function archivingStep({ status, submittedAt }: ListingRow, isOwner: boolean): ListingStep {
+  if (!isOwner) return status === 'in_review' ? 'reject' : 'archive';
+  // A draft that was never submitted is deleted instead, and so never reaches a curator's eyes.
+  return status === 'published' || submittedAt === null ? 'archive' : 'abandon';
+}
+
+export async function archiveListing(
+  work: Work,
+  actor: Actor,
+  id: string,
+  { reason, ...seen }: Archiving = {},
+): Promise<Listing> {
+  const listing = await lockAsSeen(work, actor, id, seen);
   const note = reason === '' ? undefined : reason;
   const isOwner = listing.ownerId === actor.id;
-  const isRejection = listing.status === 'in_review' && !isOwner;
-  if (isRejection && !note) throw new Refusal('invalid', { fields: { reason: REASON_NEEDED } });
+  const step = archivingStep(listing, isOwner);
+  if (step === 'reject' && !note) throw new Refusal('invalid', { fields: { reason: REASON_NEEDED } });
 
   const update = { curatorRemark: isOwner ? null : note };
-  const archived = await takeListingStep(work, actor, listing, isRejection ? 'reject' : 'archive', { note, update });
-  if (isRejection) await recordDecision(work, actor, listing, 'rejected');
+  const archived = await takeListingStep(work, actor, listing, step, { note, update });
+  if (step === 'reject') await recordDecision(work, actor, listing, 'rejected');
+  if (!isOwner) await resolveListingReports(work, actor, id, note);
   await cancelListingDeals(work, id, actor.id);
   await notify(work, {
     kind: 'listing_archived',

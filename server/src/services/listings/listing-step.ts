@@ -36,8 +36,7 @@ export async function takeListingStep(
     note,
     ...step,
   });
-  // A published listing may be at the desk too, waiting with new evidence.
-  const curators = step.from === 'published' || step.from === 'in_review' || step.to === 'in_review';
-  await announce(work.tx, { userIds: [listing.ownerId], curators }, { topic: 'listing', listingId: listing.id });
+  // The desk opens a listing in any status but draft, from a report or as a duplicate.
+  await announce(work.tx, { userIds: [listing.ownerId], curators: true }, { topic: 'listing', listingId: listing.id });
   return saveListing(work, listing.id, { ...update, status: step.to });
 }

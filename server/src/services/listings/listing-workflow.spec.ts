@@ -24,7 +24,7 @@ const EXPECTED = {
     guest:    [404,         401,         401,    401,         401,     401,         401,        401,        401],
   },
   returned: {
-    owner:    ['returned',  'returned',  409,    'in_review', 409,     403,         403,        409,        409],
+    owner:    ['returned',  'returned',  409,    'in_review', 409,     403,         403,        'archived', 409],
     curator:  ['returned',  403,         403,    403,         403,     409,         409,        409,        403],
     stranger: [404,         404,         404,    404,         404,     403,         403,        404,        404],
     guest:    [404,         401,         401,    401,         401,     401,         401,        401,        401],
@@ -77,7 +77,7 @@ describe.each(Object.entries(EXPECTED))('a listing that is %s', (status, byRole)
 it.each([
   ['draft', ['submit', 'edit', 'delete']],
   ['in_review', ['withdraw']],
-  ['returned', ['submit', 'edit']],
+  ['returned', ['submit', 'archive', 'edit']],
   ['published', ['revise', 'archive', 'edit', 'confirm']],
   ['archived', ['relist']],
 ])('offers the owner of a %s listing %j', async (status, actions) => {

@@ -1,12 +1,12 @@
 import { Refusal } from '#shared/http/refusal';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
-import type { ListingStatus } from '#shared/listings/listing-workflow';
+import { rolesInListing, type ListingStatus } from '#shared/listings/listing-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { staleDecision } from '../history/stale-decision.ts';
-import { lockListing } from './listing-rows.ts';
+import { findVisibleListing, lockListing } from './listing-rows.ts';
 
 export async function lastApprovedFacts(db: Database, listingId: string): Promise<CompleteFacts | undefined> {
   const last = await db
@@ -28,7 +28,10 @@ export interface Seen {
 export async function requireAsSeen({ tx }: Work, actor: Actor, listing: ListingRow, seen: Seen): Promise<void> {
   const { status = listing.status, revision = listing.revision } = seen;
   if (status !== listing.status) throw await staleDecision(tx, actor, listing);
-  if (revision !== listing.revision) throw await staleDecision(tx, actor, listing, 'stale_revision');
+  if (revision === listing.revision) return;
+  // These two are edited with no change of status, so their history would name the wrong deed.
+  if (status === 'draft' || status === 'returned') throw new Refusal('stale_revision');
+  throw await staleDecision(tx, actor, listing, 'stale_revision');
 }
 
 /** A curator who had the listing open while its owner withdrew it gets a conflict, not "not found". */
@@ -37,6 +40,15 @@ export async function lockForDecision(work: Work, curator: Actor, id: string, se
   if (listing.ownerId === curator.id) throw new Refusal('forbidden');
   if (listing.submittedAt === null) throw new Refusal('not_found');
   await requireAsSeen(work, curator, listing, seen);
+  return listing;
+}
+
+/** For a step that both an owner and a curator can take. */
+export async function lockAsSeen(work: Work, actor: Actor, id: string, seen: Seen): Promise<ListingRow> {
+  const listing = await lockListing(work, id);
+  const wasAtDesk = rolesInListing(listing.ownerId, actor).includes('curator') && listing.submittedAt !== null;
+  if (wasAtDesk && seen.status && seen.status !== listing.status) throw await staleDecision(work.tx, actor, listing);
+  await requireAsSeen(work, actor, await findVisibleListing(work.tx, actor, id), seen);
   return listing;
 }
 
