@@ -1,13 +1,32 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 
-/** Two taps at one place on the screen, whatever is there by the second. */
+/** Two taps at one place, whatever is there by the second. Each carries its own time, so a busy machine cannot stretch the gap. */
 export async function doubleTap(control: Locator, gapMs = 300): Promise<void> {
   await control.click({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
-  const { mouse } = control.page();
-  await mouse.click(x + width / 2, y + height / 2);
-  await control.page().waitForTimeout(gapMs);
-  await mouse.click(x + width / 2 + 3, y + height / 2 - 3);
+  const page = control.page();
+  const input = await page.context().newCDPSession(page);
+  const start = Date.now();
+  for (const [slip, at] of [
+    [0, start],
+    [3, start + gapMs],
+  ] as const) {
+    await setTimeout(Math.max(0, at - Date.now()));
+    const tap = {
+      x: x + width / 2 + slip,
+      y: y + height / 2 - slip,
+      button: 'left',
+      clickCount: 1,
+      timestamp: at / 1000,
+    } as const;
+    await Promise.all(
+      (['mousePressed', 'mouseReleased'] as const).map((type) =>
+        input.send('Input.dispatchMouseEvent', { type, ...tap }),
+      ),
+    );
+  }
+  await input.detach();
 }
 
 /** The next such request never reaches the server. */

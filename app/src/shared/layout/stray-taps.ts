@@ -82,8 +82,9 @@ export class StrayTaps {
     afterNextRender({ read: holdNewcomers }, { injector: this.injector });
   }
 
-  private notePress({ clientX: x, clientY: y }: PointerEvent): void {
-    const [at, last] = [performance.now(), this.lastTap];
+  private notePress({ clientX: x, clientY: y, timeStamp: at }: PointerEvent): void {
+    // By the event's own time, since a busy phone may hand over the second tap late.
+    const last = this.lastTap;
     const isSecond =
       !!last && at - last.at < SETTLING_MS && Math.hypot(x - last.x, y - last.y) < FINGER_SLIP && !last.hasScrolled();
     this.press = { x, y, at, isSecond };
@@ -106,7 +107,7 @@ export class StrayTaps {
     const offsets = (): string => around.map((element) => [element.scrollTop, element.scrollLeft]).join();
     const offsetsAtTap = offsets();
     const hasScrolled = (): boolean => control.getClientRects().length > 0 && offsets() !== offsetsAtTap;
-    this.lastTap = { ...press, at: performance.now(), hasScrolled };
+    this.lastTap = { ...press, at: event.timeStamp, hasScrolled };
     this.holdWhatComesUnder(this.lastTap, control);
   }
 
