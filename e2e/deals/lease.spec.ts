@@ -37,6 +37,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await expect(seeker.getByRole('heading', { name: /Offer: 280\s000\s₽ per month/ })).toBeInViewport();
     await screenshot(seeker, 'offer');
     await press(seeker, 'Accept');
+    await pressInSheet(seeker, 'Accept');
     await expect(registration).toBeVisible();
   });
 

@@ -8,6 +8,7 @@ import {
   pickTime,
   press,
   pressInSheet,
+  readFile,
   sheet,
   withReason,
   write,
@@ -40,6 +41,7 @@ test('three people take a purchase from the first question to the dossier', asyn
     await pressInSheet(owner, 'Send the offer');
     await expect(seeker.getByRole('heading', { name: /Offer: 9\s500\s000/ })).toBeVisible();
     await press(seeker, 'Accept');
+    await pressInSheet(seeker, 'Accept');
     await expect(owner.getByRole('heading', { name: 'Agreed price' })).toBeVisible();
   });
 
@@ -70,6 +72,7 @@ test('three people take a purchase from the first question to the dossier', asyn
     await openItem(curator, 'EGRN extract', 'In review');
     await expect(sheet(curator)).toContainText('Version 1');
     await screenshot(curator, 'document-wide');
+    await readFile(curator);
     await pressInSheet(curator, 'Accept');
     await expect(seeker.getByRole('button', { name: 'EGRN extract Accepted' })).toBeVisible();
   });

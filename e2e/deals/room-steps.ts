@@ -47,3 +47,11 @@ export async function downloadedName(page: Page, button: string | RegExp) {
   await press(page, button);
   return (await download).suggestedFilename();
 }
+
+/** Opens the next file that the curator has not read, and closes it. */
+export async function readFile(page: Page) {
+  await press(page, 'Open');
+  await expect(page.locator('kv-document-viewer .reading')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.locator('kv-document-viewer')).toHaveCount(0);
+}

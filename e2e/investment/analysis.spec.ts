@@ -1,3 +1,4 @@
+import { dealsApi } from '#shared/deals/deals-api';
 import { investmentApi } from '#shared/investment/investment-api';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
@@ -41,6 +42,9 @@ test('an investor works out the highest price worth paying, saves it and offers 
 
   await page.getByRole('button', { name: 'Offer' }).click();
   await expect(page.locator('ion-modal').getByLabel('Price')).toHaveValue(/35\s000\s000/);
+  expect((await market.owner.call(dealsApi.mine)).items).toEqual([]);
+  await page.getByRole('button', { name: 'Send the offer' }).click();
+  await expect(page.getByRole('heading', { name: /Offer: 35\s000\s000/ })).toBeVisible();
 });
 
 test('Save leads to a wrong field that is out of sight, and a rent offer has no calculator', async ({

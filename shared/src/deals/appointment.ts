@@ -74,3 +74,9 @@ export function appointmentObstacle(
 export function appointmentActions(appointment: AppointmentState, party: Party, now: Date): AppointmentAction[] {
   return APPOINTMENT_ACTIONS.filter((action) => !appointmentObstacle(action, appointment, party, now));
 }
+
+/** The time that people count on, and so must hear about if it is taken away. */
+export function agreedTime(appointment: AppointmentState | null | undefined, now: Date): string | undefined {
+  if (appointment?.status !== 'accepted') return undefined;
+  return appointment.confirmedByCurator || !hasPassed(appointment, now) ? appointment.startsAt : undefined;
+}

@@ -40,7 +40,8 @@ export const ChecklistItem = z.object({
   owedBy: z.enum(PARTIES),
   afterSigning: z.boolean(),
   status: z.enum(['missing', ...DealDocument.shape.status.options]),
-  document: DealDocument.nullable().describe('The latest version'),
+  document: DealDocument.nullable().describe('The newest file of the latest version'),
+  earlierFiles: z.array(DealDocument).optional().describe('The other files of that version, oldest first'),
 });
 export type ChecklistItem = z.output<typeof ChecklistItem>;
 
@@ -69,17 +70,27 @@ const requirements: Record<ItemName, { owedBy: Party; afterSigning?: true; when?
   },
 };
 
-/** What this deal needs, each with the latest of its documents. */
+const WORST_FIRST = ['returned', 'uploaded', 'accepted'] as const;
+
+/** What this deal needs, each with the files of its latest version, which are given oldest first. */
 export function checklistOf(deal: DealFacts, latestDocuments: readonly DealDocument[]): ChecklistItem[] {
   return CHECKLIST_ITEMS.filter((item) => requirements[item].when?.(deal) ?? true).map((item) => {
     const { owedBy, afterSigning = false } = requirements[item];
-    const document = latestDocuments.find((latest) => latest.item === item) ?? null;
-    return { item, owedBy, afterSigning, status: document?.status ?? 'missing', document };
+    const files = latestDocuments.filter((latest) => latest.item === item);
+    const status = WORST_FIRST.find((each) => files.some((file) => file.status === each)) ?? 'missing';
+    return { item, owedBy, afterSigning, status, document: files.at(-1) ?? null, earlierFiles: files.slice(0, -1) };
   });
 }
 
-/** The items that this stage waits for. */
+export function filesOf({ document, earlierFiles = [] }: ChecklistItem): DealDocument[] {
+  return document ? [...earlierFiles, document] : [];
+}
+
+/** The items that this stage waits for. Signing excuses a missing one, but not a file that nobody has accepted. */
 export function openItems(checklist: readonly ChecklistItem[], stage: DealStage): ChecklistItem[] {
   if (!['documents_check', 'appointment_set', 'signed'].includes(stage)) return [];
-  return checklist.filter(({ status, afterSigning }) => status !== 'accepted' && afterSigning === (stage === 'signed'));
+  return checklist.filter(
+    ({ status, afterSigning }) =>
+      status !== 'accepted' && (stage === 'signed' ? afterSigning || status !== 'missing' : !afterSigning),
+  );
 }

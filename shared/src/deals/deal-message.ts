@@ -22,6 +22,7 @@ export const DealEvent = z.discriminatedUnion('type', [
     ]),
     startsAt: Instant,
     place: z.string(),
+    calledOff: Instant.optional().describe('The agreed time that this takes away'),
   }),
   z.object({
     type: z.enum(['document_uploaded', 'document_accepted', 'document_returned']),
@@ -39,11 +40,14 @@ export const DealMessage = z.object({
   kind: z.enum(['message', 'note', 'event']).describe('Only curators see a note. An event is a system line'),
   authorId: Id.nullable().describe('Null for the service itself'),
   authorParty: z.enum(PARTIES).nullable(),
+  authorName: z.string().nullish().describe('Given for a curator, since a deal can have several'),
   text: z.string().describe('For an event, the reason or comment given with it, or empty'),
   event: DealEvent.nullable().describe('On a message, its attachment'),
   createdAt: Instant,
 });
 export type DealMessage = z.output<typeof DealMessage>;
+
+export type Author = Pick<DealMessage, 'authorParty' | 'authorName'>;
 
 export const MAX_MESSAGE = 2000;
 export const NewMessage = z.object({ text: text(MAX_MESSAGE).min(1) });

@@ -12,6 +12,12 @@ export const dealRefusals = {
     ru: 'Собственник не принимает от вас заявки',
   },
   deal_closed: { status: 409, en: 'This deal is closed', ru: 'Сделка уже закрыта' },
+  deal_changed: {
+    status: 409,
+    en: 'The deal has changed since you looked',
+    ru: 'Сделка только что изменилась',
+  },
+  price_changed: { status: 409, en: 'The price has changed', ru: 'Цена изменилась' },
   owner_has_not_accepted: {
     status: 409,
     en: 'The owner has not accepted the request yet',
@@ -64,8 +70,8 @@ export const dealRefusals = {
   },
   document_replaced: {
     status: 409,
-    en: 'A newer version of this document has been uploaded',
-    ru: 'Уже загружена новая версия этого документа',
+    en: 'A newer file has been uploaded for this document',
+    ru: 'Для этого документа уже загружен новый файл',
   },
   too_many_documents: {
     status: 409,

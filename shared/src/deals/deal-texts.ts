@@ -1,5 +1,7 @@
-import type { Text } from '../language/language.ts';
+import type { Language, Text } from '../language/language.ts';
+import type { Purpose } from './appointment.ts';
 import type { ItemName } from './checklist.ts';
+import type { Author } from './deal-message.ts';
 import type { DealStage, Party } from './deal-workflow.ts';
 import type { CancelCause, Deal } from './deal.ts';
 import type { Task } from './whose-move.ts';
@@ -27,6 +29,18 @@ const seekerNames: Record<Deal['kind'], Text> = {
 export function partyName(party: Party, kind: Deal['kind']): Text {
   if (party === 'seeker') return seekerNames[kind];
   return party === 'owner' ? { en: 'Owner', ru: 'Собственник' } : { en: 'Curator', ru: 'Куратор' };
+}
+
+/** A deal has one person on each side, but any curator may act in it. */
+export function authorOf({ authorParty, authorName }: Author, kind: Deal['kind'], language: Language): string {
+  const party = partyName(authorParty ?? 'curator', kind)[language];
+  return authorName && authorName !== party ? `${party} (${authorName})` : party;
+}
+
+export function calledOffLine(purpose: Purpose, time: string): Text {
+  return purpose === 'signing'
+    ? { en: `The signing on ${time} is off`, ru: `Подписание ${time} отменено` }
+    : { en: `The viewing on ${time} is off`, ru: `Просмотр ${time} отменён` };
 }
 
 export const DELETED_ACCOUNT: Text = { en: 'Deleted account', ru: 'Удалённый аккаунт' };

@@ -57,6 +57,7 @@ export type DealSummary = z.output<typeof DealSummary>;
 
 export const Deal = DealSummary.extend({
   listing: Snapshot.describe('As it was advertised when the deal began'),
+  revision: z.int().optional().describe('Rises with each system line of the thread'),
   listingChanges: ListingFacts.partial().describe('The facts that approved edits have changed since, as they are now'),
   isListingPublished: z.boolean(),
   isReservedByAnother: z.boolean().describe('Always false for the seeker, who never learns of other deals'),

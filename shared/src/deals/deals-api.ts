@@ -11,10 +11,25 @@ import { DealMessage, NewMessage } from './deal-message.ts';
 import { DEAL_STAGES, SIDES } from './deal-workflow.ts';
 import { AgendaEntry, Deal, DealSummary } from './deal.ts';
 import { NewOffer, Offer } from './offer.ts';
+import { Seen } from './seen.ts';
 
 const MAX_REASON = 2000;
 const Reason = z.object({ reason: text(MAX_REASON).min(1) });
-const Note = z.object({ note: text(MAX_REASON).optional() });
+const Note = Seen.extend({ note: text(MAX_REASON).optional() });
+
+const Start = z.object({
+  listingId: Id,
+  price: z.number().optional().describe('The listing’s price as the caller saw it. Another price gives 409'),
+  offer: NewOffer.optional().describe('Made together with the request: both are sent, or neither'),
+});
+export type Start = z.output<typeof Start>;
+
+const Filing = z.object({
+  item: z.enum(CHECKLIST_ITEMS).optional(),
+  add: z.stringbool().optional().describe('Join the item’s latest version, and not replace it'),
+  again: z.stringbool().optional().describe('Take the file even if it repeats the last upload'),
+});
+export type Filing = z.output<typeof Filing>;
 
 const Advance = Note.extend({ to: z.enum(DEAL_STAGES) });
 export type Advance = z.output<typeof Advance>;
@@ -29,7 +44,10 @@ export type MyDealsQuery = z.output<typeof MyDealsQuery>;
 export const CURATOR_VIEWS = ['all', 'waiting', 'mine', 'unassigned', 'overdue'] as const;
 export type CuratorView = (typeof CURATOR_VIEWS)[number];
 
-const CuratorDealsQuery = PageQuery.extend({ view: z.enum(CURATOR_VIEWS).optional() });
+const CuratorDealsQuery = PageQuery.extend({
+  view: z.enum([...CURATOR_VIEWS, 'closed']).optional(),
+  q: text(200).optional().describe('Words from the title, address, people or id. It looks in every view'),
+});
 export type CuratorDealsQuery = z.output<typeof CuratorDealsQuery>;
 
 const CuratorDeals = pageOf(DealSummary).extend({ counts: z.record(z.enum(CURATOR_VIEWS), z.int()) });
@@ -39,10 +57,11 @@ const get = { method: 'GET', access: 'user', params: ById } as const;
 const list = { ...get, query: PageQuery } as const;
 const post = { method: 'POST', access: 'user', params: ById } as const;
 const step = { ...post, response: Deal } as const;
+const decide = { ...post, body: Seen } as const;
 const create = { ...post, creates: true } as const;
-const propose = { ...create, body: AppointmentProposal, response: Appointment } as const;
-const onAppointment = { ...post, params: ById.extend({ appointmentId: Id }), response: Appointment } as const;
-const onOffer = { ...post, params: ById.extend({ offerId: Id }), response: Offer } as const;
+const propose = { ...create, body: AppointmentProposal.extend(Seen.shape), response: Appointment } as const;
+const onAppointment = { ...decide, params: ById.extend({ appointmentId: Id }), response: Appointment } as const;
+const onOffer = { ...decide, params: ById.extend({ offerId: Id }), response: Offer } as const;
 const onDocument = { ...post, params: ById.extend({ documentId: Id }), response: DealDocument } as const;
 
 export const dealsApi = {
@@ -51,7 +70,7 @@ export const dealsApi = {
     path: '/deals',
     access: 'user',
     summary: 'Start a deal, or get the caller’s open one on this listing',
-    body: z.object({ listingId: Id }),
+    body: Start,
     creates: true,
     response: Deal,
   },
@@ -67,7 +86,7 @@ export const dealsApi = {
     method: 'GET',
     path: '/curator/deals',
     access: 'curator',
-    summary: 'Open deals, the longest waiting first',
+    summary: 'Open deals, the longest waiting first. Closed or found ones come last changed first',
     query: CuratorDealsQuery,
     response: CuratorDeals,
   },
@@ -87,9 +106,14 @@ export const dealsApi = {
     summary: 'Stage changes, newest first',
     response: pageOf(StatusEvent),
   },
-  accept: { ...step, path: '/deals/:id/accept', summary: 'As the owner, accept the request' },
-  decline: { ...step, path: '/deals/:id/decline', summary: 'As the owner, decline the request', body: Reason },
-  cancel: { ...step, path: '/deals/:id/cancel', summary: 'Cancel before signing', body: Reason },
+  accept: { ...step, path: '/deals/:id/accept', summary: 'As the owner, accept the request', body: Seen },
+  decline: {
+    ...step,
+    path: '/deals/:id/decline',
+    summary: 'As the owner, decline the request',
+    body: Reason.extend(Seen.shape),
+  },
+  cancel: { ...step, path: '/deals/:id/cancel', summary: 'Cancel before signing', body: Reason.extend(Seen.shape) },
   advance: {
     ...step,
     access: 'curator',
@@ -97,7 +121,13 @@ export const dealsApi = {
     body: Advance,
     summary: 'Move to the next stage. Signing early, or passing open checklist items, needs a note',
   },
-  takeOver: { ...step, access: 'curator', path: '/deals/:id/take-over', summary: 'Become the deal’s curator' },
+  takeOver: {
+    ...step,
+    access: 'curator',
+    path: '/deals/:id/take-over',
+    summary: 'Become the deal’s curator',
+    body: Seen,
+  },
   block: { ...step, method: 'PUT', path: '/deals/:id/block', summary: 'Refuse new requests from the other side' },
   unblock: { ...step, method: 'DELETE', path: '/deals/:id/block', summary: 'Take requests from the other side again' },
   report: {
@@ -197,7 +227,7 @@ export const dealsApi = {
     ...create,
     path: '/deals/:id/offers',
     summary: 'Offer terms, superseding an unanswered offer',
-    body: NewOffer,
+    body: NewOffer.extend(Seen.shape),
     response: Offer,
   },
   acceptOffer: {
@@ -218,9 +248,11 @@ export const dealsApi = {
     ...create,
     path: '/deals/:id/documents',
     summary: 'Upload a PDF, image, DOCX or XLSX for a checklist item, or without one as an attachment to the thread',
-    query: z.object({ item: z.enum(CHECKLIST_ITEMS).optional() }),
+    query: Filing,
     upload: { maxBytes: MAX_DOCUMENT_BYTES },
-    response: DealDocument,
+    response: DealDocument.extend({
+      isRepeat: z.boolean().optional().describe('Nothing was added: this is the earlier upload'),
+    }),
   },
   document: {
     ...onDocument,
@@ -233,7 +265,7 @@ export const dealsApi = {
     ...onDocument,
     access: 'curator',
     path: '/deals/:id/documents/:documentId/accept',
-    summary: 'Accept a document',
+    summary: 'Accept a document, with the earlier files of its version',
   },
   returnDocument: {
     ...onDocument,

@@ -1,6 +1,6 @@
 import type { Language, Text } from '../language/language.ts';
-import type { DealEvent, DealMessage } from './deal-message.ts';
-import { causeNames, itemNames, partyName } from './deal-texts.ts';
+import type { Author, DealEvent } from './deal-message.ts';
+import { authorOf, calledOffLine, causeNames, itemNames } from './deal-texts.ts';
 import type { DealStage } from './deal-workflow.ts';
 import type { Deal } from './deal.ts';
 import { formatTerms } from './terms-texts.ts';
@@ -36,6 +36,12 @@ const deeds: Record<Exclude<DealEvent['type'], 'stage'> | DealStage, Text> = {
   document_returned: { en: 'returned a document', ru: 'вернул документ' },
 };
 
+/** In place of the above, when the time had been agreed. */
+const callingsOff: Partial<Record<DealEvent['type'], Text>> = {
+  appointment_declined: { en: 'called off the agreed signing', ru: 'отменил согласованное подписание' },
+  viewing_declined: { en: 'called off the agreed viewing', ru: 'отменил согласованный просмотр' },
+};
+
 const CANCELLED: Text = { en: 'The deal was cancelled', ru: 'Сделка отменена' };
 const STANDING_IN: Text = { en: ' on behalf of those who had not answered', ru: ' за тех, кто не ответил' };
 
@@ -53,12 +59,18 @@ function particulars(event: DealEvent, { kind, language, formatTime }: Reader): 
 }
 
 /** A system line in words, without the reason or comment that came with it. */
-export function describeEvent(event: DealEvent, party: DealMessage['authorParty'], reader: Reader): string {
-  const { kind, language } = reader;
+export function describeEvent(event: DealEvent, author: Author, reader: Reader): string {
+  const { kind, language, formatTime } = reader;
   if (event.type === 'stage' && event.cause) return `${CANCELLED[language]}. ${causeNames[event.cause][language]}`;
 
-  const deed = deeds[event.type === 'stage' ? event.stage : event.type][language];
-  const standsIn = party === 'curator' && ['appointment_accepted', 'viewing_accepted'].includes(event.type);
-  const sentence = `${partyName(party ?? 'curator', kind)[language]} ${deed}${standsIn ? STANDING_IN[language] : ''}`;
-  return [sentence, particulars(event, reader)].filter(Boolean).join(': ');
+  const calledOff = 'startsAt' in event ? event.calledOff : undefined;
+  const callingOff = calledOff ? callingsOff[event.type] : undefined;
+  const deed = (callingOff ?? deeds[event.type === 'stage' ? event.stage : event.type])[language];
+  const standsIn =
+    author.authorParty === 'curator' && ['appointment_accepted', 'viewing_accepted'].includes(event.type);
+  const opening = `${authorOf(author, kind, language)} ${deed}${standsIn ? STANDING_IN[language] : ''}`;
+  const sentence = [opening, particulars(event, reader)].filter(Boolean).join(': ');
+  if (!calledOff || callingOff) return sentence;
+  const purpose = event.type === 'viewing_proposed' ? 'viewing' : 'signing';
+  return `${sentence}. ${calledOffLine(purpose, formatTime(calledOff))[language]}`;
 }

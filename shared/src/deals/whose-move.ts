@@ -34,6 +34,7 @@ export interface DealState {
   appointment: AppointmentState | null;
   viewing: AppointmentState | null;
   checklist: ChecklistItem[];
+  isReservedByAnother: boolean;
 }
 
 type Duty = Omit<Move, 'since'> & { since?: string };
@@ -52,7 +53,7 @@ function documentDuties({ checklist, deal }: DealState): Duty[] {
   );
 }
 
-function stageDuties({ deal, appointment, checklist }: DealState, now: Date): Duty[] {
+function stageDuties({ deal, appointment, checklist, isReservedByAnother }: DealState, now: Date): Duty[] {
   const curator = (task: Task, since?: string): Duty[] => [{ party: 'curator', task, since }];
   const hasPapers = openItems(checklist, deal.stage).length === 0;
   if (deal.stage === 'requested') return curator('take_deal');
@@ -65,9 +66,8 @@ function stageDuties({ deal, appointment, checklist }: DealState, now: Date): Du
   if (!appointment || hasPassed(appointment, now)) {
     return hasPapers ? SIDES.map((party) => ({ party, task: 'propose_appointment' })) : [];
   }
-  return appointment.status === 'accepted'
-    ? curator('confirm_appointment')
-    : answers('answer_appointment', appointment, now);
+  if (appointment.status !== 'accepted') return answers('answer_appointment', appointment, now);
+  return isReservedByAnother ? [] : curator('confirm_appointment');
 }
 
 /** Who must do what next, the most pressing first. A move that was already waiting keeps its `since`. */

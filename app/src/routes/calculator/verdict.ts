@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, inject, input, signal } from '@angular/core';
 import { Router } from '@angular/router';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Listing } from '#shared/listings/listing';
@@ -6,14 +6,24 @@ import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
 import { Session } from '../../services/session/session';
+import { createOfferForm, OfferFields, offerTexts } from '../../shared/deals/offer-fields';
 import { injectTexts } from '../../shared/language/current-language';
 import { MoneyPipe } from '../../shared/language/pipes';
+import { Sheet } from '../../shared/layout/sheet';
 import { calculatorTexts } from './calculator-texts';
+
+const sheetTexts = {
+  ...offerTexts,
+  startsDeal: {
+    en: 'The owner gets your request together with this offer.',
+    ru: 'Собственник получит вашу заявку вместе с этим предложением.',
+  },
+};
 
 /** Whether the purchase beats a deposit, and the way from that to an offer. */
 @Component({
   selector: 'kv-verdict',
-  imports: [MoneyPipe],
+  imports: [MoneyPipe, OfferFields, Sheet],
   host: { class: 'card', '[class.done]': 'isWorthIt()', '[class.waiting]': '!isWorthIt()' },
   template: `
     @if (limit(); as limit) {
@@ -22,9 +32,22 @@ import { calculatorTexts } from './calculator-texts';
       <b>{{ t().neverBeatsDeposit }}</b>
     }
     @if (offer(); as offer) {
-      <button type="button" class="link" [disabled]="starting.disabled()" (click)="makeOffer(offer)">
+      <button type="button" class="link" [disabled]="starting.disabled()" (click)="prepareOffer()">
         {{ t().offer(offer.price | money) }} ›
       </button>
+      <kv-sheet [(open)]="isOffering" [heading]="words().title">
+        <p class="small muted">{{ words().startsDeal }}</p>
+        <kv-offer-fields [form]="form" [listing]="offer.listing" [currentPrice]="offer.asking" />
+        <button
+          slot="bar"
+          type="button"
+          class="btn primary"
+          [disabled]="starting.disabled()"
+          (click)="send(offer.listing.id)"
+        >
+          {{ words().send }}
+        </button>
+      </kv-sheet>
     }
   `,
 })
@@ -38,6 +61,9 @@ export class Verdict {
   private readonly session = inject(Session);
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly starting = injectWrite();
+  protected readonly words = injectTexts(sheetTexts);
+  protected readonly form = createOfferForm();
+  protected readonly isOffering = signal(false);
 
   protected readonly limit = computed(() => Math.round(this.walkAwayPrice() ?? 0));
   protected readonly isWorthIt = computed(() => this.limit() >= this.price());
@@ -45,14 +71,35 @@ export class Verdict {
     const listing = this.listing();
     if (listing?.status !== 'published' || listing.dealKind !== 'sale' || listing.ownerId === this.session.userId())
       return undefined;
-    const price = Math.min(this.limit(), listing.price ?? 0);
-    return price > 0 ? { listingId: listing.id, price } : undefined;
+    const asking = listing.price ?? 0;
+    const price = Math.min(this.limit(), asking);
+    return price > 0 ? { listing, asking, price } : undefined;
   });
 
-  protected async makeOffer({ listingId, price }: { listingId: string; price: number }): Promise<void> {
-    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body: { listingId } }), {
-      retry: () => this.makeOffer(this.offer() ?? { listingId, price }),
+  /** An offer in a deal that is already open is made in its room, which shows what it would replace. */
+  protected async prepareOffer(): Promise<void> {
+    const offer = this.offer();
+    if (!offer) return;
+    const query = { listingId: offer.listing.id, side: 'seeker', open: true } as const;
+    const deals = await this.starting.run(() => this.api.call(dealsApi.mine, { query }), {
+      retry: () => this.prepareOffer(),
     });
-    if (deal) await this.router.navigate([screens.deal(deal.id)], { queryParams: { offer: price } });
+    const [deal] = deals?.items ?? [];
+    if (deal) await this.router.navigate([screens.deal(deal.id)], { queryParams: { offer: offer.price } });
+    else if (deals) {
+      this.form.patch({ price: offer.price });
+      this.isOffering.set(true);
+    }
+  }
+
+  protected async send(listingId: string): Promise<void> {
+    const offer = this.form.validate();
+    if (!offer) return;
+    const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body: { listingId, offer } }), {
+      retry: () => this.send(listingId),
+    });
+    if (!deal) return;
+    this.isOffering.set(false);
+    await this.router.navigateByUrl(screens.deal(deal.id));
   }
 }

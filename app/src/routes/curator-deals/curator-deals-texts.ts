@@ -5,6 +5,12 @@ export const curatorDealsTexts = {
   mine: { en: 'Mine', ru: 'Мои' },
   unassigned: { en: 'Unassigned', ru: 'Без куратора' },
   overdue: { en: 'Overdue', ru: 'Просрочены' },
+  closed: { en: 'Closed', ru: 'Закрытые' },
+  search: { en: 'Premises, person or deal number', ru: 'Помещение, участник или номер' },
+  searchHint: {
+    en: 'Closed deals were searched too. Try a title, an address, a name or an e-mail.',
+    ru: 'Искали и среди закрытых. Попробуйте название, адрес, имя или почту.',
+  },
   noDeals: { en: 'No such deals', ru: 'Таких сделок нет' },
   noDealsHint: { en: 'New ones appear here by themselves.', ru: 'Новые появятся здесь сами.' },
   noAgenda: { en: 'No meetings ahead', ru: 'Встреч пока нет' },

@@ -8,6 +8,7 @@ import { injectLanguage, injectTexts } from '../../shared/language/current-langu
 import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { ReadState } from '../../shared/states/read-state';
+import { afterPaint } from '../../utils/after-paint';
 import { DealMenu } from './deal-menu';
 import { DealRoom } from './deal-room';
 import { DealStepper } from './deal-stepper';
@@ -58,6 +59,8 @@ export class DealPage {
   readonly id = input.required<string>();
   /** A price with which to open the offer sheet. */
   readonly offer = input<string>();
+  /** `messages` opens the room at the first unread one. */
+  readonly show = input<string>();
 
   private readonly router = inject(Router);
   private readonly language = injectLanguage();
@@ -77,15 +80,28 @@ export class DealPage {
   protected readonly canWrite = computed(() =>
     this.room.deal.value()?.actions.some((action) => action === 'message' || action === 'note'),
   );
+  private readonly canOffer = computed(() => this.room.deal.value()?.actions.includes('offer'));
+  private readonly isRead = computed(() =>
+    [this.room.deal, this.room.thread].every((read) => read.value() && !read.savedAt()),
+  );
 
   constructor() {
     effect(() => this.room.id.set(this.id()));
-    const offering = effect(() => {
+    effect(() => {
       const price = Number(this.offer());
-      if (!(price > 0) || !this.offerSheet() || !this.room.deal.value()?.actions.includes('offer')) return;
-      offering.destroy();
-      queueMicrotask(() => this.room.sheets.next({ sheet: 'offer', price }));
-      // Or a reload would open the sheet again.
+      if (!(price > 0) || !this.offerSheet() || !this.canOffer()) return;
+      this.obeyLink(() => this.room.sheets.next({ sheet: 'offer', price }));
+    });
+    effect(() => {
+      const thread = this.thread();
+      if (this.show() === 'messages' && thread && this.isRead()) this.obeyLink(() => thread.showFirstUnread());
+    });
+  }
+
+  private obeyLink(deed: () => void): void {
+    void afterPaint().then(() => {
+      deed();
+      // Or a reload would do it again.
       void this.router.navigate([], { queryParams: {}, replaceUrl: true });
     });
   }

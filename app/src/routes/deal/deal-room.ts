@@ -2,7 +2,9 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { Subject, type Observable } from 'rxjs';
 import type { Purpose } from '#shared/deals/appointment';
 import { DOCUMENT_EXTENSIONS, type ItemName } from '#shared/deals/checklist';
-import { dealsApi } from '#shared/deals/deals-api';
+import type { Deal } from '#shared/deals/deal';
+import { dealsApi, type Filing } from '#shared/deals/deals-api';
+import type { Seen } from '#shared/deals/seen';
 import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { Api } from '../../services/api/api';
 import { Downloads } from '../../services/api/downloads';
@@ -10,9 +12,11 @@ import { injectRead } from '../../services/api/read';
 import { injectWrite, type WriteOptions } from '../../services/api/write';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
+import { Dialogs, type ReasonOptions } from '../../services/overlays/dialogs';
 import { Documents } from '../../services/overlays/documents';
 import { Toasts } from '../../services/overlays/toasts';
 import { injectTexts } from '../../shared/language/current-language';
+import type { ReasonQuestion } from '../../shared/layout/question-sheet';
 import { injectThreadRead } from './thread/thread-read';
 
 export type SheetRequest =
@@ -21,7 +25,14 @@ export type SheetRequest =
   | { sheet: 'document'; item: ItemName }
   | { sheet: 'report' };
 
-const texts = { tooLarge: { en: 'The file is larger than 20 MB', ru: 'Файл больше 20 МБ' } };
+const texts = {
+  tooLarge: { en: 'The file is larger than 20 MB', ru: 'Файл больше 20 МБ' },
+  sentAlready: { en: 'You have already sent this file', ru: 'Вы уже отправили этот файл' },
+  sendAgain: { en: 'Send again', ru: 'Отправить ещё раз' },
+};
+
+/** Taken at the tap, before any question, so that the server refuses a decision on what has changed since. */
+export const seenOf = ({ revision }: Deal): Seen => ({ revision });
 
 const ACCEPTED = [...DOCUMENT_EXTENSIONS, 'jpeg', 'tiff'].map((extension) => `.${extension}`).join();
 
@@ -31,6 +42,7 @@ export class DealRoom {
   private readonly api = inject(Api);
   private readonly downloads = inject(Downloads);
   private readonly documents = inject(Documents);
+  private readonly dialogs = inject(Dialogs);
   private readonly picker = inject(FilePicker);
   private readonly toasts = inject(Toasts);
   private readonly t = injectTexts(texts);
@@ -38,12 +50,15 @@ export class DealRoom {
   private readonly uploading = injectWrite();
   private readonly downloading = injectWrite();
   private readonly uploadShare = signal(0);
+  private readonly opened = signal<readonly string[]>([]);
 
   readonly id = signal('');
   readonly params = computed(() => ({ id: this.id() }));
   readonly sheets = new Subject<SheetRequest>();
   /** The viewer has made a proposal, which now has a card at the top of the room. */
   readonly proposed = new Subject<void>();
+  /** The documents that the viewer has opened in this room. */
+  readonly openedIds = this.opened.asReadonly();
   readonly disabled = this.writing.disabled;
   readonly cannotUpload = this.uploading.disabled;
   /** From 0 to 1 while a file is on its way. */
@@ -71,25 +86,39 @@ export class DealRoom {
     return reply !== undefined;
   }
 
-  /** Asks for a file, for a checklist item or else for the thread. */
-  async upload(item?: ItemName): Promise<boolean> {
-    const file = await this.picker.pick(ACCEPTED);
-    return !!file && this.send(file, item);
+  async changeWithReason(
+    question: ReasonQuestion,
+    request: (api: Api, reason: string) => Observable<unknown>,
+  ): Promise<boolean> {
+    const send = (reason: string, options: ReasonOptions): Promise<boolean> =>
+      this.change((api) => request(api, reason), options);
+    return (await this.dialogs.withReason(question, send)) === true;
   }
 
-  private async send(file: File, item?: ItemName): Promise<boolean> {
+  /** Asks for a file, for a checklist item or else for the thread. */
+  async upload(filing: Filing = {}): Promise<boolean> {
+    const file = await this.picker.pick(ACCEPTED);
+    return !!file && this.send(file, filing);
+  }
+
+  private async send(file: File, filing: Filing): Promise<boolean> {
     if (file.size > MAX_DOCUMENT_BYTES) {
       this.toasts.show(this.t().tooLarge);
       return false;
     }
     this.uploadShare.set(0);
-    const request = { params: this.params(), query: { item } };
+    const request = { params: this.params(), query: filing };
     const document = await this.uploading.run(
       () => this.api.upload(dealsApi.uploadDocument, file, request, (share) => this.uploadShare.set(share)),
-      { retry: () => this.send(file, item) },
+      { retry: () => this.send(file, filing) },
     );
     await this.reload();
-    return document !== undefined;
+    if (!document?.isRepeat) return document !== undefined;
+    const { sentAlready: title, sendAgain: confirm } = this.t();
+    return (
+      (await this.dialogs.confirm({ title, message: file.name, confirm })) &&
+      this.send(file, { ...filing, again: true })
+    );
   }
 
   download(name: 'calendar' | 'dossier'): void {
@@ -98,10 +127,11 @@ export class DealRoom {
     });
   }
 
-  openDocument(documentId: string): void {
+  async openDocument(documentId: string): Promise<void> {
     const params = { ...this.params(), documentId };
-    void this.downloading.run(() => this.documents.open(dealsApi.document, { params }), {
+    const isShown = await this.downloading.run(() => this.documents.open(dealsApi.document, { params }), {
       retry: () => this.openDocument(documentId),
     });
+    if (isShown) this.opened.update((ids) => [...ids, documentId]);
   }
 }

@@ -3,39 +3,79 @@ import { Dialog } from '@capacitor/dialog';
 import { ModalController } from '@ionic/angular/modal-controller';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
-import { QuestionSheet, type Question, type ReasonQuestion } from '../../shared/layout/question-sheet';
+import {
+  QuestionSheet,
+  type Question,
+  type ReasonKeeper,
+  type ReasonQuestion,
+} from '../../shared/layout/question-sheet';
+import type { WriteOptions } from '../api/write';
 import { isNative } from '../device/is-native';
+import { Drafts } from '../offline/drafts';
+
+/** To be passed on to the write that sends a reason. */
+export type ReasonOptions = Pick<WriteOptions, 'retry' | 'onRefusal'>;
 
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
   private readonly injector = Injector.create({ providers: [ModalController], parent: inject(Injector) });
   private readonly modals = this.injector.get(ModalController);
+  private readonly drafts = inject(Drafts);
   private readonly t = injectTexts(commonTexts);
 
   /** The system's dialog on a phone. A browser's has no title or button labels, so there it is a sheet. */
   async confirm(question: Question): Promise<boolean> {
-    if (!isNative) return (await this.ask(question)) !== undefined;
+    if (!isNative) return this.ask(question);
     const { title, message, confirm } = question;
     const words = message ? { title, message } : { message: title };
     return (await Dialog.confirm({ ...words, okButtonTitle: confirm, cancelButtonTitle: this.t().cancel })).value;
   }
 
-  askReason(question: ReasonQuestion): Promise<string | undefined> {
-    return this.ask(question);
+  askReason(question: Omit<ReasonQuestion, 'subject'>): Promise<string | undefined> {
+    return this.withReason({ ...question, subject: question.title }, (reason) => Promise.resolve(reason));
   }
 
-  private async ask(question: Question | ReasonQuestion): Promise<string | undefined> {
+  /**
+   * Asks for a reason and sends it. After a failure the sheet stays, with the text. If the record has changed, the sheet
+   * gives way to it, and the text is there the next time. Gives the reply, if there was one.
+   */
+  async withReason<Reply>(
+    question: ReasonQuestion,
+    send: (reason: string, options: ReasonOptions) => Promise<Reply | undefined>,
+  ): Promise<Reply | undefined> {
+    const key = `reason ${question.subject}`;
+    let hasChanged = false;
+    const onRefusal: ReasonOptions['onRefusal'] = ({ status }) => {
+      hasChanged = status === 409;
+      return false;
+    };
+    let sending: Promise<Reply | undefined> | undefined;
+    await this.ask(question, {
+      earlier: (await this.drafts.load<string>(key)) ?? '',
+      keep: (typed) => (typed ? this.drafts.save(key, typed) : this.drafts.remove(key)),
+      send: async (reason, retry) => {
+        sending = send(reason, { retry, onRefusal });
+        return Boolean(await sending) || hasChanged;
+      },
+    });
+    // The sheet may have been closed while the reason was on its way.
+    const reply = await sending;
+    if (reply) this.drafts.remove(key);
+    return reply;
+  }
+
+  private async ask(question: Question | ReasonQuestion, keeper?: ReasonKeeper): Promise<boolean> {
     const sheet = await this.modals.create({
       component: QuestionSheet,
-      componentProps: { question },
+      componentProps: { question, keeper },
       cssClass: 'sheet',
       // A stray tap beside the sheet must not lose a typed reason.
       backdropDismiss: !('label' in question),
       htmlAttributes: { 'aria-label': question.title },
     });
-    const dismissed = sheet.onDidDismiss<string>();
+    const dismissed = sheet.onDidDismiss<boolean>();
     await sheet.present();
     sheet.querySelector('textarea')?.focus();
-    return (await dismissed).data;
+    return (await dismissed).data === true;
   }
 }

@@ -10,7 +10,10 @@ import { injectLanguage, injectTexts } from '../language/current-language';
 import { Photo } from '../photos/photo';
 import { MoveLabel } from './move-label';
 
-const texts = { unread: { en: 'Unread messages:', ru: 'Непрочитанных сообщений:' } };
+const texts = {
+  reserved: { en: 'Reserved', ru: 'Бронь' },
+  unread: { en: 'Unread messages:', ru: 'Непрочитанных сообщений:' },
+};
 
 const TONES: Partial<Record<DealStage, string>> = {
   requested: 'waiting',
@@ -39,6 +42,9 @@ const TONES: Partial<Record<DealStage, string>> = {
         </span>
         <span class="progress">
           <span class="chip" [class]="row.tone">{{ row.stage }}</span>
+          @if (deal().isReserved) {
+            <span class="chip done">{{ t().reserved }}</span>
+          }
           @if (row.move; as move) {
             <kv-move-label [deal]="deal()" [move]="move" withTask />
           }

@@ -1,6 +1,6 @@
 import type { DealSummary } from '#shared/deals/deal';
 import { partyName } from '#shared/deals/deal-texts';
-import type { Party } from '#shared/deals/deal-workflow';
+import { SIDES, type Party } from '#shared/deals/deal-workflow';
 import { holdsUp, type Move } from '#shared/deals/whose-move';
 import type { Text } from '#shared/language/language';
 
@@ -17,7 +17,14 @@ export function waitingFor(party: Party, kind: DealSummary['kind']): Text {
   };
 }
 
+/** A side is told of its own part, and a curator that both are awaited. */
+export function isOwedByBoth({ party, task }: Move, deal: DealSummary): boolean {
+  const owes = (side: Party): boolean => deal.moves.some((move) => move.party === side && move.task === task);
+  return deal.party === 'curator' && party !== 'curator' && SIDES.every(owes);
+}
+
 export function moverOf(move: Move, deal: DealSummary): Text {
   if (!holdsUp(move)) return { en: 'Next', ru: 'Дальше' };
+  if (isOwedByBoth(move, deal)) return { en: 'Waiting for both sides', ru: 'Ждём обе стороны' };
   return isMine(move, deal) ? { en: 'Your move', ru: 'Ваш ход' } : waitingFor(move.party, deal.kind);
 }

@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, effect, inject, input, signal } from '@angular/core';
 import { IonModalToken } from '@ionic/angular/ion-modal-token';
 import * as z from 'zod';
 import { text } from '#shared/validation/fields';
@@ -18,11 +18,21 @@ export interface Question {
 
 export interface ReasonQuestion extends Question {
   label: string;
+  /** Names the deed and its record, such as `cancel ${dealId}`. A reason that was not sent is kept under it. */
+  subject: string;
   minLength?: number;
   maxLength?: number;
 }
 
-/** Asks whether to go ahead, and for a reason if the question has a field. It closes with that reason. */
+/** What becomes of the reason that is typed. */
+export interface ReasonKeeper {
+  readonly earlier: string;
+  keep(typed: string): void;
+  /** Whether it went. `retry` presses the sheet's button again. */
+  send(reason: string, retry: () => unknown): Promise<boolean>;
+}
+
+/** Asks whether to go ahead, and for a reason if the question has a field. It stays open until that reason is sent. */
 @Component({
   selector: 'kv-question-sheet',
   imports: [SheetFrame, TextField],
@@ -40,6 +50,7 @@ export interface ReasonQuestion extends Question {
         type="button"
         class="btn"
         [class]="question().danger ? 'danger' : 'primary'"
+        [disabled]="isSending()"
         (click)="goAhead()"
       >
         {{ question().confirm }}
@@ -49,6 +60,7 @@ export interface ReasonQuestion extends Question {
 })
 export class QuestionSheet {
   readonly question = input.required<Question | ReasonQuestion>();
+  readonly keeper = input<ReasonKeeper>();
 
   private readonly sheet = inject(IonModalToken);
 
@@ -59,15 +71,24 @@ export class QuestionSheet {
   });
   protected readonly form = computed(() => {
     const { minLength = 1, maxLength = 2000 } = this.reason() ?? { minLength: 0 };
-    return createForm(z.object({ reason: text(maxLength).min(minLength) }), { reason: '' });
+    return createForm(z.object({ reason: text(maxLength).min(minLength) }), { reason: this.keeper()?.earlier ?? '' });
   });
+  protected readonly isSending = signal(false);
 
-  protected goAhead(): void {
-    const answer = this.form().validate();
-    if (answer) this.close(answer.reason);
+  constructor() {
+    effect(() => this.keeper()?.keep(this.form().value().reason));
   }
 
-  protected close(reason?: string): void {
-    void this.sheet.dismiss(reason);
+  protected async goAhead(): Promise<void> {
+    const answer = this.form().validate();
+    if (!answer || this.isSending()) return;
+    this.isSending.set(true);
+    const isSent = (await this.keeper()?.send(answer.reason, () => this.goAhead())) ?? true;
+    this.isSending.set(false);
+    if (isSent) this.close(true);
+  }
+
+  protected close(wentAhead?: true): void {
+    void this.sheet.dismiss(wentAhead);
   }
 }

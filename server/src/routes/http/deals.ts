@@ -17,7 +17,7 @@ import {
 import { downloadDossier } from '../../services/deals/dossier.ts';
 import { answerOffer, listOffers, makeOffer } from '../../services/deals/offers.ts';
 import { dealTimeline, readDeal } from '../../services/deals/reading.ts';
-import { acceptRequest, cancelDeal, startDeal } from '../../services/deals/requests.ts';
+import { acceptRequest, cancelDeal, sendRequest } from '../../services/deals/requests.ts';
 import { addNote, listMessages, markRead, sendMessage } from '../../services/deals/thread.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
@@ -25,20 +25,20 @@ import { serve } from './serving/serve.ts';
 export function dealsRoutes(app: FastifyInstance, services: Services): void {
   const { db, clock } = services;
   serve(app, dealsApi, {
-    start: ({ actor, body, transact }) => transact((work) => startDeal(work, actor, body.listingId)),
+    start: ({ actor, body, transact }) => transact((work) => sendRequest(work, actor, body)),
     mine: ({ actor, query }) => listMyDeals(db, actor, query),
     curated: ({ actor, query }) => listCuratedDeals(services, actor, query),
     agenda: ({ actor, query }) => listAgenda(services, actor, query),
 
     get: ({ actor, params }) => readDeal(db, actor, params.id, clock.now()),
     timeline: ({ actor, params, query }) => dealTimeline(db, actor, params.id, query),
-    accept: ({ actor, params, transact }) => transact((work) => acceptRequest(work, actor, params.id)),
+    accept: ({ actor, params, body, transact }) => transact((work) => acceptRequest(work, actor, params.id, body)),
     decline: ({ actor, params, body, transact }) =>
-      transact((work) => cancelDeal(work, actor, params.id, 'decline', body.reason)),
+      transact((work) => cancelDeal(work, actor, params.id, 'decline', body)),
     cancel: ({ actor, params, body, transact }) =>
-      transact((work) => cancelDeal(work, actor, params.id, 'cancel', body.reason)),
+      transact((work) => cancelDeal(work, actor, params.id, 'cancel', body)),
     advance: ({ actor, params, body, transact }) => transact((work) => advanceDeal(work, actor, params.id, body)),
-    takeOver: ({ actor, params, transact }) => transact((work) => takeOverDeal(work, actor, params.id)),
+    takeOver: ({ actor, params, body, transact }) => transact((work) => takeOverDeal(work, actor, params.id, body)),
     block: ({ actor, params, transact }) => transact((work) => setBlocked(work, actor, params.id, true)),
     unblock: ({ actor, params, transact }) => transact((work) => setBlocked(work, actor, params.id, false)),
     report: ({ actor, params, body, transact }) => transact((work) => reportOtherSide(work, actor, params.id, body)),
@@ -55,30 +55,32 @@ export function dealsRoutes(app: FastifyInstance, services: Services): void {
     appointments: ({ actor, params, query }) => listAppointments(services, actor, params.id, 'signing', query),
     proposeAppointment: ({ actor, params, body, transact }) =>
       transact((work) => proposeAppointment(work, actor, params.id, 'signing', body)),
-    acceptAppointment: ({ actor, params, transact }) =>
-      transact((work) => answerAppointment(work, actor, params, 'signing', 'accept')),
-    declineAppointment: ({ actor, params, transact }) =>
-      transact((work) => answerAppointment(work, actor, params, 'signing', 'decline')),
+    acceptAppointment: ({ actor, params, body, transact }) =>
+      transact((work) => answerAppointment(work, actor, params, 'signing', 'accept', body)),
+    declineAppointment: ({ actor, params, body, transact }) =>
+      transact((work) => answerAppointment(work, actor, params, 'signing', 'decline', body)),
     confirmAppointment: ({ actor, params, body, transact }) =>
-      transact((work) => confirmAppointment(work, actor, params, body.note)),
+      transact((work) => confirmAppointment(work, actor, params, body)),
 
     viewings: ({ actor, params, query }) => listAppointments(services, actor, params.id, 'viewing', query),
     proposeViewing: ({ actor, params, body, transact }) =>
       transact((work) => proposeAppointment(work, actor, params.id, 'viewing', body)),
-    acceptViewing: ({ actor, params, transact }) =>
-      transact((work) => answerAppointment(work, actor, params, 'viewing', 'accept')),
-    declineViewing: ({ actor, params, transact }) =>
-      transact((work) => answerAppointment(work, actor, params, 'viewing', 'decline')),
+    acceptViewing: ({ actor, params, body, transact }) =>
+      transact((work) => answerAppointment(work, actor, params, 'viewing', 'accept', body)),
+    declineViewing: ({ actor, params, body, transact }) =>
+      transact((work) => answerAppointment(work, actor, params, 'viewing', 'decline', body)),
 
     offers: ({ actor, params, query }) => listOffers(db, actor, params.id, query),
     makeOffer: ({ actor, params, body, transact }) => transact((work) => makeOffer(work, actor, params.id, body)),
-    acceptOffer: ({ actor, params, transact }) => transact((work) => answerOffer(work, actor, params, 'accepted')),
-    declineOffer: ({ actor, params, transact }) => transact((work) => answerOffer(work, actor, params, 'declined')),
+    acceptOffer: ({ actor, params, body, transact }) =>
+      transact((work) => answerOffer(work, actor, params, 'accepted', body)),
+    declineOffer: ({ actor, params, body, transact }) =>
+      transact((work) => answerOffer(work, actor, params, 'declined', body)),
 
     documents: ({ actor, params, query }) => listDocuments(db, actor, params.id, query),
     async uploadDocument({ actor, params, query, file, transact }) {
       const stored = await storeDocument(services, actor, params.id, file, query.item);
-      return transact((work) => addDocument(work, actor, params.id, stored, query.item));
+      return transact((work) => addDocument(work, actor, params.id, stored, query));
     },
     document: ({ actor, params }) => downloadDocument(services, actor, params),
     acceptDocument: ({ actor, params, transact }) => transact((work) => reviewDocument(work, actor, params)),

@@ -3,11 +3,13 @@ import type { Deal } from '#shared/deals/deal';
 import { requireAction } from '#shared/deals/deal-actions';
 import { ADVANCES, dealWorkflow } from '#shared/deals/deal-workflow';
 import type { Advance } from '#shared/deals/deals-api';
+import type { Seen } from '#shared/deals/seen';
 import { Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
 import { closeListing } from '../listings/archiving.ts';
 import { lockListing } from '../listings/listing-rows.ts';
+import type { Basis } from './as-seen.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -15,17 +17,25 @@ import { finishAndRead } from './reading.ts';
 import { supersedeOffer } from './superseding.ts';
 import { takeTurn } from './turn.ts';
 
+const DEPENDS_ON: Record<(typeof ADVANCES)[number], Basis['matters']> = {
+  assign: ['stage'],
+  checkDocuments: ['stage'],
+  sign: ['stage', 'signing', 'terms', 'documents'],
+  complete: ['stage', 'documents'],
+};
+
 const SAY_WHY = { en: 'Say why the deal goes on', ru: 'Объясните, почему сделка идёт дальше' };
 
-export async function advanceDeal(work: Work, curator: Actor, id: string, { to, note: typed }: Advance): Promise<Deal> {
-  const note = typed === '' ? undefined : typed;
+export async function advanceDeal(work: Work, curator: Actor, id: string, advance: Advance): Promise<Deal> {
+  const { to, revision } = advance;
+  const note = advance.note === '' ? undefined : advance.note;
   const { deal, me } = await findSeat(work.tx, curator, id);
   if (me.party !== 'curator') throw new Refusal('forbidden');
   const step = ADVANCES.find((name) => dealWorkflow.table[name].to === to);
   if (!step) throw new Refusal('stage_out_of_order');
 
   const signedListing = step === 'sign' ? await lockListing(work, deal.listingId) : undefined;
-  const turn = await takeTurn(work, curator, id);
+  const turn = await takeTurn(work, curator, id, undefined, { revision, matters: DEPENDS_ON[step] });
   requireAction(step, turn.deal, me);
   if (!note && advanceNeedsNote(await loadState(work.tx, turn.deal), work.now)) {
     throw new Refusal('note_needed', { fields: { note: SAY_WHY } });
@@ -41,8 +51,8 @@ export async function advanceDeal(work: Work, curator: Actor, id: string, { to, 
   return finishAndRead(turn, curator);
 }
 
-export async function takeOverDeal(work: Work, curator: Actor, id: string): Promise<Deal> {
-  const turn = await takeTurn(work, curator, id, 'takeOver');
+export async function takeOverDeal(work: Work, curator: Actor, id: string, { revision }: Seen): Promise<Deal> {
+  const turn = await takeTurn(work, curator, id, 'takeOver', { revision, matters: ['curator'] });
   await turn.update({ curatorId: curator.id });
   await turn.record({ type: 'taken_over' });
   return finishAndRead(turn, curator);

@@ -10,6 +10,7 @@ import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { isNoRival, seatAt } from './deal-rows.ts';
 import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
+import { IS_RESERVED_BY_ANOTHER } from './reservation.ts';
 
 /** The times of a curator's confirmed signings, in other deals, that overlap one which starts at this time. */
 function overlapping(
@@ -47,6 +48,7 @@ export async function listAgenda(
         .innerJoin('deals', 'deals.id', 'dealId')
         .selectAll('appointments')
         .select(sql<boolean>`purpose = 'signing' and exists (${clashes})`.as('hasClash'))
+        .select(IS_RESERVED_BY_ANOTHER.as('isReservedByAnother'))
         .where((row) => row.and({ status: 'accepted', curatorId: curator.id, isOpen: true }))
         .where((row) => row.or([row('purpose', '=', 'viewing'), row('stage', '<>', 'signed')]))
         .where(isNoRival(curator.id))
@@ -65,7 +67,11 @@ export async function listAgenda(
     deals
       .filter(({ id }) => id === row.dealId)
       .map((deal) => ({
-        appointment: presentAppointment(row, seatAt(deal, curator), now),
+        appointment: presentAppointment(
+          row,
+          { ...seatAt(deal, curator), isReservedByAnother: row.isReservedByAnother },
+          now,
+        ),
         deal: presentSummary(deal, curator),
         hasClash: row.hasClash,
       })),

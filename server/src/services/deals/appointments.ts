@@ -1,4 +1,5 @@
 import {
+  agreedTime,
   appointmentObstacle,
   hasPassed,
   signingTimeProblem,
@@ -8,17 +9,22 @@ import {
   type Purpose,
 } from '#shared/deals/appointment';
 import type { Side } from '#shared/deals/deal-workflow';
+import type { Seen } from '#shared/deals/seen';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { AppointmentRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
+import { acceptRequestIfOwner } from './accepting.ts';
+import { requireAsSeen } from './as-seen.ts';
 import { calendarOf } from './calendar.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat, type Participant } from './deal-rows.ts';
+import { loadState } from './deal-state.ts';
 import { presentAppointment } from './presenting.ts';
 import { readLog } from './read-log.ts';
+import { isReservedByAnother } from './reservation.ts';
 import { supersedeAppointment } from './superseding.ts';
 import { takeTurn, type Turn } from './turn.ts';
 
@@ -37,17 +43,17 @@ export async function finishWithAppointment(
     | `appointment_${'proposed' | 'accepted' | 'declined' | 'confirmed'}`
     | `viewing_${'proposed' | 'accepted' | 'declined'}`,
   appointment: AppointmentRow,
-  { inCalendar, note }: { inCalendar?: AppointmentRow; note?: string } = {},
+  { inCalendar, note, calledOff }: { inCalendar?: AppointmentRow; note?: string; calledOff?: string } = {},
 ): Promise<Appointment> {
   const { startsAt, place } = appointment;
-  await turn.record({ type, startsAt, place }, note);
+  await turn.record({ type, startsAt, place, calledOff }, note);
   await tell(turn, type, (language) => ({
     startsAt,
     note: place,
     calendar: inCalendar && calendarOf(turn.work.settings, turn.deal, inCalendar, language),
   }));
-  await turn.finish();
-  return presentAppointment(appointment, { deal: turn.deal, me: turn.by }, turn.work.now);
+  const state = await turn.finish();
+  return presentAppointment(appointment, { ...state, me: turn.by }, turn.work.now);
 }
 
 export async function proposeAppointment(
@@ -55,17 +61,26 @@ export async function proposeAppointment(
   actor: Actor,
   id: string,
   purpose: Purpose,
-  proposal: AppointmentProposal,
+  proposal: AppointmentProposal & Seen,
 ): Promise<Appointment> {
   const isSigning = purpose === 'signing';
-  const turn = await takeTurn(work, actor, id, isSigning ? 'proposeAppointment' : 'proposeViewing');
+  const action = isSigning ? 'proposeAppointment' : 'proposeViewing';
+  const turn = await takeTurn(work, actor, id, action, { revision: proposal.revision, matters: [purpose] });
   const problem = isSigning
     ? signingTimeProblem(proposal.startsAt, work.now)
     : hasPassed(proposal, work.now) && 'time_has_passed';
   if (problem) throw new Refusal(problem, { fields: ANOTHER_TIME });
 
-  const calledOff = await supersedeAppointment(turn, purpose);
-  if (calledOff) {
+  const state = await loadState(work.tx, turn.deal);
+  const standing = isSigning ? state.appointment : state.viewing;
+  const [startsAt, place] = [new Date(proposal.startsAt).toISOString(), proposal.place];
+  const isOwn = standing?.status === 'proposed' && standing.proposedBy === actor.id;
+  if (isOwn && standing.startsAt === startsAt && standing.place === place) {
+    return presentAppointment(standing, { ...state, me: turn.by }, work.now);
+  }
+
+  const inCalendar = await supersedeAppointment(turn, purpose);
+  if (inCalendar) {
     await turn.step('reschedule');
     await turn.record({ type: 'stage', stage: turn.deal.stage });
   }
@@ -77,8 +92,8 @@ export async function proposeAppointment(
       purpose,
       proposedBy: actor.id,
       proposedAs: party,
-      startsAt: new Date(proposal.startsAt).toISOString(),
-      place: proposal.place,
+      startsAt,
+      place,
       status: 'proposed',
       seekerAgreed: party === 'seeker' ? 'self' : null,
       ownerAgreed: party === 'owner' ? 'self' : null,
@@ -87,7 +102,8 @@ export async function proposeAppointment(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return finishWithAppointment(turn, `${EVENT_PREFIX[purpose]}_proposed`, appointment, { inCalendar: calledOff });
+  const calledOff = agreedTime(standing, work.now);
+  return finishWithAppointment(turn, `${EVENT_PREFIX[purpose]}_proposed`, appointment, { inCalendar, calledOff });
 }
 
 /** The deal's appointment, if this turn's participant may do this to it. */
@@ -126,12 +142,23 @@ export async function answerAppointment(
   { id, appointmentId }: AppointmentIds,
   purpose: Purpose,
   answer: 'accept' | 'decline',
+  { revision }: Seen = {},
 ): Promise<Appointment> {
   const turn = await takeTurn(work, actor, id);
-  const appointment = await appointmentFor(turn, answer, { id: appointmentId, purpose });
+  const checkSeen = (): Promise<void> => requireAsSeen(work.tx, turn.deal, { revision, matters: [purpose] });
+  if (answer === 'decline') await checkSeen();
+  // Two sides may accept a curator's proposal at once, so a change only explains an acceptance that cannot be made.
+  const appointment = await appointmentFor(turn, answer, { id: appointmentId, purpose }).catch(
+    async (error: unknown) => {
+      if (error instanceof Refusal) await checkSeen();
+      throw error;
+    },
+  );
+  if (answer === 'accept') await acceptRequestIfOwner(turn);
   const update = answer === 'accept' ? agreementOf(turn.by, appointment) : ({ status: 'declined' } as const);
   const type = `${EVENT_PREFIX[purpose]}_${answer === 'accept' ? 'accepted' : 'declined'}` as const;
-  return finishWithAppointment(turn, type, await saveAppointment(work, appointmentId, update));
+  const calledOff = agreedTime(appointment, work.now);
+  return finishWithAppointment(turn, type, await saveAppointment(work, appointmentId, update), { calledOff });
 }
 
 export async function listAppointments(
@@ -142,10 +169,11 @@ export async function listAppointments(
   query: PageQuery,
 ): Promise<Page<Appointment>> {
   const seat = await findSeat(db, actor, id);
+  const standing = { ...seat, isReservedByAnother: await isReservedByAnother(db, seat.deal) };
   const rows = db
     .selectFrom('appointments')
     .selectAll()
     .where((row) => row.and({ dealId: id, purpose }));
   const page = await readLog(rows, query);
-  return { ...page, items: page.items.map((row) => presentAppointment(row, seat, clock.now())) };
+  return { ...page, items: page.items.map((row) => presentAppointment(row, standing, clock.now())) };
 }

@@ -5,11 +5,29 @@ import type { LoadedState } from './deal-state.ts';
 
 const SIGNING_REMINDERS = [DAY, 2 * HOUR];
 
-/** The deadlines of a request that still waits for its owner. Samples have none. */
-export function requestDeadlines(deal: DealRow): { remindAt?: string; expireAt?: string } {
-  if (deal.acceptedAt || deal.isSample || !deal.isOpen) return {};
-  const expireAt = shifted(deal.createdAt, 7 * DAY);
-  return deal.remindedAt ? { expireAt } : { expireAt, remindAt: shifted(deal.createdAt, 2 * DAY) };
+const REMIND_AFTER = 2 * DAY;
+const EXPIRE_AFTER_REMINDER = 5 * DAY;
+/** Deadlines are looked at every minute, so one that is found later than this passed while the server was down. */
+const DOWNTIME = HOUR;
+
+/** When a request that its owner has not answered is next chased. Samples never are. */
+function requestDeadline({
+  acceptedAt,
+  answeredAt,
+  isSample,
+  isOpen,
+  createdAt,
+  remindedAt,
+}: DealRow): string | undefined {
+  if (acceptedAt || answeredAt || isSample || !isOpen) return undefined;
+  return remindedAt ? shifted(remindedAt, EXPIRE_AFTER_REMINDER) : shifted(createdAt, REMIND_AFTER);
+}
+
+/** The last days count from a reminder, and an owner who could not use them is reminded again. */
+export function dueRequestStep(deal: DealRow, now: Date): 'remind' | 'expire' | undefined {
+  const deadline = requestDeadline(deal);
+  if (!deadline || deadline > now.toISOString()) return undefined;
+  return deal.remindedAt && now.toISOString() < shifted(deadline, DOWNTIME) ? 'expire' : 'remind';
 }
 
 export function nextSigningReminder(startsAt: string, now: Date): string | null {
@@ -25,13 +43,12 @@ export function waitingColumns(state: LoadedState, now: Date): DealUpdate {
   const { deal, appointment, viewing } = state;
   const moves = whoseMove(state, now);
   const holdUps = moves.filter(holdsUp);
-  const { remindAt, expireAt } = requestDeadlines(deal);
   const signing = deal.stage === 'signed' ? null : appointment;
   const ahead = [signing?.startsAt, viewing?.startsAt].filter((time) => time && time > now.toISOString());
   return {
     moves: JSON.stringify(moves),
     waitingOn: [...new Set(holdUps.map(({ party }) => party))],
     waitingSince: earliest(holdUps.map(({ since }) => since)) ?? signing?.startsAt ?? now,
-    wakeAt: (deal.isOpen ? earliest([remindAt, expireAt, signing?.remindAt, ...ahead]) : null) ?? null,
+    wakeAt: (deal.isOpen ? earliest([requestDeadline(deal), signing?.remindAt, ...ahead]) : null) ?? null,
   };
 }

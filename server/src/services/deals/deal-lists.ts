@@ -46,29 +46,50 @@ function curatorViews(curator: Actor, now: Date): Record<CuratorView, RawBuilder
   };
 }
 
+const SEARCHED_TEXT = sql`concat_ws(' ', deals.id, listing ->> 'title', listing ->> 'address', listing ->> 'cadastralNumber',
+  (select string_agg(concat_ws(' ', name, email), ' ') from users
+    where users.id in (seeker_id, owner_id, curator_id) and deleted_at is null))`;
+
+function matching(q: string): RawBuilder<boolean> {
+  const words = q.toLowerCase().replaceAll('ё', 'е').split(/\s+/);
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`translate(lower(${SEARCHED_TEXT}), 'ё', 'е') like all(${patterns}::text[])`;
+}
+
 export async function listCuratedDeals(
   { db, clock }: Pick<Core, 'db' | 'clock'>,
   curator: Actor,
   query: CuratorDealsQuery,
 ): Promise<CuratorDeals> {
   const views = curatorViews(curator, clock.now());
-  const isCurated = sql<boolean>`is_open and ${curator.id} not in (seeker_id, owner_id) and ${isNoRival(curator.id)}`;
+  const isCurated = sql<boolean>`${curator.id} not in (seeker_id, owner_id) and ${isNoRival(curator.id)}`;
+  const { q, view = 'all' } = query;
+  const isHistory = Boolean(q) || view === 'closed';
+  const shown = q
+    ? matching(q)
+    : view === 'closed'
+      ? sql<boolean>`not is_open`
+      : sql<boolean>`is_open and ${views[view]}`;
   const page = await readPage(
     query,
     TimeCursor,
     (after, limit) =>
       selectDeals(db, curator)
         .where(isCurated)
-        .where(views[query.view ?? 'all'])
-        .$call(oldestFirst('deals.waitingSince', 'deals.id', after))
+        .where(shown)
+        .$call(
+          isHistory
+            ? newestFirst('deals.updatedAt', 'deals.id', after)
+            : oldestFirst('deals.waitingSince', 'deals.id', after),
+        )
         .limit(limit)
         .execute(),
-    (row) => [row.waitingSince, row.id],
+    (row) => [isHistory ? row.updatedAt : row.waitingSince, row.id],
   );
   const counts = await db
     .selectFrom('deals')
     .select(CURATOR_VIEWS.map((view) => sql<number>`count(*) filter (where ${views[view]})`.as(view)))
-    .where(isCurated)
+    .where(sql<boolean>`is_open and ${isCurated}`)
     .executeTakeFirstOrThrow();
   return { ...page, items: page.items.map((row) => presentSummary(row, curator)), counts };
 }

@@ -1,9 +1,10 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Purpose } from '#shared/deals/appointment';
 import { checklistOf, type DealDocument } from '#shared/deals/checklist';
 import type { DealState } from '#shared/deals/whose-move';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
+import { isReservedByAnother } from './reservation.ts';
 
 export const LIVE_STATUSES = ['proposed', 'accepted'] as const;
 
@@ -13,7 +14,7 @@ export interface LoadedState extends DealState {
   viewing: AppointmentRow | null;
 }
 
-export type DocumentRow = DealDocument & { seq: number; fileId: string };
+export type DocumentRow = DealDocument & { seq: number; fileId: string; part: number };
 
 export function selectDocuments(
   db: Database,
@@ -41,10 +42,10 @@ export async function loadState(db: Database, deal: DealRow): Promise<LoadedStat
     .where('status', 'in', LIVE_STATUSES)
     .execute();
   const documents = await selectDocuments(db, deal.id)
-    .where('item', 'is not', null)
-    .distinctOn('item')
-    .orderBy('item')
-    .orderBy('version', 'desc')
+    .where(
+      sql<boolean>`(item, version) in (select item, max(version) from deal_documents where deal_id = ${deal.id} group by item)`,
+    )
+    .orderBy('seq')
     .execute();
 
   const live = (purpose: Purpose): AppointmentRow | null => appointments.find((row) => row.purpose === purpose) ?? null;
@@ -54,5 +55,6 @@ export async function loadState(db: Database, deal: DealRow): Promise<LoadedStat
     appointment: live('signing'),
     viewing: live('viewing'),
     checklist: checklistOf(deal, documents),
+    isReservedByAnother: await isReservedByAnother(db, deal),
   };
 }

@@ -4,7 +4,7 @@ import { scheduled, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
 import { saveAppointment } from './appointments.ts';
 import { endDeal } from './cancelling.ts';
-import { nextSigningReminder, requestDeadlines } from './deadlines.ts';
+import { dueRequestStep, nextSigningReminder } from './deadlines.ts';
 import { tell } from './deal-notices.ts';
 import { lockDeal } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -14,9 +14,9 @@ import { Turn } from './turn.ts';
 async function wake(work: Work, id: string): Promise<void> {
   const turn = new Turn(work, await lockDeal(work, id), null);
   const isDue = (time: string | null | undefined): boolean => Boolean(time && time <= work.now.toISOString());
-  const { remindAt, expireAt } = requestDeadlines(turn.deal);
-  if (isDue(expireAt)) return endDeal(turn, { step: 'cancel', cause: 'request_expired' });
-  if (isDue(remindAt)) {
+  const requestStep = dueRequestStep(turn.deal, work.now);
+  if (requestStep === 'expire') return endDeal(turn, { step: 'cancel', cause: 'request_expired' });
+  if (requestStep === 'remind') {
     await turn.update({ remindedAt: work.now });
     await tell(turn, 'deal_request_reminder', {}, ['owner']);
   }

@@ -1,6 +1,7 @@
 import { checklistOf, DOCUMENT_EXTENSIONS, type DealDocument, type ItemName } from '#shared/deals/checklist';
 import { requireAction } from '#shared/deals/deal-actions';
 import type { DealEvent } from '#shared/deals/deal-message';
+import type { Filing } from '#shared/deals/deals-api';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
 import { DAY, shifted } from '#shared/time/durations';
@@ -60,13 +61,25 @@ async function findDocument(db: Database, { id, documentId }: DocumentIds): Prom
   return found(await selectDocuments(db, id).where('dealDocuments.id', '=', documentId).executeTakeFirst());
 }
 
-async function latestVersion({ tx }: Work, dealId: string, item: ItemName): Promise<number> {
-  const { version } = await tx
-    .selectFrom('dealDocuments')
-    .select(({ fn }) => fn.max<number | null>('version').as('version'))
-    .where((row) => row.and({ dealId, item }))
-    .executeTakeFirstOrThrow();
-  return version ?? 0;
+function newestFile({ tx }: Work, dealId: string, item: ItemName): Promise<DocumentRow | undefined> {
+  return selectDocuments(tx, dealId).where('item', '=', item).orderBy('seq', 'desc').limit(1).executeTakeFirst();
+}
+
+/** A version is judged whole, so this changes all its files, or those that have the given status. */
+async function judgeVersion(
+  { tx }: Work,
+  { id, dealId, item, version }: DocumentRow,
+  verdict: Pick<DealDocument, 'status' | 'reason'>,
+  status?: DealDocument['status'],
+): Promise<boolean> {
+  const changed = await tx
+    .updateTable('dealDocuments')
+    .set(verdict)
+    .where((row) => row.and(item ? { dealId, item, version, status } : { id }))
+    .where((row) => row('status', '<>', verdict.status).or('reason', 'is distinct from', verdict.reason))
+    .returning('id')
+    .execute();
+  return changed.length > 0;
 }
 
 function eventOf(status: DealDocument['status'], { id, item, name, bytes }: DealDocument): DealEvent {
@@ -98,12 +111,17 @@ export async function addDocument(
   actor: Actor,
   id: string,
   file: StoredFile,
-  item?: ItemName,
-): Promise<DealDocument> {
+  { item, add, again }: Filing,
+): Promise<DealDocument & { isRepeat?: true }> {
   const turn = await takeTurn(work, actor, id);
   await requireUpload(work.tx, { deal: turn.deal, me: turn.by }, item);
-  const earlier = await earlierAttempt(work, id, file, item);
-  if (earlier) return earlier;
+  const earlier = !again && (await earlierAttempt(work, id, file, item));
+  if (earlier) return { ...earlier, isRepeat: true };
+
+  const newest = item && (await newestFile(work, id, item));
+  const joined = add ? newest : undefined;
+  // What was returned as incomplete goes back to the curator with the file that completes it.
+  if (joined) await judgeVersion(work, joined, { status: 'uploaded', reason: null }, 'returned');
   await holdFiles(work, { holder: 'deal', holderId: id }, [file.id]);
   const row = await work.tx
     .insertInto('dealDocuments')
@@ -111,7 +129,8 @@ export async function addDocument(
       dealId: id,
       fileId: file.id,
       item,
-      version: item ? (await latestVersion(work, id, item)) + 1 : 1,
+      version: joined?.version ?? (newest?.version ?? 0) + 1,
+      part: (joined?.part ?? 0) + 1,
       uploadedBy: actor.id,
       uploadedAs: turn.by.party,
       status: turn.by.party === 'curator' ? 'accepted' : 'uploaded',
@@ -128,7 +147,7 @@ export async function addDocument(
   return document;
 }
 
-/** Accepts a document or, given a reason, returns it. A curator may change their mind about the latest version. */
+/** Accepts a version by its newest file or, given a reason, returns it. A curator may change their mind about the latest version. */
 export async function reviewDocument(
   work: Work,
   curator: Actor,
@@ -137,12 +156,11 @@ export async function reviewDocument(
 ): Promise<DealDocument> {
   const turn = await takeTurn(work, curator, ids.id, 'reviewDocuments');
   const document = await findDocument(work.tx, ids);
-  const { item, version, name, uploadedAs } = document;
-  if (item && version < (await latestVersion(work, ids.id, item))) throw new Refusal('document_replaced');
+  const { item, name, uploadedAs } = document;
+  if (item && document.id !== (await newestFile(work, ids.id, item))?.id) throw new Refusal('document_replaced');
   const verdict = { status: reason ? 'returned' : 'accepted', reason: reason ?? null } as const;
-  if (document.status === verdict.status && document.reason === verdict.reason) return document;
+  if (!(await judgeVersion(work, document, verdict))) return document;
 
-  await work.tx.updateTable('dealDocuments').set(verdict).where('id', '=', document.id).execute();
   await turn.record(eventOf(verdict.status, document), reason);
   const owedBy = checklistOf(turn.deal, []).find((each) => each.item === item)?.owedBy ?? uploadedAs;
   await tell(turn, `document_${verdict.status}`, { note: reason ? `${name}: ${reason}` : name }, [owedBy]);

@@ -9,9 +9,9 @@ import { formatTerm, termNames } from '#shared/deals/terms-texts';
 import { vatLine } from '#shared/deals/vat-line';
 import { translate, type Language } from '#shared/language/language';
 import { formatArea } from '#shared/language/numbers';
-import { MOSCOW_ZONE } from '#shared/time/moscow';
 import { html, Html } from '../../utils/html.ts';
 import { dossierTexts } from './dossier-texts.ts';
+import { formatMoscowTime } from './moscow-time.ts';
 
 interface Dossier {
   deal: Deal;
@@ -52,23 +52,29 @@ function sideRows(deal: Deal, language: Language): Cell[][] {
   });
 }
 
-function termRows({ kind, listing, terms }: Deal, language: Language): Cell[][] {
-  return ['price' as const, ...(kind === 'rent' ? LEASE_TERMS : [])].map((name) => [
+/** Terms are agreed by accepting an offer, or by signing. */
+function termsTable({ deal, lines }: Pick<Dossier, 'deal' | 'lines'>, language: Language): Html {
+  const t = translate(dossierTexts, language);
+  const { kind, listing, terms, stage } = deal;
+  const areAgreed =
+    stage === 'signed' || stage === 'completed' || lines.some(({ event }) => event?.type === 'offer_accepted');
+  const columns = [
+    { heading: t.advertised, terms: advertisedTerms(listing) },
+    ...(areAgreed ? [{ heading: stage === 'cancelled' ? t.agreedBeforeCancelling : t.agreed, terms }] : []),
+  ];
+  const rows = ['price' as const, ...(kind === 'rent' ? LEASE_TERMS : [])].map((name) => [
     termNames[name][language],
-    ...[advertisedTerms(listing), terms].map((each) => formatTerm(name, each, kind, language)),
+    ...columns.map((column) => formatTerm(name, column.terms, kind, language)),
   ]);
+  const headings = ['', ...columns.map(({ heading }) => html`<b>${heading}</b>`)];
+  return html`${table([headings, ...rows])}${areAgreed ? '' : html`<p>${t.notAgreed}</p>`}`;
 }
 
 /** A page that prints on A4 and needs nothing beside itself. */
 export function dossierPage({ deal, lines, documents, now }: Dossier, language: Language): string {
   const t = translate(dossierTexts, language);
   const { kind, listing } = deal;
-  const clock = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    timeZone: MOSCOW_ZONE,
-  });
-  const formatTime = (instant: string | Date): string => clock.format(new Date(instant));
+  const formatTime = (instant: string | Date): string => formatMoscowTime(instant, language);
 
   const withVat = vatLine(listing, deal.terms.price, language);
   const premises = [listing.title, formatArea(listing.areaM2, language), listing.address, listing.cadastralNumber];
@@ -77,9 +83,9 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
     [t.stage, stageNames[deal.stage][language]],
     [t.premises, premises.filter(Boolean).join(' · ')],
   ];
-  const timeline = lines.map(({ event, authorParty, text, createdAt }) => [
+  const timeline = lines.map(({ event, text, createdAt, ...author }) => [
     formatTime(createdAt),
-    html`${event && describeEvent(event, authorParty, { kind, language, formatTime })}${text && html`<br /><i>${text}</i>`}`,
+    html`${event && describeEvent(event, author, { kind, language, formatTime })}${text && html`<br /><i>${text}</i>`}`,
   ]);
   const files = documents.map(({ item, version, status, path, sha256 }) => [
     item ? `${itemNames[item][language]}, ${t.version} ${version}, ${t[status]}` : t.attachment,
@@ -98,8 +104,7 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
       <h2>${t.sides}</h2>
       ${table(sideRows(deal, language))}
       <h2>${t.terms}</h2>
-      ${table([['', html`<b>${t.advertised}</b>`, html`<b>${t.agreed}</b>`], ...termRows(deal, language)])}
-      ${withVat && html`<p>${withVat}</p>`}
+      ${termsTable({ deal, lines }, language)} ${withVat && html`<p>${withVat}</p>`}
       <h2>${t.timeline}</h2>
       ${table(timeline)}
       <h2>${t.documents}</h2>

@@ -17,6 +17,8 @@ export const dossierTexts = {
   terms: { en: 'Terms', ru: 'Условия' },
   advertised: { en: 'Advertised', ru: 'В объявлении' },
   agreed: { en: 'Agreed', ru: 'Согласовано' },
+  agreedBeforeCancelling: { en: 'Agreed before the deal was cancelled', ru: 'Было согласовано до отмены' },
+  notAgreed: { en: 'No terms were agreed.', ru: 'Условия не согласованы.' },
   timeline: { en: 'Timeline', ru: 'Ход сделки' },
   documents: { en: 'Documents', ru: 'Документы' },
   noDocuments: { en: 'No documents were uploaded.', ru: 'Документы не загружались.' },

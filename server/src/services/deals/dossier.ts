@@ -8,6 +8,7 @@ import { selectDocuments } from './deal-state.ts';
 import { dossierPage } from './dossier-page.ts';
 import { dossierTexts } from './dossier-texts.ts';
 import { readDeal } from './reading.ts';
+import { selectLines } from './thread-lines.ts';
 
 /** Documents are read one at a time as the archive is sent, so a large dossier takes little memory. */
 export async function downloadDossier(
@@ -18,12 +19,7 @@ export async function downloadDossier(
 ): Promise<Download> {
   const now = clock.now();
   const deal = await readDeal(db, actor, id, now);
-  const lines = await db
-    .selectFrom('dealMessages')
-    .selectAll()
-    .where((row) => row.and({ dealId: id, kind: 'event' }))
-    .orderBy('seq')
-    .execute();
+  const lines = await selectLines(db, id).where('kind', '=', 'event').orderBy('seq').execute();
   const rows = await selectDocuments(db, id).orderBy('seq').execute();
   const documents = rows.map((row, index) => ({
     ...row,

@@ -3,6 +3,8 @@ import { expect, it } from 'vitest';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { NewOffer } from '#shared/deals/offer';
 import { filesApi } from '#shared/files/files-api';
+import { DAY, shifted } from '#shared/time/durations';
+import { moscowDay } from '#shared/time/moscow';
 import { dealAt, readDeal, samplePdf, sendMessage, setSigning, uploadDocument } from '../../../test/actors/deals.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
@@ -46,6 +48,14 @@ it('refuses more rent-free months than the lease has, and leaves the last offer 
   const { status, body } = await market.owner.attempt(dealsApi.makeOffer, request);
   expect([status, Object.keys(body.fields)]).toEqual([400, ['rentFreeMonths']]);
   expect((await readDeal(market.owner, deal)).offer?.id).toBe(offerId);
+});
+
+it('refuses a start date in the past, and takes today’s', async () => {
+  const params = await dealAt(market, 'requested', LEASE);
+  const starting = (days: number) => ({ price: 1, startDate: moscowDay(shifted(market.clock.now(), days * DAY)) });
+  const { status, body } = await market.seeker.attempt(dealsApi.makeOffer, { params, body: starting(-1) });
+  expect([status, Object.keys(body.fields ?? {})]).toEqual([400, ['startDate']]);
+  expect(await market.seeker.call(dealsApi.makeOffer, { params, body: starting(0) })).toMatchObject(starting(0));
 });
 
 it('flags terms that change after the signing is set, until it is confirmed again', async () => {
@@ -100,16 +110,47 @@ it('takes a file that is sent again without its key for the same upload, until i
   const { seeker, owner, curator } = market;
   const deal = await dealAt(market, 'documents_check');
   const first = await uploadDocument(owner, deal, 'egrn_extract');
-  expect(await uploadDocument(owner, deal, 'egrn_extract')).toEqual(first);
+  expect(await uploadDocument(owner, deal, 'egrn_extract')).toEqual({ ...first, isRepeat: true });
 
   const attached = await uploadDocument(owner, deal);
   await uploadDocument(seeker, deal);
-  expect(await uploadDocument(owner, deal)).toEqual(attached);
+  expect(await uploadDocument(owner, deal)).toEqual({ ...attached, isRepeat: true });
   expect((await owner.call(dealsApi.documents, { params: deal })).items).toHaveLength(3);
 
   const params = { id: deal.id, documentId: first.id };
   await curator.call(dealsApi.returnDocument, { params, body: { reason: 'Нет подписи' } });
   expect(await uploadDocument(owner, deal, 'egrn_extract')).toMatchObject({ version: 2, status: 'uploaded' });
+});
+
+it('attaches a file a second time when that is meant', async () => {
+  const params = await dealAt(market, 'requested');
+  const first = await uploadDocument(market.owner, params);
+  const again = await market.owner.call(dealsApi.uploadDocument, { params, query: { again: true }, file: samplePdf() });
+  expect(again.id).not.toBe(first.id);
+});
+
+it('keeps several files in one version of an item, and judges them together', async () => {
+  const { seeker, curator } = market;
+  const params = await dealAt(market, 'documents_check');
+  const add = (person: Person, name: string) =>
+    person.call(dealsApi.uploadDocument, {
+      params,
+      query: { item: 'seeker_details', add: true },
+      file: samplePdf(name),
+    });
+  const on = ({ id }: { id: string }) => ({ params: { id: params.id, documentId: id } });
+  const details = async () => (await readDeal(seeker, params)).checklist.find(({ item }) => item === 'seeker_details');
+
+  const card = await add(seeker, 'Карточка.pdf');
+  await curator.call(dealsApi.returnDocument, { ...on(card), body: { reason: 'Нет доверенности' } });
+  await add(seeker, 'Доверенность.pdf');
+  await expect(curator.call(dealsApi.acceptDocument, on(card))).rejects.toThrow('document_replaced');
+  const last = await add(curator, 'Выписка из ЕГРЮЛ.pdf');
+  expect(await details()).toMatchObject({ status: 'uploaded', document: { version: 1 } });
+
+  await curator.call(dealsApi.acceptDocument, on(last));
+  const earlierFiles = ['Карточка.pdf', 'Доверенность.pdf'].map((name) => ({ name, version: 1, status: 'accepted' }));
+  expect(await details()).toMatchObject({ status: 'accepted', earlierFiles });
 });
 
 it('gives a document, as a download with its name, only to the sides and curators', async () => {
@@ -148,7 +189,16 @@ it('packs a dossier of the summary and every document', async () => {
   for (const part of ['not a signature', '10 000 000 ₽', '9 500 000 ₽', 'Owner accepted the offer', ...hashes]) {
     expect(summary).toContain(part);
   }
-  for (const part of ['<script>', 'Только для своих', 'owner@example.com']) expect(summary).not.toContain(part);
+  for (const part of ['<script>', 'Только для своих']) expect(summary).not.toContain(part);
+});
+
+it('calls nothing agreed in the dossier of a declined request, and keeps the owner’s contacts out', async () => {
+  const params = await dealAt(market, 'requested');
+  await market.owner.call(dealsApi.decline, { params, body: { reason: 'Уже продано' } });
+  const archive = unzipSync((await market.seeker.attempt(dealsApi.dossier, { params })).bytes);
+  const summary = Buffer.from(archive['summary.html']!).toString();
+  expect(summary).toContain('No terms were agreed');
+  for (const part of ['Agreed', 'owner@example.com']) expect(summary).not.toContain(part);
 });
 
 it('counts unread messages and attachments, but not system lines or notes', async () => {

@@ -1,30 +1,52 @@
 import type { Side } from '#shared/deals/deal-workflow';
 import { LEASE_TERMS, Terms, type NewOffer, type Offer } from '#shared/deals/offer';
+import type { Seen } from '#shared/deals/seen';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
+import { moscowDay } from '#shared/time/moscow';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
+import { acceptRequestIfOwner } from './accepting.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat } from './deal-rows.ts';
+import { loadState } from './deal-state.ts';
 import { readLog } from './read-log.ts';
 import { supersedeOffer } from './superseding.ts';
 import { takeTurn, type Turn } from './turn.ts';
 
 const LEASE_ONLY = { en: 'Only a lease has this term', ru: 'Это условие бывает только у аренды' };
 const LONGER_THAN_LEASE = { en: 'Cannot be longer than the lease', ru: 'Не могут быть дольше срока аренды' };
+const IN_THE_PAST = { en: 'This date has passed', ru: 'Эта дата уже прошла' };
 
-export async function makeOffer(work: Work, actor: Actor, id: string, { comment, ...named }: NewOffer): Promise<Offer> {
-  const turn = await takeTurn(work, actor, id, 'offer');
-  const misplaced = turn.deal.kind === 'purchase' && LEASE_TERMS.find((name) => named[name] != null);
+function areSame(one: Terms, other: Terms): boolean {
+  return JSON.stringify(Terms.parse(one)) === JSON.stringify(Terms.parse(other));
+}
+
+function termsOffered({ deal, work }: Turn, standing: Terms, named: Omit<NewOffer, 'comment'>): Terms {
+  const misplaced = deal.kind === 'purchase' && LEASE_TERMS.find((name) => named[name] != null);
   if (misplaced) throw new Refusal('invalid', { fields: { [misplaced]: LEASE_ONLY } });
 
-  const countered = await supersedeOffer(turn);
-  const terms = Terms.parse({ ...(countered ?? turn.deal.terms), ...named });
+  const terms = Terms.parse({ ...standing, ...named });
   const namesMonths = named.termMonths != null || named.rentFreeMonths != null;
   if (namesMonths && (terms.rentFreeMonths ?? 0) > (terms.termMonths ?? Infinity)) {
     throw new Refusal('invalid', { fields: { rentFreeMonths: LONGER_THAN_LEASE } });
   }
+  // A date that is already agreed may stay, even once it has passed.
+  if (terms.startDate && terms.startDate !== deal.terms.startDate && terms.startDate < moscowDay(work.now)) {
+    throw new Refusal('invalid', { fields: { startDate: IN_THE_PAST } });
+  }
+  return terms;
+}
+
+export async function makeOffer(work: Work, actor: Actor, id: string, body: NewOffer & Seen): Promise<Offer> {
+  const turn = await takeTurn(work, actor, id, 'offer', { revision: body.revision, matters: ['offer'] });
+  const { offer: standing } = await loadState(work.tx, turn.deal);
+  const terms = termsOffered(turn, standing ?? turn.deal.terms, body);
+  const comment = body.comment === '' ? null : (body.comment ?? null);
+  if (standing?.proposedBy === actor.id && standing.comment === comment && areSame(standing, terms)) return standing;
+
+  await supersedeOffer(turn);
   const offer = await work.tx
     .insertInto('dealOffers')
     .values({
@@ -32,7 +54,7 @@ export async function makeOffer(work: Work, actor: Actor, id: string, { comment,
       dealId: id,
       proposedBy: actor.id,
       proposedAs: turn.by.party as Side,
-      comment: comment === '' ? null : comment,
+      comment,
       status: 'proposed',
       createdAt: work.now,
     })
@@ -46,8 +68,8 @@ export async function makeOffer(work: Work, actor: Actor, id: string, { comment,
 
 /** New terms after the signing was set are flagged, since the contract may have been drawn up on the old ones. */
 async function adoptTerms(turn: Turn, terms: Terms): Promise<void> {
-  const earlier = Terms.parse(turn.deal.terms);
-  const isFlagged = turn.deal.isReserved && JSON.stringify(earlier) !== JSON.stringify(terms);
+  const earlier = turn.deal.terms;
+  const isFlagged = turn.deal.isReserved && !areSame(earlier, terms);
   await turn.update({ terms: JSON.stringify(terms), termsChangedAt: isFlagged ? turn.work.now : undefined });
   if (!isFlagged) return;
   await turn.record({ type: 'terms_changed' });
@@ -59,8 +81,9 @@ export async function answerOffer(
   actor: Actor,
   { id, offerId }: { id: string; offerId: string },
   status: 'accepted' | 'declined',
+  { revision }: Seen = {},
 ): Promise<Offer> {
-  const turn = await takeTurn(work, actor, id, 'offer');
+  const turn = await takeTurn(work, actor, id, 'offer', { revision, matters: ['offer'] });
   const offer = found(
     await work.tx
       .selectFrom('dealOffers')
@@ -72,6 +95,7 @@ export async function answerOffer(
   if (offer.proposedAs === turn.by.party) throw new Refusal('own_proposal');
 
   const terms = Terms.parse(offer);
+  if (status === 'accepted') await acceptRequestIfOwner(turn);
   await work.tx.updateTable('dealOffers').set({ status }).where('id', '=', offerId).execute();
   await turn.record({ type: `offer_${status}`, terms });
   await tell(turn, `offer_${status}`, { price: terms.price });

@@ -45,6 +45,11 @@ export function presentSummary(row: ListedDeal, actor: Actor): DealSummary {
   };
 }
 
-export function presentAppointment(row: AppointmentRow, { deal, me }: Seat, now: Date): Appointment {
-  return { ...row, actions: deal.isOpen ? appointmentActions(row, me.party, now) : [] };
+export function presentAppointment(
+  row: AppointmentRow,
+  { deal, me, isReservedByAnother }: Seat & { isReservedByAnother: boolean },
+  now: Date,
+): Appointment {
+  const actions = deal.isOpen ? appointmentActions(row, me.party, now) : [];
+  return { ...row, actions: actions.filter((action) => action !== 'confirm' || !isReservedByAnother) };
 }

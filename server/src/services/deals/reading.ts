@@ -25,23 +25,17 @@ async function listingChanges(db: Database, deal: DealRow): Promise<Deal['listin
 async function surroundings(
   db: Database,
   { deal, me }: Seat,
-): Promise<Pick<Deal, 'isListingPublished' | 'isReservedByAnother' | 'hasBlocked'>> {
+): Promise<Pick<Deal, 'isListingPublished' | 'hasBlocked'>> {
   const { listingId } = deal;
   const blockedId = deal[`${me.party === 'curator' ? 'curator' : otherSide(me.party)}Id`] ?? me.id;
-  const reserved = db
-    .selectFrom('deals')
-    .select('id')
-    .where('listingId', '=', listingId)
-    .where('isReserved', '=', true);
   const block = db.selectFrom('dealBlocks').selectAll().where('userId', '=', me.id).where('blockedId', '=', blockedId);
   const row = await db
     .selectFrom('listings')
-    .select((query) => ['status', reserved.as('reservedId'), query.exists(block).as('hasBlocked')])
+    .select((query) => ['status', query.exists(block).as('hasBlocked')])
     .where('id', '=', listingId)
     .executeTakeFirstOrThrow();
   return {
     isListingPublished: row.status === 'published',
-    isReservedByAnother: me.party !== 'seeker' && deal.isOpen && !deal.isReserved && row.reservedId !== null,
     hasBlocked: me.party !== 'curator' && Boolean(row.hasBlocked),
   };
 }
@@ -51,20 +45,23 @@ export async function readDeal(db: Database, actor: Actor, id: string, now: Date
   const row = found(await selectDeals(db, actor).where('id', '=', id).where(isNoRival(actor.id)).executeTakeFirst());
   const seat = seatAt(row, actor);
   const { party } = seat.me;
-  const { offer, appointment, viewing, checklist } = await loadState(db, row);
+  const { offer, appointment, viewing, checklist, isReservedByAnother } = await loadState(db, row);
+  const standing = { ...seat, isReservedByAnother };
   const contact = (side: Side): Deal[Side] =>
     row.acceptedAt || party === side || party === 'curator' ? row[side] : { ...row[side], email: null, phone: null };
 
   return {
     ...presentSummary(row, actor),
     ...(await surroundings(db, seat)),
+    revision: row.revision,
+    isReservedByAnother: party !== 'seeker' && isReservedByAnother,
     listing: row.listing,
     listingChanges: await listingChanges(db, row),
     seeker: contact('seeker'),
     owner: contact('owner'),
     offer,
-    appointment: appointment && presentAppointment(appointment, seat, now),
-    viewing: viewing && presentAppointment(viewing, seat, now),
+    appointment: appointment && presentAppointment(appointment, standing, now),
+    viewing: viewing && presentAppointment(viewing, standing, now),
     clashesAt: party === 'curator' && appointment && row.isOpen ? await clashingTimes(db, row, appointment) : [],
     checklist,
   };

@@ -1,7 +1,17 @@
 import { expect, it } from 'vitest';
 import { dealsApi } from '#shared/deals/deals-api';
 import { filesApi } from '#shared/files/files-api';
-import { advance, agreeSigning, cancelDeal, dealAt, readDeal, startDeal } from '../../../test/actors/deals.ts';
+import {
+  advance,
+  agreeSigning,
+  cancelDeal,
+  dealAt,
+  moscowTime,
+  PLACE,
+  readDeal,
+  setSigning,
+  startDeal,
+} from '../../../test/actors/deals.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import { samplePhoto } from '../../../test/person.ts';
 import { inTransaction } from '../../shared/work.ts';
@@ -134,4 +144,46 @@ it('files a report about the other side', async () => {
   const deal = await dealAt(market, 'requested');
   const report = await market.seeker.call(dealsApi.report, { params: deal, body: { reason: 'fraud' } });
   expect(report).toMatchObject({ subjectUserId: market.owner.id, dealId: deal.id, status: 'open' });
+});
+
+it('accepts the request when the owner accepts an offer or a viewing, and says so', async () => {
+  const { seeker, owner } = market;
+  const [haggled, viewed] = [await dealAt(market, 'requested'), await dealAt(market, 'requested')];
+  const offer = await seeker.call(dealsApi.makeOffer, { params: haggled, body: { price: 9e6 } });
+  await owner.call(dealsApi.acceptOffer, { params: { id: haggled.id, offerId: offer.id } });
+  const body = { startsAt: moscowTime(market, 2), place: PLACE };
+  const viewing = await seeker.call(dealsApi.proposeViewing, { params: viewed, body });
+  await owner.call(dealsApi.acceptViewing, { params: { id: viewed.id, appointmentId: viewing.id } });
+
+  for (const params of [haggled, viewed]) {
+    expect((await readDeal(seeker, params)).acceptedAt).not.toBeNull();
+    const { items } = await seeker.call(dealsApi.messages, { params });
+    expect(items.map(({ event }) => event?.type)).toContain('request_accepted');
+  }
+});
+
+it('gives the curator no confirmation to make while another deal holds the listing', async () => {
+  const { curator } = market;
+  const rivals = await withRival();
+  const holder = await dealAt(market, 'documents_check');
+  const rival = await dealAt(rivals, 'documents_check', { id: holder.listingId });
+  await agreeSigning(rivals, rival);
+  const canConfirm = async () => {
+    const { moves, appointment } = await readDeal(curator, rival);
+    return [moves.some(({ task }) => task === 'confirm_appointment'), appointment?.actions.includes('confirm')];
+  };
+  const { updatedAt } = await readDeal(rivals.seeker, rival);
+
+  await setSigning(market, holder);
+  expect(await canConfirm()).toEqual([false, false]);
+  await cancelDeal(market.seeker, holder);
+  expect(await canConfirm()).toEqual([true, true]);
+  expect((await readDeal(rivals.seeker, rival)).updatedAt).toBe(updatedAt);
+});
+
+it('starts no deal with a suspended owner whose listing is not archived yet', async () => {
+  const owner = await market.newPerson();
+  const listing = await market.publish({}, owner);
+  await market.services.db.updateTable('users').set({ suspendedReason: 'Обман' }).where('id', '=', owner.id).execute();
+  await expect(startDeal(market.seeker, listing)).rejects.toThrow('404');
 });

@@ -1,17 +1,15 @@
 import type { Purpose } from '#shared/deals/appointment';
-import type { Offer } from '#shared/deals/offer';
 import type { AppointmentRow } from '../../shared/database/tables/deals.ts';
 import { LIVE_STATUSES } from './deal-state.ts';
 import type { Turn } from './turn.ts';
 
-/** Sets aside the offer that waits for an answer, and returns it. */
-export function supersedeOffer({ work, deal }: Turn): Promise<Offer | undefined> {
-  return work.tx
+/** Sets aside the offer that waits for an answer. */
+export async function supersedeOffer({ work, deal }: Turn): Promise<void> {
+  await work.tx
     .updateTable('dealOffers')
     .set({ status: 'superseded' })
     .where((row) => row.and({ dealId: deal.id, status: 'proposed' }))
-    .returningAll()
-    .executeTakeFirst();
+    .execute();
 }
 
 /** Sets aside the live appointment. A confirmed one is returned, since it must leave people's calendars. */

@@ -9,6 +9,7 @@ import { announceDeal } from './announce-deal.ts';
 import { tell } from './deal-notices.ts';
 import { findSeat, type Participant } from './deal-rows.ts';
 import { readLog } from './read-log.ts';
+import { selectLines } from './thread-lines.ts';
 import { takeTurn, type Turn } from './turn.ts';
 
 /** A reader's place only moves forward. Tells whether it moved. */
@@ -71,6 +72,6 @@ export async function listMessages(
   query: PageQuery,
 ): Promise<Page<DealMessage>> {
   const { me } = await findSeat(db, actor, id);
-  const lines = db.selectFrom('dealMessages').selectAll().where('dealId', '=', id);
+  const lines = selectLines(db, id);
   return readLog(me.party === 'curator' ? lines : lines.where('kind', '<>', 'note'), query);
 }

@@ -6,20 +6,24 @@ import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts'
 import type { Work } from '../../shared/work.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { announceDeal } from './announce-deal.ts';
+import { requireAsSeen, type Basis } from './as-seen.ts';
 import { waitingColumns } from './deadlines.ts';
 import { lockSeat, type Participant } from './deal-rows.ts';
-import { loadState } from './deal-state.ts';
+import { loadState, type LoadedState } from './deal-state.ts';
+import { lockRivals } from './reservation.ts';
 
 /** One change to a locked deal, by a participant or (`null`) by the service. Every change ends with `finish`. */
 export class Turn<By extends Participant | null = Participant | null> {
   readonly work: Work;
   readonly by: By;
   deal: DealRow;
+  readonly #wasReserved: boolean;
 
   constructor(work: Work, deal: DealRow, by: By) {
     this.work = work;
     this.deal = deal;
     this.by = by;
+    this.#wasReserved = deal.isReserved;
   }
 
   async update(update: DealUpdate): Promise<void> {
@@ -50,6 +54,7 @@ export class Turn<By extends Participant | null = Participant | null> {
         text,
         event: event && JSON.stringify(event),
         messageCount: this.deal.messageCount,
+        revision: this.deal.revision,
         createdAt: this.work.now,
       })
       .returningAll()
@@ -58,20 +63,41 @@ export class Turn<By extends Participant | null = Participant | null> {
 
   /** Adds a system line to the thread. */
   async record(event: DealEvent, comment?: string | null): Promise<void> {
+    await this.update({ revision: this.deal.revision + 1 });
     await this.write('event', comment ?? '', event);
   }
 
-  /** Works out whose move it is now, and tells the open screens. */
-  async finish(): Promise<void> {
+  /** Works out whose move it is now, here and in the deals that a reservation affects, and tells the open screens. */
+  async finish(): Promise<LoadedState> {
     const { tx, now } = this.work;
-    await this.update({ ...waitingColumns(await loadState(tx, this.deal), now), updatedAt: now });
-    await announceDeal(this.work, this.deal, { userIds: [this.deal.seekerId, this.deal.ownerId], curators: true });
+    if (this.by?.party === 'owner' && !this.deal.answeredAt) await this.update({ answeredAt: now });
+    const state = await this.#refresh([this.deal.seekerId, this.deal.ownerId], { updatedAt: now });
+    if (this.deal.isReserved !== this.#wasReserved) {
+      // Their seekers get no event and no new `updatedAt`, which would tell of another deal.
+      for (const rival of await lockRivals(tx, this.deal))
+        await new Turn(this.work, rival, null).#refresh([rival.ownerId]);
+    }
+    return state;
+  }
+
+  async #refresh(userIds: string[], update?: DealUpdate): Promise<LoadedState> {
+    const state = await loadState(this.work.tx, this.deal);
+    await this.update({ ...waitingColumns(state, this.work.now), ...update });
+    await announceDeal(this.work, this.deal, { userIds, curators: true });
+    return state;
   }
 }
 
-/** Locks a deal for somebody who takes part in it and, if an action is named, may do that now. */
-export async function takeTurn(work: Work, actor: Actor, id: string, action?: DealAction): Promise<Turn<Participant>> {
+/** Locks a deal for somebody who takes part in it, sees it as it is and, if an action is named, may do that now. */
+export async function takeTurn(
+  work: Work,
+  actor: Actor,
+  id: string,
+  action?: DealAction,
+  basis?: Basis,
+): Promise<Turn<Participant>> {
   const { deal, me } = await lockSeat(work, actor, id);
+  if (basis) await requireAsSeen(work.tx, deal, basis);
   if (action) requireAction(action, deal, me);
   return new Turn(work, deal, me);
 }

@@ -6,10 +6,12 @@ import { DAY, HOUR, MINUTE, shifted } from '#shared/time/durations';
 import {
   advance,
   agreeSigning,
+  cancelDeal,
   dealAt,
   moscowTime,
   proposeSigning,
   readDeal,
+  samplePdf,
   sendMessage,
   setSigning,
   startDeal,
@@ -104,6 +106,54 @@ it('reminds the owner once after two days, and cancels an unanswered request aft
   expect(await readDeal(seeker, ignored)).toMatchObject({ stage: 'cancelled', cancelCause: 'request_expired' });
   expect(await heardBy(seeker, ignored)).toContain('deal_cancelled');
   for (const deal of [answered, sample]) expect((await readDeal(seeker, deal)).stage).toBe('requested');
+});
+
+it('never cancels as unanswered a request whose owner has written', async () => {
+  const deal = await dealAt(market, 'requested');
+  await sendMessage(market.owner, deal, 'Расскажите о себе');
+  for (const days of [2, 7, 8]) await wakeAt(shifted(deal.createdAt, days * DAY + MINUTE));
+  expect((await readDeal(market.seeker, deal)).stage).toBe('requested');
+});
+
+it('gives an owner back the days for which the server was down, before or after the reminder', async () => {
+  const reminded = await dealAt(market, 'requested');
+  await wakeAt(shifted(reminded.createdAt, 2 * DAY));
+  const fresh = await dealAt(market, 'requested');
+  const back = shifted(fresh.createdAt, 8 * DAY);
+  const stages = () => Promise.all([reminded, fresh].map(async (deal) => (await readDeal(market.owner, deal)).stage));
+
+  await wakeAt(back);
+  expect(await heardBy(market.owner, fresh)).toContain('deal_request_reminder');
+  await wakeAt(shifted(back, 5 * DAY - MINUTE));
+  expect(await stages()).toEqual(['requested', 'requested']);
+  await wakeAt(shifted(back, 5 * DAY + MINUTE));
+  expect(await stages()).toEqual(['cancelled', 'cancelled']);
+});
+
+it('has a document that is replaced after signing reviewed before the deal is completed', async () => {
+  const { owner, curator } = market;
+  const deal = await dealAt(market, 'signed');
+  for (const { item } of deal.checklist) await uploadDocument(curator, deal, item);
+  await uploadDocument(owner, deal, 'egrn_extract', samplePdf('Другая.pdf'));
+
+  expect((await readDeal(curator, deal)).moves).toMatchObject([{ party: 'curator', task: 'review_documents' }]);
+  await expect(curator.call(dealsApi.advance, { params: deal, body: { to: 'completed' } })).rejects.toThrow(
+    'note_needed',
+  );
+});
+
+it('lets a curator find a closed deal by its premises, people or number', async () => {
+  const seeker = await market.newPerson('Зинаида Ёлкина');
+  const deal = await dealAt({ ...market, seeker }, 'requested', { title: 'Пекарня на 100% готова' });
+  await cancelDeal(seeker, deal);
+  const found = async (query: object) =>
+    (await market.curator.call(dealsApi.curated, { query })).items.map(({ id }) => id);
+
+  for (const q of ['пекарня', '100%', 'зинаида елкина', seeker.email, deal.id.slice(0, 8)]) {
+    expect(await found({ q }), q).toEqual([deal.id]);
+  }
+  expect(await found({ q: 'пекарня_' })).toEqual([]);
+  expect(await found({ view: 'closed', limit: 100 })).toContain(deal.id);
 });
 
 it('reminds of a signing a day and two hours before, once each, and never of a superseded time', async () => {

@@ -12,27 +12,44 @@
     <div class="card version">
       <div class="row">
         <kv-file-button class="grow" [documentId]="document.id" [name]="document.name" [bytes]="document.bytes" />
-        @if ($first || document.status !== 'uploaded') {
+        @let isLatest = document.version === latest?.version;
+        @if (isLatest || document.status !== 'uploaded') {
           <span class="chip" [class]="status.tone">{{ status | text }}</span>
         }
       </div>
       <p class="small muted">{{ t().version }} {{ document.version }} · {{ document.createdAt | date: 'dayTime' }}</p>
-      @if (document.reason; as reason) {
+      @if (versions()[$index + 1]?.version !== document.version && document.reason; as reason) {
         <p class="user-text text-danger">{{ reason }}</p>
       }
     </div>
+    @if (document === latest && canUpload()) {
+      <button type="button" class="btn soft small" [disabled]="room.cannotUpload()" (click)="upload(true)">
+        {{ t().add }}
+      </button>
+    }
   }
   <kv-load-more [list]="history" />
   @if (room.uploadProgress() !== undefined) {
     <progress [attr.aria-label]="t().uploading" [value]="room.uploadProgress()" style="width: 100%"></progress>
   }
 
-  @if (reviewable && reviewable.status !== 'returned') {
+  @if (reviewable && entry()?.status !== 'returned') {
     <button slot="bar" type="button" class="btn soft" [disabled]="room.disabled()" (click)="sendBack(reviewable.id)">
       {{ t().return }}
     </button>
   }
-  @if (reviewable && reviewable.status !== 'accepted') {
+  @if (reviewable && unread(); as unread) {
+    <button
+      slot="bar"
+      type="button"
+      class="btn primary"
+      [disabled]="room.disabled()"
+      (click)="room.openDocument(unread.id)"
+    >
+      {{ t().open }}
+    </button>
+  }
+  @if (reviewable && !unread() && entry()?.status !== 'accepted') {
     <button slot="bar" type="button" class="btn primary" [disabled]="room.disabled()" (click)="accept(reviewable.id)">
       {{ t().accept }}
     </button>

@@ -1,12 +1,11 @@
 import { LowerCasePipe } from '@angular/common';
 import { Component, computed, inject, input, signal } from '@angular/core';
-import type { ItemName } from '#shared/deals/checklist';
+import { filesOf, type ItemName } from '#shared/deals/checklist';
 import type { Deal } from '#shared/deals/deal';
 import { itemNames, partyName } from '#shared/deals/deal-texts';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
-import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
@@ -28,7 +27,6 @@ export class DocumentSheet {
   readonly deal = input.required<Deal>();
 
   private readonly api = inject(Api);
-  private readonly dialogs = inject(Dialogs);
 
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(documentTexts);
@@ -37,6 +35,10 @@ export class DocumentSheet {
   protected readonly isOpen = injectSheetOpening('document', ({ item }) => this.item.set(item));
   protected readonly entry = computed(() => this.deal().checklist.find(({ item }) => item === this.item()));
 
+  protected readonly files = computed(() => {
+    const entry = this.entry();
+    return entry ? filesOf(entry) : [];
+  });
   private readonly latestVersion = computed(() => this.entry()?.document?.version ?? 0);
   protected readonly history = injectPagedRead((cursor) =>
     this.isOpen() && this.latestVersion() > 1
@@ -44,16 +46,22 @@ export class DocumentSheet {
       : null,
   );
   protected readonly versions = computed(() => {
-    const latest = this.entry()?.document;
-    return latest ? [latest, ...this.history.items().filter(({ version }) => version < latest.version)] : [];
+    const earlier = this.history
+      .items()
+      .filter(({ item, version }) => item === this.item() && version < this.latestVersion());
+    return [...this.files(), ...earlier];
   });
+  /** A curator accepts only what they have opened. */
+  protected readonly unread = computed(() =>
+    this.files().find(({ id, status }) => status !== 'accepted' && !this.room.openedIds().includes(id)),
+  );
   protected readonly canUpload = computed(() => {
     const { actions, party } = this.deal();
     return actions.includes('upload') && (party === 'curator' || party === this.entry()?.owedBy);
   });
 
-  protected async upload(): Promise<void> {
-    if (await this.room.upload(this.item())) this.isOpen.set(false);
+  protected async upload(add?: true): Promise<void> {
+    if (await this.room.upload({ item: this.item(), add })) this.isOpen.set(false);
   }
 
   protected async accept(documentId: string): Promise<void> {
@@ -63,9 +71,14 @@ export class DocumentSheet {
 
   protected async sendBack(documentId: string): Promise<void> {
     const { returnTitle: title, reason: label, return: confirm } = this.t();
-    const reason = await this.dialogs.askReason({ title, label, confirm });
-    if (!reason) return;
-    const request = { params: { ...this.room.params(), documentId }, body: { reason } };
-    if (await this.room.change((api) => api.call(dealsApi.returnDocument, request))) this.isOpen.set(false);
+    const params = { ...this.room.params(), documentId };
+    const message = this.files()
+      .map(({ name }) => name)
+      .join('\n');
+    const question = { title, message, label, confirm, subject: `return ${this.item()} ${params.id}` };
+    const isReturned = await this.room.changeWithReason(question, (api, reason) =>
+      api.call(dealsApi.returnDocument, { params, body: { reason } }),
+    );
+    if (isReturned) this.isOpen.set(false);
   }
 }

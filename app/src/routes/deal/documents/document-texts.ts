@@ -51,6 +51,8 @@ export const documentTexts = {
   notProvided: { en: 'Not provided', ru: 'Не загружено' },
   upload: { en: 'Upload', ru: 'Загрузить' },
   uploadAgain: { en: 'Upload a new version', ru: 'Загрузить новую версию' },
+  add: { en: 'Add another file', ru: 'Добавить ещё файл' },
+  open: { en: 'Open', ru: 'Открыть' },
   uploading: { en: 'Uploading', ru: 'Загружаем' },
   formats: { en: 'PDF, image, DOCX or XLSX, up to 20 MB.', ru: 'PDF, изображение, DOCX или XLSX до 20 МБ.' },
   owedBy: { en: 'Provided by the', ru: 'Предоставляет' },

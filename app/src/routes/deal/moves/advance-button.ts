@@ -1,11 +1,14 @@
 import { Component, computed, inject, input } from '@angular/core';
+import type { Observable } from 'rxjs';
 import { advanceNeedsNote } from '#shared/deals/advance-note';
 import type { Deal } from '#shared/deals/deal';
 import { dealWorkflow, type ADVANCES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
+import type { Api } from '../../../services/api/api';
 import { Dialogs } from '../../../services/overlays/dialogs';
-import { injectTexts } from '../../../shared/language/current-language';
-import { DealRoom } from '../deal-room';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { DealRoom, seenOf } from '../deal-room';
+import { dealInWords } from './deal-in-words';
 
 const texts = {
   assign: { en: 'Take on the deal', ru: 'Взять в работу' },
@@ -16,6 +19,10 @@ const texts = {
   signWarning: {
     en: 'The listing will be archived and its other deals cancelled. This cannot be undone.',
     ru: 'Объявление уйдёт в архив, остальные сделки по нему отменятся. Вернуть это нельзя.',
+  },
+  completeWarning: {
+    en: 'The deal will take no more messages or documents. This cannot be undone.',
+    ru: 'В сделку больше нельзя будет писать и загружать документы. Вернуть это нельзя.',
   },
   noteNeeded: {
     en: 'It is early, or not every document is accepted. Say why the deal goes on: both sides will see it.',
@@ -42,24 +49,27 @@ export class AdvanceButton {
   readonly step = input.required<(typeof ADVANCES)[number]>();
 
   private readonly dialogs = inject(Dialogs);
+  private readonly language = injectLanguage();
 
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
   protected readonly needsNote = computed(() => advanceNeedsNote({ ...this.deal(), deal: this.deal() }, new Date()));
 
   protected async advance(): Promise<void> {
-    const to = dealWorkflow.table[this.step()].to;
-    const note = await this.askFirst();
-    if (note === undefined) return;
-    await this.room.change((api) => api.call(dealsApi.advance, { params: this.room.params(), body: { to, note } }));
-  }
+    const [deal, step, t] = [this.deal(), this.step(), this.t()];
+    const body = { to: dealWorkflow.table[step].to, ...seenOf(deal) };
+    const request = (api: Api, note?: string): Observable<Deal> =>
+      api.call(dealsApi.advance, { params: { id: deal.id }, body: { ...body, note } });
+    if (step === 'assign' || step === 'checkDocuments') return void (await this.room.change(request));
 
-  /** The note, which may be empty, or undefined if the curator thinks better of it. */
-  private async askFirst(): Promise<string | undefined> {
-    const [t, isSigning] = [this.t(), this.step() === 'sign'];
-    const message = [this.needsNote() && t.noteNeeded, isSigning && t.signWarning].filter(Boolean).join('\n\n');
-    const question = { title: t[this.step()], confirm: t[this.step()], message };
-    if (this.needsNote()) return this.dialogs.askReason({ ...question, label: t.note });
-    return !isSigning || (await this.dialogs.confirm(question)) ? '' : undefined;
+    const lines = [
+      dealInWords(deal, deal.terms, this.language()),
+      t[`${step}Warning`],
+      this.needsNote() && t.noteNeeded,
+    ];
+    const question = { title: t[step], confirm: t[step], message: lines.filter(Boolean).join('\n\n') };
+    if (this.needsNote()) {
+      await this.room.changeWithReason({ ...question, label: t.note, subject: `${step} ${deal.id}` }, request);
+    } else if (await this.dialogs.confirm(question)) await this.room.change(request);
   }
 }

@@ -23,6 +23,12 @@ export const appointmentCardTexts = {
   accept: { en: 'Accept', ru: 'Принять' },
   acceptForThem: { en: 'Accept on their behalf', ru: 'Принять за них' },
   decline: { en: 'Decline', ru: 'Отказаться' },
+  callOffTitle: { en: 'Call off the agreed time?', ru: 'Отказаться от согласованного времени?' },
+  callOffWarning: {
+    en: 'The others will be told, and a new time will have to be agreed.',
+    ru: 'Мы сообщим остальным участникам. Новое время придётся согласовать заново.',
+  },
+  callOff: { en: 'Call off', ru: 'Отказаться' },
   confirm: { en: 'Confirm', ru: 'Подтвердить' },
   calendar: { en: 'Add to calendar', ru: 'В календарь' },
 };

@@ -10,6 +10,9 @@
       <span class="chip danger">{{ t().clash(time(clash)) }}</span>
     }
   </div>
+  @if (appointment.actions.includes('accept') && deal().actions.includes('accept')) {
+    <p class="small muted">{{ t().acceptsRequest }}</p>
+  }
   <div class="buttons">
     <button type="button" class="btn soft" [disabled]="room.disabled()" (click)="propose()">{{ t().another }}</button>
     @if (appointment.actions.includes('accept')) {

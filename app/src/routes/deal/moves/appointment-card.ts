@@ -4,12 +4,14 @@ import type { Deal } from '#shared/deals/deal';
 import { partyName } from '#shared/deals/deal-texts';
 import { SIDES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
+import { Dialogs } from '../../../services/overlays/dialogs';
 import { Session } from '../../../services/session/session';
 import { meetingTime } from '../../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { DealRoom } from '../deal-room';
+import { DealRoom, seenOf } from '../deal-room';
 import { AdvanceButton } from './advance-button';
 import { appointmentCardTexts } from './appointment-card-texts';
+import { ACCEPTS_REQUEST } from './step-card-texts';
 
 const ANSWERS = {
   signing: { accept: dealsApi.acceptAppointment, decline: dealsApi.declineAppointment },
@@ -26,11 +28,12 @@ export class AppointmentCard {
   readonly deal = input.required<Deal>();
   readonly purpose = input.required<Purpose>();
 
+  private readonly dialogs = inject(Dialogs);
   private readonly session = inject(Session);
   private readonly language = injectLanguage();
 
   protected readonly room = inject(DealRoom);
-  protected readonly t = injectTexts(appointmentCardTexts);
+  protected readonly t = injectTexts({ ...appointmentCardTexts, acceptsRequest: ACCEPTS_REQUEST });
   protected readonly appointment = computed(
     () => this.deal()[this.purpose() === 'signing' ? 'appointment' : 'viewing'],
   );
@@ -59,13 +62,21 @@ export class AppointmentCard {
     this.room.sheets.next({ sheet: 'appointment', purpose: this.purpose() });
   }
 
-  protected answer({ id, dealId }: Appointment, answer: 'accept' | 'decline'): void {
-    const params = { id: dealId, appointmentId: id };
-    void this.room.change((api) => api.call(ANSWERS[this.purpose()][answer], { params }));
+  protected async answer(appointment: Appointment, answer: 'accept' | 'decline'): Promise<void> {
+    const request = { params: { id: appointment.dealId, appointmentId: appointment.id }, body: seenOf(this.deal()) };
+    if (answer === 'decline' && !(await this.mayCallOff(appointment))) return;
+    await this.room.change((api) => api.call(ANSWERS[appointment.purpose][answer], request));
   }
 
   protected confirm({ id, dealId }: Appointment): void {
-    const params = { id: dealId, appointmentId: id };
-    void this.room.change((api) => api.call(dealsApi.confirmAppointment, { params, body: {} }));
+    const request = { params: { id: dealId, appointmentId: id }, body: seenOf(this.deal()) };
+    void this.room.change((api) => api.call(dealsApi.confirmAppointment, request));
+  }
+
+  private async mayCallOff({ status, purpose, startsAt, place }: Appointment): Promise<boolean> {
+    if (status !== 'accepted') return true;
+    const t = this.t();
+    const message = `${t[purpose]} ${this.time(startsAt)}, ${place}\n\n${t.callOffWarning}`;
+    return this.dialogs.confirm({ title: t.callOffTitle, message, confirm: t.callOff, danger: true });
   }
 }

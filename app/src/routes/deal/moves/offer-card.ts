@@ -2,11 +2,14 @@ import { Component, inject, input } from '@angular/core';
 import type { Deal } from '#shared/deals/deal';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Offer } from '#shared/deals/offer';
-import { injectTexts } from '../../../shared/language/current-language';
+import { Dialogs } from '../../../services/overlays/dialogs';
+import { VatOnTop } from '../../../shared/deals/vat-on-top';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { PricePipe } from '../../../shared/language/pipes';
-import { DealRoom } from '../deal-room';
+import { DealRoom, seenOf } from '../deal-room';
 import { LeaseTerms } from '../overview/lease-terms';
-import { VatOnTop } from '../overview/vat-on-top';
+import { dealInWords } from './deal-in-words';
+import { ACCEPTS_REQUEST } from './step-card-texts';
 
 const texts = {
   offer: { en: 'Offer:', ru: 'Предложение:' },
@@ -14,6 +17,12 @@ const texts = {
   accept: { en: 'Accept', ru: 'Принять' },
   counter: { en: 'Counter-offer', ru: 'Свои условия' },
   decline: { en: 'Decline', ru: 'Отклонить' },
+  acceptTitle: { en: 'Accept these terms?', ru: 'Принять эти условия?' },
+  acceptWarning: {
+    en: 'They become the terms of the deal, and can be changed only if both sides agree.',
+    ru: 'Они станут условиями сделки. Изменить их можно будет только по согласию обеих сторон.',
+  },
+  declineTitle: { en: 'Decline the offer?', ru: 'Отклонить предложение?' },
   change: { en: 'Change the offer', ru: 'Изменить предложение' },
 };
 
@@ -47,10 +56,10 @@ const texts = {
           {{ isOwn ? t().change : t().counter }}
         </button>
         @if (!isOwn) {
-          <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="answer('acceptOffer')">
+          <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="answer('accept')">
             {{ t().accept }}
           </button>
-          <button type="button" class="btn plain" [disabled]="room.disabled()" (click)="answer('declineOffer')">
+          <button type="button" class="btn plain" [disabled]="room.disabled()" (click)="answer('decline')">
             {{ t().decline }}
           </button>
         }
@@ -62,11 +71,19 @@ export class OfferCard {
   readonly deal = input.required<Deal>();
   readonly offer = input.required<Offer>();
 
+  private readonly dialogs = inject(Dialogs);
+  private readonly language = injectLanguage();
+
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
 
-  protected answer(answer: 'acceptOffer' | 'declineOffer'): void {
-    const params = { id: this.deal().id, offerId: this.offer().id };
-    void this.room.change((api) => api.call(dealsApi[answer], { params }));
+  protected async answer(answer: 'accept' | 'decline'): Promise<void> {
+    const [deal, offer, t, language] = [this.deal(), this.offer(), this.t(), this.language()];
+    const outcome =
+      answer === 'accept' ? [t.acceptWarning, deal.actions.includes('accept') && ACCEPTS_REQUEST[language]] : [];
+    const message = [dealInWords(deal, offer, language), ...outcome].filter(Boolean).join('\n\n');
+    if (!(await this.dialogs.confirm({ title: t[`${answer}Title`], message, confirm: t[answer] }))) return;
+    const request = { params: { id: deal.id, offerId: offer.id }, body: seenOf(deal) };
+    await this.room.change((api) => api.call(dealsApi[`${answer}Offer`], request));
   }
 }

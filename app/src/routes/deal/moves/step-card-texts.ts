@@ -12,6 +12,11 @@ export const stepCardTexts = {
   reason: { en: 'Reason', ru: 'Причина' },
 };
 
+export const ACCEPTS_REQUEST: Text = {
+  en: 'Agreeing accepts the request too, and the sides see each other’s contacts.',
+  ru: 'Соглашаясь, вы принимаете и заявку: стороны увидят контакты друг друга.',
+};
+
 /** The heading for those who wait for somebody else. */
 export const awaitedTasks: Partial<Record<Task, Text>> = {
   answer_request: { en: 'The request is with the owner', ru: 'Заявка у собственника' },

@@ -2,13 +2,13 @@ import { Component, computed, inject, input } from '@angular/core';
 import { openItems } from '#shared/deals/checklist';
 import type { Deal } from '#shared/deals/deal';
 import { itemNames, taskNames } from '#shared/deals/deal-texts';
+import { SIDES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Move, Task } from '#shared/deals/whose-move';
-import { Dialogs } from '../../../services/overlays/dialogs';
 import { MoveLabel } from '../../../shared/deals/move-label';
-import { isMine } from '../../../shared/deals/move-texts';
+import { isMine, isOwedByBoth } from '../../../shared/deals/move-texts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { DealRoom } from '../deal-room';
+import { DealRoom, seenOf } from '../deal-room';
 import { AdvanceButton } from './advance-button';
 import { awaitedTasks, stepCardTexts, taskHints } from './step-card-texts';
 
@@ -54,7 +54,6 @@ export class StepCard {
   readonly move = input.required<Move>();
   readonly otherMoves = input.required<Move[]>();
 
-  private readonly dialogs = inject(Dialogs);
   private readonly language = injectLanguage();
 
   protected readonly room = inject(DealRoom);
@@ -62,9 +61,10 @@ export class StepCard {
   protected readonly steps = ['assign', 'checkDocuments', 'complete'] as const;
   private readonly items = computed(() => {
     const [{ checklist, stage }, { task, party }] = [this.deal(), this.move()];
+    const owing: readonly string[] = isOwedByBoth(this.move(), this.deal()) ? SIDES : [party];
     return openItems(checklist, stage)
       .filter(({ status, owedBy }) =>
-        task === 'review_documents' ? status === 'uploaded' : status !== 'uploaded' && owedBy === party,
+        task === 'review_documents' ? status === 'uploaded' : status !== 'uploaded' && owing.includes(owedBy),
       )
       .map(({ item }) => item);
   });
@@ -87,13 +87,16 @@ export class StepCard {
   });
 
   protected accept(): void {
-    void this.room.change((api) => api.call(dealsApi.accept, { params: this.room.params() }));
+    const request = { params: this.room.params(), body: seenOf(this.deal()) };
+    void this.room.change((api) => api.call(dealsApi.accept, request));
   }
 
   protected async decline(): Promise<void> {
     const { declineTitle: title, reason: label, decline: confirm } = this.t();
-    const reason = await this.dialogs.askReason({ title, label, confirm, danger: true });
-    if (reason)
-      await this.room.change((api) => api.call(dealsApi.decline, { params: this.room.params(), body: { reason } }));
+    const [params, seen] = [this.room.params(), seenOf(this.deal())];
+    await this.room.changeWithReason(
+      { title, label, confirm, danger: true, subject: `decline ${params.id}` },
+      (api, reason) => api.call(dealsApi.decline, { params, body: { reason, ...seen } }),
+    );
   }
 }

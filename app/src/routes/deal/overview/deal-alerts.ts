@@ -14,6 +14,11 @@ const texts = {
     en: 'Check that the contract has the terms shown below.',
     ru: 'Проверьте, что в договоре те же условия, что и ниже.',
   },
+  held: { en: 'The premises are reserved for this deal', ru: 'Помещение забронировано за этой сделкой' },
+  heldHint: {
+    en: 'Nobody else can get a signing confirmed unless this deal is cancelled.',
+    ru: 'Пока сделка не отменена, подписание с кем-то другим не назначат.',
+  },
   reserved: { en: 'Another deal has reserved these premises', ru: 'Помещение забронировано другой сделкой' },
   reservedHint: {
     en: 'A signing can be confirmed here only if that deal is cancelled.',
@@ -35,6 +40,12 @@ const NOT_COMPARED: readonly string[] = ['description', 'photos', 'floorPlan'];
       <section class="card waiting">
         <h2>{{ t().termsChanged }}</h2>
         <p class="small">{{ t().checkContract }}</p>
+      </section>
+    }
+    @if (deal().isReserved) {
+      <section class="card done">
+        <h2>{{ t().held }}</h2>
+        <p class="small">{{ t().heldHint }}</p>
       </section>
     }
     @if (deal().isReservedByAnother) {

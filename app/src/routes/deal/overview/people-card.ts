@@ -5,11 +5,10 @@ import type { Deal } from '#shared/deals/deal';
 import { DELETED_ACCOUNT, partyName } from '#shared/deals/deal-texts';
 import { PARTIES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
-import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Photo } from '../../../shared/photos/photo';
 import { formatPhone } from '../../../utils/format-phone';
-import { DealRoom } from '../deal-room';
+import { DealRoom, seenOf } from '../deal-room';
 import { SnapshotSheet } from '../sheets/snapshot-sheet';
 
 const texts = {
@@ -35,7 +34,6 @@ const texts = {
 export class PeopleCard {
   readonly deal = input.required<Deal>();
 
-  private readonly dialogs = inject(Dialogs);
   private readonly language = injectLanguage();
 
   protected readonly room = inject(DealRoom);
@@ -55,13 +53,16 @@ export class PeopleCard {
   });
 
   protected takeOver(): void {
-    void this.room.change((api) => api.call(dealsApi.takeOver, { params: this.room.params() }));
+    const request = { params: this.room.params(), body: seenOf(this.deal()) };
+    void this.room.change((api) => api.call(dealsApi.takeOver, request));
   }
 
   protected async cancel(): Promise<void> {
     const { cancelTitle: title, cancelWarning: message, reason: label, cancel: confirm } = this.t();
-    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true });
-    if (reason)
-      await this.room.change((api) => api.call(dealsApi.cancel, { params: this.room.params(), body: { reason } }));
+    const [params, seen] = [this.room.params(), seenOf(this.deal())];
+    await this.room.changeWithReason(
+      { title, message, label, confirm, danger: true, subject: `cancel ${params.id}` },
+      (api, reason) => api.call(dealsApi.cancel, { params, body: { reason, ...seen } }),
+    );
   }
 }

@@ -1,12 +1,12 @@
 import { Component, computed, inject, input } from '@angular/core';
 import type { Deal } from '#shared/deals/deal';
 import { advertisedTerms } from '#shared/deals/offer';
+import { VatOnTop } from '../../../shared/deals/vat-on-top';
 import { injectTexts } from '../../../shared/language/current-language';
 import { PricePipe } from '../../../shared/language/pipes';
 import { DealRoom } from '../deal-room';
 import { Checklist } from '../documents/checklist';
 import { LeaseTerms } from './lease-terms';
-import { VatOnTop } from './vat-on-top';
 
 const texts = {
   advertised: { en: 'Advertised price', ru: 'Цена в объявлении' },

@@ -5,7 +5,19 @@ export const appointmentSheetTexts = {
     en: 'A full day ahead or later, between 09:00 and 20:00 Moscow time.',
     ru: 'Не раньше чем через сутки, с 09:00 до 20:00 по Москве.',
   },
-  replaces: {
+  replacesProposed: {
+    en: (time: string) => `This replaces the time now proposed, ${time}.`,
+    ru: (time: string) => `Сейчас предложено ${time}. Новое время заменит это предложение.`,
+  },
+  viewingIsOff: {
+    en: (time: string) => `This calls off the viewing agreed for ${time}.`,
+    ru: (time: string) => `Просмотр, согласованный на ${time}, отменится.`,
+  },
+  signingIsOff: {
+    en: (time: string) => `This calls off the signing agreed for ${time}.`,
+    ru: (time: string) => `Подписание, согласованное на ${time}, отменится.`,
+  },
+  replacesConfirmed: {
     en: 'This calls off the confirmed signing. The deal goes back to the documents check until the new time is confirmed; the premises stay reserved.',
     ru: 'Подтверждённое подписание отменится. Сделка вернётся к проверке документов, пока не подтвердят новое время; бронь сохранится.',
   },

@@ -1,9 +1,9 @@
 @let chosen = form.value();
 <kv-sheet [(open)]="isOpen" [heading]="t()[purpose()]">
+  @if (warning()) {
+    <p class="card waiting small" role="status">{{ warning() }}</p>
+  }
   @if (purpose() === 'signing') {
-    @if (deal().stage === 'appointment_set') {
-      <p class="card waiting small">{{ t().replaces }}</p>
-    }
     <p class="small muted">{{ t().rules }}</p>
   }
   <kv-slot-picker
@@ -29,7 +29,7 @@
       </button>
     }
   </div>
-  <button slot="bar" type="button" class="btn primary" [disabled]="room.disabled()" (click)="propose()">
+  <button slot="bar" type="button" class="btn primary" [disabled]="room.disabled() || !isSettled()" (click)="propose()">
     {{ t().propose }}
   </button>
 </kv-sheet>

@@ -1,18 +1,19 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import * as z from 'zod';
-import { AppointmentProposal, type Purpose } from '#shared/deals/appointment';
+import { agreedTime, AppointmentProposal, hasPassed, type Purpose } from '#shared/deals/appointment';
 import type { Deal } from '#shared/deals/deal';
 import { dealRefusals } from '#shared/deals/deal-refusals';
 import { dealsApi } from '#shared/deals/deals-api';
 import { CalendarDay } from '#shared/validation/fields';
 import type { ApiFailure } from '../../../services/api/api-failure';
 import { Site } from '../../../services/site';
-import { moscowTimeOf } from '../../../shared/deals/meeting-time';
+import { meetingTime, moscowTimeOf } from '../../../shared/deals/meeting-time';
 import { createForm } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
-import { DealRoom } from '../deal-room';
+import { injectSettled } from '../../../shared/layout/stray-taps';
+import { DealRoom, seenOf } from '../deal-room';
 import { appointmentSheetTexts } from './appointment-sheet-texts';
 import { injectSheetOpening } from './sheet-opening';
 import { SlotPicker } from './slot-picker';
@@ -40,6 +41,16 @@ export class AppointmentSheet {
   protected readonly form = createForm(Proposal, { date: '', time: '', place: '' });
   protected readonly isOpen = injectSheetOpening('appointment', ({ purpose }) => this.prepare(purpose));
 
+  private readonly standing = computed(() => this.deal()[this.purpose() === 'signing' ? 'appointment' : 'viewing']);
+  /** The sheet covers the room, so it says what it would replace, also when that arrives while it is open. */
+  protected readonly warning = computed(() => {
+    const [standing, t, now] = [this.standing(), this.t(), new Date()];
+    if (standing?.confirmedByCurator) return t.replacesConfirmed;
+    if (!standing || hasPassed(standing, now)) return '';
+    const time = meetingTime(standing.startsAt, this.language());
+    return agreedTime(standing, now) ? t[`${standing.purpose}IsOff`](time) : t.replacesProposed(time);
+  });
+  protected readonly isSettled = injectSettled(this.warning);
   protected readonly places = computed(() => {
     const { office, premises } = this.t();
     const atPremises = { label: premises, place: this.deal().listing.address };
@@ -57,7 +68,7 @@ export class AppointmentSheet {
     const place = this.form.validate()?.place;
     if (!place) return;
     const endpoint = this.purpose() === 'signing' ? dealsApi.proposeAppointment : dealsApi.proposeViewing;
-    const request = { params: this.room.params(), body: { startsAt: this.startsAt(), place } };
+    const request = { params: this.room.params(), body: { startsAt: this.startsAt(), place, ...seenOf(this.deal()) } };
     const options = {
       retry: () => this.propose(),
       form: this.form,
@@ -74,11 +85,10 @@ export class AppointmentSheet {
     // What was typed and not sent is still there when the sheet opens again.
     if (purpose === this.purpose() && this.form.dirty()) return;
     this.purpose.set(purpose);
-    const earlier = this.deal()[purpose === 'signing' ? 'appointment' : 'viewing'];
     this.form.reset({
       date: this.slots()[0]?.date ?? '',
       time: '',
-      place: earlier?.place ?? this.places()[0]?.place ?? '',
+      place: this.standing()?.place ?? this.places()[0]?.place ?? '',
     });
   }
 

@@ -41,15 +41,13 @@ export class Composer {
   }
 
   protected async send(): Promise<void> {
-    const { text, idempotencyKey } = this.draft.value();
+    const { idempotencyKey } = this.draft.value();
     const endpoint = this.isNote() ? dealsApi.addNote : dealsApi.sendMessage;
-    const request = { params: this.room.params(), body: { text } };
+    const request = { params: this.room.params(), body: { text: this.draft.dispatch() } };
     const sent = await this.sending.run(() => this.api.call(endpoint, request, idempotencyKey), {
       retry: () => this.canSend() && this.send(),
     });
-    if (!sent) return;
-    // Whatever was typed while it was on its way stays.
-    this.draft.change({ text: this.draft.value().text.replace(text, '') });
+    if (sent) this.draft.confirm();
     await this.room.reload();
   }
 }

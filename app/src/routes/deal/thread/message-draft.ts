@@ -1,5 +1,6 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { Drafts } from '../../../services/offline/drafts';
+import { Session } from '../../../services/session/session';
 import { randomId } from '../../../utils/random-id';
 import { DealRoom } from '../deal-room';
 
@@ -9,6 +10,8 @@ interface Draft {
   isNote: boolean;
   /** Lasts as long as these words do, so that sending them again, even after a restart, adds no second message. */
   idempotencyKey: string;
+  /** Words whose sending got no reply, and the line that was newest then. */
+  unconfirmed?: { text: string; afterId?: string };
 }
 
 /** What is typed and not yet sent. It survives leaving the room. */
@@ -16,6 +19,7 @@ interface Draft {
 export class MessageDraft {
   private readonly drafts = inject(Drafts);
   private readonly room = inject(DealRoom);
+  private readonly session = inject(Session);
   private readonly draft = signal<Draft>({ text: '', isNote: false, idempotencyKey: '' });
 
   readonly value = this.draft.asReadonly();
@@ -24,12 +28,39 @@ export class MessageDraft {
     effect(() => {
       if (this.room.id()) untracked(() => void this.restore());
     });
+    effect(() => {
+      if (this.hasArrived()) untracked(() => this.confirm());
+    });
   }
 
   change(part: Partial<Draft>): void {
-    this.draft.update((draft) => ({ ...draft, ...part, idempotencyKey: randomId() }));
-    if (this.draft().text) this.drafts.save(this.key(), this.draft());
+    const [before, after] = [this.draft(), { ...this.draft(), ...part }];
+    const isSame = after.text.trim() === before.text.trim() && after.isNote === before.isNote;
+    this.draft.set({ ...after, idempotencyKey: isSame ? before.idempotencyKey : randomId() });
+    if (after.text) this.drafts.save(this.key(), this.draft());
     else this.drafts.remove(this.key());
+  }
+
+  /** Gives the words to send. They leave the box on `confirm`, or once the thread shows them. */
+  dispatch(): string {
+    const text = this.draft().text.trim();
+    this.change({ unconfirmed: { text, afterId: this.room.thread.items()[0]?.id } });
+    return text;
+  }
+
+  /** Whatever was typed while they were on their way stays. */
+  confirm(): void {
+    const { text, unconfirmed } = this.draft();
+    if (unconfirmed) this.change({ text: text.replace(unconfirmed.text, '').trimStart(), unconfirmed: undefined });
+  }
+
+  private hasArrived(): boolean {
+    const [{ unconfirmed }, lines] = [this.draft(), this.room.thread.items()];
+    if (!unconfirmed) return false;
+    const older = lines.findIndex(({ id }) => id === unconfirmed.afterId);
+    return (older < 0 ? lines : lines.slice(0, older)).some(
+      ({ authorId, kind, text }) => authorId === this.session.userId() && kind !== 'event' && text === unconfirmed.text,
+    );
   }
 
   private key(): string {

@@ -1,7 +1,7 @@
 import { Component, computed, inject, input } from '@angular/core';
 import type { Deal } from '#shared/deals/deal';
 import type { DealMessage } from '#shared/deals/deal-message';
-import { partyName } from '#shared/deals/deal-texts';
+import { authorOf } from '#shared/deals/deal-texts';
 import { describeEvent } from '#shared/deals/event-texts';
 import { Session } from '../../../services/session/session';
 import { meetingTime } from '../../../shared/deals/meeting-time';
@@ -40,9 +40,9 @@ export class ThreadLine {
     const [line, kind, language] = [this.line(), this.kind(), this.language()];
     if (line.kind === 'event' && line.event) {
       const formatTime = (instant: string): string => meetingTime(instant, language);
-      return describeEvent(line.event, line.authorParty, { kind, language, formatTime });
+      return describeEvent(line.event, line, { kind, language, formatTime });
     }
-    const author = this.isOwn() ? this.t().you : partyName(line.authorParty ?? 'curator', kind)[language];
+    const author = this.isOwn() ? this.t().you : authorOf(line, kind, language);
     return line.kind === 'note' ? `${this.t().note} · ${author}` : author;
   });
 }

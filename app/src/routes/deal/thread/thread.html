@@ -1,8 +1,8 @@
-<section tabindex="0" [attr.aria-label]="t().messages">
+<section #section tabindex="0" [attr.aria-label]="t().messages">
   <div class="lines" role="log">
     <kv-read-state [read]="thread" shape="text" />
     @if (thread.hasEarlier()) {
-      <button type="button" class="btn plain" [disabled]="thread.cannotLoadEarlier()" (click)="thread.loadEarlier()">
+      <button type="button" class="btn plain" [disabled]="thread.cannotLoadEarlier()" (click)="showEarlier()">
         {{ t().earlier }}
       </button>
     }

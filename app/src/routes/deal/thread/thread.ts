@@ -1,14 +1,17 @@
 import {
+  afterNextRender,
   afterRenderEffect,
   Component,
   computed,
   effect,
+  ElementRef,
   inject,
+  Injector,
   input,
   signal,
   untracked,
   viewChild,
-  type ElementRef,
+  viewChildren,
 } from '@angular/core';
 import { EMPTY, catchError } from 'rxjs';
 import type { Deal } from '#shared/deals/deal';
@@ -19,6 +22,7 @@ import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { formatDate } from '../../../shared/language/dates';
 import { TextPipe } from '../../../shared/language/pipes';
+import { injectIsWide } from '../../../shared/layout/viewport';
 import { ReadState } from '../../../shared/states/read-state';
 import { DealRoom } from '../deal-room';
 import { MessageDraft } from './message-draft';
@@ -39,6 +43,10 @@ export class Thread {
   private readonly isActive = inject(AppLifecycle).isActive;
   private readonly language = injectLanguage();
   private readonly end = viewChild.required<ElementRef<HTMLElement>>('end');
+  private readonly section = viewChild.required<ElementRef<HTMLElement>>('section');
+  private readonly drawn = viewChildren<ThreadLine, ElementRef<HTMLElement>>(ThreadLine, { read: ElementRef });
+  private readonly injector = inject(Injector);
+  private readonly isWide = injectIsWide();
   private readonly isEndInView = signal(false);
 
   protected readonly thread = inject(DealRoom).thread;
@@ -79,6 +87,24 @@ export class Thread {
 
   showEnd(): void {
     this.end().nativeElement.scrollIntoView({ block: 'nearest' });
+  }
+
+  showFirstUnread(): void {
+    const messages = this.lines().flatMap(({ line }, index) => (line.kind === 'message' ? [index] : []));
+    const [index] = messages.slice(-Math.max(this.deal().unreadCount, 1));
+    if (index === undefined) this.showEnd();
+    else this.drawn()[index]?.nativeElement.scrollIntoView({ block: 'center' });
+  }
+
+  /** The line that was first stays where it is, with the earlier ones above it. */
+  protected async showEarlier(): Promise<void> {
+    const [first, section] = [this.drawn()[0]?.nativeElement, this.section().nativeElement];
+    const scroller = this.isWide() ? section : await section.closest('ion-content')?.getScrollElement();
+    await this.thread.loadEarlier();
+    if (!first) return;
+    const { top } = first.getBoundingClientRect();
+    const keepPlace = (): void => scroller?.scrollBy(0, first.getBoundingClientRect().top - top);
+    afterNextRender(keepPlace, { injector: this.injector });
   }
 
   /** If this fails, the messages only stay unread. */

@@ -9,6 +9,7 @@ import { investment } from './08-investment.ts';
 import { imports } from './09-imports.ts';
 import { notifications } from './10-notifications.ts';
 import { savedSearches } from './11-saved-searches.ts';
+import { dealRevisions } from './12-deal-revisions.ts';
 import { vatRate } from './16-vat-rate.ts';
 import { searchHistory } from './18-search-history.ts';
 
@@ -25,6 +26,7 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '09-imports': imports,
   '10-notifications': notifications,
   '11-saved-searches': savedSearches,
+  '12-deal-revisions': dealRevisions,
   '16-vat-rate': vatRate,
   '18-search-history': searchHistory,
 };

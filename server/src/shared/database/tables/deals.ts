@@ -26,11 +26,15 @@ interface DealsTable {
   terms: Json<Terms>;
   termsChangedAt: Time<null>;
   acceptedAt: Time<null>;
+  /** When the owner first did anything in the deal, after which the request does not lapse. */
+  answeredAt: Time<null>;
   remindedAt: Time<null>;
   cancelReason: string | null;
   cancelCause: CancelCause | null;
   /** Of what people wrote or attached. Less a reader's own count, it is their unread count. */
   messageCount: Generated<number>;
+  /** How many system lines there have been. */
+  revision: Generated<number>;
   calendarSequence: Generated<number>;
   /** This and the next three follow from the rest, and are stored so that lists and timers can use an index. */
   moves: OptionalJson<Move[]>;
@@ -52,15 +56,21 @@ type Logged<Fields> = Omit<Fields, 'id' | 'createdAt'> & {
 
 export interface DealsTables {
   deals: DealsTable;
-  dealMessages: Logged<Omit<DealMessage, 'event'>> & {
+  dealMessages: Logged<Omit<DealMessage, 'event' | 'authorName'>> & {
     event: Json<DealEvent> | null;
     /** The deal's count once this line was added. */
     messageCount: number;
+    /** The deal's revision once this line was added. */
+    revision: Generated<number>;
   };
   dealReads: { dealId: string; userId: string; messageCount: number };
   appointments: Logged<AppointmentState> & { remindAt: Time<null> };
   dealOffers: Logged<Offer>;
-  dealDocuments: Logged<Omit<DealDocument, 'name' | 'type' | 'bytes' | 'sha256'>> & { fileId: string };
+  dealDocuments: Logged<Omit<DealDocument, 'name' | 'type' | 'bytes' | 'sha256'>> & {
+    fileId: string;
+    /** The file's place in its version. */
+    part: Generated<number>;
+  };
   dealBlocks: { userId: string; blockedId: string };
 }
 

@@ -1,7 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import { vatLine } from '#shared/deals/vat-line';
 import type { ListingFacts } from '#shared/listings/listing-facts';
-import { injectLanguage } from '../../../shared/language/current-language';
+import { injectLanguage } from '../language/current-language';
 
 @Component({
   selector: 'kv-vat-on-top',
