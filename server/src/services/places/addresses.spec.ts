@@ -62,6 +62,8 @@ describe('addresses from Mapbox', () => {
     const { body } = await confirm(market.owner, suggestion?.ref);
     expect(body).toEqual({ address: TVERSKAYA, city: 'Москва', lat: 55.7578, lon: 37.6116, pointSource: 'address' });
     expect(mapbox.asked.at(-1)?.url.searchParams.get('permanent')).toBe('true');
+    const site = `${market.services.settings.PUBLIC_URL}/`;
+    expect(mapbox.asked.slice(-2).map(({ headers }) => headers.referer)).toEqual([site, site]);
   });
 
   it('marks a whole region as approximate, and names its city itself', async () => {

@@ -17,9 +17,10 @@ type Needs = Pick<Core, 'db' | 'clock' | 'settings' | 'log'>;
 const SUGGESTIONS: RateLimit = { name: 'address suggestions', max: 600, window: HOUR };
 const CONFIRMATIONS: RateLimit = { name: 'address confirmations', max: 100, window: HOUR };
 
-function providerOf({ DADATA_TOKEN, DADATA_API_URL, MAPBOX_TOKEN, MAPBOX_API_URL }: Settings): AddressProvider {
+function providerOf(settings: Settings): AddressProvider {
+  const { DADATA_TOKEN, DADATA_API_URL, MAPBOX_TOKEN, MAPBOX_API_URL, PUBLIC_URL } = settings;
   if (DADATA_TOKEN) return dadataAddresses(DADATA_API_URL, DADATA_TOKEN);
-  return MAPBOX_TOKEN ? mapboxAddresses(MAPBOX_API_URL, MAPBOX_TOKEN) : townAddresses;
+  return MAPBOX_TOKEN ? mapboxAddresses(MAPBOX_API_URL, MAPBOX_TOKEN, PUBLIC_URL) : townAddresses;
 }
 
 /** To an owner, a provider's failure is an address not found, since the pin remains. The operator sees the cause. */

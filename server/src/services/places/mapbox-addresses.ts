@@ -27,7 +27,9 @@ function acceptable(typed: string): string {
 }
 
 /** Results of the v5 request may not be stored, so the picked one is looked up again as a permanent result. */
-export function mapboxAddresses(apiUrl: string, token: string): AddressProvider {
+export function mapboxAddresses(apiUrl: string, token: string, site: string): AddressProvider {
+  // A token that is restricted to our site's address is refused without this.
+  const request = { headers: { referer: `${site}/` } };
   const urlOf = (path: string, query: Record<string, string>): string =>
     `${new URL(path, apiUrl).href}?${new URLSearchParams({ access_token: token, country: 'ru', language: 'ru', ...query }).toString()}`;
 
@@ -36,13 +38,13 @@ export function mapboxAddresses(apiUrl: string, token: string): AddressProvider 
 
     async suggest(typed) {
       const path = `/geocoding/v5/mapbox.places/${encodeURIComponent(acceptable(typed))}.json`;
-      const { features } = await askProvider(urlOf(path, { autocomplete: 'true' }), Suggested);
+      const { features } = await askProvider(urlOf(path, { autocomplete: 'true' }), Suggested, request);
       return features.map(({ place_name: label }) => ({ label, detail: '', ref: label }));
     },
 
     async confirm(ref) {
       const query = { q: acceptable(ref), permanent: 'true', autocomplete: 'false', limit: '1' };
-      const [found] = (await askProvider(urlOf('/search/geocode/v6/forward', query), Confirmed)).features;
+      const [found] = (await askProvider(urlOf('/search/geocode/v6/forward', query), Confirmed, request)).features;
       if (!found) return undefined;
       const { feature_type: kind, name, full_address: address = name, context } = found.properties;
       const [lon, lat] = found.geometry.coordinates;
