@@ -49,3 +49,16 @@ export const notificationKinds = {
 
 export type NotificationKind = keyof typeof notificationKinds;
 export const NOTIFICATION_KINDS = Object.keys(notificationKinds) as NotificationKind[];
+
+/** The kinds that can come for many listings at once, each with the headline of the one notification for them all. */
+// prettier-ignore
+export const gatheredKinds: Partial<Record<NotificationKind, Text>> = {
+  listing_approved:         { en: 'Listings published',             ru: 'Опубликовано объявлений' },
+  listing_returned:         { en: 'Listings returned with remarks', ru: 'Объявлений с замечаниями' },
+  listing_archived:         { en: 'Listings archived by a curator', ru: 'Куратор снял объявлений' },
+  listing_confirmation_due: { en: 'Listings to confirm',            ru: 'Нужно подтвердить объявлений' },
+  listing_expired:          { en: 'Unconfirmed listings archived',  ru: 'Снято неподтверждённых объявлений' },
+  search_match:             { en: 'New for your search',            ru: 'Новых объявлений по вашему поиску' },
+  favourite_price_drop:     { en: 'Favourites that are cheaper',    ru: 'Подешевело помещений из избранного' },
+  favourite_returned:       { en: 'Favourites that are back',       ru: 'Снова доступно помещений' },
+};

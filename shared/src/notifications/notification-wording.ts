@@ -4,12 +4,14 @@ import { formatMoney } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
 import { formatPrice } from '../listings/listing-texts.ts';
 import { screens } from '../site/screens.ts';
-import { notificationKinds, type NotificationKind } from './notification-kinds.ts';
+import { gatheredKinds, notificationKinds, type NotificationKind } from './notification-kinds.ts';
 import type { Notification, NotificationDetails } from './notification.ts';
 
 type Worded = NotificationDetails & Pick<Notification, 'kind'>;
 
-export function headlineOf({ kind, count = 1 }: Worded, language: Language): string {
+export function headlineOf({ kind, count = 1, listingCount }: Worded, language: Language): string {
+  const forMany = gatheredKinds[kind];
+  if (forMany && listingCount) return `${forMany[language]}: ${listingCount}`;
   if (kind !== 'deal_message' || count < 2) return notificationKinds[kind][language];
   return language === 'en'
     ? countEn(count, 'new message')
@@ -49,9 +51,20 @@ const ADVICE: Partial<Record<NotificationKind, Text>> = {
   },
 };
 
+const ADVICE_FOR_MANY: typeof ADVICE = {
+  listing_confirmation_due: {
+    en: 'Confirm those that still stand. The rest will be archived.',
+    ru: 'Подтвердите актуальные, остальные уйдут в архив.',
+  },
+  listing_expired: {
+    en: 'Restore those that still stand, and submit them again.',
+    ru: 'Верните актуальные из архива и отправьте на проверку.',
+  },
+};
+
 /** What goes under the headline. A mail and a screen each write the time in their own way. */
 export function linesOf(notification: Worded, language: Language, formatTime: (time: string) => string): string[] {
-  const { kind, title, stage, startsAt } = notification;
+  const { kind, title, stage, startsAt, listingCount } = notification;
   const lines = [
     title,
     matchesLine(notification, language),
@@ -59,7 +72,7 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
     startsAt && formatTime(startsAt),
     priceLine(notification, language),
     noteLine(notification, language),
-    ADVICE[kind]?.[language],
+    (listingCount ? ADVICE_FOR_MANY : ADVICE)[kind]?.[language],
   ];
   return lines.filter((line): line is string => Boolean(line));
 }
@@ -69,5 +82,6 @@ export function screenOf({ kind, dealId, listingId }: Pick<Notification, 'kind' 
   const isAlert = notificationKinds[kind].topic === 'alerts';
   if (dealId) return screens.deal(dealId);
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
-  return isAlert ? '/saved-searches' : '/account';
+  if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
+  return kind in gatheredKinds ? '/cabinet' : '/account';
 }

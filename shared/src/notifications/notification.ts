@@ -13,6 +13,7 @@ export const NotificationDetails = z.object({
   earlierPrice: z.number().optional(),
   dealKind: z.enum(DEAL_KINDS).nullish().describe('A rent’s prices are monthly'),
   count: z.int().optional(),
+  listingCount: z.int().optional().describe('It stands for the notifications of this many listings'),
   savedSearchId: Id.optional(),
 });
 export type NotificationDetails = z.output<typeof NotificationDetails>;

@@ -11,13 +11,18 @@ const MailSettings = z.object({
   mutedKinds: z.array(Kind).max(100).describe('Kinds that reach the inbox but are not mailed'),
 });
 
+export const NotificationsQuery = PageQuery.extend({
+  gatheredIn: Id.optional().describe('Lists what this notification, which has a `listingCount`, stands for'),
+});
+export type NotificationsQuery = z.output<typeof NotificationsQuery>;
+
 export const notificationsApi = {
   list: {
     method: 'GET',
     path: '/notifications',
     access: 'user',
     summary: 'My notifications, newest first',
-    query: PageQuery,
+    query: NotificationsQuery,
     response: pageOf(Notification),
   },
   unread: {

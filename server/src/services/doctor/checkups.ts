@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { createTransport } from 'nodemailer';
-import { SECOND } from '#shared/time/durations';
 import { APP_FOLDER } from '../../shared/app-build.ts';
 import { DISK_RESERVE } from '../../shared/data-folder.ts';
 import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
+import { trySender } from '../mail/try-sender.ts';
 import { checkServiceAreaFile } from '../places/service-area.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
 import { warningsIf, type Finding } from './finding.ts';
@@ -51,10 +50,10 @@ export function checkDisk({ DATA_DIR, DATABASE_URL, S3_URL }: Settings): Finding
   return { seen, warnings: warningsIf({ 'it will be full soon': free < LOW_DISK }) };
 }
 
-export async function checkMail({ SMTP_URL }: Settings): Promise<Finding> {
+export async function checkMail({ SMTP_URL, MAIL_FROM = '' }: Settings): Promise<Finding> {
   if (!SMTP_URL) return { seen: 'no SMTP_URL, so sign-in codes go to the terminal' };
-  await createTransport({ url: SMTP_URL, connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND }).verify();
-  return { seen: `${new URL(SMTP_URL).host} accepts the connection; nothing was sent` };
+  await trySender(SMTP_URL, MAIL_FROM);
+  return { seen: `${new URL(SMTP_URL).host} accepts mail from ${MAIL_FROM}; nothing was sent` };
 }
 
 export function checkApp(): Finding {

@@ -22,14 +22,12 @@ export interface WithMailer {
   mailer: Mailer;
 }
 
-/** The mail server says that the recipient does not exist, so trying again is no use. */
-export function isRefusedForGood(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && [550, 551, 553].includes(responseCode);
-}
-
 /** Below the app's 15 seconds, so that someone waiting for a code is told why it did not come. */
 const TIMEOUT = 10 * SECOND;
+export const SMTP_TIMEOUTS = { connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT };
+
+/** Without these parameters, mail clients garble Cyrillic or offer no "Add to calendar". The method is the file's own. */
+const CALENDAR_TYPE = 'text/calendar; charset=utf-8; method=PUBLISH';
 
 export function openMailer(settings: Settings, print: (line: string) => void): Mailer {
   if (!settings.SMTP_URL) {
@@ -44,15 +42,10 @@ export function openMailer(settings: Settings, print: (line: string) => void): M
   }
 
   // No pool: each mail has its own connection, so a sign-in code never waits behind alerts.
-  const transport = createTransport(
-    { url: settings.SMTP_URL, connectionTimeout: TIMEOUT, greetingTimeout: TIMEOUT, socketTimeout: TIMEOUT },
-    { from: settings.MAIL_FROM },
-  );
+  const transport = createTransport({ url: settings.SMTP_URL, ...SMTP_TIMEOUTS }, { from: settings.MAIL_FROM });
   return {
     async send({ to, subject, text, html, headers, calendar }) {
-      const attachments = calendar
-        ? [{ filename: 'signing.ics', content: calendar, contentType: 'text/calendar' }]
-        : [];
+      const attachments = calendar ? [{ filename: 'signing.ics', content: calendar, contentType: CALENDAR_TYPE }] : [];
       await transport.sendMail({ to, subject, text, html, headers, attachments });
     },
     close: () => transport.close(),

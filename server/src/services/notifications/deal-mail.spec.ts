@@ -44,7 +44,11 @@ it('mails a confirmed signing with its calendar file, and reminds a day and two 
   expect(withFiles).toMatchObject([
     { subject: 'Signing confirmed — Склад', attachments: [{ contentType: 'text/calendar' }] },
   ]);
+  expect(withFiles[0].attachments[0].headers.get('content-type')).toMatchObject({
+    params: { charset: 'utf-8', method: 'PUBLISH' },
+  });
   const calendar = withFiles[0].attachments[0].content.toString();
+  expect(calendar).toContain('METHOD:PUBLISH');
   expect(calendar).toContain(`UID:${deal.id}`);
   expect(calendar).toContain(`DTSTART:${startsAt.replace(/[-:]|\.000/g, '')}`);
   expect(calendar).toContain('SUMMARY:Signing: Склад');

@@ -1,6 +1,7 @@
-import type { Page, PageQuery } from '#shared/http/page';
+import type { Page } from '#shared/http/page';
 import { found } from '#shared/http/refusal';
 import type { Notification } from '#shared/notifications/notification';
+import type { NotificationsQuery } from '#shared/notifications/notifications-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { readPage, SeqCursor } from '../../shared/paging.ts';
@@ -9,7 +10,11 @@ import { announce } from '../live/announce.ts';
 
 const MAX_COUNTED = 100;
 
-export async function listNotifications(db: Database, actor: Actor, query: PageQuery): Promise<Page<Notification>> {
+export async function listNotifications(
+  db: Database,
+  actor: Actor,
+  query: NotificationsQuery,
+): Promise<Page<Notification>> {
   const page = await readPage(
     query,
     SeqCursor,
@@ -17,7 +22,7 @@ export async function listNotifications(db: Database, actor: Actor, query: PageQ
       db
         .selectFrom('notifications')
         .select(['id', 'seq', 'kind', 'listingId', 'dealId', 'details', 'readAt', 'createdAt'])
-        .where('userId', '=', actor.id)
+        .where((row) => row.and({ userId: actor.id, gatheredIn: query.gatheredIn ?? null }))
         .where('seq', '<', after)
         .orderBy('seq', 'desc')
         .limit(limit)

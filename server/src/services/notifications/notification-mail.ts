@@ -9,14 +9,19 @@ import type { Core } from '../../shared/core.ts';
 import type { Tables } from '../../shared/database/database.ts';
 import type { Job } from '../../shared/jobs.ts';
 import { letter } from '../mail/letter.ts';
-import { isRefusedForGood, type WithMailer } from '../mail/mailer.ts';
+import type { WithMailer } from '../mail/mailer.ts';
+import { finalRefusalOf } from '../mail/refused-mail.ts';
 import { quoteMessages } from './quoted-messages.ts';
+import { quoteTitles } from './quoted-titles.ts';
 
 /** Tried at least every five minutes for about three days. */
 export const mailJob: Job<{ id: string }> = {
   name: 'notification-mail',
   queue: { retryLimit: 900, retryDelayMax: 300 },
 };
+
+/** A queue of its own, worked beside the other, so that a person's mail never waits behind it. */
+export const bulkMailJob: typeof mailJob = { ...mailJob, name: 'bulk-mail' };
 
 const texts = {
   open: { en: 'Open in Kvadrat', ru: 'Открыть в Квадрате' },
@@ -57,10 +62,11 @@ export async function mailNotification(core: Core & WithMailer, id: string): Pro
   const headline = headlineOf({ ...details, kind }, language);
   const quotes = kind === 'deal_message' ? await quoteMessages(db, due, language) : [];
   const worded = { ...details, kind, ...(quotes.length > 0 && { note: undefined }) };
+  const titles = details.listingCount ? await quoteTitles(db, id, details.listingCount, language) : [];
   const content = letter({
     language,
     subject: headline,
-    paragraphs: [...linesOf(worded, language, (time) => moscowTime(time, language)), ...quotes],
+    paragraphs: [...linesOf(worded, language, (time) => moscowTime(time, language)), ...quotes, ...titles],
     action: { label: t.open, url: site + screenOf(due) },
     footer: isAlert
       ? { label: t.unsubscribe, url: `${site}/inbox/unsubscribe/${key}` }
@@ -79,9 +85,13 @@ export async function mailNotification(core: Core & WithMailer, id: string): Pro
       headers: { 'Auto-Submitted': 'auto-generated', ...(isAlert && oneClick) },
       calendar: due.calendar ?? undefined,
     });
-  } catch (error) {
-    if (!isRefusedForGood(error)) throw error;
-    log.warn({ notificationId: id }, 'the mail server refused the address');
+  } catch (err) {
+    const refused = finalRefusalOf(err);
+    if (!refused) throw err;
+    log[refused === 'address' ? 'warn' : 'error'](
+      { err, notificationId: id },
+      `the mail server refused the ${refused}`,
+    );
   }
   // A message that came while this mail was being sent has raised `seq`, and is still due.
   await db

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type { NotificationDetails } from '#shared/notifications/notification';
-import type { NotificationKind } from '#shared/notifications/notification-kinds';
-import { MINUTE, SECOND } from '#shared/time/durations';
+import { gatheredKinds, notificationKinds, type NotificationKind } from '#shared/notifications/notification-kinds';
+import { SECOND } from '#shared/time/durations';
 import type { Work } from '../../shared/work.ts';
 import { announce } from '../live/announce.ts';
-import { mailJob } from './notification-mail.ts';
+import { gather, PAUSE } from './gathering.ts';
+import { bulkMailJob, mailJob } from './notification-mail.ts';
 
 export interface Notice extends NotificationDetails {
   kind: NotificationKind;
@@ -17,20 +18,49 @@ export interface Notice extends NotificationDetails {
   calendar?: string;
 }
 
-/** Time to read a message in the app, and for the next ones to join the same mail. */
-const MESSAGE_MAIL_DELAY = 2 * MINUTE;
+interface Recorded {
+  id: string;
+  userId: string;
+  kind: NotificationKind;
+}
+
+/** A sweep finds these listing by listing, and nobody is waiting for them. */
+const SWEPT: readonly NotificationKind[] = ['listing_confirmation_due', 'listing_expired'];
+/** Their mail waits, for the next ones to join it, or for a message to be read in the app. */
+const HELD_BACK: readonly NotificationKind[] = [...SWEPT, 'deal_message'];
+/** One action that tells more people than this is bulk, whatever its kind. */
+const CROWD = 20;
 
 function rowsOf({ kind, to, by, listingId, dealId, calendar, ...details }: Notice): { user_id: string }[] {
   const readers = new Set(to.filter((id): id is string => id !== null && id !== by));
   return [...readers].map((id) => ({ user_id: id, kind, listing_id: listingId, deal_id: dealId, calendar, details }));
 }
 
-/** Records notifications in the transaction that causes them, and queues their mail. Unread messages of a deal share one. */
-export async function notify({ tx, now, jobs }: Work, ...notices: Notice[]): Promise<void> {
+const readersOf = (recorded: Recorded[]): string[] => [...new Set(recorded.map(({ userId }) => userId))];
+
+async function queueMail({ tx, jobs }: Work, recorded: Recorded[]): Promise<void> {
+  const queueOf = ({ kind }: Recorded): typeof mailJob =>
+    recorded.length > CROWD || SWEPT.includes(kind) || notificationKinds[kind].topic === 'alerts'
+      ? bulkMailJob
+      : mailJob;
+  for (const queue of [mailJob, bulkMailJob]) {
+    const mails = recorded
+      .filter((each) => queueOf(each) === queue)
+      .map(({ id, kind }) => ({ data: { id }, ...(HELD_BACK.includes(kind) && { startAfter: PAUSE / SECOND }) }));
+    await jobs.sendMany(tx, queue, mails);
+  }
+}
+
+/**
+ * Records notifications in the transaction that causes them, and queues their mail. Unread messages of a deal share one,
+ * and so do many listings.
+ */
+export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
+  const { tx, now } = work;
   const rows = notices.flatMap(rowsOf);
   if (rows.length === 0) return;
 
-  const { rows: recorded } = await sql<{ id: string; kind: NotificationKind }>`
+  const { rows: recorded } = await sql<Recorded>`
     insert into notifications (user_id, kind, listing_id, deal_id, details, calendar, created_at)
     select user_id, kind, listing_id, deal_id, details, calendar, ${now}
     from jsonb_populate_recordset(null::notifications, ${JSON.stringify(rows)}::text::jsonb)
@@ -38,12 +68,12 @@ export async function notify({ tx, now, jobs }: Work, ...notices: Notice[]): Pro
     on conflict (user_id, deal_id) where read_at is null and kind = 'deal_message' do update set
       seq = excluded.seq, created_at = excluded.created_at, is_mail_due = true,
       details = excluded.details || jsonb_build_object('count', coalesce((notifications.details ->> 'count')::int, 1) + 1)
-    returning id, kind`.execute(tx);
+    returning id, user_id, kind`.execute(tx);
 
-  const mails = recorded.map(({ id, kind }) => ({
-    data: { id },
-    ...(kind === 'deal_message' && { startAfter: MESSAGE_MAIL_DELAY / SECOND }),
-  }));
-  await jobs.sendMany(tx, mailJob, mails);
-  await announce(tx, { userIds: [...new Set(rows.map((row) => row.user_id))] }, { topic: 'notification' });
+  const many = recorded.filter(({ kind }) => kind in gatheredKinds);
+  const gathered =
+    many.length > 0 ? await gather(work, readersOf(many), [...new Set(many.map(({ kind }) => kind))]) : new Set();
+  const apart = recorded.filter(({ id }) => !gathered.has(id));
+  await queueMail(work, apart);
+  await announce(tx, { userIds: readersOf(recorded) }, { topic: 'notification' });
 }

@@ -11,6 +11,7 @@ import { notifications } from './10-notifications.ts';
 import { savedSearches } from './11-saved-searches.ts';
 import { dealRevisions } from './12-deal-revisions.ts';
 import { vatRate } from './16-vat-rate.ts';
+import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
@@ -28,5 +29,6 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '11-saved-searches': savedSearches,
   '12-deal-revisions': dealRevisions,
   '16-vat-rate': vatRate,
+  '17-operations': operations,
   '18-search-history': searchHistory,
 };

@@ -16,6 +16,10 @@ export interface NotificationsTables {
     isMailDue: Generated<boolean>;
     /** Goes only into the mail. It can do nothing but mute this kind. */
     unsubscribeKey: Generated<string>;
+    /** The notification that stands for this one and others in the inbox. */
+    gatheredIn: string | null;
+    /** What this one gathers, for as long as it does. */
+    gathering: string | null;
     readAt: Time<null>;
     createdAt: Time;
   };
