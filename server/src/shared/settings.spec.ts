@@ -25,7 +25,7 @@ it('keeps the demo away from real services', () => {
   expect(DATA_DIR).toMatch(/\.data-demo$/);
 });
 
-it.each([{ HOST: '0.0.0.0' }, { HOST: '::' }, { PUBLIC_URL: 'https://127.0.0.1.example.com' }])(
+it.each([{ HOST: '0.0.0.0' }, { HOST: '::' }, { PUBLIC_URL: 'http://127.0.0.1.example.com' }])(
   'serves %j only with mail, or as the demo',
   (open) => {
     expect(() => requireSafeToServe(readSettings(open))).toThrow('Set SMTP_URL');
@@ -36,4 +36,10 @@ it.each([{ HOST: '0.0.0.0' }, { HOST: '::' }, { PUBLIC_URL: 'https://127.0.0.1.e
 
 it.each(['127.0.0.1', 'localhost', '::1'])('serves %s without mail', (HOST) => {
   expect(() => requireSafeToServe(readSettings({ HOST }))).not.toThrow();
+});
+
+it('serves behind https only when told which proxy to believe', () => {
+  const behindProxy = { ...MAIL, PUBLIC_URL: 'https://kvadrat.example.ru' };
+  expect(() => requireSafeToServe(readSettings(behindProxy))).toThrow(/^TRUST_PROXY: /);
+  expect(() => requireSafeToServe(readSettings({ ...behindProxy, TRUST_PROXY: 'loopback' }))).not.toThrow();
 });

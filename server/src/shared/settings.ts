@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { asPeopleWrite, NATIONAL_DOMAIN } from '#shared/accounts/national-domain';
 import { Email } from '#shared/accounts/user';
 import { isLoopback } from '../utils/loopback.ts';
 
@@ -39,7 +40,14 @@ const Environment = z.object({
     .optional(),
   CURATOR_EMAILS: commaList(Email),
   ALLOWED_EMAIL_DOMAINS: commaList(
-    z.string().toLowerCase().regex(z.regexes.domain, 'must be domains, such as mail.ru'),
+    z
+      .string()
+      .toLowerCase()
+      .overwrite(asPeopleWrite)
+      .refine(
+        (domain) => z.regexes.domain.test(domain) || NATIONAL_DOMAIN.test(domain),
+        'must be domains, such as mail.ru',
+      ),
   ),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   TRUST_PROXY: commaList(Proxy),
@@ -81,10 +89,22 @@ export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } 
 }
 
 /** Without mail, sign-in codes go to the terminal, where only the operator can read them. */
-export function requireSafeToServe({ HOST, PUBLIC_URL, SMTP_URL, MAIL_FROM, isDemo }: Settings): void {
+function requireMail({ HOST, PUBLIC_URL, SMTP_URL, MAIL_FROM, isDemo }: Settings): void {
   if (SMTP_URL && !MAIL_FROM) throw new Error('MAIL_FROM: must be set together with SMTP_URL');
   if (SMTP_URL || isDemo) return;
   const reason = 'is open to other machines, where nobody could sign in without mail. Set SMTP_URL and MAIL_FROM';
   if (!isLoopback(HOST)) throw new Error(`HOST: ${HOST} ${reason}`);
   if (!isLoopback(new URL(PUBLIC_URL).hostname)) throw new Error(`PUBLIC_URL: ${PUBLIC_URL} ${reason}`);
+}
+
+/** Kvadrat speaks no TLS, so `https` means a proxy. Only the operator knows which, and a guess would let visitors forge addresses. */
+function requireProxy({ PUBLIC_URL, TRUST_PROXY }: Settings): void {
+  if (new URL(PUBLIC_URL).protocol !== 'https:' || TRUST_PROXY.length > 0) return;
+  const advice = 'Set it to the address of your proxy, or to loopback for one on this machine';
+  throw new Error(`TRUST_PROXY: is needed with an https PUBLIC_URL, or all visitors share one rate limit. ${advice}`);
+}
+
+export function requireSafeToServe(settings: Settings): void {
+  requireMail(settings);
+  requireProxy(settings);
 }

@@ -2,11 +2,18 @@ import * as z from 'zod';
 import { LANGUAGES } from '../language/language.ts';
 import { Id, Instant, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
+import { asPeopleWrite, EMAIL_PATTERN } from './national-domain.ts';
 
 /** Stored with each consent, so that a change of its wording can ask again. */
 export const CONSENT_VERSION = '2027-01';
 
-export const Email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const Email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .overwrite(asPeopleWrite)
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 export const User = z.object({
   id: Id,

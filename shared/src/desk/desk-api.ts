@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { asPeopleWrite } from '../accounts/national-domain.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
 import { Listing } from '../listings/listing.ts';
@@ -10,7 +11,7 @@ import { DeskCounts, Overview } from './overview.ts';
 import { DeskReport, ReportsQuery, Resolution } from './reports.ts';
 import { QueueItem, Review } from './review.ts';
 
-export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().optional() });
+export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().overwrite(asPeopleWrite).optional() });
 export type AccountsQuery = z.output<typeof AccountsQuery>;
 
 export const Recheck = Approval.extend({
