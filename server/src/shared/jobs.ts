@@ -1,7 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { fromKysely, PgBoss, type ConstructorOptions, type JobInsert, type Queue, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
-import { listenSteadily } from './steady-listener.ts';
 
 /** A kind of background work. It may run more than once, so it must be safe to repeat. */
 export interface Job<Data extends object = object> {
@@ -26,8 +26,11 @@ export function scheduled(name: string, cron: string, run: () => Promise<void>):
   return { job: { name, queue: { policy: 'stately', retryLimit: 2 } }, cron, run };
 }
 
-const QUEUE_DEFAULTS = { notify: true, retryLimit: 20, retryDelay: 2, retryBackoff: true, retryDelayMax: 3600 };
-const POLLING = { notifyPollingIntervalSeconds: 5, pollingIntervalSeconds: 2 };
+const RETRIES = { retryLimit: 20, retryDelay: 2, retryBackoff: true, retryDelayMax: 3600 };
+/** A job whose process has given no sign for 20 seconds is found within 15 more, and tried again. */
+const QUEUE_DEFAULTS = { ...RETRIES, notify: true, heartbeatSeconds: 20 };
+const SUPERVISION = { superviseIntervalSeconds: 15, monitorIntervalSeconds: 10 };
+const POLLING = { notifyPollingIntervalSeconds: 5, pollingIntervalSeconds: 2, heartbeatRefreshSeconds: 5 };
 
 export class Jobs {
   readonly boss: PgBoss;
@@ -35,13 +38,20 @@ export class Jobs {
 
   constructor(options: ConstructorOptions, log: Logger) {
     this.#log = log;
-    this.boss = new PgBoss({ ...options, useListenNotify: true });
+    this.boss = new PgBoss({ ...options, ...SUPERVISION, useListenNotify: true });
     this.boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   }
 
   async open(workers: readonly Worker[]): Promise<void> {
     await this.boss.start();
-    for (const { job } of workers) await this.boss.createQueue(job.name, { ...QUEUE_DEFAULTS, ...job.queue });
+    const stored = new Map((await this.boss.getQueues()).map((queue) => [queue.name, queue]));
+    for (const { job } of workers) {
+      const { policy, ...options } = { ...QUEUE_DEFAULTS, ...job.queue };
+      const queue = stored.get(job.name);
+      if (!queue) await this.boss.createQueue(job.name, { ...options, policy });
+      else if (!isDeepStrictEqual({ ...queue, ...options }, { ...queue }))
+        await this.boss.updateQueue(job.name, options);
+    }
   }
 
   /** Enqueues in the caller's transaction, so the job exists exactly when its cause does. */
@@ -82,8 +92,13 @@ export class Jobs {
   }
 
   /** Hears `NOTIFY` from every process. `onConnect` also runs after a reconnect, when some may have been missed. */
-  listen(channel: string, onNotify: (payload: string) => void, onConnect: () => void): Promise<() => Promise<void>> {
-    return listenSteadily(this.boss, async () => this.boss.getDb().listen?.(channel, onNotify, onConnect));
+  async listen(
+    channel: string,
+    onNotify: (payload: string) => void,
+    onConnect: () => void,
+  ): Promise<() => Promise<void>> {
+    const subscription = await this.boss.getDb().listen?.(channel, onNotify, onConnect);
+    return async () => subscription?.close();
   }
 
   close(): Promise<void> {

@@ -2,6 +2,12 @@ import { CamelCasePlugin, Kysely, type Dialect } from 'kysely';
 import type { ConstructorOptions } from 'pg-boss';
 import type { Database } from './database.ts';
 
+export interface Listener {
+  channel: string;
+  onNotify: (payload: string) => void;
+  onConnect: () => void;
+}
+
 export interface Connection {
   db: Database;
   /** How the job queue reaches the same database. */
