@@ -1,13 +1,14 @@
-import { createHash, randomUUID, type Hash } from 'node:crypto';
+import { createHash, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { rename } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 import { flush } from './disk.ts';
 import { messageOf } from './errors.ts';
+import { removeLeftFolders, workFolder } from './work-folder.ts';
 
 export interface Entry {
   name: string;
@@ -16,6 +17,7 @@ export interface Entry {
 
 /** The last entry: a hash of all the others. */
 const CHECKSUM = 'sha256';
+const UNFINISHED = 'unfinished-backup-';
 
 function addTo(hash: Hash, { name, content }: Entry): void {
   hash.update(`${name} ${content.length}\n`).update(content);
@@ -23,7 +25,9 @@ function addTo(hash: Hash, { name, content }: Entry): void {
 
 /** Writes a `.tar.gz` that only its owner can read, and that appears whole or not at all. */
 export async function writeArchive(path: string, entries: AsyncIterable<Entry>, signal?: AbortSignal): Promise<void> {
-  const unfinished = `${path}.${randomUUID().slice(0, 8)}.part`;
+  await removeLeftFolders(dirname(path), UNFINISHED);
+  await using folder = await workFolder(dirname(path), UNFINISHED);
+  const unfinished = join(folder.path, 'archive.part');
   const tar = pack();
   const add = ({ name, content }: Entry): Promise<void> =>
     new Promise((resolve, reject) => {
@@ -50,7 +54,6 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>, 
   } catch (error) {
     tar.destroy(error as Error);
     await writing.catch(() => undefined);
-    await rm(unfinished, { force: true });
     throw error;
   }
 }

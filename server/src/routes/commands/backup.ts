@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { dirname, join, resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import { Command } from 'commander';
 import type { Contents } from '../../services/backup/manifest.ts';
-import { restore } from '../../services/backup/restore.ts';
+import { restore, type Restored, type RestoreOptions } from '../../services/backup/restore.ts';
 import { writeBackup, type BackupReport } from '../../services/backup/write-backup.ts';
 import { openFileStore } from '../../services/storage/open-file-store.ts';
 import { databaseFolder } from '../../shared/data-folder.ts';
@@ -11,22 +10,27 @@ import { connect } from '../../shared/database/connect.ts';
 import { openLog } from '../../shared/log.ts';
 import type { Settings } from '../../shared/settings.ts';
 import { copyLiveFolder } from '../../utils/copy-live-folder.ts';
+import { removeLeftFolders, workFolder } from '../../utils/work-folder.ts';
 import { commandSettings, requireDatabase } from './command-settings.ts';
 import { askServer } from './tasks/run-task.ts';
 import { controlFolder } from './tasks/socket-path.ts';
 import { task } from './tasks/task.ts';
 
 /** The embedded database has one session, which a backup would hold for long. So the command reads a copy of it. */
-export const copyDatabaseTask = task('copy-database', async ({ settings }, _input: null): Promise<string> => {
-  const DATA_DIR = await mkdtemp(join(controlFolder(settings.DATA_DIR), 'copy-'));
-  await copyLiveFolder(databaseFolder(settings), databaseFolder({ ...settings, DATA_DIR })).catch(
-    async (error: unknown) => {
-      await rm(DATA_DIR, { recursive: true, force: true });
-      throw error;
-    },
-  );
-  return DATA_DIR;
-});
+export const copyDatabaseTask = task('copy-database-into', ({ settings }, DATA_DIR: string) =>
+  copyLiveFolder(databaseFolder(settings), databaseFolder({ ...settings, DATA_DIR })),
+);
+
+const COPY_PREFIX = 'copy-';
+
+/** The data folder to read: a copy, if a server holds the embedded database. */
+async function readableFolder(settings: Settings, held: AsyncDisposableStack): Promise<string> {
+  const control = controlFolder(settings.DATA_DIR);
+  if (!existsSync(control)) return settings.DATA_DIR;
+  await removeLeftFolders(control, COPY_PREFIX);
+  const { path } = held.use(await workFolder(control, COPY_PREFIX));
+  return (await askServer(settings, copyDatabaseTask, path)) ? path : settings.DATA_DIR;
+}
 
 /** Lets Ctrl-C and a timer's SIGTERM unwind the backup, which removes its copy of the database and its unfinished file. */
 function interruption(): AbortSignal {
@@ -38,9 +42,8 @@ function interruption(): AbortSignal {
 async function backUp(settings: Settings, path: string): Promise<BackupReport> {
   const signal = interruption();
   await using held = new AsyncDisposableStack();
-  const copy = (await askServer(settings, copyDatabaseTask, null))?.result;
-  if (copy) held.defer(() => rm(copy, { recursive: true, force: true }));
-  const connection = await connect({ ...settings, DATA_DIR: copy ?? settings.DATA_DIR }, openLog('error'));
+  const DATA_DIR = await readableFolder(settings, held);
+  const connection = await connect({ ...settings, DATA_DIR }, openLog('error'));
   held.defer(() => connection.close());
   const store = await openFileStore(settings);
   return await writeBackup({ db: connection.db, store, isDemo: settings.isDemo, signal }, path);
@@ -64,12 +67,25 @@ export const backupCommand = new Command('backup')
     }
   });
 
+function reportOf(restored: Restored, { keepSignIns }: RestoreOptions): string[] {
+  const { takenAt, deletedAgain, revokedAgain, curators } = restored;
+  return [
+    `Restored ${describe(restored)}, as of ${takenAt}`,
+    keepSignIns ? 'Sign-ins are kept, with any that were ended since' : 'Every sign-in is ended',
+    `Accounts deleted again: ${deletedAgain}. Curators revoked again: ${revokedAgain.join(', ') || 'none'}`,
+    'Those are the ones recorded in the file store. If the old store is gone, repeat any others',
+    `Curators: ${curators.join(', ') || 'none'}`,
+  ];
+}
+
 export const restoreCommand = new Command('restore')
   .description('fill an empty installation from a backup')
   .argument('<file>', 'made by `kvadrat backup`')
-  .action(async (file: string) => {
-    await restore(commandSettings(), file, {}, (contents) => {
-      console.log(`Restored ${describe(contents)}. Preparing search…`);
-    });
+  .option('--keep-sign-ins', 'for a move, when the server has not run since the backup')
+  .option('--old-store <place>', 'the former DATA_DIR or S3_URL, which records deletions and revocations')
+  .action(async (file: string, options: RestoreOptions) => {
+    const onLoaded = (restored: Restored): void =>
+      console.log([...reportOf(restored, options), 'Preparing search…'].join('\n'));
+    await restore(commandSettings(), file, { ...options, onLoaded });
     console.log('Ready to serve');
   });

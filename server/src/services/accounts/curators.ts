@@ -2,7 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { User } from '#shared/accounts/user';
 import type { Core } from '../../shared/core.ts';
 import type { Settings } from '../../shared/settings.ts';
+import type { Work } from '../../shared/work.ts';
 import { recheckStreams } from '../live/announce.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import { revocationKey, withTombstone } from '../storage/tombstones.ts';
 
 /** The role of the `users` row in a query. It is never stored, so a revoked role stops at once. */
 export function userRole({ CURATOR_EMAILS }: Settings): RawBuilder<User['role']> {
@@ -18,12 +21,16 @@ export async function grantCurator({ db, clock }: Pick<Core, 'db' | 'clock'>, em
     .execute();
 }
 
-export async function revokeCurator({ db, settings }: Pick<Core, 'db' | 'settings'>, email: string): Promise<void> {
-  if (settings.CURATOR_EMAILS.includes(email)) throw new Error(`${email} is in CURATOR_EMAILS: remove it there`);
-  const revoked = await db.deleteFrom('curatorGrants').where('email', '=', email).returning('email').executeTakeFirst();
+export async function deleteGrant({ tx }: Pick<Work, 'tx'>, email: string): Promise<void> {
+  const revoked = await tx.deleteFrom('curatorGrants').where('email', '=', email).returning('email').executeTakeFirst();
   if (!revoked) throw new Error(`${email} is not a curator`);
-  const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  if (user) await recheckStreams(db, user.id);
+  const user = await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  if (user) await recheckStreams(tx, user.id);
+}
+
+export async function revokeCurator(needs: Core & WithStore, email: string): Promise<void> {
+  if (needs.settings.CURATOR_EMAILS.includes(email)) throw new Error(`${email} is in CURATOR_EMAILS: remove it there`);
+  await withTombstone(needs, revocationKey(email), (work) => deleteGrant(work, email));
 }
 
 export async function listCurators({ db, settings }: Pick<Core, 'db' | 'settings'>): Promise<string[]> {

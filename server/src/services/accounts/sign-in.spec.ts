@@ -7,7 +7,7 @@ import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Marketplace } from '../../../test/open-marketplace.ts';
 import { Person } from '../../../test/person.ts';
 import { announce } from '../live/announce.ts';
-import { revokeCurator } from './curators.ts';
+import { deleteGrant, revokeCurator } from './curators.ts';
 
 async function askForCode(market: Marketplace, email: string, person = new Person(market.app)) {
   await person.call(accountsApi.requestCode, { body: { email } });
@@ -203,7 +203,7 @@ it('sends a revoked curator no event that comes right behind the revocation', as
   const { id: listingId } = await owner.submitListing();
   const untilEnd = await listen(await market.listen(), curator);
   await services.db.transaction().execute(async (db) => {
-    await revokeCurator({ ...services, db }, curator.email);
+    await deleteGrant({ tx: db }, curator.email);
     await announce(db, { userIds: [], curators: true }, { topic: 'listing', listingId });
   });
   expect(await untilEnd()).toEqual([]);

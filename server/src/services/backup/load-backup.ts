@@ -4,12 +4,11 @@ import type { Database } from '../../shared/database/database.ts';
 import { migrate } from '../../shared/database/migrate.ts';
 import type { Worker } from '../../shared/jobs.ts';
 import { readArchive } from '../../utils/archive.ts';
-import { restartSearch } from '../search/search.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { catalogueOf, guardsOf, type Catalogue } from './catalogue.ts';
 import type { Contents, Manifest } from './manifest.ts';
 
-type Target = Pick<Core, 'db' | 'jobs'> & WithStore & { workers: readonly Worker[] };
+type Target = Pick<Core, 'jobs'> & WithStore & { workers: readonly Worker[] };
 
 const FILES_AT_ONCE = 16;
 
@@ -70,20 +69,15 @@ async function load(tx: Database, target: Target, path: string, manifest: Manife
   return contents;
 }
 
-/** Rebuilds the schema that a checked backup had, fills it and migrates it to today's, all in one transaction. */
-export function loadBackup(target: Target, path: string, manifest: Manifest): Promise<Contents> {
-  return target.db.transaction().execute(async (tx) => {
-    await migrate(tx, manifest.migrations.at(-1));
-    const guards = await guardsOf(tx);
-    for (const { lift } of guards) await sql.raw(lift).execute(tx);
-    const contents = await load(tx, target, path, manifest);
-    for (const { reinstate } of guards) await sql.raw(reinstate).execute(tx);
-    for (const [name, value] of Object.entries(manifest.sequences)) {
-      await sql`select setval(${name}::text::regclass, ${value}::text::bigint)`.execute(tx);
-    }
-    await migrate(tx);
-    await restartSearch(tx);
-    await sql`analyze`.execute(tx);
-    return contents;
-  });
+/** Rebuilds the schema that a checked backup had, and fills it. */
+export async function loadBackup(tx: Database, target: Target, path: string, manifest: Manifest): Promise<Contents> {
+  await migrate(tx, manifest.migrations.at(-1));
+  const guards = await guardsOf(tx);
+  for (const { lift } of guards) await sql.raw(lift).execute(tx);
+  const contents = await load(tx, target, path, manifest);
+  for (const { reinstate } of guards) await sql.raw(reinstate).execute(tx);
+  for (const [name, value] of Object.entries(manifest.sequences)) {
+    await sql`select setval(${name}::text::regclass, ${value}::text::bigint)`.execute(tx);
+  }
+  return contents;
 }

@@ -1,22 +1,66 @@
-import type { Settings } from '../../shared/settings.ts';
-import { buildMissingShards } from '../search/search.ts';
+import { existsSync } from 'node:fs';
+import { sql } from 'kysely';
+import { filesFolder } from '../../shared/data-folder.ts';
+import { migrate } from '../../shared/database/migrate.ts';
+import { readSettings, type Settings } from '../../shared/settings.ts';
+import { inTransaction } from '../../shared/work.ts';
+import { listCurators } from '../accounts/curators.ts';
+import { eraseAccount } from '../privacy/erasure.ts';
+import { buildMissingShards, restartSearch } from '../search/search.ts';
 import { openServices, type Surroundings } from '../services.ts';
+import type { FileStore } from '../storage/file-store.ts';
+import { openFileStore } from '../storage/open-file-store.ts';
+import { markStore } from '../storage/own-store.ts';
 import { checkBackup, requireEmpty } from './check-backup.ts';
 import { loadBackup } from './load-backup.ts';
 import type { Contents } from './manifest.ts';
+import { deleteAgain, endAllSignIns, revokeAgain } from './take-away-again.ts';
 
-/** Fills an empty installation from a backup, which is read through once before anything is opened. */
-export async function restore(
-  settings: Settings,
-  path: string,
-  surroundings: Surroundings = {},
-  onLoaded?: (contents: Contents) => void,
-): Promise<void> {
+export interface Restored extends Contents {
+  takenAt: string;
+  deletedAgain: number;
+  revokedAgain: string[];
+  curators: string[];
+}
+
+export interface RestoreOptions extends Surroundings {
+  keepSignIns?: boolean;
+  /** A former `DATA_DIR` or `S3_URL`, whose tombstones count too. */
+  oldStore?: string;
+  onLoaded?: (restored: Restored) => void;
+}
+
+function openOldStore({ isDemo }: Settings, place: string): Promise<FileStore> {
+  const old = { ...readSettings(/^https?:\/\//.test(place) ? { S3_URL: place } : { DATA_DIR: place }), isDemo };
+  if (!old.S3_URL && !existsSync(filesFolder(old)))
+    throw new Error(`--old-store: there are no files in ${old.DATA_DIR}`);
+  return openFileStore(old);
+}
+
+/**
+ * Fills an empty installation from a backup, which is read through once before anything is opened. What was taken away
+ * since goes in the transaction that loads it, so an interrupted restore revives nothing.
+ */
+export async function restore(settings: Settings, path: string, options: RestoreOptions = {}): Promise<void> {
+  const { keepSignIns, oldStore, onLoaded, ...surroundings } = options;
+  const oldStores = oldStore ? [await openOldStore(settings, oldStore)] : [];
   const manifest = await checkBackup(path, settings.isDemo);
   const services = await openServices(settings, { ...surroundings, prepare: (db) => requireEmpty(db, manifest) });
   try {
-    const contents = await loadBackup(services, path, manifest);
-    onLoaded?.(contents);
+    const { store } = services;
+    const { deleted, ...loaded } = await inTransaction(services, async (work) => {
+      const contents = await loadBackup(work.tx, services, path, manifest);
+      await migrate(work.tx);
+      await restartSearch(work.tx);
+      await sql`analyze`.execute(work.tx);
+      await markStore({ db: work.tx, store });
+      if (!keepSignIns) await endAllSignIns(work);
+      const stores = [store, ...oldStores];
+      return { ...contents, revokedAgain: await revokeAgain(work, stores), deleted: await deleteAgain(work, stores) };
+    });
+    for (const id of deleted) await eraseAccount(services, id);
+    const curators = await listCurators(services);
+    onLoaded?.({ ...loaded, takenAt: manifest.takenAt, deletedAgain: deleted.length, curators });
     await buildMissingShards(services.db);
   } finally {
     await services.close();

@@ -40,7 +40,7 @@ async function manifestOf(tx: Database, isDemo: boolean): Promise<Manifest> {
   const migrations = await appliedMigrations(tx);
   if (migrations.length === 0) throw new Error('there is nothing to back up: Kvadrat has never run on this database');
   const catalogue = await catalogueOf(tx);
-  for (const table of CACHE_TABLES) catalogue.delete(table);
+  for (const table of [...CACHE_TABLES, 'store_marks']) catalogue.delete(table);
   const tables = Object.fromEntries(catalogue.entries().map(([table, columns]) => [table, [...columns.keys()]]));
   const takenAt = new Date().toISOString();
   return { format: 1, version: VERSION, takenAt, isDemo, migrations, tables, sequences: await sequencesOf(tx) };

@@ -10,7 +10,7 @@ it('notices a store that is not the database’s own, and that nobody is a curat
   expect(await checkDatabase(services)).toMatchObject({ warnings: [] });
 
   const elsewhere = { ...services.settings, DATA_DIR: scratchFolder(), S3_URL: undefined };
-  await expect(checkDatabase({ ...services, settings: elsewhere })).rejects.toThrow('files that the store lacks');
+  await expect(checkDatabase({ ...services, settings: elsewhere })).rejects.toThrow('not the file store');
 
   await revokeCurator(services, curator.email);
   expect(await checkDatabase(services)).toMatchObject({ warnings: [expect.stringContaining('no curator')] });

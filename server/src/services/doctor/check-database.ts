@@ -1,22 +1,20 @@
 import { sql } from 'kysely';
+import { Refusal } from '#shared/http/refusal';
 import { countEn } from '#shared/language/plural';
 import type { Core } from '../../shared/core.ts';
 import { schemaAge } from '../../shared/database/migrate.ts';
 import { listCurators } from '../accounts/curators.ts';
-import { keysOf } from '../files/file-keys.ts';
-import { findFile } from '../storage/file-store.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
+import { requireOwnStore } from '../storage/own-store.ts';
 import { warningsIf, type Finding } from './finding.ts';
 
 type Needs = Pick<Core, 'db' | 'settings'>;
 
 /** An empty store passes the checkup of files, though every photo is elsewhere. One that is down fails there. */
-async function requireOwnStore({ db, settings }: Needs): Promise<void> {
-  const files = await db.selectFrom('files').select(['id', 'kind']).limit(3).execute();
-  if (files.length === 0) return;
-  const store = await openFileStore(settings);
-  const found = await Promise.all(files.flatMap(keysOf).map((key) => findFile(store, key).catch(() => 'unknown')));
-  if (!found.some(Boolean)) throw new Error('it names files that the store lacks. Check S3_URL and DATA_DIR');
+async function checkStore({ db, settings }: Needs): Promise<void> {
+  await requireOwnStore({ db, store: await openFileStore(settings) }).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+  });
 }
 
 /** Reads only, so a new version can be tried against the database of the old. */
@@ -31,7 +29,7 @@ export async function checkDatabase(needs: Needs): Promise<Finding> {
   if (isNewer) throw new Error('a newer Kvadrat has migrated it');
   if (pending > 0) return { seen: `${server}, ${countEn(pending, 'migration')} will run at the next start` };
 
-  await requireOwnStore(needs);
+  await checkStore(needs);
   const curators = await listCurators(needs);
   return {
     seen: `${server}, schema up to date`,

@@ -21,8 +21,6 @@ export function checkSettings(settings: Settings): Finding {
   const warnings = warningsIf({
     'PUBLIC_URL is not set, so the links in mail lead nowhere': ['0.0.0.0', '[::]'].includes(hostname),
     'PUBLIC_URL is not https, so tokens travel in the clear': isPublic && protocol !== 'https:',
-    'TRUST_PROXY is not set, so everybody behind a proxy shares one rate limit':
-      isPublic && !settings.TRUST_PROXY.length,
     'POLICY_URL, TERMS_URL or CONTACT_EMAIL is not set':
       isPublic && !(settings.POLICY_URL && settings.TERMS_URL && settings.CONTACT_EMAIL),
   });
@@ -35,10 +33,8 @@ export async function checkFiles(settings: Settings): Promise<Finding> {
   await store.put(key, Buffer.from(key));
   const readBack = await store.get(key).finally(() => store.delete(key));
   if (readBack.toString() !== key) throw new Error('a file came back changed');
-  const isUnshared = settings.DATABASE_URL && !settings.S3_URL;
   return {
     seen: `wrote, read and deleted one in ${settings.S3_URL ? new URL(settings.S3_URL).host : settings.DATA_DIR}`,
-    warnings: warningsIf({ 'without S3_URL, every process must share this DATA_DIR': isUnshared }),
   };
 }
 

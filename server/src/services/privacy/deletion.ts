@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { HOUR, SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
-import { inTransaction, type Work } from '../../shared/work.ts';
+import type { Work } from '../../shared/work.ts';
 import { keepSuspension } from '../accounts/kept-suspensions.ts';
 import { recheckStreams } from '../live/announce.ts';
+import { deletionKey, withTombstone } from '../storage/tombstones.ts';
 import { deleteOwnRows, eraseAccount, eraseJob, type ErasureNeeds } from './erasure.ts';
 
 /** How long the request itself erases. An agency's remainder is left to the job. */
@@ -12,7 +13,7 @@ const WAIT = 5 * SECOND;
 /** The second pass takes what was on its way in when the account closed, such as a slow upload. */
 const PASSES = [WAIT, HOUR];
 
-async function closeAccount(work: Work, id: string): Promise<void> {
+export async function closeAccount(work: Work, id: string): Promise<void> {
   const { tx, now, jobs } = work;
   const { email, suspendedReason } = await tx
     .selectFrom('users')
@@ -42,7 +43,7 @@ async function closeAccount(work: Work, id: string): Promise<void> {
 
 /** Once the account is closed the deletion is certain: whatever fails after that, the job does again. */
 export async function deleteAccount(needs: ErasureNeeds, { id }: Actor): Promise<void> {
-  await inTransaction(needs, (work) => closeAccount(work, id));
+  await withTombstone(needs, deletionKey(id), (work) => closeAccount(work, id));
   await eraseAccount(needs, id, AbortSignal.timeout(WAIT)).catch((err: unknown) => {
     needs.log.warn({ err }, 'an erasure was left to its job');
   });

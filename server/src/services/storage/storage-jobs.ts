@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { scheduled, type Worker } from '../../shared/jobs.ts';
+import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
+import type { WithStore } from './file-store.ts';
+import { tombstoneJob, writeTombstone } from './tombstones.ts';
 
 /** Does what PostgreSQL's own background processes would, a table at a time and only where a tenth has changed. */
 async function tidyEmbedded(db: Database): Promise<void> {
@@ -13,8 +15,11 @@ async function tidyEmbedded(db: Database): Promise<void> {
   await sql`checkpoint`.execute(db);
 }
 
-export function storageJobs({ db, settings }: Pick<Core, 'db' | 'settings'>): Worker[] {
+export function storageJobs({ db, settings, store }: Pick<Core, 'db' | 'settings'> & WithStore): Worker[] {
   // The job exists on PostgreSQL too, so that both databases have the same queues.
   const tidy = (): Promise<void> => (settings.DATABASE_URL ? Promise.resolve() : tidyEmbedded(db));
-  return [scheduled('tidy-embedded-database', '*/5 * * * *', tidy)];
+  return [
+    scheduled('tidy-embedded-database', '*/5 * * * *', tidy),
+    worker(tombstoneJob, (tombstone) => writeTombstone(store, tombstone)),
+  ];
 }

@@ -1,11 +1,11 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { API_PREFIX, type Endpoint, type JsonReply, type Received } from '#shared/http/endpoint';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
+import { removeLeftFolders, workFolder } from '../../../utils/work-folder.ts';
 import { admit, tokenOf } from './caller.ts';
 import { receiveUpload } from './upload.ts';
 
@@ -15,6 +15,10 @@ type LargeUpload = Endpoint & Required<Pick<Endpoint, 'upload' | 'params'>>;
 type Handler<E extends LargeUpload> = (
   call: Received<E> & { actor: SignedIn; receive: () => Promise<string> },
 ) => Promise<JsonReply<E>>;
+
+const FOLDER_PREFIX = 'kvadrat-upload-';
+
+export const removeLeftUploads = (): Promise<void> => removeLeftFolders(tmpdir(), FOLDER_PREFIX);
 
 async function receiveInto(path: string, request: FastifyRequest, maxBytes: number): Promise<string> {
   await receiveUpload(request, maxBytes, ({ file }) => pipeline(file, createWriteStream(path)));
@@ -33,13 +37,10 @@ export function serveLargeUpload<E extends LargeUpload>(app: FastifyInstance, en
       request.actor = await admit(app.services, endpoint, tokenOf(request));
     },
     async handler(request) {
-      const folder = await mkdtemp(join(tmpdir(), 'kvadrat-upload-'));
-      const receive = (): Promise<string> => receiveInto(join(folder, 'upload'), request, endpoint.upload.maxBytes);
-      try {
-        return await handle({ actor: request.actor, params: request.params, receive } as Parameters<Handler<E>>[0]);
-      } finally {
-        await rm(folder, { recursive: true, force: true });
-      }
+      await using folder = await workFolder(tmpdir(), FOLDER_PREFIX);
+      const receive = (): Promise<string> =>
+        receiveInto(join(folder.path, 'upload'), request, endpoint.upload.maxBytes);
+      return await handle({ actor: request.actor, params: request.params, receive } as Parameters<Handler<E>>[0]);
     },
   });
 }

@@ -1,0 +1,55 @@
+import { join } from 'node:path';
+import { expect, it, onTestFinished } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
+import { privacyApi } from '#shared/privacy/privacy-api';
+import { searchApi } from '#shared/search/search-api';
+import { SECOND } from '#shared/time/durations';
+import { marketplace } from '../../../test/marketplace.ts';
+import { Person } from '../../../test/person.ts';
+import { scratchFolder } from '../../../test/scratch-folder.ts';
+import { memoryDatabase } from '../../../test/test-database.ts';
+import { buildHttpServer } from '../../routes/http/serving/http-server.ts';
+import { readSettings } from '../../shared/settings.ts';
+import { grantCurator, revokeCurator } from '../accounts/curators.ts';
+import { openServices } from '../services.ts';
+import { restore, type Restored, type RestoreOptions } from './restore.ts';
+import { writeBackup } from './write-backup.ts';
+
+it('revives no sign-in, revoked curator or deleted account, unless told to keep sign-ins for a move', async () => {
+  const market = await marketplace({ S3_URL: '' });
+  const { services, clock, owner, seeker, curator } = market;
+  await market.publish();
+  const forgiven = await market.newCurator();
+  await revokeCurator(services, forgiven.email);
+  clock.advance(SECOND);
+  await grantCurator(services, forgiven.email);
+  const path = join(scratchFolder(), 'backup.tar.gz');
+  await writeBackup({ ...services, isDemo: false }, path);
+
+  await revokeCurator(services, curator.email);
+  await owner.call(privacyApi.deleteMe);
+
+  async function restored(DATA_DIR: string, options: RestoreOptions = {}) {
+    const settings = readSettings({ DATA_DIR });
+    const connection = await memoryDatabase();
+    let report: Restored | undefined;
+    const leftOpen = { ...connection, close: async () => undefined };
+    await restore(settings, path, { ...options, clock, connection: leftOpen, onLoaded: (told) => (report = told) });
+    const reopened = await openServices(settings, { connection, clock });
+    onTestFinished(() => reopened.close());
+    const app = await buildHttpServer(reopened);
+    const me = ({ token }: Person) => Object.assign(new Person(app), { token }).attempt(accountsApi.me);
+    const replies = await Promise.all([owner, seeker, curator].map(me));
+    const { total } = await new Person(app).call(searchApi.list, { query: {} });
+    return { ...report, total, signedInAs: replies.map(({ body }) => body.role) };
+  }
+
+  const takenAwayAgain = { deletedAgain: 1, total: 0, revokedAgain: [curator.email], curators: [forgiven.email] };
+  const oldStore = services.settings.DATA_DIR;
+  expect(await restored(oldStore)).toMatchObject({ ...takenAwayAgain, signedInAs: [undefined, undefined, undefined] });
+  expect(await restored(scratchFolder(), { oldStore, keepSignIns: true })).toMatchObject({
+    ...takenAwayAgain,
+    signedInAs: [undefined, 'user', 'user'],
+  });
+  await expect(restored(scratchFolder(), { oldStore: scratchFolder() })).rejects.toThrow('there are no files');
+});
