@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
-import { limitAllocatorArenas, requireNewNode } from './launcher.js';
+import { requireNewNode } from './launcher.js';
 
 const main = new URL('../dist/server/src/main.js', import.meta.url);
 if (!existsSync(main)) {
@@ -8,6 +8,5 @@ if (!existsSync(main)) {
   process.exit(1);
 }
 
-limitAllocatorArenas();
 await requireNewNode();
 await import(main.href);

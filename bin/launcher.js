@@ -63,19 +63,6 @@ async function restartOnProvidedNode() {
 }
 
 /**
- * Linux's allocator gives each thread an arena and keeps what is freed there, which costs a large server 35 MB.
- * It reads the limit only as a program starts, so this one starts again in place, or leaves it to the Node it hands over to.
- * @returns {void}
- */
-export function limitAllocatorArenas() {
-  if (process.platform !== 'linux' || process.env.MALLOC_ARENA_MAX) return;
-  process.env.MALLOC_ARENA_MAX = '1';
-  const args = [process.execPath, ...process.execArgv, ...process.argv.slice(1)];
-  // A channel to a process manager would not survive.
-  if (isNewEnough() && !process.channel) process.execve?.(process.execPath, args);
-}
-
-/**
  * Resolves on a Node that is new enough, which child processes then find first on their PATH.
  * @returns {Promise<void>}
  */

@@ -6,7 +6,7 @@ import { messageOf } from '../../utils/errors.ts';
 import { COLUMN_PARSERS } from './columns.ts';
 import { databaseOn, type Connection } from './connection.ts';
 import type { Database } from './database.ts';
-import { keepPreparedPlans } from './prepared.ts';
+import { withPreparedStatements } from './prepared.ts';
 
 /** The name under which every open Kvadrat process shows in `pg_stat_activity`. */
 export const QUEUE_APPLICATION_NAME = 'kvadrat jobs';
@@ -41,9 +41,8 @@ export async function openPostgres(connectionString: string, max: number, log: L
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   // A connection lost inside a transaction fails its next query. With no listener it would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
-  pool.on('connect', keepPreparedPlans);
 
-  const db = databaseOn(new PostgresDialect({ pool }));
+  const db = databaseOn(new PostgresDialect({ pool: withPreparedStatements(pool) }));
   await requireSuitable(db).catch(async (cause: unknown) => {
     await db.destroy();
     throw new Error(`DATABASE_URL: ${messageOf(cause)}`, { cause });

@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 const statementNames = new Map<string, string>();
@@ -15,15 +14,21 @@ export function columnOf(field: string): string {
   return field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }
 
-/** Kysely cannot name a statement, which is how `pg` is told to keep its plan, so the connection does. */
-export function keepPreparedPlans(client: pg.PoolClient): void {
-  const query = client.query.bind(client) as (statement: unknown, ...rest: unknown[]) => unknown;
-  // V8 makes the callback of `pg`'s own promise in the old heap, where it keeps each result until a full collection.
-  const queryByCallback = promisify(query) as typeof query;
-  Object.assign(client, {
-    query(statement: unknown, ...rest: unknown[]): unknown {
-      const name = statementNames.get(statement as string);
-      return name ? queryByCallback({ name, text: statement }, ...rest) : query(statement, ...rest);
+/** The pool as Kysely uses it. `pg` keeps the plan of a statement that has a name, which Kysely has no way to give. */
+export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      // By callback: under load, `pg`'s own promises keep results until a full collection, some 40 MB of them.
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        new Promise((resolve, reject) => {
+          client.query({ name: statementNames.get(text), text, values }, (error: Error | null, result) =>
+            error ? reject(error) : resolve(result),
+          );
+        });
+      return { query: query as unknown as PostgresPoolClient['query'], release: (destroy) => client.release(destroy) };
     },
-  });
+  };
 }
