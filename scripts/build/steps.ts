@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import manifest from '../../package.json' with { type: 'json' };
 import { run } from '../setup/run.ts';
 import { enforceBudget } from './budget.ts';
-import { prefetchEverydayCodeOnly } from './offline-files.ts';
+import { prepareChunks } from './chunks.ts';
 import { precompress } from './precompress.ts';
 import { filesMatching, makeIfChanged, type Step } from './step.ts';
 
@@ -38,7 +38,7 @@ const app: Step = {
   outputs: [APP_FOLDER],
   async make() {
     await run(['ng', 'build'], { quiet: true });
-    prefetchEverydayCodeOnly(APP_FOLDER);
+    await prepareChunks(APP_FOLDER);
     await precompress(APP_FOLDER);
     await enforceBudget(APP_FOLDER);
   },
@@ -46,7 +46,7 @@ const app: Step = {
 
 const openApi: Step = {
   name: 'API description',
-  inputs: ['shared/src/**', 'server/src/routes/http/serving/openapi.ts'],
+  inputs: ['shared/src/**', 'server/src/routes/http/serving/openapi{,-schemas}.ts'],
   outputs: ['docs/openapi.json'],
   make: () => run(['node', 'scripts/openapi.ts'], { quiet: true }),
 };

@@ -21,15 +21,21 @@ export async function readAppPage(appFolder: string): Promise<AppPage> {
   const page = await readFile(join(appFolder, 'index.html'), 'utf8');
   const stylesheet = STYLESHEET.exec(page)?.[1];
   const styles = stylesheet ? await readFile(join(appFolder, stylesheet), 'utf8') : '';
-  const scripts = page.match(SCRIPTS) ?? [];
-  const without = (screen: FirstScreen): string =>
-    scripts.filter((tag) => !tag.includes(`data-screen="${screen}"`)).join('');
+  const preloads = JSON.parse(await readFile(join(appFolder, 'preloads.json'), 'utf8')) as Record<
+    FirstScreen,
+    string[]
+  >;
+  const scriptsOf = (screen: FirstScreen): string =>
+    [
+      ...(page.match(SCRIPTS) ?? []),
+      ...preloads[screen].map((name) => `<link rel="modulepreload" href="${name}">`),
+    ].join('');
   return {
     markup: page
       .replace(SCRIPTS, '')
       .replace(OWN_SUMMARY, '')
       .replace(STYLESHEET, () => `<style>${styles}</style>`),
     summary: page.match(OWN_SUMMARY)?.join('') ?? '',
-    scripts: { search: without('listing'), listing: without('search') },
+    scripts: { search: scriptsOf('search'), listing: scriptsOf('listing') },
   };
 }
