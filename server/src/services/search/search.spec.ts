@@ -169,4 +169,6 @@ it('describes the market around premises, widening the circle until there are en
   });
   const similar = await services.search.similar({ ...premises, exceptId: own.id });
   expect((await services.search.facets(similar?.filter ?? {})).total).toBe(9);
+  const listed = await services.search.list({ ...similar?.filter, sort: 'price', order: 'desc', limit: 1 });
+  expect(JSON.parse(listed)).toMatchObject({ total: 9, items: [{ price: 9_000_000 }] });
 });

@@ -15,7 +15,7 @@ import { refine } from './select.ts';
 const { words, blocks } = selection.arrays;
 const slots = listedSlots;
 
-/** Only listings in a ring around the point can lead, and the ring tightens with every new top hit. */
+/** Only listings in a ring around the point can enter the top k, and the ring tightens as they do. */
 export class DistanceCollector implements Collector, Omit<Region, 'holds'> {
   readonly #top: TopK;
   readonly #criteria: Criteria;

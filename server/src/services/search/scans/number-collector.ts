@@ -8,7 +8,7 @@ import { listedSlots, listSelected } from '../shards/slot-list.ts';
 import type { Collector, TopK } from './top-k.ts';
 import { isMatch, refine } from './select.ts';
 
-/** A walk through the ranking pays when more than this share of a shard is selected, and less than this share can lead. */
+/** A walk through the ranking pays when more than this share of a shard is selected, and less than this share can enter the top k. */
 const WALKING_SHARE = 1 / 64;
 
 const { words } = selection.arrays;
@@ -60,7 +60,7 @@ export class NumberCollector implements Collector {
     this.#offerAll(shard);
   }
 
-  /** Goes through the ranks from their better end, until a selected slot is too far back to lead. */
+  /** Goes through the ranks from their better end, until a selected slot is too far back for the top k. */
   #walk(shard: Shard, start: number, end: number): void {
     const column = shard.columns[this.#field];
     const ranked = column.ranking.slots;

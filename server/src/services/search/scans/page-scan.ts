@@ -31,7 +31,7 @@ interface PageScan {
   countMatches: () => number;
 }
 
-/** Finds the first `wanted` matches after a position. Once it has that many, it tests exactly only those that can lead. */
+/** Finds the first `wanted` matches after a position. Once it has that many, it skips the exact tests for listings that rank below them. */
 export function scanPage(
   shards: readonly Shard[],
   criteria: Criteria,

@@ -13,7 +13,7 @@ export interface Hit {
   slot: number;
 }
 
-/** How a shard's listings compete to lead, in one order. */
+/** Offers each shard's matches to the top k, in one sort order. */
 export interface Collector {
   /** Good top hits early spare work in the later shards. */
   bestFirst(shards: readonly Shard[]): readonly Shard[];
