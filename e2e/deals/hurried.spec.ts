@@ -191,3 +191,36 @@ test('a reservation shows in both deals as it comes and goes, and a closed deal 
   await curator.getByRole('searchbox').fill('елкина');
   await expect(curator.locator('kv-deal-row')).toHaveText([/Зинаида Ёлкина.*Cancelled/]);
 });
+
+test('a message’s notification opens at that message, and earlier ones load without moving the reader', async ({
+  market,
+  open,
+}) => {
+  const params = await dealAt(market, 'documents_check');
+  for (let count = 1; count <= 50; count++) {
+    await sendMessage(market.owner, params, `Сообщение ${count}.`);
+    if (count === 30) await market.seeker.call(dealsApi.markRead, { params, body: {} });
+  }
+  const page = await open('/inbox', { as: market.seeker });
+
+  await page.getByRole('link', { name: /20 new messages/ }).click();
+  await expect(page.getByText('Сообщение 31.')).toBeInViewport();
+  await press(page, 'Show earlier');
+  await expect(page.getByText('Сообщение 1.')).toBeAttached();
+  await expect(page.getByText('Сообщение 21.')).toBeInViewport();
+});
+
+test('Start deal at a price that has since changed starts nothing, and shows the new price', async ({
+  market,
+  open,
+}) => {
+  const { id } = await market.publish({ price: 10_000_000 });
+  const page = await open(`/listings/${id}`, { as: market.seeker });
+  await expect(page.getByRole('button', { name: 'Start deal' })).toBeVisible();
+  await market.curator.approve(await market.owner.changeListing(id, { price: 12_000_000 }));
+
+  await press(page, 'Start deal');
+  await expect(page.getByText('The owner has changed the price')).toBeVisible();
+  await expect(page.locator('kv-listing-page')).toContainText(/12\s000\s000/);
+  expect((await market.seeker.call(dealsApi.mine)).items).toEqual([]);
+});

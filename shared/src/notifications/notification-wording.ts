@@ -1,4 +1,4 @@
-import { stageNames } from '../deals/deal-texts.ts';
+import { calledOffLine, stageNames } from '../deals/deal-texts.ts';
 import type { Language, Text } from '../language/language.ts';
 import { formatMoney } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
@@ -64,7 +64,8 @@ const ADVICE_FOR_MANY: typeof ADVICE = {
 
 /** What goes under the headline. A mail and a screen each write the time in their own way. */
 export function linesOf(notification: Worded, language: Language, formatTime: (time: string) => string): string[] {
-  const { kind, title, stage, startsAt, listingCount } = notification;
+  const { kind, title, stage, startsAt, calledOff, listingCount } = notification;
+  const purpose = kind === 'viewing_proposed' ? 'viewing' : 'signing';
   const lines = [
     title,
     matchesLine(notification, language),
@@ -72,6 +73,7 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
     startsAt && formatTime(startsAt),
     priceLine(notification, language),
     noteLine(notification, language),
+    calledOff && calledOffLine(purpose, formatTime(calledOff))[language],
     (listingCount ? ADVICE_FOR_MANY : ADVICE)[kind]?.[language],
   ];
   return lines.filter((line): line is string => Boolean(line));
@@ -80,7 +82,7 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
 /** The screen on which the reader can act. */
 export function screenOf({ kind, dealId, listingId }: Pick<Notification, 'kind' | 'dealId' | 'listingId'>): string {
   const isAlert = notificationKinds[kind].topic === 'alerts';
-  if (dealId) return screens.deal(dealId);
+  if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
   if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
   return kind in gatheredKinds ? '/cabinet' : '/account';

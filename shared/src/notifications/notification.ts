@@ -9,6 +9,7 @@ export const NotificationDetails = z.object({
   note: z.string().optional().describe('A remark, reason, message, place or name, as somebody typed it'),
   stage: z.string().optional(),
   startsAt: Instant.optional(),
+  calledOff: Instant.optional().describe('The agreed time that a new proposal takes away'),
   price: z.number().optional(),
   earlierPrice: z.number().optional(),
   dealKind: z.enum(DEAL_KINDS).nullish().describe('A rent’s prices are monthly'),

@@ -47,7 +47,7 @@ const VIEWS = [...CURATOR_VIEWS, 'closed'] as const;
         }
       </div>
       <kv-read-state [read]="deals" shape="rows" />
-      <kv-deal-list [deals]="deals.value()?.items">
+      <kv-deal-list [deals]="deals.value()?.items" [isOutdated]="deals.isOutdated()">
         <kv-empty-state
           [icon]="icon"
           [heading]="t().noDeals"

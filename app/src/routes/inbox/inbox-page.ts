@@ -1,6 +1,6 @@
 import { Component, computed, inject } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { RouterLink } from '@angular/router';
+import { Router, RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import {
   briefcaseOutline,
@@ -53,6 +53,7 @@ const TOPIC_ICONS: Record<NotificationTopic, string> = {
 })
 export class InboxPage {
   private readonly api = inject(Api);
+  private readonly router = inject(Router);
   private readonly language = injectLanguage();
   protected readonly session = inject(Session);
   protected readonly unread = inject(UnreadCount);
@@ -72,7 +73,7 @@ export class InboxPage {
         : TOPIC_ICONS[notificationKinds[notification.kind].topic],
       headline: headlineOf(notification, this.language()),
       lines: linesOf(notification, this.language(), (time) => meetingTime(time, this.language())),
-      screen: screenOf(notification),
+      screen: this.router.parseUrl(screenOf(notification)),
     })),
   );
 

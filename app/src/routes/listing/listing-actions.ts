@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, inject, input, output } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Listing } from '#shared/listings/listing';
@@ -47,6 +47,8 @@ export class ListingActions {
   private readonly session = inject(Session);
 
   readonly listing = input.required<Listing>();
+  /** The server knows the listing otherwise than the screen shows it. */
+  readonly outdated = output();
 
   protected readonly t = injectTexts(listingTexts);
   protected readonly starting = injectWrite();
@@ -55,9 +57,13 @@ export class ListingActions {
 
   /** The server answers with the open deal when there is one. */
   protected async startDeal(): Promise<void> {
-    const body = { listingId: this.listing().id };
+    const body = { listingId: this.listing().id, price: this.listing().price ?? undefined };
     const deal = await this.starting.run(() => this.api.call(dealsApi.start, { body }), {
       retry: () => this.startDeal(),
+      onRefusal: () => {
+        this.outdated.emit();
+        return false;
+      },
     });
     if (deal) await this.router.navigateByUrl(screens.deal(deal.id));
   }

@@ -28,7 +28,7 @@
         <div class="summary card">
           <kv-listing-headline [listing]="listing" [similar]="market.value()?.similar" />
           @if (isWide()) {
-            <kv-listing-actions [listing]="listing" />
+            <kv-listing-actions [listing]="listing" (outdated)="source.read.reload()" />
             @if (isPublished() && !isOwn()) {
               <p class="muted small">{{ t().dealHint }}</p>
             }
@@ -91,6 +91,6 @@
   }
 
   @if (!isWide() && (isPublished() || isOwn()) && listing(); as listing) {
-    <kv-listing-actions slot="bar" [listing]="listing" />
+    <kv-listing-actions slot="bar" [listing]="listing" (outdated)="source.read.reload()" />
   }
 </kv-page>

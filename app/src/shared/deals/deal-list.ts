@@ -9,7 +9,7 @@ import { DealRow } from './deal-row';
   styles: ':host { display: contents; }',
   template: `
     @if (deals()?.length) {
-      <div class="card flush">
+      <div class="card flush" [class.outdated]="isOutdated()">
         @for (deal of deals(); track deal.id) {
           <kv-deal-row [deal]="deal" />
         }
@@ -22,4 +22,6 @@ import { DealRow } from './deal-row';
 export class DealList {
   /** Undefined until they are read. */
   readonly deals = input.required<readonly DealSummary[] | undefined>();
+  /** They answer an earlier question than the one now on screen. */
+  readonly isOutdated = input(false);
 }

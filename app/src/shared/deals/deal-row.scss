@@ -30,8 +30,8 @@ a {
   flex: 1;
 }
 
-.chip {
-  justify-self: start;
+.cluster {
+  gap: 4px;
 }
 
 // On the photo's corner, so that rows with and without it line up.

@@ -41,10 +41,12 @@ const TONES: Partial<Record<DealStage, string>> = {
           <span class="muted small clamped">{{ row.summary }}</span>
         </span>
         <span class="progress">
-          <span class="chip" [class]="row.tone">{{ row.stage }}</span>
-          @if (deal().isReserved) {
-            <span class="chip done">{{ t().reserved }}</span>
-          }
+          <span class="cluster"
+            ><span class="chip" [class]="row.tone">{{ row.stage }}</span>
+            @if (deal().isReserved) {
+              <span class="chip done">{{ t().reserved }}</span>
+            }
+          </span>
           @if (row.move; as move) {
             <kv-move-label [deal]="deal()" [move]="move" withTask />
           }

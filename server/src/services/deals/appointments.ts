@@ -50,6 +50,7 @@ export async function finishWithAppointment(
   await tell(turn, type, (language) => ({
     startsAt,
     note: place,
+    calledOff: type.endsWith('proposed') ? calledOff : undefined,
     calendar: inCalendar && calendarOf(turn.work.settings, turn.deal, inCalendar, language),
   }));
   const state = await turn.finish();

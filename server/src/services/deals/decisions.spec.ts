@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { dealsApi } from '#shared/deals/deals-api';
 import { describeEvent } from '#shared/deals/event-texts';
+import { linesOf } from '#shared/notifications/notification-wording';
+import { notificationsApi } from '#shared/notifications/notifications-api';
 import {
   advance,
   agreeSigning,
@@ -129,6 +131,8 @@ it('says in the thread and the notification that an agreed time is off', async (
 
   await proposeSigning(seeker, deal, second);
   expect(await lastLine(owner, deal)).toContain(`The signing on ${signing} is off`);
+  const [notification] = (await owner.call(notificationsApi.list, { query: {} })).items;
+  expect(linesOf(notification!, 'en', (time) => time)).toContain(`The signing on ${signing} is off`);
 });
 
 it('starts a deal together with its offer, or not at all', async () => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { dealsApi, type CuratorView } from '#shared/deals/deals-api';
@@ -20,6 +21,7 @@ import {
 import { listen } from '../../../test/actors/live.ts';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
+import { dealRevisions } from '../../shared/database/migrations/12-deal-revisions.ts';
 import { revokeCurator } from '../accounts/curators.ts';
 
 const market = sharedMarketplace();
@@ -113,6 +115,24 @@ it('never cancels as unanswered a request whose owner has written', async () => 
   await sendMessage(market.owner, deal, 'Расскажите о себе');
   for (const days of [2, 7, 8]) await wakeAt(shifted(deal.createdAt, days * DAY + MINUTE));
   expect((await readDeal(market.seeker, deal)).stage).toBe('requested');
+});
+
+it('brings deals stored by the first release under these rules', async () => {
+  const { db } = market.services;
+  const [answered, signed] = [await dealAt(market, 'requested'), await dealAt(market, 'signed')];
+  await sendMessage(market.owner, answered, 'Расскажите о себе');
+  await uploadDocument(market.owner, signed, 'egrn_extract');
+  await db
+    .updateTable('deals')
+    .set({ answeredAt: null, moves: '[]' })
+    .where('id', 'in', [answered.id, signed.id])
+    .execute();
+
+  for (const backfill of dealRevisions.filter((each) => each.startsWith('update'))) await sql.raw(backfill).execute(db);
+  await db.updateTable('deals').set({ wakeAt: answered.createdAt }).where('id', '=', answered.id).execute();
+  for (const days of [2, 7]) await wakeAt(shifted(answered.createdAt, days * DAY));
+  expect((await readDeal(market.owner, answered)).stage).toBe('requested');
+  expect((await readDeal(market.curator, signed)).moves[0]?.task).toBe('review_documents');
 });
 
 it('gives an owner back the days for which the server was down, before or after the reminder', async () => {

@@ -60,7 +60,10 @@ export class AdvanceButton {
     const body = { to: dealWorkflow.table[step].to, ...seenOf(deal) };
     const request = (api: Api, note?: string): Observable<Deal> =>
       api.call(dealsApi.advance, { params: { id: deal.id }, body: { ...body, note } });
-    if (step === 'assign' || step === 'checkDocuments') return void (await this.room.change(request));
+    if (step === 'assign' || step === 'checkDocuments') {
+      await this.room.change(request);
+      return;
+    }
 
     const lines = [
       dealInWords(deal, deal.terms, this.language()),
