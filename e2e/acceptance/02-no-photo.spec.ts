@@ -8,7 +8,7 @@ test('Acceptance check 2: a warehouse with no photos cannot be submitted', async
   await button(page, 'Submit').click();
 
   await expect(page.getByText('Add at least one photo')).toBeInViewport();
-  await expect(page).toHaveURL('/submissions/new');
+  await expect(page).toHaveURL(/\/submissions\/new\/[\w-]+$/);
   await expectAccessible(page);
   const listings = market.services.db.selectFrom('listings').select('id').where('ownerId', '=', owner.id);
   expect(await listings.execute()).toEqual([]);

@@ -70,8 +70,10 @@ test('the next person to sign in on a device does not get the last one’s draft
   const page = await open('/submissions/new', { as: first });
   await field(page, 'Title').fill('Чужой черновик');
   await untilStored(page, 'drafts');
+  const form = page.url();
   await page.goto('/sign-in');
   await signInOnScreen(page, market, second.email);
-  await page.getByRole('link', { name: 'New submission' }).click();
+  await page.getByRole('link', { name: 'New submission' }).waitFor();
+  await page.goto(form);
   await expect(field(page, 'Title')).toHaveValue('');
 });

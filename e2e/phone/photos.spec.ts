@@ -93,9 +93,9 @@ test('a draft made offline comes back with its photos after the app is killed, a
   await button(page, 'Save draft').click();
   await expect(page.locator('ion-toast')).toBeVisible();
 
-  const restarted = await page.context().newPage();
+  const [restarted, screen] = [await page.context().newPage(), page.url()];
   await page.close();
-  await restarted.goto('/submissions/new');
+  await restarted.goto(screen);
   await expect(field(restarted, 'Title')).toHaveValue('Склад в подвале');
   await expect(tiles(restarted, 'done')).toHaveCount(2);
   await button(restarted, 'Submit').click();

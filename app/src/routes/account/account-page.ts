@@ -2,10 +2,12 @@ import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { personCircleOutline } from 'ionicons/icons';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { switchMap } from 'rxjs';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
+import { DeviceDrafts } from '../../services/listings/device-drafts';
 import { LiveUpdates } from '../../services/live-updates';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
@@ -46,6 +48,7 @@ const LATEST = { query: { limit: 4 } };
 export class AccountPage {
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
+  private readonly drafts = inject(DeviceDrafts);
   private readonly exit = inject(SignOut);
 
   protected readonly t = injectTexts(accountTexts);
@@ -53,7 +56,10 @@ export class AccountPage {
   protected readonly inviteIcon = personCircleOutline;
 
   protected readonly submissions = injectRead(
-    () => (this.session.userId() ? this.api.call(cabinetApi.listings, LATEST) : null),
+    () =>
+      this.session.userId()
+        ? this.api.call(cabinetApi.listings, LATEST).pipe(switchMap((page) => this.drafts.withTypedTitles(page)))
+        : null,
     {
       cache: () => ({ key: 'latest-submissions', scope: 'private' }),
     },

@@ -12,37 +12,39 @@ const texts = {
   onDevice: { en: 'Draft on this device', ru: 'Черновик на этом устройстве' },
 };
 
-/** A new listing that has not reached the server, and so is in none of its lists. */
+/** The new listings that have not reached the server, and so are in none of its lists. */
 @Component({
   selector: 'kv-device-draft-row',
   imports: [RouterLink],
-  host: { '[style.display]': 'facts() ? "block" : "none"' },
+  host: { '[style.display]': 'rows().length > 0 ? "block" : "none"' },
   styleUrl: '../../shared/listings/my-listing-row.scss',
   template: `
-    @if (facts(); as facts) {
-      <div class="card flush">
-        <a class="list-row" routerLink="/submissions/new">
+    <div class="card flush">
+      @for (row of rows(); track row.draftId) {
+        <a class="list-row" [routerLink]="['/submissions/new', row.draftId]">
           <span class="lines">
-            <b class="truncate">{{ facts.title || t().untitled }}</b>
-            <span class="muted small truncate">{{ summary() }}</span>
+            <b class="truncate">{{ row.title || t().untitled }}</b>
+            <span class="muted small truncate">{{ row.summary }}</span>
             <span class="cluster"
               ><span class="chip waiting">{{ t().onDevice }}</span></span
             >
           </span>
         </a>
-      </div>
-    }
+      }
+    </div>
   `,
 })
 export class DeviceDraftRow {
   private readonly drafts = inject(DeviceDrafts);
   private readonly language = injectLanguage();
-  private readonly draft = injectRead(() => defer(() => this.drafts.load(undefined)));
+  private readonly unfinished = injectRead(() => defer(() => this.drafts.unfinished()));
 
   protected readonly t = injectTexts(texts);
-  protected readonly facts = computed(() => {
-    const draft = this.draft.value();
-    return draft && !draft.listingId ? { ...EMPTY_FACTS, ...draft.changes } : undefined;
-  });
-  protected readonly summary = computed(() => listingSummary(this.facts() ?? EMPTY_FACTS, this.language()));
+  protected readonly rows = computed(() =>
+    (this.unfinished.value() ?? []).map(({ draftId, changes }) => ({
+      draftId,
+      title: changes.title,
+      summary: listingSummary({ ...EMPTY_FACTS, ...changes }, this.language()),
+    })),
+  );
 }

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
 import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { auditTime, debounceTime, filter, finalize, tap } from 'rxjs';
+import { auditTime, debounceTime, filter, finalize, switchMap, tap } from 'rxjs';
 import { BULK_ACTIONS, cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { labelsOf } from '#shared/listings/fact-texts';
@@ -13,6 +13,7 @@ import { injectScreenPresence } from '../../services/api/screen-presence';
 import { injectWrite } from '../../services/api/write';
 import { BulkListings } from '../../services/bulk-listings';
 import { rereadOnDealChange } from '../../services/deal-changes';
+import { DeviceDrafts } from '../../services/listings/device-drafts';
 import { LiveUpdates } from '../../services/live-updates';
 import { Toasts } from '../../services/overlays/toasts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
@@ -25,6 +26,7 @@ const TYPING_PAUSE = 250;
 export class CabinetList {
   private readonly api = inject(Api);
   private readonly bulk = inject(BulkListings);
+  private readonly drafts = inject(DeviceDrafts);
   private readonly toasts = inject(Toasts);
   private readonly language = injectLanguage();
   private readonly t = injectTexts(cabinetTexts);
@@ -34,7 +36,10 @@ export class CabinetList {
   private readonly q = toSignal(toObservable(this.words).pipe(debounceTime(TYPING_PAUSE)), { initialValue: '' });
   readonly filter = computed(() => ({ q: this.q(), status: this.status() }));
   readonly read = injectPagedRead(
-    (cursor) => this.api.call(cabinetApi.listings, { query: { ...this.filter(), cursor } }),
+    (cursor) =>
+      this.api
+        .call(cabinetApi.listings, { query: { ...this.filter(), cursor } })
+        .pipe(switchMap((page) => this.drafts.withTypedTitles(page))),
     {
       keepPrevious: true,
     },

@@ -1,9 +1,12 @@
 import type { Routes } from '@angular/router';
+import { randomId } from '../../utils/random-id';
 import { SubmissionFormPage } from './form/submission-form-page';
 import { SubmissionStatusPage } from './status/submission-status-page';
 
 export const routes: Routes = [
-  { path: 'new', component: SubmissionFormPage },
+  // Each visit starts a draft of its own, and the address brings that one back after a reload.
+  { path: 'new', pathMatch: 'full', redirectTo: () => `new/${randomId()}` },
+  { path: 'new/:draftId', component: SubmissionFormPage },
   { path: ':id', component: SubmissionStatusPage },
   { path: ':id/edit', component: SubmissionFormPage },
 ];

@@ -7,8 +7,7 @@ import { randomId } from '../../utils/random-id';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { Drafts } from '../offline/drafts';
-
-const UNANSWERED_KEY = 'key of a new listing';
+import { creationKeyOf } from './device-drafts';
 
 /** Each call can be repeated after a lost reply or a restart, and never makes a second listing. */
 @Injectable({ providedIn: 'root' })
@@ -17,15 +16,15 @@ export class ListingSaver {
   private readonly drafts = inject(Drafts);
 
   /** Empty, so that every attempt is the same request, whatever was typed in between. */
-  async createEmptyDraft(): Promise<Listing> {
-    const earlierKey = await this.drafts.load<string>(UNANSWERED_KEY);
+  async createEmptyDraft(draftId: string): Promise<Listing> {
+    const earlierKey = await this.drafts.load<string>(creationKeyOf(draftId));
     const key = earlierKey ?? randomId();
-    this.drafts.save(UNANSWERED_KEY, key);
+    this.drafts.save(creationKeyOf(draftId), key);
     await this.drafts.settled();
     const created = await firstValueFrom(this.api.call(listingsApi.create, { body: {} }, key));
     const isFree = !earlierKey || (await this.isUntouched(created));
-    this.drafts.remove(UNANSWERED_KEY);
-    return isFree ? created : this.createEmptyDraft();
+    this.drafts.remove(creationKeyOf(draftId));
+    return isFree ? created : this.createEmptyDraft(draftId);
   }
 
   /** Names the revision that the owner saw, so that a change made elsewhere is never overwritten unseen. */
@@ -33,11 +32,13 @@ export class ListingSaver {
     return firstValueFrom(this.api.call(listingsApi.change, { params: { id }, body: { ...facts, revision } }));
   }
 
-  async submit(seen: Listing, facts: ListingFacts): Promise<Listing> {
+  /** The facts may be saved and the submission still fail, so `onSaved` is told in between. */
+  async submit(seen: Listing, facts: ListingFacts, onSaved: (saved: Listing) => void): Promise<Listing> {
     const params = { id: seen.id };
     try {
       const saved = await this.save(seen, facts);
       if (!saved.actions.includes('submit')) return saved;
+      onSaved(saved);
       return await firstValueFrom(this.api.call(listingsApi.submit, { params }));
     } catch (error) {
       if (asFailure(error).status !== 409) throw error;

@@ -13,6 +13,12 @@ const texts = {
   },
 };
 
+/** A draft in a group can be found without its id. */
+export type DraftKey = string | { group: string; id: string };
+
+const nameOf = (key: DraftKey): string =>
+  typeof key === 'string' ? fileNameFor(key) : `${key.group}.${fileNameFor(key.id)}`;
+
 /** Unsent forms and their photos. They come back after the app is killed, and leave at sign-out. */
 @Injectable({ providedIn: 'root' })
 export class Drafts {
@@ -22,19 +28,28 @@ export class Drafts {
   private readonly queue = new Mutex();
   private readonly unwritten = new Map<string, unknown>();
 
-  load<T>(key: string): Promise<T | undefined> {
-    return this.queue.runExclusive(() => this.files.read<T>(DRAFTS_FOLDER, fileNameFor(key)));
+  load<T>(key: DraftKey): Promise<T | undefined> {
+    return this.queue.runExclusive(() => this.files.read<T>(DRAFTS_FOLDER, nameOf(key)));
+  }
+
+  /** The latest first. */
+  loadGroup<T>(group: string): Promise<T[]> {
+    return this.queue.runExclusive(async () => {
+      const files = (await this.files.list(DRAFTS_FOLDER)).filter(({ name }) => name.startsWith(`${group}.`));
+      const reads = files.sort((a, b) => b.mtime - a.mtime).map(({ name }) => this.files.read<T>(DRAFTS_FOLDER, name));
+      return (await Promise.all(reads)).filter((draft) => draft !== undefined);
+    });
   }
 
   /** Cheap enough for every keystroke: of the values that wait for the disk, only the last is written. */
-  save(key: string, value: unknown): void {
-    this.unwritten.set(key, value);
-    this.queue.runExclusive(() => this.writeLatest(key)).catch(() => this.toasts.show(this.t().notSaved));
+  save(key: DraftKey, value: unknown): void {
+    const name = nameOf(key);
+    this.unwritten.set(name, value);
+    this.queue.runExclusive(() => this.writeLatest(name)).catch(() => this.toasts.show(this.t().notSaved));
   }
 
-  remove(key: string): void {
-    this.unwritten.delete(key);
-    void this.queue.runExclusive(() => this.files.remove(DRAFTS_FOLDER, fileNameFor(key)));
+  remove(key: DraftKey): void {
+    this.save(key, undefined);
   }
 
   /** Resolves when everything saved so far is on the disk. */
@@ -42,8 +57,9 @@ export class Drafts {
     return this.queue.runExclusive(() => Promise.resolve());
   }
 
-  private async writeLatest(key: string): Promise<void> {
-    const value = this.unwritten.get(key);
-    if (this.unwritten.delete(key)) await this.files.write(DRAFTS_FOLDER, fileNameFor(key), value);
+  private async writeLatest(name: string): Promise<void> {
+    const value = this.unwritten.get(name);
+    if (!this.unwritten.delete(name)) return;
+    await (value === undefined ? this.files.remove(DRAFTS_FOLDER, name) : this.files.write(DRAFTS_FOLDER, name, value));
   }
 }

@@ -3,7 +3,9 @@ import type { Signal } from '@angular/core';
 export type PickProblem = 'cameraDenied' | 'galleryDenied' | 'noCamera' | 'pickFailed';
 
 export type PhotoNotice =
-  { kind: PickProblem | 'tooMany' } | { kind: 'undecodable'; name: string; format: string | undefined };
+  | { kind: PickProblem | 'tooMany' }
+  | { kind: 'lost'; name: string | undefined }
+  | { kind: 'undecodable'; name: string; format: string | undefined };
 
 export interface EditablePhoto {
   readonly key: string;

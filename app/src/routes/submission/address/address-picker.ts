@@ -11,6 +11,7 @@ import {
   type Signal,
 } from '@angular/core';
 import { catchError, firstValueFrom, of, switchMap, timer } from 'rxjs';
+import type { Text } from '#shared/language/language';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import type { Place } from '#shared/places/place';
 import { placesApi } from '#shared/places/places-api';
@@ -55,14 +56,16 @@ function textField(
 })
 export class AddressPicker {
   readonly value = input.required<Location>();
-  readonly problems = input<Partial<Record<'address' | 'city' | 'point', Problem>>>({});
+  readonly problems = input<Partial<Record<'address' | 'city' | 'point' | 'coordinates', Problem>>>({});
   readonly disabled = input(false);
   readonly changed = output<Partial<Location>>();
+  /** The typed coordinates are no point, so the one on the map is not what the owner means. */
+  readonly unreadable = output<Text | undefined>();
 
   private readonly api = inject(Api);
   /** The text that a found point stands for. */
   private foundAddress: string | undefined;
-  /** A city that we named follows the pin; one that the owner typed stays. */
+  /** A city that agreed with the pin follows it; one that the owner typed against it stays. */
   private namedCity = '';
   protected readonly t = injectTexts(addressTexts);
   protected readonly isTypingCoordinates = signal(false);
@@ -88,6 +91,8 @@ export class AddressPicker {
     },
   });
 
+  private readonly isUnreadable = computed(() => !!this.coordinates().trim() && !readCoordinates(this.coordinates()));
+
   protected readonly fields = {
     address: textField(
       computed(() => this.value().address),
@@ -102,7 +107,7 @@ export class AddressPicker {
     coordinates: textField(
       this.coordinates,
       () =>
-        this.coordinates().trim() && !readCoordinates(this.coordinates()) && !this.isTypingCoordinates()
+        this.isUnreadable() && (!this.isTypingCoordinates() || this.problems().coordinates)
           ? this.t().unreadable
           : undefined,
       (text) => this.typeCoordinates(text),
@@ -113,10 +118,12 @@ export class AddressPicker {
     effect(() => {
       const described = this.described.value();
       const { city, pointSource } = untracked(this.value);
-      if (!described?.isInServiceArea || pointSource !== 'manual' || (city && city !== this.namedCity)) return;
+      if (!described?.isInServiceArea || pointSource !== 'manual') return;
+      if (!['', this.namedCity, described.city].includes(city)) return;
       this.namedCity = described.city;
-      this.changed.emit({ city: described.city });
+      if (city !== described.city) this.changed.emit({ city: described.city });
     });
+    effect(() => this.unreadable.emit(this.isUnreadable() ? addressTexts.unreadable : undefined));
   }
 
   protected use(place: Place): void {
@@ -142,11 +149,18 @@ export class AddressPicker {
       this.changed.emit({ ...reply.town, pointSource: 'town' });
   }
 
-  /** An office number may be added to a found address, but another address must not keep its point. */
+  /** A found address may get an office number, and a picked town a street, but another place must not keep their point. */
   private typeAddress(address: string): void {
-    this.foundAddress ??= this.value().address;
-    const isAnother = this.value().pointSource === 'address' && !isSameBuilding(address, this.foundAddress);
-    this.changed.emit({ address, ...(isAnother && NO_POINT) });
+    const { address: before, city, pointSource } = this.value();
+    this.foundAddress ??= before;
+    const isAnotherBuilding = pointSource === 'address' && !isSameBuilding(address, this.foundAddress);
+    const isAnotherTown = before.includes(city) && !address.includes(city);
+    const losesPoint = isAnotherBuilding || (pointSource === 'town' && isAnotherTown);
+    this.changed.emit({
+      address,
+      ...(losesPoint && NO_POINT),
+      ...(isAnotherTown && pointSource !== 'manual' && { city: '' }),
+    });
   }
 
   private typeCoordinates(text: string): void {

@@ -72,7 +72,7 @@ export class FactField {
   readonly hint = input<string>();
   readonly placeholder = input<string>();
 
-  protected readonly field = computed(() => this.editor.form.fields[this.name()] as Field<unknown>);
+  protected readonly field = computed(() => this.editor.fields[this.name()] as Field<unknown>);
   protected readonly choiceField = computed((): Field<unknown> => {
     const field = this.field();
     return {

@@ -46,6 +46,8 @@ export const formTexts = {
     en: 'Restored what you typed on this device.',
     ru: 'Восстановили то, что вы вводили на этом устройстве.',
   },
+  unfinished: { en: 'You can continue what you began on this device:', ru: 'Можно продолжить начатое на этом устройстве:' },
+  untitled: { en: 'Untitled', ru: 'Без названия' },
   discard: { en: 'Discard', ru: 'Сбросить' },
   discardTitle: { en: 'Discard the unsaved changes?', ru: 'Сбросить несохранённые изменения?' },
   locked: {
@@ -71,6 +73,22 @@ export const formTexts = {
     en: 'Some photos are not uploaded yet. Wait, retry or remove them',
     ru: 'Не все фото загружены. Подождите, повторите загрузку или удалите их',
   },
+  clashTitle: { en: 'Replace what was changed elsewhere?', ru: 'Заменить изменённое на другом устройстве?' },
+  clashWarning: {
+    en: (labels: string[]) => `Changed both here and elsewhere: “${labels.join('”, “')}”.`,
+    ru: (labels: string[]) => `Изменено и здесь, и там: «${labels.join('», «')}».`,
+  },
+  sendMine: { en: 'Send mine', ru: 'Отправить моё' },
+  placeTitle: { en: 'The pin is somewhere else', ru: 'Точка стоит в другом месте' },
+  distantAddress: {
+    en: (named: string, near: string) => `The address names ${named}, but the pin is in or near ${near}.`,
+    ru: (named: string, near: string) => `В адресе — ${named}, а ближайший к точке населённый пункт — ${near}.`,
+  },
+  distantCity: {
+    en: (named: string, near: string) => `The city is ${named}, but the pin is in or near ${near}.`,
+    ru: (named: string, near: string) => `В поле «Город» — ${named}, а ближайший к точке населённый пункт — ${near}.`,
+  },
+  sendAnyway: { en: 'Submit anyway', ru: 'Всё равно отправить' },
   reviseTitle: { en: 'Send the changes to review?', ru: 'Отправить изменения на проверку?' },
   reviseWarning: {
     en: 'The listing will be hidden from search until a curator approves the new version.',

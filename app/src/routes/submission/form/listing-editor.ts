@@ -1,4 +1,5 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import { formatFact } from '#shared/listings/fact-format';
 import { suitsDealKind } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
 import {
@@ -9,24 +10,41 @@ import {
   factsOf,
   ListingFacts,
   MAX_PHOTOS,
+  type FactName,
 } from '#shared/listings/listing-facts';
-import { DeviceDrafts, type DeviceDraft } from '../../../services/listings/device-drafts';
+import {
+  DeviceDrafts,
+  hasUnsentWork,
+  type DeviceDraft,
+  type DraftIdentity,
+  type TypedPrices,
+} from '../../../services/listings/device-drafts';
 import { injectListing } from '../../../services/listings/listing-read';
 import { ListingSaver } from '../../../services/listings/listing-saver';
 import { injectPhotoList } from '../../../services/photos/photo-list';
 import { createForm } from '../../../shared/forms/form';
+import { typedPriceFields } from './typed-price';
 
 export type Purpose = 'draft' | 'review';
+
+function only(facts: Partial<ListingFacts>, names: readonly FactName[]): Partial<ListingFacts> {
+  return Object.fromEntries(Object.entries(facts).filter(([name]) => names.includes(name as FactName)));
+}
 
 /** The state of one Submission form: the server's listing, with what was typed on this device laid over it. */
 @Injectable()
 export class ListingEditor {
   private readonly drafts = inject(DeviceDrafts);
   private readonly saver = inject(ListingSaver);
+  private draftId = '';
+  /** The facts of the last save. If its reply is lost they come back as a newer version, which is no clash. */
+  private lastSent: ListingFacts | undefined;
 
   readonly listingId = signal<string | undefined>(undefined);
   readonly source = injectListing(this.listingId);
   readonly form = createForm(ListingFacts, EMPTY_FACTS);
+  private readonly prices = signal<TypedPrices>({});
+  readonly fields = { ...this.form.fields, ...typedPriceFields(this.form.fields, this.prices) };
   readonly photos = injectPhotoList(MAX_PHOTOS);
   readonly floorPlan = injectPhotoList(1);
   readonly wasRestored = signal(false);
@@ -43,39 +61,48 @@ export class ListingEditor {
     floorPlan: this.floorPlan.ids()[0] ?? null,
   }));
   private readonly facts = computed(() => ({ ...this.form.value(), ...this.pictures() }));
+  private readonly changed = computed(() => changedFacts(this.form.base(), this.facts()));
 
-  private readonly unsaved = computed((): DeviceDraft | undefined => {
-    const facts = this.facts();
-    const changed = changedFacts(this.base() ?? EMPTY_FACTS, facts);
-    if (changed.length === 0 && !this.hasPendingPhotos()) return undefined;
+  /** What the facts that were changed both here and elsewhere had been before either change. */
+  private readonly beforeClash = signal<Partial<ListingFacts>>({});
+  /** The facts in which sending this form would replace a change made elsewhere. */
+  readonly clashes = computed(() => this.changed().filter((name) => name in this.beforeClash()));
+
+  private readonly draft = computed((): DeviceDraft => {
+    const changed = this.changed();
     return {
-      listingId: this.listingId(),
-      changes: Object.fromEntries(changed.map((name) => [name, facts[name]])),
+      changes: only(this.facts(), changed),
+      base: only({ ...this.form.base(), ...this.beforeClash() }, changed),
+      prices: this.prices(),
       photos: changed.includes('photos') || this.photos.pending() ? this.photos.snapshot() : undefined,
       floorPlan: changed.includes('floorPlan') || this.floorPlan.pending() ? this.floorPlan.snapshot() : undefined,
     };
   });
-  readonly hasChanges = computed(() => this.unsaved() !== undefined);
+  readonly hasChanges = computed(() => hasUnsentWork(this.draft()));
 
   constructor() {
     effect(() => {
       const [loaded, listing] = [this.loaded(), this.source.listing()];
-      if (loaded && (listing || !loaded.listingId)) untracked(() => this.follow(listing, loaded));
+      untracked(() => {
+        if (this.isReady() && listing) this.follow(listing);
+        else if (!this.isReady() && loaded && (listing || !loaded.listingId)) this.begin(listing, loaded);
+      });
     });
     effect(() => {
-      const pictures = this.pictures();
-      untracked(() => this.form.patch(pictures));
+      this.pictures();
+      untracked(() => this.copyPicturesToForm());
     });
     effect(() => {
       if (this.isReady()) this.keepOnDevice();
     });
   }
 
-  async open(listingId: string | undefined): Promise<void> {
-    const draft = await this.drafts.load(listingId);
+  async open(identity: DraftIdentity): Promise<void> {
+    this.draftId = identity.draftId ?? '';
+    const draft = await this.drafts.load(identity);
     this.wasRestored.set(draft !== undefined);
-    this.listingId.set(draft?.listingId ?? listingId);
-    this.loaded.set(draft ?? { listingId, changes: {} });
+    this.listingId.set(draft?.listingId ?? identity.listingId);
+    this.loaded.set(draft ?? { ...identity, changes: {} });
   }
 
   /** Resolves once what is typed would survive the app being killed. */
@@ -86,15 +113,14 @@ export class ListingEditor {
 
   /** The listing was deleted elsewhere: what was typed for it carries on as a new one. */
   detach(): void {
-    this.drafts.remove(this.listingId());
+    this.drafts.remove({ listingId: this.listingId() });
     this.listingId.set(undefined);
-    this.loaded.update((draft) => draft && { ...draft, listingId: undefined });
+    this.loaded.update((draft) => draft && { ...draft, listingId: undefined, base: undefined });
   }
 
   discardChanges(): void {
     this.wasRestored.set(false);
-    this.form.reset(factsOf(this.base() ?? EMPTY_FACTS));
-    this.layOver(this.base(), { changes: {} });
+    this.begin(this.base(), { changes: {} });
   }
 
   /** The facts to send, or nothing while the form shows problems. */
@@ -105,49 +131,95 @@ export class ListingEditor {
     return this.form.validate(purpose === 'review' ? CompleteFacts : ListingFacts);
   }
 
-  /** The listing on the server, which a new form gets only when it first needs one. */
+  /** The listing to attach a document to. One that is made for it gets what is typed so far, for other devices to see. */
   async requireListing(): Promise<Listing> {
     const known = this.base();
     if (known) return known;
-    const created = await this.saver.createEmptyDraft();
-    this.drafts.move({ changes: {}, ...this.unsaved(), listingId: created.id });
+    const created = await this.create();
+    this.lastSent = ListingFacts.safeParse(this.facts()).data;
+    const saved = this.lastSent ? await this.saver.save(created, this.lastSent) : created;
+    this.follow(saved);
+    return saved;
+  }
+
+  async send(purpose: Purpose, facts: ListingFacts): Promise<Listing> {
+    const seen = this.base() ?? (await this.create());
+    this.lastSent = facts;
+    const saved = await (purpose === 'review'
+      ? this.saver.submit(seen, facts, (unsubmitted) => this.adopt(unsubmitted))
+      : this.saver.save(seen, facts));
+    if (purpose === 'review') this.prices.set({});
+    this.adopt(saved);
+    if (this.draftId) this.drafts.remove({ draftId: this.draftId });
+    return saved;
+  }
+
+  private async create(): Promise<Listing> {
+    const created = await this.saver.createEmptyDraft(this.draftId);
+    this.drafts.move({ ...this.draft(), draftId: this.draftId, listingId: created.id });
     this.base.set(created);
     this.listingId.set(created.id);
     return created;
   }
 
-  async send(purpose: Purpose, facts: ListingFacts): Promise<Listing> {
-    const seen = await this.requireListing();
-    const saved = await (purpose === 'review' ? this.saver.submit(seen, facts) : this.saver.save(seen, facts));
+  private adopt(saved: Listing): void {
     this.form.reset(factsOf(saved));
+    this.copyPicturesToForm();
+    this.beforeClash.set({});
     this.base.set(saved);
     this.source.read.set(saved);
     this.keepOnDevice();
-    await this.drafts.release(saved.id);
-    return saved;
   }
 
   private keepOnDevice(): void {
-    const unsaved = this.unsaved();
-    if (unsaved) this.drafts.save(unsaved);
-    else this.drafts.remove(this.listingId());
+    const identity = { listingId: this.listingId(), draftId: this.draftId };
+    if (this.hasChanges() || this.prices().rate) this.drafts.save({ ...this.draft(), ...identity });
+    else this.drafts.remove(identity);
+    untracked(() => [this.photos, this.floorPlan].forEach((list) => list.releaseFinished()));
   }
 
-  /** The first listing takes the device's draft; each newer one takes what has been typed since. */
-  private follow(listing: Listing | undefined, loaded: DeviceDraft): void {
-    if (!this.isReady()) this.layOver(listing, loaded);
-    else if (listing && listing.revision > (this.base()?.revision ?? 0)) this.layOver(listing, this.unsaved());
-    else if (listing?.revision === this.base()?.revision) this.base.set(listing);
+  /** Puts the draft over the version that it was typed on, and then follows the listing as it is now. */
+  private begin(listing: Listing | undefined, draft: DeviceDraft): void {
+    const seen = { ...factsOf(listing ?? EMPTY_FACTS), ...draft.base };
+    this.form.reset(seen);
+    this.form.patch(draft.changes);
+    this.prices.set(draft.prices ?? {});
+    this.beforeClash.set({});
+    void this.photos.restore(draft.photos ?? []);
+    void this.floorPlan.restore(draft.floorPlan ?? []);
+    this.copyPicturesToLists();
+    if (listing) this.follow(listing);
     this.isReady.set(true);
   }
 
-  private layOver(listing: Listing | undefined, draft: DeviceDraft | undefined): void {
-    const facts = { ...factsOf(listing ?? EMPTY_FACTS), ...draft?.changes };
+  private follow(listing: Listing): void {
+    if (listing.revision < (this.base()?.revision ?? 0)) return;
+    const [before, newer] = [this.form.base(), factsOf(listing)];
+    this.copyPicturesToForm();
+    const differing = this.form.rebase(newer, (name) => ({
+      en: formatFact(name, newer, 'en'),
+      ru: formatFact(name, newer, 'ru'),
+    }));
+    const notOurs = changedFacts(this.lastSent ?? before, newer);
+    const clashes = differing.filter((name) => notOurs.includes(name));
+    this.form.patch(
+      only(
+        this.form.value(),
+        differing.filter((name) => !clashes.includes(name)),
+      ),
+    );
+    this.beforeClash.update((earlier) => ({ ...only(before, clashes), ...only(earlier, this.changed()) }));
     this.base.set(listing);
-    this.form.patch(facts);
-    if (!draft?.photos) this.photos.setIds(facts.photos);
-    else if (!this.isReady()) void this.photos.restore(draft.photos);
-    if (!draft?.floorPlan) this.floorPlan.setIds(facts.floorPlan ? [facts.floorPlan] : []);
-    else if (!this.isReady()) void this.floorPlan.restore(draft.floorPlan);
+    this.copyPicturesToLists();
+  }
+
+  private copyPicturesToLists(): void {
+    const { photos, floorPlan } = this.form.value();
+    this.photos.setIds(photos);
+    this.floorPlan.setIds(floorPlan ? [floorPlan] : []);
+  }
+
+  private copyPicturesToForm(): void {
+    this.form.patch(only(this.pictures(), changedFacts(this.form.value(), this.facts())));
   }
 }

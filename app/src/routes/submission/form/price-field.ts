@@ -9,7 +9,6 @@ import { injectLanguage, injectTexts } from '../../../shared/language/current-la
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
 import { ListingEditor } from './listing-editor';
-import { injectTypedPrice } from './typed-price';
 
 /** The price. A rent may be typed in any of its three units, and is kept by the month. */
 @Component({
@@ -18,10 +17,10 @@ import { injectTypedPrice } from './typed-price';
   host: { class: 'stack' },
   template: `
     @if (isRent()) {
-      <kv-chips-field [field]="typed.unit" [label]="t().rentUnit" [options]="units()" />
+      <kv-chips-field [field]="fields.rentUnit" [label]="t().rentUnit" [options]="units()" />
     }
     <div>
-      <kv-number-field [field]="typed.amount" [label]="label()" [hint]="hint()" unit="₽" />
+      <kv-number-field [field]="fields.price" [label]="label()" [hint]="hint()" unit="₽" />
       <kv-field-remark [names]="['price']" />
     </div>
   `,
@@ -35,12 +34,12 @@ export class PriceField {
   protected readonly label = computed(() => (this.isRent() ? this.t().rent : factLabels.price[this.language()]));
   protected readonly units = computed(() => RENT_UNITS.map((value) => ({ value, label: this.t()[value] })));
 
-  protected readonly typed = injectTypedPrice(this.form.fields.price, this.form.fields.areaM2.value, this.isRent);
+  protected readonly fields = inject(ListingEditor).fields;
 
   protected readonly hint = computed(() => {
     const facts = this.form.value();
     const { pricePerM2, allInPrice } = derivedPrices(facts);
-    if (this.typed.unit.value() !== 'month' && !facts.areaM2) return this.t().areaFirst;
+    if (this.fields.rentUnit.value() !== 'month' && !facts.areaM2) return this.t().areaFirst;
     if (!facts.price || !facts.areaM2 || pricePerM2 === null || allInPrice === null) return '';
     const language = this.language();
     const allIn =

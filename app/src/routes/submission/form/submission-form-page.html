@@ -1,6 +1,6 @@
 @let listingId = editor.listingId();
 <kv-page
-  [heading]="id() ? t().editListing : t().newListing"
+  [heading]="isNew() ? t().newListing : t().editListing"
   [back]="listingId ? screens.submission(listingId) : '/account'"
   width="column"
 >
@@ -18,7 +18,7 @@
     }
     @case ('locked') {
       <kv-empty-state [icon]="icons.lockClosedOutline" [heading]="t().locked">
-        <a class="btn primary" [routerLink]="screens.submission(listingId ?? '')" replaceUrl>{{ t().toStatus }}</a>
+        <button type="button" class="btn primary" (click)="showStatus(listingId ?? '')">{{ t().toStatus }}</button>
       </kv-empty-state>
     }
     @case ('form') {
@@ -31,6 +31,9 @@
             <span class="grow small">{{ t().restored }}</span>
             <button type="button" class="btn plain small" (click)="discard()">{{ t().discard }}</button>
           </div>
+        }
+        @if (!editor.wasRestored() && draftId(); as draftId) {
+          <kv-unfinished-drafts [except]="draftId" />
         }
         @if (editor.base()?.curatorRemark; as remark) {
           <section class="card waiting">
@@ -68,8 +71,10 @@
               address: form.fields.address.problem(),
               city: form.fields.city.problem(),
               point: form.fields.lat.problem(),
+              coordinates: form.fields.lon.problem(),
             }"
             (changed)="form.patch($event)"
+            (unreadable)="form.fields.lon.setUnreadable($event)"
           />
           <kv-field-remark [names]="['address', 'city', 'lat', 'lon', 'pointSource']" />
         </section>

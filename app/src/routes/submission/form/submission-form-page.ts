@@ -2,9 +2,8 @@ import { Component, computed, effect, inject, input, untracked, type OnInit } fr
 import { Router, RouterLink } from '@angular/router';
 import { lockClosedOutline, searchOutline } from 'ionicons/icons';
 import { defer } from 'rxjs';
-import { CHECK_KINDS, checksSurviving } from '#shared/listings/checks';
 import { FACT_GROUPS, factsToShow } from '#shared/listings/fact-groups';
-import { checkNames, factLabels } from '#shared/listings/fact-texts';
+import { factLabels } from '#shared/listings/fact-texts';
 import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
 import { Connectivity } from '../../../services/connectivity';
@@ -13,6 +12,7 @@ import { Toasts } from '../../../services/overlays/toasts';
 import { Session } from '../../../services/session/session';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
+import { BackNavigation } from '../../../shared/layout/back-navigation';
 import { Page } from '../../../shared/layout/page';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { ReadState } from '../../../shared/states/read-state';
@@ -26,6 +26,8 @@ import { formTexts } from './form-texts';
 import { ListingEditor, type Purpose } from './listing-editor';
 import { OptionalSection } from './optional-section';
 import { PriceField } from './price-field';
+import { SendQuestions } from './send-questions';
+import { UnfinishedDrafts } from './unfinished-drafts';
 
 const SECTIONS = [
   { group: 'costs', heading: 'costs' },
@@ -34,11 +36,18 @@ const SECTIONS = [
   { group: 'tenant', heading: 'tenant' },
 ] as const;
 
+/** The screen one step back in the history, while a screen is being opened from it. */
+function screenBehind(router: Router): string | undefined {
+  const { trigger, extras } = router.currentNavigation() ?? {};
+  const isStepForward = trigger === 'imperative' && !extras?.replaceUrl;
+  return isStepForward ? router.lastSuccessfulNavigation()?.finalUrl?.toString() : undefined;
+}
+
 @Component({
   selector: 'kv-submission-form-page',
   templateUrl: './submission-form-page.html',
   styleUrl: './submission-form-page.scss',
-  providers: [ListingEditor],
+  providers: [ListingEditor, SendQuestions],
   imports: [
     AddressPicker,
     EmptyState,
@@ -53,18 +62,23 @@ const SECTIONS = [
     RouterLink,
     SignInInvite,
     TextPipe,
+    UnfinishedDrafts,
   ],
 })
 export class SubmissionFormPage implements OnInit {
   private readonly router = inject(Router);
   private readonly dialogs = inject(Dialogs);
-  private readonly checkNames = injectTexts(checkNames);
+  private readonly back = inject(BackNavigation);
+  private readonly questions = inject(SendQuestions);
   private readonly toasts = inject(Toasts);
   private readonly session = inject(Session);
   protected readonly online = inject(Connectivity).online;
   protected readonly editor = inject(ListingEditor);
 
+  /** The listing's, or else that of a new form's draft. */
   readonly id = input<string>();
+  readonly draftId = input<string>();
+  private readonly openedFrom = screenBehind(this.router);
 
   protected readonly t = injectTexts(formTexts);
   protected readonly icons = { lockClosedOutline, searchOutline };
@@ -74,6 +88,8 @@ export class SubmissionFormPage implements OnInit {
   protected readonly sending = injectWrite();
   protected readonly requireId = async (): Promise<string> => (await this.editor.requireListing()).id;
 
+  /** A form left open may have been finished on another device. */
+  protected readonly isNew = computed(() => !this.id() && (this.editor.base()?.actions.includes('delete') ?? true));
   private readonly isPublished = computed(() => this.editor.base()?.status === 'published');
   private readonly remarks = computed(() => this.editor.base()?.fieldRemarks ?? {});
   protected readonly remarkCount = computed(() => Object.keys(this.remarks()).length);
@@ -101,7 +117,7 @@ export class SubmissionFormPage implements OnInit {
   }
 
   ngOnInit(): void {
-    void this.editor.open(this.id());
+    void this.editor.open({ listingId: this.id(), draftId: this.draftId() });
   }
 
   protected async discard(): Promise<void> {
@@ -113,43 +129,34 @@ export class SubmissionFormPage implements OnInit {
   protected async saveDraft(): Promise<void> {
     await this.editor.saveOnDevice();
     if (!this.online() || this.isPublished()) this.toasts.show(this.t().savedOnDevice);
-    else await this.send('draft', this.t().saved);
+    else await this.send('draft');
   }
 
   protected async submit(): Promise<void> {
     if (this.isPublished() && !this.editor.hasChanges()) this.toasts.show(this.t().unchanged);
     else if (this.editor.hasPendingPhotos()) this.toasts.show(this.t().photosPending);
-    else if (this.editor.validate('review') && (await this.agreesToReview())) await this.send('review', this.t().sent);
+    else await this.send('review');
   }
 
-  private async agreesToReview(): Promise<boolean> {
-    const published = this.editor.base();
-    if (!published || !this.isPublished()) return true;
-    const { reviseTitle: title, reviseWarning, ticksLost, revise: confirm } = this.t();
-    const kept = checksSurviving(published, this.editor.form.value());
-    const lost = CHECK_KINDS.filter((kind) => published.checks[kind] && !kept[kind]).map(
-      (kind) => this.checkNames()[kind],
-    );
-    return this.dialogs.confirm({
-      title,
-      message: lost.length > 0 ? `${reviseWarning} ${ticksLost(lost)}` : reviseWarning,
-      confirm,
-    });
+  /** Goes back to the status screen if the form was opened from it, or Back would show that screen twice. */
+  protected async showStatus(id: string): Promise<void> {
+    const status = screens.submission(id);
+    if (this.openedFrom === status) this.back.goBack(status);
+    else await this.router.navigateByUrl(status, { replaceUrl: true });
   }
 
-  /** Each attempt reads the form anew, since Retry may be tapped after more typing. */
-  private async send(purpose: Purpose, done: string): Promise<void> {
-    const sendAndLeave = async (): Promise<boolean> => {
-      const facts = this.editor.validate(purpose);
+  private async send(purpose: Purpose): Promise<void> {
+    if (!this.editor.validate(purpose)) return;
+    const askAndSend = async (): Promise<boolean> => {
+      const facts = (await this.questions.areAgreed(purpose)) && this.editor.validate(purpose);
       if (!facts) return false;
       const { id } = await this.editor.send(purpose, facts);
-      this.toasts.show(done);
-      return this.router.navigateByUrl(screens.submission(id), { replaceUrl: true });
+      this.toasts.show(purpose === 'draft' ? this.t().saved : this.t().sent);
+      await this.showStatus(id);
+      return true;
     };
-    const hasLeft = await this.sending.run(() => defer(sendAndLeave), {
-      retry: () => this.send(purpose, done),
-      form: this.form,
-    });
+    const retry = (): Promise<void> => (purpose === 'draft' ? this.saveDraft() : this.submit());
+    const hasLeft = await this.sending.run(() => defer(askAndSend), { retry, form: this.form });
     if (!hasLeft) await this.editor.source.read.reload();
   }
 }

@@ -37,6 +37,12 @@ export const photoEditorTexts = {
     en: (max: number): string => `The limit is ${max}, so the rest were not added.`,
     ru: (max: number): string => `Можно добавить не больше ${max}, остальные фото не добавлены.`,
   },
+  lost: {
+    en: (name?: string): string =>
+      `${name ? `“${name}”` : 'A photo'} was not saved before the app closed. Add it again.`,
+    ru: (name?: string): string =>
+      `${name ? `Фото «${name}»` : 'Одно фото'} не успело сохраниться до закрытия приложения. Добавьте его снова.`,
+  },
   undecodable: {
     en: (name: string, format?: string): string =>
       `This device cannot open “${name}”${format ? ` (${format})` : ''}. Save it as JPEG or PNG and add it again.`,

@@ -48,6 +48,7 @@ export class PhotoEditor {
 
   protected explain(notice: PhotoNotice): string {
     if (notice.kind === 'undecodable') return this.t().undecodable(notice.name, notice.format);
+    if (notice.kind === 'lost') return this.t().lost(notice.name);
     return notice.kind === 'tooMany' ? this.t().tooMany(this.list().max) : this.t()[notice.kind];
   }
 }

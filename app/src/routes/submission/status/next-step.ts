@@ -1,11 +1,8 @@
 import { Component, computed, input } from '@angular/core';
-import { factLabels } from '#shared/listings/fact-texts';
 import type { Listing } from '#shared/listings/listing';
-import { FACT_NAMES } from '#shared/listings/listing-facts';
-import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { isConfirmationDue } from '#shared/trust/confirmation';
-import { injectTexts } from '../../../shared/language/current-language';
-import { TextPipe } from '../../../shared/language/pipes';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { remarkLines } from './remark-lines';
 import { statusTexts } from './status-texts';
 
 export function situationOf({ status, confirmedAt, isSample }: Listing): Listing['status'] | 'due' {
@@ -15,7 +12,6 @@ export function situationOf({ status, confirmedAt, isSample }: Listing): Listing
 /** Where the listing stands, what the curator said, and whose move it is. */
 @Component({
   selector: 'kv-next-step',
-  imports: [TextPipe],
   host: { class: 'card', role: 'status', '[class.accent]': 'isOwnersMove()' },
   template: `
     @if (isOwnersMove()) {
@@ -26,13 +22,8 @@ export function situationOf({ status, confirmedAt, isSample }: Listing): Listing
     @if (listing().curatorRemark) {
       <b class="small">{{ t().remark }}</b>
     }
-    @if (generalRemark(); as remark) {
-      <p class="remark user-text">{{ remark }}</p>
-    }
-    @for (each of fieldRemarks(); track each.label) {
-      <p class="remark user-text">
-        <b>{{ each.label | text }}:</b> {{ each.remark }}
-      </p>
+    @for (line of remarks(); track $index) {
+      <p class="remark user-text"><b [textContent]="line.label ? line.label + ': ' : ''"></b>{{ line.text }}</p>
     }
   `,
   styles: `
@@ -49,19 +40,15 @@ export function situationOf({ status, confirmedAt, isSample }: Listing): Listing
   `,
 })
 export class NextStep {
+  private readonly language = injectLanguage();
+
   readonly listing = input.required<Listing>();
 
   protected readonly t = injectTexts(statusTexts);
   protected readonly situation = computed(() => situationOf(this.listing()));
   protected readonly explanation = computed(() => this.t()[`${this.situation()}Text`]);
   protected readonly isOwnersMove = computed(() => ['draft', 'returned', 'due'].includes(this.situation()));
-  protected readonly generalRemark = computed(() =>
-    withoutFieldRemarks(this.listing().curatorRemark, this.listing().fieldRemarks),
-  );
-  protected readonly fieldRemarks = computed(() =>
-    FACT_NAMES.flatMap((name) => {
-      const remark = this.listing().fieldRemarks[name];
-      return remark ? [{ label: factLabels[name], remark }] : [];
-    }),
+  protected readonly remarks = computed(() =>
+    remarkLines(this.listing().curatorRemark, this.listing().fieldRemarks, this.language()),
   );
 }

@@ -3,7 +3,8 @@ import { formTexts } from '../form/form-texts';
 
 export const statusTexts = {
   heading: { en: 'Submission status', ru: 'Статус объявления' },
-  untitled: { en: 'Untitled', ru: 'Без названия' },
+  untitled: formTexts.untitled,
+  quoted: { en: (title: string) => `“${title}”`, ru: (title: string) => `«${title}»` },
   signedOut: formTexts.signedOut,
   notFound: formTexts.notFound,
   toAccount: formTexts.toAccount,
@@ -56,11 +57,11 @@ export const statusTexts = {
     en: 'It becomes a draft, and loses its place in the queue.',
     ru: 'Объявление станет черновиком и потеряет место в очереди.',
   },
-  archive: { en: 'Archive', ru: 'Снять с публикации' },
-  archiveTitle: { en: 'Archive this listing?', ru: 'Снять объявление с публикации?' },
+  archive: { en: 'Archive', ru: 'Убрать в архив' },
+  archiveTitle: { en: 'Archive this listing?', ru: 'Убрать объявление в архив?' },
   archiveWarning: {
-    en: 'It leaves search, and its unsigned deals are cancelled.',
-    ru: 'Оно исчезнет из поиска, а неподписанные сделки по нему будут отменены.',
+    en: 'It is taken off the market, and its unsigned deals are cancelled.',
+    ru: 'Предложение будет снято, а неподписанные сделки по нему отменены.',
   },
   delete: { en: 'Delete draft', ru: 'Удалить черновик' },
   deleteTitle: { en: 'Delete this draft?', ru: 'Удалить черновик?' },

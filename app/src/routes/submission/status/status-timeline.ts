@@ -5,10 +5,11 @@ import type { ListingStatus } from '#shared/listings/listing-workflow';
 import { listingsApi } from '#shared/listings/listings-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
-import { injectTexts } from '../../../shared/language/current-language';
+import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { LoadMore } from '../../../shared/states/load-more';
 import { ReadState } from '../../../shared/states/read-state';
+import { remarkLines } from './remark-lines';
 import { statusTexts } from './status-texts';
 
 @Component({
@@ -23,8 +24,8 @@ import { statusTexts } from './status-texts';
         <li [attr.data-status]="step.to">
           <b>{{ step.name | text }}</b>
           <span class="muted small">{{ step.at | date: 'dayTime' }} · {{ step.by }}</span>
-          @if (step.note) {
-            <p class="user-text">{{ step.note }}</p>
+          @for (line of step.remarks; track $index) {
+            <p class="user-text"><b [textContent]="line.label ? line.label + ': ' : ''"></b>{{ line.text }}</p>
           }
         </li>
       }
@@ -35,6 +36,7 @@ import { statusTexts } from './status-texts';
 })
 export class StatusTimeline {
   private readonly api = inject(Api);
+  private readonly language = injectLanguage();
 
   readonly listing = input.required<Listing>();
 
@@ -48,6 +50,7 @@ export class StatusTimeline {
     this.events.items().map((event) => ({
       ...event,
       name: statusNames[event.to as ListingStatus],
+      remarks: remarkLines(event.note, event.fieldRemarks ?? {}, this.language()),
       by: this.nameOf(event.byUserId),
     })),
   );

@@ -12,13 +12,13 @@
         @if (listing.price !== null) {
           <b class="sum">{{ listing.price | price: listing.dealKind }}</b>
         }
-        <span class="clamped">{{ listing.title || t().untitled }}</span>
+        <span class="clamped">{{ title() }}</span>
         <span class="muted small">{{ summaryOf(listing) }}</span>
         <span class="visually-hidden">{{ t().preview }}</span>
       </div>
     </a>
     <kv-next-step [listing]="listing" />
-    @if (unsent.value() && actions.includes('edit')) {
+    @if (unsent() && actions.includes('edit')) {
       <p class="card waiting">{{ t().unsent }}</p>
     }
 
@@ -42,7 +42,7 @@
     <kv-status-timeline [listing]="listing" />
 
     @if (actions.includes('archive')) {
-      <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="archive()">
+      <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="archive(listing)">
         {{ t().archive }}
       </button>
     }

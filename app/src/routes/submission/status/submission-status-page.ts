@@ -10,7 +10,7 @@ import { trustApi } from '#shared/trust/trust-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { injectWrite } from '../../../services/api/write';
-import { DeviceDrafts } from '../../../services/listings/device-drafts';
+import { DeviceDrafts, hasUnsentWork } from '../../../services/listings/device-drafts';
 import { injectListing } from '../../../services/listings/listing-read';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { Session } from '../../../services/session/session';
@@ -63,7 +63,11 @@ export class SubmissionStatusPage {
   protected readonly searchOutline = searchOutline;
   protected readonly screens = screens;
   protected readonly source = injectListing(this.id);
-  protected readonly unsent = injectRead(() => defer(() => this.drafts.load(this.id())));
+  private readonly draft = injectRead(() => defer(() => this.drafts.load({ listingId: this.id() })));
+  protected readonly unsent = computed(() => {
+    const draft = this.draft.value();
+    return draft && hasUnsentWork(draft) ? draft.changes : undefined;
+  });
   protected readonly writing = injectWrite();
   private readonly request = computed(() => ({ params: { id: this.id() } }));
 
@@ -71,6 +75,10 @@ export class SubmissionStatusPage {
     const listing = this.source.listing();
     return listing?.ownerId === this.session.userId() ? listing : undefined;
   });
+
+  protected readonly title = computed(
+    () => [this.listing()?.title, this.unsent()?.title].find(Boolean) ?? this.t().untitled,
+  );
 
   protected readonly isDue = computed(() => {
     const listing = this.listing();
@@ -94,9 +102,10 @@ export class SubmissionStatusPage {
     if (await this.agreesTo('withdraw')) await this.change(() => this.api.call(listingsApi.withdraw, this.request()));
   }
 
-  protected async archive(): Promise<void> {
+  /** Names the version that was shown, which a curator may decide on while the question is open. */
+  protected async archive({ status, revision }: Listing): Promise<void> {
     if (!(await this.agreesTo('archive'))) return;
-    await this.change(() => this.api.call(listingsApi.archive, { ...this.request(), body: {} }));
+    await this.change(() => this.api.call(listingsApi.archive, { ...this.request(), body: { status, revision } }));
   }
 
   protected async delete(): Promise<void> {
@@ -105,8 +114,7 @@ export class SubmissionStatusPage {
       !(await this.writing.run(() => this.api.call(listingsApi.delete, this.request()), { retry: () => this.delete() }))
     )
       return;
-    this.drafts.remove(this.id());
-    await this.drafts.release(this.id());
+    await this.drafts.removeWithPhotos(this.id());
     await this.router.navigateByUrl('/account', { replaceUrl: true });
   }
 
@@ -115,7 +123,7 @@ export class SubmissionStatusPage {
     const danger = action !== 'withdraw';
     return this.dialogs.confirm({
       title: t[`${action}Title`],
-      message: t[`${action}Warning`],
+      message: `${t.quoted(this.title())}. ${t[`${action}Warning`]}`,
       confirm: t[action],
       danger,
     });
