@@ -18,6 +18,9 @@
   @if (subject(); as subject) {
     <div class="layout">
       <div class="stack answers">
+        @if (isListingGone()) {
+          <p class="card waiting small">{{ noLongerOnSale | text }}</p>
+        }
         <section class="card" [attr.aria-label]="t().results">
           <kv-figure-list large [figures]="headline()" [result]="result()" />
           @if (note(); as note) {
@@ -40,8 +43,9 @@
         <kv-scenario-fields [form]="form()">
           @if (premises.listing(); as listing) {
             <kv-rent-suggestion [listing]="listing" [field]="form().fields.monthlyRent" />
+            <kv-known-costs [listing]="listing" [field]="form().fields.oneTimeCosts" />
           }
-          <kv-running-result slot="result" [result]="result()" [hasDepositRate]="hasDepositRate()" />
+          <kv-running-result slot="result" [result]="result()" [figures]="running()" />
         </kv-scenario-fields>
         <section class="card">
           <p class="row">
@@ -73,6 +77,15 @@
         </div>
       }
     </div>
+  }
+
+  @if (existing(); as existing) {
+    <kv-save-choice
+      [(open)]="isChoosing"
+      [name]="existing.name || existing.listingTitle"
+      [loweredLoan]="loweredLoan()"
+      (chosen)="saveAs($event)"
+    />
   }
 
   <button

@@ -1,9 +1,9 @@
-import { Component, computed, effect, inject, input, linkedSignal, untracked } from '@angular/core';
+import { Component, computed, effect, inject, input, linkedSignal, signal, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { calculatorOutline } from 'ionicons/icons';
 import { basicResult } from '#shared/investment/basic-result';
-import { investmentApi, MAX_SCENARIO_NAME } from '#shared/investment/investment-api';
-import { irrProblems, LEFT_OUT, type Figure } from '#shared/investment/investment-texts';
+import { investmentApi, MAX_SCENARIO_NAME, type Scenario } from '#shared/investment/investment-api';
+import { irrProblems, LEFT_OUT, NO_LONGER_ON_SALE, type Figure } from '#shared/investment/investment-texts';
 import { BasicInputs } from '#shared/investment/scenario-inputs';
 import { scenarioResult, type ScenarioResult } from '#shared/investment/scenario-result';
 import { screens } from '#shared/site/screens';
@@ -25,8 +25,10 @@ import { calculatorTexts } from './calculator-texts';
 import { CashFlow } from './cash-flow';
 import { EmptyYear } from './empty-year';
 import { FigureList } from './figure-list';
+import { KnownCosts } from './known-costs';
 import { RentSuggestion } from './rent-suggestion';
 import { RunningResult } from './running-result';
+import { SaveChoice, type SaveAs } from './save-choice';
 import { ScenarioFields } from './scenario-fields';
 import { ScenarioForm } from './scenario-form';
 import { Sensitivity } from './sensitivity';
@@ -40,11 +42,13 @@ import { Verdict } from './verdict';
     EmptyState,
     EmptyYear,
     FigureList,
+    KnownCosts,
     Page,
     ReadState,
     RentSuggestion,
     RouterLink,
     RunningResult,
+    SaveChoice,
     ScenarioFields,
     Sensitivity,
     TextField,
@@ -65,6 +69,7 @@ export class CalculatorPage {
   protected readonly exporting = injectWrite();
   protected readonly icon = calculatorOutline;
   protected readonly leftOut = LEFT_OUT;
+  protected readonly noLongerOnSale = NO_LONGER_ON_SALE;
   protected readonly maxName = MAX_SCENARIO_NAME;
 
   protected readonly saved = injectRead(
@@ -93,11 +98,23 @@ export class CalculatorPage {
   private readonly address = computed(() => this.scenario() ?? this.listing());
   protected readonly form = computed(() => (this.address(), new ScenarioForm()));
   protected readonly isFullPressed = linkedSignal(() => this.form().isFull());
-  /** Saving again changes the same scenario, until it is given another name. */
   private readonly lastSaved = linkedSignal({
     source: this.address,
-    computation: (): { id: string; name: string } | undefined => undefined,
+    computation: (): Scenario | undefined => undefined,
   });
+  /** The scenario that Update would overwrite. */
+  protected readonly existing = computed(() => this.lastSaved() ?? this.saved.value());
+  protected readonly isChoosing = signal(false);
+  /** The basic mode hides a saved scenario's loan, which may be too large for a lower price. */
+  protected readonly loweredLoan = computed(() => {
+    const inputs = this.form().inputs();
+    if (!inputs || this.form().isFull()) return undefined;
+    const purchase = inputs.price + inputs.oneTimeCosts;
+    return (this.existing()?.loanAmount ?? 0) > purchase ? purchase : undefined;
+  });
+  protected readonly isListingGone = computed(
+    () => this.existing()?.isOnSale === false || (!!this.existing() && this.premises.isGone()),
+  );
 
   protected readonly result = computed((): Partial<ScenarioResult> | undefined => {
     const inputs = this.form().inputs();
@@ -107,9 +124,16 @@ export class CalculatorPage {
     computed(() => (this.form().isFull() ? this.form().inputs() : undefined)),
   );
   protected readonly hasDepositRate = computed(() => (this.form().inputs()?.depositRatePct ?? 0) > 0);
+  private readonly yieldFigure = computed((): Figure =>
+    this.form().fields.taxRegime.value() === 'none' ? 'netYieldPct' : 'afterTaxYieldPct',
+  );
+  protected readonly running = computed((): Figure[] => [
+    'irrPct',
+    this.hasDepositRate() ? 'walkAwayPrice' : this.yieldFigure(),
+  ]);
   protected readonly headline = computed((): Figure[] => {
     if (!this.form().isFull()) return ['grossYieldPct', 'netYieldPct', 'paybackYears', 'netIncome', 'profit'];
-    return ['irrPct', 'afterTaxYieldPct', 'ownPaybackYears', this.hasDepositRate() ? 'npv' : 'netIncome'];
+    return ['irrPct', this.yieldFigure(), 'ownPaybackYears', this.hasDepositRate() ? 'npv' : 'netIncome'];
   });
   protected readonly note = computed(() => {
     const problem = this.result()?.irrProblem;
@@ -139,22 +163,27 @@ export class CalculatorPage {
   }
 
   protected async save(): Promise<void> {
+    if (!this.existing()) await this.saveAs('new');
+    else if (this.form().insist()) this.isChoosing.set(true);
+  }
+
+  protected async saveAs(choice: SaveAs): Promise<void> {
     const form = this.form();
     const [inputs, listingId, name] = [form.insist(), this.listingId(), form.name().trim()];
     if (!inputs || !listingId) return;
     // The basic mode hides a saved scenario's extras, and must not wipe them.
     const body = { ...(form.isFull() ? inputs : BasicInputs.parse(inputs)), name };
-    const id = this.scenario() ?? (this.lastSaved()?.name === name ? this.lastSaved()?.id : undefined);
+    const id = choice === 'update' ? this.existing()?.id : undefined;
     const saved = await this.saving.run(
       () =>
         id
-          ? this.api.call(investmentApi.change, { params: { id }, body })
+          ? this.api.call(investmentApi.change, { params: { id }, body: { loanAmount: this.loweredLoan(), ...body } })
           : this.api.call(investmentApi.save, { body: { ...body, listingId } }),
-      { retry: () => this.save(), done: this.t().saved },
+      { retry: () => this.saveAs(choice), done: this.t().saved },
     );
     if (!saved) return;
     this.lastSaved.set(saved);
-    if (this.scenario()) this.saved.set(saved);
+    if (saved.id === this.scenario()) this.saved.set(saved);
   }
 
   protected async exportWorkbook(): Promise<void> {

@@ -24,10 +24,21 @@ export const calculatorTexts = {
 
   purchase: { en: 'Purchase and rent', ru: 'Покупка и аренда' },
   growth: { en: 'Growth, a year', ru: 'Рост за год' },
+  resale: { en: 'Resale', ru: 'Продажа в конце срока' },
+  resaleBase: {
+    en: 'The resale grows from this, whatever price you pay. Left empty, it is the price.',
+    ru: 'От неё считается цена продажи, сколько бы вы ни заплатили. Если не указана, равна цене.',
+  },
   taxes: { en: 'Taxes', ru: 'Налоги' },
   loan: { en: 'Loan', ru: 'Кредит' },
   deposit: { en: 'Compare with a deposit', ru: 'Сравнение со вкладом' },
   name: { en: 'Scenario name (optional)', ru: 'Название расчёта (необязательно)' },
+  knownCosts: { en: 'In the one-time costs, from the listing', ru: 'В разовых затратах, по объявлению' },
+  vatOnPrice: {
+    en: (percent: number) => `VAT, ${percent}% on the asking price`,
+    ru: (percent: number) => `НДС ${percent}\u00a0% к цене объявления`,
+  },
+  commission: { en: 'Commission', ru: 'Комиссия' },
   tenantPays: {
     en: (rent: string) => `The sitting tenant pays ${rent} a month.`,
     ru: (rent: string) => `Нынешний арендатор платит ${rent} в месяц.`,
@@ -74,5 +85,16 @@ export const calculatorTexts = {
   topUp: { en: 'You pay in that year', ru: 'Придётся доплатить за этот год' },
 
   toExcel: { en: 'To Excel', ru: 'В Excel' },
+  howToSave: { en: 'Update it, or keep both?', ru: 'Обновить или оставить оба?' },
+  alreadySaved: {
+    en: (name: string) => `“${name}” is already saved. Updating replaces its figures.`,
+    ru: (name: string) => `Расчёт «${name}» уже сохранён. При обновлении его данные заменятся.`,
+  },
+  loanLowered: {
+    en: (loan: string) => `Its loan is larger than this whole purchase, so updating lowers the loan to ${loan}.`,
+    ru: (loan: string) => `Кредит в нём больше стоимости покупки, поэтому при обновлении уменьшится до ${loan}.`,
+  },
+  update: { en: 'Update', ru: 'Обновить' },
+  saveAsNew: { en: 'Save as new', ru: 'Сохранить новый' },
   saved: { en: 'Scenario saved. It is in My account', ru: 'Расчёт сохранён в кабинете' },
 };

@@ -41,14 +41,13 @@ import { injectLanguage } from '../../shared/language/current-language';
 })
 export class RunningResult {
   readonly result = input.required<Partial<ScenarioResult> | undefined>();
-  readonly hasDepositRate = input.required<boolean>();
+  readonly figures = input.required<Figure[]>();
 
   private readonly language = injectLanguage();
-  protected readonly lines = computed(() => {
-    const figures: Figure[] = ['irrPct', this.hasDepositRate() ? 'walkAwayPrice' : 'afterTaxYieldPct'];
-    return figures.map((figure) => ({
+  protected readonly lines = computed(() =>
+    this.figures().map((figure) => ({
       name: figureNames[figure][this.language()],
       value: formatFigure(figure, this.result()?.[figure] ?? null, this.language()),
-    }));
-  });
+    })),
+  );
 }

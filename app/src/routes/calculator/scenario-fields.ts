@@ -9,7 +9,7 @@ import { calculatorTexts } from './calculator-texts';
 import type { InputName, ScenarioForm } from './scenario-form';
 
 interface Group {
-  title: 'purchase' | 'deposit' | 'taxes' | 'loan' | 'growth';
+  title: 'purchase' | 'deposit' | 'taxes' | 'loan' | 'growth' | 'resale';
   names: Exclude<InputName, 'taxRegime'>[];
 }
 
@@ -19,9 +19,10 @@ const GROUPS: Group[] = [
   { title: 'taxes', names: ['cadastralValue', 'propertyTaxPct'] },
   { title: 'loan', names: ['loanAmount', 'loanRatePct', 'loanYears'] },
   { title: 'growth', names: ['rentGrowthPct', 'costGrowthPct', 'valueGrowthPct'] },
+  { title: 'resale', names: ['marketValue'] },
 ];
 
-const OFTEN_BILLIONS: InputName[] = ['price', 'cadastralValue', 'loanAmount'];
+const OFTEN_BILLIONS: InputName[] = ['price', 'marketValue', 'cadastralValue', 'loanAmount'];
 
 /** The content goes under the basic inputs, and `slot="result"` above the full mode's. */
 @Component({
@@ -54,8 +55,9 @@ const OFTEN_BILLIONS: InputName[] = ['price', 'cadastralValue', 'loanAmount'];
               [field]="form().fields[name]"
               [label]="labels()[name]"
               [unit]="unitOf(name)"
+              [hint]="name === 'marketValue' ? t().resaleBase : undefined"
               [signed]="group.title === 'growth'"
-              [placeholder]="needed.includes(name) ? '' : '0'"
+              [placeholder]="neverZero.includes(name) ? '' : '0'"
             />
           }
         </div>
@@ -72,7 +74,7 @@ export class ScenarioFields {
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly labels = injectTexts(inputNames);
   protected readonly regimes = optionsOf(regimeNames);
-  protected readonly needed: InputName[] = ['price', 'monthlyRent', 'years'];
+  protected readonly neverZero: InputName[] = ['price', 'monthlyRent', 'years', 'marketValue'];
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
 
   protected isLong(name: Group['names'][number]): boolean {

@@ -1,4 +1,5 @@
 import { computed, signal } from '@angular/core';
+import { purchaseCosts, totalOf } from '#shared/investment/purchase-costs';
 import { hasExtras, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/investment/scenario-inputs';
 import type { Text } from '#shared/language/language';
 import type { Listing } from '#shared/listings/listing';
@@ -55,9 +56,12 @@ export class ScenarioForm {
     setUnreadable: () => undefined,
   };
 
-  fillFromListing({ price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct }: Listing): void {
+  fillFromListing(listing: Listing): void {
+    const { price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct } = listing;
     const known = {
       price,
+      marketValue: price,
+      oneTimeCosts: totalOf(purchaseCosts(listing)) || null,
       monthlyRent: tenantRent,
       monthlyCosts: runningCosts,
       cadastralValue,
@@ -67,7 +71,11 @@ export class ScenarioForm {
   }
 
   fillFromScenario(scenario: ScenarioInputs & { name: string }): void {
-    this.typed.set({ ...ScenarioFields.parse(scenario), ...this.edits });
+    this.typed.set({
+      ...ScenarioFields.parse(scenario),
+      marketValue: scenario.marketValue ?? scenario.price,
+      ...this.edits,
+    });
     this.savedName.set(scenario.name);
     if (hasExtras(scenario)) this.isSavedFull.set(true);
   }

@@ -87,6 +87,10 @@ export function listingRows(listings: (Listing | ListingCard)[], language: Langu
   ].flat();
 }
 
+const LISTING = { en: 'Listing', ru: 'Объявление' };
+const ON_SALE = { en: 'On sale', ru: 'В продаже' };
+const GONE = { en: 'No longer available', ru: 'Больше недоступно' };
+
 export function scenarioRows(scenarios: Scenario[], language: Language): ComparedRow[] {
   const row = rowMaker(scenarios, language);
   const figure = (name: Figure, better: Better): ComparedRow[] => {
@@ -100,8 +104,24 @@ export function scenarioRows(scenarios: Scenario[], language: Language): Compare
     );
   };
   return [
+    row(
+      LISTING,
+      ({ isOnSale }) => (isOnSale === false ? GONE : null),
+      (text) => text[language],
+      undefined,
+      ON_SALE[language],
+    ),
     row(inputNames.price, ({ price }) => price, formatRoubles, 'less'),
     row(inputNames.monthlyRent, ({ monthlyRent }) => monthlyRent, formatRoubles, 'more'),
+    row(
+      inputNames.vacancyPct,
+      ({ vacancyPct }) => vacancyPct,
+      (percent) => formatPercent(percent, language),
+    ),
+    ...(['monthlyCosts', 'oneTimeCosts'] as const).map((name) =>
+      row(inputNames[name], (scenario) => scenario[name], formatRoubles, 'less'),
+    ),
+    row(inputNames.marketValue, ({ marketValue }) => marketValue ?? null, formatRoubles, undefined, '—'),
     row(inputNames.loanAmount, ({ loanAmount }) => loanAmount || null, formatRoubles, undefined, '—'),
     row(
       inputNames.years,
@@ -120,9 +140,10 @@ export function scenarioRows(scenarios: Scenario[], language: Language): Compare
       undefined,
       '—',
     ),
+    ...(['netIncome', 'profit'] as const).map((name) => figure(name, 'more')),
     ...(
       ['irrPct', 'npv', 'walkAwayPrice', 'netYieldPct', 'afterTaxYieldPct', 'cashOnCashPct', 'debtCover'] as const
     ).map((name) => figure(name, 'more')),
-    ...(['ownPaybackYears', 'breakEvenRent'] as const).map((name) => figure(name, 'less')),
+    ...(['paybackYears', 'ownPaybackYears', 'breakEvenRent'] as const).map((name) => figure(name, 'less')),
   ].flat();
 }

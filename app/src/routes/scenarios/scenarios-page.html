@@ -30,6 +30,9 @@
                 · {{ scenario.listingTitle }}
               }
             </p>
+            @if (scenario.isOnSale === false) {
+              <p class="small muted">{{ t().gone }}</p>
+            }
           </a>
           <button
             type="button"

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { calculatorOutline, trashOutline } from 'ionicons/icons';
 import { investmentApi, type Scenario } from '#shared/investment/investment-api';
+import { NO_LONGER_ON_SALE } from '#shared/investment/investment-texts';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { injectWrite } from '../../services/api/write';
@@ -25,6 +26,7 @@ const texts = {
     ru: 'Откройте помещение на продажу, нажмите «Калькулятор» и сохраните результат.',
   },
   find: { en: 'Find premises to buy', ru: 'Найти помещение для покупки' },
+  gone: NO_LONGER_ON_SALE,
   compare: { en: 'Compare', ru: 'Сравнить' },
   choose: {
     en: `Tick 2 to ${MAX_COMPARED} scenarios to compare them.`,
