@@ -83,6 +83,7 @@ test('saved scenarios are compared, reopened, changed and deleted', async ({ mar
   await page.getByRole('link', { name: 'Bold' }).click();
   await page.getByLabel('Scenario name').fill('Hopeful');
   await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Update' }).click();
   await expect(page.getByText('Scenario saved')).toBeVisible();
   await page.goto('/scenarios');
   await page.getByRole('button', { name: 'Delete: Cautious' }).click();

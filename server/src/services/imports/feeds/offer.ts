@@ -29,7 +29,7 @@ export function notCommercial(category: string): Text {
 
 export const percent = (text: string): string => text && `${text.replace('%', '')}%`;
 
-export const isYes = (text: string): boolean => readYesOrNo({ cell: { text }, header: '' }) === true;
+const isYes = (text: string): boolean => readYesOrNo({ cell: { text }, header: '' }) === true;
 export const isNo = (text: string): boolean => readYesOrNo({ cell: { text }, header: '' }) === false;
 
 /** Furniture makes finished premises furnished, and leaves a shell a shell. */
