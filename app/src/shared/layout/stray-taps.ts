@@ -53,11 +53,11 @@ export class StrayTaps {
 
   constructor() {
     const capture = { capture: true };
-    addEventListener('pointerdown', (event) => this.notePress(event), capture);
+    document.addEventListener('pointerdown', (event) => this.notePress(event), capture);
     // A stray press must not take the focus from the field of a sheet that has just opened.
-    addEventListener('mousedown', (event) => this.stopIfStray(event), capture);
-    addEventListener('click', (event) => this.judge(event), capture);
-    addEventListener(
+    document.addEventListener('mousedown', (event) => this.stopIfStray(event), capture);
+    document.addEventListener('click', (event) => this.judge(event), capture);
+    document.addEventListener(
       'keydown',
       (event) => event.repeat && event.key === 'Enter' && controlOf(event) && event.preventDefault(),
       capture,
