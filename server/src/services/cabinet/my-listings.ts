@@ -6,6 +6,7 @@ import { DAY, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
+import { hasWords } from '../../shared/has-words.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
 
@@ -18,20 +19,14 @@ export const INTEREST_DAYS = 30;
 
 const externalId = sql<string | null>`(select external_id from listing_sources where listing_id = listings.id)`;
 
-const searchedText = sql`translate(lower(concat_ws(' ', title, city, address, cadastral_number, ${externalId})), 'ё', 'е')`;
+const searchedText = sql`concat_ws(' ', title, city, address, cadastral_number, ${externalId})`;
 
 export function selectMyListings(db: Database, actor: Actor, { q = '', status, ids }: Selection): Mine {
-  const words =
-    q
-      .toLowerCase()
-      .replaceAll('ё', 'е')
-      .match(/[^\s,]+/g) ?? [];
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   return db
     .selectFrom('listings')
     .where((row) => row.and({ ownerId: actor.id, status }))
     .$if(ids !== undefined, (mine) => mine.where(sql<boolean>`listings.id = any(${ids}::uuid[])`))
-    .$if(words.length > 0, (mine) => mine.where(sql<boolean>`${searchedText} like all(${patterns}::text[])`));
+    .where(hasWords(searchedText, q));
 }
 
 export async function pageOfMine({ clock, settings }: Needs, mine: Mine, query: PageQuery): Promise<Page<MyListing>> {

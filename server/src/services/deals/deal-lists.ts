@@ -14,6 +14,7 @@ import { shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
+import { hasWords } from '../../shared/has-words.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { isNoRival } from './deal-rows.ts';
 import { presentSummary, selectDeals } from './presenting.ts';
@@ -50,12 +51,6 @@ const SEARCHED_TEXT = sql`concat_ws(' ', deals.id, listing ->> 'title', listing 
   (select string_agg(concat_ws(' ', name, email), ' ') from users
     where users.id in (seeker_id, owner_id, curator_id) and deleted_at is null))`;
 
-function matching(q: string): RawBuilder<boolean> {
-  const words = q.toLowerCase().replaceAll('ё', 'е').split(/\s+/);
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`translate(lower(${SEARCHED_TEXT}), 'ё', 'е') like all(${patterns}::text[])`;
-}
-
 export async function listCuratedDeals(
   { db, clock }: Pick<Core, 'db' | 'clock'>,
   curator: Actor,
@@ -66,7 +61,7 @@ export async function listCuratedDeals(
   const { q, view = 'all' } = query;
   const isHistory = Boolean(q) || view === 'closed';
   const shown = q
-    ? matching(q)
+    ? hasWords(SEARCHED_TEXT, q)
     : view === 'closed'
       ? sql<boolean>`not is_open`
       : sql<boolean>`is_open and ${views[view]}`;
