@@ -13,6 +13,7 @@ import { dealRevisions } from './12-deal-revisions.ts';
 import { vatRate } from './16-vat-rate.ts';
 import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
+import { city } from './19-city.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -31,4 +32,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '16-vat-rate': vatRate,
   '17-operations': operations,
   '18-search-history': searchHistory,
+  '19-city': city,
 };
