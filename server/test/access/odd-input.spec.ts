@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 import * as z from 'zod';
 import { api } from '#shared/api';
-import { FACT_NAMES, ListingFacts } from '#shared/listings/listing-facts';
+import { CompleteFacts, FACT_NAMES, type ListingFacts } from '#shared/listings/listing-facts';
 import { startDeal } from '../actors/deals.ts';
 import { sharedMarketplace } from '../marketplace.ts';
 import { OFFICE } from '../person.ts';
@@ -26,7 +26,7 @@ beforeAll(async () => {
 
 it('carries listings with the most extreme numbers allowed through review, search and a deal', async () => {
   const extremes = FACT_NAMES.filter((name) => !['lat', 'lon', 'floor'].includes(name)).flatMap((name) => {
-    const allowed = NUMBERS.filter((number) => ListingFacts.shape[name].safeParse(number).success);
+    const allowed = NUMBERS.filter((number) => CompleteFacts.shape[name].safeParse(number).success);
     return allowed.length > 0 ? [[name, fc.constantFrom(...allowed)] as const] : [];
   });
   const facts = fc.record({ ...Object.fromEntries(extremes), dealKind: fc.constantFrom('sale', 'rent') });
