@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { LANGUAGES } from '../language/language.ts';
 import { ListingFacts } from '../listings/listing-facts.ts';
 import { FieldRemarks, Listing } from '../listings/listing.ts';
 import { Evidence } from '../trust/evidence.ts';
+import { Report } from '../trust/report.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { AccountSummary } from './account.ts';
 import { Flag } from './flags.ts';
@@ -32,18 +34,30 @@ const LastSeen = z.object({
 });
 export type LastSeen = z.output<typeof LastSeen>;
 
+const Takedown = z.object({
+  reason: z.string().nullable(),
+  curatorName: z.string().nullable().describe('Null when the owner was suspended'),
+  at: Instant,
+});
+export type Takedown = z.output<typeof Takedown>;
+
 export const Review = z.object({
   listing: Listing,
   flags: z.array(Flag),
-  lastSeen: LastSeen.nullable().describe('The latest earlier version on which a curator decided'),
+  lastSeen: LastSeen.nullable().describe('In review, the latest earlier version on which a curator decided'),
   remarks: z
-    .array(z.object({ note: z.string(), curatorName: z.string(), at: Instant }))
+    .array(z.object({ note: z.string(), fieldRemarks: FieldRemarks.nullable(), curatorName: z.string(), at: Instant }))
     .describe('The last ten, newest first'),
   owner: AccountSummary,
   evidence: z.array(Evidence),
   newEvidenceSince: Instant.nullable().describe(
     'On a published listing, no curator has read the documents from then on',
   ),
+  newEvidenceIds: z.array(Id).describe('The documents that no decision has covered'),
+  takedown: Takedown.nullable().describe('Why it was archived against its owner’s will, until it is published again'),
+  openReports: z.array(Report.pick({ id: true, reason: true, text: true, createdAt: true })).describe('The first ten'),
+  recheckCount: z.int().describe('How often ticks were saved since this revision was published'),
+  lastChange: z.record(z.enum(LANGUAGES), z.string()).nullable().describe('Who did what last, as a sentence'),
   takenBy: Taker.nullable(),
 });
 export type Review = z.output<typeof Review>;

@@ -153,3 +153,38 @@ it('refuses ticks from anybody but a curator, and on a version unseen or unpubli
   expect(await statusFor(curator)).toBe(409);
   expect((await guest.listing(params.id)).checks).toEqual({});
 });
+
+it('tells the second of two curators who saved the ticks first', async () => {
+  const { curator, guest } = market;
+  const params = await market.publish();
+  const { recheckCount } = await curator.call(deskApi.review, { params });
+  const seen = { revision: params.revision, recheckCount };
+  await (await market.newCurator('Olga')).call(deskApi.recheck, { params, body: { ...seen, checks: ['ownership'] } });
+
+  const told = 'The ticks were already saved by curator Olga';
+  const reply = await curator.attempt(deskApi.recheck, { params, body: { ...seen, dropChecks: ['ownership'] } });
+  expect(reply).toMatchObject({ status: 409, body: { message: told } });
+  expect((await guest.listing(params.id)).checks).toHaveProperty('ownership');
+  expect(await curator.call(deskApi.review, { params })).toMatchObject({ recheckCount: 1, lastChange: { en: told } });
+});
+
+it('tells an open desk when a document is removed from a submission', async () => {
+  const own = await marketplace();
+  const { id } = await own.owner.submitListing();
+  const evidence = await attach({ id }, own.owner);
+  const untilEnd = await listen(await own.listen(), own.curator);
+  await own.owner.call(trustApi.deleteEvidence, { params: { id, evidenceId: evidence.id } });
+  await own.curator.call(accountsApi.signOut);
+  expect(await untilEnd()).toEqual([{ topic: 'listing', listingId: id }]);
+});
+
+it('frees a listing that its taker leaves, and only then', async () => {
+  const { owner, curator } = market;
+  const params = await owner.submitListing();
+  const taker = async () => (await curator.call(deskApi.review, { params })).takenBy?.id;
+  await curator.call(deskApi.take, { params });
+  await (await market.newCurator()).call(deskApi.leave, { params });
+  expect(await taker()).toBe(curator.id);
+  await curator.call(deskApi.leave, { params });
+  expect(await taker()).toBeUndefined();
+});

@@ -1,18 +1,20 @@
 import type { SelectQueryBuilder } from 'kysely';
+import type { Recheck } from '#shared/desk/desk-api';
 import type { QueueItem } from '#shared/desk/review';
 import type { Page, PageQuery } from '#shared/http/page';
-import { Refusal } from '#shared/http/refusal';
 import { checksAfter } from '#shared/listings/checks';
 import type { Listing } from '#shared/listings/listing';
-import type { Approval } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
-import { lockVisibleListing, presentListing, requireRevision, saveListing } from '../listings/listing-rows.ts';
+import { staleDecision, type Change } from '../history/stale-decision.ts';
+import { presentListing, saveListing } from '../listings/listing-rows.ts';
+import { lockForDecision } from '../listings/revisions.ts';
 import { announce } from '../live/announce.ts';
-import { requireSeenEvidence } from '../trust/evidence.ts';
+import { coverEvidence } from '../trust/evidence.ts';
 import { releaseClaim, withTakers } from './claims.ts';
 import { QUEUE_COLUMNS } from './queue.ts';
 
@@ -47,13 +49,36 @@ export async function listRechecks(
   return withTakers(needs, { items: items.map((item) => ({ ...item, isResubmitted: false })), nextCursor });
 }
 
+const TICKS_SAVED = { en: 'The ticks were already saved', ru: 'Отметки уже сохранены' };
+
+/** Saving ticks changes neither a listing's status nor its revision, so it is counted. */
+export async function rechecksOf(db: Database, listing: ListingRow): Promise<{ count: number; last?: Change }> {
+  if (listing.status !== 'published') return { count: 0 };
+  const row = await db
+    .selectFrom('listingRevisions')
+    .select(['recheckCount', 'recheckedBy'])
+    .where((row) => row.and({ listingId: listing.id, revision: listing.revision }))
+    .executeTakeFirst();
+  if (!row?.recheckedBy) return { count: 0 };
+  return { count: row.recheckCount, last: { what: TICKS_SAVED, byUserId: row.recheckedBy } };
+}
+
+async function countRecheck({ tx }: Work, actor: Actor, listing: ListingRow, seenCount?: number): Promise<void> {
+  const { count, last } = await rechecksOf(tx, listing);
+  if (seenCount !== undefined && seenCount !== count)
+    throw await staleDecision(tx, actor, listing, 'wrong_state', last);
+  await tx
+    .updateTable('listingRevisions')
+    .set({ recheckCount: count + 1, recheckedBy: actor.id })
+    .where((row) => row.and({ listingId: listing.id, revision: listing.revision }))
+    .execute();
+}
+
 /** With no tick changed, it only says that the new evidence was read. */
-export async function recheckListing(work: Work, actor: Actor, id: string, ticks: Approval): Promise<Listing> {
-  const listing = await lockVisibleListing(work, actor, id);
-  if (listing.ownerId === actor.id) throw new Refusal('forbidden');
-  if (listing.status !== 'published') throw new Refusal('wrong_state');
-  requireRevision(listing, ticks.revision);
-  await requireSeenEvidence(work, id, ticks);
+export async function recheckListing(work: Work, actor: Actor, id: string, ticks: Recheck): Promise<Listing> {
+  const listing = await lockForDecision(work, actor, id, { status: 'published', revision: ticks.revision });
+  await countRecheck(work, actor, listing, ticks.recheckCount);
+  await coverEvidence(work, id, ticks.evidenceIds);
 
   await releaseClaim(work, id);
   await work.tx.deleteFrom('recheckRequests').where('listingId', '=', id).execute();

@@ -136,3 +136,74 @@ it('flags a price far from similar listings, and names the unit that was probabl
   expect(await outliers(24_000)).toMatchObject([{ direction: 'low', likelyUnit: 'm2_year' }]);
   expect(await outliers(2_400_000)).toMatchObject([{ direction: 'high', likelyUnit: null }]);
 });
+
+it('flags a small unit’s rent that fits the market when read as a yearly rate', async () => {
+  const rent = { ...newPlace(), dealKind: 'rent' } as const;
+  for (const perM2 of [1500, 1800, 2000, 2400, 3000]) await market.publish({ ...rent, areaM2: 30, price: 30 * perM2 });
+  const outliers = (areaM2: number, price: number) => flagsOf('price_outlier', { ...rent, areaM2, price });
+
+  for (const areaM2 of [25, 40]) {
+    expect(await outliers(areaM2, 24_000)).toMatchObject([{ direction: 'low', likelyUnit: 'm2_year' }]);
+    expect(await outliers(areaM2, areaM2 * 1400)).toEqual([]);
+  }
+});
+
+it('marks the documents that no decision has covered, whatever came after them', async () => {
+  const { owner, curator } = market;
+  const params = await owner.submitListing(newPlace());
+  const attach = async (seed: number) =>
+    (await owner.call(trustApi.addEvidence, { params, file: { name: 'egrn.jpg', bytes: await samplePhoto(seed) } })).id;
+  const marked = async () => (await curator.call(deskApi.review, { params })).newEvidenceIds;
+
+  const lease = await attach(1);
+  const sendBack = (evidenceIds: string[]) =>
+    curator.attempt(listingsApi.return, {
+      params,
+      body: { revision: params.revision, remark: 'Attach an extract', evidenceIds },
+    });
+  expect(await sendBack([])).toMatchObject({ status: 409, body: { code: 'unseen_evidence' } });
+  await sendBack([lease]);
+  const extract = await attach(2);
+  const resubmitted = await owner.call(listingsApi.submit, { params });
+  expect(await marked()).toEqual([extract]);
+
+  await curator.approve(resubmitted);
+  expect(await curator.call(deskApi.review, { params })).toMatchObject({ newEvidenceIds: [], lastSeen: null });
+  const fresh = await attach(3);
+  await owner.changeListing(params.id, { price: 9_000_000 });
+  expect(await marked()).toEqual([fresh]);
+});
+
+it('shows why a relisted listing was taken down, with its open report and none of its old ticks', async () => {
+  const { curator, seeker } = market;
+  const owner = await market.newPerson();
+  const params = await owner.submitListing(newPlace());
+  await curator.call(listingsApi.approve, { params, body: { revision: params.revision, checks: ['ownership'] } });
+  await seeker.call(trustApi.reportListing, { params, body: { reason: 'fraud', text: 'Asks for money' } });
+  await curator.call(deskApi.suspend, { params: owner, body: { reason: 'Takes money before a viewing' } });
+  await curator.call(deskApi.restore, { params: owner });
+  await market.travel(0);
+  const resubmit = async () => {
+    await owner.call(listingsApi.relist, { params });
+    return owner.call(listingsApi.submit, { params });
+  };
+  const review = () => curator.call(deskApi.review, { params });
+
+  const relisted = await resubmit();
+  expect(await review()).toMatchObject({
+    takedown: { reason: 'Takes money before a viewing', curatorName: null },
+    openReports: [{ reason: 'fraud', text: 'Asks for money' }],
+  });
+  expect((await review()).listing.checks).toEqual({});
+  expect((await curator.approve(relisted)).checks).toEqual({});
+
+  await owner.archiveListing(params.id);
+  await resubmit();
+  expect(await review()).toMatchObject({ takedown: null });
+  await curator.archiveListing(params.id, 'Somebody else’s photos');
+  await resubmit();
+  expect(await review()).toMatchObject({
+    takedown: { reason: 'Somebody else’s photos', curatorName: 'Куратор' },
+    openReports: [],
+  });
+});

@@ -5,16 +5,22 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { whoDidWhat } from '../history/stale-decision.ts';
+import { FIELD_REMARKS } from '../history/status-events.ts';
+import { takedownOf } from '../history/takedown.ts';
 import { findVisibleListing, presentListing } from '../listings/listing-rows.ts';
-import { evidenceOf } from '../trust/evidence.ts';
+import { evidenceOf, newEvidenceIdsOf } from '../trust/evidence.ts';
 import { readAccountSummary } from './accounts.ts';
 import { takersOf } from './claims.ts';
 import { flagsOf, type FlagNeeds } from './flags/flags.ts';
-import { rechecksFor } from './rechecks.ts';
+import { rechecksFor, rechecksOf } from './rechecks.ts';
+import { openReportsOn } from './reports.ts';
 
 const MOST_REMARKS = 10;
+const MOST_REPORTS = 10;
 
 async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastSeen | null> {
+  if (listing.status !== 'in_review') return null;
   const seen = await db
     .selectFrom('listingRevisions')
     .select(['decision', 'facts', 'fieldRemarks'])
@@ -34,7 +40,7 @@ function earlierRemarks(db: Database, { id, ownerId }: ListingRow): Promise<Revi
   return db
     .selectFrom('statusEvents')
     .innerJoin('users', 'users.id', 'byUserId')
-    .select(['note', 'users.name as curatorName', 'at'])
+    .select(['note', FIELD_REMARKS, 'users.name as curatorName', 'at'])
     .where('entityId', '=', id)
     .where('byUserId', '!=', ownerId)
     .where('note', 'is not', null)
@@ -42,6 +48,35 @@ function earlierRemarks(db: Database, { id, ownerId }: ListingRow): Promise<Revi
     .orderBy('seq', 'desc')
     .limit(MOST_REMARKS)
     .execute();
+}
+
+async function documentsOf(
+  db: Database,
+  actor: Actor,
+  { id, status }: ListingRow,
+): Promise<Pick<Review, 'evidence' | 'newEvidenceIds' | 'newEvidenceSince'>> {
+  const [evidence, newEvidenceIds, request] = await Promise.all([
+    evidenceOf(db, id),
+    newEvidenceIdsOf(db, id),
+    status === 'published'
+      ? rechecksFor(db, actor).select('requestedAt').where('listingId', '=', id).executeTakeFirst()
+      : undefined,
+  ]);
+  return { evidence, newEvidenceIds, newEvidenceSince: request?.requestedAt ?? null };
+}
+
+async function historyOf(
+  db: Database,
+  actor: Actor,
+  listing: ListingRow,
+): Promise<Pick<Review, 'takedown' | 'openReports' | 'recheckCount' | 'lastChange'>> {
+  const [takedown, openReports, rechecks] = await Promise.all([
+    takedownOf(db, listing),
+    openReportsOn(db, actor, listing.id).selectAll().orderBy('createdAt').limit(MOST_REPORTS).execute(),
+    rechecksOf(db, listing),
+  ]);
+  const lastChange = (await whoDidWhat(db, actor, listing, rechecks.last)) ?? null;
+  return { takedown, openReports, recheckCount: rechecks.count, lastChange };
 }
 
 export async function readReview(
@@ -52,27 +87,25 @@ export async function readReview(
   const { db, clock } = needs;
   const listing = await findVisibleListing(db, actor, id);
   if (listing.ownerId === actor.id) throw new Refusal('forbidden');
-  const [flags, lastSeen, remarks, owner, evidence, recheck, takers] = await Promise.all([
+  const [flags, lastSeen, remarks, owner, documents, history, takers] = await Promise.all([
     flagsOf(needs, listing),
     lastSeenVersion(db, listing),
     earlierRemarks(db, listing),
     readAccountSummary(db, needs.settings, listing.ownerId),
-    evidenceOf(db, id),
-    listing.status === 'published'
-      ? rechecksFor(db, actor).select('requestedAt').where('listingId', '=', id).executeTakeFirst()
-      : undefined,
+    documentsOf(db, actor, listing),
+    historyOf(db, actor, listing),
     takersOf(db, clock.now(), [id]),
   ]);
-  const takenBy = takers.get(id) ?? null;
-  const newEvidenceSince = recheck?.requestedAt ?? null;
+  // What was verified before a takedown is verified afresh.
+  const checks = history.takedown ? {} : listing.checks;
   return {
-    listing: presentListing(listing, actor),
+    listing: presentListing({ ...listing, checks }, actor),
     flags,
     lastSeen,
     remarks,
     owner,
-    evidence,
-    newEvidenceSince,
-    takenBy,
+    ...documents,
+    ...history,
+    takenBy: takers.get(id) ?? null,
   };
 }

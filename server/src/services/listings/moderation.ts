@@ -6,9 +6,10 @@ import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { releaseClaim } from '../desk/claims.ts';
 import { queueFavouriteAlerts } from '../favourites/favourites-jobs.ts';
+import { takedownOf } from '../history/takedown.ts';
 import { notify } from '../notifications/notify.ts';
 import { queueMatching } from '../saved-searches/queue-matching.ts';
-import { requireSeenEvidence } from '../trust/evidence.ts';
+import { coverEvidence } from '../trust/evidence.ts';
 import { presentListing } from './listing-rows.ts';
 import { takeListingStep } from './listing-step.ts';
 import { lastApprovedFacts, lockForDecision, recordDecision } from './revisions.ts';
@@ -23,13 +24,14 @@ async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listi
 
 export async function approveListing(work: Work, actor: Actor, id: string, approval: Approval): Promise<Listing> {
   const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision: approval.revision });
-  await requireSeenEvidence(work, id, approval);
+  await coverEvidence(work, id, approval.evidenceIds);
+  const earlierChecks = (await takedownOf(work.tx, listing)) ? {} : listing.checks;
   await releaseClaim(work, id);
   const published = await takeListingStep(work, actor, listing, 'approve', {
     update: {
       publishedAt: listing.publishedAt ?? work.now,
       confirmedAt: work.now,
-      checks: JSON.stringify(checksAfter(listing.checks, approval, work.now.toISOString())),
+      checks: JSON.stringify(checksAfter(earlierChecks, approval, work.now.toISOString())),
       priceHistory: JSON.stringify(await priceHistoryAfter(work, listing)),
     },
   });
@@ -51,9 +53,10 @@ export async function returnListing(
   work: Work,
   actor: Actor,
   id: string,
-  { revision, remark, fieldRemarks = {} }: Return,
+  { revision, remark, fieldRemarks = {}, evidenceIds }: Return,
 ): Promise<Listing> {
   const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision });
+  await coverEvidence(work, id, evidenceIds);
   const update = { curatorRemark: remark, fieldRemarks: JSON.stringify(fieldRemarks) };
   const returned = await takeListingStep(work, actor, listing, 'return', { note: remark, update });
 

@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import { rolesInListing } from '#shared/listings/listing-workflow';
-import type { Approval } from '#shared/listings/listings-api';
 import { MAX_EVIDENCE, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
 import type { Actor } from '../../shared/actor.ts';
-import type { Database } from '../../shared/database/database.ts';
+import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
@@ -36,11 +35,23 @@ export function evidenceOf(db: Database, listingId: string): Promise<Evidence[]>
     .execute();
 }
 
-/** A decision takes the listing off the desk, so a document that came meanwhile would never be read. */
-export async function requireSeenEvidence({ tx }: Work, listingId: string, { evidenceIds }: Approval): Promise<void> {
-  if (evidenceIds && (await evidenceOf(tx, listingId)).some(({ id }) => !evidenceIds.includes(id))) {
+function unreviewed(db: Database, listingId: string): SelectQueryBuilder<Tables, 'evidence', { id: string }> {
+  return db
+    .selectFrom('evidence')
+    .select('id')
+    .where((row) => row.and({ listingId, isReviewed: false }));
+}
+
+export async function newEvidenceIdsOf(db: Database, listingId: string): Promise<string[]> {
+  return (await unreviewed(db, listingId).orderBy('createdAt').execute()).map(({ id }) => id);
+}
+
+/** A decision covers all of a listing's documents, so it is refused if one came that the curator did not see. */
+export async function coverEvidence({ tx }: Work, listingId: string, seenIds?: string[]): Promise<void> {
+  if (seenIds && (await evidenceOf(tx, listingId)).some(({ id }) => !seenIds.includes(id))) {
     throw new Refusal('unseen_evidence');
   }
+  await tx.updateTable('evidence').set({ isReviewed: true }).where('listingId', '=', listingId).execute();
 }
 
 export async function listEvidence(db: Database, actor: Actor, id: string): Promise<Evidence[]> {
@@ -54,11 +65,13 @@ export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, 
   return saveDocument(needs, actor, upload, PDF_OR_IMAGE);
 }
 
-/** A curator who has the submission open sees the document arrive, and a published listing waits for new ticks. */
-async function showToCurators({ tx, now }: Work, { id: listingId, status, revision }: ListingRow): Promise<void> {
-  if (status !== 'published' && status !== 'in_review') return;
-  await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
-  if (status !== 'published') return;
+/** A curator who has the listing open sees its documents come and go. */
+async function showToCurators({ tx }: Work, { id: listingId, status }: ListingRow): Promise<void> {
+  if (status !== 'draft') await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
+}
+
+/** A published listing waits for new ticks. */
+async function requestRecheck({ tx, now }: Work, { id: listingId, revision }: ListingRow): Promise<void> {
   const request = { revision, requestedAt: now };
   await tx
     .insertInto('recheckRequests')
@@ -104,6 +117,7 @@ export async function attachEvidence(
   const evidence = { id: file.id, listingId: id, kind, createdAt: work.now.toISOString() };
   await work.tx.insertInto('evidence').values(evidence).execute();
   await holdFiles(work, { holder: 'evidence', holderId: id }, [file.id]);
+  if (listing.status === 'published') await requestRecheck(work, listing);
   await showToCurators(work, listing);
   return { ...evidence, name: file.name, type: file.type, bytes: file.bytes };
 }
@@ -120,22 +134,21 @@ export async function downloadEvidence(
 
 /** With its new documents gone, a published listing has nothing for a curator to read. */
 async function withdrawRecheck({ tx }: Work, listingId: string): Promise<void> {
-  const newEvidence = tx.selectFrom('evidence').select('id').where('listingId', '=', listingId);
-  const withdrawn = await tx
+  await tx
     .deleteFrom('recheckRequests')
     .where('listingId', '=', listingId)
-    .where((row) => row.not(row.exists(newEvidence.where('createdAt', '>=', sql<string>`requested_at`))))
-    .returning('listingId')
-    .executeTakeFirst();
-  if (withdrawn) await announce(tx, { userIds: [], curators: true }, { topic: 'listing', listingId });
+    .where((row) => row.not(row.exists(unreviewed(tx, listingId))))
+    .execute();
 }
 
 export async function deleteEvidence(work: Work, actor: Actor, id: string, evidenceId: string): Promise<void> {
-  requireOwner(await lockVisibleListing(work, actor, id), actor);
+  const listing = await lockVisibleListing(work, actor, id);
+  requireOwner(listing, actor);
   await work.tx
     .deleteFrom('evidence')
     .where((row) => row.and({ id: evidenceId, listingId: id }))
     .execute();
   await releaseFiles(work, { holder: 'evidence', holderId: id }, [evidenceId]);
   await withdrawRecheck(work, id);
+  await showToCurators(work, listing);
 }

@@ -41,6 +41,9 @@ export interface ListingsTables {
     fieldRemarks: OptionalJson<FieldRemarks>;
     decidedBy: string | null;
     decidedAt: Time<null>;
+    /** How often ticks were saved while this revision was published, and who saved them last. */
+    recheckCount: Generated<number>;
+    recheckedBy: string | null;
   };
   statusEvents: {
     id: Generated<string>;

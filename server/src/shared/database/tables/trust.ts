@@ -4,8 +4,8 @@ import type { Report, ReportReason } from '#shared/trust/report';
 import type { Time } from '../columns.ts';
 
 export interface TrustTables {
-  /** Its id is its file's. */
-  evidence: { id: string; listingId: string; kind: EvidenceKind; createdAt: Time };
+  /** Its id is its file's. It is reviewed once a curator has approved, returned or rechecked the listing with it. */
+  evidence: { id: string; listingId: string; kind: EvidenceKind; isReviewed: Generated<boolean>; createdAt: Time };
   /** A published listing with evidence that no curator has seen. A row counts only for that revision. */
   recheckRequests: { listingId: string; revision: number; requestedAt: Time };
   reports: {
