@@ -10,24 +10,33 @@ import { injectTexts } from '../../shared/language/current-language';
 const texts = {
   title: { en: 'Archive the listing?', ru: 'Перенести объявление в архив?' },
   message: {
-    en: 'Its unsigned deals are cancelled, and the owner is told why.',
-    ru: 'Неподписанные сделки по нему отменятся, а собственник увидит причину.',
+    en: (title: string) =>
+      `“${title}”\nIts unsigned deals are cancelled, its reports are closed, and the owner is told why.`,
+    ru: (title: string) =>
+      `«${title}»\nНеподписанные сделки по нему отменятся, жалобы закроются, а собственник увидит причину.`,
   },
   label: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
   confirm: { en: 'Archive', ru: 'В архив' },
-  done: { en: 'Archived', ru: 'Перенесено в архив' },
+  done: { en: (title: string) => `Archived: ${title}`, ru: (title: string) => `Перенесено в архив: ${title}` },
 } as const satisfies Texts;
 
-/** Asks for a reason and archives. Gives nothing when the curator backs out or the server refuses. */
-export function injectArchiving(): (id: string, retry: () => unknown) => Promise<Listing | undefined> {
+export type ShownListing = Pick<Listing, 'id' | 'title' | 'status' | 'revision'>;
+
+/** Asks for a reason and archives the listing as it was shown. Gives nothing when the curator backs out or it fails. */
+export function injectArchiving(): (listing: ShownListing) => Promise<Listing | undefined> {
   const api = inject(Api);
   const dialogs = inject(Dialogs);
   const t = injectTexts(texts);
   const writing = injectWrite();
-  return async (id, retry) => {
-    const { done, ...question } = t();
-    const reason = await dialogs.askReason({ ...question, maxLength: 2000, danger: true });
-    if (!reason) return undefined;
-    return writing.run(() => api.call(listingsApi.archive, { params: { id }, body: { reason } }), { retry, done });
+  return ({ id, title, status, revision }) => {
+    const { done, message, ...question } = t();
+    return dialogs.withReason(
+      { ...question, subject: `archive ${id}`, message: message(title), danger: true },
+      (reason, options) =>
+        writing.run(() => api.call(listingsApi.archive, { params: { id }, body: { reason, status, revision } }), {
+          ...options,
+          done: done(title),
+        }),
+    );
   };
 }

@@ -22,7 +22,11 @@ export class ReviewAhead {
     this.wanted.next(id);
   }
 
-  peek(id: string): Review | undefined {
-    return this.held?.listing.id === id ? this.held : undefined;
+  /** Gives it once: by a later opening, it would be out of date. */
+  handOver(id: string): Review | undefined {
+    const review = this.held;
+    if (review?.listing.id !== id) return undefined;
+    this.held = undefined;
+    return review;
   }
 }

@@ -4,7 +4,8 @@ import { SUSPENSION_REASON, type Account, type AccountMeasure } from '#shared/de
 import { deskApi } from '#shared/desk/desk-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
-import { injectWrite } from '../../../services/api/write';
+import { injectWrite, type WriteOptions } from '../../../services/api/write';
+import { onDeskChange } from '../../../services/desk/desk-changes';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe } from '../../../shared/language/pipes';
@@ -43,32 +44,44 @@ export class AccountSheet {
     return id ? this.api.call(deskApi.account, { params: { id } }) : null;
   });
 
+  constructor() {
+    onDeskChange(['listing'], this.account.reload);
+  }
+
   protected nameOf(action: AccountMeasure['action']): string {
     return this.t()[`did_${action}`];
   }
 
   protected async suspend(id: string): Promise<void> {
     const { suspendTitle: title, suspendMessage: message, reason: label, suspend: confirm } = this.t();
-    const reason = await this.dialogs.askReason({ title, message, label, confirm, danger: true, ...SUSPENSION_REASON });
-    if (reason) await this.take('suspend', () => this.api.call(deskApi.suspend, { params: { id }, body: { reason } }));
+    const question = { subject: `suspend ${id}`, title, message, label, confirm, danger: true, ...SUSPENSION_REASON };
+    await this.dialogs.withReason(question, (reason, options) =>
+      this.take('suspend', () => this.api.call(deskApi.suspend, { params: { id }, body: { reason } }), options),
+    );
   }
 
-  protected restore(id: string): Promise<void> {
-    return this.take('restore', () => this.api.call(deskApi.restore, { params: { id } }));
+  protected async restore(id: string): Promise<void> {
+    await this.take('restore', () => this.api.call(deskApi.restore, { params: { id } }), {
+      retry: () => this.restore(id),
+    });
   }
 
   protected async endSignIns(id: string): Promise<void> {
     if (!(await this.dialogs.confirm({ title: this.t().endSignInsTitle, confirm: this.t().endSignIns }))) return;
-    await this.take('end_sign_ins', () => this.api.call(deskApi.endSignIns, { params: { id } }));
+    await this.take('end_sign_ins', () => this.api.call(deskApi.endSignIns, { params: { id } }), {
+      retry: () => this.endSignIns(id),
+    });
   }
 
-  private async take(action: AccountMeasure['action'], request: () => Observable<Account>): Promise<void> {
-    const account = await this.writing.run(request, {
-      retry: () => this.take(action, request),
-      done: this.nameOf(action),
-    });
+  private async take(
+    action: AccountMeasure['action'],
+    request: () => Observable<Account>,
+    options: WriteOptions,
+  ): Promise<Account | undefined> {
+    const account = await this.writing.run(request, { ...options, done: this.nameOf(action) });
     if (account) this.account.set(account);
     else await this.account.reload();
     this.changed.emit();
+    return account;
   }
 }

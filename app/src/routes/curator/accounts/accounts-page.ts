@@ -3,6 +3,7 @@ import { peopleOutline } from 'ionicons/icons';
 import { AccountsQuery, deskApi } from '#shared/desk/desk-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
+import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { createForm } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
@@ -32,6 +33,10 @@ export class AccountsPage {
   protected readonly accounts = injectPagedRead((cursor) =>
     this.api.call(deskApi.accounts, { query: { email: this.sought(), cursor } }),
   );
+
+  constructor() {
+    onDeskChange(['listing'], this.accounts.reload);
+  }
 
   protected find(submission: Event): void {
     submission.preventDefault();

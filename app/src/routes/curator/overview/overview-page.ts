@@ -8,6 +8,7 @@ import { formatNumber } from '#shared/language/numbers';
 import { DAY, HOUR, SECOND } from '#shared/time/durations';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
+import { onDeskChange } from '../../../services/desk/desk-changes';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { CuratorPage } from '../../../shared/layout/curator-page';
@@ -63,6 +64,10 @@ export class OverviewPage {
     const named = (hours: number): string => formatSpan(hours * HOUR, this.language());
     if (toHours === undefined) return this.t().over(named(fromHours));
     return fromHours === 0 ? this.t().under(named(toHours)) : `${named(fromHours)} – ${named(toHours)}`;
+  }
+
+  constructor() {
+    onDeskChange(['listing', 'deal'], this.overview.reload);
   }
 
   private figuresOf({ queue: { count, oldestSubmittedAt }, decisions }: Overview): Record<'label' | 'value', string>[] {

@@ -46,21 +46,22 @@
 
 @if (item.status === 'open') {
   <div class="cluster">
-    <button type="button" class="btn small primary" [disabled]="writing.disabled()" (click)="resolve()">
+    <button type="button" class="btn small primary" [disabled]="disabled()" (click)="resolved.emit()">
       {{ t().resolve }}
     </button>
-    <button
-      type="button"
-      class="btn small soft"
-      [disabled]="writing.disabled()"
-      (click)="close({ status: 'dismissed' })"
-    >
+    <button type="button" class="btn small soft" [disabled]="disabled()" (click)="dismissed.emit()">
       {{ t().dismiss }}
     </button>
-    @if (item.listingId && item.listingStatus === 'published') {
-      <button type="button" class="btn small danger" [disabled]="writing.disabled()" (click)="archive(item.listingId)">
+    @if (publishedListing(); as listing) {
+      <button type="button" class="btn small danger" [disabled]="disabled()" (click)="archived.emit(listing)">
         {{ t().archive }}
       </button>
     }
+  </div>
+} @else if (item.status === 'dismissed') {
+  <div class="cluster">
+    <button type="button" class="btn small soft" [disabled]="disabled()" (click)="reopened.emit()">
+      {{ t().reopen }}
+    </button>
   </div>
 }

@@ -20,5 +20,8 @@ export const reportTexts = {
   resolve: { en: 'Resolve', ru: 'Решено' },
   resolveTitle: { en: 'Close the report', ru: 'Закрыть жалобу' },
   resolution: { en: 'What was done', ru: 'Что сделано' },
+  wasDismissed: { en: 'The report is dismissed', ru: 'Жалоба отклонена' },
+  reopen: { en: 'Reopen', ru: 'Открыть снова' },
+  reopened: { en: 'The report is open again', ru: 'Жалоба снова открыта' },
   closed: { en: 'The report is closed', ru: 'Жалоба закрыта' },
 } as const satisfies Texts;

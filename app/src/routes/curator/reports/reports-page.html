@@ -9,7 +9,15 @@
 
   <kv-read-state shape="rows" [read]="reports" />
   @for (report of reports.items(); track report.id) {
-    <kv-report-card [report]="report" (changed)="reports.reload()" (accountOpened)="openAccountId.set($event)" />
+    <kv-report-card
+      [report]="report"
+      [disabled]="writing.disabled()"
+      (resolved)="resolve(report)"
+      (dismissed)="dismiss(report)"
+      (reopened)="reopen(report)"
+      (archived)="archive($event)"
+      (accountOpened)="openAccountId.set($event)"
+    />
   } @empty {
     @if (reports.value()) {
       <kv-empty-state [icon]="icon" [heading]="t().empty" [text]="t().emptyText" />

@@ -6,6 +6,9 @@
     (keydown.control.enter)="send()"
     (keydown.meta.enter)="send()"
   >
+    @if (hindrance(); as hindrance) {
+      <p role="alert" class="card waiting">{{ hindrance }}</p>
+    }
     <div class="cluster" role="group" [attr.aria-label]="t().templates">
       @for (template of templates(); track template.name.en) {
         <button type="button" class="pill" [attr.aria-pressed]="isUsed(template)" (click)="toggle(template)">
@@ -40,7 +43,13 @@
       }
     </select>
   </form>
-  <button slot="bar" type="button" class="btn primary" [disabled]="disabled() || sending.disabled()" (click)="send()">
+  <button
+    slot="bar"
+    type="button"
+    class="btn primary"
+    [disabled]="!!hindrance() || sending.disabled()"
+    (click)="send()"
+  >
     {{ t().send }}<span class="wide-only" aria-hidden="true">· Ctrl+Enter</span>
   </button>
 </kv-sheet>

@@ -5,14 +5,15 @@ import {
   effect,
   inject,
   input,
-  model,
   output,
   signal,
   viewChild,
   type ElementRef,
 } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { close } from 'ionicons/icons';
+import { fromEvent } from 'rxjs';
 import type { Review } from '#shared/desk/review';
 import { suitsListing } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
@@ -30,6 +31,7 @@ import { Sheet } from '../../../shared/layout/sheet';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { REMARK_TEMPLATES, type RemarkTemplate } from './remark-templates';
 import { returnTexts } from './return-texts';
+import { typeInto } from './type-into';
 
 /** The owner's form shows the point with the address, so it is remarked on there. */
 const PART_OF_ADDRESS: FactName[] = ['lat', 'lon', 'pointSource'];
@@ -53,12 +55,13 @@ export class ReturnSheet {
   private readonly isWide = injectIsWide();
   private readonly fields = viewChild.required<ElementRef<HTMLElement>>('fields');
   readonly review = input.required<Review>();
-  readonly open = model(false);
-  readonly disabled = input(false);
+  /** What has happened since the curator began, and now stands in the way of sending. */
+  readonly hindrance = input<string>();
   /** The returned listing, or nothing after a refusal. */
   readonly finished = output<Listing | undefined>();
 
   protected readonly t = injectTexts(returnTexts);
+  protected readonly open = signal(false);
   protected readonly labels = factLabels;
   protected readonly closeIcon = close;
   protected readonly form = createForm(Return.pick({ remark: true }), { remark: '' });
@@ -85,6 +88,13 @@ export class ReturnSheet {
   private readonly keepsDraft = signal(false);
 
   constructor() {
+    // Until the sheet has opened, the desk would take these keys for its shortcuts.
+    fromEvent<KeyboardEvent>(document, 'keydown', { capture: true })
+      .pipe(takeUntilDestroyed())
+      .subscribe((event) => {
+        const field = this.open() && this.remarkField();
+        if (field) typeInto(field, event);
+      });
     // A curator may close the sheet to look at a duplicate, and come back.
     afterNextRender(() => void this.restoreDraft());
     effect(() => {
@@ -98,15 +108,23 @@ export class ReturnSheet {
   private async restoreDraft(): Promise<void> {
     const draft = await this.drafts.load<Draft>(this.draftKey());
     if (draft) {
-      this.form.patch({ remark: draft.remark });
+      this.form.patch({ remark: draft.remark + this.form.value().remark });
       this.notes.set(new Map(draft.notes));
     }
     this.keepsDraft.set(true);
   }
 
+  show(): void {
+    this.open.set(true);
+  }
+
+  private remarkField(): HTMLTextAreaElement | null {
+    return this.fields().nativeElement.querySelector('textarea');
+  }
+
   /** On a phone the keyboard would cover the templates. */
   protected focusRemark(): void {
-    if (this.open() && this.isWide()) this.fields().nativeElement.querySelector('textarea')?.focus();
+    if (this.open() && this.isWide()) this.remarkField()?.focus();
   }
 
   protected isUsed({ remark }: RemarkTemplate): boolean {
@@ -145,11 +163,12 @@ export class ReturnSheet {
 
   protected async send(): Promise<void> {
     const valid = this.form.validate();
-    if (!valid || this.disabled() || this.sending.disabled()) return;
-    const { id, revision } = this.review().listing;
+    if (!valid || this.hindrance() || this.sending.disabled()) return;
+    const { id, revision, title } = this.review().listing;
+    const evidenceIds = this.review().evidence.map((document) => document.id);
     const fieldRemarks = Object.fromEntries([...this.notes()].filter(([, text]) => text.trim()));
-    const request = { params: { id }, body: { ...valid, revision, fieldRemarks } };
-    const options = { retry: () => this.send(), form: this.form, done: this.t().done };
+    const request = { params: { id }, body: { ...valid, revision, fieldRemarks, evidenceIds } };
+    const options = { retry: () => this.send(), form: this.form, done: this.t().done(title) };
     const returned = await this.sending.run(() => this.api.call(listingsApi.return, request), options);
     if (returned) {
       this.keepsDraft.set(false);

@@ -12,5 +12,8 @@ export const returnTexts = {
   addField: { en: 'Add a note to a field', ru: 'Добавить замечание к полю' },
   remove: { en: (field: string) => `Remove the note: ${field}`, ru: (field: string) => `Убрать замечание: ${field}` },
   send: { en: 'Send back', ru: 'Вернуть собственнику' },
-  done: { en: 'Sent back to the owner', ru: 'Возвращено собственнику' },
+  done: {
+    en: (title: string) => `Sent back to the owner: ${title}`,
+    ru: (title: string) => `Возвращено собственнику: ${title}`,
+  },
 } as const satisfies Texts;

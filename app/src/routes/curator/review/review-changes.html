@@ -35,7 +35,13 @@
       <p class="muted small user-text">{{ t().asked(remark) }}</p>
     }
   </div>
-} @empty {
+}
+@for (document of newEvidence(); track document.id) {
+  <div>
+    {{ t().newDocument }}: <b>{{ kindNames[document.kind] | text }}</b>
+  </div>
+}
+@if (lines().length + newEvidence().length === 0) {
   <p>{{ t().nothingChanged }}</p>
 }
 @if (generalRemark(); as remark) {

@@ -5,7 +5,9 @@ import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
 import { FACT_NAMES, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import { withoutFieldRemarks } from '#shared/listings/remarks';
+import { evidenceKindNames, type Evidence } from '#shared/trust/evidence';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { TextPipe } from '../../../shared/language/pipes';
 import { changedWords } from './changed-words';
 import { ReviewPhotos } from './review-photos';
 import { reviewTexts } from './review-texts';
@@ -29,15 +31,17 @@ const HEADINGS = {
   selector: 'kv-review-changes',
   templateUrl: './review-changes.html',
   styleUrl: './review-changes.scss',
-  imports: [ReviewPhotos],
+  imports: [ReviewPhotos, TextPipe],
 })
 export class ReviewChanges {
   private readonly language = injectLanguage();
   readonly lastSeen = input.required<LastSeen>();
   readonly listing = input.required<ListingFacts>();
   readonly remark = input<string>();
+  readonly newEvidence = input.required<Evidence[]>();
 
   protected readonly t = injectTexts(reviewTexts);
+  protected readonly kindNames = evidenceKindNames;
   protected readonly heading = computed(() => this.t()[HEADINGS[this.lastSeen().decision]]);
   protected readonly generalRemark = computed(() => {
     const { decision, fieldRemarks } = this.lastSeen();

@@ -37,7 +37,7 @@
         <b>{{ kindNames[file.kind] | text }}</b>
         <span class="when muted small truncate">{{ file.createdAt | date: 'day' }} · {{ file.name }}</span>
       </span>
-      @if (isNew(file)) {
+      @if (unread().includes(file)) {
         <span class="chip waiting">{{ t().newEvidence }}</span>
       }
     </button>

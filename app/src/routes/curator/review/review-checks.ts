@@ -1,10 +1,9 @@
-import { Component, computed, inject, input, model, output } from '@angular/core';
+import { Component, computed, DestroyRef, inject, input, model, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { documentAttachOutline } from 'ionicons/icons';
 import type { Review } from '#shared/desk/review';
 import { CHECK_KINDS, isOldCheck, type CheckKind } from '#shared/listings/checks';
 import { checkNames } from '#shared/listings/fact-texts';
-import type { Listing } from '#shared/listings/listing';
 import type { Approval } from '#shared/listings/listings-api';
 import { evidenceKindNames, type Evidence } from '#shared/trust/evidence';
 import { trustApi } from '#shared/trust/trust-api';
@@ -19,10 +18,10 @@ import { reviewTexts } from './review-texts';
 /** What the curator has ticked or unticked now. An earlier tick that is left alone keeps its date. */
 export type Ticks = Partial<Record<CheckKind, boolean>>;
 
-export function approvalOf({ revision }: Listing, ticks: Ticks, evidenceIds: string[] | undefined): Approval {
+export function approvalOf({ listing, evidence }: Review, ticks: Ticks): Approval {
   return {
-    revision,
-    evidenceIds,
+    revision: listing.revision,
+    evidenceIds: evidence.map(({ id }) => id),
     checks: CHECK_KINDS.filter((kind) => ticks[kind] === true),
     dropChecks: CHECK_KINDS.filter((kind) => ticks[kind] === false),
   };
@@ -38,8 +37,9 @@ export function approvalOf({ revision }: Listing, ticks: Ticks, evidenceIds: str
 export class ReviewChecks {
   private readonly documents = inject(Documents);
   private readonly language = injectLanguage();
+  private readonly life = inject(DestroyRef);
   readonly review = input.required<Review>();
-  readonly late = input.required<Evidence[]>();
+  readonly unread = input.required<Evidence[]>();
   readonly disabled = input(false);
   readonly ticks = model.required<Ticks>();
   readonly opened = output<Evidence>();
@@ -77,23 +77,19 @@ export class ReviewChecks {
   private openNext(): void {
     const { evidence } = this.review();
     const next =
-      this.late()[0] ?? evidence[evidence.findIndex(({ id }) => id === this.lastOpenedId) + 1] ?? evidence[0];
-    if (next) this.open(next);
+      this.unread()[0] ?? evidence[evidence.findIndex(({ id }) => id === this.lastOpenedId) + 1] ?? evidence[0];
+    if (next) void this.open(next);
   }
 
-  protected isNew(document: Evidence): boolean {
-    const since = this.review().newEvidenceSince;
-    return since === null ? this.late().includes(document) : document.createdAt >= since;
-  }
-
-  open(document: Evidence): void {
+  async open(document: Evidence): Promise<void> {
     const { id, listingId, kind } = document;
-    this.lastOpenedId = id;
-    this.opened.emit(document);
     const facts = factsToVerify(kind, this.review(), this.language());
     const params = { id: listingId, evidenceId: id };
-    void this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts), {
+    const isShown = await this.opening.run(() => this.documents.open(trustApi.downloadEvidence, { params }, facts), {
       retry: () => this.open(document),
     });
+    if (!isShown || this.life.destroyed) return;
+    this.lastOpenedId = id;
+    this.opened.emit(document);
   }
 }

@@ -38,11 +38,15 @@
   </section>
 
   <div class="stack claims">
+    @if (review().takedown || review().openReports.length > 0) {
+      <kv-review-past class="card danger" [review]="review()" />
+    }
     @if (review().lastSeen; as lastSeen) {
       <kv-review-changes
         class="card accent"
         [lastSeen]="lastSeen"
         [listing]="listing"
+        [newEvidence]="newEvidence()"
         [remark]="review().remarks[0]?.note"
       />
     }
@@ -86,8 +90,8 @@
     @if (review().remarks.length > 0) {
       <section class="card">
         <h3>{{ t().earlierRemarks }}</h3>
-        @for (remark of review().remarks; track $index) {
-          <p class="user-text">{{ remark.note }}</p>
+        @for (remark of remarks(); track $index) {
+          <p class="user-text">{{ remark.lines }}</p>
           <p class="muted small">{{ remark.curatorName }} · {{ remark.at | date: 'dayTime' }}</p>
         }
       </section>

@@ -2,7 +2,9 @@ import { Component, computed, inject, input, output, signal } from '@angular/cor
 import type { Review } from '#shared/desk/review';
 import { factLabels, pointSourceNames } from '#shared/listings/fact-texts';
 import { listingHeadline } from '#shared/listings/headline';
+import { FACT_NAMES } from '#shared/listings/listing-facts';
 import { listingSummary } from '#shared/listings/listing-texts';
+import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { Session } from '../../../services/session/session';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
@@ -13,6 +15,7 @@ import { AccountSheet } from '../accounts/account-sheet';
 import { ReviewChanges } from './review-changes';
 import { ReviewFacts } from './review-facts';
 import { ReviewFlags } from './review-flags';
+import { ReviewPast } from './review-past';
 import { ReviewPhotos } from './review-photos';
 import { reviewTexts } from './review-texts';
 
@@ -28,6 +31,7 @@ import { reviewTexts } from './review-texts';
     ReviewChanges,
     ReviewFlags,
     ReviewFacts,
+    ReviewPast,
     AccountRow,
     AccountSheet,
     DatePipe,
@@ -51,6 +55,18 @@ export class ReviewDetails {
     return lat === null || lon === null ? undefined : { lat, lon };
   });
   protected readonly flagKinds = computed(() => [...new Set(this.review().flags.map(({ kind }) => kind))]);
+  protected readonly newEvidence = computed(() => {
+    const { evidence, newEvidenceIds } = this.review();
+    return evidence.filter(({ id }) => newEvidenceIds.includes(id));
+  });
+  protected readonly remarks = computed(() =>
+    this.review().remarks.map(({ note, fieldRemarks, ...remark }) => {
+      const onFields = FACT_NAMES.flatMap((name) =>
+        fieldRemarks?.[name] ? `${factLabels[name][this.language()]}: ${fieldRemarks[name]}` : [],
+      );
+      return { ...remark, lines: [withoutFieldRemarks(note, fieldRemarks ?? {}), ...onFields].join('\n').trim() };
+    }),
+  );
   protected readonly colleague = computed(() => {
     const { takenBy } = this.review();
     return takenBy?.id === this.session.userId() ? null : takenBy;

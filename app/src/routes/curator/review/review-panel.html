@@ -3,7 +3,7 @@
     <kv-review-details [review]="review" (ownerChanged)="read.reload()">
       <kv-review-checks
         [review]="review"
-        [late]="seen.lateEvidence()"
+        [unread]="seen.newEvidence()"
         [disabled]="!canTick()"
         [(ticks)]="ticks"
         (opened)="seen.addEvidence($event)"
@@ -13,19 +13,13 @@
           slot="end"
           type="button"
           class="btn danger"
-          [disabled]="writing.disabled()"
-          (click)="archive(review.listing.id)"
+          [disabled]="writing.disabled() || seen.isOvertaken()"
+          (click)="archive(review.listing)"
         >
           {{ t().archive }}
         </button>
       }
     </kv-review-details>
-    <kv-return-sheet
-      [review]="review"
-      [(open)]="isReturning"
-      [disabled]="seen.isOvertaken()"
-      (finished)="conclude($event)"
-    />
   } @else if (isWithdrawn()) {
     <kv-empty-state [icon]="withdrawnIcon" [heading]="t().withdrawn">
       <button type="button" class="btn primary" (click)="skipped.emit()">
@@ -37,18 +31,26 @@
   }
 </div>
 
+@if (lastReview(); as review) {
+  <kv-return-sheet [review]="review" [hindrance]="hindrance()" (finished)="conclude($event)" />
+}
+
 @if (review(); as review) {
   <div class="decision">
     @if (!isWaiting()) {
       <p role="status"><kv-status-chip [status]="review.listing.status" /></p>
     }
+    @if (hindrance(); as hindrance) {
+      <p role="alert" class="text-waiting">{{ hindrance }}</p>
+    }
     @if (isAtDesk() && seen.isOvertaken()) {
-      <p role="alert" class="text-waiting">{{ t().newVersion }}</p>
-      <button type="button" class="btn soft" (click)="seen.revision.set(review.listing.revision)">
-        {{ t().seeNewVersion }}
+      <button type="button" class="btn soft" (click)="seen.catchUp()">
+        {{ seen.hasNewRevision() ? t().seeNewVersion : t().seeAsItIs }}
       </button>
+      @if (!isWaiting()) {
+        <button type="button" class="btn soft" (click)="skipped.emit()">{{ nextId() ? t().next : t().toQueue }}</button>
+      }
     } @else if (isAtDesk() && seen.lateEvidence()[0]; as document) {
-      <p role="alert" class="text-waiting">{{ t().lateEvidence }}</p>
       <button type="button" class="btn soft" (click)="checks()?.open(document)">{{ t().seeLateEvidence }}</button>
     } @else if (!isWaiting()) {
       <button type="button" class="btn soft" (click)="skipped.emit()">{{ nextId() ? t().next : t().toQueue }}</button>
@@ -58,13 +60,7 @@
         </button>
       }
     } @else {
-      <button
-        type="button"
-        class="btn soft"
-        aria-keyshortcuts="R"
-        [disabled]="!canDecide()"
-        (click)="isReturning.set(true)"
-      >
+      <button type="button" class="btn soft" aria-keyshortcuts="R" [disabled]="!canDecide()" (click)="startReturn()">
         {{ t().return }}<span class="wide-only" aria-hidden="true">· R</span>
       </button>
       <button type="button" class="btn primary" aria-keyshortcuts="A" [disabled]="!canApprove()" (click)="approve()">

@@ -5,7 +5,7 @@ export const reviewTexts = {
   submission: { en: 'Submission', ru: 'Заявка' },
   approve: { en: 'Approve', ru: 'Опубликовать' },
   return: { en: 'Return', ru: 'Вернуть' },
-  approved: { en: 'Published', ru: 'Опубликовано' },
+  approved: { en: (title: string) => `Published: ${title}`, ru: (title: string) => `Опубликовано: ${title}` },
   archive: { en: 'Archive with a reason', ru: 'В архив с указанием причины' },
   next: { en: 'Open the next', ru: 'К следующей' },
   toQueue: { en: 'To the queue', ru: 'К очереди' },
@@ -14,6 +14,7 @@ export const reviewTexts = {
     ru: 'Пока заявка была открыта, собственник прислал новую версию.',
   },
   seeNewVersion: { en: 'Review the new version', ru: 'Проверить новую версию' },
+  seeAsItIs: { en: 'Look at it as it is now', ru: 'Посмотреть, как теперь' },
   lateEvidence: { en: 'The owner has attached another document.', ru: 'Собственник приложил ещё один документ.' },
   seeLateEvidence: { en: 'Open the new document', ru: 'Открыть новый документ' },
   newEvidence: { en: 'New', ru: 'Новый' },
@@ -35,6 +36,7 @@ export const reviewTexts = {
   changedSinceApproval: { en: 'What changed since publication', ru: 'Что изменилось после публикации' },
   changedSinceArchive: { en: 'What changed since it was turned down', ru: 'Что изменилось после отклонения' },
   nothingChanged: { en: 'Nothing was changed', ru: 'Ничего не изменилось' },
+  newDocument: { en: 'New document', ru: 'Новый документ' },
   notChanged: { en: 'not changed', ru: 'не исправлено' },
   asked: { en: (remark: string) => `Remark: “${remark}”`, ru: (remark: string) => `Замечание: «${remark}»` },
   askedOverall: {
@@ -54,11 +56,15 @@ export const reviewTexts = {
   old: { en: 'old', ru: 'устарело' },
   renew: { en: 'Renew', ru: 'Обновить' },
   saveTicks: { en: 'Save ticks', ru: 'Сохранить отметки' },
-  ticksSaved: { en: 'Ticks saved', ru: 'Отметки сохранены' },
+  ticksSaved: { en: (title: string) => `Ticks saved: ${title}`, ru: (title: string) => `Отметки сохранены: ${title}` },
   evidence: { en: 'Evidence', ru: 'Документы' },
   noEvidence: { en: 'The owner has attached no documents.', ru: 'Собственник не приложил документов.' },
 
   owner: { en: 'Owner', ru: 'Собственник' },
+
+  takenDown: { en: 'Taken down by a curator', ru: 'Снято куратором' },
+  takenDownWithOwner: { en: 'Taken down when its owner was suspended', ru: 'Снято при блокировке собственника' },
+  openReports: { en: 'Open reports', ru: 'Открытые жалобы' },
 
   flags: { en: 'Worth a look', ru: 'Обратите внимание' },
   duplicate: { en: 'Possible duplicate', ru: 'Возможный дубль' },

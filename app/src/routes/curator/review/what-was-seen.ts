@@ -1,4 +1,4 @@
-import { computed, linkedSignal, type Signal, type WritableSignal } from '@angular/core';
+import { computed, linkedSignal, signal, type Signal, type WritableSignal } from '@angular/core';
 import type { Review } from '#shared/desk/review';
 import type { Evidence } from '#shared/trust/evidence';
 
@@ -10,14 +10,29 @@ function firstOf<Value>(source: () => Value | undefined): WritableSignal<Value |
   });
 }
 
-/** What a curator is looking at. A version or a document that arrives later needs a deliberate look before a decision. */
+const versionOf = (review: Review | undefined): string | undefined =>
+  review && [review.listing.revision, review.listing.status, review.recheckCount].join();
+
+/** What a curator is looking at. A version, a decision or a document that comes later needs a deliberate look. */
 export class WhatWasSeen {
-  readonly revision = firstOf(() => this.review()?.listing.revision);
-  readonly evidenceIds = firstOf(() => this.review()?.evidence.map(({ id }) => id));
-  readonly isOvertaken = computed(() => this.review()?.listing.revision !== this.revision());
+  private readonly accepted = firstOf(() => this.review());
+  private readonly firstEvidence = firstOf(() => this.review()?.evidence.map(({ id }) => id));
+  private readonly opened = signal<ReadonlySet<string>>(new Set());
+  private readonly unopened = computed(() => this.review()?.evidence.filter(({ id }) => !this.opened().has(id)) ?? []);
+
+  /** Changes with each new revision, and with each decision on one. */
+  readonly version = computed(() => versionOf(this.review()));
+  readonly isOvertaken = computed(() => this.version() !== versionOf(this.accepted()));
+  readonly hasNewRevision = computed(() => this.review()?.listing.revision !== this.accepted()?.listing.revision);
+  /** Attached while the curator was reading, and not opened since. */
   readonly lateEvidence = computed(() => {
-    const seen = this.evidenceIds();
-    return this.review()?.evidence.filter(({ id }) => !seen?.includes(id)) ?? [];
+    const first = this.firstEvidence();
+    return this.unopened().filter(({ id }) => !first?.includes(id));
+  });
+  /** The late documents, and then the others that neither a decision has covered nor this curator has opened. */
+  readonly newEvidence = computed(() => {
+    const uncovered = this.unopened().filter(({ id }) => this.review()?.newEvidenceIds.includes(id));
+    return [...new Set([...this.lateEvidence(), ...uncovered])];
   });
 
   private readonly review: Signal<Review | undefined>;
@@ -26,8 +41,11 @@ export class WhatWasSeen {
     this.review = review;
   }
 
+  catchUp(): void {
+    this.accepted.set(this.review());
+  }
+
   addEvidence({ id }: Evidence): void {
-    const present = this.review()?.evidence.map((each) => each.id);
-    this.evidenceIds.update((seen) => present?.filter((each) => each === id || seen?.includes(each)));
+    this.opened.update((ids) => new Set(ids).add(id));
   }
 }
