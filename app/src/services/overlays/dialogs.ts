@@ -31,10 +31,6 @@ export class Dialogs {
     return (await Dialog.confirm({ ...words, okButtonTitle: confirm, cancelButtonTitle: this.t().cancel })).value;
   }
 
-  askReason(question: Omit<ReasonQuestion, 'subject'>): Promise<string | undefined> {
-    return this.withReason({ ...question, subject: question.title }, (reason) => Promise.resolve(reason));
-  }
-
   /**
    * Asks for a reason and sends it. After a failure the sheet stays, with the text. If the record has changed, the sheet
    * gives way to it, and the text is there the next time. Gives the reply, if there was one.
