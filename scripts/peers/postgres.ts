@@ -74,6 +74,26 @@ export class Postgres implements AsyncDisposable {
     await runTool('pg_ctl', 'start', '--wait', '-D', this.#folder, '-l', join(this.#folder, 'log'), '-o', options);
   }
 
+  /** As an operator does: each client is told that its session is over. */
+  async restart(): Promise<void> {
+    await runTool('pg_ctl', 'stop', '--wait', '-D', this.#folder, '--mode=fast');
+    await this.resume();
+  }
+
+  /** Suspends this cluster's processes until disposed of, so that connections stay open and get no answer. */
+  async freeze(): Promise<Disposable> {
+    const postmaster = Number.parseInt(readFileSync(join(this.#folder, 'postmaster.pid'), 'utf8'));
+    process.kill(postmaster, 'SIGSTOP');
+    const { stdout } = await exec('pgrep', ['-P', String(postmaster)]);
+    const children = stdout.trim().split('\n').map(Number);
+    for (const pid of children) process.kill(pid, 'SIGSTOP');
+    return {
+      [Symbol.dispose]() {
+        for (const pid of [...children, postmaster]) process.kill(pid, 'SIGCONT');
+      },
+    };
+  }
+
   /** Stops as in a crash: no goodbye to clients and no checkpoint. */
   async crash(): Promise<void> {
     await runTool('pg_ctl', 'stop', '--wait', '-D', this.#folder, '--mode=immediate');

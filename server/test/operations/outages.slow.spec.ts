@@ -58,7 +58,7 @@ it('holds an event stream through a long outage, and ends it as soon as PostgreS
   const before = await openEvents(server.url, owner);
 
   await postgres.crash();
-  // The job queue's own listener has just failed again, and will not try for 30 seconds.
+  // Longer than a stream's heartbeat.
   await setTimeout(33_000);
   expect(before.hasEnded).toBe(false);
   await postgres.resume();

@@ -1,11 +1,13 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import type { ConstructorOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import { MINUTE, SECOND } from '#shared/time/durations';
 import { messageOf } from '../../utils/errors.ts';
 import { COLUMN_PARSERS } from './columns.ts';
 import { databaseOn, type Connection } from './connection.ts';
 import type { Database } from './database.ts';
+import { PostgresWatch } from './postgres-watch.ts';
 import { withPreparedStatements } from './prepared.ts';
 
 /** The name under which every open Kvadrat process shows in `pg_stat_activity`. */
@@ -25,27 +27,43 @@ async function requireSuitable(db: Database): Promise<void> {
   }
 }
 
-export async function openPostgres(connectionString: string, max: number, log: Logger): Promise<Connection> {
-  const types = new pg.TypeOverrides();
-  for (const [typeId, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(typeId), parse);
-  const reach = { connectionString, connectionTimeoutMillis: 10 * SECOND, keepAlive: true };
-  const pool = new pg.Pool({
-    ...reach,
-    max,
-    // A new connection must plan its statements and map the shared buffers again, which slows its first thousands of searches.
-    idleTimeoutMillis: 10 * MINUTE,
-    types,
-    application_name: 'kvadrat',
-    keepAliveInitialDelayMillis: 10 * SECOND,
-  });
+function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool(config);
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   // A connection lost inside a transaction fails its next query. With no listener it would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export async function openPostgres(connectionString: string, max: number, log: Logger): Promise<Connection> {
+  const types = new pg.TypeOverrides();
+  for (const [typeId, parse] of Object.entries(COLUMN_PARSERS)) types.setTypeParser(Number(typeId), parse);
+  const watch = new PostgresWatch({ connectionString, application_name: QUEUE_APPLICATION_NAME }, log);
+  const reach = {
+    connectionString,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    stream: watch.openSocket,
+  };
+  // A new connection must plan its statements and map the shared buffers again, which slows its first thousands of searches.
+  const pool = openPool({ ...reach, max, idleTimeoutMillis: 10 * MINUTE, types, application_name: 'kvadrat' }, log);
 
   const db = databaseOn(new PostgresDialect({ pool: withPreparedStatements(pool) }));
   await requireSuitable(db).catch(async (cause: unknown) => {
     await db.destroy();
     throw new Error(`DATABASE_URL: ${messageOf(cause)}`, { cause });
   });
-  return { db, queue: { ...reach, max: 4, application_name: QUEUE_APPLICATION_NAME }, close: () => db.destroy() };
+
+  const queuePool = openPool({ ...reach, max: 4, application_name: QUEUE_APPLICATION_NAME }, log);
+  const queueDb: ConstructorOptions['db'] = {
+    executeSql: (text, values) => queuePool.query(text, values),
+    listen: (channel, onNotify, onConnect) => watch.listen({ channel, onNotify, onConnect }),
+  };
+  async function close(): Promise<void> {
+    // The watch goes last, since it is what ends connections to a silent server.
+    await Promise.all([db.destroy(), queuePool.end()]);
+    await watch.close();
+  }
+  return { db, queue: { db: queueDb }, close };
 }
