@@ -25,7 +25,7 @@ export interface Seen {
   revision?: number;
 }
 
-export async function requireAsSeen({ tx }: Work, actor: Actor, listing: ListingRow, seen: Seen): Promise<void> {
+async function requireAsSeen({ tx }: Work, actor: Actor, listing: ListingRow, seen: Seen): Promise<void> {
   const { status = listing.status, revision = listing.revision } = seen;
   if (status !== listing.status) throw await staleDecision(tx, actor, listing);
   if (revision === listing.revision) return;
