@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { importsApi } from '#shared/imports/imports-api';
-import { importFile } from '../../server/test/actors/imports.ts';
+import { importFile, myListings, photoArchive } from '../../server/test/actors/imports.ts';
 import { AGENCY_HEADERS, agencyRow, csv, sheet, workbook, zip } from '../../server/test/import-files.ts';
 import { samplePhoto } from '../../server/test/person.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
@@ -91,4 +91,58 @@ test('offers to archive what the feed no longer has', async ({ market, open }) =
   await page.getByRole('button', { name: 'Archive', exact: true }).click();
   await expect(page.getByText('Archived: 1')).toBeVisible();
   expect((await owner.call(cabinetApi.listings)).counts).toMatchObject({ in_review: 1, published: 1, archived: 1 });
+});
+
+test('leads next week’s file with what needs attention, and writes sweeping changes only after a second look', async ({
+  market,
+  open,
+}) => {
+  const owner = await market.newPerson();
+  const headers = 'ID;Тип;Адрес;Площадь;Аренда';
+  const unit = (number: number, rate: string | number, street = 'Лесная') =>
+    `А-${number};Офис;Москва, ${street}, ${number};90;${rate}`;
+  const first = csv(headers, ...[1, 2, 3, 4, 5].map((number) => unit(number, 28_000)));
+  await importFile(market, owner, first, {
+    options: { rentUnit: 'm2_year' },
+    archive: await photoArchive('А-1_1.jpg'),
+  });
+
+  const page = await open('/import', { as: owner, language: 'ru' });
+  const next = csv(
+    headers,
+    unit(1, 30_000),
+    unit(2, 30_000),
+    unit(3, 30_000),
+    unit(4, '38-39 тыс'),
+    unit(5, 28_000, 'Садовая'),
+  );
+  await choose(page, 'Другой файл', 'неделя-2.csv', next);
+  await expect(page.getByText('Прочитано как в прошлый раз: единица аренды')).toBeVisible();
+  await expect(page.getByText('Цена изменится в объявлениях: 3 из 4')).toBeInViewport();
+  await choose(page, 'Добавить архив с фото', 'фото.zip', await photoArchive('A-1_2.jpg', 'A-9.jpg'));
+  await expect(page.getByText('A-9.jpg')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Удалить прежние фото у 1 объявления' })).not.toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('heading', { name: 'Изменится большинство объявлений' }).scrollIntoViewIfNeeded();
+  await screenshot(page, 'import-attention');
+
+  await page.getByRole('button', { name: 'Показать строки' }).click();
+  await expect(page.getByRole('button', { name: 'Требуют внимания · 2', pressed: true })).toBeInViewport();
+  await screenshot(page, 'import-question');
+  await page.getByRole('button', { name: 'Да, обновить его' }).click();
+  await page.getByRole('button', { name: 'Изменённые · 4' }).click();
+  await page.locator('kv-import-row').filter({ hasText: 'ID А-1' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('img', { name: 'Фото 1' })).toBeVisible();
+  await screenshot(page, 'import-thumbnails');
+
+  await page.getByRole('button', { name: 'Импортировать 4 объявления' }).click();
+  await expect(page.getByText('3 из 5. Так бывает')).toBeVisible();
+  await page.getByRole('button', { name: 'Всё верно, импортировать' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Импортируем' })).toBeVisible();
+  await market.runJobs();
+  await expect(page.getByRole('status').filter({ hasText: 'Импорт завершён' })).not.toContainClass('done');
+  await expect(page.getByRole('heading', { name: 'Требуют внимания' })).toBeInViewport();
+  expect((await myListings(owner)).map(({ price }) => price).sort()).toEqual([
+    210_000, 210_000, 225_000, 225_000, 225_000,
+  ]);
 });

@@ -47,3 +47,6 @@ export function agencyRow(number: number, rate = 24_000): (string | number)[] {
     `Светлое помещение № ${number} с отделкой, окнами во двор и круглосуточным доступом. Рядом метро и парковка.`,
   ];
 }
+
+export const agencyTable = (...rows: (string | number)[][]) =>
+  csv(...[AGENCY_HEADERS, ...rows].map((row) => row.join(';')));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '#shared/api';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
-import { previewFile } from '../actors/imports.ts';
+import { previewFile, writeImport } from '../actors/imports.ts';
 import { csv } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
 import type { Person } from '../person.ts';
@@ -36,7 +36,8 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   await anna.call(api.trust.addEvidence, { params: listing, file: samplePdf(`${ANNA.name}.pdf`) });
   await anna.draftListing({ title: SIGNATURE });
   await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
-  await previewFile(anna, csv('Тип;Адрес;Площадь;Цена;Описание', `Офис;Москва;80;9000000;${SIGNATURE}`));
+  const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);
+  await writeImport(market, anna, await previewFile(anna, table));
   await seeker.call(api.favourites.add, { params: { listingId: listing.id } });
   await seeker.call(api.deals.start, { body: { listingId: listing.id }, headers: repeatable() });
   const selling = await dealAt({ ...market, owner: anna }, 'documents_check', listing);

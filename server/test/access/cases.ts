@@ -1,5 +1,6 @@
 import { api } from '#shared/api';
 import type { Endpoint } from '#shared/http/endpoint';
+import { sha256 } from '../../src/utils/hash.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
@@ -155,6 +156,9 @@ const CASES: Cases = {
     start:      [OWNERS_OWN, on('preview')],
     submit:     ['401 404 404 409 404', on('preview')],
     stop:       [OWNERS_OWN, on('preview')],
+    thumbnail:  [OWNERS_OWN, ({ preview, photo }) => ({ params: { id: preview.id, key: sha256(photo) } })],
+    sources:    [SIGNED_IN],
+    runs:       [OWNERS_OWN, on('source')],
   },
   cabinet: {
     listings: [SIGNED_IN],

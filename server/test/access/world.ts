@@ -11,8 +11,8 @@ import {
   startDeal,
   uploadDocument,
 } from '../actors/deals.ts';
-import { previewFile } from '../actors/imports.ts';
-import { csv } from '../import-files.ts';
+import { previewFile, writeImport } from '../actors/imports.ts';
+import { csv, zip } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
 import { samplePhoto } from '../person.ts';
 
@@ -95,6 +95,13 @@ async function makeDeals(market: Marketplace) {
   };
 }
 
+/** Its one row is housing, so it adds no listing to the world. */
+async function emptySource(market: Marketplace) {
+  const { owner } = market;
+  await writeImport(market, owner, await previewFile(owner, csv('Тип;Площадь', 'Квартира;40')));
+  return (await owner.call(api.imports.sources)).items[0]!;
+}
+
 /** A record of every kind. Listings and the import are the owner's; the seeker made every proposal and the rest. */
 export async function buildWorld(market: Marketplace) {
   const { guest, owner, seeker, curator } = market;
@@ -123,7 +130,8 @@ export async function buildWorld(market: Marketplace) {
     code: { ...newcomer, code: market.codeFor(newcomer.email) },
     signIn: await db.selectFrom('signIns').select('id').where('userId', '=', seeker.id).executeTakeFirstOrThrow(),
     notification: await notification.executeTakeFirstOrThrow(),
-    preview: await previewFile(owner, SPREADSHEET),
+    source: await emptySource(market),
+    preview: await previewFile(owner, SPREADSHEET, { archive: zip({ '1.jpg': await samplePhoto(3) }) }),
     suggestion: (await owner.call(api.places.suggest, { query: { q: 'Казань' } })).items[0],
     report: await seeker.call(api.trust.reportListing, {
       params: { id: deals.deal.listingId },

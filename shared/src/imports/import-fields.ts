@@ -7,6 +7,7 @@ const { pointSource, floorPlan, ...factColumns } = factLabels;
 export const importFieldNames = {
   ...factColumns,
   listingId: { en: 'Kvadrat ID', ru: 'ID в Kvadrat' },
+  listingRevision: { en: 'Kvadrat version', ru: 'Версия в Kvadrat' },
   externalId: { en: 'Your ID', ru: 'Ваш ID' },
   pricePerM2: { en: 'Price per m²', ru: 'Цена за м²' },
   priceUnit: { en: 'Price unit', ru: 'Единица цены' },

@@ -21,6 +21,16 @@ export const importRefusals = {
     en: 'The archive cannot be read. Use a ZIP without a password',
     ru: 'Не удалось прочитать архив. Нужен ZIP без пароля',
   },
+  import_read_too_long: {
+    status: 503,
+    en: 'We did not manage to read the file within a minute. Try again later, or split it',
+    ru: 'Мы не успели прочитать файл за минуту. Повторите позже или разделите его на части',
+  },
+  import_needs_second_look: {
+    status: 409,
+    en: 'This import changes most of the listings. Check the preview and confirm it',
+    ru: 'Импорт изменит большинство объявлений. Проверьте предпросмотр и подтвердите',
+  },
   import_running: {
     status: 409,
     en: 'An earlier import is still running. Wait for it, or stop it',

@@ -2,10 +2,14 @@ import * as z from 'zod';
 import { MyListing } from '../cabinet/my-listing.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
-import { ById } from '../validation/fields.ts';
+import { ById, Id } from '../validation/fields.ts';
+import { ImportRun, ImportSource } from './import-source.ts';
 import { Import, ImportOptions, ImportRow, MAX_ARCHIVE_BYTES, MAX_IMPORT_BYTES, OUTCOMES } from './import.ts';
 
-export const ImportRowsQuery = PageQuery.extend({ outcome: z.enum(OUTCOMES).optional() });
+export const ImportRowsQuery = PageQuery.extend({
+  outcome: z.enum(OUTCOMES).optional(),
+  attention: z.stringbool().optional().describe('Whether they need attention'),
+});
 export type ImportRowsQuery = z.output<typeof ImportRowsQuery>;
 
 const step = { method: 'POST', access: 'user', params: ById, response: Import } as const;
@@ -48,6 +52,14 @@ export const importsApi = {
     query: ImportRowsQuery,
     response: pageOf(ImportRow),
   },
+  thumbnail: {
+    method: 'GET',
+    path: '/imports/:id/thumbnails/:key',
+    access: 'user',
+    summary: 'A small WebP of a picture in its archive',
+    params: ById.extend({ key: z.hash('sha256') }),
+    response: 'file',
+  },
   missing: {
     method: 'GET',
     path: '/imports/:id/missing',
@@ -57,7 +69,29 @@ export const importsApi = {
     query: PageQuery,
     response: pageOf(MyListing),
   },
-  start: { ...step, path: '/imports/:id/start', summary: 'Write the previewed rows, in the background' },
+  start: {
+    ...step,
+    path: '/imports/:id/start',
+    summary: 'Write the previewed rows, in the background',
+    body: z.object({ confirm: Id.optional().describe('The key of the preview’s `secondLook`, when it has one') }),
+  },
   submit: { ...step, path: '/imports/:id/submit', summary: 'Send its complete drafts to review, in the background' },
   stop: { ...step, path: '/imports/:id/stop', summary: 'Stop. What was written stays' },
+  sources: {
+    method: 'GET',
+    path: '/me/import-sources',
+    access: 'user',
+    summary: 'The spreadsheets and feeds that I have imported, latest first',
+    query: PageQuery,
+    response: pageOf(ImportSource),
+  },
+  runs: {
+    method: 'GET',
+    path: '/import-sources/:id/runs',
+    access: 'user',
+    summary: 'A source’s last 50 imports, latest first',
+    params: ById,
+    query: PageQuery,
+    response: pageOf(ImportRun),
+  },
 } as const satisfies Endpoints;

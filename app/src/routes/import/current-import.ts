@@ -2,12 +2,17 @@ import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { finalize, map, type Observable } from 'rxjs';
 import { MAX_ARCHIVE_BYTES, MAX_IMPORT_BYTES, type Import, type ImportOptions } from '#shared/imports/import';
 import { importsApi } from '#shared/imports/imports-api';
+import { describeSweepingChange } from '#shared/imports/second-look';
 import { SECOND } from '#shared/time/durations';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
 import { FilePicker } from '../../services/device/file-picker';
-import { injectTexts } from '../../shared/language/current-language';
+import { Dialogs } from '../../services/overlays/dialogs';
+import type { Field } from '../../shared/forms/form';
+import { injectLanguage, injectTexts } from '../../shared/language/current-language';
+import { attentionTexts } from './attention-texts';
+import { fieldOf } from './field-of';
 import { importTexts } from './import-texts';
 
 /** The user's latest import, and all that the screen's parts do to it. */
@@ -15,7 +20,9 @@ import { importTexts } from './import-texts';
 export class CurrentImport {
   private readonly api = inject(Api);
   private readonly picker = inject(FilePicker);
-  private readonly t = injectTexts(importTexts);
+  private readonly dialogs = inject(Dialogs);
+  private readonly language = injectLanguage();
+  private readonly t = injectTexts({ ...importTexts, ...attentionTexts });
   private readonly write = injectWrite();
   private readonly unsent = signal<ImportOptions | undefined>(undefined);
 
@@ -58,11 +65,42 @@ export class CurrentImport {
 
   /** A choice made while an earlier one is being previewed is sent after it. */
   async changeOptions(change: ImportOptions): Promise<void> {
-    this.unsent.set({ ...this.options(), ...change });
+    // Read another way, a row may be taken for another listing than the one that was answered about.
+    const keepsAnswers = Object.keys(change).every((name) => /^answer|Photos$/.test(name));
+    const dropped = keepsAnswers ? {} : { answers: undefined, answerAll: undefined };
+    this.unsent.set({ ...this.options(), ...dropped, ...change });
     if (!this.busy()) await this.sendOptions();
   }
 
-  async take(step: 'start' | 'submit' | 'stop', { id }: Import): Promise<void> {
+  option<Name extends keyof ImportOptions>(name: Name): Field<ImportOptions[Name]> {
+    return fieldOf(
+      () => this.options()[name],
+      (value) => void this.changeOptions({ [name]: value }),
+    );
+  }
+
+  /** What the other source remembers takes the place of this one's choices. */
+  async chooseSource(source: string): Promise<void> {
+    const forgotten = {
+      type: undefined,
+      dealKind: undefined,
+      rentUnit: undefined,
+      city: undefined,
+      columns: undefined,
+    };
+    await this.changeOptions({ ...forgotten, source });
+  }
+
+  async start({ id, state, secondLook }: Import): Promise<void> {
+    if (state === 'preview' && secondLook) {
+      const changes = secondLook.changes.map((change) => describeSweepingChange(change)[this.language()]);
+      const message = [...changes, this.t().secondLookText].join('. ');
+      if (!(await this.dialogs.confirm({ title: this.t().secondLook, message, confirm: this.t().confirm }))) return;
+    }
+    await this.show(() => this.api.call(importsApi.start, { params: { id }, body: { confirm: secondLook?.key } }));
+  }
+
+  async take(step: 'submit' | 'stop', { id }: Import): Promise<void> {
     await this.show(() => this.api.call(importsApi[step], { params: { id } }));
   }
 

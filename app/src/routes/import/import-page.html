@@ -24,6 +24,9 @@
   } @else {
     <div class="split">
       <div class="stack" [class.pinned]="shown.state !== 'preview'">
+        @if (!current.isRunning()) {
+          <kv-import-attention [import]="shown" (rowsWanted)="rows.showAttention()" />
+        }
         <kv-import-status [import]="shown" />
         @if (shown.state === 'preview') {
           <kv-import-settings [import]="shown" />
@@ -33,7 +36,7 @@
         @if (shown.missingCount > 0 && shown.state === 'done') {
           <kv-missing-listings [importId]="shown.id" />
         }
-        <kv-import-rows [import]="shown" />
+        <kv-import-rows #rows [import]="shown" />
       </div>
     </div>
   }
@@ -47,8 +50,8 @@
     </button>
   }
   @if (shown && (shown.state === 'preview' || shown.state === 'stopped')) {
-    <button slot="bar" class="btn primary" [disabled]="current.disabled()" (click)="current.take('start', shown)">
-      {{ shown.state === 'stopped' ? t().resume : toWrite() > 0 ? t().start(toWrite()) : t().finish }}
+    <button slot="bar" class="btn primary" [disabled]="current.disabled()" (click)="current.start(shown)">
+      {{ shown.state === 'stopped' ? t().resume : toWrite() > 0 ? t().start(toWrite()) : finishLabel() }}
     </button>
   }
   @if (shown && current.isRunning()) {

@@ -5,6 +5,7 @@ import { Page } from '../../shared/layout/page';
 import { ProgressBar } from '../../shared/states/progress-bar';
 import { ReadState } from '../../shared/states/read-state';
 import { CurrentImport } from './current-import';
+import { ImportAttention } from './import-attention';
 import { ImportIntro } from './import-intro';
 import { ImportRows } from './import-rows';
 import { ImportSettings } from './import-settings';
@@ -19,6 +20,7 @@ import { MissingListings } from './missing-listings';
     ReadState,
     ProgressBar,
     RouterLink,
+    ImportAttention,
     ImportIntro,
     ImportStatus,
     ImportSettings,
@@ -39,6 +41,10 @@ export class ImportPage {
     const counts = this.current.value()?.counts;
     return counts ? counts.new + counts.changed + counts.incomplete : 0;
   });
+
+  protected readonly finishLabel = computed(() =>
+    this.current.value()?.attentionCount ? this.t().finishWithout : this.t().finish,
+  );
 
   constructor() {
     // The bar can start a run from far down the rows, and its progress is at the top.

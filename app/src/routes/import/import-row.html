@@ -17,21 +17,29 @@
 @if (summary()) {
   <p class="muted small">{{ summary() }}</p>
 }
-@for (change of changes(); track change.label) {
-  <p class="small">
-    {{ change.label }}: <s class="muted">{{ change.from }}</s> <span aria-hidden="true"> → </span
-    ><span class="visually-hidden">{{ t().becomes }}</span
-    ><b>{{ change.to }}</b>
-  </p>
+<kv-fact-changes [before]="shown.before" [after]="shown.listing" [photoCount]="shown.photoCount" />
+@if (shown.thumbnails.length > 0) {
+  <div class="cluster">
+    @for (key of shown.thumbnails; track $index) {
+      <div class="thumbnail" #box>
+        @defer (on viewport(box)) {
+          <kv-import-thumbnail [importId]="importId()" [key]="key" [alt]="t().photoNumber($index + 1)" />
+        }
+      </div>
+    }
+  </div>
 }
 @for (note of shown.notes; track $index) {
   <p class="note small">{{ note | text }}</p>
 }
 @for (problem of shown.problems; track $index) {
-  <p class="small" [class.text-waiting]="shown.outcome !== 'skipped' || problem.field">
+  <p class="small" [class.text-waiting]="shown.outcome !== 'skipped' || shown.needsAttention">
     @if (problem.field; as field) {
       <b>{{ fieldNames()[field] }}.</b>
     }
     {{ problem.text | text }}
   </p>
+}
+@if (shown.question; as question) {
+  <kv-import-question [question]="question" [index]="shown.index" />
 }

@@ -24,3 +24,11 @@
   border-radius: 0.5rem;
   background: var(--kv-field);
 }
+
+.thumbnail {
+  display: grid;
+  grid-template: 48px / 64px;
+  overflow: hidden;
+  border-radius: 0.5rem;
+  background: var(--kv-field);
+}

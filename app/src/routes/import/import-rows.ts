@@ -1,4 +1,4 @@
-import { Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { Component, computed, ElementRef, inject, input, linkedSignal } from '@angular/core';
 import { OUTCOMES, type Import, type Outcome } from '#shared/imports/import';
 import { importsApi } from '#shared/imports/imports-api';
 import { Api } from '../../services/api/api';
@@ -7,21 +7,29 @@ import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
+import { attentionTexts } from './attention-texts';
 import { CurrentImport } from './current-import';
 import { ImportRowView } from './import-row';
 import { importTexts, outcomeNames } from './import-texts';
+
+type Filter = Outcome | 'attention' | 'all';
 
 @Component({
   selector: 'kv-import-rows',
   imports: [ImportRowView, LoadMore, ReadState, NumberPipe, TextPipe],
   host: { class: 'stack' },
-  styles: '.stale { opacity: 0.5; }',
+  styles: ':host { scroll-margin-top: 12px; }',
   template: `
     <div class="cluster" role="group" [attr.aria-label]="t().rowsLabel">
-      <button class="pill" [attr.aria-pressed]="!outcome()" (click)="outcome.set(undefined)">{{ t().all }}</button>
-      @for (each of outcomes(); track each) {
-        <button class="pill" [attr.aria-pressed]="outcome() === each" (click)="outcome.set(each)">
-          {{ outcomeNames[each].many | text }} · {{ import().counts[each] | number }}
+      @for (each of filters(); track each) {
+        <button class="pill" [attr.aria-pressed]="filter() === each" (click)="chosen.set(each)">
+          @if (each === 'all') {
+            {{ t().all }}
+          } @else if (each === 'attention') {
+            {{ t().needAttention }} · {{ import().attentionCount | number }}
+          } @else {
+            {{ outcomeNames[each].many | text }} · {{ import().counts[each] | number }}
+          }
         </button>
       }
     </div>
@@ -29,12 +37,12 @@ import { importTexts, outcomeNames } from './import-texts';
     @if (rows.value()) {
       <ul
         class="card flush"
-        [class.stale]="current.busy()"
+        [class.outdated]="current.busy() || rows.isOutdated()"
         [attr.aria-label]="t().rowsLabel"
         [attr.aria-busy]="current.busy()"
       >
         @for (row of rows.items(); track row.index) {
-          <li><kv-import-row [row]="row" /></li>
+          <li><kv-import-row [row]="row" [importId]="import().id" /></li>
         } @empty {
           <li class="list-row muted">{{ t().noRows }}</li>
         }
@@ -45,17 +53,26 @@ import { importTexts, outcomeNames } from './import-texts';
 })
 export class ImportRows {
   private readonly api = inject(Api);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef);
   readonly import = input.required<Import>();
   protected readonly current = inject(CurrentImport);
-  protected readonly t = injectTexts(importTexts);
+  protected readonly t = injectTexts({ ...importTexts, ...attentionTexts });
   protected readonly outcomeNames = outcomeNames;
-  protected readonly outcomes = computed(() => OUTCOMES.filter((each) => this.import().counts[each] > 0));
+  private readonly importId = computed(() => this.import().id);
 
-  /** The choice lasts while there are such rows. */
-  protected readonly outcome = linkedSignal<Outcome[], Outcome | undefined>({
-    source: this.outcomes,
-    computation: (outcomes, previous) => outcomes.find((each) => each === previous?.value),
+  protected readonly filters = computed((): Filter[] => {
+    const { attentionCount, counts } = this.import();
+    return [
+      ...(attentionCount > 0 ? (['attention'] as const) : []),
+      'all',
+      ...OUTCOMES.filter((each) => counts[each] > 0),
+    ];
   });
+
+  protected readonly chosen = linkedSignal<string, Filter>({ source: this.importId, computation: () => 'attention' });
+
+  /** The choice holds while there are such rows. */
+  protected readonly filter = computed(() => this.filters().find((each) => each === this.chosen()) ?? 'all');
 
   /** Leaves out the progress, so that the rows are not read again with each tick of it. */
   private readonly edition = computed(
@@ -66,8 +83,16 @@ export class ImportRows {
   );
 
   protected readonly rows = injectPagedRead(
-    (cursor) =>
-      this.api.call(importsApi.rows, { params: { id: this.edition().id }, query: { outcome: this.outcome(), cursor } }),
+    (cursor) => {
+      const filter = this.filter();
+      const query = filter === 'attention' ? { attention: true } : { outcome: filter === 'all' ? undefined : filter };
+      return this.api.call(importsApi.rows, { params: { id: this.edition().id }, query: { ...query, cursor } });
+    },
     { keepPrevious: true },
   );
+
+  showAttention(): void {
+    this.chosen.set('attention');
+    this.host.nativeElement.scrollIntoView();
+  }
 }

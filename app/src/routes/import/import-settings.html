@@ -1,4 +1,5 @@
 @let shown = import();
+<kv-import-source [import]="shown" />
 @if (shown.layouts.length > 0) {
   <kv-import-columns [layouts]="shown.layouts" />
 }
@@ -26,6 +27,9 @@
   <button class="btn" [disabled]="current.disabled()" (click)="current.chooseArchive(shown)">
     {{ shown.archivePhotos > 0 ? t().replaceArchive : t().addArchive }}
   </button>
+  @if (shown.photoRemovalCount > 0) {
+    <kv-checkbox-field [field]="replacePhotos">{{ t().replacePhotos(shown.photoRemovalCount) }}</kv-checkbox-field>
+  }
   @if (shown.linkedPhotoRows > 0) {
     <kv-checkbox-field [field]="fetchPhotos">{{ t().fetchPhotos(shown.linkedPhotoRows) }}</kv-checkbox-field>
   }

@@ -1,7 +1,8 @@
 @let shown = import();
 @if (shown.state === 'done') {
-  <section class="card done" role="status">
-    <h2 class="text-done">{{ t().done }}</h2>
+  @let isClean = shown.attentionCount === 0;
+  <section class="card" role="status" [class.done]="isClean">
+    <h2 [class.text-done]="isClean">{{ t().done }}</h2>
     @for (line of totals(); track $index) {
       <div class="row">
         <span>{{ line.name | text }}</span><b>{{ line.count | number }}</b>
@@ -16,7 +17,10 @@
       <b>{{ t().progress(progress.done, progress.total) }}</b>
     </div>
     <kv-progress-bar [share]="progress.done / (progress.total || 1)" [label]="t()[shown.state]" />
-    @if (current.isRunning()) {
+    @if (current.isRunning() && shown.delay; as delay) {
+      <p class="text-waiting small" role="alert">{{ t().delayed }}</p>
+      <p class="muted small">{{ delay | text }}</p>
+    } @else if (current.isRunning()) {
       <p class="muted small">{{ t().mayLeave }}</p>
     }
   </section>

@@ -66,6 +66,11 @@ export const importTexts = {
   },
   addArchive: { en: 'Add a photo archive', ru: 'Добавить архив с фото' },
   replaceArchive: { en: 'Replace the archive', ru: 'Заменить архив' },
+  replacePhotos: {
+    en: (count: number) => `Remove the earlier photos of ${countEn(count, 'listing')}, and keep only these`,
+    ru: (count: number) =>
+      `Удалить прежние фото у ${countRu(count, 'объявления', 'объявлений', 'объявлений')} и оставить только эти`,
+  },
   fetchPhotos: {
     en: (count: number) => `Download photos by the links in ${countEn(count, 'row')}`,
     ru: (count: number) => `Скачать фото по ссылкам из ${countRu(count, 'строки', 'строк', 'строк')}`,
@@ -76,6 +81,7 @@ export const importTexts = {
   noRows: { en: 'No such rows', ru: 'Таких строк нет' },
   line: { en: 'Line', ru: 'Строка' },
   photoCount: { en: (count: number) => countEn(count, 'photo'), ru: (count: number) => `${count} фото` },
+  photoNumber: { en: (place: number) => `Photo ${place}`, ru: (place: number) => `Фото ${place}` },
   becomes: { en: 'becomes', ru: 'станет' },
   open: { en: 'Open the listing', ru: 'Открыть объявление' },
 
@@ -84,6 +90,7 @@ export const importTexts = {
     ru: (count: number) => `Импортировать ${countRu(count, 'объявление', 'объявления', 'объявлений')}`,
   },
   finish: { en: 'Nothing to change: finish', ru: 'Изменений нет: завершить' },
+  finishWithout: { en: 'Finish without these rows', ru: 'Завершить без этих строк' },
   writing: { en: 'Importing', ru: 'Импортируем' },
   submitting: { en: 'Sending to review', ru: 'Отправляем на проверку' },
   stopped: { en: 'Stopped', ru: 'Остановлено' },
@@ -92,6 +99,10 @@ export const importTexts = {
     ru: (done: number, total: number) => `${ru(done)} из ${ru(total)}`,
   },
   mayLeave: { en: 'You may leave this screen: it carries on.', ru: 'Экран можно закрыть: работа продолжится.' },
+  delayed: {
+    en: 'The fault is ours, not your file’s. The import waits and will try again by itself.',
+    ru: 'Сбой на нашей стороне, с файлом всё в порядке. Импорт ждёт и продолжится сам.',
+  },
   stop: { en: 'Stop', ru: 'Остановить' },
   resume: { en: 'Carry on', ru: 'Продолжить' },
   done: { en: 'Import finished', ru: 'Импорт завершён' },

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Command, Option } from 'commander';
+import { ANSWERS } from '#shared/imports/import';
 import { DEAL_KINDS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { RENT_UNITS } from '#shared/listings/prices';
 import { dryRun, type ImportResult } from '../../services/imports/dry-run.ts';
@@ -19,7 +20,7 @@ async function run(input: ImportInput): Promise<ImportResult> {
     return (await import('./import-task.ts')).importForOwner(input);
   }
   if (!input.dryRun) throw new Error('import needs --owner EMAIL, or --dry-run');
-  return dryRun(commandSettings(), await wholeImport(input), []);
+  return dryRun(commandSettings(), await wholeImport(input), { listings: [], sources: [] });
 }
 
 export const importCommand = new Command('import')
@@ -32,6 +33,10 @@ export const importCommand = new Command('import')
   .option('--city <name>', 'for rows that name none')
   .option('--photos <zip>', 'an archive of photos')
   .option('--fetch-photos', 'download the photos that the file links to')
+  .option('--replace-photos', 'remove a listing’s photos that its row no longer has')
+  .option('--source <id>', 'the source that the file belongs to, or "new"; it is recognised otherwise')
+  .addOption(new Option('--answer-all <answer>', 'for rows that may be listings you already have').choices(ANSWERS))
+  .option('--confirm', 'write even if most prices, areas or places change')
   .option('--submit', 'send the complete drafts to review')
   .option('--dry-run', 'only show what would happen; without --owner it needs no database')
   .option('--json', 'print { rows: [{ line, outcome, listing, problems }] }')
@@ -41,4 +46,7 @@ export const importCommand = new Command('import')
     if (!isRecognised) throw new Error('no column was recognised. Head them Address, Area, Price and so on');
     if (flags.json) await pipeline(jsonReport(result), process.stdout, { end: false });
     else console.log(textReport(result, flags.dryRun === true));
+    if (!result.isWritten && !flags.dryRun) {
+      throw new Error('nothing was written, because most listings would change. If that is right, add --confirm');
+    }
   });

@@ -4,7 +4,7 @@ import { formatFact } from '#shared/listings/fact-format';
 import { factUnits } from '#shared/listings/fact-texts';
 import { FACT_NAMES, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 
-export type Exported = ListingFacts & { id: string; externalId: string | null };
+export type Exported = ListingFacts & { id: string; revision: number; externalId: string | null };
 
 const FIRST = [
   'externalId',
@@ -26,7 +26,7 @@ const FIRST = [
 ] as const;
 const LEFT_OUT: readonly string[] = [...FIRST, 'pointSource', 'floorPlan'];
 
-/** The template's columns. The export adds Kvadrat's own id. */
+/** The template's columns. The export adds Kvadrat's own id and version. */
 export const COLUMNS = [...FIRST, ...FACT_NAMES.filter((name) => !LEFT_OUT.includes(name))] as ImportField[];
 
 const PRICE_UNITS = {
@@ -48,6 +48,7 @@ export function widthOf(field: ImportField): number {
 /** Numbers stay numbers. Photos have no name that a file could give, and an empty cell leaves them alone. */
 export function valueOf(listing: Exported, field: ImportField, language: Language): string | number | null {
   if (field === 'listingId') return listing.id;
+  if (field === 'listingRevision') return listing.revision;
   if (field === 'externalId') return listing.externalId;
   if (field === 'priceUnit') return listing.dealKind && PRICE_UNITS[listing.dealKind][language];
   const name = field as FactName;

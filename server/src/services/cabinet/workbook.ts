@@ -56,7 +56,7 @@ export async function exportListings(
     .executeTakeFirstOrThrow();
   if (count > MAX_IMPORT_ROWS) throw new Refusal('export_too_large');
 
-  const columns: ImportField[] = [...COLUMNS, 'listingId'];
+  const columns: ImportField[] = [...COLUMNS, 'listingId', 'listingRevision'];
   const rows = await unhurried(await knownListings(db, actor, filter), (listing) => [
     ...columns.map((field) => valueOf(listing, field, language)),
     statusNames[listing.status][language],

@@ -16,7 +16,7 @@ const fit = (side: number): ResizeOptions => ({ width: side, height: side, fit: 
  * Decodes once, upright and at the largest size kept. Raw pixels carry no metadata.
  * It gives a maker of pipelines, since `clone()` would copy the pixels on the main thread.
  */
-async function decode(bytes: Buffer): Promise<() => Sharp> {
+async function decode(bytes: Buffer, side: number = PHOTO_SIZES.large): Promise<() => Sharp> {
   const refuse = (cause?: unknown): never => {
     throw new Refusal('not_a_photo', { cause });
   };
@@ -27,9 +27,13 @@ async function decode(bytes: Buffer): Promise<() => Sharp> {
   if (width * height > MAX_PIXELS) throw new Refusal('too_many_pixels');
 
   const readable = compression === 'hevc' ? await decodeHeic(bytes).catch(refuse) : photo;
-  const pixels = readable.resize(fit(PHOTO_SIZES.large)).flatten({ background: 'white' }).raw();
+  const pixels = readable.resize(fit(side)).flatten({ background: 'white' }).raw();
   const { data, info } = await pixels.toBuffer({ resolveWithObject: true }).catch(refuse);
   return () => sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+export async function photoThumbnail(bytes: Buffer): Promise<Buffer> {
+  return (await decode(bytes, PHOTO_SIZES.small))().webp({ effort: 0 }).toBuffer();
 }
 
 export async function photoSizes(bytes: Buffer): Promise<{ sizes: Buffer[]; lookHash: string | null }> {

@@ -1,10 +1,10 @@
 import type { ImportOptions } from '#shared/imports/import';
 import type { Upload } from '../files/documents.ts';
 import { readArchive } from './photos/archive.ts';
-import type { KnownListing } from './planning/known-listings.ts';
 import { planImport, type Plan } from './planning/plan-import.ts';
 import type { AreaSettings } from './planning/row-needs.ts';
 import { readApart } from './reading/read-apart.ts';
+import { readAsRemembered, type Holdings } from './sources/read-as-remembered.ts';
 
 export interface WholeImport {
   upload: Upload;
@@ -12,16 +12,13 @@ export interface WholeImport {
   archiveFile?: string;
 }
 
-export type ImportResult = Pick<Plan, 'rows' | 'summary'> & { submittedCount: number };
+export type ImportResult = Pick<Plan, 'rows' | 'summary'> & { submittedCount: number; isWritten: boolean };
 
 /** What an import would do. Nothing is stored. */
-export async function dryRun(
-  settings: AreaSettings,
-  whole: WholeImport,
-  listings: KnownListing[],
-): Promise<ImportResult> {
-  const { upload, options, archiveFile } = whole;
-  const file = await readApart(upload.bytes, options);
+export async function dryRun(settings: AreaSettings, whole: WholeImport, holdings: Holdings): Promise<ImportResult> {
+  const { upload, options: given, archiveFile } = whole;
+  const first = { bytes: upload.bytes, given, file: await readApart(upload.bytes, given) };
   const archive = archiveFile ? await readArchive(archiveFile, () => Promise.resolve(undefined)) : [];
-  return { ...(await planImport(settings, { file, options, archive, listings })), submittedCount: 0 };
+  const plan = await planImport(settings, await readAsRemembered(first, holdings), archive, holdings.listings);
+  return { ...plan, submittedCount: 0, isWritten: false };
 }

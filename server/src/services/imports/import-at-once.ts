@@ -27,11 +27,24 @@ export async function importerByEmail({ db, settings }: ImportNeeds, email: stri
   return user;
 }
 
-/** Previews, writes and perhaps submits, without waiting for a worker. An interrupted import is finished first. */
+async function resultOf({ db }: ImportNeeds, actor: Actor, summary: Import): Promise<ImportResult> {
+  const rows: ImportResult['rows'] = [];
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await listImportRows(db, actor, summary.id, { limit: 500, cursor });
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return { rows, summary, submittedCount: summary.submittedCount, isWritten: summary.state === 'done' };
+}
+
+/**
+ * Previews, writes and perhaps submits, without waiting for a worker. An interrupted import is finished first.
+ * A preview that needs a second look is left unwritten unless `confirm` is set.
+ */
 export async function importAtOnce(
   needs: ImportNeeds,
   actor: Actor,
-  { upload, submit, ...rest }: WholeImport & { submit: boolean },
+  { upload, submit, confirm, ...rest }: WholeImport & { submit: boolean; confirm: boolean },
   report: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
   const finish = async (id: string): Promise<Import> => {
@@ -45,20 +58,15 @@ export async function importAtOnce(
   const earlier = await findImport(needs.db, { ownerId: actor.id });
   if (earlier?.state === 'running') await finish(earlier.id);
 
-  const { id } = await previewUpload(needs, actor, upload, rest);
-  await inTransaction(needs, (work) => startImport(work, actor, id));
+  const preview = await previewUpload(needs, actor, upload, rest);
+  const { id, secondLook } = preview;
+  if (secondLook && !confirm) return resultOf(needs, actor, preview);
+  await inTransaction(needs, (work) => startImport(work, actor, id, secondLook?.key));
   let summary = await finish(id);
   if (submit && summary.state === 'done') {
     await inTransaction(needs, (work) => submitImport(work, actor, id));
     summary = await finish(id);
   }
   if (summary.state !== 'done') throw new Refusal('wrong_state', { text: STOPPED });
-
-  const rows: ImportResult['rows'] = [];
-  for (let cursor: string | null | undefined; cursor !== null;) {
-    const page = await listImportRows(needs.db, actor, id, { limit: 500, cursor });
-    rows.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return { rows, summary, submittedCount: summary.submittedCount };
+  return resultOf(needs, actor, summary);
 }

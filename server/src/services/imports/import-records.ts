@@ -1,18 +1,19 @@
 import { sql, type Selectable } from 'kysely';
 import type { Page } from '#shared/http/page';
-import { found } from '#shared/http/refusal';
+import { found, Refusal } from '#shared/http/refusal';
 import { OUTCOMES, type Import } from '#shared/imports/import';
 import type { ImportRowsQuery } from '#shared/imports/imports-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { readPage, SeqCursor } from '../../shared/paging.ts';
+import { findFile, type FileStore } from '../storage/file-store.ts';
 import type { PlannedRow } from './planning/plan-row.ts';
 
 export type ImportRecord = Selectable<Tables['imports']>;
 
 /** All but the two long lists. */
 // prettier-ignore
-const BRIEF = ['id', 'ownerId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'createdAt'] as const;
+const BRIEF = ['id', 'ownerId', 'sourceId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'delay', 'createdAt'] as const;
 export type BriefImport = Pick<ImportRecord, (typeof BRIEF)[number]>;
 
 export function findImport(
@@ -32,19 +33,45 @@ export async function ownImport(db: Database, actor: Actor, id: string, lock = f
   return found(await findImport(db, { id, ownerId: actor.id }, lock));
 }
 
-export async function presentImport(db: Database, record: BriefImport): Promise<Import> {
-  const { state, step, stepTotal, summary } = record;
+interface Tally extends Pick<Import, 'counts' | 'attentionCount' | 'questionCount' | 'readyCount' | 'submittedCount'> {
+  pendingCount: number;
+  /** Of the rows that are not pending. */
+  settledCounts: Import['counts'];
+}
+
+export async function tallyRows(db: Database, importId: string): Promise<Tally> {
   const groups = await db
     .selectFrom('importRows')
-    .select(({ fn }) => ['outcome', 'isPending', 'review', fn.countAll<number>().as('count')])
-    .where('importId', '=', record.id)
-    .groupBy(['outcome', 'isPending', 'review'])
+    .select(({ fn }) => ['outcome', 'isPending', 'review', 'attention', fn.countAll<number>().as('count')])
+    .where('importId', '=', importId)
+    .groupBy(['outcome', 'isPending', 'review', 'attention'])
     .execute();
   const count = (fits: (group: (typeof groups)[number]) => boolean): number =>
     groups.filter(fits).reduce((sum, group) => sum + group.count, 0);
-  const counts = Object.fromEntries(OUTCOMES.map((outcome) => [outcome, count((group) => group.outcome === outcome)]));
+  const byOutcome = (withPending: boolean): Import['counts'] =>
+    Object.fromEntries(
+      OUTCOMES.map((each) => [
+        each,
+        count(({ outcome, isPending }) => outcome === each && (withPending || !isPending)),
+      ]),
+    ) as Import['counts'];
+  return {
+    counts: byOutcome(true),
+    settledCounts: byOutcome(false),
+    pendingCount: count(({ isPending }) => isPending),
+    attentionCount: count(({ attention }) => attention !== null),
+    questionCount: count(({ attention }) => attention === 'question'),
+    readyCount: count(({ review }) => review === 'ready'),
+    submittedCount: count(({ review }) => review === 'sent'),
+  };
+}
+
+export async function presentImport(db: Database, record: BriefImport): Promise<Import> {
+  const { state, step, stepTotal, summary } = record;
+  const { pendingCount, settledCounts, ...tally } = await tallyRows(db, record.id);
   return {
     ...record,
+    ...tally,
     ...found(summary ?? undefined),
     state:
       state === 'running'
@@ -52,10 +79,7 @@ export async function presentImport(db: Database, record: BriefImport): Promise<
         : state === 'planning'
           ? 'stopped'
           : state,
-    counts: counts as Import['counts'],
-    progress: { done: stepTotal - count(({ isPending }) => isPending), total: stepTotal },
-    readyCount: count(({ review }) => review === 'ready'),
-    submittedCount: count(({ review }) => review === 'sent'),
+    progress: { done: stepTotal - pendingCount, total: stepTotal },
   };
 }
 
@@ -79,6 +103,7 @@ export async function listImportRows(
         .selectFrom('importRows')
         .select(['index', 'plan'])
         .where((row) => row.and({ importId: id, outcome: query.outcome }))
+        .$if(query.attention !== undefined, (rows) => rows.where('attention', query.attention ? 'is not' : 'is', null))
         .where(sql<boolean>`index > ${after}::bigint`)
         .orderBy('index')
         .limit(limit)
@@ -86,6 +111,13 @@ export async function listImportRows(
     ({ index }) => index,
   );
   return { ...page, items: page.items.map(({ plan }) => JSON.parse(plan) as PlannedRow) };
+}
+
+/** An upload that we took and cannot find is our fault, so it is never "not found". */
+export async function keptUpload(store: FileStore, fileId: string): Promise<Buffer> {
+  const bytes = await findFile(store, fileId);
+  if (!bytes) throw new Refusal('files_unavailable');
+  return bytes;
 }
 
 /** Lets the nightly clean-up take uploads that are no longer needed, without the usual 30 days' wait. */

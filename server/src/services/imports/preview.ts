@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Import, ImportOptions } from '#shared/imports/import';
 import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
 import type { ArchivedPhoto } from '../../shared/database/tables/imports.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
@@ -12,6 +13,7 @@ import type { FileNeeds } from '../files/save-file.ts';
 import {
   discardUploads,
   findImport,
+  keptUpload,
   ownImport,
   presentImport,
   uploadsOf,
@@ -21,8 +23,10 @@ import { readArchive } from './photos/archive.ts';
 import { keeperFor, keepUpload } from './photos/store-photos.ts';
 import { knownListings } from './planning/known-listings.ts';
 import { planImport } from './planning/plan-import.ts';
-import type { PlannedRow } from './planning/plan-row.ts';
-import { readApart, type ReadFile } from './reading/read-apart.ts';
+import { attentionOf, type PlannedRow } from './planning/plan-row.ts';
+import { readApart } from './reading/read-apart.ts';
+import { readAsRemembered, type FirstReading, type Holdings } from './sources/read-as-remembered.ts';
+import { ownSource, ownSources } from './sources/source-records.ts';
 
 export type ImportNeeds = Transactor & FileNeeds;
 
@@ -72,17 +76,38 @@ async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): P
     outcome: row.outcome,
     isPending: row.write !== undefined,
     review: row.isReady ? ('ready' as const) : null,
+    attention: attentionOf(row),
     plan: JSON.stringify(row),
   }));
   await tx.insertInto('importRows').values(values).execute();
 }
 
-async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, file: ReadFile): Promise<Import> {
-  const { id, options, archive } = request;
+export async function holdingsOf(db: Database, actor: Actor): Promise<Holdings> {
+  return { listings: await knownListings(db, actor), sources: await ownSources(db, actor) };
+}
+
+export async function requireChosenSource(db: Database, actor: Actor, { source }: ImportOptions): Promise<void> {
+  if (source && source !== 'new') await ownSource(db, actor, source);
+}
+
+/** Comes before the earlier preview is given up, so that a refused file or source loses nothing. */
+async function readFirst(
+  { db }: ImportNeeds,
+  actor: Actor,
+  bytes: Buffer,
+  given: ImportOptions,
+): Promise<FirstReading> {
+  await requireChosenSource(db, actor, given);
+  return { bytes, given, file: await readApart(bytes, given) };
+}
+
+async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, first: FirstReading): Promise<Import> {
+  const { id, archive } = request;
   const planId = randomUUID();
   await inTransaction(needs, (work) => claim(work, actor, request, planId));
-  const listings = await knownListings(needs.db, actor);
-  const { summary, rows, missingIds } = await planImport(needs.settings, { file, options, archive, listings });
+  const holdings = await holdingsOf(needs.db, actor);
+  const sourced = await readAsRemembered(first, holdings);
+  const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, holdings.listings);
 
   for await (const batch of inBatches(rows, ROWS_PER_INSERT)) {
     await inTransaction(needs, async (work) => {
@@ -93,7 +118,14 @@ async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, f
   return inTransaction(needs, async (work) => {
     await requirePlan(work, id, planId);
     const stepTotal = rows.filter(({ write }) => write).length;
-    const preview = { state: 'preview', summary: JSON.stringify(summary), missingIds, stepTotal } as const;
+    const preview = {
+      state: 'preview',
+      sourceId: summary.source?.id,
+      options: JSON.stringify(options),
+      summary: JSON.stringify(summary),
+      missingIds,
+      stepTotal,
+    } as const;
     await work.tx.updateTable('imports').set(preview).where('id', '=', id).execute();
     return presentImport(work.tx, await ownImport(work.tx, actor, id));
   });
@@ -106,11 +138,11 @@ export async function previewUpload(
   { options = {}, archiveFile }: { options?: ImportOptions; archiveFile?: string } = {},
 ): Promise<Import> {
   if ((await findImport(needs.db, { ownerId: actor.id }))?.state === 'running') throw new Refusal('import_running');
-  const file = await readApart(bytes, options);
+  const first = await readFirst(needs, actor, bytes, options);
   const archive: ArchivedPhoto[] = archiveFile ? await readArchive(archiveFile, keeperFor(needs, actor.id)) : [];
   const fileId = await keepUpload(needs, actor.id, bytes);
   const fileName = shortened(oneLine(plainText(name)), 200);
-  return savePreview(needs, actor, { id: randomUUID(), fileId, fileName, options, archive }, file);
+  return savePreview(needs, actor, { id: randomUUID(), fileId, fileName, options, archive }, first);
 }
 
 /** Reads the same file with other options, or with an archive of photos in place of any earlier one. */
@@ -132,6 +164,6 @@ export async function previewAgain(
   const archive = change.archiveFile
     ? await readArchive(change.archiveFile, keeperFor(needs, actor.id))
     : record.archive;
-  const file = await readApart(await needs.store.get(record.fileId), options);
-  return savePreview(needs, actor, { ...record, options, archive }, file);
+  const first = await readFirst(needs, actor, await keptUpload(needs.store, record.fileId), options);
+  return savePreview(needs, actor, { ...record, options, archive }, first);
 }

@@ -8,6 +8,7 @@ import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { sha256 } from '../../../utils/hash.ts';
 import { plainText } from '../../../utils/plain-text.ts';
 import { boundedEntries, pathOfEntry, ZIP_OPTIONS } from '../files/zip.ts';
+import { isBadBytes } from '../our-fault.ts';
 
 export const MAX_SOURCE_PHOTO_BYTES = 25 * 1024 * 1024;
 
@@ -22,7 +23,7 @@ const DECODABLE = ['jpg', 'png', 'webp', 'gif', 'tif', 'avif', 'heic'];
 export type Keep = (bytes: Buffer, sha256: string) => Promise<string | undefined>;
 
 function refuse(cause: unknown): never {
-  throw cause instanceof Refusal ? cause : new Refusal('archive_unreadable', { cause });
+  throw isBadBytes(cause) ? new Refusal('archive_unreadable', { cause }) : cause;
 }
 
 async function unpack(zip: ZipFile, entry: Entry, path: string, keep: Keep): Promise<ArchivedPhoto> {

@@ -1,5 +1,6 @@
 import type { Text } from '#shared/language/language';
 import { SECOND } from '#shared/time/durations';
+import { isExhaustion } from '../our-fault.ts';
 import { MAX_SOURCE_PHOTO_BYTES } from './archive.ts';
 
 export interface FetchRules {
@@ -9,20 +10,27 @@ export interface FetchRules {
 
 export class PhotoFailure extends Error {
   readonly text: Text;
+  /** It says nothing of the photo, so the next import tries again. */
+  readonly mayPass: boolean;
 
-  constructor(text: Text, cause?: unknown) {
+  constructor(text: Text, { cause, mayPass = false }: { cause?: unknown; mayPass?: boolean } = {}) {
     super(text.en, { cause });
     this.text = text;
+    this.mayPass = mayPass;
   }
 }
 
 const TOO_LARGE: Text = { en: 'larger than 25 MB', ru: 'больше 25 МБ' };
 
-function reasonOf({ message, response }: { message: string; response?: { statusCode: number } }): Text {
-  if (message.includes('is not allowed')) return { en: 'not a public address', ru: 'адрес не является публичным' };
-  const status = response?.statusCode ?? 0;
-  if (status >= 400) return { en: `the site answered ${status}`, ru: `сайт ответил кодом ${status}` };
-  return { en: 'the site could not be reached in time', ru: 'сайт не ответил вовремя' };
+const NOT_PUBLIC: Text = { en: 'not a public address', ru: 'адрес не является публичным' };
+const UNREACHABLE: Text = { en: 'we could not reach the site in time', ru: 'не удалось вовремя связаться с сайтом' };
+
+function failureOf(cause: { message: string; response?: { statusCode: number } }): PhotoFailure {
+  if (cause.message.includes('is not allowed')) return new PhotoFailure(NOT_PUBLIC, { cause });
+  const status = cause.response?.statusCode ?? 0;
+  if (status < 400) return new PhotoFailure(UNREACHABLE, { cause, mayPass: true });
+  const text = { en: `the site answered ${status}`, ru: `сайт ответил кодом ${status}` };
+  return new PhotoFailure(text, { cause, mayPass: status === 429 || status >= 500 });
 }
 
 /** Fetches from a public http(s) address. The guard judges each connection's own address, so redirects and DNS cannot evade it. */
@@ -47,6 +55,7 @@ export async function fetchPhoto(url: string, { trustedAddress }: FetchRules = {
     });
     return Buffer.from(rawBody.buffer, rawBody.byteOffset, rawBody.length);
   } catch (cause) {
-    throw new PhotoFailure(oversize.signal.aborted ? TOO_LARGE : reasonOf(cause as Error), cause);
+    if (isExhaustion(cause)) throw cause;
+    throw oversize.signal.aborted ? new PhotoFailure(TOO_LARGE, { cause }) : failureOf(cause as Error);
   }
 }

@@ -1,16 +1,24 @@
-import { Refusal } from '#shared/http/refusal';
 import type { RowProblem } from '#shared/imports/import';
 import { sha256 } from '../../../utils/hash.ts';
 import { savePhoto } from '../../files/photos.ts';
 import { saveFile, type FileNeeds } from '../../files/save-file.ts';
+import { keptUpload } from '../import-records.ts';
+import { isUsersFault } from '../our-fault.ts';
 import { keyOfPhoto, type PhotoSource } from '../planning/row-photos.ts';
 import { misread } from '../values/misread.ts';
 import type { Keep } from './archive.ts';
 import { fetchPhoto, PhotoFailure, type FetchRules } from './fetch-photo.ts';
 
-export type StoredPhoto = { id: string; problem?: undefined } | { id?: undefined; problem: RowProblem };
+export type StoredPhoto =
+  { id: string; problem?: undefined; mayPass?: undefined } | { id?: undefined; problem: RowProblem; mayPass: boolean };
+
+export type PhotoStorer = (source: PhotoSource) => Promise<StoredPhoto>;
 
 const NOT_A_PHOTO = { en: 'not a photo that can be read', ru: 'не удалось прочитать как фотографию' };
+const NOT_KEPT = {
+  en: 'we no longer have it; add the archive again',
+  ru: 'у нас его больше нет, добавьте архив заново',
+};
 
 /** Marks the photo as wanted again, so that it is not cleaned up before a listing holds it. */
 async function ownPhoto({ db, clock }: FileNeeds, ownerId: string, hash: string): Promise<string | undefined> {
@@ -47,24 +55,21 @@ async function idOf(needs: FileNeeds, ownerId: string, source: PhotoSource, rule
   }
   const known = await ownPhoto(needs, ownerId, source.sha256);
   if (known) return known;
-  if (!source.fileId) throw new PhotoFailure(NOT_A_PHOTO);
-  return (await savePhoto(needs, owner, await needs.store.get(source.fileId))).id;
+  if (!source.fileId) throw new PhotoFailure(NOT_KEPT, { mayPass: true });
+  return (await savePhoto(needs, owner, await keptUpload(needs.store, source.fileId))).id;
 }
 
 /** Turns sources into the owner's photos, shrunk to fit. One that several rows share is stored once. */
-export function photoStorer(
-  needs: FileNeeds,
-  ownerId: string,
-  rules: FetchRules,
-): (source: PhotoSource) => Promise<StoredPhoto> {
+export function photoStorer(needs: FileNeeds, ownerId: string, rules: FetchRules): PhotoStorer {
   const started = new Map<string, Promise<StoredPhoto>>();
   const store = async (source: PhotoSource): Promise<StoredPhoto> => {
     try {
       return { id: await idOf(needs, ownerId, source, rules) };
     } catch (error) {
-      if (!(error instanceof PhotoFailure || error instanceof Refusal)) throw error;
-      const reason = error instanceof PhotoFailure ? error.text : NOT_A_PHOTO;
+      if (!(error instanceof PhotoFailure || isUsersFault(error))) throw error;
+      const { text: reason, mayPass } = error instanceof PhotoFailure ? error : new PhotoFailure(NOT_A_PHOTO);
       return {
+        mayPass,
         problem: { field: 'photos', text: misread(typeof source === 'string' ? source : source.path, reason).text },
       };
     }

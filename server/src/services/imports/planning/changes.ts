@@ -2,7 +2,6 @@ import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { oneLine, plainText } from '../../../utils/plain-text.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import type { KnownListing } from './known-listings.ts';
-import { keyOfPhoto, type PhotoSource } from './row-photos.ts';
 
 type Value = ListingFacts[FactName] | undefined;
 
@@ -23,7 +22,8 @@ export function changesOf(row: FileRow, listing: KnownListing): { changed: FactN
   const [changed, kept]: [FactName[], FactName[]] = [[], []];
   for (const name of Object.keys(row.facts) as FactName[]) {
     const [given, present] = [row.facts[name], listing[name]];
-    if (isSame(given, present) || row.doubted.includes(name)) continue;
+    if (isSame(given, present) || isSame(row.exported?.texts[name] ?? given, present) || row.doubted.includes(name))
+      continue;
     if (row.inferred.includes(name)) {
       const isUntouched = lastInferred.includes(name) && isSame(present, last[name]);
       if (!isExport && !isSame(given, last[name]) && (isUntouched || !present)) changed.push(name);
@@ -32,13 +32,4 @@ export function changesOf(row: FileRow, listing: KnownListing): { changed: FactN
     }
   }
   return { changed, kept };
-}
-
-/** Whether the row's pictures replace the listing's. Those that the owner added by hand give way only to new ones. */
-export function takesPhotos(photos: PhotoSource[], listing: KnownListing, isExport: boolean): boolean {
-  const { photoKeys, photoIds, hasFailedPhotos } = listing.source ?? {};
-  if (photos.length === 0) return false;
-  if (!photoKeys) return isExport || listing.photos.length === 0;
-  const isRetry = hasFailedPhotos === true && listing.status === 'draft' && listing.photos.join() === photoIds?.join();
-  return isRetry || photos.map(keyOfPhoto).join() !== photoKeys.join();
 }

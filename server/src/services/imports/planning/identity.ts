@@ -12,11 +12,19 @@ function tellingWords(text = ''): string[] {
   return wordsOf(text).filter((word) => !MARKS.has(word));
 }
 
+/** Recognising a source and each pass of matching ask for the same keys. */
+const addressKeys = new WeakMap<Facts, string>();
+
 /** The same for «г. Москва, ул. Тверская, д. 7» and «Тверская улица, 7» in Москва. */
-export function addressKey({ address, city, title }: Facts): string {
+export function addressKey(facts: Facts): string {
+  const known = addressKeys.get(facts);
+  if (known !== undefined) return known;
+  const { address, city, title } = facts;
   const town = tellingWords(city);
   const own = address ? tellingWords(address) : tellingWords(title);
-  return [...town, ...own.filter((word) => !town.includes(word))].join(' ');
+  const key = [...town, ...own.filter((word) => !town.includes(word))].join(' ');
+  addressKeys.set(facts, key);
+  return key;
 }
 
 export function premisesKey(facts: Facts): string {

@@ -6,7 +6,11 @@ import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import { oldestFirst } from '../../../shared/paging.ts';
 import { selectMyListings, type Selection } from '../../cabinet/my-listings.ts';
 
-export type KnownListing = ListingRow & { externalId: string | null; source: ListingSource | null };
+export type KnownListing = ListingRow & {
+  sourceId: string | null;
+  externalId: string | null;
+  source: ListingSource | null;
+};
 
 const BATCH = 200;
 
@@ -17,7 +21,7 @@ export async function knownListings(db: Database, actor: Actor, filter: Selectio
     const batch = await selectMyListings(db, actor, filter)
       .leftJoin('listingSources', 'listingId', 'id')
       .selectAll('listings')
-      .select(['externalId', 'source'])
+      .select(['sourceId', 'externalId', 'source'])
       .$call(oldestFirst('updatedAt', 'id', last && [last.updatedAt, last.id]))
       .limit(BATCH)
       .execute();

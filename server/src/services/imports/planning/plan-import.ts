@@ -1,61 +1,65 @@
-import { randomUUID } from 'node:crypto';
 import type { ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
-import type { ReadFile } from '../reading/read-apart.ts';
+import type { SourcedFile } from '../sources/read-as-remembered.ts';
 import type { KnownListing } from './known-listings.ts';
-import { matchRows, portalOf } from './match-rows.ts';
+import { matchRows } from './match-rows.ts';
 import { planRow, type PlannedRow } from './plan-row.ts';
 import type { AreaSettings } from './row-needs.ts';
 import { isAddress, photoFinder } from './row-photos.ts';
+import { secondLookAt } from './second-look.ts';
 
 export interface Plan {
   summary: ImportSummary;
+  /** Those that were given, over those that the source remembers. */
+  options: ImportOptions;
   rows: PlannedRow[];
   missingIds: string[];
 }
 
-interface PlanInput {
-  file: ReadFile;
-  options: ImportOptions;
-  archive: ArchivedPhoto[];
-  listings: KnownListing[];
-}
+const UNMATCHED_NAMED = 50;
 
 /** What importing the file would do to these listings. It needs no database. */
 export async function planImport(
   settings: AreaSettings,
-  { file, options, archive, listings }: PlanInput,
+  { file, options, source, remembered }: SourcedFile,
+  archive: ArchivedPhoto[],
+  listings: KnownListing[],
 ): Promise<Plan> {
   const { rows: read, ...shape } = file;
-  const portal = portalOf(file.format);
-  const { listingOf, doubtOf, mentioned } = await matchRows(read, listings, portal);
-
-  // A spreadsheet has no lasting name, so it is the same feed as those that it shares a listing with.
-  const shared = [...listingOf].flatMap(([row, { source }]) =>
-    row.listingId || portalOf(source?.feed) ? [] : (source?.feed ?? []),
-  );
-  const feeds = new Set<string | undefined>(portal ? [portal] : shared);
-  const feed = portal ?? shared[0] ?? randomUUID();
-  const missing = listings.filter(
-    (each) => each.status === 'published' && feeds.has(each.source?.feed) && !mentioned.has(each),
-  );
+  const scope = { sourceId: source?.id, isChosen: Boolean(options.source) };
+  const { matchOf, mentioned } = await matchRows(read, listings, scope);
 
   const photosOf = photoFinder(archive, read, options.fetchPhotos === true);
-  const rows = await unhurried(read, (row, index) =>
-    planRow(row, index, {
+  const unmatched = new Set(archive);
+  const rows = await unhurried(read, (row, index) => {
+    const pictures = photosOf(row);
+    if (!row.isSkipped) for (const photo of pictures.claimed) unmatched.delete(photo);
+    return planRow(row, index, {
       settings,
-      feed,
-      pictures: photosOf(row),
-      listing: listingOf.get(row),
-      doubt: doubtOf.get(row),
-    }),
+      pictures,
+      match: matchOf.get(row),
+      answer: options.answers?.[index] ?? options.answerAll ?? null,
+      sourceId: source?.id,
+      replacesPhotos: options.replacePhotos === true,
+    });
+  });
+
+  const passedOver = new Set(rows.map(({ question }) => question?.answer === 'new' && question.listingId));
+  const fromSource = listings.filter(({ sourceId }) => sourceId === source?.id);
+  const missing = fromSource.filter(
+    (each) => each.status === 'published' && (!mentioned.has(each) || passedOver.has(each.id)),
   );
   const summary = {
     ...shape,
+    source: source ? { id: source.id, name: source.name, usedAt: source.usedAt } : null,
+    remembered,
+    secondLook: secondLookAt(rows, fromSource),
     linkedPhotoRows: read.filter(({ isSkipped, photos }) => !isSkipped && photos.some(isAddress)).length,
     archivePhotos: archive.filter(({ isPhoto }) => isPhoto).length,
+    unmatchedPhotos: { count: unmatched.size, names: [...unmatched].slice(0, UNMATCHED_NAMED).map(({ path }) => path) },
+    photoRemovalCount: rows.filter(({ lacksPhotos }) => lacksPhotos).length,
     missingCount: missing.length,
   };
-  return { summary, rows, missingIds: missing.map(({ id }) => id) };
+  return { summary, options, rows, missingIds: missing.map(({ id }) => id) };
 }

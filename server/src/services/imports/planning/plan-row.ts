@@ -1,38 +1,55 @@
-import type { ImportRow, RowProblem } from '#shared/imports/import';
+import type { Answer, ImportRow, RowProblem, RowQuestion } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
-import { factsOf, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
+import { factsOf, MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import type { ListingSource } from '../../../shared/database/tables/imports.ts';
 import type { FileRow } from '../rows/file-row.ts';
-import { changesOf, takesPhotos } from './changes.ts';
+import { SHIFTED } from '../tables/table-rows.ts';
+import { changesOf } from './changes.ts';
 import { fingerprintOf } from './identity.ts';
 import type { KnownListing } from './known-listings.ts';
+import type { Match } from './match-rows.ts';
+import { photoChangeOf } from './photo-changes.ts';
 import { planTexts } from './plan-texts.ts';
 import { isGrave, needsOf, type AreaSettings } from './row-needs.ts';
-import { isAddress, type PhotoSource, type RowPhotos } from './row-photos.ts';
+import { isAddress, keyOfPhoto, type PhotoSource, type RowPhotos } from './row-photos.ts';
 
 export interface RowWrite {
   /** Of the listing as previewed. */
   revision?: number;
   photos?: PhotoSource[];
   floorPlan?: PhotoSource;
+  /** The listing's present photos, and what they came from. They stay unless `replaces`, and then too if a new one fails. */
+  present?: { photoIds: string[]; photoKeys: string[]; replaces: boolean };
   externalId: string | null;
   doubted?: FactName[];
   /** What to remember of the file, beside the row's facts. Our own export leaves no such trace. */
-  source?: Pick<ListingSource, 'feed' | 'fingerprint' | 'inferred'>;
+  source?: Pick<ListingSource, 'fingerprint' | 'inferred' | 'facts'>;
 }
 
 export interface PlannedRow extends ImportRow {
   /** Once written, it is a complete draft. */
   isReady: boolean;
+  /** Its listing has photos that it lacks. */
+  lacksPhotos?: boolean;
   write?: RowWrite;
 }
 
 export interface RowContext {
   settings: AreaSettings;
-  feed: string;
+  sourceId: string | undefined;
   pictures: RowPhotos;
-  listing: KnownListing | undefined;
-  doubt: Text | undefined;
+  replacesPhotos: boolean;
+  match: Match | undefined;
+  answer: Answer | null;
+}
+
+const KNOWN_BY = ['title', 'type', 'dealKind', 'address', 'city', 'areaM2', 'floor', 'price'];
+
+const thumbnailsOf = (photos: PhotoSource[]): string[] =>
+  photos.flatMap((photo) => (typeof photo === 'string' ? [] : photo.sha256));
+
+export function attentionOf({ needsAttention, question }: ImportRow): 'question' | 'problem' | null {
+  return question?.answer === null ? 'question' : needsAttention ? 'problem' : null;
 }
 
 export function pick(facts: Partial<ListingFacts>, names: readonly string[]): Partial<ListingFacts> {
@@ -40,17 +57,27 @@ export function pick(facts: Partial<ListingFacts>, names: readonly string[]): Pa
 }
 
 function skipped(shown: PlannedRow, reason: Text, causes: RowProblem[] = []): PlannedRow {
-  return { ...shown, outcome: 'skipped', problems: [...causes, { field: null, text: reason }] };
+  return { ...shown, outcome: 'skipped', needsAttention: true, problems: [...causes, { field: null, text: reason }] };
 }
 
-function planNew(shown: PlannedRow, row: FileRow, { settings, feed, pictures }: RowContext): PlannedRow {
+function asking(
+  shown: PlannedRow,
+  kind: RowQuestion['kind'],
+  listing: KnownListing,
+  answer: Answer | null,
+): PlannedRow {
+  return { ...shown, question: { kind, listingId: listing.id, listing: pick(listing, KNOWN_BY), answer } };
+}
+
+function planNew(shown: PlannedRow, row: FileRow, { settings, pictures }: RowContext): PlannedRow {
   const { photos, floorPlan } = pictures;
   const sources = { getsPhotos: photos.length > 0, hasLinks: row.photos.some(isAddress) };
   const { isComplete, needs } = needsOf(settings, row.facts, sources, shown.problems);
   const isReady = isComplete && !row.problems.some(isGrave);
-  const source = { feed, fingerprint: fingerprintOf(row), inferred: row.inferred };
+  const source = { fingerprint: fingerprintOf(row), inferred: row.inferred };
   return {
     ...shown,
+    thumbnails: thumbnailsOf(photos),
     outcome: isReady ? 'new' : 'incomplete',
     problems: [...shown.problems, ...needs],
     isReady,
@@ -64,58 +91,112 @@ function planNew(shown: PlannedRow, row: FileRow, { settings, feed, pictures }: 
   };
 }
 
-function writeFor(row: FileRow, listing: KnownListing, feed: string): RowWrite {
-  const { revision, source } = listing;
-  if (row.listingId === listing.id) return { revision, externalId: row.externalId ?? listing.externalId };
-  const trace = { feed: source?.feed ?? feed, fingerprint: fingerprintOf(row), inferred: row.inferred };
-  return { revision, externalId: listing.externalId ?? row.externalId, doubted: row.doubted, source: trace };
-}
-
-function planKnown(shown: PlannedRow, row: FileRow, listing: KnownListing, context: RowContext): PlannedRow {
-  const { changed, kept } = changesOf(row, listing);
-  const { photos, floorPlan } = context.pictures;
-  const getsPhotos = takesPhotos(photos, listing, row.listingId === listing.id);
-  const isDraft = listing.status === 'draft' || listing.status === 'returned';
-  const isChanged = changed.length > 0 || getsPhotos;
-  const notes = [...shown.notes, ...(kept.length > 0 ? [planTexts.keptEdits(kept)] : [])];
-  const after = { ...factsOf(listing), ...pick(row.facts, changed) };
-  const { isComplete, needs } =
-    isDraft || isChanged
-      ? needsOf(context.settings, after, { getsPhotos, hasLinks: row.photos.some(isAddress) }, shown.problems)
-      : { isComplete: true, needs: [] };
-  const problems = [...shown.problems, ...needs];
-  const isSound = isComplete && !row.problems.some(isGrave);
-  const write = writeFor(row, listing, context.feed);
-
-  if (!isChanged) {
-    const isRecorded =
-      write.externalId === listing.externalId &&
-      (!write.source || write.source.fingerprint === listing.source?.fingerprint);
-    // A returned listing that nobody has changed would only come back again.
-    const isReady = listing.status === 'draft' && isSound;
-    return { ...shown, outcome: 'unchanged', problems, notes, isReady, ...(!isRecorded && { write }) };
-  }
-  if (listing.status === 'archived') return skipped(shown, planTexts.archived);
-  const movesPrice = changed.some((name) => name === 'price' || name === 'areaM2' || name === 'dealKind');
-  if (isDraft ? movesPrice && listing.price !== null && row.problems.some(isGrave) : !isSound) {
-    return skipped(shown, planTexts.leftAsItIs, problems);
-  }
+function writeFor(row: FileRow, listing: KnownListing, sourceId: string | undefined): RowWrite {
+  const { revision, source, externalId } = listing;
+  if (row.listingId === listing.id) return { revision, externalId: row.externalId ?? externalId };
+  // What the file says nothing of this time is still what it said last.
+  const unsaid = Object.keys(source?.facts ?? {}).filter(
+    (name) => !(name in row.facts) || row.doubted.includes(name as FactName),
+  );
   return {
-    ...shown,
-    outcome: 'changed',
-    before: pick(listing, getsPhotos ? [...changed, 'photos'] : changed),
-    problems,
-    notes: isDraft ? notes : [...notes, planTexts.goesToReview],
-    isReady: isDraft && isSound,
-    write: { ...write, ...(getsPhotos && { photos, floorPlan }) },
+    revision,
+    externalId: listing.sourceId === sourceId ? (row.externalId ?? externalId) : (externalId ?? row.externalId),
+    doubted: row.doubted,
+    source: { fingerprint: fingerprintOf(row), inferred: row.inferred, facts: pick(source?.facts ?? {}, unsaid) },
   };
 }
 
+function isRecorded({ externalId, source }: RowWrite, listing: KnownListing): boolean {
+  const isTraced = !source || (source.fingerprint === listing.source?.fingerprint && listing.sourceId !== null);
+  return isTraced && externalId === listing.externalId;
+}
+
+function withPhotos(
+  changed: PlannedRow,
+  write: RowWrite,
+  listing: KnownListing,
+  photos: PhotoSource[],
+  context: RowContext,
+): PlannedRow {
+  if (photos.length === 0) return { ...changed, write };
+  const replaces = context.replacesPhotos;
+  const present = { photoIds: listing.photos, photoKeys: listing.source?.photoKeys ?? [], replaces };
+  const added = photos.filter((photo) => !present.photoKeys.includes(keyOfPhoto(photo)));
+  return {
+    ...changed,
+    before: { ...changed.before, photos: listing.photos },
+    photoCount: replaces ? photos.length : Math.min(listing.photos.length + added.length, MAX_PHOTOS),
+    thumbnails: thumbnailsOf(photos),
+    write: { ...write, photos, present, floorPlan: context.pictures.floorPlan },
+  };
+}
+
+function planKnown(read: PlannedRow, row: FileRow, listing: KnownListing, context: RowContext): PlannedRow {
+  const { changed, kept } = changesOf(row, listing);
+  const isExport = row.listingId === listing.id;
+  const { photos, lacksPhotos } = photoChangeOf(context.pictures.photos, listing, {
+    isExport,
+    replaces: context.replacesPhotos,
+  });
+  const isDraft = listing.status === 'draft' || listing.status === 'returned';
+  const isChanged = changed.length > 0 || photos.length > 0;
+  const after = { ...factsOf(listing), ...pick(row.facts, changed) };
+  const sources = { getsPhotos: photos.length > 0, hasLinks: row.photos.some(isAddress) };
+  const { isComplete, needs } =
+    isDraft || isChanged ? needsOf(context.settings, after, sources, read.problems) : { isComplete: true, needs: [] };
+  const problems = [...read.problems, ...needs];
+  const notes = [...read.notes, ...(kept.length > 0 ? [planTexts.keptEdits(kept)] : [])];
+  const isInDoubt = row.problems.some(isGrave);
+  const isSound = isComplete && !isInDoubt;
+  const write = writeFor(row, listing, context.sourceId);
+  let shown: PlannedRow = { ...read, listingId: listing.id };
+
+  if (!isChanged) {
+    if (isInDoubt && listing.price !== null) return skipped(shown, planTexts.leftAsItIs, problems);
+    // A returned listing that nobody has changed would only come back again.
+    const isReady = listing.status === 'draft' && isSound;
+    const record = !isRecorded(write, listing) && { write };
+    return { ...shown, outcome: 'unchanged', problems, notes, isReady, lacksPhotos, ...record };
+  }
+  if (listing.status === 'archived') return skipped(shown, planTexts.archived);
+  const movesPrice = changed.some((name) => name === 'price' || name === 'areaM2' || name === 'dealKind');
+  if (isDraft ? movesPrice && listing.price !== null && isInDoubt : !isSound) {
+    return skipped(shown, planTexts.leftAsItIs, problems);
+  }
+
+  shown = { ...shown, before: pick(listing, changed) };
+  const revision = isExport && changed.length > 0 ? row.exported?.revision : listing.revision;
+  if (revision == null) notes.push(planTexts.undatedExport);
+  else if (revision < listing.revision) {
+    shown = asking(shown, 'edited_since', listing, context.answer);
+    if (context.answer !== 'update')
+      return { ...skipped(shown, planTexts.editedSince), needsAttention: !context.answer };
+  }
+  if (!isDraft) notes.push(planTexts.goesToReview);
+  const planned: PlannedRow = {
+    ...shown,
+    outcome: 'changed',
+    problems,
+    notes,
+    isReady: isDraft && isSound,
+    lacksPhotos,
+  };
+  return withPhotos(planned, write, listing, photos, context);
+}
+
+/** An unlikely price is no longer in doubt once its listing has that very price. */
+function withKnownPrice(row: FileRow, { price, areaM2 }: KnownListing): FileRow {
+  if (row.facts.price !== price || row.facts.areaM2 !== areaM2) return row;
+  return { ...row, problems: row.problems.filter(({ field }) => field !== 'price') };
+}
+
 /** What importing the row would do. It changes nothing. */
-export function planRow(row: FileRow, index: number, context: RowContext): PlannedRow {
-  const { pictures, listing, doubt } = context;
+export function planRow(read: FileRow, index: number, context: RowContext): PlannedRow {
+  const { pictures, match, answer } = context;
+  const row = match?.listing && match.isSure ? withKnownPrice(read, match.listing) : read;
   const { sheet, line, externalId, facts } = row;
-  const shown: PlannedRow = {
+  const problems = [...row.problems, ...pictures.problems.map((text) => ({ field: 'photos' as const, text }))];
+  let shown: PlannedRow = {
     index,
     sheet,
     line,
@@ -124,14 +205,25 @@ export function planRow(row: FileRow, index: number, context: RowContext): Plann
     before: {},
     isReady: false,
     outcome: 'skipped',
-    listingId: listing?.id ?? null,
+    listingId: null,
+    needsAttention: problems.length > 0,
+    question: null,
     photoCount: pictures.photos.length,
-    problems: [...row.problems, ...pictures.problems.map((text) => ({ field: 'photos' as const, text }))],
+    thumbnails: [],
+    problems,
     notes: [...row.notes, ...pictures.notes],
   };
-  if (row.isSkipped) return { ...shown, problems: row.problems };
-  if (doubt) return skipped(shown, doubt);
-  if (listing) return planKnown(shown, row, listing, context);
+  if (row.isSkipped) {
+    // Headings, totals and housing are left out rightly.
+    const needsAttention = match !== undefined || row.problems.some(({ text }) => text.en === SHIFTED.en);
+    return { ...shown, listingId: match?.listing?.id ?? null, needsAttention, problems: row.problems };
+  }
+  if (match?.doubt) return skipped(shown, match.doubt);
+  if (match && !match.isSure) {
+    shown = asking(shown, 'same_listing', match.listing, answer);
+    if (!answer) return skipped(shown, planTexts.maybeKnown, problems);
+  }
+  if (match && (match.isSure || answer === 'update')) return planKnown(shown, row, match.listing, context);
   const isEmpty = !facts.address && !facts.areaM2 && !facts.price;
   return isEmpty ? skipped(shown, planTexts.nothingRead, row.problems) : planNew(shown, row, context);
 }

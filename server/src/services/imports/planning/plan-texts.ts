@@ -11,8 +11,8 @@ export const planTexts = {
     ru: `Такой же ID в строке ${line}. Дайте каждому помещению свой или исключите столбец ID`,
   }),
   ambiguous: (count: number): Text => ({
-    en: `Ambiguous match: ${count} units have this id, or this address, area, floor and deal kind. Export your listings and edit that file, which has an id for each`,
-    ru: `Неоднозначное совпадение: помещений с таким ID или с такими адресом, площадью, этажом и видом сделки — ${count}. Выгрузите свои объявления и правьте выгрузку: в ней у каждого есть ID`,
+    en: `Ambiguous match: ${count} units have this id, or this address, area, floor and deal kind. Choose the file’s source, or export your listings and edit that file, which has an id for each`,
+    ru: `Неоднозначное совпадение: помещений с таким ID или с такими адресом, площадью, этажом и видом сделки — ${count}. Выберите источник файла или выгрузите свои объявления и правьте выгрузку: в ней у каждого есть ID`,
   }),
   keptEdits: (names: FactName[]): Text => ({
     en: `Your own edits stay: ${names.map((name) => factLabels[name].en).join(', ')}`,
@@ -42,6 +42,22 @@ export const planTexts = {
   archived: {
     en: 'Its listing is in the archive. Make it a draft, then import again',
     ru: 'Объявление в архиве. Верните его в черновики и повторите импорт',
+  },
+  maybeKnown: {
+    en: 'It may be a listing that you already have. Until you say, it is left out',
+    ru: 'Возможно, такое объявление у вас уже есть. Пока вы не ответите, строка пропускается',
+  },
+  editedSince: {
+    en: 'The listing was edited after this export was made, and the row would undo that',
+    ru: 'Объявление правили после этой выгрузки, и строка отменит эти правки',
+  },
+  undatedExport: {
+    en: 'This export has no version, so check that it undoes no later edit',
+    ru: 'В этой выгрузке нет версии: проверьте, не отменяет ли она более поздние правки',
+  },
+  noRoomForPhotos: {
+    en: `A listing holds ${MAX_PHOTOS} photos, so not all new ones are added. Remove some, or have them replaced`,
+    ru: `В объявлении не больше ${MAX_PHOTOS} фото, поэтому добавлены не все новые. Удалите лишние или включите замену`,
   },
   leftAsItIs: { en: 'The listing is left as it is', ru: 'Объявление оставлено без изменений' },
   goesToReview: {

@@ -2,6 +2,7 @@ import type { Text } from '#shared/language/language';
 import { MAX_PHOTOS } from '#shared/listings/listing-facts';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import type { FileRow } from '../rows/file-row.ts';
+import { ownerFinder } from './photo-owners.ts';
 import { planTexts } from './plan-texts.ts';
 
 /** An address to fetch, or a picture from the archive. */
@@ -10,6 +11,8 @@ export type PhotoSource = string | ArchivedPhoto;
 export interface RowPhotos {
   photos: PhotoSource[];
   floorPlan?: PhotoSource;
+  /** The archive's files that are meant for the row, whether or not it can take them. */
+  claimed: ArchivedPhoto[];
   problems: Text[];
   notes: Text[];
 }
@@ -23,15 +26,15 @@ const inOrder = new Intl.Collator('ru', { numeric: true });
 
 /** Finds pictures by the names that rows give, or by a row's id: `A-12/…`, `A-12.jpg`, `A-12_2.jpg`, `A-12 (2).jpg`. */
 export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch: boolean): (row: FileRow) => RowPhotos {
-  const ids = new Set(rows.map(({ externalId }) => plain(externalId ?? '')));
-  const entries = archive
+  const ids = rows.flatMap(({ externalId }) => (externalId ? plain(externalId) : []));
+  const places = archive
     .toSorted((one, other) => inOrder.compare(stemOf(plain(one.path)), stemOf(plain(other.path))))
     .map((photo) => {
       const parts = plain(photo.path).split('/');
-      const stem = stemOf(parts.at(-1) ?? '');
-      const owners = [...parts.slice(0, -1).toReversed(), stem, stem.replace(/[ _-]+\(?\d+\)?$/, '')];
-      return { photo, parts, stem, id: owners.find((owner) => owner && ids.has(owner)) };
+      return { photo, parts, folders: parts.slice(0, -1), stem: stemOf(parts.at(-1) ?? '') };
     });
+  const ownerOf = ownerFinder(archive.length > 0 ? ids : [], places);
+  const entries = places.map((place) => ({ ...place, ...ownerOf(place) }));
   const byId = Map.groupBy(entries, ({ id }) => id);
   const byStem = Map.groupBy(entries, ({ stem }) => stem);
   const byFolder = Map.groupBy(entries, ({ parts }) => parts.at(-2));
@@ -41,10 +44,12 @@ export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch:
   function named(name: string, id: string): ArchivedPhoto[] {
     const parts = plain(name).split('/').filter(Boolean);
     const last = parts.at(-1) ?? '';
-    const alike = (byPath.get(`${parts.at(-2) ?? id}/${stemOf(last)}`) ?? byStem.get(stemOf(last)))?.slice(
-      0,
-      MAX_PHOTOS,
-    );
+    const alike =
+      byPath.get(`${parts.at(-2) ?? id}/${stemOf(last)}`)?.slice(0, MAX_PHOTOS) ??
+      byStem
+        .get(stemOf(last))
+        ?.slice(0, MAX_PHOTOS)
+        .filter((entry) => !id || !entry.isInUnitFolder || entry.id === id);
     if (!alike) return (byFolder.get(last) ?? []).slice(0, MAX_PHOTOS + 1).map(({ photo }) => photo);
     const exact = alike.length === 1 ? alike : alike.filter((entry) => entry.parts.at(-1) === last);
     return exact.length === 1 ? exact.map(({ photo }) => photo) : [];
@@ -67,9 +72,11 @@ export function photoFinder(archive: ArchivedPhoto[], rows: FileRow[], mayFetch:
       unusable.length > 0 && planTexts.notPhotos(unusable),
     ].filter((problem) => problem !== false);
     const notes = photos.length > MAX_PHOTOS ? [planTexts.tooManyPhotos] : [];
+    const floorPlan = row.floorPlan ? sourcesOf(row.floorPlan)[0] : undefined;
     return {
       photos: photos.slice(0, MAX_PHOTOS),
-      floorPlan: row.floorPlan ? sourcesOf(row.floorPlan)[0] : undefined,
+      floorPlan,
+      claimed: [...all, floorPlan].filter((source) => typeof source === 'object'),
       problems,
       notes,
     };

@@ -5,6 +5,7 @@ import { Semaphore } from 'async-mutex';
 import { Refusal } from '#shared/http/refusal';
 import type { ImportOptions } from '#shared/imports/import';
 import { MINUTE } from '#shared/time/durations';
+import { codeOf } from '../../../utils/errors.ts';
 import '../../../utils/keep-wasm-code.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import type { FileShape } from './read-file.ts';
@@ -34,9 +35,9 @@ export function readApart(bytes: Buffer, options: ImportOptions): Promise<ReadFi
     try {
       return await collect(worker);
     } catch (cause) {
-      const { code } = cause as { code?: string };
-      const isOverLimit = code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR';
-      throw isOverLimit ? new Refusal('import_expands_too_much', { cause }) : cause;
+      // The heap's limit is the same for every file, but a minute may be lost to our own load.
+      if (codeOf(cause) === 'ABORT_ERR') throw new Refusal('import_read_too_long', { cause });
+      throw codeOf(cause) === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('import_expands_too_much', { cause }) : cause;
     } finally {
       await worker.terminate();
     }

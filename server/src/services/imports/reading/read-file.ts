@@ -7,11 +7,13 @@ import type { Text } from '#shared/language/language';
 import { readFeed } from '../feeds/read-feed.ts';
 import type { Sheet } from '../files/cell.ts';
 import { readCsv } from '../files/csv.ts';
+import { isBadBytes } from '../our-fault.ts';
 import type { RawRow } from '../raw-row.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import { readRow } from '../rows/read-row.ts';
 import { countHeaders } from '../tables/header-fields.ts';
 import { readSheets } from '../tables/read-sheets.ts';
+import { withExportMarks } from './own-export.ts';
 
 export type FileShape = Pick<ImportSummary, 'format' | 'layouts' | 'ignoredSheets' | 'ignoredTags'>;
 
@@ -27,7 +29,7 @@ async function sheetsOf(bytes: Buffer, isZip: boolean): Promise<Sheet[]> {
     if (isZip) await requireModestZip(bytes);
     return readWorkbook(bytes);
   } catch (cause) {
-    throw cause instanceof Refusal ? cause : new Refusal('import_unreadable', { text: BROKEN_WORKBOOK, cause });
+    throw isBadBytes(cause) ? new Refusal('import_unreadable', { text: BROKEN_WORKBOOK, cause }) : cause;
   }
 }
 
@@ -40,7 +42,7 @@ export async function readFile(
   let [count, characters] = [0, 0];
   const takeRaw = (raw: RawRow): void => {
     if (++count > MAX_IMPORT_ROWS) throw new Refusal('import_too_many_rows');
-    const row = readRow(raw, options);
+    const row = withExportMarks(readRow(raw, options), raw);
     // A workbook can repeat one long text in every row at no cost to its own size.
     characters += (row.facts.description?.length ?? 0) + row.photos.join().length;
     if (characters > MAX_IMPORT_BYTES) throw new Refusal('import_expands_too_much');

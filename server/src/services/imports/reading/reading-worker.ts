@@ -3,6 +3,7 @@ import { Refusal } from '#shared/http/refusal';
 import type { ImportOptions } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import type { RefusalCode } from '#shared/refusals';
+import { textOf } from '../our-fault.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import { readFile, type FileShape } from './read-file.ts';
 
@@ -28,5 +29,5 @@ try {
   send({ shape });
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
-  send({ refusal: error.code, text: { en: error.reply('en').message, ru: error.reply('ru').message } });
+  send({ refusal: error.code, text: textOf(error) });
 }

@@ -8,6 +8,8 @@ export interface FileRow {
   line: number;
   /** From our own export. */
   listingId: string | null;
+  /** The revision that our export pictures, and its texts that reading has tidied. */
+  exported?: { revision: number | null; texts: Partial<Record<FactName, string>> };
   externalId: string | null;
   facts: Partial<ListingFacts>;
   /** Facts that the row does not state: composed, or taken from the defaults. */

@@ -1,99 +1,98 @@
 import { setImmediate } from 'node:timers/promises';
 import pMap from 'p-map';
-import { Refusal } from '#shared/http/refusal';
+import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
 import { readUser } from '../../accounts/profile.ts';
 import { submitListing } from '../../listings/submissions.ts';
 import { discardUploads, findImport, uploadsOf, type BriefImport } from '../import-records.ts';
+import { isUsersFault, textOf } from '../our-fault.ts';
 import type { FetchRules } from '../photos/fetch-photo.ts';
-import { photoStorer } from '../photos/store-photos.ts';
+import { photoStorer, type PhotoStorer } from '../photos/store-photos.ts';
 import type { PlannedRow } from '../planning/plan-row.ts';
 import type { ImportNeeds } from '../preview.ts';
-import { writeRow, type RowPictures } from './write-row.ts';
+import { recordRun } from '../sources/runs.ts';
+import { settleRows, type Step } from './settle-rows.ts';
+import { writeRows, type RowTask } from './write-rows.ts';
 
 const ROWS_AT_ONCE = 5;
+const PLAIN_ROWS_AT_ONCE = 25;
 const PHOTOS_AT_ONCE = 3;
 
-type Step = (work: Work) => Promise<PlannedRow>;
-
-/**
- * Does a row's step exactly once, however many processes are at it: the step and its mark share a transaction.
- * Nothing is done if the import was stopped, replaced or has moved on.
- */
-async function settle(work: Work, { id, planId, step }: BriefImport, index: number, act: Step): Promise<void> {
-  const live = await work.tx
-    .updateTable('imports')
-    .set({ updatedAt: work.now })
-    .where((row) => row.and({ id, planId, step, state: 'running' }))
-    .returning('id')
-    .executeTakeFirst();
-  const key = { importId: id, index, isPending: true };
-  const pending =
-    live &&
-    (await work.tx
-      .selectFrom('importRows')
-      .select('index')
-      .where((row) => row.and(key))
-      .executeTakeFirst());
-  if (!pending) return;
-
-  const { write, ...done } = await act(work);
-  const review = done.isReady ? (step === 'submit' ? 'sent' : 'ready') : null;
-  await work.tx
-    .updateTable('importRows')
-    .set({ isPending: false, outcome: done.outcome, review, plan: JSON.stringify(done) })
-    .where((row) => row.and(key))
-    .execute();
-}
-
 function refused(row: PlannedRow, refusal: Refusal, { step }: BriefImport): PlannedRow {
-  const text = { en: refusal.reply('en').message, ru: refusal.reply('ru').message };
   const outcome = step === 'write' ? 'skipped' : row.outcome;
-  return { ...row, outcome, isReady: false, problems: [...row.problems, { field: null, text }] };
-}
-
-async function doRow(
-  needs: ImportNeeds,
-  record: BriefImport,
-  actor: Actor,
-  row: PlannedRow,
-  pictures: RowPictures,
-): Promise<void> {
-  const act: Step = async (work) => {
-    if (row.write) return writeRow(work, actor, row, row.write, pictures);
-    if (row.listingId) await submitListing(work, actor, row.listingId);
-    return row;
+  return {
+    ...row,
+    outcome,
+    isReady: false,
+    needsAttention: true,
+    problems: [...row.problems, { field: null, text: textOf(refusal) }],
   };
-  try {
-    await inTransaction(needs, (work) => settle(work, record, row.index, act));
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    await inTransaction(needs, (work) =>
-      settle(work, record, row.index, () => Promise.resolve(refused(row, error, record))),
-    );
-  }
 }
 
-async function end({ tx }: Work, { id, planId, step }: BriefImport, state: 'done' | 'stopped'): Promise<void> {
-  const ended = await tx
+/** A new draft with no picture takes no lock and waits for nothing, so many can share a transaction. */
+const isPlain = ({ listingId, write }: PlannedRow): boolean =>
+  listingId === null && write !== undefined && !write.photos && !write.floorPlan;
+
+async function doRows(needs: ImportNeeds, record: BriefImport, rows: PlannedRow[], act: Step): Promise<void> {
+  try {
+    await inTransaction(needs, (work) => settleRows(work, record, rows, act));
+  } catch (error) {
+    if (!isUsersFault(error)) throw error;
+    if (rows.length > 1) for (const row of rows) await doRows(needs, record, [row], act);
+    else {
+      const refuse: Step = (_, open) => Promise.resolve(open.map((row) => refused(row, error, record)));
+      await inTransaction(needs, (work) => settleRows(work, record, rows, refuse));
+    }
+  }
+  // The embedded database answers without ever yielding to the network.
+  await setImmediate();
+}
+
+/** Stores the rows' photos, which no transaction may wait for, and gives the step that writes or submits rows. */
+async function stepFor(record: BriefImport, actor: Actor, rows: PlannedRow[], store: PhotoStorer): Promise<Step> {
+  if (record.step === 'submit') {
+    return async (work, open) => {
+      for (const { listingId } of open) if (listingId) await submitListing(work, actor, listingId);
+      return open;
+    };
+  }
+  await pMap(
+    rows.flatMap(({ write }) => write?.photos ?? []),
+    store,
+    { concurrency: PHOTOS_AT_ONCE },
+  );
+  const tasks: RowTask[] = [];
+  for (const row of rows) {
+    const write = found(row.write);
+    const photos = await Promise.all((write.photos ?? []).map(store));
+    tasks.push({ row, write, photos, floorPlan: write.floorPlan ? await store(write.floorPlan) : undefined });
+  }
+  return (work, open) =>
+    writeRows(
+      work,
+      actor,
+      record.sourceId,
+      tasks.filter(({ row }) => open.includes(row)),
+    );
+}
+
+async function end(work: Work, record: BriefImport, state: 'done' | 'stopped'): Promise<void> {
+  const { id, planId, step } = record;
+  const ended = await work.tx
     .updateTable('imports')
     .set({ state })
     .where((row) => row.and({ id, planId, step, state: 'running' }))
     .returning(['fileId', 'archive'])
     .executeTakeFirst();
-  if (ended && state === 'done') await discardUploads(tx, uploadsOf(ended));
+  if (ended) await recordRun(work, { ...record, state });
+  if (ended && state === 'done') await discardUploads(work.tx, uploadsOf(ended));
 }
 
-/** Works on a running import for about `milliseconds`, and says whether any is left. */
-export async function advanceImport(
-  needs: ImportNeeds,
-  id: string,
-  milliseconds: number,
-  rules: FetchRules = {},
-): Promise<boolean> {
+async function advance(needs: ImportNeeds, id: string, milliseconds: number, rules: FetchRules): Promise<boolean> {
   const deadline = performance.now() + milliseconds;
-  let store: ReturnType<typeof photoStorer> | undefined;
+  let store: PhotoStorer | undefined;
+  let limit = ROWS_AT_ONCE;
   do {
     const record = await findImport(needs.db, { id });
     if (record?.state !== 'running') return false;
@@ -104,30 +103,40 @@ export async function advanceImport(
       .where('importId', '=', id)
       .where((row) => row.ref('isPending'))
       .orderBy('index')
-      .limit(ROWS_AT_ONCE)
+      .limit(limit)
       .execute();
     if (pending.length === 0 || actor.suspendedReason !== null) {
       await inTransaction(needs, (work) => end(work, record, pending.length === 0 ? 'done' : 'stopped'));
       return false;
     }
 
-    const stored = (store ??= photoStorer(needs, actor.id, rules));
+    store ??= photoStorer(needs, actor.id, rules);
     const rows = pending.map(({ plan }) => JSON.parse(plan) as PlannedRow);
-    await pMap(
-      rows.flatMap(({ write }) => write?.photos ?? []),
-      stored,
-      { concurrency: PHOTOS_AT_ONCE },
-    );
-    for (const row of rows) {
-      const { photos = [], floorPlan } = row.write ?? {};
-      const pictures = {
-        photos: await Promise.all(photos.map(stored)),
-        floorPlan: floorPlan ? await stored(floorPlan) : undefined,
-      };
-      await doRow(needs, record, actor, row, pictures);
-      // The embedded database answers without ever yielding to the network.
-      await setImmediate();
-    }
+    const arePlain = rows.every(isPlain);
+    const batches = arePlain ? [rows] : rows.slice(0, ROWS_AT_ONCE).map((row) => [row]);
+    const act = await stepFor(record, actor, batches.flat(), store);
+    for (const batch of batches) await doRows(needs, record, batch, act);
+    limit = arePlain ? PLAIN_ROWS_AT_ONCE : ROWS_AT_ONCE;
   } while (performance.now() < deadline);
   return true;
+}
+
+/**
+ * Works on a running import for about `milliseconds`, and says whether any is left.
+ * After a fault of ours the row stays pending, and the import says why until a later try gets past it.
+ */
+export async function advanceImport(
+  needs: ImportNeeds,
+  id: string,
+  milliseconds: number,
+  rules: FetchRules = {},
+): Promise<boolean> {
+  try {
+    return await advance(needs, id, milliseconds, rules);
+  } catch (error) {
+    const delay = JSON.stringify(textOf(error instanceof Refusal ? error : new Refusal('internal')));
+    // The database may be what failed.
+    await Promise.allSettled([needs.db.updateTable('imports').set({ delay }).where('id', '=', id).execute()]);
+    throw error;
+  }
 }

@@ -1,29 +1,47 @@
-import { Refusal } from '#shared/http/refusal';
-import type { Import } from '#shared/imports/import';
+import { found, Refusal } from '#shared/http/refusal';
+import type { Import, SecondLook } from '#shared/imports/import';
+import { describeSweepingChange } from '#shared/imports/second-look';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Job } from '../../../shared/jobs.ts';
 import type { Work } from '../../../shared/work.ts';
 import { ownImport, presentImport, type BriefImport } from '../import-records.ts';
+import { recordRun } from '../sources/runs.ts';
+import { teachSource } from '../sources/source-records.ts';
 
 /** A slice of a running import. Each slice queues the next, so imports take turns and a restart loses little. */
 export const advanceJob: Job<{ id: string }> = { name: 'advance-import', queue: { retryLimit: 3 } };
 
-type Change = Partial<Pick<BriefImport, 'state' | 'step' | 'stepTotal'>>;
+type Change = Partial<Pick<BriefImport, 'state' | 'step' | 'stepTotal' | 'sourceId'>>;
 
-async function save({ tx, now }: Work, record: BriefImport, change: Change): Promise<Import> {
+async function save(work: Work, record: BriefImport, change: Change): Promise<Import> {
+  const { tx, now } = work;
   await tx
     .updateTable('imports')
     .set({ ...change, updatedAt: now })
     .where('id', '=', record.id)
     .execute();
+  if (change.state) await recordRun(work, { ...record, ...change });
   return presentImport(tx, { ...record, ...change });
 }
 
+function requireSecondLook(secondLook: SecondLook | null, confirm: string | undefined): void {
+  if (!secondLook || secondLook.key === confirm) return;
+  const changes = secondLook.changes.map(describeSweepingChange);
+  const text = {
+    en: `${changes.map(({ en }) => en).join('. ')}. Check the preview and confirm it`,
+    ru: `${changes.map(({ ru }) => ru).join('. ')}. Проверьте предпросмотр и подтвердите`,
+  };
+  throw new Refusal('import_needs_second_look', { text });
+}
+
 /** Starts a preview, or resumes what was stopped. Asking twice is asking once. */
-export async function startImport(work: Work, actor: Actor, id: string): Promise<Import> {
+export async function startImport(work: Work, actor: Actor, id: string, confirm?: string): Promise<Import> {
   const record = await ownImport(work.tx, actor, id, true);
   if (record.state === 'planning') throw new Refusal('wrong_state');
-  return save(work, record, record.state === 'done' ? {} : { state: 'running' });
+  if (record.state !== 'preview') return save(work, record, record.state === 'done' ? {} : { state: 'running' });
+  const summary = found(record.summary ?? undefined);
+  requireSecondLook(summary.secondLook, confirm);
+  return save(work, record, { state: 'running', sourceId: await teachSource(work, actor, { ...record, summary }) });
 }
 
 export async function submitImport(work: Work, actor: Actor, id: string): Promise<Import> {

@@ -14,7 +14,7 @@ const CONTINUATION: Text = {
   en: 'Its area and price are merged with the row above',
   ru: 'Площадь и цена объединены со строкой выше',
 };
-const SHIFTED: Text = {
+export const SHIFTED: Text = {
   en: 'More cells than headers, so its values may have shifted. Put text that contains the separator in quotes',
   ru: 'Ячеек больше, чем заголовков: значения могли сместиться. Возьмите в кавычки текст с разделителем',
 };

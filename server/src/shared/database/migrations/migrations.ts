@@ -11,6 +11,7 @@ import { notifications } from './10-notifications.ts';
 import { savedSearches } from './11-saved-searches.ts';
 import { dealRevisions } from './12-deal-revisions.ts';
 import { deskDecisions } from './13-desk-decisions.ts';
+import { importSources } from './15-import-sources.ts';
 import { vatRate } from './16-vat-rate.ts';
 import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
@@ -31,6 +32,7 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '11-saved-searches': savedSearches,
   '12-deal-revisions': dealRevisions,
   '13-desk-decisions': deskDecisions,
+  '15-import-sources': importSources,
   '16-vat-rate': vatRate,
   '17-operations': operations,
   '18-search-history': searchHistory,

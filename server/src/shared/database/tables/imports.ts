@@ -1,5 +1,8 @@
 import type { Generated } from 'kysely';
-import type { ImportOptions, ImportSummary, Outcome } from '#shared/imports/import';
+import type { ImportOptions, ImportSummary, Outcome, SourceChoices } from '#shared/imports/import';
+import type { ImportField } from '#shared/imports/import-fields';
+import type { SourceKind } from '#shared/imports/import-source';
+import type { Text } from '#shared/language/language';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import type { Json, Time } from '../columns.ts';
 
@@ -13,8 +16,6 @@ export interface ArchivedPhoto {
 
 /** What a file last said about a listing, which tells the file's changes from the owner's own. */
 export interface ListingSource {
-  /** A portal's format, or an id that a spreadsheet's later versions inherit. */
-  feed?: string;
   fingerprint?: string;
   facts?: Partial<ListingFacts>;
   inferred?: FactName[];
@@ -24,11 +25,36 @@ export interface ListingSource {
   hasFailedPhotos?: boolean;
 }
 
+/** A header row. A column has a `field` only if the owner corrected it, and `null` leaves it out. */
+export type RememberedTable = { header: string; field?: ImportField | null }[];
+
 export interface ImportsTables {
+  importSources: {
+    id: Generated<string>;
+    ownerId: string;
+    kind: SourceKind;
+    name: string;
+    tables: Json<RememberedTable[]>;
+    defaults: Json<Omit<SourceChoices, 'columns'>>;
+    usedAt: Time;
+  };
+  importRuns: {
+    /** Its import's. */
+    id: string;
+    sourceId: string;
+    fileName: string;
+    startedAt: Time;
+    finishedAt: Time<null>;
+    counts: Json<Record<Outcome, number>>;
+    attentionCount: number;
+    problem: Json<Text> | null;
+  };
   /** Only each owner's latest. */
   imports: {
     id: string;
     ownerId: string;
+    /** A new source is made only when its first import starts. */
+    sourceId: string | null;
     /** Changes with each preview, so that one overtaken by another stops writing its rows. */
     planId: string;
     state: 'planning' | 'preview' | 'running' | 'done' | 'stopped';
@@ -39,6 +65,8 @@ export interface ImportsTables {
     options: Json<ImportOptions>;
     archive: Json<ArchivedPhoto[]>;
     summary: Json<ImportSummary> | null;
+    /** A fault of ours that its next row is waiting out. */
+    delay: Json<Text> | null;
     missingIds: Generated<string[]>;
     createdAt: Time;
     updatedAt: Time;
@@ -49,9 +77,15 @@ export interface ImportsTables {
     outcome: Outcome;
     /** The import's present step has yet to be done for it. */
     isPending: boolean;
+    attention: 'problem' | 'question' | null;
     review: 'ready' | 'sent' | null;
     /** JSON, as text, since it is only ever read whole. */
     plan: string;
   };
-  listingSources: { listingId: string; externalId: string | null; source: Json<ListingSource> };
+  listingSources: {
+    listingId: string;
+    sourceId: string | null;
+    externalId: string | null;
+    source: Json<ListingSource>;
+  };
 }
