@@ -43,13 +43,3 @@ export function isOpen(stage: DealStage): boolean {
 export function otherSide(side: Side): Side {
   return side === 'seeker' ? 'owner' : 'seeker';
 }
-
-/** On their own deal a curator is an ordinary user. A stranger has no part. */
-export function partyIn(
-  deal: { seekerId: string; ownerId: string },
-  viewer: { id: string; role: string },
-): Party | undefined {
-  if (viewer.id === deal.seekerId) return 'seeker';
-  if (viewer.id === deal.ownerId) return 'owner';
-  return viewer.role === 'curator' ? 'curator' : undefined;
-}

@@ -8,6 +8,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { ownedBy } from '../access/ownership.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
 
 type Mine = SelectQueryBuilder<Tables, 'listings', object>;
@@ -24,7 +25,8 @@ const searchedText = sql`concat_ws(' ', title, city, address, cadastral_number, 
 export function selectMyListings(db: Database, actor: Actor, { q = '', status, ids }: Selection): Mine {
   return db
     .selectFrom('listings')
-    .where((row) => row.and({ ownerId: actor.id, status }))
+    .where(ownedBy(actor))
+    .where((row) => row.and({ status }))
     .$if(ids !== undefined, (mine) => mine.where(sql<boolean>`listings.id = any(${ids}::uuid[])`))
     .where(hasWords(searchedText, q));
 }

@@ -8,7 +8,8 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { isNoRival, seatAt } from './deal-rows.ts';
+import { isNoRival } from '../access/deal-access.ts';
+import { seatAt } from './deal-rows.ts';
 import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
 import { IS_RESERVED_BY_ANOTHER } from './reservation.ts';
 

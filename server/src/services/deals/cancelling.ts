@@ -1,10 +1,13 @@
+import { sql, type Expression } from 'kysely';
 import type { CancelCause } from '#shared/deals/deal';
 import { causeNames } from '#shared/deals/deal-texts';
-import { partyIn, UNSIGNED_STAGES } from '#shared/deals/deal-workflow';
-import type { DealRow } from '../../shared/database/tables/deals.ts';
+import { UNSIGNED_STAGES } from '#shared/deals/deal-workflow';
+import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
+import { dealsInNameOf } from '../access/deal-access.ts';
 import { calendarOf } from './calendar.ts';
 import { tell } from './deal-notices.ts';
+import { seatAt } from './deal-rows.ts';
 import { supersedeAppointment, supersedeOffer } from './superseding.ts';
 import { Turn } from './turn.ts';
 
@@ -32,23 +35,30 @@ export async function endDeal(turn: Turn, { step, reason, cause }: Ending): Prom
   await turn.finish();
 }
 
-/** Cancels the unsigned deals in which any of these columns has its value. */
-export async function cancelUnsigned(
+async function cancelUnsigned(
   work: Work,
-  match: Partial<Pick<DealRow, 'listingId' | 'seekerId' | 'ownerId'>>,
+  which: Expression<boolean>,
   cause: CancelCause,
-  byUserId: string | null = null,
+  actor: Actor | null,
 ): Promise<void> {
   const deals = await work.tx
     .selectFrom('deals')
     .selectAll()
-    .where((row) => row.or(match))
+    .where(which)
     .where('stage', 'in', UNSIGNED_STAGES)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  for (const deal of deals) {
-    const by = byUserId ? { id: byUserId, party: partyIn(deal, { id: byUserId, role: 'user' }) ?? 'curator' } : null;
-    await endDeal(new Turn(work, deal, by), { step: 'cancel', cause });
-  }
+  for (const deal of deals)
+    await endDeal(new Turn(work, deal, actor && seatAt(deal, actor).me), { step: 'cancel', cause });
+}
+
+/** Cancels the unsigned deals of a locked listing that is being archived. */
+export function cancelListingDeals(work: Work, listingId: string, actor: Actor | null): Promise<void> {
+  return cancelUnsigned(work, sql`listing_id = ${listingId}`, 'listing_archived', actor);
+}
+
+/** Cancels the unsigned deals in which a deleted or suspended account is a side. The other side is not told which. */
+export function cancelUserDeals(work: Work, userId: string): Promise<void> {
+  return cancelUnsigned(work, dealsInNameOf(userId), 'account_closed', null);
 }

@@ -16,18 +16,17 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { isNoRival } from './deal-rows.ts';
+import { isImpartial, isNoRival, takesSide } from '../access/deal-access.ts';
 import { presentSummary, selectDeals } from './presenting.ts';
 
 export async function listMyDeals(db: Database, actor: Actor, query: MyDealsQuery): Promise<Page<DealSummary>> {
   const { side, listingId, open: isOpen } = query;
-  const sides = side ? [side] : SIDES;
   const page = await readPage(
     query,
     TimeCursor,
     (after, limit) =>
       selectDeals(db, actor)
-        .where((row) => row.or(sides.map((each) => row(`${each}Id`, '=', actor.id))))
+        .where(takesSide(actor, side ? [side] : SIDES))
         .where((row) => row.and({ listingId, isOpen }))
         .$call(newestFirst('deals.updatedAt', 'deals.id', after))
         .limit(limit)
@@ -57,7 +56,7 @@ export async function listCuratedDeals(
   query: CuratorDealsQuery,
 ): Promise<CuratorDeals> {
   const views = curatorViews(curator, clock.now());
-  const isCurated = sql<boolean>`${curator.id} not in (seeker_id, owner_id) and ${isNoRival(curator.id)}`;
+  const isCurated = sql<boolean>`${isImpartial(curator)} and ${isNoRival(curator.id)}`;
   const { q, view = 'all' } = query;
   const isHistory = Boolean(q) || view === 'closed';
   const shown = q

@@ -1,10 +1,11 @@
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { partyIn, type Party } from '#shared/deals/deal-workflow';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Party } from '#shared/deals/deal-workflow';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
+import { isNoRival, partyIn } from '../access/deal-access.ts';
 
 export interface Participant {
   id: string;
@@ -18,12 +19,6 @@ export interface Seat {
 
 export function seatAt(deal: DealRow, actor: Actor): Seat {
   return { deal, me: { id: actor.id, party: found(partyIn(deal, actor)) } };
-}
-
-/** A curator who seeks the same premises is a rival, and sees the other deals on them no more than any seeker does. */
-export function isNoRival(userId: Expression<unknown> | string): RawBuilder<boolean> {
-  return sql`(deals.seeker_id = ${userId} or not exists (
-    select from deals own where own.listing_id = deals.listing_id and own.seeker_id = ${userId} and own.is_open))`;
 }
 
 function selectDeal(db: Database, id: string): SelectQueryBuilder<Tables, 'deals', DealRow> {

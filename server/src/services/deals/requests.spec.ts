@@ -15,7 +15,7 @@ import {
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import { samplePhoto } from '../../../test/person.ts';
 import { inTransaction } from '../../shared/work.ts';
-import { cancelUserDeals } from './cancel-user-deals.ts';
+import { cancelUserDeals } from './cancelling.ts';
 
 const market = sharedMarketplace();
 const withRival = async () => ({ ...market, seeker: await market.newPerson('Соперник') });

@@ -8,6 +8,7 @@ import { formatPrice } from '#shared/listings/listing-texts';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { isOwnerOf, ownershipOf, recipientsOf, rolesIn } from '../access/ownership.ts';
 import { holdFiles } from '../files/file-uses.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { picturesOf } from '../listings/listing-photos.ts';
@@ -39,12 +40,13 @@ function requireSeenPrice({ price, dealKind }: CompleteFacts, seenPrice = price)
 }
 
 async function requireWelcome({ tx }: Work, seeker: Actor, listing: ListingRow): Promise<void> {
-  if (listing.ownerId === seeker.id) throw new Refusal('own_listing');
+  if (rolesIn(listing, seeker).includes('owner')) throw new Refusal('own_listing');
   if (listing.status !== 'published') throw new Refusal('not_found');
   const block = await tx
     .selectFrom('dealBlocks')
     .select('userId')
-    .where((row) => row.and({ userId: listing.ownerId, blockedId: seeker.id }))
+    .where(isOwnerOf(listing, 'userId'))
+    .where('blockedId', '=', seeker.id)
     .executeTakeFirst();
   if (block) throw new Refusal('requests_blocked');
 }
@@ -70,7 +72,7 @@ export async function startDeal(work: Work, seeker: Actor, listingId: string, se
     .values({
       listingId,
       seekerId: seeker.id,
-      ownerId: listing.ownerId,
+      ...ownershipOf(listing),
       kind: snapshot.dealKind === 'rent' ? 'rent' : 'purchase',
       stage: 'requested',
       isSample: listing.isSample,
@@ -82,7 +84,7 @@ export async function startDeal(work: Work, seeker: Actor, listingId: string, se
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const readerIds = [seeker.id, listing.ownerId];
+  const readerIds = [seeker.id, ...recipientsOf(listing)];
   await holdFiles(work, { holder: 'deal', holderId: deal.id, readerIds }, picturesOf(snapshot));
   await recordStatusEvent(work, {
     entity: 'deal',

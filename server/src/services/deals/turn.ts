@@ -4,6 +4,7 @@ import { dealWorkflow, type DealStep } from '#shared/deals/deal-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
+import { watchersOf } from '../access/ownership.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { announceDeal } from './announce-deal.ts';
 import { requireAsSeen, type Basis } from './as-seen.ts';
@@ -71,19 +72,19 @@ export class Turn<By extends Participant | null = Participant | null> {
   async finish(): Promise<LoadedState> {
     const { tx, now } = this.work;
     if (this.by?.party === 'owner' && !this.deal.answeredAt) await this.update({ answeredAt: now });
-    const state = await this.#refresh([this.deal.seekerId, this.deal.ownerId], { updatedAt: now });
+    const state = await this.#refresh([this.deal.seekerId], { updatedAt: now });
     if (this.deal.isReserved !== this.#wasReserved) {
       // Their seekers get no event and no new `updatedAt`, which would tell of another deal.
-      for (const rival of await lockRivals(tx, this.deal))
-        await new Turn(this.work, rival, null).#refresh([rival.ownerId]);
+      for (const rival of await lockRivals(tx, this.deal)) await new Turn(this.work, rival, null).#refresh([]);
     }
     return state;
   }
 
-  async #refresh(userIds: string[], update?: DealUpdate): Promise<LoadedState> {
+  async #refresh(seekerIds: string[], update?: DealUpdate): Promise<LoadedState> {
     const state = await loadState(this.work.tx, this.deal);
     await this.update({ ...waitingColumns(state, this.work.now), ...update });
-    await announceDeal(this.work, this.deal, { userIds, curators: true });
+    const owners = watchersOf(this.deal);
+    await announceDeal(this.work, this.deal, { ...owners, userIds: [...seekerIds, ...owners.userIds], curators: true });
     return state;
   }
 }

@@ -7,12 +7,13 @@ import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Settings } from '../../shared/settings.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { userRole } from '../accounts/curators.ts';
 
 const MOST_MEASURES = 20;
 
 const PUBLISHED_COUNT = sql<number>`(select count(*) from (
-  select from listings where owner_id = users.id and status = 'published' limit ${sql.lit(MOST_COUNTED)}) counted)`;
+  select from listings where ${inNameOf(sql`users.id`)} and status = 'published' limit ${sql.lit(MOST_COUNTED)}) counted)`;
 
 function summaries(db: Database, settings: Settings): SelectQueryBuilder<Tables, 'users', AccountSummary> {
   return db

@@ -7,6 +7,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
+import { requireRole } from '../access/ownership.ts';
 import { findVisibleListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
 
@@ -44,7 +45,7 @@ export async function releaseClaim({ tx }: Work, listingId: string): Promise<voi
 
 export async function takeListing({ tx, now }: Work, actor: Actor, id: string): Promise<{ takenBy: Taker | null }> {
   const listing = await findVisibleListing(tx, actor, id);
-  if (listing.ownerId === actor.id) throw new Refusal('forbidden');
+  requireRole(listing, actor, 'curator');
   if (!TAKEABLE.some((status) => status === listing.status)) throw new Refusal('wrong_state');
   const claim = { revision: listing.revision, curatorId: actor.id, until: shifted(now, TAKEN_FOR) };
   const taken = await tx

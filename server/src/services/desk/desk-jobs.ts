@@ -1,5 +1,6 @@
 import { worker, type Job, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { closeListing } from '../listings/archiving.ts';
 
 const BATCH = 25;
@@ -13,7 +14,7 @@ export async function archiveBatch(work: Work, userId: string): Promise<boolean>
     .innerJoin('users', 'users.id', 'ownerId')
     .selectAll('listings')
     .select('suspendedReason')
-    .where('ownerId', '=', userId)
+    .where(inNameOf(userId))
     .where('status', 'in', ['in_review', 'published'])
     .where('suspendedReason', 'is not', null)
     .orderBy('status', 'desc')

@@ -5,6 +5,8 @@ import { DAY, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
+import { isImpartial } from '../access/deal-access.ts';
+import { judgedBy } from '../access/ownership.ts';
 import { waitingListings } from './queue.ts';
 import { rechecksFor } from './rechecks.ts';
 import { reportsFor } from './reports.ts';
@@ -12,10 +14,10 @@ import { reportsFor } from './reports.ts';
 const COUNT = sql<number>`count(*)`.as('count');
 
 export function readCounts(db: Database, actor: Actor): Promise<DeskCounts> {
-  const deals = db.selectFrom('deals').where(sql<boolean>`is_open and ${actor.id} not in (seeker_id, owner_id)`);
+  const deals = db.selectFrom('deals').where(sql<boolean>`is_open and ${isImpartial(actor)}`);
   return db
     .selectNoFrom([
-      waitingListings(db).where('ownerId', '!=', actor.id).select(COUNT).as('submissions'),
+      waitingListings(db).where(judgedBy(actor)).select(COUNT).as('submissions'),
       rechecksFor(db, actor).select(COUNT).as('rechecks'),
       deals.select(COUNT).as('deals'),
       reportsFor(db, actor).where('status', '=', 'open').select(COUNT).as('reports'),

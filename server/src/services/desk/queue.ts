@@ -5,6 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { judgedBy } from '../access/ownership.ts';
 import { withTakers } from './claims.ts';
 
 export function waitingListings(db: Database): SelectQueryBuilder<Tables, 'listings', object> {
@@ -29,7 +30,7 @@ export async function listQueue(
         .select([...QUEUE_COLUMNS, 'submittedAt'])
         .select(IS_RESUBMITTED.as('isResubmitted'))
         .$narrowType<{ submittedAt: string }>()
-        .where('ownerId', '!=', actor.id)
+        .where(judgedBy(actor))
         .$call(oldestFirst('submittedAt', 'id', after))
         .limit(limit)
         .execute(),

@@ -7,12 +7,12 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
+import { reportsJudgedBy } from '../access/ownership.ts';
 import { staleDecision } from '../history/stale-decision.ts';
 import { announce } from '../live/announce.ts';
 
-/** A curator neither sees reports about themselves nor judges their own. */
 export function reportsFor(db: Database, actor: Actor): SelectQueryBuilder<Tables, 'reports', object> {
-  return db.selectFrom('reports').where('subjectUserId', '!=', actor.id).where('reporterId', '!=', actor.id);
+  return db.selectFrom('reports').where(reportsJudgedBy(actor));
 }
 
 /** Open reports come oldest first, and closed ones newest first. */

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import type { PhotoSize } from '#shared/files/files-api';
-import { found, Refusal } from '#shared/http/refusal';
+import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Download } from '../../shared/download.ts';
 import { sha256 } from '../../utils/hash.ts';
+import { IS_PUBLIC_PHOTO, photosSeenBy } from '../access/listing-access.ts';
 import { photoKey } from './file-keys.ts';
 import { photoSizes } from './photo-sizes.ts';
 import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
@@ -21,21 +21,14 @@ export async function readPhoto(
   id: string,
   size: PhotoSize,
 ): Promise<Download> {
-  const isPublic = sql<boolean>`exists (
-    select from file_uses join listings on listings.id = holder_id
-    where file_id = files.id and holder = 'listing' and status = 'published')`;
-  // A draft is its owner's alone: curators see a photo once it has been submitted.
-  const isShared = sql<boolean>`exists (
-    select from file_uses where file_id = files.id
-    and (${actor?.id ?? null}::uuid = any(reader_ids) or (${actor?.role === 'curator'} and holder in ('revision', 'deal'))))`;
   const photo = found(
     await db
       .selectFrom('files')
-      .select(['ownerId', isPublic.as('isPublic'), sql<boolean>`not ${isPublic} and ${isShared}`.as('isShared')])
+      .select(IS_PUBLIC_PHOTO.as('isPublic'))
       .where((row) => row.and({ id, kind: 'photo' }))
+      .where(photosSeenBy(actor))
       .executeTakeFirst(),
   );
-  if (!photo.isPublic && !photo.isShared && photo.ownerId !== actor?.id) throw new Refusal('not_found');
 
   const key = photoKey(id, size);
   return { body: await store.get(key), type: 'image/webp', publicEtag: photo.isPublic ? `"${key}"` : undefined };

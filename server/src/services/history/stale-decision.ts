@@ -6,11 +6,12 @@ import type { ListingStatus } from '#shared/listings/listing-workflow';
 import type { RefusalCode } from '#shared/refusals';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
+import { sideOf } from '../access/deal-access.ts';
+import { rolesIn, type Owned } from '../access/ownership.ts';
 
 /** A listing, a report or a deal, which alone has a seeker. */
-interface Decided {
+interface Decided extends Owned {
   id: string;
-  ownerId: string;
   seekerId?: string;
 }
 
@@ -52,9 +53,10 @@ async function lastStatusChange(db: Database, entityId: string): Promise<Change 
 async function doerOf(db: Database, reader: Actor, record: Decided, userId: string | null): Promise<Text> {
   if (userId === null) return { en: 'automatically', ru: 'автоматически' };
   if (userId === reader.id) return { en: 'by you', ru: 'вами' };
-  if (userId === record.ownerId) return { en: 'by the owner', ru: 'собственник' };
-  if (userId === record.seekerId) return { en: 'by the seeker', ru: 'автор заявки' };
-  const knowsCurators = record.seekerId !== undefined || (reader.role === 'curator' && reader.id !== record.ownerId);
+  const side = sideOf(record, userId);
+  if (side === 'owner') return { en: 'by the owner', ru: 'собственник' };
+  if (side === 'seeker') return { en: 'by the seeker', ru: 'автор заявки' };
+  const knowsCurators = record.seekerId !== undefined || rolesIn(record, reader).includes('curator');
   if (!knowsCurators) return { en: 'by a curator', ru: 'куратор' };
   const { name } = await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirstOrThrow();
   return { en: `by curator ${name}`, ru: `куратор ${name}` };

@@ -3,6 +3,7 @@ import { Refusal } from '#shared/http/refusal';
 import type { Text } from '#shared/language/language';
 import type { Database } from '../../shared/database/database.ts';
 import { MEGABYTE } from '../../utils/disk.ts';
+import { inNameOf } from '../access/ownership.ts';
 
 export interface Quota {
   isFull: (userId: string) => RawBuilder<unknown>;
@@ -11,7 +12,7 @@ export interface Quota {
 
 export const FILES: Quota = {
   isFull: (userId) =>
-    sql`select count(*) >= 200000 or sum(bytes) >= ${50 * 1024 * MEGABYTE}::bigint from files where owner_id = ${userId}`,
+    sql`select count(*) >= 200000 or sum(bytes) >= ${50 * 1024 * MEGABYTE}::bigint from files where ${inNameOf(userId)}`,
   text: {
     en: 'An account can hold 50 GB in 200,000 files, and yours is full. Files that nothing uses are removed after 30 days',
     ru: 'В аккаунте можно хранить 50 ГБ и не больше 200 000 файлов, место закончилось. Неиспользуемые файлы удаляются через 30 дней',
@@ -19,7 +20,7 @@ export const FILES: Quota = {
 };
 
 export const LISTINGS: Quota = {
-  isFull: (userId) => sql`select count(*) >= 50000 from listings where owner_id = ${userId}`,
+  isFull: (userId) => sql`select count(*) >= 50000 from listings where ${inNameOf(userId)}`,
   text: {
     en: 'An account can hold 50,000 listings. Delete some drafts, or reuse an archived listing',
     ru: 'В аккаунте может быть не больше 50 000 объявлений. Удалите черновики или верните объявление из архива',

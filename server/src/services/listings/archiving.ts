@@ -5,7 +5,8 @@ import type { Archiving } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
-import { cancelListingDeals } from '../deals/cancel-listing-deals.ts';
+import { recipientsOf, rolesIn } from '../access/ownership.ts';
+import { cancelListingDeals } from '../deals/cancelling.ts';
 import { resolveListingReports } from '../desk/reports.ts';
 import { notify } from '../notifications/notify.ts';
 import { presentListing } from './listing-rows.ts';
@@ -28,7 +29,7 @@ export async function archiveListing(
 ): Promise<Listing> {
   const listing = await lockAsSeen(work, actor, id, seen);
   const note = reason === '' ? undefined : reason;
-  const isOwner = listing.ownerId === actor.id;
+  const isOwner = rolesIn(listing, actor).includes('owner');
   const step = archivingStep(listing, isOwner);
   if (step === 'reject' && !note) throw new Refusal('invalid', { fields: { reason: REASON_NEEDED } });
 
@@ -36,10 +37,10 @@ export async function archiveListing(
   const archived = await takeListingStep(work, actor, listing, step, { note, update });
   if (step === 'reject') await recordDecision(work, actor, listing, 'rejected');
   if (!isOwner) await resolveListingReports(work, actor, id, note);
-  await cancelListingDeals(work, id, actor.id);
+  await cancelListingDeals(work, id, actor);
   await notify(work, {
     kind: 'listing_archived',
-    to: [listing.ownerId],
+    to: recipientsOf(listing),
     by: actor.id,
     listingId: id,
     title: listing.title,

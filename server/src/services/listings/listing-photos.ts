@@ -1,6 +1,7 @@
 import { Refusal } from '#shared/http/refusal';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import type { Work } from '../../shared/work.ts';
+import { isOwnerOf, type Owned } from '../access/ownership.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 
 type Pictures = Pick<ListingFacts, 'photos' | 'floorPlan'>;
@@ -17,7 +18,7 @@ const NOT_OWN = {
 /** Moves the listing's hold from its earlier pictures to its present ones, which must be its owner's. */
 export async function holdPictures(
   work: Work,
-  listing: Pictures & { id: string; ownerId: string },
+  listing: Pictures & Owned & { id: string },
   before: string[],
 ): Promise<void> {
   const after = picturesOf(listing);
@@ -33,7 +34,8 @@ export async function holdPictures(
   const own = await work.tx
     .selectFrom('files')
     .select('id')
-    .where((row) => row.and({ ownerId: listing.ownerId, kind: 'photo' }))
+    .where(isOwnerOf(listing, 'ownerId'))
+    .where('kind', '=', 'photo')
     .where('id', 'in', added)
     .forKeyShare()
     .execute();

@@ -1,24 +1,15 @@
 import type { Updateable } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Listing } from '#shared/listings/listing';
-import { listingActions, rolesInListing } from '#shared/listings/listing-workflow';
+import { listingActions } from '#shared/listings/listing-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { isInsider, visibleTo } from '../access/listing-access.ts';
+import { rolesIn } from '../access/ownership.ts';
 
 export type ListingUpdate = Updateable<Tables['listings']>;
-
-function visibleTo(actor: Actor | null, row: ListingRow | undefined): ListingRow {
-  const listing = found(row);
-  const roles = rolesInListing(listing.ownerId, actor);
-  const isSeen =
-    listing.status === 'published' ||
-    roles.includes('owner') ||
-    (roles.includes('curator') && listing.status !== 'draft');
-  if (!isSeen) throw new Refusal('not_found');
-  return listing;
-}
 
 function selectListing(db: Database, id: string, lock: boolean): Promise<ListingRow | undefined> {
   return db
@@ -57,7 +48,6 @@ export function saveListing({ tx, now }: Work, id: string, update: ListingUpdate
 
 /** A listing as this viewer gets it. */
 export function presentListing(listing: ListingRow, actor: Actor | null): Listing {
-  const roles = rolesInListing(listing.ownerId, actor);
-  const remarks = roles.length > 0 ? {} : { curatorRemark: null, fieldRemarks: {} };
-  return { ...listing, ...remarks, actions: listingActions(listing, roles) };
+  const remarks = isInsider(listing, actor) ? {} : { curatorRemark: null, fieldRemarks: {} };
+  return { ...listing, ...remarks, actions: listingActions(listing, rolesIn(listing, actor)) };
 }

@@ -1,12 +1,8 @@
-import {
-  listingWorkflow,
-  rolesInListing,
-  type ListingStatus,
-  type ListingStep,
-} from '#shared/listings/listing-workflow';
+import { listingWorkflow, type ListingStatus, type ListingStep } from '#shared/listings/listing-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { rolesIn, watchersOf } from '../access/ownership.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { announce } from '../live/announce.ts';
 import { saveListing, type ListingUpdate } from './listing-rows.ts';
@@ -17,7 +13,7 @@ export function allowedStep(
   listing: ListingRow,
   action: ListingStep,
 ): Record<'from' | 'to', ListingStatus> {
-  return listingWorkflow.take(action, listing.status, actor ? rolesInListing(listing.ownerId, actor) : ['service']);
+  return listingWorkflow.take(action, listing.status, actor ? rolesIn(listing, actor) : ['service']);
 }
 
 /** The only way in which a locked listing changes its status. */
@@ -37,6 +33,6 @@ export async function takeListingStep(
     ...step,
   });
   // The desk opens a listing in any status but draft, from a report or as a duplicate.
-  await announce(work.tx, { userIds: [listing.ownerId], curators: true }, { topic: 'listing', listingId: listing.id });
+  await announce(work.tx, { ...watchersOf(listing), curators: true }, { topic: 'listing', listingId: listing.id });
   return saveListing(work, listing.id, { ...update, status: step.to });
 }

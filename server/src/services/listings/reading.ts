@@ -1,10 +1,9 @@
 import type { Page, PageQuery } from '#shared/http/page';
-import { Refusal } from '#shared/http/refusal';
 import type { Listing } from '#shared/listings/listing';
-import { rolesInListing } from '#shared/listings/listing-workflow';
 import type { StatusEvent } from '#shared/workflow/status-event';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
+import { isInsider, requireInsider } from '../access/listing-access.ts';
 import { listStatusEvents } from '../history/status-events.ts';
 import type { Popularity } from '../popularity/popularity.ts';
 import { findVisibleListing, presentListing } from './listing-rows.ts';
@@ -17,7 +16,7 @@ export async function viewListing(
 ): Promise<Listing> {
   const listing = await findVisibleListing(db, actor, id);
   const viewer = actor ? `user ${actor.id}` : installId && `install ${installId}`;
-  if (viewer && rolesInListing(listing.ownerId, actor).length === 0) popularity.countView(id, viewer);
+  if (viewer && !isInsider(listing, actor)) popularity.countView(id, viewer);
   return presentListing(listing, actor);
 }
 
@@ -27,7 +26,6 @@ export async function listingTimeline(
   id: string,
   query: PageQuery,
 ): Promise<Page<StatusEvent>> {
-  const listing = await findVisibleListing(db, actor, id);
-  if (rolesInListing(listing.ownerId, actor).length === 0) throw new Refusal('not_found');
+  requireInsider(await findVisibleListing(db, actor, id), actor);
   return listStatusEvents(db, id, query);
 }

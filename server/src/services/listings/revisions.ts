@@ -1,10 +1,11 @@
 import { Refusal } from '#shared/http/refusal';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
-import { rolesInListing, type ListingStatus } from '#shared/listings/listing-workflow';
+import type { ListingStatus } from '#shared/listings/listing-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { requireRole, rolesIn } from '../access/ownership.ts';
 import { staleDecision } from '../history/stale-decision.ts';
 import { findVisibleListing, lockListing } from './listing-rows.ts';
 
@@ -37,7 +38,7 @@ async function requireAsSeen({ tx }: Work, actor: Actor, listing: ListingRow, se
 /** A curator who had the listing open while its owner withdrew it gets a conflict, not "not found". */
 export async function lockForDecision(work: Work, curator: Actor, id: string, seen: Seen): Promise<ListingRow> {
   const listing = await lockListing(work, id);
-  if (listing.ownerId === curator.id) throw new Refusal('forbidden');
+  requireRole(listing, curator, 'curator');
   if (listing.submittedAt === null) throw new Refusal('not_found');
   await requireAsSeen(work, curator, listing, seen);
   return listing;
@@ -46,7 +47,7 @@ export async function lockForDecision(work: Work, curator: Actor, id: string, se
 /** For a step that both an owner and a curator can take. */
 export async function lockAsSeen(work: Work, actor: Actor, id: string, seen: Seen): Promise<ListingRow> {
   const listing = await lockListing(work, id);
-  const wasAtDesk = rolesInListing(listing.ownerId, actor).includes('curator') && listing.submittedAt !== null;
+  const wasAtDesk = rolesIn(listing, actor).includes('curator') && listing.submittedAt !== null;
   if (wasAtDesk && seen.status && seen.status !== listing.status) throw await staleDecision(work.tx, actor, listing);
   await requireAsSeen(work, actor, await findVisibleListing(work.tx, actor, id), seen);
   return listing;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { endDeal } from '../deals/cancelling.ts';
 import { lockDeal } from '../deals/deal-rows.ts';
 import { Turn } from '../deals/turn.ts';
@@ -14,11 +15,11 @@ async function eraseDocuments({ tx }: Work, { id }: DealRow, userId: string): Pr
   `.execute(tx);
   await sql`
     delete from file_uses using files
-    where holder_id = ${id} and files.id = file_id and owner_id = ${userId}`.execute(tx);
+    where holder_id = ${id} and files.id = file_id and ${inNameOf(userId)}`.execute(tx);
 }
 
 /** Everything that the person typed in a deal, and the copies made of it. */
-async function eraseWords({ tx }: Work, { id, listingId, ownerId }: DealRow, userId: string): Promise<void> {
+async function eraseWords({ tx }: Work, { id, listingId }: DealRow, userId: string): Promise<void> {
   const statements = [
     sql`delete from deal_messages where deal_id = ${id} and author_id = ${userId} and kind = 'message'`,
     sql`update deal_messages set text = '' where deal_id = ${id} and author_id = ${userId}`,
@@ -32,12 +33,9 @@ async function eraseWords({ tx }: Work, { id, listingId, ownerId }: DealRow, use
     // What came later is the news of this cancellation.
     sql`delete from notifications where listing_id = ${listingId} and deal_id = ${id}
       and created_at <= (select deleted_at from users where id = ${userId})`,
+    sql`update deals set listing = listing || '{"description": "", "photos": [], "floorPlan": null}'
+      where id = ${id} and ${inNameOf(userId)}`,
   ];
-  if (ownerId === userId) {
-    statements.push(
-      sql`update deals set listing = listing || '{"description": "", "photos": [], "floorPlan": null}' where id = ${id}`,
-    );
-  }
   for (const statement of statements) await statement.execute(tx);
 }
 

@@ -3,6 +3,8 @@ import type { Core } from '../../shared/core.ts';
 import type { Job } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
+import { dealsInNameOf } from '../access/deal-access.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
 import type { WithStore } from '../storage/file-store.ts';
@@ -39,7 +41,7 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const listings = await db
     .selectFrom('listings')
     .select('id')
-    .where('ownerId', '=', userId)
+    .where(inNameOf(userId))
     .orderBy(sql`status <> 'published'`)
     .execute();
   for await (const batch of inBatches(listings, LISTINGS_AT_ONCE)) {
@@ -50,7 +52,7 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const deals = await db
     .selectFrom('deals')
     .select('id')
-    .where((row) => row.or({ seekerId: userId, ownerId: userId }))
+    .where(dealsInNameOf(userId))
     .orderBy('isOpen', 'desc')
     .execute();
   for await (const batch of inBatches(deals, 1)) {
@@ -65,7 +67,7 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
       select from deals where id = deal_id and stage in ('signed', 'completed'))`.execute(work.tx);
   });
 
-  const files = await db.selectFrom('files').select('id').where('ownerId', '=', userId).execute();
+  const files = await db.selectFrom('files').select('id').where(inNameOf(userId)).execute();
   for await (const batch of inBatches(files, FILES_AT_ONCE)) {
     const ids = batch.map(({ id }) => id);
     await db.deleteFrom('fileUses').where('fileId', 'in', ids).where('holder', '<>', 'deal').execute();

@@ -6,6 +6,7 @@ import type { SearchFilter } from '#shared/search/search-filter';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { isNotOwnerOf } from '../access/ownership.ts';
 import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { matcherOf } from '../search/search.ts';
@@ -36,12 +37,12 @@ async function publishedBefore(db: Database, listing: ListingRow, approvedAt: st
 
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */
 function readCandidates(db: Database, listing: ListingRow, savedBy: string, after: number): Promise<Candidate[]> {
-  const { city, dealKind, type, ownerId } = listing;
+  const { city, dealKind, type } = listing;
   return db
     .selectFrom('savedSearches')
     .select(['id', 'seq', 'filter'])
     .where('seq', '>', after)
-    .where('userId', '!=', ownerId)
+    .where(isNotOwnerOf(listing, 'userId'))
     .where('createdAt', '<=', savedBy)
     .where(
       sql<boolean>`(city_key = ${nameKey(city)}) is not false

@@ -4,21 +4,21 @@ import { CONFIRMATION_PERIOD, dueConfirmationStep, type ConfirmationState } from
 import type { Database } from '../../shared/database/database.ts';
 import { oldestFirst } from '../../shared/paging.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
+import { OWNER_COLUMNS, recipientsOf, type Owned } from '../access/ownership.ts';
 import { closeListing } from '../listings/archiving.ts';
 import { lockListing } from '../listings/listing-rows.ts';
 import { notify } from '../notifications/notify.ts';
 
 const BATCH = 200;
 
-interface Unconfirmed extends ConfirmationState {
+interface Unconfirmed extends ConfirmationState, Owned {
   id: string;
-  ownerId: string;
   title: string;
 }
 
 /** Written as the index `listings_by_confirmation` is, so that only overdue listings are ever read. */
 const CAN_EXPIRE = sql<boolean>`status = 'published' and not is_sample`;
-const COLUMNS = ['id', 'ownerId', 'title', 'confirmedAt', 'sent', 'lastSentAt'] as const;
+const COLUMNS = ['id', ...OWNER_COLUMNS, 'title', 'confirmedAt', 'sent', 'lastSentAt'] as const;
 
 function readOverdue(db: Database, now: Date, last: Unconfirmed | undefined): Promise<Unconfirmed[]> {
   return db
@@ -57,7 +57,8 @@ async function remind(work: Work, listings: Unconfirmed[]): Promise<void> {
   await notify(
     work,
     ...reminders.map(
-      ({ id, ownerId, title, count }) => ({ kind, to: [ownerId], by: null, listingId: id, title, count }) as const,
+      ({ id, title, count, ...listing }) =>
+        ({ kind, to: recipientsOf(listing), by: null, listingId: id, title, count }) as const,
     ),
   );
 }
@@ -78,8 +79,8 @@ async function expire(work: Work, seen: Unconfirmed): Promise<void> {
   const isUntouched = listing.status === 'published' && listing.confirmedAt === seen.confirmedAt;
   if (!isUntouched || (await hasOpenDeal(work, listing.id))) return;
   await closeListing(work, listing);
-  const { id, ownerId, title } = listing;
-  await notify(work, { kind: 'listing_expired', to: [ownerId], by: null, listingId: id, title });
+  const { id, title } = listing;
+  await notify(work, { kind: 'listing_expired', to: recipientsOf(listing), by: null, listingId: id, title });
 }
 
 /** Reminds the owners of unconfirmed listings, and archives those whose reminders ran out. Every query is short. */

@@ -2,6 +2,7 @@ import { Refusal } from '#shared/http/refusal';
 import type { NewReport, Report } from '#shared/trust/report';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
+import { rolesIn } from '../access/ownership.ts';
 import { findVisibleListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
 
@@ -16,7 +17,6 @@ interface Complaint extends NewReport {
 /** Puts a complaint before the curators. The caller settles that the actor may see its listing or deal. */
 export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Complaint): Promise<Report> {
   const { subjectUserId, listingId, dealId, reason, text = '' } = complaint;
-  if (subjectUserId === actor.id) throw new Refusal('own_report');
   const { waiting } = await tx
     .selectFrom('reports')
     .select(({ fn }) => fn.countAll<number>().as('waiting'))
@@ -38,5 +38,6 @@ export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Com
 export async function reportListing(work: Work, actor: Actor, id: string, report: NewReport): Promise<Report> {
   const listing = await findVisibleListing(work.tx, actor, id);
   if (listing.status !== 'published') throw new Refusal('wrong_state');
+  if (rolesIn(listing, actor).includes('owner')) throw new Refusal('own_report');
   return fileReport(work, actor, { ...report, subjectUserId: listing.ownerId, listingId: id });
 }

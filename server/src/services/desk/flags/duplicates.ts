@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Duplicate } from '#shared/desk/flags';
 import type { Database } from '../../../shared/database/database.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { haveSameOwner, OWNER_COLUMNS } from '../../access/ownership.ts';
 import { withSamePhoto } from './same-photo.ts';
 import { inSamePlace, IS_ON_OFFER } from './same-place.ts';
 
@@ -41,18 +42,18 @@ export async function duplicateFlags(db: Database, listing: ListingRow): Promise
 
   const others = await db
     .selectFrom('listings')
-    .select(['id', 'title', 'status', 'ownerId'])
+    .select(['id', 'title', 'status', ...OWNER_COLUMNS])
     .where(sql<boolean>`id = any(${strongest.map(([id]) => id)}::uuid[])`)
     .execute();
   return strongest.flatMap(([listingId, why]) =>
     others
       .filter(({ id }) => id === listingId)
-      .map(({ title, status, ownerId }) => ({
+      .map((other) => ({
         kind: 'duplicate' as const,
         listingId,
-        title,
-        status,
-        isSameOwner: ownerId === listing.ownerId,
+        title: other.title,
+        status: other.status,
+        isSameOwner: haveSameOwner(other, listing),
         reasons: why,
         distanceM: metres.get(listingId) ?? null,
       })),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../shared/database/database.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { isNotOwnerOf } from '../../access/ownership.ts';
 import { looksSame, mirrored, nearbyKeys } from '../../files/photo-look.ts';
 
 /** A stock photo may be on thousands of listings. A few of them make the point. */
@@ -8,11 +9,11 @@ const MOST_PER_KEY = 20;
 const MOST_PER_FILE = 5;
 
 /** Other owners' files that look like one of this listing's photos. */
-async function copiesOf(db: Database, { photos, ownerId }: ListingRow): Promise<string[]> {
+async function copiesOf(db: Database, listing: ListingRow): Promise<string[]> {
   const own = await db
     .selectFrom('files')
     .select('lookHash')
-    .where(sql<boolean>`id = any(${photos}::uuid[])`)
+    .where(sql<boolean>`id = any(${listing.photos}::uuid[])`)
     .execute();
   const looks = own
     .flatMap(({ lookHash }) => (lookHash ? [lookHash, mirrored(lookHash)] : []))
@@ -22,7 +23,7 @@ async function copiesOf(db: Database, { photos, ownerId }: ListingRow): Promise<
   const { rows } = await sql<{ id: string; key: string; lookHash: string }>`
     select key, alike.* from unnest(${looks.flatMap(({ keys }) => keys)}::text[]) key, lateral (
       select id, look_hash from files
-      where look_hash is not null and left(look_hash, 8) collate "C" = key and owner_id <> ${ownerId}
+      where look_hash is not null and left(look_hash, 8) collate "C" = key and ${isNotOwnerOf(listing, 'ownerId')}
       limit ${MOST_PER_KEY}) alike`.execute(db);
   return rows
     .filter((row) => looks.some(({ lookHash, keys }) => keys.includes(row.key) && looksSame(lookHash, row.lookHash)))
