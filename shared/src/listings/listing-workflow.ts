@@ -25,12 +25,6 @@ export type ListingStep = keyof typeof listingWorkflow.table;
 /** The steps, and what else can be done without a change of status. To its owner, abandoning a listing is archiving it. */
 export type ListingAction = Exclude<ListingStep, 'abandon'> | 'edit' | 'delete' | 'confirm';
 
-/** On their own listing a curator is an ordinary user. */
-export function rolesInListing(ownerId: string, viewer: { id: string; role: string } | null): ListingRole[] {
-  if (viewer?.id === ownerId) return ['owner'];
-  return viewer?.role === 'curator' ? ['curator'] : [];
-}
-
 export function listingActions(
   { status, submittedAt }: { status: ListingStatus; submittedAt: string | null },
   roles: readonly ListingRole[],
@@ -44,4 +38,11 @@ export function listingActions(
   if (status === 'draft' && submittedAt === null) actions.push('delete');
   if (status === 'published') actions.push('confirm');
   return actions;
+}
+
+/** In every status, whoever holds a listing is offered one of these, and nobody else is. */
+const OWNERS_ACTIONS: readonly ListingAction[] = ['submit', 'withdraw', 'revise', 'relist'];
+
+export function mayManage(listing: { actions: readonly ListingAction[] } | undefined): boolean {
+  return listing?.actions.some((action) => OWNERS_ACTIONS.includes(action)) ?? false;
 }

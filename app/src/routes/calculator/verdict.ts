@@ -2,10 +2,10 @@ import { Component, computed, inject, input, signal } from '@angular/core';
 import { Router } from '@angular/router';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Listing } from '#shared/listings/listing';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
-import { Session } from '../../services/session/session';
 import { createOfferForm, OfferFields, offerTexts } from '../../shared/deals/offer-fields';
 import { injectTexts } from '../../shared/language/current-language';
 import { MoneyPipe } from '../../shared/language/pipes';
@@ -58,7 +58,6 @@ export class Verdict {
 
   private readonly api = inject(Api);
   private readonly router = inject(Router);
-  private readonly session = inject(Session);
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly starting = injectWrite();
   protected readonly words = injectTexts(sheetTexts);
@@ -69,8 +68,7 @@ export class Verdict {
   protected readonly isWorthIt = computed(() => this.limit() >= this.price());
   protected readonly offer = computed(() => {
     const listing = this.listing();
-    if (listing?.status !== 'published' || listing.dealKind !== 'sale' || listing.ownerId === this.session.userId())
-      return undefined;
+    if (listing?.status !== 'published' || listing.dealKind !== 'sale' || mayManage(listing)) return undefined;
     const asking = listing.price ?? 0;
     const price = Math.min(this.limit(), asking);
     return price > 0 ? { listing, asking, price } : undefined;

@@ -2,10 +2,10 @@ import { Component, computed, inject, input, output } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Listing } from '#shared/listings/listing';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
-import { Session } from '../../services/session/session';
 import { injectTexts } from '../../shared/language/current-language';
 import { listingTexts } from './listing-texts';
 
@@ -44,7 +44,6 @@ import { listingTexts } from './listing-texts';
 export class ListingActions {
   private readonly api = inject(Api);
   private readonly router = inject(Router);
-  private readonly session = inject(Session);
 
   readonly listing = input.required<Listing>();
   /** The server knows the listing otherwise than the screen shows it. */
@@ -52,7 +51,7 @@ export class ListingActions {
 
   protected readonly t = injectTexts(listingTexts);
   protected readonly starting = injectWrite();
-  protected readonly isOwn = computed(() => this.listing().ownerId === this.session.userId());
+  protected readonly isOwn = computed(() => mayManage(this.listing()));
   protected readonly submission = computed(() => screens.submission(this.listing().id));
 
   /** The server answers with the open deal when there is one. */

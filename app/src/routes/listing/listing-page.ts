@@ -5,13 +5,13 @@ import { checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/ic
 import { investmentApi } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
 import { listingSummary } from '#shared/listings/listing-texts';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { Sharing } from '../../services/device/sharing';
 import { Favourites } from '../../services/favourites';
 import { injectListing } from '../../services/listings/listing-read';
-import { Session } from '../../services/session/session';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
@@ -59,7 +59,6 @@ export class ListingPage {
   private readonly api = inject(Api);
   private readonly sharing = inject(Sharing);
   private readonly language = injectLanguage();
-  private readonly session = inject(Session);
   private readonly favourites = inject(Favourites);
 
   readonly id = input.required<string>();
@@ -74,7 +73,7 @@ export class ListingPage {
   protected readonly isReporting = signal(false);
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');
-  protected readonly isOwn = computed(() => this.listing()?.ownerId === this.session.userId());
+  protected readonly isOwn = computed(() => mayManage(this.listing()));
   protected readonly market = injectRead(() =>
     this.isPublished() ? this.api.call(investmentApi.market, { params: { id: this.id() } }) : null,
   );

@@ -92,17 +92,18 @@ function eventOf(status: DealDocument['status'], { id, item, name, bytes }: Deal
  */
 async function earlierAttempt(
   { tx, now }: Work,
+  actor: Actor,
   dealId: string,
   file: StoredFile,
   item?: ItemName,
 ): Promise<DocumentRow | undefined> {
   const latest = await selectDocuments(tx, dealId)
-    .where((row) => (item ? row('item', '=', item) : row('item', 'is', null).and('uploadedBy', '=', file.ownerId)))
+    .where((row) => (item ? row('item', '=', item) : row('item', 'is', null).and('uploadedBy', '=', actor.id)))
     .where('dealDocuments.createdAt', '>', shifted(now, -DAY))
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const isRepeat = latest?.sha256 === file.sha256 && latest.uploadedBy === file.ownerId && latest.status !== 'returned';
+  const isRepeat = latest?.sha256 === file.sha256 && latest.uploadedBy === actor.id && latest.status !== 'returned';
   return isRepeat ? latest : undefined;
 }
 
@@ -115,7 +116,7 @@ export async function addDocument(
 ): Promise<DealDocument & { isRepeat?: true }> {
   const turn = await takeTurn(work, actor, id);
   await requireUpload(work.tx, { deal: turn.deal, me: turn.by }, item);
-  const earlier = !again && (await earlierAttempt(work, id, file, item));
+  const earlier = !again && (await earlierAttempt(work, actor, id, file, item));
   if (earlier) return { ...earlier, isRepeat: true };
 
   const newest = item && (await newestFile(work, id, item));

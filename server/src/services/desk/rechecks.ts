@@ -10,6 +10,7 @@ import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
+import { judgedBy, watchersOf } from '../access/ownership.ts';
 import { staleDecision, type Change } from '../history/stale-decision.ts';
 import { presentListing, saveListing } from '../listings/listing-rows.ts';
 import { lockForDecision } from '../listings/revisions.ts';
@@ -27,7 +28,7 @@ export function rechecksFor(
     .innerJoin('listings', 'id', 'listingId')
     .whereRef('listings.revision', '=', 'recheckRequests.revision')
     .where('status', '=', 'published')
-    .where('ownerId', '!=', actor.id);
+    .where(judgedBy(actor));
 }
 
 export async function listRechecks(
@@ -82,7 +83,7 @@ export async function recheckListing(work: Work, actor: Actor, id: string, ticks
 
   await releaseClaim(work, id);
   await work.tx.deleteFrom('recheckRequests').where('listingId', '=', id).execute();
-  await announce(work.tx, { userIds: [listing.ownerId], curators: true }, { topic: 'listing', listingId: id });
+  await announce(work.tx, { ...watchersOf(listing), curators: true }, { topic: 'listing', listingId: id });
   const checks = JSON.stringify(checksAfter(listing.checks, ticks, work.now.toISOString()));
   return presentListing(await saveListing(work, id, { checks }), actor);
 }

@@ -1,10 +1,10 @@
 import type { LastSeen, Review } from '#shared/desk/review';
-import { Refusal } from '#shared/http/refusal';
 import { changedFacts, EMPTY_FACTS } from '#shared/listings/listing-facts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { isNotOwnerOf, requireRole } from '../access/ownership.ts';
 import { whoDidWhat } from '../history/stale-decision.ts';
 import { FIELD_REMARKS } from '../history/status-events.ts';
 import { takedownOf } from '../history/takedown.ts';
@@ -36,13 +36,13 @@ async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastS
   return { decision: seen.decision, facts, changed: changedFacts(facts, listing), fieldRemarks: seen.fieldRemarks };
 }
 
-function earlierRemarks(db: Database, { id, ownerId }: ListingRow): Promise<Review['remarks']> {
+function earlierRemarks(db: Database, listing: ListingRow): Promise<Review['remarks']> {
   return db
     .selectFrom('statusEvents')
     .innerJoin('users', 'users.id', 'byUserId')
     .select(['note', FIELD_REMARKS, 'users.name as curatorName', 'at'])
-    .where('entityId', '=', id)
-    .where('byUserId', '!=', ownerId)
+    .where('entityId', '=', listing.id)
+    .where(isNotOwnerOf(listing, 'byUserId'))
     .where('note', 'is not', null)
     .$narrowType<{ note: string }>()
     .orderBy('seq', 'desc')
@@ -86,7 +86,7 @@ export async function readReview(
 ): Promise<Review> {
   const { db, clock } = needs;
   const listing = await findVisibleListing(db, actor, id);
-  if (listing.ownerId === actor.id) throw new Refusal('forbidden');
+  requireRole(listing, actor, 'curator');
   const [flags, lastSeen, remarks, owner, documents, history, takers] = await Promise.all([
     flagsOf(needs, listing),
     lastSeenVersion(db, listing),

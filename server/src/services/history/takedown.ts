@@ -1,20 +1,21 @@
 import type { Takedown } from '#shared/desk/review';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { isNotOwnerOf } from '../access/ownership.ts';
 
 /** Why a curator or a suspension last archived this listing, unless it has been published since. */
-export async function takedownOf(db: Database, { id, ownerId, status }: ListingRow): Promise<Takedown | null> {
-  if (status === 'published') return null;
+export async function takedownOf(db: Database, listing: ListingRow): Promise<Takedown | null> {
+  if (listing.status === 'published') return null;
   const last = await db
     .selectFrom('statusEvents')
     .leftJoin('users', 'users.id', 'byUserId')
     .select(['to', 'note as reason', 'users.name as curatorName', 'at'])
-    .where('entityId', '=', id)
+    .where('entityId', '=', listing.id)
     .where('to', 'in', ['published', 'archived'])
     // The service gives a reason only for a suspension, not after a signing or an offer left unconfirmed.
     .where((event) =>
       event.or([
-        event('byUserId', '!=', ownerId),
+        isNotOwnerOf(listing, 'byUserId'),
         event.and([event('byUserId', 'is', null), event('note', 'is not', null)]),
       ]),
     )

@@ -4,6 +4,7 @@ import type { Approval, Return } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { recipientsOf } from '../access/ownership.ts';
 import { releaseClaim } from '../desk/claims.ts';
 import { queueFavouriteAlerts } from '../favourites/favourites-jobs.ts';
 import { takedownOf } from '../history/takedown.ts';
@@ -41,7 +42,7 @@ export async function approveListing(work: Work, actor: Actor, id: string, appro
   await queueMatching(work, id);
   await notify(work, {
     kind: 'listing_approved',
-    to: [listing.ownerId],
+    to: recipientsOf(listing),
     by: actor.id,
     listingId: id,
     title: listing.title,
@@ -63,7 +64,7 @@ export async function returnListing(
   await recordDecision(work, actor, returned, 'returned');
   await notify(work, {
     kind: 'listing_returned',
-    to: [listing.ownerId],
+    to: recipientsOf(listing),
     by: actor.id,
     listingId: id,
     title: listing.title,

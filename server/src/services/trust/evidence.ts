@@ -1,26 +1,23 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
-import { rolesInListing } from '#shared/listings/listing-workflow';
 import { MAX_EVIDENCE, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
+import { requireInsider } from '../access/listing-access.ts';
+import { requireRole } from '../access/ownership.ts';
 import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findVisibleListing, lockVisibleListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
 
-/** To anybody but the owner and curators, even the presence of evidence is private. */
-function requireReader(listing: ListingRow, actor: Actor): void {
-  if (rolesInListing(listing.ownerId, actor).length === 0) throw new Refusal('not_found');
-}
-
+/** To an outsider, even the presence of evidence is private. */
 function requireOwner(listing: ListingRow, actor: Actor): void {
-  requireReader(listing, actor);
-  if (listing.ownerId !== actor.id) throw new Refusal('forbidden');
+  requireInsider(listing, actor);
+  requireRole(listing, actor, 'owner');
 }
 
 /** Oldest first. The caller settles who may see it. */
@@ -55,7 +52,7 @@ export async function coverEvidence({ tx }: Work, listingId: string, seenIds?: s
 }
 
 export async function listEvidence(db: Database, actor: Actor, id: string): Promise<Evidence[]> {
-  requireReader(await findVisibleListing(db, actor, id), actor);
+  requireInsider(await findVisibleListing(db, actor, id), actor);
   return evidenceOf(db, id);
 }
 

@@ -4,6 +4,7 @@ import { lockClosedOutline, searchOutline } from 'ionicons/icons';
 import { defer } from 'rxjs';
 import { FACT_GROUPS, factsToShow } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
 import { Connectivity } from '../../../services/connectivity';
@@ -105,7 +106,7 @@ export class SubmissionFormPage implements OnInit {
   protected readonly view = computed(() => {
     const [listing, userId] = [this.editor.base(), this.session.userId()];
     if (!this.editor.isReady()) return this.editor.source.isGone() ? (userId ? 'gone' : 'signedOut') : 'loading';
-    if (userId && listing && listing.ownerId !== userId) return 'gone';
+    if (userId && listing && !mayManage(listing)) return 'gone';
     const isLocked = listing?.status === 'in_review' || listing?.status === 'archived';
     return isLocked && !this.sending.busy() ? 'locked' : 'form';
   });

@@ -4,6 +4,7 @@ import { searchOutline } from 'ionicons/icons';
 import { defer, type Observable } from 'rxjs';
 import type { Listing } from '#shared/listings/listing';
 import { listingSummary } from '#shared/listings/listing-texts';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { listingsApi } from '#shared/listings/listings-api';
 import { screens } from '#shared/site/screens';
 import { trustApi } from '#shared/trust/trust-api';
@@ -73,7 +74,7 @@ export class SubmissionStatusPage {
 
   protected readonly listing = computed(() => {
     const listing = this.source.listing();
-    return listing?.ownerId === this.session.userId() ? listing : undefined;
+    return this.session.userId() && mayManage(listing) ? listing : undefined;
   });
 
   protected readonly title = computed(
