@@ -41,7 +41,9 @@ export class ListingSaver {
       onSaved(saved);
       return await firstValueFrom(this.api.call(listingsApi.submit, { params }));
     } catch (error) {
-      if (asFailure(error).status !== 409) throw error;
+      // A lost reply leaves it open whether the submission arrived, and a conflict may be with an earlier attempt.
+      const { isRefusal, status } = asFailure(error);
+      if (isRefusal && status !== 409) throw error;
       const latest = await firstValueFrom(this.api.call(listingsApi.get, { params }));
       const hasArrivedBefore = latest.status === 'in_review' && changedFacts(latest, facts).length === 0;
       if (!hasArrivedBefore) throw error;

@@ -7,7 +7,7 @@ const SETTLING_MS = 700;
 /** How far the second tap of a double lands from the first, in pixels. */
 const FINGER_SLIP = 20;
 
-const CONTROL = `button, a[href], summary, [role=button], [role=tab], [role=option], ion-backdrop,
+const CONTROL = `button, a[href], summary, [role=button], [role=tab], [role=option], ion-backdrop, ion-toast,
   label:has([type=checkbox], [type=radio]), [type=checkbox], [type=radio]`;
 /** Marks controls that people do tap several times in a row, such as a gallery's arrows. */
 const REPEATS = '[data-repeats]';

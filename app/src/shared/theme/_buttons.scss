@@ -165,6 +165,7 @@
 
 // Set by `StrayTaps`.
 [data-held],
-[data-held] * {
+[data-held] *,
+[data-held]::part(button) {
   pointer-events: none !important;
 }
