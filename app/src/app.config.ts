@@ -12,7 +12,7 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonic } from './ionic.config';
 import { appRoutes } from './routes/app.routes';
 import { interceptors } from './services/api/interceptors';
-import { Connectivity } from './services/connectivity';
+import { Connectivity } from './services/device/connectivity';
 import { DeviceSettings } from './services/device/device-settings';
 import { isNative } from './services/device/is-native';
 import { Favourites } from './services/favourites';

@@ -2,7 +2,7 @@ import { openApp } from './app-injector.ts';
 import { signal } from '@angular/core';
 import { Observable, Subject, type Subscriber } from 'rxjs';
 import { ApiFailure } from '../src/services/api/api-failure.ts';
-import { Connectivity } from '../src/services/connectivity.ts';
+import { Connectivity } from '../src/services/device/connectivity.ts';
 import { AppLifecycle } from '../src/services/device/app-lifecycle.ts';
 import { OfflineStore, type StoreEntry } from '../src/services/offline/offline-store.ts';
 import { Session } from '../src/services/session/session.ts';

@@ -4,7 +4,7 @@ import { filter, interval, merge } from 'rxjs';
 import { HOUR } from '#shared/time/durations';
 import { injectTexts } from '../shared/language/current-language';
 import { AppLifecycle } from './device/app-lifecycle';
-import { Toasts } from './overlays/toasts';
+import { Toasts } from '../shared/layout/toasts';
 
 const texts = {
   ready: { en: 'A new version is ready', ru: 'Доступна новая версия' },

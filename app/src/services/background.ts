@@ -5,10 +5,10 @@ import { followKeyboard } from './device/keyboard';
 import { handleBackButton, openLinks } from './device/native-navigation';
 import { matchSystemBars } from './device/system-bars';
 import { moveFocusBetweenScreens } from './keyboard-focus';
-import { Toasts } from './overlays/toasts';
+import { Toasts } from '../shared/layout/toasts';
 import { RouteRecovery } from './route-recovery';
-import { syncProfile } from './session/profile-sync';
-import { SignOut } from './session/sign-out';
+import { syncProfile } from './account/profile-sync';
+import { SignOut } from './account/sign-out';
 
 /** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
 export function startBackground(): void {

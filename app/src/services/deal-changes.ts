@@ -3,7 +3,7 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { auditTime, filter, interval, merge } from 'rxjs';
 import { SECOND } from '#shared/time/durations';
 import { injectScreenPresence } from './api/screen-presence';
-import { Connectivity } from './connectivity';
+import { Connectivity } from './device/connectivity';
 import { LiveUpdates } from './live-updates';
 
 const POLL = 30 * SECOND;

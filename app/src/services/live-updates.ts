@@ -5,9 +5,9 @@ import { pathOf } from '#shared/http/endpoint';
 import { liveApi, type LiveEvent } from '#shared/live/live-api';
 import { SECOND } from '#shared/time/durations';
 import { readEventStream } from '../utils/event-stream';
-import { apiUrl } from './api/api-url';
+import { apiUrl } from './device/api-url';
 import { RequestHeaders } from './api/request-headers';
-import { Connectivity } from './connectivity';
+import { Connectivity } from './device/connectivity';
 import { AppLifecycle } from './device/app-lifecycle';
 import { Session } from './session/session';
 

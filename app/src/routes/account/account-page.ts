@@ -11,7 +11,7 @@ import { DeviceDrafts } from '../../services/listings/device-drafts';
 import { LiveUpdates } from '../../services/live-updates';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
-import { SignOut } from '../../services/session/sign-out';
+import { SignOut } from '../../services/account/sign-out';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';

@@ -15,7 +15,7 @@ import { BulkListings } from '../../services/bulk-listings';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { DeviceDrafts } from '../../services/listings/device-drafts';
 import { LiveUpdates } from '../../services/live-updates';
-import { Toasts } from '../../services/overlays/toasts';
+import { Toasts } from '../../shared/layout/toasts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { cabinetTexts } from './cabinet-texts';
 

@@ -14,7 +14,7 @@ import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
 import { Dialogs, type ReasonOptions } from '../../services/overlays/dialogs';
 import { Documents } from '../../services/overlays/documents';
-import { Toasts } from '../../services/overlays/toasts';
+import { Toasts } from '../../shared/layout/toasts';
 import { injectTexts } from '../../shared/language/current-language';
 import type { ReasonQuestion } from '../../shared/layout/question-sheet';
 import { injectThreadRead } from './thread/thread-read';

@@ -3,7 +3,7 @@ import { Router, RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { eyeOffOutline, heartOutline } from 'ionicons/icons';
 import type { Favourite } from '#shared/favourites/favourites-api';
-import { Connectivity } from '../../services/connectivity';
+import { Connectivity } from '../../services/device/connectivity';
 import { Favourites } from '../../services/favourites';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';

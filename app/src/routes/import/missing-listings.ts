@@ -8,7 +8,7 @@ import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { injectWrite } from '../../services/api/write';
 import { BulkListings } from '../../services/bulk-listings';
-import { Toasts } from '../../services/overlays/toasts';
+import { Toasts } from '../../shared/layout/toasts';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { TickedListing } from '../../shared/listings/ticked-listing';

@@ -6,7 +6,7 @@ import { Downloads } from '../../services/api/downloads';
 import { injectWrite } from '../../services/api/write';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
-import { SignOut } from '../../services/session/sign-out';
+import { SignOut } from '../../services/account/sign-out';
 import { Site } from '../../services/site';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';

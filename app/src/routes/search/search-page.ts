@@ -4,7 +4,7 @@ import { list, map, bookmarkOutline, swapVertical } from 'ionicons/icons';
 import { searchApi } from '#shared/search/search-api';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
-import { Connectivity } from '../../services/connectivity';
+import { Connectivity } from '../../services/device/connectivity';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { replaceFirstPaint } from '../../shared/layout/first-paint';

@@ -3,7 +3,7 @@ import { inject, Injectable } from '@angular/core';
 import { filter, map, tap, type Observable } from 'rxjs';
 import { IDEMPOTENCY_HEADER, pathOf, type Endpoint, type JsonReply, type Sent } from '#shared/http/endpoint';
 import { attachmentName } from '../../utils/attachment-name';
-import { apiUrl } from './api-url';
+import { apiUrl } from '../device/api-url';
 import { IdempotencyKeys } from './idempotency-keys';
 
 type Reply<E extends Endpoint> = E['response'] extends 'nothing' ? true : JsonReply<E>;

@@ -4,7 +4,7 @@ import { catchError, tap, timeout } from 'rxjs';
 import { API_PREFIX } from '#shared/http/endpoint';
 import { MINUTE, SECOND } from '#shared/time/durations';
 import { injectLanguage } from '../../shared/language/current-language';
-import { Connectivity } from '../connectivity';
+import { Connectivity } from '../device/connectivity';
 import { Session } from '../session/session';
 import { readFailure } from './api-failure';
 import { RequestHeaders } from './request-headers';

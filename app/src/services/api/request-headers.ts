@@ -3,7 +3,7 @@ import { INSTALL_HEADER } from '#shared/http/endpoint';
 import { injectLanguage } from '../../shared/language/current-language';
 import { DeviceSettings } from '../device/device-settings';
 import { Session } from '../session/session';
-import { BYPASS_WORKER } from './api-url';
+import { BYPASS_WORKER } from '../device/api-url';
 
 /** Who is asking, from which install, and in what language. */
 @Injectable({ providedIn: 'root' })

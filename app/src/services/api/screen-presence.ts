@@ -1,6 +1,6 @@
 import { ElementRef, inject } from '@angular/core';
 import { filter, fromEvent, merge, type Observable } from 'rxjs';
-import { Connectivity } from '../connectivity';
+import { Connectivity } from '../device/connectivity';
 import { AppLifecycle } from '../device/app-lifecycle';
 
 interface ScreenPresence {

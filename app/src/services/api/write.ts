@@ -3,8 +3,8 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { fromEvent, lastValueFrom, merge, type Observable } from 'rxjs';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
-import { Connectivity } from '../connectivity';
-import { Toasts } from '../overlays/toasts';
+import { Connectivity } from '../device/connectivity';
+import { Toasts } from '../../shared/layout/toasts';
 import { Session } from '../session/session';
 import { asFailure, type ApiFailure } from './api-failure';
 

@@ -4,7 +4,7 @@ import { Router } from '@angular/router';
 import { App } from '@capacitor/app';
 import { Platform } from '@ionic/angular/platform';
 import { BackNavigation } from '../../shared/layout/back-navigation';
-import { apiUrl } from '../api/api-url';
+import { apiUrl } from './api-url';
 
 const HOME = '/search';
 /** Above Ionic's router, at 0, and below its sheets, at 100. */

@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { Share, type ShareOptions } from '@capacitor/share';
 import { injectTexts } from '../../shared/language/current-language';
-import { apiUrl } from '../api/api-url';
-import { Toasts } from '../overlays/toasts';
+import { apiUrl } from './api-url';
+import { Toasts } from '../../shared/layout/toasts';
 
 const texts = { copied: { en: 'Link copied', ru: 'Ссылка скопирована' } };
 

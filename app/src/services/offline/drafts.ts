@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { injectTexts } from '../../shared/language/current-language';
 import { fileNameFor } from '../../utils/file-name-for';
 import { DeviceFiles } from '../device/device-files';
-import { Toasts } from '../overlays/toasts';
+import { Toasts } from '../../shared/layout/toasts';
 import { DRAFTS_FOLDER } from './offline-store';
 
 const texts = {

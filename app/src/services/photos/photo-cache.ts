@@ -7,7 +7,7 @@ import type { PhotoSource } from '../../shared/photos/photo-source';
 import { fromBase64, toBase64 } from '../../utils/base64';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
-import { apiUrl } from '../api/api-url';
+import { apiUrl } from '../device/api-url';
 import { OfflineStore, type StoreEntry } from '../offline/offline-store';
 
 const entryOf = (id: string, isPrivate: boolean): StoreEntry => ({

@@ -8,7 +8,7 @@ import { fileFormat } from '../../utils/file-format';
 import { randomId } from '../../utils/random-id';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
-import { Connectivity } from '../connectivity';
+import { Connectivity } from '../device/connectivity';
 import { SystemSettings } from '../device/system-settings';
 import { Session } from '../session/session';
 import { PhotoCache } from './photo-cache';

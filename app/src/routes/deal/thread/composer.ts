@@ -6,7 +6,7 @@ import { MAX_MESSAGE } from '#shared/deals/deal-message';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../../services/api/api';
 import { injectWrite } from '../../../services/api/write';
-import { Connectivity } from '../../../services/connectivity';
+import { Connectivity } from '../../../services/device/connectivity';
 import { injectTexts } from '../../../shared/language/current-language';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { DealRoom } from '../deal-room';

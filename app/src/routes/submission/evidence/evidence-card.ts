@@ -11,7 +11,7 @@ import { injectWrite } from '../../../services/api/write';
 import { FilePicker } from '../../../services/device/file-picker';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { Documents } from '../../../services/overlays/documents';
-import { Toasts } from '../../../services/overlays/toasts';
+import { Toasts } from '../../../shared/layout/toasts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
 import { ReadState } from '../../../shared/states/read-state';

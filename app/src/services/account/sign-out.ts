@@ -4,7 +4,7 @@ import { accountsApi } from '#shared/accounts/accounts-api';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { Settings } from '../device/settings';
-import { Session } from './session';
+import { Session } from '../session/session';
 
 const FAREWELL = 'farewell';
 

@@ -3,8 +3,8 @@ import type { ToastController } from '@ionic/angular/toast-controller';
 import type { ToastButton } from '@ionic/core';
 import { closeOutline } from 'ionicons/icons';
 import { SECOND } from '#shared/time/durations';
-import { commonTexts } from '../../shared/language/common-texts';
-import { injectTexts } from '../../shared/language/current-language';
+import { commonTexts } from '../language/common-texts';
+import { injectTexts } from '../language/current-language';
 
 const READING_TIME_PER_CHARACTER = 60;
 const TIME_TO_UNDO = 5 * SECOND;

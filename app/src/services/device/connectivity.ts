@@ -4,8 +4,8 @@ import { Subject } from 'rxjs';
 import { pathOf } from '#shared/http/endpoint';
 import { siteApi } from '#shared/site/site-api';
 import { SECOND } from '#shared/time/durations';
-import type { OnlineStatus } from '../shared/layout/online-status';
-import { apiUrl, BYPASS_WORKER } from './api/api-url';
+import type { OnlineStatus } from '../../shared/layout/online-status';
+import { apiUrl, BYPASS_WORKER } from './api-url';
 
 const PROBE_TIMEOUT = 8 * SECOND;
 const PROBE_PAUSE = 5 * SECOND;

@@ -1,4 +1,4 @@
-import { isNative } from '../device/is-native';
+import { isNative } from './is-native';
 
 /** Set by the build. It is empty on the web, where the server also serves the app. */
 declare const API_ORIGIN: string;

@@ -7,7 +7,7 @@ import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { injectRead } from '../api/read';
 import { LiveUpdates } from '../live-updates';
-import { Session } from './session';
+import { Session } from '../session/session';
 
 /** Learns of a changed role or a suspension, and tells the server in which language to write to the user. */
 export function syncProfile(): void {
