@@ -4,7 +4,7 @@ import type { Random } from '../../server/src/utils/random.ts';
 import { doubleTap } from '../support/hurry.ts';
 
 /** Writes that screens make by themselves, and that decide nothing. */
-const HOUSEKEEPING = /\/(read|take|files|me)$/;
+const HOUSEKEEPING = /\/(read|take|files|me|places\/confirm)$/;
 
 /** Doubles every tap, on a network that loses and delays, and notes each change that nobody meant. */
 export class HurriedUser {
