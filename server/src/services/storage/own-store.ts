@@ -7,7 +7,7 @@ import { findFile, type FileStore, type WithStore } from './file-store.ts';
 
 type Needs = Pick<Core, 'db'> & WithStore;
 
-export class ForeignStore extends Error {
+class ForeignStore extends Error {
   constructor() {
     const advice = 'Every process needs the same S3_URL, or else one shared DATA_DIR';
     const escape = 'If the files are lost for good, start once with `kvadrat serve --accept-store`';
