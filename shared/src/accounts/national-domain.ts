@@ -14,7 +14,7 @@ export const EMAIL_PATTERN = new RegExp(
   'u',
 );
 
-/** Chrome's e-mail field turns `почта.рф` into `xn--80a1acny.xn--p1ai`, and other browsers do not. Both are one mailbox. */
+/** Some programs spell `почта.рф` as `xn--80a1acny.xn--p1ai`. Both are one mailbox. */
 export function asPeopleWrite(address: string): string {
   if (!/\.xn--[^.@]+$/.test(address)) return address.normalize();
   try {

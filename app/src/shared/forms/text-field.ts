@@ -1,4 +1,4 @@
-import { booleanAttribute, Component, input } from '@angular/core';
+import { booleanAttribute, Component, computed, input } from '@angular/core';
 import { FieldProblem } from './field-problem';
 import { LabelledField } from './labelled-field';
 
@@ -14,6 +14,9 @@ export class TextField extends LabelledField<string | null | undefined> {
   readonly maxLength = input<number>();
   /** Empty text is null. */
   readonly nullable = input(false, { transform: booleanAttribute });
+
+  /** Drawn as text with an e-mail's keypad: Chrome's own e-mail field turns `почта.рф` into Punycode as it is typed. */
+  protected readonly isEmail = computed(() => this.type() === 'email');
 
   protected enter(text: string): void {
     this.field().set(text === '' && this.nullable() ? null : text);
