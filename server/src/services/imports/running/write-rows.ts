@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { found } from '#shared/http/refusal';
 import type { RowProblem } from '#shared/imports/import';
 import type { Listing } from '#shared/listings/listing';
 import { changedFacts, MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
@@ -148,25 +147,14 @@ export async function writeRows(
   sourceId: string | null,
   tasks: RowTask[],
 ): Promise<PlannedRow[]> {
-  const prepared = tasks.map(prepare);
-  const fresh = prepared.filter(({ row }) => row.listingId === null);
-  const created = await createListings(
-    work,
-    actor,
-    fresh.map(({ facts }) => facts),
-  );
-  const written: Written[] = fresh.map((each, place) => ({ ...each, listing: found(created[place]) }));
-  for (const each of prepared) {
-    const { row, write, facts } = each;
-    if (row.listingId)
-      written.push({ ...each, listing: await change(work, actor, row.listingId, write.revision ?? 0, facts) });
+  const written: Written[] = [];
+  for (const task of tasks.map(prepare)) {
+    const { row, write, facts } = task;
+    const listing = row.listingId
+      ? await change(work, actor, row.listingId, write.revision ?? 0, facts)
+      : await createListing(work, actor, facts);
+    written.push({ ...task, listing });
   }
   await remember(work, sourceId, written);
   return written.map((each) => asItTurnedOut(work, each));
-}
-
-async function createListings(work: Work, actor: Actor, all: Partial<ListingFacts>[]): Promise<Listing[]> {
-  const listings: Listing[] = [];
-  for (const facts of all) listings.push(await createListing(work, actor, facts));
-  return listings;
 }
