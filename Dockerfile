@@ -6,6 +6,8 @@ COPY . .
 RUN npm run build && npm prune --omit=dev --ignore-scripts
 
 FROM node:24-bookworm-slim
+# `kvadrat city load` reads OpenStreetMap files with it.
+RUN apt-get update && apt-get install --yes --no-install-recommends osmium-tool && rm -rf /var/lib/apt/lists/*
 WORKDIR /kvadrat
 COPY --from=build /kvadrat/node_modules node_modules
 COPY --from=build /kvadrat/package.json ./

@@ -1,9 +1,10 @@
 import { build } from './build/steps.ts';
+import { installOsmium } from './setup/osmium.ts';
 import { failedStaticChecks } from './checks/static-checks.ts';
 import { installBrowser } from './setup/browser.ts';
 import { fail, succeeds } from './setup/run.ts';
 
-await Promise.all([installBrowser(), build()]);
+await Promise.all([installBrowser().then(installOsmium), build()]);
 
 const failed = await failedStaticChecks();
 if (!(await succeeds(['vitest', 'run']))) failed.push('unit and API tests');

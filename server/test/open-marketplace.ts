@@ -21,7 +21,7 @@ export type Marketplace = Awaited<ReturnType<typeof openMarketplace>>;
  * The whole server on an empty database: in memory, or on the server that `TEST_DATABASE_URL` names.
  * Jobs wait for `runJobs()`, or for `services.startJobs()`. It listens only after `listen()`.
  */
-export async function openMarketplace(environment: Record<string, string> = {}) {
+export async function openMarketplace(environment: Record<string, string> = {}, { isDemo = false } = {}) {
   const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
   const postgres =
     TEST_DATABASE_URL && !environment.DATABASE_URL ? await postgresDatabase(TEST_DATABASE_URL) : undefined;
@@ -34,6 +34,7 @@ export async function openMarketplace(environment: Record<string, string> = {}) 
     LOG_LEVEL: 'error',
     ...environment,
   });
+  settings.isDemo = isDemo;
   const clock = new TestClock();
   const terminal: string[] = [];
   const connection = settings.DATABASE_URL ? undefined : await memoryDatabase();

@@ -1,5 +1,6 @@
 import { accountsApi } from './accounts/accounts-api.ts';
 import { cabinetApi } from './cabinet/cabinet-api.ts';
+import { cityApi } from './city/city-api.ts';
 import { dealsApi } from './deals/deals-api.ts';
 import { deskApi } from './desk/desk-api.ts';
 import { favouritesApi } from './favourites/favourites-api.ts';
@@ -27,6 +28,7 @@ export const api = {
   live: liveApi,
   search: searchApi,
   places: placesApi,
+  city: cityApi,
   deals: dealsApi,
   investment: investmentApi,
   imports: importsApi,

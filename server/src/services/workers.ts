@@ -1,6 +1,7 @@
 import type { Core } from '../shared/core.ts';
 import type { Worker } from '../shared/jobs.ts';
 import { accountsJobs } from './accounts/accounts-jobs.ts';
+import { cityJobs } from './city/locate-listings.ts';
 import { dealsJobs } from './deals/deals-jobs.ts';
 import { deskJobs } from './desk/desk-jobs.ts';
 import { favouritesJobs } from './favourites/favourites-jobs.ts';
@@ -21,6 +22,7 @@ export interface WorkerNeeds extends Core, WithStore, WithMailer {
 
 const JOBS = [
   accountsJobs,
+  cityJobs,
   dealsJobs,
   deskJobs,
   favouritesJobs,

@@ -4,6 +4,8 @@ import type { Readable } from 'node:stream';
 export interface Download {
   body: Buffer | Readable;
   type: string;
+  /** The body is stored compressed, and is unpacked only for a client that cannot do that. */
+  isGzipped?: boolean;
   /** With a name the browser saves the file and never shows it. */
   name?: string;
   /** Lets shared caches keep the file for a few minutes. Without it the reply is private. */

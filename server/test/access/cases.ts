@@ -91,6 +91,10 @@ const CASES: Cases = {
     suggestions: [ANYONE, given({ query: { q: 'Мос' } })],
     card:        [ANYONE, on('published')],
   },
+  city: {
+    surroundings: ['404 404 404 ok ok', on('inReview')],
+    tile:         [ANYONE, given({ params: { z: 14, x: 9571, y: 4764 } })],
+  },
   places: {
     suggest:  [SIGNED_IN, given({ query: { q: 'Казань' } })],
     confirm:  [SIGNED_IN, ({ suggestion }) => ({ body: { ref: suggestion?.ref } })],

@@ -34,11 +34,26 @@ const ContactsInText = z.object({
 });
 export type ContactsInText = z.output<typeof ContactsInText>;
 
+const FarFromAddress = z.object({
+  kind: z.literal('far_from_address'),
+  house: z.string().describe('The address as the loaded city has it'),
+  distanceM: z.int(),
+});
+
+const UnderstatedWalk = z.object({
+  kind: z.literal('understated_walk'),
+  station: z.string(),
+  statedMinutes: z.int(),
+  minutes: z.int().describe('As worked out from the point'),
+});
+
 /** Advice for a curator. A flag never decides anything. */
 export const Flag = z.discriminatedUnion('kind', [
   Duplicate,
   PriceOutlier,
   ContactsInText,
+  FarFromAddress,
+  UnderstatedWalk,
   z.object({ kind: z.literal('manual_pin') }),
 ]);
 export type Flag = z.output<typeof Flag>;

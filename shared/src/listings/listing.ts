@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Whereabouts } from '../city/whereabouts.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { Checks } from './checks.ts';
 import { DEAL_KINDS, ListingFacts, PROPERTY_TYPES } from './listing-facts.ts';
@@ -18,6 +19,7 @@ export const Listing = ListingFacts.extend({
   allInPrice: z.number().nullable(),
   yieldPct: z.number().nullable(),
   priceHistory: z.array(z.object({ price: z.number(), at: Instant })).describe('Approved prices, oldest first'),
+  ...Whereabouts.partial().shape,
   checks: Checks,
   curatorRemark: z.string().nullable().describe('For the owner and curators only'),
   fieldRemarks: FieldRemarks,

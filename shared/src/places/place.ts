@@ -13,12 +13,13 @@ export type Place = z.output<typeof Place>;
 export const AddressSuggestion = z.object({
   label: z.string(),
   detail: z.string(),
+  isApproximate: z.boolean().optional().describe('A street, where the house was not typed or is not known'),
   ref: z.string().describe('Confirm it to get a place that may be stored'),
 });
 export type AddressSuggestion = z.output<typeof AddressSuggestion>;
 
 export const AddressSuggestions = z.object({
-  source: z.enum(['mapbox', 'dadata', 'towns']),
+  source: z.enum(['mapbox', 'dadata', 'towns', 'osm']).describe('`osm` is the loaded cities, with the bundled towns'),
   items: z.array(AddressSuggestion).describe('Empty too when the provider refused or did not answer'),
 });
 export type AddressSuggestions = z.output<typeof AddressSuggestions>;

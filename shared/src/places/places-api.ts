@@ -39,6 +39,11 @@ export const placesApi = {
       address: text(300).optional(),
       city: text(100).optional(),
     }),
-    response: z.object({ city: z.string(), isInServiceArea: z.boolean(), distant: DistantTowns }),
+    response: z.object({
+      city: z.string(),
+      address: z.string().optional().describe('Of the house there, in a loaded city'),
+      isInServiceArea: z.boolean(),
+      distant: DistantTowns,
+    }),
   },
 } as const satisfies Endpoints;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { StreetMap } from '../city/street-map.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 
 /** What the operator has set that the app needs to know. */
@@ -8,6 +9,7 @@ export const SiteConfig = z.object({
   mapboxToken: z.string().nullable(),
   mapboxApiUrl: z.string(),
   mapStyleUrl: z.string().nullable(),
+  streetMap: StreetMap.nullable().optional().describe('Where this server has streets of its own'),
   curatorOffice: z.string().nullable(),
   policyUrl: z.string().nullable(),
   termsUrl: z.string().nullable(),

@@ -5,6 +5,7 @@ export const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./serve.ts')).serveCommand,
   curator: async () => (await import('./curator.ts')).curatorCommand,
   import: async () => (await import('./import.ts')).importCommand,
+  city: async () => (await import('./city.ts')).cityCommand,
   backup: async () => (await import('./backup.ts')).backupCommand,
   restore: async () => (await import('./backup.ts')).restoreCommand,
   doctor: async () => (await import('./doctor.ts')).doctorCommand,

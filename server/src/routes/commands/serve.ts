@@ -16,8 +16,8 @@ import { ALL_TASKS } from './tasks/all-tasks.ts';
 import { serveTasks } from './tasks/task-server.ts';
 
 const STREET_MAP_HINT = [
-  'For a street map, from the public OpenFreeMap service, start with:',
-  '  MAP_STYLE_URL=https://tiles.openfreemap.org/styles/liberty npm start',
+  "For Moscow's streets, houses and metro from OpenStreetMap, install osmium-tool and run in another terminal:",
+  '  npm run kvadrat -- --demo city load https://download.bbbike.org/osm/bbbike/Moscow/Moscow.osm.pbf',
 ];
 
 /** Gives the port, which the system picks when the setting is 0. */

@@ -1,5 +1,6 @@
 import { accountsRoutes } from './accounts.ts';
 import { cabinetRoutes } from './cabinet.ts';
+import { cityRoutes } from './city.ts';
 import { dealsRoutes } from './deals.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
@@ -20,6 +21,7 @@ import { trustRoutes } from './trust.ts';
 export const API_ROUTES = [
   accountsRoutes,
   cabinetRoutes,
+  cityRoutes,
   dealsRoutes,
   deskRoutes,
   favouritesRoutes,

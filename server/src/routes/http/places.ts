@@ -1,5 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { placesApi } from '#shared/places/places-api';
+import { addressAt } from '../../services/city/addresses/find-address.ts';
+import { atlasOf } from '../../services/city/atlas.ts';
 import { confirmAddress, suggestAddresses } from '../../services/places/addresses.ts';
 import { distantTowns } from '../../services/places/distant-towns.ts';
 import { checkServiceAreaFile, isInServiceArea } from '../../services/places/service-area.ts';
@@ -16,10 +18,14 @@ export function placesRoutes(app: FastifyInstance, services: Services): void {
       const town = findTown(query.name);
       return { town: town ? { city: town.name, lat: town.lat, lon: town.lon } : null };
     },
-    describe: ({ query }) => ({
-      city: nearestTown(query).name,
-      isInServiceArea: isInServiceArea(services.settings, query),
-      distant: distantTowns(query),
-    }),
+    describe: async ({ query }) => {
+      const house = addressAt(await atlasOf(services.db), query);
+      return {
+        city: house?.city ?? nearestTown(query).name,
+        address: house?.address,
+        isInServiceArea: isInServiceArea(services.settings, query),
+        distant: distantTowns(query),
+      };
+    },
   });
 }

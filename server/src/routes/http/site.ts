@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { siteApi } from '#shared/site/site-api';
+import { streetMapOf } from '../../services/city/tiles/street-tiles.ts';
 import type { Services } from '../../services/services.ts';
 import { checkHealth } from '../../services/site/health.ts';
 import { serve } from './serving/serve.ts';
@@ -7,12 +8,13 @@ import { serve } from './serving/serve.ts';
 export function siteRoutes(app: FastifyInstance, { db, settings }: Services): void {
   serve(app, siteApi, {
     health: () => checkHealth(db),
-    config: () => ({
+    config: async () => ({
       isDemo: settings.isDemo,
       publicUrl: settings.PUBLIC_URL,
       mapboxToken: settings.MAPBOX_TOKEN ?? null,
       mapboxApiUrl: settings.MAPBOX_API_URL,
       mapStyleUrl: settings.MAP_STYLE_URL ?? null,
+      streetMap: await streetMapOf(db),
       curatorOffice: settings.CURATOR_OFFICE ?? null,
       policyUrl: settings.POLICY_URL ?? null,
       termsUrl: settings.TERMS_URL ?? null,

@@ -8,6 +8,7 @@ import { derivedPrices, withoutIdleVatRate } from '#shared/listings/prices';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { whereaboutsColumns } from '../city/locate-listings.ts';
 import { releaseFiles } from '../files/file-uses.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { holdPictures, picturesOf } from './listing-photos.ts';
@@ -26,6 +27,7 @@ export async function createListing(
     .values({
       ...facts,
       ...derivedPrices(facts),
+      ...(await whereaboutsColumns(work.tx, facts)),
       ownerId: actor.id,
       status: 'draft',
       isSample,
@@ -66,6 +68,7 @@ export async function changeListing(
   const saved = await saveListing(work, id, {
     ...facts,
     ...derivedPrices(facts),
+    ...(await whereaboutsColumns(work.tx, facts)),
     revision: listing.revision + 1,
     checks: JSON.stringify(checksSurviving(listing, facts)),
   });

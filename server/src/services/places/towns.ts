@@ -52,10 +52,15 @@ export function townsNamed(name: string): Town[] {
   return byName.get(plainName(name)) ?? [];
 }
 
+export const allRegions = (): string[] => [...new Set(allEntries().map(({ town }) => town.region))];
+
+/** The words that tell a region from the others. */
+export const regionWordsOf = (region: string): string[] => wordsOf(region).filter((word) => !REGION_WORD.test(word));
+
 /** Takes «г. Орёл», «орел» or «Orel». Of several namesakes: the one in `region`, or else the largest. */
 export function findTown(name: string, region?: string | null): Town | undefined {
   const namesakes = townsNamed(name);
-  const regionWords = wordsOf(region ?? '').filter((word) => !REGION_WORD.test(word));
+  const regionWords = regionWordsOf(region ?? '');
   return namesakes.find((town) => wordsOf(town.region).some((word) => regionWords.includes(word))) ?? namesakes[0];
 }
 

@@ -6,6 +6,9 @@ import type { Work } from '../../shared/work.ts';
 const BLANK = {
   ...EMPTY_FACTS,
   ...derivedPrices(EMPTY_FACTS),
+  region: null,
+  district: null,
+  stations: '[]',
   priceHistory: '[]',
   checks: '{}',
   curatorRemark: null,

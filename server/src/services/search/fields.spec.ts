@@ -39,6 +39,10 @@ const SEARCHED: Record<Column<typeof ENTRY_COLUMNS>, [value: unknown, SearchFilt
   dealKind: ['rent', { dealKind: 'rent' }],
   city: ['Выборг', { city: 'Выборг' }],
   metroStation: ['Озерки', { metroStation: 'Озерки' }],
+  stations: [
+    JSON.stringify([{ name: 'Горьковская', minutes: 2 }]),
+    { metroStation: 'Горьковская', maxMetroMinutes: 2 },
+  ],
   address: ['Крепостная улица, 3', { street: 'ул. Крепостная' }],
   title: ['Мансарда', { q: 'мансарда' }],
   description: ['Есть пандус', { q: 'пандус' }],
@@ -83,7 +87,7 @@ it('follows a change to each column that is searched', async () => {
     expect(await finds(filter), `before ${name}`).toBe(false);
     await update(id, { [name]: value });
     expect(await finds(filter), `after ${name}`).toBe(true);
-    await update(id, { [name]: before[0]?.[name as keyof typeof SEARCHED] });
+    await update(id, { [name]: name === 'stations' ? '[]' : before[0]?.[name as keyof typeof SEARCHED] });
     expect(await finds(filter), `${name} put back`).toBe(false);
   }
 });

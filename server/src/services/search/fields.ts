@@ -3,6 +3,7 @@
 import { nameKey, wordsOf } from '#shared/language/words';
 import { FACT_GROUPS, hasSittingTenant } from '#shared/listings/fact-groups';
 import { FEATURES, type PropertyType } from '#shared/listings/listing-facts';
+import { streetKey } from '#shared/places/streets';
 import { positionOf, type FilterGroup, type SearchFilter, type Sort } from '#shared/search/search-filter';
 import { DAY } from '#shared/time/durations';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
@@ -10,7 +11,6 @@ import { allOf, anyOf, between, inside, type Condition } from './conditions.ts';
 import { placesOf } from './gazetteer.ts';
 import { packId } from './shards/id-column.ts';
 import { BoxRegion, CircleRegion } from './shards/regions.ts';
-import { streetKey } from './words/streets.ts';
 import { wordGroups } from './words/word-patterns.ts';
 
 interface Field<Column extends keyof ListingRow, Value> {
@@ -30,6 +30,15 @@ function column<const Column extends keyof ListingRow>(name: Column): Field<Colu
   return field([name], (row) => row[name]);
 }
 
+/** The owner's word, or else the worked-out walk to the station that they named, or to the nearest. */
+const WALK_TO_METRO = field(
+  ['metroMinutes', 'metroStation', 'stations'],
+  ({ metroMinutes, metroStation, stations }) => {
+    const named = metroStation ? stations.find(({ name }) => nameKey(name) === nameKey(metroStation)) : undefined;
+    return metroMinutes ?? (named ?? stations[0])?.minutes ?? null;
+  },
+);
+
 /**
  * The numbers and dates that searches bound or sort by. Each has the narrowest array that nearly all its values fit,
  * and the parts of a unit that they are whole in. Other values are still kept exactly.
@@ -43,7 +52,7 @@ export const NUMBERS = {
   powerKw: { ...column('powerKw'), array: Int16Array, scale: 10 },
   ceilingM: { ...column('ceilingM'), array: Int16Array, scale: 100 },
   yieldPct: { ...column('yieldPct'), array: Int16Array, scale: 10 },
-  metroMinutes: { ...column('metroMinutes'), array: Int16Array, scale: 1 },
+  metroMinutes: { ...WALK_TO_METRO, array: Int16Array, scale: 1 },
   publishedAt: { ...column('publishedAt'), array: Float64Array, scale: 1 },
 };
 export type RankedField = keyof typeof NUMBERS;
@@ -54,10 +63,14 @@ export const TAGS = {
   deal: column('dealKind'),
   has: field(FEATURES, (row) => FEATURES.filter((feature) => row[feature])),
   tenanted: field(['dealKind', ...FACT_GROUPS.tenant], hasSittingTenant),
+  // The owner's own station is among `PLACES`. Without one, each of the worked-out stations finds the listing.
+  metro: field(['metroStation', 'stations'], (row) =>
+    row.metroStation ? [] : row.stations.map(({ name }) => nameKey(name)),
+  ),
 };
 
 /** These are tags too, and are suggested. */
-export const PLACES = field(['city', 'metroStation', 'address'], placesOf);
+export const PLACES = field(['city', 'metroStation', 'stations', 'address'], placesOf);
 
 const TYPE_WORDS: Record<PropertyType, string> = {
   office: 'офис офисное помещение office',

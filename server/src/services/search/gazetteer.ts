@@ -1,9 +1,9 @@
+import { nameKey } from '#shared/language/words';
+import { addressWords, fullFormOf, streetKey, streetOf } from '#shared/places/streets';
 import type { SuggestionQuery } from '#shared/search/search-api';
 import type { SearchSuggestion } from '#shared/search/search-results';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Shard } from './shards/shard.ts';
-import { addressWords, fullFormOf, streetKey, streetOf } from './words/streets.ts';
-import { nameKey } from '#shared/language/words';
 
 export const PLACES_PER_SLOT = 3;
 
@@ -40,11 +40,12 @@ function byRank(a: Ranked, b: Ranked): number {
 export function placesOf({
   city,
   metroStation,
+  stations,
   address,
-}: Pick<ListingRow, 'city' | 'metroStation' | 'address'>): PlaceName[] {
+}: Pick<ListingRow, 'city' | 'metroStation' | 'stations' | 'address'>): PlaceName[] {
   const cityKey = nameKey(city);
   const street = streetOf(address, city) ?? '';
-  const metro = metroStation ?? '';
+  const metro = metroStation ?? stations[0]?.name ?? '';
   const places: PlaceName[] = [
     { kind: 'city', name: city, nameKey: cityKey, city, cityKey },
     { kind: 'metro', name: metro, nameKey: nameKey(metro), city, cityKey },

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountsTables } from './tables/accounts.ts';
+import type { CityTables } from './tables/city.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
 import type { FilesTables } from './tables/files.ts';
@@ -17,6 +18,7 @@ export interface Tables
     FilesTables,
     ListingsTables,
     SearchTables,
+    CityTables,
     DealsTables,
     TrustTables,
     DeskTables,

@@ -29,6 +29,12 @@
             {{ labels[flag.field] | text }}: <b>{{ flag.contacts.join(', ') }}</b>
           </p>
         }
+        @case ('far_from_address') {
+          <p>{{ t().houseIsAway(flag.house, flag.distanceM | number) }}</p>
+        }
+        @case ('understated_walk') {
+          <p>{{ t().walkIs(flag.station, flag.statedMinutes, flag.minutes) }}</p>
+        }
         @case ('manual_pin') {
           <p>{{ t().comparePin }}</p>
         }

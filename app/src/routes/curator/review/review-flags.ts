@@ -5,7 +5,7 @@ import { factLabels } from '#shared/listings/fact-texts';
 import type { Listing } from '#shared/listings/listing';
 import { statusNames } from '#shared/listings/listing-texts';
 import { injectTexts } from '../../../shared/language/current-language';
-import { PricePerM2Pipe, TextPipe } from '../../../shared/language/pipes';
+import { NumberPipe, PricePerM2Pipe, TextPipe } from '../../../shared/language/pipes';
 import { reviewTexts } from './review-texts';
 
 @Component({
@@ -27,7 +27,7 @@ import { reviewTexts } from './review-texts';
       overflow-wrap: anywhere;
     }
   `,
-  imports: [RouterLink, PricePerM2Pipe, TextPipe],
+  imports: [RouterLink, NumberPipe, PricePerM2Pipe, TextPipe],
 })
 export class ReviewFlags {
   readonly flags = input.required<Flag[]>();

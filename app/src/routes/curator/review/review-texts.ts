@@ -70,6 +70,18 @@ export const reviewTexts = {
   duplicate: { en: 'Possible duplicate', ru: 'Возможный дубль' },
   price_outlier: { en: 'Unusual price', ru: 'Необычная цена' },
   contacts_in_text: { en: 'Contacts in the text', ru: 'Контакты в тексте' },
+  far_from_address: { en: 'The pin is far from the address', ru: 'Точка далеко от адреса' },
+  houseIsAway: {
+    en: (house: string, metres: string) => `On the map, ${house} is ${metres} m from the pin.`,
+    ru: (house: string, metres: string) => `На карте дом «${house}» стоит в ${metres} м от точки.`,
+  },
+  understated_walk: { en: 'The metro is further than stated', ru: 'Метро дальше, чем указано' },
+  walkIs: {
+    en: (station: string, stated: number, minutes: number) =>
+      `${station}: ${stated} min stated, about ${minutes} min on foot by the map.`,
+    ru: (station: string, stated: number, minutes: number) =>
+      `${station}: указано ${stated} мин, по карте около ${minutes} мин пешком.`,
+  },
   manual_pin: { en: 'Pin placed by hand', ru: 'Точка поставлена вручную' },
   cadastral_number: { en: 'same cadastral number', ru: 'тот же кадастровый номер' },
   samePlace: {

@@ -1,14 +1,16 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import { OPEN_FREE_MAP } from '#shared/city/street-map';
 import type { Settings } from '../../../shared/settings.ts';
 
 /** Where the iOS and Android apps run. */
 const WEB_VIEW_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
-function mapOrigins({ MAPBOX_TOKEN, MAPBOX_API_URL, MAP_STYLE_URL, MAP_ORIGINS }: Settings): string[] {
+function mapOrigins({ MAPBOX_TOKEN, MAPBOX_API_URL, MAP_STYLE_URL, MAP_ORIGINS, isDemo }: Settings): string[] {
   const addresses = [
     ...MAP_ORIGINS,
+    ...(isDemo ? [OPEN_FREE_MAP] : []),
     ...(MAP_STYLE_URL ? [MAP_STYLE_URL] : []),
     ...(MAPBOX_TOKEN ? [MAPBOX_API_URL] : []),
   ];

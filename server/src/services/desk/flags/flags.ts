@@ -2,9 +2,11 @@ import type { Flag } from '#shared/desk/flags';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
 import type { Core } from '../../../shared/core.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { atlasOf } from '../../city/atlas.ts';
 import type { Search } from '../../search/search.ts';
 import { contactFlags } from './contacts.ts';
 import { duplicateFlags } from './duplicates.ts';
+import { placeFlags } from './place.ts';
 import { priceFlags } from './price-outlier.ts';
 
 export type FlagNeeds = Pick<Core, 'db'> & { search: Search };
@@ -16,12 +18,13 @@ function isComparable(listing: ListingRow): listing is ListingRow & CompleteFact
 }
 
 export async function flagsOf({ db, search }: FlagNeeds, listing: ListingRow): Promise<Flag[]> {
-  const [duplicates, prices] = await Promise.all([
+  const [atlas, duplicates, prices] = await Promise.all([
+    atlasOf(db),
     duplicateFlags(db, listing),
     isComparable(listing)
       ? search.similar({ ...listing, exceptId: listing.id }).then((similar) => priceFlags(listing, similar))
       : [],
   ]);
   const pin: Flag[] = listing.pointSource === 'manual' ? [{ kind: 'manual_pin' }] : [];
-  return [...duplicates, ...prices, ...contactFlags(listing), ...pin];
+  return [...duplicates, ...prices, ...contactFlags(listing), ...placeFlags(atlas, listing), ...pin];
 }

@@ -1,5 +1,5 @@
+import { addressWords, fullFormOf } from '#shared/places/streets';
 import type { TermPattern } from '../conditions.ts';
-import { addressWords, fullFormOf } from './streets.ts';
 import { formsOf } from './word-forms.ts';
 
 /** «склад в Казани» should find a text that says «Казань, склад», and «г. Казань» too. «без» and «не» are not here: they change the sense. */

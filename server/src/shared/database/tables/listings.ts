@@ -1,4 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
+import type { NearStation } from '#shared/city/whereabouts';
 import type { Checks } from '#shared/listings/checks';
 import type { FieldRemarks, Listing } from '#shared/listings/listing';
 import type { CompleteFacts, ListingFacts } from '#shared/listings/listing-facts';
@@ -14,6 +15,10 @@ interface ListingsTable extends ListingFacts, DerivedPrices {
   revision: Generated<number>;
   priceHistory: OptionalJson<Listing['priceHistory']>;
   checks: OptionalJson<Checks>;
+  /** These three are worked out from the point, and are not facts. */
+  region: string | null;
+  district: string | null;
+  stations: OptionalJson<NearStation[]>;
   curatorRemark: string | null;
   fieldRemarks: OptionalJson<FieldRemarks>;
   viewCount: Generated<number>;

@@ -1,4 +1,4 @@
-import { nameKey, wordsOf } from '#shared/language/words';
+import { nameKey, wordsOf } from '../language/words.ts';
 
 const SHORT_FORMS = new Map([
   ['ул', 'улица'],
