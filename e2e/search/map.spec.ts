@@ -1,22 +1,11 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { openStandIn, type Answer } from '../../server/test/stand-in.ts';
+import { shareOfMap as shareOf } from '../support/map-colour.ts';
 import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
 
 const NOTICE = 'The map could not be loaded, so here is the list.';
-
-/** How much of the map has this colour. A failed map still answers queries, so only pixels prove that it drew. */
-async function shareOf(page: Page, colour: string): Promise<number> {
-  const pixels = await sharp(await page.locator('kv-map').screenshot())
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-  const wanted = Buffer.from(colour.slice(1), 'hex');
-  let matching = 0;
-  for (let at = 0; at < pixels.length; at += 3) if (wanted.equals(pixels.subarray(at, at + 3))) matching++;
-  return (3 * matching) / pixels.length;
-}
 
 /** Counts the dark pixels, which are those of names, in an area of the map without its marks. */
 async function inkIn(page: Page, clip: { x: number; y: number; width: number; height: number }): Promise<number> {

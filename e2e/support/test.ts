@@ -20,11 +20,11 @@ interface TestFixtures {
   /** Opens a screen on a device of its own. An error in its console fails the test. */
   open: (path: string, options?: OpenOptions) => Promise<Page>;
   /** Another one, with these settings. */
-  newMarket: (environment?: Record<string, string>) => Promise<Market>;
+  newMarket: (environment?: Record<string, string>, options?: { isDemo: boolean }) => Promise<Market>;
 }
 
-async function listeningMarket(environment?: Record<string, string>): Promise<Market> {
-  const market = await openMarketplace(environment);
+async function listeningMarket(...settings: Parameters<typeof openMarketplace>): Promise<Market> {
+  const market = await openMarketplace(...settings);
   return Object.assign(market, { url: await market.listen() });
 }
 
@@ -40,8 +40,8 @@ export const test = base.extend<TestFixtures>({
 
   newMarket: async ({}, use) => {
     const markets: Market[] = [];
-    await use(async (environment) => {
-      const market = await listeningMarket(environment);
+    await use(async (...settings) => {
+      const market = await listeningMarket(...settings);
       markets.push(market);
       return market;
     });

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { siteApi } from '#shared/site/site-api';
 import { Api } from './api/api';
+import { apiUrl } from './api/api-url';
 import { injectRead } from './api/read';
 
 /** What the operator has set for this installation. */
@@ -8,6 +9,7 @@ import { injectRead } from './api/read';
 export class Site {
   private readonly api = inject(Api);
 
+  readonly apiUrl = apiUrl;
   readonly config = injectRead(() => this.api.call(siteApi.config), { cache: () => ({ key: 'site', scope: 'public' }) })
     .value;
 }

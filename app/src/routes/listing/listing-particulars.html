@@ -29,7 +29,7 @@
       <kv-gallery fit="contain" [photoIds]="[plan]" [label]="t().floorPlan" [private]="shown.status !== 'published'" />
     </section>
   }
-  <kv-place-card [facts]="shown" />
+  <kv-place-card [listing]="shown" />
   @if (shown.priceHistory.length > 1) {
     <kv-price-history-card [listing]="shown" />
   }

@@ -29,6 +29,22 @@
   border-start-start-radius: 0.375rem;
 }
 
+.canvas ::ng-deep .maplibregl-ctrl-attrib a {
+  color: inherit;
+  text-decoration: underline;
+}
+
+.streets {
+  position: absolute;
+  // Over the screen's own button, where there is one.
+  bottom: var(--kv-map-offer-bottom, 76px);
+  left: 12px;
+  max-width: calc(100% - 24px);
+  color: var(--kv-action);
+  background: var(--kv-surface);
+  box-shadow: var(--kv-shadow);
+}
+
 .zoom {
   position: absolute;
   top: 12px;

@@ -15,16 +15,19 @@ import {
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add, remove } from 'ionicons/icons';
 import type { Map as LibraryMap } from 'maplibre-gl';
-import type { Box, Point } from '#shared/search/geometry';
+import { cityApi } from '#shared/city/city-api';
+import { API_PREFIX } from '#shared/http/endpoint';
+import { isInBox, type Box, type Point } from '#shared/search/geometry';
 import type { SiteConfig } from '#shared/site/site-api';
 import { injectLanguage, injectTexts } from '../language/current-language';
 import { Appearance } from '../layout/appearance';
 import { boundsOf, boxOf, pointOf, startingAt, type Camera } from './camera';
 import { setFootprints, type Footprint } from './footprints';
 import { loadMapLibrary } from './load-map-library';
-import type { MapLibrary } from './map-library';
+import type { MapLibrary, MapLook } from './map-library';
 import { MapSettings } from './map-settings';
 import { mapTexts } from './map-texts';
+import { OpenFreeMap } from './open-free-map';
 import { watchForFailure } from './watch-for-failure';
 
 export interface MapPosition {
@@ -36,6 +39,10 @@ export interface MapPosition {
 /** A missing worker or a throttled connection gives no error, only silence. */
 const STALL_MS = 15_000;
 const MOVE_MS = 500;
+const MAX_ZOOM = 19;
+/** From about here a map without streets looks empty. */
+const TOWN_ZOOM = 8;
+const TILES_PATH = API_PREFIX + cityApi.tile.path.replace(/:(\w)/g, '{$1}');
 
 /** A map on either library. Put `kv-map-marker`s inside, and remove the map when it has `failed`. */
 @Component({
@@ -61,18 +68,35 @@ export class GeoMap {
   protected readonly t = injectTexts(mapTexts);
   protected readonly icons = { add, remove };
   protected readonly isDrawn = signal(false);
+  protected readonly openFreeMap = inject(OpenFreeMap);
+  protected readonly lacksStreets = signal(false);
   private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
   private readonly destroyRef = inject(DestroyRef);
   private readonly appearance = inject(Appearance);
   private readonly language = injectLanguage();
-  private readonly look = computed(() => ({ isDark: this.appearance.isDark(), language: this.language() }));
+  private readonly site = inject(MapSettings);
+  private readonly streetMap = computed(() => this.site.config()?.streetMap, {
+    equal: (one, other) => one?.version === other?.version,
+  });
+  private readonly look = computed((): MapLook => {
+    const own = this.streetMap();
+    return {
+      isDark: this.appearance.isDark(),
+      language: this.language(),
+      streets: own ? { tiles: this.site.apiUrl(`${TILES_PATH}?v=${own.version}`), boxes: own.boxes } : undefined,
+      usesOpenFreeMap: this.openFreeMap.isOn(),
+    };
+  });
   private isOpening = false;
   private isMovedByUser = false;
 
+  get isRemoved(): boolean {
+    return this.destroyRef.destroyed;
+  }
+
   constructor() {
-    const site = inject(MapSettings);
     effect(() => {
-      const config = site.config();
+      const config = this.site.config();
       if (config && !this.isOpening) untracked(() => void this.open(config).catch(() => this.fail()));
     });
     effect(() => {
@@ -125,7 +149,7 @@ export class GeoMap {
       {
         ...startingAt(this.camera()),
         container: this.canvas().nativeElement,
-        maxZoom: library.maxZoom,
+        maxZoom: MAX_ZOOM,
         maxPitch: 0,
         dragRotate: false,
         cooperativeGestures: this.inPage(),
@@ -164,11 +188,15 @@ export class GeoMap {
 
   private report(map: LibraryMap): void {
     if (this.destroyRef.destroyed || map.getContainer().clientWidth === 0) return;
+    const centre = pointOf(map.getCenter());
+    this.lacksStreets.set(map.getZoom() >= TOWN_ZOOM && !this.streetMap()?.boxes.some((box) => isInBox(centre, box)));
     this.moved.emit({ bbox: boxOf(map.getBounds().toArray()), zoom: map.getZoom(), isByUser: this.isMovedByUser });
     this.isMovedByUser = false;
   }
 
   private fail(): void {
-    if (!this.destroyRef.destroyed) this.failed.emit();
+    if (this.destroyRef.destroyed) return;
+    if (this.opened() && this.openFreeMap.isOn()) this.openFreeMap.turn(false, { hasFailed: true });
+    else this.failed.emit();
   }
 }

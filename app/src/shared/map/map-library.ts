@@ -1,9 +1,13 @@
 import type { Map as LibraryMap, MapOptions, Marker, MarkerOptions } from 'maplibre-gl';
 import type { Language } from '#shared/language/language';
+import type { Box } from '#shared/search/geometry';
 
 export interface MapLook {
   isDark: boolean;
   language: Language;
+  /** The server's own streets: their tiles' address, and where they are. */
+  streets?: { tiles: string; boxes: Box[] };
+  usesOpenFreeMap: boolean;
 }
 
 /** What we use of MapLibre and Mapbox GL JS. They share this part of their API, so MapLibre's types describe both. */
@@ -11,7 +15,6 @@ export interface MapLibrary {
   createMap(options: MapOptions, look: MapLook): LibraryMap;
   createMarker(options: MarkerOptions): Marker;
   restyle(map: LibraryMap, look: MapLook): void;
-  maxZoom: number;
 }
 
 export function workerUrl(path: string): string {

@@ -23,7 +23,7 @@ import { GeoMap } from './geo-map';
 export class MapMarker {
   readonly point = input.required<Point>();
   readonly anchor = input<'center' | 'bottom'>('center');
-  readonly raised = input(false);
+  readonly raised = input(false, { transform: booleanAttribute });
   readonly movable = input(false, { transform: booleanAttribute });
   readonly dragged = output<Point>();
 

@@ -11,7 +11,6 @@ const styleFor = ({ isDark }: MapLook): string => `mapbox://styles/mapbox/${isDa
 export function mapboxLibrary(accessToken: string, apiUrl: string): MapLibrary {
   mapbox.setBaseApiUrl(apiUrl);
   return {
-    maxZoom: 19,
     createMap: (options, look) =>
       new mapbox.Map({
         ...(options as mapbox.MapOptions),

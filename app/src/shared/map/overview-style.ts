@@ -1,7 +1,15 @@
-import type { ExpressionSpecification, LayerSpecification, Map as LibraryMap, StyleSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  Map as LibraryMap,
+  SourceSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
+import { TILE_ZOOMS } from '#shared/city/street-map';
 import { footprintLayer, footprintSources } from './footprints';
 import type { MapLook } from './map-library';
 import { overviewPalettes } from './overview-palette';
+import { streetLayers, STREETS } from './street-layers';
 
 type Palette = Record<keyof typeof overviewPalettes.light, string>;
 
@@ -60,7 +68,39 @@ function groundLayers({ water, land, builtUp, border }: Palette): LayerSpecifica
   ];
 }
 
-function townLayers({ land, ring, town, district }: Palette, fromCentre: string): LayerSpecification[] {
+/** Rings and districts stand in for streets, so they keep out of the loaded cities. */
+function awayFrom(streets: MapLook['streets']): ExpressionSpecification | true {
+  if (!streets) return true;
+  const coordinates = streets.boxes.map(([west, south, east, north]) => [
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+      [west, south],
+    ],
+  ]);
+  return ['>', ['distance', { type: 'MultiPolygon', coordinates }], 0];
+}
+
+function streetSource({ tiles, boxes }: NonNullable<MapLook['streets']>): SourceSpecification {
+  const side = (at: number): number[] => boxes.map((box) => box[at] ?? 0);
+  return {
+    type: 'vector',
+    tiles: [tiles],
+    minzoom: TILE_ZOOMS.min,
+    maxzoom: TILE_ZOOMS.max,
+    bounds: [Math.min(...side(0)), Math.min(...side(1)), Math.max(...side(2)), Math.max(...side(3))],
+    attribution:
+      '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noopener">© OpenStreetMap contributors</a>',
+  };
+}
+
+function townLayers({ isDark, language, streets }: MapLook): LayerSpecification[] {
+  const theme = isDark ? 'dark' : 'light';
+  const { land, ring, town, district } = overviewPalettes[theme];
+  const fromCentre = language === 'ru' ? ' км от центра' : ' km from centre';
+  const isAway = awayFrom(streets);
   const text = (colour: string): object => ({ 'text-color': colour, 'text-halo-color': land, 'text-halo-width': 1.2 });
   const font = { 'text-font': ['Inter', 'sans-serif'], 'text-padding': 10 };
   return [
@@ -68,7 +108,7 @@ function townLayers({ land, ring, town, district }: Palette, fromCentre: string)
       id: 'rings',
       type: 'line',
       source,
-      filter: ['all', kind('ring'), ['any', ['>=', ['zoom'], 11], ['>=', ['get', 'km'], 5]]],
+      filter: ['all', kind('ring'), ['any', ['>=', ['zoom'], 11], ['>=', ['get', 'km'], 5]], isAway],
       minzoom: 8,
       paint: { 'line-color': ring, 'line-width': byZoom(8, 1, 13, 4) },
     },
@@ -76,7 +116,7 @@ function townLayers({ land, ring, town, district }: Palette, fromCentre: string)
       id: 'ring-names',
       type: 'symbol',
       source,
-      filter: kind('ring'),
+      filter: ['all', kind('ring'), isAway],
       minzoom: 10,
       layout: {
         ...font,
@@ -91,16 +131,17 @@ function townLayers({ land, ring, town, district }: Palette, fromCentre: string)
       id: 'districts',
       type: 'symbol',
       source,
-      filter: kind('district'),
+      filter: ['all', kind('district'), isAway],
       minzoom: 9.5,
       layout: { ...font, 'text-field': ['get', 'name'], 'text-size': byZoom(10, 11, 14, 14) },
       paint: text(district),
     },
+    ...(streets ? streetLayers(theme) : []),
     {
       id: 'towns',
       type: 'symbol',
       source,
-      filter: ['all', kind('town'), isDue],
+      filter: ['all', kind('town'), isDue, ['any', ['<', ['zoom'], 13], isAway]],
       layout: {
         ...font,
         'text-field': ['get', 'name'],
@@ -117,19 +158,20 @@ function townLayers({ land, ring, town, district }: Palette, fromCentre: string)
 }
 
 /** The map that needs no outside service. `scripts/reference-data` makes its data. */
-export function overviewStyle({ isDark, language }: MapLook): StyleSpecification {
-  const theme = isDark ? 'dark' : 'light';
+export function overviewStyle(look: MapLook): StyleSpecification {
+  const theme = look.isDark ? 'dark' : 'light';
   const data = new URL('map/overview.json', document.baseURI).href;
   return {
     version: 8,
     sources: {
       [source]: { type: 'geojson', data, maxzoom: 12, attribution: 'Natural Earth, © GeoNames' },
+      ...(look.streets && { [STREETS]: streetSource(look.streets) }),
       ...footprintSources,
     },
     layers: [
       ...groundLayers(overviewPalettes[theme]),
       { id: 'grid', type: 'background', minzoom: 11, paint: { 'background-pattern': `grid-${theme}` } },
-      ...townLayers(overviewPalettes[theme], language === 'ru' ? ' км от центра' : ' km from centre'),
+      ...townLayers(look),
       footprintLayer,
     ],
   };

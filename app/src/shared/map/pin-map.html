@@ -7,7 +7,15 @@
   @defer (on viewport) {
     <kv-map inPage [label]="label()" [camera]="camera()" (tapped)="place($event)" (failed)="hasFailed.set(true)">
       @if (point(); as point) {
-        <kv-map-marker anchor="bottom" [point]="point" [movable]="movable()" (dragged)="place($event)">
+        @if (neighbours(); as near) {
+          <ng-container [kvMapRings]="point" [radiiM]="near.radiiM" />
+          @for (place of near.places; track place) {
+            <kv-map-marker [point]="place">
+              <span class="neighbour" aria-hidden="true" [title]="place.name"><ion-icon [icon]="near.icon" /></span>
+            </kv-map-marker>
+          }
+        }
+        <kv-map-marker raised anchor="bottom" [point]="point" [movable]="movable()" (dragged)="place($event)">
           <ion-icon class="pin" aria-hidden="true" [class.movable]="movable()" [icon]="pinIcon" />
         </kv-map-marker>
       }

@@ -1,23 +1,37 @@
 import { booleanAttribute, Component, computed, inject, input, linkedSignal, output, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { location } from 'ionicons/icons';
-import type { Point } from '#shared/search/geometry';
+import { distanceKm, isInBox, type Point } from '#shared/search/geometry';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
-import { samePoint, WHOLE_COUNTRY, type Camera } from './camera';
+import { boxAroundCircle, samePoint, WHOLE_COUNTRY, type Camera } from './camera';
 import { GeoMap } from './geo-map';
 import { MapMarker } from './map-marker';
+import { MapRings } from './map-rings';
 import { MapSettings } from './map-settings';
 import { mapTexts } from './map-texts';
+import { OpenFreeMap } from './open-free-map';
 
-const ZOOM = { street: 15, town: 11 };
+const ZOOM = { street: 15.6, town: 11 };
+
+/** Places of one kind around the pin, with circles that show how far they are. */
+export interface PinNeighbours {
+  places: readonly (Point & { name: string })[];
+  icon: string;
+  radiiM: readonly number[];
+}
+
+function cameraAround(pin: Point, { places, radiiM }: PinNeighbours): Camera {
+  const radiusKm = Math.max(Math.min(...radiiM) / 1000, ...places.map((place) => distanceKm(pin, place)));
+  return { box: boxAroundCircle(pin, radiusKm), padding: 16 };
+}
 
 /** A small map with one pin, loaded when it scrolls into view. Give it a height. */
 @Component({
   selector: 'kv-pin-map',
   templateUrl: './pin-map.html',
   styleUrl: './pin-map.scss',
-  imports: [GeoMap, MapMarker, IonIcon],
+  imports: [GeoMap, MapMarker, MapRings, IonIcon],
 })
 export class PinMap {
   readonly point = input.required<Point | null>();
@@ -25,6 +39,7 @@ export class PinMap {
   readonly approximate = input(false);
   /** The pin follows a tap or a drag. */
   readonly movable = input(false, { transform: booleanAttribute });
+  readonly neighbours = input<PinNeighbours>();
   readonly placed = output<Point>();
 
   protected readonly t = injectTexts(mapTexts);
@@ -33,17 +48,21 @@ export class PinMap {
   protected readonly hasFailed = signal(false);
   private readonly pin = computed(() => this.point(), { equal: samePoint });
   private readonly config = inject(MapSettings).config;
+  private readonly openFreeMap = inject(OpenFreeMap);
   private readonly zoom = computed(() => {
-    const hasStreets = this.config()?.mapboxToken ?? this.config()?.mapStyleUrl;
+    const [pin, { mapboxToken, mapStyleUrl, streetMap } = {}] = [this.pin(), this.config()];
+    const isInLoadedCity = pin && streetMap?.boxes.some((box) => isInBox(pin, box));
+    const hasStreets = !!(mapboxToken ?? mapStyleUrl) || this.openFreeMap.isOn() || isInLoadedCity;
     return hasStreets && !this.approximate() ? ZOOM.street : ZOOM.town;
   });
   private placedHere: Point | null = null;
 
   /** The map follows a new point, but stays still under the finger that placed it. */
-  protected readonly camera = linkedSignal<{ pin: Point | null; zoom: number }, Camera>({
-    source: () => ({ pin: this.pin(), zoom: this.zoom() }),
-    computation: ({ pin, zoom }, previous) => {
+  protected readonly camera = linkedSignal<{ pin: Point | null; zoom: number; near?: PinNeighbours }, Camera>({
+    source: () => ({ pin: this.pin(), zoom: this.zoom(), near: this.neighbours() }),
+    computation: ({ pin, zoom, near }, previous) => {
       if (previous && (!pin || samePoint(pin, this.placedHere))) return previous.value;
+      if (pin && near) return cameraAround(pin, near);
       return pin ? { centre: pin, zoom } : WHOLE_COUNTRY;
     },
   });

@@ -42,12 +42,4 @@ export const cardTexts = {
     en: 'These are rules of thumb, not building or sanitary codes.',
     ru: 'Это ориентиры из практики, а не строительные или санитарные нормы.',
   },
-
-  place: { en: 'Location', ru: 'Расположение' },
-  metro: { en: 'Metro', ru: 'Метро' },
-  onFoot: { en: (minutes: number) => `${minutes} min on foot`, ru: (minutes: number) => `${minutes} мин пешком` },
-  approximate: {
-    en: 'The point is approximate: it marks the town, not the building.',
-    ru: 'Точка приблизительная: отмечен город, а не здание.',
-  },
 } as const satisfies Texts;

@@ -1,58 +1,58 @@
-import { Component, computed, input } from '@angular/core';
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { cityApi } from '#shared/city/city-api';
+import { REACH_M, type NeighbourKind } from '#shared/city/surroundings';
 import { fullAddress } from '#shared/listings/headline';
-import type { ListingFacts } from '#shared/listings/listing-facts';
+import type { Listing } from '#shared/listings/listing';
+import { isInBox } from '#shared/search/geometry';
+import { Api } from '../../../services/api/api';
+import { injectRead } from '../../../services/api/read';
 import { injectTexts } from '../../../shared/language/current-language';
+import { samePoint } from '../../../shared/map/camera';
+import { MapSettings } from '../../../shared/map/map-settings';
 import { PinMap } from '../../../shared/map/pin-map';
-import { cardTexts } from './card-texts';
+import { placeTexts } from './place-texts';
+import { NEIGHBOUR_ICONS, SurroundingsView } from './surroundings';
 
 @Component({
   selector: 'kv-place-card',
-  imports: [PinMap],
+  imports: [PinMap, SurroundingsView],
   host: { class: 'card' },
-  template: `
-    <h2>{{ t().place }}</h2>
-    <p class="user-text">{{ address() }}</p>
-    @if (facts().metroStation || facts().metroMinutes) {
-      <p class="muted">
-        {{ t().metro }} {{ facts().metroStation }}
-        @if (facts().metroMinutes; as minutes) {
-          · {{ t().onFoot(minutes) }}
-        }
-      </p>
-    }
-    @if (point(); as point) {
-      <div class="map">
-        @defer (on viewport) {
-          <kv-pin-map [point]="point" [label]="address()" [approximate]="facts().pointSource === 'town'" />
-        } @placeholder {
-          <div></div>
-        }
-      </div>
-    }
-    @if (facts().pointSource === 'town') {
-      <p class="muted small">{{ t().approximate }}</p>
-    }
-  `,
-  styles: `
-    .map {
-      height: 14rem;
-      overflow: hidden;
-      border-radius: var(--kv-radius-control);
-      background: var(--kv-field);
-
-      > * {
-        height: 100%;
-      }
-    }
-  `,
+  templateUrl: './place-card.html',
+  styleUrl: './place-card.scss',
 })
 export class PlaceCard {
-  readonly facts = input.required<ListingFacts>();
+  private readonly api = inject(Api);
+  private readonly config = inject(MapSettings).config;
 
-  protected readonly t = injectTexts(cardTexts);
-  protected readonly address = computed(() => fullAddress(this.facts()));
-  protected readonly point = computed(() => {
-    const { lat, lon } = this.facts();
-    return lat === null || lon === null ? undefined : { lat, lon };
+  readonly listing = input.required<Listing>();
+
+  protected readonly t = injectTexts(placeTexts);
+  protected readonly address = computed(() => fullAddress(this.listing()));
+  protected readonly stations = computed(() => this.listing().stations ?? []);
+  protected readonly point = computed(
+    () => {
+      const { lat, lon } = this.listing();
+      return lat === null || lon === null ? null : { lat, lon };
+    },
+    { equal: samePoint },
+  );
+  protected readonly chosen = signal<NeighbourKind | undefined>(undefined);
+
+  private readonly id = computed(() => this.listing().id);
+  private readonly isInLoadedCity = computed(() => {
+    const point = this.point();
+    return !!point && !!this.config()?.streetMap?.boxes.some((box) => isInBox(point, box));
+  });
+  /** An extra: it shows nothing while it loads, or when it fails. */
+  private readonly found = injectRead(
+    () =>
+      this.point() && this.isInLoadedCity() ? this.api.call(cityApi.surroundings, { params: { id: this.id() } }) : null,
+    { rereads: false },
+  );
+
+  protected readonly around = computed(() => (this.found.value()?.places ? this.found.value() : undefined));
+  protected readonly neighbours = computed(() => {
+    const chosen = this.around()?.places?.find(({ kind }) => kind === this.chosen());
+    return chosen && { places: chosen.nearest, icon: NEIGHBOUR_ICONS[chosen.kind], radiiM: Object.values(REACH_M) };
   });
 }
