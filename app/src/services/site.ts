@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { siteApi } from '#shared/site/site-api';
 import { Api } from './api/api';
-import { apiUrl } from './api/api-url';
+import { apiUrl } from './device/api-url';
 import { injectRead } from './api/read';
 
 /** What the operator has set for this installation. */
