@@ -55,7 +55,10 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     const seeker = await hurried(`/listings/${listing.id}`, market.seeker);
     const { page } = seeker;
     seeker.means(/^PUT \/api\/favourites\//);
-    await seeker.insist(() => seeker.tap(button(page, 'Favourite')), page.getByRole('button', { pressed: true }));
+    await seeker.insist(
+      () => seeker.tap(button(page, 'Favourite')),
+      page.getByRole('button', { name: 'Favourite', pressed: true }),
+    );
     seeker.means(/^POST \/api\/deals$/);
     await seeker.insist(() => seeker.tap(button(page, 'Start deal')), field(page, 'Message'));
     const params = { id: page.url().split('/').at(-1)! };
