@@ -37,6 +37,28 @@ test('a listing in a loaded city shows its streets in both themes, its stations 
   await expectFits(page);
 });
 
+test('an owner finds a house as typed, and a placed pin offers its own address', async ({ market, open }) => {
+  await loadCity(market.services);
+  const page = await open('/submissions/new', { as: market.owner });
+  const address = page.getByRole('combobox', { name: 'Address' });
+  const placePin = ({ lat, lon }: { lat: number; lon: number }) =>
+    page.getByRole('textbox', { name: 'Coordinates' }).fill(`${lat}, ${lon}`);
+
+  await placePin(houseAt('Садовая улица', '7'));
+  await expect(address).toHaveValue('Казань, Садовая улица, 7');
+  await address.fill('Руставели 99');
+  await expect(page.getByRole('option', { name: /Approximate: the street/ })).toBeVisible();
+  await address.fill('невский 32-34, пом. 5');
+  await page.getByRole('option', { name: /Невский проспект/ }).click();
+  await expect(address).toHaveValue('Казань, Невский проспект, 32-34, пом. 5');
+
+  await placePin(SHOP);
+  await expect(page.locator('kv-address-picker')).toContainText('The house at the pin is Казань, улица Руставели, 14.');
+  await expect(address).toHaveValue('Казань, Невский проспект, 32-34, пом. 5');
+  await page.getByRole('button', { name: 'Use this address' }).click();
+  await expect(address).toHaveValue('Казань, улица Руставели, 14');
+});
+
 test('the demo asks OpenFreeMap only after a tap, remembers it, and does without it when it fails', async ({
   newMarket,
   open,

@@ -42,14 +42,18 @@ export class AddressField extends LabelledField<string> {
   );
 
   protected readonly suggestions = computed(() =>
-    (this.suggested.value()?.items ?? []).map((item) => ({ ...item, icon: locationOutline })),
+    (this.suggested.value()?.items ?? []).map((item) => ({
+      ...item,
+      detail: item.isApproximate ? this.t().streetOnly : item.detail,
+      icon: locationOutline,
+    })),
   );
 
   protected readonly isNotFound = computed(() => {
     if (this.wasRefused()) return true;
     if (this.suggested.loading() || this.typed().length < SHORTEST_QUERY || this.suggestions().length > 0) return false;
-    // The bundled towns know no streets, so once there is a point any street is welcome.
-    return !this.hasPoint() || (this.suggested.value()?.source ?? 'towns') !== 'towns';
+    // Our own data lacks most streets, so once there is a point any street is welcome.
+    return !this.hasPoint() || !['towns', 'osm'].includes(this.suggested.value()?.source ?? 'towns');
   });
 
   protected enter(text: string): void {

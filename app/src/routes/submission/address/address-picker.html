@@ -27,6 +27,10 @@
         }
       }
     </p>
+    @if (!disabled() && houseAtPin(); as house) {
+      <p class="field-hint user-text">{{ t().houseAtPin(house) }}</p>
+      <button type="button" class="btn small soft" (click)="takeAddress(house)">{{ t().takeAddress }}</button>
+    }
   }
 </div>
 <kv-text-field

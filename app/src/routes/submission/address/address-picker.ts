@@ -67,6 +67,8 @@ export class AddressPicker {
   private foundAddress: string | undefined;
   /** A city that agreed with the pin follows it; one that the owner typed against it stays. */
   private namedCity = '';
+  /** The same goes for an address that we took from the pin. */
+  private namedAddress = '';
   protected readonly t = injectTexts(addressTexts);
   protected readonly isTypingCoordinates = signal(false);
 
@@ -89,6 +91,12 @@ export class AddressPicker {
       if (previous && point && samePoint(point, readCoordinates(previous.value) ?? null)) return previous.value;
       return point && untracked(this.value).pointSource === 'manual' ? `${point.lat}, ${point.lon}` : '';
     },
+  });
+
+  /** The house under a placed pin, while the address names another. */
+  protected readonly houseAtPin = computed(() => {
+    const [house, { address, pointSource }] = [this.described.value()?.address, this.value()];
+    return house && pointSource === 'manual' && !isSameBuilding(address, house) ? house : undefined;
   });
 
   private readonly isUnreadable = computed(() => !!this.coordinates().trim() && !readCoordinates(this.coordinates()));
@@ -123,6 +131,11 @@ export class AddressPicker {
       this.namedCity = described.city;
       if (city !== described.city) this.changed.emit({ city: described.city });
     });
+    effect(() => {
+      const house = this.described.value()?.address;
+      const { address, pointSource } = untracked(this.value);
+      if (house && pointSource === 'manual' && ['', this.namedAddress].includes(address)) this.takeAddress(house);
+    });
     effect(() => this.unreadable.emit(this.isUnreadable() ? addressTexts.unreadable : undefined));
   }
 
@@ -132,6 +145,11 @@ export class AddressPicker {
     // The town's centre is no better than the pin that the owner has already placed in that town.
     const keepsPin = pointSource === 'manual' && place.pointSource === 'town' && place.city === city;
     this.changed.emit(keepsPin ? { address: place.address } : place);
+  }
+
+  protected takeAddress(address: string): void {
+    this.namedAddress = address;
+    this.changed.emit({ address });
   }
 
   protected placePin(point: Point): void {

@@ -23,6 +23,12 @@ export const addressTexts = {
     en: (city: string) => `The pin is in or near ${city}.`,
     ru: (city: string) => `Ближайший к точке населённый пункт — ${city}.`,
   },
+  houseAtPin: {
+    en: (house: string) => `The house at the pin is ${house}.`,
+    ru: (house: string) => `Дом в этой точке: ${house}.`,
+  },
+  takeAddress: { en: 'Use this address', ru: 'Взять этот адрес' },
+  streetOnly: { en: 'Approximate: the street, not the house', ru: 'Примерно: улица, а не дом' },
   outside: { en: 'This point is outside the service area.', ru: 'Эта точка вне зоны обслуживания.' },
   coordinates: { en: 'Coordinates', ru: 'Координаты' },
   coordinatesHint: {
