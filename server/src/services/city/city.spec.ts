@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { cityApi } from '#shared/city/city-api';
 import { deskApi } from '#shared/desk/desk-api';
 import { pathOf } from '#shared/http/endpoint';
@@ -14,6 +15,12 @@ import { siteApi } from '#shared/site/site-api';
 import { houseAt, inKazan, loadCity, smallCity } from '../../../test/city/small-city.ts';
 import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
+import { scratchFolder } from '../../../test/scratch-folder.ts';
+import { unmigratedDatabase } from '../../../test/test-database.ts';
+import type { Database } from '../../shared/database/database.ts';
+import { readSettings } from '../../shared/settings.ts';
+import { restore } from '../backup/restore.ts';
+import { writeBackup } from '../backup/write-backup.ts';
 import { listCities, removeCity } from './cities.ts';
 import { tilesIn } from './tiles/tile-grid.ts';
 
@@ -117,6 +124,22 @@ describe('with a city loaded', () => {
     const before = await cities();
     await expect(loadCity(market.services, content())).rejects.toThrow(reason);
     expect(await cities()).toEqual(before);
+  });
+
+  it('comes back whole from a backup', async () => {
+    const path = join(scratchFolder(), 'backup.tar.gz');
+    await writeBackup({ ...market.services, isDemo: false }, path);
+    const connection = await unmigratedDatabase();
+    onTestFinished(() => connection.close());
+    const leftOpen = { connection: { ...connection, close: async () => undefined } };
+    await restore(readSettings({ DATA_DIR: scratchFolder() }), path, leftOpen);
+
+    const piecesIn = async (db: Database) =>
+      (await db.selectFrom('cityPieces').selectAll().execute())
+        .map(({ cityId, key, bytes }) => `${cityId} ${key} ${bytes.join()}`)
+        .sort();
+    expect(await listCities(connection.db)).toMatchObject([{ name: 'kazan' }]);
+    expect(await piecesIn(connection.db)).toEqual(await piecesIn(market.services.db));
   });
 
   it('draws more as the map comes closer', async () => {
