@@ -4,7 +4,7 @@ import { debounceTime, interval, map, take } from 'rxjs';
 
 const PAUSE_MS = 30;
 /** Longer than the gap between keys. */
-const SETTLING_MS = 250;
+const DEBOUNCE_MS = 250;
 
 /** Counts from 0 to `last`, so that a long screen is drawn in short tasks. Unlike `@defer`, it needs no network. */
 export function injectRenderSteps(last: number): Signal<number> {
@@ -18,6 +18,6 @@ export function injectRenderSteps(last: number): Signal<number> {
 }
 
 /** Follows `source` once it has stopped changing, so that a key is answered before what is costly to draw. */
-export function injectSettled<T>(source: Signal<T>): Signal<T | undefined> {
-  return toSignal(toObservable(source).pipe(debounceTime(SETTLING_MS)));
+export function injectDebounced<T>(source: Signal<T>): Signal<T | undefined> {
+  return toSignal(toObservable(source).pipe(debounceTime(DEBOUNCE_MS)));
 }

@@ -7,6 +7,7 @@ import { migrate } from '../shared/database/migrate.ts';
 import { Jobs, type Worker } from '../shared/jobs.ts';
 import { openLog } from '../shared/log.ts';
 import type { Settings } from '../shared/settings.ts';
+import { authenticate } from './accounts/sign-ins.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
 import { Popularity } from './popularity/popularity.ts';
@@ -54,7 +55,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
   };
   const workers = workersOf(needs);
   await jobs.open(workers);
-  const live = new LiveHub(core);
+  const live = new LiveHub(jobs, (token) => authenticate(core, token));
   const popularity = new Popularity(core);
 
   return {

@@ -14,7 +14,7 @@ import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
-import { trustJobs } from './trust/trust-jobs.ts';
+import { trustJobs } from './archiving/archiving-jobs.ts';
 
 export interface WorkerNeeds extends Core, WithStore, WithMailer {
   search: Search;

@@ -50,3 +50,21 @@ function byTime(direction: 'asc' | 'desc') {
 /** For `$call`: orders by a time and an id, and starts after a `TimeCursor`. */
 export const newestFirst = byTime('desc');
 export const oldestFirst = byTime('asc');
+
+/** A page of rows that are numbered by `seq`, such as messages or status events, newest first. */
+export function readLog<Tables, From extends keyof Tables, Row extends { seq: number }>(
+  rows: SelectQueryBuilder<Tables, From, Row>,
+  query: PageQuery,
+): Promise<Page<Row>> {
+  return readPage(
+    query,
+    SeqCursor,
+    (after = Number.MAX_SAFE_INTEGER, limit) =>
+      rows
+        .where(sql<boolean>`seq < ${after}`)
+        .orderBy(sql`seq`, 'desc')
+        .limit(limit)
+        .execute(),
+    (row) => row.seq,
+  );
+}

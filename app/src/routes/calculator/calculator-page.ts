@@ -20,7 +20,7 @@ import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
 import { afterPaint } from '../../utils/after-paint';
-import { injectSettled } from '../../utils/render-steps';
+import { injectDebounced } from '../../utils/render-steps';
 import { calculatorTexts } from './calculator-texts';
 import { CashFlow } from './cash-flow';
 import { EmptyYear } from './empty-year';
@@ -120,7 +120,7 @@ export class CalculatorPage {
     const inputs = this.form().inputs();
     return inputs && (this.form().isFull() ? scenarioResult(inputs) : basicResult(inputs));
   });
-  protected readonly analysed = injectSettled(
+  protected readonly analysed = injectDebounced(
     computed(() => (this.form().isFull() ? this.form().inputs() : undefined)),
   );
   protected readonly hasDepositRate = computed(() => (this.form().inputs()?.depositRatePct ?? 0) > 0);

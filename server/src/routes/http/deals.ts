@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { dealsApi } from '#shared/deals/deals-api';
-import { advanceDeal, takeOverDeal } from '../../services/deals/advancing.ts';
-import { listAgenda } from '../../services/deals/agenda.ts';
-import { answerAppointment, listAppointments, proposeAppointment } from '../../services/deals/appointments.ts';
-import { downloadCalendar } from '../../services/deals/calendar.ts';
+import { advanceDeal, takeOverDeal } from '../../services/deals/stages/advancing.ts';
+import { listAgenda } from '../../services/deals/appointments/agenda.ts';
+import { answerAppointment, listAppointments, proposeAppointment } from '../../services/deals/appointments/appointments.ts';
+import { downloadCalendar } from '../../services/deals/appointments/calendar.ts';
 import { reportOtherSide, setBlocked } from '../../services/deals/complaints.ts';
-import { confirmAppointment } from '../../services/deals/confirming.ts';
+import { confirmAppointment } from '../../services/deals/appointments/confirming.ts';
 import { listCuratedDeals, listMyDeals } from '../../services/deals/deal-lists.ts';
 import {
   addDocument,
@@ -13,11 +13,11 @@ import {
   listDocuments,
   reviewDocument,
   storeDocument,
-} from '../../services/deals/documents.ts';
-import { downloadDossier } from '../../services/deals/dossier.ts';
+} from '../../services/deals/documents/documents.ts';
+import { downloadDossier } from '../../services/deals/documents/dossier.ts';
 import { answerOffer, listOffers, makeOffer } from '../../services/deals/offers.ts';
 import { dealTimeline, readDeal } from '../../services/deals/reading.ts';
-import { acceptRequest, cancelDeal, sendRequest } from '../../services/deals/requests.ts';
+import { acceptRequest, cancelDeal, sendRequest } from '../../services/deals/stages/requests.ts';
 import { addNote, listMessages, markRead, sendMessage } from '../../services/deals/thread.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { listingsApi } from '#shared/listings/listings-api';
-import { archiveListing } from '../../services/listings/archiving.ts';
+import { archiveListing } from '../../services/archiving/archiving.ts';
 import { changeListing, createListing, deleteDraft } from '../../services/listings/editing.ts';
-import { approveListing, returnListing } from '../../services/listings/moderation.ts';
+import { approveListing, returnListing } from '../../services/desk/decisions.ts';
 import { listingTimeline, viewListing } from '../../services/listings/reading.ts';
 import { backToDraft, submitListing } from '../../services/listings/submissions.ts';
 import type { Services } from '../../services/services.ts';

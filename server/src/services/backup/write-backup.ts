@@ -3,7 +3,7 @@ import type { Database } from '../../shared/database/database.ts';
 import { appliedMigrations } from '../../shared/database/migrate.ts';
 import { VERSION } from '../../shared/version.ts';
 import { writeArchive, type Entry } from '../../utils/archive.ts';
-import { keysOf } from '../files/file-keys.ts';
+import { keysOf } from '../storage/file-keys.ts';
 import { findFile, type FileStore } from '../storage/file-store.ts';
 import { catalogueOf, sequencesOf } from './catalogue.ts';
 import { MANIFEST, type Contents, type Manifest } from './manifest.ts';

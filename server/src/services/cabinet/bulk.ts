@@ -6,7 +6,7 @@ import type { Listing } from '#shared/listings/listing';
 import { factsOf } from '#shared/listings/listing-facts';
 import type { Actor } from '../../shared/actor.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
-import { archiveListing } from '../listings/archiving.ts';
+import { archiveListing } from '../archiving/archiving.ts';
 import { createListing, deleteDraft, lockOwnListing } from '../listings/editing.ts';
 import { submitListing } from '../listings/submissions.ts';
 import { confirmListing } from '../trust/confirmation.ts';

@@ -13,7 +13,7 @@ import type { Download } from '../../shared/download.ts';
 import '../../utils/keep-wasm-code.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
-import { knownListings } from '../imports/planning/known-listings.ts';
+import { knownListings } from './known-listings.ts';
 import { selectMyListings, type Selection } from './my-listings.ts';
 import { COLUMNS, headerOf, valueOf, widthOf } from './workbook-columns.ts';
 import { COLUMN_HELP, sheetNames } from './workbook-help.ts';

@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Purpose } from '#shared/deals/appointment';
 import { checklistOf, type DealDocument } from '#shared/deals/checklist';
+import type { DealMessage } from '#shared/deals/deal-message';
 import type { DealState } from '#shared/deals/whose-move';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
@@ -57,4 +58,14 @@ export async function loadState(db: Database, deal: DealRow): Promise<LoadedStat
     checklist: checklistOf(deal, documents),
     isReservedByAnother: await isReservedByAnother(db, deal),
   };
+}
+
+const CURATORS_NAME = sql<string | null>`
+  (select nullif(name, '') from users where users.id = author_id and author_party = 'curator')`;
+
+export function selectLines(
+  db: Database,
+  dealId: string,
+): SelectQueryBuilder<Tables, 'dealMessages', DealMessage & { seq: number }> {
+  return db.selectFrom('dealMessages').selectAll().select(CURATORS_NAME.as('authorName')).where('dealId', '=', dealId);
 }

@@ -2,13 +2,13 @@ import { hasPassed } from '#shared/deals/appointment';
 import type { Core } from '../../shared/core.ts';
 import { scheduled, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
-import { saveAppointment } from './appointments.ts';
-import { endDeal } from './cancelling.ts';
-import { dueRequestStep, nextSigningReminder } from './deadlines.ts';
-import { tell } from './deal-notices.ts';
+import { saveAppointment } from './appointments/appointments.ts';
+import { endDeal } from './stages/cancelling.ts';
+import { dueRequestStep, nextSigningReminder } from './turns/deadlines.ts';
+import { tell } from './turns/deal-notices.ts';
 import { lockDeal } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
-import { Turn } from './turn.ts';
+import { Turn } from './turns/turn.ts';
 
 /** Each reminder moves its own deadline on in the transaction that sends it, so it goes once. */
 async function wake(work: Work, id: string): Promise<void> {

@@ -10,11 +10,11 @@ import type { DealRow } from '../../shared/database/tables/deals.ts';
 import { isNoRival } from '../access/deal-access.ts';
 import { listStatusEvents } from '../history/status-events.ts';
 import { lastApprovedFacts } from '../listings/revisions.ts';
-import { clashingTimes } from './agenda.ts';
+import { clashingTimes } from './appointments/agenda.ts';
 import { findSeat, seatAt, type Participant, type Seat } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
 import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
-import type { Turn } from './turn.ts';
+import type { Turn } from './turns/turn.ts';
 
 /** Only approved edits show: what is still in review is the owner's own. */
 async function listingChanges(db: Database, deal: DealRow): Promise<Deal['listingChanges']> {

@@ -3,14 +3,13 @@ import type { Page, PageQuery } from '#shared/http/page';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
+import { readLog } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { markRead as markNotificationsRead } from '../notifications/inbox.ts';
-import { announceDeal } from './announce-deal.ts';
-import { tell } from './deal-notices.ts';
+import { announceDeal, tell } from './turns/deal-notices.ts';
 import { findSeat, type Participant } from './deal-rows.ts';
-import { readLog } from './read-log.ts';
-import { selectLines } from './thread-lines.ts';
-import { takeTurn, type Turn } from './turn.ts';
+import { selectLines } from './deal-state.ts';
+import { takeTurn, type Turn } from './turns/turn.ts';
 
 /** A reader's place only moves forward. Tells whether it moved. */
 async function readUpTo({ tx }: Work, dealId: string, userId: string, messageCount: number): Promise<boolean> {

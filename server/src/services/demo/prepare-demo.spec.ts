@@ -4,7 +4,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { searchApi } from '#shared/search/search-api';
 import { DAY } from '#shared/time/durations';
 import { marketplace } from '../../../test/marketplace.ts';
-import { photoKey } from '../files/file-keys.ts';
+import { photoKey } from '../storage/file-keys.ts';
 import { prepareDemo } from './prepare-demo.ts';
 
 it('makes about 300 samples in a dozen cities, every status and every stage, once and for good', async () => {

@@ -1,7 +1,7 @@
 import { worker, type Job, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { inNameOf } from '../access/ownership.ts';
-import { closeListing } from '../listings/archiving.ts';
+import { closeListing } from '../deals/stages/cancelling.ts';
 
 const BATCH = 25;
 

@@ -2,7 +2,7 @@ import type { Account, AccountMeasure, AccountSummary } from '#shared/desk/accou
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
-import { cancelUserDeals } from '../deals/cancelling.ts';
+import { cancelUserDeals } from '../deals/stages/cancelling.ts';
 import { announce, recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { readAccount, readAccountSummary } from './accounts.ts';

@@ -42,7 +42,7 @@ export async function saveDocument(
   return saveFile(needs, { ...document, bytes: bytes.length, sha256: sha256(bytes) }, [bytes]);
 }
 
-/** The caller settles who may read it. */
+/** The caller checks who may read it. */
 export async function readDocument(
   { store }: WithStore,
   file: Pick<StoredFile, 'id' | 'name' | 'type'>,

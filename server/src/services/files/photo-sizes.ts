@@ -1,7 +1,7 @@
 import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { PHOTO_SIZES } from '#shared/files/files-api';
 import { Refusal } from '#shared/http/refusal';
-import { PHOTO_SIZE_NAMES } from './file-keys.ts';
+import { PHOTO_SIZE_NAMES } from '../storage/file-keys.ts';
 import { decodeHeic } from './heic.ts';
 import { lookHashOf } from './photo-look.ts';
 

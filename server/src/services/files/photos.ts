@@ -4,7 +4,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Download } from '../../shared/download.ts';
 import { sha256 } from '../../utils/hash.ts';
 import { IS_PUBLIC_PHOTO, photosSeenBy } from '../access/listing-access.ts';
-import { photoKey } from './file-keys.ts';
+import { photoKey } from '../storage/file-keys.ts';
 import { photoSizes } from './photo-sizes.ts';
 import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
 

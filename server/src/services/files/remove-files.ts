@@ -1,5 +1,5 @@
 import type { Expression } from 'kysely';
-import { keysOf } from './file-keys.ts';
+import { keysOf } from '../storage/file-keys.ts';
 import type { FileNeeds } from './save-file.ts';
 
 /**

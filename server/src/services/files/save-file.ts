@@ -3,7 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import type { Tables } from '../../shared/database/database.ts';
 import type { WithStore } from '../storage/file-store.ts';
-import { keysOf } from './file-keys.ts';
+import { keysOf } from '../storage/file-keys.ts';
 
 export type StoredFile = Selectable<Tables['files']>;
 export type FileNeeds = Pick<Core, 'db' | 'clock'> & WithStore;

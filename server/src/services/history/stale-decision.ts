@@ -62,7 +62,7 @@ async function doerOf(db: Database, reader: Actor, record: Decided, userId: stri
   return { en: `by curator ${name}`, ru: `куратор ${name}` };
 }
 
-/** Words `change`, or else the record's last change of status. The caller settles that the reader may see the record. */
+/** Words `change`, or else the record's last change of status. The caller checks that the reader may see the record. */
 export async function whoDidWhat(
   db: Database,
   reader: Actor,

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '#shared/http/page';
 import type { FieldRemarks } from '#shared/listings/listing';
 import type { StatusEvent } from '#shared/workflow/status-event';
 import type { Database } from '../../shared/database/database.ts';
-import { readPage, SeqCursor } from '../../shared/paging.ts';
+import { readLog } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 
 type NewEvent = Omit<StatusEvent, 'id' | 'at' | 'note' | 'fieldRemarks'> & { note?: string | null };
@@ -21,21 +21,10 @@ export const FIELD_REMARKS = sql<FieldRemarks | null>`(
   where status_events."to" = 'returned' and listing_id = entity_id and decision = 'returned' and decided_at = at
   order by revision desc limit 1)`.as('fieldRemarks');
 
-/** Newest first. The caller settles who may see them. */
+/** Newest first. The caller checks who may see them. */
 export function listStatusEvents(db: Database, entityId: string, query: PageQuery): Promise<Page<StatusEvent>> {
-  return readPage(
+  return readLog(
+    db.selectFrom('statusEvents').selectAll().select(FIELD_REMARKS).where('entityId', '=', entityId),
     query,
-    SeqCursor,
-    (after = Number.MAX_SAFE_INTEGER, limit) =>
-      db
-        .selectFrom('statusEvents')
-        .selectAll()
-        .select(FIELD_REMARKS)
-        .where('entityId', '=', entityId)
-        .where('seq', '<', after)
-        .orderBy('seq', 'desc')
-        .limit(limit)
-        .execute(),
-    (row) => row.seq,
   );
 }

@@ -55,7 +55,7 @@ export async function importAtOnce(
       if (!isUnfinished) return now;
     }
   };
-  const earlier = await findImport(needs.db, { ownerId: actor.id });
+  const earlier = await findImport(needs.db, { of: actor });
   if (earlier?.state === 'running') await finish(earlier.id);
 
   const preview = await previewUpload(needs, actor, upload, rest);

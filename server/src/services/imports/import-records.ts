@@ -6,6 +6,7 @@ import type { ImportRowsQuery } from '#shared/imports/imports-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { readPage, SeqCursor } from '../../shared/paging.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { findFile, type FileStore } from '../storage/file-store.ts';
 import type { PlannedRow } from './planning/plan-row.ts';
 
@@ -18,25 +19,26 @@ export type BriefImport = Pick<ImportRecord, (typeof BRIEF)[number]>;
 
 export function findImport(
   db: Database,
-  which: { id?: string; ownerId?: string },
+  { id, of }: { id?: string; of?: Actor },
   lock = false,
 ): Promise<BriefImport | undefined> {
   return db
     .selectFrom('imports')
     .select(BRIEF)
-    .where((row) => row.and(which))
+    .where((row) => row.and({ id }))
+    .where(of ? inNameOf(of.id) : sql<boolean>`true`)
     .$if(lock, (query) => query.forUpdate())
     .executeTakeFirst();
 }
 
 export async function ownImport(db: Database, actor: Actor, id: string, lock = false): Promise<BriefImport> {
-  return found(await findImport(db, { id, ownerId: actor.id }, lock));
+  return found(await findImport(db, { id, of: actor }, lock));
 }
 
 interface Tally extends Pick<Import, 'counts' | 'attentionCount' | 'questionCount' | 'readyCount' | 'submittedCount'> {
   pendingCount: number;
   /** Of the rows that are not pending. */
-  settledCounts: Import['counts'];
+  finishedCounts: Import['counts'];
 }
 
 export async function tallyRows(db: Database, importId: string): Promise<Tally> {
@@ -57,7 +59,7 @@ export async function tallyRows(db: Database, importId: string): Promise<Tally> 
     ) as Import['counts'];
   return {
     counts: byOutcome(true),
-    settledCounts: byOutcome(false),
+    finishedCounts: byOutcome(false),
     pendingCount: count(({ isPending }) => isPending),
     attentionCount: count(({ attention }) => attention !== null),
     questionCount: count(({ attention }) => attention === 'question'),
@@ -68,7 +70,7 @@ export async function tallyRows(db: Database, importId: string): Promise<Tally> 
 
 export async function presentImport(db: Database, record: BriefImport): Promise<Import> {
   const { state, step, stepTotal, summary } = record;
-  const { pendingCount, settledCounts, ...tally } = await tallyRows(db, record.id);
+  const { pendingCount, finishedCounts, ...tally } = await tallyRows(db, record.id);
   return {
     ...record,
     ...tally,
@@ -84,7 +86,7 @@ export async function presentImport(db: Database, record: BriefImport): Promise<
 }
 
 export async function latestImport(db: Database, actor: Actor): Promise<Import | null> {
-  const record = await findImport(db, { ownerId: actor.id });
+  const record = await findImport(db, { of: actor });
   return record?.summary ? presentImport(db, record) : null;
 }
 

@@ -8,6 +8,7 @@ import type { ArchivedPhoto } from '../../shared/database/tables/imports.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
+import { inNameOf } from '../access/ownership.ts';
 import type { Upload } from '../files/documents.ts';
 import type { FileNeeds } from '../files/save-file.ts';
 import {
@@ -21,7 +22,7 @@ import {
 } from './import-records.ts';
 import { readArchive } from './photos/archive.ts';
 import { keeperFor, keepUpload } from './photos/store-photos.ts';
-import { knownListings } from './planning/known-listings.ts';
+import { knownListings } from '../cabinet/known-listings.ts';
 import { planImport } from './planning/plan-import.ts';
 import { attentionOf, type PlannedRow } from './planning/plan-row.ts';
 import { readApart } from './reading/read-apart.ts';
@@ -37,7 +38,7 @@ const ROWS_PER_INSERT = 100;
 /** Makes this the owner's only import before their listings are read, so no other can write between preview and start. */
 async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${actor.id}))`.execute(tx);
-  const earlier = await tx.deleteFrom('imports').where('ownerId', '=', actor.id).returningAll().executeTakeFirst();
+  const earlier = await tx.deleteFrom('imports').where(inNameOf(actor.id)).returningAll().executeTakeFirst();
   if (earlier?.state === 'running') throw new Refusal('import_running');
   const needed = new Set(uploadsOf(request));
   if (earlier)
@@ -137,7 +138,7 @@ export async function previewUpload(
   { name, bytes }: Upload,
   { options = {}, archiveFile }: { options?: ImportOptions; archiveFile?: string } = {},
 ): Promise<Import> {
-  if ((await findImport(needs.db, { ownerId: actor.id }))?.state === 'running') throw new Refusal('import_running');
+  if ((await findImport(needs.db, { of: actor }))?.state === 'running') throw new Refusal('import_running');
   const first = await readFirst(needs, actor, bytes, options);
   const archive: ArchivedPhoto[] = archiveFile ? await readArchive(archiveFile, keeperFor(needs, actor.id)) : [];
   const fileId = await keepUpload(needs, actor.id, bytes);
@@ -153,11 +154,7 @@ export async function previewAgain(
   change: { options?: ImportOptions; archiveFile?: string },
 ): Promise<Import> {
   const record = found(
-    await needs.db
-      .selectFrom('imports')
-      .selectAll()
-      .where((row) => row.and({ id, ownerId: actor.id }))
-      .executeTakeFirst(),
+    await needs.db.selectFrom('imports').selectAll().where('id', '=', id).where(inNameOf(actor.id)).executeTakeFirst(),
   );
   if (record.state !== 'preview' && record.state !== 'planning') throw new Refusal('wrong_state');
   const options = change.options ?? record.options;

@@ -1,10 +1,11 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
-import type { Core } from '../../shared/core.ts';
-import { authenticate } from '../accounts/sign-ins.ts';
+import type { Jobs } from '../../shared/jobs.ts';
 import { Throttled } from '../limits/rate-limit.ts';
 import { LIVE_CHANNEL, type Announcement } from './announce.ts';
+
+type Authenticate = (token: string) => Promise<Actor | null | undefined>;
 
 interface Listener {
   actor: Actor;
@@ -20,13 +21,15 @@ const STREAMS_PER_USER = 30;
 
 /** This process's open event streams. */
 export class LiveHub {
-  readonly #core: Core;
+  readonly #jobs: Jobs;
+  readonly #authenticate: Authenticate;
   readonly #byUser = new Map<string, Set<Listener>>();
   readonly #curators = new Set<Listener>();
   #listening: Promise<() => Promise<void>> | undefined;
 
-  constructor(core: Core) {
-    this.#core = core;
+  constructor(jobs: Jobs, authenticate: Authenticate) {
+    this.#jobs = jobs;
+    this.#authenticate = authenticate;
   }
 
   async open(actor: Actor, token: string): Promise<Readable> {
@@ -60,7 +63,7 @@ export class LiveHub {
   }
 
   async #listen(): Promise<void> {
-    this.#listening ??= this.#core.jobs.listen(
+    this.#listening ??= this.#jobs.listen(
       LIVE_CHANNEL,
       (payload) => this.#deliver(JSON.parse(payload) as Announcement),
       () => this.endStreams(),
@@ -91,7 +94,7 @@ export class LiveHub {
   }
 
   async #recheck(listener: Listener): Promise<void> {
-    const current = await authenticate(this.#core, listener.token);
+    const current = await this.#authenticate(listener.token);
     if (current?.role === listener.actor.role) write(listener, ': alive');
     else listener.stream.end();
   }

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
 import { inNameOf } from '../access/ownership.ts';
-import { endDeal } from '../deals/cancelling.ts';
+import { endDeal } from '../deals/stages/cancelling.ts';
 import { lockDeal } from '../deals/deal-rows.ts';
-import { Turn } from '../deals/turn.ts';
+import { Turn } from '../deals/turns/turn.ts';
 
 const NO_PLACE = '—';
 

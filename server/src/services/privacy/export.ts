@@ -5,7 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
 import { inBatches } from '../../utils/batches.ts';
-import { photoKey } from '../files/file-keys.ts';
+import { photoKey } from '../storage/file-keys.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findFile } from '../storage/file-store.ts';
 import { EXPORTED, extractOf, type ExportedTable } from './personal-data.ts';

@@ -8,7 +8,7 @@ import { readDeal } from '../../../test/actors/deals.ts';
 import { listen } from '../../../test/actors/live.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { keysOf, photoKey } from '../files/file-keys.ts';
+import { keysOf, photoKey } from '../storage/file-keys.ts';
 import { PERSONAL_DATA } from './personal-data.ts';
 
 async function columnsNamingPeople(db: Database) {

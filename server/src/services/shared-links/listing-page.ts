@@ -4,7 +4,7 @@ import type { Language } from '#shared/language/language';
 import { Listing } from '#shared/listings/listing';
 import type { Core } from '../../shared/core.ts';
 import { html, jsonScript } from '../../utils/html.ts';
-import { photoKey } from '../files/file-keys.ts';
+import { photoKey } from '../storage/file-keys.ts';
 import { publishedCards } from '../listings/cards.ts';
 import { findVisibleListing, presentListing } from '../listings/listing-rows.ts';
 import type { WithStore } from '../storage/file-store.ts';

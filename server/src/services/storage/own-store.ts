@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { keysOf } from '../files/file-keys.ts';
+import { keysOf } from './file-keys.ts';
 import { findFile, type FileStore, type WithStore } from './file-store.ts';
 
 type Needs = Pick<Core, 'db'> & WithStore;

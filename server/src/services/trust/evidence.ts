@@ -20,7 +20,7 @@ function requireOwner(listing: ListingRow, actor: Actor): void {
   requireRole(listing, actor, 'owner');
 }
 
-/** Oldest first. The caller settles who may see it. */
+/** Oldest first. The caller checks who may see it. */
 export function evidenceOf(db: Database, listingId: string): Promise<Evidence[]> {
   return db
     .selectFrom('evidence')

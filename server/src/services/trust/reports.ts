@@ -14,7 +14,7 @@ interface Complaint extends NewReport {
   dealId?: string;
 }
 
-/** Puts a complaint before the curators. The caller settles that the actor may see its listing or deal. */
+/** Puts a complaint before the curators. The caller checks that the actor may see its listing or deal. */
 export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Complaint): Promise<Report> {
   const { subjectUserId, listingId, dealId, reason, text = '' } = complaint;
   const { waiting } = await tx

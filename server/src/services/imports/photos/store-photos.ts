@@ -1,5 +1,6 @@
 import type { RowProblem } from '#shared/imports/import';
 import { sha256 } from '../../../utils/hash.ts';
+import { inNameOf } from '../../access/ownership.ts';
 import { savePhoto } from '../../files/photos.ts';
 import { saveFile, type FileNeeds } from '../../files/save-file.ts';
 import { keptUpload } from '../import-records.ts';
@@ -25,7 +26,8 @@ async function ownPhoto({ db, clock }: FileNeeds, ownerId: string, hash: string)
   const photos = await db
     .updateTable('files')
     .set({ lastUsedAt: clock.now() })
-    .where((row) => row.and({ ownerId, sha256: hash, kind: 'photo' }))
+    .where(inNameOf(ownerId))
+    .where((row) => row.and({ sha256: hash, kind: 'photo' }))
     .returning('id')
     .execute();
   return photos.map(({ id }) => id).toSorted()[0];

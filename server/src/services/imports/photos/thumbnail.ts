@@ -3,6 +3,7 @@ import { found } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import type { Download } from '../../../shared/download.ts';
+import { inNameOf } from '../../access/ownership.ts';
 import { photoThumbnail } from '../../files/photo-sizes.ts';
 import { readPhoto } from '../../files/photos.ts';
 import type { FileNeeds } from '../../files/save-file.ts';
@@ -16,14 +17,16 @@ export async function readThumbnail(needs: FileNeeds, actor: Actor, id: string, 
     await db
       .selectFrom('imports')
       .select(entry.as('photo'))
-      .where((row) => row.and({ id, ownerId: actor.id }))
+      .where('id', '=', id)
+      .where(inNameOf(actor.id))
       .executeTakeFirst(),
   );
   const { fileId } = found(photo ?? undefined);
   const stored = await db
     .selectFrom('files')
     .select('id')
-    .where((row) => row.and({ ownerId: actor.id, sha256: key, kind: 'photo' }))
+    .where(inNameOf(actor.id))
+    .where((row) => row.and({ sha256: key, kind: 'photo' }))
     .executeTakeFirst();
   if (stored) return readPhoto(needs, actor, stored.id, 'small');
   return { body: await photoThumbnail(await store.get(found(fileId))), type: 'image/webp' };

@@ -1,7 +1,7 @@
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { oneLine, plainText } from '../../../utils/plain-text.ts';
 import type { FileRow } from '../rows/file-row.ts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 
 type Value = ListingFacts[FactName] | undefined;
 

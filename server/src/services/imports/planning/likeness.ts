@@ -2,7 +2,7 @@ import type { ListingFacts } from '#shared/listings/listing-facts';
 import { distanceKm } from '#shared/search/geometry';
 import type { FileRow } from '../rows/file-row.ts';
 import { addressKey } from './identity.ts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 
 type Facts = Partial<ListingFacts>;
 

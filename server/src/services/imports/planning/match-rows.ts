@@ -3,7 +3,7 @@ import type { ListingFacts } from '#shared/listings/listing-facts';
 import { unhurried } from '../../../utils/unhurried.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import { addressKey, fingerprintOf, premisesKey, titleKey } from './identity.ts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { likenessOf, placeVerdict, versionsOf } from './likeness.ts';
 import { planTexts } from './plan-texts.ts';
 

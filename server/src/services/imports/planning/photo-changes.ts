@@ -1,4 +1,4 @@
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { keyOfPhoto, type PhotoSource } from './row-photos.ts';
 
 export interface PhotoChange {

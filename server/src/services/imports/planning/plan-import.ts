@@ -2,7 +2,7 @@ import type { ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
 import type { SourcedFile } from '../sources/read-as-remembered.ts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { matchRows } from './match-rows.ts';
 import { planRow, type PlannedRow } from './plan-row.ts';
 import type { AreaSettings } from './row-needs.ts';

@@ -6,7 +6,7 @@ import type { FileRow } from '../rows/file-row.ts';
 import { SHIFTED } from '../tables/table-rows.ts';
 import { changesOf } from './changes.ts';
 import { fingerprintOf } from './identity.ts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import type { Match } from './match-rows.ts';
 import { photoChangeOf } from './photo-changes.ts';
 import { planTexts } from './plan-texts.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SecondLook, SweepingChange } from '#shared/imports/import';
 import type { FactName } from '#shared/listings/listing-facts';
-import type { KnownListing } from './known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { pick, type PlannedRow } from './plan-row.ts';
 
 const FACTS: Record<SweepingChange['what'], FactName[]> = {

@@ -12,7 +12,7 @@ import { photoStorer, type PhotoStorer } from '../photos/store-photos.ts';
 import type { PlannedRow } from '../planning/plan-row.ts';
 import type { ImportNeeds } from '../preview.ts';
 import { recordRun } from '../sources/runs.ts';
-import { settleRows, type Step } from './settle-rows.ts';
+import { finishRows, type Step } from './finish-rows.ts';
 import { writeRows, type RowTask } from './write-rows.ts';
 
 const ROWS_AT_ONCE = 5;
@@ -36,13 +36,13 @@ const isPlain = ({ listingId, write }: PlannedRow): boolean =>
 
 async function doRows(needs: ImportNeeds, record: BriefImport, rows: PlannedRow[], act: Step): Promise<void> {
   try {
-    await inTransaction(needs, (work) => settleRows(work, record, rows, act));
+    await inTransaction(needs, (work) => finishRows(work, record, rows, act));
   } catch (error) {
     if (!isUsersFault(error)) throw error;
     if (rows.length > 1) for (const row of rows) await doRows(needs, record, [row], act);
     else {
       const refuse: Step = (_, open) => Promise.resolve(open.map((row) => refused(row, error, record)));
-      await inTransaction(needs, (work) => settleRows(work, record, rows, refuse));
+      await inTransaction(needs, (work) => finishRows(work, record, rows, refuse));
     }
   }
   // The embedded database answers without ever yielding to the network.

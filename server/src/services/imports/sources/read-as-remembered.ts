@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportOptions, ImportSummary, SourceChoices } from '#shared/imports/import';
-import type { KnownListing } from '../planning/known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
 import { correctionsFor, mayHaveHeaders } from './choices.ts';
 import { recogniseSource } from './recognise.ts';

@@ -1,6 +1,6 @@
 import { unhurried } from '../../../utils/unhurried.ts';
 import { addressKey, fingerprintOf, premisesKey } from '../planning/identity.ts';
-import type { KnownListing } from '../planning/known-listings.ts';
+import type { KnownListing } from '../../cabinet/known-listings.ts';
 import { likenessOf, placeVerdict, versionsOf } from '../planning/likeness.ts';
 import type { FileRow } from '../rows/file-row.ts';
 

@@ -16,10 +16,10 @@ const STOPPED: Text = { en: 'Stopped before the end', ru: 'Остановлен,
 export async function recordRun({ tx, now }: Work, record: BriefImport): Promise<void> {
   const { id, sourceId, fileName, state, step, delay } = record;
   if (sourceId === null || step !== 'write') return;
-  const { settledCounts, attentionCount } = await tallyRows(tx, id);
+  const { finishedCounts, attentionCount } = await tallyRows(tx, id);
   const result = {
     finishedAt: state === 'running' ? null : now,
-    counts: JSON.stringify(settledCounts),
+    counts: JSON.stringify(finishedCounts),
     attentionCount,
     problem: state === 'stopped' ? JSON.stringify(delay ?? STOPPED) : null,
   };

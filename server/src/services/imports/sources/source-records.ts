@@ -7,6 +7,7 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { Database, Tables } from '../../../shared/database/database.ts';
 import { newestFirst, readPage, TimeCursor } from '../../../shared/paging.ts';
 import type { Work } from '../../../shared/work.ts';
+import { inNameOf } from '../../access/ownership.ts';
 import { tablesAfter } from './choices.ts';
 
 export type SourceRecord = Selectable<Tables['importSources']>;
@@ -18,18 +19,14 @@ export function ownSources(db: Database, actor: Actor): Promise<SourceRecord[]> 
   return db
     .selectFrom('importSources')
     .selectAll()
-    .where('ownerId', '=', actor.id)
+    .where(inNameOf(actor.id))
     .$call(newestFirst('usedAt', 'id', undefined))
     .execute();
 }
 
 export async function ownSource(db: Database, actor: Actor, id: string): Promise<SourceRecord> {
   return found(
-    await db
-      .selectFrom('importSources')
-      .selectAll()
-      .where((row) => row.and({ id, ownerId: actor.id }))
-      .executeTakeFirst(),
+    await db.selectFrom('importSources').selectAll().where('id', '=', id).where(inNameOf(actor.id)).executeTakeFirst(),
   );
 }
 
@@ -42,7 +39,7 @@ export function listSources(db: Database, actor: Actor, query: PageQuery): Promi
       db
         .selectFrom('importSources')
         .select(['id', 'name', 'kind', 'usedAt', listingCount.as('listingCount')])
-        .where('ownerId', '=', actor.id)
+        .where(inNameOf(actor.id))
         .$call(newestFirst('usedAt', 'id', after))
         .limit(limit)
         .execute(),

@@ -5,15 +5,15 @@ import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { recipientsOf } from '../access/ownership.ts';
-import { releaseClaim } from '../desk/claims.ts';
+import { releaseClaim } from './claims.ts';
 import { queueFavouriteAlerts } from '../favourites/favourites-jobs.ts';
 import { takedownOf } from '../history/takedown.ts';
 import { notify } from '../notifications/notify.ts';
 import { queueMatching } from '../saved-searches/queue-matching.ts';
 import { coverEvidence } from '../trust/evidence.ts';
-import { presentListing } from './listing-rows.ts';
-import { takeListingStep } from './listing-step.ts';
-import { lastApprovedFacts, lockForDecision, recordDecision } from './revisions.ts';
+import { presentListing } from '../listings/listing-rows.ts';
+import { takeListingStep } from '../listings/listing-step.ts';
+import { lastApprovedFacts, lockForDecision, recordDecision } from '../listings/revisions.ts';
 
 /** A rent and a sale price cannot be compared, so a change of deal kind starts the history again. */
 async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listing['priceHistory']> {

@@ -1,6 +1,6 @@
 import type { Purpose } from '#shared/deals/appointment';
-import type { AppointmentRow } from '../../shared/database/tables/deals.ts';
-import { LIVE_STATUSES } from './deal-state.ts';
+import type { AppointmentRow } from '../../../shared/database/tables/deals.ts';
+import { LIVE_STATUSES } from '../deal-state.ts';
 import type { Turn } from './turn.ts';
 
 /** Sets aside the offer that waits for an answer. */

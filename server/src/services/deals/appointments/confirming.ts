@@ -1,14 +1,14 @@
 import type { Appointment } from '#shared/deals/appointment';
 import type { Seen } from '#shared/deals/seen';
 import { Refusal } from '#shared/http/refusal';
-import type { Actor } from '../../shared/actor.ts';
-import type { Work } from '../../shared/work.ts';
-import { lockListing } from '../listings/listing-rows.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { Work } from '../../../shared/work.ts';
+import { lockListing } from '../../listings/listing-rows.ts';
 import { appointmentFor, finishWithAppointment, saveAppointment, type AppointmentIds } from './appointments.ts';
-import { nextSigningReminder } from './deadlines.ts';
-import { findSeat } from './deal-rows.ts';
-import { isReservedByAnother } from './reservation.ts';
-import { takeTurn } from './turn.ts';
+import { nextSigningReminder } from '../turns/deadlines.ts';
+import { findSeat } from '../deal-rows.ts';
+import { isReservedByAnother } from '../reservation.ts';
+import { takeTurn } from '../turns/turn.ts';
 
 /** Sets the appointment and reserves the listing. Rival confirmations queue on the listing's lock. */
 export async function confirmAppointment(

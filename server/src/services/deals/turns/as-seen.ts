@@ -3,10 +3,10 @@ import { dealRefusals } from '#shared/deals/deal-refusals';
 import { describeEvent } from '#shared/deals/event-texts';
 import { Refusal } from '#shared/http/refusal';
 import type { Language, Text } from '#shared/language/language';
-import type { Database } from '../../shared/database/database.ts';
-import type { DealRow } from '../../shared/database/tables/deals.ts';
-import { formatMoscowTime } from './moscow-time.ts';
-import { selectLines } from './thread-lines.ts';
+import { formatMoscowTime } from '#shared/time/moscow';
+import type { Database } from '../../../shared/database/database.ts';
+import type { DealRow } from '../../../shared/database/tables/deals.ts';
+import { selectLines } from '../deal-state.ts';
 
 /** The system lines that tell of each matter. A cancellation bears on every decision. */
 const MATTERS = {

@@ -3,15 +3,15 @@ import { SIGNING_LENGTH } from '#shared/deals/appointment';
 import type { AgendaEntry } from '#shared/deals/deal';
 import type { Page, PageQuery } from '#shared/http/page';
 import { shifted } from '#shared/time/durations';
-import type { Actor } from '../../shared/actor.ts';
-import type { Core } from '../../shared/core.ts';
-import type { Database } from '../../shared/database/database.ts';
-import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
-import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { isNoRival } from '../access/deal-access.ts';
-import { seatAt } from './deal-rows.ts';
-import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
-import { IS_RESERVED_BY_ANOTHER } from './reservation.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { Core } from '../../../shared/core.ts';
+import type { Database } from '../../../shared/database/database.ts';
+import type { AppointmentRow, DealRow } from '../../../shared/database/tables/deals.ts';
+import { oldestFirst, readPage, TimeCursor } from '../../../shared/paging.ts';
+import { isNoRival } from '../../access/deal-access.ts';
+import { seatAt } from '../deal-rows.ts';
+import { presentAppointment, presentSummary, selectDeals } from '../presenting.ts';
+import { IS_RESERVED_BY_ANOTHER } from '../reservation.ts';
 
 /** The times of a curator's confirmed signings, in other deals, that overlap one which starts at this time. */
 function overlapping(

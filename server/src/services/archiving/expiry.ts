@@ -5,7 +5,7 @@ import type { Database } from '../../shared/database/database.ts';
 import { oldestFirst } from '../../shared/paging.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { OWNER_COLUMNS, recipientsOf, type Owned } from '../access/ownership.ts';
-import { closeListing } from '../listings/archiving.ts';
+import { closeListing } from '../deals/stages/cancelling.ts';
 import { lockListing } from '../listings/listing-rows.ts';
 import { notify } from '../notifications/notify.ts';
 

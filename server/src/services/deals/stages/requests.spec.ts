@@ -11,10 +11,10 @@ import {
   readDeal,
   setSigning,
   startDeal,
-} from '../../../test/actors/deals.ts';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
-import { samplePhoto } from '../../../test/person.ts';
-import { inTransaction } from '../../shared/work.ts';
+} from '../../../../test/actors/deals.ts';
+import { sharedMarketplace } from '../../../../test/marketplace.ts';
+import { samplePhoto } from '../../../../test/person.ts';
+import { inTransaction } from '../../../shared/work.ts';
 import { cancelUserDeals } from './cancelling.ts';
 
 const market = sharedMarketplace();

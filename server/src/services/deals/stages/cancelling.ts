@@ -2,14 +2,16 @@ import { sql, type Expression } from 'kysely';
 import type { CancelCause } from '#shared/deals/deal';
 import { causeNames } from '#shared/deals/deal-texts';
 import { UNSIGNED_STAGES } from '#shared/deals/deal-workflow';
-import type { Actor } from '../../shared/actor.ts';
-import type { Work } from '../../shared/work.ts';
-import { dealsInNameOf } from '../access/deal-access.ts';
-import { calendarOf } from './calendar.ts';
-import { tell } from './deal-notices.ts';
-import { seatAt } from './deal-rows.ts';
-import { supersedeAppointment, supersedeOffer } from './superseding.ts';
-import { Turn } from './turn.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import type { Work } from '../../../shared/work.ts';
+import { dealsInNameOf } from '../../access/deal-access.ts';
+import { takeListingStep } from '../../listings/listing-step.ts';
+import { calendarOf } from '../appointments/calendar.ts';
+import { tell } from '../turns/deal-notices.ts';
+import { seatAt } from '../deal-rows.ts';
+import { supersedeAppointment, supersedeOffer } from '../turns/superseding.ts';
+import { Turn } from '../turns/turn.ts';
 
 type Ending =
   | { step: 'cancel' | 'decline'; reason: string; cause?: undefined }
@@ -61,4 +63,10 @@ export function cancelListingDeals(work: Work, listingId: string, actor: Actor |
 /** Cancels the unsigned deals in which a deleted or suspended account is a side. The other side is not told which. */
 export function cancelUserDeals(work: Work, userId: string): Promise<void> {
   return cancelUnsigned(work, dealsInNameOf(userId), 'account_closed', null);
+}
+
+/** The service archives a locked listing from any other status, and cancels its unsigned deals. */
+export async function closeListing(work: Work, listing: ListingRow, note?: string): Promise<void> {
+  await takeListingStep(work, null, listing, 'close', { note });
+  await cancelListingDeals(work, listing.id, null);
 }

@@ -6,12 +6,12 @@ import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { recipientsOf, rolesIn } from '../access/ownership.ts';
-import { cancelListingDeals } from '../deals/cancelling.ts';
+import { cancelListingDeals } from '../deals/stages/cancelling.ts';
 import { resolveListingReports } from '../desk/reports.ts';
 import { notify } from '../notifications/notify.ts';
-import { presentListing } from './listing-rows.ts';
-import { takeListingStep } from './listing-step.ts';
-import { lockAsSeen, recordDecision } from './revisions.ts';
+import { presentListing } from '../listings/listing-rows.ts';
+import { takeListingStep } from '../listings/listing-step.ts';
+import { lockAsSeen, recordDecision } from '../listings/revisions.ts';
 
 const REASON_NEEDED = { en: 'Tell the owner why', ru: 'Объясните собственнику причину' };
 
@@ -47,10 +47,4 @@ export async function archiveListing(
     note,
   });
   return presentListing(archived, actor);
-}
-
-/** The service archives a locked listing from any other status, and cancels its unsigned deals. */
-export async function closeListing(work: Work, listing: ListingRow, note?: string): Promise<void> {
-  await takeListingStep(work, null, listing, 'close', { note });
-  await cancelListingDeals(work, listing.id, null);
 }

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import type { DealStage } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
-import { advance, dealAt, moscowTime, PLACE, readDeal, samplePdf } from '../../../test/actors/deals.ts';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
-import type { Person } from '../../../test/person.ts';
+import { advance, dealAt, moscowTime, PLACE, readDeal, samplePdf } from '../../../../test/actors/deals.ts';
+import { sharedMarketplace } from '../../../../test/marketplace.ts';
+import type { Person } from '../../../../test/person.ts';
 
 const market = sharedMarketplace();
 

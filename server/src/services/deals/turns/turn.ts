@@ -1,17 +1,17 @@
 import { requireAction, type DealAction } from '#shared/deals/deal-actions';
 import type { DealEvent, DealMessage } from '#shared/deals/deal-message';
 import { dealWorkflow, type DealStep } from '#shared/deals/deal-workflow';
-import type { Actor } from '../../shared/actor.ts';
-import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts';
-import type { Work } from '../../shared/work.ts';
-import { watchersOf } from '../access/ownership.ts';
-import { recordStatusEvent } from '../history/status-events.ts';
-import { announceDeal } from './announce-deal.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { DealRow, DealUpdate } from '../../../shared/database/tables/deals.ts';
+import type { Work } from '../../../shared/work.ts';
+import { watchersOf } from '../../access/ownership.ts';
+import { recordStatusEvent } from '../../history/status-events.ts';
 import { requireAsSeen, type Basis } from './as-seen.ts';
 import { waitingColumns } from './deadlines.ts';
-import { lockSeat, type Participant } from './deal-rows.ts';
-import { loadState, type LoadedState } from './deal-state.ts';
-import { lockRivals } from './reservation.ts';
+import { announceDeal } from './deal-notices.ts';
+import { lockSeat, type Participant } from '../deal-rows.ts';
+import { loadState, type LoadedState } from '../deal-state.ts';
+import { lockRivals } from '../reservation.ts';
 
 /** One change to a locked deal, by a participant or (`null`) by the service. Every change ends with `finish`. */
 export class Turn<By extends Participant | null = Participant | null> {

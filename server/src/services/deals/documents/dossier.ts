@@ -1,14 +1,13 @@
 import { Readable } from 'node:stream';
 import { makeZip } from 'client-zip';
 import type { Language } from '#shared/language/language';
-import type { Actor } from '../../shared/actor.ts';
-import type { Download } from '../../shared/download.ts';
-import type { FileNeeds } from '../files/save-file.ts';
-import { selectDocuments } from './deal-state.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { Download } from '../../../shared/download.ts';
+import type { FileNeeds } from '../../files/save-file.ts';
+import { selectDocuments, selectLines } from '../deal-state.ts';
 import { dossierPage } from './dossier-page.ts';
 import { dossierTexts } from './dossier-texts.ts';
-import { readDeal } from './reading.ts';
-import { selectLines } from './thread-lines.ts';
+import { readDeal } from '../reading.ts';
 
 /** Documents are read one at a time as the archive is sent, so a large dossier takes little memory. */
 export async function downloadDossier(

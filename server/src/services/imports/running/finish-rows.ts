@@ -10,7 +10,7 @@ export type Step = (work: Work, rows: PlannedRow[]) => Promise<PlannedRow[]>;
  * Does each row's step exactly once, however many processes are at it: the step and its mark share a transaction.
  * Nothing is done if the import was stopped, replaced or has moved on.
  */
-export async function settleRows(
+export async function finishRows(
   work: Work,
   { id, planId, step }: BriefImport,
   rows: PlannedRow[],

@@ -1,7 +1,7 @@
 import { holdsUp, whoseMove } from '#shared/deals/whose-move';
 import { DAY, HOUR, shifted } from '#shared/time/durations';
-import type { DealRow, DealUpdate } from '../../shared/database/tables/deals.ts';
-import type { LoadedState } from './deal-state.ts';
+import type { DealRow, DealUpdate } from '../../../shared/database/tables/deals.ts';
+import type { LoadedState } from '../deal-state.ts';
 
 const SIGNING_REMINDERS = [DAY, 2 * HOUR];
 

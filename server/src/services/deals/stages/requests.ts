@@ -5,21 +5,21 @@ import type { Seen } from '#shared/deals/seen';
 import { Refusal } from '#shared/http/refusal';
 import { factsOf, type CompleteFacts } from '#shared/listings/listing-facts';
 import { formatPrice } from '#shared/listings/listing-texts';
-import type { Actor } from '../../shared/actor.ts';
-import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import type { Work } from '../../shared/work.ts';
-import { isOwnerOf, ownershipOf, recipientsOf, rolesIn } from '../access/ownership.ts';
-import { holdFiles } from '../files/file-uses.ts';
-import { recordStatusEvent } from '../history/status-events.ts';
-import { picturesOf } from '../listings/listing-photos.ts';
-import { lockListing } from '../listings/listing-rows.ts';
-import { acceptRequestIfOwner } from './accepting.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import type { Work } from '../../../shared/work.ts';
+import { isOwnerOf, ownershipOf, recipientsOf, rolesIn } from '../../access/ownership.ts';
+import { holdFiles } from '../../files/file-uses.ts';
+import { recordStatusEvent } from '../../history/status-events.ts';
+import { picturesOf } from '../../listings/listing-photos.ts';
+import { lockListing } from '../../listings/listing-rows.ts';
+import { acceptRequestIfOwner } from '../turns/accepting.ts';
 import { endDeal } from './cancelling.ts';
-import { tell } from './deal-notices.ts';
-import { findSeat } from './deal-rows.ts';
-import { makeOffer } from './offers.ts';
-import { finishAndRead, readDeal } from './reading.ts';
-import { takeTurn, Turn } from './turn.ts';
+import { tell } from '../turns/deal-notices.ts';
+import { findSeat } from '../deal-rows.ts';
+import { makeOffer } from '../offers.ts';
+import { finishAndRead, readDeal } from '../reading.ts';
+import { takeTurn, Turn } from '../turns/turn.ts';
 
 /** A suspension archives listings in batches, so the account itself is asked. Its lock makes a suspension wait. */
 async function lockActiveOwner({ tx }: Work, listingId: string): Promise<boolean> {

@@ -4,12 +4,12 @@ import { found } from '#shared/http/refusal';
 import type { Language, Text } from '#shared/language/language';
 import { screens } from '#shared/site/screens';
 import { shifted } from '#shared/time/durations';
-import type { Actor } from '../../shared/actor.ts';
-import type { Core } from '../../shared/core.ts';
-import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
-import type { Download } from '../../shared/download.ts';
-import type { Settings } from '../../shared/settings.ts';
-import { findSeat } from './deal-rows.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { Core } from '../../../shared/core.ts';
+import type { AppointmentRow, DealRow } from '../../../shared/database/tables/deals.ts';
+import type { Download } from '../../../shared/download.ts';
+import type { Settings } from '../../../shared/settings.ts';
+import { findSeat } from '../deal-rows.ts';
 
 const SIGNING: Text = { en: 'Signing', ru: 'Подписание договора' };
 

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Actor } from '../../../shared/actor.ts';
-import type { Database } from '../../../shared/database/database.ts';
-import type { ListingSource } from '../../../shared/database/tables/imports.ts';
-import type { ListingRow } from '../../../shared/database/tables/listings.ts';
-import { oldestFirst } from '../../../shared/paging.ts';
-import { selectMyListings, type Selection } from '../../cabinet/my-listings.ts';
+import type { Actor } from '../../shared/actor.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { ListingSource } from '../../shared/database/tables/imports.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { oldestFirst } from '../../shared/paging.ts';
+import { selectMyListings, type Selection } from './my-listings.ts';
 
 export type KnownListing = ListingRow & {
   sourceId: string | null;

@@ -1,9 +1,12 @@
 import { PARTIES, type Party } from '#shared/deals/deal-workflow';
 import type { Language } from '#shared/language/language';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
-import { mayHearOfDeal, recipientsIn } from '../access/deal-access.ts';
-import { userRole } from '../accounts/curators.ts';
-import { notify, type Notice } from '../notifications/notify.ts';
+import type { DealRow } from '../../../shared/database/tables/deals.ts';
+import type { Work } from '../../../shared/work.ts';
+import { mayHearOfDeal, recipientsIn } from '../../access/deal-access.ts';
+import { userRole } from '../../accounts/curators.ts';
+import { announce, type Audience } from '../../live/announce.ts';
+import { notify, type Notice } from '../../notifications/notify.ts';
 import type { Turn } from './turn.ts';
 
 type Details = Omit<Notice, 'kind' | 'to' | 'by'>;
@@ -32,4 +35,18 @@ export async function tell(
     to: [id],
   }));
   await notify(work, ...notices);
+}
+
+/** Tells open screens that a deal changed. Curators who seek the same premises are left out, as rivals. */
+export async function announceDeal({ tx, settings }: Work, deal: DealRow, audience: Audience): Promise<void> {
+  const { id: dealId, listingId, seekerId } = deal;
+  const rivals = await tx
+    .selectFrom('deals')
+    .innerJoin('users', 'users.id', 'seekerId')
+    .select('users.id')
+    .where((row) => row.and({ listingId, isOpen: true }))
+    .where('seekerId', '<>', seekerId)
+    .where(userRole(settings), '=', 'curator')
+    .execute();
+  await announce(tx, { ...audience, exceptIds: rivals.map(({ id }) => id) }, { topic: 'deal', dealId, listingId });
 }

@@ -5,17 +5,17 @@ import { ADVANCES, dealWorkflow } from '#shared/deals/deal-workflow';
 import type { Advance } from '#shared/deals/deals-api';
 import type { Seen } from '#shared/deals/seen';
 import { Refusal } from '#shared/http/refusal';
-import type { Actor } from '../../shared/actor.ts';
-import type { Work } from '../../shared/work.ts';
-import { closeListing } from '../listings/archiving.ts';
-import { lockListing } from '../listings/listing-rows.ts';
-import type { Basis } from './as-seen.ts';
-import { tell } from './deal-notices.ts';
-import { findSeat } from './deal-rows.ts';
-import { loadState } from './deal-state.ts';
-import { finishAndRead } from './reading.ts';
-import { supersedeOffer } from './superseding.ts';
-import { takeTurn } from './turn.ts';
+import type { Actor } from '../../../shared/actor.ts';
+import type { Work } from '../../../shared/work.ts';
+import { lockListing } from '../../listings/listing-rows.ts';
+import type { Basis } from '../turns/as-seen.ts';
+import { closeListing } from './cancelling.ts';
+import { tell } from '../turns/deal-notices.ts';
+import { findSeat } from '../deal-rows.ts';
+import { loadState } from '../deal-state.ts';
+import { finishAndRead } from '../reading.ts';
+import { supersedeOffer } from '../turns/superseding.ts';
+import { takeTurn } from '../turns/turn.ts';
 
 const DEPENDS_ON: Record<(typeof ADVANCES)[number], Basis['matters']> = {
   assign: ['stage'],

@@ -10,8 +10,8 @@ import {
   proposeSigning,
   readDeal,
   setSigning,
-} from '../../../test/actors/deals.ts';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
+} from '../../../../test/actors/deals.ts';
+import { sharedMarketplace } from '../../../../test/marketplace.ts';
 
 const market = sharedMarketplace();
 beforeAll(() => market.travel('2030-03-04T12:00:00+03:00'));

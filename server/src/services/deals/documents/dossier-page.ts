@@ -9,9 +9,9 @@ import { formatTerm, termNames } from '#shared/deals/terms-texts';
 import { vatLine } from '#shared/deals/vat-line';
 import { translate, type Language } from '#shared/language/language';
 import { formatArea } from '#shared/language/numbers';
-import { html, Html } from '../../utils/html.ts';
+import { formatMoscowTime } from '#shared/time/moscow';
+import { html, Html } from '../../../utils/html.ts';
 import { dossierTexts } from './dossier-texts.ts';
-import { formatMoscowTime } from './moscow-time.ts';
 
 interface Dossier {
   deal: Deal;
