@@ -1,4 +1,4 @@
-import type { CellObject, WorkSheet } from '@e965/xlsx';
+import writeXlsxFile from 'write-excel-file/node';
 import { project } from '#shared/investment/cash-flows';
 import type { NamedInputs } from '#shared/investment/investment-api';
 import { figureNames, inputNames, LEFT_OUT, yearColumnNames } from '#shared/investment/investment-texts';
@@ -9,6 +9,7 @@ import type { Language, Text } from '#shared/language/language';
 import type { Download } from '../../shared/download.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { completeInputs } from './scenarios.ts';
+import { namesAndResults, type Figure, type FigureRow } from './workbook-feature.ts';
 import { figureFormulas, NO_FIGURE, OWN_MONEY, YEAR_COLUMNS, yearFormulas } from './workbook-formulas.ts';
 
 const SUMMARY_SHEET: Text = { en: 'Scenario', ru: 'Расчёт' };
@@ -27,15 +28,15 @@ const labels: Record<string, Text> = {
   results: { en: 'RESULTS', ru: 'РЕЗУЛЬТАТЫ' },
 };
 
-/** A formula also carries its value, which previews on phones and Excel's protected view show without calculating. */
-function cell(value: number | null, format: string, formula?: string): CellObject {
-  return value === null ? { t: 's', v: NO_FIGURE, f: formula, z: format } : { t: 'n', v: value, f: formula, z: format };
+function cell(value: number | null, format: string, formula?: string): Figure {
+  const result = value ?? NO_FIGURE;
+  return formula ? { type: 'Formula', value: formula, format, result } : { value: result, format };
 }
 
 interface Line {
   /** The name by which formulas use the value. */
   name?: string;
-  cells: (string | CellObject)[];
+  cells: FigureRow;
 }
 
 function summaryLines(title: string, inputs: ScenarioInputs, language: Language): Line[] {
@@ -72,10 +73,10 @@ function summaryLines(title: string, inputs: ScenarioInputs, language: Language)
   ];
 }
 
-function yearRows(inputs: ScenarioInputs, language: Language): (string | number | CellObject | null)[][] {
+function yearRows(inputs: ScenarioInputs, language: Language): FigureRow[] {
   const { years, flows, resale, ownMoney } = project(inputs);
   const [, ...columns] = YEAR_COLUMNS;
-  const start: Partial<Record<string, CellObject>> = {
+  const start: Partial<Record<string, Figure>> = {
     loanBalance: cell(inputs.loanAmount, MONEY, 'loanAmount'),
     cashFlow: cell(-ownMoney, MONEY, `-${OWN_MONEY}`),
   };
@@ -95,38 +96,16 @@ function yearRows(inputs: ScenarioInputs, language: Language): (string | number 
 }
 
 export async function scenarioWorkbook({ name, ...given }: NamedInputs, language: Language): Promise<Download> {
-  // Loaded on first use: most processes never need its megabytes.
-  const { utils, write } = await import('@e965/xlsx');
-  const sheet = (rows: unknown[][], widths: number[]): WorkSheet => ({
-    ...utils.aoa_to_sheet(rows),
-    '!cols': widths.map((wch) => ({ wch })),
-  });
-
   const inputs = completeInputs(given);
   const lines = summaryLines([labels.title?.[language], name].filter(Boolean).join(': '), inputs, language);
-  const book = utils.book_new(
-    sheet(
-      lines.map(({ cells }) => cells),
-      [56, 20],
-    ),
-    SUMMARY_SHEET[language],
+  const [summary, years] = [lines.map(({ cells }) => cells), yearRows(inputs, language)];
+  const sheets = [
+    { sheet: SUMMARY_SHEET[language], data: summary, columns: [{ width: 56 }, { width: 20 }] },
+    { sheet: YEARS_SHEET[language], data: years, columns: YEAR_COLUMNS.map((_, index) => ({ width: index ? 21 : 6 })) },
+  ];
+  const names = lines.flatMap((line, row) =>
+    line.name ? { name: line.name, cell: `'${SUMMARY_SHEET[language]}'!$B$${row + 1}` } : [],
   );
-  utils.book_append_sheet(
-    book,
-    sheet(
-      yearRows(inputs, language),
-      YEAR_COLUMNS.map((_, index) => (index ? 21 : 6)),
-    ),
-    YEARS_SHEET[language],
-  );
-  book.Workbook = {
-    Names: lines.flatMap((line, row) =>
-      line.name ? { Name: line.name, Ref: `'${SUMMARY_SHEET[language]}'!$B$${row + 1}` } : [],
-    ),
-  };
-  return {
-    body: write(book, { type: 'buffer', bookType: 'xlsx', compression: true }) as Buffer,
-    type: XLSX_TYPE,
-    name: 'kvadrat-scenario.xlsx',
-  };
+  const body = await writeXlsxFile(sheets, { features: [namesAndResults(names, [summary, years])] }).toBuffer();
+  return { body, type: XLSX_TYPE, name: 'kvadrat-scenario.xlsx' };
 }
