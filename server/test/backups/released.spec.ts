@@ -24,7 +24,13 @@ const BACKUP = join(import.meta.dirname, '0.1.0.tar.gz');
 const REBUILT = /^search_(clock|changes)$/;
 
 /** Where a migration has moved a table's rows: a query that gives them back with their old columns. */
-const MOVED: Record<string, string> = {};
+const MOVED: Record<string, string> = {
+  users: `select (jsonb_populate_record(users, jsonb_build_object('email', coalesce(identifier, id::text)))).*
+    from users left join identities on user_id = id and identifier = email and method = 'email'`,
+  sign_in_codes: 'select *, identifier as email from sign_in_codes',
+  notifications: `select *, 'mail' <> all(delivered_by) as is_mail_due from notifications`,
+  muted_mail: `select * from mutes where channel = 'mail'`,
+};
 
 async function readKept() {
   const manifest = await checkBackup(BACKUP, false);

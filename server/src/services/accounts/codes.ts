@@ -7,7 +7,7 @@ import { sha256 } from '../../utils/hash.ts';
 
 /** Whose code it is. A long one belongs to no device, and has a period's name in place of one. */
 interface Holder {
-  email: string;
+  identifier: string;
   deviceHash: string;
 }
 
@@ -28,49 +28,49 @@ const WRONG_TRIES = 5;
 /** Whoever asks during a period, its code has at least this long to live. */
 export const LONG_CODE_PERIOD = CODE_LIFE / 2;
 
-const hashOf = (email: string, code: string): string => sha256(`${email} ${code}`);
+const hashOf = (identifier: string, code: string): string => sha256(`${identifier} ${code}`);
 
-function newCode({ db, clock }: Needs, email: string, length: number): NewCode {
+function newCode({ db, clock }: Needs, identifier: string, length: number): NewCode {
   const code = Array.from({ length }, () => randomInt(10)).join('');
-  const codeHash = hashOf(email, code);
+  const codeHash = hashOf(identifier, code);
   const withdraw = (): Promise<unknown> =>
     db
       .deleteFrom('signInCodes')
-      .where((row) => row.and({ email, codeHash }))
+      .where((row) => row.and({ identifier, codeHash }))
       .execute();
   return { code, withdraw, row: { codeHash, wrongTries: 0, expiresAt: shifted(clock.now(), CODE_LIFE) } };
 }
 
 /** It works only on the device that asked for it, so a stranger's guesses and requests cannot spoil it. */
 export async function issueShortCode(needs: Needs, holder: Holder): Promise<IssuedCode> {
-  const { row, ...issued } = newCode(needs, holder.email, CODE_DIGITS.short);
+  const { row, ...issued } = newCode(needs, holder.identifier, CODE_DIGITS.short);
   await needs.db
     .insertInto('signInCodes')
     .values({ ...holder, ...row })
-    .onConflict((conflict) => conflict.columns(['email', 'deviceHash']).doUpdateSet(row))
+    .onConflict((conflict) => conflict.columns(['identifier', 'deviceHash']).doUpdateSet(row))
     .execute();
   return issued;
 }
 
 /**
- * It cannot be guessed, so wrong tries leave it alone. It works on any device, so one mail serves all who ask in a
+ * It cannot be guessed, so wrong tries leave it alone. It works on any device, so one message serves all who ask in a
  * period, and there is no new code until that one is used.
  */
-export async function issueLongCode(needs: Needs, email: string): Promise<IssuedCode | undefined> {
-  const { row, ...issued } = newCode(needs, email, CODE_DIGITS.long);
+export async function issueLongCode(needs: Needs, identifier: string): Promise<IssuedCode | undefined> {
+  const { row, ...issued } = newCode(needs, identifier, CODE_DIGITS.long);
   const period = Math.floor(needs.clock.now().getTime() / LONG_CODE_PERIOD);
   const isFirst = await needs.db
     .insertInto('signInCodes')
-    .values({ email, deviceHash: `any in period ${period}`, ...row })
+    .values({ identifier, deviceHash: `any in period ${period}`, ...row })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('email')
+    .returning('identifier')
     .executeTakeFirst();
   return isFirst && issued;
 }
 
 /** Uses a right code up, and counts a try at a short one. */
 export async function redeemCode({ tx, now }: Work, holder: Holder, code: string): Promise<boolean> {
-  const { email } = holder;
+  const { identifier } = holder;
   const isLong = code.length === CODE_DIGITS.long;
   if (!isLong) {
     const hasTriesLeft = await tx
@@ -78,15 +78,15 @@ export async function redeemCode({ tx, now }: Work, holder: Holder, code: string
       .set((row) => ({ wrongTries: row('wrongTries', '+', 1) }))
       .where((row) => row.and(holder))
       .where('wrongTries', '<', WRONG_TRIES)
-      .returning('email')
+      .returning('identifier')
       .executeTakeFirst();
     if (!hasTriesLeft) return false;
   }
   const used = await tx
     .deleteFrom('signInCodes')
-    .where((row) => row.and({ ...(isLong ? { email } : holder), codeHash: hashOf(email, code) }))
+    .where((row) => row.and({ ...(isLong ? { identifier } : holder), codeHash: hashOf(identifier, code) }))
     .where('expiresAt', '>', now.toISOString())
-    .returning('email')
+    .returning('identifier')
     .executeTakeFirst();
   return used !== undefined;
 }

@@ -9,8 +9,9 @@ import { revocationKey, withTombstone } from '../storage/tombstones.ts';
 
 /** The role of the `users` row in a query. It is never stored, so a revoked role stops at once. */
 export function userRole({ CURATOR_EMAILS }: Settings): RawBuilder<User['role']> {
-  return sql`case when users.email = any(${CURATOR_EMAILS}::text[])
-    or exists (select from curator_grants where curator_grants.email = users.email) then 'curator' else 'user' end`;
+  return sql`case when users.id in (select user_id from identities
+    where identifier = any(${CURATOR_EMAILS}::text[] || array(select curator_grants.email from curator_grants)))
+    then 'curator' else 'user' end`;
 }
 
 export async function grantCurator({ db, clock }: Pick<Core, 'db' | 'clock'>, email: string): Promise<void> {
@@ -24,8 +25,8 @@ export async function grantCurator({ db, clock }: Pick<Core, 'db' | 'clock'>, em
 export async function deleteGrant({ tx }: Pick<Work, 'tx'>, email: string): Promise<void> {
   const revoked = await tx.deleteFrom('curatorGrants').where('email', '=', email).returning('email').executeTakeFirst();
   if (!revoked) throw new Error(`${email} is not a curator`);
-  const user = await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  if (user) await recheckStreams(tx, user.id);
+  const user = await tx.selectFrom('identities').select('userId').where('identifier', '=', email).executeTakeFirst();
+  if (user) await recheckStreams(tx, user.userId);
 }
 
 export async function revokeCurator(needs: Core & WithStore, email: string): Promise<void> {

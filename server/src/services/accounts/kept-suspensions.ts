@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { User } from '#shared/accounts/user';
 import { DAY, shifted } from '#shared/time/durations';
 import type { Work } from '../../shared/work.ts';
@@ -12,25 +11,24 @@ const REASON = {
   ru: 'Прежний аккаунт с этой почтой был удалён во время блокировки',
 };
 
-const digestOf = (key: RawBuilder<unknown>, email: string): RawBuilder<string> =>
-  sql`encode(sha256(convert_to(${key}::text || ${email}::text, 'UTF8')), 'hex')`;
+const DIGEST = sql`encode(sha256(convert_to(key || identifier, 'UTF8')), 'hex')`;
 
-/** Remembers the address of a suspended account that is being deleted, with nothing that ties it to that account. */
-export async function keepSuspension({ tx, now }: Work, email: string): Promise<void> {
-  const key = randomUUID();
+/** Remembers the identities of a suspended account that is being deleted, with nothing that ties them to it. */
+export async function keepSuspension({ tx, now }: Work, userId: string): Promise<void> {
   // The exact moment would match the account's `deleted_at`.
   const expiresAt = shifted(now, KEPT_FOR - (now.getTime() % DAY));
-  await tx
-    .insertInto('keptSuspensions')
-    .values({ key, digest: digestOf(sql.val(key), email), expiresAt })
-    .execute();
+  await sql`
+    insert into kept_suspensions (key, digest, expires_at) select key, ${DIGEST}, ${expiresAt}
+    from (select gen_random_uuid()::text as key, identifier from identities where user_id = ${userId}) keyed`.execute(
+    tx,
+  );
 }
 
-/** Moves a suspension kept for this address to its new account. Each row has its own key, so this reads them all. */
+/** Moves a suspension kept for one of its identities to a new account. Each row has its own key, so this reads them all. */
 export async function resumeSuspension({ tx, now }: Work, user: User): Promise<User> {
   const kept = await tx
     .deleteFrom('keptSuspensions')
-    .where('digest', '=', digestOf(sql.ref('key'), user.email))
+    .where(sql<boolean>`digest in (select ${DIGEST} from identities where user_id = ${user.id})`)
     .where('expiresAt', '>', now.toISOString())
     .returning('key')
     .executeTakeFirst();

@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { CONSENT_VERSION, type ProfileChange, type User } from '#shared/accounts/user';
-import { Refusal } from '#shared/http/refusal';
+import { found, Refusal } from '#shared/http/refusal';
 import type { Language } from '#shared/language/language';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
+import type { SignInMethod } from '../../shared/database/tables/accounts.ts';
 import type { Settings } from '../../shared/settings.ts';
 import type { Work } from '../../shared/work.ts';
 import { userRole } from './curators.ts';
@@ -17,14 +19,22 @@ export function readUser(db: Database, settings: Settings, id: string): Promise<
     .executeTakeFirstOrThrow();
 }
 
-export async function findOrCreateUser({ tx, now, settings }: Work, email: string, language: Language): Promise<User> {
-  const { id } = await tx
-    .insertInto('users')
-    .values({ email, language, createdAt: now })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return readUser(tx, settings, id);
+/** A new account starts with its identifier as a contact. The identity's row stays locked, so a deletion waits. */
+export async function findOrCreateUser(
+  work: Work,
+  identifier: string,
+  language: Language,
+  method: SignInMethod = 'email',
+): Promise<User> {
+  const { rows } = await sql<{ userId: string }>`
+    with identity as (
+      insert into identities values (${identifier}, ${method}, gen_random_uuid())
+      on conflict (identifier) do update set method = excluded.method returning user_id),
+    created as (
+      insert into users (id, ${sql.ref(method)}, language, created_at)
+      select user_id, ${identifier}, ${language}, ${work.now} from identity on conflict (id) do nothing)
+    select user_id from identity`.execute(work.tx);
+  return readUser(work.tx, work.settings, found(rows[0]).userId);
 }
 
 function readPhone(typed: string): string {

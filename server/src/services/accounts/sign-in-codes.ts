@@ -1,15 +1,13 @@
-import { inFours } from '#shared/accounts/in-fours';
 import { CODE_DIGITS, type CodeSent } from '#shared/accounts/accounts-api';
 import type { User } from '#shared/accounts/user';
 import { Refusal } from '#shared/http/refusal';
-import { translate, type Language } from '#shared/language/language';
+import type { Language } from '#shared/language/language';
 import { DAY, HOUR, SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
+import type { SignInMethod } from '../../shared/database/tables/accounts.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
 import { spend, trySpend } from '../limits/rate-limit.ts';
-import { letter } from '../mail/letter.ts';
-import type { Mail, WithMailer } from '../mail/mailer.ts';
 import { CODE_LIFE, issueLongCode, issueShortCode, LONG_CODE_PERIOD, redeemCode } from './codes.ts';
 import { resumeSuspension } from './kept-suspensions.ts';
 import { findOrCreateUser } from './profile.ts';
@@ -22,58 +20,40 @@ export interface Visitor {
   language: Language;
 }
 
+/** Takes a code to whoever holds the identifier, or rejects. */
+export interface CodeCarrier {
+  identifier: string;
+  send: (code: string, language: Language) => Promise<void>;
+}
+
 /** A mobile carrier puts thousands of people behind one address. */
 const CODES_PER_ADDRESS = { name: 'codes per address', max: 300, window: HOUR };
 /** With five tries a code, all strangers together get 100 guesses a day. Past it, codes are long. */
 const SHORT_CODES = { name: 'short codes', max: 20, window: DAY };
 
-const texts = {
-  subject: { en: (code: string) => `${code} is your sign-in code`, ru: (code: string) => `${code} — код для входа` },
-  advice: {
-    en: 'The code works once, for 10 minutes. Tell it to nobody, not even a curator. If you did not ask for it, ignore this mail.',
-    ru: 'Код действует 10 минут и подходит один раз. Никому его не сообщайте, даже куратору. Если вы не запрашивали код, не обращайте внимания на это письмо.',
-  },
-  whyLong: {
-    en: 'Many codes have been asked for this address lately, so this one is too long to guess.',
-    ru: 'В последнее время для этого адреса часто запрашивали код, поэтому он длиннее обычного: такой не подобрать.',
-  },
-};
-
 const deviceHashOf = ({ installId, address }: Visitor): string => sha256(installId ? `install ${installId}` : address);
 
 /** A device that has signed in to the account before has an allowance of its own, which strangers cannot use up. */
-async function mayHaveShortCode(core: Core, visitor: Visitor, email: string): Promise<boolean> {
+async function mayHaveShortCode(core: Core, visitor: Visitor, identifier: string): Promise<boolean> {
   const deviceHash = deviceHashOf(visitor);
   const isKnown = await core.db
     .selectFrom('knownDevices')
-    .innerJoin('users', 'users.id', 'knownDevices.userId')
-    .select('userId')
-    .where((row) => row.and({ email, deviceHash }))
+    .innerJoin('identities', 'identities.userId', 'knownDevices.userId')
+    .select('identifier')
+    .where((row) => row.and({ identifier, deviceHash }))
     .executeTakeFirst();
-  if (isKnown) return trySpend(core, SHORT_CODES, `${email} ${deviceHash}`);
+  if (isKnown) return trySpend(core, SHORT_CODES, `${identifier} ${deviceHash}`);
   await spend(core, CODES_PER_ADDRESS, visitor.address);
-  return trySpend(core, SHORT_CODES, email);
+  return trySpend(core, SHORT_CODES, identifier);
 }
 
-function mailOf(to: string, code: string, language: Language): Mail {
-  const { subject, advice, whyLong } = translate(texts, language);
-  const isLong = code.length === CODE_DIGITS.long;
-  const shown = isLong ? inFours(code) : code;
-  const mail = letter({ language, subject: subject(shown), paragraphs: isLong ? [advice, whyLong] : [advice] });
-  return { ...mail, to, terminalLine: `sign-in code for ${to}: ${shown}` };
-}
-
-export async function sendCode(core: Core & WithMailer, visitor: Visitor, email: string): Promise<CodeSent> {
-  const domains = core.settings.ALLOWED_EMAIL_DOMAINS;
-  if (domains.length > 0 && !domains.some((domain) => email.endsWith(`@${domain}`))) {
-    throw new Refusal('email_domain_not_allowed');
-  }
-  const isShort = await mayHaveShortCode(core, visitor, email);
+export async function sendCode(core: Core, visitor: Visitor, { identifier, send }: CodeCarrier): Promise<CodeSent> {
+  const isShort = await mayHaveShortCode(core, visitor, identifier);
   const issued = isShort
-    ? await issueShortCode(core, { email, deviceHash: deviceHashOf(visitor) })
-    : await issueLongCode(core, email);
+    ? await issueShortCode(core, { identifier, deviceHash: deviceHashOf(visitor) })
+    : await issueLongCode(core, identifier);
   if (issued) {
-    await core.mailer.send(mailOf(email, issued.code, visitor.language)).catch(async (cause: unknown) => {
+    await send(issued.code, visitor.language).catch(async (cause: unknown) => {
       await issued.withdraw();
       throw new Refusal('code_not_sent', { cause });
     });
@@ -87,16 +67,16 @@ export async function sendCode(core: Core & WithMailer, visitor: Visitor, email:
 export async function verifyCode(
   core: Core,
   visitor: Visitor,
-  { email, code }: { email: string; code: string },
+  { method, identifier, code }: { method: SignInMethod; identifier: string; code: string },
   previous: SignedIn | null,
 ): Promise<{ token: string; user: User; isNew: boolean }> {
   const deviceHash = deviceHashOf(visitor);
   // A wrong try must commit, so the refusal comes after the transaction.
   const signedIn = await inTransaction(core, async (work) => {
-    if (!(await redeemCode(work, { email, deviceHash }, code))) return undefined;
+    if (!(await redeemCode(work, { identifier, deviceHash }, code))) return undefined;
     if (previous) await endSignIn(work, previous, previous.signInId);
 
-    const account = await findOrCreateUser(work, email, visitor.language);
+    const account = await findOrCreateUser(work, identifier, visitor.language, method);
     const isNew = account.consentAt === null;
     const user = isNew ? await resumeSuspension(work, account) : account;
     // An address is shared with strangers, so it never counts as a known device.

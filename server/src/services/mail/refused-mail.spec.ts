@@ -4,7 +4,8 @@ import { marketplace } from '../../../test/marketplace.ts';
 import { readSettings } from '../../shared/settings.ts';
 import { inTransaction } from '../../shared/work.ts';
 import { checkMail } from '../doctor/checkups.ts';
-import { mailNotification } from '../notifications/notification-mail.ts';
+import { deliver } from '../notifications/delivery.ts';
+import { mailChannel } from '../notifications/mail-channel.ts';
 import { notify } from '../notifications/notify.ts';
 import { openLog } from '../../shared/log.ts';
 
@@ -39,12 +40,12 @@ it('keeps a mail that was refused for a fault of ours, gives up one that never c
     const { id } = await newest.executeTakeFirstOrThrow();
     const before = smtp.mails.length;
     smtp.script[step] = () => reply;
-    const isRetried = await mailNotification(core, id).then(
+    const isRetried = await deliver(core, mailChannel, id).then(
       () => false,
       () => true,
     );
     smtp.script[step] = undefined;
-    await mailNotification(core, id);
+    await deliver(core, mailChannel, id);
     return isRetried && smtp.mails.length === before + 1;
   }
 

@@ -3,14 +3,14 @@ import type { NotificationKind } from '#shared/notifications/notification-kinds'
 import { MINUTE, SECOND, shifted } from '#shared/time/durations';
 import type { Job } from '../../shared/jobs.ts';
 import type { Work } from '../../shared/work.ts';
-import { bulkMailJob } from './notification-mail.ts';
+import { PAUSE } from './channel.ts';
+import { CHANNELS } from './delivery.ts';
 
 /** Up to this many listings within `RECENT` get a notification each. */
 const KEPT_APART = 3;
 const RECENT = 15 * MINUTE;
 
-/** A gathering ends, and is mailed, after a pause this long, or after `MAX_WAITS` spans with no pause. */
-export const PAUSE = 2 * MINUTE;
+/** A gathering that never pauses ends after this many spans of `PAUSE`. */
 const MAX_WAITS = 30;
 
 interface Gathering {
@@ -58,7 +58,7 @@ export async function gather(work: Work, userIds: string[], kinds: NotificationK
           (notifications.details ->> 'listingCount')::int + (excluded.details ->> 'listingCount')::int)
       returning id, seq, user_id, gathering, xmax = 0 as is_new),
     moved as (
-      update notifications set gathered_in = heads.id, read_at = ${now}, is_mail_due = false
+      update notifications set gathered_in = heads.id, read_at = ${now}
       from loose join heads using (user_id, gathering) where notifications.id = loose.id
       returning notifications.id, gathered_in)
     select id, seq, is_new, (select jsonb_agg(moved.id) from moved where gathered_in = heads.id) as gathered
@@ -79,5 +79,5 @@ export async function endGathering({ tx, jobs }: Work, { id, seq, waits }: Gathe
     return;
   }
   await tx.updateTable('notifications').set({ gathering: null }).where('id', '=', id).execute();
-  await jobs.send(tx, bulkMailJob, { id });
+  for (const { queues } of CHANNELS) await jobs.send(tx, queues.bulk, { id });
 }

@@ -8,17 +8,24 @@ interface MailSettings {
   mutedKinds: NotificationKind[];
 }
 
+const channel = 'mail' as const;
+
 async function mute({ tx }: Work, userId: string, kinds: NotificationKind[]): Promise<void> {
   if (kinds.length === 0) return;
   await tx
-    .insertInto('mutedMail')
-    .values(kinds.map((kind) => ({ userId, kind })))
+    .insertInto('mutes')
+    .values(kinds.map((kind) => ({ userId, channel, kind })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
 export async function readMailSettings(db: Database, actor: Actor): Promise<MailSettings> {
-  const rows = await db.selectFrom('mutedMail').select('kind').where('userId', '=', actor.id).orderBy('kind').execute();
+  const rows = await db
+    .selectFrom('mutes')
+    .select('kind')
+    .where((row) => row.and({ userId: actor.id, channel }))
+    .orderBy('kind')
+    .execute();
   return { mutedKinds: rows.map(({ kind }) => kind) };
 }
 
@@ -27,7 +34,10 @@ export async function changeMailSettings(
   actor: Actor,
   { mutedKinds }: MailSettings,
 ): Promise<MailSettings> {
-  await work.tx.deleteFrom('mutedMail').where('userId', '=', actor.id).execute();
+  await work.tx
+    .deleteFrom('mutes')
+    .where((row) => row.and({ userId: actor.id, channel }))
+    .execute();
   await mute(work, actor.id, mutedKinds);
   return readMailSettings(work.tx, actor);
 }

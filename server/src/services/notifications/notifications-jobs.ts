@@ -1,17 +1,17 @@
 import { DAY, shifted } from '#shared/time/durations';
-import type { Core } from '../../shared/core.ts';
 import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
 import { inTransaction } from '../../shared/work.ts';
-import type { WithMailer } from '../mail/mailer.ts';
+import type { ChannelNeeds } from './channel.ts';
+import { CHANNELS, deliver } from './delivery.ts';
 import { endGathering, endGatheringJob } from './gathering.ts';
-import { bulkMailJob, mailJob, mailNotification } from './notification-mail.ts';
 
 const NOTIFICATION_LIFE = 365 * DAY;
 
-export function notificationsJobs(core: Core & WithMailer): Worker[] {
+export function notificationsJobs(core: ChannelNeeds): Worker[] {
   return [
-    worker(mailJob, ({ id }) => mailNotification(core, id)),
-    worker(bulkMailJob, ({ id }) => mailNotification(core, id)),
+    ...CHANNELS.flatMap((channel) =>
+      Object.values(channel.queues).map((job) => worker(job, ({ id }) => deliver(core, channel, id))),
+    ),
     worker(endGatheringJob, (gathering) => inTransaction(core, (work) => endGathering(work, gathering))),
     scheduled('forget-old-notifications', '45 1 * * *', async () => {
       await core.db

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import type { NotificationDetails } from '#shared/notifications/notification';
-import { gatheredKinds, notificationKinds, type NotificationKind } from '#shared/notifications/notification-kinds';
-import { SECOND } from '#shared/time/durations';
+import { gatheredKinds, type NotificationKind } from '#shared/notifications/notification-kinds';
 import type { Work } from '../../shared/work.ts';
 import { announce } from '../live/announce.ts';
-import { gather, PAUSE } from './gathering.ts';
-import { bulkMailJob, mailJob } from './notification-mail.ts';
+import { queueDelivery } from './delivery.ts';
+import { gather } from './gathering.ts';
 
 export interface Notice extends NotificationDetails {
   kind: NotificationKind;
@@ -24,13 +23,6 @@ interface Recorded {
   kind: NotificationKind;
 }
 
-/** A sweep finds these listing by listing, and nobody is waiting for them. */
-const SWEPT: readonly NotificationKind[] = ['listing_confirmation_due', 'listing_expired'];
-/** Their mail waits, for the next ones to join it, or for a message to be read in the app. */
-const HELD_BACK: readonly NotificationKind[] = [...SWEPT, 'deal_message'];
-/** One action that tells more people than this is bulk, whatever its kind. */
-const CROWD = 20;
-
 function rowsOf({ kind, to, by, listingId, dealId, calendar, ...details }: Notice): { user_id: string }[] {
   const readers = new Set(to.filter((id): id is string => id !== null && id !== by));
   return [...readers].map((id) => ({ user_id: id, kind, listing_id: listingId, deal_id: dealId, calendar, details }));
@@ -38,21 +30,8 @@ function rowsOf({ kind, to, by, listingId, dealId, calendar, ...details }: Notic
 
 const readersOf = (recorded: Recorded[]): string[] => [...new Set(recorded.map(({ userId }) => userId))];
 
-async function queueMail({ tx, jobs }: Work, recorded: Recorded[]): Promise<void> {
-  const queueOf = ({ kind }: Recorded): typeof mailJob =>
-    recorded.length > CROWD || SWEPT.includes(kind) || notificationKinds[kind].topic === 'alerts'
-      ? bulkMailJob
-      : mailJob;
-  for (const queue of [mailJob, bulkMailJob]) {
-    const mails = recorded
-      .filter((each) => queueOf(each) === queue)
-      .map(({ id, kind }) => ({ data: { id }, ...(HELD_BACK.includes(kind) && { startAfter: PAUSE / SECOND }) }));
-    await jobs.sendMany(tx, queue, mails);
-  }
-}
-
 /**
- * Records notifications in the transaction that causes them, and queues their mail. Unread messages of a deal share one,
+ * Records notifications in the transaction that causes them, and queues their delivery. Unread messages of a deal share one,
  * and so do many listings.
  */
 export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
@@ -66,7 +45,7 @@ export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
     from jsonb_populate_recordset(null::notifications, ${JSON.stringify(rows)}::text::jsonb)
     where exists (select from users where users.id = user_id and deleted_at is null)
     on conflict (user_id, deal_id) where read_at is null and kind = 'deal_message' do update set
-      seq = excluded.seq, created_at = excluded.created_at, is_mail_due = true,
+      seq = excluded.seq, created_at = excluded.created_at, delivered_by = '{}',
       details = excluded.details || jsonb_build_object('count', coalesce((notifications.details ->> 'count')::int, 1) + 1)
     returning id, user_id, kind`.execute(tx);
 
@@ -74,6 +53,6 @@ export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
   const gathered =
     many.length > 0 ? await gather(work, readersOf(many), [...new Set(many.map(({ kind }) => kind))]) : new Set();
   const apart = recorded.filter(({ id }) => !gathered.has(id));
-  await queueMail(work, apart);
+  await queueDelivery(work, apart);
   await announce(tx, { userIds: readersOf(recorded) }, { topic: 'notification' });
 }

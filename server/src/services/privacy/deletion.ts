@@ -15,19 +15,18 @@ const PASSES = [WAIT, HOUR];
 
 export async function closeAccount(work: Work, id: string): Promise<void> {
   const { tx, now, jobs } = work;
-  const { email, suspendedReason } = await tx
+  const { suspendedReason } = await tx
     .selectFrom('users')
-    .select(['email', 'suspendedReason'])
+    .select('suspendedReason')
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  if (suspendedReason !== null) await keepSuspension(work, email);
+  if (suspendedReason !== null) await keepSuspension(work, id);
   await deleteOwnRows(work, id);
   await tx
     .updateTable('users')
     .set({
-      // Not an address, so nobody can sign in with it.
-      email: id,
+      email: '',
       name: '',
       phone: '',
       consentAt: null,

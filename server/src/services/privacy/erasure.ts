@@ -30,7 +30,9 @@ export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void>
   for (const [column, { fate }] of Object.entries(PERSONAL_DATA)) {
     if (fate !== 'deleted') continue;
     const [table = '', name] = column.split('.');
-    const person = name === 'email' ? sql`(select email from users where id = ${userId})` : userId;
+    const person = name?.endsWith('_id')
+      ? userId
+      : sql`any(select identifier from identities where user_id = ${userId})`;
     await sql`delete from ${sql.raw(table)} where ${sql.raw(column)} = ${person}`.execute(tx);
   }
 }

@@ -32,7 +32,8 @@ const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 /** What an export holds, by table. It has nothing that its reader could not already see in the app. */
 export const EXPORTED = {
   users: { key: 'id', mine: 'id = (select id from me)' },
-  curator_grants: { key: 'email', mine: 'email = (select email from users join me using (id))' },
+  identities: { key: 'identifier', mine: OWN },
+  curator_grants: { key: 'email', mine: `email in (select identifier from identities where ${OWN})` },
   sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash'] },
   account_measures: { key: 'seq', mine: OWN, omit: ['curatorId'] },
   files: {
@@ -65,7 +66,7 @@ export const EXPORTED = {
     mine: `${OWN} and (deal_id is null or ${IN_MY_DEALS})`,
     omit: ['unsubscribeKey'],
   },
-  muted_mail: { key: 'kind', mine: OWN },
+  mutes: { key: 'kind', mine: OWN },
 } satisfies Record<string, Extract>;
 
 export type ExportedTable = keyof typeof EXPORTED;
@@ -77,7 +78,10 @@ const CURATORS_WORK: Treatment = { fate: 'kept', export: { withheld: 'a curatorâ
 export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'users.email': { fate: 'erased', export: { in: 'users' } },
   'curator_grants.email': { fate: 'deleted', export: { in: 'curator_grants' } },
-  'sign_in_codes.email': { fate: 'deleted', export: SECRET },
+  'sign_in_codes.identifier': { fate: 'deleted', export: SECRET },
+  // Rows go in this order: those above are found through these, and a sign-in under way holds these.
+  'identities.identifier': { fate: 'deleted', export: { in: 'identities' } },
+  'identities.user_id': { fate: 'deleted', export: { in: 'identities' } },
   'known_devices.user_id': { fate: 'deleted', export: SECRET },
   'sign_ins.user_id': { fate: 'deleted', export: { in: 'sign_ins' } },
   'idempotency_keys.user_id': { fate: 'deleted', export: { withheld: 'copies of replies, kept for a week' } },
@@ -108,7 +112,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'reports.subject_user_id': { fate: 'erased', export: { withheld: 'it would expose who complained' } },
   'reports.resolved_by': CURATORS_WORK,
   'notifications.user_id': { fate: 'deleted', export: { in: 'notifications' } },
-  'muted_mail.user_id': { fate: 'deleted', export: { in: 'muted_mail' } },
+  'mutes.user_id': { fate: 'deleted', export: { in: 'mutes' } },
 };
 
 export function extractOf(table: ExportedTable): Extract {

@@ -18,7 +18,7 @@ async function columnsNamingPeople(db: Database) {
     where confrelid = 'users'::regclass
     union
     select table_name || '.' || column_name from information_schema.columns
-    where table_schema = 'public' and column_name ~ '(email|user_id|owner_id)$'`.execute(db);
+    where table_schema = 'public' and column_name ~ '(email|identifier|user_id|owner_id)$'`.execute(db);
   return rows.map(({ name }) => name).sort();
 }
 

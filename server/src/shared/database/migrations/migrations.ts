@@ -16,6 +16,7 @@ import { vatRate } from './16-vat-rate.ts';
 import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
 import { city } from './19-city.ts';
+import { identities } from './23-identities.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -37,4 +38,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '17-operations': operations,
   '18-search-history': searchHistory,
   '19-city': city,
+  '23-identities': identities,
 };

@@ -2,10 +2,14 @@ import type { Generated } from 'kysely';
 import type { Language } from '#shared/language/language';
 import type { OptionalJson, Time } from '../columns.ts';
 
+/** Each is named as the contact in `users` that it proves. */
+export type SignInMethod = 'email';
+
 export interface AccountsTables {
   users: {
     id: Generated<string>;
-    email: string;
+    /** Like `phone`, a contact that may be empty. Only an identity opens the account. */
+    email: Generated<string>;
     name: Generated<string>;
     phone: Generated<string>;
     language: Language;
@@ -16,9 +20,17 @@ export interface AccountsTables {
     deletedAt: Time<null>;
     createdAt: Time;
   };
+  /** The ways into each account. Identifiers of different methods never look alike. */
+  identities: { identifier: string; method: SignInMethod; userId: string };
   curatorGrants: { email: string; grantedAt: Time };
   keptSuspensions: { key: string; digest: string; expiresAt: Time };
-  signInCodes: { email: string; deviceHash: string; codeHash: string; wrongTries: Generated<number>; expiresAt: Time };
+  signInCodes: {
+    identifier: string;
+    deviceHash: string;
+    codeHash: string;
+    wrongTries: Generated<number>;
+    expiresAt: Time;
+  };
   knownDevices: { userId: string; deviceHash: string };
   signIns: {
     id: Generated<string>;

@@ -3,6 +3,8 @@ import type { NotificationDetails } from '#shared/notifications/notification';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
 import type { Json, Time } from '../columns.ts';
 
+export type ChannelName = 'mail';
+
 export interface NotificationsTables {
   notifications: {
     id: Generated<string>;
@@ -13,7 +15,8 @@ export interface NotificationsTables {
     dealId: string | null;
     details: Json<NotificationDetails>;
     calendar: string | null;
-    isMailDue: Generated<boolean>;
+    /** The channels that have sent it as it now reads, or have given up for good. */
+    deliveredBy: Generated<ChannelName[]>;
     /** Goes only into the mail. It can do nothing but mute this kind. */
     unsubscribeKey: Generated<string>;
     /** The notification that stands for this one and others in the inbox. */
@@ -23,5 +26,5 @@ export interface NotificationsTables {
     readAt: Time<null>;
     createdAt: Time;
   };
-  mutedMail: { userId: string; kind: NotificationKind };
+  mutes: { userId: string; channel: ChannelName; kind: NotificationKind };
 }
