@@ -19,6 +19,6 @@ export async function dryRun(settings: AreaSettings, whole: WholeImport, holding
   const { upload, options: given, archiveFile } = whole;
   const first = { bytes: upload.bytes, given, file: await readApart(upload.bytes, given) };
   const archive = archiveFile ? await readArchive(archiveFile, () => Promise.resolve(undefined)) : [];
-  const plan = await planImport(settings, await readAsRemembered(first, holdings), archive, holdings.listings);
+  const plan = await planImport(settings, await readAsRemembered(first, holdings), archive, holdings);
   return { ...plan, submittedCount: 0, isWritten: false };
 }

@@ -10,6 +10,7 @@ import { inBatches } from '../../utils/batches.ts';
 import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
 import { inNameOf } from '../access/ownership.ts';
 import type { Upload } from '../files/documents.ts';
+import { atlasOf } from '../city/atlas.ts';
 import type { FileNeeds } from '../files/save-file.ts';
 import {
   discardUploads,
@@ -84,7 +85,7 @@ async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): P
 }
 
 export async function holdingsOf(db: Database, actor: Actor): Promise<Holdings> {
-  return { listings: await knownListings(db, actor), sources: await ownSources(db, actor) };
+  return { listings: await knownListings(db, actor), sources: await ownSources(db, actor), atlas: await atlasOf(db) };
 }
 
 export async function requireChosenSource(db: Database, actor: Actor, { source }: ImportOptions): Promise<void> {
@@ -108,7 +109,7 @@ async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, f
   await inTransaction(needs, (work) => claim(work, actor, request, planId));
   const holdings = await holdingsOf(needs.db, actor);
   const sourced = await readAsRemembered(first, holdings);
-  const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, holdings.listings);
+  const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, holdings);
 
   for await (const batch of inBatches(rows, ROWS_PER_INSERT)) {
     await inTransaction(needs, async (work) => {

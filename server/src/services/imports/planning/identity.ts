@@ -37,5 +37,7 @@ export function titleKey(facts: Facts): string {
 
 /** Equal for two rows that say the same. */
 export function fingerprintOf({ facts, photos }: FileRow): string {
-  return sha256(JSON.stringify([facts, photos])).slice(0, 24);
+  // A point that we found by the address is not something that the file says.
+  const said = facts.pointSource ? { ...facts, lat: undefined, lon: undefined, pointSource: undefined } : facts;
+  return sha256(JSON.stringify([said, photos])).slice(0, 24);
 }

@@ -1,8 +1,8 @@
 import type { ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
-import type { SourcedFile } from '../sources/read-as-remembered.ts';
-import type { KnownListing } from '../../cabinet/known-listings.ts';
+import type { Holdings, SourcedFile } from '../sources/read-as-remembered.ts';
+import { locateRow } from './locate-row.ts';
 import { matchRows } from './match-rows.ts';
 import { planRow, type PlannedRow } from './plan-row.ts';
 import type { AreaSettings } from './row-needs.ts';
@@ -24,7 +24,7 @@ export async function planImport(
   settings: AreaSettings,
   { file, options, source, remembered }: SourcedFile,
   archive: ArchivedPhoto[],
-  listings: KnownListing[],
+  { listings, atlas = [] }: Holdings,
 ): Promise<Plan> {
   const { rows: read, ...shape } = file;
   const scope = { sourceId: source?.id, isChosen: Boolean(options.source) };
@@ -35,11 +35,14 @@ export async function planImport(
   const rows = await unhurried(read, (row, index) => {
     const pictures = photosOf(row);
     if (!row.isSkipped) for (const photo of pictures.claimed) unmatched.delete(photo);
-    return planRow(row, index, {
+    const match = matchOf.get(row);
+    const answer = options.answers?.[index] ?? options.answerAll ?? null;
+    const listing = match?.listing && (match.isSure || answer === 'update') ? match.listing : undefined;
+    return planRow(locateRow(atlas, row, listing), index, {
       settings,
       pictures,
-      match: matchOf.get(row),
-      answer: options.answers?.[index] ?? options.answerAll ?? null,
+      match,
+      answer,
       sourceId: source?.id,
       replacesPhotos: options.replacePhotos === true,
     });

@@ -63,7 +63,7 @@ function unswapPoint(row: RowBuilder): void {
   row.note('coordinates', SWAPPED);
 }
 
-/** The address, the city and the point. A point comes only from the file. */
+/** The address, the city and the point. A point that the file lacks comes later, from `locateRow`. */
 export function readPlace(row: RowBuilder, options: ImportOptions): void {
   const { around } = row.raw;
   const street = [row.text('street'), row.text('house')].filter(Boolean).join(', ');

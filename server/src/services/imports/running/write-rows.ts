@@ -83,7 +83,10 @@ function prepare(task: RowTask): Prepared {
     : trusted;
   const facts: Partial<ListingFacts> = {
     ...given,
-    ...((given.lat ?? given.lon) !== undefined && { ...pick(row.listing, ['lat', 'lon']), pointSource: 'manual' }),
+    ...((given.lat ?? given.lon) !== undefined && {
+      ...pick(row.listing, ['lat', 'lon']),
+      pointSource: row.listing.pointSource ?? 'manual',
+    }),
     ...(photoIds.length > 0 && { photos: photoIds }),
     ...(floorPlan?.id && { floorPlan: floorPlan.id }),
   };

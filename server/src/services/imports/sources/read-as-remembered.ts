@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportOptions, ImportSummary, SourceChoices } from '#shared/imports/import';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
+import type { Atlas } from '../../city/atlas.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
 import { correctionsFor, mayHaveHeaders } from './choices.ts';
 import { recogniseSource } from './recognise.ts';
@@ -10,6 +11,8 @@ import { kindOf, type SourceRecord } from './source-records.ts';
 export interface Holdings {
   listings: KnownListing[];
   sources: SourceRecord[];
+  /** The loaded cities, in which rows are located. */
+  atlas?: Atlas;
 }
 
 export interface SourcedFile extends Pick<ImportSummary, 'remembered'> {
