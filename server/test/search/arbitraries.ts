@@ -2,19 +2,21 @@ import * as fc from 'fast-check';
 import { DEAL_KINDS, EMPTY_FACTS, FEATURES, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { derivedPrices } from '#shared/listings/prices';
 import type { Box } from '#shared/search/geometry';
-import { SORTS, type SearchFilter } from '#shared/search/search-filter';
+import { BUILDING_CLASSES, CONDITIONS, SORTS, type SearchFilter } from '#shared/search/search-filter';
 import { DAY, shifted } from '#shared/time/durations';
+import { BUSINESSES } from '#shared/trust/business-profiles';
 import { WORD_FAMILIES } from './reference.ts';
 
 export const NOW = '2027-03-01T12:00:00.000Z';
 
 const CITIES = [
-  { city: 'Москва', lat: 55.75, lon: 37.62 },
-  { city: 'Москва', lat: 55.7, lon: 37.5 },
-  { city: 'Калининград', lat: 54.71, lon: 20.51 },
-  { city: 'Эгвекинот', lat: 66.3, lon: 179.97 },
+  { region: 'Москва', city: 'Москва', lat: 55.75, lon: 37.62 },
+  { region: 'Московская область', city: 'Москва', lat: 55.7, lon: 37.5 },
+  { region: 'Калининградская область', city: 'Калининград', lat: 54.71, lon: 20.51 },
+  { region: 'Чукотский автономный округ', city: 'Эгвекинот', lat: 66.3, lon: 179.97 },
 ];
 const STREETS = ['улица Мира', 'Речной проезд', 'Лесная улица'];
+const DISTRICTS = ['Центральный район', 'Заречье', 'Сокол'];
 const STATIONS = ['Сокол', 'Аэропорт'];
 
 /** Values come from short lists, so ties and values exactly on a bound are common. Single precision would merge some. */
@@ -23,12 +25,17 @@ const price = fc.oneof(steps(60, 250_000), steps(5, 0.01, 16_777_216));
 const area = steps(50, 10.1);
 const small = steps(8, 1);
 const orNull = <Value>(value: fc.Arbitrary<Value>) => fc.option(value, { freq: 3 });
+const floor = steps(5, 1, -1);
+const checks = fc.subarray(['ownership', 'photos'] as const);
+const mostlyTrue = fc.constantFrom(true, true, true, false, null);
 const word = fc.constantFrom(...WORD_FAMILIES.flat());
 
-const place = fc.tuple(fc.constantFrom(...CITIES), fc.nat(12), fc.nat(12)).map(([{ city, lat, lon }, north, east]) => {
-  const unwrapped = lon + east * 0.00731;
-  return { city, lat: lat + north * 0.00417, lon: unwrapped > 180 ? unwrapped - 360 : unwrapped };
-});
+const place = fc
+  .tuple(fc.constantFrom(...CITIES), fc.nat(12), fc.nat(12))
+  .map(([{ lat, lon, ...names }, north, east]) => {
+    const unwrapped = lon + east * 0.00731;
+    return { ...names, lat: lat + north * 0.00417, lon: unwrapped > 180 ? unwrapped - 360 : unwrapped };
+  });
 
 export const anyListing = fc
   .record({
@@ -38,11 +45,20 @@ export const anyListing = fc
     description: fc.array(word, { maxLength: 4 }).map((words) => words.join(' ')),
     address: fc.constantFrom(...STREETS).map((street) => `Россия, ${street}, 1`),
     metroStation: orNull(fc.constantFrom(...STATIONS)),
+    district: orNull(fc.constantFrom(...DISTRICTS)),
     metroMinutes: orNull(small),
+    floor: orNull(floor),
+    buildingClass: orNull(fc.constantFrom(...BUILDING_CLASSES)),
+    condition: orNull(fc.constantFrom(...CONDITIONS)),
+    checks: checks.map((kinds) => Object.fromEntries(kinds.map((kind) => [kind, NOW]))),
+    separateEntrance: mostlyTrue,
+    shopWindows: mostlyTrue,
+    waterAndDrain: mostlyTrue,
+    loadingGate: mostlyTrue,
     areaM2: area,
     price,
     vat: fc.constantFrom('added', 'none'),
-    powerKw: orNull(small),
+    powerKw: orNull(fc.oneof(small, steps(3, 10))),
     ceilingM: orNull(small),
     tenantRent: orNull(steps(4, 20_000, 0)),
     tenantLeaseEnd: fc.constantFrom(null, null, '2031-05-01'),
@@ -60,6 +76,36 @@ export const anyBox = fc.oneof(
   fc.tuple(place, place).map(([a, b]): Box => [a.lon, Math.min(a.lat, b.lat), b.lon, Math.max(a.lat, b.lat)]),
 );
 
+/** Corners in any order, so that edges cross. They lie off the listings' grid, where rounding cannot decide. */
+const anyPolygon = fc
+  .tuple(
+    fc.constantFrom(...CITIES),
+    fc.array(fc.tuple(fc.nat(9999), fc.nat(9999)), { minLength: 3, maxLength: 12 }),
+    fc.constantFrom(1, 1, 4),
+  )
+  .map(([{ lat, lon }, corners, scale]) =>
+    corners.flatMap(([east, north]) => {
+      const unwrapped = lon + (east * 1.3e-5 - 0.02) * scale + Math.PI * 1e-6;
+      return [unwrapped > 180 ? unwrapped - 360 : unwrapped, lat + (north * 7e-6 - 0.01) * scale + Math.E * 1e-6];
+    }),
+  );
+
+const cityNames = [...new Set(CITIES.map(({ city }) => city))];
+const some = (names: string[]) => fc.subarray(names, { maxLength: 2 });
+const inAnyCity = (names: string[]) =>
+  some([...names, ...cityNames.flatMap((city) => names.map((name) => `${city}/${name}`))]);
+
+const anyPlaces = fc.record(
+  {
+    regions: some(CITIES.map(({ region }) => region)),
+    cities: some(cityNames),
+    districts: inAnyCity(DISTRICTS),
+    metroStations: inAnyCity(STATIONS),
+    streets: inAnyCity(STREETS),
+  },
+  { requiredKeys: [] },
+);
+
 const range = (name: string, value: fc.Arbitrary<number>): fc.Arbitrary<SearchFilter>[] => [
   fc.oneof(
     value.map((from) => ({ [`${name}From`]: from })),
@@ -72,7 +118,15 @@ const PARTS: fc.Arbitrary<SearchFilter>[] = [
   ...range('area', area),
   ...range('allInPrice', price),
   ...range('pricePerM2', steps(100, 1000)),
+  ...range('yearlyRate', steps(100, 20_000)),
+  ...range('floor', floor),
+  anyPlaces,
+  fc.record({ suits: fc.constantFrom(...BUSINESSES), suitsUnknown: fc.constantFrom(true, false, undefined) }),
   ...Object.entries({
+    polygon: anyPolygon,
+    buildingClasses: fc.subarray(BUILDING_CLASSES),
+    conditions: fc.subarray(CONDITIONS),
+    checks,
     dealKind: fc.constantFrom(...DEAL_KINDS),
     types: fc.subarray([...PROPERTY_TYPES]),
     city: fc.constantFrom(...CITIES.map(({ city }) => city)),
@@ -97,6 +151,11 @@ const PARTS: fc.Arbitrary<SearchFilter>[] = [
 const position = fc.oneof(
   place.map(({ lat, lon }) => ({ lat: lat + 0.00013, lon: lon - 0.00029 })),
   fc.constant({ lat: -55.7, lon: -142.4 }),
+);
+
+/** Each filter by itself, since three together often find nothing. */
+export const eachPart = PARTS.map((part) =>
+  fc.tuple(position, part).map(([here, own]): SearchFilter => ({ ...here, ...own })),
 );
 
 export const anyFilter = fc

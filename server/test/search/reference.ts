@@ -44,8 +44,57 @@ function inView({ lat, lon }: Row, [west, south, east, north]: number[] & NonNul
   return within(lat, south, north) && (west > east ? onEitherSide : within(lon, west, east));
 }
 
+/** Sums the angles that the edges span from the point: a whole turn or more is inside. */
+function inPolygon({ lat, lon }: Row, polygon: number[]) {
+  const eastward = (degrees: number) => (degrees < -90 ? degrees + 360 : degrees);
+  const corners = polygon.flatMap((x, at) => (at % 2 ? [] : [[eastward(x) - eastward(lon), polygon[at + 1]! - lat]]));
+  const angles = corners.map(([x = 0, y = 0], at) => {
+    const [nextX = 0, nextY = 0] = corners[(at + 1) % corners.length]!;
+    return Math.atan2(x * nextY - y * nextX, x * nextX + y * nextY);
+  });
+  return Math.abs(angles.reduce((sum, angle) => sum + angle)) > Math.PI;
+}
+
+function inPlaces(
+  row: Row,
+  { regions = [], cities = [], districts = [], metroStations = [], streets = [] }: SearchFilter,
+) {
+  const hasPart = (list: string[], name?: string | null) =>
+    list.includes(`${name}`) || list.includes(`${row.city}/${name}`);
+  return (
+    [regions, cities, districts, metroStations, streets].flat().length === 0 ||
+    regions.includes(`${row.region}`) ||
+    cities.includes(row.city) ||
+    hasPart(districts, row.district) ||
+    hasPart(metroStations, row.metroStation) ||
+    hasPart(streets, row.address.split(', ')[1])
+  );
+}
+
+function isSuited(row: Row, { suits, suitsUnknown }: SearchFilter) {
+  const test = (value: number | null, from?: number, to?: number) => (value === null ? null : within(value, from, to));
+  const isFinished = row.condition && ['finished', 'furnished'].includes(row.condition);
+  const needs = {
+    cafe: [
+      row.areaM2 >= 30,
+      test(row.powerKw, 20),
+      test(row.ceilingM, 2.7),
+      row.waterAndDrain,
+      row.extraction,
+      row.separateEntrance,
+    ],
+    shop: [row.areaM2 >= 15, test(row.floor, 0, 1), test(row.powerKw, 5), row.separateEntrance, row.shopWindows],
+    pickup: [row.areaM2 >= 20, test(row.floor, 0, 1), row.separateEntrance],
+    office: [test(row.floor, 1), test(row.ceilingM, 2.5), isFinished],
+    storage: [test(row.floor, undefined, 1), test(row.ceilingM, 4), row.loadingGate],
+  };
+  return !suits || needs[suits].every((isMet) => isMet ?? suitsUnknown);
+}
+
 export function matching(rows: Row[], filter: SearchFilter, now: Date) {
   const same = <Value>(wanted: Value | undefined, value: Value) => wanted === undefined || wanted === value;
+  const among = (wanted: unknown[] | undefined, value: unknown) => !wanted?.length || wanted.includes(value);
+  const yearlyRate = (row: Row) => (row.dealKind === 'rent' ? Math.round((row.price * 12) / row.areaM2) : null);
   return rows.filter(
     (row) =>
       same(filter.dealKind, row.dealKind) &&
@@ -53,7 +102,15 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       same(filter.metroStation, row.metroStation) &&
       same(filter.street, row.address.split(', ')[1]) &&
       same(filter.tenanted, row.dealKind === 'sale' && Boolean(row.tenantRent || row.tenantLeaseEnd)) &&
-      (!filter.types?.length || filter.types.some((type) => type === row.type)) &&
+      among(filter.types, row.type) &&
+      among(filter.buildingClasses, row.buildingClass) &&
+      among(filter.conditions, row.condition) &&
+      (filter.checks ?? []).every((kind) => kind in row.checks) &&
+      inPlaces(row, filter) &&
+      isSuited(row, filter) &&
+      within(row.floor, filter.floorFrom, filter.floorTo) &&
+      within(yearlyRate(row), filter.yearlyRateFrom, filter.yearlyRateTo) &&
+      (!filter.polygon || inPolygon(row, filter.polygon)) &&
       FEATURES.every((feature) => !filter.features?.includes(feature) || row[feature]) &&
       within(row.areaM2, filter.areaFrom, filter.areaTo) &&
       within(row.price, filter.priceFrom, filter.priceTo) &&
@@ -75,9 +132,10 @@ export function sortedIds(rows: Row[], filter: SearchFilter) {
   const { sort = 'newest' } = filter;
   const key = (row: Row) => {
     if (sort === 'distance') return kilometres(row, filter);
+    if (sort === 'yield') return row.yieldPct ?? sign * Number.MAX_VALUE;
     return sort === 'newest' ? Date.parse(row.publishedAt) : Number(row[sort === 'area' ? 'areaM2' : sort]);
   };
-  const isDescending = filter.order ? filter.order === 'desc' : sort === 'newest' || sort === 'popularity';
+  const isDescending = filter.order ? filter.order === 'desc' : ['newest', 'popularity', 'yield'].includes(sort);
   const sign = isDescending ? -1 : 1;
   return rows.toSorted((a, b) => sign * (key(a) - key(b)) || (a.id < b.id ? -1 : 1)).map(({ id }) => id);
 }

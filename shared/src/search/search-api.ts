@@ -20,7 +20,7 @@ export type MapQuery = z.output<typeof MapQuery>;
 
 export const SuggestionQuery = z.object({
   q: text(200).optional().describe('Without it, the cities with the most listings'),
-  city: text(100).optional().describe('Its stations and streets come first'),
+  city: text(100).optional().describe('Its districts, stations and streets come first'),
 });
 export type SuggestionQuery = z.output<typeof SuggestionQuery>;
 
@@ -45,7 +45,7 @@ export const searchApi = {
   suggestions: {
     ...read,
     path: '/listings/suggestions',
-    summary: 'Cities, metro stations and streets that have published listings',
+    summary: 'Regions, cities, districts, metro stations and streets that have published listings',
     query: SuggestionQuery,
     response: z.object({ items: z.array(SearchSuggestion) }),
   },

@@ -58,10 +58,12 @@ export type MapView = z.output<typeof MapView>;
 export const SearchSuggestion = z.object({
   kind: z.enum(['city', 'metro', 'street']),
   name: z.string(),
-  city: z.string(),
+  city: z.string().describe('Empty for a region'),
   count: z.int().describe('Published listings there'),
   lat: z.number(),
   lon: z.number(),
-  filter: FilterReply.pick({ city: true, metroStation: true, street: true }).describe('Finds those listings'),
+  filter: FilterReply.pick({ city: true, metroStation: true, street: true, regions: true, districts: true }).describe(
+    'Finds those listings',
+  ),
 });
 export type SearchSuggestion = z.output<typeof SearchSuggestion>;

@@ -17,7 +17,13 @@ function isMet(need: Need, value: unknown): boolean {
   return value >= min && value <= max;
 }
 
-function judge(need: Need, facts: ListingFacts): Verdict {
+type NeededFacts = Pick<ListingFacts, Need['fact']>;
+
+export const NEEDED_FACTS: Need['fact'][] = [
+  ...new Set(Object.values(BUSINESS_PROFILES).flatMap(({ needs }) => needs.map(({ fact }) => fact))),
+];
+
+function judge(need: Need, facts: NeededFacts): Verdict {
   const value = facts[need.fact];
   if (value === null) return 'unknown';
   return isMet(need, value) ? 'fits' : 'does_not_fit';
@@ -25,12 +31,18 @@ function judge(need: Need, facts: ListingFacts): Verdict {
 
 const WORST_FIRST: Verdict[] = ['does_not_fit', 'unknown', 'fits'];
 
-/** One unmet need rules premises out, and a fact that is not stated never counts as met. The worst reasons come first. */
+/** One unmet need rules premises out, and a fact that is not stated never counts as met. */
+export function verdictOn(business: Business, facts: NeededFacts): Verdict {
+  const verdicts = BUSINESS_PROFILES[business].needs.map((need) => judge(need, facts));
+  return WORST_FIRST.find((verdict) => verdicts.includes(verdict)) ?? 'unknown';
+}
+
+/** The worst reasons come first. */
 export function suitability(business: Business, facts: ListingFacts): Suitability {
   const reasons = BUSINESS_PROFILES[business].needs
     .map((need) => ({ need, verdict: judge(need, facts) }))
     .toSorted((a, b) => WORST_FIRST.indexOf(a.verdict) - WORST_FIRST.indexOf(b.verdict));
-  return { verdict: reasons[0]?.verdict ?? 'unknown', reasons };
+  return { verdict: verdictOn(business, facts), reasons };
 }
 
 const WORDS = {

@@ -1,9 +1,11 @@
 import { translate, type Language, type Texts } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
-import { factLabels } from '#shared/listings/fact-texts';
+import { checkNames, conditionNames, factLabels } from '#shared/listings/fact-texts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
+import { listedPlaces, type Place } from '#shared/search/places';
 import { groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
+import { BUSINESS_PROFILES } from '#shared/trust/business-profiles';
 import { shortMoney } from './short-money';
 
 const texts = {
@@ -16,6 +18,13 @@ const texts = {
   allIn: { en: 'All-in', ru: 'Всё включено' },
   within: { en: (km: string) => `Within ${km} km`, ru: (km: string) => `В радиусе ${km}\u00a0км` },
   mapArea: { en: 'Map area', ru: 'Область на карте' },
+  drawnArea: { en: 'Drawn area', ru: 'Обведённая область' },
+  aYear: { en: 'a year', ru: 'в год' },
+  floor: { en: 'Floor', ru: 'Этаж' },
+  suits: { en: 'Suits', ru: 'Подходит' },
+  maySuit: { en: 'May suit', ru: 'Может подойти' },
+  buildingClass: { en: 'Class', ru: 'Класс' },
+  checked: { en: 'Verified', ru: 'Проверено' },
   added: {
     en: (days: number) => `Added within ${countEn(days, 'day')}`,
     ru: (days: number) => `За ${countRu(days, 'день', 'дня', 'дней')}`,
@@ -33,6 +42,12 @@ const texts = {
 const exactMoney = (roubles: number): string =>
   Number(roubles.toPrecision(3)) === roubles ? shortMoney(roubles) : formatNumber(roubles, 'ru');
 
+/** A district, station or street is followed by its city, if the filter names one for it. */
+export function describePlace({ kind, name, city }: Place, language: Language): string {
+  const own = kind === 'metro' ? texts.metro[language](name) : name;
+  return city ? `${own} (${city})` : own;
+}
+
 /** A few words for one filter that is in use: «60–90 м²», «м. Тверская». */
 export function describeGroup(filter: SearchFilter, group: FilterGroup, language: Language): string {
   const t = translate(texts, language);
@@ -47,12 +62,18 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     city: () => filter.city,
     metroStation: () => t.metro(filter.metroStation ?? ''),
     street: () => filter.street,
+    places: () =>
+      listedPlaces(filter)
+        .map((place) => describePlace(place, language))
+        .join(', '),
+    polygon: () => t.drawnArea,
     metroMinutes: () => t.toMetro(number(filter.maxMetroMinutes)),
     dealKind: () => filter.dealKind && dealKindNames[filter.dealKind][language],
     types: () => filter.types?.map((type) => typeNames[type][language]).join(', '),
     area: () => `${range(filter.areaFrom, filter.areaTo, number)} ${t.m2}`,
     price: () => `${range(filter.priceFrom, filter.priceTo, exactMoney)} ₽`,
     pricePerM2: () => `${range(filter.pricePerM2From, filter.pricePerM2To, exactMoney)} ₽/${t.m2}`,
+    yearlyRate: () => `${range(filter.yearlyRateFrom, filter.yearlyRateTo, exactMoney)} ₽/${t.m2} ${t.aYear}`,
     allInPrice: () => `${t.allIn} ${range(filter.allInPriceFrom, filter.allInPriceTo, exactMoney)} ₽`,
     distance: () => t.within(number(filter.maxDistanceKm)),
     bbox: () => t.mapArea,
@@ -62,6 +83,16 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     ceiling: () => t.ceiling(number(filter.minCeilingM)),
     yield: () => t.yield(number(filter.minYieldPct)),
     features: () => filter.features?.map((feature) => factLabels[feature][language]).join(', '),
+    floor: () => {
+      const { floorFrom, floorTo } = filter;
+      return `${t.floor} ${floorFrom === floorTo ? number(floorFrom) : range(floorFrom, floorTo, number)}`;
+    },
+    suits: () =>
+      filter.suits &&
+      `${filter.suitsUnknown ? t.maySuit : t.suits}: ${BUSINESS_PROFILES[filter.suits].name[language].toLowerCase()}`,
+    buildingClass: () => `${t.buildingClass} ${filter.buildingClasses?.join(', ')}`,
+    condition: () => filter.conditions?.map((condition) => conditionNames[condition][language]).join(', '),
+    checks: () => `${t.checked}: ${filter.checks?.map((kind) => checkNames[kind][language]).join('; ')}`,
     tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
     except: () => t.except,
   };

@@ -13,7 +13,9 @@ export function regionAround(point: Point, city: string): string {
 }
 
 /** «Чувашия» and «Чувашская» share their start; «Москва» and «Московская» do not. */
-const stemOf = (region: string): string => regionWordsOf(region)[0]?.replace(/(ия|ня|(ен)?ская)$/, '') ?? '';
+export const regionKey = (region: string): string => regionWordsOf(region)[0]?.replace(/(ия|ня|(ен)?ская)$/, '') ?? '';
 
 /** The bundled spelling of a region, so that it has one name with a city loaded or without. */
-export const regionNamed = remembered((name) => allRegions().find((region) => stemOf(region) === stemOf(name)) ?? name);
+export const regionNamed = remembered(
+  (name) => allRegions().find((region) => regionKey(region) === regionKey(name)) ?? name,
+);

@@ -4,7 +4,10 @@ import type { PackedId } from './shards/id-column.ts';
 import type { Region } from './shards/regions.ts';
 
 /** A single term, or all the terms that begin with `head` and are accepted. */
-export type TermPattern = string | { head: string; accepts: (term: string) => boolean };
+export type WordPattern = string | { head: string; accepts: (term: string) => boolean };
+
+/** Also any of some terms, among the listings that have one more. */
+export type TermPattern = WordPattern | { anyOf: string[]; within: string };
 
 /** A filter in the index's own terms. A listing must meet every part. */
 export interface Criteria {

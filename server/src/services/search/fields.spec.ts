@@ -44,6 +44,12 @@ const SEARCHED: Record<Column<typeof ENTRY_COLUMNS>, [value: unknown, SearchFilt
     { metroStation: 'Горьковская', maxMetroMinutes: 2 },
   ],
   address: ['Крепостная улица, 3', { street: 'ул. Крепостная' }],
+  region: ['Республика Карелия', { regions: ['Карелия'] }],
+  district: ['Петровский район', { districts: ['р-н Петровский'] }],
+  floor: [-3, { floorTo: -3 }],
+  buildingClass: ['D', { buildingClasses: ['D'] }],
+  condition: ['shell', { conditions: ['shell'] }],
+  checks: [{ lease: '2020-01-01T00:00:00.000Z' }, { checks: ['lease'] }],
   title: ['Мансарда', { q: 'мансарда' }],
   description: ['Есть пандус', { q: 'пандус' }],
 };

@@ -12,7 +12,7 @@ it('suggests the ten fullest streets, those of the seeker’s city first', async
   for (const count of [9, 2, 16, 5, 12, 1, 8, 15, 4, 11, 7, 14, 3, 10, 6, 13]) {
     const place = { city: count <= 3 ? 'Тверь' : 'Омск', address: `улица Полка ${count}-го, 1` };
     for (const [id, facts] of drawn.splice(0, count))
-      index.put(entryOf({ ...EMPTY_FACTS, ...facts, ...place, id } as Row));
+      index.put(entryOf({ ...EMPTY_FACTS, ...facts, ...place, id, stations: [] } as unknown as Row));
   }
   const counts = (city?: string) => index.gazetteer.suggest({ q: 'ул', city }).map(({ count }) => count);
   expect(counts()).toEqual([16, 15, 14, 13, 12, 11, 10, 9, 8, 7]);

@@ -1,18 +1,27 @@
 import { nameKey } from '#shared/language/words';
-import { addressWords, fullFormOf, streetKey, streetOf } from '#shared/places/streets';
+import { addressWords, fullFormOf, streetOf } from '#shared/places/streets';
+import { filterOfPlaces, type PlaceKind } from '#shared/search/places';
 import type { SuggestionQuery } from '#shared/search/search-api';
 import type { SearchSuggestion } from '#shared/search/search-results';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { districtOf, PLACE_KEYS } from './place-filters.ts';
 import type { Shard } from './shards/shard.ts';
 
-export const PLACES_PER_SLOT = 3;
+export const PLACES_PER_SLOT = 5;
 
 const MAX_SUGGESTIONS = 10;
 /** Half a surrogate pair and a NUL: no listing's text holds either. */
 const LABEL_END = '\ud800\0';
-const CONTEXT: Record<PlaceName['kind'], string> = { city: 'город', metro: 'станция метро', street: '' };
+const CONTEXT: Record<PlaceKind, string> = {
+  region: '',
+  city: 'город',
+  district: 'район',
+  metro: 'станция метро',
+  street: '',
+};
 
-export interface PlaceName extends Pick<SearchSuggestion, 'kind' | 'name' | 'city'> {
+export interface PlaceName extends Pick<SearchSuggestion, 'name' | 'city'> {
+  kind: PlaceKind;
   nameKey: string;
   cityKey: string;
 }
@@ -38,35 +47,51 @@ function byRank(a: Ranked, b: Ranked): number {
 }
 
 export function placesOf({
+  region,
   city,
+  district,
   metroStation,
   stations,
   address,
-}: Pick<ListingRow, 'city' | 'metroStation' | 'stations' | 'address'>): PlaceName[] {
+}: Pick<ListingRow, 'region' | 'city' | 'district' | 'metroStation' | 'stations' | 'address'>): PlaceName[] {
   const cityKey = nameKey(city);
   const street = streetOf(address, city) ?? '';
   const metro = metroStation ?? stations[0]?.name ?? '';
-  const places: PlaceName[] = [
-    { kind: 'city', name: city, nameKey: cityKey, city, cityKey },
-    { kind: 'metro', name: metro, nameKey: nameKey(metro), city, cityKey },
-    { kind: 'street', name: street, nameKey: streetKey(street), city, cityKey },
+  const place = (kind: PlaceKind, name: string): PlaceName => ({
+    kind,
+    name,
+    nameKey: PLACE_KEYS[kind](name),
+    city,
+    cityKey,
+  });
+  const places = [
+    { ...place('region', region ?? ''), city: '', cityKey: '' },
+    place('city', city),
+    place('district', district ?? districtOf(address) ?? ''),
+    place('metro', metro),
+    place('street', street),
   ];
   return places.filter((place) => place.nameKey !== '');
 }
 
-export function labelOf({ kind, name, nameKey, city, cityKey }: PlaceName): string {
-  return [` ${nameKey}| ${cityKey} ${CONTEXT[kind]}|${kind}:${cityKey}`, name, city].join('\0');
+export function labelOf({ kind, name, nameKey: key, city, cityKey }: PlaceName): string {
+  // A region's key is a stem, which its whole name would not begin.
+  return [
+    ` ${kind === 'region' ? nameKey(name) : key}| ${cityKey} ${CONTEXT[kind]}|${kind}:${cityKey}`,
+    name,
+    city,
+  ].join('\0');
 }
 
 function suggestionOf({ key, label, count, latSum, lonSum }: Place): SearchSuggestion {
   const [, name = '', city = ''] = label.split('\0');
-  const kind = key.slice(key.lastIndexOf('|') + 1, key.lastIndexOf(':')) as PlaceName['kind'];
-  const filter = { city: { city }, metro: { city, metroStation: name }, street: { city, street: name } }[kind];
+  const kind = key.slice(key.lastIndexOf('|') + 1, key.lastIndexOf(':')) as SearchSuggestion['kind'];
+  const filter = filterOfPlaces([{ kind, name, city }]);
   const centre = (sum: number): number => Math.round((sum / count) * 1e5) / 1e5;
   return { kind, name, city, count, lat: centre(latSum), lon: centre(lonSum), filter };
 }
 
-/** The cities, stations and streets of the published listings, numbered from 1. */
+/** The regions, cities, districts, stations and streets of the published listings, numbered from 1. */
 export class Gazetteer {
   readonly #places: Place[] = [];
   readonly #numbers = new Map<string, number>();
@@ -114,12 +139,21 @@ export class Gazetteer {
     const typed = addressWords(q).map((word) => [word, fullFormOf(word) ?? word].map((form) => ` ${form}`));
     const home = `:${nameKey(city ?? '')}`;
     const isCity = (key: string): boolean => key.includes('|city:');
+    const isWide = (key: string): boolean => isCity(key) || key.endsWith('|region:');
+    // Moscow and Saint Petersburg are regions too, and are offered once.
+    const repeatsCity = (key: string): boolean => {
+      const name = key.endsWith('|region:') && key.slice(1, key.indexOf('|'));
+      return !!name && this.#numbers.has(` ${name}| ${name} ${CONTEXT.city}|city:${name}`);
+    };
     const fits = (key: string): boolean => {
+      if (/\|(region|district):/.test(key)) return false;
       if (typed.length === 0) return q === '' && isCity(key);
       const comesBefore = (end: number) => (forms: string[]) => forms.some((form) => key.lastIndexOf(form, end) >= 0);
-      return typed.every(comesBefore(key.lastIndexOf('|'))) && typed.some(comesBefore(key.indexOf('|')));
+      return (
+        typed.every(comesBefore(key.lastIndexOf('|'))) && typed.some(comesBefore(key.indexOf('|'))) && !repeatsCity(key)
+      );
     };
-    const rankOf = ({ key, count }: Place): number => (!city || isCity(key) || key.endsWith(home) ? count : -1 / count);
+    const rankOf = ({ key, count }: Place): number => (!city || isWide(key) || key.endsWith(home) ? count : -1 / count);
 
     // «ул» fits most streets, so only the best few are kept in order.
     const best: Ranked[] = [];

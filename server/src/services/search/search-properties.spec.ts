@@ -4,9 +4,9 @@ import { EMPTY_FACTS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { FILTER_GROUP_NAMES, withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import { MAX_MAP_MARKS, SearchPage } from '#shared/search/search-results';
 import { marketplace } from '../../../test/marketplace.ts';
-import { anyBox, anyFilter, anyId, anyListing, NOW } from '../../../test/search/arbitraries.ts';
+import { anyBox, anyFilter, anyId, anyListing, eachPart, NOW } from '../../../test/search/arbitraries.ts';
 import { matching, sortedIds, type Row } from '../../../test/search/reference.ts';
-import { Search } from './search.ts';
+import { matcherOf, Search } from './search.ts';
 
 const ROUNDS = 6;
 const now = new Date(NOW);
@@ -134,6 +134,14 @@ it('equals a naive search through random publishing, editing and archiving', { t
         plugins: [fc.unbiased()],
       });
       await checkSuggestions(search, rows);
+    }
+    const matchers = rows.slice(0, 60).map((row) => ({ row, matches: matcherOf(row, now) }));
+    for (const part of eachPart) {
+      for (const filter of await draw(part, 3)) {
+        await checkFacets(services.search, rows, filter);
+        const alerted = matchers.filter(({ matches }) => matches(filter)).map(({ row }) => row);
+        expect(alerted).toEqual(matching(rows.slice(0, 60), filter, now));
+      }
     }
     if (seed % 2 === 0) await services.search.tidy();
   }

@@ -1,6 +1,7 @@
 import { SearchFilter, type FilterName } from '#shared/search/search-filter';
 
-type Lists = 'types' | 'features';
+const LISTS = ['types', 'features', 'buildingClasses', 'conditions', 'checks'] as const;
+type Lists = (typeof LISTS)[number];
 
 /** A filter as form fields hold it: every field is there, and an empty one is `null` or `[]`. */
 export type FilterDraft = {
@@ -10,5 +11,5 @@ export type FilterDraft = {
 export function draftOf(filter: SearchFilter): FilterDraft {
   const names = Object.keys(SearchFilter.shape) as FilterName[];
   const fields = Object.fromEntries(names.map((name) => [name, filter[name] ?? null]));
-  return { ...fields, types: filter.types ?? [], features: filter.features ?? [] } as FilterDraft;
+  return { ...fields, ...Object.fromEntries(LISTS.map((name) => [name, filter[name] ?? []])) } as FilterDraft;
 }

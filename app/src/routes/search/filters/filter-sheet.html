@@ -26,7 +26,7 @@
       />
     }
     @if (shows('all')) {
-      <kv-range-filter unit="₽" [label]="t().pricePerM2" [from]="fields.pricePerM2From" [to]="fields.pricePerM2To" />
+      <kv-rate-filter [fields]="fields" />
       <kv-range-filter
         unit="₽"
         [label]="t().allInPrice"
@@ -45,11 +45,35 @@
       }
 
       <h3>{{ t().premises }}</h3>
+      <kv-chips-field clearable [field]="fields.suits" [label]="t().suits" [options]="choices.businesses" />
+      @if (fields.suits.value()) {
+        <kv-checkbox-field [field]="fields.suitsUnknown">{{ t().suitsUnknown }}</kv-checkbox-field>
+      }
       <div class="columns">
         <kv-number-field [field]="fields.minPowerKw" [label]="t().power" [unit]="t().kw" />
         <kv-number-field [field]="fields.minCeilingM" [label]="t().ceiling" [unit]="t().metres" />
       </div>
       <kv-chips-field multiple [field]="fields.features" [label]="t().features" [options]="choices.features" />
+      <details #fold [open]="isUnfolded()" (toggle)="isUnfolded.set(fold.open)">
+        <summary>{{ t().more }}<ion-icon aria-hidden="true" [icon]="chevronDown" /></summary>
+        <div class="folded">
+          <kv-range-filter
+            signed
+            [label]="t().floor"
+            [hint]="t().floorHint"
+            [from]="fields.floorFrom"
+            [to]="fields.floorTo"
+          />
+          <kv-chips-field
+            multiple
+            [field]="fields.buildingClasses"
+            [label]="t().buildingClass"
+            [options]="choices.classes"
+          />
+          <kv-chips-field multiple [field]="fields.conditions" [label]="t().condition" [options]="choices.conditions" />
+          <kv-chips-field multiple [field]="fields.checks" [label]="t().checks" [options]="choices.checks" />
+        </div>
+      </details>
 
       @if (!isRent()) {
         <h3>{{ t().investment }}</h3>

@@ -1,4 +1,5 @@
-form {
+form,
+.folded {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 1rem;
@@ -16,6 +17,29 @@ h3 {
   font-size: 1.0625rem;
   font-weight: 700;
   border-top: 1px solid var(--kv-line);
+}
+
+summary {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 44px;
+  font-weight: 600;
+  color: var(--kv-action);
+  cursor: pointer;
+
+  &::-webkit-details-marker {
+    display: none;
+  }
+
+  ion-icon {
+    flex: none;
+  }
+
+  [open] > & ion-icon {
+    rotate: 180deg;
+  }
 }
 
 .columns {

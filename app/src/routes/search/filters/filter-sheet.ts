@@ -1,13 +1,25 @@
-import { Component, computed, effect, inject, input, model, untracked } from '@angular/core';
+import { Component, computed, effect, inject, input, model, signal, untracked } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronDown } from 'ionicons/icons';
 import { switchMap, timer } from 'rxjs';
 import { formatNumber } from '#shared/language/numbers';
-import { factLabels } from '#shared/listings/fact-texts';
+import { CHECK_KINDS } from '#shared/listings/checks';
+import { checkNames, conditionNames, factLabels } from '#shared/listings/fact-texts';
 import { FEATURES, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { typeNames } from '#shared/listings/listing-texts';
 import { searchApi } from '#shared/search/search-api';
-import { SearchFilter, withoutGroup, type FilterGroup } from '#shared/search/search-filter';
+import {
+  BUILDING_CLASSES,
+  CONDITIONS,
+  groupsInUse,
+  SearchFilter,
+  withoutGroup,
+  type FilterGroup,
+} from '#shared/search/search-filter';
+import { BUSINESS_PROFILES, BUSINESSES } from '#shared/trust/business-profiles';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
+import { CheckboxField } from '../../../shared/forms/checkbox-field';
 import { ChipsField } from '../../../shared/forms/chips-field';
 import { createForm } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
@@ -21,15 +33,17 @@ import { draftOf } from './filter-draft';
 import { dealKindChoices, filterTexts, periodChoices, tenantChoices } from './filter-texts';
 import type { FilterSection } from './quick-filters';
 import { RangeFilter } from './range-filter';
+import { RateFilter } from './rate-filter';
 
 const TYPING_PAUSE_MS = 150;
+const FOLDED: FilterGroup[] = ['floor', 'buildingClass', 'condition', 'checks'];
 
 /** Edits a copy of the filter, counting its matches as it changes. Only the main button applies it. */
 @Component({
   selector: 'kv-filter-sheet',
   templateUrl: './filter-sheet.html',
   styleUrl: './filter-sheet.scss',
-  imports: [Sheet, ChipsField, NumberField, RangeFilter, LocationHint, DropFilter],
+  imports: [IonIcon, Sheet, CheckboxField, ChipsField, NumberField, RangeFilter, RateFilter, LocationHint, DropFilter],
 })
 export class FilterSheet {
   readonly open = model.required<boolean>();
@@ -46,7 +60,13 @@ export class FilterSheet {
     periods: periodChoices,
     tenants: tenantChoices,
     features: FEATURES.map((value) => ({ value, label: factLabels[value] })),
+    businesses: BUSINESSES.map((value) => ({ value, label: BUSINESS_PROFILES[value].name })),
+    classes: BUILDING_CLASSES.map((value) => ({ value, label: value })),
+    conditions: CONDITIONS.map((value) => ({ value, label: conditionNames[value] })),
+    checks: CHECK_KINDS.map((value) => ({ value, label: checkNames[value] })),
   };
+  protected readonly chevronDown = chevronDown;
+  protected readonly isUnfolded = signal(false);
 
   protected readonly isRent = computed(() => this.form.fields.dealKind.value() === 'rent');
   protected readonly draft = computed(() => SearchFilter.safeParse(this.form.value()).data);
@@ -72,7 +92,10 @@ export class FilterSheet {
 
   constructor() {
     effect(() => {
-      if (this.open()) untracked(() => this.form.reset(draftOf(this.state.query())));
+      if (!this.open()) return;
+      const query = untracked(this.state.query);
+      this.form.reset(draftOf(query));
+      this.isUnfolded.set(groupsInUse(query).some((group) => FOLDED.includes(group)));
     });
     effect(() => {
       const origin = this.origin();
@@ -82,6 +105,12 @@ export class FilterSheet {
     effect(() => {
       const { tenanted, minYieldPct } = this.form.value();
       if (this.isRent() && (tenanted ?? minYieldPct) !== null) this.form.patch({ tenanted: null, minYieldPct: null });
+    });
+    effect(() => {
+      const { dealKind, yearlyRateFrom, yearlyRateTo, suits, suitsUnknown } = this.form.value();
+      if (dealKind === 'sale' && (yearlyRateFrom ?? yearlyRateTo) !== null)
+        this.form.patch({ yearlyRateFrom: null, yearlyRateTo: null });
+      if (suitsUnknown !== null && !(suits && suitsUnknown)) this.form.patch({ suitsUnknown: null });
     });
   }
 
@@ -102,7 +131,11 @@ export class FilterSheet {
 
   protected async apply(): Promise<void> {
     const filter = this.form.validate();
-    if (!filter) return;
+    if (!filter) {
+      const { floorFrom, floorTo } = this.form.fields;
+      if (floorFrom.problem() ?? floorTo.problem()) this.isUnfolded.set(true);
+      return;
+    }
     this.open.set(false);
     // The sheet starts to close in the tap's own frame, and the search changes after it.
     await afterPaint();

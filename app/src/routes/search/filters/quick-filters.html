@@ -9,8 +9,8 @@
     <ion-icon aria-hidden="true" [icon]="icons.optionsOutline" />
     {{ t().filters }}{{ inUse().length ? ' · ' + inUse().length : '' }}
   </button>
-  @for (chip of removable(); track chip.group) {
-    <button type="button" class="pill set" [attr.aria-label]="t().remove(chip.text)" (click)="state.drop(chip.group)">
+  @for (chip of removable(); track chip.key) {
+    <button type="button" class="pill set" [attr.aria-label]="t().remove(chip.text)" (click)="chip.remove()">
       <span class="truncate">{{ chip.text }}</span>
       <ion-icon aria-hidden="true" [icon]="icons.close" />
     </button>

@@ -1,10 +1,11 @@
 import { Component, computed, inject, output } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronDown, close, optionsOutline } from 'ionicons/icons';
+import { listedPlaces, withoutPlace } from '#shared/search/places';
 import { groupsInUse, type FilterGroup } from '#shared/search/search-filter';
 import { DeviceLocation } from '../../../services/device/device-location';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
-import { describeGroup } from '../../../shared/search/describe-filter';
+import { describeGroup, describePlace } from '../../../shared/search/describe-filter';
 import { LocationHint } from '../location-hint';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
@@ -44,12 +45,24 @@ export class QuickFilters {
   });
 
   protected readonly removable = computed(() =>
-    this.inUse().filter(({ group }) => !QUICK_GROUPS.some((quick) => quick === group)),
+    this.inUse()
+      .filter(({ group }) => !QUICK_GROUPS.some((quick) => quick === group))
+      .flatMap(({ group, text }) =>
+        group === 'places' ? this.placeChips() : [{ key: group, text, remove: () => this.state.drop(group) }],
+      ),
   );
 
   protected readonly quick = computed(() =>
     QUICK_GROUPS.map((group) => ({ group, text: this.inUse().find((used) => used.group === group)?.text })),
   );
+
+  private placeChips(): { key: string; text: string; remove: () => void }[] {
+    return listedPlaces(this.state.filter()).map((place) => ({
+      key: JSON.stringify(place),
+      text: describePlace(place, this.language()),
+      remove: () => this.state.set(withoutPlace(this.state.filter(), place)),
+    }));
+  }
 
   private describe(group: FilterGroup): string {
     const text = describeGroup(this.state.query(), group, this.language());

@@ -3,6 +3,7 @@
   @if (hint()) {
     <p class="muted small">{{ hint() }}</p>
   }
+  <ng-content />
   @if (bars(); as bars) {
     <div class="histogram">
       <div class="bars" aria-hidden="true">
@@ -37,7 +38,7 @@
     </div>
   }
   <div class="columns" [class.long]="isLong()">
-    <kv-number-field [field]="from()" [label]="t().from" [unit]="unit()" />
-    <kv-number-field [field]="to()" [label]="t().to" [unit]="unit()" />
+    <kv-number-field [field]="from()" [label]="t().from" [unit]="unit()" [signed]="signed()" />
+    <kv-number-field [field]="to()" [label]="t().to" [unit]="unit()" [signed]="signed()" />
   </div>
 </fieldset>

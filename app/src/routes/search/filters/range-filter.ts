@@ -1,4 +1,4 @@
-import { Component, computed, input } from '@angular/core';
+import { booleanAttribute, Component, computed, input } from '@angular/core';
 import type { Bar } from '#shared/search/search-results';
 import type { Field } from '../../../shared/forms/form';
 import { needsWholeRow, NumberField } from '../../../shared/forms/number-field';
@@ -14,7 +14,8 @@ import { filterTexts } from './filter-texts';
 })
 export class RangeFilter {
   readonly label = input.required<string>();
-  readonly unit = input.required<string>();
+  readonly unit = input<string>();
+  readonly signed = input(false, { transform: booleanAttribute });
   readonly from = input.required<Field<number | null>>();
   readonly to = input.required<Field<number | null>>();
   readonly hint = input<string>();

@@ -12,5 +12,8 @@ export const searchMapTexts = {
   showAll: { en: 'Show all', ru: 'Показать все' },
   pinsFailed: { en: 'Could not load the listings', ru: 'Не удалось загрузить объявления' },
   perMonth: { en: '/mo', ru: '/мес' },
+  draw: { en: 'Draw an area', ru: 'Обвести область' },
+  stopDrawing: { en: 'Stop drawing', ru: 'Не обводить' },
+  drawHint: { en: 'Draw a line around the place', ru: 'Обведите нужное место' },
   chosen: { en: 'At this point', ru: 'По этому адресу' },
 } as const satisfies Texts;

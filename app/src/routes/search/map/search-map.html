@@ -13,10 +13,13 @@
     @for (mark of shown(); track keyOf(mark)) {
       <kv-map-mark [mark]="mark" [chosen]="keyOf(mark) === keyOf(chosen())" (opened)="openMark(mark)" />
     }
+    <kv-drawn-area [polygon]="polygon()" [(isDrawing)]="isDrawing" (drawn)="searchWithin($event)" />
   </kv-map>
 }
 
-@if (marks.failure()) {
+@if (isDrawing()) {
+  <div class="note hint" role="status">{{ t().drawHint }}</div>
+} @else if (marks.failure()) {
   <div class="note" role="alert">
     {{ t().pinsFailed }}
     <button type="button" class="btn small plain" (click)="marks.reload()">{{ common().retry }}</button>
@@ -32,6 +35,6 @@
   <div class="note" role="status">{{ t().inView(view.total) }}</div>
 }
 
-@if (chosen(); as mark) {
+@if (!isDrawing() && chosen(); as mark) {
   <kv-map-cards [class.above]="isChosenLow()" [mark]="mark" [filter]="matching()" (closed)="chosen.set(undefined)" />
 }

@@ -29,6 +29,10 @@
   box-shadow: var(--kv-shadow);
 }
 
+.hint {
+  pointer-events: none;
+}
+
 kv-map-cards {
   position: absolute;
   inset: auto 12px 80px;

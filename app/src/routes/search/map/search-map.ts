@@ -1,5 +1,6 @@
 import { Component, computed, effect, inject, linkedSignal, output, signal, untracked, viewChild } from '@angular/core';
 import type { Box } from '#shared/search/geometry';
+import { anywhere } from '#shared/search/places';
 import { searchApi } from '#shared/search/search-api';
 import { withoutGroup } from '#shared/search/search-filter';
 import { Api } from '../../../services/api/api';
@@ -8,15 +9,17 @@ import { DeviceLocation } from '../../../services/device/device-location';
 import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { injectIsWide } from '../../../shared/layout/viewport';
-import type { Camera } from '../../../shared/map/camera';
+import { boxAround, type Camera } from '../../../shared/map/camera';
 import type { Footprint } from '../../../shared/map/footprints';
 import { GeoMap, type MapPosition } from '../../../shared/map/geo-map';
 import { MapMarker } from '../../../shared/map/map-marker';
 import { sameSearch, SearchState } from '../search-state';
+import { DrawnArea } from './drawn-area';
 import { framing, PADDING } from './framing';
 import { MapCards } from './map-cards';
 import { MapMark } from './map-mark';
 import { isPin, mergeMarks, type Mark } from './merge-marks';
+import { pointsOf } from './outline';
 import { searchMapTexts } from './search-map-texts';
 
 const WORLD: Box = [-180, -90, 180, 90];
@@ -31,7 +34,7 @@ const detailAt = (zoom: number): number => (zoom < 5 ? zoom + 2 : zoom);
   selector: 'kv-search-map',
   templateUrl: './search-map.html',
   styleUrl: './search-map.scss',
-  imports: [GeoMap, MapMarker, MapMark, MapCards],
+  imports: [GeoMap, MapMarker, MapMark, MapCards, DrawnArea],
 })
 export class SearchMap {
   readonly failed = output();
@@ -45,6 +48,10 @@ export class SearchMap {
   protected readonly common = injectTexts(commonTexts);
   protected readonly isWide = injectIsWide();
   protected readonly camera = signal<Camera | undefined>(undefined);
+  protected readonly isDrawing = signal(false);
+  protected readonly polygon = computed(() => this.state.filter().polygon, {
+    equal: (a, b) => String(a) === String(b),
+  });
 
   protected readonly matching = computed(
     () => ({ ...withoutGroup(this.state.query(), 'bbox'), sort: undefined, order: undefined }),
@@ -53,7 +60,10 @@ export class SearchMap {
   private readonly area = computed(() => this.state.filter().bbox, { equal: (a, b) => String(a) === String(b) });
 
   private readonly everywhere = injectRead(
-    () => (this.area() ? null : this.api.call(searchApi.map, { query: { ...this.matching(), bbox: WORLD, zoom: 0 } })),
+    () =>
+      (this.area() ?? this.polygon())
+        ? null
+        : this.api.call(searchApi.map, { query: { ...this.matching(), bbox: WORLD, zoom: 0 } }),
     { rereads: false },
   );
 
@@ -93,8 +103,13 @@ export class SearchMap {
       if (box && String(box) !== String(untracked(this.view)?.bbox)) this.camera.set({ box, padding: 0 });
     });
     effect(() => {
+      const polygon = this.polygon();
+      if (polygon && !this.area())
+        this.camera.set({ box: boxAround(pointsOf(polygon)), padding: PADDING, maxZoom: 17 });
+    });
+    effect(() => {
       const found = this.everywhere.value();
-      if (this.area() || !(found ?? this.everywhere.failure())) return;
+      if (this.area() || this.polygon() || !(found ?? this.everywhere.failure())) return;
       const marks = found ? [...found.pins, ...found.clusters] : [];
       this.camera.update((camera) => (camera && marks.length === 0 ? camera : framing(marks, innerWidth)));
     });
@@ -103,6 +118,11 @@ export class SearchMap {
   protected follow(view: MapPosition): void {
     this.view.set(view);
     if (view.isByUser) this.state.change({ bbox: view.bbox });
+  }
+
+  /** The drawn area takes the place of any that were named. */
+  protected searchWithin(polygon: number[]): void {
+    this.state.set({ ...anywhere(this.state.filter()), polygon });
   }
 
   protected openMark(mark: Mark): void {

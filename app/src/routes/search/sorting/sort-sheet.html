@@ -1,6 +1,6 @@
 <kv-sheet [heading]="t().title" [(open)]="open">
   <div>
-    @for (sort of sorts; track sort) {
+    @for (sort of sorts(); track sort) {
       @let isCurrent = sort === current().sort;
       <div class="choice" [class.current]="isCurrent">
         <button

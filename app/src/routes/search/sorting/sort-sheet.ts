@@ -25,9 +25,12 @@ export class SortSheet {
   protected readonly origin = this.state.origin;
   protected readonly t = injectTexts(texts);
   protected readonly checkmark = checkmark;
-  protected readonly sorts = SORTS;
   protected readonly names = sortNames;
   protected readonly current = computed(() => sortInUse(this.state.query()));
+  /** Only premises for sale have a yield. */
+  protected readonly sorts = computed(() =>
+    SORTS.filter((sort) => sort !== 'yield' || this.state.filter().dealKind !== 'rent' || sort === this.current().sort),
+  );
   protected readonly orders = computed((): Order[] =>
     defaultOrder(this.current().sort) === 'asc' ? ['asc', 'desc'] : ['desc', 'asc'],
   );

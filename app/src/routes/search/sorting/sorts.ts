@@ -32,6 +32,11 @@ export const sortNames: Record<Sort, Record<Order | 'name', Text>> = {
     asc: { en: 'Cheapest all-in', ru: 'Дешевле с расходами' },
     desc: { en: 'Dearest all-in', ru: 'Дороже с расходами' },
   },
+  yield: {
+    name: { en: 'Yield', ru: 'По доходности' },
+    asc: { en: 'Lowest yield first', ru: 'Доходность ниже' },
+    desc: { en: 'Highest yield first', ru: 'Доходность выше' },
+  },
   newest: {
     name: { en: 'Newest', ru: 'По дате' },
     asc: { en: 'Oldest first', ru: 'Сначала старые' },

@@ -34,7 +34,7 @@ it('equals a naive search in large shards, packed and changed since', { timeout:
 
   for (const [seed, count] of [12_000, 600].entries()) {
     for (const [id, facts] of await draw(fc.tuple(anyId, anyListing), count, seed)) {
-      const row = { ...EMPTY_FACTS, ...facts, id } as Row;
+      const row = { ...EMPTY_FACTS, ...facts, id, stations: [] } as unknown as Row;
       rows.set(id, row);
       index.put(entryOf(row));
     }

@@ -1,7 +1,7 @@
 import type { Point } from '#shared/search/geometry';
 import { DEFAULT_SORT, defaultOrder, positionOf, type SearchFilter } from '#shared/search/search-filter';
 import type { Criteria } from '../conditions.ts';
-import { SORT_FIELDS, type RankedField } from '../fields.ts';
+import { sortFieldOf, type RankedField } from '../fields.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { DistanceCollector } from './distance-collector.ts';
@@ -17,7 +17,7 @@ interface Ordering {
 
 export function orderingOf(filter: SearchFilter): Ordering {
   const { sort = DEFAULT_SORT, order = defaultOrder(sort) } = filter;
-  const by = sort === 'distance' ? (positionOf(filter) ?? SORT_FIELDS.newest) : SORT_FIELDS[sort];
+  const by = sort === 'distance' ? (positionOf(filter) ?? 'publishedAt') : sortFieldOf(sort, order);
   return { by, sign: order === 'asc' ? 1 : -1 };
 }
 

@@ -1,6 +1,6 @@
 import { emptyBits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
-import type { TermPattern } from '../conditions.ts';
+import type { TermPattern, WordPattern } from '../conditions.ts';
 import { TermBuffer } from './term-buffer.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
 import { SlotSet } from './slot-set.ts';
@@ -9,7 +9,7 @@ function firstFrom(list: TermList, term: string): number {
   return bisect(list.size, (index) => list.termAt(index) < term);
 }
 
-function markPattern(list: TermList, pattern: TermPattern, slots: SlotSet): void {
+function markPattern(list: TermList, pattern: WordPattern, slots: SlotSet): void {
   if (typeof pattern === 'string') {
     const index = firstFrom(list, pattern);
     if (index < list.size && list.termAt(index) === pattern) list.mark(index, slots);
@@ -29,11 +29,15 @@ export class Postings {
   /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
   readonly #common: Map<string, SlotSet>;
   readonly #found: SlotSet;
+  readonly #scope: SlotSet;
+  readonly #unscoped: SlotSet;
 
   constructor(data: PackedTermsData, capacity: number) {
     this.#packed = new PackedTerms(data);
     this.#common = new Map([...this.#packed.common].map(([index, slots]) => [this.#packed.termAt(index), slots]));
     this.#found = new SlotSet(emptyBits(capacity));
+    this.#scope = new SlotSet(emptyBits(capacity));
+    this.#unscoped = new SlotSet(emptyBits(capacity));
   }
 
   add(terms: Iterable<string>, slot: number): void {
@@ -50,10 +54,21 @@ export class Postings {
     if (common) return common;
     const found = this.#found.clear();
     for (const pattern of patterns) {
-      markPattern(this.#packed, pattern, found);
-      markPattern(this.#buffer, pattern, found);
+      if (typeof pattern === 'string' || 'head' in pattern) this.#mark([pattern], found);
+      else {
+        const scope = this.#bitmapOf(pattern.within) ?? this.#mark([pattern.within], this.#scope.clear());
+        if (!scope.isEmpty()) found.addShared(this.#mark(pattern.anyOf, this.#unscoped.clear()), scope);
+      }
     }
     return found;
+  }
+
+  #mark(patterns: readonly WordPattern[], slots: SlotSet): SlotSet {
+    for (const pattern of patterns) {
+      markPattern(this.#packed, pattern, slots);
+      markPattern(this.#buffer, pattern, slots);
+    }
+    return slots;
   }
 
   /** As `find`, in two parts that may be one. Two common terms are then used where they lie. */

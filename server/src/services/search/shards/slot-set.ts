@@ -1,4 +1,4 @@
-import { addBit, emptyBits, unite, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, forEachBit, hasBit, unite, type Bits } from '../../../utils/bits.ts';
 import { RUN_BLOCKS, runOf } from './positions.ts';
 
 /** Some slots of a shard, with the runs that have any, so that a scan can pass over the others unread. */
@@ -26,8 +26,23 @@ export class SlotSet {
     unite(this.runs, other.runs);
   }
 
+  /** Adds the slots that are in both sets. */
+  addShared(one: SlotSet, other: SlotSet): void {
+    forEachBit(one.runs, (run) => {
+      if (!hasBit(other.runs, run)) return;
+      addBit(this.runs, run);
+      const end = Math.min((run + 1) * RUN_BLOCKS, this.words.length);
+      for (let block = run * RUN_BLOCKS; block < end; block++)
+        this.words[block] = (this.words[block] ?? 0) | ((one.words[block] ?? 0) & (other.words[block] ?? 0));
+    });
+  }
+
+  isEmpty(): boolean {
+    return this.runs.every((word) => word === 0);
+  }
+
   clear(): this {
-    if (this.runs.every((word) => word === 0)) return this;
+    if (this.isEmpty()) return this;
     this.words.fill(0);
     this.runs.fill(0);
     return this;

@@ -1,11 +1,11 @@
 import { addressWords, fullFormOf } from '#shared/places/streets';
-import type { TermPattern } from '../conditions.ts';
+import type { WordPattern } from '../conditions.ts';
 import { formsOf } from './word-forms.ts';
 
 /** «склад в Казани» should find a text that says «Казань, склад», and «г. Казань» too. «без» and «не» are not here: they change the sense. */
 const SMALL_WORDS = new Set('в во на у с со к по для под от до из за и или около возле рядом г м д'.split(' '));
 
-function wordPattern(word: string, isLast: boolean): TermPattern {
+function wordPattern(word: string, isLast: boolean): WordPattern {
   const forms = formsOf(word);
   if (forms.size === 1 && !isLast) return word;
   let head = word;
@@ -14,7 +14,7 @@ function wordPattern(word: string, isLast: boolean): TermPattern {
 }
 
 /** Text without a word in it finds nothing. */
-export function wordGroups(text: string): TermPattern[][] {
+export function wordGroups(text: string): WordPattern[][] {
   const typed = addressWords(text);
   if (typed.length === 0) return [[]];
   const telling = typed.filter((word) => !SMALL_WORDS.has(word));
