@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
-import type { Box, Point } from '#shared/search/geometry';
+import type { LatLon } from './point-index.ts';
 import { indexPolygon } from './polygon-index.ts';
 
+type Box = [west: number, south: number, east: number, north: number];
 export type Rings = number[][][];
 
 export function boxOfPositions(positions: Iterable<readonly number[]>): Box {
@@ -16,14 +17,14 @@ export function boxOfPositions(positions: Iterable<readonly number[]>): Box {
 }
 
 /** Finds the areas that hold a point. An area's rings are all its outlines and holes, as `[lon, lat]`. */
-export function indexAreas<Area extends { rings: Rings }>(areas: readonly Area[]): (point: Point) => Area[] {
+export function indexAreas<Area extends { rings: Rings }>(areas: readonly Area[]): (point: LatLon) => Area[] {
   if (areas.length === 0) return () => [];
   const tree = new Flatbush(areas.length);
   for (const { rings } of areas) tree.add(...boxOfPositions(rings.flat()));
   tree.finish();
   const tests = new Map<Area, ReturnType<typeof indexPolygon>>();
 
-  function holds(area: Area, { lat, lon }: Point): boolean {
+  function holds(area: Area, { lat, lon }: LatLon): boolean {
     const test = tests.get(area) ?? indexPolygon(area.rings);
     tests.set(area, test);
     return test(lon, lat);

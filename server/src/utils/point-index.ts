@@ -1,11 +1,15 @@
 import Flatbush from 'flatbush';
-import { EARTH_RADIUS_KM, RADIANS, type Point } from '#shared/search/geometry';
 
-const METRES_IN_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS;
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+const METRES_IN_DEGREE = 111_195;
 
 /** How many degrees north and east a distance is, at a point. */
-export function degreesIn(metres: number, { lat }: Point): Point {
-  return { lat: metres / METRES_IN_DEGREE, lon: metres / METRES_IN_DEGREE / Math.cos(lat * RADIANS) };
+export function degreesIn(metres: number, { lat }: LatLon): LatLon {
+  return { lat: metres / METRES_IN_DEGREE, lon: metres / METRES_IN_DEGREE / Math.cos((lat * Math.PI) / 180) };
 }
 
 export interface Near<Item> {
@@ -14,7 +18,7 @@ export interface Near<Item> {
 }
 
 /** Finds points within a few kilometres, over which the Earth is as good as flat. */
-export class PointIndex<Item extends Point> {
+export class PointIndex<Item extends LatLon> {
   readonly #items: readonly Item[];
   readonly #tree: Flatbush | undefined;
 
@@ -27,7 +31,7 @@ export class PointIndex<Item extends Point> {
   }
 
   /** In no order. */
-  within(centre: Point, reachM: number): Near<Item>[] {
+  within(centre: LatLon, reachM: number): Near<Item>[] {
     const { lat, lon } = centre;
     const span = degreesIn(reachM, centre);
     const found: Near<Item>[] = [];
@@ -40,7 +44,7 @@ export class PointIndex<Item extends Point> {
     return found;
   }
 
-  nearest(centre: Point, reachM: number): Near<Item> | undefined {
+  nearest(centre: LatLon, reachM: number): Near<Item> | undefined {
     return this.within(centre, reachM).sort(nearestFirst)[0];
   }
 }

@@ -13,7 +13,7 @@ const KAZAN: Point = { lat: 55.79, lon: 49.12 };
 export const inKazan = (east: number, north: number) => pointAt(KAZAN, [east, north]);
 
 /** Each street runs east at this many metres north, with a house every 100 m from the middle. */
-export const STREETS: Record<string, [north: number, ...numbers: string[]]> = {
+const STREETS: Record<string, [north: number, ...numbers: string[]]> = {
   'улица Руставели': [0, '14', '14 с6', '17к1', '27А с1', '21А кБ', '29/16', 'вл.4', '9/2 с1'],
   'Невский проспект': [200, '32-34', '2 литБ', '28-30 к10', '5А'],
   'Садовая улица': [400, '3', '7'],

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { placesApi } from '#shared/places/places-api';
 import { addressAt } from '../../services/city/addresses/find-address.ts';
 import { atlasOf } from '../../services/city/atlas.ts';
-import { confirmAddress, suggestAddresses } from '../../services/places/addresses.ts';
+import { confirmAddress, suggestAddresses } from '../../services/geocoding/addresses.ts';
 import { distantTowns } from '../../services/places/distant-towns.ts';
 import { checkServiceAreaFile, isInServiceArea } from '../../services/places/service-area.ts';
 import { findTown, nearestTown } from '../../services/places/towns.ts';

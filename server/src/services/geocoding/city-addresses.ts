@@ -2,9 +2,9 @@ import type { Place } from '#shared/places/place';
 import { suggestPlaces } from '../city/addresses/find-address.ts';
 import type { Atlas } from '../city/atlas.ts';
 import { districtAt } from '../city/whereabouts.ts';
-import type { AddressProvider } from './address-provider.ts';
-import { townAddresses } from './town-addresses.ts';
-import { townsStartingWith } from './towns.ts';
+import type { AddressProvider } from '../places/address-provider.ts';
+import { townAddresses } from '../places/town-addresses.ts';
+import { townsStartingWith } from '../places/towns.ts';
 
 const MARK = 'osm';
 const MAX_SUGGESTIONS = 6;

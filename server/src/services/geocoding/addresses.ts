@@ -5,12 +5,12 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import { atlasOf } from '../city/atlas.ts';
 import { spend, type RateLimit } from '../limits/rate-limit.ts';
-import type { AddressProvider } from './address-provider.ts';
+import type { AddressProvider } from '../places/address-provider.ts';
 import { cityAddresses } from './city-addresses.ts';
-import { dadataAddresses } from './dadata-addresses.ts';
-import { mapboxAddresses } from './mapbox-addresses.ts';
-import { townAddresses } from './town-addresses.ts';
-import { nearestTown } from './towns.ts';
+import { dadataAddresses } from '../places/dadata-addresses.ts';
+import { mapboxAddresses } from '../places/mapbox-addresses.ts';
+import { townAddresses } from '../places/town-addresses.ts';
+import { nearestTown } from '../places/towns.ts';
 
 type Needs = Pick<Core, 'db' | 'clock' | 'settings' | 'log'>;
 

@@ -1,7 +1,7 @@
 import type { Geometry } from 'geojson';
 import type { TileLayer } from '#shared/city/street-map';
-import { classifier, type Shape } from '../extract/shapes.ts';
-import { isEntrance, isStation } from '../extract/stations.ts';
+import { classifier, type Shape } from './shapes.ts';
+import { isEntrance, isStation } from './stations.ts';
 
 /** What the map draws of a shape, from the zoom `from`. */
 export interface MapFeature {

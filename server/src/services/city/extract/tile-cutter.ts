@@ -10,10 +10,10 @@ import { TILE_ZOOMS } from '#shared/city/street-map';
 import type { Box } from '#shared/search/geometry';
 import type { Entry } from '../../../utils/archive.ts';
 import { boxOfPositions } from '../../../utils/area-index.ts';
-import { append } from '../extract/shapes.ts';
+import { append } from './shapes.ts';
 import { tileKey } from '../records.ts';
 import type { MapFeature } from './map-features.ts';
-import { boxOfTile, overlapOf, tilesIn, type Tile } from './tile-grid.ts';
+import { boxOfTile, overlapOf, tilesIn, type Tile } from '../tiles/tile-grid.ts';
 
 const CLOSE_ZOOM = 12;
 /** Each sheet is one tile at its first zoom, and is cut into all the tiles under it down to its last. */
