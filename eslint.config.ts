@@ -15,6 +15,23 @@ const PROJECTS = {
   'e2e/tsconfig.json': ['bench/app.ts', 'bench/app/*.ts'],
 };
 
+const ZOD_IMPORT = {
+  selector: 'ImportDeclaration[source.value="zod"] > :matches(ImportSpecifier, ImportDefaultSpecifier)',
+  message: "Write `import * as z from 'zod'`: a named import makes zod four times larger in the bundle.",
+};
+
+const OWNER_ID = ':matches(MemberExpression[property.name="ownerId"], Identifier[name="ownerId"])';
+
+/** In turn: `===`, a list of recipients, `where('ownerId', …)`, `where(…, ownerId)`, `and({ ownerId })`, and raw SQL. */
+const OWNER_COMPARISONS = [
+  `BinaryExpression > ${OWNER_ID}`,
+  `ArrayExpression > ${OWNER_ID}`,
+  String.raw`CallExpression[arguments.length=3][arguments.0.value=/(^|\.)ownerId$/]`,
+  `CallExpression[arguments.1.value=/^(=|!=|<>)$/] > ${OWNER_ID}`,
+  'CallExpression[callee.property.name=/^(and|or)$/] > ObjectExpression > Property[key.name="ownerId"]',
+  String.raw`TemplateElement[value.raw=/owner_id\s*(=|<>|!=|in\b)|(=|<>)\s*(\w+\.)?owner_id|^\s*(not )?in \([^)]*owner_id/]`,
+].map((selector) => ({ selector, message: 'Ask server/src/services/access who may see, act or be told.' }));
+
 function forbidImports(group: string[], message: string): Linter.RulesRecord {
   return { 'no-restricted-imports': ['error', { patterns: [{ group, message, allowTypeImports: true }] }] };
 }
@@ -31,13 +48,7 @@ export default defineConfig(
       'max-lines': ['error', 300],
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-irregular-whitespace': ['error', { skipTemplates: true, skipRegExps: true }],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportDeclaration[source.value="zod"] > :matches(ImportSpecifier, ImportDefaultSpecifier)',
-          message: "Write `import * as z from 'zod'`: a named import makes zod four times larger in the bundle.",
-        },
-      ],
+      'no-restricted-syntax': ['error', ZOD_IMPORT],
     },
   },
   Object.entries(PROJECTS).map(([project, files]) => ({
@@ -82,6 +93,11 @@ export default defineConfig(
       ['@angular/common/http', '@capacitor/*', 'capacitor-*'],
       'HTTP calls and device plugins belong in app/src/services.',
     ),
+  },
+  {
+    files: ['server/src/**/*.ts', 'shared/src/**/*.ts'],
+    ignores: [...TESTS, 'server/src/services/access/**', 'server/src/shared/database/migrations/**'],
+    rules: { 'no-restricted-syntax': ['error', ZOD_IMPORT, ...OWNER_COMPARISONS] },
   },
   {
     files: ['server/src/{routes,utils}/**/*.ts', 'shared/src/**/*.ts'],

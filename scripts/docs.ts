@@ -1,3 +1,4 @@
 // Writes the pages that are generated from the code.
+import './layers-picture.ts';
 import './openapi.ts';
 import './workflows.ts';

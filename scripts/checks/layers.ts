@@ -5,7 +5,11 @@ export type FolderImports = Map<string, Map<string, string>>;
 
 /** A folder stands for all that is below it. Imports of types count; tests do not. */
 export async function folderImports(...roots: string[]): Promise<FolderImports> {
-  const options = { includeOnly: roots.map((root) => `^${root}/`), exclude: '\\.spec\\.ts$', tsPreCompilationDeps: true };
+  const options = {
+    includeOnly: roots.map((root) => `^${root}/`),
+    exclude: '\\.spec\\.ts$',
+    tsPreCompilationDeps: true,
+  };
   const { output } = await cruise(roots, options);
   if (typeof output === 'string') throw new Error(output);
 
@@ -16,7 +20,10 @@ export async function folderImports(...roots: string[]): Promise<FolderImports> 
       const depth = from.findIndex((name, place) => name !== to[place]) + 1;
       if (depth === from.length || depth === to.length) continue;
       const [importer, imported] = [from.slice(0, depth).join('/'), to.slice(0, depth).join('/')];
-      imports.set(importer, (imports.get(importer) ?? new Map<string, string>()).set(imported, `${source} → ${resolved}`));
+      imports.set(
+        importer,
+        (imports.get(importer) ?? new Map<string, string>()).set(imported, `${source} → ${resolved}`),
+      );
     }
   }
   return imports;

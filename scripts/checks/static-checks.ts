@@ -8,6 +8,7 @@ const CHECKS = {
   types: ['tsc'],
   formatting: ['prettier', '--check', '--cache', '--cache-location', '.cache/prettier', '--log-level', 'warn', '.'],
   'import rules': ['depcruise', 'app/src', 'server/src', 'shared/src'],
+  'folder layers': ['node', 'scripts/check-layers.ts'],
   'unused code': ['knip'],
 };
 

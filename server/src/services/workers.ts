@@ -14,7 +14,7 @@ import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
-import { trustJobs } from './archiving/archiving-jobs.ts';
+import { archivingJobs } from './archiving/archiving-jobs.ts';
 
 export interface WorkerNeeds extends Core, WithStore, WithMailer {
   search: Search;
@@ -22,6 +22,7 @@ export interface WorkerNeeds extends Core, WithStore, WithMailer {
 
 const JOBS = [
   accountsJobs,
+  archivingJobs,
   cityJobs,
   dealsJobs,
   deskJobs,
@@ -32,7 +33,6 @@ const JOBS = [
   privacyJobs,
   savedSearchesJobs,
   storageJobs,
-  trustJobs,
 ];
 
 export function workersOf(needs: WorkerNeeds): Worker[] {

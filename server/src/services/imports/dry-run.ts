@@ -4,7 +4,7 @@ import { readArchive } from './photos/archive.ts';
 import { planImport, type Plan } from './planning/plan-import.ts';
 import type { AreaSettings } from './planning/row-needs.ts';
 import { readApart } from './reading/read-apart.ts';
-import { readAsRemembered, type Holdings } from './sources/read-as-remembered.ts';
+import { readAsRemembered, type Holdings } from './planning/read-as-remembered.ts';
 
 export interface WholeImport {
   upload: Upload;

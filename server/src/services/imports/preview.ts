@@ -27,7 +27,7 @@ import { knownListings } from '../cabinet/known-listings.ts';
 import { planImport } from './planning/plan-import.ts';
 import { attentionOf, type PlannedRow } from './planning/plan-row.ts';
 import { readApart } from './reading/read-apart.ts';
-import { readAsRemembered, type FirstReading, type Holdings } from './sources/read-as-remembered.ts';
+import { readAsRemembered, type FirstReading, type Holdings } from './planning/read-as-remembered.ts';
 import { ownSource, ownSources } from './sources/source-records.ts';
 
 export type ImportNeeds = Transactor & FileNeeds;

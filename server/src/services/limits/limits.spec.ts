@@ -39,7 +39,7 @@ describe('a meter', () => {
         } catch (error) {
           expect(error).toMatchObject({ status: 429, retryAfterSeconds: 45 });
         }
-        await meter.settle();
+        await meter.flush();
       }
     }
     expect(admitted).toBeGreaterThanOrEqual(200);

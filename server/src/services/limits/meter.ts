@@ -42,7 +42,7 @@ export class Meter {
     this.#reporting.add(reporting);
   }
 
-  async settle(): Promise<void> {
+  async flush(): Promise<void> {
     await Promise.all(this.#reporting);
   }
 

@@ -8,6 +8,7 @@ import { derivedPrices, withoutIdleVatRate } from '#shared/listings/prices';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { requireRole } from '../access/ownership.ts';
 import { whereaboutsColumns } from '../city/locate-listings.ts';
 import { releaseFiles } from '../files/file-uses.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
@@ -49,7 +50,7 @@ export async function createListing(
 
 export async function lockOwnListing(work: Work, actor: Actor, id: string): Promise<ListingRow> {
   const listing = await lockVisibleListing(work, actor, id);
-  if (listing.ownerId !== actor.id) throw new Refusal('forbidden');
+  requireRole(listing, actor, 'owner');
   return listing;
 }
 

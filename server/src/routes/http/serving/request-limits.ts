@@ -65,6 +65,6 @@ export function limitRequests(app: FastifyInstance, services: Services): void {
     done();
   });
   app.addHook('onClose', async () => {
-    await Promise.all(Object.values(meters).map((meter) => meter.settle()));
+    await Promise.all(Object.values(meters).map((meter) => meter.flush()));
   });
 }

@@ -1,10 +1,10 @@
 import type { ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
-import type { Holdings, SourcedFile } from '../sources/read-as-remembered.ts';
 import { locateRow } from './locate-row.ts';
 import { matchRows } from './match-rows.ts';
 import { planRow, type PlannedRow } from './plan-row.ts';
+import type { Holdings, SourcedFile } from './read-as-remembered.ts';
 import type { AreaSettings } from './row-needs.ts';
 import { isAddress, photoFinder } from './row-photos.ts';
 import { secondLookAt } from './second-look.ts';

@@ -3,9 +3,9 @@ import type { ImportOptions, ImportSummary, SourceChoices } from '#shared/import
 import type { KnownListing } from '../../cabinet/known-listings.ts';
 import type { Atlas } from '../../city/atlas.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
-import { correctionsFor, mayHaveHeaders } from './choices.ts';
-import { recogniseSource } from './recognise.ts';
-import { kindOf, type SourceRecord } from './source-records.ts';
+import { correctionsFor, mayHaveHeaders } from '../sources/choices.ts';
+import { recogniseSource } from './recognise-source.ts';
+import { kindOf, type SourceRecord } from '../sources/source-records.ts';
 
 /** What an owner has, against which a file is read. The sources come latest first. */
 export interface Holdings {

@@ -1,7 +1,7 @@
 import { unhurried } from '../../../utils/unhurried.ts';
-import { addressKey, fingerprintOf, premisesKey } from '../planning/identity.ts';
+import { addressKey, fingerprintOf, premisesKey } from './identity.ts';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
-import { likenessOf, placeVerdict, versionsOf } from '../planning/likeness.ts';
+import { likenessOf, placeVerdict, versionsOf } from './likeness.ts';
 import type { FileRow } from '../rows/file-row.ts';
 
 export interface Candidate {
