@@ -17,6 +17,7 @@ RUN ln -s /kvadrat/bin/kvadrat.js /usr/local/bin/kvadrat && install -d -o node -
 
 USER node
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=8080 DATA_DIR=/data
+ENV MALLOC_ARENA_MAX=1 NODE_OPTIONS=--max-semi-space-size=16
 VOLUME /data
 EXPOSE 8080
 HEALTHCHECK --interval=10s --start-period=2m CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/api/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
