@@ -35,6 +35,11 @@ export function titleKey(facts: Facts): string {
   return `${premisesKey(facts)}|${tellingWords(facts.title).join(' ')}`;
 }
 
+/** Tells apart the rooms of one size on one floor. */
+export function wordingKey(facts: Facts): string {
+  return [titleKey(facts), facts.type, facts.description].join('|');
+}
+
 /** Equal for two rows that say the same. */
 export function fingerprintOf({ facts, photos }: FileRow): string {
   // A point that we found by the address is not something that the file says.

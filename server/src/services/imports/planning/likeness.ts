@@ -13,6 +13,8 @@ type PlaceVerdict = Likeness | 'unknown';
 
 const SAME_BUILDING_KM = 0.03;
 const ANOTHER_PLACE_KM = 0.5;
+/** Measuring again changes an area by no more than this share. */
+const REMEASURED = 0.1;
 const UNIT_FACTS = ['type', 'dealKind', 'areaM2', 'floor'] as const;
 
 /** A listing as it stands, and as its file last had it: the owner may have corrected it since. */
@@ -58,4 +60,20 @@ export function likenessOf({ facts }: FileRow, listing: KnownListing): Likeness 
       UNIT_FACTS.filter((name) => facts[name] != null && known[name] != null && facts[name] !== known[name]).length,
   );
   return Math.min(...differences) <= (place === 'same' ? 1 : 0) ? 'same' : 'unsure';
+}
+
+/**
+ * Whether the row may be written over the listing unasked. Within one building an id or a size can pass to another unit,
+ * so a new area or floor counts as a correction only where the file's own words, or its smallness, bear that out.
+ */
+export function isSameUnit({ facts, inferred }: FileRow, listing: KnownListing): boolean {
+  return versionsOf(listing).some((known) => {
+    const isStated = (name: keyof Facts): boolean => facts[name] != null && known[name] != null && known[name] !== '';
+    const differs = (name: keyof Facts): boolean => isStated(name) && facts[name] !== known[name];
+    if (differs('type') || differs('dealKind')) return false;
+    if (!differs('areaM2') && !differs('floor')) return true;
+    const words = (['title', 'description'] as const).filter((name) => isStated(name) && !inferred.includes(name));
+    if (words.length > 0) return !words.some(differs);
+    return !differs('floor') && Math.abs(Number(facts.areaM2) / Number(known.areaM2) - 1) <= REMEASURED;
+  });
 }

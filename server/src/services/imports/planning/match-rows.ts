@@ -2,9 +2,9 @@ import type { Text } from '#shared/language/language';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { unhurried } from '../../../utils/unhurried.ts';
 import type { FileRow } from '../rows/file-row.ts';
-import { addressKey, fingerprintOf, premisesKey, titleKey } from './identity.ts';
+import { addressKey, fingerprintOf, premisesKey, titleKey, wordingKey } from './identity.ts';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
-import { likenessOf, placeVerdict, versionsOf } from './likeness.ts';
+import { isSameUnit, likenessOf, placeVerdict, versionsOf } from './likeness.ts';
 import { planTexts } from './plan-texts.ts';
 
 /** A row is a listing, or may be one and its owner must say, or cannot be imported. A new row has no match. */
@@ -53,11 +53,14 @@ const by = (keyOf: (facts: Partial<ListingFacts>) => string): Pass => ({
   ofListing: (listing) => versionsOf(listing).map(keyOf),
 });
 
-const BY_ID_AND_PREMISES: Pass = {
-  ofRow: ({ externalId, facts }) => `${externalId}|${premisesKey(facts)}`,
-  ofListing: (listing) => versionsOf(listing).map((facts) => `${listing.externalId}|${premisesKey(facts)}`),
-};
-const UNDER_ANOTHER_ID: Pass = { ...by(premisesKey), whenSeveral: 'pairInOrder', asks: true };
+/** Where ids are row numbers, sorting or taking out a row gives units their neighbours' ids, so those are asked about. */
+const BY_ID: Pass[] = [wordingKey, premisesKey].flatMap((keyOf) => [
+  {
+    ofRow: ({ externalId, facts }) => `${externalId}|${keyOf(facts)}`,
+    ofListing: (listing) => versionsOf(listing).map((facts) => `${listing.externalId}|${keyOf(facts)}`),
+  },
+  { ...by(keyOf), whenSeveral: 'pairInOrder', asks: true },
+]);
 const WITH_ANOTHER_AREA: Pass = {
   ...by((facts) => [addressKey(facts), facts.floor, facts.dealKind].join('|')),
   whenSeveral: 'pairInOrder',
@@ -88,7 +91,8 @@ async function matchByPass(rows: FileRow[], listings: KnownListing[], pass: Pass
     if (count === 1 || pass.whenSeveral === 'pairInOrder') {
       for (const [place, row] of group.entries()) {
         const listing = candidates[place];
-        if (listing && placeVerdict(row.facts, listing) !== 'other') take(found, row, [listing], !pass.asks);
+        if (listing && placeVerdict(row.facts, listing) !== 'other')
+          take(found, row, [listing], !pass.asks && isSameUnit(row, listing));
       }
     } else if (candidates.length > 0 && pass.whenSeveral === 'refuse') {
       for (const row of group) found.matchOf.set(row, { doubt: planTexts.ambiguous(count) });
@@ -132,10 +136,15 @@ export async function matchRows(rows: FileRow[], listings: KnownListing[], scope
     namesakes.filter((each) => likenessOf(row, each) === likeness);
 
   matchExported(offered, listings, found);
-  await matchByPass(withId, named, BY_ID_AND_PREMISES, found);
-  // Where ids are row numbers, taking out one row gives every later unit its neighbour's id.
-  await matchByPass(withId, named, UNDER_ANOTHER_ID, found);
-  await withNamesakes(withId, named, found, (row, namesakes) => take(found, row, alike(row, namesakes, 'same'), true));
+  for (const pass of BY_ID) await matchByPass(withId, named, pass, found);
+  const idsHold = withId.every((row) => {
+    const listing = found.matchOf.get(row)?.listing;
+    return !listing || listing.id === row.listingId || listing.externalId === row.externalId;
+  });
+  await withNamesakes(withId, named, found, (row, namesakes) => {
+    const same = alike(row, namesakes, 'same');
+    take(found, row, same, idsHold && same.every((each) => isSameUnit(row, each)));
+  });
   for (const pass of BY_CONTENT) {
     await matchByPass(withId, others, pass, found);
     await matchByPass(withoutId, listings, pass, found);

@@ -3,7 +3,7 @@ import type { ImportOptions, ImportSummary, SourceChoices } from '#shared/import
 import type { KnownListing } from '../../cabinet/known-listings.ts';
 import type { Atlas } from '../../city/atlas.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
-import { correctionsFor, mayHaveHeaders } from '../sources/choices.ts';
+import { correctionsFor, isSameForm, mayHaveHeaders } from '../sources/choices.ts';
 import { recogniseSource } from './recognise-source.ts';
 import { kindOf, type SourceRecord } from '../sources/source-records.ts';
 
@@ -84,5 +84,6 @@ export async function readAsRemembered(
   }
   // One without listings, such as our own export's, has no ids to confuse.
   const inUse = new Set(listings.map(({ sourceId }) => sourceId));
-  return { ...(await readAs(alike[0], false)), source: alike.find(({ id }) => !inUse.has(id)) };
+  const ofForm = alike.filter(({ tables }) => isSameForm(tables, first.layouts));
+  return { ...(await readAs(ofForm[0], false)), source: ofForm.find(({ id }) => !inUse.has(id)) };
 }

@@ -5,6 +5,7 @@ import { folded } from '../../../utils/plain-text.ts';
 type Headed = { header: string }[];
 
 const TABLES_KEPT = 100;
+const MOST = 2 / 3;
 
 /** A column is known by its header, and among equal headers by its turn, so that it may move. */
 function namesOf(columns: Headed): string[] {
@@ -16,19 +17,32 @@ function namesOf(columns: Headed): string[] {
   });
 }
 
-/** The table that has most of these headers, if one has over two thirds. */
-function closestTo(columns: Headed, tables: RememberedTable[]): RememberedTable | undefined {
+/** How many headers the two have in common, as a share of the wider one's and of the narrower one's. */
+function overlapOf(columns: Headed, table: Headed): { ofWider: number; ofNarrower: number } {
   const names = new Set(namesOf(columns));
-  const shares = tables.map(
-    (table) => namesOf(table).filter((name) => names.has(name)).length / Math.max(names.size, table.length),
-  );
-  const best = Math.max(...shares);
-  return best > 2 / 3 ? tables[shares.indexOf(best)] : undefined;
+  const common = namesOf(table).filter((name) => names.has(name)).length;
+  return {
+    ofWider: common / Math.max(names.size, table.length),
+    ofNarrower: common / Math.min(names.size, table.length),
+  };
+}
+
+/** The likest table of those that these columns may be a version of, however many were added or dropped. */
+function closestTo(columns: Headed, tables: RememberedTable[]): RememberedTable | undefined {
+  return tables
+    .map((table) => ({ table, ...overlapOf(columns, table) }))
+    .filter(({ ofNarrower }) => ofNarrower > MOST)
+    .toSorted((one, other) => other.ofWider - one.ofWider)[0]?.table;
 }
 
 /** A feed has no headers, and those of a source from an earlier release may not be known. */
 export const mayHaveHeaders = (tables: RememberedTable[], layouts: Layout[]): boolean =>
   tables.length === 0 || layouts.some(({ columns }) => closestTo(columns, tables));
+
+/** Headers alone vouch for a file only if it has few others. */
+export const isSameForm = (tables: RememberedTable[], layouts: Layout[]): boolean =>
+  tables.length === 0 ||
+  layouts.some(({ columns }) => tables.some((table) => overlapOf(columns, table).ofWider > MOST));
 
 /** The owner's corrections, under the keys that their columns have in this file. */
 export function correctionsFor(layouts: Layout[], tables: RememberedTable[]): SourceChoices['columns'] {
@@ -50,7 +64,15 @@ export function tablesAfter(
   { columns: chosen }: ImportOptions,
   earlier: RememberedTable[],
 ): RememberedTable[] {
-  const replaced = new Set(layouts.map(({ columns }) => closestTo(columns, earlier)));
+  // A short list of prices must not take the place of the full table that it came from.
+  const replaced = new Set(
+    layouts.map(({ columns }) =>
+      closestTo(
+        columns,
+        earlier.filter((table) => overlapOf(columns, table).ofWider > MOST),
+      ),
+    ),
+  );
   return [
     ...layouts.map(({ columns }) => columns.map(({ key, header }) => ({ header, field: chosen?.[key] }))),
     ...earlier.filter((table) => !replaced.has(table)),
