@@ -1,6 +1,7 @@
 import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { PHOTO_SIZES } from '#shared/files/files-api';
 import { Refusal } from '#shared/http/refusal';
+import { codeOf, isExhaustion } from '../../utils/errors.ts';
 import { PHOTO_SIZE_NAMES } from '../storage/file-keys.ts';
 import { decodeHeic } from './heic.ts';
 import { lookHashOf } from './photo-look.ts';
@@ -12,14 +13,16 @@ const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif']);
 
 const fit = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
 
+/** A decoder's complaint about the bytes has no code. One that has is Node's: a thread that failed or ran out of time. */
+function refuse(cause?: unknown): never {
+  throw codeOf(cause) !== undefined || isExhaustion(cause) ? cause : new Refusal('not_a_photo', { cause });
+}
+
 /**
  * Decodes once, upright and at the largest size kept. Raw pixels carry no metadata.
  * It gives a maker of pipelines, since `clone()` would copy the pixels on the main thread.
  */
 async function decode(bytes: Buffer, side: number = PHOTO_SIZES.large): Promise<() => Sharp> {
-  const refuse = (cause?: unknown): never => {
-    throw new Refusal('not_a_photo', { cause });
-  };
   if (bytes.length === 0) refuse();
   const photo = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
   const { format, compression, width, height } = await photo.metadata().catch(refuse);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { filesApi } from '#shared/files/files-api';
 import { DAY } from '#shared/time/durations';
 import { heicPhoto } from '../../../test/heic-photo.ts';
@@ -69,6 +69,16 @@ it('judges a file by decoding it', async () => {
   ).toBe('too_many_pixels');
   expect((await market.owner.attempt(filesApi.uploadPhoto)).body.code).toBe('file_missing');
 });
+
+it.each(['VipsJpeg: Insufficient memory (case 4)', 'vips_tracked: out of memory -- size == 48 MB'])(
+  'does not blame the photo for “%s”',
+  async (message) => {
+    const photo = await samplePhoto();
+    const decoder = vi.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error(message));
+    const { body } = await upload(photo).finally(() => decoder.mockRestore());
+    expect(body.code).toBe('internal');
+  },
+);
 
 it('shows a photo to curators once submitted, and to the public only while published', async () => {
   const { owner, curator, seeker, guest } = market;

@@ -1,11 +1,6 @@
 import { Refusal } from '#shared/http/refusal';
 import type { Text } from '#shared/language/language';
-import { codeOf } from '../../utils/errors.ts';
-
-/** This machine has run out of something, whatever it was doing. */
-const EXHAUSTED: unknown[] = ['EMFILE', 'ENFILE', 'ENOMEM', 'ENOBUFS', 'ENETDOWN', 'ERR_MEMORY_ALLOCATION_FAILED'];
-
-export const isExhaustion = (error: unknown): boolean => EXHAUSTED.includes(codeOf(error));
+import { isExhaustion } from '../../utils/errors.ts';
 
 /** A refusal of what the user gave, as against one that says that we cannot work just now. */
 export const isUsersFault = (error: unknown): error is Refusal => error instanceof Refusal && error.status < 500;

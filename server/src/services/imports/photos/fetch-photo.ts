@@ -1,6 +1,6 @@
 import type { Text } from '#shared/language/language';
 import { SECOND } from '#shared/time/durations';
-import { isExhaustion } from '../our-fault.ts';
+import { isExhaustion } from '../../../utils/errors.ts';
 import { MAX_SOURCE_PHOTO_BYTES } from './archive.ts';
 
 export interface FetchRules {
