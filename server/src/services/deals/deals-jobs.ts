@@ -4,7 +4,7 @@ import { scheduled, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
 import { saveAppointment } from './appointments/appointments.ts';
 import { endDeal } from './stages/cancelling.ts';
-import { dueRequestStep, nextSigningReminder } from './turns/deadlines.ts';
+import { dueRequestStep, nextSigningReminder, waitingColumns } from './turns/deadlines.ts';
 import { tell } from './turns/deal-notices.ts';
 import { lockDeal } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -16,6 +16,8 @@ async function wake(work: Work, id: string): Promise<void> {
   const isDue = (time: string | null | undefined): boolean => Boolean(time && time <= work.now.toISOString());
   const requestStep = dueRequestStep(turn.deal, work.now);
   if (requestStep === 'expire') return endDeal(turn, { step: 'cancel', cause: 'request_expired' });
+  // Nothing has happened, so the deal keeps its place in lists.
+  if (requestStep === 'wait') return turn.update(waitingColumns(await loadState(work.tx, turn.deal), work.now));
   if (requestStep === 'remind') {
     await turn.update({ remindedAt: work.now });
     await tell(turn, 'deal_request_reminder', {}, ['owner']);

@@ -175,7 +175,7 @@ it('gives a document, as a download with its name, only to the sides and curator
 
 it('packs a dossier of the summary and every document', async () => {
   const { seeker, owner, curator } = market;
-  const deal = await dealAt(market, 'requested', { title: 'Офис <script>alert(1)</script>' });
+  const deal = await dealAt(market, 'requested', { title: 'Офис <script>alert(1)</script>', vat: 'added', vatPct: 5 });
   await owner.call(dealsApi.acceptOffer, { params: await offer(seeker, deal, { price: 9_500_000 }) });
   await curator.call(dealsApi.addNote, { params: deal, body: { text: 'Только для своих' } });
   const files = [samplePdf('Выписка.pdf', 'first'), samplePdf('Выписка.pdf', 'second')];
@@ -189,6 +189,7 @@ it('packs a dossier of the summary and every document', async () => {
   for (const part of ['not a signature', '10 000 000 ₽', '9 500 000 ₽', 'Owner accepted the offer', ...hashes]) {
     expect(summary).toContain(part);
   }
+  expect(summary).toContain('With 5% VAT on top: 9 975 000 ₽');
   for (const part of ['<script>', 'Только для своих']) expect(summary).not.toContain(part);
 });
 

@@ -36,6 +36,10 @@ async function wakeAt(time: string) {
   await market.runScheduled('deal-deadlines');
 }
 
+async function stayUp(since: string, days: number) {
+  for (let day = 0; day <= days; day++) await wakeAt(shifted(since, day * DAY));
+}
+
 it('says at each step who must do what, and tells the others what was done', async () => {
   const { seeker, owner, curator } = market;
   const deal = await dealAt(market, 'requested');
@@ -100,7 +104,7 @@ it('reminds the owner once after two days, and cancels an unanswered request aft
 
   await wakeAt(shifted(ignored.createdAt, 2 * DAY - MINUTE));
   expect(await reminders()).toBe(0);
-  await wakeAt(shifted(ignored.createdAt, 2 * DAY));
+  await stayUp(shifted(ignored.createdAt, 2 * DAY), 4);
   await wakeAt(shifted(ignored.createdAt, 7 * DAY - MINUTE));
   expect([await reminders(), (await readDeal(seeker, ignored)).stage]).toEqual([1, 'curator_assigned']);
 
@@ -142,12 +146,22 @@ it('gives an owner back the days for which the server was down, before or after 
   const back = shifted(fresh.createdAt, 8 * DAY);
   const stages = () => Promise.all([reminded, fresh].map(async (deal) => (await readDeal(market.owner, deal)).stage));
 
-  await wakeAt(back);
+  await stayUp(back, 4);
   expect(await heardBy(market.owner, fresh)).toContain('deal_request_reminder');
   await wakeAt(shifted(back, 5 * DAY - MINUTE));
   expect(await stages()).toEqual(['requested', 'requested']);
   await wakeAt(shifted(back, 5 * DAY + MINUTE));
   expect(await stages()).toEqual(['cancelled', 'cancelled']);
+});
+
+it.each([-MINUTE, MINUTE])('gives the days back when the server returns %i ms from the deadline', async (offset) => {
+  const deal = await dealAt(market, 'requested');
+  await wakeAt(shifted(deal.createdAt, 2 * DAY));
+  const back = shifted(deal.createdAt, 7 * DAY + offset);
+  await stayUp(back, 4);
+  expect((await readDeal(market.owner, deal)).stage).toBe('requested');
+  await wakeAt(shifted(back, 5 * DAY));
+  expect((await readDeal(market.owner, deal)).stage).toBe('cancelled');
 });
 
 it('has a document that is replaced after signing reviewed before the deal is completed', async () => {

@@ -10,24 +10,26 @@ const EXPIRE_AFTER_REMINDER = 5 * DAY;
 /** Deadlines are looked at every minute, so one that is found later than this passed while the server was down. */
 const DOWNTIME = HOUR;
 
-/** When a request that its owner has not answered is next chased. Samples never are. */
-function requestDeadline({
-  acceptedAt,
-  answeredAt,
-  isSample,
-  isOpen,
-  createdAt,
-  remindedAt,
-}: DealRow): string | undefined {
-  if (acceptedAt || answeredAt || isSample || !isOpen) return undefined;
-  return remindedAt ? shifted(remindedAt, EXPIRE_AFTER_REMINDER) : shifted(createdAt, REMIND_AFTER);
+/** Its owner has done nothing. Samples are never chased. */
+const isChased = ({ acceptedAt, answeredAt, isSample, isOpen }: DealRow): boolean =>
+  isOpen && !acceptedAt && !answeredAt && !isSample;
+
+/** After its reminder a request is looked at daily, which is how downtime in its last days is noticed. */
+function nextChase(deal: DealRow, now: Date): string | undefined {
+  if (!isChased(deal)) return undefined;
+  if (!deal.remindedAt) return shifted(deal.createdAt, REMIND_AFTER);
+  const daysBegun = Math.floor((now.getTime() - Date.parse(deal.remindedAt)) / DAY) + 1;
+  return shifted(deal.remindedAt, Math.min(daysBegun * DAY, EXPIRE_AFTER_REMINDER));
 }
 
 /** The last days count from a reminder, and an owner who could not use them is reminded again. */
-export function dueRequestStep(deal: DealRow, now: Date): 'remind' | 'expire' | undefined {
-  const deadline = requestDeadline(deal);
-  if (!deadline || deadline > now.toISOString()) return undefined;
-  return deal.remindedAt && now.toISOString() < shifted(deadline, DOWNTIME) ? 'expire' : 'remind';
+export function dueRequestStep(deal: DealRow, now: Date): 'remind' | 'wait' | 'expire' | undefined {
+  const { createdAt, remindedAt, wakeAt } = deal;
+  const hasPassedSince = (time: string, span: number): boolean => shifted(time, span) <= now.toISOString();
+  if (!isChased(deal)) return undefined;
+  if (!remindedAt) return hasPassedSince(createdAt, REMIND_AFTER) ? 'remind' : undefined;
+  if (wakeAt && hasPassedSince(wakeAt, DOWNTIME)) return 'remind';
+  return hasPassedSince(remindedAt, EXPIRE_AFTER_REMINDER) ? 'expire' : 'wait';
 }
 
 export function nextSigningReminder(startsAt: string, now: Date): string | null {
@@ -49,6 +51,6 @@ export function waitingColumns(state: LoadedState, now: Date): DealUpdate {
     moves: JSON.stringify(moves),
     waitingOn: [...new Set(holdUps.map(({ party }) => party))],
     waitingSince: earliest(holdUps.map(({ since }) => since)) ?? signing?.startsAt ?? now,
-    wakeAt: (deal.isOpen ? earliest([requestDeadline(deal), signing?.remindAt, ...ahead]) : null) ?? null,
+    wakeAt: (deal.isOpen ? earliest([nextChase(deal, now), signing?.remindAt, ...ahead]) : null) ?? null,
   };
 }
