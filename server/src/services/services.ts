@@ -67,6 +67,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
       await needs.search.start();
       popularity.start();
       await jobs.work(workers);
+      connection.failFast?.();
     },
     async close() {
       await Promise.all([live.close(), popularity.close(), needs.search.close()]);

@@ -12,6 +12,8 @@ export interface Connection {
   db: Database;
   /** How the job queue reaches the same database. */
   queue: ConstructorOptions;
+  /** From now on, queries fail when a remote database goes silent. Until then they wait, as a restore or a migration should. */
+  failFast?(): void;
   close(): Promise<void>;
 }
 

@@ -22,7 +22,7 @@ function inTime<Result>(answer: Promise<Result>): Promise<Result> {
 
 /**
  * One connection that hears `NOTIFY`, and asks every second whether the server is there. A deadline on queries could not
- * tell a long one from a silent server; this can, and then breaks the pools' connections, so that nobody waits.
+ * tell a long one from a silent server; this can, and in a server then breaks the pools' connections, so that nobody waits.
  */
 export class PostgresWatch {
   readonly #config: pg.ClientConfig;
@@ -32,6 +32,9 @@ export class PostgresWatch {
   readonly #poolSockets = new Set<Socket>();
   readonly #turns = new Mutex();
   #client: pg.Client | undefined;
+  #failsFast = false;
+  /** It has stopped answering the watch, though it may only be busy with the pools. */
+  #isSuspect = false;
   #isSilent = false;
   #isClosed = false;
   #isBeating = false;
@@ -48,6 +51,10 @@ export class PostgresWatch {
     if (this.#isSilent) process.nextTick(() => socket.destroy(silence()));
     return socket;
   };
+
+  failFast(): void {
+    this.#failsFast = true;
+  }
 
   /** During an outage it resolves too, and `onConnect` runs when that is over. */
   async listen(listener: Listener): Promise<{ close: () => Promise<void> }> {
@@ -75,20 +82,31 @@ export class PostgresWatch {
       if (this.#isClosed) return;
       const wasConnected = this.#client !== undefined;
       const client = this.#client ?? this.#newClient();
+      // What was on its way as the server stopped has come by then.
+      const readEarly = sleep(BEAT, undefined, { ref: false }).then(() => this.#bytesRead());
       try {
         if (!wasConnected) await inTime(client.connect());
         this.#client = client;
         await inTime(client.query('select 1'));
-        this.#isSilent = false;
+        this.#isSuspect = this.#isSilent = false;
         await this.#subscribe(client);
       } catch (err) {
         if (wasConnected) this.#log.warn({ err }, 'database connection lost');
-        this.#drop(client);
         // Connecting takes several round trips, so a slow one alone proves nothing.
-        this.#isSilent = codeOf(err) === 'ETIMEDOUT' && (wasConnected || this.#isSilent);
+        this.#isSuspect = codeOf(err) === 'ETIMEDOUT' && (this.#client === client || this.#isSuspect);
+        this.#drop(client);
+        this.#isSilent = this.#failsFast && this.#isSuspect && !this.#hasReadSince(await readEarly);
         if (this.#isSilent) for (const socket of this.#poolSockets) socket.destroy(silence());
       }
     });
+  }
+
+  #bytesRead(): Map<Socket, number> {
+    return new Map([...this.#poolSockets].map((socket) => [socket, socket.bytesRead]));
+  }
+
+  #hasReadSince(earlier: Map<Socket, number>): boolean {
+    return [...this.#poolSockets].some((socket) => socket.bytesRead > (earlier.get(socket) ?? 0));
   }
 
   async #subscribe(client: pg.Client): Promise<void> {

@@ -65,5 +65,5 @@ export async function openPostgres(connectionString: string, max: number, log: L
     await Promise.all([db.destroy(), queuePool.end()]);
     await watch.close();
   }
-  return { db, queue: { db: queueDb }, close };
+  return { db, queue: { db: queueDb }, failFast: () => watch.failFast(), close };
 }
