@@ -68,11 +68,12 @@ export const backupCommand = new Command('backup')
   });
 
 function reportOf(restored: Restored, { keepSignIns }: RestoreOptions): string[] {
-  const { takenAt, deletedAgain, revokedAgain, curators } = restored;
+  const { takenAt, deletedAgain, suspendedAgain, revokedAgain, curators } = restored;
   return [
     `Restored ${describe(restored)}, as of ${takenAt}`,
     keepSignIns ? 'Sign-ins are kept, with any that were ended since' : 'Every sign-in is ended',
     `Accounts deleted again: ${deletedAgain}. Curators revoked again: ${revokedAgain.join(', ') || 'none'}`,
+    `Accounts suspended again: ${suspendedAgain}`,
     'Those are the ones recorded in the file store. If the old store is gone, repeat any others',
     `Curators: ${curators.join(', ') || 'none'}`,
   ];

@@ -14,11 +14,12 @@ import { markStore } from '../storage/own-store.ts';
 import { checkBackup, requireEmpty } from './check-backup.ts';
 import { loadBackup } from './load-backup.ts';
 import type { Contents } from './manifest.ts';
-import { deleteAgain, endAllSignIns, revokeAgain } from './take-away-again.ts';
+import { deleteAgain, endAllSignIns, revokeAgain, suspendAgain } from './take-away-again.ts';
 
 export interface Restored extends Contents {
   takenAt: string;
   deletedAgain: number;
+  suspendedAgain: number;
   revokedAgain: string[];
   curators: string[];
 }
@@ -56,7 +57,10 @@ export async function restore(settings: Settings, path: string, options: Restore
       await markStore({ db: work.tx, store });
       if (!keepSignIns) await endAllSignIns(work);
       const stores = [store, ...oldStores];
-      return { ...contents, revokedAgain: await revokeAgain(work, stores), deleted: await deleteAgain(work, stores) };
+      const revokedAgain = await revokeAgain(work, stores);
+      // Before deleting, so that an account which left while suspended is remembered as such.
+      const suspendedAgain = await suspendAgain(work, stores);
+      return { ...contents, revokedAgain, suspendedAgain, deleted: await deleteAgain(work, stores) };
     });
     for (const id of deleted) await eraseAccount(services, id);
     const curators = await listCurators(services);

@@ -1,11 +1,26 @@
+import type { User } from '#shared/accounts/user';
 import type { Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { deleteGrant } from '../accounts/curators.ts';
+import { takeOffMarket } from '../desk/suspension.ts';
 import { closeAccount } from '../privacy/deletion.ts';
 import type { FileStore } from '../storage/file-store.ts';
-import { deletionKey, queueTombstone, readTombstone, revocationKey } from '../storage/tombstones.ts';
+import {
+  deletionKey,
+  liftingKey,
+  queueTombstone,
+  readTombstone,
+  revocationKey,
+  suspensionKey,
+} from '../storage/tombstones.ts';
 
 const READS_AT_ONCE = 32;
+
+/** A tombstone outlives the account, so it holds none of the curator's words. */
+const LOST_REASON = {
+  en: 'Suspended by a curator. The reason was lost when the service was restored from a backup',
+  ru: 'Аккаунт заблокирован куратором. Причина утрачена при восстановлении сервиса из резервной копии',
+};
 
 async function latestTombstone(stores: FileStore[], key: string): Promise<string | undefined> {
   const times = await Promise.all(stores.map((store) => readTombstone(store, key)));
@@ -15,14 +30,34 @@ async function latestTombstone(stores: FileStore[], key: string): Promise<string
     .at(-1);
 }
 
+/** The restored accounts that have this tombstone, each with its time. */
+async function* marked(
+  { tx }: Work,
+  stores: FileStore[],
+  keyOf: (userId: string) => string,
+): AsyncGenerator<Pick<User, 'id' | 'language' | 'suspendedReason'> & { at: string }> {
+  const living = tx.selectFrom('users').select(['id', 'language', 'suspendedReason']).where('deletedAt', 'is', null);
+  for await (const batch of inBatches(await living.execute(), READS_AT_ONCE)) {
+    const read = batch.map(async (user) => ({ user, at: await latestTombstone(stores, keyOf(user.id)) }));
+    for (const { user, at } of await Promise.all(read)) if (at !== undefined) yield { ...user, at };
+  }
+}
+
+/** Suspends the restored accounts that were suspended after the backup and not let off since, and counts them. */
+export async function suspendAgain(work: Work, stores: FileStore[]): Promise<number> {
+  let count = 0;
+  for await (const { id, language, suspendedReason, at } of marked(work, stores, suspensionKey)) {
+    const liftedAt = await latestTombstone(stores, liftingKey(id));
+    if (suspendedReason !== null || (liftedAt !== undefined && liftedAt >= at)) continue;
+    await takeOffMarket(work, id, LOST_REASON[language]);
+    count++;
+  }
+  return count;
+}
+
 /** Closes the restored accounts that were deleted after the backup, and gives their ids. */
 export async function deleteAgain(work: Work, stores: FileStore[]): Promise<string[]> {
-  const living = await work.tx.selectFrom('users').select('id').where('deletedAt', 'is', null).execute();
-  const deleted: string[] = [];
-  for await (const batch of inBatches(living, READS_AT_ONCE)) {
-    const times = await Promise.all(batch.map(({ id }) => latestTombstone(stores, deletionKey(id))));
-    deleted.push(...batch.filter((_user, index) => times[index] !== undefined).map(({ id }) => id));
-  }
+  const deleted = await Array.fromAsync(marked(work, stores, deletionKey), ({ id }) => id);
   for (const id of deleted) {
     await closeAccount(work, id);
     await queueTombstone(work, deletionKey(id));

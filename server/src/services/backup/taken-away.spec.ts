@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { accountsApi } from '#shared/accounts/accounts-api';
+import { deskApi } from '#shared/desk/desk-api';
 import { privacyApi } from '#shared/privacy/privacy-api';
 import { searchApi } from '#shared/search/search-api';
 import { SECOND } from '#shared/time/durations';
@@ -15,7 +16,7 @@ import { openServices } from '../services.ts';
 import { restore, type Restored, type RestoreOptions } from './restore.ts';
 import { writeBackup } from './write-backup.ts';
 
-it('revives no sign-in, revoked curator or deleted account, unless told to keep sign-ins for a move', async () => {
+it('revives no sign-in, revoked curator, or deleted or suspended account, unless told to keep sign-ins for a move', async () => {
   const market = await marketplace({ S3_URL: '' });
   const { services, clock, owner, seeker, curator } = market;
   await market.publish();
@@ -23,9 +24,15 @@ it('revives no sign-in, revoked curator or deleted account, unless told to keep 
   await revokeCurator(services, forgiven.email);
   clock.advance(SECOND);
   await grantCurator(services, forgiven.email);
+  const [rogue, letOff] = [await market.newPerson(), await market.newPerson()];
+  await curator.approve(await rogue.submitListing());
   const path = join(scratchFolder(), 'backup.tar.gz');
   await writeBackup({ ...services, isDemo: false }, path);
 
+  for (const { id } of [rogue, letOff])
+    await curator.call(deskApi.suspend, { params: { id }, body: { reason: 'Not their premises' } });
+  await curator.call(deskApi.restore, { params: { id: letOff.id } });
+  await market.runJobs();
   await revokeCurator(services, curator.email);
   await owner.call(privacyApi.deleteMe);
 
@@ -44,7 +51,13 @@ it('revives no sign-in, revoked curator or deleted account, unless told to keep 
     return { ...report, total, signedInAs: replies.map(({ body }) => body.role) };
   }
 
-  const takenAwayAgain = { deletedAgain: 1, total: 0, revokedAgain: [curator.email], curators: [forgiven.email] };
+  const takenAwayAgain = {
+    deletedAgain: 1,
+    suspendedAgain: 1,
+    total: 0,
+    revokedAgain: [curator.email],
+    curators: [forgiven.email],
+  };
   const oldStore = services.settings.DATA_DIR;
   expect(await restored(oldStore)).toMatchObject({ ...takenAwayAgain, signedInAs: [undefined, undefined, undefined] });
   expect(await restored(scratchFolder(), { oldStore, keepSignIns: true })).toMatchObject({

@@ -5,6 +5,7 @@ import type { Work } from '../../shared/work.ts';
 import { cancelUserDeals } from '../deals/stages/cancelling.ts';
 import { announce, recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
+import { liftingKey, queueTombstone, suspensionKey } from '../storage/tombstones.ts';
 import { readAccount, readAccountSummary } from './accounts.ts';
 import { archiveBatch, clearMarketJob } from './desk-jobs.ts';
 
@@ -31,17 +32,23 @@ async function signOutEverywhere({ tx }: Work, id: string): Promise<void> {
   await recheckStreams(tx, id);
 }
 
-export async function suspendAccount(work: Work, actor: Actor, id: string, reason: string): Promise<Account> {
-  const account = await lockAccount(work, id);
-  if (account.role === 'curator') throw new Refusal('curator_not_suspendable');
-  if (account.suspendedReason !== null) throw new Refusal('wrong_state');
-
+/** All that a suspension does to the account, without the curator's record of it. */
+export async function takeOffMarket(work: Work, id: string, reason: string): Promise<void> {
   await work.tx.updateTable('users').set({ suspendedReason: reason }).where('id', '=', id).execute();
   await signOutEverywhere(work, id);
   await archiveBatch(work, id);
   await cancelUserDeals(work, id);
   // The job takes the rest of an agency's listings, and any that was being submitted at this moment.
   await work.jobs.send(work.tx, clearMarketJob, { userId: id });
+  await queueTombstone(work, suspensionKey(id));
+}
+
+export async function suspendAccount(work: Work, actor: Actor, id: string, reason: string): Promise<Account> {
+  const account = await lockAccount(work, id);
+  if (account.role === 'curator') throw new Refusal('curator_not_suspendable');
+  if (account.suspendedReason !== null) throw new Refusal('wrong_state');
+
+  await takeOffMarket(work, id, reason);
   await notify(work, { kind: 'account_suspended', to: [id], by: actor.id, note: reason });
   return recordMeasure(work, actor, id, 'suspend', reason);
 }
@@ -50,6 +57,7 @@ export async function restoreAccount(work: Work, actor: Actor, id: string): Prom
   const account = await lockAccount(work, id);
   if (account.suspendedReason === null) throw new Refusal('wrong_state');
   await work.tx.updateTable('users').set({ suspendedReason: null }).where('id', '=', id).execute();
+  await queueTombstone(work, liftingKey(id));
   await notify(work, { kind: 'account_restored', to: [id], by: actor.id });
   return recordMeasure(work, actor, id, 'restore');
 }

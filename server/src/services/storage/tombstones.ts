@@ -12,6 +12,8 @@ interface Tombstone {
 
 export const deletionKey = (userId: string): string => `${userId}.deleted`;
 export const revocationKey = (email: string): string => `${sha256(email)}.revoked`;
+export const suspensionKey = (userId: string): string => `${userId}.suspended`;
+export const liftingKey = (userId: string): string => `${userId}.lifted`;
 
 export const tombstoneJob: Job<Tombstone> = { name: 'write-tombstone', queue: { retryLimit: 300 } };
 
