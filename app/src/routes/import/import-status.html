@@ -51,8 +51,13 @@
       </div>
     }
   }
-  @if (leftOut()) {
-    <p class="muted small user-text">{{ t().leftOut }} {{ leftOut() }}</p>
+  @if (leftOut().length > 3) {
+    <details>
+      <summary class="muted small">{{ t().leftOutCount }} {{ leftOut().length | number }}</summary>
+      <p class="muted small user-text">{{ leftOut().join(' · ') }}</p>
+    </details>
+  } @else if (leftOut().length > 0) {
+    <p class="muted small user-text">{{ t().leftOut }} {{ leftOut().join(' · ') }}</p>
   }
   @if (shown.ignoredSheets.length > 0) {
     <p class="muted small">{{ t().ignoredSheets }} {{ shown.ignoredSheets.join(', ') }}</p>

@@ -13,13 +13,14 @@ import { formatNames, importTexts, outcomeNames } from './import-texts';
   imports: [ProgressBar, NumberPipe, TextPipe],
   host: { class: 'stack' },
   templateUrl: './import-status.html',
+  styles: 'summary { display: list-item; align-content: center; min-height: 44px; cursor: pointer }',
 })
 export class ImportStatus {
   readonly import = input.required<Import>();
   protected readonly current = inject(CurrentImport);
   protected readonly t = injectTexts(importTexts);
   protected readonly formatNames = formatNames;
-  protected readonly leftOut = computed(() => leftOutOf(this.import()).join(' · '));
+  protected readonly leftOut = computed(() => leftOutOf(this.import()));
   protected readonly rowCount = computed(() => Object.values(this.import().counts).reduce((sum, count) => sum + count));
 
   protected readonly outcomes = computed(() =>

@@ -42,6 +42,7 @@ export const importTexts = {
   nothingSaved: { en: 'A preview: nothing is saved yet', ru: 'Предпросмотр: пока ничего не сохранено' },
   anotherFile: { en: 'Another file', ru: 'Другой файл' },
   leftOut: { en: 'Not imported:', ru: 'Не импортируются:' },
+  leftOutCount: { en: 'Fields not imported:', ru: 'Не импортируется полей:' },
   ignoredSheets: { en: 'Sheets left out:', ru: 'Не прочитаны листы:' },
   columns: { en: 'Columns', ru: 'Столбцы' },
   columnsTaken: {
