@@ -15,6 +15,7 @@ import { staleDecision, type Change } from '../history/stale-decision.ts';
 import { presentListing, saveListing } from '../listings/listing-rows.ts';
 import { lockForDecision } from '../listings/revisions.ts';
 import { announce } from '../live/announce.ts';
+import { queueMatching } from '../saved-searches/queue-matching.ts';
 import { coverEvidence } from '../trust/evidence.ts';
 import { releaseClaim, withTakers } from './claims.ts';
 import { QUEUE_COLUMNS } from './queue.ts';
@@ -85,5 +86,6 @@ export async function recheckListing(work: Work, actor: Actor, id: string, ticks
   await work.tx.deleteFrom('recheckRequests').where('listingId', '=', id).execute();
   await announce(work.tx, { ...watchersOf(listing), curators: true }, { topic: 'listing', listingId: id });
   const checks = JSON.stringify(checksAfter(listing.checks, ticks, work.now.toISOString()));
+  await queueMatching(work, id);
   return presentListing(await saveListing(work, id, { checks }), actor);
 }

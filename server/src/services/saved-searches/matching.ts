@@ -7,6 +7,8 @@ import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { isNotOwnerOf } from '../access/ownership.ts';
+import { atlasOf } from '../city/atlas.ts';
+import { whereaboutsOf } from '../city/whereabouts.ts';
 import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { matcherOf } from '../search/search.ts';
@@ -32,7 +34,10 @@ async function publishedBefore(db: Database, listing: ListingRow, approvedAt: st
     .orderBy('revision', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return earlier && { ...listing, ...earlier.facts, ...derivedPrices({ ...listing, ...earlier.facts }) };
+  if (!earlier) return undefined;
+  const facts = { ...listing, ...earlier.facts };
+  const checks = Object.fromEntries(Object.entries(listing.checks).filter(([, checkedAt]) => checkedAt < approvedAt));
+  return { ...facts, ...derivedPrices(facts), ...whereaboutsOf(await atlasOf(db), facts), checks };
 }
 
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */

@@ -8,7 +8,7 @@ export interface Approved {
 
 export const matchingJob: Job<Approved> = { name: 'match-saved-searches' };
 
-/** Has a listing that was just approved matched against saved searches, after this transaction. */
+/** Has a listing that was just approved, or checked again, matched against saved searches, after this transaction. */
 export function queueMatching({ tx, jobs, now }: Work, listingId: string): Promise<void> {
   return jobs.send(tx, matchingJob, { listingId, approvedAt: now.toISOString() });
 }
