@@ -120,6 +120,8 @@ test('the market position links to the listings around this one, wherever the re
   const { id } = await publishInOmsk();
   for (let count = 0; count < 5; count++) await publishInOmsk();
   await market.publish(alike);
+  // 63 km off: beyond the widest circle, yet in the box around it.
+  await market.publish({ ...alike, city: 'Омск', lat: 55.39, lon: 74.07 });
 
   const page = await open(`/listings/${id}`, { position: { lat: 55.75, lon: 37.61 } });
   await page.getByRole('link', { name: /^5\ssimilar listings/ }).click();

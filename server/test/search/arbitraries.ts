@@ -124,6 +124,7 @@ const PARTS: fc.Arbitrary<SearchFilter>[] = [
   fc.record({ suits: fc.constantFrom(...BUSINESSES), suitsUnknown: fc.constantFrom(true, false, undefined) }),
   ...Object.entries({
     polygon: anyPolygon,
+    circle: fc.tuple(place, small).map(([{ lon, lat }, km]) => [lon, lat, km]),
     buildingClasses: fc.subarray(BUILDING_CLASSES),
     conditions: fc.subarray(CONDITIONS),
     checks,

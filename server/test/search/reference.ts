@@ -110,6 +110,7 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       isSuited(row, filter) &&
       within(row.floor, filter.floorFrom, filter.floorTo) &&
       within(yearlyRate(row), filter.yearlyRateFrom, filter.yearlyRateTo) &&
+      (!filter.circle || kilometres(row, { lon: filter.circle[0], lat: filter.circle[1] }) <= filter.circle[2]) &&
       (!filter.polygon || inPolygon(row, filter.polygon)) &&
       FEATURES.every((feature) => !filter.features?.includes(feature) || row[feature]) &&
       within(row.areaM2, filter.areaFrom, filter.areaTo) &&

@@ -78,7 +78,7 @@ export function filterOfPlaces(places: readonly Place[]): SearchFilter {
   return { ...within, ...listsOf(parts.map(({ kind, name }) => ({ kind, name }))) };
 }
 
-const WHERE = new Set<string>(['city', 'metroStation', 'street', 'bbox', 'polygon', ...Object.values(LISTS)]);
+const WHERE = new Set<string>(['city', 'metroStation', 'street', 'bbox', 'polygon', 'circle', ...Object.values(LISTS)]);
 
 /** The same search with no named place, map view or drawn area. */
 export function anywhere(filter: SearchFilter): SearchFilter {

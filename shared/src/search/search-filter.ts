@@ -82,6 +82,7 @@ const FILTER_GROUPS = {
     streets: placeList(401).describe(WITH_CITY),
   },
   polygon: { polygon: PolygonField },
+  circle: { circle: z.tuple([Lon, Lat, Bound]).describe('lon,lat,km around a place that is not the seeker’s own') },
   metroMinutes: { maxMetroMinutes: Bound },
   dealKind: { dealKind: z.enum(DEAL_KINDS) },
   types: { types: z.array(z.enum(PROPERTY_TYPES)).max(20).describe('Any of these') },

@@ -17,6 +17,7 @@ const texts = {
   toMetro: { en: (n: string) => `${n} min to metro`, ru: (n: string) => `До метро ${n} мин` },
   allIn: { en: 'All-in', ru: 'Всё включено' },
   within: { en: (km: string) => `Within ${km} km`, ru: (km: string) => `В радиусе ${km}\u00a0км` },
+  around: { en: (km: string) => `Within ${km} km of the listing`, ru: (km: string) => `До ${km}\u00a0км от объекта` },
   mapArea: { en: 'Map area', ru: 'Область на карте' },
   drawnArea: { en: 'Drawn area', ru: 'Обведённая область' },
   aYear: { en: 'a year', ru: 'в год' },
@@ -66,6 +67,7 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
       listedPlaces(filter)
         .map((place) => describePlace(place, language))
         .join(', '),
+    circle: () => t.around(number(filter.circle?.[2])),
     polygon: () => t.drawnArea,
     metroMinutes: () => t.toMetro(number(filter.maxMetroMinutes)),
     dealKind: () => filter.dealKind && dealKindNames[filter.dealKind][language],

@@ -150,6 +150,7 @@ export const FILTERS: Record<FilterGroup, (filter: SearchFilter, now: Date) => C
   },
   bbox: ({ bbox }) => inside(bbox && new BoxRegion(bbox)),
   polygon: ({ polygon }) => inside(polygon && new PolygonRegion(polygon)),
+  circle: ({ circle }) => inside(circle && new CircleRegion({ lon: circle[0], lat: circle[1], radiusKm: circle[2] })),
   except: ({ exceptId }) => (exceptId ? { exceptIds: [packId(exceptId)] } : undefined),
 };
 

@@ -5,7 +5,6 @@ import { percentAboveMedian } from '#shared/investment/median-gap';
 import { countEn, countRu } from '#shared/language/plural';
 import { injectTexts } from '../../../shared/language/current-language';
 import { MoneyPipe, PricePerM2Pipe } from '../../../shared/language/pipes';
-import { boxAroundCircle } from '../../../shared/map/camera';
 import { paramsOf } from '../../../shared/search/filter-url';
 
 const texts = {
@@ -71,10 +70,10 @@ export class MarketPosition {
   protected readonly marks = ['lower', 'median', 'upper'] as const;
   private readonly median = computed(() => this.similar()?.pricePerM2.median ?? 0);
   protected readonly gapPct = computed(() => percentAboveMedian(this.pricePerM2(), this.median()));
-  /** Search measures a distance from the device, so the listing's neighbourhood goes as an area of the map. */
+  /** Search measures a distance from the device, so the listing's neighbourhood goes as a circle of its own. */
   protected readonly query = computed(() => {
     const { lat = 0, lon = 0, maxDistanceKm = 0, ...alike } = this.similar()?.filter ?? {};
-    return paramsOf({ ...alike, bbox: boxAroundCircle({ lat, lon }, maxDistanceKm) });
+    return paramsOf({ ...alike, circle: [lon, lat, maxDistanceKm] });
   });
 
   /** The quartiles stand at a sixth and five sixths of the scale, and the median in the middle. */

@@ -11,7 +11,17 @@ import { narrow } from './select.ts';
 const passing = SHARD_NUMBERS.map(() => new selection.Saved());
 
 /** These leave few blocks, so everything after them is cheap. */
-const NARROWEST: FilterGroup[] = ['street', 'metroStation', 'city', 'places', 'polygon', 'distance', 'bbox', 'q'];
+const NARROWEST: FilterGroup[] = [
+  'street',
+  'metroStation',
+  'city',
+  'places',
+  'polygon',
+  'circle',
+  'distance',
+  'bbox',
+  'q',
+];
 
 /** The one filter whose removal finds the most, if any finds something. */
 export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, now: Date): SearchPage['relaxation'] {
