@@ -4,15 +4,19 @@ import { notify } from '../notifications/notify.ts';
 
 const SEARCHES_PER_BATCH = 200;
 
-/** Leaves out what has left search, been seen, or been told of already. Says whether any searches were waiting. */
+/** A listing that an edit has taken out of search waits for the digest after its return. */
+const isDue = sql`awaits_digest and exists (
+  select from listings where listings.id = listing_id and status in ('published', 'archived'))`;
+
+/** Leaves out what has been archived, been seen, or been told of already. Says whether any searches were waiting. */
 async function sendBatch(work: Work): Promise<boolean> {
   const { rows } = await sql<{ id: string; userId: string; name: string; count: number }>`
     with searches as (
       select id, seq, user_id, name, alerts from saved_searches where id in (
-        select distinct search_id from saved_search_matches where awaits_digest limit ${SEARCHES_PER_BATCH})),
+        select distinct search_id from saved_search_matches where ${isDue} limit ${SEARCHES_PER_BATCH})),
     due as (
       update saved_search_matches set awaits_digest = false
-      where awaits_digest and search_id in (select id from searches) returning search_id, listing_id, is_new),
+      where ${isDue} and search_id in (select id from searches) returning search_id, listing_id, is_new),
     news as (
       select distinct on (user_id, listing_id) user_id, listing_id, search_id
       from due join searches on searches.id = search_id join listings on listings.id = listing_id

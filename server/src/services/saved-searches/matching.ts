@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import { nameKey } from '#shared/language/words';
 import { derivedPrices } from '#shared/listings/prices';
 import type { SearchFilter } from '#shared/search/search-filter';
@@ -18,26 +18,36 @@ interface Candidate {
   id: string;
   seq: number;
   filter: SearchFilter;
+  createdAt: string;
+}
+
+interface Version {
+  decidedAt: string;
+  matches: (filter: SearchFilter) => boolean;
 }
 
 const BATCH = 2000;
 /** Requests are served between these. */
 const JUDGED_AT_ONCE = 200;
 
-/** The listing as it was last published before an approval, if it ever was. */
-async function publishedBefore(db: Database, listing: ListingRow, approvedAt: string): Promise<ListingRow | undefined> {
+/** The versions that were published before an approval, the latest first. */
+async function versionsBefore(db: Database, listing: ListingRow, approvedAt: string, now: Date): Promise<Version[]> {
   const earlier = await db
     .selectFrom('listingRevisions')
-    .select('facts')
+    .select(['facts', 'decidedAt'])
     .where((row) => row.and({ listingId: listing.id, decision: 'approved' }))
     .where('decidedAt', '<', approvedAt)
     .orderBy('revision', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!earlier) return undefined;
-  const facts = { ...listing, ...earlier.facts };
-  const checks = Object.fromEntries(Object.entries(listing.checks).filter(([, checkedAt]) => checkedAt < approvedAt));
-  return { ...facts, ...derivedPrices(facts), ...whereaboutsOf(await atlasOf(db), facts), checks };
+    .$narrowType<{ decidedAt: NotNull }>()
+    .execute();
+  const atlas = await atlasOf(db);
+  return earlier.map(({ facts, decidedAt }, newness) => {
+    const row = { ...listing, ...facts };
+    const replacedAt = earlier[newness - 1]?.decidedAt ?? approvedAt;
+    const checks = Object.fromEntries(Object.entries(listing.checks).filter(([, checkedAt]) => checkedAt < replacedAt));
+    const version = { ...row, ...derivedPrices(row), ...whereaboutsOf(atlas, row), checks };
+    return { decidedAt, matches: matcherOf(version, now) };
+  });
 }
 
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */
@@ -45,7 +55,7 @@ function readCandidates(db: Database, listing: ListingRow, savedBy: string, afte
   const { city, dealKind, type } = listing;
   return db
     .selectFrom('savedSearches')
-    .select(['id', 'seq', 'filter'])
+    .select(['id', 'seq', 'filter', 'createdAt'])
     .where('seq', '>', after)
     .where(isNotOwnerOf(listing, 'userId'))
     .where('createdAt', '<=', savedBy)
@@ -83,7 +93,10 @@ async function recordMatches(work: Work, { id: listingId, title }: ListingRow, s
   );
 }
 
-/** An edit is news only to the searches that did not find the listing before. Safe to repeat: a match is recorded, and a user told, only once. */
+/**
+ * A listing is news to a search that did not find it when it was saved. The version before this one would not do as the
+ * measure, since an edit may have taken it away before its own job ran. Safe to repeat: a match is recorded, and a user told, only once.
+ */
 export async function matchSavedSearches(core: Transactor, { listingId, approvedAt }: Approved): Promise<void> {
   const listing = await core.db
     .selectFrom('listings')
@@ -93,15 +106,15 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
     .executeTakeFirst();
   if (!listing) return;
 
-  const earlier = await publishedBefore(core.db, listing, approvedAt);
+  const earlier = await versionsBefore(core.db, listing, approvedAt, core.clock.now());
   const matches = matcherOf(listing, core.clock.now());
-  const matchedBefore = earlier && matcherOf(earlier, core.clock.now());
   for (let after: number | undefined = 0; after !== undefined;) {
     const candidates = await readCandidates(core.db, listing, approvedAt, after);
     const ids: string[] = [];
-    for (const [index, { id, filter }] of candidates.entries()) {
+    for (const [index, { id, filter, createdAt }] of candidates.entries()) {
       if (index % JUDGED_AT_ONCE === 0) await setImmediate();
-      if (matches(filter) && !matchedBefore?.(filter)) ids.push(id);
+      const whenSaved = earlier.find(({ decidedAt }) => decidedAt < createdAt);
+      if (matches(filter) && !whenSaved?.matches(filter)) ids.push(id);
     }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
     after = candidates[BATCH - 1]?.seq;

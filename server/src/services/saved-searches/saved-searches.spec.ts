@@ -111,6 +111,20 @@ it('keeps one search when the same is saved again, with the alerts chosen last',
   expect((await seeker.call(savedSearchesApi.list)).items).toHaveLength(3);
 });
 
+it('keeps a listing for a later digest while its edit is in review', async () => {
+  const seeker = await market.newPerson();
+  await save(seeker, 'За день', { city: 'Тамбов' }, 'daily');
+  const { id } = await market.publish({ city: 'Тамбов' });
+  await market.runJobs();
+  const edited = await market.owner.changeListing(id, { price: 900 });
+  await market.runScheduled('saved-search-digests');
+  expect(await alertsOf(seeker)).toEqual([]);
+
+  await market.curator.approve(edited);
+  await market.runScheduled('saved-search-digests');
+  expect(await alertsOf(seeker)).toMatchObject([{ count: 1 }]);
+});
+
 it('announces an edited listing only to the searches that it did not match before', async () => {
   const { owner, curator, publish, clock } = market;
   const { id } = await publish({ city: 'Калуга', price: 1000, areaM2: 10 });
@@ -124,6 +138,24 @@ it('announces an edited listing only to the searches that it did not match befor
   expect(await alertsOf(knew)).toEqual([]);
   expect(await alertsOf(waited)).toMatchObject([{ listingId: id }]);
   expect([await newCount(knew, wide), await newCount(waited, cheap)]).toEqual([0, 1]);
+});
+
+it('announces a listing that was edited before it could be matched, once it is back', async () => {
+  const { owner, curator, publish, clock } = market;
+  const [seeker, latecomer] = [await market.newPerson(), await market.newPerson()];
+  await save(seeker, 'Кострома', { city: 'Кострома' });
+  const { id } = await publish({ city: 'Кострома' });
+  clock.advance(MINUTE);
+  await save(latecomer, 'Кострома', { city: 'Кострома' });
+
+  for (const price of [900, 800]) {
+    const edited = await owner.changeListing(id, { price });
+    await market.runJobs();
+    clock.advance(MINUTE);
+    await curator.approve(edited);
+  }
+  expect(await alertsOf(seeker)).toMatchObject([{ listingId: id }]);
+  expect(await alertsOf(latecomer)).toEqual([]);
 });
 
 it('tells an open screen whenever a count of new matches changes, with alerts off too', async () => {
