@@ -186,3 +186,21 @@ test('a returned listing shows a field’s remark in its timeline, and its owner
   await answer(page, 'Archive');
   await expect(shown(page, 'It is off the market')).toBeVisible();
 });
+
+test('a draft that is opened in a second tab moves there whole, and can be taken back', async ({ market, open }) => {
+  const { id } = await market.owner.draftListing();
+  const first = await open(`/submissions/${id}/edit`, { as: market.owner });
+  await field(first, 'Title').fill('Из первой вкладки');
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await expect(field(second, 'Title')).toHaveValue('Из первой вкладки');
+  await field(second, 'Area').fill('75');
+  await saveOnDevice(second);
+
+  await expect(shown(first, 'This draft is open in another tab')).toBeVisible();
+  await screenshot(first, 'other-tab');
+  await button(first, 'Continue here').click();
+  await expect(shown(second, 'This draft is open in another tab')).toBeVisible();
+  await button(first, 'Save draft').click();
+  await expect.poll(() => market.owner.listing(id)).toMatchObject({ title: 'Из первой вкладки', areaM2: 75 });
+});

@@ -42,11 +42,17 @@ export const formTexts = {
     en: (count: number) => `See ${countEn(count, 'remark')} on the fields below.`,
     ru: (count: number) => `Ниже у полей — ${countRu(count, 'замечание', 'замечания', 'замечаний')}.`,
   },
+  otherTab: { en: 'This draft is open in another tab', ru: 'Черновик открыт в другой вкладке' },
+  otherTabText: { en: 'All that you typed here is there too.', ru: 'Всё, что вы ввели здесь, перенесено туда.' },
+  continueHere: { en: 'Continue here', ru: 'Продолжить здесь' },
   restored: {
     en: 'Restored what you typed on this device.',
     ru: 'Восстановили то, что вы вводили на этом устройстве.',
   },
-  unfinished: { en: 'You can continue what you began on this device:', ru: 'Можно продолжить начатое на этом устройстве:' },
+  unfinished: {
+    en: 'You can continue what you began on this device:',
+    ru: 'Можно продолжить начатое на этом устройстве:',
+  },
   untitled: { en: 'Untitled', ru: 'Без названия' },
   discard: { en: 'Discard', ru: 'Сбросить' },
   discardTitle: { en: 'Discard the unsaved changes?', ru: 'Сбросить несохранённые изменения?' },

@@ -1,4 +1,5 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { formatFact } from '#shared/listings/fact-format';
 import { suitsDealKind } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
@@ -21,6 +22,7 @@ import {
 } from '../../../services/listings/device-drafts';
 import { injectListing } from '../../../services/listings/listing-read';
 import { ListingSaver } from '../../../services/listings/listing-saver';
+import { OtherTabs } from '../../../services/listings/other-tabs';
 import { injectPhotoList } from '../../../services/photos/photo-list';
 import { createForm } from '../../../shared/forms/form';
 import { typedPriceFields } from './typed-price';
@@ -36,6 +38,7 @@ function only(facts: Partial<ListingFacts>, names: readonly FactName[]): Partial
 export class ListingEditor {
   private readonly drafts = inject(DeviceDrafts);
   private readonly saver = inject(ListingSaver);
+  private readonly tabs = inject(OtherTabs);
   private draftId = '';
   /** The facts of the last save. If its reply is lost they come back as a newer version, which is no clash. */
   private lastSent: ListingFacts | undefined;
@@ -54,6 +57,8 @@ export class ListingEditor {
   /** Loaded from the device, and waiting for its listing. */
   private readonly loaded = signal<DeviceDraft | undefined>(undefined);
   readonly isReady = signal(false);
+  /** Another tab has opened this draft since. Only that one writes it, or each would erase the other's work. */
+  readonly isInOtherTab = signal(false);
 
   readonly hasPendingPhotos = computed(() => this.photos.pending() || this.floorPlan.pending());
   private readonly pictures = computed(() => ({
@@ -95,6 +100,10 @@ export class ListingEditor {
     effect(() => {
       if (this.isReady()) this.keepOnDevice();
     });
+    this.tabs.opened.pipe(takeUntilDestroyed()).subscribe(({ listingId, draftId }) => {
+      if ((listingId && listingId === this.listingId()) || (draftId && draftId === this.draftId))
+        this.isInOtherTab.set(true);
+    });
   }
 
   async open(identity: DraftIdentity): Promise<void> {
@@ -103,6 +112,14 @@ export class ListingEditor {
     this.wasRestored.set(draft !== undefined);
     this.listingId.set(draft?.listingId ?? identity.listingId);
     this.loaded.set(draft ?? { ...identity, changes: {} });
+    this.isReady.set(false);
+    this.isInOtherTab.set(false);
+    this.tabs.announce({ listingId: this.listingId(), draftId: this.draftId });
+  }
+
+  /** Carries on from where the other tab has got to. */
+  takeBack(): Promise<void> {
+    return this.open({ listingId: this.listingId(), draftId: this.draftId });
   }
 
   /** Resolves once what is typed would survive the app being killed. */
@@ -172,6 +189,7 @@ export class ListingEditor {
   }
 
   private keepOnDevice(): void {
+    if (this.isInOtherTab()) return;
     const identity = { listingId: this.listingId(), draftId: this.draftId };
     if (this.hasChanges() || this.prices().rate) this.drafts.save({ ...this.draft(), ...identity });
     else this.drafts.remove(identity);

@@ -21,6 +21,11 @@
         <button type="button" class="btn primary" (click)="showStatus(listingId ?? '')">{{ t().toStatus }}</button>
       </kv-empty-state>
     }
+    @case ('otherTab') {
+      <kv-empty-state [icon]="icons.lockClosedOutline" [heading]="t().otherTab" [text]="t().otherTabText">
+        <button type="button" class="btn primary" (click)="editor.takeBack()">{{ t().continueHere }}</button>
+      </kv-empty-state>
+    }
     @case ('form') {
       <div class="stack" [inert]="sending.busy()">
         @if (!online()) {

@@ -105,6 +105,7 @@ export class SubmissionFormPage implements OnInit {
   /** While the sign-in has lapsed the server hides the listing, yet the form must stay. */
   protected readonly view = computed(() => {
     const [listing, userId] = [this.editor.base(), this.session.userId()];
+    if (this.editor.isInOtherTab()) return 'otherTab';
     if (!this.editor.isReady()) return this.editor.source.isGone() ? (userId ? 'gone' : 'signedOut') : 'loading';
     if (userId && listing && !mayManage(listing)) return 'gone';
     const isLocked = listing?.status === 'in_review' || listing?.status === 'archived';
