@@ -3,6 +3,7 @@ import { deskApi } from '#shared/desk/desk-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { trustApi } from '#shared/trust/trust-api';
 import { button, field, shown } from '../listings/form-steps.ts';
+import { typeInRussian } from '../support/hurry.ts';
 import { readablePdf } from '../support/readable-pdf.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
@@ -16,21 +17,26 @@ test('a remark is kept from its first letter, and its letters never decide anyth
   const page = await open(`/curator?open=${withdrawn.id}`, { as: curator, wide: true });
   await expect(button(page, 'Approve')).toBeEnabled();
 
-  await page.keyboard.type('rAn area, jumbled', { delay: 10 });
-  await expect(field(page, 'Remark')).toHaveValue('An area, jumbled');
+  // «ф» is on the key of A, and «к» on that of R.
+  await typeInRussian(page, 'Фото');
+  await page.keyboard.press('Escape');
+  await typeInRussian(page, 'кФасад не тот');
+  await expect(field(page, 'Remark')).toHaveValue('Фасад не тот');
   await owner.call(listingsApi.withdraw, { params: withdrawn });
   await expect(page.locator('kv-sheet-frame').getByRole('alert').first()).toContainText(
     'The owner has withdrawn this submission',
   );
   await expect(button(page, 'Send back')).toBeDisabled();
+  await typeInRussian(page, ', фото');
   await page.keyboard.type(' and a plan');
-  await expect(field(page, 'Remark')).toHaveValue('An area, jumbled and a plan');
+  await expect(field(page, 'Remark')).toHaveValue('Фасад не тот, фото and a plan');
   await screenshot(page, 'desk-return-withdrawn');
 
   await button(page, 'Close').click();
   await button(page, 'Open the next').click();
   await expect(button(page, 'Approve')).toBeEnabled();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await typeInRussian(page, 'вот фасада');
   await page.keyboard.type('bad ticks 12', { delay: 30 });
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   expect(await seeker.listing(unread.id)).toMatchObject({ status: 'in_review' });
@@ -125,6 +131,11 @@ test('a submission is taken only while it is on screen', async ({ market, open }
   await expect(decisions).toBeVisible();
   await market.publish();
   await expect(decisions).toContainText(/Published\s*1/);
+
+  await page.goBack();
+  await expect.poll(taken).toEqual([false, false, true]);
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(taken).toEqual([false, false, false]);
 });
 
 test('a double click dismisses one report, with Undo, and archiving answers them all', async ({ market, open }) => {

@@ -40,3 +40,18 @@ export const toastButton = (page: Page, name: string): Locator =>
 export function resumeApp(page: Page) {
   return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
+
+const SHIFT = 8;
+const RUSSIAN_LAYOUT = { letters: 'йцукенгшщзфывапролдячсмить', keys: 'QWERTYUIOPASDFGHJKLZXCVBNM' };
+
+/** Presses the keys that give this text in the Russian layout. Playwright's own keyboard inserts such letters with no key events. */
+export async function typeInRussian(page: Page, text: string): Promise<void> {
+  const input = await page.context().newCDPSession(page);
+  for (const key of text) {
+    const place = RUSSIAN_LAYOUT.keys[RUSSIAN_LAYOUT.letters.indexOf(key.toLowerCase())];
+    const press = { key, code: place ? `Key${place}` : '', modifiers: key === key.toLowerCase() ? 0 : SHIFT };
+    await input.send('Input.dispatchKeyEvent', { type: 'keyDown', text: key, ...press });
+    await input.send('Input.dispatchKeyEvent', { type: 'keyUp', ...press });
+  }
+  await input.detach();
+}

@@ -7,6 +7,8 @@ const TYPING = 'textarea, select, [contenteditable], input:not([type=checkbox])'
  */
 export function shortcutKey(event: KeyboardEvent): string | undefined {
   if (event.repeat || event.isComposing || event.ctrlKey || event.metaKey || event.altKey) return undefined;
+  // A capital letter begins a sentence.
+  if (event.shiftKey && event.code.startsWith('Key')) return undefined;
   if (event.target instanceof Element && event.target.closest(TYPING)) return undefined;
   if (document.querySelector(OVERLAY)) return undefined;
   const key = /^[a-z\d]$/i.test(event.key) ? event.key : /^(?:Key|Digit)(.)$/.exec(event.code)?.[1];
