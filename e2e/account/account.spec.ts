@@ -42,8 +42,9 @@ test('the profile, language and theme can be changed, and signing out asks first
   await expectAccessible(page);
   await screenshot(page, 'profile-sheet');
   await field(page, 'Phone').fill('8 921 000-11-22');
+  await person.call(accountsApi.changeMe, { body: { name: 'Renamed on the phone' } });
   await button(page, 'Save').click();
-  await expect(page.getByText('+7 921 000-11-22')).toBeVisible();
+  await expect(page.locator('kv-profile-card')).toContainText(/Renamed on the phone.*\+7 921 000-11-22/);
 
   await button(page, 'Dark').click();
   await button(page, 'Русский').click();

@@ -39,8 +39,6 @@ test('mail is muted by kind in the settings, and from a mail’s link without si
   await page.getByRole('checkbox', { name: 'Offer declined' }).uncheck();
   await screenshot(page, 'mail-settings');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Settings saved')).toBeVisible();
 
   await market.publish({}, owner);
   const { unsubscribeKey } = await market.services.db
@@ -51,5 +49,9 @@ test('mail is muted by kind in the settings, and from a mail’s link without si
   const guest = await open(`/inbox/unsubscribe/${unsubscribeKey}`);
   await guest.getByRole('button', { name: 'Unsubscribe' }).click();
   await expect(guest.getByText('You are unsubscribed')).toBeVisible();
+
+  // The settings were opened before that, and must not bring the mail back.
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Settings saved')).toBeVisible();
   expect(await owner.call(notificationsApi.settings)).toEqual({ mutedKinds: ['listing_approved', 'offer_declined'] });
 });

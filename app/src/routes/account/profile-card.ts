@@ -53,14 +53,15 @@ export class ProfileCard {
   protected readonly saving = injectWrite();
 
   protected edit(): void {
-    if (!this.form.dirty()) this.form.reset({ name: this.user().name, phone: formatPhone(this.user().phone) });
+    this.form.rebase({ name: this.user().name, phone: formatPhone(this.user().phone) });
     this.isEditing.set(true);
   }
 
   protected async save(event: Event): Promise<void> {
     event.preventDefault();
-    const body = this.form.validate();
-    if (!body) return;
+    const valid = this.form.validate();
+    if (!valid) return;
+    const body = this.form.touchedOf(valid);
     const user = await this.saving.run(() => this.api.call(accountsApi.changeMe, { body }), {
       retry: () => this.save(event),
       form: this.form,
@@ -68,7 +69,7 @@ export class ProfileCard {
     });
     if (!user) return;
     this.session.setUser(user);
-    this.form.reset(body);
+    this.form.reset(valid);
     this.isEditing.set(false);
   }
 }

@@ -1,4 +1,5 @@
-import { Component, inject, linkedSignal } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
+import { switchMap } from 'rxjs';
 import {
   NOTIFICATION_KINDS,
   NOTIFICATION_TOPICS,
@@ -78,22 +79,36 @@ export class MailSettingsPage {
   protected readonly topics = TOPICS;
   protected readonly headlines = notificationKinds;
   protected readonly saving = injectWrite();
-  protected readonly settings = injectRead(() => this.api.call(notificationsApi.settings), { rereads: false });
-  protected readonly muted = linkedSignal(() => this.settings.value()?.mutedKinds ?? []);
+  protected readonly settings = injectRead(() => this.api.call(notificationsApi.settings));
+  /** Whether to mail each kind that was ticked or unticked here. The other kinds follow the server. */
+  private readonly chosen = signal<Partial<Record<NotificationKind, boolean>>>({});
+  protected readonly muted = computed(() => this.mutedOver(this.settings.value()?.mutedKinds ?? []));
 
   protected countMailed(kinds: NotificationKind[]): number {
     return kinds.filter((kind) => !this.muted().includes(kind)).length;
   }
 
   protected mail(kinds: NotificationKind[], isMailed: boolean): void {
-    this.muted.update((muted) => [...muted.filter((kind) => !kinds.includes(kind)), ...(isMailed ? [] : kinds)]);
+    this.chosen.update((chosen) => ({ ...chosen, ...Object.fromEntries(kinds.map((kind) => [kind, isMailed])) }));
   }
 
+  /** Reads first, since a mail's unsubscribe link may have been used while this screen was open. */
   protected async save(): Promise<void> {
-    const body = { mutedKinds: this.muted() };
-    await this.saving.run(() => this.api.call(notificationsApi.changeSettings, { body }), {
-      retry: () => this.save(),
-      done: this.t().saved,
-    });
+    const chosen = this.chosen();
+    const request = this.api
+      .call(notificationsApi.settings)
+      .pipe(
+        switchMap(({ mutedKinds }) =>
+          this.api.call(notificationsApi.changeSettings, { body: { mutedKinds: this.mutedOver(mutedKinds) } }),
+        ),
+      );
+    const saved = await this.saving.run(() => request, { retry: () => this.save(), done: this.t().saved });
+    if (!saved) return;
+    this.settings.set(saved);
+    if (this.chosen() === chosen) this.chosen.set({});
+  }
+
+  private mutedOver(stored: NotificationKind[]): NotificationKind[] {
+    return NOTIFICATION_KINDS.filter((kind) => !(this.chosen()[kind] ?? !stored.includes(kind)));
   }
 }

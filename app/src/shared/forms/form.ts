@@ -32,6 +32,8 @@ export interface Form<Schema extends z.ZodType, Values extends object> {
   rebase(newer: Values, describe?: (name: keyof Values & string) => Text): (keyof Values & string)[];
   /** The parsed values. Otherwise shows each problem, until it is put right, and moves to the first. */
   validate<Rules extends z.ZodType = Schema>(rules?: Rules): z.output<Rules> | undefined;
+  /** Those of these values whose fields the user changed. Sending only them cannot undo a change made elsewhere. */
+  touchedOf<Valid extends object>(valid: Valid): Partial<Valid>;
   /** Shows problems found elsewhere, each until its field is changed. */
   showProblems(problems: Problems): void;
 }
@@ -65,10 +67,12 @@ export function createForm<Schema extends z.ZodType, Values extends object>(
   });
   const names = Object.keys(initial) as (keyof Values & string)[];
 
+  const touched = computed((): string[] => names.filter((name) => differ(value()[name], pristine()[name])));
+
   return {
     fields: Object.fromEntries(names.map((name) => [name, fieldOf(name)])) as Form<Schema, Values>['fields'],
     value,
-    dirty: computed(() => names.some((name) => differ(value()[name], pristine()[name]))),
+    dirty: computed(() => touched().length > 0),
     base: pristine,
     patch,
     reset(values): void {
@@ -95,6 +99,8 @@ export function createForm<Schema extends z.ZodType, Values extends object>(
       focusFirstProblem();
       return undefined;
     },
+    touchedOf: <Valid extends object>(valid: Valid) =>
+      Object.fromEntries(Object.entries(valid).filter(([name]) => touched().includes(name))) as Partial<Valid>,
     showProblems(problems): void {
       reported.set(problems);
       focusFirstProblem();
