@@ -2,6 +2,7 @@ import { Component, EnvironmentInjector, inject, runInInjectionContext, type Inj
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { BackNavigation } from '../../shared/layout/back-navigation';
+import { closeSheetsOnLeaving } from '../../shared/layout/close-sheets';
 import { StrayTaps } from '../../shared/layout/stray-taps';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { TopBar } from './top-bar';
@@ -31,6 +32,7 @@ export class App {
     // It has to see the first navigation.
     inject(BackNavigation);
     inject(StrayTaps);
+    closeSheetsOnLeaving();
     // Not this component's own injector, which would pass the background's reads off as a screen's.
     const injector = inject<Injector>(EnvironmentInjector);
     void import('../../services/background').then(({ startBackground }) =>

@@ -25,8 +25,6 @@ export class SignInTrip {
   }
 
   private async travel(screen: string): Promise<void> {
-    // An open sheet would cover Sign-in.
-    document.querySelectorAll<HTMLIonModalElement>('ion-modal.show-modal').forEach((sheet) => void sheet.dismiss());
     if (!isOnTheWay(this.router.url) && !(await this.nav.navigateForward(screen))) return;
     await firstValueFrom(
       this.router.events.pipe(
