@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { read, utils } from '@e965/xlsx';
 import { dealsApi } from '#shared/deals/deals-api';
+import { listingsApi } from '#shared/listings/listings-api';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 test('filters, submits in bulk, copies and exports', async ({ market, open }) => {
@@ -41,6 +42,7 @@ test('filters, submits in bulk, copies and exports', async ({ market, open }) =>
   await screenshot(page, 'cabinet-sheet');
   await page.getByRole('button', { name: 'Сделать копию' }).click();
   await expect(page).toHaveURL(/\/submissions\/[\w-]+\/edit/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('shows the interest in a listing and its incoming requests', async ({ market, open }) => {
@@ -60,4 +62,38 @@ test('shows the interest in a listing and its incoming requests', async ({ marke
   await (await market.newPerson()).call(dealsApi.start, { body: { listingId } });
   await expect(page.getByRole('button', { name: 'Requests 2' })).toBeVisible();
   await expect(page.locator('kv-listing-figures')).toContainText('Requests 2');
+});
+
+test('acts only on ticked rows as they are now, and names what it archives', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const draft = await owner.draftListing({ title: 'Черновик склада' });
+  await market.publish({ title: 'Магазин у метро' }, owner);
+  const [stream, filtered] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+  const page = await open('/account', {
+    as: owner,
+    language: 'ru',
+    prepare: (device) => device.route('**/api/events', (route) => stream.promise.then(() => route.fallback())),
+  });
+  await page.getByRole('link', { name: 'Все объявления' }).click();
+  await page.getByRole('checkbox', { name: 'Выбрать все: 2' }).click();
+  await expect(page.getByRole('button', { name: 'На проверку · 1' })).toBeVisible();
+
+  // No event tells of this, since the stream opens only after it.
+  await owner.call(listingsApi.submit, { params: draft });
+  stream.resolve();
+  await expect.soft(page.getByRole('button', { name: 'На проверке · 1' })).toBeVisible();
+  await expect.soft(page.getByRole('button', { name: 'На проверку · 1' })).toHaveCount(0);
+  await page.getByRole('button', { name: /^В архив/ }).click();
+  await expect.soft(page.locator('kv-question-sheet')).toContainText('Магазин у метро');
+  await screenshot(page, 'cabinet-archive');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goForward();
+  await expect(page.getByRole('checkbox', { name: 'Выбрать все: 2' })).toBeVisible();
+
+  await page.route(/q=/, (route) => filtered.promise.then(() => route.fallback()));
+  await page.getByRole('searchbox').fill('склад');
+  await expect(page.locator('.outdated[inert]')).toContainText('Магазин у метро');
+  filtered.resolve();
+  await expect(page.getByRole('checkbox', { name: 'Выбрать все: 1' })).toBeVisible();
 });

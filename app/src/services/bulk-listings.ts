@@ -9,6 +9,7 @@ import { Dialogs } from './overlays/dialogs';
 
 /** Few enough for each call to be answered in a moment. */
 const PER_CALL = 25;
+const MOST_NAMED = 3;
 const NOTHING: BulkResult = { doneCount: 0, refused: [] };
 
 const listingsRu = (count: number): string => countRu(count, 'объявление', 'объявления', 'объявлений');
@@ -19,15 +20,16 @@ const texts = {
     ru: (count: number) => `Убрать в архив ${listingsRu(count)}?`,
   },
   archiveWarning: {
-    en: 'They leave Search, and their unsigned deals are cancelled.',
-    ru: 'Они пропадут из поиска, а неподписанные сделки по ним будут отменены.',
+    en: 'What is archived leaves Search, and its unsigned deals are cancelled.',
+    ru: 'Архивные объявления не видны в поиске, а неподписанные сделки по ним отменяются.',
   },
   archive: { en: 'Archive', ru: 'В архив' },
   deleteTitle: {
     en: (count: number) => `Delete ${countEn(count, 'draft')}?`,
     ru: (count: number) => `Удалить ${countRu(count, 'черновик', 'черновика', 'черновиков')}?`,
   },
-  deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить их не получится.' },
+  andMore: { en: (count: number) => `and ${count} more`, ru: (count: number) => `и ещё ${count}` },
+  deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить удалённое не получится.' },
 };
 
 /** Acts on any number of the user's listings. */
@@ -37,21 +39,14 @@ export class BulkListings {
   private readonly dialogs = inject(Dialogs);
   private readonly t = injectTexts({ ...commonTexts, ...texts });
 
-  /** Asks first when the action loses something. */
-  async isWanted(action: BulkAction, count: number): Promise<boolean> {
+  /** Asks first when the action loses something, and names the first few listings. */
+  async isWanted(action: BulkAction, count: number, titles: readonly string[] = []): Promise<boolean> {
+    if (action !== 'archive' && action !== 'delete') return true;
     const t = this.t();
-    if (action === 'archive') {
-      return this.dialogs.confirm({
-        title: t.archiveTitle(count),
-        message: t.archiveWarning,
-        confirm: t.archive,
-        danger: true,
-      });
-    }
-    return (
-      action !== 'delete' ||
-      this.dialogs.confirm({ title: t.deleteTitle(count), message: t.deleteWarning, confirm: t.delete, danger: true })
-    );
+    const named = titles.slice(0, MOST_NAMED);
+    if (titles.length > MOST_NAMED) named.push(t.andMore(titles.length - MOST_NAMED));
+    const message = [named.join('\n'), t[`${action}Warning`]].filter(Boolean).join('\n\n');
+    return this.dialogs.confirm({ title: t[`${action}Title`](count), message, confirm: t[action], danger: true });
   }
 
   /** Emits the result so far after each call. */

@@ -25,8 +25,7 @@ export class LiveUpdates {
   private readonly headers = inject(RequestHeaders);
   private readonly online = inject(Connectivity).online;
   private readonly isActive = inject(AppLifecycle).isActive;
-  private readonly reopened = new Subject<void>();
-  private tries = 0;
+  private readonly opened = new Subject<void>();
 
   // A hidden tab gives up its stream: a browser allows only six connections to a server.
   private readonly events = toObservable(computed(() => this.online() && this.isActive() && this.session.token())).pipe(
@@ -41,21 +40,20 @@ export class LiveUpdates {
     share(),
   );
 
-  /** Fires on a change to the topic, or to its one record with this id, and after a break that may have hidden one. */
+  /** Fires on a change to the topic, or to its one record with this id, and when the stream opens: until then a change goes unheard. */
   on(topic: LiveEvent['topic'], id?: () => string | undefined): Observable<unknown> {
     const changes = this.events.pipe(
       filter(
         (event) => event?.topic === topic && (!id || (topic === 'deal' ? event.dealId : event.listingId) === id()),
       ),
     );
-    return merge(changes, this.reopened);
+    return merge(changes, this.opened);
   }
 
   /** Gives `null` on opening, so that even a quiet stream ends the run of failures. */
   private stream(token: string): Observable<LiveEvent | null> {
     return new Observable((subscriber) => {
       const stop = new AbortController();
-      const followsBreak = this.tries++ > 0;
       const listen = async (): Promise<void> => {
         const reply = await fetch(apiUrl(pathOf(liveApi.events, {})), {
           headers: this.headers.current(),
@@ -63,7 +61,7 @@ export class LiveUpdates {
         });
         if (reply.status === 401) this.session.expire(token);
         if (!reply.ok || !reply.body) throw new Error(`The event stream was refused with ${reply.status}`);
-        if (followsBreak) this.reopened.next();
+        this.opened.next();
         subscriber.next(null);
         await readEventStream(reply.body, (data) => subscriber.next(JSON.parse(data) as LiveEvent));
       };

@@ -1,14 +1,13 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { personCircleOutline } from 'ionicons/icons';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { switchMap } from 'rxjs';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { DeviceDrafts } from '../../services/listings/device-drafts';
-import { LiveUpdates } from '../../services/live-updates';
+import { rereadOnChange } from '../../services/reread-on-change';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { Session } from '../../services/session/session';
 import { SignOut } from '../../services/account/sign-out';
@@ -70,10 +69,7 @@ export class AccountPage {
   protected readonly refresh = (): Promise<unknown> => Promise.all([this.submissions.reload(), this.deals.reload()]);
 
   constructor() {
-    inject(LiveUpdates)
-      .on('listing')
-      .pipe(takeUntilDestroyed())
-      .subscribe(() => void this.submissions.reload());
+    rereadOnChange(['listing'], this.submissions.reload);
     rereadOnDealChange(this.deals.reload);
   }
 

@@ -1,20 +1,18 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { takeUntilDestroyed, toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { auditTime, debounceTime, filter, finalize, switchMap, tap } from 'rxjs';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { debounceTime, finalize, switchMap, tap } from 'rxjs';
 import { BULK_ACTIONS, cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { labelsOf } from '#shared/listings/fact-texts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
-import { SECOND } from '#shared/time/durations';
 import { allPages } from '../../services/api/all-pages';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
-import { injectScreenPresence } from '../../services/api/screen-presence';
 import { injectWrite } from '../../services/api/write';
 import { BulkListings } from '../../services/bulk-listings';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { DeviceDrafts } from '../../services/listings/device-drafts';
-import { LiveUpdates } from '../../services/live-updates';
+import { rereadOnChange } from '../../services/reread-on-change';
 import { Toasts } from '../../shared/layout/toasts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { cabinetTexts } from './cabinet-texts';
@@ -53,7 +51,13 @@ export class CabinetList {
   });
 
   /** Another filter starts afresh, so nothing out of sight is ever acted on. */
-  readonly selected = linkedSignal({ source: this.filter, computation: () => new Map<string, MyListing>() });
+  private readonly ticked = linkedSignal({ source: this.filter, computation: () => new Map<string, MyListing>() });
+  /** The ticked listings as their rows show them now. One that has left the list is no longer among them. */
+  readonly selected = computed(() => {
+    const rows = new Map(this.read.items().map((row) => [row.id, row]));
+    const listed = [...this.ticked()].filter(([id]) => rows.has(id) || this.read.hasMore());
+    return new Map(listed.map(([id, listing]) => [id, rows.get(id) ?? listing]));
+  });
   readonly offers = computed(() =>
     BULK_ACTIONS.map((action) => ({
       action,
@@ -65,27 +69,20 @@ export class CabinetList {
   readonly refused = signal<{ id: string; title: string; message: string }[]>([]);
 
   constructor() {
-    const screen = injectScreenPresence();
-    inject(LiveUpdates)
-      .on('listing')
-      .pipe(
-        auditTime(SECOND),
-        filter(() => screen.isShown() && !this.write.busy()),
-        takeUntilDestroyed(),
-      )
-      .subscribe(() => void this.read.reload());
-    rereadOnDealChange(() => this.write.busy() || this.read.reload());
+    const reread = (): unknown => this.write.busy() || this.read.reload();
+    rereadOnChange(['listing'], reread);
+    rereadOnDealChange(reread);
   }
 
   toggle(listing: MyListing): void {
     const selected = new Map(this.selected());
     if (!selected.delete(listing.id)) selected.set(listing.id, listing);
-    this.selected.set(selected);
+    this.ticked.set(selected);
   }
 
   async toggleAll(): Promise<void> {
     if (this.selected().size > 0) {
-      this.selected.set(new Map());
+      this.ticked.set(new Map());
       return;
     }
     const query = this.filter();
@@ -93,12 +90,13 @@ export class CabinetList {
       () => allPages((cursor) => this.api.call(cabinetApi.listings, { query: { ...query, cursor, limit: 100 } })),
       { retry: () => this.toggleAll() },
     );
-    if (query === this.filter()) this.selected.set(new Map(all?.map((listing) => [listing.id, listing])));
+    if (query === this.filter()) this.ticked.set(new Map(all?.map((listing) => [listing.id, listing])));
   }
 
   async act(action: BulkAction, ids: string[]): Promise<void> {
-    if (!(await this.bulk.isWanted(action, ids.length))) return;
     const selected = this.selected();
+    const titles = ids.map((id) => selected.get(id)?.title || this.t().untitled);
+    if (!(await this.bulk.isWanted(action, ids.length, titles))) return;
     const result = await this.write.run(
       () =>
         this.bulk.act(action, ids).pipe(
@@ -121,7 +119,7 @@ export class CabinetList {
           message: fields ? this.explain(fields) : message,
         })),
       );
-      this.selected.set(new Map());
+      this.ticked.set(new Map());
       this.toasts.show(this.t().doneCount(result.doneCount));
     }
     await this.read.reload();

@@ -1,4 +1,5 @@
 @let isEmpty = list.read.value() && list.read.items().length === 0;
+@let isOutdated = list.read.isOutdated();
 @let selectedCount = list.selected().size;
 @if (isEmpty && !isFiltered() && !list.read.loading()) {
   <kv-empty-state [icon]="icons.businessOutline" [heading]="t().emptyTitle" [text]="t().emptyText">
@@ -47,7 +48,7 @@
       <button class="btn" (click)="showAll()">{{ t().showAll }}</button>
     </kv-empty-state>
   } @else if (list.read.value()) {
-    <section class="card flush" [attr.aria-label]="t().title">
+    <section class="card flush" [class.outdated]="isOutdated" [inert]="isOutdated" [attr.aria-label]="t().title">
       <div class="tools">
         <label class="tick grow">
           <input

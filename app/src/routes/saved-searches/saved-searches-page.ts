@@ -1,5 +1,4 @@
 import { Component, inject, signal } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import {
@@ -15,7 +14,7 @@ import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
-import { LiveUpdates } from '../../services/live-updates';
+import { rereadOnChange } from '../../services/reread-on-change';
 import { Dialogs } from '../../services/overlays/dialogs';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
@@ -57,10 +56,7 @@ export class SavedSearchesPage {
   });
 
   constructor() {
-    inject(LiveUpdates)
-      .on('saved_search')
-      .pipe(takeUntilDestroyed())
-      .subscribe(() => void this.searches.reload());
+    rereadOnChange(['saved_search'], this.searches.reload);
   }
 
   protected describe({ filter }: SavedSearch): string {
@@ -83,9 +79,9 @@ export class SavedSearchesPage {
   }
 
   protected async save(): Promise<void> {
-    const body = this.form.validate();
-    if (!body) return;
-    const request = { params: { id: this.editedId }, body };
+    const valid = this.form.validate();
+    if (!valid) return;
+    const request = { params: { id: this.editedId }, body: this.form.touchedOf(valid) };
     const options = { retry: () => this.save(), form: this.form };
     if (!(await this.writing.run(() => this.api.call(savedSearchesApi.change, request), options))) return;
     this.isEditing.set(false);

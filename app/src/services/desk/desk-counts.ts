@@ -3,7 +3,7 @@ import { deskApi } from '#shared/desk/desk-api';
 import { Api } from '../api/api';
 import { injectRead } from '../api/read';
 import { Session } from '../session/session';
-import { onDeskChange } from './desk-changes';
+import { rereadOnChange } from '../reread-on-change';
 
 /** How much waits on each of the curator's tabs. */
 @Injectable({ providedIn: 'root' })
@@ -14,6 +14,6 @@ export class DeskCounts {
   readonly value = this.read.value;
 
   constructor() {
-    onDeskChange(['listing', 'deal'], this.read.reload);
+    rereadOnChange(['listing', 'deal'], this.read.reload);
   }
 }

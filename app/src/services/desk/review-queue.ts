@@ -6,7 +6,7 @@ import type { Listing } from '#shared/listings/listing';
 import { Api } from '../api/api';
 import { injectPagedRead, type PagedRead } from '../api/paged-read';
 import { Session } from '../session/session';
-import { onDeskChange } from './desk-changes';
+import { rereadOnChange } from '../reread-on-change';
 
 /** New evidence brings the same revision back, at a later time. */
 type Version = Pick<Listing, 'id' | 'revision' | 'submittedAt'>;
@@ -24,7 +24,7 @@ export class ReviewQueue {
 
   constructor(endpoint: (typeof deskApi)['queue' | 'rechecks'], limit?: number) {
     this.list = injectPagedRead((cursor) => this.api.call(endpoint, { query: { cursor, limit } }));
-    onDeskChange(['listing'], this.list.reload);
+    rereadOnChange(['listing'], this.list.reload);
   }
 
   find(id: string | undefined): QueueItem | undefined {

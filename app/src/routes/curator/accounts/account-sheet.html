@@ -31,7 +31,7 @@
           </div>
         }
       }
-      <button type="button" class="btn soft" [disabled]="writing.disabled()" (click)="endSignIns(account.id)">
+      <button type="button" class="btn soft" [disabled]="writing.disabled()" (click)="endSignIns(account)">
         {{ t().endSignIns }}
       </button>
       @if (account.suspendedReason !== null) {
@@ -39,7 +39,7 @@
           {{ t().restore }}
         </button>
       } @else if (account.role !== 'curator') {
-        <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="suspend(account.id)">
+        <button type="button" class="btn danger" [disabled]="writing.disabled()" (click)="suspend(account)">
           {{ t().suspend }}
         </button>
       }

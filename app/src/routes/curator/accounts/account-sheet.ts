@@ -5,7 +5,7 @@ import { deskApi } from '#shared/desk/desk-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { injectWrite, type WriteOptions } from '../../../services/api/write';
-import { onDeskChange } from '../../../services/desk/desk-changes';
+import { rereadOnChange } from '../../../services/reread-on-change';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe } from '../../../shared/language/pipes';
@@ -45,15 +45,16 @@ export class AccountSheet {
   });
 
   constructor() {
-    onDeskChange(['listing'], this.account.reload);
+    rereadOnChange(['listing'], this.account.reload);
   }
 
   protected nameOf(action: AccountMeasure['action']): string {
     return this.t()[`did_${action}`];
   }
 
-  protected async suspend(id: string): Promise<void> {
-    const { suspendTitle: title, suspendMessage: message, reason: label, suspend: confirm } = this.t();
+  protected async suspend({ id, email }: Account): Promise<void> {
+    const { suspendTitle: title, suspendMessage, reason: label, suspend: confirm } = this.t();
+    const message = `${email}\n${suspendMessage}`;
     const question = { subject: `suspend ${id}`, title, message, label, confirm, danger: true, ...SUSPENSION_REASON };
     await this.dialogs.withReason(question, (reason, options) =>
       this.take('suspend', () => this.api.call(deskApi.suspend, { params: { id }, body: { reason } }), options),
@@ -66,10 +67,12 @@ export class AccountSheet {
     });
   }
 
-  protected async endSignIns(id: string): Promise<void> {
-    if (!(await this.dialogs.confirm({ title: this.t().endSignInsTitle, confirm: this.t().endSignIns }))) return;
+  protected async endSignIns(account: Account): Promise<void> {
+    const { id, email: message } = account;
+    const { endSignInsTitle: title, endSignIns: confirm } = this.t();
+    if (!(await this.dialogs.confirm({ title, message, confirm }))) return;
     await this.take('end_sign_ins', () => this.api.call(deskApi.endSignIns, { params: { id } }), {
-      retry: () => this.endSignIns(id),
+      retry: () => this.endSignIns(account),
     });
   }
 

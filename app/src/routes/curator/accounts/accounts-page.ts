@@ -3,7 +3,7 @@ import { peopleOutline } from 'ionicons/icons';
 import { AccountsQuery, deskApi } from '#shared/desk/desk-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
-import { onDeskChange } from '../../../services/desk/desk-changes';
+import { rereadOnChange } from '../../../services/reread-on-change';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { createForm } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
@@ -35,7 +35,7 @@ export class AccountsPage {
   );
 
   constructor() {
-    onDeskChange(['listing'], this.accounts.reload);
+    rereadOnChange(['listing'], this.accounts.reload);
   }
 
   protected find(submission: Event): void {

@@ -8,7 +8,7 @@ import { formatNumber } from '#shared/language/numbers';
 import { DAY, HOUR, SECOND } from '#shared/time/durations';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
-import { onDeskChange } from '../../../services/desk/desk-changes';
+import { rereadOnChange } from '../../../services/reread-on-change';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { CuratorPage } from '../../../shared/layout/curator-page';
@@ -67,7 +67,7 @@ export class OverviewPage {
   }
 
   constructor() {
-    onDeskChange(['listing', 'deal'], this.overview.reload);
+    rereadOnChange(['listing', 'deal'], this.overview.reload);
   }
 
   private figuresOf({ queue: { count, oldestSubmittedAt }, decisions }: Overview): Record<'label' | 'value', string>[] {

@@ -6,7 +6,7 @@ import { Report } from '#shared/trust/report';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
 import { injectWrite, type WriteOptions } from '../../../services/api/write';
-import { onDeskChange } from '../../../services/desk/desk-changes';
+import { rereadOnChange } from '../../../services/reread-on-change';
 import { DeskCounts } from '../../../services/desk/desk-counts';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -41,7 +41,7 @@ export class ReportsPage {
   );
 
   constructor() {
-    onDeskChange(['listing'], this.reports.reload);
+    rereadOnChange(['listing'], this.reports.reload);
   }
 
   protected async archive(listing: ShownListing): Promise<void> {

@@ -3,14 +3,14 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { auditTime, filter, merge } from 'rxjs';
 import type { LiveEvent } from '#shared/live/live-api';
 import { SECOND } from '#shared/time/durations';
-import { injectScreenPresence } from '../api/screen-presence';
-import { LiveUpdates } from '../live-updates';
+import { injectScreenPresence } from './api/screen-presence';
+import { LiveUpdates } from './live-updates';
 
 /**
  * Rereads after changes on these topics. An import sends thousands of events, so it does so at most once a second.
- * A screen that is behind another waits, since it rereads when the curator comes back.
+ * A screen that is behind another waits, since it rereads when the user comes back.
  */
-export function onDeskChange(topics: LiveEvent['topic'][], reread: () => Promise<unknown>): void {
+export function rereadOnChange(topics: LiveEvent['topic'][], reread: () => unknown): void {
   const live = inject(LiveUpdates);
   const screen = injectScreenPresence();
   const isService = !inject(ElementRef, { optional: true });
@@ -20,5 +20,5 @@ export function onDeskChange(topics: LiveEvent['topic'][], reread: () => Promise
       filter(() => isService || screen.isShown()),
       takeUntilDestroyed(),
     )
-    .subscribe(() => void reread());
+    .subscribe(reread);
 }
