@@ -113,10 +113,12 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
   effect((onCleanup) => {
     const isNewRequest = source() !== lastSource;
     lastSource = source();
-    session.userId();
+    const isGuest = !session.userId();
     let isCurrent = true;
     onCleanup(() => (isCurrent = false));
     untracked(() => {
+      // Not left to the reply: by then Sign-in may have covered this screen, which is then no longer drawn.
+      if (isGuest && wasAnsweredForUser && options.cache?.()?.scope === 'private') value.set(undefined);
       if (isNewRequest) {
         isAnswered.set(false);
         wasAnsweredForUser = false;
