@@ -22,7 +22,8 @@ test('a café owner finds 60–90 m² to rent by a metro station, with power and
   const station = page.getByRole('option', { name: /Бауманская/ });
   await expect(station).toBeVisible();
   await expectAccessible(page);
-  await station.click();
+  // At its icon: the next tap comes at once under its middle, and would be the second half of a double tap.
+  await station.locator('ion-icon').click();
 
   await page.getByRole('button', { name: 'Rent or buy' }).click();
   await page.getByRole('button', { name: 'Rent', exact: true }).click();
@@ -75,16 +76,16 @@ test('distance counts from the device, whose position stays out of the URL', asy
 });
 
 test('a late reply never replaces a newer one', async ({ market, open }) => {
-  await market.publish({ title: 'Медленный ангар' });
+  await market.publish({ title: 'Медленный гараж' });
   await market.publish({ title: 'Быстрая мансарда' });
   const page = await open('/search');
-  const isSlow = (url: URL) => url.pathname === '/api/listings' && url.searchParams.get('q') === 'ангар';
+  const isSlow = (url: URL) => url.pathname === '/api/listings' && url.searchParams.get('q') === 'гараж';
   const held = new Promise<() => Promise<void>>((resolve) => {
     void page.route(isSlow, (route) => resolve(async () => route.fulfill({ response: await route.fetch() })));
   });
 
   const box = page.getByRole('combobox', { name: 'Search' });
-  await box.fill('ангар');
+  await box.fill('гараж');
   const release = await held;
   await box.fill('мансарда');
   await expect(cardsOn(page)).toHaveText([/Быстрая мансарда/]);

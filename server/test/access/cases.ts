@@ -89,6 +89,7 @@ const CASES: Cases = {
     facets:      [ANYONE, given({ query: { lat: 55.7, lon: 37.6 } })],
     map:         [ANYONE, given({ query: { bbox: '37,55,38,56', zoom: 10 } })],
     suggestions: [ANYONE, given({ query: { q: 'Мос' } })],
+    interpretation: [ANYONE, given({ query: { q: 'сниму светлый оффис в Москве от 50 до 200 м2 с парковкой до 400 тыс' } })],
     card:        [ANYONE, on('published')],
   },
   city: {

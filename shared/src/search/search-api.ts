@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
 import { PageQuery } from '../http/page.ts';
 import { ListingCard } from '../listings/listing.ts';
+import { Interpretation } from '../phrases/interpretation.ts';
 import { ById, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
 import { SearchFilter } from './search-filter.ts';
@@ -48,6 +49,13 @@ export const searchApi = {
     summary: 'Regions, cities, districts, metro stations and streets that have published listings',
     query: SuggestionQuery,
     response: z.object({ items: z.array(SearchSuggestion) }),
+  },
+  interpretation: {
+    ...read,
+    path: '/listings/interpretation',
+    summary: 'Read a phrase, in Russian or English, as a filter for the list',
+    query: z.object({ q: text(200).optional().describe('Such as «снять склад в Химках до 500 тысяч»') }),
+    response: Interpretation,
   },
   card: {
     ...read,

@@ -20,9 +20,19 @@ input {
   }
 }
 
-button {
+.icon-btn {
   position: absolute;
   top: calc(50% - 22px);
   right: 0;
   color: var(--kv-muted);
+}
+
+.remark {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 4px;
+  align-items: center;
+  margin: 4px 0 0;
+  color: var(--kv-muted);
+  overflow-wrap: anywhere;
 }

@@ -14,7 +14,7 @@
 .query {
   position: relative;
   display: flex;
-  align-items: center;
+  align-items: start;
   gap: 4px;
   margin: 0 8px 0 12px;
 }

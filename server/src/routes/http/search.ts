@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { found } from '#shared/http/refusal';
 import { searchApi } from '#shared/search/search-api';
 import { publishedCards } from '../../services/listings/cards.ts';
+import { Interpreter } from '../../services/phrases/interpreter.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
@@ -10,12 +11,14 @@ function written(reply: object): Buffer {
   return Buffer.from(JSON.stringify(reply));
 }
 
-export function searchRoutes(app: FastifyInstance, { search, db }: Services): void {
+export function searchRoutes(app: FastifyInstance, { search, db, clock }: Services): void {
+  const interpreter = new Interpreter({ search, db, clock });
   serve(app, searchApi, {
     list: async ({ query }) => Buffer.from(await search.list(query)),
     facets: async ({ query }) => written(await search.facets(query)),
     map: async ({ query }) => written(await search.map(query)),
     suggestions: async ({ query }) => ({ items: await search.suggestions(query) }),
+    interpretation: ({ query: { q = '' } }) => interpreter.interpret(q),
     card: async ({ params: { id } }) => found((await publishedCards(db, [id])).get(id)),
   });
 }

@@ -25,6 +25,8 @@ export interface City extends CitySummary {
   /** The kinds that occur anywhere in it. Of any other it has no data. */
   neighbourKinds: ReadonlySet<NeighbourKind>;
   blocks: PointIndex<Block>;
+  stationNames: ReadonlySet<string>;
+  boundaries: readonly Boundary[];
   boundariesAt: (point: Point) => Boundary[];
 }
 
@@ -70,6 +72,8 @@ async function openCity({ summary, pieces }: Stored): Promise<City> {
     neighbours: new PointIndex(records.neighbours),
     neighbourKinds: new Set(records.neighbours.map(({ kind }) => kind)),
     blocks: new PointIndex(records.blocks),
+    stationNames: new Set(records.entrances.map(({ station }) => station)),
+    boundaries: records.boundaries,
     boundariesAt: indexAreas(records.boundaries),
   };
 }

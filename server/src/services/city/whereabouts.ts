@@ -1,9 +1,10 @@
 import type { NearStation, Whereabouts } from '#shared/city/whereabouts';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import type { Point } from '#shared/search/geometry';
+import type { Place } from '#shared/search/places';
 import { nearestFirst } from '../../utils/point-index.ts';
 import { regionAround, regionNamed } from '../places/regions.ts';
-import type { Atlas } from './atlas.ts';
+import type { Atlas, City } from './atlas.ts';
 import type { Boundary } from './records.ts';
 
 export const LOCATING_FACTS = ['lat', 'lon', 'pointSource', 'city'] as const;
@@ -34,6 +35,17 @@ export function stationsNear(atlas: Atlas, point: Point, maxMinutes: number): Ne
 function districtAmong(boundaries: Boundary[]): string | undefined {
   const at = (wanted: number): string | undefined => boundaries.find(({ level }) => level === wanted)?.name;
   return at(9) ?? [8, 5, 6].map(at).find((name) => name && /район/i.test(name)) ?? at(5);
+}
+
+/** Its stations and districts. Moscow's okrugs are left out, since a listing there has a district within one. */
+export function placesOfCity({ stationNames, boundaries }: City): Place[] {
+  const districts = boundaries.flatMap((boundary) => districtAmong([boundary]) ?? []);
+  return [
+    ...[...stationNames].map((name): Place => ({ kind: 'metro', name })),
+    ...districts
+      .filter((name) => !name.endsWith('административный округ'))
+      .map((name): Place => ({ kind: 'district', name })),
+  ];
 }
 
 const boundariesAt = (atlas: Atlas, point: Point): Boundary[] => atlas.flatMap((city) => city.boundariesAt(point));

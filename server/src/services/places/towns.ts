@@ -52,7 +52,9 @@ export function townsNamed(name: string): Town[] {
   return byName.get(plainName(name)) ?? [];
 }
 
-export const allRegions = (): string[] => [...new Set(allEntries().map(({ town }) => town.region))];
+export const allTowns = (): Town[] => allEntries().map(({ town }) => town);
+
+export const allRegions = (): string[] => [...new Set(allTowns().map(({ region }) => region))];
 
 /** The words that tell a region from the others. */
 export const regionWordsOf = (region: string): string[] => wordsOf(region).filter((word) => !REGION_WORD.test(word));

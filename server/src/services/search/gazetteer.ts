@@ -122,6 +122,11 @@ export class Gazetteer {
     return numbers;
   }
 
+  /** In the order of their numbers. A place keeps its number when its last listing goes. */
+  placesAfter(number: number): Pick<PlaceName, 'kind' | 'name'>[] {
+    return this.#places.slice(number).map(suggestionOf);
+  }
+
   /** Counts a listing in at its places, or out. */
   count(shard: Shard, slot: number, sign: 1 | -1): void {
     for (let part = 0; part < PLACES_PER_SLOT; part++) {

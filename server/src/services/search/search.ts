@@ -8,6 +8,7 @@ import { SECOND } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import { criteriaOf } from './criteria.ts';
 import { entryOf, type EntryRow } from './entry.ts';
+import type { Gazetteer } from './gazetteer.ts';
 import { writeSearchPage } from './list-page.ts';
 import { LiveIndex } from './live-index.ts';
 import { scanFacets } from './scans/facet-scan.ts';
@@ -25,6 +26,15 @@ const TIDY_EVERY = 5 * SECOND;
 const CHANGES_CHANNEL = 'kvadrat_search';
 
 type Needs = Pick<Core, 'db' | 'clock' | 'log' | 'jobs'>;
+
+export type PlaceRegister = Pick<Gazetteer, 'placesAfter'>;
+
+/** What the published listings say. */
+interface Wording {
+  register: PlaceRegister;
+  /** Whether the list would find anything for this `q`. */
+  finds: (q: string) => boolean;
+}
 
 /** Tells which filters would find a listing, by searching a shard that holds only it. */
 export function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
@@ -77,6 +87,18 @@ export class Search {
 
   async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {
     return (await this.#live.current()).index.gazetteer.suggest(query);
+  }
+
+  /** `read` runs a second time in the rare case that the index was behind. */
+  consult<Result>(read: (wording: Wording) => Result): Promise<Result> {
+    const now = this.#core.clock.now();
+    return this.#live.scanCurrent(({ shards, gazetteer }) => {
+      const finds = (q: string): boolean => {
+        const criteria = criteriaOf({ q }, now);
+        return shards.some((shard) => countMatches(shard, criteria) > 0);
+      };
+      return read({ register: gazetteer, finds });
+    });
   }
 
   /** Not for use inside a transaction. */

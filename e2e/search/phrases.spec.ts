@@ -1,0 +1,62 @@
+import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
+import { cardsOn } from './search-screen.ts';
+
+test('a phrase shows its reading and count, becomes chips, and is offered again', async ({ market, open }) => {
+  const store = { type: 'warehouse', dealKind: 'rent', city: 'Калуга', price: 250_000 } as const;
+  await market.publish({ ...store, title: 'Отапливаемый склад' });
+  await market.publish({ ...store, title: 'Холодный склад' });
+  await market.publish({ ...store, title: 'Отапливаемый, но дорогой', price: 400_000 });
+  const page = await open('/search');
+  const box = page.getByRole('combobox', { name: 'Search' });
+  const phrase = 'сниму отапливаемый склад в Калуге до 300 тыс';
+
+  await box.fill(phrase);
+  await expect(page.getByRole('option').first()).toHaveText(
+    /“отапливаемый” · Калуга · Rent · Warehouse · up to 300.*₽\s*1$/,
+  );
+  await expect(page).not.toHaveURL(/city=/);
+  await expectAccessible(page);
+  await box.press('Enter');
+  await expect(cardsOn(page)).toHaveText([/Отапливаемый склад/]);
+  await expect(page.getByRole('button', { name: 'Remove filter: Калуга' })).toBeVisible();
+  await expect(box).toHaveValue('отапливаемый');
+
+  await page.goto('/search');
+  await box.click();
+  await page.getByRole('option', { name: phrase }).click();
+  await expect(cardsOn(page)).toHaveText([/Отапливаемый склад/]);
+
+  await page.getByRole('button', { name: 'Clear the search' }).click();
+  await expect(cardsOn(page)).toHaveCount(2);
+  await page.getByRole('option', { name: 'Clear recent searches' }).click();
+  await box.click();
+  await expect(page.getByRole('option', { name: /Калуга/ })).toBeVisible();
+  await expect(page.getByRole('option', { name: phrase })).toHaveCount(0);
+
+  // A reading that was left without Enter is neither applied nor lost.
+  await box.fill('от 350 тысяч');
+  await expect(page.getByRole('option').first()).toContainText('from 350');
+  await box.blur();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(cardsOn(page)).toHaveText([/дорогой/]);
+});
+
+test('a wrong layout is mended aloud, with a way back', async ({ market, open }) => {
+  await market.publish({ type: 'retail', city: 'Вологда', title: 'Лавка у кремля' });
+  const page = await open('/search?city=Вологда');
+  const box = page.getByRole('combobox', { name: 'Search' });
+
+  // Enter comes before the pause in typing does.
+  await box.fill('vfufpby');
+  await box.press('Enter');
+  await expect(page.getByText('Corrected to “магазин”.')).toBeVisible();
+  await expect(page).toHaveURL(/types=retail/);
+  await expect(cardsOn(page)).toHaveText([/Лавка у кремля/]);
+  await expectFits(page);
+
+  await page.getByRole('button', { name: 'Search as typed' }).click();
+  await expect(box).toHaveValue('vfufpby');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await expect(page).not.toHaveURL(/types=/);
+  await expect(page.getByRole('button', { name: 'Remove filter: Вологда' })).toBeVisible();
+});
