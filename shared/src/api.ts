@@ -11,6 +11,7 @@ import { listingsApi } from './listings/listings-api.ts';
 import { liveApi } from './live/live-api.ts';
 import { notificationsApi } from './notifications/notifications-api.ts';
 import { placesApi } from './places/places-api.ts';
+import { priceRequestsApi } from './price-requests/price-requests-api.ts';
 import { privacyApi } from './privacy/privacy-api.ts';
 import { savedSearchesApi } from './saved-searches/saved-searches-api.ts';
 import { searchApi } from './search/search-api.ts';
@@ -34,6 +35,7 @@ export const api = {
   imports: importsApi,
   cabinet: cabinetApi,
   desk: deskApi,
+  priceRequests: priceRequestsApi,
   trust: trustApi,
   notifications: notificationsApi,
   savedSearches: savedSearchesApi,

@@ -8,6 +8,7 @@ import { importRefusals } from './imports/import-refusals.ts';
 import { investmentRefusals } from './investment/investment-refusals.ts';
 import { listingRefusals } from './listings/listing-refusals.ts';
 import { placeRefusals } from './places/place-refusals.ts';
+import { priceRequestRefusals } from './price-requests/price-request-refusals.ts';
 import { savedSearchRefusals } from './saved-searches/saved-search-refusals.ts';
 import { searchRefusals } from './search/search-refusals.ts';
 import { trustRefusals } from './trust/trust-refusals.ts';
@@ -27,6 +28,7 @@ export const refusals = {
   ...importRefusals,
   ...cabinetRefusals,
   ...deskRefusals,
+  ...priceRequestRefusals,
   ...trustRefusals,
   ...savedSearchRefusals,
 } as const;

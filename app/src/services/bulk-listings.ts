@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { concatMap, range, scan, startWith, type Observable } from 'rxjs';
-import { cabinetApi, type BulkAction, type BulkResult } from '#shared/cabinet/cabinet-api';
+import { cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
+import type { BulkResult } from '#shared/http/bulk-result';
 import { countEn, countRu } from '#shared/language/plural';
 import { commonTexts } from '../shared/language/common-texts';
 import { injectTexts } from '../shared/language/current-language';

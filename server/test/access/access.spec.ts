@@ -10,6 +10,7 @@ import { buildWorld, PHONES, SECRETS, type World } from './world.ts';
 const READERS: Record<keyof typeof SECRETS, Role[]> = {
   draft: ['owner'],
   unreviewed: ['owner', 'curator'],
+  price: ['owner', 'curator'],
   remark: ['owner', 'curator'],
   evidence: ['owner', 'curator'],
   message: ['seeker', 'owner', 'curator'],

@@ -34,6 +34,8 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   const description = `Помещение от собственника. ${SIGNATURE}`;
   const listing = await market.publish({ description }, anna);
   await anna.call(api.trust.addEvidence, { params: listing, file: samplePdf(`${ANNA.name}.pdf`) });
+  const { id } = await anna.call(api.priceRequests.create, { params: listing, body: { price: 9e6 } });
+  await curator.call(api.priceRequests.refuse, { body: { ids: [id], reason: `${ANNA.name}, проверьте цену` } });
   await anna.draftListing({ title: SIGNATURE });
   await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
   const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);

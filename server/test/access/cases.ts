@@ -176,6 +176,9 @@ const CASES: Cases = {
   },
   desk: {
     queue:         [CURATOR],
+    suppliers:     [CURATOR, given({ query: { q: 'Москва' } })],
+    contactSheet:  [CURATOR, ({ people }) => ({ query: { supplierId: people.owner.id } })],
+    approveSheet:  [CURATOR, ({ inReview: { id, revision } }) => ({ body: { items: [{ id, revision, evidenceIds: [] }] } })],
     review:        [CURATOR, on('inReview')],
     take:          [CURATOR, on('inReview')],
     leave:         [CURATOR, on('inReview')],
@@ -191,6 +194,14 @@ const CASES: Cases = {
     suspend:       [CURATOR, onSeeker({ body: REASON })],
     restore:       [CURATOR, on('suspended')],
     endSignIns:    [CURATOR, onSeeker()],
+  },
+  priceRequests: {
+    create:   [OWNER_IN_PUBLIC, on('published', { body: { price: 9_500_000, deposit: null } })],
+    latest:   [OWNER_AND_CURATOR, on('published')],
+    withdraw: [OWNER_IN_PUBLIC, ({ priceRequest }) => ({ params: { id: priceRequest.listingId, requestId: priceRequest.id } })],
+    waiting:  [CURATOR],
+    approve:  [CURATOR, ({ priceRequest }) => ({ body: { ids: [priceRequest.id] } })],
+    refuse:   [CURATOR, ({ priceRequest }) => ({ body: { ids: [priceRequest.id], ...REASON } })],
   },
   trust: {
     addEvidence:      ['401 404 404 ok 403', on('published', { file: samplePdf() })],

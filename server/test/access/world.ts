@@ -20,6 +20,7 @@ import { samplePhoto } from '../person.ts';
 export const SECRETS = {
   draft: 'Тайный-черновик',
   unreviewed: 'Непроверенная-правка',
+  price: '8765432.1',
   remark: 'Замечание-куратора',
   evidence: 'Выписка-собственника',
   message: 'Слова-в-сделке',
@@ -64,6 +65,10 @@ async function makeListings(market: Marketplace, stranger: Marketplace['owner'])
     evidence: await owner.call(api.trust.addEvidence, {
       params: published,
       file: samplePdf(`${SECRETS.evidence}.pdf`),
+    }),
+    priceRequest: await owner.call(api.priceRequests.create, {
+      params: published,
+      body: { price: Number(SECRETS.price) },
     }),
     inReview: await owner.changeListing(revised.id, { title: SECRETS.unreviewed }),
     draft: await owner.draftListing({ title: SECRETS.draft, photos: [privatePhoto] }),

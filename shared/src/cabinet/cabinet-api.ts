@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { BulkResult } from '../http/bulk-result.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { Listing } from '../listings/listing.ts';
 import { ById, Id } from '../validation/fields.ts';
@@ -11,14 +12,6 @@ export type BulkAction = (typeof BULK_ACTIONS)[number];
 
 const Bulk = z.object({ action: z.enum(BULK_ACTIONS), ids: z.array(Id).min(1).max(MAX_BULK) });
 export type Bulk = z.output<typeof Bulk>;
-
-const BulkResult = z.object({
-  doneCount: z.int(),
-  refused: z.array(
-    z.object({ id: Id, code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() }),
-  ),
-});
-export type BulkResult = z.output<typeof BulkResult>;
 
 const DayOfInterest = z.object({ day: z.string(), views: z.int(), favourites: z.int(), requests: z.int() });
 export type DayOfInterest = z.output<typeof DayOfInterest>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { asPeopleWrite } from '../accounts/national-domain.ts';
+import { BulkResult } from '../http/bulk-result.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
 import { Listing } from '../listings/listing.ts';
@@ -7,9 +8,11 @@ import { Approval } from '../listings/listings-api.ts';
 import { Report } from '../trust/report.ts';
 import { ById, text } from '../validation/fields.ts';
 import { Account, AccountSummary, Suspension } from './account.ts';
+import { ContactSheet, SheetApproval, SheetQuery } from './contact-sheet.ts';
 import { DeskCounts, Overview } from './overview.ts';
 import { DeskReport, ReportsQuery, Resolution } from './reports.ts';
 import { QueueItem, Review } from './review.ts';
+import { QueueFilter, QueueQuery, SupplierGroup } from './supplier.ts';
 
 export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().overwrite(asPeopleWrite).optional() });
 export type AccountsQuery = z.output<typeof AccountsQuery>;
@@ -27,8 +30,30 @@ export const deskApi = {
     ...read,
     path: '/curator/submissions',
     summary: 'Listings in review, oldest first, without the caller’s own',
-    query: PageQuery,
+    query: QueueQuery,
     response: pageOf(QueueItem),
+  },
+  suppliers: {
+    ...read,
+    path: '/curator/suppliers',
+    summary: 'The queue grouped by supplier: the hundred who have waited longest',
+    query: QueueFilter.pick({ q: true }),
+    response: z.object({ items: z.array(SupplierGroup) }),
+  },
+  contactSheet: {
+    ...read,
+    path: '/curator/contact-sheet',
+    summary: 'The oldest submissions that raise no question, whole, and those that were passed over',
+    query: SheetQuery,
+    response: ContactSheet,
+  },
+  approveSheet: {
+    method: 'POST',
+    path: '/curator/contact-sheet/approve',
+    access: 'curator',
+    summary: 'Publish several submissions. One that has changed since it was shown does not hold back the rest',
+    body: SheetApproval,
+    response: BulkResult,
   },
   review: {
     ...read,

@@ -13,7 +13,7 @@ const Duplicate = z.object({
 });
 export type Duplicate = z.output<typeof Duplicate>;
 
-const PriceOutlier = z.object({
+export const PriceOutlier = z.object({
   kind: z.literal('price_outlier'),
   direction: z.enum(['low', 'high']),
   medianPerM2: z.number(),

@@ -7,6 +7,7 @@ import { Report } from '../trust/report.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { AccountSummary } from './account.ts';
 import { Flag } from './flags.ts';
+import { Supplier } from './supplier.ts';
 
 const Taker = z.object({ id: Id, name: z.string(), until: Instant });
 export type Taker = z.output<typeof Taker>;
@@ -23,6 +24,7 @@ export const QueueItem = Listing.pick({
   submittedAt: Instant,
   isResubmitted: z.boolean().describe('A curator has decided on an earlier version'),
   takenBy: Taker.nullable(),
+  supplier: Supplier.optional().describe('In the queue of submissions'),
 });
 export type QueueItem = z.output<typeof QueueItem>;
 

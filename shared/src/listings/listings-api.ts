@@ -9,9 +9,9 @@ import { ListingFacts } from './listing-facts.ts';
 import { LISTING_STATUSES } from './listing-workflow.ts';
 import { Listing } from './listing.ts';
 
-const Revision = z.int().min(1).describe('The revision that the caller saw');
+export const Revision = z.int().min(1).describe('The revision that the caller saw');
 const EvidenceIds = z.array(Id).max(MAX_EVIDENCE).describe('The documents that the caller saw. Any other gives 409');
-const Remark = text(2000).min(10);
+export const Remark = text(2000).min(10);
 
 export const Approval = z.object({
   revision: Revision,

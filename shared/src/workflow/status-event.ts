@@ -7,7 +7,7 @@ export const StatusEvent = z.object({
   entity: z.enum(['listing', 'deal']),
   entityId: Id,
   from: z.string().nullable().describe('Null when the record was created'),
-  to: z.string(),
+  to: z.string().describe('The same as `from` when a price request was approved'),
   byUserId: Id.nullable().describe('Null when the service itself made the step'),
   note: z.string().nullable(),
   fieldRemarks: FieldRemarks.nullable().describe('On the return of a listing'),

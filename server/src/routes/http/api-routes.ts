@@ -11,6 +11,7 @@ import { listingsRoutes } from './listings.ts';
 import { liveRoutes } from './live.ts';
 import { notificationsRoutes } from './notifications.ts';
 import { placesRoutes } from './places.ts';
+import { priceRequestsRoutes } from './price-requests.ts';
 import { privacyRoutes } from './privacy.ts';
 import { savedSearchesRoutes } from './saved-searches.ts';
 import { searchRoutes } from './search.ts';
@@ -32,6 +33,7 @@ export const API_ROUTES = [
   liveRoutes,
   notificationsRoutes,
   placesRoutes,
+  priceRequestsRoutes,
   privacyRoutes,
   savedSearchesRoutes,
   searchRoutes,

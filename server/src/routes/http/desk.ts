@@ -2,8 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import { deskApi } from '#shared/desk/desk-api';
 import { listAccounts, readAccount } from '../../services/desk/accounts.ts';
 import { leaveListing, takeListing } from '../../services/desk/claims.ts';
+import { approveSheet, readContactSheet } from '../../services/desk/contact-sheet.ts';
 import { readCounts, readOverview } from '../../services/desk/overview.ts';
-import { listQueue } from '../../services/desk/queue.ts';
+import { listQueue, listSuppliers } from '../../services/desk/queue.ts';
 import { listRechecks, recheckListing } from '../../services/desk/rechecks.ts';
 import { listReports, reopenReport, resolveReport } from '../../services/desk/reports.ts';
 import { readReview } from '../../services/desk/review.ts';
@@ -14,6 +15,9 @@ import { serve } from './serving/serve.ts';
 export function deskRoutes(app: FastifyInstance, services: Services): void {
   serve(app, deskApi, {
     queue: ({ actor, query }) => listQueue(services, actor, query),
+    suppliers: async ({ actor, query }) => ({ items: await listSuppliers(services.db, actor, query) }),
+    contactSheet: ({ actor, query }) => readContactSheet(services, actor, query),
+    approveSheet: ({ actor, body, visitor }) => approveSheet(services, actor, body, visitor.language),
     review: ({ actor, params }) => readReview(services, actor, params.id),
     take: ({ actor, params, transact }) => transact((work) => takeListing(work, actor, params.id)),
     leave: ({ actor, params, transact }) => transact((work) => leaveListing(work, actor, params.id)),

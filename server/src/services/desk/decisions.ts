@@ -2,26 +2,16 @@ import { checksAfter } from '#shared/listings/checks';
 import type { Listing } from '#shared/listings/listing';
 import type { Approval, Return } from '#shared/listings/listings-api';
 import type { Actor } from '../../shared/actor.ts';
-import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
 import { recipientsOf } from '../access/ownership.ts';
-import { releaseClaim } from './claims.ts';
-import { queueFavouriteAlerts } from '../favourites/favourites-jobs.ts';
 import { takedownOf } from '../history/takedown.ts';
 import { notify } from '../notifications/notify.ts';
-import { queueMatching } from '../saved-searches/queue-matching.ts';
 import { coverEvidence } from '../trust/evidence.ts';
 import { presentListing } from '../listings/listing-rows.ts';
 import { takeListingStep } from '../listings/listing-step.ts';
-import { lastApprovedFacts, lockForDecision, recordDecision } from '../listings/revisions.ts';
-
-/** A rent and a sale price cannot be compared, so a change of deal kind starts the history again. */
-async function priceHistoryAfter(work: Work, listing: ListingRow): Promise<Listing['priceHistory']> {
-  const approved = await lastApprovedFacts(work.tx, listing.id);
-  const history = approved?.dealKind === listing.dealKind ? listing.priceHistory : [];
-  if (listing.price === null || history.at(-1)?.price === listing.price) return history;
-  return [...history, { price: listing.price, at: work.now.toISOString() }];
-}
+import { lockForDecision, recordDecision } from '../listings/revisions.ts';
+import { releaseClaim } from './claims.ts';
+import { priceHistoryAfter, recordApproval } from './publishing.ts';
 
 export async function approveListing(work: Work, actor: Actor, id: string, approval: Approval): Promise<Listing> {
   const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision: approval.revision });
@@ -37,9 +27,7 @@ export async function approveListing(work: Work, actor: Actor, id: string, appro
     },
   });
 
-  await queueFavouriteAlerts(work, listing);
-  await recordDecision(work, actor, listing, 'approved');
-  await queueMatching(work, id);
+  await recordApproval(work, actor, listing);
   await notify(work, {
     kind: 'listing_approved',
     to: recipientsOf(listing),

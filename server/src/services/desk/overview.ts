@@ -7,6 +7,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { isImpartial } from '../access/deal-access.ts';
 import { judgedBy } from '../access/ownership.ts';
+import { waitingRequests } from '../price-requests/request-rows.ts';
 import { waitingListings } from './queue.ts';
 import { rechecksFor } from './rechecks.ts';
 import { reportsFor } from './reports.ts';
@@ -19,6 +20,7 @@ export function readCounts(db: Database, actor: Actor): Promise<DeskCounts> {
     .selectNoFrom([
       waitingListings(db).where(judgedBy(actor)).select(COUNT).as('submissions'),
       rechecksFor(db, actor).select(COUNT).as('rechecks'),
+      waitingRequests(db).where(judgedBy(actor)).select(COUNT).as('priceRequests'),
       deals.select(COUNT).as('deals'),
       reportsFor(db, actor).where('status', '=', 'open').select(COUNT).as('reports'),
     ])

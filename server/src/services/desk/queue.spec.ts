@@ -25,7 +25,13 @@ it('lists submissions oldest first, a page at a time, without the curator’s ow
     ['third', false],
     ['first', true],
   ]);
-  expect(await curator.call(deskApi.counts)).toEqual({ submissions: 3, rechecks: 0, deals: 0, reports: 0 });
+  expect(await curator.call(deskApi.counts)).toEqual({
+    submissions: 3,
+    rechecks: 0,
+    priceRequests: 0,
+    deals: 0,
+    reports: 0,
+  });
   expect((await curator.attempt(deskApi.review, { params: own })).status).toBe(403);
   expect((await curator.attempt(deskApi.take, { params: own })).status).toBe(403);
 });

@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { MAX_RESOLUTION, type DeskReport, type ReportsQuery, type Resolution } from '#shared/desk/reports';
 import type { Page } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
@@ -50,6 +50,12 @@ export function listReports(
 
 export function openReportsOn(db: Database, actor: Actor, listingId: string): ReturnType<typeof reportsFor> {
   return reportsFor(db, actor).where((row) => row.and({ listingId, status: 'open' }));
+}
+
+/** For a query on `listings`. */
+export function hasOpenReports(db: Database, actor: Actor): RawBuilder<boolean> {
+  const open = sql<boolean>`reports.listing_id = listings.id and reports.status = 'open'`;
+  return sql`exists ${reportsFor(db, actor).select('reports.id').where(open)}`;
 }
 
 const CLOSINGS = {

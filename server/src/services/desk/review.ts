@@ -19,7 +19,7 @@ import { openReportsOn } from './reports.ts';
 const MOST_REMARKS = 10;
 const MOST_REPORTS = 10;
 
-async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastSeen | null> {
+export async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastSeen | null> {
   if (listing.status !== 'in_review') return null;
   const seen = await db
     .selectFrom('listingRevisions')

@@ -30,6 +30,8 @@ const LISTING_CHANGES: Record<ListingStatus, Text> = {
   archived: { en: 'The listing was already archived', ru: 'Объявление уже в архиве' },
 };
 
+const REPRICED = { en: 'A new price was published', ru: 'Опубликована новая цена' };
+
 function dealChange(stage: DealStage): Text {
   if (stage === 'cancelled') return { en: 'The deal was already cancelled', ru: 'Сделка уже отменена' };
   const { en, ru } = stageNames[stage];
@@ -39,12 +41,13 @@ function dealChange(stage: DealStage): Text {
 async function lastStatusChange(db: Database, entityId: string): Promise<Change | undefined> {
   const event = await db
     .selectFrom('statusEvents')
-    .select(['entity', 'to', 'byUserId'])
+    .select(['entity', 'from', 'to', 'byUserId'])
     .where('entityId', '=', entityId)
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!event) return undefined;
+  if (event.entity === 'listing' && event.from === event.to) return { what: REPRICED, byUserId: event.byUserId };
   const what = event.entity === 'deal' ? dealChange(event.to as DealStage) : LISTING_CHANGES[event.to as ListingStatus];
   return { what, byUserId: event.byUserId };
 }

@@ -17,6 +17,7 @@ const BLANK = {
 
 const BELONGINGS = [
   'listingRevisions',
+  'priceRequests',
   'listingSources',
   'evidence',
   'reviewClaims',

@@ -107,6 +107,12 @@ export class Search {
     return scanSimilar(shards, premises, this.#core.clock.now());
   }
 
+  /** Not for use inside a transaction. */
+  async similarToEach(all: readonly Premises[]): Promise<(SimilarListings | null)[]> {
+    const { shards } = (await this.#live.current()).index;
+    return all.map((premises) => scanSimilar(shards, premises, this.#core.clock.now()));
+  }
+
   /** Catches up, so that no request has much to, and compacts a shard if one needs it. */
   async tidy(): Promise<void> {
     await this.#live.current();

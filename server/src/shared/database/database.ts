@@ -8,6 +8,7 @@ import type { ImportsTables } from './tables/imports.ts';
 import type { InvestmentTables } from './tables/investment.ts';
 import type { ListingsTables } from './tables/listings.ts';
 import type { NotificationsTables } from './tables/notifications.ts';
+import type { PriceRequestsTables } from './tables/price-requests.ts';
 import type { SavedSearchesTables } from './tables/saved-searches.ts';
 import type { SearchTables } from './tables/search.ts';
 import type { TrustTables } from './tables/trust.ts';
@@ -22,6 +23,7 @@ export interface Tables
     DealsTables,
     TrustTables,
     DeskTables,
+    PriceRequestsTables,
     InvestmentTables,
     ImportsTables,
     NotificationsTables,

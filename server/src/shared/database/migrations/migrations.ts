@@ -17,6 +17,7 @@ import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
 import { city } from './19-city.ts';
 import { identities } from './23-identities.ts';
+import { priceRequests } from './26-price-requests.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -39,4 +40,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '18-search-history': searchHistory,
   '19-city': city,
   '23-identities': identities,
+  '26-price-requests': priceRequests,
 };

@@ -1,0 +1,13 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Supplier } from '#shared/desk/supplier';
+
+/** For a query on `listings`: who offers each, as the desk groups them. */
+export const SUPPLIER_ID = sql<string>`listings.owner_id`;
+
+export function nameOfSupplier(id: Expression<unknown>): RawBuilder<string> {
+  return sql`(select name from users where users.id = ${id})`;
+}
+
+export const SUPPLIER_NAME = nameOfSupplier(SUPPLIER_ID);
+
+export const SUPPLIER = sql<Supplier>`jsonb_build_object('id', ${SUPPLIER_ID}, 'name', ${SUPPLIER_NAME})`;

@@ -1,0 +1,103 @@
+import {
+  SHEET_SIZE,
+  type ContactSheet,
+  type SetAside,
+  type SheetApproval,
+  type SheetQuery,
+} from '#shared/desk/contact-sheet';
+import type { BulkResult } from '#shared/http/bulk-result';
+import { found } from '#shared/http/refusal';
+import type { Language } from '#shared/language/language';
+import type { Actor } from '../../shared/actor.ts';
+import { inBulk } from '../../shared/bulk.ts';
+import type { Core } from '../../shared/core.ts';
+import type { Database } from '../../shared/database/database.ts';
+import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { encodeCursor, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import type { Transactor } from '../../shared/work.ts';
+import { inBatches } from '../../utils/batches.ts';
+import { SUPPLIER } from '../access/suppliers.ts';
+import { takedownOf } from '../history/takedown.ts';
+import { presentListing } from '../listings/listing-rows.ts';
+import { evidenceOf } from '../trust/evidence.ts';
+import { takersOf } from './claims.ts';
+import { approveListing } from './decisions.ts';
+import { flagsOf, type FlagNeeds } from './flags/flags.ts';
+import { askedFor } from './queue-filter.ts';
+import { waitingListings } from './queue.ts';
+import { hasOpenReports } from './reports.ts';
+import { lastSeenVersion } from './review.ts';
+
+/** Flags cost several queries each, so one sheet looks no further than this. */
+const MOST_EXAMINED = 60;
+const EXAMINED_AT_ONCE = 5;
+
+type Candidate = ListingRow & { isReported: boolean };
+
+async function causesOf(db: Database, listing: Candidate, isTaken: boolean): Promise<SetAside['causes']> {
+  const [lastSeen, takedown] = await Promise.all([lastSeenVersion(db, listing), takedownOf(db, listing)]);
+  const causes = {
+    returned: lastSeen?.decision === 'returned',
+    taken_down: takedown !== null,
+    open_reports: listing.isReported,
+    taken: isTaken,
+  };
+  return (Object.keys(causes) as SetAside['causes']).filter((cause) => causes[cause]);
+}
+
+/** The oldest submissions that raise no question, and those that were passed over to find them. */
+export async function readContactSheet(
+  needs: FlagNeeds & Pick<Core, 'clock'>,
+  curator: Actor,
+  { cursor, ...filter }: SheetQuery,
+): Promise<ContactSheet> {
+  const { db, clock } = needs;
+  const { items: candidates, nextCursor } = await readPage(
+    { cursor, limit: MOST_EXAMINED },
+    TimeCursor,
+    (after, limit) =>
+      waitingListings(db)
+        .selectAll()
+        .select([SUPPLIER.as('supplier'), hasOpenReports(db, curator).as('isReported')])
+        .$narrowType<{ submittedAt: string }>()
+        .where(askedFor(curator, filter))
+        .$call(oldestFirst('submittedAt', 'id', after))
+        .limit(limit)
+        .execute(),
+    (row) => [row.submittedAt, row.id],
+  );
+  const ids = candidates.map(({ id }) => id);
+  const takers = await takersOf(db, clock.now(), ids);
+
+  const sheet: ContactSheet = { items: [], setAside: [], nextCursor };
+  for await (const batch of inBatches(candidates, EXAMINED_AT_ONCE)) {
+    const examined = batch.map(async (listing) => {
+      const isTaken = (takers.get(listing.id) ?? curator).id !== curator.id;
+      const [flags, causes] = await Promise.all([flagsOf(needs, listing), causesOf(db, listing, isTaken)]);
+      return { listing, flags, causes, evidence: await evidenceOf(db, listing.id) };
+    });
+    for (const { listing, flags, causes, evidence } of await Promise.all(examined)) {
+      const { id, title, supplier, submittedAt } = listing;
+      const isPlain = causes.length === 0 && flags.every(({ kind }) => kind === 'manual_pin');
+      if (isPlain) sheet.items.push({ listing: presentListing(listing, curator), supplier, evidence, flags });
+      else sheet.setAside.push({ id, title, flags, causes });
+      if (sheet.items.length === SHEET_SIZE && id !== ids.at(-1)) {
+        return { ...sheet, nextCursor: encodeCursor([submittedAt, id]) };
+      }
+    }
+  }
+  return sheet;
+}
+
+/** Each is approved as it would be alone, with no new tick, and only if it is still as it was shown. */
+export function approveSheet(
+  core: Transactor,
+  curator: Actor,
+  { items }: SheetApproval,
+  language: Language,
+): Promise<BulkResult> {
+  const shown = new Map(items.map(({ id, ...seen }) => [id, seen]));
+  return inBulk(core, [...shown.keys()], language, (work, id) =>
+    approveListing(work, curator, id, found(shown.get(id))),
+  );
+}
