@@ -170,6 +170,7 @@ const CASES: Cases = {
     bulk:     [SIGNED_IN, ({ draft }) => ({ body: { action: 'submit', ids: [draft.id] } })],
     copy:     [OWNER_IN_PUBLIC, on('published')],
     interest: [SIGNED_IN],
+    ownerReport: ['401 404 404 ok 404', on('published')],
     export:   [SIGNED_IN],
     exportChosen: [SIGNED_IN, ({ draft }) => ({ body: { ids: [draft.id] } })],
     template: [SIGNED_IN],
@@ -197,6 +198,7 @@ const CASES: Cases = {
   },
   priceRequests: {
     create:   [OWNER_IN_PUBLIC, on('published', { body: { price: 9_500_000, deposit: null } })],
+    createMany: [SIGNED_IN, ({ published }) => ({ body: { items: [{ listingId: published.id, terms: { price: 9_500_000 } }] } })],
     latest:   [OWNER_AND_CURATOR, on('published')],
     withdraw: [OWNER_IN_PUBLIC, ({ priceRequest }) => ({ params: { id: priceRequest.listingId, requestId: priceRequest.id } })],
     waiting:  [CURATOR],

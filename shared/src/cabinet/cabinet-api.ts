@@ -4,6 +4,7 @@ import type { Endpoints } from '../http/endpoint.ts';
 import { Listing } from '../listings/listing.ts';
 import { ById, Id } from '../validation/fields.ts';
 import { MyListings, MyListingsFilter, MyListingsQuery } from './my-listing.ts';
+import { DayOfInterest, OwnerReport } from './owner-report.ts';
 
 const MAX_BULK = 100;
 const MAX_CHOSEN = 5000;
@@ -13,15 +14,12 @@ export type BulkAction = (typeof BULK_ACTIONS)[number];
 const Bulk = z.object({ action: z.enum(BULK_ACTIONS), ids: z.array(Id).min(1).max(MAX_BULK) });
 export type Bulk = z.output<typeof Bulk>;
 
-const DayOfInterest = z.object({ day: z.string(), views: z.int(), favourites: z.int(), requests: z.int() });
-export type DayOfInterest = z.output<typeof DayOfInterest>;
-
 export const cabinetApi = {
   listings: {
     method: 'GET',
     path: '/me/listings',
     access: 'user',
-    summary: 'My listings, the latest change first',
+    summary: 'My listings, the latest change first unless another order is asked for',
     query: MyListingsQuery,
     response: MyListings,
   },
@@ -49,6 +47,14 @@ export const cabinetApi = {
     summary: 'Views, favourites and requests on each of the last 30 Moscow days, for all my listings or for one',
     query: z.object({ listingId: Id.optional() }),
     response: z.object({ days: z.array(DayOfInterest) }),
+  },
+  ownerReport: {
+    method: 'GET',
+    path: '/listings/:id/owner-report',
+    access: 'user',
+    summary: 'The last 30 days of one of my listings, to hand to the owner of the premises',
+    params: ById,
+    response: OwnerReport,
   },
   export: {
     method: 'GET',

@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { pageOf, PageQuery } from '../http/page.ts';
 import { LISTING_STATUSES } from '../listings/listing-workflow.ts';
 import { Listing } from '../listings/listing.ts';
+import { PriceRequest } from '../price-requests/price-request.ts';
 import { text } from '../validation/fields.ts';
 
 /** A listing as its owner's lists show it. */
 export const MyListing = Listing.pick({
   id: true,
   status: true,
+  revision: true,
   actions: true,
   type: true,
   dealKind: true,
@@ -15,6 +17,7 @@ export const MyListing = Listing.pick({
   address: true,
   areaM2: true,
   price: true,
+  pricePerM2: true,
   photos: true,
   curatorRemark: true,
   viewCount: true,
@@ -24,6 +27,7 @@ export const MyListing = Listing.pick({
 }).extend({
   requestCount: z.int().describe('Deals started in the last 30 days'),
   needs: z.array(z.string()).describe('The facts that keep a draft from being submitted'),
+  priceRequest: PriceRequest.nullable().describe('One that waits or was refused, while this revision is published'),
 });
 export type MyListing = z.output<typeof MyListing>;
 
@@ -33,7 +37,23 @@ export const MyListingsFilter = z.object({
 });
 export type MyListingsFilter = z.output<typeof MyListingsFilter>;
 
-export const MyListingsQuery = PageQuery.extend(MyListingsFilter.shape);
+const CabinetSort = MyListing.keyof().extract([
+  'updatedAt',
+  'title',
+  'status',
+  'areaM2',
+  'price',
+  'pricePerM2',
+  'viewCount',
+  'favouriteCount',
+  'requestCount',
+]);
+export type CabinetSort = z.output<typeof CabinetSort>;
+
+export const MyListingsQuery = PageQuery.extend(MyListingsFilter.shape).extend({
+  sort: CabinetSort.optional().describe('`updatedAt` if left out'),
+  order: z.enum(['asc', 'desc']).optional().describe('`desc` if left out'),
+});
 export type MyListingsQuery = z.output<typeof MyListingsQuery>;
 
 export const MyListings = pageOf(MyListing).extend({

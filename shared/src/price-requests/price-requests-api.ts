@@ -8,11 +8,19 @@ import { ById, Id } from '../validation/fields.ts';
 import { PriceRequest, WaitingPrice } from './price-request.ts';
 import { PriceTerms } from './price-terms.ts';
 
-export const MAX_DECIDED_PRICES = 500;
+const MAX_DECIDED_PRICES = 500;
+const MAX_ASKED_PRICES = 100;
 
 /** Any other fact is refused, since dropping it would look as if it had been asked for. */
 export const NewPrice = z.strictObject({ ...PriceTerms.shape, revision: Revision.optional() });
 export type NewPrice = z.output<typeof NewPrice>;
+
+const WantedPrice = z.object({
+  listingId: Id,
+  terms: z.strictObject(PriceTerms.shape).describe('A term that is left out stays as it is published'),
+  revision: Revision.optional(),
+});
+export type WantedPrice = z.output<typeof WantedPrice>;
 
 const Chosen = z.object({ ids: z.array(Id).min(1).max(MAX_DECIDED_PRICES) });
 
@@ -27,6 +35,14 @@ export const priceRequestsApi = {
     body: NewPrice,
     creates: true,
     response: PriceRequest,
+  },
+  createMany: {
+    method: 'POST',
+    path: '/me/listings/price-requests',
+    access: 'user',
+    summary: 'Ask for new terms on several of my listings. Naming the published terms takes a waiting request back',
+    body: z.object({ items: z.array(WantedPrice).min(1).max(MAX_ASKED_PRICES) }),
+    response: BulkResult,
   },
   latest: {
     ...ofListing,

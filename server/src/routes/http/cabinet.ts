@@ -4,6 +4,7 @@ import { HOUR } from '#shared/time/durations';
 import { actInBulk, copyListing } from '../../services/cabinet/bulk.ts';
 import { interestByDay } from '../../services/cabinet/interest.ts';
 import { listMyListings } from '../../services/cabinet/my-listings.ts';
+import { readOwnerReport } from '../../services/cabinet/owner-report.ts';
 import { exportListings, listingsTemplate } from '../../services/cabinet/workbook.ts';
 import { spend } from '../../services/limits/rate-limit.ts';
 import type { Services } from '../../services/services.ts';
@@ -17,6 +18,7 @@ export function cabinetRoutes(app: FastifyInstance, services: Services): void {
     bulk: ({ actor, body, visitor }) => actInBulk(services, actor, body, visitor.language),
     copy: ({ actor, params, transact }) => transact((work) => copyListing(work, actor, params.id)),
     interest: async ({ actor, query }) => ({ days: await interestByDay(services, actor, query.listingId) }),
+    ownerReport: ({ actor, params }) => readOwnerReport(services, actor, params.id),
     async export({ actor, query, visitor }) {
       await spend(services, WORKBOOKS, actor.id);
       return exportListings(services.db, actor, query, visitor.language);

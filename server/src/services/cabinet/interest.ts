@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { DayOfInterest } from '#shared/cabinet/cabinet-api';
+import type { DayOfInterest } from '#shared/cabinet/owner-report';
 import { found } from '#shared/http/refusal';
 import { DAY, shifted } from '#shared/time/durations';
 import { moscowDay } from '#shared/time/moscow';

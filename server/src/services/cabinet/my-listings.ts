@@ -1,15 +1,17 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { MyListing, MyListings, MyListingsFilter, MyListingsQuery } from '#shared/cabinet/my-listing';
-import type { Page, PageQuery } from '#shared/http/page';
+import type { Page } from '#shared/http/page';
 import { LISTING_STATUSES, listingActions } from '#shared/listings/listing-workflow';
 import { DAY, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
-import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readPage } from '../../shared/paging.ts';
 import { ownedBy } from '../access/ownership.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
+import { unsettledRequests } from '../price-requests/request-rows.ts';
+import { orderingOf } from './ordering.ts';
 
 type Mine = SelectQueryBuilder<Tables, 'listings', object>;
 type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
@@ -31,25 +33,34 @@ export function selectMyListings(db: Database, actor: Actor, { q = '', status, i
     .where(hasWords(searchedText, q));
 }
 
-export async function pageOfMine({ clock, settings }: Needs, mine: Mine, query: PageQuery): Promise<Page<MyListing>> {
+export async function pageOfMine(
+  { db, clock, settings }: Needs,
+  mine: Mine,
+  { sort = 'updatedAt', order = 'desc', ...query }: MyListingsQuery,
+): Promise<Page<MyListing>> {
   const since = shifted(clock.now(), -INTEREST_DAYS * DAY);
   const requests = sql<number>`(select count(*) from deals where listing_id = listings.id and created_at >= ${since})`;
+  const { value, cursor } = orderingOf(sort, order, requests);
+  const beyond = sql.raw(order === 'asc' ? '>' : '<');
   const page = await readPage(
     query,
-    TimeCursor,
+    cursor,
     (after, limit) =>
       mine
         .selectAll()
-        .select(requests.as('requestCount'))
-        .$call(newestFirst('updatedAt', 'id', after))
+        .select([requests.as('requestCount'), value.as('sortedBy')])
+        .where(after ? sql<boolean>`(${value}, id) ${beyond} (${after[0]}, ${after[1]})` : sql<boolean>`true`)
+        .orderBy('sortedBy', order)
+        .orderBy('id', order)
         .limit(limit)
         .execute(),
-    (row) => [row.updatedAt, row.id],
+    (row) => [row.sortedBy, row.id] as const,
   );
+  const priceRequests = await unsettledRequests(db, page.items);
   const items = page.items.map((listing) => {
     const actions = listingActions(listing, ['owner']);
     const needs = actions.includes('submit') ? Object.keys(submissionProblems(settings, listing)) : [];
-    return { ...listing, actions, needs };
+    return { ...listing, actions, needs, priceRequest: priceRequests.get(listing.id) ?? null };
   });
   return { ...page, items };
 }

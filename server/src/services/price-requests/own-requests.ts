@@ -1,6 +1,8 @@
+import type { BulkResult } from '#shared/http/bulk-result';
 import { found, Refusal } from '#shared/http/refusal';
+import type { Language } from '#shared/language/language';
 import type { PriceRequest } from '#shared/price-requests/price-request';
-import type { NewPrice } from '#shared/price-requests/price-requests-api';
+import type { NewPrice, WantedPrice } from '#shared/price-requests/price-requests-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
@@ -29,6 +31,19 @@ export async function requestPrice(
   if (outcome instanceof Refusal) throw outcome;
   if (outcome === 'published' || outcome === 'withdrawn') throw new Refusal('same_terms');
   return found(await readLatestRequest(work.tx, actor, listingId));
+}
+
+export async function requestManyPrices(
+  work: Work,
+  actor: Actor,
+  wishes: WantedPrice[],
+  language: Language,
+): Promise<BulkResult> {
+  const outcomes = [...(await requestPrices(work, actor, wishes, { insists: true }))];
+  const refused = outcomes.flatMap(([id, outcome]) =>
+    outcome instanceof Refusal ? [{ id, ...outcome.reply(language) }] : [],
+  );
+  return { doneCount: outcomes.length - refused.length, refused };
 }
 
 export async function withdrawRequest(work: Work, actor: Actor, listingId: string, id: string): Promise<PriceRequest> {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { parseOrRefuse, Refusal } from '#shared/http/refusal';
+import type { WantedPrice } from '#shared/price-requests/price-requests-api';
 import { changedTerms, namesIn, PriceTerms, termsOf } from '#shared/price-requests/price-terms';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
@@ -11,13 +12,7 @@ import { requireRole } from '../access/ownership.ts';
 import { requireRevision } from '../listings/listing-rows.ts';
 import { announceRequests, latestRequests } from './request-rows.ts';
 
-export interface WantedPrice {
-  listingId: string;
-  /** A term that is left out stays as it is published. */
-  terms: PriceTerms;
-  /** Of the listing as the caller saw it. */
-  revision?: number;
-}
+export type { WantedPrice };
 
 /**
  * - `requested`: a new request waits, in place of any earlier one.

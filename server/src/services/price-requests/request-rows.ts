@@ -47,6 +47,20 @@ export async function latestRequests(db: Database, listingIds: string[]): Promis
   return new Map(rows.map((row) => [row.listingId, row]));
 }
 
+/** By listing: the requests that wait or were refused, about the revision that is published now. */
+export async function unsettledRequests(db: Database, listings: ListingRow[]): Promise<Map<string, PriceRequest>> {
+  const published = listings.filter(({ status }) => status === 'published');
+  const latest = await latestRequests(
+    db,
+    published.map(({ id }) => id),
+  );
+  const entries = published.flatMap(({ id, revision }) => {
+    const request = latest.get(id);
+    return request?.revision === revision && request.status !== 'withdrawn' ? [[id, request] as const] : [];
+  });
+  return new Map(entries);
+}
+
 const ENDINGS: Record<Exclude<PriceRequestRow['status'], 'waiting'>, Text> = {
   approved: { en: 'The new price was already published', ru: 'Новая цена уже опубликована' },
   refused: { en: 'The new price was already refused', ru: 'Новая цена уже отклонена' },
