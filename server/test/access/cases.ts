@@ -179,7 +179,7 @@ const CASES: Cases = {
     queue:         [CURATOR],
     suppliers:     [CURATOR, given({ query: { q: 'Москва' } })],
     contactSheet:  [CURATOR, ({ people }) => ({ query: { supplierId: people.owner.id } })],
-    approveSheet:  [CURATOR, ({ inReview: { id, revision } }) => ({ body: { items: [{ id, revision, evidenceIds: [] }] } })],
+    approveSheet:  [CURATOR, ({ inReview: { id, revision } }) => ({ body: { items: [{ id, revision }] } })],
     review:        [CURATOR, on('inReview')],
     take:          [CURATOR, on('inReview')],
     leave:         [CURATOR, on('inReview')],

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { Listing } from '../listings/listing.ts';
 import { SimilarListings } from '../search/similar-listings.ts';
-import { Instant } from '../validation/fields.ts';
 
 export const DayOfInterest = z.object({ day: z.string(), views: z.int(), favourites: z.int(), requests: z.int() });
 export type DayOfInterest = z.output<typeof DayOfInterest>;
@@ -16,6 +15,5 @@ export const OwnerReport = z.object({
   openDealCount: z.int(),
   similar: SimilarListings.pick({ count: true, radiusKm: true, pricePerM2: true }).nullable(),
   preparedBy: z.object({ name: z.string(), phone: z.string().nullable(), supplier: z.string() }),
-  preparedAt: Instant,
 });
 export type OwnerReport = z.output<typeof OwnerReport>;

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { PageQuery } from '../http/page.ts';
 import { Listing } from '../listings/listing.ts';
 import { Approval } from '../listings/listings-api.ts';
-import { Evidence } from '../trust/evidence.ts';
 import { Id } from '../validation/fields.ts';
 import { Flag } from './flags.ts';
 import { QueueFilter, Supplier } from './supplier.ts';
@@ -15,7 +14,6 @@ export type SheetQuery = z.output<typeof SheetQuery>;
 export const SheetItem = z.object({
   listing: Listing,
   supplier: Supplier,
-  evidence: z.array(Evidence),
   flags: z.array(Flag).describe('Only `manual_pin`, which every file with coordinates raises'),
 });
 export type SheetItem = z.output<typeof SheetItem>;
@@ -23,7 +21,7 @@ export type SheetItem = z.output<typeof SheetItem>;
 export const SetAside = Listing.pick({ id: true, title: true }).extend({
   flags: z.array(Flag),
   causes: z
-    .array(z.enum(['returned', 'taken_down', 'open_reports', 'taken']))
+    .array(z.enum(['returned', 'taken_down', 'open_reports', 'documents', 'taken']))
     .describe('What else calls for a full review, or that a colleague has it open'),
 });
 export type SetAside = z.output<typeof SetAside>;
@@ -35,7 +33,7 @@ export const ContactSheet = z.object({
 });
 export type ContactSheet = z.output<typeof ContactSheet>;
 
-const Shown = Approval.pick({ revision: true, evidenceIds: true }).required().extend({ id: Id });
+const Shown = Approval.pick({ revision: true }).extend({ id: Id });
 
 export const SheetApproval = z.object({ items: z.array(Shown).min(1).max(SHEET_SIZE) });
 export type SheetApproval = z.output<typeof SheetApproval>;

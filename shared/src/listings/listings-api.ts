@@ -11,7 +11,8 @@ import { Listing } from './listing.ts';
 
 export const Revision = z.int().min(1).describe('The revision that the caller saw');
 const EvidenceIds = z.array(Id).max(MAX_EVIDENCE).describe('The documents that the caller saw. Any other gives 409');
-export const Remark = text(2000).min(10);
+export const MIN_REMARK = 10;
+export const Remark = text(2000).min(MIN_REMARK);
 
 export const Approval = z.object({
   revision: Revision,

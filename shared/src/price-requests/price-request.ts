@@ -8,6 +8,7 @@ import { PriceTerms } from './price-terms.ts';
 export const PriceRequest = z.object({
   id: Id,
   listingId: Id,
+  revision: z.int().describe('Of the listing, when the request was made'),
   status: z
     .enum(['waiting', 'approved', 'refused', 'withdrawn', 'lapsed'])
     .describe('A request lapses when its listing is edited or archived before a decision'),

@@ -2,7 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import { priceRequestsApi } from '#shared/price-requests/price-requests-api';
 import { approvePrice, refusePrice } from '../../services/desk/price-decisions.ts';
 import { listWaitingPrices } from '../../services/desk/price-table.ts';
-import { readLatestRequest, requestManyPrices, requestPrice, withdrawRequest } from '../../services/price-requests/own-requests.ts';
+import {
+  readLatestRequest,
+  requestManyPrices,
+  requestPrice,
+  withdrawRequest,
+} from '../../services/price-requests/own-requests.ts';
 import type { Services } from '../../services/services.ts';
 import { inBulk } from '../../shared/bulk.ts';
 import { serve } from './serving/serve.ts';

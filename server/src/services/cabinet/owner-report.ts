@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import * as z from 'zod';
 import type { OwnerReport } from '#shared/cabinet/owner-report';
 import { found } from '#shared/http/refusal';
 import { CompleteFacts } from '#shared/listings/listing-facts';
@@ -14,7 +15,8 @@ import { selectMyListings } from './my-listings.ts';
 
 type DealFigures = Pick<OwnerReport, 'viewingCount' | 'offerCount' | 'bestOffer' | 'openDealCount'>;
 
-const Premises = CompleteFacts.pick({ dealKind: true, type: true, lat: true, lon: true, areaM2: true });
+const { dealKind, type, lat, lon, areaM2 } = CompleteFacts.shape;
+const Premises = z.object({ dealKind, type, lat, lon, areaM2 });
 
 /** An offer made before a change of deal kind cannot be compared with today's price, so it is left out. */
 async function dealFigures(db: Database, listing: ListingRow, firstDay: string, now: Date): Promise<DealFigures> {
@@ -47,6 +49,5 @@ export async function readOwnerReport(
     ...(await dealFigures(db, listing, found(days[0]).day, clock.now())),
     similar: premises ? await search.similar({ ...premises, exceptId: id }) : null,
     preparedBy: { ...found(author), supplier: listing.supplier },
-    preparedAt: clock.now().toISOString(),
   };
 }

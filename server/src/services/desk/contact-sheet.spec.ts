@@ -20,7 +20,7 @@ const sheetOf = ({ id }: Person, cursor?: string) =>
   market.curator.call(api.desk.contactSheet, { query: { supplierId: id, cursor } });
 
 const approve = (shown: SheetItem[]) => {
-  const items = shown.map(({ listing, evidence }) => ({ ...listing, evidenceIds: evidence.map(({ id }) => id) }));
+  const items = shown.map(({ listing }) => listing);
   return market.curator.call(api.desk.approveSheet, { body: { items } });
 };
 
@@ -59,6 +59,7 @@ it('shows twenty that raise no question, and sets the others aside with their ca
   });
   await agency.call(api.listings.submit, { params: rejected });
   await (await market.newCurator()).call(api.desk.take, { params: await submit(agency) });
+  await agency.call(api.trust.addEvidence, { params: await submit(agency), file: samplePdf() });
   const plain = [await submit(agency, { pointSource: 'manual' })];
   while (plain.length < 21) plain.push(await submit(agency));
   await curator.call(api.desk.take, { params: plain[1] });
@@ -70,6 +71,7 @@ it('shows twenty that raise no question, and sets the others aside with their ca
     ['open_reports'],
     ['taken_down'],
     ['taken'],
+    ['documents'],
   ]);
   expect(sheet.items.map(({ listing }) => listing.id)).toEqual(plain.slice(0, 20).map(({ id }) => id));
   expect(sheet.items[0]?.flags).toEqual([{ kind: 'manual_pin' }]);
@@ -83,7 +85,6 @@ it('shows twenty that raise no question, and sets the others aside with their ca
 it('publishes each only with the revision and documents that were shown', async () => {
   const agency = await market.newPerson();
   const [edited, documented, same] = [await submit(agency), await submit(agency), await submit(agency)];
-  await agency.call(api.trust.addEvidence, { params: same, file: samplePdf() });
   const { items } = await sheetOf(agency);
   await agency.call(api.listings.withdraw, { params: edited });
   await agency.changeListing(edited.id, { title: 'Подменили' });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   SHEET_SIZE,
   type ContactSheet,
@@ -19,7 +20,6 @@ import { inBatches } from '../../utils/batches.ts';
 import { SUPPLIER } from '../access/suppliers.ts';
 import { takedownOf } from '../history/takedown.ts';
 import { presentListing } from '../listings/listing-rows.ts';
-import { evidenceOf } from '../trust/evidence.ts';
 import { takersOf } from './claims.ts';
 import { approveListing } from './decisions.ts';
 import { flagsOf, type FlagNeeds } from './flags/flags.ts';
@@ -32,7 +32,10 @@ import { lastSeenVersion } from './review.ts';
 const MOST_EXAMINED = 60;
 const EXAMINED_AT_ONCE = 5;
 
-type Candidate = ListingRow & { isReported: boolean };
+/** Documents are attached to earn ticks, which a sheet does not give. */
+const HAS_DOCUMENTS = sql<boolean>`exists (select from evidence where listing_id = listings.id)`;
+
+type Candidate = ListingRow & { isReported: boolean; hasDocuments: boolean };
 
 async function causesOf(db: Database, listing: Candidate, isTaken: boolean): Promise<SetAside['causes']> {
   const [lastSeen, takedown] = await Promise.all([lastSeenVersion(db, listing), takedownOf(db, listing)]);
@@ -40,6 +43,7 @@ async function causesOf(db: Database, listing: Candidate, isTaken: boolean): Pro
     returned: lastSeen?.decision === 'returned',
     taken_down: takedown !== null,
     open_reports: listing.isReported,
+    documents: listing.hasDocuments,
     taken: isTaken,
   };
   return (Object.keys(causes) as SetAside['causes']).filter((cause) => causes[cause]);
@@ -59,6 +63,7 @@ export async function readContactSheet(
       waitingListings(db)
         .selectAll()
         .select([SUPPLIER.as('supplier'), hasOpenReports(db, curator).as('isReported')])
+        .select(HAS_DOCUMENTS.as('hasDocuments'))
         .$narrowType<{ submittedAt: string }>()
         .where(askedFor(curator, filter))
         .$call(oldestFirst('submittedAt', 'id', after))
@@ -74,12 +79,12 @@ export async function readContactSheet(
     const examined = batch.map(async (listing) => {
       const isTaken = (takers.get(listing.id) ?? curator).id !== curator.id;
       const [flags, causes] = await Promise.all([flagsOf(needs, listing), causesOf(db, listing, isTaken)]);
-      return { listing, flags, causes, evidence: await evidenceOf(db, listing.id) };
+      return { listing, flags, causes };
     });
-    for (const { listing, flags, causes, evidence } of await Promise.all(examined)) {
+    for (const { listing, flags, causes } of await Promise.all(examined)) {
       const { id, title, supplier, submittedAt } = listing;
       const isPlain = causes.length === 0 && flags.every(({ kind }) => kind === 'manual_pin');
-      if (isPlain) sheet.items.push({ listing: presentListing(listing, curator), supplier, evidence, flags });
+      if (isPlain) sheet.items.push({ listing: presentListing(listing, curator), supplier, flags });
       else sheet.setAside.push({ id, title, flags, causes });
       if (sheet.items.length === SHEET_SIZE && id !== ids.at(-1)) {
         return { ...sheet, nextCursor: encodeCursor([submittedAt, id]) };
@@ -96,8 +101,8 @@ export function approveSheet(
   { items }: SheetApproval,
   language: Language,
 ): Promise<BulkResult> {
-  const shown = new Map(items.map(({ id, ...seen }) => [id, seen]));
+  const shown = new Map(items.map(({ id, revision }) => [id, revision]));
   return inBulk(core, [...shown.keys()], language, (work, id) =>
-    approveListing(work, curator, id, found(shown.get(id))),
+    approveListing(work, curator, id, { revision: found(shown.get(id)), evidenceIds: [] }),
   );
 }
