@@ -37,6 +37,13 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   const { id } = await anna.call(api.priceRequests.create, { params: listing, body: { price: 9e6 } });
   await curator.call(api.priceRequests.refuse, { body: { ids: [id], reason: `${ANNA.name}, проверьте цену` } });
   await anna.draftListing({ title: SIGNATURE });
+  const now = market.clock.now();
+  const building = { ownerId: anna.id, status: 'draft', createdAt: now, editedAt: now } as const;
+  const facts = JSON.stringify({ name: SIGNATURE });
+  await market.services.db
+    .insertInto('buildings')
+    .values({ ...building, facts })
+    .execute();
   await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
   const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);
   await writeImport(market, anna, await previewFile(anna, table));

@@ -11,7 +11,7 @@ export const Checks = z.partialRecord(z.enum(CHECK_KINDS), Instant);
 export type Checks = z.output<typeof Checks>;
 
 /** No document names the pin, so only the check of the address rests on it. */
-const WHERE: FactName[] = ['address', 'city', 'floor'];
+const WHERE: FactName[] = ['address', 'city', 'floor', 'unit'];
 const WHICH_PREMISES: FactName[] = [...WHERE, 'cadastralNumber'];
 
 const RESTS_ON: Record<CheckKind, FactName[]> = {

@@ -6,10 +6,15 @@ import type { FactName, ListingFacts } from './listing-facts.ts';
 import { dealKindNames, formatPrice, typeNames } from './listing-texts.ts';
 
 type Stated<Name extends FactName> = NonNullable<ListingFacts[Name]>;
-type Format<Value> = (value: Value, language: Language, facts: Partial<ListingFacts>) => string;
+type Facts = Partial<ListingFacts> & { buildingName?: string | null };
+type Format<Value> = (value: Value, language: Language, facts: Facts) => string;
 
 function named<Value extends string>(names: Record<Value, Text>): Format<Value> {
   return (value, language) => names[value][language];
+}
+
+export function formatDay(day: string): string {
+  return day.split('-').toReversed().join('.');
 }
 
 const monthly: Format<number> = (roubles, language) => formatPrice(roubles, 'rent', language);
@@ -40,11 +45,13 @@ const FORMATS: { [Name in FactName]?: Format<Stated<Name>> } = {
   vatPct: percent,
   indexationPct: percent,
   tenantIndexationPct: percent,
-  tenantLeaseEnd: (day) => day.split('-').toReversed().join('.'),
+  tenantLeaseEnd: formatDay,
+  availableFrom: formatDay,
+  buildingId: (_, language, { buildingName }) => buildingName ?? YES[language],
 };
 
 /** A fact as people read it, with its unit. What the owner left empty is "not stated", never "none". */
-export function formatFact(name: FactName, facts: Partial<ListingFacts>, language: Language): string {
+export function formatFact(name: FactName, facts: Facts, language: Language): string {
   const value = facts[name] ?? '';
   if (value === '') return NOT_STATED[language];
   const format = FORMATS[name] as Format<typeof value> | undefined;

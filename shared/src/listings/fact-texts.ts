@@ -20,6 +20,10 @@ export const factLabels: Record<FactName, Text> = {
   price: { en: 'Price', ru: 'Цена' },
   photos: { en: 'Photos', ru: 'Фотографии' },
   floorPlan: { en: 'Floor plan', ru: 'План помещения' },
+  buildingId: { en: 'Building', ru: 'Здание' },
+  unit: { en: 'Unit number', ru: 'Номер помещения' },
+  minAreaM2: { en: 'Smallest part', ru: 'Минимальный блок' },
+  availableFrom: { en: 'Available from', ru: 'Свободно с' },
   vat: { en: 'VAT', ru: 'НДС' },
   vatPct: { en: 'VAT rate', ru: 'Ставка НДС' },
   runningCosts: { en: 'Running costs', ru: 'Эксплуатационные расходы' },
@@ -54,6 +58,7 @@ const PERCENT: Text = { en: '%', ru: '%' };
 export const factUnits: Partial<Record<FactName, Text>> = {
   metroMinutes: { en: 'min', ru: 'мин' },
   areaM2: { en: 'm²', ru: 'м²' },
+  minAreaM2: { en: 'm²', ru: 'м²' },
   price: ROUBLES,
   vatPct: PERCENT,
   runningCosts: ROUBLES_A_MONTH,

@@ -71,6 +71,11 @@ export const ListingFacts = z.object({
   photos: Photos,
   floorPlan: Id.nullable(),
 
+  buildingId: Id.nullable().describe('One of the owner’s buildings. A unit has its building’s address and point'),
+  unit: text(40).nullable().describe('Its name in the building, such as 405'),
+  minAreaM2: essentials.areaM2.nullable().describe('The smallest part on offer, at the same price per m²'),
+  availableFrom: CalendarDay.nullable().describe('Left empty, it is free now'),
+
   vat: z.enum(['included', 'added', 'none']).nullable(),
   vatPct: Percent.positive()
     .nullable()
@@ -123,10 +128,17 @@ export const CompleteFacts = ListingFacts.extend({
     (ids) => ids.length > 0,
     says({ en: 'Add at least one photo', ru: 'Добавьте хотя бы одно фото' }),
   ),
-}).refine(
-  ({ floor, floorsTotal }) => floor === null || floorsTotal === null || floor <= floorsTotal,
-  says({ en: 'The floor is above the top of the building', ru: 'Этаж выше этажности здания' }, ['floor']),
-);
+})
+  .refine(
+    ({ floor, floorsTotal }) => floor === null || floorsTotal === null || floor <= floorsTotal,
+    says({ en: 'The floor is above the top of the building', ru: 'Этаж выше этажности здания' }, ['floor']),
+  )
+  .refine(
+    ({ minAreaM2, areaM2 }) => minAreaM2 === null || minAreaM2 <= areaM2,
+    says({ en: 'A part cannot be larger than the whole', ru: 'Часть не может быть больше всей площади' }, [
+      'minAreaM2',
+    ]),
+  );
 
 /** The facts of a listing that has passed Submit. */
 export type CompleteFacts = ListingFacts & { [Name in keyof typeof essentials]: NonNullable<ListingFacts[Name]> };

@@ -20,6 +20,7 @@ export const Listing = ListingFacts.extend({
   yieldPct: z.number().nullable(),
   priceHistory: z.array(z.object({ price: z.number(), at: Instant })).describe('Approved prices, oldest first'),
   ...Whereabouts.partial().shape,
+  buildingName: z.string().nullish(),
   checks: Checks,
   curatorRemark: z.string().nullable().describe('For the owner and curators only'),
   fieldRemarks: FieldRemarks,

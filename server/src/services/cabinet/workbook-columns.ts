@@ -24,7 +24,15 @@ const FIRST = [
   'description',
   'photos',
 ] as const;
-const LEFT_OUT: readonly string[] = [...FIRST, 'pointSource', 'floorPlan'];
+const LEFT_OUT: readonly string[] = [
+  ...FIRST,
+  'pointSource',
+  'floorPlan',
+  'buildingId',
+  'unit',
+  'minAreaM2',
+  'availableFrom',
+];
 
 /** The template's columns. The export adds Kvadrat's own id and version. */
 export const COLUMNS = [...FIRST, ...FACT_NAMES.filter((name) => !LEFT_OUT.includes(name))] as ImportField[];

@@ -15,6 +15,7 @@ import { recordStatusEvent } from '../history/status-events.ts';
 import { holdPictures, picturesOf } from './listing-photos.ts';
 import { lockVisibleListing, presentListing, requireRevision, saveListing } from './listing-rows.ts';
 import { sendToReview } from './submissions.ts';
+import { placeInBuilding } from './units.ts';
 
 export async function createListing(
   work: Work,
@@ -22,7 +23,8 @@ export async function createListing(
   given: Partial<ListingFacts>,
   { isSample = false } = {},
 ): Promise<Listing> {
-  const facts = withoutIdleVatRate({ ...EMPTY_FACTS, ...given });
+  const stated = withoutIdleVatRate({ ...EMPTY_FACTS, ...given });
+  const facts = await placeInBuilding(work, { ownerId: actor.id }, EMPTY_FACTS, stated);
   const listing = await work.tx
     .insertInto('listings')
     .values({
@@ -62,7 +64,7 @@ export async function changeListing(
 ): Promise<Listing> {
   const listing = await lockOwnListing(work, actor, id);
   if (!listingActions(listing, ['owner']).includes('edit')) throw new Refusal('listing_locked');
-  const facts = withoutIdleVatRate({ ...factsOf(listing), ...given });
+  const facts = await placeInBuilding(work, listing, listing, withoutIdleVatRate({ ...factsOf(listing), ...given }));
   if (changedFacts(listing, facts).length === 0) return presentListing(listing, actor);
   if (revision !== undefined) requireRevision(listing, revision);
 

@@ -6,6 +6,7 @@ import type { Work } from '../../shared/work.ts';
 const BLANK = {
   ...EMPTY_FACTS,
   ...derivedPrices(EMPTY_FACTS),
+  buildingName: null,
   region: null,
   district: null,
   stations: '[]',

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { AccountsTables } from './tables/accounts.ts';
+import type { BuildingsTables } from './tables/buildings.ts';
 import type { CityTables } from './tables/city.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
@@ -18,6 +19,7 @@ export interface Tables
     AccountsTables,
     FilesTables,
     ListingsTables,
+    BuildingsTables,
     SearchTables,
     CityTables,
     DealsTables,

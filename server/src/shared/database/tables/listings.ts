@@ -19,6 +19,8 @@ interface ListingsTable extends ListingFacts, DerivedPrices {
   region: string | null;
   district: string | null;
   stations: OptionalJson<NearStation[]>;
+  /** A copy, so that cards and search need no join. */
+  buildingName: string | null;
   curatorRemark: string | null;
   fieldRemarks: OptionalJson<FieldRemarks>;
   viewCount: Generated<number>;

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { CompleteFacts, ListingFacts } from '../listings/listing-facts.ts';
+import { text } from '../validation/fields.ts';
+
+const { address, city, lat, lon } = CompleteFacts.shape;
+const { pointSource, buildingClass, floorsTotal, parking, photos, description } = ListingFacts.shape;
+
+/** What an owner says about a building. All but its name and year are also facts of its units. */
+export const BuildingFacts = z.object({
+  name: text(120).min(1),
+  address,
+  city,
+  lat: lat.unwrap(),
+  lon: lon.unwrap(),
+  pointSource,
+  buildingClass,
+  floorsTotal,
+  yearBuilt: z.int().min(1500).max(2100).nullable(),
+  parking,
+  photos,
+  description,
+});
+export type BuildingFacts = z.output<typeof BuildingFacts>;
+
+/** A unit cannot differ from its building in these. */
+export const PLACE_FACTS = ['address', 'city', 'lat', 'lon', 'pointSource'] as const;
+
+/** A unit starts with these, and follows the building until its owner gives it others. */
+export const SHARED_FACTS = ['buildingClass', 'floorsTotal', 'parking', 'photos', 'description'] as const;
+
+export const MAX_UNITS = 500;
