@@ -51,6 +51,35 @@ function byTime(direction: 'asc' | 'desc') {
 export const newestFirst = byTime('desc');
 export const oldestFirst = byTime('asc');
 
+/** The time by which a list is ordered, and the id that breaks ties. Both are selected, under these names. */
+interface TimeOrder<Row> {
+  first: 'newest' | 'oldest';
+  time: ColumnOf<Row>;
+  id: ColumnOf<Row>;
+}
+
+type ColumnOf<Row> = (keyof Row & string) | `${string}.${keyof Row & string}`;
+
+/** A page of rows in the order of a time. */
+export function readByTime<Tables, From extends keyof Tables, Row extends object>(
+  rows: SelectQueryBuilder<Tables, From, Row>,
+  { first, time, id }: TimeOrder<NoInfer<Row>>,
+  query: PageQuery,
+): Promise<Page<Row>> {
+  const inOrder = first === 'newest' ? newestFirst : oldestFirst;
+  const valueOf = (row: Row, column: string): string => String(row[column.replace(/^.*\./, '') as keyof Row]);
+  return readPage(
+    query,
+    TimeCursor,
+    (after, limit) =>
+      rows
+        .$call(inOrder(time, id, after))
+        .limit(limit)
+        .execute(),
+    (row) => [valueOf(row, time), valueOf(row, id)],
+  );
+}
+
 /** A page of rows that are numbered by `seq`, such as messages or status events, newest first. */
 export function readLog<Tables, From extends keyof Tables, Row extends { seq: number }>(
   rows: SelectQueryBuilder<Tables, From, Row>,

@@ -7,7 +7,7 @@ import { DAY, HOUR, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import { outageOf } from '../../shared/outage.ts';
-import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readByTime } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
 import { recheckStreams } from '../live/announce.ts';
@@ -75,22 +75,14 @@ export async function authenticate(core: Needs, token: string): Promise<SignedIn
 }
 
 export function listSignIns(core: Needs, actor: SignedIn, query: PageQuery): Promise<Page<SignIn>> {
-  return readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      core.db
-        .selectFrom('signIns')
-        .innerJoin('users', 'users.id', 'signIns.userId')
-        .select(['signIns.id', 'device', 'signIns.createdAt', 'lastSeenAt'])
-        .select(sql<boolean>`sign_ins.id = ${actor.signInId}`.as('isCurrent'))
-        .where('userId', '=', actor.id)
-        .where(isAlive(core))
-        .$call(newestFirst('signIns.createdAt', 'signIns.id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.createdAt, row.id],
-  );
+  const alive = core.db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .select(['signIns.id', 'device', 'signIns.createdAt', 'lastSeenAt'])
+    .select(sql<boolean>`sign_ins.id = ${actor.signInId}`.as('isCurrent'))
+    .where('userId', '=', actor.id)
+    .where(isAlive(core));
+  return readByTime(alive, { first: 'newest', time: 'signIns.createdAt', id: 'signIns.id' }, query);
 }
 
 export async function endSignIn(work: Work, actor: Actor, id: string): Promise<void> {

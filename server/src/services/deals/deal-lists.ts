@@ -15,24 +15,19 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
-import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readByTime } from '../../shared/paging.ts';
 import { isImpartial, isNoRival, takesSide } from '../access/deal-access.ts';
 import { presentSummary, selectDeals } from './presenting.ts';
 
+const LAST_CHANGED = { first: 'newest', time: 'deals.updatedAt', id: 'deals.id' } as const;
+const LONGEST_WAITING = { first: 'oldest', time: 'deals.waitingSince', id: 'deals.id' } as const;
+
 export async function listMyDeals(db: Database, actor: Actor, query: MyDealsQuery): Promise<Page<DealSummary>> {
   const { side, listingId, open: isOpen } = query;
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      selectDeals(db, actor)
-        .where(takesSide(actor, side ? [side] : SIDES))
-        .where((row) => row.and({ listingId, isOpen }))
-        .$call(newestFirst('deals.updatedAt', 'deals.id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.updatedAt, row.id],
-  );
+  const mine = selectDeals(db, actor)
+    .where(takesSide(actor, side ? [side] : SIDES))
+    .where((row) => row.and({ listingId, isOpen }));
+  const page = await readByTime(mine, LAST_CHANGED, query);
   return { ...page, items: page.items.map((row) => presentSummary(row, actor)) };
 }
 
@@ -64,22 +59,8 @@ export async function listCuratedDeals(
     : view === 'closed'
       ? sql<boolean>`not is_open`
       : sql<boolean>`is_open and ${views[view]}`;
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      selectDeals(db, curator)
-        .where(isCurated)
-        .where(shown)
-        .$call(
-          isHistory
-            ? newestFirst('deals.updatedAt', 'deals.id', after)
-            : oldestFirst('deals.waitingSince', 'deals.id', after),
-        )
-        .limit(limit)
-        .execute(),
-    (row) => [isHistory ? row.updatedAt : row.waitingSince, row.id],
-  );
+  const order = isHistory ? LAST_CHANGED : LONGEST_WAITING;
+  const page = await readByTime(selectDeals(db, curator).where(isCurated).where(shown), order, query);
   const counts = await db
     .selectFrom('deals')
     .select(CURATOR_VIEWS.map((view) => sql<number>`count(*) filter (where ${views[view]})`.as(view)))

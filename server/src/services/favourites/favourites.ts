@@ -4,7 +4,7 @@ import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readByTime } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { publishedCards } from '../listings/cards.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
@@ -16,25 +16,11 @@ const lastApprovedTitle = sql<string | null>`(
 const isBeingChecked = sql<boolean>`(select status = 'in_review' from listings where id = favourites.listing_id)`;
 
 export async function listFavourites(db: Database, actor: Actor, query: PageQuery): Promise<Page<Favourite>> {
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      db
-        .selectFrom('favourites')
-        .select([
-          'userId',
-          'listingId',
-          'createdAt',
-          lastApprovedTitle.as('title'),
-          isBeingChecked.as('isBeingChecked'),
-        ])
-        .where('userId', '=', actor.id)
-        .$call(newestFirst('createdAt', 'listingId', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.createdAt, row.listingId],
-  );
+  const saved = db
+    .selectFrom('favourites')
+    .select(['userId', 'listingId', 'createdAt', lastApprovedTitle.as('title'), isBeingChecked.as('isBeingChecked')])
+    .where('userId', '=', actor.id);
+  const page = await readByTime(saved, { first: 'newest', time: 'createdAt', id: 'listingId' }, query);
   const cards = await publishedCards(
     db,
     page.items.map(({ listingId }) => listingId),

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, parseOrRefuse, Refusal } from '#shared/http/refusal';
 import type { NamedInputs, Scenario } from '#shared/investment/investment-api';
@@ -7,7 +7,7 @@ import { scenarioResult } from '#shared/investment/scenario-result';
 import type { ListingCard } from '#shared/listings/listing';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
-import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readByTime } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { publishedCards } from '../listings/cards.ts';
 
@@ -22,6 +22,17 @@ async function presentOne(db: Database, row: ScenarioRow): Promise<Scenario> {
   return present(row, await publishedCards(db, [row.listingId]));
 }
 
+function ownScenarios(
+  db: Database,
+  actor: Actor,
+  which: { id?: string; listingId?: string },
+): SelectQueryBuilder<Tables, 'scenarios', ScenarioRow> {
+  return db
+    .selectFrom('scenarios')
+    .selectAll()
+    .where((row) => row.and({ ...which, userId: actor.id }));
+}
+
 /** Once the sale has gone, an earlier scenario of it still tells its holder what the premises were. */
 async function premisesOf(
   db: Database,
@@ -30,15 +41,10 @@ async function premisesOf(
 ): Promise<Pick<ScenarioRow, 'listingTitle' | 'areaM2'>> {
   const card = (await publishedCards(db, [listingId])).get(listingId);
   if (card?.dealKind === 'sale') return { listingTitle: card.title, areaM2: card.areaM2 };
-  const earlier = await db
-    .selectFrom('scenarios')
-    .select(['listingTitle', 'areaM2'])
-    .where((row) => row.and({ listingId, userId: actor.id }))
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const earlier = await ownScenarios(db, actor, { listingId }).orderBy('createdAt', 'desc').limit(1).executeTakeFirst();
   if (card && !earlier) throw new Refusal('not_for_sale');
-  return found(earlier);
+  const { listingTitle, areaM2 } = found(earlier);
+  return { listingTitle, areaM2 };
 }
 
 export function completeInputs(given: Partial<ScenarioInputs>): ScenarioInputs {
@@ -50,19 +56,8 @@ export async function listScenarios(
   actor: Actor,
   { listingId, ...query }: PageQuery & { listingId?: string },
 ): Promise<Page<Scenario>> {
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      db
-        .selectFrom('scenarios')
-        .selectAll()
-        .where((row) => row.and({ userId: actor.id, listingId }))
-        .$call(newestFirst('createdAt', 'id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.createdAt, row.id],
-  );
+  const own = ownScenarios(db, actor, { listingId });
+  const page = await readByTime(own, { first: 'newest', time: 'createdAt', id: 'id' }, query);
   const published = await publishedCards(
     db,
     page.items.map((row) => row.listingId),
@@ -71,11 +66,7 @@ export async function listScenarios(
 }
 
 export async function readScenario(db: Database, actor: Actor, id: string): Promise<Scenario> {
-  const own = db
-    .selectFrom('scenarios')
-    .selectAll()
-    .where((row) => row.and({ id, userId: actor.id }));
-  return presentOne(db, found(await own.executeTakeFirst()));
+  return presentOne(db, found(await ownScenarios(db, actor, { id }).executeTakeFirst()));
 }
 
 export async function saveScenario(
@@ -97,29 +88,13 @@ export async function changeScenario(
   id: string,
   { name, ...given }: Partial<NamedInputs>,
 ): Promise<Scenario> {
-  const own = tx
-    .selectFrom('scenarios')
-    .select('inputs')
-    .where((row) => row.and({ id, userId: actor.id }));
-  const before = found(await own.forUpdate().executeTakeFirst());
+  const before = found(await ownScenarios(tx, actor, { id }).forUpdate().executeTakeFirst());
   const inputs = JSON.stringify(completeInputs({ ...before.inputs, ...given }));
-  return presentOne(
-    tx,
-    await tx
-      .updateTable('scenarios')
-      .set({ name, inputs })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+  const changed = tx.updateTable('scenarios').set({ name, inputs }).where('id', '=', id);
+  return presentOne(tx, await changed.returningAll().executeTakeFirstOrThrow());
 }
 
 export async function deleteScenario({ tx }: Work, actor: Actor, id: string): Promise<void> {
-  found(
-    await tx
-      .deleteFrom('scenarios')
-      .where((row) => row.and({ id, userId: actor.id }))
-      .returning('id')
-      .executeTakeFirst(),
-  );
+  const deleted = tx.deleteFrom('scenarios').where((row) => row.and({ id, userId: actor.id }));
+  found(await deleted.returning('id').executeTakeFirst());
 }

@@ -4,7 +4,7 @@ import type { Notification } from '#shared/notifications/notification';
 import type { NotificationsQuery } from '#shared/notifications/notifications-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
-import { readPage, SeqCursor } from '../../shared/paging.ts';
+import { readLog } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { announce } from '../live/announce.ts';
 
@@ -15,20 +15,11 @@ export async function listNotifications(
   actor: Actor,
   query: NotificationsQuery,
 ): Promise<Page<Notification>> {
-  const page = await readPage(
-    query,
-    SeqCursor,
-    (after = Number.MAX_SAFE_INTEGER, limit) =>
-      db
-        .selectFrom('notifications')
-        .select(['id', 'seq', 'kind', 'listingId', 'dealId', 'details', 'readAt', 'createdAt'])
-        .where((row) => row.and({ userId: actor.id, gatheredIn: query.gatheredIn ?? null }))
-        .where('seq', '<', after)
-        .orderBy('seq', 'desc')
-        .limit(limit)
-        .execute(),
-    (row) => row.seq,
-  );
+  const own = db
+    .selectFrom('notifications')
+    .select(['id', 'seq', 'kind', 'listingId', 'dealId', 'details', 'readAt', 'createdAt'])
+    .where((row) => row.and({ userId: actor.id, gatheredIn: query.gatheredIn ?? null }));
+  const page = await readLog(own, query);
   return {
     ...page,
     items: page.items.map(({ details, ...row }) => ({ ...details, ...row, isRead: row.readAt !== null })),

@@ -7,7 +7,7 @@ import { MAX_SAVED_SEARCHES, type NewSavedSearch, type SavedSearch } from '#shar
 import { positionOf, type SearchFilter } from '#shared/search/search-filter';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
-import { readPage, SeqCursor } from '../../shared/paging.ts';
+import { readLog } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { announce } from '../live/announce.ts';
 
@@ -50,13 +50,7 @@ function ownSearches(
 }
 
 export function listSavedSearches(db: Database, actor: Actor, query: PageQuery): Promise<Page<SavedSearch>> {
-  return readPage(
-    { limit: MAX_SAVED_SEARCHES, ...query },
-    SeqCursor,
-    (after = Number.MAX_SAFE_INTEGER, limit) =>
-      ownSearches(db, actor).where('seq', '<', after).orderBy('seq', 'desc').limit(limit).execute(),
-    ({ seq }) => seq,
-  );
+  return readLog(ownSearches(db, actor), { limit: MAX_SAVED_SEARCHES, ...query });
 }
 
 export async function findSavedSearch(db: Database, actor: Actor, id: string): Promise<SavedSearch> {

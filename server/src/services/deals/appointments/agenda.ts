@@ -7,7 +7,7 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { Core } from '../../../shared/core.ts';
 import type { Database } from '../../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../../shared/database/tables/deals.ts';
-import { oldestFirst, readPage, TimeCursor } from '../../../shared/paging.ts';
+import { readByTime } from '../../../shared/paging.ts';
 import { isNoRival } from '../../access/deal-access.ts';
 import { seatAt } from '../deal-rows.ts';
 import { presentAppointment, presentSummary, selectDeals } from '../presenting.ts';
@@ -40,24 +40,20 @@ export async function listAgenda(
 ): Promise<Page<AgendaEntry>> {
   const now = clock.now();
   const clashes = overlapping(curator.id, sql.ref('deals.id'), sql.ref('appointments.startsAt'));
-  const page = await readPage(
+  const ahead = db
+    .selectFrom('appointments')
+    .innerJoin('deals', 'deals.id', 'dealId')
+    .selectAll('appointments')
+    .select(sql<boolean>`purpose = 'signing' and exists (${clashes})`.as('hasClash'))
+    .select(IS_RESERVED_BY_ANOTHER.as('isReservedByAnother'))
+    .where((row) => row.and({ status: 'accepted', curatorId: curator.id, isOpen: true }))
+    .where((row) => row.or([row('purpose', '=', 'viewing'), row('stage', '<>', 'signed')]))
+    .where(isNoRival(curator.id))
+    .where('startsAt', '>', shifted(now, -SIGNING_LENGTH));
+  const page = await readByTime(
+    ahead,
+    { first: 'oldest', time: 'appointments.startsAt', id: 'appointments.id' },
     query,
-    TimeCursor,
-    (after, limit) =>
-      db
-        .selectFrom('appointments')
-        .innerJoin('deals', 'deals.id', 'dealId')
-        .selectAll('appointments')
-        .select(sql<boolean>`purpose = 'signing' and exists (${clashes})`.as('hasClash'))
-        .select(IS_RESERVED_BY_ANOTHER.as('isReservedByAnother'))
-        .where((row) => row.and({ status: 'accepted', curatorId: curator.id, isOpen: true }))
-        .where((row) => row.or([row('purpose', '=', 'viewing'), row('stage', '<>', 'signed')]))
-        .where(isNoRival(curator.id))
-        .where('startsAt', '>', shifted(now, -SIGNING_LENGTH))
-        .$call(oldestFirst('appointments.startsAt', 'appointments.id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.startsAt, row.id],
   );
 
   const dealIds = page.items.map(({ dealId }) => dealId);
