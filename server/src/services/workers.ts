@@ -1,6 +1,7 @@
 import type { Core } from '../shared/core.ts';
 import type { Worker } from '../shared/jobs.ts';
 import { accountsJobs } from './accounts/accounts-jobs.ts';
+import { archivingJobs } from './archiving/expiry.ts';
 import { cityJobs } from './city/locate-listings.ts';
 import { dealsJobs } from './deals/deals-jobs.ts';
 import { deskJobs } from './desk/desk-jobs.ts';
@@ -9,12 +10,11 @@ import { filesJobs } from './files/files-jobs.ts';
 import { importsJobs } from './imports/imports-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
 import { notificationsJobs } from './notifications/notifications-jobs.ts';
-import { privacyJobs } from './privacy/privacy-jobs.ts';
+import { privacyJobs } from './privacy/erasure.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
-import { archivingJobs } from './archiving/archiving-jobs.ts';
 
 export interface WorkerNeeds extends Core, WithStore, WithMailer {
   search: Search;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { shifted } from '#shared/time/durations';
 import { CONFIRMATION_PERIOD, dueConfirmationStep, type ConfirmationState } from '#shared/trust/confirmation';
 import type { Database } from '../../shared/database/database.ts';
+import { scheduled, type Worker } from '../../shared/jobs.ts';
 import { oldestFirst } from '../../shared/paging.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { OWNER_COLUMNS, recipientsOf, type Owned } from '../access/ownership.ts';
@@ -84,7 +85,7 @@ async function expire(work: Work, seen: Unconfirmed): Promise<void> {
 }
 
 /** Reminds the owners of unconfirmed listings, and archives those whose reminders ran out. Every query is short. */
-export async function chaseConfirmations(core: Transactor): Promise<void> {
+async function chaseConfirmations(core: Transactor): Promise<void> {
   const now = core.clock.now();
   let batch: Unconfirmed[] = [];
   do {
@@ -94,4 +95,9 @@ export async function chaseConfirmations(core: Transactor): Promise<void> {
     if (due.length > expired.length) await inTransaction(core, (work) => remind(work, due));
     for (const listing of expired) await inTransaction(core, (work) => expire(work, listing));
   } while (batch.length === BATCH);
+}
+
+/** Hourly through the Moscow working day, so that no reminder arrives at night. */
+export function archivingJobs(core: Transactor): Worker[] {
+  return [scheduled('chase-confirmations', '10 6-15 * * *', () => chaseConfirmations(core))];
 }

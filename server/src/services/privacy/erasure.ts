@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Core } from '../../shared/core.ts';
-import type { Job } from '../../shared/jobs.ts';
+import { worker, type Job, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { dealsInNameOf } from '../access/deal-access.ts';
@@ -81,4 +81,8 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
 export async function eraseAccount(needs: ErasureNeeds, userId: string, signal?: AbortSignal): Promise<void> {
   const erasure = steps(needs, userId);
   while (!signal?.aborted && !(await erasure.next()).done);
+}
+
+export function privacyJobs(needs: ErasureNeeds): Worker[] {
+  return [worker(eraseJob, ({ userId }) => eraseAccount(needs, userId))];
 }

@@ -21,11 +21,11 @@ function requireOwner(listing: ListingRow, actor: Actor): void {
 }
 
 /** Oldest first. The caller checks who may see it. */
-export function evidenceOf(db: Database, listingId: string): Promise<Evidence[]> {
+export function evidenceOf(db: Database, listingId: string): Promise<(Evidence & { sha256: string })[]> {
   return db
     .selectFrom('evidence')
     .innerJoin('files', 'files.id', 'evidence.id')
-    .select(['evidence.id', 'listingId', 'evidence.kind', 'name', 'type', 'bytes', 'evidence.createdAt'])
+    .select(['evidence.id', 'listingId', 'evidence.kind', 'name', 'type', 'bytes', 'sha256', 'evidence.createdAt'])
     .where('listingId', '=', listingId)
     .orderBy('evidence.createdAt')
     .orderBy('evidence.id')
@@ -79,21 +79,6 @@ async function requestRecheck({ tx, now }: Work, { id: listingId, revision }: Li
     .execute();
 }
 
-async function twinOf(
-  { tx }: Work,
-  listingId: string,
-  kind: EvidenceKind,
-  file: StoredFile,
-): Promise<string | undefined> {
-  const twin = await tx
-    .selectFrom('evidence')
-    .innerJoin('files', 'files.id', 'evidence.id')
-    .select('evidence.id')
-    .where((row) => row.and({ listingId, 'evidence.kind': kind, sha256: file.sha256 }))
-    .executeTakeFirst();
-  return twin?.id;
-}
-
 /** Evidence is no part of what seekers see, so adding it never sends a listing back to review. */
 export async function attachEvidence(
   work: Work,
@@ -106,8 +91,7 @@ export async function attachEvidence(
   requireOwner(listing, actor);
   const attached = await evidenceOf(work.tx, id);
   // An app that was closed during an upload has lost its idempotency key, so a repeat is known by its bytes.
-  const twinId = await twinOf(work, id, kind, file);
-  const twin = attached.find((each) => each.id === twinId);
+  const twin = attached.find((each) => each.kind === kind && each.sha256 === file.sha256);
   if (twin) return twin;
   if (attached.length >= MAX_EVIDENCE) throw new Refusal('too_much_evidence');
 
