@@ -30,7 +30,7 @@ export class PostgresWatch {
   /** Each listener, with the connection on which it last subscribed. */
   readonly #listeners = new Map<Listener, pg.Client | undefined>();
   readonly #poolSockets = new Set<Socket>();
-  readonly #turns = new Mutex();
+  readonly #mutex = new Mutex();
   #client: pg.Client | undefined;
   #failsFast = false;
   /** It has stopped answering the watch, though it may only be busy with the pools. */
@@ -66,7 +66,7 @@ export class PostgresWatch {
 
   async close(): Promise<void> {
     this.#isClosed = true;
-    await this.#turns.runExclusive(async () => {
+    await this.#mutex.runExclusive(async () => {
       const client = this.#client;
       if (client) await inTime(client.end()).catch(() => this.#drop(client));
     });
@@ -78,7 +78,7 @@ export class PostgresWatch {
   }
 
   #beat(): Promise<void> {
-    return this.#turns.runExclusive(async () => {
+    return this.#mutex.runExclusive(async () => {
       if (this.#isClosed) return;
       const wasConnected = this.#client !== undefined;
       const client = this.#client ?? this.#newClient();
