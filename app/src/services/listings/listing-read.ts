@@ -46,8 +46,9 @@ export function injectListing(id: () => string | undefined): ListingRead {
   const isGone = computed(() => [400, 404].includes(read.failure()?.status ?? 0));
   const listing = computed(() => {
     if (isGone()) return undefined;
-    const isEmbeddedNewer = embedded() && embedded()?.id === id() && (!read.value() || read.savedAt());
-    return isEmbeddedNewer ? embedded() : read.value();
+    // The embedded listing has a guest's `actions`, so a user gets it only when there is nothing else to show.
+    const isWanted = session.userId() ? !read.value() && read.failure() : !read.value() || read.savedAt();
+    return isWanted && embedded() && embedded()?.id === id() ? embedded() : read.value();
   });
   return { read, listing, isGone };
 }
