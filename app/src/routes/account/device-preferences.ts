@@ -1,6 +1,6 @@
 import { Component, inject } from '@angular/core';
+import { fieldOf } from '../../shared/forms/field-of';
 import { ChipsField } from '../../shared/forms/chips-field';
-import { fieldOver } from './field-over';
 import { optionsOf } from '../../shared/forms/options';
 import { CurrentLanguage, injectTexts } from '../../shared/language/current-language';
 import { Appearance } from '../../shared/layout/appearance';
@@ -18,10 +18,11 @@ import { accountTexts, languageNames, themeNames } from './account-texts';
 })
 export class DevicePreferences {
   private readonly current = inject(CurrentLanguage);
+  private readonly appearance = inject(Appearance);
 
   protected readonly t = injectTexts(accountTexts);
   protected readonly languages = optionsOf(languageNames);
   protected readonly themes = optionsOf(themeNames);
-  protected readonly language = fieldOver(this.current.chosen, this.current.value);
-  protected readonly theme = fieldOver(inject(Appearance).theme);
+  protected readonly language = fieldOf(this.current.value, (language) => this.current.chosen.set(language));
+  protected readonly theme = fieldOf(this.appearance.theme, (theme) => this.appearance.theme.set(theme));
 }

@@ -4,6 +4,7 @@ import { hasExtras, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/in
 import type { Text } from '#shared/language/language';
 import type { Listing } from '#shared/listings/listing';
 import { check, type FieldProblems } from '#shared/validation/field-problems';
+import { fieldOf } from '../../shared/forms/field-of';
 import { focusFirstProblem, type Field } from '../../shared/forms/form';
 
 export type InputName = keyof ScenarioInputs;
@@ -46,15 +47,10 @@ export class ScenarioForm {
   readonly hasProblems = computed(() => Object.keys(this.problems()).length > 0);
   readonly inputs = computed(() => (this.hasProblems() ? undefined : this.checked().value));
 
-  readonly fields = Object.fromEntries(ScenarioFields.keyof().options.map((name) => [name, this.fieldOf(name)])) as {
+  readonly fields = Object.fromEntries(ScenarioFields.keyof().options.map((name) => [name, this.inputField(name)])) as {
     [Name in InputName]: Field<Typed[Name]>;
   };
-  readonly nameField: Field<string> = {
-    value: this.name,
-    problem: signal(undefined),
-    set: (name) => this.typedName.set(name),
-    setUnreadable: () => undefined,
-  };
+  readonly nameField = fieldOf(this.name, (name) => this.typedName.set(name));
 
   fillFromListing(listing: Listing): void {
     const { price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct } = listing;
@@ -87,7 +83,7 @@ export class ScenarioForm {
     return this.inputs();
   }
 
-  private fieldOf(name: InputName): Field<unknown> {
+  private inputField(name: InputName): Field<unknown> {
     return {
       value: computed(() => this.typed()[name]),
       problem: computed(() => this.problems()[name]),

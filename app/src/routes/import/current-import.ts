@@ -9,10 +9,10 @@ import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
 import { FilePicker } from '../../services/device/file-picker';
 import { Dialogs } from '../../services/overlays/dialogs';
+import { fieldOf } from '../../shared/forms/field-of';
 import type { Field } from '../../shared/forms/form';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { attentionTexts } from './attention-texts';
-import { fieldOf } from './field-of';
 import { importTexts } from './import-texts';
 
 /** The user's latest import, and all that the screen's parts do to it. */

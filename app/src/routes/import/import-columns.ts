@@ -1,11 +1,11 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import type { ImportOptions, Layout } from '#shared/imports/import';
 import { IMPORT_FIELDS, importFieldNames, type ImportField } from '#shared/imports/import-fields';
+import { fieldOf } from '../../shared/forms/field-of';
 import { SelectField } from '../../shared/forms/select-field';
 import { injectTexts } from '../../shared/language/current-language';
 import { Sheet } from '../../shared/layout/sheet';
 import { CurrentImport } from './current-import';
-import { fieldOf } from './field-of';
 import { importTexts } from './import-texts';
 
 /** How the file's columns were understood, and a sheet in which to put that right. */

@@ -6,12 +6,12 @@ import { formatNumber } from '#shared/language/numbers';
 import { allPages } from '../../services/api/all-pages';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
+import { fieldOf } from '../../shared/forms/field-of';
 import { SelectField } from '../../shared/forms/select-field';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { formatDate } from '../../shared/language/dates';
 import { DatePipe } from '../../shared/language/pipes';
 import { CurrentImport } from './current-import';
-import { fieldOf } from './field-of';
 import { outcomeNames } from './import-texts';
 import { choiceNames, sourceTexts } from './source-texts';
 

@@ -1,4 +1,4 @@
-import { booleanAttribute, Component, input } from '@angular/core';
+import { Component, input } from '@angular/core';
 import { FieldProblem } from './field-problem';
 import type { Field } from './form';
 
@@ -13,7 +13,6 @@ import type { Field } from './form';
         #box
         type="checkbox"
         [checked]="field().value()"
-        [disabled]="disabled()"
         [attr.aria-invalid]="!!field().problem()"
         (change)="field().set(box.checked)"
       />
@@ -24,5 +23,4 @@ import type { Field } from './form';
 })
 export class CheckboxField {
   readonly field = input.required<Field<boolean | null | undefined>>();
-  readonly disabled = input(false, { transform: booleanAttribute });
 }

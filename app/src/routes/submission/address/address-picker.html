@@ -1,17 +1,11 @@
-<kv-address-field
-  [field]="fields.address"
-  [label]="t().address"
-  [disabled]="disabled()"
-  [hasPoint]="!!point()"
-  (found)="use($event)"
-/>
-<kv-text-field [field]="fields.city" [label]="t().city" [disabled]="disabled()" (change)="centreOnCity()" />
+<kv-address-field [field]="fields.address" [label]="t().address" [hasPoint]="!!point()" (found)="use($event)" />
+<kv-text-field [field]="fields.city" [label]="t().city" (change)="centreOnCity()" />
 <div>
   <kv-pin-map
     [point]="point()"
     [label]="t().map"
     [approximate]="value().pointSource === 'town'"
-    [movable]="!disabled()"
+    movable
     (placed)="placePin($event)"
   />
   @if (problems().point) {
@@ -27,7 +21,7 @@
         }
       }
     </p>
-    @if (!disabled() && houseAtPin(); as house) {
+    @if (houseAtPin(); as house) {
       <p class="field-hint user-text">{{ t().houseAtPin(house) }}</p>
       <button type="button" class="btn small soft" (click)="takeAddress(house)">{{ t().takeAddress }}</button>
     }
@@ -38,7 +32,6 @@
   [field]="fields.coordinates"
   [label]="t().coordinates"
   [hint]="t().coordinatesHint"
-  [disabled]="disabled()"
   (focusin)="isTypingCoordinates.set(true)"
   (focusout)="isTypingCoordinates.set(false)"
 />

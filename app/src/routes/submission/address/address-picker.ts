@@ -1,15 +1,4 @@
-import {
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  linkedSignal,
-  output,
-  signal,
-  untracked,
-  type Signal,
-} from '@angular/core';
+import { Component, computed, effect, inject, input, linkedSignal, output, signal, untracked } from '@angular/core';
 import { catchError, firstValueFrom, of, switchMap, timer } from 'rxjs';
 import type { Text } from '#shared/language/language';
 import type { ListingFacts } from '#shared/listings/listing-facts';
@@ -19,8 +8,9 @@ import type { Point } from '#shared/search/geometry';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
 import { readCoordinates } from '../../../utils/read-coordinates';
+import { fieldOf } from '../../../shared/forms/field-of';
 import { FieldProblem } from '../../../shared/forms/field-problem';
-import type { Field, Problem } from '../../../shared/forms/form';
+import type { Problem } from '../../../shared/forms/form';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectTexts } from '../../../shared/language/current-language';
 import { samePoint } from '../../../shared/map/camera';
@@ -38,14 +28,6 @@ function isSameBuilding(typed: string, found: string): boolean {
   return at >= 0 && !/[\p{L}\d/]/u.test(typed.charAt(at + found.length));
 }
 
-function textField(
-  value: Signal<string>,
-  problem: () => Problem | undefined,
-  set: (text: string) => void,
-): Field<string> {
-  return { value, problem: computed(problem), set, setUnreadable: () => undefined };
-}
-
 /** Sets a listing's address, city and point: from a suggestion, a town's name, the pin or pasted coordinates. */
 @Component({
   selector: 'kv-address-picker',
@@ -57,7 +39,6 @@ function textField(
 export class AddressPicker {
   readonly value = input.required<Location>();
   readonly problems = input<Partial<Record<'address' | 'city' | 'point' | 'coordinates', Problem>>>({});
-  readonly disabled = input(false);
   readonly changed = output<Partial<Location>>();
   /** The typed coordinates are no point, so the one on the map is not what the owner means. */
   readonly unreadable = output<Text | undefined>();
@@ -102,23 +83,23 @@ export class AddressPicker {
   private readonly isUnreadable = computed(() => !!this.coordinates().trim() && !readCoordinates(this.coordinates()));
 
   protected readonly fields = {
-    address: textField(
-      computed(() => this.value().address),
-      () => this.problems().address,
+    address: fieldOf(
+      () => this.value().address,
       (text) => this.typeAddress(text),
+      () => this.problems().address,
     ),
-    city: textField(
-      computed(() => this.value().city),
-      () => this.problems().city,
+    city: fieldOf(
+      () => this.value().city,
       (city) => this.changed.emit({ city }),
+      () => this.problems().city,
     ),
-    coordinates: textField(
+    coordinates: fieldOf(
       this.coordinates,
+      (text) => this.typeCoordinates(text),
       () =>
         this.isUnreadable() && (!this.isTypingCoordinates() || this.problems().coordinates)
           ? this.t().unreadable
           : undefined,
-      (text) => this.typeCoordinates(text),
     ),
   };
 

@@ -1,8 +1,9 @@
-import { computed, signal, type WritableSignal } from '@angular/core';
+import { computed, type WritableSignal } from '@angular/core';
 import { roundHalfUp } from '#shared/language/numbers';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { monthlyRent, type RentUnit } from '#shared/listings/prices';
 import type { TypedPrices } from '../../../services/listings/device-drafts';
+import { fieldOf } from '../../../shared/forms/field-of';
 import type { Field } from '../../../shared/forms/form';
 
 type PriceFields = { [Name in 'price' | 'areaM2' | 'dealKind']: Field<ListingFacts[Name]> };
@@ -66,6 +67,6 @@ export function typedPriceFields(
     price: { ...price, value: shown, set: typePrice },
     areaM2: { ...areaM2, set: typeArea },
     dealKind: { ...dealKind, set: chooseKind },
-    rentUnit: { value: unit, problem: signal(undefined), set: chooseUnit, setUnreadable: () => undefined },
+    rentUnit: fieldOf(unit, chooseUnit),
   };
 }
