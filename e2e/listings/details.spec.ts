@@ -40,7 +40,7 @@ test('details lead on to similar premises nearby, judged for the same business',
   await expect(page).toHaveURL(`/listings/${similar.id}`);
   await expect(page.getByRole('heading', { name: /Sale · 150/ })).toBeVisible();
   await expect(cafe).toHaveAttribute('aria-pressed', 'true');
-  await expect(page.locator('kv-income-card')).toContainText(/rent\s*not stated\s*Lease ends\s*01\.03\.2099/);
+  await expect(page.locator('kv-income-card')).toContainText(/Lease ends\s*01\.03\.2099\s*Not stated: .*rent/);
 });
 
 test('a curator archives a listing, and its owner is told why', async ({ market, open }) => {

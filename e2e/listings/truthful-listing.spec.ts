@@ -115,17 +115,17 @@ test('a café owner sees the real price, what was checked and whether it suits, 
   const row = (text: string) => page.locator('.row', { hasText: text }).first();
   await expect(shown(page, /4\s000\s₽\/m²\s+a month · 48\s000\s₽\/m² a year/)).toBeVisible();
   await expect(row('All-in, a month')).toContainText(/411\s750\s₽/);
-  await expect(page.locator('.row', { hasText: /^Commission/ })).toContainText('not stated');
+  await expect(page.locator('kv-costs-card kv-left-out')).toContainText('Not stated: commission');
   await expect(row('Cash to move in')).toContainText(/from 1\s011\s750\s₽/);
   await expect(row('Owner, by the EGRN extract')).toContainText('over 30 days old');
-  await expect(row('Encumbrances')).toContainText('not checked');
+  await expect(page.locator('kv-checks-card kv-left-out')).toHaveText('Not checked: area and address, encumbrances');
   await expect(page.locator('kv-price-history-card')).toContainText('−9.1%');
   await expect(page.getByRole('link', { name: 'Calculator' })).toHaveCount(0);
 
   await expect(button(page, 'Pickup point: Fits')).toBeVisible();
   await expect(button(page, 'Storage: Does not fit')).toBeVisible();
   await button(page, 'Café: Unknown: facts are missing').click();
-  await expect(page.locator('kv-suitability-card .row').first()).toContainText(/Extraction\s*not stated/);
+  await expect(page.locator('kv-suitability-card kv-left-out')).toHaveText('Not stated: extraction');
   await expectAccessible(page);
 
   await button(page, 'Report this listing').click();

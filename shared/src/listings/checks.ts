@@ -10,6 +10,11 @@ export type CheckKind = (typeof CHECK_KINDS)[number];
 export const Checks = z.partialRecord(z.enum(CHECK_KINDS), Instant);
 export type Checks = z.output<typeof Checks>;
 
+/** Photos are judged by eye. Every other check compares the listing with a document. */
+export function hasVerifiedDocuments(checks: Checks = {}): boolean {
+  return CHECK_KINDS.some((kind) => kind !== 'photos' && checks[kind]);
+}
+
 /** No document names the pin, so only the check of the address rests on it. */
 const WHERE: FactName[] = ['address', 'city', 'floor', 'unit'];
 const WHICH_PREMISES: FactName[] = [...WHERE, 'cadastralNumber'];

@@ -1,4 +1,9 @@
-<h2><ion-icon class="text-done" aria-hidden="true" [icon]="icons.shieldCheckmark" />{{ t().heading }}</h2>
+<h2>
+  @if (isVerified()) {
+    <ion-icon class="text-done" aria-hidden="true" [icon]="icons.shieldCheckmark" />
+  }
+  {{ t().heading }}
+</h2>
 @for (check of made(); track check.name) {
   <div class="row">
     <span class="name">
@@ -17,11 +22,6 @@
     </span>
   </div>
 } @empty {
-  <p class="muted small">{{ t().readOnly }}</p>
+  <p>{{ t().readOnly }}</p>
 }
-@for (name of missing(); track name) {
-  <div class="row muted">
-    <span class="name"><ion-icon aria-hidden="true" [icon]="icons.ellipseOutline" />{{ name | text }}</span>
-    <span class="when small">{{ t().notChecked }}</span>
-  </div>
-}
+<kv-left-out [label]="t().notChecked" [names]="missing()" />

@@ -31,6 +31,7 @@
   <b>{{ cash().isLowerBound ? t().from : '' }} {{ cash().roubles | money }}</b>
 </div>
 <kv-fact-rows [names]="otherTerms()" [facts]="facts()" />
+<kv-unstated-facts [names]="asked()" [facts]="facts()" />
 @if (cash().isLowerBound) {
   <p class="muted small">{{ t().unstatedCosts }}</p>
 }

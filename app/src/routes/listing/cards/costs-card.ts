@@ -7,6 +7,7 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { MoneyPipe } from '../../../shared/language/pipes';
 import { cardTexts } from './card-texts';
 import { FactRows } from './fact-rows';
+import { UnstatedFacts } from './unstated-facts';
 
 const VAT: FactName[] = ['vat', 'vatPct'];
 const PAID_AT_ONCE: FactName[] = ['deposit', 'commission'];
@@ -15,7 +16,7 @@ const IN_SALE_SUM: FactName[] = [...VAT, 'commission'];
 
 @Component({
   selector: 'kv-costs-card',
-  imports: [FactRows, MoneyPipe],
+  imports: [FactRows, MoneyPipe, UnstatedFacts],
   host: { class: 'card' },
   templateUrl: './costs-card.html',
   styleUrl: './costs-card.scss',
@@ -32,6 +33,8 @@ export class CostsCard {
   protected readonly cash = computed(() => cashToMoveIn(this.priced()));
   protected readonly isAllInLowerBound = computed(() => isAllInLowerBound(this.facts()));
   protected readonly paidAtOnce = computed(() => PAID_AT_ONCE.filter((name) => suitsListing(name, this.facts())));
+  /** An empty rate of VAT is the general one. */
+  protected readonly asked = computed(() => factsToShow('costs', this.facts()).filter((name) => name !== 'vatPct'));
   protected readonly otherTerms = computed(() => {
     const summed = this.isRent() ? IN_RENT_SUM : IN_SALE_SUM;
     return FACT_GROUPS.costs.filter((name) => !summed.includes(name) && suitsListing(name, this.facts()));

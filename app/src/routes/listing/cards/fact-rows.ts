@@ -4,17 +4,14 @@ import { factLabels } from '#shared/listings/fact-texts';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { injectLanguage } from '../../../shared/language/current-language';
 
+/** A row for each of these facts that is stated. `UnstatedFacts` names the rest. */
 @Component({
   selector: 'kv-fact-rows',
   template: `
     @for (row of rows(); track row.label) {
       <div class="row">
         <span>{{ row.label }}</span>
-        @if (row.isStated) {
-          <b>{{ row.value }}</b>
-        } @else {
-          <span class="muted">{{ row.value }}</span>
-        }
+        <b>{{ row.value }}</b>
       </div>
     }
   `,
@@ -26,10 +23,11 @@ export class FactRows {
 
   private readonly language = injectLanguage();
   protected readonly rows = computed(() =>
-    this.names().map((name) => ({
-      label: factLabels[name][this.language()],
-      value: formatFact(name, this.facts(), this.language()),
-      isStated: this.facts()[name] !== null,
-    })),
+    this.names()
+      .filter((name) => this.facts()[name] !== null)
+      .map((name) => ({
+        label: factLabels[name][this.language()],
+        value: formatFact(name, this.facts(), this.language()),
+      })),
   );
 }

@@ -1,24 +1,22 @@
 import { Component, computed, input } from '@angular/core';
 import { factsToShow } from '#shared/listings/fact-groups';
-import { factLabels } from '#shared/listings/fact-texts';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
-import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { injectTexts } from '../../../shared/language/current-language';
 import { cardTexts } from './card-texts';
 import { FactRows } from './fact-rows';
+import { UnstatedFacts } from './unstated-facts';
 
 /** Shown beside the address instead. */
 const OF_THE_PLACE: FactName[] = ['metroStation', 'metroMinutes'];
 
 @Component({
   selector: 'kv-facts-card',
-  imports: [FactRows],
+  imports: [FactRows, UnstatedFacts],
   host: { class: 'card' },
   template: `
     <h2>{{ t().facts }}</h2>
-    <div class="facts"><kv-fact-rows [names]="stated()" [facts]="facts()" /></div>
-    @if (unstated()) {
-      <p class="muted small">{{ t().notStated }}: {{ unstated() }}</p>
-    }
+    <div class="facts"><kv-fact-rows [names]="names()" [facts]="facts()" /></div>
+    <kv-unstated-facts [names]="names()" [facts]="facts()" />
   `,
   styles: `
     .facts {
@@ -32,19 +30,11 @@ export class FactsCard {
   readonly facts = input.required<ListingFacts>();
 
   protected readonly t = injectTexts(cardTexts);
-  private readonly language = injectLanguage();
-  private readonly names = computed((): FactName[] => [
+  protected readonly names = computed((): FactName[] => [
     'type',
     'areaM2',
     'floor',
     ...factsToShow('premises', this.facts()),
     ...factsToShow('building', this.facts()).filter((name) => !OF_THE_PLACE.includes(name)),
   ]);
-  protected readonly stated = computed(() => this.names().filter((name) => this.facts()[name] !== null));
-  protected readonly unstated = computed(() =>
-    this.names()
-      .filter((name) => this.facts()[name] === null)
-      .map((name) => factLabels[name][this.language()].toLowerCase())
-      .join(', '),
-  );
 }

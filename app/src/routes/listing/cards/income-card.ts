@@ -1,14 +1,16 @@
 import { Component, computed, input } from '@angular/core';
+import { FACT_GROUPS } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
 import { moscowDay } from '#shared/time/moscow';
 import { injectTexts } from '../../../shared/language/current-language';
 import { PercentPipe } from '../../../shared/language/pipes';
 import { cardTexts } from './card-texts';
 import { FactRows } from './fact-rows';
+import { UnstatedFacts } from './unstated-facts';
 
 @Component({
   selector: 'kv-income-card',
-  imports: [FactRows, PercentPipe],
+  imports: [FactRows, PercentPipe, UnstatedFacts],
   host: { class: 'card' },
   template: `
     <h2>{{ t().income }}</h2>
@@ -21,6 +23,7 @@ import { FactRows } from './fact-rows';
       </div>
     }
     <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct']" [facts]="listing()" />
+    <kv-unstated-facts [names]="terms" [facts]="listing()" />
     @if (hasLeaseEnded()) {
       <p class="text-waiting small">{{ t().leaseEnded }}</p>
     }
@@ -33,6 +36,7 @@ export class IncomeCard {
   readonly listing = input.required<Listing>();
 
   protected readonly t = injectTexts(cardTexts);
+  protected readonly terms = FACT_GROUPS.tenant;
   protected readonly hasLeaseEnded = computed(() => {
     const end = this.listing().tenantLeaseEnd;
     return end !== null && end < moscowDay(new Date());

@@ -32,7 +32,8 @@
         >{{ reason.label }} <span class="muted">{{ reason.need }}</span></span
       >
     </span>
-    <span class="value" [class.muted]="reason.verdict === 'unknown'">{{ reason.value }}</span>
+    <span class="value">{{ reason.value }}</span>
   </div>
 }
+<kv-left-out [label]="t().notStated" [names]="answer().unstated" />
 <p class="muted small">{{ t().rulesOfThumb }}</p>

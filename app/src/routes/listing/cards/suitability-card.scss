@@ -25,6 +25,6 @@ ion-icon {
   font-size: 1.125rem;
 }
 
-.value:not(.muted) {
+.value {
   font-weight: 600;
 }

@@ -7,6 +7,7 @@ import type { ListingFacts, PropertyType } from '#shared/listings/listing-facts'
 import { BUSINESS_PROFILES, BUSINESSES, type Business } from '#shared/trust/business-profiles';
 import { describeNeed, suitability } from '#shared/trust/suitability';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
+import { LeftOut } from '../../../shared/listings/left-out';
 import { cardTexts } from './card-texts';
 
 const LOOKS = {
@@ -22,7 +23,7 @@ const PICKED = new InjectionToken('picked business', { factory: () => signal<Bus
 
 @Component({
   selector: 'kv-suitability-card',
-  imports: [IonIcon],
+  imports: [IonIcon, LeftOut],
   host: { class: 'card' },
   templateUrl: './suitability-card.html',
   styleUrl: './suitability-card.scss',
@@ -52,6 +53,12 @@ export class SuitabilityCard {
       need: describeNeed(need, this.language()),
       value: formatFact(need.fact, this.facts(), this.language()),
     }));
-    return { verdict, reasons: worded };
+    return {
+      verdict,
+      reasons: worded.filter((reason) => reason.verdict !== 'unknown'),
+      unstated: worded
+        .filter((reason) => reason.verdict === 'unknown')
+        .map(({ label, need }) => (need ? `${label} (${need})` : label)),
+    };
   });
 }
