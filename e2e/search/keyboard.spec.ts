@@ -25,7 +25,7 @@ test('a keyboard skips the list for the map, opens a pin’s listing and comes b
   await expect(card).toBeFocused();
   await tabTo(card.getByRole('link'));
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('heading', { name: 'Office · Sale' })).toBeFocused();
+  await expect(page.getByRole('heading', { name: 'Office for sale' })).toBeFocused();
   await page.keyboard.press('Shift+Tab');
   await expect(page.getByRole('button', { name: 'Back' })).toBeFocused();
   await page.keyboard.press('Enter');

@@ -25,6 +25,8 @@ export const statusNames: Record<ListingStatus, Text> = {
   archived: { en: 'Archived', ru: 'В архиве' },
 };
 
+export const CHECKED: Text = { en: 'Checked', ru: 'Проверено' };
+
 const PER_MONTH: Text = { en: ' per month', ru: '/мес' };
 
 /** A rent always says that it is for a month. */
@@ -47,6 +49,28 @@ export function listingSummary(
     areaM2 && formatArea(areaM2, language),
   ];
   return parts.filter(Boolean).join(' · ');
+}
+
+/** The Russian ones follow «Аренда» or «Продажа». */
+const WHOLE_NAMES: Record<PropertyType, Text> = {
+  office: { en: 'Office', ru: 'офиса' },
+  warehouse: { en: 'Warehouse', ru: 'склада' },
+  retail: { en: 'Retail space', ru: 'торгового помещения' },
+  free_use: { en: 'Free-use premises', ru: 'помещения свободного назначения' },
+  other: { en: 'Premises', ru: 'помещения' },
+};
+
+/** «Аренда офиса» and "Office for rent". */
+export function offerName(premises: Text, dealKind: DealKind, language: Language): string {
+  return language === 'ru' ? `${dealKindNames[dealKind].ru} ${premises.ru}` : `${premises.en} for ${dealKind}`;
+}
+
+/** «Аренда торгового помещения, 75 м²», for a heading that has the room. */
+export function listingName(facts: Pick<ListingFacts, 'type' | 'dealKind' | 'areaM2'>, language: Language): string {
+  const { type, dealKind, areaM2 } = facts;
+  if (!dealKind) return listingSummary(facts, language);
+  const name = offerName(WHOLE_NAMES[type ?? 'other'], dealKind, language);
+  return areaM2 ? `${name}, ${formatArea(areaM2, language)}` : name;
 }
 
 const FROM: Text = { en: 'from', ru: 'от' };

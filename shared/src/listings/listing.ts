@@ -61,6 +61,16 @@ export const ListingCard = Listing.pick({
   pricePerM2: z.number(),
   allInPrice: z.number(),
   publishedAt: Instant,
+  // Optional, since a card that a device kept may be older than these.
+  ...Listing.pick({
+    checks: true,
+    buildingClass: true,
+    ceilingM: true,
+    powerKw: true,
+    separateEntrance: true,
+    loadingGate: true,
+    parking: true,
+  }).partial().shape,
   distanceKm: z.number().optional().describe('When the query gave a position'),
 });
 export type ListingCard = z.output<typeof ListingCard>;

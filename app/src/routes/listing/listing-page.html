@@ -14,7 +14,7 @@
         <kv-gallery [photoIds]="listing.photos" [label]="listing.title" [private]="!isPublished()" />
         <div class="badges">
           @if (isPublished()) {
-            <span class="chip done"><ion-icon aria-hidden="true" [icon]="icons.checkmark" />{{ t().checked }}</span>
+            <kv-checked-badge [checks]="listing.checks" />
           } @else {
             <kv-status-chip [status]="listing.status" />
           }

@@ -1,10 +1,10 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { checkmark, eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
+import { eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
 import { investmentApi } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
-import { listingSummary } from '#shared/listings/listing-texts';
+import { listingName, listingSummary } from '#shared/listings/listing-texts';
 import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
@@ -18,6 +18,7 @@ import { DatePipe } from '../../shared/language/pipes';
 import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
+import { CheckedBadge } from '../../shared/listings/checked-badge';
 import { ChecksCard } from '../../shared/listings/checks-card';
 import { FavouriteButton } from '../../shared/listings/favourite-button';
 import { ListingCardView } from '../../shared/listings/listing-card';
@@ -37,6 +38,7 @@ import { ReportSheet } from './report-sheet';
   templateUrl: './listing-page.html',
   styleUrl: './listing-page.scss',
   imports: [
+    CheckedBadge,
     ChecksCard,
     DatePipe,
     EmptyState,
@@ -64,7 +66,7 @@ export class ListingPage {
   readonly id = input.required<string>();
 
   protected readonly t = injectTexts({ ...listingTexts, retry: commonTexts.retry });
-  protected readonly icons = { checkmark, eyeOffOutline, flagOutline, shareOutline };
+  protected readonly icons = { eyeOffOutline, flagOutline, shareOutline };
   protected readonly isWide = injectIsWide();
   protected readonly source = injectListing(this.id);
   protected readonly listing = this.source.listing;
@@ -79,9 +81,12 @@ export class ListingPage {
   );
   protected readonly heading = computed(() => {
     const listing = this.listing();
-    const fitting = listing && { ...listing, type: this.isWide() ? listing.type : null };
-    const summary = fitting ? listingSummary(fitting, this.language()) : '';
-    return summary || this.t().premises;
+    const name =
+      listing &&
+      (this.isWide()
+        ? listingName(listing, this.language())
+        : listingSummary({ ...listing, type: null }, this.language()));
+    return name || this.t().premises;
   });
 
   constructor() {

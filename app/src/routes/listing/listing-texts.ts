@@ -4,7 +4,6 @@ import { countRu } from '#shared/language/plural';
 export const listingTexts = {
   premises: { en: 'Listing', ru: 'Объявление' },
   share: { en: 'Share', ru: 'Поделиться' },
-  checked: { en: 'Checked', ru: 'Проверено' },
   sample: { en: 'Sample', ru: 'Пример' },
   marketPosition: {
     en: (gap: number, count: number) =>

@@ -16,6 +16,11 @@
     <span class="summary">{{ line.summary }}</span>
     <span class="visually-hidden">{{ card.title }}</span>
   </a>
+  @if (line.facts || line.metro) {
+    <p class="facts truncate">
+      <span>{{ line.facts }}</span><span class="metro muted">{{ line.metro }}</span>
+    </p>
+  }
   <p class="place muted">
     <span class="truncate">{{ line.place }}</span>
     @if (line.distance) {
@@ -27,7 +32,7 @@
   }
 </div>
 <div class="badges">
-  <span class="chip checked"><ion-icon aria-hidden="true" [icon]="checkmark" />{{ line.checked }}</span>
+  <kv-checked-badge [checks]="card.checks" />
   @if (line.sample) {
     <span class="chip">{{ line.sample }}</span>
   }

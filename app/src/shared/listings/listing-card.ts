@@ -1,21 +1,20 @@
 import { booleanAttribute, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonIcon } from '@ionic/angular/ion-icon';
-import { checkmark } from 'ionicons/icons';
 import { cardLines } from '#shared/listings/card-lines';
 import type { ListingCard } from '#shared/listings/listing';
 import { screens } from '#shared/site/screens';
 import { injectLanguage } from '../language/current-language';
 import { Photo } from '../photos/photo';
+import { CheckedBadge } from './checked-badge';
 import { FavouriteButton } from './favourite-button';
 
 /** Every card of a layout is equally high, so that a list of them can scroll virtually. */
-export const CARD_HEIGHT_REM = { vertical: 19, horizontal: 9 } as const;
+export const CARD_HEIGHT_REM = { vertical: 19, horizontal: 10 } as const;
 
 /** Its styles are in the theme, since the server's first paint of Search uses them too. */
 @Component({
   selector: 'kv-listing-card',
-  imports: [RouterLink, IonIcon, Photo, FavouriteButton],
+  imports: [RouterLink, CheckedBadge, Photo, FavouriteButton],
   templateUrl: './listing-card.html',
   host: {
     role: 'article',
@@ -34,7 +33,6 @@ export class ListingCardView {
   private readonly language = injectLanguage();
 
   protected readonly heights = CARD_HEIGHT_REM;
-  protected readonly checkmark = checkmark;
   protected readonly link = computed(() => screens.listing(this.listing().id));
   protected readonly lines = computed(() => cardLines(this.listing(), this.language()));
 }

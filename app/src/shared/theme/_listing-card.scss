@@ -79,9 +79,17 @@
     -webkit-line-clamp: 2;
   }
 
+  .facts,
+  .place {
+    font-size: 0.875rem;
+  }
+
   .place {
     display: flex;
-    font-size: 0.875rem;
+  }
+
+  :not(:empty) + .metro:not(:empty)::before {
+    content: ' · ';
   }
 
   .distance {
@@ -95,13 +103,9 @@
     flex-wrap: wrap;
     gap: 4px;
 
-    .chip {
+    .chip:not(.done) {
       background: var(--kv-surface);
     }
-  }
-
-  .checked {
-    color: var(--kv-done);
   }
 
   kv-favourite-button {
@@ -117,8 +121,13 @@
       -webkit-line-clamp: 3;
     }
 
+    .facts,
     .text .chip {
       white-space: normal;
+    }
+
+    .metro {
+      display: none;
     }
   }
 

@@ -76,6 +76,13 @@ const SHOWN: Record<Column<typeof CARD_COLUMNS>, unknown> = {
   pricePerM2: 12,
   allInPrice: 13,
   publishedAt: '2020-02-03T04:05:06.007Z',
+  checks: { ownership: '2020-01-01T00:00:00.000Z' },
+  buildingClass: 'D',
+  ceilingM: 7.5,
+  powerKw: 14.5,
+  separateEntrance: true,
+  loadingGate: true,
+  parking: false,
 };
 
 const update = (id: string, facts: object) =>

@@ -1,7 +1,7 @@
 import type { Language } from '#shared/language/language';
 import { listingHeadline } from '#shared/listings/headline';
 import type { Listing } from '#shared/listings/listing';
-import { listingSummary } from '#shared/listings/listing-texts';
+import { listingName, listingSummary } from '#shared/listings/listing-texts';
 import { Html, html } from '../../utils/html.ts';
 import { paintedPhoto } from './first-paint.ts';
 
@@ -33,7 +33,7 @@ export function listingPaint(listing: Listing, language: Language): Html {
   return html`${STYLES}
     <div id="kv-first-paint">
       <header class="truncate phone-only">${listingSummary({ ...listing, type: null }, language)}</header>
-      <header class="truncate wide-only">${listingSummary(listing, language)}</header>
+      <header class="truncate wide-only">${listingName(listing, language)}</header>
       <main>
         ${paintedPhoto(listing.photos[0] ?? '', 'min(100vw, 760px)')}
         <section>

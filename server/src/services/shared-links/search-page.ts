@@ -1,5 +1,7 @@
 import type { Language } from '#shared/language/language';
 import { cardLines } from '#shared/listings/card-lines';
+import { hasVerifiedDocuments } from '#shared/listings/checks';
+import { CHECKED } from '#shared/listings/listing-texts';
 import type { ListingCard } from '#shared/listings/listing';
 import { SearchFilter } from '#shared/search/search-filter';
 import type { SearchPage } from '#shared/search/search-results';
@@ -25,7 +27,7 @@ const STYLES = new Html(`<style>
 </style>`);
 
 function paintedCard(card: ListingCard, language: Language, isFirst: boolean): Html {
-  const { price, perM2, summary, place, note, checked, sample } = cardLines(card, language);
+  const { price, perM2, summary, facts, metro, place, note, sample } = cardLines(card, language);
   // prettier-ignore
   return html`<div class="listing-card">
     ${paintedPhoto(card.photos[0] ?? '', '(min-width: 992px) 200px, min(94vw, 450px)', isFirst)}
@@ -33,11 +35,13 @@ function paintedCard(card: ListingCard, language: Language, isFirst: boolean): H
       <a href="${screens.listing(card.id)}" tabindex="-1">
         <span class="prices"><span class="price">${price}</span><span class="muted small">${perM2}</span></span>
         <span class="summary">${summary}</span>
+        <span class="visually-hidden">${card.title}</span>
       </a>
+      ${(facts || metro) && html`<p class="facts truncate"><span>${facts}</span><span class="metro muted">${metro}</span></p>`}
       <p class="place muted"><span class="truncate">${place}</span></p>
       ${note && html`<span class="chip truncate ${note.tone}">${note.text}</span>`}
     </div>
-    <div class="badges"><span class="chip checked">${checked}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
+    <div class="badges"><span class="chip checked ${hasVerifiedDocuments(card.checks) && 'done'}">${CHECKED[language]}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
   </div>`;
 }
 
