@@ -10,6 +10,7 @@ export const SiteConfig = z.object({
   mapboxApiUrl: z.string(),
   mapStyleUrl: z.string().nullable(),
   streetMap: StreetMap.nullable().optional().describe('Where this server has streets of its own'),
+  homeCity: z.string().nullable().optional().describe('Offered first on a first visit'),
   curatorOffice: z.string().nullable(),
   policyUrl: z.string().nullable(),
   termsUrl: z.string().nullable(),

@@ -3,6 +3,7 @@ import type { SearchFilter } from '#shared/search/search-filter';
 import type { Read } from '../../services/api/read';
 import { OfflineStore, type StoreEntry } from '../../services/offline/offline-store';
 import { sameSearch, SearchState } from './search-state';
+import { UsualSearch } from './usual-search';
 
 const ENTRY: StoreEntry = { key: 'last search', scope: 'public' };
 
@@ -15,6 +16,7 @@ export function injectLastSearch(
 ): Signal<SearchFilter | undefined> {
   const store = inject(OfflineStore);
   const state = inject(SearchState);
+  const usual = inject(UsualSearch);
   const last = signal<SearchFilter | undefined>(undefined);
   const isUnreachable = computed(() => !!results.failure() && !results.failure()?.isRefusal);
   let isStarting = true;
@@ -22,7 +24,7 @@ export function injectLastSearch(
   async function recall(): Promise<void> {
     const stored = (await store.read<SearchFilter>(ENTRY))?.value;
     last.set(stored);
-    if (stored && isStarting && sameSearch(state.filter(), {})) state.set(stored);
+    if (stored && isStarting && sameSearch(state.filter(), usual.filter ?? {})) state.set(stored);
     isStarting = false;
   }
 

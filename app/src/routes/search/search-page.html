@@ -1,4 +1,4 @@
-<kv-page fill hideHeading width="full" [heading]="t().title">
+<kv-page fill hideHeading width="full" [heading]="market()?.name ?? t().title">
   @if (step()) {
     <div class="layout" (pointerenter)="isTouched.set(true)">
       <div class="controls" role="search">
@@ -35,6 +35,10 @@
               <button type="button" class="btn small plain" (click)="showMap(true)">{{ common().retry }}</button>
             </div>
           }
+          @if (!isMarketHidden() && market(); as market) {
+            <kv-market-heading [market]="market" (dismissed)="isMarketHidden.set(true)" />
+          }
+          <kv-welcome [hidden]="isEmptyEverywhere()" />
           <div class="summary">
             <span class="muted" role="status">
               @if (results.isOutdated()) {
@@ -56,7 +60,12 @@
             @if (page.total > 0) {
               <kv-result-list [class.outdated]="results.isOutdated()" [list]="results" (saved)="isSaving.set(true)" />
             } @else {
-              <kv-no-matches class="state" [class.outdated]="results.isOutdated()" [relaxation]="page.relaxation" />
+              <kv-no-matches
+                class="state"
+                [class.outdated]="results.isOutdated()"
+                [relaxation]="page.relaxation"
+                [hasNoListings]="isEmptyEverywhere()"
+              />
             }
           } @else {
             <div class="state">

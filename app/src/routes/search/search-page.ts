@@ -2,6 +2,7 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { list, map, bookmarkOutline, swapVertical } from 'ionicons/icons';
 import { searchApi } from '#shared/search/search-api';
+import { groupsInUse } from '#shared/search/search-filter';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { Connectivity } from '../../services/device/connectivity';
@@ -15,6 +16,9 @@ import { ReadState } from '../../shared/states/read-state';
 import { injectRenderSteps } from '../../utils/render-steps';
 import { FilterSheet } from './filters/filter-sheet';
 import { QuickFilters, type FilterSection } from './filters/quick-filters';
+import { MarketHeading } from './intro/market-heading';
+import { injectServedMarket } from './intro/served-market';
+import { Welcome } from './intro/welcome';
 import { injectLastSearch } from './last-search';
 import { SearchMap } from './map/search-map';
 import { NoMatches } from './results/no-matches';
@@ -37,6 +41,8 @@ import { sortInUse, sortNames } from './sorting/sorts';
     ReadState,
     SearchBox,
     QuickFilters,
+    Welcome,
+    MarketHeading,
     ResultList,
     NoMatches,
     SearchMap,
@@ -65,6 +71,13 @@ export class SearchPage {
   );
 
   protected readonly lastSearch = injectLastSearch(this.results);
+
+  protected readonly market = injectServedMarket();
+  protected readonly isMarketHidden = signal(false);
+  protected readonly isEmptyEverywhere = computed(
+    () =>
+      this.results.value()?.total === 0 && !this.results.isOutdated() && groupsInUse(this.state.query()).length === 0,
+  );
 
   protected readonly section = signal<FilterSection>('all');
   protected readonly isFiltering = signal(false);

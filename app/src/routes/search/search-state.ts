@@ -6,6 +6,7 @@ import type { MapPin } from '#shared/search/search-results';
 import { DeviceLocation } from '../../services/device/device-location';
 import { filterFrom, keyOf, linkTo, type UrlParams } from '../../shared/search/filter-url';
 import { injectSavedPoint } from './saved-point';
+import { UsualSearch } from './usual-search';
 
 const PATH = '/search';
 const isSearch = (url: string): boolean => url.split(/[?#]/)[0] === PATH;
@@ -18,6 +19,7 @@ export const sameSearch = (one: SearchFilter, other: SearchFilter): boolean =>
 export class SearchState {
   private readonly router = inject(Router);
   private readonly location = inject(DeviceLocation);
+  private readonly usual = inject(UsualSearch);
   private readonly chosen = signal<SearchFilter>({}, { equal: sameSearch });
   private readonly wantsMap = signal(false);
   private readonly savedId = signal<string | undefined>(undefined);
@@ -61,6 +63,7 @@ export class SearchState {
     const heading = this.router.currentNavigation()?.extractedUrl;
     if (!isSearch(heading ? this.router.serializeUrl(heading) : this.router.url)) return;
 
+    this.usual.follow(this.filter(), filter);
     const queryParams = { ...linkTo(filter, this.savedId()), ...(isMapShown && { view: 'map' }) };
     this.follow(queryParams);
     void this.router.navigate([PATH], { queryParams, replaceUrl: true });

@@ -1,5 +1,5 @@
 import type { Texts } from '#shared/language/language';
-import { countEn, countRu } from '#shared/language/plural';
+import { FOUND } from '#shared/site/first-screen';
 
 export const searchTexts = {
   title: { en: 'Search', ru: 'Поиск' },
@@ -17,10 +17,7 @@ export const searchTexts = {
     ru: (within: string) => `${within} от сохранённой точки`,
   },
   remove: { en: (name: string) => `Remove filter: ${name}`, ru: (name: string) => `Убрать фильтр: ${name}` },
-  found: {
-    en: (count: number) => countEn(count, 'listing'),
-    ru: (count: number) => countRu(count, 'помещение', 'помещения', 'помещений'),
-  },
+  found: FOUND,
   searching: { en: 'Searching…', ru: 'Ищем…' },
   results: { en: 'Results', ru: 'Результаты' },
   sortBy: { en: (name: string) => `Sort: ${name}`, ru: (name: string) => `Сортировка: ${name}` },
@@ -38,6 +35,15 @@ export const searchTexts = {
   tellMe: { en: 'Tell me of new ones', ru: 'Сообщать о новых' },
   moreFailed: { en: 'Could not load more', ru: 'Не удалось загрузить ещё' },
   nothing: { en: 'Nothing matches — reset filters.', ru: 'Ничего не найдено — сбросьте фильтры.' },
+  noListingsYet: {
+    en: 'There are no listings here yet. Yours can be the first: a curator checks it and publishes it.',
+    ru: 'Здесь пока нет объявлений. Ваше может стать первым: куратор проверит его и опубликует.',
+  },
+  listFirst: { en: 'List your premises', ru: 'Разместить помещение' },
+  whatAndWhere: { en: 'What you are looking for', ru: 'Что вы ищете' },
+  toRent: { en: 'To rent', ru: 'Снять' },
+  toBuy: { en: 'To buy', ru: 'Купить' },
+  hideIntro: { en: 'Hide this note', ru: 'Скрыть подсказку' },
   reset: { en: 'Reset filters', ru: 'Сбросить фильтры' },
   without: { en: (name: string) => `Drop ${name}`, ru: (name: string) => `Убрать: ${name}` },
 } as const satisfies Texts;

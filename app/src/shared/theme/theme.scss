@@ -8,4 +8,5 @@
 @use 'buttons';
 @use 'fields';
 @use 'listing-card';
+@use 'search-intro';
 @use 'overlays';

@@ -15,6 +15,7 @@ export function siteRoutes(app: FastifyInstance, { db, settings }: Services): vo
       mapboxApiUrl: settings.MAPBOX_API_URL,
       mapStyleUrl: settings.MAP_STYLE_URL ?? null,
       streetMap: await streetMapOf(db),
+      homeCity: settings.HOME_CITY ?? null,
       curatorOffice: settings.CURATOR_OFFICE ?? null,
       policyUrl: settings.POLICY_URL ?? null,
       termsUrl: settings.TERMS_URL ?? null,

@@ -1,13 +1,19 @@
 import { filesApi, PHOTO_SIZES, type PhotoSize } from '#shared/files/files-api';
 import { pathOf } from '#shared/http/endpoint';
 import type { Language } from '#shared/language/language';
+import { USUAL_SEARCH_KEY } from '#shared/site/first-screen';
 import { Html, html } from '../../utils/html.ts';
 import type { AppPage, FirstScreen } from './app-page.ts';
 
-/** Starts the app once the photo is on screen, since on a slow line they would compete. */
+/**
+ * Starts the app once the photo is on screen, since on a slow line they would compete.
+ * A seeker who has been here before gets their usual search, so the paint of a first visit is not for them.
+ */
 export const START_APP = `const start = () => requestAnimationFrame(() => setTimeout(() => {
   document.body.append(document.createRange().createContextualFragment(document.getElementById('kv-scripts').innerHTML));
 }));
+const isReturning = document.querySelector('[data-first-visit]') && localStorage['CapacitorStorage.${USUAL_SEARCH_KEY}'];
+if (isReturning) document.getElementById('kv-first-paint').hidden = true;
 const photo = document.querySelector('#kv-first-paint img');
 Promise.race([photo.offsetWidth && photo.decode(), new Promise((done) => setTimeout(done, 1500))]).then(start, start);`;
 
