@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, screenshot, test } from '../support/test.ts';
+import { expectSmoothHandover } from './handover.ts';
 
 const HOSTILE = `</script><img src=x onerror="alert(1)"> $& '"\n</body></head>`;
 
@@ -66,6 +66,7 @@ test('Search shows its first cards before the app, and they stay in place', asyn
     dealKind: 'rent',
     price: 300_000,
     vat: 'added',
+    floor: 3,
   });
   await market.owner.submitListing();
   const links = {
@@ -84,38 +85,13 @@ test('Search shows its first cards before the app, and they stay in place', asyn
     page,
     '/',
     'kv-search-page',
-    ['.control', '.pill', 'img', '.price', '.text .chip'],
+    ['.control', '.pill', '.words', '.search-intro .pill', 'img', '.price', '.facts', '.text .chip'],
     async () => {
       await expect(page.locator('#kv-first-paint a')).toHaveAttribute('href', `/listings/${id}`);
-      await expect(page.locator('#kv-first-paint .place')).toContainText('<img src=x');
+      await expect(page.locator('#kv-first-paint .metro')).toContainText('<img src=x');
     },
   );
 });
-
-/** Holds the app back until the server's copy is measured, then compares the app's own screen with it. */
-async function expectSmoothHandover(
-  page: Page,
-  path: string,
-  screen: string,
-  parts: string[],
-  meanwhile?: () => Promise<void>,
-) {
-  const boxes = async (root: string) => {
-    await page.evaluate(() => document.fonts.load('700 1rem Inter', '1 ₽ я'));
-    const found = await Promise.all(parts.map((part) => page.locator(`${root} ${part}`).first().boundingBox()));
-    return found.map((box) => [box!.x, box!.y, box!.height]);
-  };
-  const app = Promise.withResolvers<void>();
-  await page.route('**/main*.js', (route) => app.promise.then(() => route.continue()));
-  await page.goto(path, { waitUntil: 'commit' });
-  await page.locator('#kv-scripts').waitFor({ state: 'attached' });
-
-  const before = await boxes('#kv-first-paint');
-  await meanwhile?.();
-  app.resolve();
-  await expect(page.locator('#kv-first-paint')).toHaveCount(0);
-  expect(await boxes(screen)).toEqual(before.map((box) => box.map((side) => expect.closeTo(side, -0.5))));
-}
 
 test('a listing that is not published is a 404 that reveals nothing, and is not in the sitemap', async ({ market }) => {
   const [published, hidden] = [await market.publish(), await market.owner.submitListing({ title: 'Секретный склад' })];

@@ -8,6 +8,7 @@ import { readAppPage, type AppPage } from '../../services/shared-links/app-page.
 import { START_APP } from '../../services/shared-links/first-paint.ts';
 import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
 import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
+import { Markets } from '../../services/shared-links/markets.ts';
 import { searchPage } from '../../services/shared-links/search-page.ts';
 import { robots, sitemap, sitemapPart } from '../../services/shared-links/sitemap.ts';
 import { APP_FOLDER } from '../../shared/app-build.ts';
@@ -29,12 +30,13 @@ function sendCached(reply: FastifyReply, type: string, seconds: number, body: st
 }
 
 export function sharedLinksRoutes(app: FastifyInstance, services: Services): void {
+  const needs = { ...services, markets: new Markets(services) };
   let built: AppPage | undefined;
   const appPage = async (): Promise<AppPage> => (built ??= await readAppPage(APP_FOLDER));
 
   for (const path of ['/', screens.search]) {
     app.get<{ Querystring: Record<string, unknown> }>(path, async (request, reply) => {
-      const markup = await searchPage(services.search, await appPage(), request.query, languageOf(request));
+      const markup = await searchPage(needs, await appPage(), request.query, languageOf(request));
       return markup ? sendPage(reply, markup) : reply.sendFile('/index.html');
     });
   }
@@ -55,10 +57,8 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
     sendCached(reply, 'image/jpeg', 300, await previewPicture(services, parseOrRefuse(ById, params).id)),
   );
   app.get('/robots.txt', (_request, reply) => sendCached(reply, 'text/plain', 3600, robots(services.settings)));
-  app.get('/sitemap.xml', async (_request, reply) =>
-    sendCached(reply, 'application/xml', 3600, await sitemap(services)),
-  );
-  app.get<{ Params: { part: string } }>('/sitemap-:part(^[0-9a-f]{2}).xml', async ({ params }, reply) =>
-    sendCached(reply, 'application/xml', 3600, await sitemapPart(services, params.part)),
+  app.get('/sitemap.xml', async (_request, reply) => sendCached(reply, 'application/xml', 3600, await sitemap(needs)));
+  app.get<{ Params: { part: string } }>('/sitemap-:part(^[0-9a-f]{2}|markets).xml', async ({ params }, reply) =>
+    sendCached(reply, 'application/xml', 3600, await sitemapPart(needs, params.part)),
   );
 }

@@ -96,6 +96,15 @@ export class Gazetteer {
   readonly #places: Place[] = [];
   readonly #numbers = new Map<string, number>();
 
+  get size(): number {
+    return this.#places.length;
+  }
+
+  suggestionAt(number: number): SearchSuggestion | undefined {
+    const place = this.#places[number - 1];
+    return place && suggestionOf(place);
+  }
+
   numberOf(label: string): number {
     const keyOf = (text: string): string => text.slice(0, text.indexOf('\0'));
     const known = this.#numbers.get(keyOf(label));

@@ -13,11 +13,13 @@ import { writeSearchPage } from './list-page.ts';
 import { LiveIndex } from './live-index.ts';
 import { scanFacets } from './scans/facet-scan.ts';
 import { scanMap } from './scans/map-scan.ts';
+import { scanMedians, scanPlaces, type CountedPlace, type Medians, type Offer } from './scans/market-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
 import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 import { emptyShard } from './shards/compaction.ts';
 
+export type { Medians } from './scans/market-scan.ts';
 export { buildMissingShards } from './stored-shards.ts';
 export { restartSearch, upgradeSearch } from './triggers.ts';
 
@@ -111,6 +113,16 @@ export class Search {
   async similarToEach(all: readonly Premises[]): Promise<(SimilarListings | null)[]> {
     const { shards } = (await this.#live.current()).index;
     return all.map((premises) => scanSimilar(shards, premises, this.#core.clock.now()));
+  }
+
+  /** The places with at least `fewest` listings of one deal kind and type. */
+  async placesWith(offer: Offer, fewest: number): Promise<CountedPlace[]> {
+    return scanPlaces((await this.#live.current()).index, offer, fewest, this.#core.clock.now());
+  }
+
+  async medians(filter: SearchFilter): Promise<Medians> {
+    const { shards } = (await this.#live.current()).index;
+    return scanMedians(shards, filter, this.#core.clock.now());
   }
 
   /** Catches up, so that no request has much to, and compacts a shard if one needs it. */

@@ -2,13 +2,15 @@ import { API_PREFIX } from '#shared/http/endpoint';
 import { screens } from '#shared/site/screens';
 import type { Core } from '../../shared/core.ts';
 import { html, type Html } from '../../utils/html.ts';
+import { marketPath, type Markets } from './markets.ts';
 
-type Needs = Pick<Core, 'db' | 'settings'>;
+type Needs = Pick<Core, 'db' | 'settings'> & { markets: Markets };
 
 /** The protocol's limit for one file. */
 const MAX_ADDRESSES = 50_000;
 /** Ids are random, so their first hex digits split the listings evenly: 256 parts hold over ten million. */
 const PARTS = Array.from({ length: 256 }, (_, part) => part.toString(16).padStart(2, '0'));
+const MARKETS_PART = 'markets';
 const FITS_ONE_FILE = 5000;
 
 function xml(root: string, entries: Html[]): string {
@@ -28,21 +30,31 @@ async function addresses({ db, settings }: Needs, idPrefix: string, limit: numbe
   return listings.map(({ id, updatedAt }) => html`<url><loc>${settings.PUBLIC_URL + screens.listing(id)}</loc><lastmod>${updatedAt}</lastmod></url>`);
 }
 
-export async function sitemapPart(needs: Needs, part: string): Promise<string> {
-  return xml('urlset', await addresses(needs, part, MAX_ADDRESSES));
+/** Should there be too many, the smallest are left out. */
+async function marketAddresses({ markets, settings }: Needs, limit: number): Promise<Html[]> {
+  const largest = (await markets.all()).slice(0, limit);
+  // prettier-ignore
+  return largest.map((market) => html`<url><loc>${settings.PUBLIC_URL + marketPath(market)}</loc></url>`);
 }
 
-/** Every published listing, or an index of the parts once there are many. */
+export async function sitemapPart(needs: Needs, part: string): Promise<string> {
+  return xml(
+    'urlset',
+    await (part === MARKETS_PART ? marketAddresses(needs, MAX_ADDRESSES) : addresses(needs, part, MAX_ADDRESSES)),
+  );
+}
+
+/** Every market and published listing, or an index of the parts once there are many. */
 export async function sitemap(needs: Needs): Promise<string> {
   const some = await addresses(needs, '', FITS_ONE_FILE + 1);
-  if (some.length <= FITS_ONE_FILE) return xml('urlset', some);
+  if (some.length <= FITS_ONE_FILE) return xml('urlset', [...(await marketAddresses(needs, FITS_ONE_FILE)), ...some]);
   // prettier-ignore
-  return xml('sitemapindex', PARTS.map((part) => html`<sitemap><loc>${needs.settings.PUBLIC_URL}/sitemap-${part}.xml</loc></sitemap>`));
+  return xml('sitemapindex', [MARKETS_PART, ...PARTS].map((part) => html`<sitemap><loc>${needs.settings.PUBLIC_URL}/sitemap-${part}.xml</loc></sitemap>`));
 }
 
-/** Crawlers draw a listing's page with the app, which needs its public calls and photos. Samples are not for indexing. */
+/** Crawlers draw a page with the app, which needs its public calls and photos. Samples are not for indexing. */
 export function robots({ isDemo, PUBLIC_URL }: Core['settings']): string {
-  const open = ['/files/', '/listings/', '/config'].map((path) => `Allow: ${API_PREFIX}${path}`);
+  const open = ['/files/', '/listings', '/config'].map((path) => `Allow: ${API_PREFIX}${path}`);
   const rules = isDemo ? ['Disallow: /'] : [...open, `Disallow: ${API_PREFIX}/`, 'Disallow: /inbox/'];
   return ['User-agent: *', ...rules, '', `Sitemap: ${PUBLIC_URL}/sitemap.xml`, ''].join('\n');
 }
