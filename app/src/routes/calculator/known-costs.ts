@@ -12,7 +12,25 @@ import { calculatorTexts } from './calculator-texts';
 @Component({
   selector: 'kv-known-costs',
   imports: [MoneyPipe],
-  styles: ':host:empty { display: none; } span { flex: 1; } b { white-space: nowrap; }',
+  styles: `
+    :host:empty {
+      display: none;
+    }
+
+    .tick {
+      flex-wrap: wrap;
+      row-gap: 0;
+    }
+
+    span {
+      flex: 1 1 6em;
+    }
+
+    b {
+      margin-left: auto;
+      white-space: nowrap;
+    }
+  `,
   template: `
     @if (costs().length > 0) {
       <div role="group" class="small" [attr.aria-label]="t().knownCosts">
