@@ -24,7 +24,7 @@ const STREETS: Record<string, [north: number, ...numbers: string[]]> = {
   'улица 1905 года': [-600, '7'],
   'переулок Добролюбова': [-800, '1', '2'],
   'улица Добролюбова': [-900, '1'],
-  'набережная реки Фонтанки': [900, '10'],
+  'набережная реки Фонтанки': [900, '10', '6/1', '6/2', '12/7Б'],
 };
 
 export function houseAt(street: string, number: string): Point {

@@ -3,6 +3,8 @@ import type { Place } from '#shared/places/place';
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { nearestFirst } from '../../../utils/point-index.ts';
 import { remembered } from '../../../utils/remembered.ts';
+import { townRadiusKm } from '../../places/town.ts';
+import { townsNamed } from '../../places/towns.ts';
 import type { Atlas } from '../atlas.ts';
 import type { Street } from '../records.ts';
 import type { House, StreetMatch } from './address-book.ts';
@@ -15,8 +17,14 @@ const MAX_STREETS_TRIED = 30;
 const PIN_REACH_M = 80;
 /** Buildings of one address, or one building in two extracts, lie closer than this. */
 const SAME_PLACE_KM = 0.3;
+/** A town's radius is that of a round one, and few are round. */
+const TOWN_REACH_RADII = 3;
 
 const townKey = remembered(nameKey);
+const bundledTowns = remembered(townsNamed);
+
+const liesIn = (key: string, point: Point): boolean =>
+  bundledTowns(key).some((town) => distanceKm(town, point) < townRadiusKm(town) * TOWN_REACH_RADII);
 
 const addressOf = (street: Street, ...rest: (string | undefined)[]): string =>
   [street.town, street.name, ...rest].filter(Boolean).join(', ');
@@ -42,10 +50,10 @@ function bestOf<Item>(items: Item[], gapOf: (item: Item) => number | undefined):
 
 function streetsOf(atlas: Atlas, { street: words, towns }: Reading): StreetMatch[] {
   const all = atlas.flatMap(({ addresses }) => addresses.streetsNamed(words));
-  // Of «Москва, Зеленоград» the later is the more exact.
+  // Of «Москва, Зеленоград» the later is the more exact, so a street that the map gives to Москва must lie there.
   const townGap = ({ street }: StreetMatch): number | undefined => {
     const at = towns.lastIndexOf(townKey(street.town));
-    return at < 0 ? undefined : -at;
+    return at >= 0 && towns.slice(at + 1).every((key) => liesIn(key, street)) ? -at : undefined;
   };
   return towns.length > 0 ? bestOf(all, townGap) : all;
 }
@@ -53,9 +61,12 @@ function streetsOf(atlas: Atlas, { street: words, towns }: Reading): StreetMatch
 /** The best of each street, with the number as it was typed ahead of its other names. */
 function housesNumbered(atlas: Atlas, streets: Street[], typed: HouseNumber): House[] {
   const gapOf = ({ number }: House): number | undefined => (number ? houseGap(typed, number) : undefined);
-  return streets
-    .flatMap((street) => bestOf(housesOn(atlas, street), gapOf))
-    .sort((one, other) => (gapOf(one) ?? 0) - (gapOf(other) ?? 0));
+  const housesOf = (street: Street): House[] => {
+    const best = bestOf(housesOn(atlas, street), gapOf);
+    // «6» is short for both 6/1 and 6/2, so it names neither.
+    return new Set(best.map(({ number }) => number?.main.replaceAll('-', '/'))).size > 1 ? [] : best;
+  };
+  return streets.flatMap(housesOf).sort((one, other) => (gapOf(one) ?? 0) - (gapOf(other) ?? 0));
 }
 
 interface Understood {

@@ -22,8 +22,11 @@ export function plainLetters(text: string): string {
   });
 }
 
-const MARKERS = 'корпус|корп|кор|к|строение|стр|с|сооружение|соор';
-const START = /(?:(владение|влад|вл|в)|домовладение|дом|двлд|д|здание|зд)?[\s.]*(?:№\s*)?(\d+)/y;
+const LONG_MARKERS = 'корпус|корп|кор|строение|строен|стр-е|стр|сооружение|соор';
+const MARKERS = `${LONG_MARKERS}|к|с`;
+/** What may stand before a number: «д.», «дом №», «д. вл.». Its one group is the word for a plot. */
+export const BEFORE_NUMBER = String.raw`(?:(?:домовладение|дом|двлд|д|здание|зд)[\s.]*(?:№\s*)?)?(?:(владение|влад|влд|вл|в)[\s.]*)?(?:№\s*)?`;
+const START = new RegExp(String.raw`${BEFORE_NUMBER}(\d+)`, 'y');
 const OTHER_NUMBER = /\s*([-/])\s*(\d+)/y;
 const PART = new RegExp(
   String.raw`[\s,./-]*(${MARKERS})[\s.]*(?:№\s*)?(\d+(?:[-/]\d+)?(?:[а-я](?![а-я]|[\s.]*\d))?|[а-я](?![а-я]))`,
@@ -32,8 +35,12 @@ const PART = new RegExp(
 const LITERA = /[\s,.]*лит(?:ера|ер)?[\s.]*["«]?([а-я]{1,2})(?![а-я])["»]?/y;
 /** Apart from its number, a letter counts only where no word could begin with it, as one does in «14 г. Москва». */
 const LETTER = new RegExp(
-  String.raw`([а-я]{1,2}?)(?=$|[^а-я\d]|${MARKERS}|лит)|[\s/-]+["«]?([а-я])["»]?(?=\.?\s*(?:$|[,/]|(?:${MARKERS})[\s.]*\d|лит))`,
+  String.raw`([а-я]{1,2}?)(?=$|[^а-я\d]|${MARKERS}|лит)|[\s,/-]+["«]?([а-я])["»]?(?=\.?\s*(?:$|[,/]|(?:${MARKERS})[\s.]*\d|лит))|\s([абеж])(?=\s)`,
   'y',
+);
+/** Names a building of an address, readably or not: «стр. 6», «корпус два», «бис». */
+export const BUILDING = new RegExp(
+  String.raw`(?<![а-я])(?:(?:${LONG_MARKERS}|лит|литер|литера)[\s.№]+[\dа-я]+|(?:${MARKERS})[\s.]*\d+|бис(?![а-я]))`,
 );
 
 /** Reads the number that starts at `from` in a text of `plainLetters`, and tells where it ends. */
@@ -81,6 +88,8 @@ const loose = ({ main, litera }: HouseNumber): string => (main + litera).replace
 
 /** The numbers by which a house is also known on its street: 29 for the corner 29/16, and 32 or 34 for 32-34. */
 function shortNumbers(main: string): string[] {
+  // 12/7А and 12/7Б are two houses, and neither is 12.
+  if (/\D$/.test(main)) return [];
   const [here = ''] = main.split('/');
   const range = here.split('-');
   const isRange = range.every((each, at) => at === 0 || parseInt(each) > parseInt(range[at - 1] ?? ''));
@@ -98,8 +107,7 @@ export function houseGap(typed: HouseNumber, house: HouseNumber): number | undef
 
   const isMain = ({ litera }: HouseNumber): boolean => litera === '' || litera === 'а';
   const isSameBuilding = typed.litera === house.litera || (isMain(typed) && isMain(house));
-  if (!isSameBuilding && typed.litera) return undefined;
-  const literaGap = isSameBuilding ? 0 : 1;
-  if (typed.main.replaceAll('-', '/') === house.main.replaceAll('-', '/')) return 2 + literaGap;
-  return shortNumbers(house.main).includes(typed.main) ? 4 + literaGap : undefined;
+  if (!isSameBuilding) return undefined;
+  if (typed.main.replaceAll('-', '/') === house.main.replaceAll('-', '/')) return 2;
+  return shortNumbers(house.main).includes(typed.main) ? 3 : undefined;
 }

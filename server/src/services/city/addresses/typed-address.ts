@@ -1,13 +1,13 @@
 import { nameKey } from '#shared/language/words';
 import { remembered } from '../../../utils/remembered.ts';
 import { findTown } from '../../places/towns.ts';
-import { plainLetters, readHouseNumber, type HouseNumber } from './house-number.ts';
+import { BEFORE_NUMBER, BUILDING, plainLetters, readHouseNumber, type HouseNumber } from './house-number.ts';
 import { STREET_KINDS, streetWords } from './street-words.ts';
 
 /** One way to read what was typed. */
 export interface Reading {
   street: string[];
-  /** Keys of the towns that it names. */
+  /** Keys of the towns that it names, the widest first. */
   towns: string[];
   house?: { typed: string; number: HouseNumber };
 }
@@ -21,14 +21,23 @@ export interface TypedAddress {
 
 const PREMISES =
   /(?<![а-яё\d-])(?:(?:помещение|помещ|пом|офис|оф|квартира|кв|комната|комн|ком|кабинет|каб|павильон|пав|подъезд|секция)(?:\.|(?![а-яё-]))[\s№]*[^\s,]+|(?:этаж|эт)\.?\s*-?\d+|-?\d+(?:-?й)?\s*(?:этаж|эт\.?)(?![а-яё]|[\s.]*\d))/gi;
-const NOISE = /\([^)]*\)|(?<!\d)\d{6}(?!\d)|(?<![а-яё])(?:россия|рф|российская федерация)(?![а-яё])/gi;
+const BRACKETS = /\(([^)]*)\)/g;
+const NOISE = /(?<!\d)\d{6}(?!\d)|(?<![а-яё])(?:россия|рф|российская федерация)(?![а-яё])/gi;
 const DISTRICT =
   /(?:^|\s)(?:обл|область|край|респ|республика|р-н|район|округ|г\.\s?о|вн\.\s?тер\.\s?г|метро)(?:[\s.]|$)|^м\.\s/i;
-const SETTLEMENT =
-  /^(?:г|гор|город|пгт|рп|пос|п|пос[её]лок|с|село|д|дер|деревня|станица)(?:\.\s*|\s+)(\D+)$|^(\D+)\sг\.?$/i;
+const SETTLEMENT_KINDS = 'г|гор|город|пгт|рп|пос|п|пос[её]лок|с|село|д|дер|деревня|станица|снт';
+/** In «с отдельным входом» the first word is no «село». */
+const WITH_SOMETHING = String.raw`с\s+\S+(?:[оеёыи]м|[оеё]й|ми|ью)(?:\s|$)`;
+const KIND_FIRST = new RegExp(String.raw`^(?!${WITH_SOMETHING})(?:${SETTLEMENT_KINDS})(?:\.\s*|\s+)(\D+)$`, 'i');
+/** In lower case, since «блок С» is no village. */
+const KIND_LAST = new RegExp(String.raw`^(\D+)\s(?:${SETTLEMENT_KINDS})\.?$`);
 /** Where a house's number may start: not inside a word or another number, and not at «3-я». */
-const HOUSE_START =
-  /(?<![а-я\d/-])(?:(?:владение|влад|вл|в|домовладение|дом|двлд|д|здание|зд)[\s.]*)?(?:№\s*)?\d+(?!\d|-?(?:ая|ый|ий|ой|я|й)(?![а-я])|-(?:го|лет))/g;
+const HOUSE_START = new RegExp(
+  String.raw`(?<![а-я\d/-])${BEFORE_NUMBER}\d+(?!\d|-?(?:ая|ый|ий|ой|я|й)(?![а-я])|-(?:го|лет))`,
+  'g',
+);
+/** What belongs to a number but was not read with it: a building named further on, or anything joined to it. */
+const UNREAD = new RegExp(String.raw`^(?:\D*?${BUILDING.source}|[^\s,.;]*(?:\s+\d[^,;]*)?)`);
 const MAX_READINGS = 8;
 const MAX_TOWN_WORDS = 4;
 
@@ -49,7 +58,7 @@ type IsLoadedTown = (key: string) => boolean;
 export function townIn(part: string, isLoaded: IsLoadedTown): string | undefined {
   const known = bundledTown(part);
   if (known) return nameKey(known);
-  const marked = SETTLEMENT.exec(part)?.slice(1).join('');
+  const marked = (KIND_FIRST.exec(part) ?? KIND_LAST.exec(part))?.[1];
   const key = nameKey(marked ?? part);
   return marked !== undefined || isLoaded(key) ? key : undefined;
 }
@@ -77,7 +86,10 @@ function readingsOf(street: string, others: string[], isLoaded: IsLoadedTown, ho
 /** Any number may be the house's, as in «улица 1905 года, 7», so each is tried with the words before it as the street. */
 export function readAddress(typed: string, isLoaded: IsLoadedTown): TypedAddress {
   const premises = typed.match(PREMISES)?.join(', ') ?? '';
-  const text = typed.replace(PREMISES, ',').replace(NOISE, ',');
+  const text = typed
+    .replace(PREMISES, ',')
+    .replace(BRACKETS, (_, inside: string) => (BUILDING.test(plainLetters(inside)) ? `, ${inside},` : ','))
+    .replace(NOISE, ',');
   const plain = plainLetters(text);
 
   const withHouse = [...plain.matchAll(HOUSE_START)].slice(0, MAX_READINGS).flatMap(({ index }) => {
@@ -85,11 +97,12 @@ export function readAddress(typed: string, isLoaded: IsLoadedTown): TypedAddress
     const before = partsOf(text.slice(0, index));
     const street = before.pop();
     if (!number || !street) return [];
-    // What follows with no comma and is not a word belongs to the number, which then matches no house.
-    const [unread = ''] = /^[^\s,.;]*(?:\s+\d[^,;]*)?/.exec(plain.slice(number.end)) ?? [];
+    // A number with an unread part matches no house.
+    const [unread = ''] = UNREAD.exec(plain.slice(number.end)) ?? [];
     const end = number.end + unread.length;
-    const house = { typed: text.slice(index, end), number: { ...number, parts: number.parts + unread } };
-    return readingsOf(street, [...before, ...partsOf(text.slice(end))], isLoaded, house);
+    const written = text.slice(index, end).replace(/[\s,]+,/g, ',');
+    const house = { typed: written, number: { ...number, parts: number.parts + unread } };
+    return readingsOf(street, [...before, ...partsOf(text.slice(end)).reverse()], isLoaded, house);
   });
 
   const parts = partsOf(text).slice(-MAX_READINGS);
