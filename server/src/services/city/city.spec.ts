@@ -71,7 +71,7 @@ it('keeps listings located as cities come and go, and leaves the owner’s facts
 
   await loadCity(services, smallCity({ station: 'Козья слобода' }));
   expect(await listCities(services.db)).toMatchObject([
-    { name: 'kazan', houses: 25, stations: 2, dataDate: '2026-12-01' },
+    { name: 'kazan', houses: 28, stations: 2, dataDate: '2026-12-01' },
   ]);
   expect(await found({ metroStation: 'Козья слобода' })).toEqual([before.id]);
 
@@ -178,10 +178,13 @@ describe('with a city loaded', () => {
     expect((await surroundingsOf(inKazan(0, -880))).residents).toMatchObject({ within300: 300 });
   });
 
-  it('says no data where the extract ends, where buildings are not described, and outside it', async () => {
-    const atEdge = await surroundingsOf(inKazan(1600, 1600));
+  it('says no data where the extract ends, where only houses are mapped, and outside it', async () => {
+    const atEdge = await surroundingsOf(inKazan(0, 1600));
     expect(atEdge).toMatchObject({ residents: null, coveredM: expect.closeTo(400, -1) });
     expect(countsIn(atEdge)).toMatchObject({ cafe: [0, null] });
+    const inVillage = await surroundingsOf(inKazan(1600, 1600));
+    expect(inVillage.residents).toBeNull();
+    expect(countsIn(inVillage)).toMatchObject({ cafe: [null, null], stop: [null, null] });
     for (const facts of [inKazan(5000, 0), inKazan(-1700, 1700), { pointSource: 'town' as const }]) {
       expect(await surroundingsOf(facts)).toMatchObject({ places: null, residents: null, dataDate: null });
     }
@@ -195,6 +198,7 @@ describe('with a city loaded', () => {
       [{ station: 'Площадь Тукая', statedMinutes: 7, minutes: 20 }],
     ],
     [{ metroMinutes: 2 }, [{ kind: 'understated_walk', station: 'Кремлёвская' }]],
+    [{ metroMinutes: 5, address: 'ул. Дальняя, 1', ...inKazan(5000, 0) }, []],
     [{ address: 'Садовая, 3' }, [{ kind: 'far_from_address', house: 'Казань, Садовая улица, 3', distanceM: 400 }]],
   ])('gives the desk, for %j, the flags %j', async (facts, expected) => {
     const { id } = await market.owner.submitListing({ ...SHOP, ...facts });

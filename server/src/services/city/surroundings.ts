@@ -2,6 +2,7 @@ import {
   MAX_NEIGHBOURS_SHOWN,
   NEIGHBOUR_KINDS,
   REACH_M,
+  type NeighbourKind,
   type Neighbours,
   type Reach,
   type Surroundings,
@@ -23,7 +24,7 @@ const forEachReach = (count: (metres: number) => number | null): Record<Reach, n
 });
 
 /** How far the point is inside a city's box; negative outside. */
-function depthIn({ box: [west, south, east, north] }: City, point: Point): number {
+export function depthIn({ box: [west, south, east, north] }: City, point: Point): number {
   const metre = degreesIn(1, point);
   const { lat, lon } = point;
   return Math.min(Math.min(lat - south, north - lat) / metre.lat, Math.min(lon - west, east - lon) / metre.lon);
@@ -31,11 +32,13 @@ function depthIn({ box: [west, south, east, north] }: City, point: Point): numbe
 
 function neighboursOf(city: City, point: Point, coveredM: number): Neighbours[] {
   const byKind = Map.groupBy(city.neighbours.within(point, WIDEST_M).sort(nearestFirst), ({ item }) => item.kind);
+  // Houses with not so much as a bus stop among them are a place where nobody has mapped more than houses.
+  const isMapped = (kind: NeighbourKind): boolean => byKind.size > 0 && city.neighbourKinds.has(kind);
   return NEIGHBOUR_KINDS.map((kind) => {
     const near = byKind.get(kind) ?? [];
     const counts = forEachReach((reach) => {
       const count = near.findLastIndex(({ metres }) => metres <= reach) + 1;
-      return count > 0 || (reach <= coveredM && city.neighbourKinds.has(kind)) ? count : null;
+      return count > 0 || (reach <= coveredM && isMapped(kind)) ? count : null;
     });
     const nearest = near
       .slice(0, MAX_NEIGHBOURS_SHOWN)

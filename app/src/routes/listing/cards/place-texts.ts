@@ -16,7 +16,7 @@ export const placeTexts = {
 
   around: { en: 'What is nearby', ru: 'Что рядом' },
   showOnMap: { en: 'Show on the map', ru: 'Показать на карте' },
-  metres: { en: (metres: number) => `${metres} m`, ru: (metres: number) => `${metres} м` },
+  metres: { en: (metres: number) => `${metres}\u00a0m`, ru: (metres: number) => `${metres}\u00a0м` },
   cafe: { en: 'Cafés and restaurants', ru: 'Кафе и рестораны' },
   pharmacy: { en: 'Pharmacies', ru: 'Аптеки' },
   grocery: { en: 'Groceries', ru: 'Продукты' },

@@ -4,12 +4,14 @@ import type { ListingFacts } from '#shared/listings/listing-facts';
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { locateAddress } from '../../city/addresses/find-address.ts';
 import type { Atlas } from '../../city/atlas.ts';
+import { depthIn } from '../../city/surroundings.ts';
 import { exactPointOf, stationsNear } from '../../city/whereabouts.ts';
 
 /** A house's point is its middle, and a shopping centre's door may be this far from that. */
 const FAR_M = 250;
 /** Our walk is an estimate, so only one half as long again, and longer by this many minutes, contradicts the owner. */
 const WALK = { factor: 1.5, spareMinutes: 4 };
+const METRES_A_MINUTE = 80;
 const FURTHEST_STATION_MINUTES = 180;
 
 function addressFlags(atlas: Atlas, { address, city }: ListingFacts, point: Point): Flag[] {
@@ -19,10 +21,11 @@ function addressFlags(atlas: Atlas, { address, city }: ListingFacts, point: Poin
   return distanceM > FAR_M ? [{ kind: 'far_from_address', house: house.address, distanceM }] : [];
 }
 
-/** A station that the map lacks may lie just outside it, so only a known one is measured. */
+/** A station may lie just outside the map, so an unnamed one is looked for only where the map holds all the stated walk. */
 function walkFlags(atlas: Atlas, { metroStation, metroMinutes: statedMinutes }: ListingFacts, point: Point): Flag[] {
   if (statedMinutes === null) return [];
   const stated = nameKey(metroStation ?? '').replace(/^(ст |станция )?(м|метро) /, '');
+  if (!stated && !atlas.some((city) => depthIn(city, point) >= statedMinutes * METRES_A_MINUTE)) return [];
   const station = stationsNear(atlas, point, FURTHEST_STATION_MINUTES).find(
     ({ name }) => !stated || nameKey(name) === stated,
   );
