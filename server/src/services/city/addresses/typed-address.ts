@@ -50,7 +50,10 @@ const SHORT_TOWNS = new Map([
   ['екб', 'Екатеринбург'],
 ]);
 
-const bundledTown = remembered((name) => SHORT_TOWNS.get(nameKey(name).replace(/^г /, '')) ?? findTown(name)?.name);
+/** The name of a bundled town, also from its nickname. */
+export const bundledTown = remembered(
+  (name) => SHORT_TOWNS.get(nameKey(name).replace(/^г /, '')) ?? findTown(name)?.name,
+);
 
 type IsLoadedTown = (key: string) => boolean;
 

@@ -40,6 +40,25 @@ it('locates the rows that have no point, says so, and invents no house', async (
   ]);
 });
 
+it('takes the city from a nickname or a first word, but not from a street named after a town', async () => {
+  const market = await marketplace();
+  await loadCity(market.services);
+  const file = table(
+    'A;420111 Казань Руставели 14;',
+    'B;СПб, Невский пр., 38;',
+    'C;Октябрьский проспект, 5;',
+    'D;Руставели, 14;',
+  );
+  const { rows } = await importFile(market, market.owner, file);
+
+  expect(await Promise.all(rows.map(({ listingId }) => market.owner.listing(listingId!)))).toMatchObject([
+    { city: 'Казань', ...near(houseAt('улица Руставели', '14')) },
+    { city: 'Санкт-Петербург', lat: null },
+    { city: '', lat: null },
+    { city: '', lat: null },
+  ]);
+});
+
 it('leaves a published listing alone when the map moves its house, and follows the file to another', async () => {
   const market = await marketplace();
   const { owner, services } = market;

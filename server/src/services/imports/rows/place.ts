@@ -3,6 +3,7 @@ import type { Text } from '#shared/language/language';
 import { distanceKm, type Point } from '#shared/search/geometry';
 import { oneLine } from '../../../utils/plain-text.ts';
 import { remembered } from '../../../utils/remembered.ts';
+import { bundledTown } from '../../city/addresses/typed-address.ts';
 import { findTown, nearestTown, townsNamed } from '../../places/towns.ts';
 import { readDegrees, readPoint } from '../values/measures.ts';
 import { Misread } from '../values/misread.ts';
@@ -11,6 +12,8 @@ import type { RowBuilder } from './row-builder.ts';
 const TOWN_MARK = /^(?:г|гор|город)(?:\. ?| )(?!\.?о\.? )(.+)$|^(.+) г\.?$/i;
 const VILLAGE_MARK = /^(?:пгт|рп|пос[её]лок|пос|село|деревня|дер|станица|с|п|д)(?:\. ?| )([а-яё][а-яё -]+)$/i;
 const HOUSE = /^(д\.? ?|дом )?\d{1,3}[а-я]?([/ ]?(к|корп|стр)?\.? ?\d+)?$/i;
+const FIRST_WORD = /^(?:\d{6}[\s,]+)?([а-яё-]+)(?<![иыо]й)[\s,.]+(?:[а-яё]|\d+-)/i;
+const LARGE_TOWN_POPULATION = 100_000;
 
 /** No town reaches this far from its centre. */
 const TOWN_REACH_KM = 60;
@@ -36,6 +39,12 @@ function cityIn(address: string): string | undefined {
       .map(townName)
       .find(Boolean)
   );
+}
+
+/** «СПб, Невский, 38» or «Казань Баумана 5». An adjective or a village's name more likely begins a street. */
+function leadingCityIn(address: string): string | undefined {
+  const [town] = namesakes(bundledTown(FIRST_WORD.exec(address)?.[1] ?? '') ?? '');
+  return town && town.population >= LARGE_TOWN_POPULATION ? town.name : undefined;
 }
 
 function readCoordinates(row: RowBuilder): void {
@@ -76,4 +85,5 @@ export function readPlace(row: RowBuilder, options: ImportOptions): void {
   if (!row.facts.city) row.infer('city', cityIn(address) ?? around.city ?? options.city);
   unswapPoint(row);
   if (lat != null && lon != null && !row.facts.city) row.infer('city', nearestTown({ lat, lon }).name);
+  if (!row.facts.city) row.infer('city', leadingCityIn(address));
 }
