@@ -15,7 +15,7 @@
       <span class="grow">
         {{ item.label }}
         @if (item.detail) {
-          &ngsp;<span class="muted small">{{ item.detail }}</span>
+          &ngsp;<span class="detail muted small">{{ item.detail }}</span>
         }
       </span>
       @if (item.note) {

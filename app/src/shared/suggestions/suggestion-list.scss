@@ -42,3 +42,8 @@ ion-icon {
   font-size: 20px;
   color: var(--kv-muted);
 }
+
+// It takes a line of its own when it does not fit, so it never runs on from a house number.
+.detail {
+  display: inline-block;
+}
