@@ -1,4 +1,4 @@
-# One machine: Caddy for HTTPS, two Kvadrat processes and PostgreSQL. Settings go in .env: see docs/operations.md.
+# One machine: Caddy for HTTPS, Kvadrat and PostgreSQL. Settings go in .env: see docs/operations.md.
 name: kvadrat
 
 # Docker's default keeps logs for ever, until the disk is full.
@@ -17,7 +17,6 @@ services:
   kvadrat:
     build: .
     <<: *common
-    deploy: { replicas: 2 }
     stop_grace_period: 30s
     env_file: .env
     environment:
@@ -26,7 +25,6 @@ services:
       TRUST_PROXY: uniquelocal
       METRICS_HOST: 0.0.0.0
       METRICS_PORT: 9090
-    # The processes share the files, unless S3_URL is set.
     volumes: ['files:/data', 'backups:/backups']
     depends_on:
       postgres: { condition: service_healthy }
@@ -56,10 +54,7 @@ configs:
       }
       ${DOMAIN} {
         encode zstd gzip
-        reverse_proxy {
-          dynamic a kvadrat 8080 {
-            refresh 5s
-          }
+        reverse_proxy kvadrat:8080 {
           lb_try_duration 10s
         }
       }

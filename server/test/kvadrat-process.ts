@@ -20,7 +20,7 @@ const FROM_SOURCE = [process.execPath, join(import.meta.dirname, '../src/main.ts
 export function spawnKvadrat(args: string[], environment: Environment, { command = FROM_SOURCE, cwd }: Launch = {}) {
   const [program = '', ...before] = command;
   const { PATH, HOME, TMPDIR } = process.env;
-  const env = { PATH, HOME, TMPDIR, PORT: '0', RATE_LIMIT_FACTOR: '100000', ...environment };
+  const env = { PATH, HOME, TMPDIR, PORT: '0', WORKERS: '1', RATE_LIMIT_FACTOR: '100000', ...environment };
   const child = spawn(program, [...before, ...args], { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {

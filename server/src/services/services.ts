@@ -19,6 +19,8 @@ export interface Services extends WorkerNeeds {
   live: LiveHub;
   popularity: Popularity;
   workers: Worker[];
+  /** Loads search and keeps it fresh, for a process that will answer requests. */
+  startAnswering(): Promise<void>;
   /** Starts background work. A server calls it; a one-off command only enqueues. */
   startJobs(): Promise<void>;
   close(): Promise<void>;
@@ -63,9 +65,12 @@ export async function openServices(settings: Settings, surroundings: Surrounding
     live,
     popularity,
     workers,
-    async startJobs() {
+    async startAnswering() {
       await needs.search.start();
       popularity.start();
+      connection.failFast?.();
+    },
+    async startJobs() {
       await jobs.work(workers);
       connection.failFast?.();
     },

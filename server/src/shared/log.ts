@@ -30,3 +30,8 @@ export function openLog(level: string, destination: DestinationStream = process.
   const formatters = { level: (label: string) => ({ level: label }) };
   return pino({ level, serializers, formatters, timestamp: pino.stdTimeFunctions.isoTime }, destination);
 }
+
+/** A log on a full disk, or a closed pipe, must not take the server down. */
+export function outliveBrokenOutput(): void {
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+}

@@ -32,6 +32,7 @@ const Environment = z.object({
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  WORKERS: z.coerce.number().int().min(1).max(256).optional(),
   S3_URL: S3Address.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z
@@ -71,7 +72,7 @@ const Environment = z.object({
 export type Settings = z.output<typeof Environment> & { PUBLIC_URL: string; DATA_DIR: string; isDemo: boolean };
 
 /** The demo never touches real data or writes to real people. */
-const IGNORED_BY_DEMO = ['DATABASE_URL', 'S3_URL', 'SMTP_URL'];
+const IGNORED_BY_DEMO = ['DATABASE_URL', 'WORKERS', 'S3_URL', 'SMTP_URL'];
 
 export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } = {}): Settings {
   const given = Object.entries(environment).filter(
@@ -79,6 +80,8 @@ export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } 
   );
   const { data, error } = Environment.safeParse(Object.fromEntries(given));
   if (error) throw new Error(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'));
+  if (!data.DATABASE_URL && (data.WORKERS ?? 1) > 1)
+    throw new Error('WORKERS: needs DATABASE_URL, since only one process can open the embedded database');
 
   const host = data.HOST.includes(':') ? `[${data.HOST}]` : data.HOST;
   return {

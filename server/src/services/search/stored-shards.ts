@@ -81,11 +81,17 @@ function usable(db: Database): SelectQueryBuilder<Tables, 'searchShards', object
       where clock.epoch = search_shards.epoch and clock.version >= search_shards.version)`);
 }
 
-/** Stores each shard that is not stored yet, so that every start is quick. One at a time, which takes little memory. */
+/**
+ * Stores each shard that is not stored yet, so that every start is quick. One at a time, which takes little memory, and in
+ * a random order, so that processes which start together share the work.
+ */
 export async function buildMissingShards(db: Database): Promise<void> {
   if (!(await db.selectFrom('listings').select('id').offset(FEWEST_STORED).limit(1).executeTakeFirst())) return;
-  const stored = (await usable(db).select('number').execute()).map(({ number }) => number);
-  for (const number of SHARD_NUMBERS.filter((each) => !stored.includes(each))) {
+  for (const left = new Set(SHARD_NUMBERS); ;) {
+    for (const stored of await usable(db).select('number').execute()) left.delete(stored.number);
+    const number = [...left][Math.floor(Math.random() * left.size)];
+    if (number === undefined) return;
+    left.delete(number);
     const [clock, index] = [await readClock(db), new SearchIndex()];
     await readListings(db, index, number);
     await storeShard(db, number, index.export(number), clock);

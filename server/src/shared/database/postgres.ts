@@ -13,6 +13,22 @@ import { withPreparedStatements } from './prepared.ts';
 /** The name under which every open Kvadrat process shows in `pg_stat_activity`. */
 export const QUEUE_APPLICATION_NAME = 'kvadrat jobs';
 
+const QUEUE_POOL_SIZE = 4;
+/** What a process may open beside its own pool: the job queue's, and the watch. */
+export const QUEUE_CONNECTIONS = QUEUE_POOL_SIZE + 1;
+
+/** How many more connections this role could open to this database, if this one closed. */
+export async function freeConnections(db: Database): Promise<number> {
+  const { rows } = await sql<{ free: number }>`
+    with others as (select * from pg_stat_activity where datid is not null and pid <> pg_backend_pid())
+    select least(
+      current_setting('max_connections')::int - current_setting('superuser_reserved_connections')::int - (select count(*) from others),
+      nullif(rolconnlimit, -1) - (select count(*) from others where usename = rolname),
+      nullif(datconnlimit, -1) - (select count(*) from others where others.datname = current_database()))::int as free
+    from pg_roles, pg_database where rolname = current_user and pg_database.datname = current_database()`.execute(db);
+  return rows[0]?.free ?? 0;
+}
+
 async function requireSuitable(db: Database): Promise<void> {
   const { rows } = await sql<{ version: number; readsRussian: boolean; locale: string }>`
     select current_setting('server_version_num')::int / 10000 as version, datctype as locale,
@@ -55,7 +71,7 @@ export async function openPostgres(connectionString: string, max: number, log: L
     throw new Error(`DATABASE_URL: ${messageOf(cause)}`, { cause });
   });
 
-  const queuePool = openPool({ ...reach, max: 4, application_name: QUEUE_APPLICATION_NAME }, log);
+  const queuePool = openPool({ ...reach, max: QUEUE_POOL_SIZE, application_name: QUEUE_APPLICATION_NAME }, log);
   const queueDb: ConstructorOptions['db'] = {
     executeSql: (text, values) => queuePool.query(text, values),
     listen: (channel, onNotify, onConnect) => watch.listen({ channel, onNotify, onConnect }),

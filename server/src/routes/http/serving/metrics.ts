@@ -1,7 +1,14 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import type { Services } from '../../../services/services.ts';
+import {
+  AggregatorRegistry,
+  collectDefaultMetrics,
+  Gauge,
+  Histogram,
+  prometheusContentType,
+  Registry,
+} from 'prom-client';
 import { countWaitingJobs } from '../../../services/site/waiting-jobs.ts';
+import type { Database } from '../../../shared/database/database.ts';
 import { routeOf } from './request-log.ts';
 
 function measureRequests(app: FastifyInstance, registry: Registry): void {
@@ -18,7 +25,7 @@ function measureRequests(app: FastifyInstance, registry: Registry): void {
   });
 }
 
-function measureJobs({ db }: Services, registry: Registry): void {
+function measureJobs(db: Database, registry: Registry): void {
   new Gauge({
     name: 'kvadrat_jobs',
     help: 'Jobs that are due or have failed for good, across all processes. Absent while the database is down',
@@ -32,13 +39,27 @@ function measureJobs({ db }: Services, registry: Registry): void {
   });
 }
 
-/** The server for the private port: Prometheus metrics of `app`, and a liveness probe that needs no database. */
-export function buildMetricsServer(app: FastifyInstance, services: Services): FastifyInstance {
+/** This process's own figures, with those of its requests if it has an `app`, and of the jobs in `queueDb`. */
+export function measure({ app, queueDb }: { app?: FastifyInstance; queueDb?: Database }): Registry {
   const register = new Registry();
   collectDefaultMetrics({ register });
-  measureRequests(app, register);
-  measureJobs(services, register);
+  if (app) measureRequests(app, register);
+  if (queueDb) measureJobs(queueDb, register);
+  return register;
+}
+
+/** In a worker. Making an aggregator is what has it answer the primary. */
+export function offerToCluster(registry: Registry): void {
+  AggregatorRegistry.setRegistries([registry]);
+  new AggregatorRegistry();
+}
+
+/** In the primary: the sum over its workers. */
+export const clusterMetrics = (): Promise<string> => new AggregatorRegistry().clusterMetrics();
+
+/** The server for the private port: Prometheus metrics, and a liveness probe that needs no database. */
+export function buildMetricsServer(readMetrics: () => Promise<string>): FastifyInstance {
   return Fastify()
-    .get('/metrics', async (_request, reply) => reply.type(register.contentType).send(await register.metrics()))
+    .get('/metrics', async (_request, reply) => reply.type(prometheusContentType).send(await readMetrics()))
     .get('/live', () => ({ status: 'ok' }));
 }

@@ -1,0 +1,33 @@
+// The program of each process that `serveInCluster` starts.
+import cluster from 'node:cluster';
+import { openLog, outliveBrokenOutput } from '../../../shared/log.ts';
+import { readSettings } from '../../../shared/settings.ts';
+import { messageOf } from '../../../utils/errors.ts';
+import { buildHttpServer } from '../../http/serving/http-server.ts';
+import { stopRequested } from '../shutdown.ts';
+import { openPublicPort } from './listen.ts';
+import { openForServing } from './open-for-serving.ts';
+import type { Assignment, StartReport } from './serve-in-cluster.ts';
+
+async function work({ duty, acceptStore }: Assignment): Promise<void> {
+  const settings = readSettings(process.env);
+  const log = openLog(settings.LOG_LEVEL ?? 'info');
+  await using running = new AsyncDisposableStack();
+  const services = await openForServing(running, { settings, log, acceptStore });
+  await (duty === 'jobs' ? services.startJobs() : services.startAnswering());
+
+  const app = duty === 'requests' ? running.use(await buildHttpServer(services)) : undefined;
+  if (settings.METRICS_PORT) {
+    const { measure, offerToCluster } = await import('../../http/serving/metrics.ts');
+    offerToCluster(measure(app ? { app } : { queueDb: services.db }));
+  }
+  const stopping = stopRequested(log);
+  if (app) await openPublicPort(app, settings);
+  cluster.worker?.send({ publicUrl: settings.PUBLIC_URL } satisfies StartReport);
+  await stopping;
+}
+
+outliveBrokenOutput();
+await work(JSON.parse(process.argv[2] ?? '') as Assignment).catch((error: unknown) => {
+  cluster.worker?.send({ failure: messageOf(error) } satisfies StartReport, () => process.exit(1));
+});
