@@ -1,15 +1,19 @@
 import layouts from 'convert-layout';
-import { nameKey } from '../language/words.ts';
 import type { Knowledge } from './knowledge.ts';
 import type { Lexicon } from './lexicon/lexicon.ts';
 import { translit } from './lexicon/spellings.ts';
+import { keyOf } from './lexicon/tokens.ts';
 import { termsOf, type Term } from './terms.ts';
 
 const LATIN_TWINS = 'aceopxykmthb';
 const CYRILLIC_TWINS = 'асеорхукмтнв';
 
 /** Each may cost a few searches, and a phrase with more strange words than this is past mending. */
-const MAX_MENDED_WORDS = 12;
+const MAX_MENDED_WORDS = 8;
+/** The nearest word may mean nothing where it stands, as «торгове» for «торгвое». Each guess reads the phrase again. */
+const MAX_GUESSES = 3;
+/** After so many words in the wrong layout, the whole phrase is. */
+const WHOLE_PHRASE_LAYOUT = 3;
 
 interface Mend {
   text: string;
@@ -46,14 +50,14 @@ class Mender {
   /** A word of a longer wording counts too: it is spelled well, and may only wait for its neighbour to be mended. */
   isKnown(text: string): boolean {
     const isWord = ({ isUnknown, text: word }: Term): boolean =>
-      !isUnknown || this.#lexicons.some(({ spellings }) => spellings.has(nameKey(word)));
+      !isUnknown || this.#lexicons.some(({ spellings }) => spellings.has(keyOf(word)));
     const terms = termsOf(text, this.#lexicons);
     return terms.length > 0 && terms.every(isWord);
   }
 
   /** A chunk with one word of it mended. A word that the reader knows is likeliest, then one that listings have, then a slip. */
   mend(chunk: string, word: string, isSlip: (fixed: string) => boolean): Mend | undefined {
-    const key = nameKey(word).replaceAll(' ', '');
+    const key = keyOf(word).replaceAll(' ', '');
     const respelled = (fixed: string | undefined, cause?: Mend['cause']): Mend[] =>
       fixed ? [{ text: chunk.replace(word, fixed), cause }] : [];
     const forms =
@@ -77,7 +81,17 @@ class Mender {
     const isKnown = this.isKnown(chunk);
     const other = inOtherLayout(chunk);
     if (causes.has('layout') && this.isKnown(other) && (chunk.length === 1 || !isKnown)) return other;
-    return (causes.has('latin') && !isKnown && this.#soundingLike(nameKey(chunk))) || chunk;
+    return (causes.has('latin') && !isKnown && this.#soundingLike(keyOf(chunk))) || chunk;
+  }
+
+  /** A word that means or finds something as typed stays so, unless it is one letter. */
+  inLayoutOf(chunk: string, mendedChunk: string): string {
+    if (!/\p{L}/u.test(chunk) || isCyrillic(chunk) === isCyrillic(mendedChunk)) return chunk;
+    if (chunk.length === 1) return inOtherLayout(chunk);
+    if (this.isKnown(chunk)) return chunk;
+    const other = inOtherLayout(chunk);
+    // A short one is found as the beginning of some word, which proves nothing.
+    return chunk.length > 3 && this.#knowledge.finds(chunk) ? chunk : other;
   }
 
   #soundingLike(key: string): string | undefined {
@@ -87,8 +101,8 @@ class Mender {
   #oneSlipFrom(key: string, isSlip: (fixed: string) => boolean): string | undefined {
     return this.#lexicons
       .values()
-      .map(({ spellings }) => spellings.oneSlipFrom(key))
-      .find((fixed) => fixed && isSlip(fixed));
+      .flatMap(({ spellings }) => spellings.oneSlipFrom(key).slice(0, MAX_GUESSES))
+      .find(isSlip);
   }
 }
 
@@ -101,6 +115,7 @@ export function mended(
 ): string {
   const mender = new Mender(lexicons, knowledge);
   const causes = new Set<Mend['cause']>();
+  let inWrongLayout = 0;
   const chunks = Array.from(phrase.matchAll(/\S+/g), ({ 0: text, index }) => ({ text, index, isMended: false }));
 
   // «Отдельно» is one letter from «отдельном», which means nothing without «входе».
@@ -116,6 +131,8 @@ export function mended(
     if (!mend || knowledge.finds(chunk.text)) continue;
     Object.assign(chunk, { text: mend.text, isMended: true });
     causes.add(mend.cause);
+    if (mend.cause === 'layout' && ++inWrongLayout === WHOLE_PHRASE_LAYOUT)
+      return chunks.map(({ text, isMended }) => (isMended ? text : mender.inLayoutOf(text, mend.text))).join(' ');
   }
   if (causes.size === 0) return phrase;
   return chunks.map(({ text, isMended }) => (isMended ? text : mender.mendShort(text, causes))).join(' ');

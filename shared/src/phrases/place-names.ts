@@ -4,6 +4,7 @@ import { isAdjective } from './lexicon/declension.ts';
 import { Lexicon } from './lexicon/lexicon.ts';
 import { translit } from './lexicon/spellings.ts';
 import type { KnownPlace } from './sense.ts';
+import { COMMON_DISTRICTS, districtName, DISTRICTS } from './vocabulary/districts.ts';
 import { CITY_NAMES, DISTRICT_NAMES, REGION_NAMES, REGIONS_AROUND } from './vocabulary/places.ts';
 
 export interface KnownTown {
@@ -30,7 +31,7 @@ function regionWordings(region: string): string[] {
   ];
 }
 
-/** The bundled towns and their regions. Of namesakes, the one listed first is meant. */
+/** The bundled towns, their regions, and the two capitals' districts. Of namesakes, the one listed first is meant. */
 export function lexiconOfTowns(towns: readonly KnownTown[]): Lexicon {
   const lexicon = new Lexicon();
   for (const { name, latinName, region, population } of towns) {
@@ -47,6 +48,10 @@ export function lexiconOfTowns(towns: readonly KnownTown[]): Lexicon {
   for (const [name, wordings] of Object.entries(DISTRICT_NAMES)) {
     for (const wording of wordings.split(', ')) lexicon.addPlace(wording, { kind: 'district', name });
   }
+  for (const name of DISTRICTS) {
+    const needsMarker = COMMON_DISTRICTS.includes(name);
+    lexicon.addPlace(name, { kind: 'district', name: districtName(name), isMinor: true, needsMarker });
+  }
   return lexicon;
 }
 
@@ -59,6 +64,7 @@ export class LocalPlaces {
   add({ kind, name }: Place): void {
     if (kind === 'street') {
       for (const word of wordsOf(name)) this.#streetWords.add(word);
+      this.#added.add(`${kind} ${nameKey(name)}`);
       return;
     }
     const key = nameKey(name);
@@ -69,8 +75,9 @@ export class LocalPlaces {
     for (const each of new Set([wording, translit.transform(wording)])) this.lexicon.addPlace(each, { kind, name });
   }
 
-  /** «Тверская» is a street as well as a station. */
+  /** «Тверская» and «Проспект Мира» are streets as well as stations. */
   isAlsoStreet(name: string): boolean {
-    return isAdjective(name) && this.#streetWords.has(nameKey(name));
+    const key = nameKey(name);
+    return this.#added.has(`street ${key}`) || (isAdjective(name) && this.#streetWords.has(key));
   }
 }

@@ -22,10 +22,10 @@ const towns = lexiconOfTowns(
   ).map(([name, latinName, region, population]) => ({ name, latinName, region, population })),
 );
 const local = new LocalPlaces();
-for (const name of ['Сокол', 'Динамо', 'Курская', 'Полянка', 'Бауманская', 'Деловой центр'])
+for (const name of ['Сокол', 'Динамо', 'Курская', 'Полянка', 'Бауманская', 'Деловой центр', 'Проспект Мира'])
   local.add({ kind: 'metro', name });
 for (const name of ['Пресненский район', 'район Якиманка', 'район Сокол']) local.add({ kind: 'district', name });
-local.add({ kind: 'street', name: 'Бауманская улица' });
+for (const name of ['Бауманская улица', 'проспект Мира']) local.add({ kind: 'street', name });
 
 const LISTED = ['мансарда', 'светлый', 'витрана'];
 const finds = (text: string) => wordsOf(text).every((word) => LISTED.includes(word));
@@ -40,8 +40,10 @@ const PHRASES: Record<string, [string, SearchFilter][]> = {
     ['ищу кабинет в аренду', { ...office, dealKind: 'rent' }],
     ['куплю помещение свободного назначения', { dealKind: 'sale', types: ['free_use'] }],
     ['снять или купить ангар', warehouse],
+    ['аренда с выкупом', { dealKind: 'rent', q: 'выкупом' }],
+    ['офис 3 кабинета', { ...office, q: '3 кабинета' }],
     ['кроме складов и офисов', { types: ['retail', 'free_use', 'other'] }],
-    ['с якорным арендатором Магнит', { tenanted: true, q: 'Магнит' }],
+    ['с якорным арендатором Магнит', { dealKind: 'sale', tenanted: true, q: 'Магнит' }],
     ['склад с офисом', { ...warehouse, q: 'офисом' }],
     ['без арендаторов', { tenanted: false }],
     ['под пекарню с мокрой точкой и витринами', { suits: 'cafe', features: ['waterAndDrain', 'shopWindows'] }],
@@ -52,6 +54,8 @@ const PHRASES: Record<string, [string, SearchFilter][]> = {
     ['от ста до двухсот пятидесяти квадратов', { areaFrom: 100, areaTo: 250 }],
     ['2-3 тыс кв м', { areaFrom: 2000, areaTo: 3000 }],
     ['метров 300', { areaFrom: 240, areaTo: 360 }],
+    ['склад 500', { ...warehouse, areaFrom: 400, areaTo: 600 }],
+    ['Садовая 5, офис 305', { ...office, q: 'Садовая 5 305' }],
     ['70+ м²', { areaFrom: 70 }],
     ['от 100 м2 до 600 тысяч', { areaFrom: 100, priceTo: 600_000 }],
     ['от 800 до 1,2 млн', { priceFrom: 800_000, priceTo: 1_200_000 }],
@@ -83,6 +87,12 @@ const PHRASES: Record<string, [string, SearchFilter][]> = {
     ['Moscow region', { regions: ['Московская область'] }],
     ['Москва, в Пресненском или на Якиманке', { city: 'Москва', districts: ['Пресненский район', 'район Якиманка'] }],
     ['м Сокол, Динамо или Полянка', { metroStations: ['Сокол', 'Динамо', 'Полянка'] }],
+    ['Басманный Даниловский', { districts: ['Басманный район', 'Даниловский район'] }],
+    ['мещанский или таганский район', { districts: ['Мещанский район', 'Таганский район'] }],
+    ['центральный район спб', { city: 'Санкт-Петербург', districts: ['Центральный район'] }],
+    ['в Вахитовском р-не', { districts: ['Вахитовский район'] }],
+    ['спальный район Казани', { city: 'Казань', q: 'спальный район' }],
+    ['м. Сокольники', { metroStation: 'Сокольники' }],
     ['в Соколе', { districts: ['район Сокол'] }],
     ['near Kurskaya station', { metroStation: 'Курская' }],
     ['м. Деловой центр', { metroStation: 'Деловой центр' }],
@@ -97,6 +107,9 @@ describe.each(Object.entries(PHRASES))('%s', (_, phrases) => {
 
 it.each([
   'Бауманская',
+  'проспект Мира',
+  'центральный',
+  'тверской бульвар',
   'Кирова 10',
   'Садовая 30а',
   'Садовая ул., 5-7',
@@ -115,6 +128,14 @@ it.each([
   'витрана',
 ])('leaves «%s» as typed', (phrase) => expect(read(phrase)).toEqual({ filter: { q: phrase } }));
 
+it('reads an okrug of Moscow as its districts, and keeps as words those that the filter has no room for', () => {
+  const { filter } = read('офис в ЦАО');
+  expect(filter).toMatchObject({ ...office, city: 'Москва', districts: { length: 10 } });
+  expect(filter.districts).toEqual(expect.arrayContaining(['район Арбат', 'Басманный район']));
+  expect(read('в центре Москвы офис').filter).toEqual(filter);
+  expect(read('сао свао вао юао').filter).toMatchObject({ districts: { length: 49 }, q: 'юао' });
+});
+
 it('keeps the second of two bounds that contradict each other', () => {
   expect(read('до 100 тыс, от 200 тыс').filter).toEqual({ priceTo: 100_000, q: 'от 200 тыс' });
 });
@@ -125,12 +146,27 @@ it('names the end of a range that no filter holds', () => {
 
 it.each<[string, string, SearchFilter]>([
   ['crkfl d cg, lj 1,5 vky', 'склад в спб до 1,5 млн', { ...warehouse, city: 'Санкт-Петербург', priceTo: 1_500_000 }],
+  [
+    'cybve ntgksq crkfl d rfpfyb jn 500 rdflhfnjd gjnjkrb yt yb;t 8 vtnhjd c gfylecjv b gfhrjdrjq yt gjldfk',
+    'сниму теплый склад в казани от 500 квадратов потолки не ниже 8 метров с пандусом и парковкой не подвал',
+    {
+      ...warehouse,
+      dealKind: 'rent',
+      city: 'Казань',
+      areaFrom: 500,
+      minCeilingM: 8,
+      features: ['loadingGate', 'parking'],
+      floorFrom: 1,
+      q: 'теплый',
+    },
+  ],
   ['ыещкфпу', 'storage', warehouse],
   ['vfycfhlf', 'мансарда', { q: 'мансарда' }],
   ['sklad v himkah', 'склад в химках', { ...warehouse, city: 'Химки' }],
   ['cклaд', 'склад', warehouse],
   ['аренад офиса', 'аренда офиса', { ...office, dealKind: 'rent' }],
   ['м. Полянко', 'м. полянка', { metroStation: 'Полянка' }],
+  ['торгвое', 'торговое', { types: ['retail'] }],
   ['wharehouse', 'warehouse', warehouse],
 ])('mends «%s» and says so', (phrase, mended, filter) => expect(read(phrase)).toEqual({ filter, mended }));
 

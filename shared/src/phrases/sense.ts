@@ -4,8 +4,10 @@ import type { SearchFilter } from '../search/search-filter.ts';
 export interface KnownPlace extends Place {
   /** A city's region, for "Kazan region". */
   region?: string;
-  /** A small town, whose name is more often an ordinary word or a street's. */
+  /** A small town, or a district that no listing names. The word more often means something else, such as a street. */
   isMinor?: boolean;
+  /** It is a place only beside its marker: «Центральный район». */
+  needsMarker?: boolean;
 }
 
 /** What a number can measure. A `rate` is a price per m². */

@@ -14,10 +14,42 @@ export interface Term extends Sense {
 }
 
 function longestMatch(lexicons: readonly Lexicon[], tokens: Token[], at: number): Match | undefined {
-  const matches = lexicons.flatMap((lexicon) => lexicon.match(tokens, at) ?? []);
-  const length = Math.max(0, ...matches.map((match) => match.length));
-  const senses = matches.filter((match) => match.length === length).map(({ sense }) => sense);
-  return length > 0 ? { length, sense: senses.reduce(merged) } : undefined;
+  let longest: Match | undefined;
+  for (const lexicon of lexicons) {
+    const match = lexicon.match(tokens, at);
+    if (!match || match.length < (longest?.length ?? 0)) continue;
+    longest = match.length === longest?.length ? { ...match, sense: merged(longest.sense, match.sense) } : match;
+  }
+  return longest;
+}
+
+/** Every term has every field, in one order: the rules are slow on objects of many shapes. */
+function termOf(phrase: string, start: number, end: number, sense: Sense | undefined): Term {
+  return {
+    text: phrase.slice(start, end),
+    start,
+    end,
+    isUnknown: !sense,
+    fate: undefined,
+    filter: sense?.filter,
+    negated: sense?.negated,
+    not: sense?.not,
+    number: sense?.number,
+    isOrdinal: sense?.isOrdinal,
+    scale: sense?.scale,
+    unit: sense?.unit,
+    subject: sense?.subject,
+    bound: sense?.bound,
+    boundAfter: sense?.boundAfter,
+    joins: sense?.joins,
+    perM2: sense?.perM2,
+    isAllIn: sense?.isAllIn,
+    months: sense?.months,
+    places: sense?.places,
+    marks: sense?.marks,
+    preposition: sense?.preposition,
+    isFiller: sense?.isFiller,
+  } satisfies Record<keyof Term, unknown>;
 }
 
 export function termsOf(phrase: string, lexicons: readonly Lexicon[]): Term[] {
@@ -28,7 +60,7 @@ export function termsOf(phrase: string, lexicons: readonly Lexicon[]): Term[] {
     const { length = 1, sense = own } = longestMatch(lexicons, tokens, at) ?? {};
     at += length;
     const { end } = tokens[at - 1] as Token;
-    terms.push({ ...sense, text: phrase.slice(start, end), start, end, isUnknown: !sense });
+    terms.push(termOf(phrase, start, end, sense));
   }
   return terms;
 }

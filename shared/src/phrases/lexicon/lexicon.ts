@@ -43,10 +43,19 @@ export class Lexicon {
     let longest: Match | undefined;
     let nodes = [this.#root];
     for (let end = at; nodes.length > 0 && end < tokens.length; end++) {
-      const lemmas = this.#lemmas.get(tokens[end]?.key ?? '') ?? [];
-      nodes = nodes.flatMap(({ next }) => lemmas.flatMap((lemma) => next?.get(lemma) ?? []));
-      const senses = nodes.flatMap(({ sense }) => sense ?? []);
-      if (senses.length > 0) longest = { length: end - at + 1, sense: senses.reduce(merged) };
+      const lemmas = this.#lemmas.get(tokens[end]?.key ?? '');
+      if (!lemmas) break;
+      const reached: Node[] = [];
+      let sense: Sense | undefined;
+      for (const { next } of nodes) {
+        for (const lemma of lemmas) {
+          const node = next?.get(lemma);
+          if (node) reached.push(node);
+          if (node?.sense) sense = merged(sense, node.sense);
+        }
+      }
+      if (sense) longest = { length: end - at + 1, sense };
+      nodes = reached;
     }
     return longest;
   }

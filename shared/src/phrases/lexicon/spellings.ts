@@ -30,6 +30,17 @@ function shelvesOf(word: string, length: number): string[] {
   return [`${word.slice(0, 2)}${length}`, `${length}${word.slice(3 - length)}`];
 }
 
+/** Whether all but two neighbouring letters agree. It spares most words the full distance. */
+function differInOnePlace(one: string, other: string): boolean {
+  const longer = Math.max(one.length, other.length);
+  let same = 0;
+  while (same < longer && one[same] === other[same]) same++;
+  for (let back = 1; back <= longer - same - 2; back++) {
+    if (one[one.length - back] !== other[other.length - back]) return false;
+  }
+  return true;
+}
+
 const lettersOf = (word: string): string => Array.from(word).sort().join('');
 
 /** «Офиз» and "sael" are slips, but "safe" is not "sale", nor «оклад» «склад». */
@@ -68,18 +79,19 @@ export class Spellings {
   }
 
   soundingLike(latin: string): string | undefined {
-    return this.#bySound.get(soundOf(latin));
+    return /^[a-z]/.test(latin) ? this.#bySound.get(soundOf(latin)) : undefined;
   }
 
   /** A letter added, lost or changed, or two swapped. Dictionary forms come first. */
-  oneSlipFrom(typed: string): string | undefined {
-    if (!SHORTEST_SLIP.test(typed)) return undefined;
+  oneSlipFrom(typed: string): string[] {
+    if (!SHORTEST_SLIP.test(typed)) return [];
     const near = [0, 1, -1]
       .flatMap((more) => shelvesOf(typed, typed.length + more))
-      .flatMap((key) => this.#shelves.get(key) ?? [])
+      .flatMap((key) => this.#shelves.get(key)?.filter((word) => differInOnePlace(typed, word)) ?? [])
       .filter(
         (word) => levenshtein(typed, word).steps === 1 && (word.length >= SURE_LENGTH || isLikelySlip(typed, word)),
       );
-    return near.find((word) => this.#words.get(word)) ?? (typed.length >= SURE_LENGTH - 1 ? near[0] : undefined);
+    const plain = near.filter((word) => this.#words.get(word));
+    return [...new Set(typed.length >= SURE_LENGTH - 1 ? [...plain, ...near] : plain)];
   }
 }

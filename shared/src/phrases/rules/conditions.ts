@@ -1,9 +1,12 @@
-import type { FilterName, SearchFilter } from '../../search/search-filter.ts';
+import { MAX_PLACES, type FilterName, type SearchFilter } from '../../search/search-filter.ts';
 import { free, settle, type Term } from '../terms.ts';
 
 function joined(name: FilterName, held: unknown, value: unknown): unknown {
   if (held === undefined || held === value) return value;
-  if (Array.isArray(held)) return [...new Set([...(held as unknown[]), ...(value as unknown[])])];
+  if (Array.isArray(held)) {
+    const all = [...new Set([...(held as unknown[]), ...(value as unknown[])])];
+    return all.length > MAX_PLACES ? undefined : all;
+  }
   if (name === 'floorFrom') return Math.max(Number(held), Number(value));
   return name === 'floorTo' ? Math.min(Number(held), Number(value)) : undefined;
 }
@@ -39,9 +42,14 @@ export function negationOf(terms: readonly Term[], at: number): Term | undefined
 
 /** Reads the words that are a condition by themselves: «снять», «склад», «с парковкой», «не подвал». */
 export function readConditions(terms: readonly Term[], filter: SearchFilter): void {
-  // «Снять или купить» asks for both, which is no condition.
+  // «Снять или купить» asks for both, which is no condition. «Аренда с выкупом» does not.
   const deals = terms.filter((term, at) => term.filter?.dealKind && !term.filter.tenanted && !negationOf(terms, at));
-  if (new Set(deals.map((term) => term.filter?.dealKind)).size > 1) settle(deals, 'read');
+  const areBoth = deals.some((term) => {
+    const before = terms[terms.indexOf(term) - 1];
+    const isListed = !!before && (!!before.joins || deals.includes(before));
+    return isListed && term.filter?.dealKind !== deals[0]?.filter?.dealKind;
+  });
+  if (areBoth) settle(deals, 'read');
 
   const refusedTypes: NonNullable<SearchFilter['types']>[] = [];
   terms.forEach((term, at) => {

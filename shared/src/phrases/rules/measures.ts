@@ -18,7 +18,7 @@ const WALK_METRES_A_MINUTE = 80;
 /** Without a unit, a smaller number is an area or a house, and a larger one is roubles. */
 const LEAST_BARE_PRICE = 10_000;
 /** Fewer plain metres are a height, and more an area. */
-const LEAST_BARE_AREA = 10;
+export const LEAST_BARE_AREA = 10;
 /** The trade quotes rates by the year, and no month's rate is this high. */
 const LEAST_YEARLY_RATE = 8000;
 

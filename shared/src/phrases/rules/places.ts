@@ -3,6 +3,7 @@ import type { Place, PlaceKind } from '../../search/places.ts';
 import type { Knowledge } from '../knowledge.ts';
 import { isAdjective } from '../lexicon/declension.ts';
 import { free, settle, type Term } from '../terms.ts';
+import { districtName } from '../vocabulary/districts.ts';
 import { negationOf } from './conditions.ts';
 
 const isPlaceKind = (marks: Term['marks']): marks is PlaceKind => !!marks && marks !== 'street' && marks !== 'building';
@@ -44,11 +45,16 @@ function likeliest(terms: readonly Term[], at: number, knowledge: Knowledge): Pl
   if (isStreet) return undefined;
   const large = city ?? of('region');
   if (large) return large;
-  const isAttribute =
-    !!next?.isUnknown && /^\p{Ll}/u.test(text) && isAdjective(nameKey(district?.name ?? '').split(' ')[0] ?? '');
-  if (district && !isAttribute && (!station || preposition === 'in' || (!preposition && isOblique(station))))
+  const isAttribute = ({ name }: Place): boolean =>
+    !!next?.isUnknown && /^\p{Ll}/u.test(text) && isAdjective(nameKey(name).split(' ')[0] ?? '');
+  if (district && !isAttribute(district) && (!station || preposition === 'in' || (!preposition && isOblique(station))))
     return district;
   if (station) return knowledge.local.isAlsoStreet(station.name) ? undefined : station;
+
+  // No listing is known to be in it, so the word is worth more if listings have it. «На Тверской» is a street.
+  const bundled = places.find(({ kind, needsMarker }) => kind === 'district' && !needsMarker);
+  if (bundled && !isAttribute(bundled) && !(preposition === 'at' && isAdjective(text)) && !knowledge.finds(text))
+    return bundled;
 
   const town = places.find(({ kind }) => kind === 'city');
   if (!town || preposition === 'at') return undefined;
@@ -64,9 +70,11 @@ function unlisted(kind: Term['marks'], text: string, knowledge: Knowledge): Plac
   if (kind === 'metro' && (/(ая|ой)$/i.test(text) || !knowledge.finds(text))) {
     return { kind, name: capitalised(text.replace(/(?<=ск|цк|н|в)ой$/i, 'ая')) };
   }
-  if (kind !== 'district' || knowledge.finds(text)) return undefined;
+  if (kind !== 'district') return undefined;
   const name = capitalised(text.replace(/(?<=к)(ом|ого)$/i, 'ий').replace(/(?<=н)(ом|ого)$/i, 'ый'));
-  return { kind, name: isAdjective(name) ? `${name} район` : `район ${name}` };
+  // Listings may have «Кутузовский» as a street, but only a name ends so. «Спальный район» is a description.
+  const isProper = /[сц]кий$/.test(name);
+  return isProper || !(isAdjective(name) || knowledge.finds(text)) ? { kind, name: districtName(name) } : undefined;
 }
 
 function placeAt(
@@ -114,7 +122,9 @@ export function readPlaces(terms: readonly Term[], knowledge: Knowledge): Place[
     if (!place || not) return;
     found.push({ kind: place.kind, name: place.name });
     // «У метро Москва» names no station, so «у метро» still asks for a short walk.
-    settle([term, marker?.filter && place.kind !== 'metro' ? undefined : marker], 'read');
+    // In «спальный район Казани» the marker belongs to the words before it, and stays with them.
+    const isDescribed = marker?.marks === 'district' && place.kind !== 'district' && free(terms, at - 2)?.isUnknown;
+    settle([term, isDescribed || (marker?.filter && place.kind !== 'metro') ? undefined : marker], 'read');
 
     // «Москва и область»
     const region = terms[at + 1]?.joins === 'list' || terms[at + 1]?.text === '+' ? free(terms, at + 2) : undefined;

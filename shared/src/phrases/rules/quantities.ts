@@ -3,7 +3,7 @@ import type { Bound, Measure } from '../sense.ts';
 import { free, settle, type Term } from '../terms.ts';
 import { amountAt, valueOf, type Amount } from './amounts.ts';
 import { addPart, negationOf } from './conditions.ts';
-import { isPlausible, measureOf, partOf, type Quantity } from './measures.ts';
+import { isPlausible, LEAST_BARE_AREA, measureOf, partOf, type Quantity } from './measures.ts';
 
 interface Lead {
   start: number;
@@ -78,6 +78,15 @@ interface Reading {
   end: number;
 }
 
+const isWord = (term?: Term): boolean => !!term && (!!term.isUnknown || term.fate === 'kept');
+
+/** «Склад 500» is about 500 m², but «Лесная 5, офис 305» is a door, and «офис 20 окон» counts something else. */
+function isSizeOfPremises(terms: readonly Term[], at: number, { number, unit, isOrdinal, end }: Amount): boolean {
+  const { types, suits } = free(terms, at - 1)?.filter ?? {};
+  const isPlain = !unit && !isOrdinal && number >= LEAST_BARE_AREA;
+  return !!(types ?? suits) && isPlain && !terms.slice(0, end + 1).some(isWord);
+}
+
 function readingOf(
   terms: readonly Term[],
   at: number,
@@ -87,12 +96,11 @@ function readingOf(
   const isPlus = terms.slice(at, low.end).some(({ text }) => text === '+');
   const quantity: Quantity = { low, high, subject: lead.subject, bound: isPlus ? 'from' : lead.bound };
   const end = withTail(terms, quantity, (high ?? low).end);
-  const measure = measureOf(quantity);
+  const measure = measureOf(quantity) ?? (isSizeOfPremises(terms, at, low) ? 'area' : undefined);
   if (!measure || !isPlausible(measure, quantity)) return undefined;
 
   const isBare =
     !quantity.subject && !(high ?? low).unit && !(high ?? low).scale && !quantity.perM2 && !quantity.months;
-  const isWord = (term?: Term): boolean => !!term && (!!term.isUnknown || term.fate === 'kept');
   // «Лесная 5-7» is a house, and «до 20 кабинок» counts something else.
   if (
     isBare &&

@@ -24,7 +24,7 @@ export const UNITS: Entry[] = [
     { unit: { of: 'foreign' } },
     `$, €, доллар, бакс, евро, usd, eur, dollar, euro, км, километр, km, mile, человек, чел, сотрудник, рабочее место, посадочное место,
     =мест, =места, people, person, employee, desk, seat, workstation, паллет, паллетомест, pallet, тонна, тонн, ton, месяц, month, день,
-    дня, дней, day, час, hour, комната, комнат, room, этажный, storey, машина, машин, car, вольт, ${combined('мин, минут', 'на машине, езды')}`,
+    дня, дней, day, час, hour, комната, комнат, =кабинета, =кабинетов, =кабинетами, room, этажный, storey, машина, машин, car, вольт, ${combined('мин, минут', 'на машине, езды')}`,
   ],
   [{ perM2: true }, `${combined(PER, `${M2}, ${METRES}`)}, за 1 м2, за 1 кв м, psm`],
   [

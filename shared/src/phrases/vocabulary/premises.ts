@@ -26,7 +26,7 @@ export const DEALS: Entry[] = [
     { filter: { dealKind: 'sale' }, negated: { dealKind: 'rent' } },
     `продажа, купить, куплю, купим, покупка, покупаю, приобрести, приобрету, приобретение, выкуп, выкупить, продам, продаю, продать,
     продаем, продается, продаются, в =собственность, ${combined('под, для', 'сдача, сдача в аренду')},
- инвестиция, инвестировать, investment, invest, sale, buy, buying, purchase, sell, selling`,
+    инвестиция, инвестировать, investment, invest, sale, buy, buying, purchase, sell, selling`,
   ],
   [
     { filter: { dealKind: 'sale', tenanted: true } },
@@ -34,7 +34,7 @@ export const DEALS: Entry[] = [
     income property, income producing, buy to let`,
   ],
   [
-    { filter: { tenanted: true }, negated: { tenanted: false } },
+    { filter: { dealKind: 'sale', tenanted: true }, negated: { tenanted: false } },
     `арендатор, ${combined('действующий, сетевой, якорный, федеральный, надежный, готовый, долгосрочный', 'арендатор')},
     действующий договор аренды, с договором аренды, сдан в аренду, сданный в аренду, tenant, tenanted, leased, leased out, rented out,
     tenant in place, ${combined('sitting, existing, anchor, current, long term', 'tenant')}`,

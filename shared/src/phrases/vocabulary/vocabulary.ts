@@ -1,5 +1,6 @@
 import type { Entry } from '../sense.ts';
 import { CLASSES } from './classes.ts';
+import { OKRUG_WORDS } from './districts.ts';
 import { BOUNDS, SUBJECTS, UNITS } from './measures.ts';
 import { NUMERALS } from './numerals.ts';
 import { MARKERS } from './places.ts';
@@ -7,6 +8,6 @@ import { BUSINESSES, DEALS, FEATURE_WORDS, FLOORS, ORDERS, STATES, TYPES } from 
 import { SMALL_WORDS } from './small-words.ts';
 
 export const VOCABULARY: Entry[] = [
-  ...[DEALS, TYPES, BUSINESSES, FEATURE_WORDS, FLOORS, STATES, CLASSES, ORDERS],
+  ...[DEALS, TYPES, BUSINESSES, FEATURE_WORDS, FLOORS, STATES, CLASSES, ORDERS, OKRUG_WORDS],
   ...[NUMERALS, UNITS, SUBJECTS, BOUNDS, MARKERS, SMALL_WORDS],
 ].flat();
