@@ -21,7 +21,12 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
     .select(['city', 'isSample'])
     .where('status', '=', 'published')
     .execute();
-  expect(new Set(listings.map(({ city }) => city)).size).toBe(12);
+  expect(new Set(listings.map(({ city }) => city)).size).toBe(13);
+  for (const q of ['снять офис', 'склад до 500 тысяч', 'спб', 'парковка', 'склад Московская область', 'в Басманном']) {
+    const { filter } = await guest.call(searchApi.interpretation, { query: { q } });
+    expect(filter.q, q).toBeUndefined();
+    expect((await guest.call(searchApi.list, { query: filter })).total, q).toBeGreaterThan(0);
+  }
   expect(listings.every(({ isSample }) => isSample)).toBe(true);
 
   for (const { id, sha256 } of await services.db
