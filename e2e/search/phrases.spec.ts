@@ -41,6 +41,36 @@ test('a phrase shows its reading and count, becomes chips, and is offered again'
   await expect(cardsOn(page)).toHaveText([/дорогой/]);
 });
 
+test('a late reading never replaces a newer one, and a lost one is asked for again', async ({ market, open }) => {
+  await market.publish({ type: 'warehouse', dealKind: 'rent', city: 'Калуга', title: 'Холодный' });
+  await market.publish({ type: 'office', dealKind: 'sale', city: 'Калуга', title: 'Угловой' });
+  const page = await open('/search');
+  const box = page.getByRole('combobox', { name: 'Search' });
+  const readingOf = (q: string) => (url: URL) =>
+    url.pathname.endsWith('/interpretation') && url.searchParams.get('q') === q;
+
+  const held = new Promise<() => Promise<void>>((resolve) => {
+    void page.route(readingOf('купить офис'), (route) => resolve(() => route.continue()));
+  });
+  await box.click();
+  await expect(page.getByRole('option', { name: /Калуга/ })).toBeVisible();
+  await box.fill('купить офис');
+  const release = await held;
+  // The cities that an empty box offered would take the phrase's place.
+  await expect(page.getByRole('option')).toHaveCount(0);
+  await box.fill('снять склад');
+  await expect(page.getByRole('option').first()).toContainText('Rent · Warehouse');
+  await release();
+  await box.press('Enter');
+  await expect(cardsOn(page)).toHaveText([/Холодный/]);
+
+  await page.route(readingOf('куплю офис'), (route) => route.fulfill({ status: 400, json: {} }), { times: 1 });
+  await box.fill('куплю офис');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await box.press('Enter');
+  await expect(cardsOn(page)).toHaveText([/Угловой/]);
+});
+
 test('a wrong layout is mended aloud, with a way back', async ({ market, open }) => {
   await market.publish({ type: 'retail', city: 'Вологда', title: 'Лавка у кремля' });
   const page = await open('/search?city=Вологда');
@@ -59,4 +89,20 @@ test('a wrong layout is mended aloud, with a way back', async ({ market, open })
   await expect(page.getByText('Nothing matches')).toBeVisible();
   await expect(page).not.toHaveURL(/types=/);
   await expect(page.getByRole('button', { name: 'Remove filter: Вологда' })).toBeVisible();
+});
+
+test('an okrug is one chip, and a rent drops what was asked of a purchase', async ({ market, open }) => {
+  const office = { type: 'office', dealKind: 'rent', city: 'Москва' } as const;
+  await market.publish({ ...office, title: 'В центре', address: 'Москва, Басманный район, улица Покровка, 5' });
+  await market.publish({ ...office, title: 'На окраине', address: 'Москва, район Митино, Митинская улица, 5' });
+  const page = await open('/search?dealKind=sale&tenanted=true&priceFrom=90000000', { language: 'ru' });
+  const box = page.getByRole('combobox', { name: 'Поиск' });
+  const cards = page.getByRole('article');
+
+  await box.fill('снять офис в цао');
+  await expect(page.getByRole('option').first()).toHaveText(/Москва · Аренда · Офис · 10\sрайонов\s*1$/);
+  await box.press('Enter');
+  await expect(cards).toHaveText([/В центре/]);
+  await page.getByRole('button', { name: /Убрать фильтр: 10\sрайонов/ }).click();
+  await expect(cards).toHaveCount(2);
 });

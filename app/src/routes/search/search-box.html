@@ -29,7 +29,7 @@
     @if (!isFocused()) {
       <p class="remark small">
         {{ describeReading(offer, language()) }}
-        <button type="button" class="btn small plain" (click)="phrase.apply(offer)">{{ t().apply }}</button>
+        <button type="button" class="btn small plain" (click)="phrase.finish()">{{ t().apply }}</button>
       </p>
     }
   } @else if (phrase.applied(); as applied) {

@@ -32,7 +32,7 @@ input {
   flex-wrap: wrap;
   column-gap: 4px;
   align-items: center;
-  margin: 4px 0 0;
+  margin: 4px 0;
   color: var(--kv-muted);
   overflow-wrap: anywhere;
 }

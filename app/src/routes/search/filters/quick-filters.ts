@@ -9,6 +9,7 @@ import { describeGroup, describePlace } from '../../../shared/search/describe-fi
 import { LocationHint } from '../location-hint';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
+import { foldDistricts } from './many-districts';
 
 const QUICK_GROUPS = ['dealKind', 'types', 'price', 'area'] as const satisfies FilterGroup[];
 
@@ -57,11 +58,13 @@ export class QuickFilters {
   );
 
   private placeChips(): { key: string; text: string; remove: () => void }[] {
-    return listedPlaces(this.state.filter()).map((place) => ({
+    const { rest, folded } = foldDistricts(this.state.filter(), this.language());
+    const named = listedPlaces(rest).map((place) => ({
       key: JSON.stringify(place),
       text: describePlace(place, this.language()),
       remove: () => this.state.set(withoutPlace(this.state.filter(), place)),
     }));
+    return folded ? [...named, { key: 'districts', text: folded, remove: () => this.state.set(rest) }] : named;
   }
 
   private describe(group: FilterGroup): string {

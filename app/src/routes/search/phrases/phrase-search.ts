@@ -73,7 +73,7 @@ export class PhraseSearch {
     const before = this.state.filter();
     this.show(withReading(before, reading.filter));
     this.last.set({ reading, before, after: this.state.filter() });
-    if (reading.phrase) void this.recent.add(reading);
+    if (reading.phrase && !reading.isUnread) void this.recent.add(reading);
   }
 
   /** The way back from a mended phrase. */
@@ -89,11 +89,11 @@ export class PhraseSearch {
 
   private read(phrase: string, isFinal: boolean): Observable<Reading> {
     const known = this.reading();
-    if (known?.phrase === phrase) return of(known);
+    if (known?.phrase === phrase && !known.isUnread) return of(known);
     const reply = this.api.call(searchApi.interpretation, { query: { q: phrase } }).pipe(
       map((interpretation) => ({ ...interpretation, phrase })),
       // The list says what failed, and may have these words' results stored.
-      catchError(() => of(asTyped(phrase))),
+      catchError(() => of({ ...asTyped(phrase), isUnread: true })),
     );
     return timer(isFinal ? 0 : TYPING_PAUSE_MS).pipe(switchMap(() => (phrase ? reply : of(asTyped('')))));
   }

@@ -9,7 +9,9 @@ import {
   timeOutline,
   trashOutline,
 } from 'ionicons/icons';
+import { map } from 'rxjs';
 import { formatNumber } from '#shared/language/numbers';
+import { wordsOf } from '#shared/language/words';
 import { searchApi } from '#shared/search/search-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
@@ -61,7 +63,12 @@ export function injectSearchOptions(isFocused: Signal<boolean>): Signal<SearchOp
   });
   const city = computed(() => (offeredSearch() ?? state.filter()).city);
   const places = injectRead(
-    () => (isFocused() ? api.call(searchApi.suggestions, { query: { q: placeWords(), city: city() } }) : null),
+    () => {
+      if (!isFocused()) return null;
+      const askedFor = phrase.reading()?.phrase ?? placeWords();
+      const query = { q: placeWords(), city: city() };
+      return api.call(searchApi.suggestions, { query }).pipe(map(({ items }) => ({ items, askedFor })));
+    },
     { keepPrevious: true, rereads: false },
   );
 
@@ -93,7 +100,10 @@ export function injectSearchOptions(isFocused: Signal<boolean>): Signal<SearchOp
 
   function placeOptions(): SearchOption[] {
     const read = phrase.offer()?.filter;
-    return (places.value()?.items ?? [])
+    const { items = [], askedFor = '' } = places.value() ?? {};
+    // Choosing a place that was found for fewer words would throw the later ones away.
+    if (wordsOf(askedFor).length !== wordsOf(phrase.typed()).length) return [];
+    return items
       .filter(({ filter }) => !read || !sameSearch(filter, read))
       .map(({ kind, name, city: within, count }) => ({
         label: name,
