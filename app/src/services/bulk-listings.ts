@@ -1,17 +1,15 @@
 import { inject, Injectable } from '@angular/core';
-import { concatMap, range, scan, startWith, type Observable } from 'rxjs';
+import type { Observable } from 'rxjs';
 import { cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
 import type { BulkResult } from '#shared/http/bulk-result';
 import { countEn, countRu } from '#shared/language/plural';
 import { commonTexts } from '../shared/language/common-texts';
 import { injectTexts } from '../shared/language/current-language';
 import { Api } from './api/api';
+import { inParts } from './api/in-parts';
 import { Dialogs } from './overlays/dialogs';
 
-/** Few enough for each call to be answered in a moment. */
-const PER_CALL = 25;
 const MOST_NAMED = 3;
-const NOTHING: BulkResult = { doneCount: 0, refused: [] };
 
 const listingsRu = (count: number): string => countRu(count, 'объявление', 'объявления', 'объявлений');
 
@@ -52,15 +50,6 @@ export class BulkListings {
 
   /** Emits the result so far after each call. */
   act(action: BulkAction, ids: readonly string[]): Observable<BulkResult> {
-    return range(0, Math.ceil(ids.length / PER_CALL)).pipe(
-      concatMap((part) =>
-        this.api.call(cabinetApi.bulk, { body: { action, ids: ids.slice(part * PER_CALL, (part + 1) * PER_CALL) } }),
-      ),
-      scan(
-        (all, next) => ({ doneCount: all.doneCount + next.doneCount, refused: [...all.refused, ...next.refused] }),
-        NOTHING,
-      ),
-      startWith(NOTHING),
-    );
+    return inParts(ids, (part) => this.api.call(cabinetApi.bulk, { body: { action, ids: part } }));
   }
 }

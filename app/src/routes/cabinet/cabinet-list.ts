@@ -1,10 +1,11 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { debounceTime, finalize, switchMap, tap } from 'rxjs';
+import { finalize, switchMap, tap, type Observable } from 'rxjs';
 import { BULK_ACTIONS, cabinetApi, type BulkAction } from '#shared/cabinet/cabinet-api';
-import type { MyListing } from '#shared/cabinet/my-listing';
+import type { MyListing, MyListingsQuery } from '#shared/cabinet/my-listing';
+import type { BulkResult } from '#shared/http/bulk-result';
 import { labelsOf } from '#shared/listings/fact-texts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
+import { screens } from '#shared/site/screens';
 import { allPages } from '../../services/api/all-pages';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
@@ -15,9 +16,14 @@ import { DeviceDrafts } from '../../services/listings/device-drafts';
 import { rereadOnChange } from '../../services/reread-on-change';
 import { Toasts } from '../../shared/layout/toasts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
+import type { Refused } from '../../shared/states/refused-list';
+import { afterTyping } from '../../utils/after-typing';
 import { cabinetTexts } from './cabinet-texts';
 
-const TYPING_PAUSE = 250;
+/** More than a desktop's table shows at once. */
+const PAGE_SIZE = 40;
+
+type Ordering = Required<Pick<MyListingsQuery, 'sort' | 'order'>>;
 
 /** The filtered list, what is ticked in it, and what is done to those. */
 @Injectable()
@@ -31,12 +37,13 @@ export class CabinetList {
 
   readonly words = signal('');
   readonly status = signal<ListingStatus | undefined>(undefined);
-  private readonly q = toSignal(toObservable(this.words).pipe(debounceTime(TYPING_PAUSE)), { initialValue: '' });
+  private readonly q = afterTyping(this.words);
+  readonly ordering = signal<Ordering>({ sort: 'updatedAt', order: 'desc' });
   readonly filter = computed(() => ({ q: this.q(), status: this.status() }));
   readonly read = injectPagedRead(
     (cursor) =>
       this.api
-        .call(cabinetApi.listings, { query: { ...this.filter(), cursor } })
+        .call(cabinetApi.listings, { query: { ...this.filter(), ...this.ordering(), cursor, limit: PAGE_SIZE } })
         .pipe(switchMap((page) => this.drafts.withTypedTitles(page))),
     {
       keepPrevious: true,
@@ -66,7 +73,7 @@ export class CabinetList {
   );
   readonly write = injectWrite();
   readonly progress = signal<number | undefined>(undefined);
-  readonly refused = signal<{ id: string; title: string; message: string }[]>([]);
+  readonly refused = signal<Refused[]>([]);
 
   constructor() {
     const reread = (): unknown => this.write.busy() || this.read.reload();
@@ -94,35 +101,39 @@ export class CabinetList {
   }
 
   async act(action: BulkAction, ids: string[]): Promise<void> {
-    const selected = this.selected();
-    const titles = ids.map((id) => selected.get(id)?.title || this.t().untitled);
+    const stillTicked = (): string[] => ids.filter((id) => this.selected().has(id));
+    const listings = ids.flatMap((id) => this.selected().get(id) ?? []);
+    const titles = listings.map(({ title }) => title || this.t().untitled);
     if (!(await this.bulk.isWanted(action, ids.length, titles))) return;
-    const result = await this.write.run(
-      () =>
-        this.bulk.act(action, ids).pipe(
-          tap(({ doneCount, refused }) => this.progress.set((doneCount + refused.length) / ids.length)),
-          finalize(() => this.progress.set(undefined)),
-        ),
-      {
-        retry: () =>
-          this.act(
-            action,
-            ids.filter((id) => !selected.has(id) || this.selected().has(id)),
-          ),
-      },
+    const result = await this.runOn(listings, this.bulk.act(action, ids), () => this.act(action, stillTicked()));
+    if (result) this.toasts.show(this.t().doneCount(result.doneCount));
+  }
+
+  /** Shows the progress of an action on these listings, and then what it left undone. */
+  async runOn(
+    listings: MyListing[],
+    action: Observable<BulkResult>,
+    retry: () => unknown,
+  ): Promise<BulkResult | undefined> {
+    const share = ({ doneCount, refused }: BulkResult): number => (doneCount + refused.length) / listings.length;
+    const shown = action.pipe(
+      tap((soFar) => listings.length > 1 && this.progress.set(share(soFar))),
+      finalize(() => this.progress.set(undefined)),
     );
+    const result = await this.write.run(() => shown, { retry });
     if (result) {
+      const titles = new Map(listings.map(({ id, title }) => [id, title]));
       this.refused.set(
         result.refused.map(({ id, message, fields }) => ({
-          id,
-          title: selected.get(id)?.title ?? '',
+          title: titles.get(id) ?? '',
+          link: screens.submission(id),
           message: fields ? this.explain(fields) : message,
         })),
       );
-      this.ticked.set(new Map());
-      this.toasts.show(this.t().doneCount(result.doneCount));
+      if (listings.some(({ id }) => this.selected().has(id))) this.ticked.set(new Map());
     }
     await this.read.reload();
+    return result;
   }
 
   private explain(fields: Record<string, string>): string {

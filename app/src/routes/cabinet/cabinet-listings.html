@@ -7,46 +7,41 @@
     <a class="btn" routerLink="/import">{{ t().import }}</a>
   </kv-empty-state>
 } @else {
-  <input
-    #words
-    class="control"
-    type="search"
-    maxlength="200"
-    [value]="list.words()"
-    [placeholder]="t().search"
-    [attr.aria-label]="t().search"
-    (input)="list.words.set(words.value)"
-  />
-  <div class="pills" role="group" [attr.aria-label]="t().status">
-    <button class="pill" [attr.aria-pressed]="!list.status()" (click)="list.status.set(undefined)">
-      {{ t().all }} · {{ list.allCount() | number }}
-    </button>
-    @for (each of statuses(); track each.status) {
-      <button class="pill" [attr.aria-pressed]="list.status() === each.status" (click)="list.status.set(each.status)">
-        {{ statusNames[each.status] | text }} · {{ each.count | number }}
+  <div class="stack filters">
+    <input
+      #words
+      class="control"
+      type="search"
+      maxlength="200"
+      [value]="list.words()"
+      [placeholder]="t().search"
+      [attr.aria-label]="t().search"
+      (input)="list.words.set(words.value)"
+    />
+    <div class="pills" role="group" [attr.aria-label]="t().status">
+      <button class="pill" [attr.aria-pressed]="!list.status()" (click)="list.status.set(undefined)">
+        {{ t().all }} · {{ list.allCount() | number }}
       </button>
+      @for (each of statuses(); track each.status) {
+        <button class="pill" [attr.aria-pressed]="list.status() === each.status" (click)="list.status.set(each.status)">
+          {{ statusNames[each.status] | text }} · {{ each.count | number }}
+        </button>
+      }
+    </div>
+
+    @if (isWide()) {
+      <div class="cluster files"><ng-container *ngTemplateOutlet="files" /></div>
     }
   </div>
 
-  @if (list.refused().length > 0) {
-    <section class="card waiting" role="alert">
-      <div class="row">
-        <h2>{{ t().refusedCount(list.refused().length) }}</h2>
-        <button class="link" (click)="list.refused.set([])">{{ t().close }}</button>
-      </div>
-      @for (each of list.refused().slice(0, 5); track each.id) {
-        <p class="small">
-          <a [routerLink]="screens.submission(each.id)">{{ each.title || t().untitled }}</a>: {{ each.message }}
-        </p>
-      }
-    </section>
-  }
-
+  <kv-refused-list [(refused)]="list.refused" />
   <kv-read-state [read]="list.read" />
   @if (isEmpty) {
     <kv-empty-state [heading]="t().noMatches">
       <button class="btn" (click)="showAll()">{{ t().showAll }}</button>
     </kv-empty-state>
+  } @else if (list.read.value() && isWide()) {
+    <kv-cabinet-table (opened)="opened.set($event)" />
   } @else if (list.read.value()) {
     <section class="card flush" [class.outdated]="isOutdated" [inert]="isOutdated" [attr.aria-label]="t().title">
       <div class="tools">
@@ -60,8 +55,7 @@
           />
           {{ selectedCount > 0 ? t().selected(selectedCount) : t().selectAll(list.count()) }}
         </label>
-        <button class="link" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
-        <button class="link" [disabled]="saving.disabled()" (click)="saveExport()">{{ t().export }}</button>
+        <ng-container *ngTemplateOutlet="files" />
       </div>
       @for (listing of list.read.items(); track listing.id) {
         <kv-ticked-listing
@@ -84,4 +78,8 @@
     <kv-load-more [list]="list.read" />
   }
 }
+<ng-template #files>
+  <button class="link" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
+  <button class="link" [disabled]="saving.disabled()" (click)="saveExport()">{{ t().export }}</button>
+</ng-template>
 <kv-listing-sheet [(listing)]="opened" />

@@ -22,9 +22,39 @@ input[type='search'] {
   font-size: 1.125rem;
 }
 
-// A mouse cannot swipe the row.
 @media (min-width: 992px) {
+  // The table scrolls under its own heading.
+  :host {
+    display: flex;
+    flex-direction: column;
+    gap: 10px;
+    min-height: 0;
+    padding: 10px var(--kv-gutter);
+  }
+
+  .filters {
+    display: flex;
+    align-items: start;
+  }
+
+  .control {
+    flex: none;
+    width: 17rem;
+    min-height: 36px;
+    padding-block: 4px;
+  }
+
+  // A mouse cannot swipe the row.
   .pills {
+    flex: 1;
     flex-wrap: wrap;
+    margin-inline: 0;
+    padding-inline: 0;
+  }
+
+  .files {
+    gap: 16px;
+    min-height: 36px;
+    font-size: 0.875rem;
   }
 }

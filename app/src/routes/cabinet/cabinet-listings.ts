@@ -1,3 +1,4 @@
+import { NgTemplateOutlet } from '@angular/common';
 import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -7,16 +8,18 @@ import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { statusNames } from '#shared/listings/listing-texts';
 import { LISTING_STATUSES } from '#shared/listings/listing-workflow';
-import { screens } from '#shared/site/screens';
 import { Downloads } from '../../services/api/downloads';
 import { injectWrite } from '../../services/api/write';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
+import { injectIsWide } from '../../shared/layout/viewport';
 import { TickedListing } from '../../shared/listings/ticked-listing';
 import { EmptyState } from '../../shared/states/empty-state';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
+import { RefusedList } from '../../shared/states/refused-list';
 import { CabinetList } from './cabinet-list';
+import { CabinetTable } from './cabinet-table';
 import { cabinetTexts } from './cabinet-texts';
 import { ListingFigures } from './listing-figures';
 import { ListingSheet } from './listing-sheet';
@@ -24,7 +27,10 @@ import { ListingSheet } from './listing-sheet';
 @Component({
   selector: 'kv-cabinet-listings',
   imports: [
+    NgTemplateOutlet,
     RouterLink,
+    RefusedList,
+    CabinetTable,
     IonIcon,
     ReadState,
     EmptyState,
@@ -46,7 +52,7 @@ export class CabinetListings {
   protected readonly saving = injectWrite();
   protected readonly opened = signal<MyListing | undefined>(undefined);
   protected readonly statusNames = statusNames;
-  protected readonly screens = screens;
+  protected readonly isWide = injectIsWide();
   protected readonly icons = { businessOutline, ellipsisVertical };
 
   protected readonly statuses = computed(() =>

@@ -1,44 +1,42 @@
-@let showsList = isWide() || section() === 'listings';
+@let showsList = section() === 'listings';
 @let progress = list.progress();
+@let isChoosing = showsList && progress === undefined;
 <kv-page
   [heading]="t().title"
   back="/account"
-  width="wide"
+  width="full"
+  [fill]="isWide() && showsList"
   [refresh]="list.read.reload"
   [endless]="showsList && list.offers().length > 0"
 >
+  @if (isWide()) {
+    <div slot="actions"><ng-container *ngTemplateOutlet="segments" /></div>
+  }
   <a slot="actions" class="btn small" routerLink="/import">{{ t().import }}</a>
   <a slot="actions" class="icon-btn" routerLink="/submissions/new" [attr.aria-label]="t().add">
     <ion-icon aria-hidden="true" [icon]="addIcon" />
   </a>
   @if (!isWide()) {
-    <div slot="header" class="segments" role="group" [attr.aria-label]="t().sections">
-      @for (each of sections; track each) {
-        <button [attr.aria-pressed]="section() === each" (click)="section.set(each)">{{ t()[each] }}</button>
-      }
-    </div>
+    <div slot="header"><ng-container *ngTemplateOutlet="segments" /></div>
   }
 
-  <div class="split">
-    @if (showsList) {
-      <kv-cabinet-listings />
-    }
-    @if (!showsList || isWide()) {
-      <div class="stack">
-        @if (isWide() || section() === 'statistics') {
-          <kv-interest-chart class="card" />
-        }
-        @if (isWide() || section() === 'requests') {
-          <kv-incoming-requests />
-        }
-      </div>
-    }
-  </div>
+  @if (showsList) {
+    <kv-cabinet-listings />
+  } @else if (section() === 'statistics') {
+    <kv-interest-chart class="card column" />
+  } @else {
+    <kv-incoming-requests class="column" />
+  }
 
   @if (progress !== undefined) {
     <kv-progress-bar slot="bar" [share]="progress" [label]="t().working" />
   }
-  @for (offer of showsList && progress === undefined ? list.offers() : []; track offer.action) {
+  @if (isChoosing && repriceable().length > 0) {
+    <button slot="bar" class="btn" [disabled]="list.write.disabled()" (click)="repriced.set(repriceable())">
+      {{ t().changePrices }} · {{ repriceable().length | number }}
+    </button>
+  }
+  @for (offer of isChoosing ? list.offers() : []; track offer.action) {
     <button
       slot="bar"
       class="btn"
@@ -51,3 +49,12 @@
     </button>
   }
 </kv-page>
+<kv-repricing-sheet [(listings)]="repriced" />
+
+<ng-template #segments>
+  <div class="segments" role="group" [attr.aria-label]="t().sections">
+    @for (each of sections; track each) {
+      <button [attr.aria-pressed]="section() === each" (click)="section.set(each)">{{ t()[each] }}</button>
+    }
+  </div>
+</ng-template>

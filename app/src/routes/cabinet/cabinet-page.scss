@@ -1,12 +1,7 @@
-.split {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-items: start;
-  gap: 20px;
-
-  @media (min-width: 992px) {
-    grid-template-columns: minmax(0, 1fr) min(24rem, 40%);
-  }
+.column {
+  width: 100%;
+  max-width: 46rem;
+  margin-inline: auto;
 }
 
 .segments {
@@ -14,6 +9,10 @@
   overflow-x: auto;
   scrollbar-width: none;
   margin-bottom: -10px;
+
+  @media (min-width: 992px) {
+    margin: 0 16px 0 0;
+  }
 
   button {
     flex: 1 0 auto;

@@ -1,7 +1,9 @@
-import { Component, inject, signal } from '@angular/core';
+import { NgTemplateOutlet } from '@angular/common';
+import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add } from 'ionicons/icons';
+import type { MyListing } from '#shared/cabinet/my-listing';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
@@ -12,14 +14,17 @@ import { CabinetListings } from './cabinet-listings';
 import { actionNames, cabinetTexts } from './cabinet-texts';
 import { IncomingRequests } from './incoming-requests';
 import { InterestChart } from './interest-chart';
+import { PriceChanges, takesPriceRequest } from './price-changes';
+import { RepricingSheet } from './repricing-sheet';
 
 const SECTIONS = ['listings', 'requests', 'statistics'] as const;
 
-/** A phone shows one section at a time, and a wide screen all three. */
 @Component({
   selector: 'kv-cabinet-page',
   imports: [
+    NgTemplateOutlet,
     Page,
+    RepricingSheet,
     RouterLink,
     IonIcon,
     ProgressBar,
@@ -29,7 +34,7 @@ const SECTIONS = ['listings', 'requests', 'statistics'] as const;
     NumberPipe,
     TextPipe,
   ],
-  providers: [CabinetList],
+  providers: [CabinetList, PriceChanges],
   templateUrl: './cabinet-page.html',
   styleUrl: './cabinet-page.scss',
 })
@@ -38,6 +43,8 @@ export class CabinetPage {
   protected readonly t = injectTexts(cabinetTexts);
   protected readonly isWide = injectIsWide();
   protected readonly section = signal<(typeof SECTIONS)[number]>('listings');
+  protected readonly repriceable = computed(() => [...this.list.selected().values()].filter(takesPriceRequest));
+  protected readonly repriced = signal<MyListing[]>([]);
   protected readonly sections = SECTIONS;
   protected readonly actionNames = actionNames;
   protected readonly addIcon = add;

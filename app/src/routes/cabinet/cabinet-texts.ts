@@ -39,10 +39,42 @@ export const cabinetTexts = {
   copy: { en: 'Make a copy', ru: 'Сделать копию' },
   copied: { en: 'The copy is saved as a draft', ru: 'Копия сохранена в черновиках' },
   open: { en: 'Open', ru: 'Открыть' },
+  ownerReport: { en: 'Owner’s report', ru: 'Отчёт собственнику' },
+
+  select: { en: 'Select', ru: 'Выбрать' },
+  area: { en: 'Area', ru: 'Площадь' },
+  price: { en: 'Price', ru: 'Цена' },
+  perM2: { en: 'Per m²', ru: 'За м²' },
+  changed: { en: 'Changed', ru: 'Изменено' },
+
+  changePrice: { en: 'Change the price', ru: 'Изменить цену' },
+  changePrices: { en: 'Change prices', ru: 'Изменить цены' },
+  newPrice: { en: 'New price', ru: 'Новая цена' },
+  newRent: { en: 'New monthly rent', ru: 'Новая ставка за месяц' },
+  staysInSearch: {
+    en: 'The listings stay in search at their present prices until a curator agrees to the new ones.',
+    ru: 'Объявления остаются в поиске по прежним ценам, пока куратор не одобрит новые.',
+  },
+  publishedPrices: { en: 'The published prices', ru: 'Опубликованные цены' },
+  lower: { en: 'Lower', ru: 'Снизить' },
+  raise: { en: 'Raise', ru: 'Поднять' },
+  byPercent: { en: 'By how much', ru: 'На сколько' },
+  rounds: { en: 'Round the new prices', ru: 'Округлить новые цены' },
+  andMore: { en: (count: number) => `And ${count} more`, ru: (count: number) => `И ещё ${count}` },
+  sendPrices: { en: 'Send to a curator', ru: 'Отправить куратору' },
+  pricesSent: {
+    en: (count: number) => `New prices sent to a curator: ${count}`,
+    ru: (count: number) => `Новые цены отправлены куратору: ${count}`,
+  },
+  priceKept: { en: 'The price stays as it is published', ru: 'Цена останется прежней' },
+  priceWaits: { en: 'New terms wait for a curator', ru: 'Новые условия ждут куратора' },
+  priceRefused: {
+    en: (reason: string) => `New terms refused: ${reason}`,
+    ru: (reason: string) => `Новые условия отклонены: ${reason}`,
+  },
 
   working: { en: 'Working…', ru: 'Выполняем…' },
   doneCount: { en: (count: number) => `Done: ${count}`, ru: (count: number) => `Готово: ${count}` },
-  refusedCount: { en: (count: number) => `Not done: ${count}`, ru: (count: number) => `Не получилось: ${count}` },
   untitled: { en: 'Untitled', ru: 'Без названия' },
 
   last30Days: { en: 'The last 30 days', ru: 'За 30 дней' },

@@ -20,6 +20,7 @@ import { InterestChart } from './interest-chart';
       @if (listing(); as shown) {
         <p class="user-text">{{ shown.title || t().untitled }}</p>
         <kv-interest-chart class="stack" [listingId]="shown.id" />
+        <button class="btn plain" (click)="leaveFor('/cabinet/report/' + shown.id)">{{ t().ownerReport }}</button>
       }
       <button slot="bar" class="btn" [disabled]="copying.disabled()" (click)="copy()">{{ t().copy }}</button>
       <button slot="bar" class="btn primary" (click)="open()">{{ t().open }}</button>
@@ -49,7 +50,7 @@ export class ListingSheet {
     if (copy) this.leaveFor(`${screens.submission(copy.id)}/edit`);
   }
 
-  private leaveFor(path: string): void {
+  protected leaveFor(path: string): void {
     this.listing.set(undefined);
     void this.router.navigateByUrl(path);
   }

@@ -1,13 +1,17 @@
 import type { Routes } from '@angular/router';
 import { AccountsPage } from './accounts/accounts-page';
 import { OverviewPage } from './overview/overview-page';
+import { PricesPage } from './prices/prices-page';
 import { QueuePage } from './queue/queue-page';
 import { ReportsPage } from './reports/reports-page';
 import { ReviewPage } from './review/review-page';
+import { SheetPage } from './sheet/sheet-page';
 
 export const routes: Routes = [
   { path: '', pathMatch: 'full', component: QueuePage },
   { path: 'submissions/:id', component: ReviewPage },
+  { path: 'sheet', component: SheetPage },
+  { path: 'prices', component: PricesPage },
   { path: 'reports', component: ReportsPage },
   { path: 'accounts', component: AccountsPage },
   { path: 'overview', component: OverviewPage },

@@ -1,12 +1,15 @@
+import { inject } from '@angular/core';
 import { deskApi } from '#shared/desk/desk-api';
 import type { Listing } from '#shared/listings/listing';
+import { QueueFilter } from '../../services/desk/queue-filter';
 import { ReviewQueue } from '../../services/desk/review-queue';
 
 const PAGE_SIZE = 50;
 
 /** Both lists that a curator works through. When one runs out, the other follows. Make it in an injection context. */
 export class DeskWork {
-  readonly submissions = new ReviewQueue(deskApi.queue, PAGE_SIZE);
+  readonly filter = inject(QueueFilter);
+  readonly submissions = new ReviewQueue(deskApi.queue, () => ({ ...this.filter.query(), limit: PAGE_SIZE }));
   readonly rechecks = new ReviewQueue(deskApi.rechecks);
 
   listOf(id: string | undefined): ReviewQueue {

@@ -1,6 +1,7 @@
 import { computed, inject, signal } from '@angular/core';
 import type { deskApi } from '#shared/desk/desk-api';
 import type { QueueItem } from '#shared/desk/review';
+import type { QueueQuery } from '#shared/desk/supplier';
 import type { Page } from '#shared/http/page';
 import type { Listing } from '#shared/listings/listing';
 import { Api } from '../api/api';
@@ -22,8 +23,10 @@ export class ReviewQueue {
   readonly list: PagedRead<Page<QueueItem>>;
   readonly items = computed(() => this.list.items().filter((item) => !this.decided().has(keyOf(item))));
 
-  constructor(endpoint: (typeof deskApi)['queue' | 'rechecks'], limit?: number) {
-    this.list = injectPagedRead((cursor) => this.api.call(endpoint, { query: { cursor, limit } }));
+  constructor(endpoint: (typeof deskApi)['queue' | 'rechecks'], query: () => QueueQuery = () => ({})) {
+    this.list = injectPagedRead((cursor) => this.api.call(endpoint, { query: { ...query(), cursor } }), {
+      keepPrevious: true,
+    });
     rereadOnChange(['listing'], this.list.reload);
   }
 

@@ -7,6 +7,7 @@ import { NumberPipe } from '../language/pipes';
 const texts = {
   label: { en: 'Curator’s sections', ru: 'Разделы куратора' },
   submissions: { en: 'Submissions', ru: 'Заявки' },
+  prices: { en: 'Prices', ru: 'Цены' },
   deals: { en: 'Deals', ru: 'Сделки' },
   agenda: { en: 'Agenda', ru: 'Встречи' },
   reports: { en: 'Reports', ru: 'Жалобы' },
@@ -14,7 +15,7 @@ const texts = {
   overview: { en: 'Overview', ru: 'Сводка' },
 };
 
-const SECTIONS = ['submissions', 'deals', 'agenda', 'reports', 'accounts', 'overview'] as const;
+const SECTIONS = ['submissions', 'prices', 'deals', 'agenda', 'reports', 'accounts', 'overview'] as const;
 
 @Component({
   selector: 'kv-curator-nav',
@@ -52,7 +53,7 @@ export class CuratorNav {
   protected readonly sections = SECTIONS;
   protected readonly waiting = computed((): Partial<Record<(typeof SECTIONS)[number], number>> => {
     const counts = this.counts();
-    return counts ? { ...counts, submissions: counts.submissions + counts.rechecks } : {};
+    return counts ? { ...counts, submissions: counts.submissions + counts.rechecks, prices: counts.priceRequests } : {};
   });
   protected readonly current = signal<HTMLElement | undefined>(undefined);
   private readonly row = viewChild.required<ElementRef<HTMLElement>>('row');

@@ -11,9 +11,17 @@ const texts = { heading: { en: 'Curator queue', ru: 'Куратор' } };
 @Component({
   selector: 'kv-curator-page',
   template: `
-    <kv-page width="full" [heading]="t().heading" [hideHeading]="isWide()" [fill]="fill()" [refresh]="refresh()">
+    <kv-page
+      width="full"
+      [heading]="t().heading"
+      [hideHeading]="isWide()"
+      [fill]="fill()"
+      [refresh]="refresh()"
+      [endless]="endless()"
+    >
       <kv-curator-nav slot="header" [counts]="counts()" />
       <div [class]="fill() ? 'filled' : 'stack ' + width()"><ng-content /></div>
+      <ng-content select="[slot=bar]" ngProjectAs="[slot=bar]" />
     </kv-page>
   `,
   styles: `
@@ -36,6 +44,7 @@ export class CuratorPage {
   readonly counts = input<DeskCounts>();
   readonly refresh = input<() => Promise<unknown>>();
   readonly width = input<'column' | 'wide'>('column');
+  readonly endless = input(false);
   readonly fill = input(false, { transform: booleanAttribute });
 
   protected readonly t = injectTexts(texts);

@@ -47,12 +47,15 @@ $colours: (
   --ion-color-primary: var(--kv-action-fill);
 }
 
-:root[data-theme='dark'] {
-  @include palette(2);
+// Paper is always light.
+@media screen {
+  :root[data-theme='dark'] {
+    @include palette(2);
+  }
 }
 
 // Until the app has read its own setting.
-@media (prefers-color-scheme: dark) {
+@media screen and (prefers-color-scheme: dark) {
   :root:not([data-theme]) {
     @include palette(2);
   }

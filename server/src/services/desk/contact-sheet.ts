@@ -14,7 +14,7 @@ import { inBulk } from '../../shared/bulk.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import { encodeCursor, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { encodeCursor, readByTime } from '../../shared/paging.ts';
 import type { Transactor } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { SUPPLIER } from '../access/suppliers.ts';
@@ -24,7 +24,7 @@ import { takersOf } from './claims.ts';
 import { approveListing } from './decisions.ts';
 import { flagsOf, type FlagNeeds } from './flags/flags.ts';
 import { askedFor } from './queue-filter.ts';
-import { waitingListings } from './queue.ts';
+import { OLDEST_SUBMISSION_FIRST, waitingListings } from './queue.ts';
 import { hasOpenReports } from './reports.ts';
 import { lastSeenVersion } from './review.ts';
 
@@ -56,21 +56,13 @@ export async function readContactSheet(
   { cursor, ...filter }: SheetQuery,
 ): Promise<ContactSheet> {
   const { db, clock } = needs;
-  const { items: candidates, nextCursor } = await readPage(
-    { cursor, limit: MOST_EXAMINED },
-    TimeCursor,
-    (after, limit) =>
-      waitingListings(db)
-        .selectAll()
-        .select([SUPPLIER.as('supplier'), hasOpenReports(db, curator).as('isReported')])
-        .select(HAS_DOCUMENTS.as('hasDocuments'))
-        .$narrowType<{ submittedAt: string }>()
-        .where(askedFor(curator, filter))
-        .$call(oldestFirst('submittedAt', 'id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.submittedAt, row.id],
-  );
+  const rows = waitingListings(db)
+    .selectAll()
+    .select([SUPPLIER.as('supplier'), hasOpenReports(db, curator).as('isReported'), HAS_DOCUMENTS.as('hasDocuments')])
+    .$narrowType<{ submittedAt: string }>()
+    .where(askedFor(curator, filter));
+  const examinable = { cursor, limit: MOST_EXAMINED };
+  const { items: candidates, nextCursor } = await readByTime(rows, OLDEST_SUBMISSION_FIRST, examinable);
   const ids = candidates.map(({ id }) => id);
   const takers = await takersOf(db, clock.now(), ids);
 

@@ -5,7 +5,7 @@ import type { Page } from '#shared/http/page';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
-import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
+import { readByTime } from '../../shared/paging.ts';
 import { nameOfSupplier, SUPPLIER, SUPPLIER_ID } from '../access/suppliers.ts';
 import { withTakers } from './claims.ts';
 import { askedFor } from './queue-filter.ts';
@@ -19,26 +19,19 @@ export const QUEUE_COLUMNS = ['id', 'listings.revision', 'title', 'type', 'dealK
 const IS_RESUBMITTED = sql<boolean>`(
   select count(decision) > 0 from listing_revisions where listing_id = listings.id)`;
 
+export const OLDEST_SUBMISSION_FIRST = { first: 'oldest', time: 'submittedAt', id: 'id' } as const;
+
 export async function listQueue(
   needs: Pick<Core, 'db' | 'clock'>,
   actor: Actor,
   query: QueueQuery,
 ): Promise<Page<QueueItem>> {
-  const page = await readPage(
-    query,
-    TimeCursor,
-    (after, limit) =>
-      waitingListings(needs.db)
-        .select([...QUEUE_COLUMNS, 'submittedAt'])
-        .select([IS_RESUBMITTED.as('isResubmitted'), SUPPLIER.as('supplier')])
-        .$narrowType<{ submittedAt: string }>()
-        .where(askedFor(actor, query))
-        .$call(oldestFirst('submittedAt', 'id', after))
-        .limit(limit)
-        .execute(),
-    (row) => [row.submittedAt, row.id],
-  );
-  return withTakers(needs, page);
+  const rows = waitingListings(needs.db)
+    .select([...QUEUE_COLUMNS, 'submittedAt'])
+    .select([IS_RESUBMITTED.as('isResubmitted'), SUPPLIER.as('supplier')])
+    .$narrowType<{ submittedAt: string }>()
+    .where(askedFor(actor, query));
+  return withTakers(needs, await readByTime(rows, OLDEST_SUBMISSION_FIRST, query));
 }
 
 const MOST_SUPPLIERS = 100;

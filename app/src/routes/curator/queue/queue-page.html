@@ -18,14 +18,23 @@
           }
         </details>
       }
+      @if (queue.items().length > 0 || work.filter.isOn()) {
+        <kv-queue-tools [(grouped)]="isGrouped" [now]="now()" />
+      }
       <kv-read-state shape="rows" [read]="queue.list" />
       @if (queue.items().length > 0) {
-        <div class="card flush">
-          @for (item of queue.items(); track item.id) {
-            <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
-          }
-        </div>
-        <kv-load-more [list]="queue.list" />
+        @if (!isGrouped()) {
+          <div class="card flush" [class.outdated]="queue.list.isOutdated()">
+            @for (item of queue.items(); track item.id) {
+              <kv-queue-row [item]="item" [now]="now()" [selected]="item.id === open()" />
+            }
+          </div>
+          <kv-load-more [list]="queue.list" />
+        }
+      } @else if (queue.list.value() && work.filter.isOn()) {
+        <kv-empty-state [heading]="t().noMatches">
+          <button type="button" class="btn" (click)="work.filter.clear()">{{ t().showAll }}</button>
+        </kv-empty-state>
       } @else if (queue.list.value()) {
         <kv-empty-state [icon]="icons.checkmarkDoneOutline" [heading]="t().empty" [text]="t().emptyText" />
       }

@@ -1,4 +1,4 @@
-import { afterRenderEffect, Component, computed, ElementRef, inject, input, viewChild } from '@angular/core';
+import { afterRenderEffect, Component, computed, ElementRef, inject, input, signal, viewChild } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -18,12 +18,13 @@ import { ReviewPanel } from '../review/review-panel';
 import { useShortcuts } from '../shortcuts';
 import { QueueRow } from './queue-row';
 import { queueTexts } from './queue-texts';
+import { QueueTools } from './queue-tools';
 
 @Component({
   selector: 'kv-queue-page',
   templateUrl: './queue-page.html',
   styleUrl: './queue-page.scss',
-  imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, ReviewPanel],
+  imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, QueueTools, ReviewPanel],
 })
 export class QueuePage {
   private readonly router = inject(Router);
@@ -37,6 +38,7 @@ export class QueuePage {
   protected readonly work = new DeskWork();
   protected readonly queue = this.work.submissions;
   protected readonly rechecks = this.work.rechecks;
+  protected readonly isGrouped = signal(false);
   protected readonly refresh = (): Promise<unknown> =>
     Promise.all([this.queue.list.reload(), this.rechecks.list.reload()]);
   protected readonly next = computed(() => this.work.nextFree(this.open()));

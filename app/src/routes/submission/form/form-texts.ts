@@ -104,5 +104,9 @@ export const formTexts = {
     en: (names: string[]) => `These ticks will be dropped until they are checked again: “${names.join('”, “')}”.`,
     ru: (names: string[]) => `До новой проверки пропадут отметки: «${names.join('», «')}».`,
   },
+  onlyTerms: {
+    en: 'Only the money terms differ: “Change the price” on the status screen would keep it in search.',
+    ru: 'Вы меняете только цену и платежи: кнопка «Изменить цену» на экране статуса оставит объявление в поиске.',
+  },
   revise: { en: 'Send to review', ru: 'Отправить на проверку' },
 } as const satisfies Texts;

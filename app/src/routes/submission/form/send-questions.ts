@@ -3,6 +3,7 @@ import { catchError, firstValueFrom, of } from 'rxjs';
 import { CHECK_KINDS, checksSurviving } from '#shared/listings/checks';
 import { checkNames, labelsOf } from '#shared/listings/fact-texts';
 import { placesApi } from '#shared/places/places-api';
+import { differsOnlyInTerms } from '#shared/price-requests/price-terms';
 import { Api } from '../../../services/api/api';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -49,15 +50,15 @@ export class SendQuestions {
   private async agreesToReview(): Promise<boolean> {
     const published = this.editor.base();
     if (published?.status !== 'published') return true;
-    const { reviseTitle: title, reviseWarning, ticksLost, revise: confirm } = this.t();
+    const { reviseTitle: title, reviseWarning, ticksLost, onlyTerms, revise: confirm } = this.t();
     const kept = checksSurviving(published, this.editor.form.value());
     const lost = CHECK_KINDS.filter((kind) => published.checks[kind] && !kept[kind]).map(
       (kind) => this.checkNames()[kind],
     );
-    return this.dialogs.confirm({
-      title,
-      message: lost.length > 0 ? `${reviseWarning} ${ticksLost(lost)}` : reviseWarning,
-      confirm,
-    });
+    const advice = [
+      lost.length > 0 && ticksLost(lost),
+      differsOnlyInTerms(published, this.editor.form.value()) && onlyTerms,
+    ];
+    return this.dialogs.confirm({ title, message: [reviseWarning, ...advice].filter(Boolean).join(' '), confirm });
   }
 }

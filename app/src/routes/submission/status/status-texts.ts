@@ -68,6 +68,7 @@ export const statusTexts = {
   deleteWarning: { en: 'This cannot be undone.', ru: 'Восстановить его будет нельзя.' },
 
   timeline: { en: 'Timeline', ru: 'История' },
+  repriced: { en: 'New terms published', ru: 'Опубликованы новые условия' },
   byOwner: { en: 'you', ru: 'вы' },
   byCurator: { en: 'curator', ru: 'куратор' },
   byService: { en: 'automatically', ru: 'автоматически' },

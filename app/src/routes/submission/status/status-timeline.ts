@@ -49,7 +49,7 @@ export class StatusTimeline {
   protected readonly steps = computed(() =>
     this.events.items().map((event) => ({
       ...event,
-      name: statusNames[event.to as ListingStatus],
+      name: event.from === event.to ? statusTexts.repriced : statusNames[event.to as ListingStatus],
       remarks: remarkLines(event.note, event.fieldRemarks ?? {}, this.language()),
       by: this.nameOf(event.byUserId),
     })),

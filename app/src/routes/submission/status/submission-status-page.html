@@ -23,6 +23,9 @@
     }
 
     @if (listing.status === 'published') {
+      @if (actions.includes('edit')) {
+        <kv-price-card [listing]="listing" />
+      }
       <div class="card">
         <div class="row">
           <span>{{ t().views }}</span><b>{{ listing.viewCount | number }}</b>

@@ -26,6 +26,7 @@ import { ReadState } from '../../../shared/states/read-state';
 import { SignInInvite } from '../../../shared/states/sign-in-invite';
 import { EvidenceCard } from '../evidence/evidence-card';
 import { NextStep, situationOf } from './next-step';
+import { PriceCard } from './price-card';
 import { statusTexts } from './status-texts';
 import { StatusTimeline } from './status-timeline';
 
@@ -42,6 +43,7 @@ import { StatusTimeline } from './status-timeline';
     NumberPipe,
     Page,
     Photo,
+    PriceCard,
     PricePipe,
     ReadState,
     RouterLink,
