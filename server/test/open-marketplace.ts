@@ -79,7 +79,8 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     curator,
     newPerson,
     newCurator,
-    publish: async (facts: Partial<ListingFacts> = {}, by = owner) => curator.approve(await by.submitListing(facts)),
+    publish: async (facts: Partial<ListingFacts> & { companyId?: string } = {}, by = owner) =>
+      curator.approve(await by.submitListing(facts)),
     codeFor: (email: string) =>
       terminal.findLast((line) => line.startsWith(`sign-in code for ${email}: `))?.split(': ')[1] ?? '',
 

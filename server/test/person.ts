@@ -97,12 +97,12 @@ export class Person {
     return (await this.call(filesApi.uploadPhoto, { file })).id;
   }
 
-  async draftListing(facts: Partial<ListingFacts> = {}) {
+  async draftListing(facts: Partial<ListingFacts> & { companyId?: string } = {}) {
     const photos = facts.photos ?? [await (this.#photo ??= this.uploadPhoto())];
     return this.call(listingsApi.create, { body: { ...OFFICE, ...facts, photos } });
   }
 
-  async submitListing(facts: Partial<ListingFacts> = {}) {
+  async submitListing(facts: Parameters<Person['draftListing']>[0] = {}) {
     return this.call(listingsApi.submit, { params: await this.draftListing(facts) });
   }
 

@@ -1,6 +1,7 @@
 import { accountsApi } from './accounts/accounts-api.ts';
 import { cabinetApi } from './cabinet/cabinet-api.ts';
 import { cityApi } from './city/city-api.ts';
+import { companiesApi } from './companies/companies-api.ts';
 import { dealsApi } from './deals/deals-api.ts';
 import { deskApi } from './desk/desk-api.ts';
 import { favouritesApi } from './favourites/favourites-api.ts';
@@ -39,5 +40,6 @@ export const api = {
   trust: trustApi,
   notifications: notificationsApi,
   savedSearches: savedSearchesApi,
+  companies: companiesApi,
   privacy: privacyApi,
 } as const satisfies Record<string, Endpoints>;

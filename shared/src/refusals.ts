@@ -1,5 +1,6 @@
 import { accountRefusals } from './accounts/account-refusals.ts';
 import { cabinetRefusals } from './cabinet/cabinet-refusals.ts';
+import { companyRefusals } from './companies/company-refusals.ts';
 import { dealRefusals } from './deals/deal-refusals.ts';
 import { deskRefusals } from './desk/desk-refusals.ts';
 import { favouriteRefusals } from './favourites/favourite-refusals.ts';
@@ -30,6 +31,7 @@ export const refusals = {
   ...deskRefusals,
   ...priceRequestRefusals,
   ...trustRefusals,
+  ...companyRefusals,
   ...savedSearchRefusals,
 } as const;
 

@@ -3,6 +3,7 @@ import type { Worker } from '../shared/jobs.ts';
 import { accountsJobs } from './accounts/accounts-jobs.ts';
 import { archivingJobs } from './archiving/expiry.ts';
 import { cityJobs } from './city/locate-listings.ts';
+import { companiesJobs } from './companies/companies-jobs.ts';
 import { dealsJobs } from './deals/deals-jobs.ts';
 import { deskJobs } from './desk/desk-jobs.ts';
 import { favouritesJobs } from './favourites/favourites-jobs.ts';
@@ -24,6 +25,7 @@ const JOBS = [
   accountsJobs,
   archivingJobs,
   cityJobs,
+  companiesJobs,
   dealsJobs,
   deskJobs,
   favouritesJobs,

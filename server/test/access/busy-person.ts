@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '#shared/api';
+import { AGENCY, askVerification, createCompany, hire, invite, removeMember } from '../actors/companies.ts';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
 import { csv } from '../import-files.ts';
@@ -77,7 +78,29 @@ async function actAsSeeker(market: Marketplace, anna: Person) {
   return buying;
 }
 
-/** Somebody who has used everything: as an owner, as a seeker and as a curator. */
+/** She is a sole trader, works in one agency, has left another, and is invited to a third. */
+async function actAsAgent(market: Marketplace, anna: Person) {
+  const own = await createCompany(anna, { name: `ИП ${ANNA.name}`, inn: '500100732259' });
+  await askVerification(anna, own, samplePdf(`${ANNA.name}.pdf`));
+  await anna.draftListing({ companyId: own.id, title: SIGNATURE });
+  await invite(anna, own, 'friend@example.com');
+
+  const agencyWith = async () => {
+    const admin = await market.newPerson('Директор');
+    return { admin, company: await createCompany(admin, AGENCY) };
+  };
+  const [present, former, other] = [await agencyWith(), await agencyWith(), await agencyWith()];
+  for (const { admin, company } of [present, former]) await hire(admin, company, anna);
+  await present.admin.draftListing({ companyId: present.company.id, title: 'Чужая работа коллеги' });
+  const photos = [await anna.uploadPhoto()];
+  const left = await market.publish({ companyId: former.company.id, photos }, anna);
+  const deal = await market.seeker.call(api.deals.start, { body: { listingId: left.id }, headers: repeatable() });
+  await sendMessage(market.seeker, deal, 'Чужая сделка прежней компании');
+  await removeMember(former.admin, former.company, anna);
+  await invite(other.admin, other.company, anna.email);
+}
+
+/** Somebody who has used everything: as an owner, as a seeker, as an agent and as a curator. */
 export async function busyPerson(market: Marketplace) {
   const { owner, seeker, curator } = market;
   const anna = await market.newCurator(ANNA.name, ANNA.email);
@@ -93,6 +116,7 @@ export async function busyPerson(market: Marketplace) {
   await sendMessage(seeker, curated, 'Чужая переписка');
   await anna.call(api.desk.take, { params: await owner.submitListing() });
   const records = { ...(await actAsOwner(market, anna)), buying: await actAsSeeker(market, anna), curated };
+  await actAsAgent(market, anna);
   await market.runJobs();
   return { anna, ...records };
 }

@@ -1,6 +1,7 @@
 import { api } from '#shared/api';
 import type { Endpoint } from '#shared/http/endpoint';
 import { sha256 } from '../../src/utils/hash.ts';
+import { AGENCY } from '../actors/companies.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
@@ -26,6 +27,8 @@ const SIGNED_IN = '401 ok ok ok ok';
 const CURATOR = '401 403 403 403 ok';
 const SEEKERS_OWN = '401 404 ok 404 404';
 const OWNERS_OWN = '401 404 404 ok 404';
+/** `company-access.spec.ts` asks as the invited person. */
+const INVITEES_OWN = '401 404 404 404 404';
 const OWNER_AND_CURATOR = '401 404 404 ok ok';
 /** On a published listing, whose existence is no secret. */
 const OWNER_IN_PUBLIC = '401 403 403 ok 403';
@@ -51,6 +54,11 @@ const favourite = ({ published }: World) => ({ params: { listingId: published.id
 const decision = (body: object) => (world: World) =>
   on('inReview', { body: { revision: world.inReview.revision, ...body } })(world);
 const onSeeker = (rest?: ValidRequest) => (world: World) => ({ params: { id: world.people.seeker.id }, ...rest });
+const onMember = (rest?: ValidRequest) => (world: World) => ({
+  params: { id: world.company.id, userId: world.team.colleague.id },
+  ...rest,
+});
+const verdict = (body?: object) => (world: World) => on('company', { body: { ...world.company, ...body } })(world);
 
 // prettier-ignore
 /** Written from the product's rules, not from the endpoints' `access`. An endpoint without a row fails the build and the test. */
@@ -229,6 +237,32 @@ const CASES: Cases = {
     change:   [SEEKERS_OWN, on('search', { body: { filter: { city: 'Казань' } } })],
     markSeen: [SEEKERS_OWN, on('search')],
     delete:   [SEEKERS_OWN, on('search')],
+  },
+  companies: {
+    create:              [SIGNED_IN, given({ body: AGENCY })],
+    lookUp:              [SIGNED_IN, given({ query: { inn: AGENCY.inn } })],
+    get:                 [ANYONE, on('company')],
+    listings:            [ANYONE, on('company')],
+    team:                [OWNERS_OWN, on('company')],
+    change:              [OWNERS_OWN, on('company', { body: { ...AGENCY, name: 'Новое имя' } })],
+    close:               ['401 404 404 409 404', on('company')],
+    invite:              [OWNERS_OWN, on('company', { body: { email: 'broker@example.com', role: 'broker' } })],
+    invitations:         [SIGNED_IN],
+    invitation:          [INVITEES_OWN, on('invitation')],
+    accept:              [INVITEES_OWN, on('invitation')],
+    dropInvitation:      [OWNERS_OWN, on('invitation')],
+    changeRole:          [OWNERS_OWN, onMember({ body: { role: 'admin' } })],
+    removeMember:        [OWNERS_OWN, onMember()],
+    moveIn:              [OWNERS_OWN, (world) => on('company', { body: { listingIds: [world.published.id] } })(world)],
+    assign:              [OWNERS_OWN, (world) => on('company', { body: { listingIds: [world.companyDraft.id], userId: world.team.colleague.id } })(world)],
+    addDocument:         [OWNERS_OWN, on('company', { file: samplePdf() })],
+    document:            [OWNER_AND_CURATOR, on('companyDocument')],
+    deleteDocument:      [OWNERS_OWN, on('companyDocument')],
+    requestVerification: [OWNERS_OWN, on('company')],
+    queue:               [CURATOR],
+    review:              [CURATOR, on('company')],
+    verify:              [CURATOR, verdict()],
+    return:              [CURATOR, verdict({ remark: 'Нужна доверенность' })],
   },
   // Last, since the files that deletion removes are not put back.
   privacy: { export: [SIGNED_IN], deleteMe: [SIGNED_IN] },

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../src/shared/database/database.ts';
 
 /** Copies the data aside, and gives a function that puts it back. That is much quicker than making it again. */
-export async function checkpoint(db: Database) {
+export async function checkpoint(db: Database, schema = 'saved') {
   const { rows: tables } = await sql<{ name: string; columns: string }>`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as columns from information_schema.columns
     where table_schema = 'public' and is_generated = 'NEVER' and is_updatable = 'YES'
@@ -13,24 +13,24 @@ export async function checkpoint(db: Database) {
   await sql
     .raw(
       `do $$ begin
-        create schema saved;
-        ${forEach(({ name }) => `create table saved.${name} as table ${name};`)}
+        create schema ${schema};
+        ${forEach(({ name }) => `create table ${schema}.${name} as table ${name};`)}
         alter table listings enable always trigger search_insert, enable always trigger search_delete;
       end $$`,
     )
     .execute(db);
   await sql
     .raw(
-      `create procedure saved.put_back() language plpgsql as $$ begin
+      `create procedure ${schema}.put_back() language plpgsql as $$ begin
         set local session_replication_role = replica;
         ${forEach(
           ({ name, columns }) => `
-          delete from ${name} live where live::text not in (select old::text from saved.${name} old);
-          insert into ${name} (${columns}) select ${columns} from saved.${name} old
+          delete from ${name} live where live::text not in (select old::text from ${schema}.${name} old);
+          insert into ${name} (${columns}) select ${columns} from ${schema}.${name} old
             where old::text not in (select live::text from ${name} live);`,
         )}
       end $$`,
     )
     .execute(db);
-  return async () => void (await sql`call saved.put_back()`.execute(db));
+  return async () => void (await sql.raw(`call ${schema}.put_back()`).execute(db));
 }

@@ -5,9 +5,10 @@ import { api } from '#shared/api';
 import { CompleteFacts, FACT_NAMES, type ListingFacts } from '#shared/listings/listing-facts';
 import { startDeal } from '../actors/deals.ts';
 import { sharedMarketplace } from '../marketplace.ts';
-import { OFFICE } from '../person.ts';
+import { OFFICE, type Person } from '../person.ts';
 import { ROLES, TRIALS } from './cases.ts';
 import { checkpoint } from './checkpoint.ts';
+import { moveEverythingIn } from './company-world.ts';
 import { CURSORS, NUMBERS, oddRequests } from './odd-requests.ts';
 import { send, wireOf } from './send.ts';
 import { buildWorld, type World } from './world.ts';
@@ -44,24 +45,38 @@ it('carries listings with the most extreme numbers allowed through review, searc
   await putBack();
 });
 
-it.each(TRIALS.map((trial, seed) => ({ ...trial, seed })))(
-  '$name answers odd input without a 5xx',
-  async ({ endpoint, statuses, requestIn, seed }) => {
-    const person = world.people[ROLES[statuses.indexOf('ok')] ?? 'owner'];
-    const valid = requestIn(world);
-    const isPaged = endpoint.query instanceof z.ZodObject && 'cursor' in endpoint.query.shape;
-    const pages = isPaged ? CURSORS.map((cursor) => wireOf(endpoint, { ...valid, query: { cursor } })) : [];
-    const samples = oddRequests(endpoint, valid).map((odd, index) =>
-      fc.sample(odd, { seed: seed * 1000 + index, numRuns: RUNS, unbiased: true }),
-    );
-    const faults = [];
-    for (const wire of [...pages, ...(await Promise.all(samples)).flat()]) {
-      const { status, text } = await send(person, wire);
-      const isRefusal = status >= 400 && status < 500 && /^\{"code":"\w+","message":".+/.test(text);
-      if (status >= 400 && !isRefusal)
-        faults.push(`${status} for ${JSON.stringify({ ...wire, payload: wire.payload?.toString() }).slice(0, 700)}`);
-      if (status < 400 && endpoint.method !== 'GET') await putBack();
+const SEEDED = TRIALS.map((trial, seed) => ({ ...trial, seed }));
+
+async function faultsOf(person: Person, { endpoint, requestIn, seed }: (typeof SEEDED)[number], undo = putBack) {
+  const valid = requestIn(world);
+  const isPaged = endpoint.query instanceof z.ZodObject && 'cursor' in endpoint.query.shape;
+  const pages = isPaged ? CURSORS.map((cursor) => wireOf(endpoint, { ...valid, query: { cursor } })) : [];
+  const samples = oddRequests(endpoint, valid).map((odd, index) =>
+    fc.sample(odd, { seed: seed * 1000 + index, numRuns: RUNS, unbiased: true }),
+  );
+  const faults = [];
+  for (const wire of [...pages, ...(await Promise.all(samples)).flat()]) {
+    const { status, text } = await send(person, wire);
+    const isRefusal = status >= 400 && status < 500 && /^\{"code":"\w+","message":".+/.test(text);
+    if (status >= 400 && !isRefusal)
+      faults.push(`${status} for ${JSON.stringify({ ...wire, payload: wire.payload?.toString() }).slice(0, 700)}`);
+    if (status < 400 && endpoint.method !== 'GET') await undo();
+  }
+  return faults;
+}
+
+it('answers the odd input of a colleague, a former one and another company without a 5xx', async () => {
+  await moveEverythingIn(market, world);
+  const undo = await checkpoint(market.services.db, 'moved_in');
+  const { colleague, former, rival } = world.team;
+  for (const trial of SEEDED.filter(({ name }) => /^(companies|listings|cabinet|trust)\./.test(name))) {
+    for (const person of [colleague, trial.seed % 2 ? former : rival]) {
+      expect(await faultsOf(person, trial, undo), trial.name).toEqual([]);
     }
-    expect(faults).toEqual([]);
-  },
-);
+  }
+  await putBack();
+}, 120_000);
+
+it.each(SEEDED)('$name answers odd input without a 5xx', async (trial) => {
+  expect(await faultsOf(world.people[ROLES[trial.statuses.indexOf('ok')] ?? 'owner'], trial)).toEqual([]);
+});

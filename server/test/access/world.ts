@@ -15,6 +15,7 @@ import { previewFile, writeImport } from '../actors/imports.ts';
 import { csv, zip } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
 import { samplePhoto } from '../person.ts';
+import { makeCompany } from './company-world.ts';
 
 /** Each occurs in one place only, so finding it in a reply shows what was told. */
 export const SECRETS = {
@@ -129,6 +130,7 @@ export async function buildWorld(market: Marketplace) {
   return {
     ...listings,
     ...deals,
+    ...(await makeCompany(market)),
     people,
     suspended,
     photo: await samplePhoto(3),

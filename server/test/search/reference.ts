@@ -101,6 +101,7 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       same(filter.city, row.city) &&
       same(filter.metroStation, row.metroStation) &&
       same(filter.street, row.address.split(', ')[1]) &&
+      same(filter.offeredBy, row.offeredBy ?? 'owner') &&
       same(filter.tenanted, row.dealKind === 'sale' && Boolean(row.tenantRent || row.tenantLeaseEnd)) &&
       among(filter.types, row.type) &&
       among(filter.buildingClasses, row.buildingClass) &&

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Membership } from '../companies/membership.ts';
 import { LANGUAGES } from '../language/language.ts';
 import { Id, Instant, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
@@ -21,6 +22,7 @@ export const User = z.object({
   name: z.string().describe('Empty until Profile setup'),
   phone: z.string().describe('E.164; empty until Profile setup'),
   role: z.enum(['user', 'curator']),
+  memberships: z.array(Membership).describe('The companies in which they work'),
   language: z.enum(LANGUAGES),
   consentAt: Instant.nullable().describe('Null until Profile setup'),
   suspendedReason: z.string().nullable(),

@@ -3,11 +3,13 @@ import { pageOf, PageQuery } from '../http/page.ts';
 import { LISTING_STATUSES } from '../listings/listing-workflow.ts';
 import { Listing } from '../listings/listing.ts';
 import { PriceRequest } from '../price-requests/price-request.ts';
-import { text } from '../validation/fields.ts';
+import { Id, text } from '../validation/fields.ts';
 
 /** A listing as its owner's lists show it. */
 export const MyListing = Listing.pick({
   id: true,
+  ownerId: true,
+  companyId: true,
   status: true,
   revision: true,
   actions: true,
@@ -34,6 +36,9 @@ export type MyListing = z.output<typeof MyListing>;
 export const MyListingsFilter = z.object({
   q: text(200).optional().describe('Words of the title, address, cadastral number or imported id'),
   status: z.enum(LISTING_STATUSES).optional(),
+  companyId: Id.optional().describe('All the listings of one of my companies, colleagues’ too'),
+  ownerId: Id.optional().describe('Those for which this member is responsible'),
+  isPrivate: z.literal('true').optional().describe('Only those in no company'),
 });
 export type MyListingsFilter = z.output<typeof MyListingsFilter>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { hasSittingTenant } from '../listings/fact-groups.ts';
+import type { ListingFacts } from '../listings/listing-facts.ts';
 import { Id, Instant } from '../validation/fields.ts';
 import { PARTIES, type DealStage, type Party } from './deal-workflow.ts';
 
@@ -9,6 +10,7 @@ export const CHECKLIST_ITEMS = [
   'floor_plan',
   'tenant_lease',
   'owner_details',
+  'agent_authority',
   'seeker_details',
   'draft_contract',
   'handover_act',
@@ -48,7 +50,7 @@ export type ChecklistItem = z.output<typeof ChecklistItem>;
 interface DealFacts {
   kind: 'purchase' | 'rent';
   terms: { termMonths: number | null };
-  listing: Parameters<typeof hasSittingTenant>[0];
+  listing: Parameters<typeof hasSittingTenant>[0] & Pick<ListingFacts, 'offeredBy'>;
 }
 
 /** Civil Code, article 651: a lease of a year or more is registered by the state. */
@@ -60,6 +62,7 @@ const requirements: Record<ItemName, { owedBy: Party; afterSigning?: true; when?
   floor_plan: { owedBy: 'owner' },
   tenant_lease: { owedBy: 'owner', when: ({ kind, listing }) => kind === 'purchase' && hasSittingTenant(listing) },
   owner_details: { owedBy: 'owner' },
+  agent_authority: { owedBy: 'owner', when: ({ listing }) => listing.offeredBy === 'agent' },
   seeker_details: { owedBy: 'seeker' },
   draft_contract: { owedBy: 'curator' },
   handover_act: { owedBy: 'owner', afterSigning: true },

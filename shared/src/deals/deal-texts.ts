@@ -67,6 +67,7 @@ export const itemNames: Record<ItemName, Text> = {
   floor_plan: { en: 'Floor plan', ru: 'План помещения' },
   tenant_lease: { en: 'Current lease', ru: 'Действующий договор аренды' },
   owner_details: { en: 'Owner’s details and authority', ru: 'Реквизиты и полномочия собственника' },
+  agent_authority: { en: 'Agent’s authority', ru: 'Полномочия агента' },
   seeker_details: { en: 'Applicant’s details and authority', ru: 'Реквизиты и полномочия заявителя' },
   draft_contract: { en: 'Draft contract', ru: 'Проект договора' },
   handover_act: { en: 'Handover certificate', ru: 'Акт приёма-передачи' },

@@ -7,6 +7,7 @@ export const DeskCounts = z.object({
   rechecks: z.int().describe('Published listings with new evidence'),
   priceRequests: z.int(),
   deals: z.int(),
+  companies: z.int().optional(),
   reports: z.int(),
 });
 export type DeskCounts = z.output<typeof DeskCounts>;

@@ -1,7 +1,7 @@
 import type { Text } from '../language/language.ts';
 import { factLabels } from '../listings/fact-texts.ts';
 
-const { pointSource, floorPlan, buildingId, unit, minAreaM2, availableFrom, ...factColumns } = factLabels;
+const { pointSource, floorPlan, offeredBy, buildingId, unit, minAreaM2, availableFrom, ...factColumns } = factLabels;
 
 /** What a spreadsheet's column can hold. These names are also the headers of the template and the export. */
 export const importFieldNames = {

@@ -1,7 +1,16 @@
 import type { Language, Text } from '../language/language.ts';
 import { formatMoney, formatNumber } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
-import { conditionNames, factUnits, NO, NOT_STATED, pointSourceNames, vatNames, YES } from './fact-texts.ts';
+import {
+  conditionNames,
+  factUnits,
+  NO,
+  NOT_STATED,
+  offererNames,
+  pointSourceNames,
+  vatNames,
+  YES,
+} from './fact-texts.ts';
 import type { FactName, ListingFacts } from './listing-facts.ts';
 import { dealKindNames, formatPrice, typeNames } from './listing-texts.ts';
 
@@ -28,6 +37,7 @@ const FORMATS: { [Name in FactName]?: Format<Stated<Name>> } = {
   type: named(typeNames),
   dealKind: named(dealKindNames),
   pointSource: named(pointSourceNames),
+  offeredBy: named(offererNames),
   vat: named(vatNames),
   condition: named(conditionNames),
   lat: degrees,

@@ -24,6 +24,7 @@ export const factLabels: Record<FactName, Text> = {
   unit: { en: 'Unit number', ru: 'Номер помещения' },
   minAreaM2: { en: 'Smallest part', ru: 'Минимальный блок' },
   availableFrom: { en: 'Available from', ru: 'Свободно с' },
+  offeredBy: { en: 'Offered by', ru: 'Кто предлагает' },
   vat: { en: 'VAT', ru: 'НДС' },
   vatPct: { en: 'VAT rate', ru: 'Ставка НДС' },
   runningCosts: { en: 'Running costs', ru: 'Эксплуатационные расходы' },
@@ -87,6 +88,11 @@ export const conditionNames: NamesOf<'condition'> = {
   needs_repair: { en: 'Needs repair', ru: 'Нужен ремонт' },
   finished: { en: 'Finished', ru: 'С отделкой' },
   furnished: { en: 'Furnished', ru: 'С отделкой и мебелью' },
+};
+
+export const offererNames: NamesOf<'offeredBy'> = {
+  owner: { en: 'Owner', ru: 'Собственник' },
+  agent: { en: 'Agent', ru: 'Агент' },
 };
 
 export const pointSourceNames: NamesOf<'pointSource'> = {

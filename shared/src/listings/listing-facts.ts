@@ -19,6 +19,8 @@ export const FEATURES = [
 ] as const;
 export type Feature = (typeof FEATURES)[number];
 
+export const OFFERERS = ['owner', 'agent'] as const;
+
 export const MAX_PHOTOS = 15;
 const MIN_DESCRIPTION = 30;
 
@@ -70,6 +72,7 @@ export const ListingFacts = z.object({
   price: essentials.price.nullable(),
   photos: Photos,
   floorPlan: Id.nullable(),
+  offeredBy: z.enum(OFFERERS).nullable().describe('Left empty, it is the owner'),
 
   buildingId: Id.nullable().describe('One of the owner’s buildings. A unit has its building’s address and point'),
   unit: text(40).nullable().describe('Its name in the building, such as 405'),

@@ -11,7 +11,8 @@ export type FieldRemarks = z.output<typeof FieldRemarks>;
 
 export const Listing = ListingFacts.extend({
   id: Id,
-  ownerId: Id,
+  ownerId: Id.describe('In a company, the responsible member'),
+  companyId: Id.nullable(),
   status: z.enum(LISTING_STATUSES),
   revision: z.int(),
   actions: (z.array(z.string()) as z.ZodType<ListingAction[]>).describe('What the caller may do now'),

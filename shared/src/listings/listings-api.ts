@@ -48,7 +48,11 @@ export const listingsApi = {
     path: '/listings',
     access: 'user',
     summary: 'Create a draft, which may be incomplete',
-    body: ListingFacts.partial(),
+    body: ListingFacts.partial().extend({
+      companyId: Id.nullish().describe(
+        'One of my companies. Its listing is an agent’s unless offeredBy says otherwise',
+      ),
+    }),
     creates: true,
     response: Listing,
   },

@@ -45,6 +45,14 @@ const ADVICE: Partial<Record<NotificationKind, Text>> = {
     en: 'If the offer still stands, restore the listing and submit it again.',
     ru: 'Если оно актуально, верните его из архива и отправьте на проверку.',
   },
+  company_member_left: {
+    en: 'Their listings and deals have passed to an admin.',
+    ru: 'Его объявления и сделки перешли администратору.',
+  },
+  company_member_suspended: {
+    en: 'Their listings are archived. Assign them to somebody else, and submit them again.',
+    ru: 'Его объявления в архиве. Поручите их другому сотруднику и отправьте на проверку.',
+  },
   deal_request_reminder: {
     en: 'Accept or decline it, or it will lapse.',
     ru: 'Примите или отклоните её, иначе она отменится сама.',
@@ -85,5 +93,6 @@ export function screenOf({ kind, dealId, listingId }: Pick<Notification, 'kind' 
   if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
   if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
-  return kind in gatheredKinds ? '/cabinet' : '/account';
+  if (kind in gatheredKinds) return '/cabinet';
+  return notificationKinds[kind].topic === 'company' ? screens.team : '/account';
 }

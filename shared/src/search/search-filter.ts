@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Text } from '../language/language.ts';
 import { CHECK_KINDS } from '../listings/checks.ts';
-import { DEAL_KINDS, FEATURES, ListingFacts, PROPERTY_TYPES } from '../listings/listing-facts.ts';
+import { DEAL_KINDS, FEATURES, ListingFacts, OFFERERS, PROPERTY_TYPES } from '../listings/listing-facts.ts';
 import { BUSINESSES } from '../trust/business-profiles.ts';
 import { Id, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
@@ -108,6 +108,7 @@ const FILTER_GROUPS = {
   condition: { conditions: z.array(Condition).max(20).describe('Any of these') },
   checks: { checks: z.array(z.enum(CHECK_KINDS)).max(20).describe('A curator verified all of these') },
   tenanted: { tenanted: z.boolean().describe('For sale with a sitting tenant, or not') },
+  offeredBy: { offeredBy: z.enum(OFFERERS).describe('A listing that does not say is its owner’s') },
   except: { exceptId: Id.describe('Leaves this listing out, as among those similar to it') },
 };
 export type FilterGroup = keyof typeof FILTER_GROUPS;

@@ -4,4 +4,7 @@ export const screens = {
   listing: (id: string): string => `/listings/${id}`,
   submission: (id: string): string => `/submissions/${id}`,
   deal: (id: string): string => `/deals/${id}`,
+  company: (id: string): string => `/companies/${id}`,
+  team: '/team',
+  invitation: (id: string): string => `/invitations/${id}`,
 } as const;

@@ -9,6 +9,7 @@ export const StatusEvent = z.object({
   from: z.string().nullable().describe('Null when the record was created'),
   to: z.string().describe('The same as `from` when a price request was approved'),
   byUserId: Id.nullable().describe('Null when the service itself made the step'),
+  isByOwner: z.boolean().optional().describe('The step was made for the owning side, whoever stands on it now'),
   note: z.string().nullable(),
   fieldRemarks: FieldRemarks.nullable().describe('On the return of a listing'),
   at: Instant,

@@ -8,17 +8,16 @@ interface Transition {
 
 type Table = Readonly<Record<string, Transition>>;
 type State<T extends Table> = T[keyof T]['from'][number] | T[keyof T]['to'];
-type Role<T extends Table> = T[keyof T]['by'][number];
 
 export interface Workflow<T extends Table> {
   readonly table: T;
   /** The actions open to someone with these roles. */
-  actions(state: State<T>, roles: readonly Role<T>[]): (keyof T & string)[];
+  actions(state: State<T>, roles: readonly string[]): (keyof T & string)[];
   /** The step that an action makes. Refuses the wrong person, then the wrong state. */
   take<Action extends keyof T>(
     action: Action,
     state: State<T>,
-    roles: readonly Role<T>[],
+    roles: readonly string[],
   ): { from: State<T>; to: T[Action]['to'] };
 }
 

@@ -10,6 +10,7 @@ import { notificationsApi } from '#shared/notifications/notifications-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
+import { Session } from '../../services/session/session';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { TextPipe } from '../../shared/language/pipes';
@@ -18,6 +19,7 @@ import { ReadState } from '../../shared/states/read-state';
 import { inboxTexts } from './inbox-texts';
 
 const TOPICS = Object.entries(NOTIFICATION_TOPICS).map(([topic, name]) => ({
+  topic,
   name,
   kinds: NOTIFICATION_KINDS.filter((kind) => notificationKinds[kind].topic === topic),
 }));
@@ -39,7 +41,7 @@ const TOPICS = Object.entries(NOTIFICATION_TOPICS).map(([topic, name]) => ({
       <kv-read-state [read]="settings" />
       @if (settings.value()) {
         <p class="muted">{{ t().settingsAdvice }}</p>
-        @for (topic of topics; track $index) {
+        @for (topic of topics(); track $index) {
           @let mailed = countMailed(topic.kinds);
           <section class="card">
             <label class="tick">
@@ -76,7 +78,10 @@ const TOPICS = Object.entries(NOTIFICATION_TOPICS).map(([topic, name]) => ({
 export class MailSettingsPage {
   private readonly api = inject(Api);
   protected readonly t = injectTexts({ ...commonTexts, ...inboxTexts });
-  protected readonly topics = TOPICS;
+  private readonly session = inject(Session);
+  protected readonly topics = computed(() =>
+    TOPICS.filter(({ topic }) => topic !== 'company' || this.session.memberships().length > 0),
+  );
   protected readonly headlines = notificationKinds;
   protected readonly saving = injectWrite();
   protected readonly settings = injectRead(() => this.api.call(notificationsApi.settings));

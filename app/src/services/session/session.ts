@@ -23,6 +23,8 @@ export class Session {
   });
   readonly userId = computed(() => this.user()?.id ?? null);
   readonly isCurator = computed(() => this.user()?.role === 'curator');
+  /** A user whom an older version stored has none. */
+  readonly memberships = computed(() => this.user()?.memberships ?? []);
   /** Signed in, with Profile setup done. */
   readonly isReady = computed(() => !!this.user()?.consentAt);
 

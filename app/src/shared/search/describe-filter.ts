@@ -36,6 +36,8 @@ const texts = {
   yield: { en: (n: string) => `Yield from ${n}%`, ru: (n: string) => `Доходность от ${n}\u00a0%` },
   tenanted: { en: 'With a tenant', ru: 'С арендатором' },
   vacant: { en: 'Without a tenant', ru: 'Без арендатора' },
+  fromOwner: { en: 'From the owner', ru: 'От собственника' },
+  fromAgent: { en: 'From an agent', ru: 'От агента' },
   except: { en: 'Without the original listing', ru: 'Без исходного объявления' },
   everything: { en: 'All premises', ru: 'Все помещения' },
 } as const satisfies Texts;
@@ -96,6 +98,7 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     condition: () => filter.conditions?.map((condition) => conditionNames[condition][language]).join(', '),
     checks: () => `${t.checked}: ${filter.checks?.map((kind) => checkNames[kind][language]).join('; ')}`,
     tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
+    offeredBy: () => (filter.offeredBy === 'agent' ? t.fromAgent : t.fromOwner),
     except: () => t.except,
   };
   return descriptions[group]() ?? '';

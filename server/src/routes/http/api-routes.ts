@@ -1,6 +1,7 @@
 import { accountsRoutes } from './accounts.ts';
 import { cabinetRoutes } from './cabinet.ts';
 import { cityRoutes } from './city.ts';
+import { companiesRoutes } from './companies.ts';
 import { dealsRoutes } from './deals.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
@@ -23,6 +24,7 @@ export const API_ROUTES = [
   accountsRoutes,
   cabinetRoutes,
   cityRoutes,
+  companiesRoutes,
   dealsRoutes,
   deskRoutes,
   favouritesRoutes,

@@ -10,7 +10,8 @@ import { serve } from './serving/serve.ts';
 
 export function listingsRoutes(app: FastifyInstance, services: Services): void {
   serve(app, listingsApi, {
-    create: ({ actor, body, transact }) => transact((work) => createListing(work, actor, body)),
+    create: ({ actor, body: { companyId, ...facts }, transact }) =>
+      transact((work) => createListing(work, actor, facts, { companyId })),
     get: ({ actor, visitor, params }) => viewListing(services, actor, visitor.installId, params.id),
     change: ({ actor, params, body, transact }) => transact((work) => changeListing(work, actor, params.id, body)),
     delete: ({ actor, params, transact }) => transact((work) => deleteDraft(work, actor, params.id)),

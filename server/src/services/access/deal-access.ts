@@ -3,13 +3,15 @@ import type { User } from '#shared/accounts/user';
 import type { Party, Side } from '#shared/deals/deal-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
+import { membersOf } from './membership.ts';
 import { inNameOf, judgedBy, ownedBy, recipientsOf, rolesIn, type Owned } from './ownership.ts';
 
 type Sides = Owned & { seekerId?: string };
 
-/** On their own deal a curator is an ordinary user. A stranger has no part. */
+/** On their own deal a curator is an ordinary user. A stranger has no part, and neither has the owner's colleague. */
 export function partyIn(deal: Sides, actor: Actor): Party | undefined {
-  return actor.id === deal.seekerId ? 'seeker' : rolesIn(deal, actor)[0];
+  if (actor.id === deal.seekerId) return 'seeker';
+  return rolesIn(deal, actor).find((role) => role === 'owner' || role === 'curator');
 }
 
 /** The side for which somebody acted, in the history of a deal or a listing. */
@@ -47,5 +49,7 @@ export function isNoRival(userId: Expression<unknown> | string): RawBuilder<bool
 
 /** For `users` joined with `deals`. A curator who may no longer see the deal hears no more of it. */
 export function mayHearOfDeal(role: Expression<User['role']>): RawBuilder<boolean> {
-  return sql`(users.id in (seeker_id, owner_id) or (${role} = 'curator' and ${isNoRival(sql.ref('users.id'))}))`;
+  const isMember = sql`users.id in ${membersOf(sql`deals.company_id`)}`;
+  return sql`(users.id = seeker_id or (users.id = owner_id and (deals.company_id is null or ${isMember}))
+    or (users.id = curator_id and ${role} = 'curator' and ${isNoRival(sql.ref('users.id'))}))`;
 }

@@ -27,10 +27,13 @@ function mailOf(to: string, code: string, language: Language): Mail {
   return { ...mail, to, terminalLine: `sign-in code for ${to}: ${shown}` };
 }
 
-export function byEmail({ settings, mailer }: Core & WithMailer, email: string): CodeCarrier {
-  const domains = settings.ALLOWED_EMAIL_DOMAINS;
+export function requireAllowedDomain({ ALLOWED_EMAIL_DOMAINS: domains }: Core['settings'], email: string): void {
   if (domains.length > 0 && !domains.some((domain) => email.endsWith(`@${domain}`))) {
     throw new Refusal('email_domain_not_allowed');
   }
+}
+
+export function byEmail({ settings, mailer }: Core & WithMailer, email: string): CodeCarrier {
+  requireAllowedDomain(settings, email);
   return { identifier: email, send: (code, language) => mailer.send(mailOf(email, code, language)) };
 }

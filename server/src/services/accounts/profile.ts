@@ -8,13 +8,14 @@ import type { Database } from '../../shared/database/database.ts';
 import type { SignInMethod } from '../../shared/database/tables/accounts.ts';
 import type { Settings } from '../../shared/settings.ts';
 import type { Work } from '../../shared/work.ts';
+import { MEMBERSHIPS } from '../access/membership.ts';
 import { userRole } from './curators.ts';
 
 export function readUser(db: Database, settings: Settings, id: string): Promise<User> {
   return db
     .selectFrom('users')
     .select(['id', 'email', 'name', 'phone', 'language', 'consentAt', 'suspendedReason', 'createdAt'])
-    .select(userRole(settings).as('role'))
+    .select([userRole(settings).as('role'), MEMBERSHIPS.as('memberships')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
 }

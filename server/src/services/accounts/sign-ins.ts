@@ -10,6 +10,7 @@ import { outageOf } from '../../shared/outage.ts';
 import { readByTime } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
+import { MEMBERSHIPS } from '../access/membership.ts';
 import { recheckStreams } from '../live/announce.ts';
 import { userRole } from './curators.ts';
 
@@ -56,7 +57,7 @@ export async function authenticate(core: Needs, token: string): Promise<SignedIn
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
     .select(['users.id', 'signIns.id as signInId', 'suspendedReason', 'consentAt', 'lastSeenAt'])
-    .select(userRole(core.settings).as('role'))
+    .select([userRole(core.settings).as('role'), MEMBERSHIPS.as('memberships')])
     .where('tokenHash', '=', sha256(token))
     .where(isAlive(core))
     .executeTakeFirst();

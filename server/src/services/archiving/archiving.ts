@@ -39,7 +39,7 @@ export async function archiveListing(
   if (!isOwner) await resolveListingReports(work, actor, id, note);
   await cancelListingDeals(work, id, actor);
   await notify(work, {
-    kind: 'listing_archived',
+    kind: isOwner ? 'listing_archived_by_admin' : 'listing_archived',
     to: recipientsOf(listing),
     by: actor.id,
     listingId: id,

@@ -14,7 +14,7 @@ import { markStore } from '../storage/own-store.ts';
 import { checkBackup, requireEmpty } from './check-backup.ts';
 import { loadBackup } from './load-backup.ts';
 import type { Contents } from './manifest.ts';
-import { deleteAgain, endAllSignIns, revokeAgain, suspendAgain } from './take-away-again.ts';
+import { deleteAgain, endAllSignIns, removeMembersAgain, revokeAgain, suspendAgain } from './take-away-again.ts';
 
 export interface Restored extends Contents {
   takenAt: string;
@@ -58,6 +58,7 @@ export async function restore(settings: Settings, path: string, options: Restore
       if (!keepSignIns) await endAllSignIns(work);
       const stores = [store, ...oldStores];
       const revokedAgain = await revokeAgain(work, stores);
+      await removeMembersAgain(work, stores);
       // Before deleting, so that an account which left while suspended is remembered as such.
       const suspendedAgain = await suspendAgain(work, stores);
       return { ...contents, revokedAgain, suspendedAgain, deleted: await deleteAgain(work, stores) };

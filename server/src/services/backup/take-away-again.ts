@@ -2,11 +2,13 @@ import type { User } from '#shared/accounts/user';
 import type { Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { deleteGrant } from '../accounts/curators.ts';
+import { depart } from '../companies/leaving.ts';
 import { takeOffMarket } from '../desk/suspension.ts';
 import { closeAccount } from '../privacy/deletion.ts';
 import type { FileStore } from '../storage/file-store.ts';
 import {
   deletionKey,
+  departureKey,
   liftingKey,
   queueTombstone,
   readTombstone,
@@ -78,7 +80,17 @@ export async function revokeAgain(work: Work, stores: FileStore[]): Promise<stri
   return revoked;
 }
 
+/** Ends the restored memberships that ended after the backup. */
+export async function removeMembersAgain(work: Work, stores: FileStore[]): Promise<void> {
+  for (const { companyId, userId, joinedAt } of await work.tx.selectFrom('companyMembers').selectAll().execute()) {
+    const leftAt = await latestTombstone(stores, departureKey(companyId, userId));
+    if (leftAt !== undefined && leftAt >= joinedAt) await depart(work, companyId, userId);
+  }
+}
+
+/** An invitation is a way in too, and may have been withdrawn since. */
 export async function endAllSignIns({ tx }: Work): Promise<void> {
+  await tx.deleteFrom('companyInvitations').execute();
   await tx.deleteFrom('signIns').execute();
   await tx.deleteFrom('signInCodes').execute();
 }

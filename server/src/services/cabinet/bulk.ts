@@ -33,6 +33,7 @@ export function actInBulk(
 
 /** The copy is other premises, so it leaves the cadastral facts behind. */
 export async function copyListing(work: Work, actor: Actor, id: string): Promise<Listing> {
-  const facts = factsOf(await lockOwnListing(work, actor, id));
-  return createListing(work, actor, { ...facts, cadastralNumber: null, cadastralValue: null });
+  const listing = await lockOwnListing(work, actor, id);
+  const facts = { ...factsOf(listing), cadastralNumber: null, cadastralValue: null };
+  return createListing(work, actor, facts, { companyId: listing.companyId });
 }

@@ -8,7 +8,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
 import { readPage } from '../../shared/paging.ts';
-import { ownedBy } from '../access/ownership.ts';
+import { inNameOf, ownedBy, privatelyOwnedBy, rolesIn, seenBy } from '../access/ownership.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
 import { unsettledRequests } from '../price-requests/request-rows.ts';
 import { orderingOf } from './ordering.ts';
@@ -24,17 +24,20 @@ const externalId = sql<string | null>`(select external_id from listing_sources w
 
 const searchedText = sql`concat_ws(' ', title, city, address, cadastral_number, ${externalId})`;
 
-export function selectMyListings(db: Database, actor: Actor, { q = '', status, ids }: Selection): Mine {
+export function selectMyListings(db: Database, actor: Actor, selection: Selection): Mine {
+  const { q = '', status, ids, companyId, ownerId, isPrivate } = selection;
   return db
     .selectFrom('listings')
-    .where(ownedBy(actor))
-    .where((row) => row.and({ status }))
+    .where(companyId ? seenBy(actor) : isPrivate ? privatelyOwnedBy(actor) : ownedBy(actor))
+    .where(ownerId ? inNameOf(ownerId) : sql.lit(true))
+    .where((row) => row.and({ status, companyId }))
     .$if(ids !== undefined, (mine) => mine.where(sql<boolean>`listings.id = any(${ids}::uuid[])`))
     .where(hasWords(searchedText, q));
 }
 
 export async function pageOfMine(
   { db, clock, settings }: Needs,
+  actor: Actor,
   mine: Mine,
   { sort = 'updatedAt', order = 'desc', ...query }: MyListingsQuery,
 ): Promise<Page<MyListing>> {
@@ -58,15 +61,15 @@ export async function pageOfMine(
   );
   const priceRequests = await unsettledRequests(db, page.items);
   const items = page.items.map((listing) => {
-    const actions = listingActions(listing, ['owner']);
+    const actions = listingActions(listing, rolesIn(listing, actor));
     const needs = actions.includes('submit') ? Object.keys(submissionProblems(settings, listing)) : [];
     return { ...listing, actions, needs, priceRequest: priceRequests.get(listing.id) ?? null };
   });
   return { ...page, items };
 }
 
-async function countByStatus(db: Database, actor: Actor, q: string | undefined): Promise<MyListings['counts']> {
-  const rows = await selectMyListings(db, actor, { q })
+async function countByStatus(db: Database, actor: Actor, filter: MyListingsFilter): Promise<MyListings['counts']> {
+  const rows = await selectMyListings(db, actor, { ...filter, status: undefined })
     .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
     .groupBy('status')
     .execute();
@@ -75,6 +78,6 @@ async function countByStatus(db: Database, actor: Actor, q: string | undefined):
 }
 
 export async function listMyListings(needs: Needs, actor: Actor, query: MyListingsQuery): Promise<MyListings> {
-  const page = await pageOfMine(needs, selectMyListings(needs.db, actor, query), query);
-  return { ...page, counts: await countByStatus(needs.db, actor, query.q) };
+  const page = await pageOfMine(needs, actor, selectMyListings(needs.db, actor, query), query);
+  return { ...page, counts: await countByStatus(needs.db, actor, query) };
 }

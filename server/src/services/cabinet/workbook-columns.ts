@@ -28,6 +28,7 @@ const LEFT_OUT: readonly string[] = [
   ...FIRST,
   'pointSource',
   'floorPlan',
+  'offeredBy',
   'buildingId',
   'unit',
   'minAreaM2',

@@ -60,12 +60,14 @@ export async function loadState(db: Database, deal: DealRow): Promise<LoadedStat
   };
 }
 
-const CURATORS_NAME = sql<string | null>`
-  (select nullif(name, '') from users where users.id = author_id and author_party = 'curator')`;
+/** Several people may write for the curators or for a company, so their lines are signed. */
+const AUTHORS_NAME = sql<string | null>`
+  (select nullif(name, '') from users where users.id = author_id and (author_party = 'curator'
+    or (author_party = 'owner' and exists (select from deals where deals.id = deal_id and company_id is not null))))`;
 
 export function selectLines(
   db: Database,
   dealId: string,
 ): SelectQueryBuilder<Tables, 'dealMessages', DealMessage & { seq: number }> {
-  return db.selectFrom('dealMessages').selectAll().select(CURATORS_NAME.as('authorName')).where('dealId', '=', dealId);
+  return db.selectFrom('dealMessages').selectAll().select(AUTHORS_NAME.as('authorName')).where('dealId', '=', dealId);
 }

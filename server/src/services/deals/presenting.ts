@@ -29,6 +29,9 @@ export function selectDeals(db: Database, actor: Actor): SelectQueryBuilder<Tabl
       sql.raw<Person>(person('seeker_id')).as('seeker'),
       sql.raw<Person>(person('owner_id')).as('owner'),
       sql.raw<Person | null>(person('curator_id')).as('curator'),
+      sql<string | null>`(select nullif(name, '') from companies where companies.id = deals.company_id)`.as(
+        'companyName',
+      ),
       sql<number>`deals.message_count - coalesce(${read}, 0)`.as('unreadCount'),
     ]);
 }

@@ -70,7 +70,7 @@ async function lockReport({ tx }: Work, actor: Actor, id: string, orElse?: Resol
   );
   if (status === 'open' || status === orElse) return;
   const closing = { what: CLOSINGS[status], byUserId: resolvedBy };
-  throw await staleDecision(tx, actor, { id, ownerId: subjectUserId }, 'wrong_state', closing);
+  throw await staleDecision(tx, actor, { id, ownerId: subjectUserId, companyId: null }, 'wrong_state', closing);
 }
 
 async function saveReport({ tx }: Work, id: string, update: Updateable<Tables['reports']>): Promise<Report> {

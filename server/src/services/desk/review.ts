@@ -4,7 +4,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import { isNotOwnerOf, requireRole } from '../access/ownership.ts';
+import { requireRole } from '../access/ownership.ts';
 import { whoDidWhat } from '../history/stale-decision.ts';
 import { FIELD_REMARKS } from '../history/status-events.ts';
 import { takedownOf } from '../history/takedown.ts';
@@ -42,7 +42,7 @@ function earlierRemarks(db: Database, listing: ListingRow): Promise<Review['rema
     .innerJoin('users', 'users.id', 'byUserId')
     .select(['note', FIELD_REMARKS, 'users.name as curatorName', 'at'])
     .where('entityId', '=', listing.id)
-    .where(isNotOwnerOf(listing, 'byUserId'))
+    .where('isByOwner', '=', false)
     .where('note', 'is not', null)
     .$narrowType<{ note: string }>()
     .orderBy('seq', 'desc')

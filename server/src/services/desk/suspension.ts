@@ -2,6 +2,8 @@ import type { Account, AccountMeasure, AccountSummary } from '#shared/desk/accou
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
+import { isColleagueOf } from '../access/membership.ts';
+import { suspendInCompanies } from '../companies/leaving.ts';
 import { cancelUserDeals } from '../deals/stages/cancelling.ts';
 import { announce, recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
@@ -9,9 +11,14 @@ import { liftingKey, queueTombstone, suspensionKey } from '../storage/tombstones
 import { readAccount, readAccountSummary } from './accounts.ts';
 import { archiveBatch, clearMarketJob } from './desk-jobs.ts';
 
-async function lockAccount({ tx, settings }: Work, id: string): Promise<AccountSummary> {
-  const living = tx.selectFrom('users').select('id').where('id', '=', id).where('deletedAt', 'is', null);
-  found(await living.forNoKeyUpdate().executeTakeFirst());
+/** A curator takes no measure on a colleague. */
+async function lockAccount({ tx, settings }: Work, curator: Actor, id: string): Promise<AccountSummary> {
+  const living = tx
+    .selectFrom('users')
+    .select(isColleagueOf(curator, 'id').as('isColleague'))
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null);
+  if (found(await living.forNoKeyUpdate().executeTakeFirst()).isColleague) throw new Refusal('forbidden');
   return readAccountSummary(tx, settings, id);
 }
 
@@ -36,6 +43,7 @@ async function signOutEverywhere({ tx }: Work, id: string): Promise<void> {
 export async function takeOffMarket(work: Work, id: string, reason: string): Promise<void> {
   await work.tx.updateTable('users').set({ suspendedReason: reason }).where('id', '=', id).execute();
   await signOutEverywhere(work, id);
+  await suspendInCompanies(work, id);
   await archiveBatch(work, id);
   await cancelUserDeals(work, id);
   // The job takes the rest of an agency's listings, and any that was being submitted at this moment.
@@ -44,7 +52,7 @@ export async function takeOffMarket(work: Work, id: string, reason: string): Pro
 }
 
 export async function suspendAccount(work: Work, actor: Actor, id: string, reason: string): Promise<Account> {
-  const account = await lockAccount(work, id);
+  const account = await lockAccount(work, actor, id);
   if (account.role === 'curator') throw new Refusal('curator_not_suspendable');
   if (account.suspendedReason !== null) throw new Refusal('wrong_state');
 
@@ -54,7 +62,7 @@ export async function suspendAccount(work: Work, actor: Actor, id: string, reaso
 }
 
 export async function restoreAccount(work: Work, actor: Actor, id: string): Promise<Account> {
-  const account = await lockAccount(work, id);
+  const account = await lockAccount(work, actor, id);
   if (account.suspendedReason === null) throw new Refusal('wrong_state');
   await work.tx.updateTable('users').set({ suspendedReason: null }).where('id', '=', id).execute();
   await queueTombstone(work, liftingKey(id));
@@ -63,7 +71,7 @@ export async function restoreAccount(work: Work, actor: Actor, id: string): Prom
 }
 
 export async function endAccountSignIns(work: Work, actor: Actor, id: string): Promise<Account> {
-  await lockAccount(work, id);
+  await lockAccount(work, actor, id);
   await signOutEverywhere(work, id);
   return recordMeasure(work, actor, id, 'end_sign_ins');
 }

@@ -36,7 +36,7 @@ it('names a curator to the sides of a deal, but not to the owner of a listing', 
   expect(await told(owner, listing)).toBe('Объявление уже опубликовано (куратор)');
 
   const { id } = await dealAt(market, 'curator_assigned', listing);
-  expect(await told(seeker, { id, ownerId: owner.id, seekerId: seeker.id })).toBe(
+  expect(await told(seeker, { id, ownerId: owner.id, companyId: null, seekerId: seeker.id })).toBe(
     `Сделка уже на этапе «Куратор назначен» (куратор ${(await me(curator)).name})`,
   );
 });

@@ -20,6 +20,7 @@ export interface Change {
   what: Text;
   /** Null when the service itself did it. */
   byUserId: string | null;
+  isByOwner?: boolean;
 }
 
 const LISTING_CHANGES: Record<ListingStatus, Text> = {
@@ -41,22 +42,25 @@ function dealChange(stage: DealStage): Text {
 async function lastStatusChange(db: Database, entityId: string): Promise<Change | undefined> {
   const event = await db
     .selectFrom('statusEvents')
-    .select(['entity', 'from', 'to', 'byUserId'])
+    .select(['entity', 'from', 'to', 'byUserId', 'isByOwner'])
     .where('entityId', '=', entityId)
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!event) return undefined;
-  if (event.entity === 'listing' && event.from === event.to) return { what: REPRICED, byUserId: event.byUserId };
+  if (event.entity === 'listing' && event.from === event.to)
+    return { what: REPRICED, byUserId: event.byUserId, isByOwner: event.isByOwner };
   const what = event.entity === 'deal' ? dealChange(event.to as DealStage) : LISTING_CHANGES[event.to as ListingStatus];
   return { what, byUserId: event.byUserId };
 }
 
 /** Everybody in a deal knows its curators by name, but an owner is not told which curator checked a listing. */
-async function doerOf(db: Database, reader: Actor, record: Decided, userId: string | null): Promise<Text> {
+async function doerOf(db: Database, reader: Actor, record: Decided, change: Change): Promise<Text> {
+  const { byUserId: userId, isByOwner } = change;
   if (userId === null) return { en: 'automatically', ru: 'автоматически' };
   if (userId === reader.id) return { en: 'by you', ru: 'вами' };
-  const side = sideOf(record, userId);
+  const side = isByOwner ? 'owner' : sideOf(record, userId);
+  if (side === 'owner' && record.companyId) return { en: 'by a member of the company', ru: 'сотрудник компании' };
   if (side === 'owner') return { en: 'by the owner', ru: 'собственник' };
   if (side === 'seeker') return { en: 'by the seeker', ru: 'автор заявки' };
   const knowsCurators = record.seekerId !== undefined || rolesIn(record, reader).includes('curator');
@@ -74,7 +78,7 @@ export async function whoDidWhat(
 ): Promise<Text | undefined> {
   const last = change ?? (await lastStatusChange(db, record.id));
   if (!last) return undefined;
-  const doer = await doerOf(db, reader, record, last.byUserId);
+  const doer = await doerOf(db, reader, record, last);
   return { en: `${last.what.en} ${doer.en}`, ru: `${last.what.ru} (${doer.ru})` };
 }
 

@@ -1,7 +1,6 @@
 import type { Takedown } from '#shared/desk/review';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import { isNotOwnerOf } from '../access/ownership.ts';
 
 /** Why a curator or a suspension last archived this listing, unless it has been published since. */
 export async function takedownOf(db: Database, listing: ListingRow): Promise<Takedown | null> {
@@ -15,7 +14,7 @@ export async function takedownOf(db: Database, listing: ListingRow): Promise<Tak
     // The service gives a reason only for a suspension, not after a signing or an offer left unconfirmed.
     .where((event) =>
       event.or([
-        isNotOwnerOf(listing, 'byUserId'),
+        event.and([event('isByOwner', '=', false), event('byUserId', 'is not', null)]),
         event.and([event('byUserId', 'is', null), event('note', 'is not', null)]),
       ]),
     )

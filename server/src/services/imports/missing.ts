@@ -10,5 +10,5 @@ import { ownImport } from './import-records.ts';
 export async function listMissing(core: Core, actor: Actor, id: string, query: PageQuery): Promise<Page<MyListing>> {
   await ownImport(core.db, actor, id);
   const isMissing = sql<boolean>`listings.id in (select unnest(missing_ids) from imports where imports.id = ${id})`;
-  return pageOfMine(core, selectMyListings(core.db, actor, { status: 'published' }).where(isMissing), query);
+  return pageOfMine(core, actor, selectMyListings(core.db, actor, { status: 'published' }).where(isMissing), query);
 }

@@ -8,6 +8,7 @@ import { derivedPrices, withoutIdleVatRate } from '#shared/listings/prices';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { holdMembership } from '../access/membership.ts';
 import { requireRole } from '../access/ownership.ts';
 import { whereaboutsColumns } from '../city/locate-listings.ts';
 import { releaseFiles } from '../files/file-uses.ts';
@@ -21,10 +22,12 @@ export async function createListing(
   work: Work,
   actor: Actor,
   given: Partial<ListingFacts>,
-  { isSample = false } = {},
+  { isSample = false, companyId = null }: { isSample?: boolean; companyId?: string | null } = {},
 ): Promise<Listing> {
-  const stated = withoutIdleVatRate({ ...EMPTY_FACTS, ...given });
-  const facts = await placeInBuilding(work, { ownerId: actor.id }, EMPTY_FACTS, stated);
+  if (companyId) await holdMembership(work.tx, actor, companyId);
+  const offeredBy = given.offeredBy ?? (companyId ? 'agent' : null);
+  const stated = withoutIdleVatRate({ ...EMPTY_FACTS, ...given, offeredBy });
+  const facts = await placeInBuilding(work, { ownerId: actor.id, companyId }, EMPTY_FACTS, stated);
   const listing = await work.tx
     .insertInto('listings')
     .values({
@@ -32,6 +35,7 @@ export async function createListing(
       ...derivedPrices(facts),
       ...(await whereaboutsColumns(work.tx, facts)),
       ownerId: actor.id,
+      companyId,
       status: 'draft',
       isSample,
       createdAt: work.now,
@@ -46,6 +50,7 @@ export async function createListing(
     from: null,
     to: 'draft',
     byUserId: actor.id,
+    isByOwner: true,
   });
   return presentListing(listing, actor);
 }

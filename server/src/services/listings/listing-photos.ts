@@ -1,7 +1,8 @@
 import { Refusal } from '#shared/http/refusal';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import type { Work } from '../../shared/work.ts';
-import { isOwnerOf, type Owned } from '../access/ownership.ts';
+import { photosOpenTo } from '../access/listing-access.ts';
+import type { Owned } from '../access/ownership.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 
 type Pictures = Pick<ListingFacts, 'photos' | 'floorPlan'>;
@@ -34,7 +35,7 @@ export async function holdPictures(
   const own = await work.tx
     .selectFrom('files')
     .select('id')
-    .where(isOwnerOf(listing, 'ownerId'))
+    .where(photosOpenTo(listing))
     .where('kind', '=', 'photo')
     .where('id', 'in', added)
     .forKeyShare()

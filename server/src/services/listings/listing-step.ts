@@ -2,7 +2,7 @@ import { listingWorkflow, type ListingStatus, type ListingStep } from '#shared/l
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
-import { rolesIn, watchersOf } from '../access/ownership.ts';
+import { isOnOwningSide, rolesIn, watchersOf } from '../access/ownership.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { announce } from '../live/announce.ts';
 import { saveListing, type ListingUpdate } from './listing-rows.ts';
@@ -29,6 +29,7 @@ export async function takeListingStep(
     entity: 'listing',
     entityId: listing.id,
     byUserId: actor?.id ?? null,
+    isByOwner: isOnOwningSide(listing, actor),
     note,
     ...step,
   });

@@ -7,6 +7,8 @@ export const LIVE_CHANNEL = 'kvadrat_live';
 export interface Audience {
   userIds: readonly string[];
   curators?: boolean;
+  /** Its members, or only its admins. A curator who works there hears as a member or not at all. */
+  company?: { id: string; role?: 'admin' };
   /** Those among the above who must not hear of it. */
   exceptIds?: readonly string[];
 }
@@ -22,12 +24,13 @@ async function send(tx: Database, announcement: Announcement): Promise<void> {
 
 /** Tells the open streams of these people, in every process, when the transaction commits. */
 export async function announce(tx: Database, audience: Audience, event: LiveEvent): Promise<void> {
-  const { userIds, curators, exceptIds } = audience;
+  const { userIds, curators, company, exceptIds } = audience;
   let start = 0;
   do {
     await send(tx, {
       userIds: userIds.slice(start, start + USERS_PER_NOTIFY),
       curators: curators && start === 0,
+      company: start === 0 ? company : undefined,
       exceptIds,
       event,
     });
@@ -35,7 +38,7 @@ export async function announce(tx: Database, audience: Audience, event: LiveEven
   } while (start < userIds.length);
 }
 
-/** Has a user's streams check their token again, after a sign-in, role or account has ended. */
+/** Has a user's streams check their token again, after a sign-in, role, membership or account has changed. */
 export function recheckStreams(tx: Database, userId: string): Promise<void> {
   return send(tx, { recheckUserId: userId });
 }

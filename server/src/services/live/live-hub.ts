@@ -2,8 +2,9 @@ import { PassThrough, type Readable } from 'node:stream';
 import { SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Jobs } from '../../shared/jobs.ts';
+import { membershipIn } from '../access/membership.ts';
 import { Throttled } from '../limits/rate-limit.ts';
-import { LIVE_CHANNEL, type Announcement } from './announce.ts';
+import { LIVE_CHANNEL, type Announcement, type Audience } from './announce.ts';
 
 type Authenticate = (token: string) => Promise<Actor | null | undefined>;
 
@@ -25,6 +26,7 @@ export class LiveHub {
   readonly #authenticate: Authenticate;
   readonly #byUser = new Map<string, Set<Listener>>();
   readonly #curators = new Set<Listener>();
+  readonly #byCompany = new Map<string, Set<Listener>>();
   #listening: Promise<() => Promise<void>> | undefined;
 
   constructor(jobs: Jobs, authenticate: Authenticate) {
@@ -40,10 +42,17 @@ export class LiveHub {
     const listener = { actor, token, stream: new PassThrough(), rechecked: Promise.resolve() };
     this.#byUser.set(actor.id, own.add(listener));
     if (actor.role === 'curator') this.#curators.add(listener);
+    for (const { companyId } of actor.memberships) {
+      this.#byCompany.set(companyId, (this.#byCompany.get(companyId) ?? new Set<Listener>()).add(listener));
+    }
     const heartbeat = setInterval(() => void this.#beat(listener), HEARTBEAT);
     listener.stream.once('close', () => {
       clearInterval(heartbeat);
       this.#curators.delete(listener);
+      for (const { companyId } of actor.memberships) {
+        const team = this.#byCompany.get(companyId);
+        if (team?.delete(listener) && team.size === 0) this.#byCompany.delete(companyId);
+      }
       own.delete(listener);
       if (own.size === 0) this.#byUser.delete(actor.id);
     });
@@ -81,11 +90,18 @@ export class LiveHub {
       }
       return;
     }
-    const named = announcement.userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
-    for (const listener of new Set([...named, ...(announcement.curators ? this.#curators : [])])) {
+    for (const listener of this.#listenersIn(announcement)) {
       if (announcement.exceptIds?.includes(listener.actor.id)) continue;
       void listener.rechecked.then(() => write(listener, `data: ${JSON.stringify(announcement.event)}`));
     }
+  }
+
+  #listenersIn({ userIds, curators, company }: Audience): Set<Listener> {
+    const roleOf = ({ actor }: Listener): string | undefined => membershipIn(actor, company?.id ?? null)?.role;
+    const named = userIds.flatMap((id) => [...(this.#byUser.get(id) ?? [])]);
+    const team = [...(this.#byCompany.get(company?.id ?? '') ?? [])];
+    const impartial = curators ? [...this.#curators].filter((listener) => !roleOf(listener)) : [];
+    return new Set([...named, ...team.filter((each) => !company?.role || roleOf(each) === company.role), ...impartial]);
   }
 
   /** A stream outlasts an outage and ends when that is over, so its client has no failed tries to back off from. */
@@ -95,9 +111,13 @@ export class LiveHub {
 
   async #recheck(listener: Listener): Promise<void> {
     const current = await this.#authenticate(listener.token);
-    if (current?.role === listener.actor.role) write(listener, ': alive');
+    if (current && standingOf(current) === standingOf(listener.actor)) write(listener, ': alive');
     else listener.stream.end();
   }
+}
+
+function standingOf({ role, memberships }: Actor): string {
+  return [role, ...memberships.map((each) => each.companyId + each.role)].join();
 }
 
 const MAX_UNREAD_BYTES = 1024 * 1024;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { askProvider, type AddressProvider } from './address-provider.ts';
+import type { AddressProvider } from './address-provider.ts';
+import { askDadata } from './dadata.ts';
 
-const PATH = '/suggestions/api/4_1/rs/suggest/address';
 const MAX_CHARACTERS = 300;
 /** `qc_geo`: the house itself, or the nearest one. */
 const EXACT = ['0', '1'];
@@ -20,11 +20,7 @@ const Reply = z.object({
 /** A list of suggestions may lack coordinates; asking again for the picked one alone gives them. */
 export function dadataAddresses(apiUrl: string, token: string): AddressProvider {
   const ask = (query: string, count: number): Promise<z.output<typeof Reply>> =>
-    askProvider(new URL(PATH, apiUrl).href, Reply, {
-      method: 'POST',
-      headers: { authorization: `Token ${token}`, 'content-type': 'application/json', accept: 'application/json' },
-      body: JSON.stringify({ query: query.slice(0, MAX_CHARACTERS), count }),
-    });
+    askDadata(apiUrl, token, 'suggest/address', { query: query.slice(0, MAX_CHARACTERS), count }, Reply);
 
   return {
     name: 'dadata',

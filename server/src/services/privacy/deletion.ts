@@ -3,6 +3,7 @@ import { HOUR, SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
 import { keepSuspension } from '../accounts/kept-suspensions.ts';
+import { leaveAllCompanies } from '../companies/leaving.ts';
 import { recheckStreams } from '../live/announce.ts';
 import { deletionKey, withTombstone } from '../storage/tombstones.ts';
 import { deleteOwnRows, eraseAccount, eraseJob, type ErasureNeeds } from './erasure.ts';
@@ -22,6 +23,7 @@ export async function closeAccount(work: Work, id: string): Promise<void> {
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   if (suspendedReason !== null) await keepSuspension(work, id);
+  await leaveAllCompanies(work, id);
   await deleteOwnRows(work, id);
   await tx
     .updateTable('users')

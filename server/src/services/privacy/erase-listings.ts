@@ -48,5 +48,16 @@ export async function eraseListings({ tx, now }: Work, ids: string[]): Promise<v
     .where('id', 'in', ids)
     .execute();
   for (const table of BELONGINGS) await tx.deleteFrom(table).where('listingId', 'in', ids).execute();
+  // A photo that a company uses too has passed to it, and the person's own listing must let go of it.
+  await tx.deleteFrom('fileUses').where('holderId', 'in', ids).execute();
   await tx.deleteFrom('notifications').where('listingId', 'in', ids).where('dealId', 'is', null).execute();
+}
+
+/** A company's listing outlives its member, and so does an open report on it. */
+export async function passOnReports({ tx }: Work, userId: string): Promise<void> {
+  await sql`
+    update reports set subject_user_id = listings.owner_id from listings
+    where listings.id = listing_id and company_id is not null and subject_user_id = ${userId} and reports.status = 'open'
+      and not exists (select from reports other where other.id <> reports.id and other.status = 'open'
+        and (other.reporter_id, other.listing_id) = (reports.reporter_id, reports.listing_id))`.execute(tx);
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import { worker, type Job, type Worker } from '../../shared/jobs.ts';
@@ -5,11 +6,12 @@ import { inTransaction, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { dealsInNameOf } from '../access/deal-access.ts';
 import { inNameOf } from '../access/ownership.ts';
+import { handOverBatch } from '../companies/handover.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { eraseFromDeal, leaveCuratedDeals } from './erase-deals.ts';
-import { eraseListings } from './erase-listings.ts';
+import { eraseListings, passOnReports } from './erase-listings.ts';
 import { PERSONAL_DATA } from './personal-data.ts';
 
 export type ErasureNeeds = Core & WithStore;
@@ -30,7 +32,7 @@ export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void>
   for (const [column, { fate }] of Object.entries(PERSONAL_DATA)) {
     if (fate !== 'deleted') continue;
     const [table = '', name] = column.split('.');
-    const person = name?.endsWith('_id')
+    const person = /_(id|by)$/.test(name ?? '')
       ? userId
       : sql`any(select identifier from identities where user_id = ${userId})`;
     await sql`delete from ${sql.raw(table)} where ${sql.raw(column)} = ${person}`.execute(tx);
@@ -40,6 +42,9 @@ export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void>
 /** Erases a short step each time it is advanced. Every step is safe to repeat. */
 async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const { db } = needs;
+  // What is a company's leaves the person's name first, and is not erased.
+  while (await inTransaction(needs, (work) => handOverBatch(work, { userId }))) yield setImmediate();
+
   const listings = await db
     .selectFrom('listings')
     .select('id')
@@ -64,6 +69,9 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   yield inTransaction(needs, async (work) => {
     await leaveCuratedDeals(work, userId);
     await deleteOwnRows(work, userId);
+    await passOnReports(work, userId);
+    // The stored reply to Start deal names the member who was responsible then.
+    await sql`delete from idempotency_keys where reply ->> 'ownerId' = ${userId}`.execute(work.tx);
     // A complaint about a signed deal is part of its record.
     await sql`delete from reports where subject_user_id = ${userId} and not exists (
       select from deals where id = deal_id and stage in ('signed', 'completed'))`.execute(work.tx);

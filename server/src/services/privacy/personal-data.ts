@@ -24,8 +24,12 @@ interface Extract {
 
 const OWN = 'user_id = (select id from me)';
 const OWNED = 'owner_id = (select id from me)';
-const MY_LISTINGS = `select id from listings where ${OWNED}`;
-const MY_DEALS = `select id from deals where ${OWNED} or seeker_id = (select id from me)`;
+const MY_ADDRESSES = `email in (select identifier from identities where ${OWN})`;
+const MY_COMPANIES = `select company_id from company_members where ${OWN}`;
+/** Of a company's records, those for which a member is responsible now. */
+const HELD = `(${OWNED} and (company_id is null or company_id in (${MY_COMPANIES})))`;
+const MY_LISTINGS = `select id from listings where ${HELD}`;
+const MY_DEALS = `select id from deals where ${HELD} or seeker_id = (select id from me)`;
 const IN_MY_LISTINGS = `listing_id in (${MY_LISTINGS})`;
 const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 
@@ -33,16 +37,19 @@ const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 export const EXPORTED = {
   users: { key: 'id', mine: 'id = (select id from me)' },
   identities: { key: 'identifier', mine: OWN },
-  curator_grants: { key: 'email', mine: `email in (select identifier from identities where ${OWN})` },
+  curator_grants: { key: 'email', mine: MY_ADDRESSES },
   sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash'] },
   account_measures: { key: 'seq', mine: OWN, omit: ['curatorId'] },
+  companies: { key: 'id', mine: `id in (${MY_COMPANIES})`, omit: ['decidedBy'] },
+  company_members: { key: 'company_id', mine: OWN },
+  company_invitations: { key: 'id', mine: `(${MY_ADDRESSES} or invited_by = (select id from me))` },
   files: {
     key: 'id',
     mine: `${OWNED} and not exists (select from deal_documents where file_id = files.id and uploaded_as = 'curator')`,
     omit: ['lookHash'],
   },
-  listings: { key: 'id', mine: OWNED },
-  buildings: { key: 'id', mine: OWNED },
+  listings: { key: 'id', mine: HELD },
+  buildings: { key: 'id', mine: HELD },
   listing_revisions: { key: 'listing_id', mine: IN_MY_LISTINGS, omit: ['decidedBy', 'recheckedBy'] },
   price_requests: { key: 'listing_id', mine: IN_MY_LISTINGS, omit: ['decidedBy'] },
   listing_sources: { key: 'listing_id', mine: IN_MY_LISTINGS },
@@ -81,6 +88,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'users.email': { fate: 'erased', export: { in: 'users' } },
   'curator_grants.email': { fate: 'deleted', export: { in: 'curator_grants' } },
   'sign_in_codes.identifier': { fate: 'deleted', export: SECRET },
+  'company_invitations.email': { fate: 'deleted', export: { in: 'company_invitations' } },
   // Rows go in this order: those above are found through these, and a sign-in under way holds these.
   'identities.identifier': { fate: 'deleted', export: { in: 'identities' } },
   'identities.user_id': { fate: 'deleted', export: { in: 'identities' } },
@@ -89,6 +97,9 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'idempotency_keys.user_id': { fate: 'deleted', export: { withheld: 'copies of replies, kept for a week' } },
   'account_measures.user_id': { fate: 'deleted', export: { in: 'account_measures' } },
   'account_measures.curator_id': CURATORS_WORK,
+  'company_members.user_id': { fate: 'deleted', export: { in: 'company_members' } },
+  'company_invitations.invited_by': { fate: 'deleted', export: { in: 'company_invitations' } },
+  'companies.decided_by': CURATORS_WORK,
   'files.owner_id': { fate: 'erased', export: { in: 'files' } },
   'listings.owner_id': { fate: 'erased', export: { in: 'listings' } },
   'buildings.owner_id': { fate: 'deleted', export: { in: 'buildings' } },

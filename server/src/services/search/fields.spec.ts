@@ -33,6 +33,7 @@ const SEARCHED: Record<Column<typeof ENTRY_COLUMNS>, [value: unknown, SearchFilt
   extraction: [true, { features: ['extraction'] }],
   loadingGate: [true, { features: ['loadingGate'] }],
   parking: [true, { features: ['parking'] }],
+  offeredBy: ['agent', { offeredBy: 'agent' }],
   tenantRent: [1000, { tenanted: true }],
   tenantLeaseEnd: ['2031-05-01', { tenanted: true }],
   tenantIndexationPct: [5, { tenanted: true }],

@@ -95,6 +95,7 @@ export const TAGS = {
   // With the profiles here, stored shards are made again when one changes.
   suits: { ...SUITS, profiles: BUSINESS_PROFILES },
   tenanted: field(['dealKind', ...FACT_GROUPS.tenant], hasSittingTenant),
+  offeredBy: field(['offeredBy'], ({ offeredBy }) => offeredBy ?? 'owner'),
   // The owner's own station is among `PLACES`. Without one, each of the worked-out stations finds the listing.
   metro: field(['metroStation', 'stations'], (row) =>
     row.metroStation ? [] : row.stations.map(({ name }) => nameKey(name)),
@@ -131,6 +132,7 @@ export const FILTERS: Record<FilterGroup, (filter: SearchFilter, now: Date) => C
   condition: ({ conditions }) => anyOf('condition', conditions),
   checks: ({ checks }) => allOf('checked', checks),
   features: ({ features }) => allOf('has', features),
+  offeredBy: ({ offeredBy }) => anyOf('offeredBy', offeredBy),
   q: ({ q }) => (q ? { terms: wordGroups(q) } : undefined),
   area: ({ areaFrom, areaTo }) => between('areaM2', areaFrom, areaTo),
   price: ({ priceFrom, priceTo }) => between('price', priceFrom, priceTo),

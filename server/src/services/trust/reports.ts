@@ -2,7 +2,7 @@ import { Refusal } from '#shared/http/refusal';
 import type { NewReport, Report } from '#shared/trust/report';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
-import { rolesIn } from '../access/ownership.ts';
+import { isOnOwningSide } from '../access/ownership.ts';
 import { findVisibleListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
 
@@ -38,6 +38,6 @@ export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Com
 export async function reportListing(work: Work, actor: Actor, id: string, report: NewReport): Promise<Report> {
   const listing = await findVisibleListing(work.tx, actor, id);
   if (listing.status !== 'published') throw new Refusal('wrong_state');
-  if (rolesIn(listing, actor).includes('owner')) throw new Refusal('own_report');
+  if (isOnOwningSide(listing, actor)) throw new Refusal('own_report');
   return fileReport(work, actor, { ...report, subjectUserId: listing.ownerId, listingId: id });
 }

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountsTables } from './tables/accounts.ts';
 import type { BuildingsTables } from './tables/buildings.ts';
 import type { CityTables } from './tables/city.ts';
+import type { CompaniesTables } from './tables/companies.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
 import type { FilesTables } from './tables/files.ts';
@@ -24,6 +25,7 @@ export interface Tables
     CityTables,
     DealsTables,
     TrustTables,
+    CompaniesTables,
     DeskTables,
     PriceRequestsTables,
     InvestmentTables,

@@ -30,6 +30,10 @@ export const itemHints: Record<ItemName, Text> = {
     ru: 'Договор с нынешним арендатором и допсоглашения. Он перейдёт к покупателю.',
   },
   owner_details: DETAILS,
+  agent_authority: {
+    en: 'The agency contract or the owner’s power of attorney, naming these premises and still in force.',
+    ru: 'Действующий агентский договор или доверенность от собственника, где названо это помещение.',
+  },
   seeker_details: DETAILS,
   draft_contract: {
     en: 'The curator draws it up on the agreed terms.',

@@ -70,6 +70,7 @@ export const statusTexts = {
   timeline: { en: 'Timeline', ru: 'История' },
   repriced: { en: 'New terms published', ru: 'Опубликованы новые условия' },
   byOwner: { en: 'you', ru: 'вы' },
+  byCompany: { en: 'company', ru: 'компания' },
   byCurator: { en: 'curator', ru: 'куратор' },
   byService: { en: 'automatically', ru: 'автоматически' },
 } as const satisfies Texts;

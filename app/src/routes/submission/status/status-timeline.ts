@@ -3,6 +3,7 @@ import type { Listing } from '#shared/listings/listing';
 import { statusNames } from '#shared/listings/listing-texts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
 import { listingsApi } from '#shared/listings/listings-api';
+import type { StatusEvent } from '#shared/workflow/status-event';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -51,12 +52,14 @@ export class StatusTimeline {
       ...event,
       name: event.from === event.to ? statusTexts.repriced : statusNames[event.to as ListingStatus],
       remarks: remarkLines(event.note, event.fieldRemarks ?? {}, this.language()),
-      by: this.nameOf(event.byUserId),
+      by: this.nameOf(event),
     })),
   );
 
-  private nameOf(userId: string | null): string {
-    if (userId === null) return this.t().byService;
-    return userId === this.listing().ownerId ? this.t().byOwner : this.t().byCurator;
+  private nameOf({ byUserId, isByOwner }: StatusEvent): string {
+    const { ownerId, companyId } = this.listing();
+    if (byUserId === null) return this.t().byService;
+    if (!isByOwner && byUserId !== ownerId) return this.t().byCurator;
+    return companyId ? this.t().byCompany : this.t().byOwner;
   }
 }

@@ -8,6 +8,7 @@ const hourly = (name: string, max: number): RateLimit => ({ name, max, window: H
 
 const DOCUMENTS = hourly('documents', 200);
 const POSTS = hourly('posts in deals', 600);
+const REGISTRY = hourly('company look-ups', 60);
 const REPORTS = hourly('reports', 60);
 
 /** Per account, for what is costly or reaches other people. Imports, the cabinet and addresses count their own. */
@@ -22,6 +23,12 @@ export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
   [api.deals.proposeViewing, POSTS],
   [api.deals.report, REPORTS],
   [api.trust.reportListing, REPORTS],
+  [api.companies.create, hourly('new companies', 10)],
+  [api.companies.lookUp, REGISTRY],
+  [api.companies.change, REGISTRY],
+  [api.companies.requestVerification, REGISTRY],
+  [api.companies.invite, hourly('invitations', 50)],
+  [api.companies.addDocument, DOCUMENTS],
   [api.deals.dossier, hourly('dossiers', 60)],
   [api.privacy.export, hourly('exports', 5)],
 ]);
@@ -30,6 +37,7 @@ export const QUOTAS = new Map<Endpoint, Quota[]>([
   [api.files.uploadPhoto, [FILES]],
   [api.trust.addEvidence, [FILES]],
   [api.deals.uploadDocument, [FILES]],
+  [api.companies.addDocument, [FILES]],
   [api.imports.upload, [FILES]],
   [api.imports.addArchive, [FILES]],
   [api.imports.start, [FILES, LISTINGS]],

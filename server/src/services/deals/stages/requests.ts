@@ -8,7 +8,7 @@ import { formatPrice } from '#shared/listings/listing-texts';
 import type { Actor } from '../../../shared/actor.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import type { Work } from '../../../shared/work.ts';
-import { isOwnerOf, ownershipOf, recipientsOf, rolesIn } from '../../access/ownership.ts';
+import { isOnOwningSide, isOwnerOf, ownershipOf } from '../../access/ownership.ts';
 import { holdFiles } from '../../files/file-uses.ts';
 import { recordStatusEvent } from '../../history/status-events.ts';
 import { picturesOf } from '../../listings/listing-photos.ts';
@@ -40,12 +40,12 @@ function requireSeenPrice({ price, dealKind }: CompleteFacts, seenPrice = price)
 }
 
 async function requireWelcome({ tx }: Work, seeker: Actor, listing: ListingRow): Promise<void> {
-  if (rolesIn(listing, seeker).includes('owner')) throw new Refusal('own_listing');
+  if (isOnOwningSide(listing, seeker)) throw new Refusal('own_listing');
   if (listing.status !== 'published') throw new Refusal('not_found');
   const block = await tx
     .selectFrom('dealBlocks')
     .select('userId')
-    .where(isOwnerOf(listing, 'userId'))
+    .where(isOwnerOf(listing, 'userId', 'admin'))
     .where('blockedId', '=', seeker.id)
     .executeTakeFirst();
   if (block) throw new Refusal('requests_blocked');
@@ -84,7 +84,7 @@ export async function startDeal(work: Work, seeker: Actor, listingId: string, se
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const readerIds = [seeker.id, ...recipientsOf(listing)];
+  const readerIds = [seeker.id];
   await holdFiles(work, { holder: 'deal', holderId: deal.id, readerIds }, picturesOf(snapshot));
   await recordStatusEvent(work, {
     entity: 'deal',

@@ -40,7 +40,8 @@ export class Turn<By extends Participant | null = Participant | null> {
   async step(name: DealStep, { note, update }: { note?: string; update?: DealUpdate } = {}): Promise<void> {
     const step = dealWorkflow.take(name, this.deal.stage, [this.by?.party ?? 'service']);
     const byUserId = this.by?.id ?? null;
-    await recordStatusEvent(this.work, { entity: 'deal', entityId: this.deal.id, byUserId, note, ...step });
+    const isByOwner = this.by?.party === 'owner';
+    await recordStatusEvent(this.work, { entity: 'deal', entityId: this.deal.id, byUserId, isByOwner, note, ...step });
     await this.update({ ...update, stage: step.to });
   }
 
@@ -83,7 +84,7 @@ export class Turn<By extends Participant | null = Participant | null> {
   async #refresh(seekerIds: string[], update?: DealUpdate): Promise<LoadedState> {
     const state = await loadState(this.work.tx, this.deal);
     await this.update({ ...waitingColumns(state, this.work.now), ...update });
-    const owners = watchersOf(this.deal);
+    const owners = watchersOf(this.deal, 'admin');
     await announceDeal(this.work, this.deal, { ...owners, userIds: [...seekerIds, ...owners.userIds], curators: true });
     return state;
   }

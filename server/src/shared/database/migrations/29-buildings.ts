@@ -4,6 +4,7 @@ export const buildings = [
   `create table buildings (
     id uuid primary key default gen_random_uuid(),
     owner_id uuid not null references users,
+    company_id uuid references companies,
     status text not null check (status in ('draft', 'published', 'in_review', 'returned')),
     revision int not null default 1,
     facts jsonb not null,

@@ -18,6 +18,7 @@ import { searchHistory } from './18-search-history.ts';
 import { city } from './19-city.ts';
 import { identities } from './23-identities.ts';
 import { priceRequests } from './26-price-requests.ts';
+import { companies } from './27-companies.ts';
 import { buildings } from './29-buildings.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
@@ -42,5 +43,6 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '19-city': city,
   '23-identities': identities,
   '26-price-requests': priceRequests,
+  '27-companies': companies,
   '29-buildings': buildings,
 };

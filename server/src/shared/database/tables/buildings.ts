@@ -6,6 +6,7 @@ import type { Json, Time } from '../columns.ts';
 interface BuildingsTable {
   id: Generated<string>;
   ownerId: string;
+  companyId: string | null;
   status: BuildingStatus;
   /** Rises with each change of `facts`. */
   revision: Generated<number>;

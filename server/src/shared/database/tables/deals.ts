@@ -14,6 +14,7 @@ interface DealsTable {
   listingId: string;
   seekerId: string;
   ownerId: string;
+  companyId: string | null;
   curatorId: string | null;
   kind: Deal['kind'];
   stage: DealStage;

@@ -1,8 +1,8 @@
 import type { Generated } from 'kysely';
 import type { Time } from '../columns.ts';
 
-/** What keeps a file: a listing as it is now, its submitted revisions, its evidence, a deal, or an import. */
-export type FileHolder = 'listing' | 'revision' | 'evidence' | 'deal' | 'import';
+/** What keeps a file: a listing as it is now, its submitted revisions, its evidence, a deal, an import, or a company. */
+export type FileHolder = 'listing' | 'revision' | 'evidence' | 'deal' | 'import' | 'company';
 
 export interface FilesTables {
   files: {

@@ -10,6 +10,7 @@ import type { Json, OptionalJson, Time } from '../columns.ts';
 interface ListingsTable extends ListingFacts, DerivedPrices {
   id: Generated<string>;
   ownerId: string;
+  companyId: string | null;
   status: ListingStatus;
   /** Rises with each change of the facts and each submission. */
   revision: Generated<number>;
@@ -60,6 +61,7 @@ export interface ListingsTables {
     from: string | null;
     to: string;
     byUserId: string | null;
+    isByOwner: Generated<boolean>;
     note: string | null;
     at: Time;
   };
