@@ -16,7 +16,7 @@ const PERSONAL = /^imports\./;
 const COLLEAGUE = {
   ok: [
     'files.photo', 'listings.get', 'listings.timeline', 'city.surroundings', 'trust.listEvidence', 'trust.downloadEvidence',
-    'companies.team', 'companies.moveIn', 'companies.removeMember',
+    'priceRequests.latest', 'companies.team', 'companies.moveIn', 'companies.removeMember',
   ],
   403: [
     'listings.delete', 'listings.submit', 'listings.withdraw', 'listings.relist', 'deals.start',
@@ -66,9 +66,9 @@ it.each(TRIALS)(
     for (const [member, person] of Object.entries(world.team)) {
       const { status, text } = await send(person, wire);
       answers[member] = status < 300 ? 'ok' : String(status);
-      leaks.push(
-        ...NOT_FOR[member as Member].filter((each) => text.includes(each)).map((each) => `${member}: ${each}`),
-      );
+      const hasJoined = name === 'companies.accept' && member === 'invitee';
+      const secrets = hasJoined ? ADMINS.filter((each) => each !== person.email) : NOT_FOR[member as Member];
+      leaks.push(...secrets.filter((each) => text.includes(each)).map((each) => `${member}: ${each}`));
       if (status < 300 && endpoint.method !== 'GET') await putBack();
     }
     expect(leaks).toEqual([]);

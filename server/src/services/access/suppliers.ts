@@ -1,11 +1,11 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Supplier } from '#shared/desk/supplier';
 
-/** For a query on `listings`: who offers each, as the desk groups them. */
-export const SUPPLIER_ID = sql<string>`listings.owner_id`;
+/** For a query on `listings`: the company or else the person who offers each, as the desk groups them. */
+export const SUPPLIER_ID = sql<string>`coalesce(listings.company_id, listings.owner_id)`;
 
 export function nameOfSupplier(id: Expression<unknown>): RawBuilder<string> {
-  return sql`(select name from users where users.id = ${id})`;
+  return sql`coalesce((select name from companies where companies.id = ${id}), (select name from users where users.id = ${id}))`;
 }
 
 export const SUPPLIER_NAME = nameOfSupplier(SUPPLIER_ID);

@@ -108,10 +108,12 @@ it('keeps anybody from standing on both sides of a deal, or judging their own co
   await seeker.call(api.trust.reportListing, { params: listing, body: { reason: 'fraud' } });
   const { revision } = await askVerification(admin, company);
   expect(await curator.call(api.desk.counts)).toMatchObject({ submissions: 1, deals: 1, reports: 1, companies: 1 });
+  const suppliers = (await curator.call(api.desk.suppliers)).items;
+  expect(suppliers).toMatchObject([{ id: company.id, name: company.name, count: 1 }]);
   await hire(admin, company, curator);
   expect(await curator.call(api.desk.counts)).toMatchObject({ submissions: 0, deals: 0, reports: 0, companies: 0 });
   const refused = [
-    await curator.attempt(api.listings.approve, { params: waiting, body: waiting }),
+    await curator.attempt(api.listings.approve, { params: waiting, body: { revision: waiting.revision } }),
     await curator.attempt(companies.verify, { params: company, body: { revision } }),
     await curator.attempt(api.desk.suspend, { params: broker, body: { reason: 'Личные счёты с коллегой' } }),
     await curator.attempt(api.deals.get, { params: deal }),
