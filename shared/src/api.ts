@@ -1,4 +1,5 @@
 import { accountsApi } from './accounts/accounts-api.ts';
+import { buildingsApi } from './buildings/buildings-api.ts';
 import { cabinetApi } from './cabinet/cabinet-api.ts';
 import { cityApi } from './city/city-api.ts';
 import { companiesApi } from './companies/companies-api.ts';
@@ -25,6 +26,7 @@ export const api = {
   accounts: accountsApi,
   files: filesApi,
   listings: listingsApi,
+  buildings: buildingsApi,
   favourites: favouritesApi,
   site: siteApi,
   live: liveApi,

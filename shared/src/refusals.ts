@@ -1,4 +1,5 @@
 import { accountRefusals } from './accounts/account-refusals.ts';
+import { buildingRefusals } from './buildings/building-refusals.ts';
 import { cabinetRefusals } from './cabinet/cabinet-refusals.ts';
 import { companyRefusals } from './companies/company-refusals.ts';
 import { dealRefusals } from './deals/deal-refusals.ts';
@@ -21,6 +22,7 @@ export const refusals = {
   ...accountRefusals,
   ...fileRefusals,
   ...listingRefusals,
+  ...buildingRefusals,
   ...favouriteRefusals,
   ...searchRefusals,
   ...placeRefusals,

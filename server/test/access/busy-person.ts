@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '#shared/api';
+import { publishBuilding } from '../actors/buildings.ts';
 import { AGENCY, askVerification, createCompany, hire, invite, removeMember } from '../actors/companies.ts';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
@@ -38,13 +39,7 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   const { id } = await anna.call(api.priceRequests.create, { params: listing, body: { price: 9e6 } });
   await curator.call(api.priceRequests.refuse, { body: { ids: [id], reason: `${ANNA.name}, проверьте цену` } });
   await anna.draftListing({ title: SIGNATURE });
-  const now = market.clock.now();
-  const building = { ownerId: anna.id, status: 'draft', createdAt: now, editedAt: now } as const;
-  const facts = JSON.stringify({ name: SIGNATURE });
-  await market.services.db
-    .insertInto('buildings')
-    .values({ ...building, facts })
-    .execute();
+  await publishBuilding({ owner: anna, curator }, [{}], { name: SIGNATURE });
   await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
   const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);
   await writeImport(market, anna, await previewFile(anna, table));

@@ -1,6 +1,7 @@
 import { api } from '#shared/api';
 import type { Endpoint } from '#shared/http/endpoint';
 import { sha256 } from '../../src/utils/hash.ts';
+import { CENTRE, UNIT } from '../actors/buildings.ts';
 import { AGENCY } from '../actors/companies.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
@@ -88,6 +89,18 @@ const CASES: Cases = {
     approve:  [CURATOR, decision({ checks: ['photos'] })],
     return:   [CURATOR, decision({ remark: 'Wrong area', fieldRemarks: { areaM2: 'По выписке 80' } })],
     timeline: [OWNER_AND_CURATOR, on('published')],
+  },
+  buildings: {
+    create:   [SIGNED_IN, given({ body: CENTRE })],
+    get:      [ANYONE, on('building', { query: { areaTo: 500 } })],
+    change:   [OWNER_IN_PUBLIC, on('building', { body: { yearBuilt: 2009 } })],
+    delete:   [OWNERS_OWN, on('newBuilding')],
+    withdraw: [OWNER_IN_PUBLIC, on('building')],
+    approve:  [CURATOR, on('building', { body: { revision: 2 } })],
+    return:   [CURATOR, on('building', { body: { revision: 2, remark: 'Wrong name of it' } })],
+    addUnit:  [OWNER_IN_PUBLIC, on('building', { body: { ...UNIT, unit: '202' } })],
+    mine:     [SIGNED_IN],
+    waiting:  [CURATOR],
   },
   favourites: { list: [SIGNED_IN], ids: [SIGNED_IN], add: [SIGNED_IN, favourite], remove: [SIGNED_IN, favourite] },
   site: { health: [ANYONE], config: [ANYONE] },

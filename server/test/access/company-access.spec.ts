@@ -16,11 +16,11 @@ const PERSONAL = /^imports\./;
 const COLLEAGUE = {
   ok: [
     'files.photo', 'listings.get', 'listings.timeline', 'city.surroundings', 'trust.listEvidence', 'trust.downloadEvidence',
-    'priceRequests.latest', 'companies.team', 'companies.moveIn', 'companies.removeMember',
+    'priceRequests.latest', 'companies.team', 'companies.moveIn', 'companies.removeMember', 'buildings.addUnit',
   ],
   403: [
     'listings.delete', 'listings.submit', 'listings.withdraw', 'listings.relist', 'deals.start',
-    'trust.addEvidence', 'trust.deleteEvidence', 'trust.reportListing',
+    'trust.addEvidence', 'trust.deleteEvidence', 'trust.reportListing', 'buildings.delete',
     'companies.change', 'companies.close', 'companies.invite', 'companies.changeRole', 'companies.assign',
     'companies.addDocument', 'companies.document', 'companies.deleteDocument', 'companies.requestVerification',
   ],

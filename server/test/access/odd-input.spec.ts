@@ -33,7 +33,9 @@ it('carries listings with the most extreme numbers allowed through review, searc
   const facts = fc.record({ ...Object.fromEntries(extremes), dealKind: fc.constantFrom('sale', 'rent') });
   const { owner, seeker, curator } = market;
   for (const each of await fc.sample(facts, { seed: 1, numRuns: 3 * RUNS, unbiased: true })) {
-    const params = await owner.submitListing(each as Partial<ListingFacts>);
+    const stated = each as Partial<ListingFacts>;
+    const minAreaM2 = Math.min(Number(stated.minAreaM2), Number(stated.areaM2));
+    const params = await owner.submitListing({ ...stated, minAreaM2 });
     await curator.call(api.desk.review, { params });
     await curator.approve(params);
     await seeker.call(api.search.facets);

@@ -1,5 +1,6 @@
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { api } from '#shared/api';
+import { createBuilding, publishBuilding } from '../actors/buildings.ts';
 import {
   advance,
   agreeSigning,
@@ -77,6 +78,14 @@ async function makeListings(market: Marketplace, stranger: Marketplace['owner'])
   };
 }
 
+async function makeBuildings(market: Marketplace, companyId: string) {
+  const { building: params } = await publishBuilding(market);
+  return {
+    building: await market.owner.call(api.buildings.change, { params, body: { name: SECRETS.unreviewed } }),
+    newBuilding: await createBuilding(market.owner, { name: SECRETS.draft, companyId }),
+  };
+}
+
 async function makeDeals(market: Marketplace) {
   const { owner, seeker, curator } = market;
   const deal = await dealAt(market, 'documents_check');
@@ -127,10 +136,12 @@ export async function buildWorld(market: Marketplace) {
   const { db } = market.services;
   const notification = db.selectFrom('notifications').select(['id', 'unsubscribeKey']).where('userId', '=', seeker.id);
 
+  const company = await makeCompany(market);
   return {
     ...listings,
     ...deals,
-    ...(await makeCompany(market)),
+    ...company,
+    ...(await makeBuildings(market, company.company.id)),
     people,
     suspended,
     photo: await samplePhoto(3),

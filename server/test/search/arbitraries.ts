@@ -30,6 +30,17 @@ const checks = fc.subarray(['ownership', 'photos'] as const);
 const mostlyTrue = fc.constantFrom(true, true, true, false, null);
 const word = fc.constantFrom(...WORD_FAMILIES.flat());
 
+const day = fc.constantFrom('2027-02-01', '2027-03-01', '2027-03-02', '2199-12-31');
+
+/** Their units lie anywhere, so that one building spans shards and deal kinds. */
+export const BUILDING_IDS = Array.from({ length: 300 }, (_, at) => `00000000-0000-4000-8000-${100_000_000_000 + at}`);
+const buildingId = fc.oneof(
+  fc.constant(null),
+  fc.constant(null),
+  fc.constantFrom(...BUILDING_IDS.slice(0, 8)),
+  fc.constantFrom(...BUILDING_IDS),
+);
+
 const place = fc
   .tuple(fc.constantFrom(...CITIES), fc.nat(12), fc.nat(12))
   .map(([{ lat, lon, ...names }, north, east]) => {
@@ -56,6 +67,9 @@ export const anyListing = fc
     waterAndDrain: mostlyTrue,
     loadingGate: mostlyTrue,
     areaM2: area,
+    minAreaM2: fc.oneof(fc.constant(null), fc.constant(null), steps(20, 10.1)),
+    availableFrom: fc.oneof(fc.constant(null), day),
+    buildingId,
     price,
     vat: fc.constantFrom('added', 'none'),
     powerKw: orNull(fc.oneof(small, steps(3, 10))),
@@ -121,6 +135,10 @@ const PARTS: fc.Arbitrary<SearchFilter>[] = [
   ...range('pricePerM2', steps(100, 1000)),
   ...range('yearlyRate', steps(100, 20_000)),
   ...range('floor', floor),
+  // Bounds that a part may meet each alone, and not together.
+  fc.tuple(...range('area', area), ...range('price', price)).map(([one, other]) => ({ ...one, ...other })),
+  fc.record({ areaTo: area, allInPriceFrom: price }),
+  fc.record({ areaFrom: area, priceTo: price, sort: fc.constantFrom('area', 'price') }),
   anyPlaces,
   fc.record({ suits: fc.constantFrom(...BUSINESSES), suitsUnknown: fc.constantFrom(true, false, undefined) }),
   ...Object.entries({
@@ -137,6 +155,7 @@ const PARTS: fc.Arbitrary<SearchFilter>[] = [
     features: fc.subarray(FEATURES.filter((feature) => ['parking', 'extraction'].includes(feature))),
     tenanted: fc.boolean(),
     offeredBy: fc.constantFrom('owner', 'agent'),
+    availableFrom: day,
     bbox: anyBox,
     maxDistanceKm: fc.constantFrom(0, 0.5, 2, 5, 12, 1100, 30_000),
     addedWithinDays: fc.constantFrom(1, 7, 30),

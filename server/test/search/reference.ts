@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { FEATURES } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { ListingRow } from '../../src/shared/database/tables/listings.ts';
@@ -59,15 +60,15 @@ function inPlaces(
   row: Row,
   { regions = [], cities = [], districts = [], metroStations = [], streets = [] }: SearchFilter,
 ) {
-  const hasPart = (list: string[], name?: string | null) =>
+  const hasName = (list: string[], name?: string | null) =>
     list.includes(`${name}`) || list.includes(`${row.city}/${name}`);
   return (
     [regions, cities, districts, metroStations, streets].flat().length === 0 ||
     regions.includes(`${row.region}`) ||
     cities.includes(row.city) ||
-    hasPart(districts, row.district) ||
-    hasPart(metroStations, row.metroStation) ||
-    hasPart(streets, row.address.split(', ')[1])
+    hasName(districts, row.district) ||
+    hasName(metroStations, row.metroStation) ||
+    hasName(streets, row.address.split(', ')[1])
   );
 }
 
@@ -89,6 +90,24 @@ function isSuited(row: Row, { suits, suitsUnknown }: SearchFilter) {
     storage: [test(row.floor, undefined, 1), test(row.ceilingM, 4), row.loadingGate],
   };
   return !suits || needs[suits].every((isMet) => isMet ?? suitsUnknown);
+}
+
+const smallestPart = ({ minAreaM2, areaM2 }: Row) => Math.min(minAreaM2 ?? areaM2, areaM2);
+
+/** Tries the whole, the smallest part, and each part that just reaches a lower bound. */
+function hasPart(row: Row, filter: SearchFilter) {
+  const bounded = [
+    [row.areaM2, filter.areaFrom, filter.areaTo],
+    [row.price, filter.priceFrom, filter.priceTo],
+    [Number(row.allInPrice), filter.allInPriceFrom, filter.allInPriceTo],
+  ] as const;
+  const nearly = (value: number, from = 0, to = Infinity) => within(value, from * (1 - 1e-13), to * (1 + 1e-13));
+  const sizes = [row.areaM2, smallestPart(row), ...bounded.map(([whole, from = 0]) => (row.areaM2 * from) / whole)];
+  return sizes.some(
+    (size) =>
+      nearly(size, smallestPart(row), row.areaM2) &&
+      bounded.every(([whole, from, to]) => nearly((whole / row.areaM2) * size, from, to)),
+  );
 }
 
 export function matching(rows: Row[], filter: SearchFilter, now: Date) {
@@ -114,10 +133,9 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       (!filter.circle || kilometres(row, { lon: filter.circle[0], lat: filter.circle[1] }) <= filter.circle[2]) &&
       (!filter.polygon || inPolygon(row, filter.polygon)) &&
       FEATURES.every((feature) => !filter.features?.includes(feature) || row[feature]) &&
-      within(row.areaM2, filter.areaFrom, filter.areaTo) &&
-      within(row.price, filter.priceFrom, filter.priceTo) &&
+      hasPart(row, filter) &&
+      (!filter.availableFrom || (row.availableFrom ?? '') <= filter.availableFrom) &&
       within(row.pricePerM2, filter.pricePerM2From, filter.pricePerM2To) &&
-      within(row.allInPrice, filter.allInPriceFrom, filter.allInPriceTo) &&
       within(row.popularity, filter.minPopularity) &&
       within(row.powerKw, filter.minPowerKw) &&
       within(row.ceilingM, filter.minCeilingM) &&
@@ -140,4 +158,26 @@ export function sortedIds(rows: Row[], filter: SearchFilter) {
   const isDescending = filter.order ? filter.order === 'desc' : ['newest', 'popularity', 'yield'].includes(sort);
   const sign = isDescending ? -1 : 1;
   return rows.toSorted((a, b) => sign * (key(a) - key(b)) || (a.id < b.id ? -1 : 1)).map(({ id }) => id);
+}
+
+/** Each building's first row in the order, with the ranges of all its rows. Any other row stands alone. */
+export function groupedCards(rows: Row[], filter: SearchFilter) {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const sorted = sortedIds(rows, filter).map((id) => byId.get(id)!);
+  return [...Map.groupBy(sorted, (row) => row.buildingId ?? row.id).values()].map((units) => {
+    const { id, buildingId, dealKind } = units[0]!;
+    if (!buildingId) return { id, unitCount: undefined };
+    const priced = units.filter((row) => row.dealKind === dealKind);
+    return {
+      id,
+      unitCount: units.length,
+      areaFrom: Math.min(...units.map(smallestPart)),
+      areaTo: Math.max(...units.map(({ areaM2 }) => areaM2)),
+      priceFrom: expect.closeTo(
+        Math.min(...priced.map((row) => (row.price / row.areaM2) * smallestPart(row))),
+        1,
+      ) as number,
+      priceTo: Math.max(...priced.map(({ price }) => price)),
+    };
+  });
 }

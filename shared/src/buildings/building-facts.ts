@@ -22,6 +22,32 @@ export const BuildingFacts = z.object({
 });
 export type BuildingFacts = z.output<typeof BuildingFacts>;
 
+export const BUILDING_FACT_NAMES = BuildingFacts.keyof().options;
+export type BuildingFactName = keyof BuildingFacts;
+
+export const NewBuilding = BuildingFacts.partial().required({
+  name: true,
+  address: true,
+  city: true,
+  lat: true,
+  lon: true,
+});
+export type NewBuilding = z.output<typeof NewBuilding>;
+
+export const UNSTATED_BUILDING_FACTS = {
+  pointSource: null,
+  buildingClass: null,
+  floorsTotal: null,
+  yearBuilt: null,
+  parking: null,
+  photos: [],
+  description: '',
+} satisfies Partial<BuildingFacts>;
+
+export function changedBuildingFacts(before: BuildingFacts, after: BuildingFacts): BuildingFactName[] {
+  return BUILDING_FACT_NAMES.filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+}
+
 /** A unit cannot differ from its building in these. */
 export const PLACE_FACTS = ['address', 'city', 'lat', 'lon', 'pointSource'] as const;
 

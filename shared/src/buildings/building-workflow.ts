@@ -12,3 +12,6 @@ export const buildingWorkflow = workflow({
   approve:           { from: ['in_review'],                          to: 'published', by: ['curator'] },
   return:            { from: ['in_review'],                          to: 'returned',  by: ['curator'] },
 });
+
+/** What a viewer can do on a building's own page. */
+export type BuildingAction = 'edit' | 'add_unit' | 'delete' | 'withdraw' | 'approve' | 'return';

@@ -21,7 +21,7 @@ export type SheetItem = z.output<typeof SheetItem>;
 export const SetAside = Listing.pick({ id: true, title: true }).extend({
   flags: z.array(Flag),
   causes: z
-    .array(z.enum(['returned', 'taken_down', 'open_reports', 'documents', 'taken']))
+    .array(z.enum(['returned', 'taken_down', 'open_reports', 'documents', 'taken', 'new_building']))
     .describe('What else calls for a full review, or that a colleague has it open'),
 });
 export type SetAside = z.output<typeof SetAside>;

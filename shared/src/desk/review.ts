@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { BuildingSummary } from '../buildings/building.ts';
 import { LANGUAGES } from '../language/language.ts';
 import { ListingFacts } from '../listings/listing-facts.ts';
 import { FieldRemarks, Listing } from '../listings/listing.ts';
@@ -45,6 +46,7 @@ export type Takedown = z.output<typeof Takedown>;
 
 export const Review = z.object({
   listing: Listing,
+  newBuilding: BuildingSummary.nullable().describe('The unit’s building, if approving the unit also approves it'),
   flags: z.array(Flag),
   lastSeen: LastSeen.nullable().describe('In review, the latest earlier version on which a curator decided'),
   remarks: z

@@ -22,7 +22,7 @@ export type Feature = (typeof FEATURES)[number];
 export const OFFERERS = ['owner', 'agent'] as const;
 
 export const MAX_PHOTOS = 15;
-const MIN_DESCRIPTION = 30;
+export const MIN_DESCRIPTION = 30;
 
 const Percent = z.number().min(0).max(100);
 

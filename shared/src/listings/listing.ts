@@ -71,6 +71,11 @@ export const ListingCard = Listing.pick({
     separateEntrance: true,
     loadingGate: true,
     parking: true,
+    buildingId: true,
+    buildingName: true,
+    unit: true,
+    minAreaM2: true,
+    availableFrom: true,
   }).partial().shape,
   distanceKm: z.number().optional().describe('When the query gave a position'),
 });

@@ -19,6 +19,7 @@ export const Approval = z.object({
   checks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('What was verified now'),
   dropChecks: z.array(z.enum(CHECK_KINDS)).max(CHECK_KINDS.length).optional().describe('Earlier ticks to take back'),
   evidenceIds: EvidenceIds.optional(),
+  buildingRevision: Revision.optional().describe('Of a new building, which is approved with its first unit'),
 });
 export type Approval = z.output<typeof Approval>;
 

@@ -7,6 +7,7 @@ export const LiveEvent = z.object({
   topic: z.enum(['deal', 'listing', 'notification', 'saved_search', 'company']),
   dealId: Id.optional(),
   listingId: Id.optional(),
+  buildingId: Id.optional(),
 });
 export type LiveEvent = z.output<typeof LiveEvent>;
 

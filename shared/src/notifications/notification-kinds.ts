@@ -22,6 +22,8 @@ export const notificationKinds = {
   listing_expired:          { topic: 'listings',  en: 'Unconfirmed listing archived',   ru: 'Неподтверждённое объявление снято' },
   price_approved:           { topic: 'listings',  en: 'New price published',            ru: 'Новая цена опубликована' },
   price_refused:            { topic: 'listings',  en: 'New price refused',              ru: 'Новая цена отклонена' },
+  building_approved:        { topic: 'listings',  en: 'Building changes published',     ru: 'Изменения здания опубликованы' },
+  building_returned:        { topic: 'listings',  en: 'Building changes returned',      ru: 'Изменения здания вернули с замечаниями' },
   account_suspended:        { topic: 'listings',  en: 'Your account is suspended',      ru: 'Ваш аккаунт заблокирован' },
   account_restored:         { topic: 'listings',  en: 'Your account is open again',     ru: 'Ваш аккаунт разблокирован' },
   deal_requested:           { topic: 'deals',     en: 'New deal request',               ru: 'Новая заявка на сделку' },

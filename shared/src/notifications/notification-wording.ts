@@ -88,10 +88,16 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
 }
 
 /** The screen on which the reader can act. */
-export function screenOf({ kind, dealId, listingId }: Pick<Notification, 'kind' | 'dealId' | 'listingId'>): string {
+export function screenOf({
+  kind,
+  dealId,
+  listingId,
+  buildingId,
+}: Pick<Notification, 'kind' | 'dealId' | 'listingId' | 'buildingId'>): string {
   const isAlert = notificationKinds[kind].topic === 'alerts';
   if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
+  if (buildingId) return screens.building(buildingId);
   if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
   if (kind in gatheredKinds) return '/cabinet';
   return notificationKinds[kind].topic === 'company' ? screens.team : '/account';

@@ -16,6 +16,7 @@ export const NotificationDetails = z.object({
   count: z.int().optional(),
   listingCount: z.int().optional().describe('It stands for the notifications of this many listings'),
   savedSearchId: Id.optional(),
+  buildingId: Id.optional(),
 });
 export type NotificationDetails = z.output<typeof NotificationDetails>;
 

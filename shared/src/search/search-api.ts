@@ -8,7 +8,10 @@ import { says } from '../validation/rule.ts';
 import { SearchFilter } from './search-filter.ts';
 import { Facets, MapView, SearchPage, SearchSuggestion } from './search-results.ts';
 
-export const SearchQuery = SearchFilter.safeExtend(PageQuery.shape);
+export const SearchQuery = SearchFilter.safeExtend({
+  ...PageQuery.shape,
+  group: z.enum(['building']).optional().describe('One card for each building: its best matching unit'),
+});
 export type SearchQuery = z.output<typeof SearchQuery>;
 
 export const MapQuery = SearchFilter.safeExtend({

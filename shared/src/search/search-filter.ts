@@ -3,7 +3,7 @@ import type { Text } from '../language/language.ts';
 import { CHECK_KINDS } from '../listings/checks.ts';
 import { DEAL_KINDS, FEATURES, ListingFacts, OFFERERS, PROPERTY_TYPES } from '../listings/listing-facts.ts';
 import { BUSINESSES } from '../trust/business-profiles.ts';
-import { Id, text } from '../validation/fields.ts';
+import { CalendarDay, Id, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
 import type { Point } from './geometry.ts';
 import { fromUrlOrJson } from './url-values.ts';
@@ -109,6 +109,7 @@ const FILTER_GROUPS = {
   checks: { checks: z.array(z.enum(CHECK_KINDS)).max(20).describe('A curator verified all of these') },
   tenanted: { tenanted: z.boolean().describe('For sale with a sitting tenant, or not') },
   offeredBy: { offeredBy: z.enum(OFFERERS).describe('A listing that does not say is its owner’s') },
+  available: { availableFrom: CalendarDay.describe('The day that it is needed from. It must be free by then') },
   except: { exceptId: Id.describe('Leaves this listing out, as among those similar to it') },
 };
 export type FilterGroup = keyof typeof FILTER_GROUPS;

@@ -12,7 +12,24 @@ const Relaxation = z
   .optional()
   .describe('When nothing matches: the one filter whose removal finds the most, if any does');
 
-export const SearchPage = pageOf(ListingCard).extend({ total: z.int(), relaxation: Relaxation });
+/** A building's matching units. The ranges begin at their smallest parts, and the prices are of the card's deal kind. */
+const UnitRange = z.object({
+  unitCount: z.int().describe('On a building’s card in a grouped list: its matching units'),
+  areaFrom: z.number(),
+  areaTo: z.number(),
+  priceFrom: z.number(),
+  priceTo: z.number(),
+});
+export type UnitRange = z.output<typeof UnitRange>;
+
+const SearchCard = ListingCard.extend(UnitRange.partial().shape);
+export type SearchCard = z.output<typeof SearchCard>;
+
+export const SearchPage = pageOf(SearchCard).extend({
+  total: z.int().describe('The cards on all pages'),
+  listingCount: z.int().optional().describe('In a grouped list, the matching listings'),
+  relaxation: Relaxation,
+});
 export type SearchPage = z.output<typeof SearchPage>;
 
 const Bar = z.object({ from: z.number(), to: z.number().describe('Not included'), count: z.int() });

@@ -2,6 +2,7 @@
 export const screens = {
   search: '/search',
   listing: (id: string): string => `/listings/${id}`,
+  building: (id: string): string => `/buildings/${id}`,
   submission: (id: string): string => `/submissions/${id}`,
   deal: (id: string): string => `/deals/${id}`,
   company: (id: string): string => `/companies/${id}`,

@@ -1,6 +1,7 @@
 import { translate, type Language, type Texts } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
+import { formatDay } from '#shared/listings/fact-format';
 import { checkNames, conditionNames, factLabels } from '#shared/listings/fact-texts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
 import { listedPlaces, type Place } from '#shared/search/places';
@@ -38,6 +39,7 @@ const texts = {
   vacant: { en: 'Without a tenant', ru: 'Без арендатора' },
   fromOwner: { en: 'From the owner', ru: 'От собственника' },
   fromAgent: { en: 'From an agent', ru: 'От агента' },
+  available: { en: 'Free by', ru: 'Свободно к' },
   except: { en: 'Without the original listing', ru: 'Без исходного объявления' },
   everything: { en: 'All premises', ru: 'Все помещения' },
 } as const satisfies Texts;
@@ -99,6 +101,7 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     checks: () => `${t.checked}: ${filter.checks?.map((kind) => checkNames[kind][language]).join('; ')}`,
     tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
     offeredBy: () => (filter.offeredBy === 'agent' ? t.fromAgent : t.fromOwner),
+    available: () => `${t.available} ${formatDay(filter.availableFrom ?? '')}`,
     except: () => t.except,
   };
   return descriptions[group]() ?? '';

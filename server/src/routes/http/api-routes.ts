@@ -1,4 +1,5 @@
 import { accountsRoutes } from './accounts.ts';
+import { buildingsRoutes } from './buildings.ts';
 import { cabinetRoutes } from './cabinet.ts';
 import { cityRoutes } from './city.ts';
 import { companiesRoutes } from './companies.ts';
@@ -22,6 +23,7 @@ import { trustRoutes } from './trust.ts';
 
 export const API_ROUTES = [
   accountsRoutes,
+  buildingsRoutes,
   cabinetRoutes,
   cityRoutes,
   companiesRoutes,

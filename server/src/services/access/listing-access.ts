@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { buildingPhotosSeenBy, IS_PUBLIC_BUILDING_PHOTO } from './building-access.ts';
 import { hasSameOwnerAs, inNameOf, isOwnerOf, ownedBy, rolesIn, seenBy, type Owned } from './ownership.ts';
 
 /** A draft is seen only by its owner and their company. To whoever may not see a listing, it does not exist. */
@@ -22,14 +23,14 @@ export function requireInsider(listing: Owned, actor: Actor): void {
 }
 
 /** For a query on `files`. */
-export const IS_PUBLIC_PHOTO = sql<boolean>`exists (
+export const IS_PUBLIC_PHOTO = sql<boolean>`(exists (
   select from file_uses join listings on listings.id = holder_id
-  where file_id = files.id and holder = 'listing' and status = 'published')`;
+  where file_id = files.id and holder = 'listing' and status = 'published') or ${IS_PUBLIC_BUILDING_PHOTO})`;
 
 /** For a query on `files`. Curators see a photo once it has been submitted. */
 export function photosSeenBy(actor: Actor | null): RawBuilder<boolean> {
   if (!actor) return IS_PUBLIC_PHOTO;
-  return sql`(${inNameOf(actor.id)} or ${IS_PUBLIC_PHOTO} or exists (
+  return sql`(${inNameOf(actor.id)} or ${IS_PUBLIC_PHOTO} or ${buildingPhotosSeenBy(actor)} or exists (
     select from file_uses where file_id = files.id
     and (${actor.id}::uuid = any(reader_ids) or (${actor.role === 'curator'} and holder in ('revision', 'deal'))
       or exists (select from listings where listings.id = holder_id and ${seenBy(actor)})

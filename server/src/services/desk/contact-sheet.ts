@@ -18,6 +18,7 @@ import { encodeCursor, readByTime } from '../../shared/paging.ts';
 import type { Transactor } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { SUPPLIER } from '../access/suppliers.ts';
+import { newBuildingOf } from '../buildings/decisions.ts';
 import { takedownOf } from '../history/takedown.ts';
 import { presentListing } from '../listings/listing-rows.ts';
 import { takersOf } from './claims.ts';
@@ -45,6 +46,7 @@ async function causesOf(db: Database, listing: Candidate, isTaken: boolean): Pro
     open_reports: listing.isReported,
     documents: listing.hasDocuments,
     taken: isTaken,
+    new_building: (await newBuildingOf(db, listing)) !== null,
   };
   return (Object.keys(causes) as SetAside['causes']).filter((cause) => causes[cause]);
 }

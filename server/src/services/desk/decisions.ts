@@ -10,12 +10,14 @@ import { coverEvidence } from '../trust/evidence.ts';
 import { presentListing } from '../listings/listing-rows.ts';
 import { takeListingStep } from '../listings/listing-step.ts';
 import { lockForDecision, recordDecision } from '../listings/revisions.ts';
+import { approveWithUnit } from '../buildings/decisions.ts';
 import { releaseClaim } from './claims.ts';
 import { priceHistoryAfter, recordApproval } from './publishing.ts';
 
 export async function approveListing(work: Work, actor: Actor, id: string, approval: Approval): Promise<Listing> {
   const listing = await lockForDecision(work, actor, id, { status: 'in_review', revision: approval.revision });
   await coverEvidence(work, id, approval.evidenceIds);
+  await approveWithUnit(work, actor, listing, approval.buildingRevision);
   const earlierChecks = (await takedownOf(work.tx, listing)) ? {} : listing.checks;
   await releaseClaim(work, id);
   const published = await takeListingStep(work, actor, listing, 'approve', {

@@ -5,6 +5,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { requireRole } from '../access/ownership.ts';
+import { newBuildingOf } from '../buildings/decisions.ts';
 import { whoDidWhat } from '../history/stale-decision.ts';
 import { FIELD_REMARKS } from '../history/status-events.ts';
 import { takedownOf } from '../history/takedown.ts';
@@ -100,6 +101,7 @@ export async function readReview(
   const checks = history.takedown ? {} : listing.checks;
   return {
     listing: presentListing({ ...listing, checks }, actor),
+    newBuilding: await newBuildingOf(db, listing),
     flags,
     lastSeen,
     remarks,

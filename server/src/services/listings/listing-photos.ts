@@ -21,9 +21,10 @@ export async function holdPictures(
   work: Work,
   listing: Pictures & Owned & { id: string },
   before: string[],
+  holder: 'listing' | 'building' = 'listing',
 ): Promise<void> {
   const after = picturesOf(listing);
-  const holding = { holder: 'listing', holderId: listing.id } as const;
+  const holding = { holder, holderId: listing.id };
   await releaseFiles(
     work,
     holding,

@@ -22,7 +22,10 @@ export function factsForUnits({ approvedFacts, facts }: BuildingRow): BuildingFa
   return approvedFacts ?? facts;
 }
 
-function some(building: BuildingFacts, names: readonly (FactName & keyof BuildingFacts)[]): Partial<ListingFacts> {
+export function sharedWithUnit(
+  building: BuildingFacts,
+  names: readonly (FactName & keyof BuildingFacts)[],
+): Partial<ListingFacts> {
   return Object.fromEntries(names.map((name) => [name, building[name]]));
 }
 
@@ -53,7 +56,7 @@ export async function placeInBuilding(
   if (!building || (isJoining && !haveSameOwner(building, owner)))
     throw new Refusal('invalid', { fields: { buildingId: NOT_OWN } });
   const shown = factsForUnits(building);
-  const placed = { ...facts, ...some(shown, PLACE_FACTS), buildingName: shown.name };
+  const placed = { ...facts, ...sharedWithUnit(shown, PLACE_FACTS), buildingName: shown.name };
   if (!isJoining) {
     const isMoved = changedFacts(facts, placed).some((name) => name !== 'pointSource' && facts[name] !== before[name]);
     if (isMoved) throw new Refusal('invalid', { fields: { address: ELSEWHERE } });
@@ -63,5 +66,5 @@ export async function placeInBuilding(
   await requireRoom(work, buildingId);
   const stated = changedFacts(EMPTY_FACTS, facts);
   const empty = SHARED_FACTS.filter((name) => !stated.includes(name));
-  return { ...placed, ...some(shown, empty) };
+  return { ...placed, ...sharedWithUnit(shown, empty) };
 }

@@ -10,14 +10,21 @@ export const CHANNELS: readonly Channel[] = [mailChannel];
 /** One action that tells more people than this is bulk, whatever its kind. */
 const CROWD = 20;
 
-export async function queueDelivery({ tx, jobs }: Work, due: { id: string; kind: NotificationKind }[]): Promise<void> {
+interface Due {
+  id: string;
+  kind: NotificationKind;
+  /** More units of its building may join it, so it waits a `PAUSE`. */
+  mayGrow?: boolean;
+}
+
+export async function queueDelivery({ tx, jobs }: Work, due: Due[]): Promise<void> {
   const { personal = [], bulk = [] } = Object.groupBy(due, ({ kind }) =>
     due.length > CROWD || SWEPT.includes(kind) || notificationKinds[kind].topic === 'alerts' ? 'bulk' : 'personal',
   );
   for (const { queues, heldBack } of CHANNELS) {
-    const jobOf = ({ id, kind }: (typeof due)[number]): { data: { id: string }; startAfter?: number } => ({
+    const jobOf = ({ id, kind, mayGrow = false }: Due): { data: { id: string }; startAfter?: number } => ({
       data: { id },
-      ...(heldBack.includes(kind) && { startAfter: PAUSE / SECOND }),
+      ...((mayGrow || heldBack.includes(kind)) && { startAfter: PAUSE / SECOND }),
     });
     await jobs.sendMany(tx, queues.personal, personal.map(jobOf));
     await jobs.sendMany(tx, queues.bulk, bulk.map(jobOf));

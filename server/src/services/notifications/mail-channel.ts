@@ -38,7 +38,7 @@ async function send({ db, mailer, settings, log }: ChannelNeeds, due: DueNotific
     language,
     subject: headline,
     paragraphs: [...linesOf(worded, language, (time) => moscowTime(time, language)), ...quotes, ...titles],
-    action: { label: t.open, url: site + screenOf(due) },
+    action: { label: t.open, url: site + screenOf({ ...details, ...due }) },
     footer: isAlert
       ? { label: t.unsubscribe, url: `${site}/inbox/unsubscribe/${key}` }
       : { label: t.settings, url: `${site}/inbox/settings` },

@@ -21,6 +21,7 @@ interface Recorded {
   id: string;
   userId: string;
   kind: NotificationKind;
+  mayGrow: boolean;
 }
 
 function rowsOf({ kind, to, by, listingId, dealId, calendar, ...details }: Notice): { user_id: string }[] {
@@ -47,7 +48,7 @@ export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
     on conflict (user_id, deal_id) where read_at is null and kind = 'deal_message' do update set
       seq = excluded.seq, created_at = excluded.created_at, delivered_by = '{}',
       details = excluded.details || jsonb_build_object('count', coalesce((notifications.details ->> 'count')::int, 1) + 1)
-    returning id, user_id, kind`.execute(tx);
+    returning id, user_id, kind, kind = 'search_match' and details -> 'buildingId' is not null as may_grow`.execute(tx);
 
   const many = recorded.filter(({ kind }) => kind in gatheredKinds);
   const gathered =

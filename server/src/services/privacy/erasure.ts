@@ -6,6 +6,7 @@ import { inTransaction, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { dealsInNameOf } from '../access/deal-access.ts';
 import { inNameOf } from '../access/ownership.ts';
+import { removeBuilding } from '../buildings/editing.ts';
 import { handOverBatch } from '../companies/handover.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
@@ -55,6 +56,9 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
     const ids = batch.map(({ id }) => id);
     yield inTransaction(needs, (work) => eraseListings(work, ids));
   }
+
+  for (const { id } of await db.selectFrom('buildings').select('id').where(inNameOf(userId)).execute())
+    yield inTransaction(needs, (work) => removeBuilding(work, id));
 
   const deals = await db
     .selectFrom('deals')

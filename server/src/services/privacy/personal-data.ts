@@ -102,7 +102,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'companies.decided_by': CURATORS_WORK,
   'files.owner_id': { fate: 'erased', export: { in: 'files' } },
   'listings.owner_id': { fate: 'erased', export: { in: 'listings' } },
-  'buildings.owner_id': { fate: 'deleted', export: { in: 'buildings' } },
+  'buildings.owner_id': { fate: 'erased', export: { in: 'buildings' } },
   'listing_revisions.decided_by': CURATORS_WORK,
   'listing_revisions.rechecked_by': CURATORS_WORK,
   'price_requests.decided_by': CURATORS_WORK,

@@ -12,6 +12,7 @@ import { whereaboutsOf } from '../city/whereabouts.ts';
 import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { matcherOf } from '../search/search.ts';
+import { joinBuildingNotices } from './building-notices.ts';
 import type { Approved } from './queue-matching.ts';
 
 interface Candidate {
@@ -70,7 +71,8 @@ function readCandidates(db: Database, listing: ListingRow, savedBy: string, afte
 }
 
 /** Records the matches, and tells each user who wants it at once, unless they have heard of this listing. */
-async function recordMatches(work: Work, { id: listingId, title }: ListingRow, searchIds: string[]): Promise<void> {
+async function recordMatches(work: Work, listing: ListingRow, searchIds: string[]): Promise<void> {
+  const { id: listingId, title } = listing;
   const { rows } = await sql<{ userId: string; id: string; name: string; isTold: boolean }>`
     with searches as (
       select id, seq, user_id, name, alerts from saved_searches where id = any(${searchIds}::uuid[]) for key share),
@@ -85,8 +87,22 @@ async function recordMatches(work: Work, { id: listingId, title }: ListingRow, s
       on conflict do nothing returning user_id)
     select user_id, id, name, user_id in (select * from told) as is_told from firsts`.execute(work.tx);
   await announce(work.tx, { userIds: rows.map(({ userId }) => userId) }, { topic: 'saved_search' });
-  const told = rows.filter(({ isTold }) => isTold);
-  const about = { kind: 'search_match', by: null, listingId, title } as const;
+  const due = rows.filter(({ isTold }) => isTold);
+  const joined = new Set(
+    await joinBuildingNotices(
+      work,
+      listing,
+      due.map(({ userId }) => userId),
+    ),
+  );
+  const told = due.filter(({ userId }) => !joined.has(userId));
+  const about = {
+    kind: 'search_match',
+    by: null,
+    listingId,
+    title,
+    buildingId: listing.buildingId ?? undefined,
+  } as const;
   await notify(
     work,
     ...told.map(({ userId, id, name }) => ({ ...about, to: [userId], note: name, savedSearchId: id })),

@@ -9,11 +9,19 @@ export type WordPattern = string | { head: string; accepts: (term: string) => bo
 /** Also any of some terms, among the listings that have one more. */
 export type TermPattern = WordPattern | { anyOf: string[]; within: string };
 
+export interface NumberRange {
+  field: RankedField;
+  from: number;
+  to: number;
+}
+
 /** A filter in the index's own terms. A listing must meet every part. */
 export interface Criteria {
   /** Each group needs one of its patterns. */
   terms: TermPattern[][];
-  ranges: { field: RankedField; from: number; to: number }[];
+  ranges: NumberRange[];
+  /** The ranges of numbers that shrink with the area. One part of a divisible listing must meet them all. */
+  partRanges: NumberRange[];
   regions: Region[];
   exceptIds: PackedId[];
 }
@@ -49,15 +57,22 @@ export function between(field: RankedField, from?: number, to?: number): Conditi
   return { ranges: [{ field, from: from ?? -Infinity, to: to ?? Infinity }] };
 }
 
+/** As `between`, for a number of which a part has its share. */
+export function partBetween(field: 'areaM2' | 'price' | 'allInPrice', from?: number, to?: number): Condition {
+  const partRanges = between(field, from, to)?.ranges;
+  return partRanges && { partRanges };
+}
+
 export function inside(region: Region | undefined): Condition {
   return region && { regions: [region] };
 }
 
 export function together(conditions: readonly Condition[]): Criteria {
-  const all: Criteria = { terms: [], ranges: [], regions: [], exceptIds: [] };
+  const all: Criteria = { terms: [], ranges: [], partRanges: [], regions: [], exceptIds: [] };
   for (const condition of conditions) {
     if (condition?.terms) all.terms.push(...condition.terms);
     if (condition?.ranges) all.ranges.push(...condition.ranges);
+    if (condition?.partRanges) all.partRanges.push(...condition.partRanges);
     if (condition?.regions) all.regions.push(...condition.regions);
     if (condition?.exceptIds) all.exceptIds.push(...condition.exceptIds);
   }

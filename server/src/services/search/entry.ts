@@ -11,13 +11,14 @@ export const NUMBER_FIELDS: NumberField[] = [...RANKED_FIELDS, 'lat', 'lon'];
 const FIELDS = [...Object.values(NUMBERS), ...Object.values(TAGS), PLACES, WORDS];
 
 export const ENTRY_COLUMNS = [
-  ...new Set(['id', 'lat', 'lon', ...FIELDS.flatMap((each) => [...each.columns])] as const),
+  ...new Set(['id', 'lat', 'lon', 'buildingId', ...FIELDS.flatMap((each) => [...each.columns])] as const),
 ];
 export type EntryRow = Pick<ListingRow, (typeof ENTRY_COLUMNS)[number]>;
 
 /** All that search knows of a published listing. */
 export interface Entry {
   id: string;
+  buildingId: string | null;
   /** `NaN` where not stated. */
   numbers: Record<NumberField, number>;
   /** Its words and its tags. */
@@ -42,5 +43,5 @@ export function entryOf(row: EntryRow): Entry {
     // The street's key spells out «ул.» and «пр-т».
     if (kind === 'street') for (const word of nameKey.split(' ')) terms.add(word);
   }
-  return { id: row.id, numbers, terms, places };
+  return { id: row.id, buildingId: row.buildingId, numbers, terms, places };
 }

@@ -13,7 +13,7 @@ const market = sharedMarketplace();
 type Column<List extends readonly string[]> = Exclude<List[number], 'id'>;
 
 /** A new value for each column in turn, and a filter that finds the listing only after that change. */
-const SEARCHED: Record<Column<typeof ENTRY_COLUMNS>, [value: unknown, SearchFilter]> = {
+const SEARCHED: Record<Exclude<Column<typeof ENTRY_COLUMNS>, 'buildingId'>, [value: unknown, SearchFilter]> = {
   lat: [10, { bbox: [-180, 9, 180, 11] }],
   lon: [20, { bbox: [19, -90, 21, 90] }],
   areaM2: [7777, { areaFrom: 7777 }],
@@ -51,11 +51,18 @@ const SEARCHED: Record<Column<typeof ENTRY_COLUMNS>, [value: unknown, SearchFilt
   buildingClass: ['D', { buildingClasses: ['D'] }],
   condition: ['shell', { conditions: ['shell'] }],
   checks: [{ lease: '2020-01-01T00:00:00.000Z' }, { checks: ['lease'] }],
+  minAreaM2: [2, { areaTo: 2 }],
+  availableFrom: [null, { availableFrom: '2030-01-01' }],
+  buildingName: ['Ривьера', { q: 'ривьера' }],
   title: ['Мансарда', { q: 'мансарда' }],
   description: ['Есть пандус', { q: 'пандус' }],
 };
 
-const SHOWN: Record<Column<typeof CARD_COLUMNS>, unknown> = {
+const SHOWN: Record<Exclude<Column<typeof CARD_COLUMNS>, 'buildingId'>, unknown> = {
+  buildingName: 'Ривьера',
+  unit: '405',
+  minAreaM2: 3.5,
+  availableFrom: '2031-02-03',
   title: 'Пакгауз',
   address: 'Портовая улица, 2',
   city: 'Приморск',
@@ -91,12 +98,13 @@ const update = (id: string, facts: object) =>
 
 it('follows a change to each column that is searched', async () => {
   const { id } = await market.publish({ dealKind: 'sale' });
-  await update(id, { publishedAt: '2020-01-01T00:00:00.000Z' });
+  await update(id, { publishedAt: '2020-01-01T00:00:00.000Z', availableFrom: '2030-01-02' });
   const before = await market.services.db.selectFrom('listings').selectAll().where('id', '=', id).execute();
   const finds = async (query: SearchFilter) =>
     (await market.guest.call(searchApi.list, { query })).items.some((card) => card.id === id);
 
-  expect(Object.keys(SEARCHED).sort()).toEqual(ENTRY_COLUMNS.filter((name) => name !== 'id').sort());
+  // No filter names a building. The property test moves listings between them.
+  expect([...Object.keys(SEARCHED), 'id', 'buildingId'].sort()).toEqual(ENTRY_COLUMNS.toSorted());
   for (const [name, [value, filter]] of Object.entries(SEARCHED)) {
     expect(await finds(filter), `before ${name}`).toBe(false);
     await update(id, { [name]: value });

@@ -5,6 +5,7 @@ import { nameKey, wordsOf } from '#shared/language/words';
 import { CHECK_KINDS } from '#shared/listings/checks';
 import { FACT_GROUPS, hasSittingTenant } from '#shared/listings/fact-groups';
 import { FEATURES, type PropertyType } from '#shared/listings/listing-facts';
+import { isDivisible } from '#shared/listings/parts';
 import { streetKey } from '#shared/places/streets';
 import { listedPlaces } from '#shared/search/places';
 import { positionOf, type FilterGroup, type Order, type SearchFilter, type Sort } from '#shared/search/search-filter';
@@ -12,7 +13,7 @@ import { DAY } from '#shared/time/durations';
 import { BUSINESS_PROFILES, BUSINESSES } from '#shared/trust/business-profiles';
 import { NEEDED_FACTS, verdictOn } from '#shared/trust/suitability';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import { allOf, anyOf, between, inside, type Condition } from './conditions.ts';
+import { allOf, anyOf, between, inside, partBetween, type Condition } from './conditions.ts';
 import { placesOf } from './gazetteer.ts';
 import { inAnyPlace } from './place-filters.ts';
 import { packId } from './shards/id-column.ts';
@@ -54,6 +55,14 @@ const YEARLY_RATE = field(['dealKind', 'price', 'areaM2'], ({ dealKind, price, a
 /** Yields of over 3,000% are slips of the pen, and tie. So the last place fits the narrow array. */
 const RISING_YIELD = field(['yieldPct'], ({ yieldPct }) => (yieldPct === null ? 3001 : Math.min(yieldPct, 3000)));
 
+/** Stated only where less than the whole is on offer, so the listings that state it are the divisible ones. */
+const SMALLEST_PART = field(['minAreaM2', 'areaM2'], (row) => (isDivisible(row) ? row.minAreaM2 : null));
+
+const dayNumber = (day: string): number => Date.parse(day) / DAY;
+
+/** What names no day has always been free. */
+const FREE_FROM = field(['availableFrom'], ({ availableFrom }) => (availableFrom ? dayNumber(availableFrom) : 0));
+
 /** `cafe` when the premises fit one, and `cafe?` unless they are known not to. */
 const SUITS = field(NEEDED_FACTS, (row) =>
   BUSINESSES.flatMap(
@@ -80,6 +89,8 @@ export const NUMBERS = {
   yieldPct: { ...field(['yieldPct'], ({ yieldPct }) => yieldPct ?? -1), array: Int16Array, scale: 10 },
   risingYieldPct: { ...RISING_YIELD, array: Int16Array, scale: 10 },
   metroMinutes: { ...WALK_TO_METRO, array: Int16Array, scale: 1 },
+  minAreaM2: { ...SMALLEST_PART, array: Int32Array, scale: 100 },
+  availableFrom: { ...FREE_FROM, array: Int16Array, scale: 1 },
   publishedAt: { ...column('publishedAt'), array: Float64Array, scale: 1 },
 };
 export type RankedField = keyof typeof NUMBERS;
@@ -112,7 +123,7 @@ const TYPE_WORDS: Record<PropertyType, string> = {
   free_use: 'помещение свободного назначения псн free use',
   other: '',
 };
-const TEXTS = ['title', 'description', 'address', 'city', 'metroStation'] as const;
+const TEXTS = ['title', 'description', 'address', 'city', 'metroStation', 'buildingName'] as const;
 
 export const WORDS = field([...TEXTS, 'type'], (row) =>
   wordsOf([...TEXTS.map((name) => row[name]), row.type && TYPE_WORDS[row.type]].join(' ')),
@@ -134,18 +145,19 @@ export const FILTERS: Record<FilterGroup, (filter: SearchFilter, now: Date) => C
   features: ({ features }) => allOf('has', features),
   offeredBy: ({ offeredBy }) => anyOf('offeredBy', offeredBy),
   q: ({ q }) => (q ? { terms: wordGroups(q) } : undefined),
-  area: ({ areaFrom, areaTo }) => between('areaM2', areaFrom, areaTo),
-  price: ({ priceFrom, priceTo }) => between('price', priceFrom, priceTo),
+  area: ({ areaFrom, areaTo }) => partBetween('areaM2', areaFrom, areaTo),
+  price: ({ priceFrom, priceTo }) => partBetween('price', priceFrom, priceTo),
   pricePerM2: ({ pricePerM2From, pricePerM2To }) => between('pricePerM2', pricePerM2From, pricePerM2To),
   yearlyRate: ({ yearlyRateFrom, yearlyRateTo }) => between('yearlyRate', yearlyRateFrom, yearlyRateTo),
   floor: ({ floorFrom, floorTo }) => between('floor', floorFrom, floorTo),
-  allInPrice: ({ allInPriceFrom, allInPriceTo }) => between('allInPrice', allInPriceFrom, allInPriceTo),
+  allInPrice: ({ allInPriceFrom, allInPriceTo }) => partBetween('allInPrice', allInPriceFrom, allInPriceTo),
   popularity: ({ minPopularity }) => between('popularity', minPopularity),
   power: ({ minPowerKw }) => between('powerKw', minPowerKw),
   ceiling: ({ minCeilingM }) => between('ceilingM', minCeilingM),
   yield: ({ minYieldPct }) => between('yieldPct', minYieldPct),
   metroMinutes: ({ maxMetroMinutes }) => between('metroMinutes', undefined, maxMetroMinutes),
   added: ({ addedWithinDays: days }, now) => between('publishedAt', days && now.getTime() - days * DAY),
+  available: ({ availableFrom: day }) => (day ? between('availableFrom', undefined, dayNumber(day)) : undefined),
   distance: (filter) => {
     const [position, radiusKm] = [positionOf(filter), filter.maxDistanceKm];
     return inside(position && radiusKm !== undefined ? new CircleRegion({ ...position, radiusKm }) : undefined);

@@ -3,7 +3,7 @@ import { DEFAULT_PAGE_SIZE } from '#shared/http/page';
 import { distanceKm } from '#shared/search/geometry';
 import type { SearchQuery } from '#shared/search/search-api';
 import { DEFAULT_SORT, defaultOrder, positionOf, SORTS } from '#shared/search/search-filter';
-import type { SearchPage } from '#shared/search/search-results';
+import type { SearchPage, UnitRange } from '#shared/search/search-results';
 import { Id } from '#shared/validation/fields';
 import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
@@ -12,6 +12,7 @@ import type { SearchIndex } from './search-index.ts';
 import { isSameReading } from './change-log.ts';
 import { criteriaOf } from './criteria.ts';
 import type { LiveIndex } from './live-index.ts';
+import { scanGroupedPage } from './scans/grouped-scan.ts';
 import { orderingOf, scanPage } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
 import { shardsFor } from './partitions.ts';
@@ -30,7 +31,7 @@ const ATTEMPTS = 4;
 type Summary = Omit<SearchPage, 'items'>;
 
 interface FoundPage {
-  hits: { id: string; distanceKm?: number }[];
+  hits: { id: string; distanceKm?: number; units?: UnitRange }[];
   /** Most of a broad search's work is in the total, so it is left until the cards are on their way. */
   summarise: () => Summary;
   /** Whether the index has had no change since that bears on this page. */
@@ -48,14 +49,18 @@ function findPage(index: SearchIndex, query: SearchQuery, now: Date): FoundPage 
   const after = given && { key: given[1], id: given[2] };
 
   const own = shardsFor(shards, query.dealKind);
-  const { top, countMatches } = scanPage(own, criteria, orderingOf(query), limit + 1, after);
-  const hits = top.slice(0, limit).map(({ shard, slot }) => ({
-    id: shard.ids.at(slot),
-    distanceKm: here && distanceKm(here, shard.positions.at(slot)),
+  const { top, countMatches, unitsOf } = query.group
+    ? scanGroupedPage(own, criteria, orderingOf(query), limit + 1, after, shardsFor(shards, 'rent'))
+    : scanPage(own, criteria, orderingOf(query), limit + 1, after);
+  const hits = top.slice(0, limit).map((hit) => ({
+    id: hit.shard.ids.at(hit.slot),
+    distanceKm: here && distanceKm(here, hit.shard.positions.at(hit.slot)),
+    units: unitsOf?.(hit),
   }));
   const nextCursor = top.length > limit ? encodeCursor([name, top[limit - 1]?.key, hits.at(-1)?.id]) : null;
-  const summaryOf = (total: number): Summary => ({
+  const summaryOf = ({ total, listingCount }: ReturnType<typeof countMatches>): Summary => ({
     total,
+    listingCount,
     nextCursor,
     relaxation: total === 0 ? bestRelaxation(shards, query, now) : undefined,
   });
@@ -71,11 +76,12 @@ function findPage(index: SearchIndex, query: SearchQuery, now: Date): FoundPage 
 /** In one join, since each further copy of the text is 20 kB of garbage. */
 function written({ hits, summarise }: FoundPage, cards: Map<string, string>): string {
   const parts = ['{"items":['];
-  for (const { id, distanceKm } of hits) {
+  for (const { id, distanceKm, units } of hits) {
     const card = cards.get(id);
     if (card === undefined) continue;
     if (parts.length > 1) parts.push(',');
-    if (distanceKm === undefined) parts.push(card);
+    if (units) parts.push(card.slice(0, -1), ',', JSON.stringify({ ...units, distanceKm }).slice(1));
+    else if (distanceKm === undefined) parts.push(card);
     else parts.push(card.slice(0, -1), `,"distanceKm":${distanceKm}}`);
   }
   parts.push('],', JSON.stringify(summarise()).slice(1));

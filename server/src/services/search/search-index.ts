@@ -1,4 +1,5 @@
 import { countBits } from '../../utils/bits.ts';
+import { BuildingNumbers } from './building-numbers.ts';
 import type { Entry } from './entry.ts';
 import { Gazetteer, labelOf } from './gazetteer.ts';
 import { RecentChanges } from './recent-changes.ts';
@@ -12,10 +13,23 @@ import { roomFor, Churn } from './churn.ts';
 /** A change of popularity leaves nothing behind and is quick to replay. */
 const POPULARITY_CHURN = 1 / 16;
 
+/** Numbers what a shard uses of the index's places or buildings from 1, and says which those are. Zero stays none. */
+function numberedAnew(numbers: Uint32Array): { own: Uint32Array; used: number[] } {
+  const used = [...new Set([0, ...new Set(numbers)])];
+  const renumbered = new Map(used.map((number, index) => [number, index]));
+  return { own: numbers.map((number) => renumbered.get(number) ?? 0), used: used.slice(1) };
+}
+
+function numberAsInIndex(own: Uint32Array, used: number[]): void {
+  const numbers = [0].concat(used);
+  for (let at = 0; at < own.length; at++) own[at] = numbers[own[at] ?? 0] ?? 0;
+}
+
 /** All the published listings, in memory. */
 export class SearchIndex {
   readonly shards = SHARD_NUMBERS.map(() => emptyShard(32));
   readonly gazetteer = new Gazetteer();
+  readonly buildings = new BuildingNumbers();
   readonly changes = new RecentChanges();
   readonly #churn = new Churn();
 
@@ -27,7 +41,7 @@ export class SearchIndex {
     if (size === capacity) this.makeRoom(number, size / 4);
     const shard = this.#shard(number);
     const places = entry.places.map((place) => this.gazetteer.numberOf(labelOf(place)));
-    const slot = shard.add(entry, places);
+    const slot = shard.add(entry, places, this.buildings.numberOf(entry.buildingId));
     this.gazetteer.count(shard, slot, 1);
     this.changes.add({ shard, slot });
     this.#churn.add(number, 1);
@@ -65,17 +79,17 @@ export class SearchIndex {
     const data = compactShard(old, roomFor(countBits(old.alive.words)));
     this.#replace(number, data);
     this.#churn.reset(number);
-    const used = [...new Set([0, ...new Set(data.places)])];
-    const own = new Map(used.map((place, index) => [place, index]));
-    const labels = this.gazetteer.labelsOf(used.slice(1));
-    return { ...data, places: data.places.map((place) => own.get(place) ?? 0), labels };
+    const [places, buildings] = [numberedAnew(data.places), numberedAnew(data.buildings)];
+    const labels = this.gazetteer.labelsOf(places.used);
+    const buildingIds = buildings.used.map((building) => this.buildings.idOf(building));
+    return { ...data, places: places.own, labels, buildings: buildings.own, buildingIds };
   }
 
   /** Takes in a shard where there was none. */
-  import(number: number, { labels, ...data }: PortableShard): void {
-    const numbers = [0].concat(this.gazetteer.numbersOf(labels));
-    const { places } = data;
-    for (let at = 0; at < places.length; at++) places[at] = numbers[places[at] ?? 0] ?? 0;
+  import(number: number, { labels, buildingIds, ...data }: PortableShard): void {
+    const buildings = buildingIds.map((id) => this.buildings.numberOf(id));
+    numberAsInIndex(data.places, this.gazetteer.numbersOf(labels));
+    numberAsInIndex(data.buildings, buildings);
     const shard = new Shard(data);
     for (let slot = 0; slot < shard.size; slot++) this.gazetteer.count(shard, slot, 1);
     this.shards[number] = shard;

@@ -4,25 +4,32 @@ import { EMPTY_FACTS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { FILTER_GROUP_NAMES, withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import { MAX_MAP_MARKS, SearchPage } from '#shared/search/search-results';
 import { marketplace } from '../../../test/marketplace.ts';
-import { anyBox, anyFilter, anyId, anyListing, eachPart, NOW } from '../../../test/search/arbitraries.ts';
-import { matching, sortedIds, type Row } from '../../../test/search/reference.ts';
+import { anyBox, anyFilter, anyId, anyListing, BUILDING_IDS, eachPart, NOW } from '../../../test/search/arbitraries.ts';
+import { groupedCards, matching, sortedIds, type Row } from '../../../test/search/reference.ts';
 import { matcherOf, Search } from './search.ts';
 
 const ROUNDS = 6;
 const now = new Date(NOW);
 
 async function checkList(search: Search, rows: Row[], filter: SearchFilter, limit: number) {
-  const expected = sortedIds(matching(rows, filter, now), filter);
-  const ids: string[] = [];
-  let cursor: string | undefined;
-  for (let pages = 0; pages < 3 && (pages === 0 || cursor); pages++) {
-    const page = SearchPage.parse(JSON.parse(await search.list({ ...filter, limit, cursor })));
-    expect(page.total).toBe(expected.length);
-    ids.push(...page.items.map(({ id }) => id));
-    cursor = page.nextCursor ?? undefined;
+  const matches = matching(rows, filter, now);
+  for (const group of [undefined, 'building'] as const) {
+    const expected = group
+      ? groupedCards(matches, filter)
+      : sortedIds(matches, filter).map((id) => ({ id, unitCount: undefined }));
+    const cards: object[] = [];
+    let cursor: string | undefined;
+    for (let pages = 0; pages < 3 && (pages === 0 || cursor); pages++) {
+      const page = SearchPage.parse(JSON.parse(await search.list({ ...filter, group, limit, cursor })));
+      expect([page.total, page.listingCount]).toEqual([expected.length, group && matches.length]);
+      cards.push(...page.items.map((card) => ({ unitCount: undefined, ...card })));
+      cursor = page.nextCursor ?? undefined;
+    }
+    expect(cards).toMatchObject(expected.slice(0, 3 * limit));
+    expect(cursor !== undefined).toBe(expected.length > cards.length);
   }
-  expect(ids).toEqual(expected.slice(0, 3 * limit));
-  expect(cursor !== undefined).toBe(expected.length > ids.length);
+  const units = matches.filter(({ buildingId }) => buildingId === BUILDING_IDS[0]).map(({ id }) => id);
+  expect(await search.matchingUnits(BUILDING_IDS[0]!, filter)).toEqual(new Set(units));
 }
 
 async function checkFacets(search: Search, rows: Row[], filter: SearchFilter) {
@@ -84,6 +91,11 @@ it('equals a naive search through random publishing, editing and archiving', { t
   const { db } = services;
   clock.set(NOW);
   const ids: string[] = [];
+  const building = { ownerId: owner.id, status: 'published', facts: '{}', createdAt: NOW, editedAt: NOW } as const;
+  await db
+    .insertInto('buildings')
+    .values(BUILDING_IDS.map((id) => ({ id, ...building })))
+    .execute();
 
   for (let seed = 1; seed <= ROUNDS; seed++) {
     const draw = <Value>(value: fc.Arbitrary<Value>, numRuns: number) =>

@@ -17,6 +17,7 @@ import { scanMedians, scanPlaces, type CountedPlace, type Medians, type Offer } 
 import { bestRelaxation } from './scans/relaxation.ts';
 import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
+import { scanUnits } from './scans/unit-scan.ts';
 import { emptyShard } from './shards/compaction.ts';
 
 export type { Medians } from './scans/market-scan.ts';
@@ -85,6 +86,11 @@ export class Search {
 
   map(query: MapQuery): Promise<MapView> {
     return this.#live.scanCurrent(({ shards }) => scanMap(shards, query, this.#core.clock.now()));
+  }
+
+  async matchingUnits(buildingId: string, filter: SearchFilter): Promise<Set<string>> {
+    const { index } = await this.#live.current();
+    return scanUnits(index, buildingId, criteriaOf(filter, this.#core.clock.now()));
   }
 
   async suggestions(query: SuggestionQuery): Promise<SearchSuggestion[]> {

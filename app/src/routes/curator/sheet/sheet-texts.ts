@@ -16,6 +16,7 @@ export const sheetTexts = {
   },
   returned: { en: 'Was returned', ru: 'Возвращалось' },
   taken_down: { en: 'Was taken down', ru: 'Снималось с публикации' },
+  new_building: { en: 'New building', ru: 'Новое здание' },
   open_reports: reviewTexts.openReports,
   documents: { en: 'Has documents', ru: 'Есть документы' },
   taken: { en: 'A colleague has it open', ru: 'Проверяет коллега' },

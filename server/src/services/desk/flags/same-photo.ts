@@ -3,6 +3,7 @@ import type { Database } from '../../../shared/database/database.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import { isNotOwnerOf } from '../../access/ownership.ts';
 import { looksSame, mirrored, nearbyKeys } from '../../files/photo-look.ts';
+import { isNotOtherUnitOf } from './other-units.ts';
 
 /** A stock photo may be on thousands of listings. A few of them make the point. */
 const MOST_PER_KEY = 20;
@@ -37,7 +38,8 @@ export async function withSamePhoto(db: Database, listing: ListingRow): Promise<
   const { rows } = await sql<{ holderId: string }>`
     select distinct uses.holder_id from unnest(${copies}::uuid[]) copy, lateral (
       select holder_id from file_uses
-      where file_id = copy and holder = 'listing' and (select status from listings where id = holder_id) <> 'draft'
+      where file_id = copy and holder = 'listing'
+        and (select status <> 'draft' and ${isNotOtherUnitOf(listing)} from listings where id = holder_id)
       limit ${MOST_PER_FILE}) uses`.execute(db);
   return rows.map(({ holderId }) => holderId);
 }

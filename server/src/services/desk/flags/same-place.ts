@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../shared/database/database.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { isNotOtherUnitOf } from './other-units.ts';
 
 const RADIUS_M = 50;
 const AREA_TOLERANCE = 0.03;
@@ -36,6 +37,7 @@ export async function inSamePlace(db: Database, listing: ListingRow): Promise<Ma
     .where('floor', 'is not distinct from', floor)
     .where(metres, '<=', RADIUS_M)
     .where('id', '!=', id)
+    .where(isNotOtherUnitOf(listing))
     .limit(MOST)
     .execute();
   return new Map(rows.map((row) => [row.id, Math.round(row.metres)]));

@@ -33,11 +33,13 @@ function histogramOf(counts: Int32Array): Bar[] {
 
 /** Each facet is counted under every filter but its own. */
 export function scanFacets(shards: readonly Shard[], filter: SearchFilter, now: Date): Facets {
-  const { types, priceFrom, priceTo, areaFrom, areaTo, ...others } = filter;
+  const { types, priceFrom, priceTo, areaFrom, areaTo, allInPriceFrom, allInPriceTo, ...others } = filter;
+  // One part must meet it together with the area and the price, so it is not among the common criteria.
+  const allIn = { allInPriceFrom, allInPriceTo };
   const common = criteriaOf(others, now);
-  const butPrice = criteriaOf({ types, areaFrom, areaTo }, now);
-  const butArea = criteriaOf({ types, priceFrom, priceTo }, now);
-  const butTypes = criteriaOf({ areaFrom, areaTo, priceFrom, priceTo }, now);
+  const butPrice = criteriaOf({ types, areaFrom, areaTo, ...allIn }, now);
+  const butArea = criteriaOf({ types, priceFrom, priceTo, ...allIn }, now);
+  const butTypes = criteriaOf({ areaFrom, areaTo, priceFrom, priceTo, ...allIn }, now);
   const [prices, areas] = [new Int32Array(BAR_EDGES.length), new Int32Array(BAR_EDGES.length)];
   const byType = Object.fromEntries(PROPERTY_TYPES.map((type) => [type, 0])) as Facets['types'];
 

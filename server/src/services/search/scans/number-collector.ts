@@ -1,11 +1,12 @@
 import { hasBit } from '../../../utils/bits.ts';
-import type { Criteria } from '../conditions.ts';
+import type { Criteria, NumberRange } from '../conditions.ts';
 import type { RankedField } from '../fields.ts';
 import type { Slots } from '../shards/ranking.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { listedSlots, listSelected } from '../shards/slot-list.ts';
 import type { Collector, TopK } from './top-k.ts';
+import { divisibleUnder } from './parts.ts';
 import { isMatch, refine } from './select.ts';
 
 /** A walk through the ranking pays when more than this share of a shard is selected, and less than this share can enter the top k. */
@@ -25,12 +26,15 @@ export class NumberCollector implements Collector {
   readonly #criteria: Criteria;
   readonly #field: RankedField;
   readonly #sign: 1 | -1;
+  /** The filter's own range of the number, if it has one. */
+  readonly #asked: NumberRange | undefined;
 
   constructor(top: TopK, criteria: Criteria, field: RankedField, sign: 1 | -1) {
     this.#top = top;
     this.#criteria = criteria;
     this.#field = field;
     this.#sign = sign;
+    this.#asked = [...criteria.ranges, ...criteria.partRanges].find((range) => range.field === field);
   }
 
   bestFirst(shards: readonly Shard[]): readonly Shard[] {
@@ -40,8 +44,9 @@ export class NumberCollector implements Collector {
 
   enter(shard: Shard): void {
     const column = shard.columns[this.#field];
+    const asked = this.#asked;
+    if (asked && this.#criteria.partRanges.includes(asked)) this.#offerOversized(shard, asked);
     const { lowestKey, highestKey, isFull } = this.#top;
-    const asked = this.#criteria.ranges.find(({ field }) => field === this.#field);
     const from = Math.max(this.#sign > 0 ? lowestKey : -highestKey, asked?.from ?? -Infinity);
     const to = Math.min(this.#sign > 0 ? highestKey : -lowestKey, asked?.to ?? Infinity);
     if (from > to) return;
@@ -58,6 +63,21 @@ export class NumberCollector implements Collector {
     column.refine(from, to);
     if (isFull) refine(shard, this.#criteria);
     this.#offerAll(shard);
+  }
+
+  /** A listing that matches by a part is sorted by its whole, which may lie above the range. */
+  #offerOversized(shard: Shard, asked: NumberRange): void {
+    const top = this.#top;
+    const divisible = divisibleUnder(shard, [asked]);
+    if (!divisible || (this.#sign > 0 ? top.highestKey : -top.lowestKey) <= asked.to) return;
+    const column = shard.columns[this.#field];
+    for (let at = 0, count = selection.listAmong(divisible, slots); at < count; at++) {
+      const slot = slots[at] ?? 0;
+      const whole = column.at(slot);
+      const key = whole * this.#sign;
+      if (whole > asked.to && top.admits(key, shard, slot) && isMatch(shard, slot, this.#criteria))
+        top.add(key, shard, slot);
+    }
   }
 
   /** Goes through the ranks from their better end, until a selected slot is too far back for the top k. */

@@ -3,25 +3,37 @@ import { expect, it } from 'vitest';
 import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
 import { anyFilter, anyId, anyListing, NOW } from '../../../../test/search/arbitraries.ts';
-import { matching, sortedIds, type Row } from '../../../../test/search/reference.ts';
+import { groupedCards, matching, sortedIds, type Row } from '../../../../test/search/reference.ts';
 import { SearchIndex } from '../search-index.ts';
 import { criteriaOf } from '../criteria.ts';
 import { entryOf } from '../entry.ts';
-import { SHARD_NUMBERS } from '../partitions.ts';
+import { SHARD_NUMBERS, shardsFor } from '../partitions.ts';
+import { scanGroupedPage } from './grouped-scan.ts';
 import { orderingOf, scanPage } from './page-scan.ts';
 
 const now = new Date(NOW);
 const PAGE = 20;
 
 function checkPages({ shards }: SearchIndex, rows: Row[], filter: SearchFilter) {
-  const expected = sortedIds(matching(rows, filter, now), filter);
-  let after;
-  for (let start = 0; start < 3 * PAGE && start <= expected.length; start += PAGE) {
-    const { top, countMatches } = scanPage(shards, criteriaOf(filter, now), orderingOf(filter), PAGE, after);
-    const found = top.map(({ key, shard, slot }) => ({ key, id: shard.ids.at(slot) }));
-    expect(found.map(({ id }) => id)).toEqual(expected.slice(start, start + PAGE));
-    expect(countMatches()).toBe(expected.length);
-    after = found.at(-1);
+  const matches = matching(rows, filter, now);
+  const [criteria, ordering, rents] = [criteriaOf(filter, now), orderingOf(filter), shardsFor(shards, 'rent')];
+  for (const [scan, expected] of [
+    [scanPage, sortedIds(matches, filter).map((id) => ({ id }))],
+    [scanGroupedPage, groupedCards(matches, filter)],
+  ] as const) {
+    let after: { key: number; id: string } | undefined;
+    for (let start = 0; start < 3 * PAGE && start <= expected.length; start += PAGE) {
+      const { top, countMatches, unitsOf } = scan(shards, criteria, ordering, PAGE, after, rents);
+      const found = top.map((hit) => ({
+        key: hit.key,
+        id: hit.shard.ids.at(hit.slot),
+        unitCount: undefined,
+        ...unitsOf?.(hit),
+      }));
+      expect(found).toMatchObject(expected.slice(start, start + PAGE));
+      expect(countMatches().total).toBe(expected.length);
+      after = found.at(-1);
+    }
   }
 }
 

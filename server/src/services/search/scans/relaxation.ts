@@ -31,7 +31,9 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
 
   let best: SearchPage['relaxation'];
   for (const [step, drop] of groups.entries()) {
-    const later = together(parts.slice(step + 1));
+    // One part must meet all its ranges, so those that earlier steps tested are tested again with the later ones.
+    const earlier = { partRanges: parts.slice(0, step).flatMap(({ partRanges }) => partRanges) };
+    const later = together([earlier, ...parts.slice(step + 1)]);
     let [total, left] = [0, 0];
     for (const [number, shard] of shards.entries()) {
       const saved = passing[number] as selection.Saved;

@@ -1,11 +1,12 @@
-import { removeBit } from '../../../utils/bits.ts';
-import type { Criteria } from '../conditions.ts';
+import { hasBit, removeBit } from '../../../utils/bits.ts';
+import type { Criteria, NumberRange } from '../conditions.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
+import { divisibleUnder, hasPartWithin, refineParts } from './parts.ts';
 
 /** The cheap tests, which leave a few slots too many. */
-export function narrowRoughly(shard: Shard, { regions, terms, ranges, exceptIds }: Criteria): void {
+export function narrowRoughly(shard: Shard, { regions, terms, ranges, partRanges, exceptIds }: Criteria): void {
   for (const region of regions) narrowToRuns(shard.positions, region);
   for (const patterns of terms) {
     if (selection.isEmpty()) return;
@@ -14,6 +15,8 @@ export function narrowRoughly(shard: Shard, { regions, terms, ranges, exceptIds 
   }
   if (selection.isEmpty()) return;
   for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(from, to);
+  const divisible = divisibleUnder(shard, partRanges);
+  for (const { field, from, to } of partRanges) shard.columns[field].narrowRoughly(from, to, divisible);
   for (const id of exceptIds) {
     const slot = shard.slotOf(id);
     if (slot !== undefined) removeBit(selection.arrays.words, slot);
@@ -21,19 +24,27 @@ export function narrowRoughly(shard: Shard, { regions, terms, ranges, exceptIds 
 }
 
 /** Drops what the cheap tests let through wrongly. */
-export function refine({ positions, columns }: Shard, { regions, ranges }: Criteria): void {
+export function refine(shard: Shard, { regions, ranges, partRanges }: Criteria): void {
   if (selection.isEmpty()) return;
-  for (const region of regions) narrowToRegion(positions, region);
-  for (const { field, from, to } of ranges) columns[field].refine(from, to);
+  for (const region of regions) narrowToRegion(shard.positions, region);
+  for (const { field, from, to } of ranges) shard.columns[field].refine(from, to);
+  refineParts(shard, partRanges);
 }
 
-/** Whether one slot that passed the cheap tests would be left by `refine`. */
-export function isMatch({ positions, columns }: Shard, slot: number, { regions, ranges }: Criteria): boolean {
+function isWithin({ columns }: Shard, slot: number, ranges: readonly NumberRange[]): boolean {
   for (const { field, from, to } of ranges) {
     const value = columns[field].at(slot);
     if (value < from || value > to) return false;
   }
-  return regions.every((region) => region.holds(positions.at(slot)));
+  return true;
+}
+
+/** Whether one slot that passed the cheap tests would be left by `refine`. */
+export function isMatch(shard: Shard, slot: number, { regions, ranges, partRanges }: Criteria): boolean {
+  const divisible = divisibleUnder(shard, partRanges);
+  const fits = divisible && hasBit(divisible, slot) ? hasPartWithin : isWithin;
+  if (!isWithin(shard, slot, ranges) || !fits(shard, slot, partRanges)) return false;
+  return regions.every((region) => region.holds(shard.positions.at(slot)));
 }
 
 /** Keeps those of the selected slots that meet the criteria. */

@@ -39,6 +39,7 @@ function blankData(size: number, room: number): Omit<ShardData, 'terms' | 'ranki
     lons: new Float64Array(capacity),
     numbers: forEachField((field) => new Numbers(field, new NUMBERS[field].array(capacity))),
     places: new Uint32Array(capacity * PLACES_PER_SLOT),
+    buildings: new Uint32Array(capacity),
   };
 }
 
@@ -93,6 +94,7 @@ export function compactShard(shard: Shard, room: number): ShardData {
   const data = blankData(order.length, room);
   reorder(shard.ids.words, data.ids, order, ID_WORDS);
   reorder(shard.places, data.places, order, PLACES_PER_SLOT);
+  reorder(shard.units.buildings, data.buildings, order, 1);
   reorder(shard.positions.lats, data.lats, order, 1);
   reorder(shard.positions.lons, data.lons, order, 1);
   for (const field of RANKED_FIELDS) {

@@ -59,9 +59,12 @@ export class RankedColumn {
     this.#shiftStarts(own, 1);
   }
 
-  /** Drops the bins that lie wholly outside the range, which is inclusive. */
-  narrowRoughly(from: number, to: number): void {
-    selection.keepBetween(this.atLeast(this.binOf(justBelow(from))), this.atLeast(this.binOf(to) + 1));
+  /** Drops the bins that lie wholly outside the range, which is inclusive. Spared slots stay although they are above it. */
+  narrowRoughly(from: number, to: number, spared?: Bits): void {
+    const reaching = this.atLeast(this.binOf(justBelow(from)));
+    const beyond = this.atLeast(this.binOf(to) + 1);
+    if (spared) selection.keepBetweenSparing(reaching, beyond, spared);
+    else selection.keepBetween(reaching, beyond);
   }
 
   /** Drops what `narrowRoughly` left of the end bins wrongly. */

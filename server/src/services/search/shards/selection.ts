@@ -64,9 +64,26 @@ export class Saved {
     return this;
   }
 
+  has(slot: number): boolean {
+    return hasBit(this.#copy.runs, runOf(slot >>> 5)) && hasBit(this.#copy.words, slot);
+  }
+
   restore(): void {
     start(this.#copy, this.#size);
   }
+}
+
+/** Copies are used again, since a new one costs more than the test that it is kept for. */
+const spare: Saved[] = [];
+const MAX_SPARE = 64;
+
+/** A copy that may outlive this turn of the event loop. Give it back once it is done with. */
+export function borrowCopy(): Saved {
+  return (spare.pop() ?? new Saved()).save();
+}
+
+export function giveBack(copy: Saved): void {
+  if (spare.length < MAX_SPARE) spare.push(copy);
 }
 
 /** Whether no run is left. A run that is left may still have no slots. */
@@ -104,6 +121,32 @@ export function keepBetween(bits: Bits, beyond: Bits): void {
     for (let block = spans[at] ?? 0, end = spans[at + 1] ?? 0; block < end; block++)
       words[block] = (words[block] ?? 0) & (bits[block] ?? 0) & ~(beyond[block] ?? 0);
   }
+}
+
+/** As `keepBetween`, but a spared slot may be in the second. */
+export function keepBetweenSparing(bits: Bits, beyond: Bits, spared: Bits): void {
+  for (let at = 0; at < state.spanEnds; at += 2) {
+    for (let block = spans[at] ?? 0, end = spans[at + 1] ?? 0; block < end; block++)
+      words[block] = (words[block] ?? 0) & (bits[block] ?? 0) & (~(beyond[block] ?? 0) | (spared[block] ?? 0));
+  }
+}
+
+/** Selects again the first `count` of some slots, whose runs are still left. */
+export function putBack(slots: Int32Array, count: number): void {
+  for (let at = 0; at < count; at++) addBit(words, slots[at] ?? 0);
+  if (count > 0) state.listed = -1;
+}
+
+/** Lists the selected slots that are in a set, and gives their number. */
+export function listAmong(bits: Bits, slots: Int32Array): number {
+  let count = 0;
+  for (let at = 0; at < state.spanEnds; at += 2) {
+    for (let block = spans[at] ?? 0, end = spans[at + 1] ?? 0; block < end; block++) {
+      for (let rest = (words[block] ?? 0) & (bits[block] ?? 0); rest !== 0; rest &= rest - 1)
+        slots[count++] = (block << 5) | lowestBit(rest);
+    }
+  }
+  return count;
 }
 
 /** Without a branch, which would go either way as often. */

@@ -5,16 +5,17 @@ import { Numbers } from './numbers.ts';
 import { slotArrayOf, type Slots } from './ranking.ts';
 import { forEachField, type ShardData } from './shard.ts';
 
-/** A shard as another process can take it in: its places are numbered by its own list of labels. */
+/** A shard as another process can take it in: its places and buildings are numbered by its own lists. */
 export interface PortableShard extends ShardData {
   /** Run together, so that they make no garbage that outlives a young collection. */
   labels: string;
+  buildingIds: string[];
 }
 
 /** `data` is the arrays end to end, so that loading uses them where they lie. `head` is the rest. */
 export type ShardBytes = Record<'head' | 'data', Uint8Array>;
 
-interface Head extends Pick<PortableShard, 'size' | 'labels'> {
+interface Head extends Pick<PortableShard, 'size' | 'labels' | 'buildingIds'> {
   text: string;
   commonTerms: number[];
   lengths: number[];
@@ -22,7 +23,7 @@ interface Head extends Pick<PortableShard, 'size' | 'labels'> {
 }
 
 export function shardToBytes(shard: PortableShard): ShardBytes {
-  const { size, labels, lats, lons, numbers, rankings, ids, places, terms } = shard;
+  const { size, labels, buildingIds, lats, lons, numbers, rankings, ids, places, buildings, terms } = shard;
   const { text, textStarts, gapStarts, bitmaps, gaps } = terms;
   // The capacity is a multiple of 32 and the uneven arrays come last, which keeps each array aligned.
   const columns = RANKED_FIELDS.map((field) => numbers[field].codes);
@@ -32,6 +33,7 @@ export function shardToBytes(shard: PortableShard): ShardBytes {
     ...columns,
     ids,
     places,
+    buildings,
     textStarts,
     gapStarts,
     ...bitmaps.values(),
@@ -41,6 +43,7 @@ export function shardToBytes(shard: PortableShard): ShardBytes {
   const head: Head = {
     size,
     labels,
+    buildingIds,
     text,
     odd: forEachField((field) => numbers[field].odd),
     commonTerms: [...bitmaps.keys()],
@@ -51,7 +54,7 @@ export function shardToBytes(shard: PortableShard): ShardBytes {
 }
 
 export function shardFromBytes({ head, data }: ShardBytes): PortableShard {
-  const { size, labels, text, commonTerms, lengths, odd } = deserialize(head) as Head;
+  const { size, labels, buildingIds, text, commonTerms, lengths, odd } = deserialize(head) as Head;
   let offset = data.byteOffset;
   function next<View extends ArrayBufferView>(
     Kind: new (buffer: ArrayBuffer, at: number, length?: number) => View,
@@ -62,19 +65,21 @@ export function shardFromBytes({ head, data }: ShardBytes): PortableShard {
   }
   const [lats, lons] = [next(Float64Array), next(Float64Array)];
   const numbers = forEachField((field) => new Numbers(field, next<Numbers['codes']>(NUMBERS[field].array), odd[field]));
-  const [ids, places] = [next(Uint32Array), next(Uint32Array)];
+  const [ids, places, buildings] = [next(Uint32Array), next(Uint32Array), next(Uint32Array)];
   const [textStarts, gapStarts] = [next(Uint32Array), next(Uint32Array)];
   const bitmaps = new Map(commonTerms.map((term) => [term, next(Int32Array)]));
   const rankings = forEachField(() => next<Slots>(slotArrayOf(lats.length)));
   return {
     size,
     labels,
+    buildingIds,
     lats,
     lons,
     numbers,
     rankings,
     ids,
     places,
+    buildings,
     terms: { text, textStarts, gapStarts, bitmaps, gaps: next(Uint8Array) },
   };
 }

@@ -12,6 +12,7 @@ import { Postings } from './postings.ts';
 import { RankedColumn } from './ranked-column.ts';
 import { Ranking, type Slots } from './ranking.ts';
 import { SlotSet } from './slot-set.ts';
+import { Units } from './units.ts';
 
 /** What a shard is made from, and stored as. All its arrays have the same room to spare, up to a multiple of 32 slots. */
 export interface ShardData {
@@ -23,6 +24,7 @@ export interface ShardData {
   rankings: Record<RankedField, Slots>;
   /** Numbers in the gazetteer; zero is none. */
   places: Uint32Array;
+  buildings: Uint32Array;
   terms: PackedTermsData;
 }
 
@@ -40,9 +42,10 @@ export class Shard {
   readonly positions: Positions;
   readonly postings: Postings;
   readonly places: Uint32Array;
+  readonly units: Units;
   size = 0;
 
-  constructor({ size, ids, lats, lons, numbers, rankings, places, terms }: ShardData) {
+  constructor({ size, ids, lats, lons, numbers, rankings, places, buildings, terms }: ShardData) {
     const capacity = lats.length;
     this.capacity = capacity;
     this.alive = new SlotSet(emptyBits(capacity));
@@ -55,6 +58,7 @@ export class Shard {
     this.positions = new Positions(lats, lons);
     this.postings = new Postings(terms, capacity);
     this.places = places;
+    this.units = new Units(buildings);
     while (this.size < size) this.#openSlot(this.positions.at(this.size));
   }
 
@@ -64,12 +68,13 @@ export class Shard {
   }
 
   /** There must be room, and the listing must not be here. */
-  add({ id, numbers, terms }: Entry, places: readonly number[]): number {
+  add({ id, numbers, terms }: Entry, places: readonly number[], building = 0): number {
     const slot = this.size;
     this.ids.set(slot, id);
     for (const field of RANKED_FIELDS) this.columns[field].set(slot, numbers[field]);
     this.postings.add(terms, slot);
     this.places.set(places, slot * PLACES_PER_SLOT);
+    this.units.buildings[slot] = building;
     this.#openSlot({ lat: numbers.lat, lon: numbers.lon });
     return slot;
   }
@@ -84,5 +89,6 @@ export class Shard {
     this.bars.price[slot] = barOf(this.columns.price.at(slot));
     this.bars.areaM2[slot] = barOf(this.columns.areaM2.at(slot));
     this.positions.set(slot, point);
+    this.units.link(slot);
   }
 }

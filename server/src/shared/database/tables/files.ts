@@ -1,8 +1,9 @@
 import type { Generated } from 'kysely';
 import type { Time } from '../columns.ts';
 
-/** What keeps a file: a listing as it is now, its submitted revisions, its evidence, a deal, an import, or a company. */
-export type FileHolder = 'listing' | 'revision' | 'evidence' | 'deal' | 'import' | 'company';
+/** What keeps a file. A listing holds it as it is now and by its submitted revisions, and a building as edited and as approved. */
+export type FileHolder =
+  'listing' | 'revision' | 'evidence' | 'deal' | 'import' | 'company' | 'building' | 'approved_building';
 
 export interface FilesTables {
   files: {
