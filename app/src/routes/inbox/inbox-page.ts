@@ -11,6 +11,7 @@ import {
   documentTextOutline,
   heartOutline,
   notificationsOutline,
+  peopleOutline,
   pricetagOutline,
   searchOutline,
   settingsOutline,
@@ -36,6 +37,7 @@ import { SignInInvite } from '../../shared/states/sign-in-invite';
 import { inboxTexts } from './inbox-texts';
 
 const TOPIC_ICONS: Record<NotificationTopic, string> = {
+  company: peopleOutline,
   listings: businessOutline,
   deals: briefcaseOutline,
   messages: chatbubbleOutline,
