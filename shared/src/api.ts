@@ -17,6 +17,7 @@ import { priceRequestsApi } from './price-requests/price-requests-api.ts';
 import { privacyApi } from './privacy/privacy-api.ts';
 import { savedSearchesApi } from './saved-searches/saved-searches-api.ts';
 import { searchApi } from './search/search-api.ts';
+import { shortlistsApi } from './shortlists/shortlists-api.ts';
 import { siteApi } from './site/site-api.ts';
 import { trustApi } from './trust/trust-api.ts';
 import type { Endpoints } from './http/endpoint.ts';
@@ -43,5 +44,6 @@ export const api = {
   notifications: notificationsApi,
   savedSearches: savedSearchesApi,
   companies: companiesApi,
+  shortlists: shortlistsApi,
   privacy: privacyApi,
 } as const satisfies Record<string, Endpoints>;

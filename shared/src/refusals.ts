@@ -13,6 +13,7 @@ import { placeRefusals } from './places/place-refusals.ts';
 import { priceRequestRefusals } from './price-requests/price-request-refusals.ts';
 import { savedSearchRefusals } from './saved-searches/saved-search-refusals.ts';
 import { searchRefusals } from './search/search-refusals.ts';
+import { shortlistRefusals } from './shortlists/shortlist-refusals.ts';
 import { trustRefusals } from './trust/trust-refusals.ts';
 import { commonRefusals } from './http/refusal-table.ts';
 
@@ -24,6 +25,7 @@ export const refusals = {
   ...listingRefusals,
   ...buildingRefusals,
   ...favouriteRefusals,
+  ...shortlistRefusals,
   ...searchRefusals,
   ...placeRefusals,
   ...dealRefusals,

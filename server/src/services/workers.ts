@@ -14,6 +14,7 @@ import { notificationsJobs } from './notifications/notifications-jobs.ts';
 import { privacyJobs } from './privacy/erasure.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
+import { shortlistsJobs } from './shortlists/shortlists-jobs.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
 
@@ -34,6 +35,7 @@ const JOBS = [
   notificationsJobs,
   privacyJobs,
   savedSearchesJobs,
+  shortlistsJobs,
   storageJobs,
 ];
 

@@ -18,6 +18,7 @@ const READERS: Record<keyof typeof SECRETS, Role[]> = {
   report: ['seeker', 'curator'],
   scenario: ['seeker'],
   search: ['seeker'],
+  shortlist: ['seeker'],
 };
 
 /** The replies about a deal that the owner has accepted. Every other deal in the cases is still a request. */

@@ -4,6 +4,7 @@ import { publishBuilding } from '../actors/buildings.ts';
 import { AGENCY, askVerification, createCompany, hire, invite, removeMember } from '../actors/companies.ts';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
+import { busyShortlist, inviteTo, startShortlist } from '../actors/shortlists.ts';
 import { csv } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
 import type { Person } from '../person.ts';
@@ -65,6 +66,9 @@ async function actAsSeeker(market: Marketplace, anna: Person) {
   const buying = await dealAt({ ...market, seeker: anna }, 'documents_check');
   const { listingId } = buying;
   await anna.call(api.favourites.add, { params: { listingId } });
+  const { id } = await busyShortlist(anna, { id: listingId }, SIGNATURE, 'partner@example.com');
+  await anna.call(api.shortlists.rename, { params: { id }, body: { name: SIGNATURE } });
+  await inviteTo(market.seeker, await startShortlist(market.seeker), anna.email);
   await anna.call(api.investment.save, { body: { ...SCENARIO, listingId, name: SIGNATURE } });
   await anna.call(api.trust.reportListing, { params: { id: listingId }, body: { reason: 'other', text: SIGNATURE } });
   await anna.call(api.deals.block, { params: buying });

@@ -52,6 +52,9 @@ const given = (request: ValidRequest) => (): ValidRequest => request;
 const meeting = (world: World) => on('deal', { body: world.meeting })(world);
 const evidence = ({ published, evidence }: World) => ({ params: { id: published.id, evidenceId: evidence.id } });
 const favourite = ({ published }: World) => ({ params: { listingId: published.id } });
+const inShortlist =
+  (names: (keyof World['shortlist'])[], body?: object) =>
+  ({ shortlist }: World) => ({ params: Object.fromEntries(names.map((name) => [name, shortlist[name]])), body });
 const decision = (body: object) => (world: World) =>
   on('inReview', { body: { revision: world.inReview.revision, ...body } })(world);
 const onSeeker = (rest?: ValidRequest) => (world: World) => ({ params: { id: world.people.seeker.id }, ...rest });
@@ -276,6 +279,26 @@ const CASES: Cases = {
     review:              [CURATOR, on('company')],
     verify:              [CURATOR, verdict()],
     return:              [CURATOR, verdict({ remark: 'Нужна доверенность' })],
+  },
+  shortlists: {
+    list:           [SIGNED_IN, ({ published }) => ({ query: { listingId: published.id } })],
+    create:         [SIGNED_IN, ({ published }) => ({ body: { name: 'Кофейня', listingId: published.id } })],
+    get:            [SEEKERS_OWN, on('shortlist')],
+    rename:         [SEEKERS_OWN, on('shortlist', { body: { name: 'Пекарня' } })],
+    delete:         [SEEKERS_OWN, on('shortlist')],
+    workbook:       [SEEKERS_OWN, on('shortlist')],
+    putItem:        [SEEKERS_OWN, inShortlist(['id', 'listingId'], { note: 'Тихий двор', status: 'viewed' })],
+    removeItem:     [SEEKERS_OWN, inShortlist(['id', 'listingId'])],
+    vote:           [SEEKERS_OWN, inShortlist(['id', 'listingId'], { vote: 'against' })],
+    addNote:        [SEEKERS_OWN, inShortlist(['id', 'listingId'], { text: 'Тихий двор', photoIds: [] })],
+    deleteNote:     [SEEKERS_OWN, inShortlist(['id', 'listingId', 'noteId'])],
+    invite:         [SEEKERS_OWN, on('shortlist', { body: { email: 'partner@example.com' } })],
+    join:           [SEEKERS_OWN, on('shortlist')],
+    dropInvitation: [SEEKERS_OWN, inShortlist(['id', 'invitationId'])],
+    removeMember:   [SEEKERS_OWN, inShortlist(['id', 'userId'])],
+    share:          [SEEKERS_OWN, on('shortlist', { body: { includeNotes: true } })],
+    endLink:        [SEEKERS_OWN, on('shortlist')],
+    shared:         [ANYONE, inShortlist(['key'])],
   },
   // Last, since the files that deletion removes are not put back.
   privacy: { export: [SIGNED_IN], deleteMe: [SIGNED_IN] },

@@ -26,7 +26,7 @@ const COLLEAGUE = {
   ],
 };
 
-const NOBODYS = [SECRETS.note, SECRETS.report, SECRETS.scenario, SECRETS.search];
+const NOBODYS = [SECRETS.note, SECRETS.report, SECRETS.scenario, SECRETS.search, SECRETS.shortlist];
 const ADMINS = [...NOBODYS, SECRETS.message, PHONES.seeker, 'seeker@example.com', ...Object.values(COMPANY_SECRETS)];
 const MEMBERS = [...ADMINS, ...Object.values(SECRETS), PHONES.owner, 'owner@example.com'];
 const NOT_FOR: Record<Member, string[]> = {

@@ -13,6 +13,7 @@ import {
   uploadDocument,
 } from '../actors/deals.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
+import { busyShortlist } from '../actors/shortlists.ts';
 import { csv, zip } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
 import { samplePhoto } from '../person.ts';
@@ -30,6 +31,7 @@ export const SECRETS = {
   report: 'Жалоба-покупателя',
   scenario: 'Расчёт-покупателя',
   search: 'Поиск-покупателя',
+  shortlist: 'Заметка-в-подборке',
 };
 
 export const PHONES = {
@@ -155,6 +157,7 @@ export async function buildWorld(market: Marketplace) {
       params: { id: deals.deal.listingId },
       body: { reason: 'fraud', text: SECRETS.report },
     }),
+    shortlist: await busyShortlist(seeker, listings.published, SECRETS.shortlist, 'friend@example.com'),
     scenario: await seeker.call(api.investment.save, {
       body: { ...SCENARIO, listingId: listings.published.id, name: SECRETS.scenario },
     }),

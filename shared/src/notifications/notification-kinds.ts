@@ -8,6 +8,7 @@ export const NOTIFICATION_TOPICS = {
   documents: { en: 'Documents', ru: 'Документы' },
   meetings: { en: 'Viewings and signing', ru: 'Просмотры и подписание' },
   company: { en: 'Company', ru: 'Компания' },
+  shortlists: { en: 'Shortlists', ru: 'Подборки' },
   alerts: { en: 'Saved searches and favourites', ru: 'Поиски и избранное' },
 } as const satisfies Record<string, Text>;
 export type NotificationTopic = keyof typeof NOTIFICATION_TOPICS;
@@ -57,6 +58,7 @@ export const notificationKinds = {
   company_returned:         { topic: 'company',   en: 'Your company is not verified',   ru: 'Компания не прошла проверку' },
   listing_assigned:         { topic: 'company',   en: 'A listing is assigned to you',   ru: 'Вам поручено объявление' },
   listing_archived_by_admin: { topic: 'company',  en: 'Listing archived by an admin',   ru: 'Администратор снял объявление' },
+  shortlist_invitation:     { topic: 'shortlists', en: 'You are invited to a shortlist', ru: 'Вас приглашают в подборку' },
   search_match:             { topic: 'alerts',    en: 'New for your search',            ru: 'Новое по вашему поиску' },
   favourite_price_drop:     { topic: 'alerts',    en: 'A favourite is cheaper',         ru: 'Помещение из избранного подешевело' },
   favourite_returned:       { topic: 'alerts',    en: 'A favourite is back',            ru: 'Помещение снова доступно' },

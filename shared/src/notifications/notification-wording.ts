@@ -98,6 +98,7 @@ export function screenOf({
   if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
   if (buildingId) return screens.building(buildingId);
+  if (kind === 'shortlist_invitation') return screens.shortlists;
   if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
   if (kind in gatheredKinds) return '/cabinet';
   return notificationKinds[kind].topic === 'company' ? screens.team : '/account';

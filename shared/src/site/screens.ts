@@ -1,6 +1,9 @@
 /** Screens that mails, shared links and other screens point to. */
 export const screens = {
   search: '/search',
+  shortlists: '/shortlists',
+  shortlist: (id: string): string => `/shortlists/${id}`,
+  sharedShortlist: (key: string): string => `/shared-shortlists/${key}`,
   listing: (id: string): string => `/listings/${id}`,
   building: (id: string): string => `/buildings/${id}`,
   submission: (id: string): string => `/submissions/${id}`,

@@ -9,6 +9,7 @@ import {
   chatbubbleOutline,
   checkmarkDoneOutline,
   documentTextOutline,
+  folderOpenOutline,
   heartOutline,
   notificationsOutline,
   peopleOutline,
@@ -44,6 +45,8 @@ const TOPIC_ICONS: Record<NotificationTopic, string> = {
   offers: pricetagOutline,
   documents: documentTextOutline,
   meetings: calendarOutline,
+  company: peopleOutline,
+  shortlists: folderOpenOutline,
   alerts: searchOutline,
 };
 

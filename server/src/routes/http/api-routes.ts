@@ -18,6 +18,7 @@ import { privacyRoutes } from './privacy.ts';
 import { savedSearchesRoutes } from './saved-searches.ts';
 import { searchRoutes } from './search.ts';
 import { sharedLinksRoutes } from './shared-links.ts';
+import { shortlistsRoutes } from './shortlists.ts';
 import { siteRoutes } from './site.ts';
 import { trustRoutes } from './trust.ts';
 
@@ -42,6 +43,7 @@ export const API_ROUTES = [
   savedSearchesRoutes,
   searchRoutes,
   sharedLinksRoutes,
+  shortlistsRoutes,
   siteRoutes,
   trustRoutes,
 ];

@@ -4,6 +4,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { buildingPhotosSeenBy, IS_PUBLIC_BUILDING_PHOTO } from './building-access.ts';
 import { hasSameOwnerAs, inNameOf, isOwnerOf, ownedBy, rolesIn, seenBy, type Owned } from './ownership.ts';
+import { shortlistsOf } from './shortlist-access.ts';
 
 /** A draft is seen only by its owner and their company. To whoever may not see a listing, it does not exist. */
 export function visibleTo(actor: Actor | null, row: ListingRow | undefined): ListingRow {
@@ -33,6 +34,7 @@ export function photosSeenBy(actor: Actor | null): RawBuilder<boolean> {
   return sql`(${inNameOf(actor.id)} or ${IS_PUBLIC_PHOTO} or ${buildingPhotosSeenBy(actor)} or exists (
     select from file_uses where file_id = files.id
     and (${actor.id}::uuid = any(reader_ids) or (${actor.role === 'curator'} and holder in ('revision', 'deal'))
+      or (holder = 'shortlist' and holder_id in ${shortlistsOf(actor.id)})
       or exists (select from listings where listings.id = holder_id and ${seenBy(actor)})
       or exists (select from deals where deals.id = holder_id and ${ownedBy(actor)}))))`;
 }

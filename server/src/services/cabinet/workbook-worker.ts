@@ -1,7 +1,7 @@
 // A new thread loads its imports afresh, so this one is handed its words and imports no schema.
 import { parentPort, workerData } from 'node:worker_threads';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
-import { plainText } from '../../utils/plain-text.ts';
+import { headerCell, textCell } from '../../utils/xlsx-cells.ts';
 
 export interface WorkbookTask {
   name: string;
@@ -10,19 +10,10 @@ export interface WorkbookTask {
   help?: { name: string; rows: [header: string, text: string][] };
 }
 
-/** A cell of the text type is never a formula, whatever it starts with. `_x0041_` is the format's own escape. */
-function cellOf(value: string | number | null): Cell {
-  if (typeof value !== 'string') return value;
-  return { type: String, format: '@', value: plainText(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') };
-}
+const cellOf = (value: string | number | null): Cell => (typeof value === 'string' ? textCell(value) : value);
 
 const { name, columns, rows, help } = workerData as WorkbookTask;
-const headers: Row = columns.map(({ header }) => ({
-  value: header,
-  fontWeight: 'bold',
-  wrap: true,
-  backgroundColor: '#e8eefd',
-}));
+const headers: Row = columns.map(({ header }) => headerCell(header));
 const listings = {
   sheet: name,
   data: [headers, ...rows.map((row) => row.map(cellOf))],

@@ -6,9 +6,8 @@ import { DAY, shifted } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
 import { inTransaction } from '../../shared/work.ts';
-import { letter } from '../mail/letter.ts';
+import { sendInvitation } from '../mail/invitation-mail.ts';
 import type { WithMailer } from '../mail/mailer.ts';
-import { finalRefusalOf } from '../mail/refused-mail.ts';
 import { handOverBatch, handoverJob } from './handover.ts';
 import { invitationMailJob, selectInvitations } from './invitations.ts';
 
@@ -21,14 +20,8 @@ const texts = {
     en: (person: string, company: string) => `${person} invites you to work on the listings of “${company}”.`,
     ru: (person: string, company: string) => `${person} приглашает вас работать с объявлениями компании «${company}».`,
   },
-  advice: {
-    en: `Sign in with this address within ${INVITATION_DAYS} days to accept. If you do not know the sender, ignore this mail.`,
-    ru: `Чтобы принять приглашение, войдите с этим адресом в течение ${INVITATION_DAYS} дней. Если вы не знаете отправителя, не обращайте внимания на это письмо.`,
-  },
-  open: { en: 'Open the invitation', ru: 'Открыть приглашение' },
 };
 
-/** For an address with no account, so the letter is in the inviter's language. */
 async function mailInvitation({ db, clock, settings, mailer }: Core & WithMailer, id: string): Promise<void> {
   const invitation = await selectInvitations(db, clock.now())
     .select('language')
@@ -36,12 +29,15 @@ async function mailInvitation({ db, clock, settings, mailer }: Core & WithMailer
     .executeTakeFirst();
   if (!invitation || invitation.isExpired || invitation.isAccepted) return;
   const { email: to, language, inviterName, companyName } = invitation;
-  const { subject, from, advice, open } = translate(texts, language);
+  const { subject, from } = translate(texts, language);
   const url = settings.PUBLIC_URL + screens.invitation(id);
-  const paragraphs = [from(inviterName, companyName), advice];
-  const mail = letter({ language, subject, paragraphs, action: { label: open, url } });
-  await mailer.send({ ...mail, to, terminalLine: `invitation for ${to}: ${url}` }).catch((error: unknown) => {
-    if (!finalRefusalOf(error)) throw error;
+  await sendInvitation(mailer, {
+    to,
+    language,
+    subject,
+    reason: from(inviterName, companyName),
+    days: INVITATION_DAYS,
+    url,
   });
 }
 

@@ -7,6 +7,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { Job } from '../../shared/jobs.ts';
 import type { Work } from '../../shared/work.ts';
+import { isAddressOf } from '../access/addressee.ts';
 import { membershipIn } from '../access/membership.ts';
 import { requireAllowedDomain } from '../accounts/email-codes.ts';
 import { notify } from '../notifications/notify.ts';
@@ -34,10 +35,7 @@ export function selectInvitations(
     .orderBy('expiresAt', 'desc');
 }
 
-/** By an address that they have proved, not by one typed into a profile. */
-function isFor(actor: Actor): RawBuilder<boolean> {
-  return sql`company_invitations.email in (select identifier from identities where user_id = ${actor.id})`;
-}
+const isFor = (actor: Actor): RawBuilder<boolean> => isAddressOf(actor, 'companyInvitations.email');
 
 export function myInvitations(db: Database, actor: Actor, now: Date): Promise<Invitation[]> {
   return selectInvitations(db, now)

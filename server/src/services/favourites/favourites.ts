@@ -7,18 +7,16 @@ import type { Database } from '../../shared/database/database.ts';
 import { readByTime } from '../../shared/paging.ts';
 import type { Work } from '../../shared/work.ts';
 import { publishedCards } from '../listings/cards.ts';
+import { lastApprovedTitle } from '../listings/revisions.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
-
-const lastApprovedTitle = sql<string | null>`(
-  select facts ->> 'title' from listing_revisions
-  where listing_id = favourites.listing_id and decision = 'approved' order by revision desc limit 1)`;
 
 const isBeingChecked = sql<boolean>`(select status = 'in_review' from listings where id = favourites.listing_id)`;
 
 export async function listFavourites(db: Database, actor: Actor, query: PageQuery): Promise<Page<Favourite>> {
   const saved = db
     .selectFrom('favourites')
-    .select(['userId', 'listingId', 'createdAt', lastApprovedTitle.as('title'), isBeingChecked.as('isBeingChecked')])
+    .select(['userId', 'listingId', 'createdAt', isBeingChecked.as('isBeingChecked')])
+    .select(lastApprovedTitle('favourites.listingId').as('title'))
     .where('userId', '=', actor.id);
   const page = await readByTime(saved, { first: 'newest', time: 'createdAt', id: 'listingId' }, query);
   const cards = await publishedCards(

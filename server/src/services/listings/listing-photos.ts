@@ -11,7 +11,7 @@ export function picturesOf({ photos, floorPlan }: Pictures): string[] {
   return floorPlan ? [...photos, floorPlan] : photos;
 }
 
-const NOT_OWN = {
+export const NOT_OWN_PHOTO = {
   en: 'Upload this photo again: it is not among yours',
   ru: 'Загрузите фото заново: его нет среди ваших',
 };
@@ -43,6 +43,8 @@ export async function holdPictures(
     .execute();
   const foreign = added.find((id) => !own.some((file) => file.id === id));
   if (foreign)
-    throw new Refusal('invalid', { fields: { [listing.photos.includes(foreign) ? 'photos' : 'floorPlan']: NOT_OWN } });
+    throw new Refusal('invalid', {
+      fields: { [listing.photos.includes(foreign) ? 'photos' : 'floorPlan']: NOT_OWN_PHOTO },
+    });
   await holdFiles(work, holding, added);
 }

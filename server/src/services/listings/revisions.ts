@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import { Refusal } from '#shared/http/refusal';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
@@ -18,6 +19,13 @@ export async function lastApprovedFacts(db: Database, listingId: string): Promis
     .limit(1)
     .executeTakeFirst();
   return last?.facts;
+}
+
+/** What anybody may still be told of a listing that has left the market. */
+export function lastApprovedTitle(listingIdColumn: string): RawBuilder<string | null> {
+  return sql`(
+    select facts ->> 'title' from listing_revisions
+    where listing_id = ${sql.ref(listingIdColumn)} and decision = 'approved' order by revision desc limit 1)`;
 }
 
 /** As much of a listing as the caller says that they saw. */

@@ -10,6 +10,7 @@ import { removeBuilding } from '../buildings/editing.ts';
 import { handOverBatch } from '../companies/handover.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
+import { leaveShortlists } from '../shortlists/members.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { eraseFromDeal, leaveCuratedDeals } from './erase-deals.ts';
 import { eraseListings, passOnReports } from './erase-listings.ts';
@@ -24,7 +25,9 @@ const LISTINGS_AT_ONCE = 50;
 const FILES_AT_ONCE = 50;
 
 /** Removes the rows that are nobody's but this person's. */
-export async function deleteOwnRows({ tx }: Work, userId: string): Promise<void> {
+export async function deleteOwnRows(work: Work, userId: string): Promise<void> {
+  const { tx } = work;
+  await leaveShortlists(work, userId);
   const favourites = await tx.selectFrom('favourites').select('listingId').where('userId', '=', userId).execute();
   await markPopularityDue(
     tx,

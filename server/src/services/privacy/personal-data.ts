@@ -32,6 +32,7 @@ const MY_LISTINGS = `select id from listings where ${HELD}`;
 const MY_DEALS = `select id from deals where ${HELD} or seeker_id = (select id from me)`;
 const IN_MY_LISTINGS = `listing_id in (${MY_LISTINGS})`;
 const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
+const MY_SHORTLISTS = `select shortlist_id from shortlist_members where ${OWN}`;
 
 /** What an export holds, by table. It has nothing that its reader could not already see in the app. */
 export const EXPORTED = {
@@ -59,6 +60,13 @@ export const EXPORTED = {
   import_runs: { key: 'id', mine: `source_id in (select id from import_sources where ${OWNED})` },
   status_events: { key: 'id', mine: `entity_id in (${MY_LISTINGS} union all ${MY_DEALS})` },
   favourites: { key: 'listing_id', mine: OWN },
+  shortlists: { key: 'id', mine: `id in (${MY_SHORTLISTS})` },
+  shortlist_members: { key: 'shortlist_id', mine: OWN },
+  shortlist_items: { key: 'seq', mine: `shortlist_id in (${MY_SHORTLISTS})` },
+  shortlist_notes: { key: 'seq', mine: OWN },
+  shortlist_votes: { key: 'listing_id', mine: OWN },
+  shortlist_links: { key: 'shortlist_id', mine: OWN, omit: ['key'] },
+  shortlist_invitations: { key: 'id', mine: `(${MY_ADDRESSES} or invited_by = (select id from me))` },
   scenarios: { key: 'id', mine: OWN },
   saved_searches: { key: 'id', mine: OWN },
   search_alerts: { key: 'listing_id', mine: OWN },
@@ -89,6 +97,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'curator_grants.email': { fate: 'deleted', export: { in: 'curator_grants' } },
   'sign_in_codes.identifier': { fate: 'deleted', export: SECRET },
   'company_invitations.email': { fate: 'deleted', export: { in: 'company_invitations' } },
+  'shortlist_invitations.email': { fate: 'deleted', export: { in: 'shortlist_invitations' } },
   // Rows go in this order: those above are found through these, and a sign-in under way holds these.
   'identities.identifier': { fate: 'deleted', export: { in: 'identities' } },
   'identities.user_id': { fate: 'deleted', export: { in: 'identities' } },
@@ -111,6 +120,12 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'imports.owner_id': { fate: 'deleted', export: { in: 'imports' } },
   'import_sources.owner_id': { fate: 'deleted', export: { in: 'import_sources' } },
   'favourites.user_id': { fate: 'deleted', export: { in: 'favourites' } },
+  'shortlist_members.user_id': { fate: 'deleted', export: { in: 'shortlist_members' } },
+  'shortlist_notes.user_id': { fate: 'deleted', export: { in: 'shortlist_notes' } },
+  'shortlist_votes.user_id': { fate: 'deleted', export: { in: 'shortlist_votes' } },
+  'shortlist_links.user_id': { fate: 'deleted', export: { in: 'shortlist_links' } },
+  // These go with the inviter's membership.
+  'shortlist_invitations.invited_by': { fate: 'erased', export: { in: 'shortlist_invitations' } },
   'scenarios.user_id': { fate: 'deleted', export: { in: 'scenarios' } },
   'saved_searches.user_id': { fate: 'deleted', export: { in: 'saved_searches' } },
   'search_alerts.user_id': { fate: 'deleted', export: { in: 'search_alerts' } },

@@ -13,6 +13,7 @@ import type { NotificationsTables } from './tables/notifications.ts';
 import type { PriceRequestsTables } from './tables/price-requests.ts';
 import type { SavedSearchesTables } from './tables/saved-searches.ts';
 import type { SearchTables } from './tables/search.ts';
+import type { ShortlistsTables } from './tables/shortlists.ts';
 import type { TrustTables } from './tables/trust.ts';
 
 export interface Tables
@@ -29,6 +30,7 @@ export interface Tables
     DeskTables,
     PriceRequestsTables,
     InvestmentTables,
+    ShortlistsTables,
     ImportsTables,
     NotificationsTables,
     SavedSearchesTables {}

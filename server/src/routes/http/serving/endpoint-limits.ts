@@ -30,6 +30,8 @@ export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
   [api.companies.invite, hourly('invitations', 50)],
   [api.companies.addDocument, DOCUMENTS],
   [api.deals.dossier, hourly('dossiers', 60)],
+  [api.shortlists.invite, hourly('invitations to shortlists', 50)],
+  [api.shortlists.workbook, hourly('shortlist workbooks', 120)],
   [api.privacy.export, hourly('exports', 5)],
 ]);
 

@@ -20,6 +20,7 @@ import { identities } from './23-identities.ts';
 import { priceRequests } from './26-price-requests.ts';
 import { companies } from './27-companies.ts';
 import { buildings } from './29-buildings.ts';
+import { shortlists } from './30-shortlists.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -45,4 +46,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '26-price-requests': priceRequests,
   '27-companies': companies,
   '29-buildings': buildings,
+  '30-shortlists': shortlists,
 };

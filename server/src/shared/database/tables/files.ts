@@ -3,7 +3,7 @@ import type { Time } from '../columns.ts';
 
 /** What keeps a file. A listing holds it as it is now and by its submitted revisions, and a building as edited and as approved. */
 export type FileHolder =
-  'listing' | 'revision' | 'evidence' | 'deal' | 'import' | 'company' | 'building' | 'approved_building';
+  'listing' | 'revision' | 'evidence' | 'deal' | 'import' | 'company' | 'building' | 'approved_building' | 'shortlist';
 
 export interface FilesTables {
   files: {
