@@ -40,7 +40,8 @@ export const UNITS: Entry[] = [
 
 export const SUBJECTS: Entry[] = [
   [{ subject: 'area' }, 'площадь, общая площадь, метраж, квадратура, размер, area, size, floor area, total area'],
-  [{ subject: 'price' }, 'цена, стоимость, бюджет, арендная плата, price, priced, cost, budget'],
+  [{ subject: 'price', isFiller: true }, 'цена, стоимость, price, cost'],
+  [{ subject: 'price' }, 'бюджет, арендная плата, priced, budget'],
   [
     { subject: 'rate' },
     `ставка, арендная ставка, rate, ${combined('цена, стоимость, price', 'за м2, за метр, за квадрат, за кв м, метра, per sqm, per m2')}`,

@@ -15,12 +15,14 @@ const FOR =
 const BUILDINGS = 'бц, бизнес центр, деловой центр, business center, business centre';
 const MALLS = 'тц, трц, трк, торговый центр, mall, shopping mall, shopping center, shopping centre';
 const SHOPS = 'магазин, магазинчик, бутик, розница, шоурум, шоу рум, shop, store, boutique, showroom';
+const GOODS = 'продукты, цветы, одежда, обувь, косметика, разливного пива, автозапчасти, хозтовары, стройматериалы';
 
 export const DEALS: Entry[] = [
   [
     { filter: { dealKind: 'rent' }, negated: { dealKind: 'sale' } },
     `аренда, арендовать, арендую, арендуем, снять, сниму, снимем, снимаю, съем, сдам, сдаю, сдать, сдаем, сдается, сдаются, сдача,
-    субаренда, долгосрочная аренда, прямая аренда, взять в аренду, rent, rental, renting, lease, leasing, to let, sublease, sublet`,
+    субаренда, долгосрочная аренда, прямая аренда, взять в аренду, долгосрок, ${combined('длительный, долгий', 'срок')},
+    rent, rental, renting, lease, leasing, to let, sublease, sublet`,
   ],
   [
     { filter: { dealKind: 'sale' }, negated: { dealKind: 'rent' } },
@@ -86,7 +88,8 @@ export const BUSINESSES: Entry[] = [
   ],
   [
     suits('shop'),
-    `${combined(FOR, `${SHOPS}, торговля, продукты, супермаркет, минимаркет, цветы`)}, аптека, pharmacy, grocery, grocery store,
+    `${combined(FOR, `${SHOPS}, ${GOODS}, торговля, супермаркет, минимаркет, цветочный, табачка, алкомаркет, зоомагазин`)},
+    ${combined('магазин, под магазин, для магазина', GOODS)}, аптека, pharmacy, grocery, grocery store,
     ${combined(FOR, 'продуктовый, цветочный, grocery, flower', 'магазин, shop, store')}, продуктовый, продуктовый магазин`,
   ],
   [suits('office'), combined('под, suitable for, suitable for an', 'офис, office')],
@@ -104,7 +107,7 @@ export const FEATURE_WORDS: Entry[] = [
   ],
   [
     has('shopWindows'),
-    `витрина, витринный, витражи, ${combined('витринный, витражный', 'окно, остекление')}, большая витрина, shopfront, shop front,
+    `витрина, витринный, витражи, ${combined('витринный, витражный', 'окно, =окон, остекление')}, большая витрина, shopfront, shop front,
     ${combined('shop, display, store, storefront, show', 'window')}`,
   ],
   [
@@ -125,7 +128,7 @@ export const FEATURE_WORDS: Entry[] = [
   ],
   [
     has('parking'),
-    `парковка, паркинг, стоянка, автостоянка, парковочное место, машиноместо, машино место, parking, car park, car parking,
+    `парковка, паркинг, стоянка, автостоянка, парковочный место, машиноместо, машино место, parking, car park, car parking,
     ${combined('свой, собственный', 'парковка, паркинг')}, ${combined('parking', 'lot, space, spot')}`,
   ],
 ];

@@ -22,4 +22,9 @@ export const SMALL_WORDS: Entry[] = [
     an, the, any, some, need, needed, want, wanted, would like, looking, look, find, show, search, searching, seeking, please, only, must, have,
     has, having, that, available, suitable, located, added, russia, for, with, and, or, but, of, to, from`,
   ],
+  [
+    { isFiller: true },
+    `здравствуйте, привет, добрый день, добрый вечер, доброе утро, спасибо, подскажи, подскажите, посоветуй, посоветуйте, помоги, помогите,
+    подберите, покажите, предложите, рассматриваю, рассматриваем, сколько, =стоит, =стоят, почем, где, hello, hi, thanks, how much, where`,
+  ],
 ];
