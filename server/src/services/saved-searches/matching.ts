@@ -19,7 +19,8 @@ interface Candidate {
   id: string;
   seq: number;
   filter: SearchFilter;
-  createdAt: string;
+  /** When it was saved, or its filter last changed. */
+  setAt: string;
 }
 
 interface Version {
@@ -30,6 +31,7 @@ interface Version {
 const BATCH = 2000;
 /** Requests are served between these. */
 const JUDGED_AT_ONCE = 200;
+const SET_AT = sql<string>`coalesce(filter_changed_at, created_at)`;
 
 /** The versions that were published before an approval, the latest first. */
 async function versionsBefore(db: Database, listing: ListingRow, approvedAt: string, now: Date): Promise<Version[]> {
@@ -51,15 +53,26 @@ async function versionsBefore(db: Database, listing: ListingRow, approvedAt: str
   });
 }
 
+/** Tells whether a listing was out of search at a moment, as it is while an edit is in review. */
+async function absencesOf(db: Database, listingId: string): Promise<(moment: string) => boolean> {
+  const events = await db
+    .selectFrom('statusEvents')
+    .select(['to', 'at'])
+    .where((row) => row.and({ entity: 'listing', entityId: listingId }))
+    .orderBy('seq', 'desc')
+    .execute();
+  return (moment) => (events.find(({ at }) => at < moment)?.to ?? 'published') !== 'published';
+}
+
 /** SQL passes over the searches for another city, deal kind or type. Search's own code judges the rest. */
 function readCandidates(db: Database, listing: ListingRow, savedBy: string, after: number): Promise<Candidate[]> {
   const { city, dealKind, type } = listing;
   return db
     .selectFrom('savedSearches')
-    .select(['id', 'seq', 'filter', 'createdAt'])
+    .select(['id', 'seq', 'filter', SET_AT.as('setAt')])
     .where('seq', '>', after)
     .where(isNotOwnerOf(listing, 'userId'))
-    .where('createdAt', '<=', savedBy)
+    .where(SET_AT, '<=', savedBy)
     .where(
       sql<boolean>`(city_key = ${nameKey(city)}) is not false
         and (filter->>'dealKind' = ${dealKind}) is not false
@@ -110,7 +123,7 @@ async function recordMatches(work: Work, listing: ListingRow, searchIds: string[
 }
 
 /**
- * A listing is news to a search that did not find it when it was saved. The version before this one would not do as the
+ * A listing is news to a search that did not find it when its filter was set. The version before this one would not do as the
  * measure, since an edit may have taken it away before its own job ran. Safe to repeat: a match is recorded, and a user told, only once.
  */
 export async function matchSavedSearches(core: Transactor, { listingId, approvedAt }: Approved): Promise<void> {
@@ -123,14 +136,15 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
   if (!listing) return;
 
   const earlier = await versionsBefore(core.db, listing, approvedAt, core.clock.now());
+  const wasAbsent = await absencesOf(core.db, listingId);
   const matches = matcherOf(listing, core.clock.now());
   for (let after: number | undefined = 0; after !== undefined;) {
     const candidates = await readCandidates(core.db, listing, approvedAt, after);
     const ids: string[] = [];
-    for (const [index, { id, filter, createdAt }] of candidates.entries()) {
+    for (const [index, { id, filter, setAt }] of candidates.entries()) {
       if (index % JUDGED_AT_ONCE === 0) await setImmediate();
-      const whenSaved = earlier.find(({ decidedAt }) => decidedAt < createdAt);
-      if (matches(filter) && !whenSaved?.matches(filter)) ids.push(id);
+      const whenSet = wasAbsent(setAt) ? undefined : earlier.find(({ decidedAt }) => decidedAt < setAt);
+      if (matches(filter) && !whenSet?.matches(filter)) ids.push(id);
     }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
     after = candidates[BATCH - 1]?.seq;

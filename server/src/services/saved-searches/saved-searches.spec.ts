@@ -158,6 +158,26 @@ it('announces a listing that was edited before it could be matched, once it is b
   expect(await alertsOf(latecomer)).toEqual([]);
 });
 
+it('judges an edit by what a search found when its filter was last set', async () => {
+  const { owner, curator, publish, clock } = market;
+  const [switcher, latecomer] = [await market.newPerson(), await market.newPerson()];
+  const params = await save(switcher, 'Сменю город', { city: 'Брянск' });
+  clock.advance(MINUTE);
+  const { id } = await publish({ city: 'Орёл' });
+  await market.runJobs();
+  clock.advance(MINUTE);
+  await switcher.call(savedSearchesApi.change, { params, body: { filter: { city: 'Орёл' } } });
+  clock.advance(MINUTE);
+
+  const edited = await owner.changeListing(id, { price: 900 });
+  clock.advance(MINUTE);
+  await save(latecomer, 'Пока оно на проверке', { city: 'Орёл' });
+  clock.advance(MINUTE);
+  await curator.approve(edited);
+  expect(await alertsOf(switcher)).toEqual([]);
+  expect(await alertsOf(latecomer)).toMatchObject([{ listingId: id }]);
+});
+
 it('tells an open screen whenever a count of new matches changes, with alerts off too', async () => {
   const { owner, curator, publish } = market;
   const seeker = await market.newPerson();

@@ -82,7 +82,7 @@ export async function saveSearch(work: Work, actor: Actor, search: NewSavedSearc
 }
 
 export async function changeSavedSearch(
-  { tx }: Work,
+  { tx, now }: Work,
   actor: Actor,
   id: string,
   { name, filter, alerts }: Partial<NewSavedSearch>,
@@ -95,8 +95,10 @@ export async function changeSavedSearch(
     .returning('filter')
     .executeTakeFirst();
   // What matched the earlier filter says nothing about this one.
-  if (JSON.stringify(after?.filter) !== JSON.stringify(before.filter))
+  if (JSON.stringify(after?.filter) !== JSON.stringify(before.filter)) {
     await tx.deleteFrom('savedSearchMatches').where('searchId', '=', id).execute();
+    await tx.updateTable('savedSearches').set({ filterChangedAt: now }).where('id', '=', id).execute();
+  }
   await announceChange(tx, actor);
   return findSavedSearch(tx, actor, id);
 }

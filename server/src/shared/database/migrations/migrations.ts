@@ -16,6 +16,7 @@ import { vatRate } from './16-vat-rate.ts';
 import { operations } from './17-operations.ts';
 import { searchHistory } from './18-search-history.ts';
 import { city } from './19-city.ts';
+import { filterChanges } from './22-filter-changes.ts';
 import { identities } from './23-identities.ts';
 import { priceRequests } from './26-price-requests.ts';
 import { companies } from './27-companies.ts';
@@ -42,6 +43,7 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '17-operations': operations,
   '18-search-history': searchHistory,
   '19-city': city,
+  '22-filter-changes': filterChanges,
   '23-identities': identities,
   '26-price-requests': priceRequests,
   '27-companies': companies,

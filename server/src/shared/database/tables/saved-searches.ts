@@ -14,6 +14,7 @@ export interface SavedSearchesTables {
     cityKey: string | null;
     alerts: AlertMode;
     createdAt: Time;
+    filterChangedAt: Time<null>;
   };
   savedSearchMatches: { searchId: string; listingId: string; isNew: Generated<boolean>; awaitsDigest: boolean };
   /** The listings that a user has been told of, by whichever search. */
