@@ -91,7 +91,10 @@ test('a wrong layout is mended aloud, with a way back', async ({ market, open })
   await expect(page.getByRole('button', { name: 'Remove filter: Вологда' })).toBeVisible();
 });
 
-test('an okrug is one chip, and a rent drops what was asked of a purchase', async ({ market, open }) => {
+test('an okrug is one chip, suggested districts add up, and a rent drops what was asked of a purchase', async ({
+  market,
+  open,
+}) => {
   const office = { type: 'office', dealKind: 'rent', city: 'Москва' } as const;
   await market.publish({ ...office, title: 'В центре', address: 'Москва, Басманный район, улица Покровка, 5' });
   await market.publish({ ...office, title: 'На окраине', address: 'Москва, район Митино, Митинская улица, 5' });
@@ -105,4 +108,12 @@ test('an okrug is one chip, and a rent drops what was asked of a purchase', asyn
   await expect(cards).toHaveText([/В центре/]);
   await page.getByRole('button', { name: /Убрать фильтр: 10\sрайонов/ }).click();
   await expect(cards).toHaveCount(2);
+
+  await box.fill('басм');
+  await page.getByRole('option', { name: /^Басманный район/ }).click();
+  await expect(cards).toHaveText([/В центре/]);
+  await box.fill('мити');
+  await page.getByRole('option', { name: /^район Митино/ }).click();
+  await expect(cards).toHaveCount(2);
+  await expect(page.getByRole('button', { name: /Убрать фильтр: (Басманный район|район Митино)/ })).toHaveCount(2);
 });

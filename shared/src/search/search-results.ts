@@ -3,6 +3,7 @@ import { pageOf } from '../http/page.ts';
 import { DEAL_KINDS, PROPERTY_TYPES } from '../listings/listing-facts.ts';
 import { ListingCard } from '../listings/listing.ts';
 import { Id } from '../validation/fields.ts';
+import { PLACE_KINDS } from './places.ts';
 import { BoxField, FILTER_GROUP_NAMES, FilterReply } from './search-filter.ts';
 
 export const CARD_COLUMNS = ListingCard.omit({ distanceKm: true }).keyof().options;
@@ -73,7 +74,7 @@ export const MapView = z.object({ total: z.int(), pins: z.array(MapPin), cluster
 export type MapView = z.output<typeof MapView>;
 
 export const SearchSuggestion = z.object({
-  kind: z.enum(['city', 'metro', 'street']),
+  kind: z.enum(PLACE_KINDS),
   name: z.string(),
   city: z.string().describe('Empty for a region'),
   count: z.int().describe('Published listings there'),

@@ -85,7 +85,7 @@ export function labelOf({ kind, name, nameKey: key, city, cityKey }: PlaceName):
 
 function suggestionOf({ key, label, count, latSum, lonSum }: Place): SearchSuggestion {
   const [, name = '', city = ''] = label.split('\0');
-  const kind = key.slice(key.lastIndexOf('|') + 1, key.lastIndexOf(':')) as SearchSuggestion['kind'];
+  const kind = key.slice(key.lastIndexOf('|') + 1, key.lastIndexOf(':')) as PlaceKind;
   const filter = filterOfPlaces([{ kind, name, city }]);
   const centre = (sum: number): number => Math.round((sum / count) * 1e5) / 1e5;
   return { kind, name, city, count, lat: centre(latSum), lon: centre(lonSum), filter };
@@ -160,7 +160,6 @@ export class Gazetteer {
       return !!name && this.#numbers.has(` ${name}| ${name} ${CONTEXT.city}|city:${name}`);
     };
     const fits = (key: string): boolean => {
-      if (/\|(region|district):/.test(key)) return false;
       if (typed.length === 0) return q === '' && isCity(key);
       const comesBefore = (end: number) => (forms: string[]) => forms.some((form) => key.lastIndexOf(form, end) >= 0);
       return (

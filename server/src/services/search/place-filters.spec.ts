@@ -17,7 +17,7 @@ it('gives each region its own key', () => {
   expect(clashes).toEqual([]);
 });
 
-it('finds regions and districts with no city loaded, also for listings that were stored without them', async () => {
+it('finds and suggests regions and districts with no city loaded, also for listings that were stored without them', async () => {
   await market.publish({ title: 'Химки', city: 'Химки', lat: 55.89, lon: 37.43 });
   await market.publish({ title: 'Казань', city: 'Казань', lat: 55.79, lon: 49.12 });
   await market.publish({ title: 'Басманный', address: 'Москва, ЦАО, р-н Басманный, улица Казакова, 8' });
@@ -30,6 +30,12 @@ it('finds regions and districts with no city loaded, also for listings that were
   expect(await titles({ districts: ['Басманный район', 'даниловский'] })).toEqual(['Басманный', 'Даниловский']);
   expect(await titles({ districts: ['Казань/Басманный'], cities: ['Химки'] })).toEqual(['Химки']);
   expect(await titles({ regions: ['Нет такой'], districts: ['район'] })).toEqual([]);
+
+  const suggest = async (q: string) => (await market.guest.call(searchApi.suggestions, { query: { q } })).items;
+  const [[district], [region]] = [await suggest('басм'), await suggest('татар')];
+  expect([district?.kind, await titles(district?.filter ?? {})]).toEqual(['district', ['Басманный']]);
+  expect([region?.kind, await titles(region?.filter ?? {})]).toEqual(['region', ['Казань']]);
+  expect((await suggest('моск')).map(({ name }) => name)).toEqual(['Москва', 'Московская область']);
 });
 
 it.each<[string, object]>([
