@@ -30,9 +30,15 @@ input {
 .remark {
   display: flex;
   flex-wrap: wrap;
-  column-gap: 4px;
+  column-gap: 12px;
   align-items: center;
   margin: 4px 0;
   color: var(--kv-muted);
   overflow-wrap: anywhere;
+
+  // It lines up with the words when it wraps under them.
+  .btn {
+    margin-inline: -6px;
+    padding-inline: 6px;
+  }
 }

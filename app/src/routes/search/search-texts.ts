@@ -3,10 +3,6 @@ import { FOUND } from '#shared/site/first-screen';
 
 export const searchTexts = {
   title: { en: 'Search', ru: 'Поиск' },
-  searchBox: { en: 'City, street, metro or any word', ru: 'Город, улица, метро или слово' },
-  suggestions: { en: 'Places', ru: 'Места' },
-  metro: { en: 'metro', ru: 'метро' },
-  clear: { en: 'Clear the search', ru: 'Очистить поиск' },
   filters: { en: 'Filters', ru: 'Фильтры' },
   dealKind: { en: 'Rent or buy', ru: 'Сделка' },
   types: { en: 'Type', ru: 'Тип' },
