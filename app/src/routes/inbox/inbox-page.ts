@@ -38,7 +38,6 @@ import { SignInInvite } from '../../shared/states/sign-in-invite';
 import { inboxTexts } from './inbox-texts';
 
 const TOPIC_ICONS: Record<NotificationTopic, string> = {
-  company: peopleOutline,
   listings: businessOutline,
   deals: briefcaseOutline,
   messages: chatbubbleOutline,
