@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import type { Random } from '../../server/src/utils/random.ts';
-import { doubleTap } from '../support/hurry.ts';
+import { doubleTap, toastButton } from '../support/hurry.ts';
 
 /** Writes that screens make by themselves, and that decide nothing. */
 const HOUSEKEEPING = /\/(read|take|files|me|places\/confirm)$/;
@@ -39,10 +39,12 @@ export class HurriedUser {
     await expect.poll(() => this.#inFlight).toBe(0);
   }
 
-  /** Tries again, as people do, until the screen shows the result. */
+  /** Tries again, as people do, by the toast's Retry or from the start, until the screen shows the result. */
   async insist(attempt: () => Promise<unknown>, result: Locator) {
     await expect(async () => {
-      if (!(await result.isVisible())) await attempt();
+      const retry = toastButton(this.page, 'Retry');
+      if (await retry.isVisible()) await this.tap(this.random.next() < 0.5 ? retry : toastButton(this.page, 'Close'));
+      else if (!(await result.isVisible())) await attempt();
       await result.waitFor({ timeout: 1500 });
     }).toPass({ intervals: [0], timeout: 60_000 });
   }
