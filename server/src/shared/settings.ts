@@ -25,6 +25,11 @@ const Proxy = z.union(
   'must be addresses, ranges such as 10.0.0.0/8, or loopback, linklocal or uniquelocal',
 );
 
+const FetchHost = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.hostname().toLowerCase()],
+  'must be host names, addresses or ranges such as 10.0.0.0/8, with no scheme or port',
+);
+
 const Environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: Port.default(8080),
@@ -52,6 +57,7 @@ const Environment = z.object({
   ),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   TRUST_PROXY: commaList(Proxy),
+  PRIVATE_FETCH_HOSTS: commaList(FetchHost),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: Port.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),

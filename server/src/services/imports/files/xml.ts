@@ -119,7 +119,7 @@ export function readXml(xml: string, readerFor: (root: string) => (item: XmlItem
       onclosetag(tag, isImplied) {
         const { path, text, children } = open.pop() ?? { path: '', text: '' };
         const parent = open.at(-1);
-        const isSelfClosing = xml[parser.endIndex - 1] === '/';
+        const isSelfClosing = xml.startsWith('/>', parser.endIndex - 1);
         if (open.length < 2 && isImplied && !isSelfClosing) throw unreadable(cutShort(line));
         if (open.length === 1) take?.(item);
         // Markup left bare in a description still belongs to its text.

@@ -10,7 +10,8 @@ import { samplePhoto } from '../../../../test/person.ts';
 import { advanceImport } from '../running/advance.ts';
 import { fetchPhoto } from './fetch-photo.ts';
 
-const TRUSTED = { trustedAddress: '127.0.0.1' };
+const GUARDED = { PRIVATE_FETCH_HOSTS: [] };
+const TRUSTED = { PRIVATE_FETCH_HOSTS: ['127.0.0.1'] };
 
 /** A photo site of the test's own, on loopback. */
 async function site(answer: RequestListener, host = '127.0.0.1') {
@@ -26,15 +27,23 @@ async function site(answer: RequestListener, host = '127.0.0.1') {
 
 it('refuses an address that is not public, by number or by name', async () => {
   const { url, asked } = await site((_, reply) => reply.end('secret'));
-  await expect(fetchPhoto(url)).rejects.toThrow('not a public address');
-  await expect(fetchPhoto(url.replace('127.0.0.1', 'localhost'))).rejects.toThrow('not a public address');
+  await expect(fetchPhoto(GUARDED, url)).rejects.toThrow('not a public address');
+  await expect(fetchPhoto(GUARDED, url.replace('127.0.0.1', 'localhost'))).rejects.toThrow('not a public address');
   expect(asked).toEqual([]);
+});
+
+it('reaches the names and ranges that the operator allows, and no others', async () => {
+  const { url } = await site((_, reply) => reply.end('ours'));
+  const named = url.replace('127.0.0.1', 'localhost');
+  expect(String(await fetchPhoto({ PRIVATE_FETCH_HOSTS: ['localhost'] }, named))).toBe('ours');
+  expect(String(await fetchPhoto({ PRIVATE_FETCH_HOSTS: ['::1/128', '127.0.0.0/30'] }, url))).toBe('ours');
+  await expect(fetchPhoto({ PRIVATE_FETCH_HOSTS: ['localhost', '127.0.0.4/30'] }, url)).rejects.toThrow('not a public');
 });
 
 it('refuses a redirect to one', async () => {
   const inner = await site((_, reply) => reply.end('secret'), '127.0.0.2');
   const outer = await site((_, reply) => reply.writeHead(302, { location: inner.url }).end());
-  await expect(fetchPhoto(outer.url, TRUSTED)).rejects.toThrow('not a public address');
+  await expect(fetchPhoto(TRUSTED, outer.url)).rejects.toThrow('not a public address');
   expect([outer.asked.length, inner.asked.length]).toEqual([1, 0]);
 });
 
@@ -42,11 +51,11 @@ it('stops at the size limit when the site never says how much is coming', async 
   const { url } = await site((_, reply) => {
     for (let megabytes = 0; megabytes < 27; megabytes++) reply.write(Buffer.alloc(1024 * 1024));
   });
-  await expect(fetchPhoto(url, TRUSTED)).rejects.toThrow('larger than 25 MB');
+  await expect(fetchPhoto(TRUSTED, url)).rejects.toThrow('larger than 25 MB');
 });
 
 it('fetches a feed’s photos only when asked, retries, and names those that failed', async () => {
-  const market = await marketplace();
+  const market = await marketplace({ PRIVATE_FETCH_HOSTS: '127.0.0.1' });
   const photo = await samplePhoto();
   const { url, asked } = await site((request, reply) => {
     if (asked.length === 1) reply.writeHead(503, { 'retry-after': '0' }).end();
@@ -65,7 +74,7 @@ it('fetches a feed’s photos only when asked, retries, and names those that fai
 
   const params = await previewFile(market.owner, file, { options: { fetchPhotos: true } });
   await market.owner.call(importsApi.start, { params });
-  while (await advanceImport(market.services, params.id, 1000, TRUSTED));
+  while (await advanceImport(market.services, params.id, 1000));
   const [fetched, failed] = await rowsOf(market.owner, params);
   expect((await market.owner.listing(fetched!.listingId!)).photos).toHaveLength(1);
   expect(failed?.problems.map(({ text }) => text.en)).toEqual([

@@ -3,15 +3,18 @@ import { sha256 } from '../../../utils/hash.ts';
 import { inNameOf } from '../../access/ownership.ts';
 import { savePhoto } from '../../files/photos.ts';
 import { saveFile, type FileNeeds } from '../../files/save-file.ts';
+import { FetchFailure, type FetchSettings } from '../fetch-public.ts';
 import { keptUpload } from '../import-records.ts';
 import { isUsersFault } from '../our-fault.ts';
 import { keyOfPhoto, type PhotoSource } from '../planning/row-photos.ts';
 import { misread } from '../values/misread.ts';
 import type { Keep } from './archive.ts';
-import { fetchPhoto, PhotoFailure, type FetchRules } from './fetch-photo.ts';
+import { fetchPhoto } from './fetch-photo.ts';
 
 export type StoredPhoto =
   { id: string; problem?: undefined; mayPass?: undefined } | { id?: undefined; problem: RowProblem; mayPass: boolean };
+
+type StorerNeeds = FileNeeds & { settings: FetchSettings };
 
 export type PhotoStorer = (source: PhotoSource) => Promise<StoredPhoto>;
 
@@ -49,27 +52,27 @@ export function keeperFor(needs: FileNeeds, ownerId: string): Keep {
     (await ownPhoto(needs, ownerId, hash)) ? undefined : keepUpload(needs, ownerId, bytes, hash);
 }
 
-async function idOf(needs: FileNeeds, ownerId: string, source: PhotoSource, rules: FetchRules): Promise<string> {
+async function idOf(needs: StorerNeeds, ownerId: string, source: PhotoSource): Promise<string> {
   const owner = { id: ownerId };
   if (typeof source === 'string') {
-    const bytes = await fetchPhoto(source, rules);
+    const bytes = await fetchPhoto(needs.settings, source);
     return (await ownPhoto(needs, ownerId, sha256(bytes))) ?? (await savePhoto(needs, owner, bytes)).id;
   }
   const known = await ownPhoto(needs, ownerId, source.sha256);
   if (known) return known;
-  if (!source.fileId) throw new PhotoFailure(NOT_KEPT, { mayPass: true });
+  if (!source.fileId) throw new FetchFailure(NOT_KEPT, { mayPass: true });
   return (await savePhoto(needs, owner, await keptUpload(needs.store, source.fileId))).id;
 }
 
 /** Turns sources into the owner's photos, shrunk to fit. One that several rows share is stored once. */
-export function photoStorer(needs: FileNeeds, ownerId: string, rules: FetchRules): PhotoStorer {
+export function photoStorer(needs: StorerNeeds, ownerId: string): PhotoStorer {
   const started = new Map<string, Promise<StoredPhoto>>();
   const store = async (source: PhotoSource): Promise<StoredPhoto> => {
     try {
-      return { id: await idOf(needs, ownerId, source, rules) };
+      return { id: await idOf(needs, ownerId, source) };
     } catch (error) {
-      if (!(error instanceof PhotoFailure || isUsersFault(error))) throw error;
-      const { text: reason, mayPass } = error instanceof PhotoFailure ? error : new PhotoFailure(NOT_A_PHOTO);
+      if (!(error instanceof FetchFailure || isUsersFault(error))) throw error;
+      const { text: reason, mayPass } = error instanceof FetchFailure ? error : new FetchFailure(NOT_A_PHOTO);
       return {
         mayPass,
         problem: { field: 'photos', text: misread(typeof source === 'string' ? source : source.path, reason).text },

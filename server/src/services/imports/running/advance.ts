@@ -7,7 +7,6 @@ import { readUser } from '../../accounts/profile.ts';
 import { submitListing } from '../../listings/submissions.ts';
 import { discardUploads, findImport, uploadsOf, type BriefImport } from '../import-records.ts';
 import { isUsersFault, textOf } from '../our-fault.ts';
-import type { FetchRules } from '../photos/fetch-photo.ts';
 import { photoStorer, type PhotoStorer } from '../photos/store-photos.ts';
 import type { PlannedRow } from '../planning/plan-row.ts';
 import type { ImportNeeds } from '../preview.ts';
@@ -89,7 +88,7 @@ async function end(work: Work, record: BriefImport, state: 'done' | 'stopped'): 
   if (ended && state === 'done') await discardUploads(work.tx, uploadsOf(ended));
 }
 
-async function advance(needs: ImportNeeds, id: string, milliseconds: number, rules: FetchRules): Promise<boolean> {
+async function advance(needs: ImportNeeds, id: string, milliseconds: number): Promise<boolean> {
   const deadline = performance.now() + milliseconds;
   let store: PhotoStorer | undefined;
   let limit = ROWS_AT_ONCE;
@@ -110,7 +109,7 @@ async function advance(needs: ImportNeeds, id: string, milliseconds: number, rul
       return false;
     }
 
-    store ??= photoStorer(needs, actor.id, rules);
+    store ??= photoStorer(needs, actor.id);
     const rows = pending.map(({ plan }) => JSON.parse(plan) as PlannedRow);
     const arePlain = rows.every(isPlain);
     const batches = arePlain ? [rows] : rows.slice(0, ROWS_AT_ONCE).map((row) => [row]);
@@ -129,10 +128,9 @@ export async function advanceImport(
   needs: ImportNeeds,
   id: string,
   milliseconds: number,
-  rules: FetchRules = {},
 ): Promise<boolean> {
   try {
-    return await advance(needs, id, milliseconds, rules);
+    return await advance(needs, id, milliseconds);
   } catch (error) {
     const delay = JSON.stringify(textOf(error instanceof Refusal ? error : new Refusal('internal')));
     // The database may be what failed.
