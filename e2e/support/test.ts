@@ -7,18 +7,20 @@ import { newDevice, type DeviceOptions } from './device.ts';
 export { expect } from '@playwright/test';
 export { expectAccessible, expectFits, screenshot } from './looks.ts';
 
-type Market = Marketplace & { url: string };
+export type Market = Marketplace & { url: string };
 
 interface OpenOptions extends DeviceOptions {
   /** Another server than the test's own. */
   market?: Market;
 }
 
+export type Open = (path: string, options?: OpenOptions) => Promise<Page>;
+
 interface TestFixtures {
   /** An empty server, so that no test depends on which others ran before it. */
   market: Market;
   /** Opens a screen on a device of its own. An error in its console fails the test. */
-  open: (path: string, options?: OpenOptions) => Promise<Page>;
+  open: Open;
   /** Another one, with these settings. */
   newMarket: (environment?: Record<string, string>, options?: { isDemo: boolean }) => Promise<Market>;
 }

@@ -6,6 +6,7 @@ import { companiesApi } from './companies/companies-api.ts';
 import { dealsApi } from './deals/deals-api.ts';
 import { deskApi } from './desk/desk-api.ts';
 import { favouritesApi } from './favourites/favourites-api.ts';
+import { feedsApi } from './feeds/feeds-api.ts';
 import { filesApi } from './files/files-api.ts';
 import { importsApi } from './imports/imports-api.ts';
 import { investmentApi } from './investment/investment-api.ts';
@@ -37,6 +38,7 @@ export const api = {
   deals: dealsApi,
   investment: investmentApi,
   imports: importsApi,
+  feeds: feedsApi,
   cabinet: cabinetApi,
   desk: deskApi,
   priceRequests: priceRequestsApi,

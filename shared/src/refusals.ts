@@ -5,6 +5,7 @@ import { companyRefusals } from './companies/company-refusals.ts';
 import { dealRefusals } from './deals/deal-refusals.ts';
 import { deskRefusals } from './desk/desk-refusals.ts';
 import { favouriteRefusals } from './favourites/favourite-refusals.ts';
+import { feedRefusals } from './feeds/feed-refusals.ts';
 import { fileRefusals } from './files/file-refusals.ts';
 import { importRefusals } from './imports/import-refusals.ts';
 import { investmentRefusals } from './investment/investment-refusals.ts';
@@ -31,6 +32,7 @@ export const refusals = {
   ...dealRefusals,
   ...investmentRefusals,
   ...importRefusals,
+  ...feedRefusals,
   ...cabinetRefusals,
   ...deskRefusals,
   ...priceRequestRefusals,

@@ -39,6 +39,7 @@ export const appRoutes: Routes = [
   { path: 'scenarios', canActivate: [signedIn], loadChildren: async () => (await import('./scenarios/scenarios.routes')).routes },
   { path: 'saved-searches', canActivate: [signedIn], loadChildren: async () => (await import('./saved-searches/saved-searches.routes')).routes },
   { path: 'import', canActivate: [signedIn], loadChildren: async () => (await import('./import/import.routes')).routes },
+  { path: 'feeds', canActivate: [signedIn], loadChildren: async () => (await import('./feeds/feeds.routes')).routes },
   { path: 'cabinet', canActivate: [signedIn], loadChildren: async () => (await import('./cabinet/cabinet.routes')).routes },
   { path: 'sign-in', data: preloaded, loadComponent: async () => (await import('./sign-in/sign-in-page')).SignInPage },
   { path: 'profile-setup', canActivate: [hasAccount], loadComponent: async () => (await import('./sign-in/profile-setup-page')).ProfileSetupPage },

@@ -7,6 +7,7 @@ import { companiesJobs } from './companies/companies-jobs.ts';
 import { dealsJobs } from './deals/deals-jobs.ts';
 import { deskJobs } from './desk/desk-jobs.ts';
 import { favouritesJobs } from './favourites/favourites-jobs.ts';
+import { feedsJobs } from './feeds/feeds-jobs.ts';
 import { filesJobs } from './files/files-jobs.ts';
 import { importsJobs } from './imports/imports-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
@@ -30,6 +31,7 @@ const JOBS = [
   dealsJobs,
   deskJobs,
   favouritesJobs,
+  feedsJobs,
   filesJobs,
   importsJobs,
   notificationsJobs,

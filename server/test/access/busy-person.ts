@@ -3,6 +3,7 @@ import { api } from '#shared/api';
 import { publishBuilding } from '../actors/buildings.ts';
 import { AGENCY, askVerification, createCompany, hire, invite, removeMember } from '../actors/companies.ts';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
+import { guardedFeedUrl } from '../actors/feeds.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
 import { busyShortlist, inviteTo, startShortlist } from '../actors/shortlists.ts';
 import { csv } from '../import-files.ts';
@@ -44,6 +45,7 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   await curator.returnListing(await anna.submitListing({ description }), `${ANNA.name}, уточните площадь`);
   const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);
   await writeImport(market, anna, await previewFile(anna, table));
+  await anna.call(api.feeds.connect, { body: { url: `${await guardedFeedUrl()}?${ANNA.email}` } });
   await seeker.call(api.favourites.add, { params: { listingId: listing.id } });
   await seeker.call(api.deals.start, { body: { listingId: listing.id }, headers: repeatable() });
   const selling = await dealAt({ ...market, owner: anna }, 'documents_check', listing);

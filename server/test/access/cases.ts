@@ -189,6 +189,17 @@ const CASES: Cases = {
     sources:    [SIGNED_IN],
     runs:       [OWNERS_OWN, on('source')],
   },
+  feeds: {
+    list:       [SIGNED_IN],
+    connect:    [SIGNED_IN, ({ feed }) => ({ body: { url: `${feed.url}?second` } })],
+    get:        [OWNERS_OWN, on('feed')],
+    change:     [OWNERS_OWN, on('feed', { body: { isPaused: true } })],
+    disconnect: [OWNERS_OWN, on('feed')],
+    sync:       [OWNERS_OWN, on('feed', { body: {} })],
+    runs:       [OWNERS_OWN, on('feed')],
+    attention:  [OWNERS_OWN, on('feed')],
+    answer:     [OWNERS_OWN, on('feed', { body: { answer: 'update' } })],
+  },
   cabinet: {
     listings: [SIGNED_IN],
     bulk:     [SIGNED_IN, ({ draft }) => ({ body: { action: 'submit', ids: [draft.id] } })],

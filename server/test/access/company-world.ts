@@ -30,9 +30,10 @@ export async function makeCompany(market: Marketplace) {
 /** All the owner's listings go to the company, then to a member who is removed, and so back to the owner. */
 export async function moveEverythingIn(
   { owner }: Marketplace,
-  { company, team }: Awaited<ReturnType<typeof makeCompany>>,
+  { company, team, feed }: Awaited<ReturnType<typeof makeCompany>> & { feed: { id: string } },
 ) {
   await owner.call(api.companies.moveIn, { params: company, body: { all: true } });
+  await owner.call(api.feeds.change, { params: feed, body: { companyId: company.id } });
   await assign(owner, company, (await owner.call(api.cabinet.listings, { query: { limit: 100 } })).items, team.former);
   await removeMember(owner, company, team.former);
 }

@@ -71,7 +71,7 @@ it('answers the odd input of a colleague, a former one and another company witho
   await moveEverythingIn(market, world);
   const undo = await checkpoint(market.services.db, 'moved_in');
   const { colleague, former, rival } = world.team;
-  for (const trial of SEEDED.filter(({ name }) => /^(companies|listings|cabinet|trust)\./.test(name))) {
+  for (const trial of SEEDED.filter(({ name }) => /^(companies|listings|cabinet|trust|feeds)\./.test(name))) {
     for (const person of [colleague, trial.seed % 2 ? former : rival]) {
       expect(await faultsOf(person, trial, undo), trial.name).toEqual([]);
     }

@@ -12,6 +12,7 @@ import {
   startDeal,
   uploadDocument,
 } from '../actors/deals.ts';
+import { guardedFeedUrl } from '../actors/feeds.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
 import { busyShortlist } from '../actors/shortlists.ts';
 import { csv, zip } from '../import-files.ts';
@@ -152,6 +153,7 @@ export async function buildWorld(market: Marketplace) {
     notification: await notification.executeTakeFirstOrThrow(),
     source: await emptySource(market),
     preview: await previewFile(owner, SPREADSHEET, { archive: zip({ '1.jpg': await samplePhoto(3) }) }),
+    feed: await owner.call(api.feeds.connect, { body: { url: await guardedFeedUrl(), companyId: null } }),
     suggestion: (await owner.call(api.places.suggest, { query: { q: 'Казань' } })).items[0],
     report: await seeker.call(api.trust.reportListing, {
       params: { id: deals.deal.listingId },

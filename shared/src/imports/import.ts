@@ -39,6 +39,7 @@ export const ImportOptions = SourceChoices.extend({
     .union([Id, z.literal('new')])
     .nullish()
     .describe('Left out, it is recognised by the file’s premises'),
+  companyId: Id.nullish().describe('The company of the new listings. Left out, it is the source’s; `null` is none'),
   fetchPhotos: z.boolean().optional().describe('Download the photos that the file links to'),
   replacePhotos: z.boolean().optional().describe('Remove a listing’s photos that its row no longer has'),
   answers: z
@@ -56,7 +57,7 @@ export const Layout = z.object({
 });
 export type Layout = z.output<typeof Layout>;
 
-const SweepingChange = z.object({
+export const SweepingChange = z.object({
   what: z.enum(['price', 'area', 'place']),
   count: z.int(),
   of: z.int(),
@@ -85,6 +86,7 @@ export const ImportSummary = z.object({
   layouts: z.array(Layout),
   ignoredSheets: z.array(z.string()).describe('Hidden, or without a header that was recognised'),
   ignoredTags: z.array(z.string()).optional().describe('Of a feed: up to 50 tags that were not read'),
+  unknownAgents: z.array(z.string()).optional().describe('Up to 20 of a feed’s agents who are not in the company'),
   linkedPhotoRows: z.int().describe('Rows that give addresses of photos'),
   archivePhotos: z.int(),
   unmatchedPhotos: z
@@ -107,6 +109,7 @@ export const Import = ImportSummary.extend({
   progress: z.object({ done: z.int(), total: z.int() }).describe('Of the writing or submitting under way'),
   readyCount: z.int().describe('Drafts that can go to review'),
   submittedCount: z.int(),
+  priceRequestCount: z.int().describe('Changed rows whose listings stay published while a curator checks the price'),
   createdAt: Instant,
 });
 export type Import = z.output<typeof Import>;

@@ -25,6 +25,7 @@ export const notificationKinds = {
   price_refused:            { topic: 'listings',  en: 'New price refused',              ru: 'Новая цена отклонена' },
   building_approved:        { topic: 'listings',  en: 'Building changes published',     ru: 'Изменения здания опубликованы' },
   building_returned:        { topic: 'listings',  en: 'Building changes returned',      ru: 'Изменения здания вернули с замечаниями' },
+  feed_problem:             { topic: 'listings',  en: 'Your feed needs attention',      ru: 'Фид требует внимания' },
   account_suspended:        { topic: 'listings',  en: 'Your account is suspended',      ru: 'Ваш аккаунт заблокирован' },
   account_restored:         { topic: 'listings',  en: 'Your account is open again',     ru: 'Ваш аккаунт разблокирован' },
   deal_requested:           { topic: 'deals',     en: 'New deal request',               ru: 'Новая заявка на сделку' },

@@ -81,6 +81,7 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
     startsAt && formatTime(startsAt),
     priceLine(notification, language),
     noteLine(notification, language),
+    notification.problem?.[language],
     calledOff && calledOffLine(purpose, formatTime(calledOff))[language],
     (listingCount ? ADVICE_FOR_MANY : ADVICE)[kind]?.[language],
   ];
@@ -88,12 +89,9 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
 }
 
 /** The screen on which the reader can act. */
-export function screenOf({
-  kind,
-  dealId,
-  listingId,
-  buildingId,
-}: Pick<Notification, 'kind' | 'dealId' | 'listingId' | 'buildingId'>): string {
+export function screenOf(notification: Worded & Pick<Notification, 'dealId' | 'listingId' | 'buildingId'>): string {
+  const { kind, dealId, listingId, buildingId, feedId } = notification;
+  if (feedId) return screens.feed(feedId);
   const isAlert = notificationKinds[kind].topic === 'alerts';
   if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);

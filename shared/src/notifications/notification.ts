@@ -15,6 +15,8 @@ export const NotificationDetails = z.object({
   dealKind: z.enum(DEAL_KINDS).nullish().describe('A rent’s prices are monthly'),
   count: z.int().optional(),
   listingCount: z.int().optional().describe('It stands for the notifications of this many listings'),
+  feedId: Id.optional(),
+  problem: z.object({ en: z.string(), ru: z.string() }).optional().describe('What is wrong with a feed'),
   savedSearchId: Id.optional(),
   buildingId: Id.optional(),
 });

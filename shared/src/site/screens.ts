@@ -6,6 +6,7 @@ export const screens = {
   sharedShortlist: (key: string): string => `/shared-shortlists/${key}`,
   listing: (id: string): string => `/listings/${id}`,
   building: (id: string): string => `/buildings/${id}`,
+  feed: (id: string): string => `/feeds/${id}`,
   submission: (id: string): string => `/submissions/${id}`,
   deal: (id: string): string => `/deals/${id}`,
   company: (id: string): string => `/companies/${id}`,

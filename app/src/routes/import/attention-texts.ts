@@ -1,4 +1,4 @@
-import type { Answer, RowQuestion } from '#shared/imports/import';
+import type { Answer } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
@@ -16,8 +16,6 @@ export const attentionTexts = {
   showRows: { en: 'Show the rows', ru: 'Показать строки' },
   answerAll: { en: 'One answer for all', ru: 'Один ответ для всех' },
   answerEach: { en: 'Ask about each', ru: 'Спрашивать о каждой' },
-  isItThis: { en: 'Is it this listing?', ru: 'Это то же помещение?' },
-  untitled: { en: 'Untitled', ru: 'Без названия' },
   answerNextTime: { en: 'To answer, import the file again.', ru: 'Чтобы ответить, загрузите файл снова.' },
 
   secondLook: { en: 'Most listings would change', ru: 'Изменится большинство объявлений' },
@@ -32,17 +30,6 @@ export const attentionTexts = {
     en: (count: number) => `No row takes ${countEn(count, 'photo')}`,
     ru: (count: number) => `Не нашлось строки для ${countRu(count, 'фотографии', 'фотографий', 'фотографий')}`,
   },
-};
-
-export const answerNames: Record<RowQuestion['kind'], { answer: Answer; one: Text }[]> = {
-  same_listing: [
-    { answer: 'update', one: { en: 'Yes, update it', ru: 'Да, обновить его' } },
-    { answer: 'new', one: { en: 'No, add a new one', ru: 'Нет, добавить новое' } },
-  ],
-  edited_since: [
-    { answer: 'update', one: { en: 'Take the file’s values', ru: 'Взять значения из файла' } },
-    { answer: 'new', one: { en: 'Keep the later edit', ru: 'Оставить правки' } },
-  ],
 };
 
 export const answerAllNames: Record<Answer, Text> = {

@@ -87,6 +87,7 @@ export class CurrentImport {
       rentUnit: undefined,
       city: undefined,
       columns: undefined,
+      companyId: undefined,
     };
     await this.changeOptions({ ...forgotten, source });
   }

@@ -3,11 +3,11 @@ import type { Import } from '#shared/imports/import';
 import { describeSweepingChange } from '#shared/imports/second-look';
 import { optionsOf } from '../../shared/forms/options';
 import { SelectField } from '../../shared/forms/select-field';
+import { FactChanges } from '../../shared/imports/fact-changes';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { answerAllNames, attentionTexts } from './attention-texts';
 import { CurrentImport } from './current-import';
-import { FactChanges } from './fact-changes';
 
 /** What the owner should see before anything else. */
 @Component({

@@ -1,4 +1,5 @@
 import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { cloudUploadOutline } from 'ionicons/icons';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
@@ -10,7 +11,7 @@ import { importTexts } from './import-texts';
 
 @Component({
   selector: 'kv-import-intro',
-  imports: [IonIcon],
+  imports: [IonIcon, RouterLink],
   host: { class: 'stack' },
   styleUrl: './import-intro.scss',
   template: `
@@ -22,6 +23,11 @@ import { importTexts } from './import-texts';
         {{ t().chooseFile }}
       </button>
       <span class="muted small wide-only">{{ t().orDrop }}</span>
+    </section>
+    <section class="card">
+      <h2>{{ t().feedTitle }}</h2>
+      <p class="muted">{{ t().feedText }}</p>
+      <a class="btn" routerLink="/feeds">{{ t().connectFeed }}</a>
     </section>
     <ol class="card">
       <li>

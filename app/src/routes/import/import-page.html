@@ -7,6 +7,9 @@
   [refresh]="current.read.reload"
   [endless]="!!shown"
 >
+  @if (shown) {
+    <a slot="actions" class="btn small" routerLink="/feeds">{{ t().feeds }}</a>
+  }
   @if (uploaded !== undefined) {
     <div slot="header" class="stack sending" role="status">
       <b>{{ uploaded < 1 ? t().uploading : t().reading }}</b>

@@ -1,4 +1,10 @@
 @let shown = import();
+@if (companies().length > 0) {
+  <kv-holder-field class="card" [field]="companyId" [companies]="companies()" />
+}
+@if (shown.options.companyId && shown.unknownAgents?.length) {
+  <kv-unknown-agents [agents]="shown.unknownAgents ?? []" />
+}
 <kv-import-source [import]="shown" />
 @if (shown.layouts.length > 0) {
   <kv-import-columns [layouts]="shown.layouts" />

@@ -8,11 +8,11 @@ import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { fieldOf } from '../../shared/forms/field-of';
 import { SelectField } from '../../shared/forms/select-field';
+import { outcomeNames } from '../../shared/imports/row-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { formatDate } from '../../shared/language/dates';
 import { DatePipe } from '../../shared/language/pipes';
 import { CurrentImport } from './current-import';
-import { outcomeNames } from './import-texts';
 import { choiceNames, sourceTexts } from './source-texts';
 
 const RUNS_SHOWN = 3;

@@ -1,11 +1,12 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { OUTCOMES, type Import } from '#shared/imports/import';
 import { leftOutOf } from '#shared/imports/left-out';
+import { outcomeNames } from '../../shared/imports/row-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { ProgressBar } from '../../shared/states/progress-bar';
 import { CurrentImport } from './current-import';
-import { formatNames, importTexts, outcomeNames } from './import-texts';
+import { formatNames, importTexts } from './import-texts';
 
 /** The file, and how far its import has come. */
 @Component({
@@ -30,14 +31,15 @@ export class ImportStatus {
   );
 
   protected readonly totals = computed(() => {
-    const { readyCount, submittedCount, counts } = this.import();
+    const { readyCount, submittedCount, priceRequestCount, counts } = this.import();
     const lines = [
       { name: this.t().sent, count: submittedCount },
+      { name: this.t().priceRequests, count: priceRequestCount },
       { name: this.t().ready, count: readyCount },
       { name: this.t().needWork, count: counts.incomplete },
       ...(['changed', 'unchanged', 'skipped'] as const).map((each) => ({
         name: outcomeNames[each].many,
-        count: counts[each],
+        count: counts[each] - (each === 'changed' ? priceRequestCount : 0),
       })),
     ];
     return lines.filter(({ count }) => count > 0);

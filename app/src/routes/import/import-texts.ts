@@ -1,4 +1,4 @@
-import type { Import, Outcome } from '#shared/imports/import';
+import type { Import } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
@@ -16,6 +16,13 @@ export const importTexts = {
   chooseFile: { en: 'Choose a file', ru: 'Выбрать файл' },
   orDrop: { en: 'or drop it here', ru: 'или перетащите его сюда' },
   template: { en: 'Download the template', ru: 'Скачать шаблон' },
+  feeds: { en: 'Feeds', ru: 'Фиды' },
+  feedTitle: { en: 'Does your CRM publish a feed?', ru: 'Ваша CRM выгружает фид?' },
+  feedText: {
+    en: 'Give us its address once, and your listings will keep themselves up to date.',
+    ru: 'Укажите его адрес один раз, и объявления будут обновляться сами.',
+  },
+  connectFeed: { en: 'Connect a feed', ru: 'Подключить фид' },
   stepPreview: { en: 'Check the preview', ru: 'Проверьте предпросмотр' },
   stepPreviewText: {
     en: 'You see each row and each converted price before anything is saved.',
@@ -80,11 +87,6 @@ export const importTexts = {
   all: { en: 'All', ru: 'Все' },
   rowsLabel: { en: 'Rows', ru: 'Строки' },
   noRows: { en: 'No such rows', ru: 'Таких строк нет' },
-  line: { en: 'Line', ru: 'Строка' },
-  photoCount: { en: (count: number) => countEn(count, 'photo'), ru: (count: number) => `${count} фото` },
-  photoNumber: { en: (place: number) => `Photo ${place}`, ru: (place: number) => `Фото ${place}` },
-  becomes: { en: 'becomes', ru: 'станет' },
-  open: { en: 'Open the listing', ru: 'Открыть объявление' },
 
   start: {
     en: (count: number) => `Import ${countEn(count, 'listing')}`,
@@ -109,6 +111,7 @@ export const importTexts = {
   done: { en: 'Import finished', ru: 'Импорт завершён' },
   ready: { en: 'Ready for review', ru: 'Готовы к проверке' },
   sent: { en: 'Sent to review', ru: 'Отправлены на проверку' },
+  priceRequests: { en: 'New prices sent to review', ru: 'Новые цены на проверке' },
   needWork: { en: 'Drafts to complete', ru: 'Нужно дополнить' },
   submit: {
     en: (count: number) => `Submit ${en(count)} for review`,
@@ -123,22 +126,6 @@ export const importTexts = {
   },
   archiveTicked: { en: 'Archive the ticked', ru: 'Убрать отмеченные в архив' },
   archived: { en: (count: number) => `Archived: ${en(count)}`, ru: (count: number) => `Убрано в архив: ${ru(count)}` },
-};
-
-export const outcomeNames: Record<Outcome, { one: Text; many: Text; tone: string }> = {
-  new: { one: { en: 'New', ru: 'Новое' }, many: { en: 'New', ru: 'Новые' }, tone: 'action' },
-  changed: { one: { en: 'Changed', ru: 'Изменено' }, many: { en: 'Changed', ru: 'Изменённые' }, tone: 'action' },
-  incomplete: {
-    one: { en: 'Incomplete', ru: 'Неполное' },
-    many: { en: 'Incomplete', ru: 'Неполные' },
-    tone: 'waiting',
-  },
-  unchanged: {
-    one: { en: 'Unchanged', ru: 'Без изменений' },
-    many: { en: 'Unchanged', ru: 'Без изменений' },
-    tone: '',
-  },
-  skipped: { one: { en: 'Skipped', ru: 'Пропущено' }, many: { en: 'Skipped', ru: 'Пропущенные' }, tone: '' },
 };
 
 export const formatNames: Record<Import['format'], Text> = {

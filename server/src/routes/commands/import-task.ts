@@ -1,7 +1,7 @@
 import { Presets, SingleBar } from 'cli-progress';
 import { dryRun, type ImportResult } from '../../services/imports/dry-run.ts';
 import { importAtOnce, importerByEmail, type ImportProgress } from '../../services/imports/import-at-once.ts';
-import { holdingsOf, requireChosenSource } from '../../services/imports/preview.ts';
+import { holdingsOf, requireOwnChoices } from '../../services/imports/preview.ts';
 import { wholeImport, type ImportInput } from './import-input.ts';
 import { runTask } from './tasks/run-task.ts';
 import { task } from './tasks/task.ts';
@@ -11,7 +11,7 @@ export const importTask = task(
   async (services, input: ImportInput, report: (progress: ImportProgress) => void): Promise<ImportResult> => {
     const actor = await importerByEmail(services, input.owner?.trim().toLowerCase() ?? '');
     const whole = await wholeImport(input);
-    await requireChosenSource(services.db, actor, whole.options);
+    await requireOwnChoices(services.db, actor, whole.options);
     if (input.dryRun) return dryRun(services.settings, whole, await holdingsOf(services.db, actor));
     return importAtOnce(
       services,

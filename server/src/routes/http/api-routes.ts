@@ -6,6 +6,7 @@ import { companiesRoutes } from './companies.ts';
 import { dealsRoutes } from './deals.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
+import { feedsRoutes } from './feeds.ts';
 import { filesRoutes } from './files.ts';
 import { importsRoutes } from './imports.ts';
 import { investmentRoutes } from './investment.ts';
@@ -33,6 +34,7 @@ export const API_ROUTES = [
   favouritesRoutes,
   filesRoutes,
   importsRoutes,
+  feedsRoutes,
   investmentRoutes,
   listingsRoutes,
   liveRoutes,

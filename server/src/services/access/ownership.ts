@@ -71,6 +71,11 @@ export function seenBy(actor: Actor): RawBuilder<boolean> {
   return sql`(${privatelyOwnedBy(actor)} or ${inCompanies(companyIdsOf(actor))})`;
 }
 
+/** A person's own rows, and those of the companies in which they are an admin. */
+export function administeredBy(actor: Actor): RawBuilder<boolean> {
+  return sql`(${privatelyOwnedBy(actor)} or ${inCompanies(companyIdsOf(actor, 'admin'))})`;
+}
+
 export function privatelyOwnedBy(actor: Pick<Actor, 'id'>): RawBuilder<boolean> {
   return sql`(owner_id = ${actor.id} and company_id is null)`;
 }

@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Page } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
 import { OUTCOMES, type Import } from '#shared/imports/import';
@@ -14,19 +14,24 @@ export type ImportRecord = Selectable<Tables['imports']>;
 
 /** All but the two long lists. */
 // prettier-ignore
-const BRIEF = ['id', 'ownerId', 'sourceId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'delay', 'createdAt'] as const;
+const BRIEF = ['id', 'ownerId', 'feedId', 'sourceId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'delay', 'hasFailures', 'createdAt'] as const;
 export type BriefImport = Pick<ImportRecord, (typeof BRIEF)[number]>;
+
+/** The import that this person uploaded. Those of their feeds are reached through the feeds. */
+export function uploadedBy(actor: Actor): RawBuilder<boolean> {
+  return sql`${inNameOf(actor.id)} and feed_id is null`;
+}
 
 export function findImport(
   db: Database,
-  { id, of }: { id?: string; of?: Actor },
+  { id, feedId, of }: { id?: string; feedId?: string; of?: Actor },
   lock = false,
 ): Promise<BriefImport | undefined> {
   return db
     .selectFrom('imports')
     .select(BRIEF)
-    .where((row) => row.and({ id }))
-    .where(of ? inNameOf(of.id) : sql<boolean>`true`)
+    .where((row) => row.and({ id, feedId }))
+    .where(of ? uploadedBy(of) : sql<boolean>`true`)
     .$if(lock, (query) => query.forUpdate())
     .executeTakeFirst();
 }
@@ -35,7 +40,10 @@ export async function ownImport(db: Database, actor: Actor, id: string, lock = f
   return found(await findImport(db, { id, of: actor }, lock));
 }
 
-interface Tally extends Pick<Import, 'counts' | 'attentionCount' | 'questionCount' | 'readyCount' | 'submittedCount'> {
+interface Tally extends Pick<
+  Import,
+  'counts' | `${'attention' | 'question' | 'ready' | 'submitted' | 'priceRequest'}Count`
+> {
   pendingCount: number;
   /** Of the rows that are not pending. */
   finishedCounts: Import['counts'];
@@ -65,6 +73,7 @@ export async function tallyRows(db: Database, importId: string): Promise<Tally> 
     questionCount: count(({ attention }) => attention === 'question'),
     readyCount: count(({ review }) => review === 'ready'),
     submittedCount: count(({ review }) => review === 'sent'),
+    priceRequestCount: count(({ review }) => review === 'price'),
   };
 }
 
@@ -97,6 +106,10 @@ export async function listImportRows(
   query: ImportRowsQuery,
 ): Promise<Page<PlannedRow>> {
   await ownImport(db, actor, id);
+  return pageOfRows(db, id, query);
+}
+
+export async function pageOfRows(db: Database, id: string, query: ImportRowsQuery): Promise<Page<PlannedRow>> {
   const page = await readPage(
     query,
     SeqCursor,
@@ -132,5 +145,5 @@ export async function discardUploads(db: Database, fileIds: (string | undefined)
 }
 
 export function uploadsOf({ fileId, archive }: Pick<ImportRecord, 'fileId' | 'archive'>): (string | undefined)[] {
-  return [fileId, ...archive.map((photo) => photo.fileId)];
+  return [fileId ?? undefined, ...archive.map((photo) => photo.fileId)];
 }

@@ -17,6 +17,7 @@ async function resumeStalled({ db, clock, jobs }: ImportNeeds): Promise<void> {
     .updateTable('imports')
     .set({ updatedAt: clock.now() })
     .where('state', '=', 'running')
+    .where('feedId', 'is', null)
     .where('updatedAt', '<', shifted(clock.now(), -STALLED_AFTER))
     .returning('id')
     .execute();
@@ -27,6 +28,7 @@ async function removeOld({ db, clock }: ImportNeeds): Promise<void> {
   const old = await db
     .selectFrom('imports')
     .select('planId')
+    .where('feedId', 'is', null)
     .where('createdAt', '<', shifted(clock.now(), -IMPORT_LIFE))
     .execute();
   for (const { planId } of old) {

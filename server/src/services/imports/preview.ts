@@ -8,16 +8,20 @@ import type { ArchivedPhoto } from '../../shared/database/tables/imports.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
-import { inNameOf } from '../access/ownership.ts';
+import { requireMember } from '../access/membership.ts';
+import { ownedBy } from '../access/ownership.ts';
 import type { Upload } from '../files/documents.ts';
 import { atlasOf } from '../city/atlas.ts';
 import type { FileNeeds } from '../files/save-file.ts';
+import { waitingRequests } from '../price-requests/request-rows.ts';
+import { findAgents } from './agents.ts';
 import {
   discardUploads,
   findImport,
   keptUpload,
   ownImport,
   presentImport,
+  uploadedBy,
   uploadsOf,
   type ImportRecord,
 } from './import-records.ts';
@@ -25,7 +29,7 @@ import { readArchive } from './photos/archive.ts';
 import { keeperFor, keepUpload } from './photos/store-photos.ts';
 import { knownListings } from '../cabinet/known-listings.ts';
 import { planImport } from './planning/plan-import.ts';
-import { attentionOf, type PlannedRow } from './planning/plan-row.ts';
+import { marksOf, type PlannedRow } from './planning/plan-row.ts';
 import { readApart } from './reading/read-apart.ts';
 import { readAsRemembered, type FirstReading, type Holdings } from './planning/read-as-remembered.ts';
 import { ownSource, ownSources } from './sources/source-records.ts';
@@ -34,12 +38,12 @@ export type ImportNeeds = Transactor & FileNeeds;
 
 type Request = Pick<ImportRecord, 'id' | 'fileId' | 'fileName' | 'options' | 'archive'>;
 
-const ROWS_PER_INSERT = 100;
+export const ROWS_PER_INSERT = 100;
 
-/** Makes this the owner's only import before their listings are read, so no other can write between preview and start. */
+/** Makes this the owner's only upload before their listings are read, so no other can write between preview and start. */
 async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${actor.id}))`.execute(tx);
-  const earlier = await tx.deleteFrom('imports').where(inNameOf(actor.id)).returningAll().executeTakeFirst();
+  const earlier = await tx.deleteFrom('imports').where(uploadedBy(actor)).returningAll().executeTakeFirst();
   if (earlier?.state === 'running') throw new Refusal('import_running');
   const needed = new Set(uploadsOf(request));
   if (earlier)
@@ -71,24 +75,28 @@ async function requirePlan({ tx }: Work, id: string, planId: string): Promise<vo
   if ((await findImport(tx, { id }, true))?.planId !== planId) throw new Refusal('wrong_state');
 }
 
-async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): Promise<void> {
-  const values = rows.map((row) => ({
-    importId,
-    index: row.index,
-    outcome: row.outcome,
-    isPending: row.write !== undefined,
-    review: row.isReady ? ('ready' as const) : null,
-    attention: attentionOf(row),
-    plan: JSON.stringify(row),
-  }));
+export async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): Promise<void> {
+  const values = rows.map((row) => ({ importId, ...marksOf(row, 'ready') }));
   await tx.insertInto('importRows').values(values).execute();
 }
 
 export async function holdingsOf(db: Database, actor: Actor): Promise<Holdings> {
-  return { listings: await knownListings(db, actor), sources: await ownSources(db, actor), atlas: await atlasOf(db) };
+  const listings = await knownListings(db, actor);
+  const waiting = await waitingRequests(db).select(['listingId', 'terms']).where(ownedBy(actor)).execute();
+  return {
+    listings,
+    waitingTerms: new Map(waiting.map(({ listingId, terms }) => [listingId, terms])),
+    sources: await ownSources(db, actor),
+    atlas: await atlasOf(db),
+  };
 }
 
-export async function requireChosenSource(db: Database, actor: Actor, { source }: ImportOptions): Promise<void> {
+export async function requireOwnChoices(
+  db: Database,
+  actor: Actor,
+  { source, companyId }: ImportOptions,
+): Promise<void> {
+  if (companyId) requireMember(actor, companyId);
   if (source && source !== 'new') await ownSource(db, actor, source);
 }
 
@@ -99,7 +107,7 @@ async function readFirst(
   bytes: Buffer,
   given: ImportOptions,
 ): Promise<FirstReading> {
-  await requireChosenSource(db, actor, given);
+  await requireOwnChoices(db, actor, given);
   return { bytes, given, file: await readApart(bytes, given) };
 }
 
@@ -109,7 +117,11 @@ async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, f
   await inTransaction(needs, (work) => claim(work, actor, request, planId));
   const holdings = await holdingsOf(needs.db, actor);
   const sourced = await readAsRemembered(first, holdings);
-  const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, holdings);
+  const agents = await findAgents(needs.db, actor, sourced.options.companyId, sourced.file.rows);
+  const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, {
+    ...holdings,
+    agents,
+  });
 
   for await (const batch of inBatches(rows, ROWS_PER_INSERT)) {
     await inTransaction(needs, async (work) => {
@@ -155,13 +167,18 @@ export async function previewAgain(
   change: { options?: ImportOptions; archiveFile?: string },
 ): Promise<Import> {
   const record = found(
-    await needs.db.selectFrom('imports').selectAll().where('id', '=', id).where(inNameOf(actor.id)).executeTakeFirst(),
+    await needs.db.selectFrom('imports').selectAll().where('id', '=', id).where(uploadedBy(actor)).executeTakeFirst(),
   );
   if (record.state !== 'preview' && record.state !== 'planning') throw new Refusal('wrong_state');
   const options = change.options ?? record.options;
   const archive = change.archiveFile
     ? await readArchive(change.archiveFile, keeperFor(needs, actor.id))
     : record.archive;
-  const first = await readFirst(needs, actor, await keptUpload(needs.store, record.fileId), options);
+  const first = await readFirst(
+    needs,
+    actor,
+    await keptUpload(needs.store, found(record.fileId ?? undefined)),
+    options,
+  );
   return savePreview(needs, actor, { ...record, options, archive }, first);
 }

@@ -25,6 +25,9 @@ export interface Surroundings {
   priceColumns?: number;
 }
 
+/** Whom a feed names as an offer's contact. What it leaves out is empty. */
+export type Agent = Record<'name' | 'email' | 'phone', string>;
+
 /** A row or an offer, as every format's reader gives it to the one pipeline. */
 export interface RawRow {
   sheet: string | null;
@@ -37,6 +40,7 @@ export interface RawRow {
   /** Addresses, or names in an archive. */
   photos: string[];
   floorPlan?: string;
+  agent?: Agent;
   around: Surroundings;
   notes?: Text[];
   /** Why it is not an offer of premises. */

@@ -30,6 +30,7 @@ const MY_COMPANIES = `select company_id from company_members where ${OWN}`;
 const HELD = `(${OWNED} and (company_id is null or company_id in (${MY_COMPANIES})))`;
 const MY_LISTINGS = `select id from listings where ${HELD}`;
 const MY_DEALS = `select id from deals where ${HELD} or seeker_id = (select id from me)`;
+const MY_FEEDS = `select id from feeds where ${HELD}`;
 const IN_MY_LISTINGS = `listing_id in (${MY_LISTINGS})`;
 const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 const MY_SHORTLISTS = `select shortlist_id from shortlist_members where ${OWN}`;
@@ -55,9 +56,11 @@ export const EXPORTED = {
   price_requests: { key: 'listing_id', mine: IN_MY_LISTINGS, omit: ['decidedBy'] },
   listing_sources: { key: 'listing_id', mine: IN_MY_LISTINGS },
   evidence: { key: 'id', mine: IN_MY_LISTINGS },
-  imports: { key: 'id', mine: OWNED },
+  imports: { key: 'id', mine: `${OWNED} and (feed_id is null or feed_id in (${MY_FEEDS}))` },
   import_sources: { key: 'id', mine: OWNED },
   import_runs: { key: 'id', mine: `source_id in (select id from import_sources where ${OWNED})` },
+  feeds: { key: 'id', mine: HELD },
+  feed_runs: { key: 'id', mine: `feed_id in (${MY_FEEDS})` },
   status_events: { key: 'id', mine: `entity_id in (${MY_LISTINGS} union all ${MY_DEALS})` },
   favourites: { key: 'listing_id', mine: OWN },
   shortlists: { key: 'id', mine: `id in (${MY_SHORTLISTS})` },
@@ -118,6 +121,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'review_claims.curator_id': { ...CURATORS_WORK, fate: 'deleted' },
   'status_events.by_user_id': { fate: 'erased', export: { in: 'status_events' } },
   'imports.owner_id': { fate: 'deleted', export: { in: 'imports' } },
+  'feeds.owner_id': { fate: 'deleted', export: { in: 'feeds' } },
   'import_sources.owner_id': { fate: 'deleted', export: { in: 'import_sources' } },
   'favourites.user_id': { fate: 'deleted', export: { in: 'favourites' } },
   'shortlist_members.user_id': { fate: 'deleted', export: { in: 'shortlist_members' } },

@@ -5,6 +5,7 @@ import type { CityTables } from './tables/city.ts';
 import type { CompaniesTables } from './tables/companies.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
+import type { FeedsTables } from './tables/feeds.ts';
 import type { FilesTables } from './tables/files.ts';
 import type { ImportsTables } from './tables/imports.ts';
 import type { InvestmentTables } from './tables/investment.ts';
@@ -32,6 +33,7 @@ export interface Tables
     InvestmentTables,
     ShortlistsTables,
     ImportsTables,
+    FeedsTables,
     NotificationsTables,
     SavedSearchesTables {}
 

@@ -9,6 +9,7 @@ const hourly = (name: string, max: number): RateLimit => ({ name, max, window: H
 const DOCUMENTS = hourly('documents', 200);
 const POSTS = hourly('posts in deals', 600);
 const REGISTRY = hourly('company look-ups', 60);
+const FEED_READINGS = hourly('feed readings', 120);
 const REPORTS = hourly('reports', 60);
 
 /** Per account, for what is costly or reaches other people. Imports, the cabinet and addresses count their own. */
@@ -29,6 +30,10 @@ export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
   [api.companies.requestVerification, REGISTRY],
   [api.companies.invite, hourly('invitations', 50)],
   [api.companies.addDocument, DOCUMENTS],
+  [api.feeds.connect, FEED_READINGS],
+  [api.feeds.change, FEED_READINGS],
+  [api.feeds.sync, FEED_READINGS],
+  [api.feeds.answer, FEED_READINGS],
   [api.deals.dossier, hourly('dossiers', 60)],
   [api.shortlists.invite, hourly('invitations to shortlists', 50)],
   [api.shortlists.workbook, hourly('shortlist workbooks', 120)],

@@ -25,6 +25,7 @@ export const avito: Feed = {
     return {
       skip: /^коммерческая/i.test(category) ? (isWanted ? WANTED : otherGoods) : notCommercial(category),
       photos: [...item.all('images/image@url'), ...item.all('images/image@name')],
+      agent: { name: item.text('managername'), email: item.text('email'), phone: item.text('contactphone') },
       values: {
         externalId: item.text('id'),
         type: item.text('objecttype'),

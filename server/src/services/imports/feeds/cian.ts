@@ -1,4 +1,5 @@
 import type { XmlItem } from '../files/xml.ts';
+import type { Agent } from '../raw-row.ts';
 import { divisibleFrom } from '../values/measures.ts';
 import { leaseOrDesk, NOT_PREMISES } from '../values/not-premises.ts';
 import { nearestMetro, notCommercial, percent, withFurniture, type Feed } from './offer.ts';
@@ -16,6 +17,16 @@ function stationsOf(item: XmlItem): { name?: string; walk?: string }[] {
     name: metro['name'],
     walk: metro['transporttype'] === 'walk' ? metro['time'] : undefined,
   }));
+}
+
+function agentOf(item: XmlItem): Agent {
+  const part = (name: string): string => item.text(`subagent/${name}`);
+  const listed = item.text('phones/phoneschema/countrycode') + item.text('phones/phoneschema/number');
+  return {
+    name: `${part('firstname')} ${part('lastname')}`.trim(),
+    email: part('email'),
+    phone: part('phone') || listed,
+  };
 }
 
 /** Cian's XML, version 2. */
@@ -40,6 +51,7 @@ export const cian: Feed = {
       notes: leastArea > 0 && leastArea < Number(item.text('totalarea')) ? [divisibleFrom(leastArea)] : [],
       photos: cover > 0 ? [...photos.splice(cover, 1), ...photos] : photos,
       floorPlan: item.text('layoutphoto/fullurl'),
+      agent: agentOf(item),
       values: {
         externalId: item.text('externalid'),
         type: stem.toLowerCase() === 'commercial' ? '' : stem,

@@ -1,7 +1,7 @@
 import type { ImportField } from '#shared/imports/import-fields';
 import type { Text } from '#shared/language/language';
 import { withoutHtml, type XmlItem } from '../files/xml.ts';
-import type { RawRow, Source } from '../raw-row.ts';
+import type { Agent, RawRow, Source } from '../raw-row.ts';
 import { readCondition, readYesOrNo } from '../values/choices.ts';
 
 /** A portal's offer in our terms. A pair is a value and its unit. */
@@ -9,6 +9,7 @@ export interface Offer {
   values: Partial<Record<ImportField, string | [value: string, unit: string]>>;
   photos: string[];
   floorPlan?: string;
+  agent: Agent;
   notes?: Text[];
   skip?: Text;
 }
@@ -57,7 +58,7 @@ function sourceOf(text: string, header: string): Source {
   return { cell: /^-?\d{1,15}(\.\d+)?$/.test(text) ? { text, number: Number(text) } : { text }, header };
 }
 
-export function rowOfOffer(line: number, { values: given, ...rest }: Offer): RawRow {
+export function rowOfOffer(line: number, { values: given, agent, ...rest }: Offer): RawRow {
   const sources: RawRow['values'] = {};
   for (const [field, value] of Object.entries(given)) {
     const [text, unit] = typeof value === 'string' ? [value, ''] : value;
@@ -66,6 +67,7 @@ export function rowOfOffer(line: number, { values: given, ...rest }: Offer): Raw
   const { price, priceUnit, ...values } = sources;
   return {
     ...rest,
+    agent: agent.name || agent.email || agent.phone ? agent : undefined,
     sheet: null,
     line,
     values,

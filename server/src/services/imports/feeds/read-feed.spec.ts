@@ -11,6 +11,30 @@ const yandexOffer = (id: number, price: string, category = 'commercial') => `
   <image>https://photos.example/1.jpg</image><office-class>B+</office-class><lift/>
 </offer>`;
 
+it('refuses a feed wherever it is cut', async () => {
+  const whole = `<realty-feed>${yandexOffer(1, '<value>276800</value>')}</realty-feed>`;
+  for (let length = 1; length < whole.length - 1; length++)
+    await expect(readRows(xml(whole.slice(0, length))), whole.slice(0, length)).rejects.toThrow();
+});
+
+it.each([
+  [
+    '<realty-feed><offer><sales-agent><name>Анна Ким</name><email>a@example.ru</email><phone>+79160000001</phone></sales-agent></offer></realty-feed>',
+  ],
+  [
+    '<feed><object><SubAgent><FirstName>Анна</FirstName><LastName>Ким</LastName><Email>a@example.ru</Email></SubAgent><Phones><PhoneSchema><CountryCode>+7</CountryCode><Number>9160000001</Number></PhoneSchema></Phones></object></feed>',
+  ],
+  [
+    '<Ads><Ad><ManagerName>Анна Ким</ManagerName><EMail>a@example.ru</EMail><ContactPhone>+79160000001</ContactPhone></Ad></Ads>',
+  ],
+])('reads an offer’s agent from %s', async (text) => {
+  expect((await readRows(xml(text)))[0]?.agent).toEqual({
+    name: 'Анна Ким',
+    email: 'a@example.ru',
+    phone: '+79160000001',
+  });
+});
+
 it('reads a Yandex feed', async () => {
   const offers = [
     yandexOffer(

@@ -19,10 +19,12 @@ export const yandex: Feed = {
     const stations = item
       .groups('location/metro')
       .map((metro) => ({ name: metro['name'], walk: metro['time-on-foot'] }));
+    const agent = (part: string): string => item.text(`sales-agent/${part}`);
     const water = item.text('water-supply');
     return {
       skip: isCommercial ? otherGoods : notCommercial(types[0] ?? category),
       photos: item.all('image'),
+      agent: { name: agent('name'), email: agent('email'), phone: agent('phone') },
       values: {
         externalId: item.text('@internal-id'),
         type: types.join(', '),

@@ -7,6 +7,7 @@ import { inNameOf } from '../../access/ownership.ts';
 import { photoThumbnail } from '../../files/photo-sizes.ts';
 import { readPhoto } from '../../files/photos.ts';
 import type { FileNeeds } from '../../files/save-file.ts';
+import { uploadedBy } from '../import-records.ts';
 
 /** A small copy of a picture in the import's archive, which is no listing's photo until the import runs. */
 export async function readThumbnail(needs: FileNeeds, actor: Actor, id: string, key: string): Promise<Download> {
@@ -18,7 +19,7 @@ export async function readThumbnail(needs: FileNeeds, actor: Actor, id: string, 
       .selectFrom('imports')
       .select(entry.as('photo'))
       .where('id', '=', id)
-      .where(inNameOf(actor.id))
+      .where(uploadedBy(actor))
       .executeTakeFirst(),
   );
   const { fileId } = found(photo ?? undefined);

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportSummary } from '#shared/imports/import';
+import type { Answer, ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
 import { locateRow } from './locate-row.ts';
@@ -14,7 +14,15 @@ export interface Plan {
   /** Those that were given, over those that the source remembers. */
   options: ImportOptions;
   rows: PlannedRow[];
+  /** The source's listings that the file no longer has, and the published ones among them. */
+  absentIds: string[];
   missingIds: string[];
+}
+
+/** Given when the file is a feed's reply, which nobody previews. */
+export interface Unattended {
+  /** By the listing that was asked about, since a feed's offers change places. */
+  answers: Record<string, Answer | undefined>;
 }
 
 const UNMATCHED_NAMED = 50;
@@ -24,7 +32,8 @@ export async function planImport(
   settings: AreaSettings,
   { file, options, source, remembered }: SourcedFile,
   archive: ArchivedPhoto[],
-  { listings, atlas = [] }: Holdings,
+  { listings, waitingTerms, agents, atlas = [] }: Holdings,
+  unattended?: Unattended,
 ): Promise<Plan> {
   const { rows: read, ...shape } = file;
   const scope = { sourceId: source?.id, isChosen: Boolean(options.source) };
@@ -36,7 +45,8 @@ export async function planImport(
     const pictures = photosOf(row);
     if (!row.isSkipped) for (const photo of pictures.claimed) unmatched.delete(photo);
     const match = matchOf.get(row);
-    const answer = options.answers?.[index] ?? options.answerAll ?? null;
+    const knownId = match?.listing?.id ?? '';
+    const answer = unattended?.answers[knownId] ?? options.answers?.[index] ?? options.answerAll ?? null;
     const listing = match?.listing && (match.isSure || answer === 'update') ? match.listing : undefined;
     return planRow(locateRow(atlas, row, listing), index, {
       settings,
@@ -44,25 +54,29 @@ export async function planImport(
       match,
       answer,
       sourceId: source?.id,
-      replacesPhotos: options.replacePhotos === true,
+      takesOver: unattended !== undefined,
+      // A feed keeps the photos that came by links in step, and leaves a listing with only hand-made ones alone.
+      replacesPhotos: unattended ? match?.listing?.source?.photoKeys !== undefined : options.replacePhotos === true,
+      waitingTerms: waitingTerms?.get(knownId),
+      agentId: agents?.memberOf(row),
     });
   });
 
   const passedOver = new Set(rows.map(({ question }) => question?.answer === 'new' && question.listingId));
   const fromSource = listings.filter(({ sourceId }) => sourceId === source?.id);
-  const missing = fromSource.filter(
-    (each) => each.status === 'published' && (!mentioned.has(each) || passedOver.has(each.id)),
-  );
+  const absent = fromSource.filter((each) => !mentioned.has(each) || passedOver.has(each.id));
+  const missing = absent.filter(({ status }) => status === 'published');
   const summary = {
     ...shape,
     source: source ? { id: source.id, name: source.name, usedAt: source.usedAt } : null,
     remembered,
     secondLook: secondLookAt(rows, fromSource),
+    unknownAgents: agents?.unknown,
     linkedPhotoRows: read.filter(({ isSkipped, photos }) => !isSkipped && photos.some(isAddress)).length,
     archivePhotos: archive.filter(({ isPhoto }) => isPhoto).length,
     unmatchedPhotos: { count: unmatched.size, names: [...unmatched].slice(0, UNMATCHED_NAMED).map(({ path }) => path) },
     photoRemovalCount: rows.filter(({ lacksPhotos }) => lacksPhotos).length,
     missingCount: missing.length,
   };
-  return { summary, options, rows, missingIds: missing.map(({ id }) => id) };
+  return { summary, options, rows, absentIds: absent.map(({ id }) => id), missingIds: missing.map(({ id }) => id) };
 }

@@ -1,7 +1,8 @@
 import type { Answer, ImportRow, RowProblem, RowQuestion } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import { factsOf, MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
-import type { ListingSource } from '../../../shared/database/tables/imports.ts';
+import { differsOnlyInTerms, type PriceTerms } from '#shared/price-requests/price-terms';
+import type { ImportsTables, ListingSource } from '../../../shared/database/tables/imports.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import { SHIFTED } from '../tables/table-rows.ts';
 import { changesOf } from './changes.ts';
@@ -22,6 +23,12 @@ export interface RowWrite {
   present?: { photoIds: string[]; photoKeys: string[]; replaces: boolean };
   externalId: string | null;
   doubted?: FactName[];
+  /** The terms that waited for a curator. The row's changes go on top, so that an edit does not lose them. */
+  waitingTerms?: PriceTerms;
+  /** The member who becomes responsible. */
+  agentId?: string;
+  /** Its feed archived it, and has the offer again. */
+  relists?: boolean;
   /** What to remember of the file, beside the row's facts. Our own export leaves no such trace. */
   source?: Pick<ListingSource, 'fingerprint' | 'inferred' | 'facts'>;
 }
@@ -29,6 +36,10 @@ export interface RowWrite {
 export interface PlannedRow extends ImportRow {
   /** Once written, it is a complete draft. */
   isReady: boolean;
+  /** Only money terms change, so its listing stays published. */
+  isPriceRequest?: boolean;
+  /** Writing it went wrong, wholly or for a photo. */
+  hasFailed?: boolean;
   /** Its listing has photos that it lacks. */
   lacksPhotos?: boolean;
   write?: RowWrite;
@@ -37,8 +48,12 @@ export interface PlannedRow extends ImportRow {
 export interface RowContext {
   settings: AreaSettings;
   sourceId: string | undefined;
+  /** A listing that came from elsewhere joins the source. */
+  takesOver: boolean;
   pictures: RowPhotos;
   replacesPhotos: boolean;
+  waitingTerms: PriceTerms | undefined;
+  agentId: string | undefined;
   match: Match | undefined;
   answer: Answer | null;
 }
@@ -48,8 +63,17 @@ const KNOWN_BY = ['title', 'type', 'dealKind', 'address', 'city', 'areaM2', 'flo
 const thumbnailsOf = (photos: PhotoSource[]): string[] =>
   photos.flatMap((photo) => (typeof photo === 'string' ? [] : photo.sha256));
 
-export function attentionOf({ needsAttention, question }: ImportRow): 'question' | 'problem' | null {
-  return question?.answer === null ? 'question' : needsAttention ? 'problem' : null;
+/** A row as it is stored. `whenReady` says whether a complete draft has gone to review. */
+export function marksOf(row: PlannedRow, whenReady: 'ready' | 'sent'): Omit<ImportsTables['importRows'], 'importId'> {
+  const { index, outcome, needsAttention, question, isReady, isPriceRequest } = row;
+  return {
+    index,
+    outcome,
+    isPending: row.write !== undefined,
+    attention: question?.answer === null ? 'question' : needsAttention ? 'problem' : null,
+    review: isReady ? whenReady : isPriceRequest ? 'price' : null,
+    plan: JSON.stringify(row),
+  };
 }
 
 export function pick(facts: Partial<ListingFacts>, names: readonly string[]): Partial<ListingFacts> {
@@ -69,7 +93,7 @@ function asking(
   return { ...shown, question: { kind, listingId: listing.id, listing: pick(listing, KNOWN_BY), answer } };
 }
 
-function planNew(shown: PlannedRow, row: FileRow, { settings, pictures }: RowContext): PlannedRow {
+function planNew(shown: PlannedRow, row: FileRow, { settings, pictures, agentId }: RowContext): PlannedRow {
   const { photos, floorPlan } = pictures;
   const sources = { getsPhotos: photos.length > 0, hasLinks: row.photos.some(isAddress) };
   const { isComplete, needs } = needsOf(settings, row.facts, sources, shown.problems);
@@ -86,12 +110,14 @@ function planNew(shown: PlannedRow, row: FileRow, { settings, pictures }: RowCon
       floorPlan,
       externalId: row.externalId,
       doubted: row.doubted,
+      agentId,
       source,
     },
   };
 }
 
-function writeFor(row: FileRow, listing: KnownListing, sourceId: string | undefined): RowWrite {
+function writeFor(row: FileRow, listing: KnownListing, context: RowContext): RowWrite {
+  const { sourceId, takesOver, waitingTerms, agentId } = context;
   const { revision, source, externalId } = listing;
   if (row.listingId === listing.id) return { revision, externalId: row.externalId ?? externalId };
   // What the file says nothing of this time is still what it said last.
@@ -100,15 +126,20 @@ function writeFor(row: FileRow, listing: KnownListing, sourceId: string | undefi
   );
   return {
     revision,
-    externalId: listing.sourceId === sourceId ? (row.externalId ?? externalId) : (externalId ?? row.externalId),
+    externalId:
+      takesOver || listing.sourceId === sourceId ? (row.externalId ?? externalId) : (externalId ?? row.externalId),
     doubted: row.doubted,
+    waitingTerms,
+    // While the file names the same agent, an admin's own choice stays.
+    agentId: agentId === source?.agentId ? undefined : agentId,
     source: { fingerprint: fingerprintOf(row), inferred: row.inferred, facts: pick(source?.facts ?? {}, unsaid) },
   };
 }
 
-function isRecorded({ externalId, source }: RowWrite, listing: KnownListing): boolean {
-  const isTraced = !source || (source.fingerprint === listing.source?.fingerprint && listing.sourceId !== null);
-  return isTraced && externalId === listing.externalId;
+function isRecorded({ externalId, source, agentId }: RowWrite, listing: KnownListing, context: RowContext): boolean {
+  const hasSource = context.takesOver ? listing.sourceId === context.sourceId : listing.sourceId !== null;
+  const isTraced = !source || (source.fingerprint === listing.source?.fingerprint && hasSource);
+  return isTraced && externalId === listing.externalId && !agentId;
 }
 
 function withPhotos(
@@ -131,9 +162,11 @@ function withPhotos(
   };
 }
 
-function planKnown(read: PlannedRow, row: FileRow, listing: KnownListing, context: RowContext): PlannedRow {
+function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context: RowContext): PlannedRow {
+  const isExport = row.listingId === stored.id;
+  // A file is compared with the price that was last asked for. Our export pictures the published one.
+  const listing = isExport ? stored : { ...stored, ...context.waitingTerms };
   const { changed, kept } = changesOf(row, listing);
-  const isExport = row.listingId === listing.id;
   const { photos, lacksPhotos } = photoChangeOf(context.pictures.photos, listing, {
     isExport,
     replaces: context.replacesPhotos,
@@ -148,14 +181,14 @@ function planKnown(read: PlannedRow, row: FileRow, listing: KnownListing, contex
   const notes = [...read.notes, ...(kept.length > 0 ? [planTexts.keptEdits(kept)] : [])];
   const isInDoubt = row.problems.some(isGrave);
   const isSound = isComplete && !isInDoubt;
-  const write = writeFor(row, listing, context.sourceId);
+  const write = writeFor(row, listing, context);
   let shown: PlannedRow = { ...read, listingId: listing.id };
 
   if (!isChanged) {
     if (isInDoubt && listing.price !== null) return skipped(shown, planTexts.leftAsItIs, problems);
     // A returned listing that nobody has changed would only come back again.
     const isReady = listing.status === 'draft' && isSound;
-    const record = !isRecorded(write, listing) && { write };
+    const record = !isRecorded(write, listing, context) && { write };
     return { ...shown, outcome: 'unchanged', problems, notes, isReady, lacksPhotos, ...record };
   }
   if (listing.status === 'archived') return skipped(shown, planTexts.archived);
@@ -172,13 +205,15 @@ function planKnown(read: PlannedRow, row: FileRow, listing: KnownListing, contex
     if (context.answer !== 'update')
       return { ...skipped(shown, planTexts.editedSince), needsAttention: !context.answer };
   }
-  if (!isDraft) notes.push(planTexts.goesToReview);
+  const isPriceRequest = photos.length === 0 && differsOnlyInTerms(listing, after);
+  if (!isDraft) notes.push(isPriceRequest ? planTexts.priceGoesToReview : planTexts.goesToReview);
   const planned: PlannedRow = {
     ...shown,
     outcome: 'changed',
     problems,
     notes,
     isReady: isDraft && isSound,
+    isPriceRequest,
     lacksPhotos,
   };
   return withPhotos(planned, write, listing, photos, context);

@@ -60,6 +60,14 @@ export const planTexts = {
     ru: `В объявлении не больше ${MAX_PHOTOS} фото, поэтому добавлены не все новые. Удалите лишние или включите замену`,
   },
   leftAsItIs: { en: 'The listing is left as it is', ru: 'Объявление оставлено без изменений' },
+  addedMeanwhile: {
+    en: 'Another import or feed has just added these premises',
+    ru: 'Это помещение только что добавил другой импорт или фид',
+  },
+  priceGoesToReview: {
+    en: 'The new price goes to a curator, and the listing stays published meanwhile',
+    ru: 'Новая цена уйдёт куратору, объявление останется в поиске',
+  },
   goesToReview: {
     en: 'The change goes to a curator, and the listing is hidden until approved',
     ru: 'Изменения уйдут куратору, до проверки объявление скрыто',

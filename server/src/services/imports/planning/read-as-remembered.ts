@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportOptions, ImportSummary, SourceChoices } from '#shared/imports/import';
+import type { PriceTerms } from '#shared/price-requests/price-terms';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
 import type { Atlas } from '../../city/atlas.ts';
+import type { Agents } from '../agents.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
 import { correctionsFor, isSameForm, mayHaveHeaders } from '../sources/choices.ts';
 import { recogniseSource } from './recognise-source.ts';
@@ -11,6 +13,9 @@ import { kindOf, type SourceRecord } from '../sources/source-records.ts';
 export interface Holdings {
   listings: KnownListing[];
   sources: SourceRecord[];
+  /** By listing, the terms that wait for a curator. */
+  waitingTerms?: Map<string, PriceTerms>;
+  agents?: Agents;
   /** The loaded cities, in which rows are located. */
   atlas?: Atlas;
 }
@@ -55,7 +60,8 @@ export async function readAsRemembered(
   async function readAs(from: SourceRecord | undefined, isOwn: boolean): Promise<Omit<SourcedFile, 'source'>> {
     const defaults = isOwn ? from?.defaults : { rentUnit: from?.defaults.rentUnit };
     const choices = readingChoices({ ...defaults, columns: correctionsFor(first.layouts, from?.tables ?? []) });
-    const options = { ...choices, ...stated(given) };
+    const company = isOwn && from?.companyId ? { companyId: from.companyId } : {};
+    const options = { ...choices, ...company, ...stated(given) };
     const isRead = isDeepStrictEqual(readingChoices(options), readingChoices(last.options));
     last = { options, file: isRead ? last.file : await readApart(bytes, options) };
     const inForce = Object.entries(choices).filter(([name, value]) =>

@@ -1,6 +1,7 @@
 import type { RowProblem } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
+import type { Agent } from '../raw-row.ts';
 
 /** A row as facts. It knows nothing yet of the owner's listings. */
 export interface FileRow {
@@ -18,6 +19,7 @@ export interface FileRow {
   doubted: FactName[];
   photos: string[];
   floorPlan: string | undefined;
+  agent?: Agent;
   problems: RowProblem[];
   notes: Text[];
   isSkipped: boolean;

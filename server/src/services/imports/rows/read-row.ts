@@ -109,6 +109,7 @@ export function readRow(given: RawRow, options: ImportOptions): FileRow {
     doubted: isDoubted ? ['price', 'deposit', 'commission'] : [],
     photos: [...new Set(raw.photos.slice(0, 100))],
     floorPlan: raw.floorPlan,
+    agent: raw.agent,
     problems: skip ? [{ field: null, text: skip }] : row.problems,
     notes: skip ? [] : row.notes,
     isSkipped: skip !== undefined,

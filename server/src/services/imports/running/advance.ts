@@ -3,6 +3,7 @@ import pMap from 'p-map';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
+import { membershipIn } from '../../access/membership.ts';
 import { readUser } from '../../accounts/profile.ts';
 import { submitListing } from '../../listings/submissions.ts';
 import { discardUploads, findImport, uploadsOf, type BriefImport } from '../import-records.ts';
@@ -24,6 +25,8 @@ function refused(row: PlannedRow, refusal: Refusal, { step }: BriefImport): Plan
     ...row,
     outcome,
     isReady: false,
+    isPriceRequest: false,
+    hasFailed: true,
     needsAttention: true,
     problems: [...row.problems, { field: null, text: textOf(refusal) }],
   };
@@ -71,7 +74,7 @@ async function stepFor(record: BriefImport, actor: Actor, rows: PlannedRow[], st
     writeRows(
       work,
       actor,
-      record.sourceId,
+      record,
       tasks.filter(({ row }) => open.includes(row)),
     );
 }
@@ -104,7 +107,9 @@ async function advance(needs: ImportNeeds, id: string, milliseconds: number): Pr
       .orderBy('index')
       .limit(limit)
       .execute();
-    if (pending.length === 0 || actor.suspendedReason !== null) {
+    const { companyId } = record.options;
+    const isBarred = actor.suspendedReason !== null || (companyId && !membershipIn(actor, companyId));
+    if (pending.length === 0 || isBarred) {
       await inTransaction(needs, (work) => end(work, record, pending.length === 0 ? 'done' : 'stopped'));
       return false;
     }
@@ -124,11 +129,7 @@ async function advance(needs: ImportNeeds, id: string, milliseconds: number): Pr
  * Works on a running import for about `milliseconds`, and says whether any is left.
  * After a fault of ours the row stays pending, and the import says why until a later try gets past it.
  */
-export async function advanceImport(
-  needs: ImportNeeds,
-  id: string,
-  milliseconds: number,
-): Promise<boolean> {
+export async function advanceImport(needs: ImportNeeds, id: string, milliseconds: number): Promise<boolean> {
   try {
     return await advance(needs, id, milliseconds);
   } catch (error) {

@@ -4,6 +4,7 @@ import { describeSweepingChange } from '#shared/imports/second-look';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Job } from '../../../shared/jobs.ts';
 import type { Work } from '../../../shared/work.ts';
+import { requireMember } from '../../access/membership.ts';
 import { ownImport, presentImport, type BriefImport } from '../import-records.ts';
 import { recordRun } from '../sources/runs.ts';
 import { teachSource } from '../sources/source-records.ts';
@@ -40,6 +41,7 @@ export async function startImport(work: Work, actor: Actor, id: string, confirm?
   if (record.state === 'planning') throw new Refusal('wrong_state');
   if (record.state !== 'preview') return save(work, record, record.state === 'done' ? {} : { state: 'running' });
   const summary = found(record.summary ?? undefined);
+  if (record.options.companyId) requireMember(actor, record.options.companyId);
   requireSecondLook(summary.secondLook, confirm);
   return save(work, record, { state: 'running', sourceId: await teachSource(work, actor, { ...record, summary }) });
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Work } from '../../../shared/work.ts';
 import type { BriefImport } from '../import-records.ts';
-import { attentionOf, type PlannedRow } from '../planning/plan-row.ts';
+import { marksOf, type PlannedRow } from '../planning/plan-row.ts';
 
 /** Gives the rows as they turned out. */
 export type Step = (work: Work, rows: PlannedRow[]) => Promise<PlannedRow[]>;
@@ -12,7 +12,7 @@ export type Step = (work: Work, rows: PlannedRow[]) => Promise<PlannedRow[]>;
  */
 export async function finishRows(
   work: Work,
-  { id, planId, step }: BriefImport,
+  { id, feedId, planId, step }: BriefImport,
   rows: PlannedRow[],
   act: Step,
 ): Promise<void> {
@@ -39,15 +39,10 @@ export async function finishRows(
     work,
     rows.filter((row) => pending.some(({ index }) => index === row.index)),
   );
-  const marks = done.map(({ write, ...row }) => ({
-    importId: id,
-    index: row.index,
-    isPending: false,
-    outcome: row.outcome,
-    attention: attentionOf(row),
-    review: row.isReady ? (step === 'submit' ? ('sent' as const) : ('ready' as const)) : null,
-    plan: JSON.stringify(row),
-  }));
+  if (done.some(({ hasFailed }) => hasFailed))
+    await work.tx.updateTable('imports').set({ hasFailures: true }).where('id', '=', id).execute();
+  const whenReady = step === 'submit' || feedId !== null ? 'sent' : 'ready';
+  const marks = done.map(({ write, ...row }) => ({ importId: id, ...marksOf(row, whenReady) }));
   await work.tx
     .insertInto('importRows')
     .values(marks)

@@ -1,18 +1,23 @@
 import { sql } from 'kysely';
 import type { RowProblem } from '#shared/imports/import';
-import type { Listing } from '#shared/listings/listing';
-import { changedFacts, MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
+import { MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import type { Actor } from '../../../shared/actor.ts';
 import type { ListingSource } from '../../../shared/database/tables/imports.ts';
 import type { Work } from '../../../shared/work.ts';
-import { changeListing, createListing, lockOwnListing } from '../../listings/editing.ts';
-import { presentListing, requireRevision } from '../../listings/listing-rows.ts';
+import { assignListings } from '../../companies/assigning.ts';
+import { lockOwnCompany } from '../../companies/company-rows.ts';
+import { activeMembers } from '../../companies/members.ts';
+import { transferListings } from '../../companies/transfer.ts';
+import { createListing } from '../../listings/editing.ts';
 import { submissionProblems } from '../../listings/submission-check.ts';
-import { backToDraft, submitListing } from '../../listings/submissions.ts';
+import { submitListing } from '../../listings/submissions.ts';
+import type { BriefImport } from '../import-records.ts';
 import type { StoredPhoto } from '../photos/store-photos.ts';
 import { pick, type PlannedRow, type RowWrite } from '../planning/plan-row.ts';
 import { planTexts } from '../planning/plan-texts.ts';
 import { keyOfPhoto } from '../planning/row-photos.ts';
+import { refuseAddedMeanwhile } from './added-meanwhile.ts';
+import { applyFacts, type Applied } from './change-listing.ts';
 
 /** A row to write, with its pictures as they were stored. */
 export interface RowTask {
@@ -20,23 +25,6 @@ export interface RowTask {
   write: RowWrite;
   photos: StoredPhoto[];
   floorPlan: StoredPhoto | undefined;
-}
-
-/** A listing in review is locked, so it is withdrawn, changed and sent again, as its owner would. */
-async function change(
-  work: Work,
-  actor: Actor,
-  id: string,
-  revision: number,
-  facts: Partial<ListingFacts>,
-): Promise<Listing> {
-  const listing = await lockOwnListing(work, actor, id);
-  if (changedFacts(listing, { ...listing, ...facts }).length === 0) return presentListing(listing, actor);
-  requireRevision(listing, revision);
-  if (listing.status !== 'in_review') return changeListing(work, actor, id, facts);
-  await backToDraft(work, actor, id, 'withdraw');
-  await changeListing(work, actor, id, facts);
-  return submitListing(work, actor, id);
 }
 
 interface Prepared extends RowTask {
@@ -49,7 +37,7 @@ interface Prepared extends RowTask {
   failures: RowProblem[];
 }
 
-type Written = Prepared & { listing: Listing };
+type Written = Prepared & Applied;
 
 function photosAfter({ write: { photos: sources = [], present }, photos: stored }: RowTask): {
   ids: string[];
@@ -96,11 +84,12 @@ function prepare(task: RowTask): Prepared {
 function traceOf({ write, trusted, photoKeys, failures, listing }: Written): ListingSource {
   return {
     ...(write.source && { ...write.source, facts: { ...write.source.facts, ...trusted } }),
+    ...(write.agentId && { agentId: write.agentId }),
     ...(write.photos && { photoKeys, photoIds: listing.photos, hasFailedPhotos: failures.length > 0 }),
   };
 }
 
-async function remember({ tx }: Work, sourceId: string | null, written: Written[]): Promise<void> {
+async function remember({ tx }: Work, { sourceId, feedId }: BriefImport, written: Written[]): Promise<void> {
   const traces = written.map((each) => ({
     listingId: each.listing.id,
     sourceId: each.write.source ? sourceId : null,
@@ -112,8 +101,9 @@ async function remember({ tx }: Work, sourceId: string | null, written: Written[
     .values(traces)
     .onConflict((conflict) =>
       conflict.column('listingId').doUpdateSet({
-        // A listing stays with the source that brought it.
-        sourceId: sql`coalesce(listing_sources.source_id, excluded.source_id)`,
+        // A listing stays with the source that brought it, until a feed takes it over.
+        sourceId: feedId === null ? sql`coalesce(listing_sources.source_id, excluded.source_id)` : sourceId,
+        ...(feedId !== null && { isGone: false }),
         externalId: sql`excluded.external_id`,
         source: sql`listing_sources.source || excluded.source`,
       }),
@@ -121,11 +111,12 @@ async function remember({ tx }: Work, sourceId: string | null, written: Written[
     .execute();
 }
 
-function asItTurnedOut(work: Work, { row, write, facts, failures, listing }: Written): PlannedRow {
+function asItTurnedOut(work: Work, written: Written): PlannedRow {
+  const { row, write, facts, failures, listing, isPriceRequest } = written;
   const isReady =
     row.isReady && (failures.length === 0 || Object.keys(submissionProblems(work.settings, listing)).length === 0);
   const outcome = row.listingId
-    ? listing.revision === write.revision
+    ? listing.revision === write.revision && !isPriceRequest && !write.relists
       ? 'unchanged'
       : row.outcome
     : isReady
@@ -140,24 +131,61 @@ function asItTurnedOut(work: Work, { row, write, facts, failures, listing }: Wri
     problems,
     needsAttention: row.needsAttention || failures.length > 0,
     isReady,
+    isPriceRequest,
+    hasFailed: failures.length > 0,
   };
 }
 
-/** Creates or changes the rows' listings through the same services as the form, and gives the rows as they turned out. */
+/** An agent is told of a listing that was somebody else's, and not of each that is new. */
+async function handToAgents(work: Work, actor: Actor, companyId: string, written: Written[]): Promise<void> {
+  const handed = written.filter(({ write, listing }) => write.agentId && listing.companyId === companyId);
+  const team = await activeMembers(work.tx, companyId).select('userId').execute();
+  for (const { userId } of team) {
+    const theirs = handed.filter(({ write }) => write.agentId === userId);
+    const [known, added] = [theirs.filter(({ row }) => row.listingId), theirs.filter(({ row }) => !row.listingId)];
+    const idsOf = (rows: Written[]): string[] => rows.map(({ listing }) => listing.id);
+    if (known.length > 0) await assignListings(work, actor, companyId, { userId, listingIds: idsOf(known) });
+    if (added.length > 0) await transferListings(work, idsOf(added), { ownerId: userId, companyId });
+  }
+}
+
+/**
+ * Creates or changes the rows' listings through the same services as the form, and gives the rows as they turned out.
+ * Nobody presses Submit for a feed, so its complete drafts go to review at once.
+ */
 export async function writeRows(
   work: Work,
   actor: Actor,
-  sourceId: string | null,
+  record: BriefImport,
   tasks: RowTask[],
 ): Promise<PlannedRow[]> {
+  const { companyId } = record.options;
+  const namesAgents = companyId && tasks.some(({ write }) => write.agentId);
+  // A company is locked before its listings.
+  if (namesAgents) await lockOwnCompany(work, actor, companyId, 'admin');
+  await refuseAddedMeanwhile(
+    work,
+    actor,
+    record,
+    tasks.map(({ row }) => row),
+  );
   const written: Written[] = [];
   for (const task of tasks.map(prepare)) {
     const { row, write, facts } = task;
-    const listing = row.listingId
-      ? await change(work, actor, row.listingId, write.revision ?? 0, facts)
-      : await createListing(work, actor, facts);
-    written.push({ ...task, listing });
+    const applied = row.listingId
+      ? await applyFacts(work, actor, row.listingId, write, facts)
+      : { listing: await createListing(work, actor, facts, { companyId }) };
+    written.push({ ...task, ...applied });
   }
-  await remember(work, sourceId, written);
-  return written.map((each) => asItTurnedOut(work, each));
+  await remember(work, record, written);
+  if (namesAgents) await handToAgents(work, actor, companyId, written);
+
+  const rows: PlannedRow[] = [];
+  for (const each of written) {
+    const row = asItTurnedOut(work, each);
+    const { id, actions } = each.listing;
+    if (record.feedId !== null && row.isReady && actions.includes('submit')) await submitListing(work, actor, id);
+    rows.push(row);
+  }
+  return rows;
 }

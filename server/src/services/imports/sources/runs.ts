@@ -14,8 +14,9 @@ const STOPPED: Text = { en: 'Stopped before the end', ru: 'Остановлен,
 
 /** Keeps the state of an import's writing in its source's history, which outlives the import. */
 export async function recordRun({ tx, now }: Work, record: BriefImport): Promise<void> {
-  const { id, sourceId, fileName, state, step, delay } = record;
-  if (sourceId === null || step !== 'write') return;
+  const { id, feedId, sourceId, fileName, state, step, delay } = record;
+  // A feed keeps a history of its own.
+  if (feedId !== null || sourceId === null || step !== 'write') return;
   const { finishedCounts, attentionCount } = await tallyRows(tx, id);
   const result = {
     finishedAt: state === 'running' ? null : now,

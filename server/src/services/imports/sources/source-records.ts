@@ -7,7 +7,7 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { Database, Tables } from '../../../shared/database/database.ts';
 import { newestFirst, readPage, TimeCursor } from '../../../shared/paging.ts';
 import type { Work } from '../../../shared/work.ts';
-import { inNameOf } from '../../access/ownership.ts';
+import { ownedBy } from '../../access/ownership.ts';
 import { tablesAfter } from './choices.ts';
 
 export type SourceRecord = Selectable<Tables['importSources']>;
@@ -19,14 +19,14 @@ export function ownSources(db: Database, actor: Actor): Promise<SourceRecord[]> 
   return db
     .selectFrom('importSources')
     .selectAll()
-    .where(inNameOf(actor.id))
+    .where(ownedBy(actor))
     .$call(newestFirst('usedAt', 'id', undefined))
     .execute();
 }
 
 export async function ownSource(db: Database, actor: Actor, id: string): Promise<SourceRecord> {
   return found(
-    await db.selectFrom('importSources').selectAll().where('id', '=', id).where(inNameOf(actor.id)).executeTakeFirst(),
+    await db.selectFrom('importSources').selectAll().where('id', '=', id).where(ownedBy(actor)).executeTakeFirst(),
   );
 }
 
@@ -39,7 +39,7 @@ export function listSources(db: Database, actor: Actor, query: PageQuery): Promi
       db
         .selectFrom('importSources')
         .select(['id', 'name', 'kind', 'usedAt', listingCount.as('listingCount')])
-        .where(inNameOf(actor.id))
+        .where(ownedBy(actor))
         .$call(newestFirst('usedAt', 'id', after))
         .limit(limit)
         .execute(),
@@ -64,6 +64,8 @@ export async function teachSource({ tx, now }: Work, actor: Actor, reading: Read
     kind: kindOf(summary.format),
     tables: JSON.stringify(tablesAfter(summary.layouts, options, earlier?.tables ?? [])),
     defaults: JSON.stringify({ type, dealKind, rentUnit, city }),
+    // What has become a company's stays with it.
+    companyId: earlier?.companyId ?? options.companyId ?? null,
     usedAt: now,
   };
   const { id } = await tx

@@ -4,6 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { Import, ImportRow } from '#shared/imports/import';
 import { csv } from '../../../../test/import-files.ts';
 import { unmigratedDatabase } from '../../../../test/test-database.ts';
+import type { Actor } from '../../../shared/actor.ts';
 import { migrate } from '../../../shared/database/migrate.ts';
 import { dryRun } from '../dry-run.ts';
 import { latestImport, listImportRows } from '../import-records.ts';
@@ -16,7 +17,7 @@ it('finds the listings, ids and choices that release 0.1.0 stored', async () => 
   onTestFinished(() => connection.close());
   const { db } = connection;
   await migrate(db, '11-saved-searches');
-  const actor = { id: randomUUID(), role: 'user' } as const;
+  const actor: Actor = { id: randomUUID(), role: 'user', memberships: [] };
   await sql`insert into users (id, email, language, created_at) values (${actor.id}, 'a@example.com', 'ru', now())`.execute(
     db,
   );

@@ -20,6 +20,7 @@ import { filterChanges } from './22-filter-changes.ts';
 import { identities } from './23-identities.ts';
 import { priceRequests } from './26-price-requests.ts';
 import { companies } from './27-companies.ts';
+import { feeds } from './28-feeds.ts';
 import { buildings } from './29-buildings.ts';
 import { shortlists } from './30-shortlists.ts';
 
@@ -47,6 +48,7 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '23-identities': identities,
   '26-price-requests': priceRequests,
   '27-companies': companies,
+  '28-feeds': feeds,
   '29-buildings': buildings,
   '30-shortlists': shortlists,
 };

@@ -23,6 +23,8 @@ export interface ListingSource {
   photoKeys?: string[];
   photoIds?: string[];
   hasFailedPhotos?: boolean;
+  /** The member whom it named as the agent. */
+  agentId?: string;
 }
 
 /** A header row. A column has a `field` only if the owner corrected it, and `null` leaves it out. */
@@ -32,6 +34,7 @@ export interface ImportsTables {
   importSources: {
     id: Generated<string>;
     ownerId: string;
+    companyId: string | null;
     kind: SourceKind;
     name: string;
     tables: Json<RememberedTable[]>;
@@ -49,10 +52,11 @@ export interface ImportsTables {
     attentionCount: number;
     problem: Json<Text> | null;
   };
-  /** Only each owner's latest. */
+  /** Only each owner's latest upload, and each feed's latest reading. */
   imports: {
     id: string;
     ownerId: string;
+    feedId: string | null;
     /** A new source is made only when its first import starts. */
     sourceId: string | null;
     /** Changes with each preview, so that one overtaken by another stops writing its rows. */
@@ -60,13 +64,16 @@ export interface ImportsTables {
     state: 'planning' | 'preview' | 'running' | 'done' | 'stopped';
     step: Generated<'write' | 'submit'>;
     stepTotal: Generated<number>;
-    fileId: string;
+    /** A feed's reply is not kept. */
+    fileId: string | null;
     fileName: string;
     options: Json<ImportOptions>;
     archive: Json<ArchivedPhoto[]>;
     summary: Json<ImportSummary> | null;
     /** A fault of ours that its next row is waiting out. */
     delay: Json<Text> | null;
+    /** A photo failed or a row was refused, so the same file may do better another time. */
+    hasFailures: Generated<boolean>;
     missingIds: Generated<string[]>;
     createdAt: Time;
     updatedAt: Time;
@@ -78,7 +85,7 @@ export interface ImportsTables {
     /** The import's present step has yet to be done for it. */
     isPending: boolean;
     attention: 'problem' | 'question' | null;
-    review: 'ready' | 'sent' | null;
+    review: 'ready' | 'sent' | 'price' | null;
     /** JSON, as text, since it is only ever read whole. */
     plan: string;
   };
@@ -87,5 +94,9 @@ export interface ImportsTables {
     sourceId: string | null;
     externalId: string | null;
     source: Json<ListingSource>;
+    /** Its feed no longer has the offer. */
+    isGone: Generated<boolean>;
+    /** The revision at which its feed archived it. Only that one comes back with the offer. */
+    withdrawnRevision: number | null;
   };
 }

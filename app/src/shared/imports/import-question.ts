@@ -1,13 +1,12 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Answer, RowQuestion } from '#shared/imports/import';
 import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { screens } from '#shared/site/screens';
-import { injectLanguage, injectTexts } from '../../shared/language/current-language';
-import { TextPipe } from '../../shared/language/pipes';
-import { answerNames, attentionTexts } from './attention-texts';
-import { CurrentImport } from './current-import';
+import { injectLanguage, injectTexts } from '../language/current-language';
+import { TextPipe } from '../language/pipes';
+import { answerNames, rowTexts } from './row-texts';
 
 /** The listing that a row may be, or whose later edit it would undo, and the owner's answer. */
 @Component({
@@ -24,30 +23,30 @@ import { CurrentImport } from './current-import';
       }}</a>
       <p class="small user-text">{{ summary() }}</p>
     }
-    @if (current.value()?.state === 'preview') {
+    @if (isOpen()) {
       <div class="cluster">
         @for (choice of answerNames[asked.kind]; track choice.answer) {
           <button
             class="pill"
             [attr.aria-pressed]="asked.answer === choice.answer"
-            [disabled]="current.disabled()"
-            (click)="answer(choice.answer)"
+            [disabled]="disabled()"
+            (click)="answered.emit(choice.answer)"
           >
             {{ choice.one | text }}
           </button>
         }
       </div>
-    } @else if (!asked.answer) {
-      <p class="small">{{ t().answerNextTime }}</p>
     }
+    <ng-content />
   `,
 })
 export class ImportQuestion {
   private readonly language = injectLanguage();
   readonly question = input.required<RowQuestion>();
-  readonly index = input.required<number>();
-  protected readonly current = inject(CurrentImport);
-  protected readonly t = injectTexts(attentionTexts);
+  readonly isOpen = input(true);
+  readonly disabled = input.required<boolean>();
+  readonly answered = output<Answer>();
+  protected readonly t = injectTexts(rowTexts);
   protected readonly answerNames = answerNames;
   protected readonly screens = screens;
 
@@ -57,8 +56,4 @@ export class ImportQuestion {
       .filter(Boolean)
       .join(' · ');
   });
-
-  protected answer(answer: Answer): void {
-    void this.current.changeOptions({ answers: { ...this.current.options().answers, [this.index()]: answer } });
-  }
 }

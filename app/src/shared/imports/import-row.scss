@@ -24,11 +24,3 @@
   border-radius: 0.5rem;
   background: var(--kv-field);
 }
-
-.thumbnail {
-  display: grid;
-  grid-template: 48px / 64px;
-  overflow: hidden;
-  border-radius: 0.5rem;
-  background: var(--kv-field);
-}

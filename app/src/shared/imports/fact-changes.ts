@@ -2,8 +2,8 @@ import { Component, computed, input } from '@angular/core';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
-import { injectLanguage, injectTexts } from '../../shared/language/current-language';
-import { importTexts } from './import-texts';
+import { injectLanguage, injectTexts } from '../language/current-language';
+import { rowTexts } from './row-texts';
 
 const LONGEST_CHANGE = 80;
 const brief = (text: string): string => (text.length > LONGEST_CHANGE ? `${text.slice(0, LONGEST_CHANGE)}…` : text);
@@ -29,7 +29,7 @@ export class FactChanges {
   readonly photoCount = input(0);
   /** In place of each fact's name. */
   readonly label = input<string>();
-  protected readonly t = injectTexts(importTexts);
+  protected readonly t = injectTexts(rowTexts);
 
   protected readonly changes = computed(() => {
     const [before, after, language] = [this.before(), this.after(), this.language()];

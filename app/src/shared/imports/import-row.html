@@ -18,17 +18,7 @@
   <p class="muted small">{{ summary() }}</p>
 }
 <kv-fact-changes [before]="shown.before" [after]="shown.listing" [photoCount]="shown.photoCount" />
-@if (shown.thumbnails.length > 0) {
-  <div class="cluster">
-    @for (key of shown.thumbnails; track $index) {
-      <div class="thumbnail" #box>
-        @defer (on viewport(box)) {
-          <kv-import-thumbnail [importId]="importId()" [key]="key" [alt]="t().photoNumber($index + 1)" />
-        }
-      </div>
-    }
-  </div>
-}
+<ng-content select="[slot=photos]" />
 @for (note of shown.notes; track $index) {
   <p class="note small">{{ note | text }}</p>
 }
@@ -40,6 +30,4 @@
     {{ problem.text | text }}
   </p>
 }
-@if (shown.question; as question) {
-  <kv-import-question [question]="question" [index]="shown.index" />
-}
+<ng-content />

@@ -5,24 +5,21 @@ import { importFieldNames } from '#shared/imports/import-fields';
 import { EMPTY_FACTS } from '#shared/listings/listing-facts';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { screens } from '#shared/site/screens';
-import { injectLanguage, injectTexts } from '../../shared/language/current-language';
-import { PricePipe, TextPipe } from '../../shared/language/pipes';
+import { injectLanguage, injectTexts } from '../language/current-language';
+import { PricePipe, TextPipe } from '../language/pipes';
 import { FactChanges } from './fact-changes';
-import { ImportQuestion } from './import-question';
-import { importTexts, outcomeNames } from './import-texts';
-import { ImportThumbnail } from './import-thumbnail';
+import { rowTexts, outcomeNames } from './row-texts';
 
 @Component({
   selector: 'kv-import-row',
-  imports: [RouterLink, PricePipe, TextPipe, FactChanges, ImportQuestion, ImportThumbnail],
+  imports: [RouterLink, PricePipe, TextPipe, FactChanges],
   templateUrl: './import-row.html',
   styleUrl: './import-row.scss',
 })
 export class ImportRowView {
   private readonly language = injectLanguage();
   readonly row = input.required<ImportRow>();
-  readonly importId = input.required<string>();
-  protected readonly t = injectTexts(importTexts);
+  protected readonly t = injectTexts(rowTexts);
   protected readonly fieldNames = injectTexts(importFieldNames);
   protected readonly outcomeNames = outcomeNames;
   protected readonly screens = screens;

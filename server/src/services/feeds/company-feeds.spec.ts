@@ -1,0 +1,94 @@
+import { expect, it } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
+import { companiesApi } from '#shared/companies/companies-api';
+import { feedsApi } from '#shared/feeds/feeds-api';
+import { importsApi } from '#shared/imports/imports-api';
+import { notificationsApi } from '#shared/notifications/notifications-api';
+import { privacyApi } from '#shared/privacy/privacy-api';
+import { hire, openAgency } from '../../../test/actors/companies.ts';
+import { connectFeed, importedListings, offers, ON_LOOPBACK, openCrm, syncFeed } from '../../../test/actors/feeds.ts';
+import { importFile, previewFile } from '../../../test/actors/imports.ts';
+import { marketplace } from '../../../test/marketplace.ts';
+import type { Marketplace } from '../../../test/open-marketplace.ts';
+
+const responsible = async (market: Marketplace) => (await importedListings(market)).map(({ ownerId }) => ownerId);
+
+it('makes each offer’s agent responsible, also one who joins later, and leaves an admin’s own choice', async () => {
+  const market = await marketplace(ON_LOOPBACK);
+  const { company, admin, broker, colleague } = await openAgency(market);
+  const newcomer = await market.newPerson('Новичок');
+  await colleague.call(accountsApi.changeMe, { body: { phone: '+79160000077' } });
+  using crm = await openCrm([
+    { id: 1, agent: { email: broker.email.toUpperCase() } },
+    { id: 2, agent: { phone: '8 (916) 000-00-77' } },
+    { id: 3, agent: { email: newcomer.email } },
+  ]);
+  const feed = await connectFeed(market, admin, crm);
+  expect(feed).toMatchObject({ companyId: company.id, unknownAgents: [newcomer.email] });
+  expect(await responsible(market)).toEqual([broker.id, colleague.id, admin.id]);
+  const { items: told } = await broker.call(notificationsApi.list, { query: {} });
+  expect(told.filter(({ kind }) => kind === 'listing_assigned')).toEqual([]);
+  const [first] = await importedListings(market);
+  expect(first).toMatchObject({ companyId: company.id, status: 'in_review', offeredBy: 'agent' });
+  expect((await broker.attempt(feedsApi.get, { params: feed })).status).toBe(404);
+  expect((await broker.attempt(feedsApi.connect, { body: { url: crm.url, companyId: company.id } })).status).toBe(403);
+
+  await admin.call(companiesApi.assign, { params: company, body: { listingIds: [first!.id], userId: colleague.id } });
+  await hire(admin, company, newcomer, 'broker');
+  expect(await syncFeed(market, admin, feed)).toMatchObject({ counts: { unchanged: 3 } });
+  expect(await responsible(market)).toEqual([colleague.id, colleague.id, newcomer.id]);
+
+  crm.offers[1]!.agent = { email: broker.email };
+  await syncFeed(market, admin, feed);
+  expect(await responsible(market)).toEqual([colleague.id, broker.id, newcomer.id]);
+});
+
+it('goes on working after the admin who connected it deletes their account', async () => {
+  const market = await marketplace(ON_LOOPBACK);
+  const { company, admin } = await openAgency(market);
+  const heir = await market.newPerson('Заместитель');
+  await hire(admin, company, heir, 'admin');
+  using crm = await openCrm(offers(2));
+  const feed = await connectFeed(market, admin, crm);
+  await admin.call(privacyApi.deleteMe, {});
+  await market.runJobs();
+
+  crm.offers = offers(3);
+  expect(await syncFeed(market, heir, feed)).toMatchObject({ problem: null, counts: { unchanged: 2, new: 1 } });
+  expect(await responsible(market)).toEqual([heir.id, heir.id, heir.id]);
+});
+
+it('leaves listings that were moved into a company alone until the feed follows them', async () => {
+  const market = await marketplace(ON_LOOPBACK);
+  const { company, admin } = await openAgency(market);
+  using crm = await openCrm(offers(2));
+  const feed = await admin.call(feedsApi.connect, { body: { url: crm.url, companyId: null } });
+  await market.runJobs();
+  await admin.call(companiesApi.moveIn, { params: company, body: { all: true } });
+  crm.offers[0]!.price = 150_000;
+  expect(await syncFeed(market, admin, feed)).toMatchObject({ attentionCount: 2, counts: { skipped: 2, new: 0 } });
+
+  await admin.call(feedsApi.change, { params: feed, body: { companyId: company.id } });
+  await market.runJobs();
+  expect(await importedListings(market)).toMatchObject([{ price: 150_000 }, { price: 200_000 }]);
+});
+
+it('imports a file into a company, remembers that, and lets only an admin hand listings to agents', async () => {
+  const market = await marketplace();
+  const { company, admin, broker, colleague } = await openAgency(market);
+  using crm = await openCrm([]);
+  const fileOf = (...ids: number[]) => {
+    crm.offers = ids.map((id) => ({ id, agent: { email: colleague.email } }));
+    return Buffer.from(crm.xml());
+  };
+  const options = { companyId: company.id };
+  await importFile(market, admin, fileOf(1), { options });
+  await importFile(market, admin, fileOf(1, 2));
+  await importFile(market, broker, fileOf(3), { options });
+  expect(await importedListings(market)).toMatchObject(
+    [colleague, colleague, broker].map(({ id }) => ({ ...options, ownerId: id })),
+  );
+
+  const params = await previewFile(market.owner, fileOf(4));
+  expect((await market.owner.attempt(importsApi.change, { params, body: options })).status).toBe(404);
+});
