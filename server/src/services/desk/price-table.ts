@@ -6,6 +6,7 @@ import type { CompleteFacts } from '#shared/listings/listing-facts';
 import { priceBreakdown } from '#shared/listings/prices';
 import { LARGE_CHANGE_PCT, type PriceFlag, type WaitingPrice } from '#shared/price-requests/price-request';
 import { cashToMoveIn } from '#shared/trust/move-in';
+import type { SimilarListings } from '#shared/search/similar-listings';
 import type { Actor } from '../../shared/actor.ts';
 import { oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { SUPPLIER } from '../access/suppliers.ts';
@@ -31,6 +32,12 @@ function largeChanges(before: CompleteFacts, after: CompleteFacts): PriceFlag[] 
     changePct: roundHalfUp((SUMS[of](after) / SUMS[of](before) - 1) * 100, 1),
   }));
   return changes.filter(({ changePct }) => Math.abs(changePct) >= LARGE_CHANGE_PCT).slice(0, 1);
+}
+
+/** A price that was as unusual when a curator published it has had its look. */
+function newOutliers(before: CompleteFacts, after: CompleteFacts, similar: SimilarListings | null): PriceFlag[] {
+  const [known] = priceFlags(before, similar);
+  return priceFlags(after, similar).filter(({ direction }) => direction !== known?.direction);
 }
 
 export async function listWaitingPrices(
@@ -60,7 +67,7 @@ export async function listWaitingPrices(
     const after = { ...listing, ...terms };
     const flags: PriceFlag[] = [
       ...largeChanges(listing, after),
-      ...priceFlags(after, similar[index] ?? null),
+      ...newOutliers(listing, after, similar[index] ?? null),
       ...(row.isReserved ? [{ kind: 'reserved' } as const] : []),
       ...(row.isReported ? [{ kind: 'open_reports' } as const] : []),
     ];

@@ -124,6 +124,7 @@ it('flags what a curator should look at, and leaves a reserved deal’s terms an
     [slip, { price: 100_000 }],
     [hidden, { price: 9.9e6, commission: 3e6 }],
     [reserved, { price: 9.7e6 }],
+    [await publish({ price: 9e7 }), { price: 8.7e7 }],
   ] as const;
   for (const [listing, terms] of wishes) {
     market.clock.advance(MINUTE);
@@ -139,6 +140,7 @@ it('flags what a curator should look at, and leaves a reserved deal’s terms an
     ],
     [{ kind: 'large_change', of: 'move_in', changePct: 29 }],
     [{ kind: 'reserved' }, { kind: 'open_reports' }],
+    [],
   ]);
   await approvePrices(curator, rows[3]!);
   expect((await readDeal(seeker, deal)).listing.price).toBe(1e7);
