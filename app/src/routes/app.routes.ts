@@ -31,6 +31,7 @@ export const appRoutes: Routes = [
     ],
   },
   { path: 'listings', canActivate: [afterPause], data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
+  { path: 'buildings', data: preloaded, loadChildren: async () => (await import('./building/building.routes')).routes },
   { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
   { path: 'compare', data: preloaded, loadChildren: async () => (await import('./compare/compare.routes')).routes },
   { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },

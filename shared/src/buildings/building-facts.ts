@@ -22,7 +22,7 @@ export const BuildingFacts = z.object({
 });
 export type BuildingFacts = z.output<typeof BuildingFacts>;
 
-export const BUILDING_FACT_NAMES = BuildingFacts.keyof().options;
+const BUILDING_FACT_NAMES = BuildingFacts.keyof().options;
 export type BuildingFactName = keyof BuildingFacts;
 
 export const NewBuilding = BuildingFacts.partial().required({

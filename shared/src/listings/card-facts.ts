@@ -1,5 +1,6 @@
 import type { Language, Text } from '../language/language.ts';
 import { formatNumber } from '../language/numbers.ts';
+import { formatDay, moscowDay } from '../time/moscow.ts';
 import type { PropertyType } from './listing-facts.ts';
 import type { ListingCard } from './listing.ts';
 
@@ -24,10 +25,16 @@ const FIRST_ASKED: Record<PropertyType, (keyof typeof WORDING)[]> = {
 };
 
 /** The stated facts that matter for the card's type, the weightiest first. */
-export function cardFacts(card: ListingCard, language: Language): string[] {
+export function cardFacts(card: Pick<ListingCard, 'type'> & Partial<ListingCard>, language: Language): string[] {
   return FIRST_ASKED[card.type].flatMap((name) => {
     const value = card[name] ?? false;
     if (value === false) return [];
     return WORDING[name][language].replace('#', typeof value === 'number' ? formatNumber(value, language) : `${value}`);
   });
+}
+
+/** «Свободно с 01.03.2027», until that day comes. */
+export function freeLater({ availableFrom }: Pick<ListingCard, 'availableFrom'>, language: Language): string {
+  if (!availableFrom || availableFrom <= moscowDay(new Date())) return '';
+  return `${language === 'ru' ? 'Свободно с' : 'Free from'}\u00a0${formatDay(availableFrom)}`;
 }

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import type { SearchCard } from '../search/search-results.ts';
 import { cardLines } from './card-lines.ts';
 import { hasVerifiedDocuments } from './checks.ts';
 import { EMPTY_FACTS } from './listing-facts.ts';
@@ -8,7 +9,7 @@ import type { ListingCard } from './listing.ts';
 const plain = (text?: string) => text?.replace(/\s/g, ' ');
 const office = { type: 'office', dealKind: 'sale', city: 'Казань', areaM2: 50, yieldPct: null };
 const prices = { price: 1000, allInPrice: 1000, pricePerM2: 20 };
-const linesOf = (card: Partial<ListingCard>) =>
+const linesOf = (card: Partial<SearchCard>) =>
   cardLines({ ...EMPTY_FACTS, ...office, ...prices, ...card } as ListingCard, 'ru');
 
 const stated = { floor: 1, buildingClass: 'B+', ceilingM: 4.5, powerKw: 30, separateEntrance: true } as const;
@@ -38,6 +39,17 @@ it('shows the yield of a tenanted sale, also beside an all-in price', () => {
   expect(plain(linesOf({ yieldPct: 12 }).note?.text)).toBe('С арендатором, доходность 12,0 %');
   const { facts, note } = linesOf({ ...stated, yieldPct: 12, vat: 'added', allInPrice: 1220 });
   expect([facts, note?.text].map(plain)).toEqual(['Доходность 12,0 % · класс B+', 'Всё включено: 1 220 ₽']);
+});
+
+it('prices divisible premises from their smallest part, and says when they will be free', () => {
+  const lines = linesOf({ areaM2: 6000, minAreaM2: 500, price: 6e6, allInPrice: 6e6, availableFrom: '2099-03-01' });
+  expect([lines.price, lines.summary, lines.facts, lines.note?.text].map(plain)).toEqual([
+    'от 500 000 ₽',
+    'Офис · Продажа · от 500 до 6 000 м²',
+    'Свободно с 01.03.2099',
+    'Целиком: 6 000 000 ₽',
+  ]);
+  expect(linesOf({ availableFrom: '2020-03-01' }).facts).toBe('');
 });
 
 it('counts every check but that of the photos as a verified document', () => {

@@ -1,6 +1,7 @@
 import type { Language, Text } from '../language/language.ts';
 import { formatMoney, formatNumber } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
+import { formatDay } from '../time/moscow.ts';
 import {
   conditionNames,
   factUnits,
@@ -20,10 +21,6 @@ type Format<Value> = (value: Value, language: Language, facts: Facts) => string;
 
 function named<Value extends string>(names: Record<Value, Text>): Format<Value> {
   return (value, language) => names[value][language];
-}
-
-export function formatDay(day: string): string {
-  return day.split('-').toReversed().join('.');
 }
 
 const monthly: Format<number> = (roubles, language) => formatPrice(roubles, 'rent', language);

@@ -4,6 +4,7 @@ import { withoutIdleVatRate } from './prices.ts';
 /** The optional facts, in the order in which the form asks for them and details show them. */
 export const FACT_GROUPS = {
   costs: ['vat', 'vatPct', 'runningCosts', 'deposit', 'commission', 'rentFreeMonths', 'indexationPct', 'minTermMonths'],
+  offer: ['minAreaM2', 'availableFrom'],
   premises: ['ceilingM', 'powerKw', 'condition', ...FEATURES],
   building: ['floorsTotal', 'buildingClass', 'metroStation', 'metroMinutes', 'cadastralNumber', 'cadastralValue'],
   tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
@@ -47,6 +48,11 @@ export function factsToShow(group: FactGroup, facts: ListingFacts): FactName[] {
   return FACT_GROUPS[group].filter(
     (name) => suitsListing(name, facts) || (stated[name] !== null && suitsDealKind(name, facts.dealKind)),
   );
+}
+
+/** Most premises are in no building, are let whole and are free now, so these show only when they are stated. */
+export function statedOfUnit(facts: ListingFacts): FactName[] {
+  return (['buildingId', 'unit', ...FACT_GROUPS.offer] as const).filter((name) => facts[name]);
 }
 
 /** Any term of a lease says that there is a tenant, even when the owner keeps the rent to themselves. */

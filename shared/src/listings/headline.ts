@@ -1,8 +1,10 @@
 import { translate, type Language } from '../language/language.ts';
 import { roundHalfUp } from '../language/numbers.ts';
+import { freeLater } from './card-facts.ts';
 import { formatFact } from './fact-format.ts';
 import type { ListingFacts } from './listing-facts.ts';
-import { formatAllIn, formatPrice, formatPricePerM2 } from './listing-texts.ts';
+import { formatAllIn, formatPrice, formatPricePerM2, formatSpace } from './listing-texts.ts';
+import { isDivisible } from './parts.ts';
 import type { DerivedPrices } from './prices.ts';
 
 const texts = {
@@ -11,6 +13,7 @@ const texts = {
   allIn: { en: 'All-in', ru: 'Всё включено' },
   areaM2: { en: 'area', ru: 'площадь' },
   floor: { en: 'floor', ru: 'этаж' },
+  whole: { en: 'For the whole', ru: 'За всю площадь' },
   floorOf: { en: 'of', ru: 'из' },
   powerKw: { en: 'power', ru: 'мощность' },
   ceilingM: { en: 'ceiling', ru: 'потолки' },
@@ -42,17 +45,21 @@ export function listingHeadline(listing: ListingFacts & DerivedPrices, language:
     dealKind === 'rent' && price && areaM2
       ? ` ${t.perMonth} · ${formatPricePerM2(roundHalfUp((price * 12) / areaM2), language)} ${t.perYear}`
       : '';
+  const whole = isDivisible(listing) ? `${t.whole} · ` : '';
   const ofTotal = floorsTotal === null ? '' : ` ${t.floorOf} ${floorsTotal}`;
   return {
     price: price === null ? '' : formatPrice(price, dealKind, language),
-    perM2: pricePerM2 === null ? '' : formatPricePerM2(pricePerM2, language) + yearly,
+    perM2: pricePerM2 === null ? '' : whole + formatPricePerM2(pricePerM2, language) + yearly,
     allIn:
       allInPrice === null || allInPrice === price ? '' : `${t.allIn}: ${formatAllIn(allInPrice, listing, language)}`,
     title: listing.title,
-    address: fullAddress(listing),
+    address: [fullAddress(listing), freeLater(listing, language)].filter(Boolean).join(' · '),
     keyFacts: KEY_FACTS.filter((name) => listing[name] !== null).map((name) => ({
       label: t[name],
-      value: formatFact(name, listing, language) + (name === 'floor' ? ofTotal : ''),
+      value:
+        name === 'areaM2'
+          ? formatSpace(listing, language)
+          : formatFact(name, listing, language) + (name === 'floor' ? ofTotal : ''),
     })),
   };
 }

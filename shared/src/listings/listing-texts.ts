@@ -1,7 +1,8 @@
 import type { Language, Text } from '../language/language.ts';
-import { formatArea, formatMoney } from '../language/numbers.ts';
+import { formatArea, formatMoney, formatNumber } from '../language/numbers.ts';
 import type { DealKind, ListingFacts, PropertyType } from './listing-facts.ts';
 import type { ListingStatus } from './listing-workflow.ts';
+import { isDivisible, sumForPart, type Space } from './parts.ts';
 import { isAllInLowerBound, type Costs } from './prices.ts';
 
 export const typeNames: Record<PropertyType, Text> = {
@@ -38,15 +39,28 @@ export function formatPricePerM2(roubles: number, language: Language): string {
   return `${formatMoney(roubles)}/${language === 'ru' ? 'м²' : 'm²'}`;
 }
 
+/** «от 500 до 6 000 м²» */
+export function formatAreaRange(from: number, to: number, language: Language): string {
+  const [least, most] = [formatNumber(from, language), formatArea(to, language)];
+  if (from === to) return most;
+  return language === 'ru' ? `от\u00a0${least} до\u00a0${most}` : `${least} to\u00a0${most}`;
+}
+
+/** The area, from its smallest part if it can be divided. */
+export function formatSpace(space: Space, language: Language): string {
+  if (isDivisible(space)) return formatAreaRange(space.minAreaM2, space.areaM2, language);
+  return space.areaM2 ? formatArea(space.areaM2, language) : '';
+}
+
 /** «Офис · Аренда · 75 м²», leaving out what a draft lacks. */
 export function listingSummary(
-  { type, dealKind, areaM2 }: Pick<ListingFacts, 'type' | 'dealKind' | 'areaM2'>,
+  { type, dealKind, ...space }: Pick<ListingFacts, 'type' | 'dealKind'> & Space,
   language: Language,
 ): string {
   const parts = [
     type && typeNames[type][language],
     dealKind && dealKindNames[dealKind][language],
-    areaM2 && formatArea(areaM2, language),
+    formatSpace(space, language),
   ];
   return parts.filter(Boolean).join(' · ');
 }
@@ -73,10 +87,20 @@ export function listingName(facts: Pick<ListingFacts, 'type' | 'dealKind' | 'are
   return areaM2 ? `${name}, ${formatArea(areaM2, language)}` : name;
 }
 
-const FROM: Text = { en: 'from', ru: 'от' };
+export const FROM: Text = { en: 'from', ru: 'от' };
 
 /** «от 337 500 ₽/мес» while VAT or running costs are not stated. */
 export function formatAllIn(roubles: number, costs: Costs, language: Language): string {
   const price = formatPrice(roubles, costs.dealKind, language);
   return isAllInLowerBound(costs) ? `${FROM[language]} ${price}` : price;
+}
+
+/** «от 500 000 ₽/мес», the price of the smallest part, where premises can be divided. */
+export function formatLeastPrice(
+  offer: Space & Pick<ListingFacts, 'dealKind'>,
+  price: number,
+  language: Language,
+): string {
+  if (!isDivisible(offer)) return formatPrice(price, offer.dealKind, language);
+  return `${FROM[language]} ${formatPrice(sumForPart(price, offer.minAreaM2, offer.areaM2), offer.dealKind, language)}`;
 }

@@ -1,7 +1,7 @@
 import { roundHalfUp } from '../language/numbers.ts';
 
 /** A copy kept on a device may be older than `minAreaM2`, and lack it. */
-interface Space {
+export interface Space {
   areaM2: number | null;
   minAreaM2?: number | null;
 }

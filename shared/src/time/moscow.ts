@@ -15,3 +15,7 @@ export function formatMoscowTime(instant: string | Date, language: Language): st
   const style = { dateStyle: 'medium', timeStyle: 'short', timeZone: MOSCOW_ZONE } as const;
   return new Date(instant).toLocaleString(language === 'en' ? 'en-GB' : language, style);
 }
+
+export function formatDay(day: string): string {
+  return day.split('-').toReversed().join('.');
+}

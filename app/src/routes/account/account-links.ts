@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import {
   bookmarkOutline,
+  businessOutline,
   calculatorOutline,
   chevronForward,
   cloudUploadOutline,
@@ -18,6 +19,7 @@ import { accountTexts } from './account-texts';
 const SCREENS = [
   { name: 'savedSearches', icon: bookmarkOutline, path: '/saved-searches' },
   { name: 'scenarios', icon: calculatorOutline, path: '/scenarios' },
+  { name: 'buildings', icon: businessOutline, path: '/buildings' },
   { name: 'import', icon: cloudUploadOutline, path: '/import' },
   { name: 'notifications', icon: notificationsOutline, path: '/inbox/settings' },
   { name: 'privacy', icon: lockClosedOutline, path: '/privacy' },

@@ -28,6 +28,7 @@ export const accountTexts = {
   allDeals: { en: 'All deals', ru: 'Все сделки' },
   more: { en: 'More', ru: 'Ещё' },
   savedSearches: { en: 'Saved searches', ru: 'Сохранённые поиски' },
+  buildings: { en: 'My buildings', ru: 'Мои здания' },
   scenarios: { en: 'Saved scenarios', ru: 'Мои расчёты' },
   import: { en: 'Import listings', ru: 'Загрузка объявлений из файла' },
   notifications: { en: 'E-mail settings', ru: 'Настройка писем' },

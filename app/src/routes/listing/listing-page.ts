@@ -85,7 +85,7 @@ export class ListingPage {
       listing &&
       (this.isWide()
         ? listingName(listing, this.language())
-        : listingSummary({ ...listing, type: null }, this.language()));
+        : listingSummary({ ...listing, type: null, minAreaM2: null }, this.language()));
     return name || this.t().premises;
   });
 

@@ -20,6 +20,11 @@
   }
 }
 @if (step() >= 3) {
+  @if (shown.buildingId; as buildingId) {
+    @defer (on immediate) {
+      <kv-neighbours-card [listing]="shown" [buildingId]="buildingId" />
+    }
+  }
   <kv-suitability-card [facts]="shown" />
 }
 @if (step() >= 4) {

@@ -9,6 +9,7 @@ import { injectRenderSteps } from '../../utils/render-steps';
 import { CostsCard } from './cards/costs-card';
 import { FactsCard } from './cards/facts-card';
 import { IncomeCard } from './cards/income-card';
+import { NeighboursCard } from './cards/neighbours-card';
 import { PlaceCard } from './cards/place-card';
 import { PriceHistoryCard } from './cards/price-history-card';
 import { SuitabilityCard } from './cards/suitability-card';
@@ -17,7 +18,17 @@ import { listingTexts } from './listing-texts';
 /** Everything below the first screenful, drawn from the top down. Its content comes last. */
 @Component({
   selector: 'kv-listing-particulars',
-  imports: [CostsCard, FactsCard, Gallery, IncomeCard, MarketPosition, PlaceCard, PriceHistoryCard, SuitabilityCard],
+  imports: [
+    CostsCard,
+    FactsCard,
+    Gallery,
+    IncomeCard,
+    MarketPosition,
+    NeighboursCard,
+    PlaceCard,
+    PriceHistoryCard,
+    SuitabilityCard,
+  ],
   host: { class: 'stack' },
   templateUrl: './listing-particulars.html',
   styles: `

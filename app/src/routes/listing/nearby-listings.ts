@@ -14,7 +14,7 @@ const MAX_DISTANCE_KM = 30;
 function alternativesTo({ type, dealKind, areaM2, lat, lon }: Listing): SearchQuery | undefined {
   if (!type || !dealKind || !areaM2 || lat === null || lon === null) return undefined;
   const alike = { types: [type], dealKind, areaFrom: areaM2 / 2, areaTo: areaM2 * 2 };
-  return { ...alike, lat, lon, maxDistanceKm: MAX_DISTANCE_KM, sort: 'distance', limit: SHOWN + 1 };
+  return { ...alike, lat, lon, maxDistanceKm: MAX_DISTANCE_KM, sort: 'distance', group: 'building', limit: SHOWN + 1 };
 }
 
 /** An extra: it shows nothing while it loads, or when it fails. */
@@ -50,7 +50,7 @@ export class NearbyListings {
   /** On a card a distance means "from you", so the one from this listing is left out. */
   protected readonly cards = computed(() =>
     (this.found.value()?.items ?? [])
-      .filter(({ id }) => id !== this.listing().id)
+      .filter(({ id, buildingId }) => (buildingId ?? id) !== (this.listing().buildingId ?? this.listing().id))
       .slice(0, SHOWN)
       .map((card) => ({ ...card, distanceKm: undefined })),
   );

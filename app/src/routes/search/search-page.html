@@ -44,7 +44,7 @@
               @if (results.isOutdated()) {
                 {{ t().searching }}
               } @else if (results.value(); as page) {
-                {{ t().found(page.total) }}
+                {{ t().found(page.listingCount ?? page.total) }}
               }
             </span>
             <button

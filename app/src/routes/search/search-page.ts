@@ -63,7 +63,9 @@ export class SearchPage {
 
   protected readonly results = injectPagedRead(
     (cursor) =>
-      this.state.saved.isAwaited() ? null : this.api.call(searchApi.list, { query: { ...this.state.query(), cursor } }),
+      this.state.saved.isAwaited()
+        ? null
+        : this.api.call(searchApi.list, { query: { ...this.state.query(), group: 'building', cursor } }),
     {
       keepPrevious: true,
       cache: () => ({ key: `search${this.state.saved.id() ?? ''}?${keyOf(this.state.query())}`, scope: 'public' }),

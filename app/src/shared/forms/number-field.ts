@@ -41,6 +41,8 @@ export class NumberField extends LabelledField<number | null | undefined> {
   readonly unit = input<string>();
   /** The number may be negative, and a phone's decimal keypad has no minus. */
   readonly signed = input(false, { transform: booleanAttribute });
+  /** A year has no space after its thousands. */
+  readonly ungrouped = input(false, { transform: booleanAttribute });
 
   private readonly language = injectLanguage();
 
@@ -74,7 +76,7 @@ export class NumberField extends LabelledField<number | null | undefined> {
 
   /** Thousands are spaced in both languages, and three decimals get a fourth, since `1,200` reads two ways. */
   private written(value: number | null): string {
-    if (value === null) return '';
+    if (value === null || this.ungrouped()) return String(value ?? '');
     const spaced = formatNumber(value, 'ru', 6).replace(/^(−?[1-9]\d{0,2},\d{3})$/, (ambiguous) => `${ambiguous}0`);
     return this.language() === 'en' ? spaced.replace(',', '.') : spaced;
   }

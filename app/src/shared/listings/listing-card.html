@@ -6,7 +6,7 @@
   [sizes]="layout() === 'vertical' ? 'min(94vw, 450px)' : '200px'"
 />
 <div class="text">
-  <a [routerLink]="link()">
+  <a [routerLink]="line.link" [queryParams]="line.isBuilding ? search() : null">
     <span class="prices">
       <span class="price"
         ><span class="fitted" [style.--letters]="line.price.length">{{ line.price }}</span></span
@@ -14,7 +14,7 @@
       <span class="muted small">{{ line.perM2 }}</span>
     </span>
     <span class="summary">{{ line.summary }}</span>
-    <span class="visually-hidden">{{ card.title }}</span>
+    <span class="visually-hidden">{{ line.title }}</span>
   </a>
   @if (line.facts || line.metro) {
     <p class="facts truncate">
@@ -32,9 +32,11 @@
   }
 </div>
 <div class="badges">
-  <kv-checked-badge [checks]="card.checks" />
+  <kv-checked-badge [checks]="line.checks" />
   @if (line.sample) {
     <span class="chip">{{ line.sample }}</span>
   }
 </div>
-<kv-favourite-button [listingId]="card.id" />
+@if (!line.isBuilding) {
+  <kv-favourite-button [listingId]="card.id" />
+}

@@ -1,8 +1,7 @@
 import { booleanAttribute, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { cardLines } from '#shared/listings/card-lines';
-import type { ListingCard } from '#shared/listings/listing';
-import { screens } from '#shared/site/screens';
+import type { SearchCard } from '#shared/search/search-results';
 import { injectLanguage } from '../language/current-language';
 import { Photo } from '../photos/photo';
 import { CheckedBadge } from './checked-badge';
@@ -25,7 +24,9 @@ export const CARD_HEIGHT_REM = { vertical: 19, horizontal: 10 } as const;
   },
 })
 export class ListingCardView {
-  readonly listing = input.required<ListingCard>();
+  readonly listing = input.required<SearchCard>();
+  /** Is passed on to a building's page, which lists the matching units first. */
+  readonly search = input<Record<string, string>>();
   readonly layout = input<keyof typeof CARD_HEIGHT_REM>('vertical');
   readonly eager = input(false, { transform: booleanAttribute });
   readonly highlighted = input(false, { transform: booleanAttribute });
@@ -33,6 +34,5 @@ export class ListingCardView {
   private readonly language = injectLanguage();
 
   protected readonly heights = CARD_HEIGHT_REM;
-  protected readonly link = computed(() => screens.listing(this.listing().id));
   protected readonly lines = computed(() => cardLines(this.listing(), this.language()));
 }

@@ -1,11 +1,11 @@
 import { translate, type Language, type Texts } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
-import { formatDay } from '#shared/listings/fact-format';
 import { checkNames, conditionNames, factLabels } from '#shared/listings/fact-texts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
 import { listedPlaces, type Place } from '#shared/search/places';
 import { groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
+import { formatDay } from '#shared/time/moscow';
 import { BUSINESS_PROFILES } from '#shared/trust/business-profiles';
 import { shortMoney } from './short-money';
 

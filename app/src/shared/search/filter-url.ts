@@ -1,4 +1,4 @@
-import { SearchFilter, type FilterName } from '#shared/search/search-filter';
+import { SearchFilter, withoutGroup, type FilterName } from '#shared/search/search-filter';
 
 export type UrlParams = Record<string, string>;
 
@@ -13,6 +13,11 @@ export function paramsOf(filter: SearchFilter): UrlParams {
 /** A distance counts from the point of the saved search that it came with, so the link names that search. */
 export function linkTo(filter: SearchFilter, savedId: string | undefined): UrlParams {
   return { ...paramsOf(filter), ...(savedId && filter.maxDistanceKm && { saved: savedId }) };
+}
+
+/** A building's units lie at one point and are listed by floor, so distance and the sort mean nothing there. */
+export function withinBuilding(filter: SearchFilter): SearchFilter {
+  return { ...withoutGroup(filter, 'distance'), sort: undefined, order: undefined };
 }
 
 export function keyOf(filter: SearchFilter): string {

@@ -5,6 +5,7 @@ import { screens } from '#shared/site/screens';
 import { ById } from '#shared/validation/fields';
 import type { Services } from '../../services/services.ts';
 import { readAppPage, type AppPage } from '../../services/shared-links/app-page.ts';
+import { buildingPage, buildingPicture } from '../../services/shared-links/building-page.ts';
 import { START_APP } from '../../services/shared-links/first-paint.ts';
 import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
 import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
@@ -41,21 +42,27 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
     });
   }
 
-  app.get(screens.listing(':id'), async (request, reply) => {
-    const page = await appPage();
-    try {
-      const { id } = parseOrRefuse(ById, request.params);
-      return await sendPage(reply, await listingPage(services, page, id, languageOf(request)));
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      // The same for every listing that is not published. The app still starts, for an owner's preview.
-      return sendPage(reply.code(404), page.markup.replace('</body>', `${page.scripts.listing}</body>`));
-    }
-  });
+  const previewed = [
+    { path: screens.listing(':id'), pageOf: listingPage, pictureOf: previewPicture },
+    { path: screens.building(':id'), pageOf: buildingPage, pictureOf: buildingPicture },
+  ];
+  for (const { path, pageOf, pictureOf } of previewed) {
+    app.get(path, async (request, reply) => {
+      const page = await appPage();
+      try {
+        const { id } = parseOrRefuse(ById, request.params);
+        return await sendPage(reply, await pageOf(services, page, id, languageOf(request)));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        // The same for all that is not published. The app still starts, for an owner's preview.
+        return sendPage(reply.code(404), page.markup.replace('</body>', `${page.scripts.listing}</body>`));
+      }
+    });
+    app.get(`${path}/${PREVIEW_PICTURE.name}`, async ({ params }, reply) =>
+      sendCached(reply, 'image/jpeg', 300, await pictureOf(services, parseOrRefuse(ById, params).id)),
+    );
+  }
 
-  app.get(`${screens.listing(':id')}/${PREVIEW_PICTURE.name}`, async ({ params }, reply) =>
-    sendCached(reply, 'image/jpeg', 300, await previewPicture(services, parseOrRefuse(ById, params).id)),
-  );
   app.get('/robots.txt', (_request, reply) => sendCached(reply, 'text/plain', 3600, robots(services.settings)));
   app.get('/sitemap.xml', async (_request, reply) => sendCached(reply, 'application/xml', 3600, await sitemap(needs)));
   app.get<{ Params: { part: string } }>('/sitemap-:part(^[0-9a-f]{2}|markets).xml', async ({ params }, reply) =>

@@ -37,22 +37,35 @@ function structuredData(listing: Listing, url: string, image: string): object {
   };
 }
 
-/** What messengers and search engines read in a listing's page. */
-export function linkPreview(listing: Listing, language: Language, publicUrl: string): Html {
-  const url = publicUrl + screens.listing(listing.id);
-  const image = `${url}/${PREVIEW_PICTURE.name}?v=${listing.revision}`;
-  const title = oneLine(`${listing.title} — ${formatPrice(listing.price ?? 0, listing.dealKind, language)}`);
-  const whole = oneLine(`${listingSummary(listing, language)}. ${fullAddress(listing)}. ${listing.description}`);
+interface Preview {
+  url: string;
+  title: string;
+  text: string;
+  image: string | undefined;
+}
+
+/** What messengers and search engines read in a page's head. */
+export function previewTags({ url, image, ...words }: Preview): Html {
+  const [title, whole] = [oneLine(words.title), oneLine(words.text)];
   const description =
     whole.length > DESCRIPTION_LENGTH
       ? `${whole.slice(0, DESCRIPTION_LENGTH).replace(/ \S*$/, '').toWellFormed()}…`
       : whole;
   const { width, height } = PREVIEW_PICTURE;
-  const openGraph = { type: 'website', url, title, description, image, 'image:width': width, 'image:height': height };
+  const picture = image && { image, 'image:width': width, 'image:height': height };
+  const openGraph = { type: 'website', url, title, description, ...picture };
   return html`<title>${title}</title>
     <meta name="description" content="${description}" />
     <link rel="canonical" href="${url}" />
     ${Object.entries(openGraph).map(([name, content]) => html`<meta property="og:${name}" content="${content}" />`)}
-    <meta name="twitter:card" content="summary_large_image" />
-    ${jsonScript('kv-structured-data', 'application/ld+json', structuredData(listing, url, image))}`;
+    <meta name="twitter:card" content="summary_large_image" />`;
+}
+
+export function linkPreview(listing: Listing, language: Language, publicUrl: string): Html {
+  const url = publicUrl + screens.listing(listing.id);
+  const image = `${url}/${PREVIEW_PICTURE.name}?v=${listing.revision}`;
+  const title = `${listing.title} — ${formatPrice(listing.price ?? 0, listing.dealKind, language)}`;
+  const text = `${listingSummary(listing, language)}. ${fullAddress(listing)}. ${listing.description}`;
+  return html`${previewTags({ url, title, text, image })}
+  ${jsonScript('kv-structured-data', 'application/ld+json', structuredData(listing, url, image))}`;
 }

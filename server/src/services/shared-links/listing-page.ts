@@ -26,10 +26,13 @@ export async function listingPage(
 }
 
 /** A JPEG, since not every messenger shows WebP. */
-export async function previewPicture({ db, store }: Pick<Core, 'db'> & WithStore, id: string): Promise<Buffer> {
-  const cover = found((await publishedCards(db, [id])).get(id)?.photos[0]);
-  return sharp(await store.get(photoKey(cover, 'large')))
+export async function previewOfPhoto({ store }: WithStore, photoId: string | undefined): Promise<Buffer> {
+  return sharp(await store.get(photoKey(found(photoId), 'large')))
     .resize(PREVIEW_PICTURE.width, PREVIEW_PICTURE.height)
     .jpeg({ quality: 75 })
     .toBuffer();
+}
+
+export async function previewPicture(needs: Pick<Core, 'db'> & WithStore, id: string): Promise<Buffer> {
+  return previewOfPhoto(needs, (await publishedCards(needs.db, [id])).get(id)?.photos[0]);
 }

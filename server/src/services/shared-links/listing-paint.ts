@@ -32,7 +32,7 @@ export function listingPaint(listing: Listing, language: Language): Html {
   // prettier-ignore
   return html`${STYLES}
     <div id="kv-first-paint">
-      <header class="truncate phone-only">${listingSummary({ ...listing, type: null }, language)}</header>
+      <header class="truncate phone-only">${listingSummary({ ...listing, type: null, minAreaM2: null }, language)}</header>
       <header class="truncate wide-only">${listingName(listing, language)}</header>
       <main>
         ${paintedPhoto(listing.photos[0] ?? '', 'min(100vw, 760px)')}

@@ -1,12 +1,10 @@
 import type { Language } from '#shared/language/language';
 import { cardLines } from '#shared/listings/card-lines';
 import { hasVerifiedDocuments } from '#shared/listings/checks';
-import type { ListingCard } from '#shared/listings/listing';
 import { CHECKED } from '#shared/listings/listing-texts';
 import { groupsInUse, SearchFilter } from '#shared/search/search-filter';
-import type { SearchPage } from '#shared/search/search-results';
+import type { SearchCard, SearchPage } from '#shared/search/search-results';
 import { FOUND, PROMISE } from '#shared/site/first-screen';
-import { screens } from '#shared/site/screens';
 import { Html, html } from '../../utils/html.ts';
 import type { AppPage } from './app-page.ts';
 import { paintedPage, paintedPhoto } from './first-paint.ts';
@@ -30,22 +28,22 @@ const STYLES = new Html(`<style>
 #kv-first-paint footer { border-top: 1px solid var(--kv-line); background: var(--kv-surface) }
 </style>`);
 
-function paintedCard(card: ListingCard, language: Language, index: number): Html {
-  const { price, perM2, summary, facts, metro, place, note, sample } = cardLines(card, language);
+function paintedCard(card: SearchCard, language: Language, index: number): Html {
+  const { link, title, checks, price, perM2, summary, facts, metro, place, note, sample } = cardLines(card, language);
   // prettier-ignore
   return html`<div class="listing-card">
     ${index < FIRST_CARDS && paintedPhoto(card.photos[0] ?? '', '(min-width: 992px) 200px, min(94vw, 450px)', index === 0)}
     <div class="text">
-      <a href="${screens.listing(card.id)}" tabindex="-1">
+      <a href="${link}" tabindex="-1">
         <span class="prices"><span class="price">${price}</span><span class="muted small">${perM2}</span></span>
         <span class="summary">${summary}</span>
-        <span class="visually-hidden">${card.title}</span>
+        <span class="visually-hidden">${title}</span>
       </a>
       ${(facts || metro) && html`<p class="facts truncate"><span>${facts}</span><span class="metro muted">${metro}</span></p>`}
       <p class="place muted"><span class="truncate">${place}</span></p>
       ${note && html`<span class="chip truncate ${note.tone}">${note.text}</span>`}
     </div>
-    <div class="badges"><span class="chip checked ${hasVerifiedDocuments(card.checks) && 'done'}">${CHECKED[language]}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
+    <div class="badges"><span class="chip checked ${hasVerifiedDocuments(checks) && 'done'}">${CHECKED[language]}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
   </div>`;
 }
 
@@ -74,7 +72,8 @@ export async function searchPage(
   if (!filter) return undefined;
   const market = await marketParts(needs, filter, language);
   const limit = market ? MARKET_CARDS : FIRST_CARDS;
-  const { items, total } = JSON.parse(await needs.search.list({ ...filter, limit })) as SearchPage;
+  const found = await needs.search.list({ ...filter, group: 'building', limit });
+  const { items, total, listingCount = total } = JSON.parse(found) as SearchPage;
   if (items.length === 0) return undefined;
 
   const intro = market?.intro ?? (groupsInUse(filter).length === 0 && paintedWelcome(language));
@@ -83,7 +82,7 @@ export async function searchPage(
   const paint = html`${STYLES}
     <div id="kv-first-paint" class="phone-only" aria-hidden="true">
       <header><div class="control"></div><div class="pills">${BLANK_PILLS}</div></header>
-      <div>${intro}<p class="found muted">${FOUND[language](total)}</p></div>
+      <div>${intro}<p class="found muted">${FOUND[language](listingCount)}</p></div>
       <main>${items.map((card, index) => paintedCard(card, language, index))}</main>
       <footer></footer>
     </div>`;

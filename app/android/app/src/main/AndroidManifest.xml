@@ -34,6 +34,7 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" android:host="${linkHost}" />
                 <data android:pathPrefix="/listings/" />
+                <data android:pathPrefix="/buildings/" />
                 <data android:pathPrefix="/deals/" />
                 <data android:pathPrefix="/submissions/" />
             </intent-filter>

@@ -18,6 +18,7 @@
           }
         </details>
       }
+      <kv-waiting-buildings />
       @if (queue.items().length > 0 || work.filter.isOn()) {
         <kv-queue-tools [(grouped)]="isGrouped" [now]="now()" />
       }

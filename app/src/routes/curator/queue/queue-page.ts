@@ -19,12 +19,13 @@ import { useShortcuts } from '../shortcuts';
 import { QueueRow } from './queue-row';
 import { queueTexts } from './queue-texts';
 import { QueueTools } from './queue-tools';
+import { WaitingBuildings } from './waiting-buildings';
 
 @Component({
   selector: 'kv-queue-page',
   templateUrl: './queue-page.html',
   styleUrl: './queue-page.scss',
-  imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, QueueTools, ReviewPanel],
+  imports: [IonIcon, CuratorPage, ReadState, EmptyState, LoadMore, QueueRow, QueueTools, ReviewPanel, WaitingBuildings],
 })
 export class QueuePage {
   private readonly router = inject(Router);

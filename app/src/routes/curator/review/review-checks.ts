@@ -18,9 +18,10 @@ import { reviewTexts } from './review-texts';
 /** What the curator has ticked or unticked now. An earlier tick that is left alone keeps its date. */
 export type Ticks = Partial<Record<CheckKind, boolean>>;
 
-export function approvalOf({ listing, evidence }: Review, ticks: Ticks): Approval {
+export function approvalOf({ listing, evidence, newBuilding }: Review, ticks: Ticks): Approval {
   return {
     revision: listing.revision,
+    buildingRevision: newBuilding?.revision,
     evidenceIds: evidence.map(({ id }) => id),
     checks: CHECK_KINDS.filter((kind) => ticks[kind] === true),
     dropChecks: CHECK_KINDS.filter((kind) => ticks[kind] === false),

@@ -50,6 +50,16 @@
         [remark]="review().remarks[0]?.note"
       />
     }
+    @if (review().newBuilding; as building) {
+      <section class="card accent">
+        <h3 class="user-text">{{ t().newBuilding }}: {{ building.name }}</h3>
+        <p class="muted small">{{ t().approvedTogether }}</p>
+        @if (building.photos.length > 0) {
+          <kv-review-photos [photoIds]="building.photos" [label]="building.name" />
+        }
+        <kv-building-fact-rows [facts]="building" />
+      </section>
+    }
     @if (review().flags.length > 0) {
       <kv-review-flags class="card" [flags]="review().flags" [listing]="listing" />
     }

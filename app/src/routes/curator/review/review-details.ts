@@ -6,6 +6,7 @@ import { FACT_NAMES } from '#shared/listings/listing-facts';
 import { listingSummary } from '#shared/listings/listing-texts';
 import { withoutFieldRemarks } from '#shared/listings/remarks';
 import { Session } from '../../../services/session/session';
+import { BuildingFactRows } from '../../../shared/buildings/building-fact-rows';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { PinMap } from '../../../shared/map/pin-map';
@@ -25,6 +26,7 @@ import { reviewTexts } from './review-texts';
   templateUrl: './review-details.html',
   styleUrl: './review-details.scss',
   imports: [
+    BuildingFactRows,
     Gallery,
     PinMap,
     ReviewPhotos,

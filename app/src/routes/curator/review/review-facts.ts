@@ -1,6 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import { formatFact } from '#shared/listings/fact-format';
-import { factsToShow } from '#shared/listings/fact-groups';
+import { factsToShow, statedOfUnit } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
@@ -40,12 +40,14 @@ export class ReviewFacts {
   protected readonly t = injectTexts(reviewTexts);
   private readonly facts = computed(() =>
     GROUPS.flatMap((group) =>
-      (group === 'main' ? MAIN : factsToShow(group, this.listing())).map((name) => ({
-        group,
-        isStated: this.listing()[name] !== null,
-        label: factLabels[name][this.language()],
-        value: formatFact(name, this.listing(), this.language()),
-      })),
+      (group === 'main' ? [...MAIN, ...statedOfUnit(this.listing())] : factsToShow(group, this.listing())).map(
+        (name) => ({
+          group,
+          isStated: this.listing()[name] !== null,
+          label: factLabels[name][this.language()],
+          value: formatFact(name, this.listing(), this.language()),
+        }),
+      ),
     ),
   );
   protected readonly groups = computed(() =>

@@ -23,6 +23,11 @@ export const reviewTexts = {
     en: (name: string, time: string) => `Taken by ${name} until ${time}. You can still decide.`,
     ru: (name: string, time: string) => `До ${time} заявку проверяет ${name}. Вы тоже можете принять решение.`,
   },
+  newBuilding: { en: 'New building', ru: 'Новое здание' },
+  approvedTogether: {
+    en: 'Approving the unit also publishes this.',
+    ru: 'Оно будет опубликовано вместе с помещением.',
+  },
   description: { en: 'Description', ru: 'Описание' },
   place: { en: 'On the map', ru: 'На карте' },
   main: { en: 'Main facts', ru: 'Основное' },

@@ -1,5 +1,5 @@
 import { Component, computed, input } from '@angular/core';
-import { factsToShow } from '#shared/listings/fact-groups';
+import { factsToShow, statedOfUnit } from '#shared/listings/fact-groups';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { cardTexts } from './card-texts';
@@ -34,6 +34,7 @@ export class FactsCard {
     'type',
     'areaM2',
     'floor',
+    ...statedOfUnit(this.facts()),
     ...factsToShow('premises', this.facts()),
     ...factsToShow('building', this.facts()).filter((name) => !OF_THE_PLACE.includes(name)),
   ]);

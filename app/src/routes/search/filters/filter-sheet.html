@@ -71,6 +71,7 @@
             [options]="choices.classes"
           />
           <kv-chips-field multiple [field]="fields.conditions" [label]="t().condition" [options]="choices.conditions" />
+          <kv-text-field nullable type="date" [field]="fields.availableFrom" [label]="t().availableFrom" />
           <kv-chips-field multiple [field]="fields.checks" [label]="t().checks" [options]="choices.checks" />
         </div>
       </details>

@@ -23,6 +23,7 @@ import { CheckboxField } from '../../../shared/forms/checkbox-field';
 import { ChipsField } from '../../../shared/forms/chips-field';
 import { createForm } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
+import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
 import { afterPaint } from '../../../utils/after-paint';
@@ -36,14 +37,25 @@ import { RangeFilter } from './range-filter';
 import { RateFilter } from './rate-filter';
 
 const TYPING_PAUSE_MS = 150;
-const FOLDED: FilterGroup[] = ['floor', 'buildingClass', 'condition', 'checks'];
+const FOLDED: FilterGroup[] = ['floor', 'buildingClass', 'condition', 'available', 'checks'];
 
 /** Edits a copy of the filter, counting its matches as it changes. Only the main button applies it. */
 @Component({
   selector: 'kv-filter-sheet',
   templateUrl: './filter-sheet.html',
   styleUrl: './filter-sheet.scss',
-  imports: [IonIcon, Sheet, CheckboxField, ChipsField, NumberField, RangeFilter, RateFilter, LocationHint, DropFilter],
+  imports: [
+    IonIcon,
+    Sheet,
+    CheckboxField,
+    ChipsField,
+    NumberField,
+    TextField,
+    RangeFilter,
+    RateFilter,
+    LocationHint,
+    DropFilter,
+  ],
 })
 export class FilterSheet {
   readonly open = model.required<boolean>();

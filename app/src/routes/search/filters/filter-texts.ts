@@ -32,6 +32,7 @@ export const filterTexts = {
   floor: { en: 'Floor', ru: 'Этаж' },
   floorHint: { en: 'Street level is 1, and a basement is 0 or below', ru: 'Цоколь — 0, подвал — −1' },
   buildingClass: { en: 'Building class', ru: 'Класс здания' },
+  availableFrom: { en: 'Free by this date', ru: 'Свободно к дате' },
   condition: { en: 'Condition', ru: 'Состояние' },
   checks: { en: 'Verified by a curator', ru: 'Куратор проверил' },
   investment: { en: 'Investment', ru: 'Для инвестиций' },

@@ -14,6 +14,7 @@
     @for (card of cards; track $index) {
       <kv-listing-card
         [listing]="card"
+        [search]="search()"
         [layout]="layout()"
         [eager]="row < 2"
         [highlighted]="isWide() && card.id === state.highlighted()?.id"

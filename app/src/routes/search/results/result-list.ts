@@ -19,6 +19,7 @@ import { commonTexts } from '../../../shared/language/common-texts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { injectIsWide } from '../../../shared/layout/viewport';
 import { CARD_HEIGHT_REM, ListingCardView } from '../../../shared/listings/listing-card';
+import { paramsOf, withinBuilding } from '../../../shared/search/filter-url';
 import { injectRenderSteps } from '../../../utils/render-steps';
 import { SearchState } from '../search-state';
 import { searchTexts } from '../search-texts';
@@ -54,6 +55,7 @@ export class ResultList {
   protected readonly common = injectTexts(commonTexts);
   protected readonly topRow = signal(0);
 
+  protected readonly search = computed(() => paramsOf(withinBuilding(this.state.filter())));
   protected readonly layout = computed(() => (this.isWide() ? 'horizontal' : 'vertical'));
   protected readonly rowPx = computed(() => CARD_HEIGHT_REM[this.layout()] * this.remPx() + GAP_PX);
   /** The rows in sight are drawn first, and those just beyond it in a later task. */

@@ -34,9 +34,15 @@ export const TEXT_CONTROLS: Partial<Record<FactName, TextControl>> = {
   metroStation: {},
   cadastralNumber: { placeholder: '77:01:0001001:1234' },
   tenantLeaseEnd: { type: 'date' },
+  availableFrom: { type: 'date' },
+  unit: { placeholder: '405' },
 };
 
 export const NUMBER_HINTS: Partial<Record<FactName, Text>> = {
+  minAreaM2: {
+    en: 'If a part can be taken, at the same price per m²',
+    ru: 'Если можно взять часть, по той же цене за м²',
+  },
   vatPct: {
     en: `${TAX_RATES.vat.percent}% if left empty. On the simplified tax, 5 or 7`,
     ru: `Если не указать — ${TAX_RATES.vat.percent}\u00a0%. На УСН — 5 или 7`,

@@ -91,5 +91,7 @@ export class FactField {
   protected readonly label = computed(() => factLabels[this.name()][this.language()]);
   protected readonly ownHint = computed(() => NUMBER_HINTS[this.name()]?.[this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
-  protected readonly isLong = computed(() => this.name() === 'cadastralNumber' || this.unit()?.startsWith('₽'));
+  protected readonly isLong = computed(
+    () => ['cadastralNumber', 'minAreaM2', 'availableFrom'].includes(this.name()) || this.unit()?.startsWith('₽'),
+  );
 }

@@ -26,6 +26,8 @@ export const formTexts = {
     en: 'Seekers filter by these facts. What you skip shows as “not stated”.',
     ru: 'По этим параметрам ищут. Пропущенное будет показано как «не указано».',
   },
+  noBuilding: { en: 'None: separate premises', ru: 'Нет, отдельное помещение' },
+  offer: { en: 'Parts and moving in', ru: 'Деление на блоки и дата въезда' },
   costs: { en: 'Costs and terms', ru: 'Платежи и условия' },
   fittings: { en: 'Power, ceiling and features', ru: 'Мощность, потолки, оснащение' },
   building: { en: 'Building and cadastre', ru: 'Здание и кадастр' },

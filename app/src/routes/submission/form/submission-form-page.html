@@ -70,17 +70,20 @@
         </section>
 
         <section class="card">
-          <kv-address-picker
-            [value]="form.value()"
-            [problems]="{
-              address: form.fields.address.problem(),
-              city: form.fields.city.problem(),
-              point: form.fields.lat.problem(),
-              coordinates: form.fields.lon.problem(),
-            }"
-            (changed)="form.patch($event)"
-            (unreadable)="form.fields.lon.setUnreadable($event)"
-          />
+          <kv-building-field />
+          @if (!form.value().buildingId) {
+            <kv-address-picker
+              [value]="form.value()"
+              [problems]="{
+                address: form.fields.address.problem(),
+                city: form.fields.city.problem(),
+                point: form.fields.lat.problem(),
+                coordinates: form.fields.lon.problem(),
+              }"
+              (changed)="form.patch($event)"
+              (unreadable)="form.fields.lon.setUnreadable($event)"
+            />
+          }
           <kv-field-remark [names]="['address', 'city', 'lat', 'lon', 'pointSource']" />
         </section>
 

@@ -21,6 +21,7 @@ import { SignInInvite } from '../../../shared/states/sign-in-invite';
 import { AddressPicker } from '../address/address-picker';
 import { EvidenceCard } from '../evidence/evidence-card';
 import { PhotoEditor } from '../photos/photo-editor';
+import { BuildingField } from './building-field';
 import { FactField } from './fact-field';
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
@@ -32,6 +33,7 @@ import { UnfinishedDrafts } from './unfinished-drafts';
 
 const SECTIONS = [
   { group: 'costs', heading: 'costs' },
+  { group: 'offer', heading: 'offer' },
   { group: 'premises', heading: 'fittings' },
   { group: 'building', heading: 'building' },
   { group: 'tenant', heading: 'tenant' },
@@ -51,6 +53,7 @@ function screenBehind(router: Router): string | undefined {
   providers: [ListingEditor, SendQuestions],
   imports: [
     AddressPicker,
+    BuildingField,
     EmptyState,
     EvidenceCard,
     FactField,

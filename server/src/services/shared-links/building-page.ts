@@ -1,0 +1,49 @@
+import type { Building } from '#shared/buildings/building';
+import { unitsOnOffer } from '#shared/buildings/building-texts';
+import type { Language } from '#shared/language/language';
+import { fullAddress } from '#shared/listings/headline';
+import { listingSummary } from '#shared/listings/listing-texts';
+import { screens } from '#shared/site/screens';
+import type { Core } from '../../shared/core.ts';
+import { html } from '../../utils/html.ts';
+import { findVisibleBuilding, presentBuilding } from '../buildings/building-rows.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import type { AppPage } from './app-page.ts';
+import { PREVIEW_PICTURE, previewTags } from './link-preview.ts';
+import { previewOfPhoto } from './listing-page.ts';
+
+async function publicBuilding({ db }: Pick<Core, 'db'>, id: string): Promise<Building> {
+  return presentBuilding(await findVisibleBuilding(db, null, id), null);
+}
+
+/** The app's page with a building's link preview, and its units' links for search engines. */
+export async function buildingPage(
+  needs: Pick<Core, 'db' | 'settings'>,
+  page: AppPage,
+  id: string,
+  language: Language,
+): Promise<string> {
+  const building = await publicBuilding(needs, id);
+  const { name, units, photos, description } = building;
+  const url = needs.settings.PUBLIC_URL + screens.building(id);
+  const head = previewTags({
+    url,
+    title: `${name} — ${unitsOnOffer(units, language)}`,
+    text: `${fullAddress(building)}. ${description}`,
+    image: photos[0] && `${url}/${PREVIEW_PICTURE.name}?v=${photos[0]}`,
+  });
+  const links = units.map(
+    (unit) => html`<p><a href="${screens.listing(unit.id)}">${listingSummary(unit, language)}</a></p>`,
+  );
+  const body = html`<noscript
+    ><h1>${name}</h1>
+    ${links}</noscript
+  >`;
+  return page.markup
+    .replace('</head>', (end) => head.markup + end)
+    .replace('</body>', (end) => body.markup + page.scripts.listing + end);
+}
+
+export async function buildingPicture(needs: Pick<Core, 'db'> & WithStore, id: string): Promise<Buffer> {
+  return previewOfPhoto(needs, (await publicBuilding(needs, id)).photos[0]);
+}
