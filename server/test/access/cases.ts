@@ -36,6 +36,7 @@ const OWNER_IN_PUBLIC = '401 403 403 ok 403';
 const PARTIES = '401 404 ok ok ok';
 const SIDES = '401 404 ok ok 403';
 const OWNER_IN_DEAL = '401 404 403 ok 403';
+const SEEKER_IN_DEAL = '401 404 ok 403 403';
 const NOT_THE_PROPOSER = '401 404 403 ok ok';
 
 const REASON = { reason: 'Достаточно длинная причина' };
@@ -160,6 +161,7 @@ const CASES: Cases = {
     makeOffer:          [SIDES, on('deal', { body: { price: 9_400_000 } })],
     acceptOffer:        [OWNER_IN_DEAL, on('offer')],
     declineOffer:       [OWNER_IN_DEAL, on('offer')],
+    withdrawOffer:      [SEEKER_IN_DEAL, on('offer')],
     documents:          [PARTIES, on('deal')],
     uploadDocument:     [PARTIES, on('deal', { file: samplePdf() })],
     document:           [PARTIES, on('document')],

@@ -73,3 +73,11 @@ export async function dealAt(cast: Cast, stage: DealStage, listing: Ref | Partia
   }
   return readDeal(seeker, deal);
 }
+
+/** A deal at the documents check, whose sides have agreed on a part at 1,000 ₽ for each m². */
+export async function dealForPart(cast: Cast, listing: Ref, areaM2: number) {
+  const { id } = await dealAt(cast, 'documents_check', listing);
+  const offer = await cast.seeker.call(dealsApi.makeOffer, { params: { id }, body: { areaM2, price: areaM2 * 1000 } });
+  await cast.owner.call(dealsApi.acceptOffer, { params: { id, offerId: offer.id } });
+  return readDeal(cast.seeker, { id });
+}

@@ -9,7 +9,8 @@ import { Terms } from './offer.ts';
 export const DealEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('stage'), stage: z.enum(DEAL_STAGES), cause: CancelCause.optional() }),
   z.object({ type: z.enum(['request_accepted', 'request_declined', 'taken_over', 'terms_changed']) }),
-  z.object({ type: z.enum(['offer_made', 'offer_accepted', 'offer_declined']), terms: Terms }),
+  z.object({ type: z.enum(['offer_made', 'offer_accepted', 'offer_declined', 'offer_withdrawn']), terms: Terms }),
+  z.object({ type: z.literal('area_reduced'), areaM2: z.number().describe('What is left after a part was signed') }),
   z.object({
     type: z.enum([
       'appointment_proposed',

@@ -38,6 +38,21 @@ export const dealRefusals = {
     en: 'Another deal has reserved these premises',
     ru: 'Помещение забронировано другой сделкой',
   },
+  area_not_free: {
+    status: 409,
+    en: 'So much area is not free now. Agree on a smaller part',
+    ru: 'Столько площади сейчас не свободно. Договоритесь о меньшей части',
+  },
+  area_exceeds_rest: {
+    status: 409,
+    en: 'Less area is left than this deal is for. The sides must agree on new terms',
+    ru: 'Осталось меньше площади, чем в условиях сделки. Сторонам нужно согласовать новые условия',
+  },
+  not_own_offer: {
+    status: 403,
+    en: 'Only the side that made an offer can withdraw it',
+    ru: 'Отозвать предложение может только тот, кто его сделал',
+  },
   appointment_too_soon: {
     status: 400,
     en: 'The appointment must be at least 24 hours ahead',

@@ -1,4 +1,5 @@
 import type { Language, Text } from '../language/language.ts';
+import { formatArea } from '../language/numbers.ts';
 import type { Purpose } from './appointment.ts';
 import type { ItemName } from './checklist.ts';
 import type { Author } from './deal-message.ts';
@@ -41,6 +42,10 @@ export function calledOffLine(purpose: Purpose, time: string): Text {
   return purpose === 'signing'
     ? { en: `The signing on ${time} is off`, ru: `Подписание ${time} отменено` }
     : { en: `The viewing on ${time} is off`, ru: `Просмотр ${time} отменён` };
+}
+
+export function restLine(areaM2: number, language: Language): string {
+  return `${language === 'ru' ? 'Осталось' : 'What is left:'} ${formatArea(areaM2, language)}`;
 }
 
 export const DELETED_ACCOUNT: Text = { en: 'Deleted account', ru: 'Удалённый аккаунт' };

@@ -205,7 +205,7 @@ export const dealsApi = {
     access: 'curator',
     path: '/deals/:id/appointments/:appointmentId/confirm',
     body: Note,
-    summary: 'Confirm an accepted signing, which reserves the listing',
+    summary: 'Confirm an accepted signing, which reserves the listing or the deal’s part',
   },
 
   viewings: {
@@ -236,6 +236,7 @@ export const dealsApi = {
     summary: 'Make the other side’s offer the deal’s terms',
   },
   declineOffer: { ...onOffer, path: '/deals/:id/offers/:offerId/decline', summary: 'Decline the other side’s offer' },
+  withdrawOffer: { ...onOffer, path: '/deals/:id/offers/:offerId/withdraw', summary: 'Take back an unanswered offer' },
 
   documents: {
     ...get,

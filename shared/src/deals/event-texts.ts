@@ -1,12 +1,12 @@
 import type { Language, Text } from '../language/language.ts';
 import type { Author, DealEvent } from './deal-message.ts';
-import { authorOf, calledOffLine, causeNames, itemNames } from './deal-texts.ts';
+import { authorOf, calledOffLine, causeNames, itemNames, restLine } from './deal-texts.ts';
 import type { DealStage } from './deal-workflow.ts';
 import type { Deal } from './deal.ts';
 import { formatTerms } from './terms-texts.ts';
 
 /** Each follows the name of the party that did it. */
-const deeds: Record<Exclude<DealEvent['type'], 'stage'> | DealStage, Text> = {
+const deeds: Record<Exclude<DealEvent['type'], 'stage' | 'area_reduced'> | DealStage, Text> = {
   requested: { en: 'sent a request', ru: 'отправил заявку' },
   curator_assigned: { en: 'took on the deal', ru: 'взял сделку в работу' },
   documents_check: { en: 'moved the deal to the documents check', ru: 'перевёл сделку на проверку документов' },
@@ -24,6 +24,7 @@ const deeds: Record<Exclude<DealEvent['type'], 'stage'> | DealStage, Text> = {
   offer_made: { en: 'offered', ru: 'предложил условия' },
   offer_accepted: { en: 'accepted the offer', ru: 'принял предложение' },
   offer_declined: { en: 'declined the offer', ru: 'отклонил предложение' },
+  offer_withdrawn: { en: 'withdrew the offer', ru: 'отозвал предложение' },
   appointment_proposed: { en: 'proposed a signing', ru: 'предложил время подписания' },
   appointment_accepted: { en: 'accepted the signing time', ru: 'принял время подписания' },
   appointment_declined: { en: 'declined the signing time', ru: 'отклонил время подписания' },
@@ -43,6 +44,7 @@ const callingsOff: Partial<Record<DealEvent['type'], Text>> = {
 };
 
 const CANCELLED: Text = { en: 'The deal was cancelled', ru: 'Сделка отменена' };
+const PART_TAKEN: Text = { en: 'Part of the premises has been taken', ru: 'Часть помещения уже занята' };
 const STANDING_IN: Text = { en: ' on behalf of those who had not answered', ru: ' за тех, кто не ответил' };
 
 interface Reader {
@@ -62,6 +64,7 @@ function particulars(event: DealEvent, { kind, language, formatTime }: Reader): 
 export function describeEvent(event: DealEvent, author: Author, reader: Reader): string {
   const { kind, language, formatTime } = reader;
   if (event.type === 'stage' && event.cause) return `${CANCELLED[language]}. ${causeNames[event.cause][language]}`;
+  if (event.type === 'area_reduced') return `${PART_TAKEN[language]}. ${restLine(event.areaM2, language)}`;
 
   const calledOff = 'startsAt' in event ? event.calledOff : undefined;
   const callingOff = calledOff ? callingsOff[event.type] : undefined;

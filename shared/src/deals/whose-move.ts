@@ -34,7 +34,8 @@ export interface DealState {
   appointment: AppointmentState | null;
   viewing: AppointmentState | null;
   checklist: ChecklistItem[];
-  isReservedByAnother: boolean;
+  /** What the deal is for is reserved by others, or is more than is left. */
+  lacksRoom: boolean;
 }
 
 type Duty = Omit<Move, 'since'> & { since?: string };
@@ -53,7 +54,7 @@ function documentDuties({ checklist, deal }: DealState): Duty[] {
   );
 }
 
-function stageDuties({ deal, appointment, checklist, isReservedByAnother }: DealState, now: Date): Duty[] {
+function stageDuties({ deal, appointment, checklist, lacksRoom }: DealState, now: Date): Duty[] {
   const curator = (task: Task, since?: string): Duty[] => [{ party: 'curator', task, since }];
   const hasPapers = openItems(checklist, deal.stage).length === 0;
   if (deal.stage === 'requested') return curator('take_deal');
@@ -67,7 +68,7 @@ function stageDuties({ deal, appointment, checklist, isReservedByAnother }: Deal
     return hasPapers ? SIDES.map((party) => ({ party, task: 'propose_appointment' })) : [];
   }
   if (appointment.status !== 'accepted') return answers('answer_appointment', appointment, now);
-  return isReservedByAnother ? [] : curator('confirm_appointment');
+  return lacksRoom ? [] : curator('confirm_appointment');
 }
 
 /** Who must do what next, the most pressing first. A move that was already waiting keeps its `since`. */

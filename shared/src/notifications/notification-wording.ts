@@ -1,6 +1,6 @@
-import { calledOffLine, stageNames } from '../deals/deal-texts.ts';
+import { calledOffLine, restLine, stageNames } from '../deals/deal-texts.ts';
 import type { Language, Text } from '../language/language.ts';
-import { formatMoney } from '../language/numbers.ts';
+import { formatArea, formatMoney } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
 import { formatPrice } from '../listings/listing-texts.ts';
 import { screens } from '../site/screens.ts';
@@ -72,13 +72,15 @@ const ADVICE_FOR_MANY: typeof ADVICE = {
 
 /** What goes under the headline. A mail and a screen each write the time in their own way. */
 export function linesOf(notification: Worded, language: Language, formatTime: (time: string) => string): string[] {
-  const { kind, title, stage, startsAt, calledOff, listingCount } = notification;
+  const { kind, title, stage, startsAt, calledOff, listingCount, partM2, restM2 } = notification;
   const purpose = kind === 'viewing_proposed' ? 'viewing' : 'signing';
   const lines = [
     title,
     matchesLine(notification, language),
     stage && (stageNames as Partial<Record<string, Text>>)[stage]?.[language],
     startsAt && formatTime(startsAt),
+    partM2 && formatArea(partM2, language),
+    restM2 && restLine(restM2, language),
     priceLine(notification, language),
     noteLine(notification, language),
     notification.problem?.[language],

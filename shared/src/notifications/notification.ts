@@ -12,6 +12,8 @@ export const NotificationDetails = z.object({
   calledOff: Instant.optional().describe('The agreed time that a new proposal takes away'),
   price: z.number().optional(),
   earlierPrice: z.number().optional(),
+  partM2: z.number().optional().describe('The part that the price is for'),
+  restM2: z.number().optional().describe('The area that is left after a part was signed'),
   dealKind: z.enum(DEAL_KINDS).nullish().describe('A rent’s prices are monthly'),
   count: z.int().optional(),
   listingCount: z.int().optional().describe('It stands for the notifications of this many listings'),

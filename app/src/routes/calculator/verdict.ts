@@ -6,7 +6,8 @@ import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
-import { createOfferForm, OfferFields, offerTexts } from '../../shared/deals/offer-fields';
+import { OfferFields, offerTexts } from '../../shared/deals/offer-fields';
+import { createOfferForm } from '../../shared/deals/offer-form';
 import { injectTexts } from '../../shared/language/current-language';
 import { MoneyPipe } from '../../shared/language/pipes';
 import { Sheet } from '../../shared/layout/sheet';
@@ -61,7 +62,7 @@ export class Verdict {
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly starting = injectWrite();
   protected readonly words = injectTexts(sheetTexts);
-  protected readonly form = createOfferForm();
+  protected readonly form = createOfferForm(() => this.listing()?.areaM2 ?? 1);
   protected readonly isOffering = signal(false);
 
   protected readonly limit = computed(() => Math.round(this.walkAwayPrice() ?? 0));

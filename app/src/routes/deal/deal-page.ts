@@ -2,6 +2,7 @@ import { Component, computed, effect, inject, input, viewChild } from '@angular/
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chatbubbleOutline } from 'ionicons/icons';
+import { dealArea } from '#shared/deals/deal-part';
 import { kindNames } from '#shared/deals/deal-texts';
 import { formatArea } from '#shared/language/numbers';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
@@ -74,7 +75,7 @@ export class DealPage {
   protected readonly heading = computed(() => {
     const [deal, language] = [this.room.deal.value(), this.language()];
     if (!deal) return this.t().deal;
-    return `${kindNames[deal.kind][language]} · ${formatArea(deal.listing.areaM2, language)}`;
+    return `${kindNames[deal.kind][language]} · ${formatArea(dealArea(deal), language)}`;
   });
   protected readonly back = computed(() => (this.room.deal.value()?.party === 'curator' ? '/curator/deals' : '/deals'));
   protected readonly canWrite = computed(() =>

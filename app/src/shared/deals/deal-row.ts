@@ -4,6 +4,7 @@ import type { DealSummary } from '#shared/deals/deal';
 import { DELETED_ACCOUNT, kindNames, stageNames } from '#shared/deals/deal-texts';
 import { SIDES, type DealStage } from '#shared/deals/deal-workflow';
 import { headlineMove } from '#shared/deals/whose-move';
+import { formatArea } from '#shared/language/numbers';
 import { formatPrice } from '#shared/listings/listing-texts';
 import { screens } from '#shared/site/screens';
 import { injectLanguage, injectTexts } from '../language/current-language';
@@ -72,9 +73,10 @@ export class DealRow {
       (side) => deal[side].name || DELETED_ACCOUNT[language],
     );
     const price = formatPrice(deal.terms.price, deal.listing.dealKind, language);
+    const part = deal.terms.areaM2 ? [formatArea(deal.terms.areaM2, language)] : [];
     return {
       link: screens.deal(deal.id),
-      summary: [kindNames[deal.kind][language], price, others.join(', ')].join(' · '),
+      summary: [kindNames[deal.kind][language], ...part, price, others.join(', ')].join(' · '),
       stage: stageNames[deal.stage][language],
       tone: TONES[deal.stage] ?? 'action',
       move: headlineMove(deal.moves, deal.party),

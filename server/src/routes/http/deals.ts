@@ -2,7 +2,11 @@ import type { FastifyInstance } from 'fastify';
 import { dealsApi } from '#shared/deals/deals-api';
 import { advanceDeal, takeOverDeal } from '../../services/deals/stages/advancing.ts';
 import { listAgenda } from '../../services/deals/appointments/agenda.ts';
-import { answerAppointment, listAppointments, proposeAppointment } from '../../services/deals/appointments/appointments.ts';
+import {
+  answerAppointment,
+  listAppointments,
+  proposeAppointment,
+} from '../../services/deals/appointments/appointments.ts';
 import { downloadCalendar } from '../../services/deals/appointments/calendar.ts';
 import { reportOtherSide, setBlocked } from '../../services/deals/complaints.ts';
 import { confirmAppointment } from '../../services/deals/appointments/confirming.ts';
@@ -15,7 +19,7 @@ import {
   storeDocument,
 } from '../../services/deals/documents/documents.ts';
 import { downloadDossier } from '../../services/deals/documents/dossier.ts';
-import { answerOffer, listOffers, makeOffer } from '../../services/deals/offers.ts';
+import { answerOffer, listOffers, makeOffer, withdrawOffer } from '../../services/deals/offers.ts';
 import { dealTimeline, readDeal } from '../../services/deals/reading.ts';
 import { acceptRequest, cancelDeal, sendRequest } from '../../services/deals/stages/requests.ts';
 import { addNote, listMessages, markRead, sendMessage } from '../../services/deals/thread.ts';
@@ -76,6 +80,7 @@ export function dealsRoutes(app: FastifyInstance, services: Services): void {
       transact((work) => answerOffer(work, actor, params, 'accepted', body)),
     declineOffer: ({ actor, params, body, transact }) =>
       transact((work) => answerOffer(work, actor, params, 'declined', body)),
+    withdrawOffer: ({ actor, params, body, transact }) => transact((work) => withdrawOffer(work, actor, params, body)),
 
     documents: ({ actor, params, query }) => listDocuments(db, actor, params.id, query),
     async uploadDocument({ actor, params, query, file, transact }) {

@@ -5,7 +5,7 @@ import type { DealMessage } from '#shared/deals/deal-message';
 import type { DealState } from '#shared/deals/whose-move';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
-import { isReservedByAnother } from './reservation.ts';
+import { roomFor } from './reservation.ts';
 
 export const LIVE_STATUSES = ['proposed', 'accepted'] as const;
 
@@ -13,6 +13,7 @@ export interface LoadedState extends DealState {
   deal: DealRow;
   appointment: AppointmentRow | null;
   viewing: AppointmentRow | null;
+  exceedsRest: boolean;
 }
 
 export type DocumentRow = DealDocument & { seq: number; fileId: string; part: number };
@@ -56,7 +57,7 @@ export async function loadState(db: Database, deal: DealRow): Promise<LoadedStat
     appointment: live('signing'),
     viewing: live('viewing'),
     checklist: checklistOf(deal, documents),
-    isReservedByAnother: await isReservedByAnother(db, deal),
+    ...(await roomFor(db, deal)),
   };
 }
 

@@ -35,6 +35,27 @@ it('keeps the advertised terms until the other side accepts the latest offer', a
   expect(items.map(({ status }) => status)).toEqual(['declined', 'accepted', 'superseded']);
 });
 
+it('says what each offer comes to, and lets only its own side take it back', async () => {
+  const { seeker, owner } = market;
+  const deal = await dealAt(market, 'requested', { ...LEASE, indexationPct: 7, runningCosts: 20_000 });
+  const body = { price: 300_000, startDate: '2031-03-01', termMonths: 24, rentFreeMonths: 2, noticeMonths: 3 };
+  const params = await offer(seeker, deal, body);
+  expect((await readDeal(owner, deal)).offer).toMatchObject({
+    ...body,
+    indexationPct: 7,
+    runningCostsPaidBy: 'tenant',
+    cost: { total: 6_852_000, effectiveMonthly: 285_500, endDate: '2033-02-28' },
+  });
+
+  await expect(owner.call(dealsApi.withdrawOffer, { params })).rejects.toThrow('not_own_offer');
+  const { revision } = await readDeal(owner, deal);
+  expect((await seeker.call(dealsApi.withdrawOffer, { params })).status).toBe('withdrawn');
+  await expect(owner.call(dealsApi.acceptOffer, { params, body: { revision } })).rejects.toThrow('deal_changed');
+  const after = await readDeal(owner, deal);
+  expect(after).toMatchObject({ offer: null, terms: deal.terms });
+  expect(after.moves.map(({ task }) => task)).not.toContain('answer_offer');
+});
+
 it('refuses lease terms in a purchase, naming the field', async () => {
   const request = { params: await dealAt(market, 'requested'), body: { price: 1, termMonths: 12 } };
   const { status, body } = await market.seeker.attempt(dealsApi.makeOffer, request);

@@ -2,6 +2,8 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { appointmentActions, type Appointment } from '#shared/deals/appointment';
 import type { DealSummary } from '#shared/deals/deal';
 import { dealActions } from '#shared/deals/deal-actions';
+import type { Offer } from '#shared/deals/offer';
+import { leaseCost } from '#shared/leases/rent-schedule';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
@@ -48,11 +50,15 @@ export function presentSummary(row: ListedDeal, actor: Actor): DealSummary {
   };
 }
 
+export function presentOffer(offer: Offer): Offer {
+  return { ...offer, cost: leaseCost(offer) };
+}
+
 export function presentAppointment(
   row: AppointmentRow,
-  { deal, me, isReservedByAnother }: Seat & { isReservedByAnother: boolean },
+  { deal, me, lacksRoom }: Seat & { lacksRoom: boolean },
   now: Date,
 ): Appointment {
   const actions = deal.isOpen ? appointmentActions(row, me.party, now) : [];
-  return { ...row, actions: actions.filter((action) => action !== 'confirm' || !isReservedByAnother) };
+  return { ...row, actions: actions.filter((action) => action !== 'confirm' || !lacksRoom) };
 }

@@ -13,7 +13,7 @@ import { lastApprovedFacts } from '../listings/revisions.ts';
 import { clashingTimes } from './appointments/agenda.ts';
 import { findSeat, seatAt, type Participant, type Seat } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
-import { presentAppointment, presentSummary, selectDeals } from './presenting.ts';
+import { presentAppointment, presentOffer, presentSummary, selectDeals } from './presenting.ts';
 import type { Turn } from './turns/turn.ts';
 
 /** Only approved edits show: what is still in review is the owner's own. */
@@ -26,18 +26,20 @@ async function listingChanges(db: Database, deal: DealRow): Promise<Deal['listin
 async function surroundings(
   db: Database,
   { deal, me }: Seat,
-): Promise<Pick<Deal, 'isListingPublished' | 'hasBlocked'>> {
+): Promise<Pick<Deal, 'isListingPublished' | 'hasBlocked' | 'hasOffers'>> {
   const { listingId } = deal;
   const blockedId = deal[`${me.party === 'curator' ? 'curator' : otherSide(me.party)}Id`] ?? me.id;
   const block = db.selectFrom('dealBlocks').selectAll().where('userId', '=', me.id).where('blockedId', '=', blockedId);
+  const offers = db.selectFrom('dealOffers').select('dealOffers.id').where('dealId', '=', deal.id);
   const row = await db
     .selectFrom('listings')
-    .select((query) => ['status', query.exists(block).as('hasBlocked')])
+    .select((query) => ['status', query.exists(block).as('hasBlocked'), query.exists(offers).as('hasOffers')])
     .where('id', '=', listingId)
     .executeTakeFirstOrThrow();
   return {
     isListingPublished: row.status === 'published',
     hasBlocked: me.party !== 'curator' && Boolean(row.hasBlocked),
+    hasOffers: Boolean(row.hasOffers),
   };
 }
 
@@ -46,8 +48,8 @@ export async function readDeal(db: Database, actor: Actor, id: string, now: Date
   const row = found(await selectDeals(db, actor).where('id', '=', id).where(isNoRival(actor.id)).executeTakeFirst());
   const seat = seatAt(row, actor);
   const { party } = seat.me;
-  const { offer, appointment, viewing, checklist, isReservedByAnother } = await loadState(db, row);
-  const standing = { ...seat, isReservedByAnother };
+  const { offer, appointment, viewing, checklist, lacksRoom, exceedsRest } = await loadState(db, row);
+  const standing = { ...seat, lacksRoom };
   const contact = (side: Side): Deal[Side] =>
     row.acceptedAt || party === side || party === 'curator' ? row[side] : { ...row[side], email: null, phone: null };
 
@@ -55,12 +57,13 @@ export async function readDeal(db: Database, actor: Actor, id: string, now: Date
     ...presentSummary(row, actor),
     ...(await surroundings(db, seat)),
     revision: row.revision,
-    isReservedByAnother: party !== 'seeker' && isReservedByAnother,
+    isReservedByAnother: party !== 'seeker' && lacksRoom && !exceedsRest,
+    exceedsRest,
     listing: row.listing,
     listingChanges: await listingChanges(db, row),
     seeker: contact('seeker'),
     owner: contact('owner'),
-    offer,
+    offer: offer && presentOffer(offer),
     appointment: appointment && presentAppointment(appointment, standing, now),
     viewing: viewing && presentAppointment(viewing, standing, now),
     clashesAt: party === 'curator' && appointment && row.isOpen ? await clashingTimes(db, row, appointment) : [],

@@ -8,6 +8,7 @@ import type { Work } from '../../shared/work.ts';
 import { recipientsOf, requireRole } from '../access/ownership.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { lockListing, saveListing } from '../listings/listing-rows.ts';
+import { carryRecheck } from '../listings/revisions.ts';
 import { notify, type Notice } from '../notifications/notify.ts';
 import { endRequest } from '../price-requests/request-rows.ts';
 import { priceHistoryAfter, recordApproval } from './publishing.ts';
@@ -26,17 +27,6 @@ function noticeOf(curator: Actor, listing: ListingRow, { terms, earlierTerms }: 
   return { to: recipientsOf(listing), by: curator.id, listingId, title, ...prices };
 }
 
-/** Documents that wait to be read, and the curator who is reading them, are not affected by a price. */
-async function carryRecheck({ tx }: Work, { id, revision }: ListingRow): Promise<void> {
-  for (const table of ['recheckRequests', 'reviewClaims'] as const) {
-    await tx
-      .updateTable(table)
-      .set({ revision: revision + 1 })
-      .where((row) => row.and({ listingId: id, revision }))
-      .execute();
-  }
-}
-
 /** The new terms become an approved revision, as an edit does, but the listing never leaves search. */
 export async function approvePrice(work: Work, curator: Actor, id: string): Promise<void> {
   const listing = await lockListingOf(work, curator, id);
@@ -49,7 +39,7 @@ export async function approvePrice(work: Work, curator: Actor, id: string): Prom
     .execute();
   const step = { from: 'published', to: 'published', byUserId: curator.id };
   await recordStatusEvent(work, { entity: 'listing', entityId: listing.id, ...step });
-  await carryRecheck(work, listing);
+  await carryRecheck(work, listing, revision);
   const repriced = await saveListing(work, listing.id, {
     ...request.terms,
     ...derivedPrices(facts),

@@ -15,6 +15,7 @@ import { releaseFiles } from '../files/file-uses.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { holdPictures, picturesOf } from './listing-photos.ts';
 import { lockVisibleListing, presentListing, requireRevision, saveListing } from './listing-rows.ts';
+import { requireRoomForReserved } from './space.ts';
 import { sendToReview } from './submissions.ts';
 import { placeInBuilding } from './units.ts';
 
@@ -72,6 +73,7 @@ export async function changeListing(
   const facts = await placeInBuilding(work, listing, listing, withoutIdleVatRate({ ...factsOf(listing), ...given }));
   if (changedFacts(listing, facts).length === 0) return presentListing(listing, actor);
   if (revision !== undefined) requireRevision(listing, revision);
+  await requireRoomForReserved(work.tx, listing, facts.areaM2);
 
   const saved = await saveListing(work, id, {
     ...facts,

@@ -73,3 +73,14 @@ export async function recordDecision(
     .where((row) => row.and({ listingId: id, revision }))
     .execute();
 }
+
+/** Documents that wait to be read, and the curator who is reading them, are not affected by a price or a signed part. */
+export async function carryRecheck({ tx }: Work, { id, revision }: ListingRow, newRevision: number): Promise<void> {
+  for (const table of ['recheckRequests', 'reviewClaims'] as const) {
+    await tx
+      .updateTable(table)
+      .set({ revision: newRevision })
+      .where((row) => row.and({ listingId: id, revision }))
+      .execute();
+  }
+}

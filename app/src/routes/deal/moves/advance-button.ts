@@ -2,6 +2,7 @@ import { Component, computed, inject, input } from '@angular/core';
 import type { Observable } from 'rxjs';
 import { advanceNeedsNote } from '#shared/deals/advance-note';
 import type { Deal } from '#shared/deals/deal';
+import { isForPart } from '#shared/deals/deal-part';
 import { dealWorkflow, type ADVANCES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Api } from '../../../services/api/api';
@@ -19,6 +20,10 @@ const texts = {
   signWarning: {
     en: 'The listing will be archived and its other deals cancelled. This cannot be undone.',
     ru: 'Объявление уйдёт в архив, остальные сделки по нему отменятся. Вернуть это нельзя.',
+  },
+  signPartWarning: {
+    en: 'This part leaves the listing. The rest stays on offer, unless it is below the smallest part. This cannot be undone.',
+    ru: 'Эта часть уйдёт из объявления. Остаток останется в нём, если он не меньше минимальной части. Вернуть это нельзя.',
   },
   completeWarning: {
     en: 'The deal will take no more messages or documents. This cannot be undone.',
@@ -67,7 +72,7 @@ export class AdvanceButton {
 
     const lines = [
       dealInWords(deal, deal.terms, this.language()),
-      t[`${step}Warning`],
+      step === 'sign' && isForPart(deal) ? t.signPartWarning : t[`${step}Warning`],
       this.needsNote() && t.noteNeeded,
     ];
     const question = { title: t[step], confirm: t[step], message: lines.filter(Boolean).join('\n\n') };

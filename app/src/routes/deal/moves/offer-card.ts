@@ -1,5 +1,6 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import type { Deal } from '#shared/deals/deal';
+import { termsForArea } from '#shared/deals/deal-part';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { Offer } from '#shared/deals/offer';
 import { Dialogs } from '../../../services/overlays/dialogs';
@@ -23,6 +24,8 @@ const texts = {
     ru: 'Они станут условиями сделки. Изменить их можно будет только по согласию обеих сторон.',
   },
   declineTitle: { en: 'Decline the offer?', ru: 'Отклонить предложение?' },
+  withdraw: { en: 'Withdraw', ru: 'Отозвать' },
+  withdrawTitle: { en: 'Withdraw your offer?', ru: 'Отозвать предложение?' },
   change: { en: 'Change the offer', ru: 'Изменить предложение' },
 };
 
@@ -37,10 +40,10 @@ const texts = {
       {{ t().offer }} <span class="amount">{{ offer().price | price: dealKind }}</span>
     </h2>
     <kv-vat-on-top [listing]="deal().listing" [price]="offer().price" />
-    @if (offer().price !== deal().terms.price) {
-      <p class="small muted">{{ t().instead }} {{ deal().terms.price | price: dealKind }}</p>
+    @if (offer().price !== replaced().price) {
+      <p class="small muted">{{ t().instead }} {{ replaced().price | price: dealKind }}</p>
     }
-    <kv-lease-terms [terms]="offer()" [earlier]="deal().terms" />
+    <kv-lease-terms [listing]="deal().listing" [terms]="offer()" [earlier]="replaced()" />
     @if (offer().comment; as comment) {
       <p class="user-text">{{ comment }}</p>
     }
@@ -55,7 +58,11 @@ const texts = {
         >
           {{ isOwn ? t().change : t().counter }}
         </button>
-        @if (!isOwn) {
+        @if (isOwn) {
+          <button type="button" class="btn plain" [disabled]="room.disabled()" (click)="answer('withdraw')">
+            {{ t().withdraw }}
+          </button>
+        } @else {
           <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="answer('accept')">
             {{ t().accept }}
           </button>
@@ -77,7 +84,9 @@ export class OfferCard {
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
 
-  protected async answer(answer: 'accept' | 'decline'): Promise<void> {
+  protected readonly replaced = computed(() => termsForArea(this.deal(), this.offer().areaM2));
+
+  protected async answer(answer: 'accept' | 'decline' | 'withdraw'): Promise<void> {
     const [deal, offer, t, language] = [this.deal(), this.offer(), this.t(), this.language()];
     const outcome =
       answer === 'accept' ? [t.acceptWarning, deal.actions.includes('accept') && ACCEPTS_REQUEST[language]] : [];

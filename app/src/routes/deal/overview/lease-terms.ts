@@ -1,38 +1,40 @@
 import { Component, computed, input } from '@angular/core';
-import { LEASE_TERMS, type Terms } from '#shared/deals/offer';
-import { formatTerm, termNames } from '#shared/deals/terms-texts';
+import type { Terms } from '#shared/deals/offer';
+import { costRows, termRows } from '#shared/deals/term-rows';
+import type { ListingFacts } from '#shared/listings/listing-facts';
+import { TermRows } from '../../../shared/deals/term-rows';
 import { injectLanguage } from '../../../shared/language/current-language';
 
-/** A lease's terms beside its price, with what each replaces. A purchase has none. */
+/** The terms beside a price and what they come to, with what each replaces. */
 @Component({
   selector: 'kv-lease-terms',
-  styles: ':host { display: contents; }',
+  imports: [TermRows],
+  styles: `
+    :host {
+      display: contents;
+    }
+
+    .cost {
+      display: grid;
+      gap: 6px;
+      padding-top: 8px;
+      border-top: 1px solid var(--kv-line);
+    }
+  `,
   template: `
-    @for (row of rows(); track row.label) {
-      <div class="row small">
-        <span>{{ row.label }}</span>
-        <span>
-          @if (row.was) {
-            <del class="muted">{{ row.was }}</del>&ngsp;
-          }
-          <b>{{ row.value }}</b>
-        </span>
-      </div>
+    <kv-term-rows [rows]="rows()" />
+    @if (costs().length) {
+      <div class="cost"><kv-term-rows [rows]="costs()" /></div>
     }
   `,
 })
 export class LeaseTerms {
+  readonly listing = input.required<ListingFacts>();
   readonly terms = input.required<Terms>();
-  readonly earlier = input.required<Terms>();
+  readonly earlier = input<Terms>();
 
   private readonly language = injectLanguage();
 
-  protected readonly rows = computed(() => {
-    const [terms, earlier, language] = [this.terms(), this.earlier(), this.language()];
-    return LEASE_TERMS.filter((name) => (terms[name] ?? earlier[name]) !== null).map((name) => ({
-      label: termNames[name][language],
-      value: formatTerm(name, terms, 'rent', language),
-      was: earlier[name] !== null && earlier[name] !== terms[name] && formatTerm(name, earlier, 'rent', language),
-    }));
-  });
+  protected readonly rows = computed(() => termRows(this.terms(), this.listing(), this.language(), this.earlier()));
+  protected readonly costs = computed(() => costRows(this.terms(), this.listing(), this.language(), this.earlier()));
 }

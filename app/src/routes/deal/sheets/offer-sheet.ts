@@ -1,10 +1,13 @@
 import { Component, computed, effect, inject, input, untracked } from '@angular/core';
 import type { Deal } from '#shared/deals/deal';
+import { spaceNow, termsForArea } from '#shared/deals/deal-part';
 import { dealsApi } from '#shared/deals/deals-api';
-import { Terms } from '#shared/deals/offer';
+import { termsIn, type Terms } from '#shared/deals/offer';
 import { formatTerm, formatTerms } from '#shared/deals/terms-texts';
 import type { Text } from '#shared/language/language';
-import { createOfferForm, OfferFields, offerTexts } from '../../../shared/deals/offer-fields';
+import { isDivisible } from '#shared/listings/parts';
+import { OfferFields, offerTexts } from '../../../shared/deals/offer-fields';
+import { createOfferForm } from '../../../shared/deals/offer-form';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
 import { injectSettled } from '../../../shared/layout/stray-taps';
@@ -32,7 +35,7 @@ const texts = {
       @if (countered(); as countered) {
         <p class="small muted" role="status">{{ t().answers }} {{ countered }}</p>
       }
-      <kv-offer-fields [form]="form" [listing]="deal().listing" [currentPrice]="deal().terms.price" />
+      <kv-offer-fields [form]="form" [listing]="deal().listing" [currentPrice]="currentPrice()" [space]="space()" />
       <button
         slot="bar"
         type="button"
@@ -53,9 +56,19 @@ export class OfferSheet {
 
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
-  protected readonly form = createOfferForm();
+  protected readonly form = createOfferForm(() => spaceNow(this.deal()).areaM2);
+  protected readonly space = computed(() => {
+    const [deal, space] = [this.deal(), spaceNow(this.deal())];
+    return deal.exceedsRest || this.latest().areaM2 || isDivisible(space) ? space : undefined;
+  });
+  protected readonly currentPrice = computed(() => {
+    const areaM2 = this.form.fields.areaM2.value() ?? this.space()?.areaM2 ?? null;
+    return termsForArea(this.deal(), areaM2).price;
+  });
   protected readonly isOpen = injectSheetOpening('offer', ({ price }) => {
     if (price) this.form.patch({ price });
+    const restM2 = spaceNow(this.deal()).areaM2;
+    if (this.deal().exceedsRest && (this.form.value().areaM2 ?? 0) > restM2) this.form.fields.areaM2.set(restM2);
   });
   protected readonly isSettled = injectSettled(() => this.deal().offer?.id);
   protected readonly countered = computed(() => {
@@ -65,7 +78,8 @@ export class OfferSheet {
 
   constructor() {
     effect(() => {
-      const [terms, { kind }] = [Terms.parse(this.latest()), this.deal()];
+      const [latest, { kind, listing }] = [termsIn(this.latest()), this.deal()];
+      const terms = { ...latest, areaM2: this.space() ? (latest.areaM2 ?? listing.areaM2) : null };
       const describe = (name: keyof Terms | 'comment'): Text =>
         name === 'comment'
           ? { en: '', ru: '' }
@@ -77,7 +91,8 @@ export class OfferSheet {
   protected async send(): Promise<void> {
     const offer = this.form.validate();
     if (!offer) return;
-    const request = { params: this.room.params(), body: { ...offer, ...seenOf(this.deal()) } };
+    const areaM2 = offer.areaM2 === this.deal().listing.areaM2 ? null : offer.areaM2;
+    const request = { params: this.room.params(), body: { ...offer, areaM2, ...seenOf(this.deal()) } };
     const options = { retry: () => this.send(), form: this.form };
     if (!(await this.room.change((api) => api.call(dealsApi.makeOffer, request), options))) return;
     this.form.reset({ ...this.form.value(), comment: '' });

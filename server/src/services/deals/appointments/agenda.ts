@@ -11,7 +11,7 @@ import { readByTime } from '../../../shared/paging.ts';
 import { isNoRival } from '../../access/deal-access.ts';
 import { seatAt } from '../deal-rows.ts';
 import { presentAppointment, presentSummary, selectDeals } from '../presenting.ts';
-import { IS_RESERVED_BY_ANOTHER } from '../reservation.ts';
+import { LACKS_ROOM } from '../reservation.ts';
 
 /** The times of a curator's confirmed signings, in other deals, that overlap one which starts at this time. */
 function overlapping(
@@ -45,7 +45,7 @@ export async function listAgenda(
     .innerJoin('deals', 'deals.id', 'dealId')
     .selectAll('appointments')
     .select(sql<boolean>`purpose = 'signing' and exists (${clashes})`.as('hasClash'))
-    .select(IS_RESERVED_BY_ANOTHER.as('isReservedByAnother'))
+    .select(LACKS_ROOM.as('lacksRoom'))
     .where((row) => row.and({ status: 'accepted', curatorId: curator.id, isOpen: true }))
     .where((row) => row.or([row('purpose', '=', 'viewing'), row('stage', '<>', 'signed')]))
     .where(isNoRival(curator.id))
@@ -64,11 +64,7 @@ export async function listAgenda(
     deals
       .filter(({ id }) => id === row.dealId)
       .map((deal) => ({
-        appointment: presentAppointment(
-          row,
-          { ...seatAt(deal, curator), isReservedByAnother: row.isReservedByAnother },
-          now,
-        ),
+        appointment: presentAppointment(row, { ...seatAt(deal, curator), lacksRoom: row.lacksRoom }, now),
         deal: presentSummary(deal, curator),
         hasClash: row.hasClash,
       })),

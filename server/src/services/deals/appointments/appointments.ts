@@ -24,7 +24,7 @@ import { tell } from '../turns/deal-notices.ts';
 import { findSeat, type Participant } from '../deal-rows.ts';
 import { loadState } from '../deal-state.ts';
 import { presentAppointment } from '../presenting.ts';
-import { isReservedByAnother } from '../reservation.ts';
+import { roomFor } from '../reservation.ts';
 import { supersedeAppointment } from '../turns/superseding.ts';
 import { takeTurn, type Turn } from '../turns/turn.ts';
 
@@ -170,7 +170,7 @@ export async function listAppointments(
   query: PageQuery,
 ): Promise<Page<Appointment>> {
   const seat = await findSeat(db, actor, id);
-  const standing = { ...seat, isReservedByAnother: await isReservedByAnother(db, seat.deal) };
+  const standing = { ...seat, ...(await roomFor(db, seat.deal)) };
   const rows = db
     .selectFrom('appointments')
     .selectAll()

@@ -1,16 +1,15 @@
 import type { Appointment } from '#shared/deals/appointment';
 import type { Seen } from '#shared/deals/seen';
-import { Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Work } from '../../../shared/work.ts';
 import { lockListing } from '../../listings/listing-rows.ts';
 import { appointmentFor, finishWithAppointment, saveAppointment, type AppointmentIds } from './appointments.ts';
 import { nextSigningReminder } from '../turns/deadlines.ts';
 import { findSeat } from '../deal-rows.ts';
-import { isReservedByAnother } from '../reservation.ts';
+import { requireRoom } from '../reservation.ts';
 import { takeTurn } from '../turns/turn.ts';
 
-/** Sets the appointment and reserves the listing. Rival confirmations queue on the listing's lock. */
+/** Sets the appointment and reserves the listing, or its part. Rival confirmations queue on the listing's lock. */
 export async function confirmAppointment(
   work: Work,
   curator: Actor,
@@ -21,7 +20,7 @@ export async function confirmAppointment(
   await lockListing(work, listingId);
   const turn = await takeTurn(work, curator, id, undefined, { revision, matters: ['signing', 'terms'] });
   const { startsAt } = await appointmentFor(turn, 'confirm', { id: appointmentId, purpose: 'signing' });
-  if (await isReservedByAnother(work.tx, turn.deal)) throw new Refusal('listing_reserved');
+  await requireRoom(work.tx, turn.deal, 'listing_reserved');
 
   const update = { isReserved: true, termsChangedAt: null, calendarSequence: turn.deal.calendarSequence + 1 };
   await turn.step('confirm', { note, update });

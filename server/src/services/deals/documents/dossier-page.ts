@@ -62,7 +62,8 @@ function termsTable({ deal, lines }: Pick<Dossier, 'deal' | 'lines'>, language: 
     { heading: t.advertised, terms: advertisedTerms(listing) },
     ...(areAgreed ? [{ heading: stage === 'cancelled' ? t.agreedBeforeCancelling : t.agreed, terms }] : []),
   ];
-  const rows = ['price' as const, ...(kind === 'rent' ? LEASE_TERMS : [])].map((name) => [
+  const part = terms.areaM2 === null ? [] : ['areaM2' as const];
+  const rows = ['price' as const, ...part, ...(kind === 'rent' ? LEASE_TERMS : [])].map((name) => [
     termNames[name][language],
     ...columns.map((column) => formatTerm(name, column.terms, kind, language)),
   ]);

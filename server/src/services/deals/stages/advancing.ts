@@ -9,7 +9,7 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { Work } from '../../../shared/work.ts';
 import { lockListing } from '../../listings/listing-rows.ts';
 import type { Basis } from '../turns/as-seen.ts';
-import { closeListing } from './cancelling.ts';
+import { takeSigned } from './signing.ts';
 import { tell } from '../turns/deal-notices.ts';
 import { findSeat } from '../deal-rows.ts';
 import { loadState } from '../deal-state.ts';
@@ -46,7 +46,7 @@ export async function advanceDeal(work: Work, curator: Actor, id: string, advanc
   await tell(turn, 'deal_stage', { stage: to, note });
   if (signedListing) {
     await supersedeOffer(turn);
-    await closeListing(work, signedListing);
+    await takeSigned(work, signedListing, turn.deal);
   }
   return finishAndRead(turn, curator);
 }

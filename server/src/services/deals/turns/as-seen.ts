@@ -13,7 +13,7 @@ const MATTERS = {
   stage: ['stage', 'appointment_confirmed'],
   request: ['request_accepted'],
   curator: ['taken_over'],
-  offer: ['offer_made', 'offer_accepted', 'offer_declined'],
+  offer: ['offer_made', 'offer_accepted', 'offer_declined', 'offer_withdrawn', 'area_reduced'],
   terms: ['offer_accepted'],
   signing: ['appointment_proposed', 'appointment_accepted', 'appointment_declined', 'appointment_confirmed'],
   viewing: ['viewing_proposed', 'viewing_accepted', 'viewing_declined'],

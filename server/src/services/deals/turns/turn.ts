@@ -13,18 +13,22 @@ import { lockSeat, type Participant } from '../deal-rows.ts';
 import { loadState, type LoadedState } from '../deal-state.ts';
 import { lockRivals } from '../reservation.ts';
 
+type Holding = number | 'whole' | 'nothing';
+
+const holdingOf = ({ isReserved, terms }: DealRow): Holding => (isReserved ? (terms.areaM2 ?? 'whole') : 'nothing');
+
 /** One change to a locked deal, by a participant or (`null`) by the service. Every change ends with `finish`. */
 export class Turn<By extends Participant | null = Participant | null> {
   readonly work: Work;
   readonly by: By;
   deal: DealRow;
-  readonly #wasReserved: boolean;
+  readonly #heldBefore: Holding;
 
   constructor(work: Work, deal: DealRow, by: By) {
     this.work = work;
     this.deal = deal;
     this.by = by;
-    this.#wasReserved = deal.isReserved;
+    this.#heldBefore = holdingOf(deal);
   }
 
   async update(update: DealUpdate): Promise<void> {
@@ -74,7 +78,7 @@ export class Turn<By extends Participant | null = Participant | null> {
     const { tx, now } = this.work;
     if (this.by?.party === 'owner' && !this.deal.answeredAt) await this.update({ answeredAt: now });
     const state = await this.#refresh([this.deal.seekerId], { updatedAt: now });
-    if (this.deal.isReserved !== this.#wasReserved) {
+    if (holdingOf(this.deal) !== this.#heldBefore) {
       // Their seekers get no event and no new `updatedAt`, which would tell of another deal.
       for (const rival of await lockRivals(tx, this.deal)) await new Turn(this.work, rival, null).#refresh([]);
     }

@@ -23,6 +23,7 @@ import { companies } from './27-companies.ts';
 import { feeds } from './28-feeds.ts';
 import { buildings } from './29-buildings.ts';
 import { shortlists } from './30-shortlists.ts';
+import { dealParts } from './31-deal-parts.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -51,4 +52,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '28-feeds': feeds,
   '29-buildings': buildings,
   '30-shortlists': shortlists,
+  '31-deal-parts': dealParts,
 };

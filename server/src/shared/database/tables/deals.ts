@@ -21,6 +21,8 @@ interface DealsTable {
   isOpen: GeneratedAlways<boolean>;
   /** From the first confirmed signing time until the deal is signed or cancelled. */
   isReserved: Generated<boolean>;
+  /** Another deal has signed for a part since this one began, so the whole that it saw is gone. */
+  hasLostPart: Generated<boolean>;
   isSample: boolean;
   /** As it was advertised. */
   listing: Json<CompleteFacts>;
@@ -66,7 +68,7 @@ export interface DealsTables {
   };
   dealReads: { dealId: string; userId: string; messageCount: number };
   appointments: Logged<AppointmentState> & { remindAt: Time<null> };
-  dealOffers: Logged<Offer>;
+  dealOffers: Logged<Omit<Offer, 'cost'>>;
   dealDocuments: Logged<Omit<DealDocument, 'name' | 'type' | 'bytes' | 'sha256'>> & {
     fileId: string;
     /** The file's place in its version. */
