@@ -18,7 +18,7 @@ export const Email = z
 
 export const User = z.object({
   id: Id,
-  email: z.string(),
+  email: z.string().nullable().describe('Null for an account that signs in only by phone'),
   name: z.string().describe('Empty until Profile setup'),
   phone: z.string().describe('E.164; empty until Profile setup'),
   role: z.enum(['user', 'curator']),

@@ -45,7 +45,8 @@ export type Company = z.output<typeof Company>;
 export const Member = z.object({
   userId: Id,
   name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
+  phone: z.string(),
   role: MemberRole,
   isSuspended: z.boolean(),
   listingCount: z.int().describe('The company’s listings for which they are responsible'),

@@ -23,7 +23,9 @@ import { profileTexts } from './account-texts';
       <div class="list-row">
         <div class="grow">
           <b>{{ user().name }}</b>
-          <p class="muted">{{ user().email }}</p>
+          @if (user().email; as email) {
+            <p class="muted">{{ email }}</p>
+          }
           <p class="muted">{{ formatPhone(user().phone) }}</p>
         </div>
         <button type="button" class="icon-btn" [attr.aria-label]="t().editProfile" (click)="edit()">

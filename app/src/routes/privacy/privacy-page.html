@@ -26,7 +26,7 @@
         type="button"
         class="btn danger"
         [disabled]="deleting.disabled() || exporting.busy()"
-        (click)="deleteAccount(user.email)"
+        (click)="deleteAccount(user)"
       >
         {{ deleting.busy() ? t().deleting : t().delete }}
       </button>

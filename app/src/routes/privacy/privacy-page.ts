@@ -1,5 +1,6 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { User } from '#shared/accounts/user';
 import { privacyApi } from '#shared/privacy/privacy-api';
 import { Api } from '../../services/api/api';
 import { Downloads } from '../../services/api/downloads';
@@ -11,6 +12,7 @@ import { Site } from '../../services/site';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { OperatorLinks } from '../../shared/layout/operator-links';
+import { contactOf } from '../../utils/format-phone';
 import { privacyTexts } from './privacy-texts';
 import { SignInList } from './sign-in-list';
 
@@ -41,10 +43,10 @@ export class PrivacyPage {
     });
   }
 
-  protected async deleteAccount(email: string): Promise<void> {
+  protected async deleteAccount(user: User): Promise<void> {
     const { deleteQuestion: title, deleteWarning, deleteForGood: confirm } = this.t();
-    if (!(await this.dialogs.confirm({ title, message: deleteWarning(email), confirm, danger: true }))) return;
-    const options = { ...WITHOUT_PROFILE, retry: () => this.deleteAccount(email) };
+    if (!(await this.dialogs.confirm({ title, message: deleteWarning(contactOf(user)), confirm, danger: true }))) return;
+    const options = { ...WITHOUT_PROFILE, retry: () => this.deleteAccount(user) };
     if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), options))
       await this.exit.forgetDevice(this.t().deleted);
   }

@@ -33,10 +33,10 @@ export const privacyTexts = {
   deleting: { en: 'Deleting…', ru: 'Удаляем…' },
   deleteQuestion: { en: 'Delete your account?', ru: 'Удалить аккаунт?' },
   deleteWarning: {
-    en: (email: string) =>
-      `The account ${email} and its listings will be deleted, and unsigned deals cancelled. This cannot be undone.`,
-    ru: (email: string) =>
-      `Аккаунт ${email} и его объявления будут удалены, неподписанные сделки отменены. Восстановить их не получится.`,
+    en: (contact: string) =>
+      `The account ${contact} and its listings will be deleted, and unsigned deals cancelled. This cannot be undone.`,
+    ru: (contact: string) =>
+      `Аккаунт ${contact} и его объявления будут удалены, неподписанные сделки отменены. Восстановить их не получится.`,
   },
   deleted: { en: 'Your account has been deleted', ru: 'Аккаунт удалён' },
   deleteForGood: { en: 'Delete for good', ru: 'Удалить навсегда' },

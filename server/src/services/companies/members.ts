@@ -37,6 +37,7 @@ export async function listMembers(db: Database, companyId: string): Promise<Memb
       'userId',
       'name',
       'email',
+      'phone',
       'role',
       'joinedAt',
       sql<boolean>`suspended_reason is not null`.as('isSuspended'),

@@ -18,7 +18,7 @@ interface Person {
 export type ListedDeal = DealRow & { seeker: Person; owner: Person; curator: Person | null; unreadCount: number };
 
 const person = (column: string): string => `(
-  select json_build_object('name', name, 'phone', nullif(phone, ''), 'email', nullif(email, ''))
+  select json_build_object('name', name, 'phone', nullif(phone, ''), 'email', email)
   from users where users.id = deals.${column})`;
 
 /** Deals with their people, and with what this actor has not read. The caller settles who may see them. */

@@ -28,7 +28,7 @@ export async function closeAccount(work: Work, id: string): Promise<void> {
   await tx
     .updateTable('users')
     .set({
-      email: '',
+      email: null,
       name: '',
       phone: '',
       consentAt: null,

@@ -4,6 +4,7 @@ import { chevronForward } from 'ionicons/icons';
 import { MOST_COUNTED, type AccountSummary } from '#shared/desk/account';
 import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe } from '../../../shared/language/pipes';
+import { contactOf } from '../../../utils/format-phone';
 import { accountTexts } from './account-texts';
 
 @Component({
@@ -11,8 +12,8 @@ import { accountTexts } from './account-texts';
   template: `
     <button type="button" class="list-row" (click)="opened.emit(account().id)">
       <span class="lines grow">
-        <b class="truncate">{{ account().name || account().email }}</b>
-        <span class="small truncate">{{ account().email }}</span>
+        <b class="truncate">{{ account().name || contact() }}</b>
+        <span class="small truncate">{{ contact() }}</span>
         <span class="muted small">{{ t().standing(account().createdAt | date: 'dayYear', published()) }}</span>
       </span>
       @if (account().suspendedReason !== null) {
@@ -38,6 +39,7 @@ export class AccountRow {
 
   protected readonly t = injectTexts(accountTexts);
   protected readonly chevron = chevronForward;
+  protected readonly contact = computed(() => contactOf(this.account()));
   protected readonly published = computed(() => {
     const { publishedCount } = this.account();
     return publishedCount < MOST_COUNTED ? String(publishedCount) : `${MOST_COUNTED}+`;

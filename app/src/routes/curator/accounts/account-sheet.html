@@ -10,9 +10,11 @@
         <p class="card danger user-text">{{ t().suspended }}: {{ reason }}</p>
       }
       <div>
-        <div class="row">
-          <span>{{ t().email }}</span><a class="link" [href]="'mailto:' + account.email">{{ account.email }}</a>
-        </div>
+        @if (account.email; as email) {
+          <div class="row">
+            <span>{{ t().email }}</span><a class="link" [href]="'mailto:' + email">{{ email }}</a>
+          </div>
+        }
         @if (account.phone; as phone) {
           <div class="row">
             <span>{{ t().phone }}</span><a class="link" [href]="'tel:' + phone">{{ formatPhone(phone) }}</a>

@@ -11,7 +11,7 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
 import { ReadState } from '../../../shared/states/read-state';
-import { formatPhone } from '../../../utils/format-phone';
+import { contactOf, formatPhone } from '../../../utils/format-phone';
 import { accountTexts } from './account-texts';
 
 /** An account and the measures that a curator can take. It is open while it has an id. */
@@ -52,9 +52,10 @@ export class AccountSheet {
     return this.t()[`did_${action}`];
   }
 
-  protected async suspend({ id, email }: Account): Promise<void> {
+  protected async suspend(account: Account): Promise<void> {
+    const { id } = account;
     const { suspendTitle: title, suspendMessage, reason: label, suspend: confirm } = this.t();
-    const message = `${email}\n${suspendMessage}`;
+    const message = `${contactOf(account)}\n${suspendMessage}`;
     const question = { subject: `suspend ${id}`, title, message, label, confirm, danger: true, ...SUSPENSION_REASON };
     await this.dialogs.withReason(question, (reason, options) =>
       this.take('suspend', () => this.api.call(deskApi.suspend, { params: { id }, body: { reason } }), options),
@@ -68,9 +69,9 @@ export class AccountSheet {
   }
 
   protected async endSignIns(account: Account): Promise<void> {
-    const { id, email: message } = account;
+    const { id } = account;
     const { endSignInsTitle: title, endSignIns: confirm } = this.t();
-    if (!(await this.dialogs.confirm({ title, message, confirm }))) return;
+    if (!(await this.dialogs.confirm({ title, message: contactOf(account), confirm }))) return;
     await this.take('end_sign_ins', () => this.api.call(deskApi.endSignIns, { params: { id } }), {
       retry: () => this.endSignIns(account),
     });

@@ -8,8 +8,8 @@ export type SignInMethod = 'email';
 export interface AccountsTables {
   users: {
     id: Generated<string>;
-    /** Like `phone`, a contact that may be empty. Only an identity opens the account. */
-    email: Generated<string>;
+    /** Like `phone`, a contact. Only an identity opens the account. */
+    email: string | null;
     name: Generated<string>;
     phone: Generated<string>;
     language: Language;
