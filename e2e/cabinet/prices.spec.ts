@@ -71,6 +71,7 @@ test('an agency cuts 59 prices, and a curator clears them in four clicks with no
     expect(after.filter((price, place) => Math.abs(price / before[place]! - 0.97) < 0.001)).toHaveLength(59);
     expect(after).toHaveLength(60);
 
+    await expect(desk.locator('tbody tr')).toHaveCount(1);
     await expect(desk.locator('tbody tr')).toContainText(['It looks like the price of one m²']);
     await desk.getByRole('checkbox', { name: 'Select Офис 2' }).click();
     await screenshot(desk, 'desk-prices-flagged');

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, Injector, signal } from '@angular/core';
 import { Mutex } from 'async-mutex';
 import { favouritesApi, type Favourite } from '#shared/favourites/favourites-api';
 import type { ListingCard } from '#shared/listings/listing';
@@ -19,6 +19,7 @@ const texts = { removed: { en: 'Removed from Favourites', ru: 'Убрано из
 @Injectable({ providedIn: 'root' })
 export class Favourites implements FavouriteMarks {
   private readonly api = inject(Api);
+  private readonly injector = inject(Injector);
   private readonly session = inject(Session);
   private readonly t = injectTexts(texts);
   private readonly saving = injectWrite();
@@ -59,6 +60,11 @@ export class Favourites implements FavouriteMarks {
     this.unconfirmed.update((taps) => [...taps, tap]);
     await this.queue.runExclusive(() => (isSaved ? this.add(listingId) : this.remove(listingId)));
     this.unconfirmed.update((taps) => taps.filter((other) => other !== tap));
+  }
+
+  async file(listingId: string): Promise<void> {
+    const { ShortlistFiling } = await import('./shortlist-filing');
+    await this.injector.get(ShortlistFiling).open(listingId);
   }
 
   private async add(listingId: string): Promise<void> {

@@ -1,4 +1,7 @@
 <kv-page [heading]="t().title" width="wide" [endless]="isChoosing()" [refresh]="reload">
+  @if (session.userId() && !isChoosing()) {
+    <a slot="actions" class="btn plain small" routerLink="/shortlists">{{ t().shortlists }}</a>
+  }
   @if (availableIds().length > 1 || isChoosing()) {
     <button slot="actions" type="button" class="btn plain small" (click)="toggleChoosing()">
       {{ isChoosing() ? t().cancel : t().compare }}

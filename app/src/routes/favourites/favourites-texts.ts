@@ -19,6 +19,7 @@ export const favouritesTexts = {
   },
   askRemove: { en: 'Remove from Favourites?', ru: 'Убрать из избранного?' },
   remove: { en: 'Remove', ru: 'Удалить' },
+  shortlists: { en: 'Shortlists', ru: 'Подборки' },
   compare: { en: 'Compare', ru: 'Сравнить' },
   cancel: { en: 'Cancel', ru: 'Отмена' },
   choose: { en: 'Add to comparison', ru: 'Добавить к сравнению' },

@@ -51,6 +51,9 @@
                 {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
                 {{ t().confirmed }} {{ listing.confirmedAt ?? listing.createdAt | date: 'dayYear' }}
               </p>
+              <a class="btn plain small" routerLink="print">
+                <ion-icon aria-hidden="true" [icon]="icons.printOutline" />{{ t().print }}
+              </a>
               @if (!isOwn()) {
                 <button type="button" class="btn plain small" (click)="isReporting.set(true)">
                   <ion-icon aria-hidden="true" [icon]="icons.flagOutline" />{{ t().report }}
@@ -61,7 +64,7 @@
               }
             </footer>
             @defer (on viewport; prefetch on idle) {
-              <kv-nearby-listings [listing]="listing" />
+              <kv-nearby-listings class="screen-only" [listing]="listing" />
             } @placeholder {
               <div></div>
             }

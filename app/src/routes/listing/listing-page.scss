@@ -84,3 +84,18 @@ footer {
   width: min(100%, 28rem);
   margin-inline: auto;
 }
+
+@media print {
+  .layout,
+  .particulars {
+    display: block;
+  }
+
+  .pictures {
+    margin: 0;
+  }
+
+  .summary {
+    margin-inline: 0;
+  }
+}

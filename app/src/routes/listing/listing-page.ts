@@ -1,7 +1,7 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { eyeOffOutline, flagOutline, shareOutline } from 'ionicons/icons';
+import { eyeOffOutline, flagOutline, printOutline, shareOutline } from 'ionicons/icons';
 import { investmentApi } from '#shared/investment/investment-api';
 import type { Listing } from '#shared/listings/listing';
 import { listingName, listingSummary } from '#shared/listings/listing-texts';
@@ -66,7 +66,7 @@ export class ListingPage {
   readonly id = input.required<string>();
 
   protected readonly t = injectTexts({ ...listingTexts, retry: commonTexts.retry });
-  protected readonly icons = { eyeOffOutline, flagOutline, shareOutline };
+  protected readonly icons = { eyeOffOutline, flagOutline, printOutline, shareOutline };
   protected readonly isWide = injectIsWide();
   protected readonly source = injectListing(this.id);
   protected readonly listing = this.source.listing;

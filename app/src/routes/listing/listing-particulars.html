@@ -25,7 +25,7 @@
       <kv-neighbours-card [listing]="shown" [buildingId]="buildingId" />
     }
   }
-  <kv-suitability-card [facts]="shown" />
+  <kv-suitability-card class="screen-only" [facts]="shown" />
 }
 @if (step() >= 4) {
   @if (shown.floorPlan; as plan) {

@@ -3,6 +3,7 @@ import { countRu } from '#shared/language/plural';
 
 export const listingTexts = {
   premises: { en: 'Listing', ru: 'Объявление' },
+  print: { en: 'Print version', ru: 'Версия для печати' },
   share: { en: 'Share', ru: 'Поделиться' },
   sample: { en: 'Sample', ru: 'Пример' },
   marketPosition: {

@@ -17,8 +17,8 @@ export const privacyTexts = {
   },
   goes: { en: 'What goes', ru: 'Что удалится' },
   whatGoes: {
-    en: 'Your name, phone and e-mail; listings, photos and documents; favourites, searches and scenarios. Unsigned deals are cancelled, and your messages in them are removed.',
-    ru: 'Имя, телефон и почта; объявления, фотографии и документы; избранное, поиски и расчёты. Неподписанные сделки отменятся, а ваши сообщения в них удалятся.',
+    en: 'Your name, phone and e-mail; listings, photos and documents; favourites, searches, scenarios and your notes in shortlists. Unsigned deals are cancelled, and your messages in them are removed.',
+    ru: 'Имя, телефон и почта; объявления, фотографии и документы; избранное, поиски, расчёты и ваши заметки в подборках. Неподписанные сделки отменятся, а ваши сообщения в них удалятся.',
   },
   stays: { en: 'What stays', ru: 'Что останется' },
   whatStays: {

@@ -1,4 +1,4 @@
-import { inject, Injectable, Injector } from '@angular/core';
+import { inject, Injectable, Injector, type Type } from '@angular/core';
 import { Dialog } from '@capacitor/dialog';
 import { ModalController } from '@ionic/angular/modal-controller';
 import { commonTexts } from '../../shared/language/common-texts';
@@ -60,14 +60,24 @@ export class Dialogs {
     return reply;
   }
 
-  private async ask(question: Question | ReasonQuestion, keeper?: ReasonKeeper): Promise<boolean> {
+  private ask(question: Question | ReasonQuestion, keeper?: ReasonKeeper): Promise<boolean> {
+    // A stray tap beside the sheet must not lose a typed reason.
+    return this.show(QuestionSheet, { question, keeper }, question.title, { backdropDismiss: !('label' in question) });
+  }
+
+  /** Shows a sheet that belongs to no screen. Resolves when it has closed, with whether the user went ahead. */
+  async show(
+    component: Type<unknown>,
+    inputs: object,
+    label: string,
+    { backdropDismiss = true } = {},
+  ): Promise<boolean> {
     const sheet = await this.modals.create({
-      component: QuestionSheet,
-      componentProps: { question, keeper },
+      component,
+      componentProps: { ...inputs },
       cssClass: 'sheet',
-      // A stray tap beside the sheet must not lose a typed reason.
-      backdropDismiss: !('label' in question),
-      htmlAttributes: { 'aria-label': question.title },
+      backdropDismiss,
+      htmlAttributes: { 'aria-label': label },
     });
     const dismissed = sheet.onDidDismiss<boolean>();
     await sheet.present();

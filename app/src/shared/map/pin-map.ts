@@ -1,18 +1,15 @@
-import { booleanAttribute, Component, computed, inject, input, linkedSignal, output, signal } from '@angular/core';
+import { booleanAttribute, Component, computed, input, linkedSignal, output, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { location } from 'ionicons/icons';
-import { distanceKm, isInBox, type Point } from '#shared/search/geometry';
+import { distanceKm, type Point } from '#shared/search/geometry';
 import { commonTexts } from '../language/common-texts';
 import { injectTexts } from '../language/current-language';
 import { boxAroundCircle, samePoint, WHOLE_COUNTRY, type Camera } from './camera';
 import { GeoMap } from './geo-map';
 import { MapMarker } from './map-marker';
 import { MapRings } from './map-rings';
-import { MapSettings } from './map-settings';
 import { mapTexts } from './map-texts';
-import { OpenFreeMap } from './open-free-map';
-
-const ZOOM = { street: 15.6, town: 11 };
+import { injectPinZoom } from './pin-zoom';
 
 /** Places of one kind around the pin, with circles that show how far they are. */
 export interface PinNeighbours {
@@ -47,14 +44,8 @@ export class PinMap {
   protected readonly pinIcon = location;
   protected readonly hasFailed = signal(false);
   private readonly pin = computed(() => this.point(), { equal: samePoint });
-  private readonly config = inject(MapSettings).config;
-  private readonly openFreeMap = inject(OpenFreeMap);
-  private readonly zoom = computed(() => {
-    const [pin, { mapboxToken, mapStyleUrl, streetMap } = {}] = [this.pin(), this.config()];
-    const isInLoadedCity = pin && streetMap?.boxes.some((box) => isInBox(pin, box));
-    const hasStreets = !!(mapboxToken ?? mapStyleUrl) || this.openFreeMap.isOn() || isInLoadedCity;
-    return hasStreets && !this.approximate() ? ZOOM.street : ZOOM.town;
-  });
+  private readonly zoomAt = injectPinZoom();
+  private readonly zoom = computed(() => this.zoomAt(this.pin(), this.approximate()));
   private placedHere: Point | null = null;
 
   /** The map follows a new point, but stays still under the finger that placed it. */

@@ -109,6 +109,8 @@
   }
 
   kv-favourite-button {
+    --direction: column;
+
     position: absolute;
     z-index: 2;
     top: 6px;
@@ -145,6 +147,10 @@
     }
 
     .prices {
+      padding-right: 28px;
+    }
+
+    &:has(.file) :is(.summary, .facts) {
       padding-right: 28px;
     }
 

@@ -10,3 +10,4 @@
 @use 'listing-card';
 @use 'search-intro';
 @use 'overlays';
+@use 'print';

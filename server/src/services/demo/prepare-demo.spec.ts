@@ -34,6 +34,7 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
     expect(filter.q, q).toBeUndefined();
     expect((await guest.call(searchApi.list, { query: filter })).total, q).toBeGreaterThan(0);
   }
+  expect(await services.db.selectFrom('shortlistItems').select('status').distinct().execute()).toHaveLength(5);
   expect(listings.every(({ isSample }) => isSample)).toBe(true);
 
   for (const { id, sha256 } of await services.db

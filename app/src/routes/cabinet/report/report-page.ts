@@ -1,4 +1,4 @@
-import { Component, computed, inject, input, ViewEncapsulation } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { listingHeadline } from '#shared/listings/headline';
@@ -20,11 +20,10 @@ import { reportTexts } from './report-texts';
 /** More would not fit on the page. */
 const MOST_PRICES = 5;
 
-/** One sheet of A4 about one listing. Its styles are not scoped, since printing has to hide the app's frame. */
+/** One sheet of A4 about one listing. */
 @Component({
   selector: 'kv-owner-report',
   imports: [RouterLink, Page, Photo, ReadState, StatusChip, DatePipe, MoneyPipe, NumberPipe, PricePipe, PricePerM2Pipe],
-  encapsulation: ViewEncapsulation.None,
   templateUrl: './report-page.html',
   styleUrl: './report-page.scss',
 })

@@ -1,10 +1,11 @@
 import type { Texts } from '#shared/language/language';
 import { countEn, countRu } from '#shared/language/plural';
+import { printTexts } from '../../../shared/print/print-texts';
 import { cabinetTexts } from '../cabinet-texts';
 
 export const reportTexts = {
   heading: cabinetTexts.ownerReport,
-  print: { en: 'Print or save as PDF', ru: 'Напечатать или сохранить в PDF' },
+  print: printTexts.print,
   untitled: cabinetTexts.untitled,
   published: {
     en: (day: string) => `First published on ${day}`,

@@ -2,17 +2,6 @@ import type { Texts } from '#shared/language/language';
 
 export const cardTexts = {
   realPrice: { en: 'The real price', ru: 'Полная стоимость' },
-  price: { en: 'Price', ru: 'Цена' },
-  monthlyRent: { en: 'Monthly rent', ru: 'Аренда в месяц' },
-  vatOnTop: {
-    en: (percent: number) => `VAT, ${percent}% on top`,
-    ru: (percent: number) => `НДС ${percent}\u00a0% сверху`,
-  },
-  allInMonthly: { en: 'All-in, a month', ru: 'Всего в месяц' },
-  cashToMoveIn: { en: 'Cash to move in', ru: 'Нужно для въезда' },
-  cashToBuy: { en: 'Cash to buy', ru: 'Всего за покупку' },
-  cashParts: { en: 'first month, deposit, commission', ru: 'первый месяц, обеспечительный платёж и комиссия' },
-  from: { en: 'from', ru: 'от' },
   unstatedCosts: {
     en: 'Costs that are not stated are not counted. Ask about them in the deal.',
     ru: 'Неуказанные платежи не учтены. Уточните их в сделке.',

@@ -1,6 +1,5 @@
 import { Component, computed, input } from '@angular/core';
-import { formatFact } from '#shared/listings/fact-format';
-import { factLabels } from '#shared/listings/fact-texts';
+import { factLines } from '#shared/listings/cost-lines';
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { injectLanguage } from '../../../shared/language/current-language';
 
@@ -22,12 +21,5 @@ export class FactRows {
   readonly facts = input.required<ListingFacts>();
 
   private readonly language = injectLanguage();
-  protected readonly rows = computed(() =>
-    this.names()
-      .filter((name) => this.facts()[name] !== null)
-      .map((name) => ({
-        label: factLabels[name][this.language()],
-        value: formatFact(name, this.facts(), this.language()),
-      })),
-  );
+  protected readonly rows = computed(() => factLines(this.names(), this.facts(), this.language()));
 }

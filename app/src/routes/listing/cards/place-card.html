@@ -27,7 +27,7 @@
   </ul>
 }
 @if (point(); as point) {
-  <div class="map" [class.tall]="around()">
+  <div class="map screen-only" [class.tall]="around()">
     @defer (on viewport) {
       <kv-pin-map
         [point]="point"

@@ -28,7 +28,7 @@ const LONGEST_COUNT = 9999;
       </button>
     </kv-map-marker>
   `,
-  styleUrl: './map-mark.scss',
+  styleUrl: '../../../shared/map/map-mark.scss',
   imports: [MapMarker],
 })
 export class MapMark {

@@ -1,5 +1,6 @@
 // The button is the thumb's 44 px; the span is what shows. Like the map's own labels, marks keep their size.
-button {
+.price-mark,
+.cluster-mark {
   display: grid;
   place-items: center;
   min-width: 44px;
