@@ -2,7 +2,6 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { Refusal } from '#shared/http/refusal';
 import type { Text } from '#shared/language/language';
 import type { PriceRequest } from '#shared/price-requests/price-request';
-import type { PriceTerms } from '#shared/price-requests/price-terms';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
@@ -30,12 +29,6 @@ export function waitingRequests(db: Database): SelectQueryBuilder<Tables, 'price
     .where('priceRequests.status', '=', sql.lit('waiting' as const))
     .where('listings.status', '=', 'published');
 }
-
-/** For a query on `listings`: the terms that wait for a curator, or null. */
-export const WAITING_TERMS = sql<PriceTerms | null>`(
-  select terms from price_requests
-  where price_requests.listing_id = listings.id and price_requests.revision = listings.revision
-    and price_requests.status = 'waiting' and listings.status = 'published')`;
 
 /** By listing. Requests are written under their listing's lock. */
 export async function latestRequests(db: Database, listingIds: string[]): Promise<Map<string, PriceRequestRow>> {
