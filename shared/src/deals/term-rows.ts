@@ -1,7 +1,7 @@
 import { translate, type Language } from '../language/language.ts';
 import { formatArea, formatMoney } from '../language/numbers.ts';
 import { leaseCost } from '../leases/rent-schedule.ts';
-import { formatDay } from '../listings/fact-format.ts';
+import { formatDay } from '../time/moscow.ts';
 import type { ListingFacts } from '../listings/listing-facts.ts';
 import { formatPrice } from '../listings/listing-texts.ts';
 import { factsOfPart } from '../listings/part-facts.ts';
