@@ -70,7 +70,15 @@ export async function ownerDevice(world: World, shrink = async (file: File): Pro
   const app = await openApp([
     { provide: DeviceFiles, useValue: files },
     { provide: Api, useValue: api },
-    { provide: Session, useValue: { userId: signal('owner'), isReady: signal(true), requireUser: async () => true } },
+    {
+      provide: Session,
+      useValue: {
+        userId: signal('owner'),
+        isReady: signal(true),
+        memberships: signal([]),
+        requireUser: async () => true,
+      },
+    },
     { provide: Connectivity, useValue: { online, restored: NEVER } },
     { provide: AppLifecycle, useValue: { resumed: NEVER } },
     { provide: LiveUpdates, useValue: { on: () => NEVER } },

@@ -1,5 +1,6 @@
 import type { Language, Text } from '../language/language.ts';
 import { formatArea } from '../language/numbers.ts';
+import { offererNames } from '../listings/listing-texts.ts';
 import type { Purpose } from './appointment.ts';
 import type { ItemName } from './checklist.ts';
 import type { Author } from './deal-message.ts';
@@ -27,14 +28,21 @@ const seekerNames: Record<Deal['kind'], Text> = {
   rent: { en: 'Tenant', ru: 'Арендатор' },
 };
 
-export function partyName(party: Party, kind: Deal['kind']): Text {
+type Offerer = Deal['listing']['offeredBy'];
+
+export function partyName(party: Party, kind: Deal['kind'], offeredBy?: Offerer): Text {
   if (party === 'seeker') return seekerNames[kind];
-  return party === 'owner' ? { en: 'Owner', ru: 'Собственник' } : { en: 'Curator', ru: 'Куратор' };
+  return party === 'owner' ? offererNames[offeredBy ?? 'owner'] : { en: 'Curator', ru: 'Куратор' };
 }
 
-/** A deal has one person on each side, but any curator may act in it. */
-export function authorOf({ authorParty, authorName }: Author, kind: Deal['kind'], language: Language): string {
-  const party = partyName(authorParty ?? 'curator', kind)[language];
+/** Any curator may act in a deal, and so may several members of a company. */
+export function authorOf(
+  { authorParty, authorName }: Author,
+  kind: Deal['kind'],
+  language: Language,
+  offeredBy?: Offerer,
+): string {
+  const party = partyName(authorParty ?? 'curator', kind, offeredBy)[language];
   return authorName && authorName !== party ? `${party} (${authorName})` : party;
 }
 

@@ -48,6 +48,7 @@ const PART_TAKEN: Text = { en: 'Part of the premises has been taken', ru: 'Ча�
 const STANDING_IN: Text = { en: ' on behalf of those who had not answered', ru: ' за тех, кто не ответил' };
 
 interface Reader {
+  offeredBy?: Deal['listing']['offeredBy'];
   kind: Deal['kind'];
   language: Language;
   formatTime: (instant: string) => string;
@@ -62,7 +63,7 @@ function particulars(event: DealEvent, { kind, language, formatTime }: Reader): 
 
 /** A system line in words, without the reason or comment that came with it. */
 export function describeEvent(event: DealEvent, author: Author, reader: Reader): string {
-  const { kind, language, formatTime } = reader;
+  const { kind, offeredBy, language, formatTime } = reader;
   if (event.type === 'stage' && event.cause) return `${CANCELLED[language]}. ${causeNames[event.cause][language]}`;
   if (event.type === 'area_reduced') return `${PART_TAKEN[language]}. ${restLine(event.areaM2, language)}`;
 
@@ -71,7 +72,7 @@ export function describeEvent(event: DealEvent, author: Author, reader: Reader):
   const deed = (callingOff ?? deeds[event.type === 'stage' ? event.stage : event.type])[language];
   const standsIn =
     author.authorParty === 'curator' && ['appointment_accepted', 'viewing_accepted'].includes(event.type);
-  const opening = `${authorOf(author, kind, language)} ${deed}${standsIn ? STANDING_IN[language] : ''}`;
+  const opening = `${authorOf(author, kind, language, offeredBy)} ${deed}${standsIn ? STANDING_IN[language] : ''}`;
   const sentence = [opening, particulars(event, reader)].filter(Boolean).join(': ');
   if (!calledOff || callingOff) return sentence;
   const purpose = event.type === 'viewing_proposed' ? 'viewing' : 'signing';

@@ -14,6 +14,7 @@ import {
   formatPricePerM2,
   FROM,
   listingSummary,
+  offererNames,
 } from './listing-texts.ts';
 import type { ListingCard } from './listing.ts';
 import { isDivisible } from './parts.ts';
@@ -52,6 +53,8 @@ export interface CardLines {
   place: string;
   distance: string;
   note: { tone: 'waiting' | 'action'; text: string } | null;
+  /** Empty unless the listing says. */
+  offerer: string;
   sample: string;
 }
 
@@ -134,6 +137,7 @@ export function cardLines(card: SearchCard, language: Language): CardLines {
     metro: card.metroStation ? t.metro(card.metroStation) : '',
     place: placeOf(card),
     distance: card.distanceKm === undefined ? '' : t.distance(card.distanceKm),
+    offerer: card.offeredBy ? offererNames[card.offeredBy][language] : '',
     ...noteAndFacts(card, language),
     sample: card.isSample ? t.sample : '',
     ...(isDivisible(card) && partLines(card, language)),

@@ -2,18 +2,9 @@ import type { Language, Text } from '../language/language.ts';
 import { formatMoney, formatNumber } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
 import { formatDay } from '../time/moscow.ts';
-import {
-  conditionNames,
-  factUnits,
-  NO,
-  NOT_STATED,
-  offererNames,
-  pointSourceNames,
-  vatNames,
-  YES,
-} from './fact-texts.ts';
+import { conditionNames, factUnits, NO, NOT_STATED, pointSourceNames, vatNames, YES } from './fact-texts.ts';
 import type { FactName, ListingFacts } from './listing-facts.ts';
-import { dealKindNames, formatPrice, typeNames } from './listing-texts.ts';
+import { dealKindNames, formatPrice, offererNames, typeNames } from './listing-texts.ts';
 
 type Stated<Name extends FactName> = NonNullable<ListingFacts[Name]>;
 type Facts = Partial<ListingFacts> & { buildingName?: string | null };

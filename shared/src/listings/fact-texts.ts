@@ -90,11 +90,6 @@ export const conditionNames: NamesOf<'condition'> = {
   furnished: { en: 'Furnished', ru: 'С отделкой и мебелью' },
 };
 
-export const offererNames: NamesOf<'offeredBy'> = {
-  owner: { en: 'Owner', ru: 'Собственник' },
-  agent: { en: 'Agent', ru: 'Агент' },
-};
-
 export const pointSourceNames: NamesOf<'pointSource'> = {
   address: { en: 'Found by address', ru: 'Найдена по адресу' },
   town: { en: 'Approximate: the town centre', ru: 'Приблизительно: центр города' },

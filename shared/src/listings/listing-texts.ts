@@ -13,6 +13,11 @@ export const typeNames: Record<PropertyType, Text> = {
   other: { en: 'Other', ru: 'Другое' },
 };
 
+export const offererNames: Record<'owner' | 'agent', Text> = {
+  owner: { en: 'Owner', ru: 'Собственник' },
+  agent: { en: 'Agent', ru: 'Агент' },
+};
+
 export const dealKindNames: Record<DealKind, Text> = {
   sale: { en: 'Sale', ru: 'Продажа' },
   rent: { en: 'Rent', ru: 'Аренда' },

@@ -65,6 +65,7 @@ export const ListingCard = Listing.pick({
   // Optional, since a card that a device kept may be older than these.
   ...Listing.pick({
     checks: true,
+    offeredBy: true,
     buildingClass: true,
     ceilingM: true,
     powerKw: true,

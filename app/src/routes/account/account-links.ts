@@ -9,6 +9,7 @@ import {
   cloudUploadOutline,
   lockClosedOutline,
   notificationsOutline,
+  peopleOutline,
 } from 'ionicons/icons';
 import { Session } from '../../services/session/session';
 import { Site } from '../../services/site';
@@ -21,6 +22,7 @@ const SCREENS = [
   { name: 'scenarios', icon: calculatorOutline, path: '/scenarios' },
   { name: 'buildings', icon: businessOutline, path: '/buildings' },
   { name: 'import', icon: cloudUploadOutline, path: '/import' },
+  { name: 'team', icon: peopleOutline, path: '/team' },
   { name: 'notifications', icon: notificationsOutline, path: '/inbox/settings' },
   { name: 'privacy', icon: lockClosedOutline, path: '/privacy' },
 ] as const;
@@ -35,7 +37,7 @@ const SCREENS = [
       @for (link of screens(); track link.name) {
         <a class="list-row" [routerLink]="link.path">
           <ion-icon aria-hidden="true" [icon]="link.icon" />
-          <span class="grow">{{ t()[link.name] }}</span>
+          <span class="grow">{{ (link.name === 'team' && companies()) || t()[link.name] }}</span>
           <ion-icon aria-hidden="true" [icon]="icons.chevronForward" />
         </a>
       }
@@ -49,5 +51,11 @@ export class AccountLinks {
   protected readonly site = inject(Site).config;
   protected readonly t = injectTexts(accountTexts);
   protected readonly icons = { chevronForward };
+  protected readonly companies = computed(() =>
+    this.session
+      .memberships()
+      .map(({ name }) => name)
+      .join(', '),
+  );
   protected readonly screens = computed(() => SCREENS.filter(({ name }) => this.session.user() ?? name === 'privacy'));
 }

@@ -31,6 +31,7 @@ export const accountTexts = {
   buildings: { en: 'My buildings', ru: 'Мои здания' },
   scenarios: { en: 'Saved scenarios', ru: 'Мои расчёты' },
   import: { en: 'Import listings', ru: 'Загрузка объявлений из файла' },
+  team: { en: 'For agencies', ru: 'Для агентств' },
   notifications: { en: 'E-mail settings', ru: 'Настройка писем' },
   privacy: { en: 'Privacy and security', ru: 'Данные и безопасность' },
   settings: { en: 'Settings', ru: 'Настройки' },

@@ -25,6 +25,8 @@ const PAGE_SIZE = 40;
 
 type Ordering = Required<Pick<MyListingsQuery, 'sort' | 'order'>>;
 
+export type Scope = Pick<MyListingsQuery, 'companyId' | 'ownerId' | 'isPrivate'>;
+
 /** The filtered list, what is ticked in it, and what is done to those. */
 @Injectable()
 export class CabinetList {
@@ -37,9 +39,10 @@ export class CabinetList {
 
   readonly words = signal('');
   readonly status = signal<ListingStatus | undefined>(undefined);
+  readonly scope = signal<Scope>({});
   private readonly q = afterTyping(this.words);
   readonly ordering = signal<Ordering>({ sort: 'updatedAt', order: 'desc' });
-  readonly filter = computed(() => ({ q: this.q(), status: this.status() }));
+  readonly filter = computed(() => ({ q: this.q(), status: this.status(), ...this.scope() }));
   readonly read = injectPagedRead(
     (cursor) =>
       this.api

@@ -18,6 +18,9 @@
       [attr.aria-label]="t().search"
       (input)="list.words.set(words.value)"
     />
+    @if (team.isMember()) {
+      <kv-scope-picker />
+    }
     <div class="pills" role="group" [attr.aria-label]="t().status">
       <button class="pill" [attr.aria-pressed]="!list.status()" (click)="list.status.set(undefined)">
         {{ t().all }} · {{ list.allCount() | number }}
@@ -63,10 +66,14 @@
           [ticked]="list.selected().has(listing.id)"
           (toggled)="list.toggle(listing)"
         >
+          @if (team.isMember()) {
+            <span class="muted small truncate">{{ team.responsibleFor(listing) }}</span>
+          }
           <kv-listing-figures [listing]="listing" />
           <button
             slot="end"
             class="icon-btn"
+            [style.visibility]="mayManage(listing) ? null : 'hidden'"
             [attr.aria-label]="t().more + ' ' + listing.title"
             (click)="opened.set(listing)"
           >

@@ -7,7 +7,7 @@ import type { Observable } from 'rxjs';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { statusNames } from '#shared/listings/listing-texts';
-import { LISTING_STATUSES } from '#shared/listings/listing-workflow';
+import { LISTING_STATUSES, mayManage } from '#shared/listings/listing-workflow';
 import { Downloads } from '../../services/api/downloads';
 import { injectWrite } from '../../services/api/write';
 import { injectTexts } from '../../shared/language/current-language';
@@ -18,11 +18,13 @@ import { EmptyState } from '../../shared/states/empty-state';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
 import { RefusedList } from '../../shared/states/refused-list';
+import { CabinetCompany } from './cabinet-company';
 import { CabinetList } from './cabinet-list';
 import { CabinetTable } from './cabinet-table';
 import { cabinetTexts } from './cabinet-texts';
 import { ListingFigures } from './listing-figures';
 import { ListingSheet } from './listing-sheet';
+import { ScopePicker } from './scope-picker';
 
 @Component({
   selector: 'kv-cabinet-listings',
@@ -38,6 +40,7 @@ import { ListingSheet } from './listing-sheet';
     TickedListing,
     ListingFigures,
     ListingSheet,
+    ScopePicker,
     NumberPipe,
     TextPipe,
   ],
@@ -48,6 +51,8 @@ import { ListingSheet } from './listing-sheet';
 export class CabinetListings {
   private readonly downloads = inject(Downloads);
   protected readonly list = inject(CabinetList);
+  protected readonly team = inject(CabinetCompany);
+  protected readonly mayManage = mayManage;
   protected readonly t = injectTexts(cabinetTexts);
   protected readonly saving = injectWrite();
   protected readonly opened = signal<MyListing | undefined>(undefined);
@@ -60,11 +65,17 @@ export class CabinetListings {
       ({ status, count }) => count > 0 || status === this.list.status(),
     ),
   );
-  protected readonly isFiltered = computed(() => !!(this.list.words() || this.list.filter().q) || !!this.list.status());
+  protected readonly isFiltered = computed(
+    () =>
+      !!(this.list.words() || this.list.filter().q) ||
+      !!this.list.status() ||
+      Object.keys(this.list.scope()).length > 0,
+  );
 
   protected showAll(): void {
     this.list.words.set('');
     this.list.status.set(undefined);
+    this.list.scope.set({});
   }
 
   /** What is ticked, or else all that the filter shows. */

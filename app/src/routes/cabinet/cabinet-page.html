@@ -36,6 +36,16 @@
       {{ t().changePrices }} · {{ repriceable().length | number }}
     </button>
   }
+  @if (isChoosing && team.assignable().length > 0) {
+    <button slot="bar" class="btn" [disabled]="list.write.disabled()" (click)="team.assign(team.assignable())">
+      {{ team.t().assign }} · {{ team.assignable().length | number }}
+    </button>
+  }
+  @if (isChoosing && team.movable().length > 0) {
+    <button slot="bar" class="btn" [disabled]="list.write.disabled()" (click)="team.moveIn(team.movable())">
+      {{ team.t().moveIn }} · {{ team.movable().length | number }}
+    </button>
+  }
   @for (offer of isChoosing ? list.offers() : []; track offer.action) {
     <button
       slot="bar"

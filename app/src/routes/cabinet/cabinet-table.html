@@ -36,6 +36,9 @@
           </button>
         </th>
       }
+      @if (team.isMember()) {
+        <th scope="col" class="responsible">{{ team.t().responsible }}</th>
+      }
       <td class="more"></td>
     </tr>
   </thead>
@@ -50,7 +53,7 @@
         </td>
         <th scope="row">
           @let todo = todoOf(listing);
-          <a class="truncate" [routerLink]="screens.submission(listing.id)" [title]="todo ?? listing.address">
+          <a class="truncate" [routerLink]="screenOfMine(listing)" [title]="todo ?? listing.address">
             <b>{{ listing.title || t().untitled }}</b>&ngsp;
             <span class="small" [class]="todo ? 'text-waiting' : 'muted'">{{ todo ?? listing.address }}</span>
           </a>
@@ -63,10 +66,24 @@
         <td class="figure by-favouriteCount">{{ listing.favouriteCount | number }}</td>
         <td class="figure">{{ listing.requestCount | number }}</td>
         <td class="figure muted small by-updatedAt">{{ listing.updatedAt | date }}</td>
+        @if (team.isMember()) {
+          <td class="responsible small">
+            @if (listing.actions.includes('assign')) {
+              <button class="truncate" [disabled]="list.write.disabled()" (click)="team.assign([listing])">
+                {{ team.responsibleFor(listing) }}
+                <span class="visually-hidden">{{ team.t().assign }}: {{ listing.title }}</span>
+              </button>
+            } @else {
+              <p class="muted truncate">{{ team.responsibleFor(listing) }}</p>
+            }
+          </td>
+        }
         <td class="more">
-          <button class="icon-btn" [attr.aria-label]="t().more + ' ' + listing.title" (click)="opened.emit(listing)">
-            <ion-icon aria-hidden="true" [icon]="icons.more" />
-          </button>
+          @if (mayManage(listing)) {
+            <button class="icon-btn" [attr.aria-label]="t().more + ' ' + listing.title" (click)="opened.emit(listing)">
+              <ion-icon aria-hidden="true" [icon]="icons.more" />
+            </button>
+          }
         </td>
       </tr>
     }

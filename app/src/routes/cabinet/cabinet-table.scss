@@ -75,6 +75,24 @@ input[type='checkbox'] {
   padding-block: 1px;
 }
 
+.responsible {
+  width: 8.5rem;
+
+  button {
+    position: relative;
+    display: block;
+    width: 100%;
+    height: var(--row);
+    color: var(--kv-action);
+    text-align: left;
+    outline-offset: -2px;
+
+    &:is(:hover, :active) {
+      text-decoration: underline;
+    }
+  }
+}
+
 .more {
   width: 44px;
   padding: 0;
@@ -102,6 +120,12 @@ thead :is(.by-viewCount, .by-favouriteCount, .by-requestCount) {
 @media not all and (min-width: 1200px) {
   .by-pricePerM2,
   .by-favouriteCount {
+    display: none;
+  }
+}
+
+@media not all and (min-width: 1440px) {
+  table:has(.responsible) :is(.by-pricePerM2, .by-favouriteCount) {
     display: none;
   }
 }

@@ -3,11 +3,13 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { arrowDown, arrowUp, chatbubbleOutline, ellipsisVertical, eyeOutline, heartOutline } from 'ionicons/icons';
 import type { CabinetSort, MyListing } from '#shared/cabinet/my-listing';
-import { screens } from '#shared/site/screens';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { AreaPipe, DatePipe, MoneyPipe, NumberPipe } from '../../shared/language/pipes';
+import { screenOfMine } from '../../shared/listings/my-listing-row';
 import { StatusChip } from '../../shared/listings/status-chip';
 import { LoadMore } from '../../shared/states/load-more';
+import { CabinetCompany } from './cabinet-company';
 import { CabinetList } from './cabinet-list';
 import { cabinetTexts } from './cabinet-texts';
 import { todoOf } from './listing-figures';
@@ -46,7 +48,9 @@ export class CabinetTable {
   readonly opened = output<MyListing>();
 
   protected readonly t = injectTexts(cabinetTexts);
-  protected readonly screens = screens;
+  protected readonly team = inject(CabinetCompany);
+  protected readonly screenOfMine = screenOfMine;
+  protected readonly mayManage = mayManage;
   protected readonly icons = { asc: arrowUp, desc: arrowDown, more: ellipsisVertical };
   protected readonly columns = computed(() =>
     COLUMNS.map((column): Omit<Column, 'label'> & { name: string } => ({ ...column, name: this.t()[column.label] })),

@@ -8,6 +8,7 @@ import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
 import { OfferFields, offerTexts } from '../../shared/deals/offer-fields';
 import { createOfferForm } from '../../shared/deals/offer-form';
+import { Session } from '../../services/session/session';
 import { injectTexts } from '../../shared/language/current-language';
 import { MoneyPipe } from '../../shared/language/pipes';
 import { Sheet } from '../../shared/layout/sheet';
@@ -59,6 +60,7 @@ export class Verdict {
 
   private readonly api = inject(Api);
   private readonly router = inject(Router);
+  private readonly session = inject(Session);
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly starting = injectWrite();
   protected readonly words = injectTexts(sheetTexts);
@@ -70,6 +72,7 @@ export class Verdict {
   protected readonly offer = computed(() => {
     const listing = this.listing();
     if (listing?.status !== 'published' || listing.dealKind !== 'sale' || mayManage(listing)) return undefined;
+    if (this.session.worksAt(listing.companyId)) return undefined;
     const asking = listing.price ?? 0;
     const price = Math.min(this.limit(), asking);
     return price > 0 ? { listing, asking, price } : undefined;

@@ -1,5 +1,6 @@
 import type { Routes } from '@angular/router';
 import { AccountsPage } from './accounts/accounts-page';
+import { CompaniesPage } from './companies/companies-page';
 import { OverviewPage } from './overview/overview-page';
 import { PricesPage } from './prices/prices-page';
 import { QueuePage } from './queue/queue-page';
@@ -13,6 +14,7 @@ export const routes: Routes = [
   { path: 'sheet', component: SheetPage },
   { path: 'prices', component: PricesPage },
   { path: 'reports', component: ReportsPage },
+  { path: 'companies', component: CompaniesPage },
   { path: 'accounts', component: AccountsPage },
   { path: 'overview', component: OverviewPage },
 ];

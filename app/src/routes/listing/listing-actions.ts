@@ -6,6 +6,7 @@ import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
+import { Session } from '../../services/session/session';
 import { injectTexts } from '../../shared/language/current-language';
 import { listingTexts } from './listing-texts';
 
@@ -22,6 +23,8 @@ import { listingTexts } from './listing-texts';
       @if (listing().actions.includes('edit')) {
         <a class="btn primary" [routerLink]="[submission(), 'edit']">{{ t().edit }}</a>
       }
+    } @else if (session.worksAt(listing().companyId)) {
+      <p class="muted small">{{ t().colleagues }}</p>
     } @else if (isPublished) {
       <button type="button" class="btn primary" [disabled]="starting.disabled()" (click)="startDeal()">
         {{ t().startDeal }}
@@ -50,6 +53,7 @@ export class ListingActions {
   readonly outdated = output();
 
   protected readonly t = injectTexts(listingTexts);
+  protected readonly session = inject(Session);
   protected readonly starting = injectWrite();
   protected readonly isOwn = computed(() => mayManage(this.listing()));
   protected readonly submission = computed(() => screens.submission(this.listing().id));

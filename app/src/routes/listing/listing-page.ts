@@ -12,6 +12,7 @@ import { injectRead } from '../../services/api/read';
 import { Sharing } from '../../services/device/sharing';
 import { Favourites } from '../../services/favourites';
 import { injectListing } from '../../services/listings/listing-read';
+import { Session } from '../../services/session/session';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
@@ -61,6 +62,7 @@ export class ListingPage {
   private readonly api = inject(Api);
   private readonly sharing = inject(Sharing);
   private readonly language = injectLanguage();
+  private readonly session = inject(Session);
   private readonly favourites = inject(Favourites);
 
   readonly id = input.required<string>();
@@ -75,7 +77,9 @@ export class ListingPage {
   protected readonly isReporting = signal(false);
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');
-  protected readonly isOwn = computed(() => mayManage(this.listing()));
+  protected readonly isOwn = computed(
+    () => mayManage(this.listing()) || this.session.worksAt(this.listing()?.companyId),
+  );
   protected readonly market = injectRead(() =>
     this.isPublished() ? this.api.call(investmentApi.market, { params: { id: this.id() } }) : null,
   );

@@ -14,6 +14,7 @@
       <p class="user-text">{{ shown.description }}</p>
     </section>
   }
+  <kv-offerer-card [listing]="shown" />
   <kv-facts-card [facts]="shown" />
   @if (market(); as market) {
     <kv-market-position [similar]="market.similar" [pricePerM2]="shown.pricePerM2 ?? 0" />

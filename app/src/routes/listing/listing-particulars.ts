@@ -10,6 +10,7 @@ import { CostsCard } from './cards/costs-card';
 import { FactsCard } from './cards/facts-card';
 import { IncomeCard } from './cards/income-card';
 import { NeighboursCard } from './cards/neighbours-card';
+import { OffererCard } from './cards/offerer-card';
 import { PlaceCard } from './cards/place-card';
 import { PriceHistoryCard } from './cards/price-history-card';
 import { SuitabilityCard } from './cards/suitability-card';
@@ -25,6 +26,7 @@ import { listingTexts } from './listing-texts';
     IncomeCard,
     MarketPosition,
     NeighboursCard,
+    OffererCard,
     PlaceCard,
     PriceHistoryCard,
     SuitabilityCard,

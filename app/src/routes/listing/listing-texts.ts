@@ -17,6 +17,7 @@ export const listingTexts = {
   floorPlan: { en: 'Floor plan', ru: 'План помещения' },
 
   calculator: { en: 'Calculator', ru: 'Калькулятор' },
+  colleagues: { en: 'A colleague of yours handles this listing.', ru: 'Это объявление ведёт ваш коллега.' },
   startDeal: { en: 'Start deal', ru: 'Начать сделку' },
   dealHint: {
     en: 'It binds you to nothing. A curator checks the documents and guides you to the signing.',

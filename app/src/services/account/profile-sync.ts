@@ -9,7 +9,7 @@ import { injectRead } from '../api/read';
 import { LiveUpdates } from '../live-updates';
 import { Session } from '../session/session';
 
-/** Learns of a changed role or a suspension, and tells the server in which language to write to the user. */
+/** Learns of a changed role or membership, or a suspension, and tells the server in which language to write to the user. */
 export function syncProfile(): void {
   const api = inject(Api);
   const session = inject(Session);
@@ -17,10 +17,19 @@ export function syncProfile(): void {
   const profile = injectRead(() => (session.isReady() ? api.call(accountsApi.me) : null));
 
   // The lifting of a suspension comes with a notification.
-  const notified = inject(LiveUpdates).on('notification');
+  const live = inject(LiveUpdates);
+  const notified = live.on('notification');
   toObservable(computed(() => Boolean(profile.value()?.suspendedReason)))
     .pipe(
       switchMap((isSuspended) => (isSuspended ? notified : EMPTY)),
+      takeUntilDestroyed(),
+    )
+    .subscribe(() => void profile.reload());
+
+  // A change of membership ends the stream, and the topic fires when it opens again.
+  toObservable(computed(() => session.memberships().length > 0))
+    .pipe(
+      switchMap((isMember) => (isMember ? live.on('company') : EMPTY)),
       takeUntilDestroyed(),
     )
     .subscribe(() => void profile.reload());

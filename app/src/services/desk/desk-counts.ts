@@ -14,6 +14,6 @@ export class DeskCounts {
   readonly value = this.read.value;
 
   constructor() {
-    rereadOnChange(['listing', 'deal'], this.read.reload);
+    rereadOnChange(['listing', 'deal', 'company'], this.read.reload);
   }
 }

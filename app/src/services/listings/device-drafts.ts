@@ -25,6 +25,8 @@ export interface DeviceDraft extends DraftIdentity {
   changes: Partial<ListingFacts>;
   /** What the changed facts were in the version that the owner saw. */
   base?: Partial<ListingFacts>;
+  /** For a listing that is not made yet: null if a member of a company keeps it as their own. */
+  companyId?: string | null;
   prices?: TypedPrices;
   photos?: DraftPhoto[];
   floorPlan?: DraftPhoto[];

@@ -16,15 +16,17 @@ export class ListingSaver {
   private readonly drafts = inject(Drafts);
 
   /** Empty, so that every attempt is the same request, whatever was typed in between. */
-  async createEmptyDraft(draftId: string): Promise<Listing> {
+  async createEmptyDraft(draftId: string, companyId: string | null): Promise<Listing> {
     const earlierKey = await this.drafts.load<string>(creationKeyOf(draftId));
     const key = earlierKey ?? randomId();
     this.drafts.save(creationKeyOf(draftId), key);
     await this.drafts.settled();
-    const created = await firstValueFrom(this.api.call(listingsApi.create, { body: {} }, key));
+    // Another company makes it another request, which needs another key.
+    const body = companyId ? { companyId } : {};
+    const created = await firstValueFrom(this.api.call(listingsApi.create, { body }, key + (companyId ?? '')));
     const isFree = !earlierKey || (await this.isUntouched(created));
     this.drafts.remove(creationKeyOf(draftId));
-    return isFree ? created : this.createEmptyDraft(draftId);
+    return isFree ? created : this.createEmptyDraft(draftId, companyId);
   }
 
   /** Names the revision that the owner saw, so that a change made elsewhere is never overwritten unseen. */

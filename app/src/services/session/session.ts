@@ -28,6 +28,10 @@ export class Session {
   /** Signed in, with Profile setup done. */
   readonly isReady = computed(() => !!this.user()?.consentAt);
 
+  worksAt(companyId: string | null | undefined): boolean {
+    return this.memberships().some((each) => each.companyId === companyId);
+  }
+
   async restore(): Promise<void> {
     this.stored.set(await this.settings.read<Stored>(KEY));
   }

@@ -9,11 +9,12 @@ export function isMine(move: Move, deal: DealSummary): boolean {
   return move.party === deal.party && holdsUp(move) && !deal.actions.includes('takeOver');
 }
 
-export function waitingFor(party: Party, kind: DealSummary['kind']): Text {
+export function waitingFor(party: Party, { kind, listing }: Pick<DealSummary, 'kind' | 'listing'>): Text {
+  const owner = listing.offeredBy === 'agent' ? 'агента' : 'собственника';
   const seeker = kind === 'rent' ? 'арендатора' : 'покупателя';
   return {
-    en: `Waiting for the ${partyName(party, kind).en.toLowerCase()}`,
-    ru: `Ждём ${{ seeker, owner: 'собственника', curator: 'куратора' }[party]}`,
+    en: `Waiting for the ${partyName(party, kind, listing.offeredBy).en.toLowerCase()}`,
+    ru: `Ждём ${{ seeker, owner, curator: 'куратора' }[party]}`,
   };
 }
 
@@ -26,5 +27,5 @@ export function isOwedByBoth({ party, task }: Move, deal: DealSummary): boolean 
 export function moverOf(move: Move, deal: DealSummary): Text {
   if (!holdsUp(move)) return { en: 'Next', ru: 'Дальше' };
   if (isOwedByBoth(move, deal)) return { en: 'Waiting for both sides', ru: 'Ждём обе стороны' };
-  return isMine(move, deal) ? { en: 'Your move', ru: 'Ваш ход' } : waitingFor(move.party, deal.kind);
+  return isMine(move, deal) ? { en: 'Your move', ru: 'Ваш ход' } : waitingFor(move.party, deal);
 }

@@ -11,11 +11,12 @@ const texts = {
   deals: { en: 'Deals', ru: 'Сделки' },
   agenda: { en: 'Agenda', ru: 'Встречи' },
   reports: { en: 'Reports', ru: 'Жалобы' },
+  companies: { en: 'Companies', ru: 'Компании' },
   accounts: { en: 'Accounts', ru: 'Аккаунты' },
   overview: { en: 'Overview', ru: 'Сводка' },
 };
 
-const SECTIONS = ['submissions', 'prices', 'deals', 'agenda', 'reports', 'accounts', 'overview'] as const;
+const SECTIONS = ['submissions', 'prices', 'deals', 'agenda', 'reports', 'companies', 'accounts', 'overview'] as const;
 
 @Component({
   selector: 'kv-curator-nav',

@@ -33,6 +33,9 @@
 </div>
 <div class="badges">
   <kv-checked-badge [checks]="line.checks" />
+  @if (line.offerer) {
+    <span class="chip">{{ line.offerer }}</span>
+  }
   @if (line.sample) {
     <span class="chip">{{ line.sample }}</span>
   }

@@ -2,6 +2,7 @@ import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { listingSummary } from '#shared/listings/listing-texts';
+import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { injectLanguage, injectTexts } from '../language/current-language';
 import { PricePipe } from '../language/pipes';
@@ -9,6 +10,11 @@ import { Photo } from '../photos/photo';
 import { StatusChip } from './status-chip';
 
 const texts = { untitled: { en: 'Untitled', ru: 'Без названия' } };
+
+/** A colleague's listing has no status screen for the viewer, so it opens as seekers see it. */
+export function screenOfMine(listing: MyListing): string {
+  return mayManage(listing) ? screens.submission(listing.id) : screens.listing(listing.id);
+}
 
 /** One of the viewer's own listings, linked to its status screen. Content goes under its lines. */
 @Component({
@@ -42,6 +48,6 @@ export class MyListingRow {
   private readonly language = injectLanguage();
   readonly listing = input.required<MyListing>();
   protected readonly t = injectTexts(texts);
-  protected readonly link = computed(() => screens.submission(this.listing().id));
+  protected readonly link = computed(() => screenOfMine(this.listing()));
   protected readonly summary = computed(() => listingSummary(this.listing(), this.language()));
 }

@@ -64,7 +64,7 @@
     justify-content: end;
 
     > .btn {
-      flex: 0 1 15rem;
+      max-width: 15rem;
     }
   }
 }

@@ -6,6 +6,7 @@ import { ById } from '#shared/validation/fields';
 import type { Services } from '../../services/services.ts';
 import { readAppPage, type AppPage } from '../../services/shared-links/app-page.ts';
 import { buildingPage, buildingPicture } from '../../services/shared-links/building-page.ts';
+import { companyPage, companyPicture } from '../../services/shared-links/company-page.ts';
 import { START_APP } from '../../services/shared-links/first-paint.ts';
 import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
 import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
@@ -45,6 +46,7 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
   const previewed = [
     { path: screens.listing(':id'), pageOf: listingPage, pictureOf: previewPicture },
     { path: screens.building(':id'), pageOf: buildingPage, pictureOf: buildingPicture },
+    { path: screens.company(':id'), pageOf: companyPage, pictureOf: companyPicture },
   ];
   for (const { path, pageOf, pictureOf } of previewed) {
     app.get(path, async (request, reply) => {

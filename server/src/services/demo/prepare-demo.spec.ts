@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
+import { companiesApi } from '#shared/companies/companies-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { searchApi } from '#shared/search/search-api';
 import { DAY } from '#shared/time/durations';
@@ -45,6 +46,14 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
     expect(sha256).toHaveLength(64);
     expect((await services.store.get(photoKey(id, 'small'))).length).toBeGreaterThan(0);
   }
+
+  const companyId = (
+    await guest
+      .call(searchApi.list, { query: { offeredBy: 'agent' } })
+      .then(({ items }) => owner.listing(items[0]?.id ?? ''))
+  ).companyId;
+  const agency = await guest.call(companiesApi.get, { params: { id: companyId ?? '' } });
+  expect(agency).toMatchObject({ name: 'Демо-агентство', verifiedAt: expect.any(String) as string });
 
   const statuses = (await owner.call(cabinetApi.listings)).items.map(({ status }) => status);
   expect([...new Set(statuses)].sort()).toEqual(['archived', 'draft', 'in_review', 'published', 'returned']);

@@ -14,7 +14,7 @@ export async function quoteMessages(
   const messages = await db
     .selectFrom('dealMessages')
     .innerJoin('deals', 'deals.id', 'dealId')
-    .select(['authorParty', 'text', 'deals.kind'])
+    .select(['authorParty', 'text', 'deals.kind', 'deals.listing'])
     .where('dealId', '=', dealId)
     .where('dealMessages.kind', '=', 'message')
     .where('event', 'is', null)
@@ -26,5 +26,7 @@ export async function quoteMessages(
     .execute();
   return messages
     .toReversed()
-    .map(({ authorParty, kind, text }) => (authorParty ? `${partyName(authorParty, kind)[language]}: ${text}` : text));
+    .map(({ authorParty, kind, listing, text }) =>
+      authorParty ? `${partyName(authorParty, kind, listing.offeredBy)[language]}: ${text}` : text,
+    );
 }

@@ -85,6 +85,7 @@ const SHOWN: Record<Exclude<Column<typeof CARD_COLUMNS>, 'buildingId'>, unknown>
   allInPrice: 13,
   publishedAt: '2020-02-03T04:05:06.007Z',
   checks: { ownership: '2020-01-01T00:00:00.000Z' },
+  offeredBy: 'agent',
   buildingClass: 'D',
   ceilingM: 7.5,
   powerKw: 14.5,

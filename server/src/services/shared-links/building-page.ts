@@ -9,6 +9,7 @@ import { html } from '../../utils/html.ts';
 import { findVisibleBuilding, presentBuilding } from '../buildings/building-rows.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import type { AppPage } from './app-page.ts';
+import { unpaintedPage } from './first-paint.ts';
 import { PREVIEW_PICTURE, previewTags } from './link-preview.ts';
 import { previewOfPhoto } from './listing-page.ts';
 
@@ -35,13 +36,7 @@ export async function buildingPage(
   const links = units.map(
     (unit) => html`<p><a href="${screens.listing(unit.id)}">${listingSummary(unit, language)}</a></p>`,
   );
-  const body = html`<noscript
-    ><h1>${name}</h1>
-    ${links}</noscript
-  >`;
-  return page.markup
-    .replace('</head>', (end) => head.markup + end)
-    .replace('</body>', (end) => body.markup + page.scripts.listing + end);
+  return unpaintedPage(page, head, name, links);
 }
 
 export async function buildingPicture(needs: Pick<Core, 'db'> & WithStore, id: string): Promise<Buffer> {

@@ -35,3 +35,12 @@ export function paintedPage(page: AppPage, screen: FirstScreen, language: Langua
     .replace('</head>', (end) => head.markup + end)
     .replace('</body>', (end) => body.markup + end);
 }
+
+/** The app's page for a screen that only the app draws, with a heading and links for those who run no scripts. */
+export function unpaintedPage(page: AppPage, head: Html, heading: string, links: Html[]): string {
+  // prettier-ignore
+  const body = html`<noscript><h1>${heading}</h1>${links}</noscript>`;
+  return page.markup
+    .replace('</head>', (end) => head.markup + end)
+    .replace('</body>', (end) => body.markup + page.scripts.listing + end);
+}

@@ -29,7 +29,10 @@ const STYLES = new Html(`<style>
 </style>`);
 
 function paintedCard(card: SearchCard, language: Language, index: number): Html {
-  const { link, title, checks, price, perM2, summary, facts, metro, place, note, sample } = cardLines(card, language);
+  const { link, title, checks, price, perM2, summary, facts, metro, place, note, offerer, sample } = cardLines(
+    card,
+    language,
+  );
   // prettier-ignore
   return html`<div class="listing-card">
     ${index < FIRST_CARDS && paintedPhoto(card.photos[0] ?? '', '(min-width: 992px) 200px, min(94vw, 450px)', index === 0)}
@@ -43,7 +46,7 @@ function paintedCard(card: SearchCard, language: Language, index: number): Html 
       <p class="place muted"><span class="truncate">${place}</span></p>
       ${note && html`<span class="chip truncate ${note.tone}">${note.text}</span>`}
     </div>
-    <div class="badges"><span class="chip checked ${hasVerifiedDocuments(checks) && 'done'}">${CHECKED[language]}</span>${sample && html`<span class="chip">${sample}</span>`}</div>
+    <div class="badges"><span class="chip checked ${hasVerifiedDocuments(checks) && 'done'}">${CHECKED[language]}</span>${[offerer, sample].map((word) => word && html`<span class="chip">${word}</span>`)}</div>
   </div>`;
 }
 

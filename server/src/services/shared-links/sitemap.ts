@@ -54,7 +54,7 @@ export async function sitemap(needs: Needs): Promise<string> {
 
 /** Crawlers draw a page with the app, which needs its public calls and photos. Samples are not for indexing. */
 export function robots({ isDemo, PUBLIC_URL }: Core['settings']): string {
-  const open = ['/files/', '/listings', '/config'].map((path) => `Allow: ${API_PREFIX}${path}`);
+  const open = ['/files/', '/listings', '/companies/', '/config'].map((path) => `Allow: ${API_PREFIX}${path}`);
   const rules = isDemo ? ['Disallow: /'] : [...open, `Disallow: ${API_PREFIX}/`, 'Disallow: /inbox/'];
   return ['User-agent: *', ...rules, '', `Sitemap: ${PUBLIC_URL}/sitemap.xml`, ''].join('\n');
 }

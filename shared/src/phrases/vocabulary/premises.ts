@@ -172,6 +172,14 @@ export const STATES: Entry[] = [
     `${combined('проверенный', 'документ, собственник, собственность')}, проверенный, verified, документы проверены, собственность проверена,
     ${combined('verified, checked', 'document, ownership, owner, title')}, ${combined('document, ownership', 'verified, checked')}`,
   ],
+  [
+    { filter: { offeredBy: 'owner' } },
+    'от собственника, от хозяина, от владельца, from owner, from the owner, by owner',
+  ],
+  [
+    { filter: { offeredBy: 'agent' }, negated: { offeredBy: 'owner' } },
+    'посредник, агент, риелтор, риэлтор, от агента, от агентства, agent, from an agent',
+  ],
 ];
 
 export const ORDERS: Entry[] = [

@@ -36,6 +36,8 @@
                 <data android:pathPrefix="/listings/" />
                 <data android:pathPrefix="/buildings/" />
                 <data android:pathPrefix="/deals/" />
+                <data android:pathPrefix="/companies/" />
+                <data android:pathPrefix="/invitations/" />
                 <data android:pathPrefix="/submissions/" />
             </intent-filter>
 

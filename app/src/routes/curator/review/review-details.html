@@ -94,7 +94,7 @@
   <div class="stack verdict">
     <ng-content />
     <section class="card flush">
-      <h3 class="inset">{{ t().owner }}</h3>
+      <h3 class="inset">{{ review().listing.offeredBy === 'agent' ? t().agent : t().owner }}</h3>
       <kv-account-row [account]="review().owner" (opened)="openAccountId.set($event)" />
     </section>
     @if (review().remarks.length > 0) {

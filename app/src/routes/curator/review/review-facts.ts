@@ -6,7 +6,7 @@ import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { reviewTexts } from './review-texts';
 
-const MAIN: FactName[] = ['type', 'dealKind', 'areaM2', 'floor', 'city'];
+const MAIN: FactName[] = ['type', 'dealKind', 'areaM2', 'floor', 'city', 'offeredBy'];
 const GROUPS = ['main', 'costs', 'premises', 'building', 'tenant'] as const;
 
 /** Stated facts get a row each. The rest share one line, so that they take no reading. */

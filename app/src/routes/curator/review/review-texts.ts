@@ -65,6 +65,7 @@ export const reviewTexts = {
   evidence: { en: 'Evidence', ru: 'Документы' },
   noEvidence: { en: 'The owner has attached no documents.', ru: 'Собственник не приложил документов.' },
 
+  agent: { en: 'Agent', ru: 'Агент' },
   owner: { en: 'Owner', ru: 'Собственник' },
 
   takenDown: { en: 'Taken down by a curator', ru: 'Снято куратором' },

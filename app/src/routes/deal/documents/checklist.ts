@@ -79,13 +79,13 @@ export class Checklist {
   });
 
   private stateOf(entry: ChecklistItem): { state: string; tone: string } {
-    const [{ checklist, stage, party, kind }, language, t] = [this.deal(), this.language(), this.t()];
+    const [{ checklist, stage, party }, language, t] = [this.deal(), this.language(), this.t()];
     const { status, owedBy, afterSigning } = entry;
     if (status !== 'missing') return { state: documentStatuses[status][language], tone: documentStatuses[status].tone };
     if (!openItems(checklist, stage).includes(entry))
       return { state: afterSigning ? t.afterSigning : t.notProvided, tone: '' };
     return owedBy === party
       ? { state: t.upload, tone: 'action' }
-      : { state: waitingFor(owedBy, kind)[language], tone: 'waiting' };
+      : { state: waitingFor(owedBy, this.deal())[language], tone: 'waiting' };
   }
 }

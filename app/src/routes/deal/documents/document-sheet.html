@@ -4,7 +4,8 @@
   <p>{{ words.itemHints[item()] | text }}</p>
   @if (entry(); as entry) {
     <p class="small muted">
-      {{ t().owedBy }} {{ words.partyName(entry.owedBy, deal().kind) | text | lowercase }}. {{ t().formats }}
+      {{ t().owedBy }} {{ words.partyName(entry.owedBy, deal().kind, deal().listing.offeredBy) | text | lowercase }}.
+      {{ t().formats }}
     </p>
   }
   @for (document of versions(); track document.id) {

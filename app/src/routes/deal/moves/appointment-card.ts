@@ -44,13 +44,15 @@ export class AppointmentCard {
 
   protected proposer({ proposedBy, proposedAs }: Appointment): string {
     if (proposedBy === this.session.userId()) return this.t().proposedByYou;
-    return this.t().proposedBy(partyName(proposedAs, this.deal().kind)[this.language()].toLowerCase());
+    return this.t().proposedBy(
+      partyName(proposedAs, this.deal().kind, this.deal().listing.offeredBy)[this.language()].toLowerCase(),
+    );
   }
 
   protected chips(appointment: Appointment): { text: string; tone: string }[] {
     const t = this.t();
     const standIns = SIDES.filter((side) => appointment[`${side}Agreed`] === 'curator').map((side) => ({
-      text: t.stoodIn(partyName(side, this.deal().kind)[this.language()]),
+      text: t.stoodIn(partyName(side, this.deal().kind, this.deal().listing.offeredBy)[this.language()]),
       tone: 'waiting',
     }));
     if (appointment.confirmedByCurator) return [{ text: t.confirmed, tone: 'done' }, ...standIns];

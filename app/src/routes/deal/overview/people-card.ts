@@ -48,7 +48,9 @@ export class PeopleCard {
       const person = deal[party];
       if (!person) return [];
       const name = person.name || DELETED_ACCOUNT[language];
-      return { phone: null, email: null, ...person, name, role: partyName(party, deal.kind)[language] };
+      const role = partyName(party, deal.kind, deal.listing.offeredBy)[language];
+      const company = party === 'owner' && deal.companyName;
+      return { phone: null, email: null, ...person, name, role: company ? `${role}, ${company}` : role };
     });
   });
 

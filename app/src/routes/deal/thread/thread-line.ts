@@ -30,6 +30,7 @@ import { threadTexts } from './thread-texts';
 export class ThreadLine {
   readonly line = input.required<DealMessage>();
   readonly kind = input.required<Deal['kind']>();
+  readonly offeredBy = input<Deal['listing']['offeredBy']>();
 
   private readonly session = inject(Session);
   private readonly language = injectLanguage();
@@ -37,12 +38,12 @@ export class ThreadLine {
 
   protected readonly isOwn = computed(() => this.line().authorId === this.session.userId());
   protected readonly caption = computed(() => {
-    const [line, kind, language] = [this.line(), this.kind(), this.language()];
+    const [line, kind, offeredBy, language] = [this.line(), this.kind(), this.offeredBy(), this.language()];
     if (line.kind === 'event' && line.event) {
       const formatTime = (instant: string): string => meetingTime(instant, language);
-      return describeEvent(line.event, line, { kind, language, formatTime });
+      return describeEvent(line.event, line, { kind, offeredBy, language, formatTime });
     }
-    const author = this.isOwn() ? this.t().you : authorOf(line, kind, language);
+    const author = this.isOwn() ? this.t().you : authorOf(line, kind, language, offeredBy);
     return line.kind === 'note' ? `${this.t().note} · ${author}` : author;
   });
 }

@@ -10,7 +10,7 @@
       @if (each.newDay) {
         <p class="day">{{ each.newDay }}</p>
       }
-      <kv-thread-line [line]="each.line" [kind]="deal().kind" />
+      <kv-thread-line [line]="each.line" [kind]="deal().kind" [offeredBy]="deal().listing.offeredBy" />
     }
     @if (invites()) {
       <div class="invite">

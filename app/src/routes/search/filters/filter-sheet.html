@@ -83,6 +83,7 @@
       }
 
       <h3>{{ t().listing }}</h3>
+      <kv-chips-field [field]="fields.offeredBy" [label]="t().offeredBy" [options]="choices.offerers" />
       <kv-chips-field [field]="fields.addedWithinDays" [label]="t().added" [options]="choices.periods" />
       <kv-number-field [field]="fields.minPopularity" [label]="t().popularity" [hint]="t().popularityHint" />
     }

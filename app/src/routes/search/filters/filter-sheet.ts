@@ -31,7 +31,7 @@ import { LocationHint } from '../location-hint';
 import { DropFilter } from '../results/drop-filter';
 import { SearchState } from '../search-state';
 import { draftOf } from './filter-draft';
-import { dealKindChoices, filterTexts, periodChoices, tenantChoices } from './filter-texts';
+import { dealKindChoices, filterTexts, offererChoices, periodChoices, tenantChoices } from './filter-texts';
 import type { FilterSection } from './quick-filters';
 import { RangeFilter } from './range-filter';
 import { RateFilter } from './rate-filter';
@@ -69,6 +69,7 @@ export class FilterSheet {
   protected readonly form = createForm(SearchFilter, draftOf({}));
   protected readonly choices = {
     dealKinds: dealKindChoices,
+    offerers: offererChoices,
     periods: periodChoices,
     tenants: tenantChoices,
     features: FEATURES.map((value) => ({ value, label: factLabels[value] })),

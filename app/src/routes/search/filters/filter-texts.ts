@@ -1,5 +1,8 @@
 import type { Text, Texts } from '#shared/language/language';
 import { countEn, countRu } from '#shared/language/plural';
+import { factLabels } from '#shared/listings/fact-texts';
+import { offererNames } from '#shared/listings/listing-texts';
+import { optionsOf } from '../../../shared/forms/options';
 
 export const filterTexts = {
   all: { en: 'Filters', ru: 'Фильтры' },
@@ -39,6 +42,7 @@ export const filterTexts = {
   tenanted: { en: 'Sitting tenant', ru: 'Арендатор' },
   yield: { en: 'Yield, from', ru: 'Доходность от' },
   listing: { en: 'Listing', ru: 'Объявление' },
+  offeredBy: factLabels.offeredBy,
   added: { en: 'Added within', ru: 'Добавлено' },
   popularity: { en: 'Minimum popularity', ru: 'Популярность от' },
   popularityHint: {
@@ -60,7 +64,7 @@ export const filterTexts = {
 
 interface Choice<Value> {
   value: Value;
-  label: Text;
+  label: Text | string;
 }
 
 export const dealKindChoices: Choice<'rent' | 'sale' | null>[] = [
@@ -80,4 +84,9 @@ export const tenantChoices: Choice<boolean | null>[] = [
   { value: null, label: { en: 'Either', ru: 'Неважно' } },
   { value: true, label: { en: 'With a tenant', ru: 'С арендатором' } },
   { value: false, label: { en: 'Without', ru: 'Без арендатора' } },
+];
+
+export const offererChoices: Choice<'owner' | 'agent' | null>[] = [
+  { value: null, label: { en: 'Anybody', ru: 'Кто угодно' } },
+  ...optionsOf(offererNames),
 ];

@@ -4,25 +4,13 @@
   <kv-read-state [read]="evidence" />
 }
 @for (item of evidence.value()?.items; track item.id) {
-  <div class="document">
-    <button type="button" class="list-row grow" [disabled]="writing.disabled()" (click)="open(item)">
-      <ion-icon aria-hidden="true" [icon]="icons.documentTextOutline" />
-      <span class="visually-hidden">{{ t().open }}:</span>
-      <span class="grow">
-        <b class="truncate">{{ item.name }}</b>
-        <span class="muted small">{{ kindNames[item.kind] | text }}</span>
-      </span>
-    </button>
-    <button
-      type="button"
-      class="icon-btn"
-      [attr.aria-label]="t().remove + ': ' + item.name"
-      [disabled]="writing.disabled()"
-      (click)="remove(item)"
-    >
-      <ion-icon aria-hidden="true" [icon]="icons.trashOutline" />
-    </button>
-  </div>
+  <kv-document-row
+    [name]="item.name"
+    [note]="kindNames[item.kind] | text"
+    [disabled]="writing.disabled()"
+    (opened)="open(item)"
+    (removed)="remove(item)"
+  />
 }
 @if (progress() !== null) {
   <progress [value]="progress()" [attr.aria-label]="t().uploading"></progress>

@@ -1,6 +1,6 @@
 import { Component, inject, input, signal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { add, documentTextOutline, trashOutline } from 'ionicons/icons';
+import { add } from 'ionicons/icons';
 import { defer, switchMap } from 'rxjs';
 import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
 import { EVIDENCE_KINDS, evidenceKindNames, type Evidence, type EvidenceKind } from '#shared/trust/evidence';
@@ -11,6 +11,7 @@ import { injectWrite } from '../../../services/api/write';
 import { FilePicker } from '../../../services/device/file-picker';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { Documents } from '../../../services/overlays/documents';
+import { DocumentRow } from '../../../shared/documents/document-row';
 import { Toasts } from '../../../shared/layout/toasts';
 import { injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
@@ -19,7 +20,7 @@ import { evidenceTexts } from './evidence-texts';
 
 @Component({
   selector: 'kv-evidence-card',
-  imports: [IonIcon, ReadState, TextPipe],
+  imports: [DocumentRow, IonIcon, ReadState, TextPipe],
   host: { class: 'card' },
   templateUrl: './evidence-card.html',
   styleUrl: './evidence-card.scss',
@@ -36,7 +37,7 @@ export class EvidenceCard {
   readonly requireId = input(() => Promise.resolve(this.listingId() ?? ''));
 
   protected readonly t = injectTexts(evidenceTexts);
-  protected readonly icons = { add, documentTextOutline, trashOutline };
+  protected readonly icons = { add };
   protected readonly kinds = EVIDENCE_KINDS;
   protected readonly kindNames = evidenceKindNames;
   protected readonly writing = injectWrite();

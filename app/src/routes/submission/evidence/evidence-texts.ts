@@ -7,7 +7,6 @@ export const evidenceTexts = {
     ru: 'Их видите только вы и кураторы. В объявлении появится отметка о том, что проверено. PDF или изображение до 20 МБ.',
   },
   attach: { en: 'Attach', ru: 'Приложить' },
-  open: { en: 'Open', ru: 'Открыть' },
   remove: { en: 'Remove', ru: 'Удалить' },
   removeTitle: { en: 'Remove this document?', ru: 'Удалить документ?' },
   uploading: { en: 'Uploading', ru: 'Загрузка' },

@@ -62,6 +62,7 @@ export class BuildingField {
     this.form.patch({ buildingId });
     const building = this.buildings.value()?.find(({ id }) => id === buildingId);
     if (!building) return;
+    this.editor.chosenCompanyId.set(building.companyId);
     const { address, city, lat, lon, pointSource, description, photos } = building;
     this.form.patch({
       address,

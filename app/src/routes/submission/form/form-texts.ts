@@ -28,6 +28,7 @@ export const formTexts = {
   },
   noBuilding: { en: 'None: separate premises', ru: 'Нет, отдельное помещение' },
   offer: { en: 'Parts and moving in', ru: 'Деление на блоки и дата въезда' },
+  offerer: { en: 'Owner or agent', ru: 'Собственник или агент' },
   costs: { en: 'Costs and terms', ru: 'Платежи и условия' },
   fittings: { en: 'Power, ceiling and features', ru: 'Мощность, потолки, оснащение' },
   building: { en: 'Building and cadastre', ru: 'Здание и кадастр' },

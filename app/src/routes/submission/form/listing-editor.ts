@@ -24,6 +24,7 @@ import { injectListing } from '../../../services/listings/listing-read';
 import { ListingSaver } from '../../../services/listings/listing-saver';
 import { OtherTabs } from '../../../services/listings/other-tabs';
 import { injectPhotoList } from '../../../services/photos/photo-list';
+import { Session } from '../../../services/session/session';
 import { createForm } from '../../../shared/forms/form';
 import { typedPriceFields } from './typed-price';
 
@@ -39,6 +40,7 @@ export class ListingEditor {
   private readonly drafts = inject(DeviceDrafts);
   private readonly saver = inject(ListingSaver);
   private readonly tabs = inject(OtherTabs);
+  private readonly session = inject(Session);
   private draftId = '';
   /** The facts of the last save. If its reply is lost they come back as a newer version, which is no clash. */
   private lastSent: ListingFacts | undefined;
@@ -60,6 +62,19 @@ export class ListingEditor {
   /** Another tab has opened this draft since. Only that one writes it, or each would erase the other's work. */
   readonly isInOtherTab = signal(false);
 
+  readonly chosenCompanyId = signal<string | null | undefined>(undefined);
+  /** A member's new listing is their company's, unless they choose otherwise. */
+  readonly companyId = computed(() => {
+    const [listing, chosen] = [this.base(), this.chosenCompanyId()];
+    if (listing) return listing.companyId;
+    if (chosen === null || (chosen && this.session.worksAt(chosen))) return chosen;
+    return this.session.memberships()[0]?.companyId ?? null;
+  });
+  /** As the server has it for a company's new listing. */
+  readonly offeredBy = computed(
+    () => this.form.fields.offeredBy.value() ?? (this.companyId() && !this.base()?.submittedAt ? 'agent' : null),
+  );
+
   readonly hasPendingPhotos = computed(() => this.photos.pending() || this.floorPlan.pending());
   private readonly pictures = computed(() => ({
     photos: this.photos.ids(),
@@ -78,6 +93,7 @@ export class ListingEditor {
     return {
       changes: only(this.facts(), changed),
       base: only({ ...this.form.base(), ...this.beforeClash() }, changed),
+      companyId: this.chosenCompanyId(),
       prices: this.prices(),
       photos: changed.includes('photos') || this.photos.pending() ? this.photos.snapshot() : undefined,
       floorPlan: changed.includes('floorPlan') || this.floorPlan.pending() ? this.floorPlan.snapshot() : undefined,
@@ -142,7 +158,7 @@ export class ListingEditor {
 
   /** The facts to send, or nothing while the form shows problems. */
   validate(purpose: Purpose): ListingFacts | undefined {
-    const facts = this.facts();
+    const facts = { ...this.facts(), offeredBy: this.offeredBy() };
     const hidden = FACT_NAMES.filter((name) => !suitsDealKind(name, facts.dealKind));
     this.form.patch({ ...facts, ...(facts.dealKind && Object.fromEntries(hidden.map((name) => [name, null]))) });
     return this.form.validate(purpose === 'review' ? CompleteFacts : ListingFacts);
@@ -153,7 +169,7 @@ export class ListingEditor {
     const known = this.base();
     if (known) return known;
     const created = await this.create();
-    this.lastSent = ListingFacts.safeParse(this.facts()).data;
+    this.lastSent = ListingFacts.safeParse({ ...this.facts(), offeredBy: this.offeredBy() }).data;
     const saved = this.lastSent ? await this.saver.save(created, this.lastSent) : created;
     this.follow(saved);
     return saved;
@@ -172,7 +188,7 @@ export class ListingEditor {
   }
 
   private async create(): Promise<Listing> {
-    const created = await this.saver.createEmptyDraft(this.draftId);
+    const created = await this.saver.createEmptyDraft(this.draftId, this.companyId());
     this.drafts.move({ ...this.draft(), draftId: this.draftId, listingId: created.id });
     this.base.set(created);
     this.listingId.set(created.id);
@@ -201,6 +217,7 @@ export class ListingEditor {
     const seen = { ...factsOf(listing ?? EMPTY_FACTS), ...draft.base };
     this.form.reset(seen);
     this.form.patch(draft.changes);
+    this.chosenCompanyId.set(draft.companyId);
     this.prices.set(draft.prices ?? {});
     this.beforeClash.set({});
     void this.photos.restore(draft.photos ?? []);

@@ -50,6 +50,9 @@
           </section>
         }
 
+        @if (isMember()) {
+          <section class="card"><kv-offerer-field /></section>
+        }
         <section class="card stack">
           <kv-fact-field name="dealKind" />
           <kv-fact-field name="type" />
@@ -113,6 +116,11 @@
           />
           <kv-field-remark [names]="['floorPlan']" />
         </kv-optional-section>
+        @if (!isMember()) {
+          <kv-optional-section [heading]="t().offerer" [names]="['offeredBy']"
+            ><kv-offerer-field
+          /></kv-optional-section>
+        }
         <kv-evidence-card [listingId]="listingId" [requireId]="requireId" />
       </div>
     }

@@ -26,6 +26,7 @@ import { FactField } from './fact-field';
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
 import { ListingEditor, type Purpose } from './listing-editor';
+import { OffererField } from './offerer-field';
 import { OptionalSection } from './optional-section';
 import { PriceField } from './price-field';
 import { SendQuestions } from './send-questions';
@@ -58,6 +59,7 @@ function screenBehind(router: Router): string | undefined {
     EvidenceCard,
     FactField,
     FieldRemark,
+    OffererField,
     OptionalSection,
     Page,
     PhotoEditor,
@@ -94,6 +96,7 @@ export class SubmissionFormPage implements OnInit {
 
   /** A form left open may have been finished on another device. */
   protected readonly isNew = computed(() => !this.id() && (this.editor.base()?.actions.includes('delete') ?? true));
+  protected readonly isMember = computed(() => this.session.memberships().length > 0);
   private readonly isPublished = computed(() => this.editor.base()?.status === 'published');
   private readonly remarks = computed(() => this.editor.base()?.fieldRemarks ?? {});
   protected readonly remarkCount = computed(() => Object.keys(this.remarks()).length);

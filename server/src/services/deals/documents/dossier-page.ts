@@ -47,8 +47,11 @@ function sideRows(deal: Deal, language: Language): Cell[][] {
   return PARTIES.flatMap((party) => {
     const person: (Partial<Deal['owner']> & { name: string }) | null = deal[party];
     if (!person) return [];
-    const contact = [person.name || DELETED_ACCOUNT[language], person.phone, person.email].filter(Boolean).join(', ');
-    return [[partyName(party, deal.kind)[language], contact]];
+    const company = party === 'owner' && deal.companyName;
+    const contact = [person.name || DELETED_ACCOUNT[language], company, person.phone, person.email]
+      .filter(Boolean)
+      .join(', ');
+    return [[partyName(party, deal.kind, deal.listing.offeredBy)[language], contact]];
   });
 }
 
@@ -86,7 +89,7 @@ export function dossierPage({ deal, lines, documents, now }: Dossier, language: 
   ];
   const timeline = lines.map(({ event, text, createdAt, ...author }) => [
     formatTime(createdAt),
-    html`${event && describeEvent(event, author, { kind, language, formatTime })}${text && html`<br /><i>${text}</i>`}`,
+    html`${event && describeEvent(event, author, { kind, offeredBy: listing.offeredBy, language, formatTime })}${text && html`<br /><i>${text}</i>`}`,
   ]);
   const files = documents.map(({ item, version, status, path, sha256 }) => [
     item ? `${itemNames[item][language]}, ${t.version} ${version}, ${t[status]}` : t.attachment,

@@ -44,7 +44,12 @@ export async function requireAsSeen(db: Database, deal: DealRow, { revision, mat
   const { event } = line;
   const inWords = (language: Language): string => {
     const formatTime = (instant: string): string => `${formatMoscowTime(instant, language)} ${IN_MOSCOW[language]}`;
-    const deed = describeEvent(event, line, { kind: deal.kind, language, formatTime });
+    const deed = describeEvent(event, line, {
+      kind: deal.kind,
+      offeredBy: deal.listing.offeredBy,
+      language,
+      formatTime,
+    });
     return `${dealRefusals.deal_changed[language]}. ${deed}`;
   };
   throw new Refusal('deal_changed', { text: { en: inWords('en'), ru: inWords('ru') } });
