@@ -29,6 +29,8 @@ const MOVED: Record<string, string> = {
     from users left join identities on user_id = id and identifier = email and method = 'email'`,
   sign_in_codes: 'select *, identifier as email from sign_in_codes',
   notifications: `select *, 'mail' <> all(delivered_by) as is_mail_due from notifications`,
+  file_uses: `select file_id, holder, holder_id, case when deals.id is null or reader_ids = '{}' then reader_ids
+    else reader_ids || deals.owner_id end as reader_ids from file_uses left join deals on holder = 'deal' and deals.id = holder_id`,
   muted_mail: `select * from mutes where channel = 'mail'`,
 };
 
