@@ -42,6 +42,23 @@ test('takes a 300-row workbook with a photo archive to the curator’s queue', a
   await expect(desk.getByRole('link', { name: /Submissions\D*300/ })).toBeVisible();
 });
 
+test('offers to group the rows of one address into a building', async ({ market, open }) => {
+  const owner = await market.newPerson();
+  const page = await open('/import', { as: owner, language: 'ru' });
+  const rows = [401, 402].map((unit) => `Офис;Аренда;Москва, Лесная ул., 9;55.779, 37.589;${unit};${unit / 10};90000`);
+  await choose(page, 'Выбрать файл', 'бц.csv', csv('Тип;Сделка;Адрес;Координаты;Офис;Площадь;Цена', ...rows));
+  await page.getByRole('checkbox', { name: /Объединить 2\sстроки в 1\sздание/ }).check();
+  await expect(page.getByText('Станет помещением в здании «Москва, Лесная ул., 9»')).toHaveCount(2);
+  await expectAccessible(page);
+  await screenshot(page, 'import-grouping');
+  await page.getByRole('button', { name: /^Импортировать 2/ }).click();
+  await expect(async () => {
+    await market.runJobs();
+    const units = await Promise.all((await myListings(owner)).map(({ id }) => owner.listing(id)));
+    expect(units.map(({ buildingId, unit }) => buildingId && unit).toSorted()).toEqual(['401', '402']);
+  }).toPass();
+});
+
 test('lets the owner correct columns and units, in Russian on a phone', async ({ market, open }) => {
   const owner = await market.newPerson();
   const page = await open('/import', { as: owner, language: 'ru' });

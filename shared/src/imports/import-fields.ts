@@ -1,11 +1,12 @@
 import type { Text } from '../language/language.ts';
 import { factLabels } from '../listings/fact-texts.ts';
 
-const { pointSource, floorPlan, offeredBy, buildingId, unit, minAreaM2, availableFrom, ...factColumns } = factLabels;
+const { pointSource, floorPlan, offeredBy, buildingId, ...factColumns } = factLabels;
 
 /** What a spreadsheet's column can hold. These names are also the headers of the template and the export. */
 export const importFieldNames = {
   ...factColumns,
+  buildingName: buildingId,
   listingId: { en: 'Kvadrat ID', ru: 'ID в Kvadrat' },
   listingRevision: { en: 'Kvadrat version', ru: 'Версия в Kvadrat' },
   externalId: { en: 'Your ID', ru: 'Ваш ID' },

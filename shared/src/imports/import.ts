@@ -42,6 +42,7 @@ export const ImportOptions = SourceChoices.extend({
   companyId: Id.nullish().describe('The company of the new listings. Left out, it is the source’s; `null` is none'),
   fetchPhotos: z.boolean().optional().describe('Download the photos that the file links to'),
   replacePhotos: z.boolean().optional().describe('Remove a listing’s photos that its row no longer has'),
+  groupByAddress: z.boolean().optional().describe('Make the rows that `groupable` counts units of buildings'),
   answers: z
     .record(z.string().regex(/^\d{1,5}$/), z.enum(ANSWERS))
     .optional()
@@ -87,6 +88,10 @@ export const ImportSummary = z.object({
   ignoredSheets: z.array(z.string()).describe('Hidden, or without a header that was recognised'),
   ignoredTags: z.array(z.string()).optional().describe('Of a feed: up to 50 tags that were not read'),
   unknownAgents: z.array(z.string()).optional().describe('Up to 20 of a feed’s agents who are not in the company'),
+  groupable: z
+    .object({ rowCount: z.int(), buildingCount: z.int() })
+    .optional()
+    .describe('Rows that share an address, and that only `groupByAddress` makes units'),
   linkedPhotoRows: z.int().describe('Rows that give addresses of photos'),
   archivePhotos: z.int(),
   unmatchedPhotos: z

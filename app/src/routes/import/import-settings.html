@@ -10,6 +10,16 @@
   <kv-import-columns [layouts]="shown.layouts" />
 }
 
+@if (shown.groupable; as groupable) {
+  <section class="card">
+    <h2>{{ t().buildings }}</h2>
+    <p class="muted small">{{ t().buildingsHint }}</p>
+    <kv-checkbox-field [field]="groupByAddress">{{
+      t().groupByAddress(groupable.rowCount, groupable.buildingCount)
+    }}</kv-checkbox-field>
+  </section>
+}
+
 <section class="card">
   <h2>{{ t().defaults }}</h2>
   <div class="columns">

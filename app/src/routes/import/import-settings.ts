@@ -33,6 +33,7 @@ export class ImportSettings {
   protected readonly type = this.current.option('type');
   protected readonly dealKind = this.current.option('dealKind');
   protected readonly rentUnit = this.current.option('rentUnit');
+  protected readonly groupByAddress = this.current.option('groupByAddress');
   protected readonly fetchPhotos = this.current.option('fetchPhotos');
   protected readonly replacePhotos = this.current.option('replacePhotos');
   protected readonly types = optionsOf(typeNames);

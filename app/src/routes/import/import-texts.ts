@@ -79,6 +79,16 @@ export const importTexts = {
     ru: (count: number) =>
       `Удалить прежние фото у ${countRu(count, 'объявления', 'объявлений', 'объявлений')} и оставить только эти`,
   },
+  buildings: { en: 'Units at one address', ru: 'Помещения по одному адресу' },
+  buildingsHint: {
+    en: 'A building has a page of its own and one card in search. A published listing that joins one goes to review again.',
+    ru: 'У здания своя страница и одна карточка в поиске. Опубликованные объявления после объединения снова пойдут на проверку.',
+  },
+  groupByAddress: {
+    en: (rows: number, buildings: number) => `Group ${countEn(rows, 'row')} into ${countEn(buildings, 'building')}`,
+    ru: (rows: number, buildings: number) =>
+      `Объединить ${countRu(rows, 'строку', 'строки', 'строк')} в ${countRu(buildings, 'здание', 'здания', 'зданий')}`,
+  },
   fetchPhotos: {
     en: (count: number) => `Download photos by the links in ${countEn(count, 'row')}`,
     ru: (count: number) => `Скачать фото по ссылкам из ${countRu(count, 'строки', 'строк', 'строк')}`,

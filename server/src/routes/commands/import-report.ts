@@ -92,7 +92,7 @@ export function textReport({ rows, summary, submittedCount }: ImportResult, isDr
   const questionCount = rows.filter(({ question }) => question?.answer === null).length;
   const counts = OUTCOMES.map((outcome) => `${rows.filter((row) => row.outcome === outcome).length} ${outcome}`);
   const leftOut = leftOutOf(summary);
-  const { ignoredSheets, missingCount, unmatchedPhotos } = summary;
+  const { groupable, ignoredSheets, missingCount, unmatchedPhotos } = summary;
   return [
     ...sourceLines(summary),
     ...columns,
@@ -106,6 +106,8 @@ export function textReport({ rows, summary, submittedCount }: ImportResult, isDr
       `Left out until you answer: ${countEn(questionCount, 'row')}. Use --answer-all, or the import screen`,
     unmatchedPhotos.count > 0 &&
       `No row takes ${countEn(unmatchedPhotos.count, 'photo')}: ${unmatchedPhotos.names.join(', ')}`,
+    groupable &&
+      `Sharing an address: ${countEn(groupable.rowCount, 'row')}. With --group-by-address they are units of ${countEn(groupable.buildingCount, 'building')}`,
     ...secondLookLines(summary),
     missingCount > 0 &&
       `No longer in the file: ${countEn(missingCount, 'published listing')}. The import screen can archive them`,

@@ -4,7 +4,12 @@ import { formatFact } from '#shared/listings/fact-format';
 import { factUnits } from '#shared/listings/fact-texts';
 import { FACT_NAMES, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 
-export type Exported = ListingFacts & { id: string; revision: number; externalId: string | null };
+export type Exported = ListingFacts & {
+  id: string;
+  revision: number;
+  externalId: string | null;
+  buildingName: string | null;
+};
 
 const FIRST = [
   'externalId',
@@ -23,17 +28,9 @@ const FIRST = [
   'vatPct',
   'description',
   'photos',
+  'buildingName',
 ] as const;
-const LEFT_OUT: readonly string[] = [
-  ...FIRST,
-  'pointSource',
-  'floorPlan',
-  'offeredBy',
-  'buildingId',
-  'unit',
-  'minAreaM2',
-  'availableFrom',
-];
+const LEFT_OUT: readonly string[] = [...FIRST, 'pointSource', 'floorPlan', 'offeredBy', 'buildingId'];
 
 /** The template's columns. The export adds Kvadrat's own id and version. */
 export const COLUMNS = [...FIRST, ...FACT_NAMES.filter((name) => !LEFT_OUT.includes(name))] as ImportField[];
@@ -58,7 +55,7 @@ export function widthOf(field: ImportField): number {
 export function valueOf(listing: Exported, field: ImportField, language: Language): string | number | null {
   if (field === 'listingId') return listing.id;
   if (field === 'listingRevision') return listing.revision;
-  if (field === 'externalId') return listing.externalId;
+  if (field === 'externalId' || field === 'buildingName') return listing[field];
   if (field === 'priceUnit') return listing.dealKind && PRICE_UNITS[listing.dealKind][language];
   const name = field as FactName;
   const value = listing[name];

@@ -36,6 +36,20 @@ export const COLUMN_HELP: [ImportField, Text][] = [
   ],
   ['floor', { en: 'A number, 2/5, or “semi-basement”.', ru: 'Число, 2/5 или «цоколь».' }],
   [
+    'buildingName',
+    {
+      en: 'Its name. Rows that name one building at one address become its units.',
+      ru: 'Название. Строки с одним зданием и адресом станут его помещениями.',
+    },
+  ],
+  [
+    'minAreaM2',
+    {
+      en: 'Only for space that can be divided. The price stays that of the whole.',
+      ru: 'Только если площадь можно делить. Цена указывается за всю площадь.',
+    },
+  ],
+  [
     'priceUnit',
     {
       en: 'Sale: “total” or “per m²”. Rent: “per month”, “per year”, “per m² per month” or “per m² per year”.',

@@ -9,7 +9,7 @@ import { inTransaction, type Transactor, type Work } from '../../shared/work.ts'
 import { inBatches } from '../../utils/batches.ts';
 import { oneLine, plainText, shortened } from '../../utils/plain-text.ts';
 import { requireMember } from '../access/membership.ts';
-import { ownedBy } from '../access/ownership.ts';
+import { ownedBy, seenBy } from '../access/ownership.ts';
 import type { Upload } from '../files/documents.ts';
 import { atlasOf } from '../city/atlas.ts';
 import type { FileNeeds } from '../files/save-file.ts';
@@ -87,6 +87,7 @@ export async function holdingsOf(db: Database, actor: Actor): Promise<Holdings> 
     listings,
     waitingTerms: new Map(waiting.map(({ listingId, terms }) => [listingId, terms])),
     sources: await ownSources(db, actor),
+    buildings: await db.selectFrom('buildings').select(['id', 'companyId', 'facts']).where(seenBy(actor)).execute(),
     atlas: await atlasOf(db),
   };
 }

@@ -41,6 +41,10 @@ export interface RawRow {
   photos: string[];
   floorPlan?: string;
   agent?: Agent;
+  /** Equal for the offers that a feed puts in one building. */
+  buildingRef?: string;
+  /** It is said to be, perhaps with no smallest part. */
+  isDivisible?: boolean;
   around: Surroundings;
   notes?: Text[];
   /** Why it is not an offer of premises. */

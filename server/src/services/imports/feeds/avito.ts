@@ -26,6 +26,7 @@ export const avito: Feed = {
       skip: /^коммерческая/i.test(category) ? (isWanted ? WANTED : otherGoods) : notCommercial(category),
       photos: [...item.all('images/image@url'), ...item.all('images/image@name')],
       agent: { name: item.text('managername'), email: item.text('email'), phone: item.text('contactphone') },
+      isDivisible: /нарезка/i.test(options('squareadditionally')),
       values: {
         externalId: item.text('id'),
         type: item.text('objecttype'),

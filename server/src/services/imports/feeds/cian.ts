@@ -1,8 +1,8 @@
 import type { XmlItem } from '../files/xml.ts';
 import type { Agent } from '../raw-row.ts';
-import { divisibleFrom } from '../values/measures.ts';
 import { leaseOrDesk, NOT_PREMISES } from '../values/not-premises.ts';
-import { nearestMetro, notCommercial, percent, withFurniture, type Feed } from './offer.ts';
+import { leastAreaIn } from '../values/parts.ts';
+import { nearestMetro, notCommercial, percent, withFurniture, type Feed, type Offer } from './offer.ts';
 
 const HOUSING = /^(daily)?(flat|newbuildingflat|room|bed|house|cottage|townhouse|land)/i;
 
@@ -29,11 +29,52 @@ function agentOf(item: XmlItem): Agent {
   };
 }
 
+function leastAreaOf(item: XmlItem): string {
+  const parts = item.all('areaparts/rentbypartsschema/area').toSorted((one, other) => Number(one) - Number(other));
+  const described = leastAreaIn(`частями ${item.text('rentbypartsdescription')}`);
+  return item.text('minarea') || String(parts[0] ?? described ?? '');
+}
+
+const SLOT = 'multilistingslots/commercialmultilistingslotschema';
+
+/** A slot has no id, and its place changes when a neighbour is let, so it is known by its floor and area. */
+function slotsOf(item: XmlItem, offer: Offer): Offer[] {
+  const slots = item.groups(SLOT);
+  if (slots.length === 0) return [];
+  const photos = item.allIn(SLOT, 'photos/photoschema/fullurl');
+  const terms = (name: string): string => item.text(`bargainterms/${name}`);
+  const [id, isSale] = [item.text('externalid'), /sale$/i.test(item.text('category'))];
+  const turns = new Map<string, number>();
+  return slots.map(({ area = '', price = '', floorfrom = '', pricetype, paymentperiod }, place) => {
+    const name = `${id}/${floorfrom}/${Number(area)}`;
+    const turn = (turns.get(name) ?? 0) + 1;
+    turns.set(name, turn);
+    const period = isSale ? '' : (paymentperiod ?? terms('paymentperiod'));
+    return {
+      ...offer,
+      buildingRef: offer.buildingRef ?? `slots of ${id || item.text('address')}`,
+      photos: [...(photos[place] ?? []), ...offer.photos],
+      floorPlan: undefined,
+      values: {
+        ...offer.values,
+        externalId: id && (turn > 1 ? `${name}/${turn}` : name),
+        areaM2: area,
+        floor: floorfrom,
+        price: [price, terms('currency')],
+        priceUnit: `${pricetype ?? terms('pricetype')} ${period}`.trim(),
+        // These are true of the object as a whole, and of no one slot.
+        ...{ title: '', minAreaM2: '', deposit: '', tenantRent: '', cadastralNumber: '' },
+      },
+    };
+  });
+}
+
 /** Cian's XML, version 2. */
 export const cian: Feed = {
   format: 'cian',
   root: 'feed',
   item: 'object',
+  unitsOf: slotsOf,
   offerOf(item) {
     const category = item.text('category');
     const [, stem = category, dealKind = ''] = /^(.*)(sale|rent)$/i.exec(category) ?? [];
@@ -45,10 +86,10 @@ export const cian: Feed = {
     const isBusiness = isOtherBusiness(item, stem);
     const otherGoods = isBusiness ? NOT_PREMISES.business : leaseOrDesk(terms('contracttype'));
     const included = item.all('bargainterms/includedoptions/includedoptionsenum');
-    const leastArea = Number(item.text('minarea'));
+    const centreId = item.text('businessshoppingcenter/id');
     return {
       skip: HOUSING.test(category) ? notCommercial(category) : otherGoods,
-      notes: leastArea > 0 && leastArea < Number(item.text('totalarea')) ? [divisibleFrom(leastArea)] : [],
+      buildingRef: centreId || undefined,
       photos: cover > 0 ? [...photos.splice(cover, 1), ...photos] : photos,
       floorPlan: item.text('layoutphoto/fullurl'),
       agent: agentOf(item),
@@ -63,6 +104,8 @@ export const cian: Feed = {
         lon: item.text('coordinates/lng'),
         ...nearestMetro(stationsOf(item)),
         areaM2: item.text('totalarea') || (stem === 'building' ? item.text('building/totalarea') : ''),
+        minAreaM2: leastAreaOf(item),
+        buildingName: item.text('building/name'),
         floor: item.text('floornumber'),
         floorsTotal: item.text('building/floorscount'),
         price: [terms('price'), terms('currency')],

@@ -10,6 +10,8 @@ export interface Offer {
   photos: string[];
   floorPlan?: string;
   agent: Agent;
+  buildingRef?: string;
+  isDivisible?: boolean;
   notes?: Text[];
   skip?: Text;
 }
@@ -19,6 +21,8 @@ export interface Feed {
   root: string;
   item: string;
   offerOf: (item: XmlItem) => Offer;
+  /** For a portal whose one item may offer several units. */
+  unitsOf?: (item: XmlItem, offer: Offer) => Offer[];
 }
 
 export function notCommercial(category: string): Text {

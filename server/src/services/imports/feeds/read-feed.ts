@@ -27,10 +27,11 @@ export function readFeed(xml: string, take: (row: RawRow) => void): { format: Fe
     return (item) => {
       if (item.name !== feed.item) return;
       const offer = feed.offerOf(item);
+      const units = feed.unitsOf?.(item, offer) ?? [];
       for (const tag of offer.skip ? [] : item.unreadTags()) {
         if (ignored.size < MAX_IGNORED_TAGS) ignored.add(shortened(tag, 80));
       }
-      take(rowOfOffer(item.line, offer));
+      for (const each of units.length > 0 ? units : [offer]) take(rowOfOffer(item.line, each));
     };
   });
   return { format: format ?? unknownFeed('…'), ignoredTags: [...ignored] };

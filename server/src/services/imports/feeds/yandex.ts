@@ -30,6 +30,7 @@ export const yandex: Feed = {
         type: types.join(', '),
         dealKind: item.text('type'),
         description: item.text('description'),
+        buildingName: item.text('building-name'),
         address: joinAddress(address),
         city: item.text('location/locality-name'),
         lat: item.text('location/latitude'),

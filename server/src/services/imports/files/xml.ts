@@ -13,6 +13,8 @@ export class XmlItem {
   readonly line: number;
   readonly #texts = new Map<string, string[]>();
   readonly #groups = new Map<string, Record<string, string>[]>();
+  /** Every text in the file's order, and without a text, the end of each group. */
+  readonly #sequence: { path: string; text?: string }[] = [];
   /** Paths as the file spells them, until they are asked for. */
   readonly #unread = new Map<string, string>();
 
@@ -25,6 +27,7 @@ export class XmlItem {
     const text = raw.trim() && plainText(raw.slice(0, MAX_CELL_LENGTH));
     if (!text) return;
     const path = spelling.toLowerCase();
+    this.#sequence.push({ path, text });
     const known = this.#texts.get(path);
     if (known) known.push(text);
     else this.#texts.set(path, [text]);
@@ -47,8 +50,19 @@ export class XmlItem {
     return this.#groups.get(path) ?? [];
   }
 
+  /** For each of `groups(path)`, the texts that lie deeper in it, at `inner`. */
+  allIn(path: string, inner: string): string[][] {
+    const repeats: string[][] = [[]];
+    for (const { path: at, text } of this.#sequence) {
+      if (text === undefined && at === path) repeats.push([]);
+      else if (text !== undefined && at === `${path}/${inner}`) repeats.at(-1)?.push(text);
+    }
+    return repeats.slice(0, -1);
+  }
+
   addGroup(spelling: string, children: Record<string, string>): void {
     const path = spelling.toLowerCase();
+    this.#sequence.push({ path });
     const known = this.#groups.get(path);
     if (known) known.push(children);
     else this.#groups.set(path, [children]);

@@ -1,7 +1,9 @@
 import type { FactName, ListingFacts } from '#shared/listings/listing-facts';
+import { PLACE_FACTS } from '#shared/buildings/building-facts';
 import { oneLine, plainText } from '../../../utils/plain-text.ts';
 import type { FileRow } from '../rows/file-row.ts';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
+import { placeVerdict } from './likeness.ts';
 
 type Value = ListingFacts[FactName] | undefined;
 
@@ -20,7 +22,10 @@ export function changesOf(row: FileRow, listing: KnownListing): { changed: FactN
   const isExport = row.listingId === listing.id;
   const { facts: last = {}, inferred: lastInferred = [] } = listing.source ?? {};
   const [changed, kept]: [FactName[], FactName[]] = [[], []];
-  for (const name of Object.keys(row.facts) as FactName[]) {
+  // A unit has its building's spelling of the address, and its point.
+  const isPlaced = !isExport && listing.buildingId !== null && placeVerdict(row.facts, listing) === 'same';
+  const settled: readonly string[] = isPlaced ? PLACE_FACTS : [];
+  for (const name of Object.keys(row.facts).filter((each) => !settled.includes(each)) as FactName[]) {
     const [given, present] = [row.facts[name], listing[name]];
     if (isSame(given, present) || isSame(row.exported?.texts[name] ?? given, present) || row.doubted.includes(name))
       continue;

@@ -26,6 +26,8 @@ function kmBetween(one: Facts, other: Facts): number | undefined {
   return distanceKm({ lat: one.lat, lon: one.lon }, { lat: other.lat, lon: other.lon });
 }
 
+export const isElsewhere = (one: Facts, other: Facts): boolean => (kmBetween(one, other) ?? 0) > ANOTHER_PLACE_KM;
+
 function streetOf({ address, city }: Facts): string {
   return address ? addressKey({ address, city }).slice(addressKey({ city }).length).trim() : '';
 }

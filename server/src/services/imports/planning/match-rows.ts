@@ -66,9 +66,16 @@ const WITH_ANOTHER_AREA: Pass = {
   whenSeveral: 'pairInOrder',
   asks: true,
 };
+const unitKey = (facts: Partial<ListingFacts>): string | undefined =>
+  facts.unit ? [addressKey(facts), facts.dealKind, facts.unit].join('|') : undefined;
+const BY_UNIT: Pass = {
+  ofRow: ({ facts }) => unitKey(facts) ?? '',
+  ofListing: (listing) => versionsOf(listing).map(unitKey),
+};
 const BY_CONTENT: Pass[] = [
   // Rows that say the same are interchangeable, so any pairing is right.
   { ofRow: fingerprintOf, ofListing: ({ source }) => [source?.fingerprint], whenSeveral: 'pairInOrder' },
+  BY_UNIT,
   by(titleKey),
   { ...by(premisesKey), whenSeveral: 'refuse' },
 ];

@@ -1,6 +1,7 @@
 import type { Answer, ImportOptions, ImportSummary } from '#shared/imports/import';
 import type { ArchivedPhoto } from '../../../shared/database/tables/imports.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
+import { groupRows, type KnownBuilding } from './group-rows.ts';
 import { locateRow } from './locate-row.ts';
 import { matchRows } from './match-rows.ts';
 import { planRow, type PlannedRow } from './plan-row.ts';
@@ -32,23 +33,40 @@ export async function planImport(
   settings: AreaSettings,
   { file, options, source, remembered }: SourcedFile,
   archive: ArchivedPhoto[],
-  { listings, waitingTerms, agents, atlas = [] }: Holdings,
+  { listings, waitingTerms, agents, atlas = [], buildings = [] }: Holdings,
   unattended?: Unattended,
 ): Promise<Plan> {
   const { rows: read, ...shape } = file;
   const scope = { sourceId: source?.id, isChosen: Boolean(options.source) };
   const { matchOf, mentioned } = await matchRows(read, listings, scope);
 
+  const resolved = await unhurried(read, (given, index) => {
+    const match = matchOf.get(given);
+    const answer =
+      unattended?.answers[match?.listing?.id ?? ''] ?? options.answers?.[index] ?? options.answerAll ?? null;
+    const listing = match?.listing && (match.isSure || answer === 'update') ? match.listing : undefined;
+    return { given, row: locateRow(atlas, given, listing), match, answer, listing };
+  });
+  const isOfHolder = ({ companyId }: Pick<KnownBuilding, 'companyId'>): boolean =>
+    companyId === (options.companyId ?? null);
+  const candidates = resolved.filter(({ row, match, answer, listing }) => {
+    if (row.isSkipped || match?.doubt) return false;
+    if (!listing) return !match || answer === 'new';
+    return listing.buildingId === null && listing.status !== 'archived' && isOfHolder(listing);
+  });
+  const { joiningOf, groupable } = await groupRows(candidates, {
+    settings,
+    listings,
+    buildings: buildings.filter(isOfHolder),
+    byAddress: options.groupByAddress === true,
+  });
+
   const photosOf = photoFinder(archive, read, options.fetchPhotos === true);
   const unmatched = new Set(archive);
-  const rows = await unhurried(read, (row, index) => {
-    const pictures = photosOf(row);
+  const rows = await unhurried(resolved, ({ given, row, match, answer }, index) => {
+    const pictures = photosOf(given);
     if (!row.isSkipped) for (const photo of pictures.claimed) unmatched.delete(photo);
-    const match = matchOf.get(row);
-    const knownId = match?.listing?.id ?? '';
-    const answer = unattended?.answers[knownId] ?? options.answers?.[index] ?? options.answerAll ?? null;
-    const listing = match?.listing && (match.isSure || answer === 'update') ? match.listing : undefined;
-    return planRow(locateRow(atlas, row, listing), index, {
+    return planRow(row, index, {
       settings,
       pictures,
       match,
@@ -57,8 +75,9 @@ export async function planImport(
       takesOver: unattended !== undefined,
       // A feed keeps the photos that came by links in step, and leaves a listing with only hand-made ones alone.
       replacesPhotos: unattended ? match?.listing?.source?.photoKeys !== undefined : options.replacePhotos === true,
-      waitingTerms: waitingTerms?.get(knownId),
-      agentId: agents?.memberOf(row),
+      waitingTerms: waitingTerms?.get(match?.listing?.id ?? ''),
+      agentId: agents?.memberOf(given),
+      joining: joiningOf.get(row),
     });
   });
 
@@ -72,6 +91,7 @@ export async function planImport(
     remembered,
     secondLook: secondLookAt(rows, fromSource),
     unknownAgents: agents?.unknown,
+    groupable,
     linkedPhotoRows: read.filter(({ isSkipped, photos }) => !isSkipped && photos.some(isAddress)).length,
     archivePhotos: archive.filter(({ isPhoto }) => isPhoto).length,
     unmatchedPhotos: { count: unmatched.size, names: [...unmatched].slice(0, UNMATCHED_NAMED).map(({ path }) => path) },

@@ -6,6 +6,7 @@ import type { ImportsTables, ListingSource } from '../../../shared/database/tabl
 import type { FileRow } from '../rows/file-row.ts';
 import { SHIFTED } from '../tables/table-rows.ts';
 import { changesOf } from './changes.ts';
+import type { Joining } from './group-rows.ts';
 import { fingerprintOf } from './identity.ts';
 import type { KnownListing } from '../../cabinet/known-listings.ts';
 import type { Match } from './match-rows.ts';
@@ -27,6 +28,7 @@ export interface RowWrite {
   waitingTerms?: PriceTerms;
   /** The member who becomes responsible. */
   agentId?: string;
+  joining?: Joining;
   /** Its feed archived it, and has the offer again. */
   relists?: boolean;
   /** What to remember of the file, beside the row's facts. Our own export leaves no such trace. */
@@ -54,6 +56,7 @@ export interface RowContext {
   replacesPhotos: boolean;
   waitingTerms: PriceTerms | undefined;
   agentId: string | undefined;
+  joining: Joining | undefined;
   match: Match | undefined;
   answer: Answer | null;
 }
@@ -93,10 +96,15 @@ function asking(
   return { ...shown, question: { kind, listingId: listing.id, listing: pick(listing, KNOWN_BY), answer } };
 }
 
-function planNew(shown: PlannedRow, row: FileRow, { settings, pictures, agentId }: RowContext): PlannedRow {
+function planNew(shown: PlannedRow, row: FileRow, { settings, pictures, agentId, joining }: RowContext): PlannedRow {
   const { photos, floorPlan } = pictures;
   const sources = { getsPhotos: photos.length > 0, hasLinks: row.photos.some(isAddress) };
-  const { isComplete, needs } = needsOf(settings, row.facts, sources, shown.problems);
+  const { isComplete, needs } = needsOf(
+    settings,
+    { ...row.facts, ...joining?.building.facts },
+    sources,
+    shown.problems,
+  );
   const isReady = isComplete && !row.problems.some(isGrave);
   const source = { fingerprint: fingerprintOf(row), inferred: row.inferred };
   return {
@@ -111,6 +119,7 @@ function planNew(shown: PlannedRow, row: FileRow, { settings, pictures, agentId 
       externalId: row.externalId,
       doubted: row.doubted,
       agentId,
+      joining,
       source,
     },
   };
@@ -172,8 +181,9 @@ function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context
     replaces: context.replacesPhotos,
   });
   const isDraft = listing.status === 'draft' || listing.status === 'returned';
-  const isChanged = changed.length > 0 || photos.length > 0;
-  const after = { ...factsOf(listing), ...pick(row.facts, changed) };
+  const { joining } = context;
+  const isChanged = changed.length > 0 || photos.length > 0 || joining !== undefined;
+  const after = { ...factsOf(listing), ...pick(row.facts, changed), ...joining?.building.facts };
   const sources = { getsPhotos: photos.length > 0, hasLinks: row.photos.some(isAddress) };
   const { isComplete, needs } =
     isDraft || isChanged ? needsOf(context.settings, after, sources, read.problems) : { isComplete: true, needs: [] };
@@ -181,7 +191,7 @@ function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context
   const notes = [...read.notes, ...(kept.length > 0 ? [planTexts.keptEdits(kept)] : [])];
   const isInDoubt = row.problems.some(isGrave);
   const isSound = isComplete && !isInDoubt;
-  const write = writeFor(row, listing, context);
+  const write = { ...writeFor(row, listing, context), joining };
   let shown: PlannedRow = { ...read, listingId: listing.id };
 
   if (!isChanged) {
@@ -192,6 +202,9 @@ function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context
     return { ...shown, outcome: 'unchanged', problems, notes, isReady, lacksPhotos, ...record };
   }
   if (listing.status === 'archived') return skipped(shown, planTexts.archived);
+  // A signed part has left the listing, and the file does not know it yet.
+  const lostPart = row.facts.minAreaM2 && kept.includes('areaM2') && Number(listing.areaM2) < Number(row.facts.areaM2);
+  if (lostPart && changed.includes('price')) return skipped(shown, planTexts.priceOfMore(Number(listing.areaM2)));
   const movesPrice = changed.some((name) => name === 'price' || name === 'areaM2' || name === 'dealKind');
   if (isDraft ? movesPrice && listing.price !== null && isInDoubt : !isSound) {
     return skipped(shown, planTexts.leftAsItIs, problems);
@@ -205,7 +218,7 @@ function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context
     if (context.answer !== 'update')
       return { ...skipped(shown, planTexts.editedSince), needsAttention: !context.answer };
   }
-  const isPriceRequest = photos.length === 0 && differsOnlyInTerms(listing, after);
+  const isPriceRequest = photos.length === 0 && !joining && differsOnlyInTerms(listing, after);
   if (!isDraft) notes.push(isPriceRequest ? planTexts.priceGoesToReview : planTexts.goesToReview);
   const planned: PlannedRow = {
     ...shown,
@@ -227,7 +240,7 @@ function withKnownPrice(row: FileRow, { price, areaM2 }: KnownListing): FileRow 
 
 /** What importing the row would do. It changes nothing. */
 export function planRow(read: FileRow, index: number, context: RowContext): PlannedRow {
-  const { pictures, match, answer } = context;
+  const { pictures, match, answer, joining } = context;
   const row = match?.listing && match.isSure ? withKnownPrice(read, match.listing) : read;
   const { sheet, line, externalId, facts } = row;
   const problems = [...row.problems, ...pictures.problems.map((text) => ({ field: 'photos' as const, text }))];
@@ -246,7 +259,11 @@ export function planRow(read: FileRow, index: number, context: RowContext): Plan
     photoCount: pictures.photos.length,
     thumbnails: [],
     problems,
-    notes: [...row.notes, ...pictures.notes],
+    notes: [
+      ...row.notes,
+      ...pictures.notes,
+      ...(joining ? [planTexts.joins(joining.building.facts.name, joining.unit)] : []),
+    ],
   };
   if (row.isSkipped) {
     // Headings, totals and housing are left out rightly.

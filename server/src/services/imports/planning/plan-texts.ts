@@ -1,4 +1,5 @@
 import type { Text } from '#shared/language/language';
+import { formatArea } from '#shared/language/numbers';
 import { factLabels } from '#shared/listings/fact-texts';
 import { MAX_PHOTOS, type FactName } from '#shared/listings/listing-facts';
 import { shortened } from '../../../utils/plain-text.ts';
@@ -17,6 +18,14 @@ export const planTexts = {
   keptEdits: (names: FactName[]): Text => ({
     en: `Your own edits stay: ${names.map((name) => factLabels[name].en).join(', ')}`,
     ru: `Ваши правки сохранены: ${names.map((name) => factLabels[name].ru).join(', ')}`,
+  }),
+  joins: (building: string, unit: string | undefined): Text => ({
+    en: `Becomes a unit of the building “${building}”${unit ? `, as number ${unit}` : ''}`,
+    ru: `Станет помещением в здании «${building}»${unit ? `, под номером ${unit}` : ''}`,
+  }),
+  priceOfMore: (areaM2: number): Text => ({
+    en: `Only ${formatArea(areaM2, 'en')} is left, and the new price is for more. Correct the area in the file`,
+    ru: `Осталось ${formatArea(areaM2, 'ru')}, а новая цена указана за большую площадь. Исправьте площадь в файле`,
   }),
   notInArchive: (names: string[]): Text => ({
     en: `Not in the archive, or in it more than once: ${listed(names)}`,

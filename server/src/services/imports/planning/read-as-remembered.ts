@@ -6,6 +6,7 @@ import type { Atlas } from '../../city/atlas.ts';
 import type { Agents } from '../agents.ts';
 import { readApart, type ReadFile } from '../reading/read-apart.ts';
 import { correctionsFor, isSameForm, mayHaveHeaders } from '../sources/choices.ts';
+import type { KnownBuilding } from './group-rows.ts';
 import { recogniseSource } from './recognise-source.ts';
 import { kindOf, type SourceRecord } from '../sources/source-records.ts';
 
@@ -16,6 +17,7 @@ export interface Holdings {
   /** By listing, the terms that wait for a curator. */
   waitingTerms?: Map<string, PriceTerms>;
   agents?: Agents;
+  buildings?: KnownBuilding[];
   /** The loaded cities, in which rows are located. */
   atlas?: Atlas;
 }

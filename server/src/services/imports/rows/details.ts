@@ -14,6 +14,14 @@ const percent = measure('годовых|ежегодно');
 /** Several numbers in one cell are the parts of the premises, and the first stands for them. */
 const cadastralNumber = ({ cell }: Source): string => /\d\d:\d\d:\d{6,7}:\d+/.exec(cell.text)?.[0] ?? cell.text;
 
+/** A spreadsheet may have saved the unit `12` as `12.0`. */
+const unit = ({ cell }: Source): string => oneLine(cell.text).replace(/^№ ?|(?<=^\d+)[.,]0$/g, '');
+
+const freeFrom = (source: Source): string | Misread =>
+  /^(сейчас|сразу|свободн[оа]|свободен|да|now|yes)$/i.test(source.cell.text)
+    ? ''
+    : readDay({ ...source, cell: { text: source.cell.text.replace(/^с /i, '') } });
+
 const READERS = {
   ...Object.fromEntries(FEATURES.map((feature) => [feature, readYesOrNo])),
   floorsTotal: measure('эт…|floors'),
@@ -29,6 +37,8 @@ const READERS = {
   buildingClass: readBuildingClass,
   condition: readCondition,
   cadastralNumber,
+  unit,
+  availableFrom: freeFrom,
 } satisfies Partial<Record<ReadFact, (source: Source) => Misread | string | number | boolean>>;
 
 const SUMS = {

@@ -20,6 +20,8 @@ export interface FileRow {
   photos: string[];
   floorPlan: string | undefined;
   agent?: Agent;
+  /** Given when the file puts the row in a building. */
+  building?: { name?: string; ref?: string };
   problems: RowProblem[];
   notes: Text[];
   isSkipped: boolean;

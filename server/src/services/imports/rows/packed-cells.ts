@@ -2,8 +2,8 @@ import type { ImportField } from '#shared/imports/import-fields';
 import { folded } from '../../../utils/plain-text.ts';
 import type { RawRow } from '../raw-row.ts';
 import { termsIn } from '../values/asides.ts';
-import { divisibleFrom } from '../values/measures.ts';
 import { leaseOrDesk } from '../values/not-premises.ts';
+import { dividedArea } from '../values/parts.ts';
 import { unitOfLabel } from '../values/units.ts';
 
 /** The group is the value. Any other term, and one without a figure, is passed over. */
@@ -17,7 +17,6 @@ const TERM_FIELDS: [ImportField, RegExp][] = [
 ];
 
 const WALK = /\((\d+) мин[а-я.]* пешком\)$/;
-const WHOLE_AND_PART = /^(\d+\.\d+), (\d+\.\d+), м2$/;
 
 /** Cian's spreadsheet packs several facts into a cell. Each gets a value of its own, unless a column gives it. */
 export function unpacked(raw: RawRow): RawRow {
@@ -37,10 +36,11 @@ export function unpacked(raw: RawRow): RawRow {
   }
   add('metroMinutes', WALK.exec(raw.values.metroStation?.cell.text ?? '')?.[1]);
 
-  const [, whole = '', part] = WHOLE_AND_PART.exec(raw.values.areaM2?.cell.text ?? '') ?? [];
-  if (Number(part) <= Number(whole)) {
-    row.values.areaM2 = { cell: { text: whole, number: Number(whole) }, header: '' };
-    if (part !== whole) row.notes = [...(raw.notes ?? []), divisibleFrom(Number(part))];
-  }
+  const area = raw.values.areaM2;
+  const divided = area && dividedArea(area);
+  if (!divided) return row;
+  const { whole, least = '' } = divided;
+  row.values.areaM2 = whole ? { ...area, cell: { text: whole } } : undefined;
+  row.values.minAreaM2 ??= { ...area, cell: { text: least } };
   return row;
 }

@@ -12,6 +12,7 @@ import { readPrice, type ReadPrice } from '../values/price.ts';
 import { readDetails } from './details.ts';
 import { readDealKind, readType } from './kind.ts';
 import { unpacked } from './packed-cells.ts';
+import { readParts } from './parts.ts';
 import { readPlace } from './place.ts';
 import type { FileRow } from './file-row.ts';
 import { RowBuilder } from './row-builder.ts';
@@ -83,6 +84,11 @@ function externalIdOf(row: RowBuilder): string | null {
   return shortened(oneLine(row.text('externalId')), 200).replace(/^(\d+)[.,]0$/, '$1') || null;
 }
 
+function buildingOf(row: RowBuilder): FileRow['building'] {
+  const [name, ref] = [shortened(oneLine(row.text('buildingName')), 200) || undefined, row.raw.buildingRef];
+  return (name ?? ref) ? { name, ref } : undefined;
+}
+
 /** The one pipeline from any format's row to a listing's facts. A skipped row is read too, as far as it can be. */
 export function readRow(given: RawRow, options: ImportOptions): FileRow {
   const raw = unpacked(given);
@@ -91,6 +97,7 @@ export function readRow(given: RawRow, options: ImportOptions): FileRow {
   const notPremises = readType(row, defaults);
   const prices = readDealKind(row, defaults);
   readSize(row);
+  readParts(row);
   readPlace(row, defaults);
   const { isRate, isDoubted } = readMoney(row, prices, options);
   readDetails(row, isRate);
@@ -110,6 +117,7 @@ export function readRow(given: RawRow, options: ImportOptions): FileRow {
     photos: [...new Set(raw.photos.slice(0, 100))],
     floorPlan: raw.floorPlan,
     agent: raw.agent,
+    building: buildingOf(row),
     problems: skip ? [{ field: null, text: skip }] : row.problems,
     notes: skip ? [] : row.notes,
     isSkipped: skip !== undefined,

@@ -49,7 +49,7 @@ export class RowBuilder {
     else (this.facts as Record<FactName, unknown>)[name] = checked;
   }
 
-  infer(name: ReadFact, value: string | null | undefined): void {
+  infer(name: ReadFact, value: string | number | null | undefined): void {
     if (this.facts[name] !== undefined || !value) return;
     this.set(name, value);
     this.inferred.push(name);

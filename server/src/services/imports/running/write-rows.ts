@@ -18,6 +18,7 @@ import { planTexts } from '../planning/plan-texts.ts';
 import { keyOfPhoto } from '../planning/row-photos.ts';
 import { refuseAddedMeanwhile } from './added-meanwhile.ts';
 import { applyFacts, type Applied } from './change-listing.ts';
+import { unitFacts } from './join-building.ts';
 
 /** A row to write, with its pictures as they were stored. */
 export interface RowTask {
@@ -171,7 +172,11 @@ export async function writeRows(
   );
   const written: Written[] = [];
   for (const task of tasks.map(prepare)) {
-    const { row, write, facts } = task;
+    const { row, write } = task;
+    const facts = {
+      ...task.facts,
+      ...(write.joining && (await unitFacts(work, actor, companyId ?? null, write.joining))),
+    };
     const applied = row.listingId
       ? await applyFacts(work, actor, row.listingId, write, facts)
       : { listing: await createListing(work, actor, facts, { companyId }) };

@@ -15,6 +15,7 @@ const REPEATABLE: readonly (ImportField | null)[] = ['price', 'pricePerM2', 'pri
 
 const FIGURES: readonly (ImportField | null)[] = [
   'areaM2',
+  'minAreaM2',
   'price',
   'pricePerM2',
   'runningCosts',
@@ -62,6 +63,8 @@ function checkedByContent(field: ImportField | null, header: string, samples: st
   ) {
     return 'dealKind';
   }
+  const namesUnit = (text: string): boolean => /^(№ ?)?\p{L}?-?\d[\d./-]{0,6}\p{L}?$/u.test(text) && !isJustUnit(text);
+  if (/^(помещение|офис|блок|unit)$/i.test(header) && mostly(namesUnit)) return 'unit';
   // Were a column of units passed over for its header, every rate beside it would be taken for a total.
   const mayHoldUnits = field === 'price' || (!field && !OTHER_SUMS.test(header) && samples.some(isUnitOfRate));
   if (mayHoldUnits && mostly(isJustUnit) && samples.filter(isUnitsOnly).every(isJustUnit)) return 'priceUnit';

@@ -22,6 +22,9 @@ const both = (one: string, other: string): RegExp =>
 const RULES: Rule[] = [
   ['externalId', whole('(внешний|внутренний|external|internal|crm|ваш|avito|cian)? ?(id|ид|идентификатор|айди)( crm| в базе)?|артикул|ref|reference|sku')],
   ['externalId', whole('код|code|лот|lot')],
+  ['unit', whole('(no|номер) (помещения|офиса|блока|кабинета|секции|бокса)|(помещение|офис|блок|кабинет|секция|бокс) (no|номер)|suite|(unit|office) (no|name|number)')],
+  ['buildingName', whole('(название |наименование )?(бц|тц|бизнес центра?|торгов… центра?|складск… комплекса?)|(название|наименование) здания|building name')],
+  ['availableFrom', whole('(свобод…|доступ…|въезд) с|дата (освобождения|въезда|заезда)|освобожд(ение|ается)|(free|vacant) from')],
   ['cadastralValue', both('кадастр…|кад|cadastral', 'стоимост…|value')],
   ['cadastralNumber', word('кадастров…|кадастр|кад (номер|no)|кн|cadastral')],
   ['dealKind', whole('(тип|вид) (сделки|операции|договора)|сделка|операция|аренда продажа|продажа аренда|аренда или продажа|deal( kind| type)?|operation( type)?|transaction( type)?|offer type|rent sale|sale rent')],
@@ -43,6 +46,8 @@ const RULES: Rule[] = [
     'тип|вид|статус|договор|возможн…|old|previous|discount|parking|tax|cap|vacancy|exchange|date|term|from|to|min|max|type')],
   [null, /^(?=.*коммунал)(?!.*(аренд|ставк|цена))|^(сумма|размер) ндс/],
   ['vat', whole('(учет |наличие )?ндс( \\d\\d)?|налоги?|налогообложени…|(система|форма|режим) налогообложения|vat( type)?|tax')],
+  ['minAreaM2', whole('(мин|минимальн…|min|minimum) (арендуемая )?(площадь|блок|часть|area)|(площадь|area) (от|from|мин|минимальная|min)|(делится|нарезка|блоки|деление|divisible) (от|from)|minarea')],
+  ['areaM2', whole('(площадь|area) (до|to|макс|max)|(макс|максимальная|max) (площадь|area)')],
   [null, both('площад…|area', 'участк…|земл…|зу|кухн…|жилая|мин…|от|до|этажа|land|plot|min…|from|to')],
   ['areaM2', /^(?!.*(цена|стоимост|ставк|price))(?=.*(арендуем|арендопригод|свободн|вакантн|сдаваем|предлагаем|в аренду|на продажу|продаваем|available|rentable))(?=.*(площад|area))/],
   ['areaM2', /^(площад[ьи]|area) .*(аренд|прода|rent|sale)/],
@@ -53,7 +58,7 @@ const RULES: Rule[] = [
   ['type', whole('(тип|вид)( недвижимости)?|(property |object |commercial )?type|сегмент')],
   ['type', whole('(целевое |функциональное )?назначение|категория|category|формат|purpose|use')],
   ['title', whole('заголовок|название|наименование|title|name|headline')],
-  ['title', whole('объект|помещение|object|property|бц|бизнес центр|название (бц|здания)')],
+  ['title', whole('объект|помещение|object|property')],
   ['description', whole('(полное |подробное )?описание|текст|description|details')],
   ['description', whole('краткое описание|характеристик…')],
   ['coordinates', whole('(гео ?)?координаты( gps| широта долгота| долгота широта)?|широта (и )?долгота|долгота (и )?широта|gps|coordinates|coords|lat (lon|lng|long)|lon lat|геометка')],
@@ -94,7 +99,8 @@ function spaced(text: string): string {
 
 const OWN_NAMES = new Map(
   IMPORT_FIELDS.flatMap((field) => {
-    const names = [...Object.values(importFieldNames[field]), field];
+    // A bare «Unit» more often heads the units of prices.
+    const names = [...Object.values(importFieldNames[field]), ...(field === 'unit' ? [] : [field])];
     return names.map((name) => [spaced(foldedLabel(name)), field] as const);
   }),
 );

@@ -48,6 +48,8 @@ function spread(row: SheetRow, columns: Column[], into: RawRow): void {
     else if (field === 'pricePerM2') into.prices.push({ cell, header: `${header} (за м²)`, decimalMark });
     else into.values[field] = { cell, header, decimalMark };
   }
+  if (into.values.buildingName && !columns.some(({ field }) => field === 'title'))
+    into.values.title = into.values.buildingName;
   // A portal's workbook holds descriptions as HTML. Our own export holds just what the owner typed.
   const { description, listingId } = into.values;
   if (description && !listingId && /<(p|br|ul)\b/i.test(description.cell.text)) {

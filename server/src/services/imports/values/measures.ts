@@ -1,5 +1,5 @@
 import type { Text } from '#shared/language/language';
-import { formatArea, roundHalfUp } from '#shared/language/numbers';
+import { roundHalfUp } from '#shared/language/numbers';
 import { folded, word } from '../../../utils/plain-text.ts';
 import type { Source } from '../raw-row.ts';
 import { readAmount } from './amount.ts';
@@ -18,13 +18,6 @@ export function readArea(source: Source): number | Misread {
   if (basis === 'unclear' || scale === 'unclear' || (currency && amount.unit.currency))
     return misread(quoted(source), NOT_M2);
   return scale === 1 || source.cell.isUnscaled ? amount.value : roundHalfUp(amount.value * scale, 2);
-}
-
-export function divisibleFrom(areaM2: number): Text {
-  return {
-    en: `Also offered in parts from ${formatArea(areaM2, 'en')}; the listing is for the whole`,
-    ru: `Предлагается и частями от ${formatArea(areaM2, 'ru')}; объявление — на всю площадь`,
-  };
 }
 
 /** A number that may be followed by one of these units. `larger` names a unit that is a multiple of the fact's own. */
