@@ -27,7 +27,7 @@ const texts = {
 
 const TONES: Partial<Record<Offer['status'], string>> = { proposed: 'waiting', accepted: 'done' };
 
-/** The offers of a lease, newest first, each with what it comes to. */
+/** The offers of a lease, newest first, with what each comes to. Each takes focus, so that a keyboard can scroll them. */
 @Component({
   selector: 'kv-offer-history',
   imports: [DatePipe, LeaseTerms, PricePipe, ReadState, Sheet, TextPipe],
@@ -49,7 +49,7 @@ const TONES: Partial<Record<Offer['status'], string>> = { proposed: 'waiting', a
       }
       @if (offers.value(); as page) {
         @for (offer of page.items; track offer.id) {
-          <section>
+          <section tabindex="0">
             <div class="row">
               <h3>{{ offer.price | price: 'rent' }}</h3>
               <span class="chip" [class]="tones[offer.status]">{{ t()[offer.status] }}</span>
@@ -63,7 +63,7 @@ const TONES: Partial<Record<Offer['status'], string>> = { proposed: 'waiting', a
         @if (page.nextCursor) {
           <p class="small muted">{{ t().older }}</p>
         }
-        <section>
+        <section tabindex="0">
           <h3>{{ advertised().price | price: 'rent' }}</h3>
           <p class="small muted">{{ t().advertised }}</p>
           <kv-lease-terms [listing]="listing" [terms]="advertised()" />
