@@ -60,6 +60,13 @@ it('reads a unit, its building and its free day from a table', async () => {
   ]);
 });
 
+it('reads a building and a smallest part from Yandex', async () => {
+  const feed = Buffer.from(`<realty-feed><offer internal-id="4"><type>аренда</type><category>commercial</category>
+    <location><address>Тула, Мира, 2</address></location><area><value>900</value></area>
+    <building-name>Ликёрка</building-name><description>Делится на блоки от 150 м²</description></offer></realty-feed>`);
+  expect(await readRows(feed)).toMatchObject([{ minAreaM2: 150, building: { name: 'Ликёрка' } }]);
+});
+
 async function unitsOf(owner: Person, { rows }: Awaited<ReturnType<typeof importFile>>) {
   const listings = await Promise.all(rows.map(({ listingId }) => owner.listing(listingId!)));
   return listings.map(({ buildingName, unit }) => buildingName && `${buildingName}: ${unit}`);
