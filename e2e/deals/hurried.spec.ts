@@ -14,7 +14,18 @@ import {
   uploadDocument,
 } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
-import { chooseFile, openItem, press, pressInSheet, readFile, sheet, write } from './room-steps.ts';
+import {
+  chooseFile,
+  openItem,
+  press,
+  pressInSheet,
+  readFile,
+  sheet,
+  write,
+  showCard,
+  showChat,
+  showDetails,
+} from './room-steps.ts';
 
 const LEASE = { dealKind: 'rent', price: 300_000, deposit: 600_000, minTermMonths: 11 } as const;
 
@@ -155,15 +166,18 @@ test('an agreed viewing is replaced or dropped only after a warning', async ({ m
   const { id: appointmentId } = await market.seeker.call(dealsApi.proposeViewing, { params, body });
   const page = await open(`/deals/${params.id}`, { as: market.owner });
 
+  await showCard(page, 'Viewing');
   await expect(page.locator('kv-appointment-card')).toContainText('accepts the request too');
   await market.owner.call(dealsApi.acceptViewing, { params: { id: params.id, appointmentId } });
   await expect(page.getByText('Both sides agreed')).toBeVisible();
+  await showDetails(page);
   await press(page, 'Propose a viewing');
   await expect(sheet(page)).toContainText('This calls off the viewing agreed for');
   await pressInSheet(page, 'Close');
+  await showChat(page);
   await press(page, 'Decline');
   await pressInSheet(page, 'Call off');
-  await expect(page.getByRole('log')).toContainText('Owner called off the agreed viewing');
+  await expect(page.getByRole('log')).toContainText('You called off the agreed viewing');
 });
 
 test('a reservation shows in both deals as it comes and goes, and a closed deal can be found', async ({
@@ -184,6 +198,7 @@ test('a reservation shows in both deals as it comes and goes, and a closed deal 
   await expect(curator.getByText('Another deal has reserved these premises')).toBeVisible();
   await expect(confirm).toBeHidden();
   const seeker = await open(`/deals/${holder.id}`, { as: market.seeker });
+  await showDetails(seeker);
   await expect(seeker.getByText('The premises are reserved for this deal')).toBeVisible();
 
   await cancelDeal(rivals.seeker, rival);

@@ -1,6 +1,18 @@
 import { dealAt } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
-import { chooseFile, expectStage, openItem, pickTime, press, pressInSheet, sheet, withReason } from './room-steps.ts';
+import {
+  chooseFile,
+  expectStage,
+  openItem,
+  pickTime,
+  press,
+  pressInSheet,
+  sheet,
+  withReason,
+  showCard,
+  showChat,
+  showDetails,
+} from './room-steps.ts';
 
 const LEASE = { dealKind: 'rent', title: 'Кафе у парка', price: 300_000, deposit: 600_000, minTermMonths: 11 } as const;
 
@@ -14,6 +26,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
   const registration = seeker.getByRole('button', { name: /State registration/ });
 
   await test.step('a viewing, in two time zones', async () => {
+    await showDetails(seeker);
     await press(seeker, 'Propose a viewing');
     await pickTime(seeker, 1, '14:00');
     await pressInSheet(seeker, 'Propose');
@@ -23,6 +36,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
   });
 
   await test.step('a counter-offer, on a term that needs registration', async () => {
+    await showDetails(seeker);
     await expect(registration).toBeHidden();
     await press(seeker, 'Make an offer');
     await sheet(seeker).getByLabel('Price').fill('250000');
@@ -38,6 +52,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await screenshot(seeker, 'offer');
     await press(seeker, 'Accept');
     await pressInSheet(seeker, 'Accept');
+    await showDetails(seeker);
     await expect(registration).toBeVisible();
   });
 
@@ -46,6 +61,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await chooseFile(seeker, 'Upload', 'Карточка.pdf');
     await openItem(curator, 'Applicant’s details and authority', 'In review');
     await withReason(curator, 'Return', 'Нет доверенности');
+    await showChat(seeker);
     await expect(seeker.getByRole('log')).toContainText('Нет доверенности');
     await chooseFile(seeker, 'Attach a file', 'Меню.pdf');
     await expect(owner.getByRole('button', { name: /Open Меню\.pdf/ })).toBeInViewport();
@@ -56,8 +72,10 @@ test('three people take a lease through a viewing, new terms and a moved signing
     await pickTime(owner, 2, '12:00');
     await pressInSheet(owner, 'Propose');
     await press(seeker, 'Accept');
+    await showChat(curator);
     await press(curator, 'Confirm');
     await expectStage('Appointment set', curator);
+    await showCard(curator, 'Signing');
     await press(curator, 'Propose another');
     await pickTime(curator, 4, '16:00');
     await pressInSheet(curator, 'Propose');
@@ -74,6 +92,7 @@ test('three people take a lease through a viewing, new terms and a moved signing
   await expectAccessible(curator);
   await screenshot(curator, 'agenda');
   await curator.getByRole('link', { name: /16:00 Signing: Кафе у парка/ }).click();
+  await showCard(curator, 'Signing');
   await withReason(curator, 'Mark as signed', 'Подписали на просмотре');
   await withReason(curator, 'Complete the deal', 'Ключи переданы');
   for (const page of [seeker, owner]) await expect(page.getByText('The deal is completed')).toBeVisible();

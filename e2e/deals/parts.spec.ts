@@ -1,6 +1,6 @@
 import { advance, dealAt, readDeal, setSigning } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
-import { press, pressInSheet, sheet } from './room-steps.ts';
+import { press, pressInSheet, sheet, showDetails } from './room-steps.ts';
 
 const WAREHOUSE = {
   type: 'warehouse',
@@ -22,6 +22,7 @@ test('one tenant compares offers and signs for a part, and another goes on with 
   const owner = await open(`/deals/${part.id}`, { as: market.owner, wide: true, dark: true });
 
   await test.step('an offer for a part shows what it comes to, and can be taken back', async () => {
+    await showDetails(seeker);
     await press(seeker, 'Offer for a part or the whole');
     await sheet(seeker).getByLabel('Area').clear();
     await sheet(seeker).getByLabel('Area').pressSequentially('1000');
@@ -54,10 +55,12 @@ test('one tenant compares offers and signs for a part, and another goes on with 
   });
 
   await setSigning(market, part);
+  await showDetails(seeker);
   await expect(seeker.getByText(/1,000\sm² is reserved for this deal/)).toBeVisible();
   await advance(market.curator, part, 'signed');
 
   const other = await open(`/deals/${whole.id}`, { as: cast.seeker });
+  await press(other, /^Terms and documents.*has a warning/);
   await expect(other.getByRole('heading', { name: /What is left: 5,000\sm²/ })).toBeVisible();
   await expectAccessible(other);
   await screenshot(other, 'rest');

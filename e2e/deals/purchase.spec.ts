@@ -12,6 +12,9 @@ import {
   sheet,
   withReason,
   write,
+  showCard,
+  showChat,
+  showDetails,
 } from './room-steps.ts';
 
 test('three people take a purchase from the first question to the dossier', async ({ market, open }) => {
@@ -32,7 +35,9 @@ test('three people take a purchase from the first question to the dossier', asyn
     await owner.getByRole('link', { name: /Офис на Тверской/ }).click();
     await screenshot(owner, 'owner-request');
     await press(owner, 'Accept');
+    await showDetails(seeker);
     await expect(seeker.getByRole('link', { name: 'Call +79161234567' })).toBeVisible();
+    await showChat(seeker);
   });
 
   await test.step('a counter-offer', async () => {
@@ -42,6 +47,7 @@ test('three people take a purchase from the first question to the dossier', asyn
     await expect(seeker.getByRole('heading', { name: /Offer: 9\s500\s000/ })).toBeVisible();
     await press(seeker, 'Accept');
     await pressInSheet(seeker, 'Accept');
+    await showDetails(owner);
     await expect(owner.getByRole('heading', { name: 'Agreed price' })).toBeVisible();
   });
 
@@ -74,10 +80,12 @@ test('three people take a purchase from the first question to the dossier', asyn
     await screenshot(curator, 'document-wide');
     await readFile(curator);
     await pressInSheet(curator, 'Accept');
+    await showDetails(seeker);
     await expect(seeker.getByRole('button', { name: 'EGRN extract Accepted' })).toBeVisible();
   });
 
   await test.step('a signing, rescheduled', async () => {
+    for (const side of [seeker, owner]) await showChat(side);
     await press(seeker, 'Propose appointment');
     await pickTime(seeker, 2, '12:00');
     await expectAccessible(seeker);
@@ -86,6 +94,7 @@ test('three people take a purchase from the first question to the dossier', asyn
     await press(curator, 'Confirm');
     await expectStage('Appointment set', seeker, owner);
 
+    await showCard(owner, 'Signing');
     await press(owner, 'Propose another');
     await expect(sheet(owner)).toContainText('This calls off the confirmed signing');
     await pickTime(owner, 3, '15:00');
@@ -94,6 +103,7 @@ test('three people take a purchase from the first question to the dossier', asyn
     await expectAccessible(seeker);
     await press(seeker, 'Accept');
     await press(curator, 'Confirm');
+    await showCard(seeker, 'Signing');
     expect(await downloadedName(seeker, 'Add to calendar')).toBe('Signing.ics');
     await expectAccessible(curator);
     await screenshot(curator, 'room-curator-wide');

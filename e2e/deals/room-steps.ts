@@ -22,6 +22,7 @@ export async function write(page: Page, text: string) {
 }
 
 export async function openItem(page: Page, item: string, state: string) {
+  if ((page.viewportSize()?.width ?? 0) < 992) await showDetails(page);
   await page.getByRole('button', { name: `${item} ${state}` }).click();
 }
 
@@ -54,4 +55,18 @@ export async function readFile(page: Page) {
   await expect(page.locator('kv-document-viewer .reading')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(page.locator('kv-document-viewer')).toHaveCount(0);
+}
+
+/** A phone shows the thread or the terms. */
+export const showDetails = (page: Page) => press(page, /^Terms and documents/);
+export const showChat = (page: Page) => press(page, /^Conversation/);
+
+/** Brings a card to the front, unless it is there: a phone shows one at a time. */
+export async function showCard(page: Page, name: 'Offer' | 'Signing' | 'Viewing') {
+  await showChat(page);
+  const pill = page.getByRole('group', { name: 'Also open' }).getByRole('button', { name, exact: true });
+  await expect(async () => {
+    if (await pill.isVisible()) await pill.click();
+    await expect(page.getByRole('heading', { name: new RegExp(`^${name}`) })).toBeVisible({ timeout: 500 });
+  }).toPass();
 }

@@ -1,9 +1,9 @@
 import { dealsApi } from '#shared/deals/deals-api';
 import { dealAt, moscowTime, proposeSigning, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
-import { press, pressInSheet, sheet, withReason, write } from './room-steps.ts';
+import { press, pressInSheet, sheet, withReason, write, showChat, showDetails } from './room-steps.ts';
 
-test('a long thread opens on the move, is read at its end, and keeps a draft through going offline', async ({
+test('a long thread opens at its first unread message under the move, is read at its end, and keeps a draft through going offline', async ({
   market,
   open,
 }) => {
@@ -13,8 +13,10 @@ test('a long thread opens on the move, is read at its end, and keeps a draft thr
 
   await expect(page.getByText('Сообщение 35.')).toBeAttached();
   await expect(page.getByText('Your move')).toBeInViewport();
-  await press(page, 'Go to the messages, 35 unread');
-  await expect(page.getByRole('button', { name: 'Go to the messages', exact: true })).toBeVisible();
+  await expect(page.getByText('Сообщение 6.')).toBeInViewport();
+  expect((await readDeal(market.seeker, deal)).unreadCount).toBe(35);
+  await page.getByText('Сообщение 35.').scrollIntoViewIfNeeded();
+  await expect.poll(async () => (await readDeal(market.seeker, deal)).unreadCount).toBe(0);
   await sendMessage(market.owner, deal, 'И ещё одно');
   await expect(page.getByText('И ещё одно')).toBeInViewport();
   await press(page, 'Show earlier');
@@ -66,7 +68,10 @@ test('nothing in the room leaves a narrow screen, with the largest sums and text
 
   const sticksOut = (parts: Element[]) =>
     parts.filter((part) => part.getBoundingClientRect().right > innerWidth).map((part) => part.textContent);
-  expect(await page.locator('kv-deal-page kv-page *:visible').evaluateAll(sticksOut)).toEqual([]);
+  const parts = page.locator('kv-deal-page kv-page *:visible');
+  expect(await parts.evaluateAll(sticksOut)).toEqual([]);
+  await press(page, 'Условия и документы');
+  expect(await parts.evaluateAll(sticksOut)).toEqual([]);
 });
 
 test('an owner reports and blocks a seeker, and cancels the deal', async ({ market, open }) => {
@@ -84,7 +89,9 @@ test('an owner reports and blocks a seeker, and cancels the deal', async ({ mark
   await press(page, 'Block new requests');
   await pressInSheet(page, 'Block');
   await expect(page.getByText('New requests are blocked')).toBeVisible();
+  await showDetails(page);
   await withReason(page, 'Cancel deal', 'Не договорились');
+  await showChat(page);
 
   await expect(page.getByRole('heading', { name: 'The deal was cancelled' })).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();

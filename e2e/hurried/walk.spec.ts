@@ -72,6 +72,7 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     }
 
     seeker.means(/\/offers$/);
+    await seeker.insist(() => seeker.tap(button(page, 'Terms and documents')), button(page, 'Make an offer'));
     await seeker.tap(button(page, 'Make an offer'));
     await sheet(page).getByLabel('Price').fill('15 000 000');
     await seeker.insist(() => seeker.tap(button(page, 'Send the offer')), page.locator('kv-offer-card'));
@@ -90,7 +91,7 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
   await test.step('the owner accepts the request, and not the offer that slides into its place', async () => {
     owner.means(new RegExp(`${deal.id}/accept$`));
     await acceptOn('kv-step-card').waitFor();
-    await owner.insist(() => owner.tap(acceptOn('kv-step-card')), shown(page, market.seeker.email));
+    await owner.insist(() => owner.tap(acceptOn('kv-step-card')), shown(page, 'You accepted the request'));
     await expect(sheet(page)).toBeHidden();
     const unchanged = { terms: { price: 30_000_000 }, offer: { price: 15_000_000 } };
     expect(await readDeal(market.owner, deal)).toMatchObject(unchanged);

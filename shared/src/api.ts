@@ -3,6 +3,7 @@ import { buildingsApi } from './buildings/buildings-api.ts';
 import { cabinetApi } from './cabinet/cabinet-api.ts';
 import { cityApi } from './city/city-api.ts';
 import { companiesApi } from './companies/companies-api.ts';
+import { conversationsApi } from './conversations/conversations-api.ts';
 import { dealsApi } from './deals/deals-api.ts';
 import { deskApi } from './desk/desk-api.ts';
 import { favouritesApi } from './favourites/favourites-api.ts';
@@ -22,6 +23,7 @@ import { shortlistsApi } from './shortlists/shortlists-api.ts';
 import { siteApi } from './site/site-api.ts';
 import { trustApi } from './trust/trust-api.ts';
 import type { Endpoints } from './http/endpoint.ts';
+import { viewingsApi } from './viewings/viewings-api.ts';
 
 /** Every endpoint, by feature. The app imports each feature's own table, to keep its bundles small. */
 export const api = {
@@ -36,6 +38,8 @@ export const api = {
   places: placesApi,
   city: cityApi,
   deals: dealsApi,
+  conversations: conversationsApi,
+  viewings: viewingsApi,
   investment: investmentApi,
   imports: importsApi,
   feeds: feedsApi,

@@ -2,6 +2,7 @@ import { accountRefusals } from './accounts/account-refusals.ts';
 import { buildingRefusals } from './buildings/building-refusals.ts';
 import { cabinetRefusals } from './cabinet/cabinet-refusals.ts';
 import { companyRefusals } from './companies/company-refusals.ts';
+import { conversationRefusals } from './conversations/conversation-refusals.ts';
 import { dealRefusals } from './deals/deal-refusals.ts';
 import { deskRefusals } from './desk/desk-refusals.ts';
 import { favouriteRefusals } from './favourites/favourite-refusals.ts';
@@ -30,6 +31,7 @@ export const refusals = {
   ...searchRefusals,
   ...placeRefusals,
   ...dealRefusals,
+  ...conversationRefusals,
   ...investmentRefusals,
   ...importRefusals,
   ...feedRefusals,

@@ -9,10 +9,12 @@ import { Toasts } from '../shared/layout/toasts';
 import { RouteRecovery } from './route-recovery';
 import { syncProfile } from './account/profile-sync';
 import { SignOut } from './account/sign-out';
+import { resumeViewingNotes } from './viewings/resume-notes';
 
 /** What runs for as long as the app does. The first screen needs none of it, so it is loaded separately. */
 export function startBackground(): void {
   syncProfile();
+  void resumeViewingNotes();
   moveFocusBetweenScreens();
   const toasts = inject(Toasts);
   void inject(SignOut)

@@ -13,6 +13,8 @@ import { Session } from './session/session';
 
 const LONGEST_PAUSE = 10 * SECOND;
 
+const ID_OF: Partial<Record<LiveEvent['topic'], keyof LiveEvent>> = { deal: 'dealId', conversation: 'conversationId' };
+
 /** Grows with each failure, and is spread out so that a restarted server is not met by everyone at once. */
 function pause(failures: number): Observable<unknown> {
   return timer(Math.min(SECOND * 2 ** failures, LONGEST_PAUSE) * (0.5 + Math.random() / 2));
@@ -43,9 +45,7 @@ export class LiveUpdates {
   /** Fires on a change to the topic, or to its one record with this id, and when the stream opens: until then a change goes unheard. */
   on(topic: LiveEvent['topic'], id?: () => string | undefined): Observable<unknown> {
     const changes = this.events.pipe(
-      filter(
-        (event) => event?.topic === topic && (!id || (topic === 'deal' ? event.dealId : event.listingId) === id()),
-      ),
+      filter((event) => event?.topic === topic && (!id || event[ID_OF[topic] ?? 'listingId'] === id())),
     );
     return merge(changes, this.opened);
   }

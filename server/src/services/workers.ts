@@ -4,6 +4,7 @@ import { accountsJobs } from './accounts/accounts-jobs.ts';
 import { archivingJobs } from './archiving/expiry.ts';
 import { cityJobs } from './city/locate-listings.ts';
 import { companiesJobs } from './companies/companies-jobs.ts';
+import { viewingsJobs } from './correspondence/reminders.ts';
 import { dealsJobs } from './deals/deals-jobs.ts';
 import { deskJobs } from './desk/desk-jobs.ts';
 import { favouritesJobs } from './favourites/favourites-jobs.ts';
@@ -39,6 +40,7 @@ const JOBS = [
   savedSearchesJobs,
   shortlistsJobs,
   storageJobs,
+  viewingsJobs,
 ];
 
 export function workersOf(needs: WorkerNeeds): Worker[] {

@@ -14,6 +14,7 @@ const READERS: Record<keyof typeof SECRETS, Role[]> = {
   remark: ['owner', 'curator'],
   evidence: ['owner', 'curator'],
   message: ['seeker', 'owner', 'curator'],
+  question: ['seeker', 'owner'],
   note: ['curator'],
   report: ['seeker', 'curator'],
   scenario: ['seeker'],
@@ -21,8 +22,8 @@ const READERS: Record<keyof typeof SECRETS, Role[]> = {
   shortlist: ['seeker'],
 };
 
-/** The replies about a deal that the owner has accepted. Every other deal in the cases is still a request. */
-const INTRODUCING = ['deals.get', 'deals.accept'];
+/** The replies about a deal that the owner has accepted, or an agreed viewing. Every other deal in the cases is still a request. */
+const INTRODUCING = ['deals.get', 'deals.accept', 'viewings.agenda'];
 
 function mayKnowContacts(reader: Role, of: Role, name: string): boolean {
   if (reader === of) return true;

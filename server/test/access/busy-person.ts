@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { api } from '#shared/api';
 import { publishBuilding } from '../actors/buildings.ts';
 import { AGENCY, askVerification, createCompany, hire, invite, removeMember } from '../actors/companies.ts';
+import { acceptViewing, ask, book, openAllWeek, proposeViewing, reply } from '../actors/conversations.ts';
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
 import { guardedFeedUrl } from '../actors/feeds.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
@@ -53,6 +54,12 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   await seeker.call(api.deals.report, { params: selling, body: { reason: 'abuse', text: `Жалоба: ${ANNA.name}` } });
   await seeker.call(api.deals.block, { params: selling });
 
+  const asker = await market.newPerson();
+  const asked = await ask(asker, await market.publish({}, anna), 'Слова другой стороны');
+  await reply(anna, asked, SIGNATURE);
+  await openAllWeek(anna, { id: asked.listingId });
+  await book(asker, { id: asked.listingId }, moscowTime(market, 6));
+
   const signed = await dealAt({ ...market, owner: anna }, 'signed');
   return {
     listing,
@@ -65,6 +72,14 @@ async function actAsOwner(market: Marketplace, anna: Person) {
 async function actAsSeeker(market: Marketplace, anna: Person) {
   await anna.call(api.savedSearches.create, { body: { name: SIGNATURE, filter: {} }, headers: repeatable() });
   await anna.call(api.notifications.changeSettings, { body: { mutedKinds: ['deal_message'] } });
+  const question = { params: await market.publish(), body: { text: SIGNATURE }, headers: repeatable() };
+  const viewing = await proposeViewing(
+    anna,
+    await anna.call(api.conversations.ask, question),
+    moscowTime(market, 7),
+    SIGNATURE,
+  );
+  await acceptViewing(market.owner, viewing);
   const buying = await dealAt({ ...market, seeker: anna }, 'documents_check');
   const { listingId } = buying;
   await anna.call(api.favourites.add, { params: { listingId } });

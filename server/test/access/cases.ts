@@ -35,6 +35,8 @@ const OWNER_AND_CURATOR = '401 404 404 ok ok';
 const OWNER_IN_PUBLIC = '401 403 403 ok 403';
 const PARTIES = '401 404 ok ok ok';
 const SIDES = '401 404 ok ok 403';
+/** A conversation that nobody has reported. */
+const IN_PRIVATE = '401 404 ok ok 404';
 const OWNER_IN_DEAL = '401 404 403 ok 403';
 const SEEKER_IN_DEAL = '401 404 ok 403 403';
 const NOT_THE_PROPOSER = '401 404 403 ok ok';
@@ -167,6 +169,29 @@ const CASES: Cases = {
     document:           [PARTIES, on('document')],
     acceptDocument:     [CURATOR, on('document')],
     returnDocument:     [CURATOR, on('document', { body: REASON })],
+  },
+  conversations: {
+    ask:            ['401 ok ok 403 ok', on('published', { body: { text: 'Есть ли вытяжка?', fact: 'extraction' } })],
+    list:           [SIGNED_IN],
+    get:            [IN_PRIVATE, on('conversation')],
+    messages:       [IN_PRIVATE, on('conversation')],
+    sendMessage:    [IN_PRIVATE, on('conversation', { body: { text: 'Да', answers: { extraction: true } } })],
+    markRead:       [IN_PRIVATE, on('conversation', { body: {} })],
+    block:          [IN_PRIVATE, on('conversation')],
+    unblock:        [IN_PRIVATE, on('conversation')],
+    report:         [IN_PRIVATE, on('conversation', { body: { reason: 'abuse' } })],
+    proposeViewing: [IN_PRIVATE, (world) => on('conversation', { body: world.meeting })(world)],
+    acceptViewing:  ['401 404 403 ok 404', on('askedViewing')],
+    declineViewing: ['401 404 403 ok 404', on('askedViewing')],
+  },
+  viewings: {
+    hours:          [ANYONE, on('published')],
+    setHours:       [OWNER_IN_PUBLIC, on('published', { body: { hours: [{ weekday: 1, from: '10:00', to: '18:00' }] } })],
+    book:           ['401 ok ok 403 ok', (world) => on('published', { body: { startsAt: world.freeSlot } })(world)],
+    agenda:         [SIGNED_IN, ({ meeting }) => ({ query: { to: meeting.startsAt } })],
+    clashes:        [SIGNED_IN, ({ meeting }) => ({ query: { startsAt: meeting.startsAt, lat: 55.7, lon: 37.6 } })],
+    agendaCalendar: [SIGNED_IN],
+    calendar:       [IN_PRIVATE, on('booked')],
   },
   investment: {
     list:     [SIGNED_IN],

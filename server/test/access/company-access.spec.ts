@@ -20,6 +20,7 @@ const COLLEAGUE = {
   ],
   403: [
     'listings.delete', 'listings.submit', 'listings.withdraw', 'listings.relist', 'deals.start',
+    'conversations.ask', 'viewings.setHours', 'viewings.book',
     'trust.addEvidence', 'trust.deleteEvidence', 'trust.reportListing', 'buildings.delete',
     'companies.change', 'companies.close', 'companies.invite', 'companies.changeRole', 'companies.assign',
     'companies.addDocument', 'companies.document', 'companies.deleteDocument', 'companies.requestVerification',
@@ -27,7 +28,14 @@ const COLLEAGUE = {
 };
 
 const NOBODYS = [SECRETS.note, SECRETS.report, SECRETS.scenario, SECRETS.search, SECRETS.shortlist];
-const ADMINS = [...NOBODYS, SECRETS.message, PHONES.seeker, 'seeker@example.com', ...Object.values(COMPANY_SECRETS)];
+const ADMINS = [
+  ...NOBODYS,
+  SECRETS.message,
+  SECRETS.question,
+  PHONES.seeker,
+  'seeker@example.com',
+  ...Object.values(COMPANY_SECRETS),
+];
 const MEMBERS = [...ADMINS, ...Object.values(SECRETS), PHONES.owner, 'owner@example.com'];
 const NOT_FOR: Record<Member, string[]> = {
   admin: NOBODYS,

@@ -1,6 +1,7 @@
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { api } from '#shared/api';
 import { createBuilding, publishBuilding } from '../actors/buildings.ts';
+import { ask, book, openAllWeek, proposeViewing } from '../actors/conversations.ts';
 import {
   advance,
   agreeSigning,
@@ -28,6 +29,7 @@ export const SECRETS = {
   remark: 'Замечание-куратора',
   evidence: 'Выписка-собственника',
   message: 'Слова-в-сделке',
+  question: 'Вопрос-собственнику',
   note: 'Заметка-для-кураторов',
   report: 'Жалоба-покупателя',
   scenario: 'Расчёт-покупателя',
@@ -113,6 +115,20 @@ async function makeDeals(market: Marketplace) {
   };
 }
 
+async function makeConversations(market: Marketplace, published: { id: string }) {
+  const { owner, seeker, publish } = market;
+  const conversation = await ask(seeker, await publish(), SECRETS.question);
+  const viewing = await proposeViewing(seeker, conversation, moscowTime(market, 6));
+  const bookable = await publish();
+  for (const listing of [published, bookable]) await openAllWeek(owner, listing);
+  return {
+    conversation,
+    askedViewing: { id: conversation.id, appointmentId: viewing.id },
+    booked: await book(seeker, bookable, moscowTime(market, 2)),
+    freeSlot: moscowTime(market, 7),
+  };
+}
+
 /** Its one row is housing, so it adds no listing to the world. */
 async function emptySource(market: Marketplace) {
   const { owner } = market;
@@ -130,6 +146,7 @@ export async function buildWorld(market: Marketplace) {
   }
   const listings = await makeListings(market, stranger);
   const deals = await makeDeals(market);
+  const conversations = await makeConversations(market, listings.published);
   const suspended = await market.newPerson();
   await curator.call(api.desk.suspend, { params: suspended, body: { reason: 'Чужие объявления' } });
   await seeker.call(api.favourites.add, { params: { listingId: listings.published.id } });
@@ -143,6 +160,7 @@ export async function buildWorld(market: Marketplace) {
   return {
     ...listings,
     ...deals,
+    ...conversations,
     ...company,
     ...(await makeBuildings(market, company.company.id)),
     people,

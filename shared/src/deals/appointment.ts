@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { RefusalCode } from '../refusals.ts';
-import { DAY, HOUR } from '../time/durations.ts';
+import { DAY, HOUR, MINUTE, shifted } from '../time/durations.ts';
 import { MOSCOW_OFFSET } from '../time/moscow.ts';
 import { GivenInstant, Id, Instant, text } from '../validation/fields.ts';
 import { PARTIES, type Party } from './deal-workflow.ts';
@@ -16,7 +16,8 @@ export type AppointmentAction = (typeof APPOINTMENT_ACTIONS)[number];
 
 export const Appointment = z.object({
   id: Id,
-  dealId: Id,
+  dealId: Id.nullable().describe('Null for a viewing in a conversation'),
+  conversationId: Id.nullish(),
   purpose: z.enum(['signing', 'viewing']),
   proposedBy: Id,
   proposedAs: z.enum(PARTIES),
@@ -36,6 +37,7 @@ export type AppointmentProposal = z.output<typeof AppointmentProposal>;
 
 /** How long a signing keeps its curator busy. */
 export const SIGNING_LENGTH = HOUR;
+export const VIEWING_LENGTH = 30 * MINUTE;
 const SIGNING_HOURS = { first: 9 * HOUR, last: 20 * HOUR } as const;
 
 /** The rule that a proposed signing time breaks. The 24-hour rule comes first. */
@@ -47,6 +49,15 @@ export function signingTimeProblem(
   if (time - now.getTime() < DAY) return 'appointment_too_soon';
   const moscowTime = (time + MOSCOW_OFFSET) % DAY;
   return moscowTime < SIGNING_HOURS.first || moscowTime > SIGNING_HOURS.last ? 'appointment_outside_hours' : undefined;
+}
+
+export const ANOTHER_TIME = { startsAt: { en: 'Choose another time', ru: 'Выберите другое время' } };
+
+/** How long before a meeting its people are reminded. */
+export const REMINDERS = [DAY, 2 * HOUR];
+
+export function nextReminder(startsAt: string, now: Date): string | null {
+  return REMINDERS.map((lead) => shifted(startsAt, -lead)).find((time) => time > now.toISOString()) ?? null;
 }
 
 export type AppointmentState = Omit<Appointment, 'actions'>;

@@ -7,7 +7,12 @@ import { Terms } from './offer.ts';
 
 /** What happened, as data. The reader words it, in their language. */
 export const DealEvent = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('stage'), stage: z.enum(DEAL_STAGES), cause: CancelCause.optional() }),
+  z.object({
+    type: z.literal('stage'),
+    stage: z.enum(DEAL_STAGES),
+    cause: CancelCause.optional(),
+    hasCarried: z.boolean().optional().describe('The request took a conversation in'),
+  }),
   z.object({ type: z.enum(['request_accepted', 'request_declined', 'taken_over', 'terms_changed']) }),
   z.object({ type: z.enum(['offer_made', 'offer_accepted', 'offer_declined', 'offer_withdrawn']), terms: Terms }),
   z.object({ type: z.literal('area_reduced'), areaM2: z.number().describe('What is left after a part was signed') }),
@@ -24,6 +29,7 @@ export const DealEvent = z.discriminatedUnion('type', [
     startsAt: Instant,
     place: z.string(),
     calledOff: Instant.optional().describe('The agreed time that this takes away'),
+    isBooked: z.boolean().optional().describe('The seeker took one of the owner’s slots'),
   }),
   z.object({
     type: z.enum(['document_uploaded', 'document_accepted', 'document_returned']),
@@ -37,7 +43,7 @@ export type DealEvent = z.output<typeof DealEvent>;
 
 export const DealMessage = z.object({
   id: Id,
-  dealId: Id,
+  dealId: Id.nullable().describe('Null in a conversation'),
   kind: z.enum(['message', 'note', 'event']).describe('Only curators see a note. An event is a system line'),
   authorId: Id.nullable().describe('Null for the service itself'),
   authorParty: z.enum(PARTIES).nullable(),

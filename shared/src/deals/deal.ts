@@ -79,6 +79,7 @@ export const Deal = DealSummary.extend({
   hasOffers: z.boolean().optional().describe('An offer has been made, whatever became of it'),
   appointment: Appointment.nullable().describe('The proposed or agreed signing'),
   viewing: Appointment.nullable(),
+  timeZone: z.string().optional().describe('The premises’ own'),
   clashesAt: z.array(Instant).describe('For curators: the deal curator’s other signings that overlap this one'),
   checklist: z.array(ChecklistItem),
 });

@@ -25,9 +25,9 @@ const deeds: Record<Exclude<DealEvent['type'], 'stage' | 'area_reduced'> | DealS
   offer_accepted: { en: 'accepted the offer', ru: 'принял предложение' },
   offer_declined: { en: 'declined the offer', ru: 'отклонил предложение' },
   offer_withdrawn: { en: 'withdrew the offer', ru: 'отозвал предложение' },
-  appointment_proposed: { en: 'proposed a signing', ru: 'предложил время подписания' },
-  appointment_accepted: { en: 'accepted the signing time', ru: 'принял время подписания' },
-  appointment_declined: { en: 'declined the signing time', ru: 'отклонил время подписания' },
+  appointment_proposed: { en: 'proposed a signing', ru: 'предложил подписать договор' },
+  appointment_accepted: { en: 'agreed to sign', ru: 'согласился на подписание' },
+  appointment_declined: { en: 'declined the signing', ru: 'отказался от подписания' },
   appointment_confirmed: { en: 'confirmed the signing', ru: 'подтвердил подписание' },
   viewing_proposed: { en: 'proposed a viewing', ru: 'предложил просмотр' },
   viewing_accepted: { en: 'accepted the viewing', ru: 'согласился на просмотр' },
@@ -48,33 +48,64 @@ const PART_TAKEN: Text = { en: 'Part of the premises has been taken', ru: 'Ча�
 const STANDING_IN: Text = { en: ' on behalf of those who had not answered', ru: ' за тех, кто не ответил' };
 
 interface Reader {
-  offeredBy?: Deal['listing']['offeredBy'];
   kind: Deal['kind'];
+  offeredBy?: Deal['listing']['offeredBy'];
   language: Language;
   formatTime: (instant: string) => string;
+  /** The reader did it, and is called "you". */
+  isAuthor?: boolean;
 }
 
-function particulars(event: DealEvent, { kind, language, formatTime }: Reader): string | undefined {
-  if ('terms' in event) return formatTerms(event.terms, kind, language);
-  if ('startsAt' in event) return `${formatTime(event.startsAt)}, ${event.place}`;
-  if ('documentId' in event) return event.item ? itemNames[event.item][language] : event.name;
-  return undefined;
+const BOOKED: Text = { en: 'booked a viewing', ru: 'записался на просмотр' };
+const CARRIED: Text = {
+  en: 'The conversation is now part of the deal, and curators can read it',
+  ru: 'Переписка стала частью сделки, и её видят кураторы',
+};
+const YOU: Text = { en: 'You', ru: 'Вы' };
+
+/** «отправил заявку» becomes «отправили заявку». */
+function saidToYou(deed: string, language: Language): string {
+  if (language === 'en') return deed;
+  return deed.replace(/^\p{L}+/u, (verb) =>
+    verb.endsWith('ся') ? `${verb.slice(0, -2)}ись` : `${verb.replace('ё', 'е')}и`,
+  );
 }
 
-/** A system line in words, without the reason or comment that came with it. */
+/** What follows the deed in its sentence. A place is told once, when it is proposed. */
+function particulars(event: DealEvent, { kind, language, formatTime }: Reader): string {
+  const isEnglish = language === 'en';
+  if ('terms' in event) return `: ${formatTerms(event.terms, kind, language)}`;
+  if ('startsAt' in event) {
+    const place = event.type.endsWith('proposed')
+      ? `. ${isEnglish ? 'The place is' : 'Место\u00a0—'} ${event.place}`
+      : '';
+    return ` ${isEnglish ? 'on ' : ''}${formatTime(event.startsAt)}${place}`;
+  }
+  if (!('documentId' in event)) return '';
+  const name = event.item ? itemNames[event.item][language] : event.name;
+  return isEnglish ? `, “${name}”` : ` «${name}»`;
+}
+
+/** A system line as a sentence, without the reason or comment that came with it. */
 export function describeEvent(event: DealEvent, author: Author, reader: Reader): string {
-  const { kind, offeredBy, language, formatTime } = reader;
+  const { kind, offeredBy, language, formatTime, isAuthor } = reader;
   if (event.type === 'stage' && event.cause) return `${CANCELLED[language]}. ${causeNames[event.cause][language]}`;
   if (event.type === 'area_reduced') return `${PART_TAKEN[language]}. ${restLine(event.areaM2, language)}`;
+  if (event.type === 'viewing_declined' && !author.authorParty) {
+    return calledOffLine('viewing', formatTime(event.startsAt))[language];
+  }
 
-  const calledOff = 'startsAt' in event ? event.calledOff : undefined;
+  const [calledOff, isBooked] = 'startsAt' in event ? [event.calledOff, event.isBooked] : [];
   const callingOff = calledOff ? callingsOff[event.type] : undefined;
-  const deed = (callingOff ?? deeds[event.type === 'stage' ? event.stage : event.type])[language];
+  const deed = (callingOff ?? (isBooked ? BOOKED : deeds[event.type === 'stage' ? event.stage : event.type]))[language];
   const standsIn =
     author.authorParty === 'curator' && ['appointment_accepted', 'viewing_accepted'].includes(event.type);
-  const opening = `${authorOf(author, kind, language, offeredBy)} ${deed}${standsIn ? STANDING_IN[language] : ''}`;
-  const sentence = [opening, particulars(event, reader)].filter(Boolean).join(': ');
+  const opening = isAuthor
+    ? `${YOU[language]} ${saidToYou(deed, language)}`
+    : `${authorOf(author, kind, language, offeredBy)} ${deed}`;
+  const sentence = opening + particulars(event, reader) + (standsIn ? STANDING_IN[language] : '');
+  if (event.type === 'stage' && event.hasCarried) return `${sentence}. ${CARRIED[language]}`;
   if (!calledOff || callingOff) return sentence;
-  const purpose = event.type === 'viewing_proposed' ? 'viewing' : 'signing';
+  const purpose = event.type.startsWith('viewing') ? 'viewing' : 'signing';
   return `${sentence}. ${calledOffLine(purpose, formatTime(calledOff))[language]}`;
 }

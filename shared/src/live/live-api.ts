@@ -4,8 +4,9 @@ import { Id } from '../validation/fields.ts';
 
 /** Says only what changed. The reader then asks for it, so access is checked in one place. */
 export const LiveEvent = z.object({
-  topic: z.enum(['deal', 'listing', 'notification', 'saved_search', 'company', 'shortlist']),
+  topic: z.enum(['deal', 'conversation', 'listing', 'notification', 'saved_search', 'company', 'shortlist']),
   dealId: Id.optional(),
+  conversationId: Id.optional(),
   listingId: Id.optional(),
   buildingId: Id.optional(),
 });
@@ -16,7 +17,8 @@ export const liveApi = {
     method: 'GET',
     path: '/events',
     access: 'user',
-    summary: 'Stream changes as server-sent events, each with JSON data { topic, dealId?, listingId? }',
+    summary:
+      'Stream changes as server-sent events, each with JSON data { topic, dealId?, conversationId?, listingId? }',
     response: 'events',
   },
 } as const satisfies Endpoints;

@@ -45,6 +45,8 @@ export const notificationKinds = {
   document_returned:        { topic: 'documents', en: 'Document returned',              ru: 'Документ возвращён' },
   viewing_proposed:         { topic: 'meetings',  en: 'Viewing proposed',               ru: 'Предложен просмотр' },
   viewing_accepted:         { topic: 'meetings',  en: 'Viewing agreed',                 ru: 'Просмотр согласован' },
+  viewing_booked:           { topic: 'meetings',  en: 'Viewing booked',                 ru: 'Запись на просмотр' },
+  viewing_reminder:         { topic: 'meetings',  en: 'Your viewing is soon',           ru: 'Скоро просмотр' },
   viewing_declined:         { topic: 'meetings',  en: 'Viewing declined',               ru: 'Просмотр отклонён' },
   appointment_proposed:     { topic: 'meetings',  en: 'Signing time proposed',          ru: 'Предложено время подписания' },
   appointment_accepted:     { topic: 'meetings',  en: 'Signing time accepted',          ru: 'Время подписания принято' },

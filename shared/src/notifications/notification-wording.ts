@@ -73,7 +73,7 @@ const ADVICE_FOR_MANY: typeof ADVICE = {
 /** What goes under the headline. A mail and a screen each write the time in their own way. */
 export function linesOf(notification: Worded, language: Language, formatTime: (time: string) => string): string[] {
   const { kind, title, stage, startsAt, calledOff, listingCount, partM2, restM2 } = notification;
-  const purpose = kind === 'viewing_proposed' ? 'viewing' : 'signing';
+  const purpose = kind.startsWith('viewing') ? 'viewing' : 'signing';
   const lines = [
     title,
     matchesLine(notification, language),
@@ -91,11 +91,14 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
 }
 
 /** The screen on which the reader can act. */
-export function screenOf(notification: Worded & Pick<Notification, 'dealId' | 'listingId' | 'buildingId'>): string {
-  const { kind, dealId, listingId, buildingId, feedId } = notification;
+export function screenOf(
+  notification: Worded & Pick<Notification, 'dealId' | 'conversationId' | 'listingId' | 'buildingId'>,
+): string {
+  const { kind, dealId, conversationId, listingId, buildingId, feedId } = notification;
   if (feedId) return screens.feed(feedId);
   const isAlert = notificationKinds[kind].topic === 'alerts';
-  if (dealId) return screens.deal(dealId) + (kind === 'deal_message' ? '?show=messages' : '');
+  if (dealId ?? conversationId) return screens.thread({ dealId, conversationId });
+  if (notificationKinds[kind].topic === 'meetings') return screens.agenda;
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
   if (buildingId) return screens.building(buildingId);
   if (kind === 'shortlist_invitation') return screens.shortlists;

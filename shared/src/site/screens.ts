@@ -9,6 +9,12 @@ export const screens = {
   feed: (id: string): string => `/feeds/${id}`,
   submission: (id: string): string => `/submissions/${id}`,
   deal: (id: string): string => `/deals/${id}`,
+  ask: (listingId: string): string => `/conversations/about/${listingId}`,
+  /** The room that holds a line or an appointment. */
+  thread: ({ dealId, conversationId }: { dealId: string | null; conversationId?: string | null }): string =>
+    dealId ? `/deals/${dealId}` : `/conversations/${conversationId ?? ''}`,
+  agenda: '/agenda',
+  viewingHours: (listingId: string): string => `/agenda/hours/${listingId}`,
   company: (id: string): string => `/companies/${id}`,
   team: '/team',
   invitation: (id: string): string => `/invitations/${id}`,

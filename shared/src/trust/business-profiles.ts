@@ -1,5 +1,5 @@
 import type { Text } from '../language/language.ts';
-import type { Feature, ListingFacts } from '../listings/listing-facts.ts';
+import type { Feature, ListingFacts, PropertyType } from '../listings/listing-facts.ts';
 
 /** What a business needs of one fact. Bounds are inclusive. */
 export type Need =
@@ -58,3 +58,7 @@ export const BUSINESS_PROFILES = {
 
 export type Business = keyof typeof BUSINESS_PROFILES;
 export const BUSINESSES = Object.keys(BUSINESS_PROFILES) as Business[];
+
+const LIKELIEST: Partial<Record<PropertyType, Business>> = { office: 'office', warehouse: 'storage', retail: 'shop' };
+
+export const likeliestBusiness = (type: PropertyType | null): Business => LIKELIEST[type ?? 'other'] ?? 'cafe';

@@ -49,9 +49,10 @@ export const NewDealReport = z.object({ reason: z.enum(DEAL_REPORT_REASONS), ...
 export const Report = z.object({
   id: Id,
   reporterId: Id,
-  subjectUserId: Id.describe('The owner of the listing, or the other side of the deal'),
+  subjectUserId: Id.describe('The owner of the listing, or the other side of the deal or conversation'),
   listingId: Id.nullable(),
   dealId: Id.nullable(),
+  conversationId: Id.nullable(),
   reason: ReportReason,
   text: z.string(),
   status: z.enum(['open', 'resolved', 'dismissed']),

@@ -5,6 +5,8 @@ import {
   bookmarkOutline,
   businessOutline,
   calculatorOutline,
+  calendarOutline,
+  chatbubblesOutline,
   chevronForward,
   cloudUploadOutline,
   lockClosedOutline,
@@ -18,6 +20,8 @@ import { OperatorLinks } from '../../shared/layout/operator-links';
 import { accountTexts } from './account-texts';
 
 const SCREENS = [
+  { name: 'conversations', icon: chatbubblesOutline, path: '/conversations' },
+  { name: 'agenda', icon: calendarOutline, path: '/agenda' },
   { name: 'savedSearches', icon: bookmarkOutline, path: '/saved-searches' },
   { name: 'scenarios', icon: calculatorOutline, path: '/scenarios' },
   { name: 'buildings', icon: businessOutline, path: '/buildings' },

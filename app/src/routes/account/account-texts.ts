@@ -1,3 +1,4 @@
+import { planningTexts } from '../../shared/thread/planning-texts';
 import { commonTexts } from '../../shared/language/common-texts';
 
 export const accountTexts = {
@@ -27,6 +28,7 @@ export const accountTexts = {
   allSubmissions: { en: 'All submissions', ru: 'Все объявления' },
   allDeals: { en: 'All deals', ru: 'Все сделки' },
   more: { en: 'More', ru: 'Ещё' },
+  ...planningTexts,
   savedSearches: { en: 'Saved searches', ru: 'Сохранённые поиски' },
   buildings: { en: 'My buildings', ru: 'Мои здания' },
   scenarios: { en: 'Saved scenarios', ru: 'Мои расчёты' },

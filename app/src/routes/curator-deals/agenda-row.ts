@@ -2,7 +2,7 @@ import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { AgendaEntry } from '#shared/deals/deal';
 import { screens } from '#shared/site/screens';
-import { moscowTimeOf } from '../../shared/deals/meeting-time';
+import { otherClock } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
 import { curatorDealsTexts } from './curator-deals-texts';
@@ -64,5 +64,5 @@ export class AgendaRow {
 
   protected readonly t = injectTexts(curatorDealsTexts);
   protected readonly link = computed(() => screens.deal(this.entry().deal.id));
-  protected readonly inMoscow = computed(() => moscowTimeOf(this.entry().appointment.startsAt, this.language()));
+  protected readonly inMoscow = computed(() => otherClock(this.entry().appointment.startsAt, this.language()));
 }

@@ -16,8 +16,8 @@ const texts = {
   block: { en: 'Block new requests', ru: 'Запретить новые заявки' },
   unblock: { en: 'Allow requests again', ru: 'Снова разрешить заявки' },
   blockWarning: {
-    en: 'The other side will not be able to start deals on your listings. Deals already open go on.',
-    ru: 'Другая сторона не сможет начинать сделки по вашим объявлениям. Открытые сделки продолжатся.',
+    en: 'The other side will not be able to ask about your listings or start deals on them. Deals already open go on.',
+    ru: 'Другая сторона не сможет задавать вопросы и начинать сделки по вашим объявлениям. Открытые сделки продолжатся.',
   },
   blockNow: { en: 'Block', ru: 'Запретить' },
   blocked: { en: 'New requests are blocked', ru: 'Новые заявки запрещены' },

@@ -1,53 +1,58 @@
 @let deal = room.deal.value();
-<kv-page
-  [heading]="heading()"
-  [back]="back()"
-  [width]="isWide() ? 'wide' : 'column'"
-  [fill]="isWide()"
-  [refresh]="isWide() ? undefined : room.reload"
->
-  @if (deal && !isWide()) {
-    <button
-      slot="actions"
-      type="button"
-      class="icon-btn to-messages"
-      [attr.aria-label]="t().toMessages(deal.unreadCount)"
-      (click)="thread()?.showEnd()"
-    >
-      <ion-icon aria-hidden="true" [icon]="chatIcon" />
-      @if (deal.unreadCount) {
-        <span class="count">{{ deal.unreadCount }}</span>
-      }
-    </button>
-  }
+@let showsChat = isWide() || pane() === 'chat';
+<kv-page fill [heading]="heading()" [back]="back()" [width]="isWide() ? 'wide' : 'column'">
   @if (deal) {
     <kv-deal-menu slot="actions" [deal]="deal" />
   }
   <p slot="header" class="subject muted truncate wide-only">{{ deal?.listing?.title }}</p>
   <kv-deal-stepper slot="header" [stage]="deal?.stage" />
+  @if (!isWide()) {
+    <div slot="header" class="cluster">
+      <button type="button" class="pill" [attr.aria-pressed]="showsChat" (click)="pane.set('chat')">
+        {{ t().chat }}
+        @if (!showsChat && deal?.unreadCount; as count) {
+          <span class="count">{{ count }}</span>
+        }
+      </button>
+      <button type="button" class="pill" [attr.aria-pressed]="!showsChat" (click)="pane.set('details')">
+        {{ t().details }}
+        @if (hasWarning()) {
+          <span class="warning" role="img" [attr.aria-label]="t().hasWarning"></span>
+        }
+      </button>
+    </div>
+  }
 
-  <div class="room">
+  <div class="room" [class.on-chat]="showsChat">
     <div class="overview">
       <kv-read-state [read]="room.deal" shape="rows" />
       @if (deal) {
-        <kv-move-cards [deal]="deal" />
-        <kv-deal-alerts [deal]="deal" />
-        <kv-terms-card [deal]="deal" />
-        <kv-people-card [deal]="deal" />
+        <kv-move-cards [deal]="deal" [oneAtATime]="!isWide()" />
+        <div class="details">
+          <kv-deal-alerts [deal]="deal" />
+          <kv-terms-card [deal]="deal" />
+          <kv-people-card [deal]="deal" />
+        </div>
       }
     </div>
     @if (deal) {
       <div class="talk">
-        <kv-thread [deal]="deal" />
-        @if (isWide() && canWrite()) {
-          <kv-composer [deal]="deal" />
+        <kv-thread
+          [thread]="room.thread"
+          [setting]="{ kind: deal.kind, party: deal.party, offeredBy: deal.listing.offeredBy, timeZone: deal.timeZone }"
+          [unreadCount]="room.deal.savedAt() ? undefined : deal.unreadCount"
+          [invites]="deal.party === 'seeker' && deal.actions.includes('message')"
+          (documentOpened)="room.openDocument($event)"
+        />
+        @if (isWide() && writes(); as writes) {
+          <kv-composer [thread]="room.thread" [writes]="writes" [files]="room" />
         }
       </div>
     }
   </div>
 
-  @if (deal && !isWide() && canWrite()) {
-    <kv-composer slot="bar" [deal]="deal" />
+  @if (!isWide() && showsChat && writes(); as writes) {
+    <kv-composer slot="bar" [thread]="room.thread" [writes]="writes" [files]="room" />
   }
 </kv-page>
 
@@ -55,5 +60,5 @@
   <kv-appointment-sheet [deal]="deal" />
   <kv-offer-sheet [deal]="deal" />
   <kv-document-sheet [deal]="deal" />
-  <kv-report-sheet />
+  <kv-report-sheet [(open)]="isReporting" [submit]="report" [disabled]="room.disabled()" />
 }

@@ -1,14 +1,17 @@
-import { Component, computed, effect, inject, input, viewChild } from '@angular/core';
+import { Component, computed, effect, inject, input, signal, viewChild } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
-import { IonIcon } from '@ionic/angular/ion-icon';
-import { chatbubbleOutline } from 'ionicons/icons';
 import { dealArea } from '#shared/deals/deal-part';
 import { kindNames } from '#shared/deals/deal-texts';
+import { dealsApi } from '#shared/deals/deals-api';
 import { formatArea } from '#shared/language/numbers';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { ReadState } from '../../shared/states/read-state';
+import { Composer } from '../../shared/thread/composer';
+import { ReportSheet, type SubmitReport } from '../../shared/thread/report-sheet';
+import { Thread } from '../../shared/thread/thread';
 import { afterPaint } from '../../utils/after-paint';
 import { DealMenu } from './deal-menu';
 import { DealRoom } from './deal-room';
@@ -20,17 +23,13 @@ import { PeopleCard } from './overview/people-card';
 import { TermsCard } from './overview/terms-card';
 import { AppointmentSheet } from './sheets/appointment-sheet';
 import { OfferSheet } from './sheets/offer-sheet';
-import { ReportSheet } from './sheets/report-sheet';
-import { Composer } from './thread/composer';
-import { MessageDraft } from './thread/message-draft';
-import { Thread } from './thread/thread';
+import { injectSheetOpening } from './sheets/sheet-opening';
 
 const texts = {
   deal: { en: 'Deal', ru: 'Сделка' },
-  toMessages: {
-    en: (unread: number) => `Go to the messages${unread ? `, ${unread} unread` : ''}`,
-    ru: (unread: number) => `К сообщениям${unread ? `, непрочитанных: ${unread}` : ''}`,
-  },
+  chat: { en: 'Conversation', ru: 'Переписка' },
+  hasWarning: { en: 'has a warning', ru: 'есть предупреждение' },
+  details: { en: 'Terms and documents', ru: 'Условия и документы' },
 };
 
 @Component({
@@ -42,7 +41,6 @@ const texts = {
     DealMenu,
     DealStepper,
     DocumentSheet,
-    IonIcon,
     MoveCards,
     OfferSheet,
     Page,
@@ -52,7 +50,7 @@ const texts = {
     TermsCard,
     Thread,
   ],
-  providers: [DealRoom, MessageDraft],
+  providers: [DealRoom],
   templateUrl: './deal-page.html',
   styleUrl: './deal-page.scss',
 })
@@ -60,31 +58,37 @@ export class DealPage {
   readonly id = input.required<string>();
   /** A price with which to open the offer sheet. */
   readonly offer = input<string>();
-  /** `messages` opens the room at the first unread one. */
-  readonly show = input<string>();
 
   private readonly router = inject(Router);
   private readonly language = injectLanguage();
   private readonly offerSheet = viewChild(OfferSheet);
 
   protected readonly room = inject(DealRoom);
-  protected readonly thread = viewChild(Thread);
   protected readonly t = injectTexts(texts);
   protected readonly isWide = injectIsWide();
-  protected readonly chatIcon = chatbubbleOutline;
+  /** A phone shows one at a time. */
+  protected readonly pane = signal<'chat' | 'details'>('chat');
+  protected readonly isReporting = injectSheetOpening('report');
   protected readonly heading = computed(() => {
     const [deal, language] = [this.room.deal.value(), this.language()];
     if (!deal) return this.t().deal;
     return `${kindNames[deal.kind][language]} · ${formatArea(dealArea(deal), language)}`;
   });
   protected readonly back = computed(() => (this.room.deal.value()?.party === 'curator' ? '/curator/deals' : '/deals'));
-  protected readonly canWrite = computed(() =>
-    this.room.deal.value()?.actions.some((action) => action === 'message' || action === 'note'),
-  );
+  protected readonly writes = computed(() => {
+    const actions = this.room.deal.value()?.actions ?? [];
+    const writes = { message: actions.includes('message'), note: actions.includes('note') };
+    return writes.message || writes.note ? writes : undefined;
+  });
+  protected readonly hasWarning = computed(() => {
+    const deal = this.room.deal.value();
+    if (!deal) return false;
+    const { termsChangedAt, isReserved, isReservedByAnother, exceedsRest, listingChanges } = deal;
+    return [termsChangedAt && isReserved, isReservedByAnother, exceedsRest, ...Object.keys(listingChanges)].some(
+      Boolean,
+    );
+  });
   private readonly canOffer = computed(() => this.room.deal.value()?.actions.includes('offer'));
-  private readonly isRead = computed(() =>
-    [this.room.deal, this.room.thread].every((read) => read.value() && !read.savedAt()),
-  );
 
   constructor() {
     effect(() => this.room.id.set(this.id()));
@@ -93,11 +97,11 @@ export class DealPage {
       if (!(price > 0) || !this.offerSheet() || !this.canOffer()) return;
       this.obeyLink(() => this.room.sheets.next({ sheet: 'offer', price }));
     });
-    effect(() => {
-      const thread = this.thread();
-      if (this.show() === 'messages' && thread && this.isRead()) this.obeyLink(() => thread.showFirstUnread());
-    });
+    this.room.proposed.pipe(takeUntilDestroyed()).subscribe(() => this.pane.set('chat'));
   }
+
+  protected readonly report: SubmitReport = (body, options) =>
+    this.room.change((api) => api.call(dealsApi.report, { params: this.room.params(), body }), options);
 
   private obeyLink(deed: () => void): void {
     void afterPaint().then(() => {

@@ -6,18 +6,21 @@ import type { Deal } from '#shared/deals/deal';
 import { dealsApi, type Filing } from '#shared/deals/deals-api';
 import type { Seen } from '#shared/deals/seen';
 import { MAX_DOCUMENT_BYTES } from '#shared/files/files-api';
+import { viewingsApi } from '#shared/viewings/viewings-api';
 import { Api } from '../../services/api/api';
 import { Downloads } from '../../services/api/downloads';
 import { injectRead } from '../../services/api/read';
-import { injectWrite, type WriteOptions } from '../../services/api/write';
+import { injectWrite } from '../../services/api/write';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { FilePicker } from '../../services/device/file-picker';
 import { Dialogs, type ReasonOptions } from '../../services/overlays/dialogs';
 import { Documents } from '../../services/overlays/documents';
+import { injectRoomWrites } from '../../services/threads/room-writes';
+import { injectThread } from '../../services/threads/thread';
+import { injectBooking } from '../../services/viewings/booking';
 import { Toasts } from '../../shared/layout/toasts';
 import { injectTexts } from '../../shared/language/current-language';
 import type { ReasonQuestion } from '../../shared/layout/question-sheet';
-import { injectThreadRead } from './thread/thread-read';
 
 export type SheetRequest =
   | { sheet: 'appointment'; purpose: Purpose }
@@ -46,7 +49,7 @@ export class DealRoom {
   private readonly picker = inject(FilePicker);
   private readonly toasts = inject(Toasts);
   private readonly t = injectTexts(texts);
-  private readonly writing = injectWrite();
+  private readonly writes = injectRoomWrites(() => this.reload());
   private readonly uploading = injectWrite();
   private readonly downloading = injectWrite();
   private readonly uploadShare = signal(0);
@@ -59,7 +62,8 @@ export class DealRoom {
   readonly proposed = new Subject<void>();
   /** The documents that the viewer has opened in this room. */
   readonly openedIds = this.opened.asReadonly();
-  readonly disabled = this.writing.disabled;
+  readonly disabled = this.writes.disabled;
+  readonly change = this.writes.change;
   readonly cannotUpload = this.uploading.disabled;
   /** From 0 to 1 while a file is on its way. */
   readonly uploadProgress = computed(() => (this.uploading.busy() ? this.uploadShare() : undefined));
@@ -67,24 +71,32 @@ export class DealRoom {
   readonly deal = injectRead(() => (this.id() ? this.api.call(dealsApi.get, { params: this.params() }) : null), {
     cache: () => ({ key: `deal ${this.id()}`, scope: 'private' }),
   });
-  readonly thread = injectThreadRead(this.id);
+  readonly thread = injectThread({
+    id: this.id,
+    endpoints: dealsApi,
+    draftKey: computed(() => this.id() && `deal message ${this.id()}`),
+    post: (text, { isNote, idempotencyKey }) =>
+      this.api.call(
+        dealsApi[isNote ? 'addNote' : 'sendMessage'],
+        { params: this.params(), body: { text } },
+        idempotencyKey,
+      ),
+    reload: () => this.reload(),
+  });
+  readonly booking = injectBooking(
+    () => {
+      const deal = this.deal.value();
+      if (deal?.party !== 'seeker' || !deal.isListingPublished) return undefined;
+      return { listingId: deal.listingId, venue: deal.listing, standingId: deal.viewing?.id };
+    },
+    () => this.reload(),
+  );
 
   constructor() {
     rereadOnDealChange(this.reload, this.id);
   }
 
-  readonly reload = (): Promise<unknown> => Promise.all([this.deal.reload(), this.thread.reload()]);
-
-  /**
-   * Rereads after a refusal too, since the usual cause is that somebody else moved first.
-   * A request that holds anything typed needs its own `retry`.
-   */
-  async change<Reply>(request: (api: Api) => Observable<Reply>, options: Partial<WriteOptions> = {}): Promise<boolean> {
-    const retry = (): unknown => this.change(request, options);
-    const reply = await this.writing.run(() => request(this.api), { retry, ...options });
-    void this.reload();
-    return reply !== undefined;
-  }
+  readonly reload = (): Promise<unknown> => Promise.all([this.deal.reload(), this.thread.lines.reload()]);
 
   async changeWithReason(
     question: ReasonQuestion,
@@ -124,6 +136,12 @@ export class DealRoom {
   download(name: 'calendar' | 'dossier'): void {
     void this.downloading.run(() => this.downloads.download(dealsApi[name], { params: this.params() }), {
       retry: () => this.download(name),
+    });
+  }
+
+  downloadViewing(id: string): void {
+    void this.downloading.run(() => this.downloads.download(viewingsApi.calendar, { params: { id } }), {
+      retry: () => this.downloadViewing(id),
     });
   }
 

@@ -17,6 +17,12 @@
       <ion-icon aria-hidden="true" [icon]="icons.settingsOutline" />
     </a>
   }
+  @if (session.userId()) {
+    <div slot="header" class="cluster">
+      <a class="btn small" routerLink="/conversations">{{ t().conversations }}</a>
+      <a class="btn small" routerLink="/agenda">{{ t().agenda }}</a>
+    </div>
+  }
 
   @if (!session.userId()) {
     <kv-sign-in-invite [icon]="icons.notificationsOutline" [heading]="t().invite" [text]="t().purpose" />

@@ -76,7 +76,9 @@ export class InboxPage {
         ? heartOutline
         : TOPIC_ICONS[notificationKinds[notification.kind].topic],
       headline: headlineOf(notification, this.language()),
-      lines: linesOf(notification, this.language(), (time) => meetingTime(time, this.language())),
+      lines: linesOf(notification, this.language(), (time) =>
+        meetingTime(time, this.language(), notification.timeZone),
+      ),
       screen: this.router.parseUrl(screenOf(notification)),
     })),
   );

@@ -1,4 +1,7 @@
+import { planningTexts } from '../../shared/thread/planning-texts';
+
 export const inboxTexts = {
+  ...planningTexts,
   title: { en: 'Inbox', ru: 'События' },
   invite: { en: 'Never miss your move', ru: 'Не пропустите свой ход' },
   empty: { en: 'Nothing new', ru: 'Пока ничего нового' },

@@ -26,6 +26,7 @@ import { listingTexts } from './listing-texts';
     } @else if (session.worksAt(listing().companyId)) {
       <p class="muted small">{{ t().colleagues }}</p>
     } @else if (isPublished) {
+      <a class="btn soft" [routerLink]="asking()">{{ t().ask }}</a>
       <button type="button" class="btn primary" [disabled]="starting.disabled()" (click)="startDeal()">
         {{ t().startDeal }}
       </button>
@@ -36,11 +37,12 @@ import { listingTexts } from './listing-texts';
       display: flex;
       flex: 1;
       flex-wrap: wrap;
-      gap: 8px;
+      gap: 6px;
     }
 
     .btn {
       flex: 1 1 auto;
+      padding-inline: 8px;
     }
   `,
 })
@@ -56,6 +58,7 @@ export class ListingActions {
   protected readonly session = inject(Session);
   protected readonly starting = injectWrite();
   protected readonly isOwn = computed(() => mayManage(this.listing()));
+  protected readonly asking = computed(() => screens.ask(this.listing().id));
   protected readonly submission = computed(() => screens.submission(this.listing().id));
 
   /** The server answers with the open deal when there is one. */

@@ -46,6 +46,13 @@
         }
         <kv-listing-particulars [listing]="listing" [market]="market.value()">
           @if (isPublished()) {
+            @if (!isOwn() && !session.worksAt(listing.companyId)) {
+              @defer (on viewport; prefetch on idle) {
+                <kv-ask-card [listing]="listing" />
+              } @placeholder {
+                <div></div>
+              }
+            }
             <footer class="cluster">
               <p class="muted small">
                 {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />

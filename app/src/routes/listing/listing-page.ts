@@ -27,6 +27,7 @@ import { StatusChip } from '../../shared/listings/status-chip';
 import { Gallery } from '../../shared/photos/gallery';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { AskCard } from './ask-card';
 import { ListingHeadline } from './headline/listing-headline';
 import { ListingActions } from './listing-actions';
 import { ListingParticulars } from './listing-particulars';
@@ -39,6 +40,7 @@ import { ReportSheet } from './report-sheet';
   templateUrl: './listing-page.html',
   styleUrl: './listing-page.scss',
   imports: [
+    AskCard,
     CheckedBadge,
     ChecksCard,
     DatePipe,

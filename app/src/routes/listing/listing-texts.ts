@@ -18,6 +18,7 @@ export const listingTexts = {
 
   calculator: { en: 'Calculator', ru: 'Калькулятор' },
   colleagues: { en: 'A colleague of yours handles this listing.', ru: 'Это объявление ведёт ваш коллега.' },
+  ask: { en: 'Ask', ru: 'Спросить' },
   startDeal: { en: 'Start deal', ru: 'Начать сделку' },
   dealHint: {
     en: 'It binds you to nothing. A curator checks the documents and guides you to the signing.',

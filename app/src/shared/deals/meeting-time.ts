@@ -1,23 +1,27 @@
 import type { Language } from '#shared/language/language';
-import { MOSCOW_ZONE } from '#shared/time/moscow';
+import { MOSCOW_OFFSET, MOSCOW_ZONE } from '#shared/time/moscow';
+import { zoneOffset } from '#shared/time/zones';
 import { formatDate } from '../language/dates';
 
 const IN_MOSCOW = { en: ' Moscow time', ru: '\u00a0мск' };
+const ON_THE_SPOT = { en: ' local time', ru: ' по местному' };
 
-/** «12:00 мск», when that is not what the viewer's own clock shows. */
-export function moscowTimeOf(instant: string, language: Language): string | undefined {
+/** «12:00 мск», or the time in another zone, when that is not what the viewer's own clock shows. */
+export function otherClock(instant: string, language: Language, zone = MOSCOW_ZONE): string | undefined {
   const differs = (style: 'day' | 'time'): boolean =>
-    formatDate(instant, language, style) !== formatDate(instant, language, style, MOSCOW_ZONE);
+    formatDate(instant, language, style) !== formatDate(instant, language, style, zone);
   if (!differs('time')) return undefined;
-  return formatDate(instant, language, differs('day') ? 'dayTime' : 'time', MOSCOW_ZONE) + IN_MOSCOW[language];
+  const name = zoneOffset(instant, zone) === MOSCOW_OFFSET ? IN_MOSCOW : ON_THE_SPOT;
+  return formatDate(instant, language, differs('day') ? 'dayTime' : 'time', zone) + name[language];
 }
 
-/** In the viewer's zone, with Moscow time beside it when it differs. */
-export function meetingTime(instant: string, language: Language): string {
-  const inMoscow = moscowTimeOf(instant, language);
-  return formatDate(instant, language, 'dayTime') + (inMoscow ? ` (${inMoscow})` : '');
+/** In the viewer's zone, with the time in Moscow or at the premises beside it when that differs. */
+export function meetingTime(instant: string, language: Language, zone?: string): string {
+  const other = otherClock(instant, language, zone);
+  return formatDate(instant, language, 'dayTime') + (other ? ` (${other})` : '');
 }
 
-export function weekdayOf(instant: string, language: Language, weekday: 'short' | 'long'): string {
-  return new Date(instant).toLocaleDateString(language, { weekday });
+/** Of a moment on the viewer's clock, or of a calendar day. */
+export function weekdayOf(iso: string, language: Language, weekday: 'short' | 'long'): string {
+  return new Date(iso).toLocaleDateString(language, { weekday, timeZone: iso.includes('T') ? undefined : 'UTC' });
 }

@@ -4,12 +4,17 @@ import { SIDES, type Party } from '#shared/deals/deal-workflow';
 import { holdsUp, type Move } from '#shared/deals/whose-move';
 import type { Text } from '#shared/language/language';
 
+export const YOUR_MOVE: Text = { en: 'Your move', ru: 'Ваш ход' };
+
 /** A deal that a colleague leads waits for them, not for the curator who is looking. */
 export function isMine(move: Move, deal: DealSummary): boolean {
   return move.party === deal.party && holdsUp(move) && !deal.actions.includes('takeOver');
 }
 
-export function waitingFor(party: Party, { kind, listing }: Pick<DealSummary, 'kind' | 'listing'>): Text {
+export function waitingFor(
+  party: Party,
+  { kind, listing }: Pick<DealSummary, 'kind'> & { listing: Pick<DealSummary['listing'], 'offeredBy'> },
+): Text {
   const owner = listing.offeredBy === 'agent' ? 'агента' : 'собственника';
   const seeker = kind === 'rent' ? 'арендатора' : 'покупателя';
   return {
@@ -27,5 +32,5 @@ export function isOwedByBoth({ party, task }: Move, deal: DealSummary): boolean 
 export function moverOf(move: Move, deal: DealSummary): Text {
   if (!holdsUp(move)) return { en: 'Next', ru: 'Дальше' };
   if (isOwedByBoth(move, deal)) return { en: 'Waiting for both sides', ru: 'Ждём обе стороны' };
-  return isMine(move, deal) ? { en: 'Your move', ru: 'Ваш ход' } : waitingFor(move.party, deal);
+  return isMine(move, deal) ? YOUR_MOVE : waitingFor(move.party, deal);
 }

@@ -3,6 +3,7 @@ import { buildingsRoutes } from './buildings.ts';
 import { cabinetRoutes } from './cabinet.ts';
 import { cityRoutes } from './city.ts';
 import { companiesRoutes } from './companies.ts';
+import { conversationsRoutes } from './conversations.ts';
 import { dealsRoutes } from './deals.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
@@ -22,6 +23,7 @@ import { sharedLinksRoutes } from './shared-links.ts';
 import { shortlistsRoutes } from './shortlists.ts';
 import { siteRoutes } from './site.ts';
 import { trustRoutes } from './trust.ts';
+import { viewingsRoutes } from './viewings.ts';
 
 export const API_ROUTES = [
   accountsRoutes,
@@ -29,6 +31,7 @@ export const API_ROUTES = [
   cabinetRoutes,
   cityRoutes,
   companiesRoutes,
+  conversationsRoutes,
   dealsRoutes,
   deskRoutes,
   favouritesRoutes,
@@ -48,4 +51,5 @@ export const API_ROUTES = [
   shortlistsRoutes,
   siteRoutes,
   trustRoutes,
+  viewingsRoutes,
 ];

@@ -4,7 +4,7 @@ import type { Party, Side } from '#shared/deals/deal-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import { membersOf } from './membership.ts';
-import { inNameOf, judgedBy, ownedBy, recipientsOf, rolesIn, type Owned } from './ownership.ts';
+import { inNameOf, judgedBy, ownedBy, recipientsOf, reportsJudgedBy, rolesIn, type Owned } from './ownership.ts';
 
 type Sides = Owned & { seekerId?: string };
 
@@ -29,6 +29,18 @@ export function recipientsIn(deal: DealRow, party: Party): string[] {
 export function takesSide(actor: Actor, sides: readonly Side[]): RawBuilder<boolean> {
   const conditions = sides.map((side) => (side === 'owner' ? ownedBy(actor) : sql`seeker_id = ${actor.id}`));
   return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** The deals or conversations whose meetings this actor goes to. A company's admin sees others' too, and does not go. */
+export function attendedBy(actor: Actor): RawBuilder<boolean> {
+  return sql`(seeker_id = ${actor.id} or (${inNameOf(actor.id)} and ${ownedBy(actor)}))`;
+}
+
+/** For a query on `conversations`. A curator reads one only while a report on it waits for them. */
+export function isReportedTo(actor: Actor): RawBuilder<boolean> {
+  if (actor.role !== 'curator') return sql`false`;
+  return sql`(${judgedBy(actor)} and exists (
+    select from reports where conversation_id = conversations.id and status = 'open' and ${reportsJudgedBy(actor)}))`;
 }
 
 /** The deals in which a side is in this person's own name. */

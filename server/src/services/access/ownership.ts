@@ -92,6 +92,7 @@ export function reportsJudgedBy(curator: Actor): RawBuilder<boolean> {
   const ours = inCompanies(companyIdsOf(curator));
   return sql`(${isNotOwn} and not (${isColleagueOf(curator, 'subjectUserId')} or ${isColleagueOf(curator, 'reporterId')}
     or exists (select from listings about where about.id = reports.listing_id and ${ours})
+    or exists (select from conversations about where about.id = reports.conversation_id and ${ours})
     or exists (select from deals about where about.id = reports.deal_id and ${ours})))`;
 }
 

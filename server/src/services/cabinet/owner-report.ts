@@ -25,8 +25,10 @@ async function dealFigures(db: Database, listing: ListingRow, firstDay: string, 
     with its as (select id, is_open, listing ->> 'dealKind' as deal_kind from deals where listing_id = ${listing.id})
     select count(*) as offer_count, max(price) as best_offer,
       (select count(*) from its where is_open) as open_deal_count,
-      (select count(*) from appointments join its on its.id = deal_id
-        where purpose = 'viewing' and status = 'accepted' and starts_at between ${since} and ${now}) as viewing_count
+      (select count(*) from appointments
+        where (deal_id in (select id from its)
+          or conversation_id in (select id from conversations where listing_id = ${listing.id}))
+        and purpose = 'viewing' and status = 'accepted' and starts_at between ${since} and ${now}) as viewing_count
     from deal_offers join its on its.id = deal_id
     where proposed_as = 'seeker' and created_at >= ${since} and deal_kind = ${listing.dealKind}`.execute(db);
   return found(rows[0]);

@@ -3,6 +3,8 @@ import { requireAction } from '#shared/deals/deal-actions';
 import type { NewReport, Report } from '#shared/trust/report';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
+import { callOffViewingsBetween } from '../conversations/closing.ts';
+import { saveBlock } from '../threads/blocks.ts';
 import { fileReport } from '../trust/reports.ts';
 import { findSeat } from './deal-rows.ts';
 import { readDeal } from './reading.ts';
@@ -18,15 +20,10 @@ export async function reportOtherSide(work: Work, actor: Actor, id: string, repo
   return fileReport(work, actor, { ...report, subjectUserId, dealId: id });
 }
 
-/** A block stops new requests on all of the actor's listings. Deals already open go on. */
+/** A block stops new requests and questions on all of the actor's listings. Deals already open go on. */
 export async function setBlocked(work: Work, actor: Actor, id: string, isBlocked: boolean): Promise<Deal> {
-  const block = { userId: actor.id, blockedId: await otherSideId(work, actor, id, 'block') };
-  const change = isBlocked
-    ? work.tx
-        .insertInto('dealBlocks')
-        .values(block)
-        .onConflict((conflict) => conflict.doNothing())
-    : work.tx.deleteFrom('dealBlocks').where((row) => row.and(block));
-  await change.execute();
+  const otherId = await otherSideId(work, actor, id, 'block');
+  await saveBlock(work, actor.id, otherId, isBlocked);
+  if (isBlocked) await callOffViewingsBetween(work, actor.id, otherId);
   return readDeal(work.tx, actor, id, work.now);
 }

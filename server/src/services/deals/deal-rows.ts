@@ -1,16 +1,13 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Party } from '#shared/deals/deal-workflow';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import type { Work } from '../../shared/work.ts';
 import { isNoRival, partyIn } from '../access/deal-access.ts';
+import type { Participant } from '../threads/thread.ts';
 
-export interface Participant {
-  id: string;
-  party: Party;
-}
+export type { Participant };
 
 export interface Seat {
   deal: DealRow;

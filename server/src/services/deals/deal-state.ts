@@ -5,9 +5,8 @@ import type { DealMessage } from '#shared/deals/deal-message';
 import type { DealState } from '#shared/deals/whose-move';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { AppointmentRow, DealRow } from '../../shared/database/tables/deals.ts';
+import { LIVE_STATUSES } from '../viewings/proposals.ts';
 import { roomFor } from './reservation.ts';
-
-export const LIVE_STATUSES = ['proposed', 'accepted'] as const;
 
 export interface LoadedState extends DealState {
   deal: DealRow;

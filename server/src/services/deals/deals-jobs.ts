@@ -1,10 +1,10 @@
-import { hasPassed } from '#shared/deals/appointment';
+import { hasPassed, nextReminder } from '#shared/deals/appointment';
 import type { Core } from '../../shared/core.ts';
 import { scheduled, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
-import { saveAppointment } from './appointments/appointments.ts';
+import { saveAppointment } from '../viewings/proposals.ts';
 import { endDeal } from './stages/cancelling.ts';
-import { dueRequestStep, nextSigningReminder, waitingColumns } from './turns/deadlines.ts';
+import { dueRequestStep, waitingColumns } from './turns/deadlines.ts';
 import { tell } from './turns/deal-notices.ts';
 import { lockDeal } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -26,7 +26,7 @@ async function wake(work: Work, id: string): Promise<void> {
   const { appointment } = await loadState(work.tx, turn.deal);
   if (turn.deal.stage === 'appointment_set' && appointment && isDue(appointment.remindAt)) {
     const { startsAt, place } = appointment;
-    await saveAppointment(work, appointment.id, { remindAt: nextSigningReminder(startsAt, work.now) });
+    await saveAppointment(work, appointment.id, { remindAt: nextReminder(startsAt, work.now) });
     if (!hasPassed(appointment, work.now)) await tell(turn, 'appointment_reminder', { startsAt, note: place });
   }
   await turn.finish();

@@ -123,11 +123,11 @@ it('says in the thread and the notification that an agreed time is off', async (
   await owner.call(dealsApi.acceptViewing, { params: await proposeViewing(seeker, deal, first) });
   const params = await proposeViewing(seeker, deal, second);
   expect(await lastLine(owner, deal)).toBe(
-    `Buyer proposed a viewing: ${second}, ${PLACE}. The viewing on ${first} is off`,
+    `Buyer proposed a viewing on ${second}. The place is ${PLACE}. The viewing on ${first} is off`,
   );
   await owner.call(dealsApi.acceptViewing, { params });
   await seeker.call(dealsApi.declineViewing, { params });
-  expect(await lastLine(owner, deal)).toBe(`Buyer called off the agreed viewing: ${second}, ${PLACE}`);
+  expect(await lastLine(owner, deal)).toBe(`Buyer called off the agreed viewing on ${second}`);
 
   await proposeSigning(seeker, deal, second);
   expect(await lastLine(owner, deal)).toContain(`The signing on ${signing} is off`);

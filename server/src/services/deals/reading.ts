@@ -10,6 +10,7 @@ import type { DealRow } from '../../shared/database/tables/deals.ts';
 import { isNoRival } from '../access/deal-access.ts';
 import { listStatusEvents } from '../history/status-events.ts';
 import { lastApprovedFacts } from '../listings/revisions.ts';
+import { timeZoneAt } from '../places/time-zone.ts';
 import { clashingTimes } from './appointments/agenda.ts';
 import { findSeat, seatAt, type Participant, type Seat } from './deal-rows.ts';
 import { loadState } from './deal-state.ts';
@@ -66,6 +67,7 @@ export async function readDeal(db: Database, actor: Actor, id: string, now: Date
     offer: offer && presentOffer(offer),
     appointment: appointment && presentAppointment(appointment, standing, now),
     viewing: viewing && presentAppointment(viewing, standing, now),
+    timeZone: timeZoneAt(row.listing),
     clashesAt: party === 'curator' && appointment && row.isOpen ? await clashingTimes(db, row, appointment) : [],
     checklist,
   };

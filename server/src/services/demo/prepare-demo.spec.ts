@@ -17,8 +17,8 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
   for (const { job, cron } of services.workers) if (cron) await market.runScheduled(job.name);
 
   expect(await guest.call(searchApi.list, { query: { group: 'building' } })).toMatchObject({
-    total: 307,
-    listingCount: 320,
+    total: 309,
+    listingCount: 322,
   });
   const part = { areaFrom: 500, areaTo: 1500, q: 'блоки' };
   expect((await guest.call(searchApi.list, { query: part })).items).toContainEqual(

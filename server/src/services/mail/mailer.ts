@@ -45,7 +45,7 @@ export function openMailer(settings: Settings, print: (line: string) => void): M
   const transport = createTransport({ url: settings.SMTP_URL, ...SMTP_TIMEOUTS }, { from: settings.MAIL_FROM });
   return {
     async send({ to, subject, text, html, headers, calendar }) {
-      const attachments = calendar ? [{ filename: 'signing.ics', content: calendar, contentType: CALENDAR_TYPE }] : [];
+      const attachments = calendar ? [{ filename: 'kvadrat.ics', content: calendar, contentType: CALENDAR_TYPE }] : [];
       await transport.sendMail({ to, subject, text, html, headers, attachments });
     },
     close: () => transport.close(),

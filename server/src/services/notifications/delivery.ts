@@ -31,10 +31,12 @@ export async function queueDelivery({ tx, jobs }: Work, due: Due[]): Promise<voi
   }
 }
 
-/** Delivery may wait: a message can be read meanwhile, and an outage can outlast the signing. */
+/** Delivery may wait: a message can be read meanwhile, and an outage can outlast the meeting. */
 function isOutdated({ kind, readAt, details }: DueNotification, now: Date): boolean {
   if (kind === 'deal_message') return readAt !== null;
-  return kind === 'appointment_reminder' && (details.startsAt ?? '') <= now.toISOString();
+  return (
+    (kind === 'appointment_reminder' || kind === 'viewing_reminder') && (details.startsAt ?? '') <= now.toISOString()
+  );
 }
 
 export async function deliver(needs: ChannelNeeds, { name, send }: Channel, id: string): Promise<void> {

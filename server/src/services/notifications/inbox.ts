@@ -17,7 +17,7 @@ export async function listNotifications(
 ): Promise<Page<Notification>> {
   const own = db
     .selectFrom('notifications')
-    .select(['id', 'seq', 'kind', 'listingId', 'dealId', 'details', 'readAt', 'createdAt'])
+    .select(['id', 'seq', 'kind', 'listingId', 'dealId', 'conversationId', 'details', 'readAt', 'createdAt'])
     .where((row) => row.and({ userId: actor.id, gatheredIn: query.gatheredIn ?? null }));
   const page = await readLog(own, query);
   return {
@@ -37,11 +37,11 @@ export async function countUnread(db: Database, actor: Actor): Promise<{ unread:
     .executeTakeFirstOrThrow();
 }
 
-/** Marks all of the actor's notifications, or those of one id or deal. */
+/** Marks all of the actor's notifications, or those of one id, deal or conversation. */
 export async function markRead(
   { tx, now }: Work,
   actor: Actor,
-  which: { id?: string; dealId?: string } = {},
+  which: { id?: string; dealId?: string; conversationId?: string } = {},
 ): Promise<void> {
   const { numUpdatedRows } = await tx
     .updateTable('notifications')

@@ -3,7 +3,8 @@ import { translate, type Language } from '#shared/language/language';
 import { notificationKinds } from '#shared/notifications/notification-kinds';
 import { headlineOf, linesOf, screenOf } from '#shared/notifications/notification-wording';
 import { notificationsApi } from '#shared/notifications/notifications-api';
-import { MOSCOW_ZONE } from '#shared/time/moscow';
+import { MOSCOW_OFFSET, MOSCOW_ZONE } from '#shared/time/moscow';
+import { zoneOffset } from '#shared/time/zones';
 import { letter } from '../mail/letter.ts';
 import { finalRefusalOf } from '../mail/refused-mail.ts';
 import { SWEPT, type Channel, type ChannelNeeds, type DueNotification } from './channel.ts';
@@ -15,11 +16,14 @@ const texts = {
   settings: { en: 'Choose which mails you get', ru: 'Настроить письма' },
   unsubscribe: { en: 'Unsubscribe from these mails', ru: 'Отписаться от таких писем' },
   moscowTime: { en: 'Moscow time', ru: 'по Москве' },
+  localTime: { en: 'local time', ru: 'по местному времени' },
 };
 
-function moscowTime(time: string, language: Language): string {
-  const style = { dateStyle: 'long', timeStyle: 'short', timeZone: MOSCOW_ZONE } as const;
-  return `${new Date(time).toLocaleString(language === 'en' ? 'en-GB' : 'ru', style)} ${texts.moscowTime[language]}`;
+/** A viewing is told on the premises' clock. */
+function timeIn(timeZone: string, time: string, language: Language): string {
+  const style = { dateStyle: 'long', timeStyle: 'short', timeZone } as const;
+  const clock = zoneOffset(time, timeZone) === MOSCOW_OFFSET ? texts.moscowTime : texts.localTime;
+  return `${new Date(time).toLocaleString(language === 'en' ? 'en-GB' : 'ru', style)} ${clock[language]}`;
 }
 
 async function send({ db, mailer, settings, log }: ChannelNeeds, due: DueNotification): Promise<void> {
@@ -37,7 +41,11 @@ async function send({ db, mailer, settings, log }: ChannelNeeds, due: DueNotific
   const content = letter({
     language,
     subject: headline,
-    paragraphs: [...linesOf(worded, language, (time) => moscowTime(time, language)), ...quotes, ...titles],
+    paragraphs: [
+      ...linesOf(worded, language, (time) => timeIn(details.timeZone ?? MOSCOW_ZONE, time, language)),
+      ...quotes,
+      ...titles,
+    ],
     action: { label: t.open, url: site + screenOf({ ...details, ...due }) },
     footer: isAlert
       ? { label: t.unsubscribe, url: `${site}/inbox/unsubscribe/${key}` }

@@ -13,6 +13,7 @@ export interface Notice extends NotificationDetails {
   by: string | null;
   listingId?: string;
   dealId?: string;
+  conversationId?: string;
   /** An iCalendar file to attach to the mail. */
   calendar?: string;
 }
@@ -24,15 +25,32 @@ interface Recorded {
   mayGrow: boolean;
 }
 
-function rowsOf({ kind, to, by, listingId, dealId, calendar, ...details }: Notice): { user_id: string }[] {
+function rowsOf({
+  kind,
+  to,
+  by,
+  listingId,
+  dealId,
+  conversationId,
+  calendar,
+  ...details
+}: Notice): { user_id: string }[] {
   const readers = new Set(to.filter((id): id is string => id !== null && id !== by));
-  return [...readers].map((id) => ({ user_id: id, kind, listing_id: listingId, deal_id: dealId, calendar, details }));
+  return [...readers].map((id) => ({
+    user_id: id,
+    kind,
+    listing_id: listingId,
+    deal_id: dealId,
+    conversation_id: conversationId,
+    calendar,
+    details,
+  }));
 }
 
 const readersOf = (recorded: Recorded[]): string[] => [...new Set(recorded.map(({ userId }) => userId))];
 
 /**
- * Records notifications in the transaction that causes them, and queues their delivery. Unread messages of a deal share one,
+ * Records notifications in the transaction that causes them, and queues their delivery. Unread messages of a thread share one,
  * and so do many listings.
  */
 export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
@@ -41,11 +59,11 @@ export async function notify(work: Work, ...notices: Notice[]): Promise<void> {
   if (rows.length === 0) return;
 
   const { rows: recorded } = await sql<Recorded>`
-    insert into notifications (user_id, kind, listing_id, deal_id, details, calendar, created_at)
-    select user_id, kind, listing_id, deal_id, details, calendar, ${now}
+    insert into notifications (user_id, kind, listing_id, deal_id, conversation_id, details, calendar, created_at)
+    select user_id, kind, listing_id, deal_id, conversation_id, details, calendar, ${now}
     from jsonb_populate_recordset(null::notifications, ${JSON.stringify(rows)}::text::jsonb)
     where exists (select from users where users.id = user_id and deleted_at is null)
-    on conflict (user_id, deal_id) where read_at is null and kind = 'deal_message' do update set
+    on conflict (user_id, (coalesce(deal_id, conversation_id))) where read_at is null and kind = 'deal_message' do update set
       seq = excluded.seq, created_at = excluded.created_at, delivered_by = '{}',
       details = excluded.details || jsonb_build_object('count', coalesce((notifications.details ->> 'count')::int, 1) + 1)
     returning id, user_id, kind, kind = 'search_match' and details -> 'buildingId' is not null as may_grow`.execute(tx);

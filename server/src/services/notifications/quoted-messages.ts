@@ -1,4 +1,5 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { kindOf, type Premises } from '#shared/conversations/conversation';
 import { partyName } from '#shared/deals/deal-texts';
 import type { Language } from '#shared/language/language';
 import type { Database, Tables } from '../../shared/database/database.ts';
@@ -8,14 +9,15 @@ const MAX_QUOTED = 10;
 /** The messages that one notification has gathered, oldest first, each with its author's side. */
 export async function quoteMessages(
   db: Database,
-  { userId, dealId, details, createdAt }: Selectable<Tables['notifications']>,
+  { userId, dealId, conversationId, details, createdAt }: Selectable<Tables['notifications']>,
   language: Language,
 ): Promise<string[]> {
   const messages = await db
     .selectFrom('dealMessages')
-    .innerJoin('deals', 'deals.id', 'dealId')
-    .select(['authorParty', 'text', 'deals.kind', 'deals.listing'])
-    .where('dealId', '=', dealId)
+    .leftJoin('deals', 'deals.id', 'dealMessages.dealId')
+    .leftJoin('conversations', 'conversations.id', 'conversationId')
+    .select(['authorParty', 'text', sql<Premises>`coalesce(deals.listing, conversations.listing)`.as('listing')])
+    .where((row) => row.and(dealId ? { 'dealMessages.dealId': dealId } : { conversationId }))
     .where('dealMessages.kind', '=', 'message')
     .where('event', 'is', null)
     .where('authorId', '!=', userId)
@@ -26,7 +28,7 @@ export async function quoteMessages(
     .execute();
   return messages
     .toReversed()
-    .map(({ authorParty, kind, listing, text }) =>
-      authorParty ? `${partyName(authorParty, kind, listing.offeredBy)[language]}: ${text}` : text,
+    .map(({ authorParty, listing, text }) =>
+      authorParty ? `${partyName(authorParty, kindOf(listing), listing.offeredBy)[language]}: ${text}` : text,
     );
 }

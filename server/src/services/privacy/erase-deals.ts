@@ -6,7 +6,7 @@ import { endDeal } from '../deals/stages/cancelling.ts';
 import { lockDeal } from '../deals/deal-rows.ts';
 import { Turn } from '../deals/turns/turn.ts';
 
-const NO_PLACE = '—';
+export const NO_PLACE = '—';
 
 async function eraseDocuments({ tx }: Work, { id }: DealRow, userId: string): Promise<void> {
   await sql`

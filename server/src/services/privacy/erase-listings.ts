@@ -24,6 +24,7 @@ const BELONGINGS = [
   'reviewClaims',
   'recheckRequests',
   'confirmationReminders',
+  'viewingHours',
 ] as const;
 
 /**

@@ -12,6 +12,7 @@ import { removeUnusedFiles } from '../files/remove-files.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
 import { leaveShortlists } from '../shortlists/members.ts';
 import type { WithStore } from '../storage/file-store.ts';
+import { eraseConversation } from './erase-conversations.ts';
 import { eraseFromDeal, leaveCuratedDeals } from './erase-deals.ts';
 import { eraseListings, passOnReports } from './erase-listings.ts';
 import { PERSONAL_DATA } from './personal-data.ts';
@@ -62,6 +63,11 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
 
   for (const { id } of await db.selectFrom('buildings').select('id').where(inNameOf(userId)).execute())
     yield inTransaction(needs, (work) => removeBuilding(work, id));
+
+  const conversations = await db.selectFrom('conversations').select('id').where(dealsInNameOf(userId)).execute();
+  for await (const batch of inBatches(conversations, 1)) {
+    for (const { id } of batch) yield inTransaction(needs, (work) => eraseConversation(work, id));
+  }
 
   const deals = await db
     .selectFrom('deals')

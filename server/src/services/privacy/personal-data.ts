@@ -34,6 +34,9 @@ const MY_FEEDS = `select id from feeds where ${HELD}`;
 const IN_MY_LISTINGS = `listing_id in (${MY_LISTINGS})`;
 const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 const MY_SHORTLISTS = `select shortlist_id from shortlist_members where ${OWN}`;
+const MY_CONVERSATIONS = `select id from conversations where ${HELD} or seeker_id = (select id from me)`;
+const IN_MY_CONVERSATIONS = `conversation_id in (${MY_CONVERSATIONS})`;
+const IN_MY_THREADS = `(${IN_MY_DEALS} or ${IN_MY_CONVERSATIONS})`;
 
 /** What an export holds, by table. It has nothing that its reader could not already see in the app. */
 export const EXPORTED = {
@@ -74,11 +77,14 @@ export const EXPORTED = {
   saved_searches: { key: 'id', mine: OWN },
   search_alerts: { key: 'listing_id', mine: OWN },
   deals: { key: 'id', mine: `id in (${MY_DEALS})` },
-  deal_messages: { key: 'seq', mine: `${IN_MY_DEALS} and kind <> 'note'` },
+  conversations: { key: 'id', mine: `id in (${MY_CONVERSATIONS})` },
+  conversation_reads: { key: 'conversation_id', mine: `${OWN} and ${IN_MY_CONVERSATIONS}` },
+  viewing_hours: { key: 'listing_id', mine: IN_MY_LISTINGS },
+  deal_messages: { key: 'seq', mine: `${IN_MY_THREADS} and kind <> 'note'` },
   deal_reads: { key: 'deal_id', mine: `${OWN} and ${IN_MY_DEALS}` },
   deal_offers: { key: 'seq', mine: IN_MY_DEALS },
   deal_documents: { key: 'seq', mine: IN_MY_DEALS },
-  appointments: { key: 'seq', mine: IN_MY_DEALS },
+  appointments: { key: 'seq', mine: IN_MY_THREADS },
   deal_blocks: { key: 'blocked_id', mine: OWN },
   reports: { key: 'id', mine: 'reporter_id = (select id from me)', omit: ['resolution', 'resolvedBy'] },
   notifications: {
@@ -136,6 +142,9 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'deals.seeker_id': { fate: 'erased', export: { in: 'deals' } },
   'deals.owner_id': { fate: 'erased', export: { in: 'deals' } },
   'deals.curator_id': CURATORS_WORK,
+  'conversations.seeker_id': { fate: 'erased', export: { in: 'conversations' } },
+  'conversations.owner_id': { fate: 'erased', export: { in: 'conversations' } },
+  'conversation_reads.user_id': { fate: 'deleted', export: { in: 'conversation_reads' } },
   'deal_messages.author_id': { fate: 'erased', export: { in: 'deal_messages' } },
   'deal_reads.user_id': { fate: 'deleted', export: { in: 'deal_reads' } },
   'deal_offers.proposed_by': { fate: 'erased', export: { in: 'deal_offers' } },

@@ -12,11 +12,12 @@ interface Complaint extends NewReport {
   subjectUserId: string;
   listingId?: string;
   dealId?: string;
+  conversationId?: string;
 }
 
 /** Puts a complaint before the curators. The caller checks that the actor may see its listing or deal. */
 export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Complaint): Promise<Report> {
-  const { subjectUserId, listingId, dealId, reason, text = '' } = complaint;
+  const { subjectUserId, listingId, dealId, conversationId, reason, text = '' } = complaint;
   const { waiting } = await tx
     .selectFrom('reports')
     .select(({ fn }) => fn.countAll<number>().as('waiting'))
@@ -26,7 +27,7 @@ export async function fileReport({ tx, now }: Work, actor: Actor, complaint: Com
 
   const report = await tx
     .insertInto('reports')
-    .values({ reporterId: actor.id, subjectUserId, listingId, dealId, reason, text, createdAt: now })
+    .values({ reporterId: actor.id, subjectUserId, listingId, dealId, conversationId, reason, text, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();

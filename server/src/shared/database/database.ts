@@ -3,6 +3,7 @@ import type { AccountsTables } from './tables/accounts.ts';
 import type { BuildingsTables } from './tables/buildings.ts';
 import type { CityTables } from './tables/city.ts';
 import type { CompaniesTables } from './tables/companies.ts';
+import type { ConversationsTables } from './tables/conversations.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
 import type { FeedsTables } from './tables/feeds.ts';
@@ -26,6 +27,7 @@ export interface Tables
     SearchTables,
     CityTables,
     DealsTables,
+    ConversationsTables,
     TrustTables,
     CompaniesTables,
     DeskTables,

@@ -23,6 +23,12 @@
       <a class="link" [routerLink]="screens.deal(dealId)">{{ t().openDeal }}</a>
     </dd>
   }
+  @if (item.conversationId && item.status === 'open') {
+    <dt>{{ t().conversation }}</dt>
+    <dd>
+      <a class="link" [routerLink]="screens.thread(item)">{{ t().readConversation }}</a>
+    </dd>
+  }
   <dt>{{ t().about }}</dt>
   <dd>
     <button type="button" class="link" (click)="accountOpened.emit(item.subjectUserId)">

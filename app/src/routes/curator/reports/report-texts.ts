@@ -11,6 +11,8 @@ export const reportTexts = {
   },
   listing: { en: 'Listing', ru: 'Объявление' },
   deal: { en: 'Deal', ru: 'Сделка' },
+  conversation: { en: 'Conversation', ru: 'Переписка' },
+  readConversation: { en: 'Read the conversation', ru: 'Прочитать переписку' },
   openDeal: { en: 'Open the deal', ru: 'Открыть сделку' },
   about: { en: 'About', ru: 'На кого' },
   from: { en: 'From', ru: 'От кого' },

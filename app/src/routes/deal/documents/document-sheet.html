@@ -12,7 +12,12 @@
     @let status = words.documentStatuses[document.status];
     <div class="card version">
       <div class="row">
-        <kv-file-button class="grow" [documentId]="document.id" [name]="document.name" [bytes]="document.bytes" />
+        <kv-file-button
+          class="grow"
+          [name]="document.name"
+          [bytes]="document.bytes"
+          (opened)="room.openDocument(document.id)"
+        />
         @let isLatest = document.version === latest?.version;
         @if (isLatest || document.status !== 'uploaded') {
           <span class="chip" [class]="status.tone">{{ status | text }}</span>

@@ -6,6 +6,7 @@ import { itemNames, partyName } from '#shared/deals/deal-texts';
 import { dealsApi } from '#shared/deals/deals-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
+import { FileButton } from '../../../shared/documents/file-button';
 import { injectTexts } from '../../../shared/language/current-language';
 import { DatePipe, TextPipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
@@ -13,7 +14,6 @@ import { LoadMore } from '../../../shared/states/load-more';
 import { DealRoom } from '../deal-room';
 import { injectSheetOpening } from '../sheets/sheet-opening';
 import { documentStatuses, documentTexts, itemHints } from './document-texts';
-import { FileButton } from './file-button';
 
 /** One checklist item: what it is, its versions, and what the viewer can do about it. */
 @Component({

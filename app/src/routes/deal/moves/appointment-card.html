@@ -39,6 +39,16 @@
         <kv-advance-button [deal]="deal()" step="sign" />
       }
     }
+    @if (purpose() === 'viewing' && appointment.status === 'accepted') {
+      <button
+        type="button"
+        class="btn soft"
+        [disabled]="room.disabled()"
+        (click)="room.downloadViewing(appointment.id)"
+      >
+        {{ t().calendar }}
+      </button>
+    }
     @if (appointment.actions.includes('decline')) {
       <button type="button" class="btn plain" [disabled]="room.disabled()" (click)="answer(appointment, 'decline')">
         {{ t().decline }}

@@ -4,13 +4,13 @@ import type { Deal } from '#shared/deals/deal';
 import { partyName } from '#shared/deals/deal-texts';
 import { SIDES } from '#shared/deals/deal-workflow';
 import { dealsApi } from '#shared/deals/deals-api';
-import { Dialogs } from '../../../services/overlays/dialogs';
 import { Session } from '../../../services/session/session';
+import { Agreeing } from '../../../services/viewings/agreeing';
+import { appointmentCardTexts } from '../../../shared/deals/appointment-card-texts';
 import { meetingTime } from '../../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { DealRoom, seenOf } from '../deal-room';
 import { AdvanceButton } from './advance-button';
-import { appointmentCardTexts } from './appointment-card-texts';
 import { ACCEPTS_REQUEST } from './step-card-texts';
 
 const ANSWERS = {
@@ -22,13 +22,13 @@ const ANSWERS = {
   selector: 'kv-appointment-card',
   imports: [AdvanceButton],
   templateUrl: './appointment-card.html',
-  styleUrl: './move-card.scss',
+  styleUrl: '../../../shared/deals/move-card.scss',
 })
 export class AppointmentCard {
   readonly deal = input.required<Deal>();
   readonly purpose = input.required<Purpose>();
 
-  private readonly dialogs = inject(Dialogs);
+  private readonly agreeing = inject(Agreeing);
   private readonly session = inject(Session);
   private readonly language = injectLanguage();
 
@@ -39,7 +39,7 @@ export class AppointmentCard {
   );
 
   protected time(instant: string): string {
-    return meetingTime(instant, this.language());
+    return meetingTime(instant, this.language(), this.purpose() === 'viewing' ? this.deal().timeZone : undefined);
   }
 
   protected proposer({ proposedBy, proposedAs }: Appointment): string {
@@ -65,20 +65,13 @@ export class AppointmentCard {
   }
 
   protected async answer(appointment: Appointment, answer: 'accept' | 'decline'): Promise<void> {
-    const request = { params: { id: appointment.dealId, appointmentId: appointment.id }, body: seenOf(this.deal()) };
-    if (answer === 'decline' && !(await this.mayCallOff(appointment))) return;
+    const request = { params: { id: this.deal().id, appointmentId: appointment.id }, body: seenOf(this.deal()) };
+    if (!(await this.agreeing.mayAnswer(appointment, answer, this.deal().listing))) return;
     await this.room.change((api) => api.call(ANSWERS[appointment.purpose][answer], request));
   }
 
-  protected confirm({ id, dealId }: Appointment): void {
-    const request = { params: { id: dealId, appointmentId: id }, body: seenOf(this.deal()) };
+  protected confirm({ id }: Appointment): void {
+    const request = { params: { id: this.deal().id, appointmentId: id }, body: seenOf(this.deal()) };
     void this.room.change((api) => api.call(dealsApi.confirmAppointment, request));
-  }
-
-  private async mayCallOff({ status, purpose, startsAt, place }: Appointment): Promise<boolean> {
-    if (status !== 'accepted') return true;
-    const t = this.t();
-    const message = `${t[purpose]} ${this.time(startsAt)}, ${place}\n\n${t.callOffWarning}`;
-    return this.dialogs.confirm({ title: t.callOffTitle, message, confirm: t.callOff, danger: true });
   }
 }

@@ -32,7 +32,7 @@ const texts = {
 @Component({
   selector: 'kv-offer-card',
   imports: [LeaseTerms, PricePipe, VatOnTop],
-  styleUrl: './move-card.scss',
+  styleUrl: '../../../shared/deals/move-card.scss',
   styles: '.amount { display: inline-block; }',
   template: `
     @let dealKind = deal().listing.dealKind;

@@ -20,7 +20,7 @@ const texts = {
   selector: 'kv-outcome-card',
   imports: [RouterLink],
   host: { class: 'card', '[class.done]': 'isCompleted()' },
-  styleUrl: './move-card.scss',
+  styleUrl: '../../../shared/deals/move-card.scss',
   template: `
     <h2>{{ isCompleted() ? t().completed : t().cancelled }}</h2>
     <p class="user-text">{{ isCompleted() ? t().dossierHint : reason() }}</p>

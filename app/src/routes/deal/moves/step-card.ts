@@ -20,7 +20,7 @@ function isAboutDocuments(task: Task): task is 'upload_documents' | 'review_docu
 @Component({
   selector: 'kv-step-card',
   imports: [AdvanceButton, MoveLabel],
-  styleUrl: './move-card.scss',
+  styleUrl: '../../../shared/deals/move-card.scss',
   template: `
     <h2>{{ heading() }}</h2>
     <p class="small muted">{{ hint() }}</p>

@@ -3,8 +3,8 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { checkmarkCircle, closeCircle, helpCircleOutline } from 'ionicons/icons';
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
-import type { ListingFacts, PropertyType } from '#shared/listings/listing-facts';
-import { BUSINESS_PROFILES, BUSINESSES, type Business } from '#shared/trust/business-profiles';
+import type { ListingFacts } from '#shared/listings/listing-facts';
+import { BUSINESS_PROFILES, BUSINESSES, likeliestBusiness, type Business } from '#shared/trust/business-profiles';
 import { describeNeed, suitability } from '#shared/trust/suitability';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { LeftOut } from '../../../shared/listings/left-out';
@@ -15,8 +15,6 @@ const LOOKS = {
   does_not_fit: { icon: closeCircle, tone: 'text-danger' },
   unknown: { icon: helpCircleOutline, tone: 'text-waiting' },
 } as const;
-
-const LIKELIEST: Partial<Record<PropertyType, Business>> = { office: 'office', warehouse: 'storage', retail: 'shop' };
 
 /** A café owner stays one from listing to listing. */
 const PICKED = new InjectionToken('picked business', { factory: () => signal<Business | undefined>(undefined) });
@@ -35,7 +33,7 @@ export class SuitabilityCard {
   protected readonly looks = LOOKS;
   private readonly language = injectLanguage();
   protected readonly picked = inject(PICKED);
-  protected readonly chosen = computed(() => this.picked() ?? LIKELIEST[this.facts().type ?? 'other'] ?? 'cafe');
+  protected readonly chosen = computed(() => this.picked() ?? likeliestBusiness(this.facts().type));
 
   protected readonly businesses = computed(() =>
     BUSINESSES.map((business) => ({

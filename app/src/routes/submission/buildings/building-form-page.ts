@@ -21,11 +21,11 @@ import { injectTexts } from '../../../shared/language/current-language';
 import { BackNavigation } from '../../../shared/layout/back-navigation';
 import { Page } from '../../../shared/layout/page';
 import { Toasts } from '../../../shared/layout/toasts';
+import { CHOICES } from '../../../shared/listings/fact-controls';
+import { PhotoEditor } from '../../../shared/photos/photo-editor';
 import { ReadState } from '../../../shared/states/read-state';
 import { AddressPicker } from '../address/address-picker';
-import { CHOICES } from '../form/fact-controls';
 import { formTexts } from '../form/form-texts';
-import { PhotoEditor } from '../photos/photo-editor';
 import { buildingFormTexts } from './building-form-texts';
 import { injectFormDraft } from './form-draft';
 

@@ -18,10 +18,10 @@ import { TextPipe } from '../../../shared/language/pipes';
 import { BackNavigation } from '../../../shared/layout/back-navigation';
 import { Page } from '../../../shared/layout/page';
 import { Toasts } from '../../../shared/layout/toasts';
+import { CHOICES, NUMBER_HINTS } from '../../../shared/listings/fact-controls';
+import { PhotoEditor } from '../../../shared/photos/photo-editor';
 import { ReadState } from '../../../shared/states/read-state';
-import { CHOICES, NUMBER_HINTS } from '../form/fact-controls';
 import { formTexts } from '../form/form-texts';
-import { PhotoEditor } from '../photos/photo-editor';
 import { buildingFormTexts } from './building-form-texts';
 import { injectFormDraft } from './form-draft';
 

@@ -6,7 +6,7 @@ import type { Field } from '../../../shared/forms/form';
 import { NumberField } from '../../../shared/forms/number-field';
 import { TextField } from '../../../shared/forms/text-field';
 import { injectLanguage } from '../../../shared/language/current-language';
-import { CHOICES, NUMBER_HINTS, TEXT_CONTROLS } from './fact-controls';
+import { CHOICES, NUMBER_HINTS, TEXT_CONTROLS } from '../../../shared/listings/fact-controls';
 import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
 import { ListingEditor } from './listing-editor';

@@ -16,8 +16,8 @@ import { NumberField } from '../../../shared/forms/number-field';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { TextPipe } from '../../../shared/language/pipes';
 import { Sheet } from '../../../shared/layout/sheet';
+import { CHOICES } from '../../../shared/listings/fact-controls';
 import { formatChange } from '../../../shared/listings/term-changes';
-import { CHOICES } from '../form/fact-controls';
 import { typedPriceFields } from '../form/typed-price';
 import { priceTexts } from './price-texts';
 

@@ -44,6 +44,7 @@ export const statusTexts = {
     ru: 'На этом устройстве есть неотправленные изменения.',
   },
   confirmedOn: { en: 'Last confirmed', ru: 'Актуально на' },
+  viewingHours: { en: 'Viewing hours', ru: 'Часы показов' },
   views: { en: 'Views in 30 days', ru: 'Просмотры за 30 дней' },
   favourites: { en: 'Favourited in 30 days', ru: 'Добавили в избранное за 30 дней' },
 

@@ -25,6 +25,7 @@
     @if (listing.status === 'published') {
       @if (actions.includes('edit')) {
         <kv-price-card [listing]="listing" />
+        <a class="btn soft" [routerLink]="screens.viewingHours(listing.id)">{{ t().viewingHours }}</a>
       }
       <div class="card">
         <div class="row">

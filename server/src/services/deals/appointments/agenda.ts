@@ -56,7 +56,7 @@ export async function listAgenda(
     query,
   );
 
-  const dealIds = page.items.map(({ dealId }) => dealId);
+  const dealIds = page.items.flatMap(({ dealId }) => dealId ?? []);
   const deals = await selectDeals(db, curator)
     .where(sql<boolean>`id = any(${dealIds}::uuid[])`)
     .execute();

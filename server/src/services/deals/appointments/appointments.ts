@@ -1,14 +1,13 @@
 import {
   agreedTime,
+  ANOTHER_TIME,
   appointmentObstacle,
-  hasPassed,
   signingTimeProblem,
   type Appointment,
   type AppointmentAction,
   type AppointmentProposal,
   type Purpose,
 } from '#shared/deals/appointment';
-import type { Side } from '#shared/deals/deal-workflow';
 import type { Seen } from '#shared/deals/seen';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found, Refusal } from '#shared/http/refusal';
@@ -17,6 +16,8 @@ import type { Core } from '../../../shared/core.ts';
 import type { AppointmentRow } from '../../../shared/database/tables/deals.ts';
 import { readLog } from '../../../shared/paging.ts';
 import type { Work } from '../../../shared/work.ts';
+import { addProposal, agreeTo, repeats, saveAppointment } from '../../viewings/proposals.ts';
+import { answerViewing, proposeViewing } from '../../viewings/viewing-steps.ts';
 import { acceptRequestIfOwner } from '../turns/accepting.ts';
 import { requireAsSeen } from '../turns/as-seen.ts';
 import { calendarOf } from './calendar.ts';
@@ -25,7 +26,8 @@ import { findSeat, type Participant } from '../deal-rows.ts';
 import { loadState } from '../deal-state.ts';
 import { presentAppointment } from '../presenting.ts';
 import { roomFor } from '../reservation.ts';
-import { supersedeAppointment } from '../turns/superseding.ts';
+import { roomOf } from '../turns/deal-room.ts';
+import { supersedeSigning } from '../turns/superseding.ts';
 import { takeTurn, type Turn } from '../turns/turn.ts';
 
 export interface AppointmentIds {
@@ -33,15 +35,14 @@ export interface AppointmentIds {
   appointmentId: string;
 }
 
-const ANOTHER_TIME = { startsAt: { en: 'Choose another time', ru: 'Выберите другое время' } };
-const EVENT_PREFIX = { signing: 'appointment', viewing: 'viewing' } as const;
+async function finishWith(turn: Turn<Participant>, appointment: AppointmentRow): Promise<Appointment> {
+  return presentAppointment(appointment, { ...(await turn.finish()), me: turn.by }, turn.work.now);
+}
 
 /** Writes the system line and the notifications, and finishes the turn. `inCalendar` is sent as a calendar file. */
 export async function finishWithAppointment(
   turn: Turn<Participant>,
-  type:
-    | `appointment_${'proposed' | 'accepted' | 'declined' | 'confirmed'}`
-    | `viewing_${'proposed' | 'accepted' | 'declined'}`,
+  type: `appointment_${'proposed' | 'accepted' | 'declined' | 'confirmed'}`,
   appointment: AppointmentRow,
   { inCalendar, note, calledOff }: { inCalendar?: AppointmentRow; note?: string; calledOff?: string } = {},
 ): Promise<Appointment> {
@@ -53,8 +54,7 @@ export async function finishWithAppointment(
     calledOff: type.endsWith('proposed') ? calledOff : undefined,
     calendar: inCalendar && calendarOf(turn.work.settings, turn.deal, inCalendar, language),
   }));
-  const state = await turn.finish();
-  return presentAppointment(appointment, { ...state, me: turn.by }, turn.work.now);
+  return finishWith(turn, appointment);
 }
 
 export async function proposeAppointment(
@@ -67,44 +67,24 @@ export async function proposeAppointment(
   const isSigning = purpose === 'signing';
   const action = isSigning ? 'proposeAppointment' : 'proposeViewing';
   const turn = await takeTurn(work, actor, id, action, { revision: proposal.revision, matters: [purpose] });
-  const problem = isSigning
-    ? signingTimeProblem(proposal.startsAt, work.now)
-    : hasPassed(proposal, work.now) && 'time_has_passed';
+  const problem = isSigning && signingTimeProblem(proposal.startsAt, work.now);
   if (problem) throw new Refusal(problem, { fields: ANOTHER_TIME });
 
   const state = await loadState(work.tx, turn.deal);
   const standing = isSigning ? state.appointment : state.viewing;
-  const [startsAt, place] = [new Date(proposal.startsAt).toISOString(), proposal.place];
-  const isOwn = standing?.status === 'proposed' && standing.proposedBy === actor.id;
-  if (isOwn && standing.startsAt === startsAt && standing.place === place) {
+  if (standing && repeats(standing, turn.by, proposal)) {
     return presentAppointment(standing, { ...state, me: turn.by }, work.now);
   }
+  if (!isSigning) return finishWith(turn, await proposeViewing(roomOf(turn), proposal));
 
-  const inCalendar = await supersedeAppointment(turn, purpose);
+  const inCalendar = await supersedeSigning(turn);
   if (inCalendar) {
     await turn.step('reschedule');
     await turn.record({ type: 'stage', stage: turn.deal.stage });
   }
-  const { party } = turn.by;
-  const appointment = await work.tx
-    .insertInto('appointments')
-    .values({
-      dealId: id,
-      purpose,
-      proposedBy: actor.id,
-      proposedAs: party,
-      startsAt,
-      place,
-      status: 'proposed',
-      seekerAgreed: party === 'seeker' ? 'self' : null,
-      ownerAgreed: party === 'owner' ? 'self' : null,
-      confirmedByCurator: false,
-      createdAt: work.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const signing = await addProposal(roomOf(turn), 'signing', proposal);
   const calledOff = agreedTime(standing, work.now);
-  return finishWithAppointment(turn, `${EVENT_PREFIX[purpose]}_proposed`, appointment, { inCalendar, calledOff });
+  return finishWithAppointment(turn, 'appointment_proposed', signing, { inCalendar, calledOff });
 }
 
 /** The deal's appointment, if this turn's participant may do this to it. */
@@ -123,18 +103,6 @@ export async function appointmentFor(
   const obstacle = deal.isOpen ? appointmentObstacle(action, appointment, by.party, work.now) : 'deal_closed';
   if (obstacle) throw new Refusal(obstacle);
   return appointment;
-}
-
-export function saveAppointment({ tx }: Work, id: string, update: Partial<AppointmentRow>): Promise<AppointmentRow> {
-  return tx.updateTable('appointments').set(update).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
-}
-
-/** A side agrees for itself, and a curator for every side that has not. */
-function agreementOf({ party }: Participant, appointment: AppointmentRow): Partial<AppointmentRow> {
-  const agreed = (side: Side): AppointmentRow['seekerAgreed'] =>
-    appointment[`${side}Agreed`] ?? (party === 'curator' ? 'curator' : party === side ? 'self' : null);
-  const [seekerAgreed, ownerAgreed] = [agreed('seeker'), agreed('owner')];
-  return { seekerAgreed, ownerAgreed, status: seekerAgreed && ownerAgreed ? 'accepted' : 'proposed' };
 }
 
 export async function answerAppointment(
@@ -156,10 +124,14 @@ export async function answerAppointment(
     },
   );
   if (answer === 'accept') await acceptRequestIfOwner(turn);
-  const update = answer === 'accept' ? agreementOf(turn.by, appointment) : ({ status: 'declined' } as const);
-  const type = `${EVENT_PREFIX[purpose]}_${answer === 'accept' ? 'accepted' : 'declined'}` as const;
-  const calledOff = agreedTime(appointment, work.now);
-  return finishWithAppointment(turn, type, await saveAppointment(work, appointmentId, update), { calledOff });
+  if (purpose === 'viewing') return finishWith(turn, await answerViewing(roomOf(turn), appointment, answer));
+  if (answer === 'accept') {
+    return finishWithAppointment(turn, 'appointment_accepted', await agreeTo(work, turn.by.party, appointment));
+  }
+  const declined = await saveAppointment(work, appointmentId, { status: 'declined' });
+  return finishWithAppointment(turn, 'appointment_declined', declined, {
+    calledOff: agreedTime(appointment, work.now),
+  });
 }
 
 export async function listAppointments(

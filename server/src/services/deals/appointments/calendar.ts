@@ -1,36 +1,17 @@
-import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import { SIGNING_LENGTH } from '#shared/deals/appointment';
 import { found } from '#shared/http/refusal';
-import type { Language, Text } from '#shared/language/language';
-import { screens } from '#shared/site/screens';
-import { shifted } from '#shared/time/durations';
+import type { Language } from '#shared/language/language';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Core } from '../../../shared/core.ts';
 import type { AppointmentRow, DealRow } from '../../../shared/database/tables/deals.ts';
 import type { Download } from '../../../shared/download.ts';
 import type { Settings } from '../../../shared/settings.ts';
+import { calendarDownload, calendarFile, MEETING_NAMES } from '../../viewings/calendar-file.ts';
 import { findSeat } from '../deal-rows.ts';
-
-const SIGNING: Text = { en: 'Signing', ru: 'Подписание договора' };
 
 /** A deal is one calendar event: its UID never changes, and its SEQUENCE rises whenever it is set or called off. */
 export function calendarOf(settings: Settings, deal: DealRow, signing: AppointmentRow, language: Language): string {
-  return ical({
-    prodId: '//Kvadrat//Deals//EN',
-    method: ICalCalendarMethod.PUBLISH,
-    events: [
-      {
-        id: deal.id,
-        sequence: deal.calendarSequence,
-        status: signing.status === 'accepted' ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
-        start: new Date(signing.startsAt),
-        end: new Date(shifted(signing.startsAt, SIGNING_LENGTH)),
-        summary: `${SIGNING[language]}: ${deal.listing.title}`,
-        location: signing.place,
-        url: settings.PUBLIC_URL + screens.deal(deal.id),
-      },
-    ],
-  }).toString();
+  const { listing, calendarSequence } = deal;
+  return calendarFile(settings, [{ ...signing, title: listing.title, calendarSequence }], language);
 }
 
 export async function downloadCalendar(
@@ -47,6 +28,5 @@ export async function downloadCalendar(
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const body = Buffer.from(calendarOf(settings, deal, found(signing), language));
-  return { body, type: 'text/calendar; charset=utf-8', name: `${SIGNING[language]}.ics` };
+  return calendarDownload(calendarOf(settings, deal, found(signing), language), MEETING_NAMES.signing[language]);
 }

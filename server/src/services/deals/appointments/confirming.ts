@@ -1,10 +1,10 @@
-import type { Appointment } from '#shared/deals/appointment';
+import { nextReminder, type Appointment } from '#shared/deals/appointment';
 import type { Seen } from '#shared/deals/seen';
 import type { Actor } from '../../../shared/actor.ts';
 import type { Work } from '../../../shared/work.ts';
 import { lockListing } from '../../listings/listing-rows.ts';
-import { appointmentFor, finishWithAppointment, saveAppointment, type AppointmentIds } from './appointments.ts';
-import { nextSigningReminder } from '../turns/deadlines.ts';
+import { saveAppointment } from '../../viewings/proposals.ts';
+import { appointmentFor, finishWithAppointment, type AppointmentIds } from './appointments.ts';
 import { findSeat } from '../deal-rows.ts';
 import { requireRoom } from '../reservation.ts';
 import { takeTurn } from '../turns/turn.ts';
@@ -24,7 +24,7 @@ export async function confirmAppointment(
 
   const update = { isReserved: true, termsChangedAt: null, calendarSequence: turn.deal.calendarSequence + 1 };
   await turn.step('confirm', { note, update });
-  const remindAt = nextSigningReminder(startsAt, work.now);
+  const remindAt = nextReminder(startsAt, work.now);
   const confirmed = await saveAppointment(work, appointmentId, { confirmedByCurator: true, remindAt });
   return finishWithAppointment(turn, 'appointment_confirmed', confirmed, { inCalendar: confirmed, note });
 }

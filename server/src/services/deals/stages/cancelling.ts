@@ -6,11 +6,14 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import type { Work } from '../../../shared/work.ts';
 import { dealsInNameOf } from '../../access/deal-access.ts';
+import { callOffViewings } from '../../conversations/closing.ts';
 import { takeListingStep } from '../../listings/listing-step.ts';
+import { withdrawViewing } from '../../viewings/viewing-steps.ts';
 import { calendarOf } from '../appointments/calendar.ts';
 import { tell } from '../turns/deal-notices.ts';
 import { seatAt } from '../deal-rows.ts';
-import { supersedeAppointment, supersedeOffer } from '../turns/superseding.ts';
+import { roomOf } from '../turns/deal-room.ts';
+import { supersedeOffer, supersedeSigning } from '../turns/superseding.ts';
 import { Turn } from '../turns/turn.ts';
 
 type Ending =
@@ -23,8 +26,8 @@ export async function endDeal(turn: Turn, { step, reason, cause }: Ending): Prom
   const update = { cancelReason: why.ru, cancelCause: cause, isReserved: false };
   await turn.step(step, { note: why.ru, update });
   await supersedeOffer(turn);
-  await supersedeAppointment(turn, 'viewing');
-  const calledOff = await supersedeAppointment(turn, 'signing');
+  await withdrawViewing(roomOf(turn));
+  const calledOff = await supersedeSigning(turn);
 
   await turn.record(
     step === 'decline' ? { type: 'request_declined' } : { type: 'stage', stage: 'cancelled', cause },
@@ -55,14 +58,16 @@ async function cancelUnsigned(
     await endDeal(new Turn(work, deal, actor && seatAt(deal, actor).me), { step: 'cancel', cause });
 }
 
-/** Cancels the unsigned deals of a locked listing that is being archived. */
-export function cancelListingDeals(work: Work, listingId: string, actor: Actor | null): Promise<void> {
-  return cancelUnsigned(work, sql`listing_id = ${listingId}`, 'listing_archived', actor);
+/** Cancels the unsigned deals of a locked listing that is being archived, and its conversations' viewings. */
+export async function cancelListingDeals(work: Work, listingId: string, actor: Actor | null): Promise<void> {
+  await cancelUnsigned(work, sql`listing_id = ${listingId}`, 'listing_archived', actor);
+  await callOffViewings(work, sql`listing_id = ${listingId}`);
 }
 
 /** Cancels the unsigned deals in which a deleted or suspended account is a side. The other side is not told which. */
-export function cancelUserDeals(work: Work, userId: string): Promise<void> {
-  return cancelUnsigned(work, dealsInNameOf(userId), 'account_closed', null);
+export async function cancelUserDeals(work: Work, userId: string): Promise<void> {
+  await cancelUnsigned(work, dealsInNameOf(userId), 'account_closed', null);
+  await callOffViewings(work, dealsInNameOf(userId));
 }
 
 /** The service archives a locked listing from any other status, and cancels its unsigned deals. */

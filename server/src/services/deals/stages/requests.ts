@@ -9,6 +9,7 @@ import type { Actor } from '../../../shared/actor.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import type { Work } from '../../../shared/work.ts';
 import { isOnOwningSide, isOwnerOf, ownershipOf } from '../../access/ownership.ts';
+import { carryIn } from '../../conversations/carry-in.ts';
 import { holdFiles } from '../../files/file-uses.ts';
 import { recordStatusEvent } from '../../history/status-events.ts';
 import { picturesOf } from '../../listings/listing-photos.ts';
@@ -95,7 +96,9 @@ export async function startDeal(work: Work, seeker: Actor, listingId: string, se
   });
 
   const turn = new Turn(work, deal, { id: seeker.id, party: 'seeker' as const });
-  await turn.record({ type: 'stage', stage: 'requested' });
+  const messageCount = await carryIn(work, deal);
+  if (messageCount) await turn.update({ messageCount });
+  await turn.record({ type: 'stage', stage: 'requested', ...(messageCount !== undefined && { hasCarried: true }) });
   await tell(turn, 'deal_requested');
   return finishAndRead(turn, seeker);
 }

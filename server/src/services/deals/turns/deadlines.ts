@@ -3,8 +3,6 @@ import { DAY, HOUR, shifted } from '#shared/time/durations';
 import type { DealRow, DealUpdate } from '../../../shared/database/tables/deals.ts';
 import type { LoadedState } from '../deal-state.ts';
 
-const SIGNING_REMINDERS = [DAY, 2 * HOUR];
-
 const REMIND_AFTER = 2 * DAY;
 const EXPIRE_AFTER_REMINDER = 5 * DAY;
 /** Deadlines are looked at every minute, so one that is found later than this passed while the server was down. */
@@ -30,10 +28,6 @@ export function dueRequestStep(deal: DealRow, now: Date): 'remind' | 'wait' | 'e
   if (!remindedAt) return hasPassedSince(createdAt, REMIND_AFTER) ? 'remind' : undefined;
   if (wakeAt && hasPassedSince(wakeAt, DOWNTIME)) return 'remind';
   return hasPassedSince(remindedAt, EXPIRE_AFTER_REMINDER) ? 'expire' : 'wait';
-}
-
-export function nextSigningReminder(startsAt: string, now: Date): string | null {
-  return SIGNING_REMINDERS.map((lead) => shifted(startsAt, -lead)).find((time) => time > now.toISOString()) ?? null;
 }
 
 function earliest(times: (string | null | undefined)[]): string | undefined {

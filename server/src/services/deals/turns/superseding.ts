@@ -1,6 +1,5 @@
-import type { Purpose } from '#shared/deals/appointment';
 import type { AppointmentRow } from '../../../shared/database/tables/deals.ts';
-import { LIVE_STATUSES } from '../deal-state.ts';
+import { LIVE_STATUSES } from '../../viewings/proposals.ts';
 import type { Turn } from './turn.ts';
 
 /** Sets aside the offer that waits for an answer. */
@@ -12,12 +11,12 @@ export async function supersedeOffer({ work, deal }: Turn): Promise<void> {
     .execute();
 }
 
-/** Sets aside the live appointment. A confirmed one is returned, since it must leave people's calendars. */
-export async function supersedeAppointment(turn: Turn, purpose: Purpose): Promise<AppointmentRow | undefined> {
+/** Sets aside the live signing. A confirmed one is returned, since it must leave people's calendars. */
+export async function supersedeSigning(turn: Turn): Promise<AppointmentRow | undefined> {
   const superseded = await turn.work.tx
     .updateTable('appointments')
     .set({ status: 'superseded', remindAt: null })
-    .where((row) => row.and({ dealId: turn.deal.id, purpose }))
+    .where((row) => row.and({ dealId: turn.deal.id, purpose: 'signing' }))
     .where('status', 'in', LIVE_STATUSES)
     .returningAll()
     .executeTakeFirst();

@@ -24,6 +24,7 @@ import { feeds } from './28-feeds.ts';
 import { buildings } from './29-buildings.ts';
 import { shortlists } from './30-shortlists.ts';
 import { dealParts } from './31-deal-parts.ts';
+import { conversations } from './32-conversations.ts';
 import { saferAccounts } from './33-safer-accounts.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
@@ -54,5 +55,6 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '29-buildings': buildings,
   '30-shortlists': shortlists,
   '31-deal-parts': dealParts,
+  '32-conversations': conversations,
   '33-safer-accounts': saferAccounts,
 };

@@ -60,6 +60,7 @@ type Logged<Fields> = Omit<Fields, 'id' | 'createdAt'> & {
 export interface DealsTables {
   deals: DealsTable;
   dealMessages: Logged<Omit<DealMessage, 'event' | 'authorName'>> & {
+    conversationId: string | null;
     event: Json<DealEvent> | null;
     /** The deal's count once this line was added. */
     messageCount: number;
@@ -67,7 +68,10 @@ export interface DealsTables {
     revision: Generated<number>;
   };
   dealReads: { dealId: string; userId: string; messageCount: number };
-  appointments: Logged<AppointmentState> & { remindAt: Time<null> };
+  appointments: Logged<Omit<AppointmentState, 'conversationId'>> & {
+    conversationId: string | null;
+    remindAt: Time<null>;
+  };
   dealOffers: Logged<Omit<Offer, 'cost'>>;
   dealDocuments: Logged<Omit<DealDocument, 'name' | 'type' | 'bytes' | 'sha256'>> & {
     fileId: string;

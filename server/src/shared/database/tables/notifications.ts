@@ -13,6 +13,7 @@ export interface NotificationsTables {
     kind: NotificationKind;
     listingId: string | null;
     dealId: string | null;
+    conversationId: string | null;
     details: Json<NotificationDetails>;
     calendar: string | null;
     /** The channels that have sent it as it now reads, or have given up for good. */

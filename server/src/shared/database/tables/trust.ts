@@ -14,6 +14,7 @@ export interface TrustTables {
     subjectUserId: string;
     listingId: string | null;
     dealId: string | null;
+    conversationId: string | null;
     reason: ReportReason;
     text: string;
     status: Generated<Report['status']>;
