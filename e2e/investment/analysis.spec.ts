@@ -1,5 +1,7 @@
 import { dealsApi } from '#shared/deals/deals-api';
 import { investmentApi } from '#shared/investment/investment-api';
+import { lastDayOfMonths } from '#shared/time/calendar-days';
+import { moscowDay } from '#shared/time/moscow';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 const TENANTED = {
@@ -45,6 +47,28 @@ test('an investor works out the highest price worth paying, saves it and offers 
   expect((await market.owner.call(dealsApi.mine)).items).toEqual([]);
   await page.getByRole('button', { name: 'Send the offer' }).click();
   await expect(page.getByRole('heading', { name: /Offer: 35\s000\s000/ })).toBeVisible();
+});
+
+test('an investor sees who the tenant is, and what the end of the lease costs', async ({ market, open }) => {
+  const tenantLeaseEnd = lastDayOfMonths(moscowDay(new Date()), 15);
+  const tenant = { tenantName: 'ООО «Аптека 36»', tenantInn: '7719402047', tenantMayLeave: true, tenantNoticeMonths: 6 };
+  const { id } = await market.publish({ ...TENANTED, ...tenant, tenantLeaseEnd });
+  const page = await open(`/listings/${id}`);
+  await expect(page.locator('kv-income-card')).toContainText(/Аптека 36.*7719402047.*Notice to leave\s*6\smonths/s);
+
+  await page.goto(`/calculator?listing=${id}`);
+  await page.getByRole('button', { name: 'With tax and loan' }).click();
+  await expect(page.getByLabel('Lease ends in')).toHaveValue('15');
+  await page.getByLabel('Then empty').fill('4');
+  await page.getByLabel('Next tenant’s rent').fill('300000');
+  await page.getByLabel('Tax regime').selectOption({ label: 'Personal income tax, 13–22%' });
+  await screenshot(page, 'calculator-reletting');
+  await page.getByRole('button', { name: 'Year by year' }).click();
+  // Three months at 441,000 and five at 300,000; 312,000 of tax on the first 2,400,000 and 15% on the rest.
+  const year = page.getByRole('region', { name: 'Year by year' }).getByRole('row', { name: '2 Lease ends' });
+  await expect(year).toContainText('2 823 000 ₽');
+  await expect(year).toContainText('375 450 ₽');
+  await screenshot(page, 'calculator-lease-end');
 });
 
 test('Save leads to a wrong field that is out of sight, and a rent offer has no calculator', async ({

@@ -1,5 +1,7 @@
-import { basicResult } from './basic-result.ts';
+import { TAX_RATES } from '../tax/tax-rates.ts';
+import { linesOf, taxByScale } from '../tax/tax-scale.ts';
 import { loanYear } from './loan.ts';
+import { grown, rentOfYear } from './rent-of-year.ts';
 import type { ScenarioInputs } from './scenario-inputs.ts';
 import { regimeRates } from './tax-regimes.ts';
 
@@ -16,42 +18,48 @@ export interface Year {
   cashFlow: number;
 }
 
-const grown = (amount: number, percent: number, years: number): number => amount * (1 + percent / 100) ** years;
-
 const profitOf = (year: Pick<Year, 'income' | 'costs' | 'propertyTax' | 'interest'>): number =>
   year.income - year.costs - year.propertyTax - year.interest;
 
 export function yearOf(inputs: ScenarioInputs, year: number): Year {
-  const income = grown(basicResult(inputs).grossIncome, inputs.rentGrowthPct, year - 1);
+  const income = rentOfYear(inputs, year) * (1 - inputs.vacancyPct / 100);
   const costs = grown(inputs.monthlyCosts * 12, inputs.costGrowthPct, year - 1);
   const propertyTax = (inputs.cadastralValue * inputs.propertyTaxPct) / 100;
   const { payments, interest, balance } = loanYear(inputs, year);
   const { incomeTaxPct, profitTaxPct } = regimeRates[inputs.taxRegime];
-  const tax = Math.max(income * incomeTaxPct, profitOf({ income, costs, propertyTax, interest }) * profitTaxPct) / 100;
+  const tax = inputs.taxRegime === 'personal' ? taxByScale(TAX_RATES.personalIncome.scale, income) : Math.max(income * incomeTaxPct, profitOf({ income, costs, propertyTax, interest }) * profitTaxPct) / 100;
   const cashFlow = income - costs - propertyTax - tax - payments;
   return { year, income, costs, propertyTax, loanPayments: payments, interest, loanBalance: balance, tax, cashFlow };
 }
 
-/** The tax of the year of the resale is the larger of the two. */
+/** One way to work out the tax of the year of the resale. The largest of them is due. */
 interface LastTax {
-  /** What is due however small the gain. */
-  least: number;
-  /** The tax on the year's profit and the whole resale, before the price paid is deducted. */
+  /** Before the price paid is deducted. */
   onAll: number;
+  /** What each rouble paid takes off it. */
+  relief: number;
 }
 
-function lastTaxOf({ taxRegime }: ScenarioInputs, last: Year, value: number): LastTax {
+function lastTaxesOf({ taxRegime }: ScenarioInputs, last: Year, value: number): LastTax[] {
+  if (taxRegime === 'personal') {
+    const onGain = linesOf(TAX_RATES.personalGain.scale).map(({ percent, less }) => ({
+      onAll: last.tax + (value * percent) / 100 - less,
+      relief: percent / 100,
+    }));
+    return [{ onAll: last.tax, relief: 0 }, ...onGain];
+  }
   const { incomeTaxPct, profitTaxPct, resaleTaxPct } = regimeRates[taxRegime];
-  return {
-    least: Math.max(last.income * incomeTaxPct + value * resaleTaxPct, profitOf(last) * profitTaxPct) / 100,
-    onAll: ((profitOf(last) + value) * profitTaxPct) / 100,
-  };
+  const least = Math.max(last.income * incomeTaxPct + value * resaleTaxPct, profitOf(last) * profitTaxPct) / 100;
+  return [
+    { onAll: least, relief: 0 },
+    { onAll: ((profitOf(last) + value) * profitTaxPct) / 100, relief: profitTaxPct / 100 },
+  ];
 }
 
 export interface Projection {
   ownMoney: number;
   years: Year[];
-  lastTax: LastTax;
+  lastTaxes: LastTax[];
   /** Its `tax` is what it adds to the last year's. */
   resale: { value: number; tax: number; loanBalance: number; proceeds: number };
   /** From year 0. The last includes the resale. */
@@ -66,19 +74,18 @@ interface Variation {
 }
 
 export function project(inputs: ScenarioInputs, { emptyYear, pricePaid = inputs.price }: Variation = {}): Projection {
-  const yearAt = (year: number): Year => yearOf(year === emptyYear ? { ...inputs, monthlyRent: 0 } : inputs, year);
+  const yearAt = (year: number): Year => yearOf(year === emptyYear ? { ...inputs, monthlyRent: 0, nextRent: null } : inputs, year);
   const years = Array.from({ length: inputs.years }, (_, index) => yearAt(index + 1));
   const last = yearAt(inputs.years);
   const value = grown(inputs.marketValue ?? inputs.price, inputs.valueGrowthPct, inputs.years);
-  const lastTax = lastTaxOf(inputs, last, value);
-  const deduction = (pricePaid * regimeRates[inputs.taxRegime].profitTaxPct) / 100;
-  const tax = Math.max(lastTax.least, lastTax.onAll - deduction) - last.tax;
+  const lastTaxes = lastTaxesOf(inputs, last, value);
+  const tax = Math.max(...lastTaxes.map(({ onAll, relief }) => onAll - pricePaid * relief)) - last.tax;
   const { loanBalance } = last;
   const proceeds = value - tax - loanBalance;
 
   const ownMoney = pricePaid + inputs.oneTimeCosts - inputs.loanAmount;
   const flows = [-ownMoney, ...years.map(({ year, cashFlow }) => cashFlow + (year === inputs.years ? proceeds : 0))];
-  return { ownMoney, years, lastTax, resale: { value, tax, loanBalance, proceeds }, flows };
+  return { ownMoney, years, lastTaxes, resale: { value, tax, loanBalance, proceeds }, flows };
 }
 
 export function cumulative(flows: readonly number[]): number[] {

@@ -21,6 +21,9 @@ export const inputNames: Record<keyof ScenarioInputs, Text> = {
   loanRatePct: { en: 'Loan rate', ru: 'Ставка кредита' },
   loanYears: { en: 'Loan term, years', ru: 'Срок кредита, лет' },
   depositRatePct: { en: 'Deposit rate', ru: 'Ставка по вкладу' },
+  leaseMonthsLeft: { en: 'Lease ends in, months', ru: 'До конца договора, мес.' },
+  emptyMonths: { en: 'Then empty, months', ru: 'Затем пустует, мес.' },
+  nextRent: { en: 'Next tenant’s rent', ru: 'Плата нового арендатора' },
 };
 
 export type Figure = Exclude<keyof ScenarioResult, 'irrProblem' | 'grossIncome'>;

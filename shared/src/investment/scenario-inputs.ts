@@ -2,12 +2,13 @@ import * as z from 'zod';
 import { MAX_ROUBLES, Roubles } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
 
-export const TAX_REGIMES = ['none', 'usn_income', 'usn_profit', 'company'] as const;
+export const TAX_REGIMES = ['none', 'usn_income', 'usn_profit', 'company', 'personal'] as const;
 export type TaxRegime = (typeof TAX_REGIMES)[number];
 
 export const MAX_YEARS = 50;
 
 const Percent = z.number().min(0).max(100);
+const Months = z.int().min(0).max(12 * MAX_YEARS);
 const Growth = z.number().min(-50).max(50).describe('A year');
 
 export const BasicInputs = z.object({
@@ -32,7 +33,12 @@ const Extras = z.object({
   loanRatePct: Percent,
   loanYears: z.int().min(0).max(MAX_YEARS),
   depositRatePct: Percent,
+  leaseMonthsLeft: Months.describe('From the purchase to the end of the present lease'),
+  emptyMonths: Months.describe('Without a tenant after that'),
+  nextRent: BasicInputs.shape.price.nullish().describe('The next lease’s first monthly rent. Left empty, the present rent goes on'),
 });
+
+export const NO_RELETTING = { leaseMonthsLeft: 0, emptyMonths: 0, nextRent: null };
 
 /** With these the full model gives the basic calculator's answers. */
 export const NO_EXTRAS: z.output<typeof Extras> = {
@@ -47,6 +53,7 @@ export const NO_EXTRAS: z.output<typeof Extras> = {
   loanRatePct: 0,
   loanYears: 0,
   depositRatePct: 0,
+  ...NO_RELETTING,
 };
 
 export const ScenarioFields = BasicInputs.extend(Extras.shape);
@@ -66,5 +73,5 @@ export const ScenarioInputs = ScenarioFields.refine(
 export type ScenarioInputs = z.output<typeof ScenarioInputs>;
 
 export function hasExtras(inputs: ScenarioInputs): boolean {
-  return Extras.keyof().options.some((name) => (inputs[name] ?? null) !== NO_EXTRAS[name]);
+  return Extras.keyof().options.some((name) => (inputs[name] ?? NO_EXTRAS[name]) !== NO_EXTRAS[name]);
 }

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { project, yearOf } from './cash-flows.ts';
 import { loanYear } from './loan.ts';
 import { irr, npv } from './returns.ts';
-import { NO_EXTRAS, ScenarioInputs, TAX_REGIMES } from './scenario-inputs.ts';
+import { NO_EXTRAS, NO_RELETTING, ScenarioInputs, TAX_REGIMES } from './scenario-inputs.ts';
 import { ScenarioResult, scenarioResult, shownResult } from './scenario-result.ts';
 
 const CHECK_8 = {
@@ -31,6 +31,54 @@ describe('published answers', () => {
     const { payments, interest } = loanYear({ loanAmount: 125_000, loanRatePct: 9, loanYears: 30 }, 2);
     expect(interest).toBeCloseTo(11_135.23, 2);
     expect(payments - interest).toBeCloseTo(934.11, 2);
+  });
+});
+
+describe('a lease that ends', () => {
+  it('earns nothing while empty, and then the next rent', () => {
+    const inputs = { ...CHECK_8, rentGrowthPct: 10, leaseMonthsLeft: 15, emptyMonths: 4, nextRent: 100_000 };
+    const incomes = [1, 2, 3].map((year) => Math.round(yearOf(inputs, year).income));
+    expect(incomes).toEqual([12 * 120_000, 3 * 132_000 + 5 * 100_000, 7 * 100_000 + 5 * 110_000]);
+  });
+
+  it('agrees with a count of month after month', () => {
+    const lease = fc.record({
+      leaseMonthsLeft: fc.nat(60),
+      emptyMonths: fc.nat(30),
+      nextRent: fc.constantFrom(null, 90_000),
+      rentGrowthPct: fc.integer({ min: -50, max: 50 }),
+    });
+    const agrees = fc.property(lease, fc.integer({ min: 1, max: 10 }), (given, year) => {
+      const [growth, relet] = [1 + given.rentGrowthPct / 100, given.leaseMonthsLeft + given.emptyMonths];
+      let income = 0;
+      for (let month = 12 * (year - 1); month < 12 * year; month++) {
+        if (month >= relet && given.nextRent) income += given.nextRent * growth ** Math.floor((month - relet) / 12);
+        else if (month < given.leaseMonthsLeft || month >= relet) income += 120_000 * growth ** (year - 1);
+      }
+      expect(yearOf({ ...CHECK_8, ...given }, year).income).toBeCloseTo(income, 2);
+    });
+    fc.assert(agrees, { seed: 1 });
+  });
+});
+
+describe('personal income tax', () => {
+  const personal = { ...CHECK_8, taxRegime: 'personal' } as const;
+
+  it.each([
+    [2_400_000, 312_000],
+    [5_000_000, 702_000],
+    [20_000_000, 3_402_000],
+    [60_000_000, 11_602_000],
+  ])('on a rent of %i a year is %i, whatever the costs', (income, tax) => {
+    expect(yearOf({ ...personal, monthlyRent: income / 12 }, 1).tax).toBeCloseTo(tax, 2);
+  });
+
+  it.each([
+    [9_000_000, 0],
+    [11_000_000, 130_000],
+    [20_000_000, 312_000 + 1_140_000],
+  ])('on a resale at %i is %i', (marketValue, tax) => {
+    expect(project({ ...personal, marketValue }).resale.tax).toBeCloseTo(tax, 2);
   });
 });
 
@@ -128,6 +176,9 @@ describe('for any inputs', () => {
         loanRatePct: number(0, growth * 2),
         loanYears: fc.integer({ min: 1, max: 50 }),
         depositRatePct: number(0, growth * 2),
+        leaseMonthsLeft: fc.nat(120),
+        emptyMonths: fc.nat(12),
+        nextRent: fc.oneof(fc.constant(null), number(1, roubles / 50)),
       })
       .map((inputs) => ScenarioInputs.parse({ ...inputs, loanAmount: inputs.loanAmount * inputs.price }));
   const plausible = inputsOf(between, 20_000_000, 15);
@@ -151,7 +202,7 @@ describe('for any inputs', () => {
       else expect(Math.abs(npvAt(walkAwayPrice))).toBeLessThan(1);
       if (irrPct !== null && irrPct > 0) expect(Math.abs(npv(irrPct, project(inputs).flows))).toBeLessThan(1);
       if (breakEvenRent !== null)
-        expect(Math.abs(yearOf({ ...inputs, monthlyRent: breakEvenRent }, 1).cashFlow)).toBeLessThan(1);
+        expect(Math.abs(yearOf({ ...inputs, ...NO_RELETTING, monthlyRent: breakEvenRent }, 1).cashFlow)).toBeLessThan(1);
     };
     await fc.assert(fc.property(plausible, balances), runs);
   });

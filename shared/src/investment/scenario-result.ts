@@ -3,8 +3,7 @@ import { BasicResult, basicResult, HALF_KOPECK } from './basic-result.ts';
 import { bisect } from './bisect.ts';
 import { cumulative, project, yearOf } from './cash-flows.ts';
 import { irr, npv } from './returns.ts';
-import type { ScenarioInputs } from './scenario-inputs.ts';
-import { regimeRates } from './tax-regimes.ts';
+import { NO_RELETTING, type ScenarioInputs } from './scenario-inputs.ts';
 
 export const ScenarioResult = BasicResult.extend({
   irrPct: z.number().nullable(),
@@ -17,7 +16,7 @@ export const ScenarioResult = BasicResult.extend({
   afterTaxYieldPct: z.number().describe('In the first year, on the price and one-time costs, before loan payments'),
   cashOnCashPct: z.number().nullable().describe('The first year’s cash flow on own money. Null without own money'),
   debtCover: z.number().nullable().describe('The first year’s income less costs and property tax, over loan payments'),
-  breakEvenRent: z.number().nullable().describe('The monthly rent at which the first year’s cash flow is zero'),
+  breakEvenRent: z.number().nullable().describe('The monthly rent at which a first year that is let throughout leaves nothing'),
   ownPaybackYears: z.number().nullable().describe('When own money is back without a resale. Null past 100 years'),
 });
 export type ScenarioResult = z.output<typeof ScenarioResult>;
@@ -26,17 +25,15 @@ const ratio = (amount: number, base: number): number | null => (base >= HALF_KOP
 
 /** NPV falls by a rouble for each rouble paid; below the resale value, part of that comes back as less tax on the gain. */
 function walkAwayPrice(inputs: ScenarioInputs): number | null {
-  const { flows, lastTax } = project(inputs, { pricePaid: 0 });
-  const { least, onAll } = lastTax;
+  const { flows, lastTaxes } = project(inputs, { pricePaid: 0 });
   const discount = (1 + inputs.depositRatePct / 100) ** -inputs.years;
-  const gainTaxToday = (regimeRates[inputs.taxRegime].profitTaxPct / 100) * discount;
-  const untaxed = npv(inputs.depositRatePct, flows) + Math.max(least, onAll) * discount;
-  const price = Math.min(untaxed - least * discount, (untaxed - onAll * discount) / (1 - gainTaxToday));
+  const untaxed = npv(inputs.depositRatePct, flows) + Math.max(...lastTaxes.map(({ onAll }) => onAll)) * discount;
+  const price = Math.min(...lastTaxes.map(({ onAll, relief }) => (untaxed - onAll * discount) / (1 - relief * discount)));
   return price > 0 ? price : null;
 }
 
 function breakEvenRent(inputs: ScenarioInputs): number | null {
-  const cashFlowAt = (monthlyRent: number): number => yearOf({ ...inputs, monthlyRent }, 1).cashFlow;
+  const cashFlowAt = (monthlyRent: number): number => yearOf({ ...inputs, ...NO_RELETTING, monthlyRent }, 1).cashFlow;
   const outgoings = -cashFlowAt(0);
   if (outgoings < HALF_KOPECK) return 0;
   const occupiedMonths = 12 * (1 - inputs.vacancyPct / 100);

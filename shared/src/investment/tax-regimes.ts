@@ -21,11 +21,17 @@ export const regimeRates: Record<TaxRegime, RegimeRates> = {
   usn_income: { incomeTaxPct: income, profitTaxPct: 0, resaleTaxPct: income },
   usn_profit: { incomeTaxPct: minimum, profitTaxPct: profit, resaleTaxPct: minimum },
   company: { incomeTaxPct: 0, profitTaxPct: company, resaleTaxPct: 0 },
+  // Its scales are not flat rates.
+  personal: { incomeTaxPct: 0, profitTaxPct: 0, resaleTaxPct: 0 },
 };
+
+const { scale } = TAX_RATES.personalIncome;
+const personal = `${scale[0].percent}–${scale[4].percent}`;
 
 export const regimeNames: Record<TaxRegime, Text> = {
   none: { en: 'No tax', ru: 'Без налога' },
   usn_income: { en: `Simplified, ${income}% of income`, ru: `УСН ${income}\u00a0%, доходы` },
   usn_profit: { en: `Simplified, ${profit}% of profit`, ru: `УСН ${profit}\u00a0%, доходы − расходы` },
   company: { en: `Company, ${company}% of profit`, ru: `Налог на прибыль, ${company} %` },
+  personal: { en: `Personal income tax, ${personal}%`, ru: `НДФЛ, ${personal}\u00a0%` },
 };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { DAY } from '../time/durations.ts';
 import { Instant } from '../validation/fields.ts';
+import { FACT_GROUPS } from './fact-groups.ts';
 import { changedFacts, type FactName, type ListingFacts } from './listing-facts.ts';
 
 export const CHECK_KINDS = ['ownership', 'area_address', 'photos', 'encumbrances', 'lease'] as const;
@@ -24,7 +25,7 @@ const RESTS_ON: Record<CheckKind, FactName[]> = {
   area_address: [...WHICH_PREMISES, 'lat', 'lon', 'areaM2'],
   photos: [...WHERE, 'photos', 'floorPlan'],
   encumbrances: WHICH_PREMISES,
-  lease: [...WHICH_PREMISES, 'dealKind', 'tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
+  lease: [...WHICH_PREMISES, 'dealKind', ...FACT_GROUPS.tenant],
 };
 
 const inAnyOrder = (facts: ListingFacts): ListingFacts => ({ ...facts, photos: facts.photos.toSorted() });

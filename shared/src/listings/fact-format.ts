@@ -40,6 +40,7 @@ const FORMATS: { [Name in FactName]?: Format<Stated<Name>> } = {
   cadastralValue: formatMoney,
   rentFreeMonths: months,
   minTermMonths: months,
+  tenantNoticeMonths: months,
   vatPct: percent,
   indexationPct: percent,
   tenantIndexationPct: percent,

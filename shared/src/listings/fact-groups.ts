@@ -7,7 +7,7 @@ export const FACT_GROUPS = {
   offer: ['minAreaM2', 'availableFrom'],
   premises: ['ceilingM', 'powerKw', 'condition', ...FEATURES],
   building: ['floorsTotal', 'buildingClass', 'metroStation', 'metroMinutes', 'cadastralNumber', 'cadastralValue'],
-  tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
+  tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths', 'tenantName', 'tenantBusiness', 'tenantInn'],
 } as const satisfies Record<string, readonly FactName[]>;
 export type FactGroup = keyof typeof FACT_GROUPS;
 
@@ -17,9 +17,7 @@ const ONLY_FOR_KIND: Partial<Record<FactName, DealKind>> = {
   indexationPct: 'rent',
   minTermMonths: 'rent',
   cadastralValue: 'sale',
-  tenantRent: 'sale',
-  tenantLeaseEnd: 'sale',
-  tenantIndexationPct: 'sale',
+  ...Object.fromEntries(FACT_GROUPS.tenant.map((name) => [name, 'sale'] as const)),
 };
 
 const NOT_FOR_TYPE: Partial<Record<PropertyType, readonly FactName[]>> = {
@@ -55,7 +53,7 @@ export function statedOfUnit(facts: ListingFacts): FactName[] {
   return (['buildingId', 'unit', ...FACT_GROUPS.offer] as const).filter((name) => facts[name]);
 }
 
-/** Any term of a lease says that there is a tenant, even when the owner keeps the rent to themselves. */
+/** Any fact of a tenant says that there is one, even when the owner keeps the rent to themselves. */
 export function hasSittingTenant(facts: Pick<ListingFacts, 'dealKind' | (typeof FACT_GROUPS.tenant)[number]>): boolean {
   return facts.dealKind === 'sale' && FACT_GROUPS.tenant.some((name) => Boolean(facts[name]));
 }

@@ -48,6 +48,11 @@ export const factLabels: Record<FactName, Text> = {
   tenantRent: { en: 'Tenant’s rent', ru: 'Арендатор платит' },
   tenantLeaseEnd: { en: 'Lease ends', ru: 'Договор до' },
   tenantIndexationPct: { en: 'Tenant’s yearly indexation', ru: 'Индексация по договору' },
+  tenantName: { en: 'Tenant’s name', ru: 'Кто арендует' },
+  tenantBusiness: { en: 'Tenant’s business', ru: 'Бизнес арендатора' },
+  tenantInn: { en: 'Tenant’s INN', ru: 'ИНН арендатора' },
+  tenantMayLeave: { en: 'Right to leave early', ru: 'Право досрочного выхода' },
+  tenantNoticeMonths: { en: 'Notice to leave', ru: 'Уведомление о выходе' },
 };
 
 const ROUBLES: Text = { en: '₽', ru: '₽' };
@@ -73,6 +78,7 @@ export const factUnits: Partial<Record<FactName, Text>> = {
   cadastralValue: ROUBLES,
   tenantRent: ROUBLES_A_MONTH,
   tenantIndexationPct: PERCENT,
+  tenantNoticeMonths: MONTHS,
 };
 
 type NamesOf<Name extends FactName> = Record<NonNullable<ListingFacts[Name]> & string, Text>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Inn } from '../companies/inn.ts';
 import { CalendarDay, Id, MAX_ROUBLES, Roubles, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
 
@@ -106,6 +107,11 @@ export const ListingFacts = z.object({
   tenantRent: Roubles.nullable().describe("For a sale: the sitting tenant's rent, roubles a month"),
   tenantLeaseEnd: CalendarDay.nullable(),
   tenantIndexationPct: Percent.nullable(),
+  tenantName: text(200).nullable(),
+  tenantBusiness: text(200).nullable().describe('What the tenant does there, such as a pharmacy'),
+  tenantInn: Inn.nullable(),
+  tenantMayLeave: z.boolean().nullable().describe('The lease lets the tenant end it early'),
+  tenantNoticeMonths: z.int().min(0).max(36).nullable().describe('The notice that the tenant then gives'),
 });
 export type ListingFacts = z.output<typeof ListingFacts>;
 export type FactName = keyof ListingFacts;
@@ -140,6 +146,12 @@ export const CompleteFacts = ListingFacts.extend({
     ({ minAreaM2, areaM2 }) => minAreaM2 === null || minAreaM2 <= areaM2,
     says({ en: 'A part cannot be larger than the whole', ru: 'Часть не может быть больше всей площади' }, [
       'minAreaM2',
+    ]),
+  )
+  .refine(
+    ({ tenantMayLeave, tenantNoticeMonths }) => tenantMayLeave !== false || tenantNoticeMonths === null,
+    says({ en: 'A tenant who may not leave early gives no notice', ru: 'Без права выхода нет и срока уведомления' }, [
+      'tenantNoticeMonths',
     ]),
   );
 

@@ -29,6 +29,16 @@ export const calculatorTexts = {
     en: 'The resale grows from this, whatever price you pay. Left empty, it is the price.',
     ru: 'От неё считается цена продажи, сколько бы вы ни заплатили. Если не указана, равна цене.',
   },
+  reletting: { en: 'When the lease ends', ru: 'Когда договор закончится' },
+  nextRentBase: {
+    en: 'In the first month of the new lease. Left empty, the present rent goes on growing.',
+    ru: 'В первый месяц нового договора. Если не указать, нынешняя аренда продолжит расти.',
+  },
+  leaseEnds: { en: 'Lease ends', ru: 'Конец договора' },
+  personalTax: {
+    en: 'On the whole rent, as if you had no other income, and on the gain at resale.',
+    ru: 'Со всей аренды, как если бы других доходов не было, и с прироста цены при продаже.',
+  },
   taxes: { en: 'Taxes', ru: 'Налоги' },
   loan: { en: 'Loan', ru: 'Кредит' },
   deposit: { en: 'Compare with a deposit', ru: 'Сравнение со вкладом' },

@@ -3,6 +3,7 @@ import { cumulative, project } from '#shared/investment/cash-flows';
 import { yearColumnNames } from '#shared/investment/investment-texts';
 import type { ScenarioInputs } from '#shared/investment/scenario-inputs';
 import { BarChart } from '../../shared/charts/bar-chart';
+import type { BarMark } from '../../shared/charts/draw-bars';
 import { formatRoubles } from '../../shared/investment/format-figure';
 import { injectTexts } from '../../shared/language/current-language';
 import { shortMoney } from '../../shared/search/short-money';
@@ -37,6 +38,7 @@ const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayme
         [label]="t().cumulative"
         [labels]="labels()"
         [series]="series()"
+        [mark]="leaseEnd()"
         [format]="format"
         [axisFormat]="shortMoney"
       />
@@ -69,7 +71,7 @@ const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayme
           <tbody>
             @for (row of rows(); track $index) {
               <tr>
-                <th scope="row">{{ $index }}</th>
+                <th scope="row">{{ $index }} @if ($index === leaseEnd()?.bar) {<span class="small text-waiting">{{ t().leaseEnds }}</span>}</th>
                 @for (column of columns(); track column) {
                   <td>{{ row[column] ? format(row[column]) : '—' }}</td>
                 }
@@ -95,6 +97,11 @@ export class CashFlow {
   });
   private readonly flows = computed(() => this.projection()?.flows ?? []);
 
+  protected readonly leaseEnd = computed((): BarMark | undefined => {
+    const { leaseMonthsLeft = 0, years = 0 } = this.inputs() ?? {};
+    if (leaseMonthsLeft === 0 || leaseMonthsLeft > 12 * years) return undefined;
+    return { bar: Math.ceil(leaseMonthsLeft / 12), label: this.t().leaseEnds };
+  });
   protected readonly labels = computed(() => this.flows().map((_, year) => (year ? String(year) : this.t().now)));
   protected readonly series = computed(() => [
     { name: this.t().cumulative, values: cumulative(this.flows()), tone: 'signed' as const },

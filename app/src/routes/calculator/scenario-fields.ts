@@ -9,13 +9,14 @@ import { calculatorTexts } from './calculator-texts';
 import type { InputName, ScenarioForm } from './scenario-form';
 
 interface Group {
-  title: 'purchase' | 'deposit' | 'taxes' | 'loan' | 'growth' | 'resale';
+  title: 'purchase' | 'reletting' | 'deposit' | 'taxes' | 'loan' | 'growth' | 'resale';
   names: Exclude<InputName, 'taxRegime'>[];
 }
 
 const GROUPS: Group[] = [
   { title: 'purchase', names: ['price', 'monthlyRent', 'monthlyCosts', 'oneTimeCosts', 'vacancyPct', 'years'] },
   { title: 'deposit', names: ['depositRatePct'] },
+  { title: 'reletting', names: ['leaseMonthsLeft', 'emptyMonths', 'nextRent'] },
   { title: 'taxes', names: ['cadastralValue', 'propertyTaxPct'] },
   { title: 'loan', names: ['loanAmount', 'loanRatePct', 'loanYears'] },
   { title: 'growth', names: ['rentGrowthPct', 'costGrowthPct', 'valueGrowthPct'] },
@@ -46,7 +47,7 @@ const OFTEN_BILLIONS: InputName[] = ['price', 'marketValue', 'cadastralValue', '
       <section class="card">
         <h2>{{ t()[group.title] }}</h2>
         @if (group.title === 'taxes') {
-          <kv-select-field [field]="form().fields.taxRegime" [label]="labels().taxRegime" [options]="regimes" />
+          <kv-select-field [field]="form().fields.taxRegime" [label]="labels().taxRegime" [options]="regimes" [hint]="form().fields.taxRegime.value() === 'personal' ? t().personalTax : undefined" />
         }
         <div class="columns">
           @for (name of group.names; track name) {
@@ -55,7 +56,7 @@ const OFTEN_BILLIONS: InputName[] = ['price', 'marketValue', 'cadastralValue', '
               [field]="form().fields[name]"
               [label]="labels()[name]"
               [unit]="unitOf(name)"
-              [hint]="name === 'marketValue' ? t().resaleBase : undefined"
+              [hint]="hints()[name]"
               [signed]="group.title === 'growth'"
               [placeholder]="neverZero.includes(name) ? '' : '0'"
             />
@@ -74,15 +75,16 @@ export class ScenarioFields {
   protected readonly t = injectTexts(calculatorTexts);
   protected readonly labels = injectTexts(inputNames);
   protected readonly regimes = optionsOf(regimeNames);
-  protected readonly neverZero: InputName[] = ['price', 'monthlyRent', 'years', 'marketValue'];
+  protected readonly neverZero: InputName[] = ['price', 'monthlyRent', 'years', 'marketValue', 'nextRent'];
+  protected readonly hints = computed((): Partial<Record<InputName, string>> => ({ marketValue: this.t().resaleBase, nextRent: this.t().nextRentBase }));
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
 
   protected isLong(name: Group['names'][number]): boolean {
-    return OFTEN_BILLIONS.includes(name) || needsWholeRow(this.form().fields[name].value());
+    return OFTEN_BILLIONS.includes(name) || name in this.hints() || needsWholeRow(this.form().fields[name].value());
   }
 
   protected unitOf(name: InputName): string {
     if (name.endsWith('Pct')) return '%';
-    return /years$/i.test(name) ? '' : '₽';
+    return /years$|Months/i.test(name) ? '' : '₽';
   }
 }

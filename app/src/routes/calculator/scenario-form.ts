@@ -1,8 +1,10 @@
 import { computed, signal } from '@angular/core';
 import { purchaseCosts, totalOf } from '#shared/investment/purchase-costs';
-import { hasExtras, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/investment/scenario-inputs';
+import { hasExtras, MAX_YEARS, NO_EXTRAS, ScenarioFields, ScenarioInputs } from '#shared/investment/scenario-inputs';
 import type { Text } from '#shared/language/language';
 import type { Listing } from '#shared/listings/listing';
+import { countDays } from '#shared/time/calendar-days';
+import { moscowDay } from '#shared/time/moscow';
 import { check, type FieldProblems } from '#shared/validation/field-problems';
 import { fieldOf } from '../../shared/forms/field-of';
 import { focusFirstProblem, type Field } from '../../shared/forms/form';
@@ -12,6 +14,12 @@ type Typed = { [Name in InputName]?: ScenarioInputs[Name] | null };
 
 const ZERO_WHEN_EMPTY = { monthlyCosts: 0, oneTimeCosts: 0, vacancyPct: 0, ...NO_EXTRAS };
 const DEFAULT_YEARS = 10;
+const DAYS_A_MONTH = 365.25 / 12;
+
+function monthsUntil(lastDay: string): number {
+  const months = Math.round(countDays(moscowDay(new Date()), lastDay) / DAYS_A_MONTH);
+  return Math.min(Math.max(months, 0), 12 * MAX_YEARS);
+}
 
 /** The calculator's inputs. Unlike other forms it answers each keystroke, with results or with the problem. */
 export class ScenarioForm {
@@ -53,7 +61,7 @@ export class ScenarioForm {
   readonly nameField = fieldOf(this.name, (name) => this.typedName.set(name));
 
   fillFromListing(listing: Listing): void {
-    const { price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct } = listing;
+    const { price, tenantRent, runningCosts, cadastralValue, tenantIndexationPct, tenantLeaseEnd } = listing;
     const known = {
       price,
       marketValue: price,
@@ -62,13 +70,14 @@ export class ScenarioForm {
       monthlyCosts: runningCosts,
       cadastralValue,
       rentGrowthPct: tenantIndexationPct,
+      leaseMonthsLeft: tenantLeaseEnd ? monthsUntil(tenantLeaseEnd) : null,
     };
     this.typed.update((typed) => ({ ...typed, ...known, ...this.edits }));
   }
 
   fillFromScenario(scenario: ScenarioInputs & { name: string }): void {
     this.typed.set({
-      ...ScenarioFields.parse(scenario),
+      ...ScenarioFields.parse({ ...NO_EXTRAS, ...scenario }),
       marketValue: scenario.marketValue ?? scenario.price,
       ...this.edits,
     });

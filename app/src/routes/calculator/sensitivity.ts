@@ -68,14 +68,15 @@ export class Sensitivity {
   });
   protected readonly rows = computed(() => {
     const inputs = this.inputs();
-    const cellOf = (monthlyRent: number, vacancyPct: number): { irrPct: number | null; beatsDeposit: boolean } => {
-      const { flows } = project({ ...inputs, monthlyRent, vacancyPct });
+    const cellOf = (factor: number, vacancyPct: number): { irrPct: number | null; beatsDeposit: boolean } => {
+      const rents = { monthlyRent: inputs.monthlyRent * factor, nextRent: (inputs.nextRent ?? 0) * factor };
+      const { flows } = project({ ...inputs, ...rents, vacancyPct });
       return { ...irr(flows), beatsDeposit: inputs.depositRatePct > 0 && npv(inputs.depositRatePct, flows) >= 1 };
     };
     return RENT_FACTORS.map((factor) => ({
       isOwn: factor === 1,
       rent: formatRoubles(inputs.monthlyRent * factor),
-      cells: this.vacancies().map((vacancy) => cellOf(inputs.monthlyRent * factor, vacancy)),
+      cells: this.vacancies().map((vacancy) => cellOf(factor, vacancy)),
     }));
   });
 }

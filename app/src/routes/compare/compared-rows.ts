@@ -122,6 +122,8 @@ export function scenarioRows(scenarios: Scenario[], language: Language): Compare
       row(inputNames[name], (scenario) => scenario[name], formatRoubles, 'less'),
     ),
     row(inputNames.marketValue, ({ marketValue }) => marketValue ?? null, formatRoubles, undefined, '—'),
+    row(inputNames.emptyMonths, ({ emptyMonths }) => emptyMonths || null, String, undefined, '—'),
+    row(inputNames.nextRent, ({ nextRent }) => nextRent ?? null, formatRoubles, undefined, '—'),
     row(inputNames.loanAmount, ({ loanAmount }) => loanAmount || null, formatRoubles, undefined, '—'),
     row(
       inputNames.years,

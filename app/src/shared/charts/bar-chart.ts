@@ -9,7 +9,7 @@ import {
   type ElementRef,
 } from '@angular/core';
 import { Appearance } from '../layout/appearance';
-import type { BarSeries } from './draw-bars';
+import type { BarMark, BarSeries } from './draw-bars';
 
 /** Stacked bars. Chart.js loads when the first chart shows; until then, and for screen readers, there is a table. */
 @Component({
@@ -38,7 +38,7 @@ import type { BarSeries } from './draw-bars';
         </tr>
         @for (name of labels(); track $index; let at = $index) {
           <tr>
-            <th scope="row">{{ name }}</th>
+            <th scope="row">{{ name }} {{ mark()?.bar === at ? mark()?.label : '' }}</th>
             @for (each of series(); track $index) {
               <td>{{ format()(each.values[at] ?? 0) }}</td>
             }
@@ -55,6 +55,7 @@ export class BarChart {
   readonly label = input.required<string>();
   readonly labels = input.required<readonly string[]>();
   readonly series = input.required<readonly BarSeries[]>();
+  readonly mark = input<BarMark>();
   readonly format = input<(value: number) => string>(String);
   /** A shorter form for the axis. */
   readonly axisFormat = input<(value: number) => string>();
@@ -69,6 +70,7 @@ export class BarChart {
       const bars = {
         labels: this.labels(),
         series: this.series(),
+        mark: this.mark(),
         format: this.format(),
         axisFormat: this.axisFormat(),
       };

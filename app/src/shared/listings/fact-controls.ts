@@ -17,11 +17,13 @@ export const CHOICES: Partial<Record<FactName, readonly Option<unknown>[]>> = {
   vat: optionsOf(vatNames),
   condition: optionsOf(conditionNames),
   buildingClass: ListingFacts.shape.buildingClass.unwrap().options.map((value) => ({ value, label: value })),
+  tenantMayLeave: YES_OR_NO,
   ...Object.fromEntries(FEATURES.map((name) => [name, YES_OR_NO])),
 };
 
 interface TextControl {
   type?: 'date';
+  inputmode?: 'numeric';
   rows?: number;
   maxLength?: number;
   placeholder?: string;
@@ -34,6 +36,9 @@ export const TEXT_CONTROLS: Partial<Record<FactName, TextControl>> = {
   metroStation: {},
   cadastralNumber: { placeholder: '77:01:0001001:1234' },
   tenantLeaseEnd: { type: 'date' },
+  tenantName: {},
+  tenantBusiness: {},
+  tenantInn: { inputmode: 'numeric' },
   availableFrom: { type: 'date' },
   unit: { placeholder: '405' },
 };

@@ -113,6 +113,11 @@ it.each(['en', 'ru'])('exports in %s a workbook that imports back unchanged, wit
       tenantRent: 90_000,
       tenantLeaseEnd: '2031-03-31',
       tenantIndexationPct: 4.5,
+      tenantName: 'ООО «Аптека 36»',
+      tenantBusiness: 'Аптека',
+      tenantInn: '0274062111',
+      tenantMayLeave: true,
+      tenantNoticeMonths: 6,
     },
     owner,
   );
@@ -145,7 +150,7 @@ it.each(['en', 'ru'])('exports in %s a workbook that imports back unchanged, wit
   expect(preview.layouts[0]?.columns.filter(({ field }) => !field)).toHaveLength(1);
   expect(rows[0]).toMatchObject({
     problems: [],
-    listing: { ...EVERY_FACT, tenantRent: 90_000, tenantLeaseEnd: '2031-03-31' },
+    listing: { ...EVERY_FACT, tenantRent: 90_000, tenantLeaseEnd: '2031-03-31', tenantInn: '0274062111', tenantMayLeave: true },
   });
   expect(rows[1]?.listing).toMatchObject({
     price: 100.005,

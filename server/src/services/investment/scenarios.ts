@@ -15,7 +15,7 @@ type ScenarioRow = Selectable<Tables['scenarios']>;
 
 function present({ inputs, ...row }: ScenarioRow, published: Map<string, ListingCard>): Scenario {
   const isOnSale = published.get(row.listingId)?.dealKind === 'sale';
-  return { ...row, ...NO_EXTRAS, ...inputs, isOnSale, result: scenarioResult(inputs) };
+  return { ...row, ...NO_EXTRAS, ...inputs, isOnSale, result: scenarioResult({ ...NO_EXTRAS, ...inputs }) };
 }
 
 async function presentOne(db: Database, row: ScenarioRow): Promise<Scenario> {

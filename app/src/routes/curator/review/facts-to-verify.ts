@@ -1,6 +1,7 @@
 import type { Review } from '#shared/desk/review';
 import type { Language } from '#shared/language/language';
 import { formatFact } from '#shared/listings/fact-format';
+import { FACT_GROUPS } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
 import { fullAddress } from '#shared/listings/headline';
 import type { FactName } from '#shared/listings/listing-facts';
@@ -10,7 +11,7 @@ import { reviewTexts } from './review-texts';
 
 const PROVED_BY: Record<EvidenceKind, FactName[]> = {
   egrn: ['areaM2', 'floor', 'cadastralNumber', 'cadastralValue'],
-  lease: ['areaM2', 'tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'],
+  lease: ['areaM2', ...FACT_GROUPS.tenant],
   other: ['areaM2', 'floor'],
 };
 

@@ -1,5 +1,4 @@
 import { Component, computed, input } from '@angular/core';
-import { FACT_GROUPS } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
 import { moscowDay } from '#shared/time/moscow';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -14,7 +13,7 @@ import { UnstatedFacts } from './unstated-facts';
   host: { class: 'card' },
   template: `
     <h2>{{ t().income }}</h2>
-    <kv-fact-rows [names]="['tenantRent']" [facts]="listing()" />
+    <kv-fact-rows [names]="['tenantName', 'tenantBusiness', 'tenantInn', 'tenantRent']" [facts]="listing()" />
     @let yieldPct = listing().yieldPct;
     @if (yieldPct !== null) {
       <div class="row">
@@ -22,7 +21,7 @@ import { UnstatedFacts } from './unstated-facts';
         <b [class.text-done]="listing().checks.lease">{{ yieldPct | percent }}</b>
       </div>
     }
-    <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct']" [facts]="listing()" />
+    <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths']" [facts]="listing()" />
     <kv-unstated-facts [names]="terms" [facts]="listing()" />
     @if (hasLeaseEnded()) {
       <p class="text-waiting small">{{ t().leaseEnded }}</p>
@@ -36,7 +35,7 @@ export class IncomeCard {
   readonly listing = input.required<Listing>();
 
   protected readonly t = injectTexts(cardTexts);
-  protected readonly terms = FACT_GROUPS.tenant;
+  protected readonly terms = ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave'] as const;
   protected readonly hasLeaseEnded = computed(() => {
     const end = this.listing().tenantLeaseEnd;
     return end !== null && end < moscowDay(new Date());

@@ -11,6 +11,8 @@ import { FieldRemark } from './field-remark';
 import { formTexts } from './form-texts';
 import { ListingEditor } from './listing-editor';
 
+const LONG: FactName[] = ['cadastralNumber', 'minAreaM2', 'availableFrom', 'tenantName', 'tenantBusiness', 'tenantInn'];
+
 /** The control that suits one fact, with the curator's remark on it. */
 @Component({
   selector: 'kv-fact-field',
@@ -30,6 +32,7 @@ import { ListingEditor } from './listing-editor';
         [hint]="hint()"
         [placeholder]="placeholder() ?? control.placeholder ?? ''"
         [type]="control.type ?? 'text'"
+        [inputmode]="control.inputmode"
         [rows]="control.rows"
         [maxLength]="control.maxLength"
         [nullable]="isNullable()"
@@ -92,6 +95,6 @@ export class FactField {
   protected readonly ownHint = computed(() => NUMBER_HINTS[this.name()]?.[this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
   protected readonly isLong = computed(
-    () => ['cadastralNumber', 'minAreaM2', 'availableFrom'].includes(this.name()) || this.unit()?.startsWith('₽'),
+    () => LONG.includes(this.name()) || this.unit()?.startsWith('₽'),
   );
 }

@@ -10,6 +10,7 @@ import type { ReadFact, RowBuilder } from './row-builder.ts';
 
 const months = measure('мес|месяц…|months?', ['год|года|лет|years?', 12]);
 const percent = measure('годовых|ежегодно');
+const words = ({ cell }: Source): string => oneLine(cell.text);
 
 /** Several numbers in one cell are the parts of the premises, and the first stands for them. */
 const cadastralNumber = ({ cell }: Source): string => /\d\d:\d\d:\d{6,7}:\d+/.exec(cell.text)?.[0] ?? cell.text;
@@ -32,6 +33,11 @@ const READERS = {
   indexationPct: percent,
   tenantIndexationPct: percent,
   tenantLeaseEnd: readDay,
+  tenantName: words,
+  tenantBusiness: words,
+  tenantInn: words,
+  tenantMayLeave: readYesOrNo,
+  tenantNoticeMonths: months,
   ceilingM: measure('м|m|метр…', ['см|cm', 0.01]),
   powerKw: measure('квт|kw', ['мвт|mw', 1000]),
   buildingClass: readBuildingClass,

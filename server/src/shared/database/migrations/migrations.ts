@@ -26,6 +26,7 @@ import { shortlists } from './30-shortlists.ts';
 import { dealParts } from './31-deal-parts.ts';
 import { conversations } from './32-conversations.ts';
 import { saferAccounts } from './33-safer-accounts.ts';
+import { contracts } from './34-contracts.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -57,4 +58,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '31-deal-parts': dealParts,
   '32-conversations': conversations,
   '33-safer-accounts': saferAccounts,
+  '34-contracts': contracts,
 };
