@@ -51,7 +51,12 @@ test('an investor works out the highest price worth paying, saves it and offers 
 
 test('an investor sees who the tenant is, and what the end of the lease costs', async ({ market, open }) => {
   const tenantLeaseEnd = lastDayOfMonths(moscowDay(new Date()), 15);
-  const tenant = { tenantName: 'ООО «Аптека 36»', tenantInn: '7719402047', tenantMayLeave: true, tenantNoticeMonths: 6 };
+  const tenant = {
+    tenantName: 'ООО «Аптека 36»',
+    tenantInn: '7719402047',
+    tenantMayLeave: true,
+    tenantNoticeMonths: 6,
+  };
   const { id } = await market.publish({ ...TENANTED, ...tenant, tenantLeaseEnd });
   const page = await open(`/listings/${id}`);
   await expect(page.locator('kv-income-card')).toContainText(/Аптека 36.*7719402047.*Notice to leave\s*6\smonths/s);

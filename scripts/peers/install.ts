@@ -14,7 +14,11 @@ export function findWeed(): string | undefined {
 
 /** Installs whichever of PostgreSQL, LibreOffice and SeaweedFS is missing. */
 export async function installPeers(): Promise<void> {
-  const missing = [findPostgres() ? [] : ['postgresql'], findOnPath('localc') ? [] : ['libreoffice-calc']].flat();
+  const missing = [
+    findPostgres() ? [] : ['postgresql'],
+    findOnPath('localc') ? [] : ['libreoffice-calc'],
+    findOnPath('lowriter') ? [] : ['libreoffice-writer'],
+  ].flat();
   if (missing.length > 0) {
     if (!canInstallDebianPackages) fail(`Install ${missing.join(' and ')} first.`);
     await installDebianPackages(...missing);

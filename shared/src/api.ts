@@ -4,6 +4,7 @@ import { cabinetApi } from './cabinet/cabinet-api.ts';
 import { cityApi } from './city/city-api.ts';
 import { companiesApi } from './companies/companies-api.ts';
 import { conversationsApi } from './conversations/conversations-api.ts';
+import { contractsApi } from './contracts/contracts-api.ts';
 import { dealsApi } from './deals/deals-api.ts';
 import { deskApi } from './desk/desk-api.ts';
 import { favouritesApi } from './favourites/favourites-api.ts';
@@ -40,6 +41,7 @@ export const api = {
   deals: dealsApi,
   conversations: conversationsApi,
   viewings: viewingsApi,
+  contracts: contractsApi,
   investment: investmentApi,
   imports: importsApi,
   feeds: feedsApi,

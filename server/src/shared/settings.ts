@@ -68,6 +68,7 @@ const Environment = z.object({
   DADATA_TOKEN: z.string().optional(),
   DADATA_API_URL: WebAddress.default('https://suggestions.dadata.ru'),
   SERVICE_AREA_FILE: z.string().optional(),
+  CONTRACT_TEMPLATES_DIR: z.string().optional(),
   HOME_CITY: z.string().trim().max(100).optional(),
   CURATOR_OFFICE: z.string().max(300).optional(),
   POLICY_URL: WebAddress.optional(),

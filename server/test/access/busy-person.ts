@@ -23,6 +23,7 @@ const repeatable = () => ({ 'idempotency-key': randomUUID() });
 async function negotiate(market: Marketplace, anna: Person, other: Person, deal: { id: string }) {
   const params = { id: deal.id };
   await sendMessage(anna, deal, SIGNATURE);
+  await anna.call(api.contracts.enterDetails, { params, body: { kind: 'person', name: ANNA.name } });
   await sendMessage(other, deal, 'Слова другой стороны');
   await market.curator.call(api.deals.addNote, { params, body: { text: 'Заметка для кураторов' } });
   await anna.call(api.deals.makeOffer, { params, body: { price: 9e6, comment: SIGNATURE }, headers: repeatable() });

@@ -3,6 +3,7 @@ import type { Endpoint } from '#shared/http/endpoint';
 import { sha256 } from '../../src/utils/hash.ts';
 import { CENTRE, UNIT } from '../actors/buildings.ts';
 import { AGENCY } from '../actors/companies.ts';
+import { COMPANY } from '../actors/contracts.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
@@ -128,6 +129,12 @@ const CASES: Cases = {
     confirm:  [SIGNED_IN, ({ suggestion }) => ({ body: { ref: suggestion?.ref } })],
     town:     [SIGNED_IN, given({ query: { name: 'Казань' } })],
     describe: [SIGNED_IN, given({ query: { lat: 55.7, lon: 37.6 } })],
+  },
+  contracts: {
+    draft:        [PARTIES, on('deal')],
+    file:         [CURATOR, on('deal', { body: {} })],
+    status:       [PARTIES, on('deal')],
+    enterDetails: [SIDES, on('deal', { body: COMPANY })],
   },
   deals: {
     start:              ['401 ok ok 403 ok', ({ published }) => ({ body: { listingId: published.id } })],

@@ -41,7 +41,9 @@ it('carries listings with the most extreme numbers allowed through review, searc
     await seeker.call(api.search.facets);
     await seeker.call(api.search.list, { query: { sort: 'pricePerM2', lat: OFFICE.lat, lon: OFFICE.lon } });
     await seeker.call(api.investment.market, { params });
-    await seeker.call(api.deals.dossier, { params: await startDeal(seeker, params) });
+    const deal = await startDeal(seeker, params);
+    await seeker.call(api.deals.dossier, { params: deal });
+    await seeker.call(api.contracts.draft, { params: deal });
   }
   expect((await seeker.call(api.search.list)).total).toBeGreaterThan(3 * RUNS);
   await putBack();

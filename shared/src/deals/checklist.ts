@@ -54,7 +54,7 @@ interface DealFacts {
 }
 
 /** Civil Code, article 651: a lease of a year or more is registered by the state. */
-const REGISTERED_LEASE_MONTHS = 12;
+export const REGISTERED_LEASE_MONTHS = 12;
 
 const requirements: Record<ItemName, { owedBy: Party; afterSigning?: true; when?: (deal: DealFacts) => boolean }> = {
   egrn_extract: { owedBy: 'owner' },

@@ -26,6 +26,8 @@ const rules = {
   proposeViewing:     { from: OPEN_STAGES,                            by: PARTIES },
   proposeAppointment: { from: ['documents_check', 'appointment_set'], by: PARTIES },
   offer:              { from: UNSIGNED_STAGES,                        by: SIDES },
+  enterDetails:       { from: OPEN_STAGES,                            by: SIDES },
+  fileContract:       { from: UNSIGNED_STAGES,                        by: ['curator'] },
   note:               { from: DEAL_STAGES,                            by: ['curator'] },
   report:             { from: DEAL_STAGES,                            by: SIDES },
   block:              { from: DEAL_STAGES,                            by: SIDES },

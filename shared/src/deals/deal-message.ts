@@ -15,6 +15,7 @@ export const DealEvent = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.enum(['request_accepted', 'request_declined', 'taken_over', 'terms_changed']) }),
   z.object({ type: z.enum(['offer_made', 'offer_accepted', 'offer_declined', 'offer_withdrawn']), terms: Terms }),
+  z.object({ type: z.enum(['details_entered', 'details_changed']) }),
   z.object({ type: z.literal('area_reduced'), areaM2: z.number().describe('What is left after a part was signed') }),
   z.object({
     type: z.enum([

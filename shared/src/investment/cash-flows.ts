@@ -27,7 +27,10 @@ export function yearOf(inputs: ScenarioInputs, year: number): Year {
   const propertyTax = (inputs.cadastralValue * inputs.propertyTaxPct) / 100;
   const { payments, interest, balance } = loanYear(inputs, year);
   const { incomeTaxPct, profitTaxPct } = regimeRates[inputs.taxRegime];
-  const tax = inputs.taxRegime === 'personal' ? taxByScale(TAX_RATES.personalIncome.scale, income) : Math.max(income * incomeTaxPct, profitOf({ income, costs, propertyTax, interest }) * profitTaxPct) / 100;
+  const tax =
+    inputs.taxRegime === 'personal'
+      ? taxByScale(TAX_RATES.personalIncome.scale, income)
+      : Math.max(income * incomeTaxPct, profitOf({ income, costs, propertyTax, interest }) * profitTaxPct) / 100;
   const cashFlow = income - costs - propertyTax - tax - payments;
   return { year, income, costs, propertyTax, loanPayments: payments, interest, loanBalance: balance, tax, cashFlow };
 }
@@ -74,7 +77,8 @@ interface Variation {
 }
 
 export function project(inputs: ScenarioInputs, { emptyYear, pricePaid = inputs.price }: Variation = {}): Projection {
-  const yearAt = (year: number): Year => yearOf(year === emptyYear ? { ...inputs, monthlyRent: 0, nextRent: null } : inputs, year);
+  const yearAt = (year: number): Year =>
+    yearOf(year === emptyYear ? { ...inputs, monthlyRent: 0, nextRent: null } : inputs, year);
   const years = Array.from({ length: inputs.years }, (_, index) => yearAt(index + 1));
   const last = yearAt(inputs.years);
   const value = grown(inputs.marketValue ?? inputs.price, inputs.valueGrowthPct, inputs.years);

@@ -8,7 +8,10 @@ export type TaxRegime = (typeof TAX_REGIMES)[number];
 export const MAX_YEARS = 50;
 
 const Percent = z.number().min(0).max(100);
-const Months = z.int().min(0).max(12 * MAX_YEARS);
+const Months = z
+  .int()
+  .min(0)
+  .max(12 * MAX_YEARS);
 const Growth = z.number().min(-50).max(50).describe('A year');
 
 export const BasicInputs = z.object({
@@ -35,7 +38,9 @@ const Extras = z.object({
   depositRatePct: Percent,
   leaseMonthsLeft: Months.describe('From the purchase to the end of the present lease'),
   emptyMonths: Months.describe('Without a tenant after that'),
-  nextRent: BasicInputs.shape.price.nullish().describe('The next lease’s first monthly rent. Left empty, the present rent goes on'),
+  nextRent: BasicInputs.shape.price
+    .nullish()
+    .describe('The next lease’s first monthly rent. Left empty, the present rent goes on'),
 });
 
 export const NO_RELETTING = { leaseMonthsLeft: 0, emptyMonths: 0, nextRent: null };

@@ -202,7 +202,9 @@ describe('for any inputs', () => {
       else expect(Math.abs(npvAt(walkAwayPrice))).toBeLessThan(1);
       if (irrPct !== null && irrPct > 0) expect(Math.abs(npv(irrPct, project(inputs).flows))).toBeLessThan(1);
       if (breakEvenRent !== null)
-        expect(Math.abs(yearOf({ ...inputs, ...NO_RELETTING, monthlyRent: breakEvenRent }, 1).cashFlow)).toBeLessThan(1);
+        expect(Math.abs(yearOf({ ...inputs, ...NO_RELETTING, monthlyRent: breakEvenRent }, 1).cashFlow)).toBeLessThan(
+          1,
+        );
     };
     await fc.assert(fc.property(plausible, balances), runs);
   });

@@ -16,7 +16,10 @@ export const ScenarioResult = BasicResult.extend({
   afterTaxYieldPct: z.number().describe('In the first year, on the price and one-time costs, before loan payments'),
   cashOnCashPct: z.number().nullable().describe('The first year’s cash flow on own money. Null without own money'),
   debtCover: z.number().nullable().describe('The first year’s income less costs and property tax, over loan payments'),
-  breakEvenRent: z.number().nullable().describe('The monthly rent at which a first year that is let throughout leaves nothing'),
+  breakEvenRent: z
+    .number()
+    .nullable()
+    .describe('The monthly rent at which a first year that is let throughout leaves nothing'),
   ownPaybackYears: z.number().nullable().describe('When own money is back without a resale. Null past 100 years'),
 });
 export type ScenarioResult = z.output<typeof ScenarioResult>;
@@ -28,7 +31,9 @@ function walkAwayPrice(inputs: ScenarioInputs): number | null {
   const { flows, lastTaxes } = project(inputs, { pricePaid: 0 });
   const discount = (1 + inputs.depositRatePct / 100) ** -inputs.years;
   const untaxed = npv(inputs.depositRatePct, flows) + Math.max(...lastTaxes.map(({ onAll }) => onAll)) * discount;
-  const price = Math.min(...lastTaxes.map(({ onAll, relief }) => (untaxed - onAll * discount) / (1 - relief * discount)));
+  const price = Math.min(
+    ...lastTaxes.map(({ onAll, relief }) => (untaxed - onAll * discount) / (1 - relief * discount)),
+  );
   return price > 0 ? price : null;
 }
 

@@ -7,7 +7,16 @@ export const FACT_GROUPS = {
   offer: ['minAreaM2', 'availableFrom'],
   premises: ['ceilingM', 'powerKw', 'condition', ...FEATURES],
   building: ['floorsTotal', 'buildingClass', 'metroStation', 'metroMinutes', 'cadastralNumber', 'cadastralValue'],
-  tenant: ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths', 'tenantName', 'tenantBusiness', 'tenantInn'],
+  tenant: [
+    'tenantRent',
+    'tenantLeaseEnd',
+    'tenantIndexationPct',
+    'tenantMayLeave',
+    'tenantNoticeMonths',
+    'tenantName',
+    'tenantBusiness',
+    'tenantInn',
+  ],
 } as const satisfies Record<string, readonly FactName[]>;
 export type FactGroup = keyof typeof FACT_GROUPS;
 

@@ -71,7 +71,12 @@ const COLUMNS = ['cashFlow', 'income', 'costs', 'propertyTax', 'tax', 'loanPayme
           <tbody>
             @for (row of rows(); track $index) {
               <tr>
-                <th scope="row">{{ $index }} @if ($index === leaseEnd()?.bar) {<span class="small text-waiting">{{ t().leaseEnds }}</span>}</th>
+                <th scope="row">
+                  {{ $index }}
+                  @if ($index === leaseEnd()?.bar) {
+                    <span class="small text-waiting">{{ t().leaseEnds }}</span>
+                  }
+                </th>
                 @for (column of columns(); track column) {
                   <td>{{ row[column] ? format(row[column]) : '—' }}</td>
                 }

@@ -47,7 +47,12 @@ const OFTEN_BILLIONS: InputName[] = ['price', 'marketValue', 'cadastralValue', '
       <section class="card">
         <h2>{{ t()[group.title] }}</h2>
         @if (group.title === 'taxes') {
-          <kv-select-field [field]="form().fields.taxRegime" [label]="labels().taxRegime" [options]="regimes" [hint]="form().fields.taxRegime.value() === 'personal' ? t().personalTax : undefined" />
+          <kv-select-field
+            [field]="form().fields.taxRegime"
+            [label]="labels().taxRegime"
+            [options]="regimes"
+            [hint]="form().fields.taxRegime.value() === 'personal' ? t().personalTax : undefined"
+          />
         }
         <div class="columns">
           @for (name of group.names; track name) {
@@ -76,7 +81,10 @@ export class ScenarioFields {
   protected readonly labels = injectTexts(inputNames);
   protected readonly regimes = optionsOf(regimeNames);
   protected readonly neverZero: InputName[] = ['price', 'monthlyRent', 'years', 'marketValue', 'nextRent'];
-  protected readonly hints = computed((): Partial<Record<InputName, string>> => ({ marketValue: this.t().resaleBase, nextRent: this.t().nextRentBase }));
+  protected readonly hints = computed((): Partial<Record<InputName, string>> => ({
+    marketValue: this.t().resaleBase,
+    nextRent: this.t().nextRentBase,
+  }));
   protected readonly groups = computed(() => (this.form().isFull() ? GROUPS : GROUPS.slice(0, 1)));
 
   protected isLong(name: Group['names'][number]): boolean {

@@ -6,6 +6,7 @@ export const COMMANDS: Record<string, () => Promise<Command>> = {
   curator: async () => (await import('./curator.ts')).curatorCommand,
   import: async () => (await import('./import.ts')).importCommand,
   city: async () => (await import('./city.ts')).cityCommand,
+  'contract-templates': async () => (await import('./contract-templates.ts')).contractTemplatesCommand,
   backup: async () => (await import('./backup.ts')).backupCommand,
   restore: async () => (await import('./backup.ts')).restoreCommand,
   doctor: async () => (await import('./doctor.ts')).doctorCommand,

@@ -4,6 +4,7 @@ import { cabinetRoutes } from './cabinet.ts';
 import { cityRoutes } from './city.ts';
 import { companiesRoutes } from './companies.ts';
 import { conversationsRoutes } from './conversations.ts';
+import { contractsRoutes } from './contracts.ts';
 import { dealsRoutes } from './deals.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
@@ -32,6 +33,7 @@ export const API_ROUTES = [
   cityRoutes,
   companiesRoutes,
   conversationsRoutes,
+  contractsRoutes,
   dealsRoutes,
   deskRoutes,
   favouritesRoutes,

@@ -150,7 +150,13 @@ it.each(['en', 'ru'])('exports in %s a workbook that imports back unchanged, wit
   expect(preview.layouts[0]?.columns.filter(({ field }) => !field)).toHaveLength(1);
   expect(rows[0]).toMatchObject({
     problems: [],
-    listing: { ...EVERY_FACT, tenantRent: 90_000, tenantLeaseEnd: '2031-03-31', tenantInn: '0274062111', tenantMayLeave: true },
+    listing: {
+      ...EVERY_FACT,
+      tenantRent: 90_000,
+      tenantLeaseEnd: '2031-03-31',
+      tenantInn: '0274062111',
+      tenantMayLeave: true,
+    },
   });
   expect(rows[1]?.listing).toMatchObject({
     price: 100.005,

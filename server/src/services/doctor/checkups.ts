@@ -6,6 +6,7 @@ import { DISK_RESERVE } from '../../shared/data-folder.ts';
 import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
+import { loadTemplates } from '../contracts/load-templates.ts';
 import { trySender } from '../mail/try-sender.ts';
 import { checkServiceAreaFile } from '../places/service-area.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
@@ -13,9 +14,10 @@ import { warningsIf, type Finding } from './finding.ts';
 
 const LOW_DISK = 1024 * MEGABYTE;
 
-export function checkSettings(settings: Settings): Finding {
+export async function checkSettings(settings: Settings): Promise<Finding> {
   requireSafeToServe(settings);
   checkServiceAreaFile(settings);
+  await loadTemplates(settings);
   const { protocol, hostname } = new URL(settings.PUBLIC_URL);
   const isPublic = !isLoopback(hostname);
   const warnings = warningsIf({

@@ -62,7 +62,10 @@ export function yearFormulas(year: number): Record<Exclude<(typeof YEAR_COLUMNS)
   const held = (formula: string): string => `IF(A${row}>years,0,${formula})`;
   const owed = (formula: string): string => held(`IF(A${row}>loanYears,0,${formula})`);
   const beforeTax = `B${row}-C${row}-D${row}`;
-  const resaleTax = byRegime(byScale(GAIN_LINES, `(${RESALE}-price)`), `${taxDue(lastTax((column) => column + String(row)))}-H${row}`);
+  const resaleTax = byRegime(
+    byScale(GAIN_LINES, `(${RESALE}-price)`),
+    `${taxDue(lastTax((column) => column + String(row)))}-H${row}`,
+  );
   return {
     income: held(`${rentFormula(`A${row}`)}*(1-vacancyPct/100)`),
     costs: held(`monthlyCosts*12*(1+costGrowthPct/100)^(A${row}-1)`),
@@ -70,7 +73,10 @@ export function yearFormulas(year: number): Record<Exclude<(typeof YEAR_COLUMNS)
     loanPayments: owed(`12*${MONTHLY_PAYMENT}`),
     loanBalance: owed(`PV(${LOAN_RATE},(loanYears-A${row})*12,-${MONTHLY_PAYMENT})`),
     interest: owed(`E${row}-(F${row - 1}-F${row})`),
-    tax: byRegime(byScale(INCOME_LINES, `B${row}`), `MAX(B${row}*incomeTaxPct,(${beforeTax}-G${row})*profitTaxPct)/100`),
+    tax: byRegime(
+      byScale(INCOME_LINES, `B${row}`),
+      `MAX(B${row}*incomeTaxPct,(${beforeTax}-G${row})*profitTaxPct)/100`,
+    ),
     resale: `IF(A${row}=years,${RESALE}-${resaleTax}-F${row},0)`,
     cashFlow: `${beforeTax}-H${row}-E${row}+I${row}`,
   };
@@ -133,9 +139,6 @@ export function figureFormulas(
     ),
     cashOnCashPct: orNothing(`${OWN_MONEY}>0`, `(${first('J')}-${first('I')})/${OWN_MONEY}*100`),
     debtCover: orNothing(`${first('E')}>0`, `(${operating})/${first('E')}`),
-    breakEvenRent: orNothing(
-      'vacancyPct<100',
-      `${breakEven}/12/(1-vacancyPct/100)`,
-    ),
+    breakEvenRent: orNothing('vacancyPct<100', `${breakEven}/12/(1-vacancyPct/100)`),
   };
 }

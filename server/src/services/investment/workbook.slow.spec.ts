@@ -53,7 +53,10 @@ const CASES = [
   [{ ...FULL, ...LOAN, taxRegime: 'personal', leaseMonthsLeft: 15, emptyMonths: 4, nextRent: 350_000 }, {}],
   [{ ...FULL, taxRegime: 'personal', leaseMonthsLeft: 5, emptyMonths: 9, years: 2, valueGrowthPct: 1 }, {}],
   [{ ...FULL, taxRegime: 'personal', monthlyRent: 5e6, monthlyCosts: 2e6, depositRatePct: 90 }, {}],
-  [{ ...FULL, taxRegime: 'usn_profit' }, { leaseMonthsLeft: 2, emptyMonths: 3, nextRent: 500_000 }],
+  [
+    { ...FULL, taxRegime: 'usn_profit' },
+    { leaseMonthsLeft: 2, emptyMonths: 3, nextRent: 500_000 },
+  ],
 ] as const;
 
 function named(book: WorkBook, name: string) {
@@ -69,7 +72,9 @@ it('LibreOffice, recalculating a workbook, gets the app’s figures', async () =
   onTestFinished(() => rm(folder, { recursive: true }));
   for (const [index, [inputs, typed]] of CASES.entries()) {
     const book = read((await scenarioWorkbook(inputs, 'ru')).body);
-    const formulas = Object.values(book.Sheets).flatMap(Object.values).map((cell) => cell.f?.length ?? 0);
+    const formulas = Object.values(book.Sheets)
+      .flatMap(Object.values)
+      .map((cell) => cell.f?.length ?? 0);
     expect(Math.max(...formulas), 'Excel’s longest formula').toBeLessThanOrEqual(8192);
     for (const [name, value] of Object.entries(typed)) named(book, name).v = value;
     // Without its stored value, a formula can only be right by being calculated.

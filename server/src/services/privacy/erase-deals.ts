@@ -18,6 +18,18 @@ async function eraseDocuments({ tx }: Work, { id }: DealRow, userId: string): Pr
     where holder_id = ${id} and files.id = file_id and ${inNameOf(userId)}`.execute(tx);
 }
 
+/** The drafts of the contract repeat them. */
+async function eraseDetails({ tx }: Work, { id }: DealRow, userId: string): Promise<void> {
+  await sql`
+    with details as (delete from deal_details where deal_id = ${id} and entered_by = ${userId} returning side),
+      drafts as (
+        delete from deal_documents where deal_id = ${id} and item = 'draft_contract' and exists (select from details)
+        returning id, file_id),
+      uses as (delete from file_uses where holder_id = ${id} and file_id in (select file_id from drafts))
+    delete from deal_messages where deal_id = ${id} and (event ->> 'documentId')::uuid in (select id from drafts)
+  `.execute(tx);
+}
+
 /** Everything that the person typed in a deal, and the copies made of it. */
 async function eraseWords({ tx }: Work, { id, listingId }: DealRow, userId: string): Promise<void> {
   const statements = [
@@ -47,6 +59,7 @@ export async function eraseFromDeal(work: Work, id: string, userId: string): Pro
   if (deal.stage === 'signed' || deal.stage === 'completed') return;
 
   await eraseDocuments(work, deal, userId);
+  await eraseDetails(work, deal, userId);
   await eraseWords(work, deal, userId);
   if (deal.isOpen)
     await endDeal(new Turn(work, await lockDeal(work, id), null), { step: 'cancel', cause: 'account_closed' });

@@ -4,6 +4,7 @@ import type { BuildingsTables } from './tables/buildings.ts';
 import type { CityTables } from './tables/city.ts';
 import type { CompaniesTables } from './tables/companies.ts';
 import type { ConversationsTables } from './tables/conversations.ts';
+import type { ContractsTables } from './tables/contracts.ts';
 import type { DealsTables } from './tables/deals.ts';
 import type { DeskTables } from './tables/desk.ts';
 import type { FeedsTables } from './tables/feeds.ts';
@@ -28,6 +29,7 @@ export interface Tables
     CityTables,
     DealsTables,
     ConversationsTables,
+    ContractsTables,
     TrustTables,
     CompaniesTables,
     DeskTables,

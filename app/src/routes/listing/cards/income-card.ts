@@ -21,7 +21,10 @@ import { UnstatedFacts } from './unstated-facts';
         <b [class.text-done]="listing().checks.lease">{{ yieldPct | percent }}</b>
       </div>
     }
-    <kv-fact-rows [names]="['tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths']" [facts]="listing()" />
+    <kv-fact-rows
+      [names]="['tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths']"
+      [facts]="listing()"
+    />
     <kv-unstated-facts [names]="terms" [facts]="listing()" />
     @if (hasLeaseEnded()) {
       <p class="text-waiting small">{{ t().leaseEnded }}</p>

@@ -94,7 +94,5 @@ export class FactField {
   protected readonly label = computed(() => factLabels[this.name()][this.language()]);
   protected readonly ownHint = computed(() => NUMBER_HINTS[this.name()]?.[this.language()]);
   protected readonly unit = computed(() => factUnits[this.name()]?.[this.language()]);
-  protected readonly isLong = computed(
-    () => LONG.includes(this.name()) || this.unit()?.startsWith('₽'),
-  );
+  protected readonly isLong = computed(() => LONG.includes(this.name()) || this.unit()?.startsWith('₽'));
 }

@@ -9,12 +9,13 @@ import type { DealRow } from '../../../shared/database/tables/deals.ts';
 import { selectLines } from '../deal-state.ts';
 
 /** The system lines that tell of each matter. A cancellation bears on every decision. */
-const MATTERS = {
+export const MATTERS = {
   stage: ['stage', 'appointment_confirmed'],
   request: ['request_accepted'],
   curator: ['taken_over'],
   offer: ['offer_made', 'offer_accepted', 'offer_declined', 'offer_withdrawn', 'area_reduced'],
   terms: ['offer_accepted'],
+  details: ['details_entered', 'details_changed'],
   signing: ['appointment_proposed', 'appointment_accepted', 'appointment_declined', 'appointment_confirmed'],
   viewing: ['viewing_proposed', 'viewing_accepted', 'viewing_declined'],
   documents: ['document_uploaded', 'document_returned'],
