@@ -31,6 +31,9 @@
         <div class="details">
           <kv-deal-alerts [deal]="deal" />
           <kv-terms-card [deal]="deal" />
+          @if (deal.acceptedAt && deal.stage !== 'completed' && deal.stage !== 'cancelled') {
+            <kv-contract-card [deal]="deal" />
+          }
           <kv-people-card [deal]="deal" />
         </div>
       }

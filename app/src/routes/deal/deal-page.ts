@@ -13,6 +13,7 @@ import { Composer } from '../../shared/thread/composer';
 import { ReportSheet, type SubmitReport } from '../../shared/thread/report-sheet';
 import { Thread } from '../../shared/thread/thread';
 import { afterPaint } from '../../utils/after-paint';
+import { ContractCard } from './contract/contract-card';
 import { DealMenu } from './deal-menu';
 import { DealRoom } from './deal-room';
 import { DealStepper } from './deal-stepper';
@@ -37,6 +38,7 @@ const texts = {
   imports: [
     AppointmentSheet,
     Composer,
+    ContractCard,
     DealAlerts,
     DealMenu,
     DealStepper,
