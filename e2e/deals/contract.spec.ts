@@ -3,9 +3,12 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { COMPANY, enterDetails, textOfDocx, TRADER } from '../../server/test/actors/contracts.ts';
 import { dealAt } from '../../server/test/actors/deals.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
-import { press, pressInSheet, sheet } from './room-steps.ts';
+import { press, pressInSheet, sheet, showDetails } from './room-steps.ts';
 
-test('the sides give their details, and a curator files the draft and hears when it is out of date', async ({ market, open }) => {
+test('the sides give their details, and a curator files the draft and hears when it is out of date', async ({
+  market,
+  open,
+}) => {
   const earlier = await dealAt(market, 'documents_check');
   await enterDetails(market.seeker, earlier, { ...TRADER, account: null });
   const deal = await dealAt(market, 'documents_check', { dealKind: 'rent', price: 300_000, minTermMonths: 11 });
@@ -14,6 +17,7 @@ test('the sides give their details, and a curator files the draft and hears when
   const curator = await open(`/deals/${deal.id}`, { as: market.curator, wide: true, dark: true, language: 'ru' });
 
   await test.step('details come from the last deal, and a mistyped account is caught', async () => {
+    await showDetails(seeker);
     await press(seeker, 'Your details Enter');
     await expect(sheet(seeker).getByLabel('OGRNIP')).toHaveValue(TRADER.ogrn);
     await screenshot(seeker, 'contract-details');

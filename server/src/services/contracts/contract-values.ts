@@ -62,7 +62,7 @@ function premisesValues({ listing, hasLostParts }: ContractFacts, premises: Comp
     'premises.area': area(premises.areaM2),
     'premises.wholeArea': worded(hasLostParts ? null : listing.areaM2, area, 'площадь по ЕГРН'),
     'premises.address': oneLine(
-      [fullAddress(listing), listing.unit && `помещение ${listing.unit}`].filter(Boolean).join(', '),
+      [fullAddress(listing), listing.unit?.replace(/^(?!\p{L}{3})(?=.)/u, 'помещение ')].filter(Boolean).join(', '),
     ),
     'premises.floor': worded(listing.floor, (floor) => formatNumber(floor, 'ru'), 'этаж'),
     'premises.cadastralNumber': worded(listing.cadastralNumber, String, 'кадастровый номер'),
@@ -77,6 +77,7 @@ function leaseValues({ terms }: ContractFacts, premises: CompleteFacts): Templat
     startDate && months ? lastDayOfMonths(startDate, months) : null;
   const freeMonths = rentFreeMonths && Math.min(rentFreeMonths, termMonths ?? Infinity);
   const { runningCosts } = premises;
+  const mayBeIndexed = indexationPct === null && (termMonths ?? Infinity) > 12;
   return {
     term: worded(termMonths, monthsInWords, 'срок в месяцах'),
     startDate: worded(startDate, dayInWords, 'первый день аренды'),
@@ -86,7 +87,8 @@ function leaseValues({ terms }: ContractFacts, premises: CompleteFacts): Templat
     hasRentFree: rentFreeMonths !== 0,
     rentFree: worded(freeMonths, monthsInWords, 'срок каникул; если их нет, исключите пункт'),
     rentFreeEnd: worded(lastDayOf(freeMonths), dayInWords, 'последний день каникул'),
-    hasIndexation: indexationPct === null ? (termMonths ?? Infinity) > 12 : indexationPct > 0,
+    hasIndexation: mayBeIndexed || Boolean(indexationPct),
+    isScheduleTentative: mayBeIndexed || rentFreeMonths === null,
     indexation: worded(indexationPct, percentInWords, 'процент; если индексации нет, исключите пункт'),
     hasDeposit: deposit !== 0,
     deposit: worded(deposit, sumInWords, 'сумма; если платежа нет, исключите раздел'),

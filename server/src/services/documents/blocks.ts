@@ -21,6 +21,7 @@ export const point = styled('point');
 /** Starts a page. */
 export const annex = styled('annex');
 
+/** Each line stands level with its neighbour, and all stay on one page. */
 export function columns(left: readonly string[], right: readonly string[]): Block {
   return { style: 'columns', left, right };
 }

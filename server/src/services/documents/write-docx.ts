@@ -56,10 +56,14 @@ function gridOf(count: number): Pick<ConstructorParameters<typeof Table>[0], 'wi
 
 function elementOf(block: Block): Paragraph | Table {
   if (block.style === 'columns') {
-    const children = [block.left, block.right].map(
-      (lines) => new TableCell({ margins: { right: 200 }, children: lines.map((line) => paragraphOf(line)) }),
-    );
-    return new Table({ ...gridOf(2), borders: TableBorders.NONE, rows: [new TableRow({ cantSplit: true, children })] });
+    const { left, right } = block;
+    const count = Math.max(left.length, right.length);
+    const rows = Array.from({ length: count }, (_, index) => {
+      const cellOf = (text = ''): TableCell =>
+        new TableCell({ margins: { right: 200 }, children: [paragraphOf(text, { keepNext: index < count - 1 })] });
+      return new TableRow({ cantSplit: true, children: [cellOf(left[index]), cellOf(right[index])] });
+    });
+    return new Table({ ...gridOf(2), borders: TableBorders.NONE, rows });
   }
   if (block.style !== 'table') return paragraphOf(block.text, LOOKS[block.style]);
   const rows = [block.header, ...block.rows].map((cells, index) => {

@@ -2,7 +2,9 @@
 <p class="small muted">{{ t().about }}</p>
 @if (staleness(); as cause) {
   <p class="card waiting small" role="status">
-    <span><b>{{ t().outdated }}</b> {{ cause }}</span>
+    <span
+      ><b>{{ t().outdated }}</b> {{ cause }}</span
+    >
   </p>
 }
 <kv-read-state [read]="status" shape="rows" />
@@ -30,7 +32,10 @@
   }
 </div>
 
-<kv-details-sheet [isAgent]="deal().party === 'owner' && deal().listing.offeredBy === 'agent'" (saved)="status.set($event)" />
+<kv-details-sheet
+  [isAgent]="deal().party === 'owner' && deal().listing.offeredBy === 'agent'"
+  (saved)="status.set($event)"
+/>
 <kv-sheet [(open)]="isViewing" [heading]="viewed()?.role ?? ''">
   @if (viewed()?.details; as details) {
     <kv-details-view [details]="details" />

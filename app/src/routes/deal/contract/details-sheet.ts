@@ -96,7 +96,11 @@ export class DetailsSheet {
   protected readonly form = createForm(ShownDetails, typedOf(null));
   protected readonly controls = computed(() => {
     const kind = this.form.fields.kind.value();
-    return DETAILS_OF[kind].map((name) => ({ name, label: detailLabel(name, kind)[this.language()], ...CONTROLS[name] }));
+    return DETAILS_OF[kind].map((name) => ({
+      name,
+      label: detailLabel(name, kind)[this.language()],
+      ...CONTROLS[name],
+    }));
   });
 
   open(own: PartyDetails | null, earlier: PartyDetails | null): void {

@@ -29,7 +29,11 @@ export class DetailsView {
     const [details, language] = [this.details(), this.language()];
     return DETAILS_OF[details.kind].map((name) => {
       const value = name === 'birthDate' && details.birthDate ? formatDay(details.birthDate) : details[name];
-      return { label: detailLabel(name, details.kind)[language], value: value ?? NOT_STATED[language], isStated: !!value };
+      return {
+        label: detailLabel(name, details.kind)[language],
+        value: value ?? NOT_STATED[language],
+        isStated: !!value,
+      };
     });
   });
 }

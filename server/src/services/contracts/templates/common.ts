@@ -25,7 +25,7 @@ const REGISTERED = 'кадастровый номер {premises.cadastralNumber}
 const WHOLE = `нежилое помещение площадью {premises.area}, ${REGISTERED}`;
 const PART = `часть площадью {premises.area} нежилого помещения общей площадью {premises.wholeArea}, ${REGISTERED}`;
 
-export const PREMISES = `{^isPart}${WHOLE}{/isPart}{#isPart}${PART}{/isPart}`;
+export const PREMISES = `{^isPart}${WHOLE} (далее{/isPart}{#isPart}${PART} (эта часть далее{/isPart} — Помещение)`;
 
 export const TITLE_RECORD = `запись в Едином государственном реестре недвижимости (далее — ЕГРН) № ${blank('номер')} от ${blank('дата')}`;
 
@@ -52,12 +52,8 @@ export function opening(name: string, roles: Roles): Block[] {
 
 export function signatures([owner, seeker]: Roles, about: 'name' | 'details' = 'name'): Block {
   const side = (role: string, tag: string): string[] => [
-    '',
-    `${role}:`,
-    `{${tag}.${about}}`,
-    '',
-    '________________________',
-    `{${tag}.signer}`,
+    `\n${role}:\n{${tag}.${about}}`,
+    `\n\n________________________\n{${tag}.signer}`,
   ];
   return columns(side(owner, 'owner'), side(seeker, 'seeker'));
 }
@@ -71,7 +67,7 @@ export function closing(roles: Roles, annexes: string): Block[] {
       'Уведомления вручаются под подпись или направляются заказным письмом либо курьером по адресу, указанному в Договоре, с копией на электронную почту. Уведомление считается доставленным и тогда, когда оно поступило адресату, но не было вручено по зависящим от него обстоятельствам. Об изменении адреса или банковских реквизитов Сторона письменно сообщает в течение 5 рабочих дней.',
       'До обращения в суд Сторона направляет претензию; срок ответа — 15 рабочих дней со дня её доставки. Неурегулированный спор рассматривает {#bothInBusiness}арбитражный суд по месту нахождения Помещения{/bothInBusiness}{^bothInBusiness}суд по установленным законом правилам подсудности{/bothInBusiness}.',
       'Договор составлен в виде одного документа в двух экземплярах, по одному для каждой Стороны. Он заменяет прежние переговоры и переписку и изменяется письменным соглашением, подписанным обеими Сторонами.',
-      `Неотъемлемые части Договора: ${annexes}.`,
+      `Приложения являются частью Договора: ${annexes}.`,
     ),
     section('Реквизиты и подписи Сторон'),
     signatures(roles, 'details'),
