@@ -38,7 +38,7 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
 
   await test.step('invites a broker', async () => {
     await tap(admin, 'Пригласить коллегу');
-    await admin.getByRole('textbox', { name: 'Эл. почта' }).fill(broker.email);
+    await admin.getByRole('textbox', { name: 'Почта или телефон' }).fill(broker.email);
     await screenshot(admin, 'team-invite');
     await tap(admin, 'Отправить приглашение');
     await expect(admin.getByText('Приглашение до')).toBeVisible();

@@ -62,7 +62,7 @@ test('two colleagues fill a shortlist, weigh it, and show it to somebody with no
   });
 
   await button(page, 'Коллеги').click();
-  await page.getByLabel('Почта коллеги').fill(boris.email);
+  await page.getByLabel('Почта или телефон коллеги').fill(boris.email);
   await button(page, 'Пригласить').click();
   await expect(page.getByText('Ждём ответа')).toBeVisible();
   await screenshot(page, 'shortlist-members');

@@ -30,7 +30,9 @@ export class LiveUpdates {
   private readonly opened = new Subject<void>();
 
   // A hidden tab gives up its stream: a browser allows only six connections to a server.
-  private readonly events = toObservable(computed(() => this.online() && this.isActive() && this.session.token())).pipe(
+  private readonly events = toObservable(
+    computed(() => this.online() && this.isActive() && !this.session.secondFactorDue() && this.session.token()),
+  ).pipe(
     switchMap((token) =>
       token
         ? this.stream(token).pipe(

@@ -7,15 +7,17 @@ import { migrate } from '../shared/database/migrate.ts';
 import { Jobs, type Worker } from '../shared/jobs.ts';
 import { openLog } from '../shared/log.ts';
 import type { Settings } from '../shared/settings.ts';
+import { openCodeKey, type WithCodeKey } from './accounts/code-key.ts';
 import { authenticate } from './accounts/sign-ins.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
 import { Popularity } from './popularity/popularity.ts';
 import { Search, upgradeSearch } from './search/search.ts';
+import { openTexter } from './sms/texter.ts';
 import { openFileStore } from './storage/open-file-store.ts';
 import { workersOf, type WorkerNeeds } from './workers.ts';
 
-export interface Services extends WorkerNeeds {
+export interface Services extends WorkerNeeds, WithCodeKey {
   live: LiveHub;
   popularity: Popularity;
   workers: Worker[];
@@ -53,19 +55,24 @@ export async function openServices(settings: Settings, surroundings: Surrounding
     ...core,
     store: await openFileStore(settings),
     mailer: openMailer(settings, print),
+    texter: openTexter(settings, print),
     search: new Search(core),
   };
   const workers = workersOf(needs);
   await jobs.open(workers);
   const live = new LiveHub(jobs, (token) => authenticate(core, token));
+  const codeKey = openCodeKey(needs);
   const popularity = new Popularity(core);
 
   return {
     ...needs,
+    codeKey,
     live,
     popularity,
     workers,
     async startAnswering() {
+      // Read ahead, so that people can still sign in while the file store is down.
+      void codeKey().catch((err: unknown) => log.warn({ err }, 'the key of sign-in codes could not be read'));
       await needs.search.start();
       popularity.start();
       connection.failFast?.();

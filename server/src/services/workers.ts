@@ -17,10 +17,11 @@ import { privacyJobs } from './privacy/erasure.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import { shortlistsJobs } from './shortlists/shortlists-jobs.ts';
+import type { WithTexter } from './sms/texter.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
 
-export interface WorkerNeeds extends Core, WithStore, WithMailer {
+export interface WorkerNeeds extends Core, WithStore, WithMailer, WithTexter {
   search: Search;
 }
 

@@ -15,6 +15,8 @@ const WebAddress = z.url({ protocol: /^https?$/ });
 
 const Port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 
+const Switch = z.stringbool({ error: 'must be on or off' });
+
 const S3Address = WebAddress.regex(
   /^\w+:\/\/[^:/]+:[^/]+@[^/]+\/[^/?]/,
   'must look like https://KEY:SECRET@host/bucket',
@@ -44,6 +46,12 @@ const Environment = z.object({
     .string()
     .regex(/[^\s<]@[^\s>]/, 'must look like Kvadrat <mail@example.ru>')
     .optional(),
+  SMSRU_API_ID: z.string().optional(),
+  SMSRU_API_URL: WebAddress.default('https://sms.ru'),
+  SMSRU_FROM: z.string().optional(),
+  SMS_DAILY_LIMIT: z.coerce.number().int().min(1).default(1000),
+  REQUIRE_PROVED_PHONE: Switch.default(false),
+  CURATOR_SECOND_FACTOR: Switch.optional(),
   CURATOR_EMAILS: commaList(Email),
   ALLOWED_EMAIL_DOMAINS: commaList(
     z
@@ -73,13 +81,15 @@ const Environment = z.object({
   CURATOR_OFFICE: z.string().max(300).optional(),
   POLICY_URL: WebAddress.optional(),
   TERMS_URL: WebAddress.optional(),
+  CONSENT_URL: WebAddress.optional(),
+  CONSENT_VERSION: z.string().trim().max(40).default('2027-01'),
   CONTACT_EMAIL: Email.optional(),
 });
 
 export type Settings = z.output<typeof Environment> & { PUBLIC_URL: string; DATA_DIR: string; isDemo: boolean };
 
 /** The demo never touches real data or writes to real people. */
-const IGNORED_BY_DEMO = ['DATABASE_URL', 'WORKERS', 'S3_URL', 'SMTP_URL'];
+const IGNORED_BY_DEMO = ['DATABASE_URL', 'WORKERS', 'S3_URL', 'SMTP_URL', 'SMSRU_API_ID'];
 
 export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } = {}): Settings {
   const given = Object.entries(environment).filter(
@@ -98,6 +108,15 @@ export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } 
     isDemo,
   };
 }
+
+/** Whether the people who sign in can read the terminal. */
+function isAtHand({ HOST, PUBLIC_URL, isDemo }: Settings): boolean {
+  return isDemo || (isLoopback(HOST) && isLoopback(new URL(PUBLIC_URL).hostname));
+}
+
+export const hasPhoneSignIn = (settings: Settings): boolean => Boolean(settings.SMSRU_API_ID) || isAtHand(settings);
+
+export const needsSecondFactor = (settings: Settings): boolean => settings.CURATOR_SECOND_FACTOR ?? !isAtHand(settings);
 
 /** Without mail, sign-in codes go to the terminal, where only the operator can read them. */
 function requireMail({ HOST, PUBLIC_URL, SMTP_URL, MAIL_FROM, isDemo }: Settings): void {
@@ -118,4 +137,6 @@ function requireProxy({ PUBLIC_URL, TRUST_PROXY }: Settings): void {
 export function requireSafeToServe(settings: Settings): void {
   requireMail(settings);
   requireProxy(settings);
+  if (settings.REQUIRE_PROVED_PHONE && !hasPhoneSignIn(settings))
+    throw new Error('REQUIRE_PROVED_PHONE: needs SMSRU_API_ID, or nobody could prove a phone');
 }

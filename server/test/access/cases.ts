@@ -74,6 +74,11 @@ const CASES: Cases = {
   accounts: {
     requestCode: [ANYONE, given({ body: { email: 'somebody@example.com' } })],
     verifyCode:  ['ok 400 400 400 400', ({ code }) => ({ body: code })],
+    confirm:     ['401 400 ok 400 400', ({ proofs }) => ({ body: proofs.own })],
+    setWayIn:    ['401 400 ok 400 400', ({ proofs }) => ({ body: proofs.added })],
+    // On loopback nobody owes a second factor. `second-factor.spec.ts` turns it on.
+    offerAuthenticator: ['401 403 403 403 403'],
+    passSecondFactor:   [SIGNED_IN, given({ body: { code: '123456' } })],
     signOut:     [SIGNED_IN],
     me:          [SIGNED_IN],
     changeMe:    [SIGNED_IN, given({ body: { name: 'Анна' } })],

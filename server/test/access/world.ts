@@ -1,5 +1,6 @@
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { api } from '#shared/api';
+import { proofOf } from '../actors/accounts.ts';
 import { createBuilding, publishBuilding } from '../actors/buildings.ts';
 import { ask, book, openAllWeek, proposeViewing } from '../actors/conversations.ts';
 import {
@@ -153,6 +154,10 @@ export async function buildWorld(market: Marketplace) {
 
   const newcomer = { email: 'newcomer@example.com' };
   await guest.call(accountsApi.requestCode, { body: newcomer });
+  const proofs = {
+    own: await proofOf(market, seeker, seeker.email),
+    added: await proofOf(market, seeker, PHONES.seeker),
+  };
   const { db } = market.services;
   const notification = db.selectFrom('notifications').select(['id', 'unsubscribeKey']).where('userId', '=', seeker.id);
 
@@ -167,6 +172,7 @@ export async function buildWorld(market: Marketplace) {
     suspended,
     photo: await samplePhoto(3),
     code: { ...newcomer, code: market.codeFor(newcomer.email) },
+    proofs,
     signIn: await db.selectFrom('signIns').select('id').where('userId', '=', seeker.id).executeTakeFirstOrThrow(),
     notification: await notification.executeTakeFirstOrThrow(),
     source: await emptySource(market),

@@ -1,3 +1,4 @@
+import { asEmailOrPhone } from '#shared/accounts/way-in';
 import { companiesApi } from '#shared/companies/companies-api';
 import type { MemberRole } from '#shared/companies/membership';
 import type { Marketplace } from '../open-marketplace.ts';
@@ -14,8 +15,8 @@ export const createCompany = (admin: Person, body = AGENCY) => admin.call(compan
 
 export const readTeam = (member: Person, { id }: Ref) => member.call(companiesApi.team, { params: { id } });
 
-export const invite = (admin: Person, { id }: Ref, email: string, role: MemberRole = 'broker') =>
-  admin.call(companiesApi.invite, { params: { id }, body: { email, role } });
+export const invite = (admin: Person, { id }: Ref, identifier: string, role: MemberRole = 'broker') =>
+  admin.call(companiesApi.invite, { params: { id }, body: { ...asEmailOrPhone(identifier), role } });
 
 export async function hire(admin: Person, company: Ref, person: Person, role?: MemberRole) {
   await person.call(companiesApi.accept, { params: await invite(admin, company, person.email, role) });

@@ -1,3 +1,4 @@
+import { asEmailOrPhone } from '#shared/accounts/way-in';
 import { shortlistsApi, type ItemChange } from '#shared/shortlists/shortlists-api';
 import type { Person } from '../person.ts';
 
@@ -13,8 +14,8 @@ export const readShortlist = (member: Person, { id }: Ref) => member.call(shortl
 export const fileInto = (member: Person, { id }: Ref, listing: Ref, body: ItemChange = {}) =>
   member.call(shortlistsApi.putItem, { params: { id, listingId: listing.id }, body });
 
-export const inviteTo = (author: Person, { id }: Ref, email: string) =>
-  author.call(shortlistsApi.invite, { params: { id }, body: { email } });
+export const inviteTo = (author: Person, { id }: Ref, identifier: string) =>
+  author.call(shortlistsApi.invite, { params: { id }, body: asEmailOrPhone(identifier) });
 
 export async function bringIn(author: Person, { id }: Ref, colleague: Person) {
   await inviteTo(author, { id }, colleague.email);

@@ -28,6 +28,7 @@ const MOVED: Record<string, string> = {
   users: `select (jsonb_populate_record(users, jsonb_build_object('email', coalesce(identifier, id::text)))).*
     from users left join identities on user_id = id and identifier = email and method = 'email'`,
   sign_in_codes: 'select *, identifier as email from sign_in_codes',
+  curator_grants: 'select *, identifier as email from curator_grants',
   notifications: `select *, 'mail' <> all(delivered_by) as is_mail_due from notifications`,
   file_uses: `select file_id, holder, holder_id, case when deals.id is null or reader_ids = '{}' then reader_ids
     else reader_ids || deals.owner_id end as reader_ids from file_uses left join deals on holder = 'deal' and deals.id = holder_id`,

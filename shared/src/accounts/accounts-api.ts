@@ -3,7 +3,8 @@ import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
 import { ById, Id, Instant } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
-import { Email, ProfileChange, User } from './user.ts';
+import { ProfileChange, User } from './user.ts';
+import { EmailOrPhone } from './way-in.ts';
 
 export const CODE_DIGITS = { short: 6, long: 16 } as const;
 
@@ -14,6 +15,9 @@ const Code = z
     (code) => /^\d+$/.test(code) && (code.length === CODE_DIGITS.short || code.length === CODE_DIGITS.long),
     says({ en: 'Enter all the digits of the code', ru: 'Введите все цифры кода' }),
   );
+
+export const WithCode = z.object({ code: Code });
+const Proof = EmailOrPhone.safeExtend(WithCode.shape);
 
 const CodeSent = z.object({
   digits: z.int().describe('6, or 16 when many codes have been asked for this e-mail'),
@@ -35,8 +39,8 @@ export const accountsApi = {
     method: 'POST',
     path: '/auth/code',
     access: 'anyone',
-    summary: 'Send a one-time sign-in code',
-    body: z.object({ email: Email }),
+    summary: 'Send a one-time code by mail or SMS. It signs in, confirms a sign-in, or proves a new way in',
+    body: EmailOrPhone,
     response: CodeSent,
   },
   verifyCode: {
@@ -44,23 +48,58 @@ export const accountsApi = {
     path: '/auth/verify',
     access: 'anyone',
     summary: 'Exchange the code for a token, from the device that asked for it. A token sent with this ends',
-    body: z.object({ email: Email, code: Code }),
+    body: Proof,
     response: z.object({ token: z.string(), user: User, isNew: z.boolean().describe('Profile setup is still due') }),
+  },
+  confirm: {
+    method: 'POST',
+    path: '/auth/confirm',
+    access: 'account',
+    summary: 'Make this sign-in fresh for ten minutes, with a code sent to one of my ways in',
+    body: Proof,
+    response: 'nothing',
+  },
+  offerAuthenticator: {
+    method: 'POST',
+    path: '/auth/authenticator',
+    access: 'token',
+    summary: 'The key for the authenticator app of a curator who has none yet',
+    response: z.object({
+      secret: z.string().describe('Base32'),
+      uri: z.string().describe('otpauth://, for a QR code'),
+    }),
+  },
+  passSecondFactor: {
+    method: 'POST',
+    path: '/auth/second-factor',
+    access: 'token',
+    summary: 'Finish a curator’s sign-in with the authenticator’s code. The first one enrols it',
+    body: WithCode,
+    response: User,
   },
   signOut: {
     method: 'POST',
     path: '/auth/sign-out',
-    access: 'account',
+    access: 'token',
     summary: 'Revoke this token',
     response: 'nothing',
   },
-  me: { method: 'GET', path: '/me', access: 'account', summary: 'Read my profile', response: User },
+  me: { method: 'GET', path: '/me', access: 'token', summary: 'Read my profile', response: User },
   changeMe: {
     method: 'PATCH',
     path: '/me',
     access: 'account',
     summary: 'Set up or change my profile',
     body: ProfileChange,
+    response: User,
+  },
+  setWayIn: {
+    method: 'PUT',
+    path: '/me/way-in',
+    access: 'user',
+    fresh: true,
+    summary: 'Add or replace the e-mail or phone that signs me in, with a code sent to the new one',
+    body: Proof,
     response: User,
   },
   signIns: {

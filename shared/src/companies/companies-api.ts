@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Email } from '../accounts/user.ts';
+import { EmailOrPhone } from '../accounts/way-in.ts';
 import { MAX_DOCUMENT_BYTES } from '../files/files-api.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
@@ -23,7 +23,7 @@ import { MemberRole } from './membership.ts';
 export const MAX_TRANSFERRED = 100;
 const ListingIds = z.array(Id).min(1).max(MAX_TRANSFERRED);
 
-export const NewInvitation = z.object({ email: Email, role: MemberRole });
+export const NewInvitation = EmailOrPhone.safeExtend({ role: MemberRole });
 export type NewInvitation = z.output<typeof NewInvitation>;
 
 const Assignment = z.object({ listingIds: ListingIds, userId: Id });
@@ -117,7 +117,7 @@ export const companiesApi = {
     ...byId,
     method: 'POST',
     path: '/companies/:id/invitations',
-    summary: 'Invite an address for seven days. Inviting it again renews the invitation',
+    summary: 'Invite an address or number for seven days. Inviting it again renews the invitation',
     body: NewInvitation,
     response: Invitation,
   },
@@ -139,7 +139,7 @@ export const companiesApi = {
     ...byId,
     method: 'POST',
     path: '/invitations/:id/accept',
-    summary: 'Join the company. Only the invited address can',
+    summary: 'Join the company. Only the invited address or number can',
     response: Team,
   },
   dropInvitation: {

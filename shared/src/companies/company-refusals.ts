@@ -29,8 +29,8 @@ export const companyRefusals = {
   },
   invitation_not_found: {
     status: 404,
-    en: 'This invitation was withdrawn, or is for another address. Sign in with the address that it came to',
-    ru: 'Приглашение отозвано или отправлено на другой адрес. Войдите с той почтой, на которую оно пришло',
+    en: 'This invitation was withdrawn, or is for somebody else. Sign in with the e-mail or phone that it names',
+    ru: 'Приглашение отозвано или адресовано не вам. Войдите с почтой или телефоном, на которые оно оформлено',
   },
   invitation_expired: {
     status: 410,

@@ -14,7 +14,10 @@ import { DeskReport, ReportsQuery, Resolution } from './reports.ts';
 import { QueueItem, Review } from './review.ts';
 import { QueueFilter, QueueQuery, SupplierGroup } from './supplier.ts';
 
-export const AccountsQuery = PageQuery.extend({ email: text(254).toLowerCase().overwrite(asPeopleWrite).optional() });
+export const AccountsQuery = PageQuery.extend({
+  email: text(254).toLowerCase().overwrite(asPeopleWrite).optional(),
+  phone: text(40).optional(),
+});
 export type AccountsQuery = z.output<typeof AccountsQuery>;
 
 export const Recheck = Approval.extend({
@@ -128,7 +131,7 @@ export const deskApi = {
   accounts: {
     ...read,
     path: '/curator/accounts',
-    summary: 'The account with exactly this e-mail address, or without one, the suspended accounts',
+    summary: 'The account with exactly this e-mail address, those with this phone, or else the suspended accounts',
     query: AccountsQuery,
     response: pageOf(AccountSummary),
   },

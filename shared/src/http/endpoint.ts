@@ -8,16 +8,19 @@ export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
 /**
  * - `anyone`: guests too; a token that has expired is taken as none.
+ * - `token`: holds one, even a curator who still owes the second factor.
  * - `account`: signed in, even if suspended or before Profile setup.
- * - `user`: as `account` for reading; writing also needs a finished profile and no suspension.
+ * - `user`: as `account` for reading; writing also needs a finished profile, the present consent and no suspension.
  * - `curator`: a `user` with that role.
  */
-export type Access = 'anyone' | 'account' | 'user' | 'curator';
+export type Access = 'anyone' | 'token' | 'account' | 'user' | 'curator';
 
 export interface Endpoint {
   readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   readonly path: string;
   readonly access: Access;
+  /** The caller must have signed in, or confirmed the sign-in with a code, in the last ten minutes. */
+  readonly fresh?: true;
   readonly summary: string;
   readonly params?: z.ZodObject;
   readonly query?: z.ZodType;

@@ -10,6 +10,8 @@ export const NOTIFICATION_TOPICS = {
   company: { en: 'Company', ru: 'Компания' },
   shortlists: { en: 'Shortlists', ru: 'Подборки' },
   alerts: { en: 'Saved searches and favourites', ru: 'Поиски и избранное' },
+  /** Cannot be muted, or whoever stole an account would mute it first. */
+  security: { en: 'Security', ru: 'Безопасность' },
 } as const satisfies Record<string, Text>;
 export type NotificationTopic = keyof typeof NOTIFICATION_TOPICS;
 
@@ -28,6 +30,7 @@ export const notificationKinds = {
   feed_problem:             { topic: 'listings',  en: 'Your feed needs attention',      ru: 'Фид требует внимания' },
   account_suspended:        { topic: 'listings',  en: 'Your account is suspended',      ru: 'Ваш аккаунт заблокирован' },
   account_restored:         { topic: 'listings',  en: 'Your account is open again',     ru: 'Ваш аккаунт разблокирован' },
+  account_new_device:       { topic: 'security',  en: 'Sign-in from a new device',      ru: 'Вход с нового устройства' },
   deal_requested:           { topic: 'deals',     en: 'New deal request',               ru: 'Новая заявка на сделку' },
   deal_request_reminder:    { topic: 'deals',     en: 'A request waits for your answer', ru: 'Заявка ждёт вашего ответа' },
   deal_accepted:            { topic: 'deals',     en: 'The owner accepted the request', ru: 'Собственник принял заявку' },

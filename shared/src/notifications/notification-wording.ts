@@ -37,6 +37,10 @@ function noteLine({ kind, note }: Worded, language: Language): string | undefine
 
 /** For a headline that does not say what to do. */
 const ADVICE: Partial<Record<NotificationKind, Text>> = {
+  account_new_device: {
+    en: 'If it was not you, sign that device out.',
+    ru: 'Если это были не вы, завершите вход на этом устройстве.',
+  },
   listing_confirmation_due: {
     en: 'Confirm it, or the listing will be archived.',
     ru: 'Подтвердите его, иначе оно уйдёт в архив.',
@@ -101,6 +105,7 @@ export function screenOf(
   if (notificationKinds[kind].topic === 'meetings') return screens.agenda;
   if (listingId) return isAlert ? screens.listing(listingId) : screens.submission(listingId);
   if (buildingId) return screens.building(buildingId);
+  if (kind === 'account_new_device') return screens.privacy;
   if (kind === 'shortlist_invitation') return screens.shortlists;
   if (isAlert) return kind === 'search_match' ? '/saved-searches' : '/favourites';
   if (kind in gatheredKinds) return '/cabinet';

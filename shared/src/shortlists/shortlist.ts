@@ -62,7 +62,9 @@ export const Shortlist = z.object({
   createdAt: Instant,
   items: z.array(ShortlistItem).describe('In the order in which they were added'),
   members: z.array(Person).describe('The author first'),
-  invitations: z.array(z.object({ id: Id, email: z.string(), expiresAt: Instant })).describe('For the author only'),
+  invitations: z
+    .array(z.object({ id: Id, identifier: z.string(), expiresAt: Instant }))
+    .describe('For the author only'),
   link: ShortlistLink.nullable(),
 });
 export type Shortlist = z.output<typeof Shortlist>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Email } from '../accounts/user.ts';
+import { EmailOrPhone } from '../accounts/way-in.ts';
 import type { Endpoints } from '../http/endpoint.ts';
 import { ById, Id, text } from '../validation/fields.ts';
 import {
@@ -15,7 +15,6 @@ import {
 import { SHORTLIST_LIMITS } from './shortlist-limits.ts';
 
 export const ShortlistName = z.object({ name: text(80).min(1) });
-export const Invitee = z.object({ email: Email });
 
 const NoteText = text(SHORTLIST_LIMITS.noteLength);
 
@@ -106,15 +105,15 @@ export const shortlistsApi = {
     ...one,
     method: 'POST',
     path: '/shortlists/:id/invitations',
-    summary: 'Invite a colleague by e-mail',
-    body: Invitee,
+    summary: 'Invite a colleague by e-mail or phone',
+    body: EmailOrPhone,
     response: Shortlist,
   },
   join: {
     ...one,
     method: 'POST',
     path: '/shortlists/:id/members',
-    summary: 'Join a shortlist to which my address is invited',
+    summary: 'Join a shortlist to which my address or number is invited',
     response: Shortlist,
   },
   dropInvitation: {

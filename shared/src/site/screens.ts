@@ -16,6 +16,7 @@ export const screens = {
   agenda: '/agenda',
   viewingHours: (listingId: string): string => `/agenda/hours/${listingId}`,
   company: (id: string): string => `/companies/${id}`,
+  privacy: '/privacy',
   team: '/team',
   invitation: (id: string): string => `/invitations/${id}`,
 } as const;

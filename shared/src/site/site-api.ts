@@ -14,6 +14,10 @@ export const SiteConfig = z.object({
   curatorOffice: z.string().nullable(),
   policyUrl: z.string().nullable(),
   termsUrl: z.string().nullable(),
+  consentUrl: z.string().nullable().optional(),
+  consentVersion: z.string().optional(),
+  hasPhoneSignIn: z.boolean().optional(),
+  needsProvedPhone: z.boolean().optional().describe('For sending a listing to review'),
   contactEmail: z.string().nullable(),
 });
 export type SiteConfig = z.output<typeof SiteConfig>;

@@ -8,7 +8,7 @@
     }
     @if (!session.isReady()) {
       <section class="card accent">
-        <p>{{ t().finishProfile }}</p>
+        <p>{{ user.isConsentDue ? t().consentDue : t().finishProfile }}</p>
         <a class="btn primary" routerLink="/profile-setup">{{ t().continue }}</a>
       </section>
     }

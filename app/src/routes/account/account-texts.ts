@@ -8,6 +8,10 @@ export const accountTexts = {
     en: 'Sign in to list premises and follow each deal to its signing.',
     ru: 'Войдите, чтобы размещать помещения и вести сделки до подписания.',
   },
+  consentDue: {
+    en: 'The consent to data processing has changed. Accept the new one to go on.',
+    ru: 'Согласие на обработку данных изменилось. Примите новое, чтобы продолжить.',
+  },
   finishProfile: {
     en: 'Add your name and phone to save premises and make deals.',
     ru: 'Укажите имя и телефон, чтобы сохранять помещения и вести сделки.',

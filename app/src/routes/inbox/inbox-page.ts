@@ -16,6 +16,7 @@ import {
   pricetagOutline,
   searchOutline,
   settingsOutline,
+  shieldOutline,
 } from 'ionicons/icons';
 import { catchError, EMPTY } from 'rxjs';
 import type { Notification } from '#shared/notifications/notification';
@@ -47,6 +48,7 @@ const TOPIC_ICONS: Record<NotificationTopic, string> = {
   company: peopleOutline,
   shortlists: folderOpenOutline,
   alerts: searchOutline,
+  security: shieldOutline,
 };
 
 @Component({

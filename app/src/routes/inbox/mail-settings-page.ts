@@ -80,7 +80,9 @@ export class MailSettingsPage {
   protected readonly t = injectTexts({ ...commonTexts, ...inboxTexts });
   private readonly session = inject(Session);
   protected readonly topics = computed(() =>
-    TOPICS.filter(({ topic }) => topic !== 'company' || this.session.memberships().length > 0),
+    TOPICS.filter(
+      ({ topic }) => topic !== 'security' && (topic !== 'company' || this.session.memberships().length > 0),
+    ),
   );
   protected readonly headlines = notificationKinds;
   protected readonly saving = injectWrite();

@@ -1,5 +1,8 @@
 <kv-page [heading]="t().title" back="/account" width="column">
-  @if (session.user()) {
+  @if (session.user(); as user) {
+    @if (session.isReady() && user.suspendedReason === null) {
+      <kv-ways-in-list [user]="user" [disabled]="checking.disabled()" (chosen)="setWayIn(user, $event)" />
+    }
     <kv-sign-in-list />
     <section class="card">
       <h2>{{ t().yourData }}</h2>
@@ -38,3 +41,5 @@
 
   <kv-operator-links [site]="site()" />
 </kv-page>
+<kv-proof-sheet #confirming />
+<kv-proof-sheet #proving />

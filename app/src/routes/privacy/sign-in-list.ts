@@ -2,6 +2,7 @@ import { Component, inject } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { desktopOutline, phonePortraitOutline } from 'ionicons/icons';
 import { accountsApi, type SignIn } from '#shared/accounts/accounts-api';
+import { deviceName } from '#shared/accounts/device-name';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { injectWrite } from '../../services/api/write';
@@ -9,7 +10,6 @@ import { injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
 import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
-import { deviceName } from './device-name';
 import { signInListTexts } from './privacy-texts';
 
 @Component({
@@ -32,7 +32,7 @@ export class SignInList {
   private readonly api = inject(Api);
 
   protected readonly t = injectTexts(signInListTexts);
-  protected readonly signIns = injectPagedRead((cursor) => this.api.call(accountsApi.signIns, { query: { cursor } }));
+  readonly signIns = injectPagedRead((cursor) => this.api.call(accountsApi.signIns, { query: { cursor } }));
   protected readonly ending = injectWrite();
 
   protected nameOf({ device }: SignIn): string {

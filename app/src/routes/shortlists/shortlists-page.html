@@ -31,8 +31,8 @@
       </nav>
     } @else if (mine.invitations.length === 0) {
       <kv-empty-state [icon]="icons.folderOpenOutline" [heading]="t().none" [text]="t().noneText" />
-      @if (user()?.email; as email) {
-        <p class="muted small user-text hint">{{ t().missingInvitation(email) }}</p>
+      @if (waysIn(); as waysIn) {
+        <p class="muted small user-text hint">{{ t().missingInvitation(waysIn) }}</p>
       }
     }
   }

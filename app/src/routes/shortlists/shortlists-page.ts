@@ -1,7 +1,8 @@
-import { Component, inject, signal } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronForward, folderOpenOutline } from 'ionicons/icons';
+import { waysInOf } from '#shared/accounts/way-in';
 import type { ShortlistInvitation } from '#shared/shortlists/shortlist';
 import { shortlistsApi } from '#shared/shortlists/shortlists-api';
 import { screens } from '#shared/site/screens';
@@ -18,6 +19,7 @@ import { NameForm } from '../../shared/shortlists/name-form';
 import { shortlistTexts } from '../../shared/shortlists/shortlist-texts';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { formatPhone } from '../../utils/format-phone';
 
 @Component({
   selector: 'kv-shortlists-page',
@@ -41,6 +43,7 @@ export class ShortlistsPage {
   private readonly router = inject(Router);
 
   protected readonly user = inject(Session).user;
+  protected readonly waysIn = computed(() => waysInOf(this.user()).map(formatPhone).join(', '));
   protected readonly t = injectTexts(shortlistTexts);
   protected readonly screens = screens;
   protected readonly icons = { chevronForward, folderOpenOutline };

@@ -6,7 +6,8 @@ import { Settings } from '../../services/device/settings';
 const KEY = 'awaited-code';
 
 interface Awaited {
-  email: string;
+  identifier: string;
+  sentAt: number;
   digits: number;
   expiresAt: number;
 }
@@ -21,13 +22,14 @@ export class AwaitedCode {
 
   constructor() {
     void this.settings.read<Awaited>(KEY).then((stored) => {
-      if (stored && stored.expiresAt > Date.now()) this.awaited.set(stored);
+      if (stored?.identifier && stored.expiresAt > Date.now()) this.awaited.set(stored);
       else void this.settings.remove(KEY);
     });
   }
 
-  expect(email: string, { digits, expiresInSeconds }: CodeSent): void {
-    this.awaited.set({ email, digits, expiresAt: Date.now() + expiresInSeconds * SECOND });
+  expect(identifier: string, { digits, expiresInSeconds }: CodeSent): void {
+    const sentAt = Date.now();
+    this.awaited.set({ identifier, digits, sentAt, expiresAt: sentAt + expiresInSeconds * SECOND });
     void this.settings.write(KEY, this.awaited());
   }
 

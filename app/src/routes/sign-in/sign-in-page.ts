@@ -1,25 +1,42 @@
-import { afterRenderEffect, Component, computed, effect, ElementRef, inject, input, untracked } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+} from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { accountsApi, CODE_DIGITS } from '#shared/accounts/accounts-api';
-import { inFours } from '#shared/accounts/in-fours';
+import { accountsApi, CODE_DIGITS, WithCode } from '#shared/accounts/accounts-api';
+import type { User } from '#shared/accounts/user';
+import { asEmailOrPhone, methodOf, wayInOf, type SignInMethod } from '#shared/accounts/way-in';
+import { refusalInField } from '../../services/account/refusal-in-field';
 import { Api } from '../../services/api/api';
-import type { ApiFailure } from '../../services/api/api-failure';
 import { injectWrite } from '../../services/api/write';
 import { Session } from '../../services/session/session';
 import { SignInTrip } from '../../services/session/sign-in-trip';
 import { Site } from '../../services/site';
+import { CodeField } from '../../shared/accounts/code-field';
+import { ResendButton } from '../../shared/accounts/resend-button';
+import { WAY_IN_RULES, WayInField } from '../../shared/accounts/way-in-field';
 import { createForm } from '../../shared/forms/form';
-import { TextField } from '../../shared/forms/text-field';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
+import { afterPaint } from '../../utils/after-paint';
+import { formatPhone } from '../../utils/format-phone';
 import { AwaitedCode } from './awaited-code';
+import { SecondFactor } from './second-factor';
 import { signInTexts } from './sign-in-texts';
 
-const digitsOf = (typed: string): string => typed.replace(/\D/g, '');
+const EMPTY = { email: '', phone: '', code: '' };
 
 @Component({
   selector: 'kv-sign-in-page',
-  imports: [Page, TextField],
+  imports: [Page, CodeField, ResendButton, WayInField, SecondFactor],
   providers: [AwaitedCode],
   templateUrl: './sign-in-page.html',
   styleUrl: './sign-in.scss',
@@ -35,78 +52,93 @@ export class SignInPage {
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
   protected readonly t = injectTexts(signInTexts);
+  protected readonly formatPhone = formatPhone;
   protected readonly site = inject(Site).config;
-  protected readonly form = createForm(accountsApi.verifyCode.body, { email: '', code: '' });
+  protected readonly form = createForm(WithCode, EMPTY);
   protected readonly sending = injectWrite();
   protected readonly awaited = inject(AwaitedCode);
-  protected readonly sentTo = computed(() => this.awaited.value()?.email);
-  protected readonly digits = computed(() => this.awaited.value()?.digits ?? CODE_DIGITS.short);
-  protected readonly isLong = computed(() => this.digits() > CODE_DIGITS.short);
+  protected readonly method = signal<SignInMethod>('email');
+  protected readonly bySms = computed(() => this.method() === 'phone');
+  protected readonly isLong = computed(() => (this.awaited.value()?.digits ?? 0) > CODE_DIGITS.short);
+  /** Once it is passed the screen keeps this step, since it is about to be left. */
+  protected readonly secondFactor = linkedSignal<
+    { due: User['secondFactorDue']; isIn: boolean },
+    User['secondFactorDue']
+  >({
+    source: () => ({ due: this.session.secondFactorDue(), isIn: !!this.session.user() }),
+    computation: ({ due, isIn }, previous) => (isIn ? (previous?.value ?? null) : due),
+  });
 
   constructor() {
     effect(() => {
-      const email = this.awaited.value()?.email;
-      if (email) untracked(() => this.form.reset({ email, code: '' }));
+      const identifier = this.awaited.value()?.identifier;
+      if (!identifier) return;
+      const method = methodOf(identifier);
+      this.method.set(method);
+      untracked(() => this.form.reset({ ...EMPTY, [method]: formatPhone(identifier) }));
     });
     afterRenderEffect(() => {
-      if (this.sentTo()) this.focusField();
-    });
-    effect(() => {
-      const typed = digitsOf(this.form.fields.code.value());
-      if (typed.length === this.digits()) untracked(() => void this.verify());
+      if (this.awaited.value()) this.focusField();
     });
   }
 
   ionViewDidEnter(): void {
-    this.focusField();
+    if (!this.secondFactor()) this.focusField();
+  }
+
+  protected switchMethod(): void {
+    this.form.reset(this.form.value());
+    this.method.set(this.bySms() ? 'email' : 'phone');
+    void afterPaint().then(() => this.focusField());
   }
 
   protected submit(event: Event): void {
     event.preventDefault();
-    void (this.sentTo() ? this.verify() : this.sendCode());
-  }
-
-  /** The caret stays after the digit that it followed. */
-  protected spaceLongCode({ target: input }: Event): void {
-    if (!this.isLong() || !(input instanceof HTMLInputElement)) return;
-    const caret = inFours(digitsOf(input.value.slice(0, input.selectionEnd ?? undefined))).length;
-    input.value = inFours(digitsOf(input.value));
-    input.setSelectionRange(caret, caret);
-    this.form.fields.code.set(input.value);
+    void (this.awaited.value() ? this.verify() : this.sendCode());
   }
 
   protected async sendCode(done?: string): Promise<void> {
-    const body = this.form.validate(accountsApi.requestCode.body);
+    const body = this.form.validate(WAY_IN_RULES[this.method()]);
     if (!body) return;
     const sent = await this.sending.run(() => this.api.call(accountsApi.requestCode, { body }), {
       retry: () => this.sendCode(done),
       guest: true,
       form: this.form,
+      onRefusal: this.awaited.value()
+        ? undefined
+        : refusalInField(this.form, 'phone', 'number_unreachable', 'sms_used_up'),
       done,
     });
-    if (sent) this.awaited.expect(body.email, sent);
+    if (sent) this.awaited.expect(wayInOf(body).identifier, sent);
   }
 
-  private async verify(): Promise<void> {
-    const body = this.form.validate();
-    if (!body) return;
-    const onRefusal = ({ code, message }: ApiFailure): boolean => {
-      if (code === 'wrong_code') this.form.showProblems({ code: message });
-      return code === 'wrong_code';
-    };
+  protected async verify(): Promise<void> {
+    const [sent, typed] = [this.awaited.value(), this.form.validate()];
+    if (!sent || !typed) return;
+    const body = { ...asEmailOrPhone(sent.identifier), ...typed };
     const reply = await this.sending.run(() => this.api.call(accountsApi.verifyCode, { body }), {
       retry: () => this.verify(),
       guest: true,
-      onRefusal,
+      onRefusal: refusalInField(this.form, 'code', 'wrong_code'),
     });
     if (!reply) return;
 
+    const { token, user, isNew } = reply;
     await this.awaited.markUsed();
-    const { replacedAnother } = await this.session.begin(reply.token, reply.user);
-    if (replacedAnother) location.replace(reply.isNew ? '/profile-setup' : '/account');
-    else if (reply.isNew)
-      await this.nav.navigateForward('/profile-setup', { replaceUrl: true, queryParams: { next: this.next() } });
-    else await this.trip.finish(this.next());
+    const { replacedAnother } = await this.session.begin(token, user);
+    if (replacedAnother) location.replace(user.secondFactorDue ? '/sign-in' : isNew ? '/profile-setup' : '/account');
+    else if (user.secondFactorDue) this.awaited.giveUp();
+    else await this.goOn();
+  }
+
+  protected async enter(user: User): Promise<void> {
+    this.session.setUser(user);
+    await this.goOn();
+  }
+
+  private async goOn(): Promise<void> {
+    if (this.session.isReady()) await this.trip.finish(this.next());
+    else await this.nav.navigateForward('/profile-setup', { replaceUrl: true, queryParams: { next: this.next() } });
   }
 
   private focusField(): void {

@@ -1,6 +1,7 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { mailOpenOutline } from 'ionicons/icons';
+import { waysInOf } from '#shared/accounts/way-in';
 import { companiesApi } from '#shared/companies/companies-api';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
@@ -10,6 +11,7 @@ import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { formatPhone } from '../../utils/format-phone';
 import { InvitationCard } from './invitation-card';
 import { teamTexts } from './team-texts';
 
@@ -26,7 +28,7 @@ import { teamTexts } from './team-texts';
         <kv-empty-state
           [icon]="icon"
           [heading]="t().notForYou"
-          [text]="failure?.message + '. ' + t().signedInAs(user()?.email ?? '')"
+          [text]="failure?.message + '. ' + t().signedInAs(waysIn())"
         >
           <a class="btn primary" routerLink="/account">{{ t().toAccount }}</a>
         </kv-empty-state>
@@ -44,7 +46,8 @@ export class InvitationPage {
 
   protected readonly t = injectTexts(teamTexts);
   protected readonly icon = mailOpenOutline;
-  protected readonly user = inject(Session).user;
+  private readonly user = inject(Session).user;
+  protected readonly waysIn = computed(() => waysInOf(this.user()).map(formatPhone).join(', '));
   protected readonly read = injectRead(() => this.api.call(companiesApi.invitation, { params: { id: this.id() } }));
 
   protected goOn(company: string | undefined): void {

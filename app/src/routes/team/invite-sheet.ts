@@ -1,4 +1,6 @@
 import { Component, inject, input, model } from '@angular/core';
+import * as z from 'zod';
+import { asEmailOrPhone, Identifier } from '#shared/accounts/way-in';
 import { companiesApi, NewInvitation } from '#shared/companies/companies-api';
 import { roleNames } from '../../shared/companies/company-texts';
 import { ChipsField } from '../../shared/forms/chips-field';
@@ -10,7 +12,8 @@ import { Sheet } from '../../shared/layout/sheet';
 import { CurrentTeam } from './current-team';
 import { roleHints, teamTexts } from './team-texts';
 
-const EMPTY: NewInvitation = { email: '', role: 'broker' };
+const Invitee = z.object({ identifier: Identifier, role: NewInvitation.shape.role });
+const EMPTY: z.input<typeof Invitee> = { identifier: '', role: 'broker' };
 
 @Component({
   selector: 'kv-invite-sheet',
@@ -18,7 +21,7 @@ const EMPTY: NewInvitation = { email: '', role: 'broker' };
   template: `
     <kv-sheet [(open)]="open" [heading]="t().invite">
       <form id="new-invitation" class="stack" novalidate (submit)="$event.preventDefault(); send()">
-        <kv-text-field type="email" [field]="form.fields.email" [label]="t().email" [hint]="t().emailHint" />
+        <kv-text-field type="email" [field]="form.fields.identifier" [label]="t().email" [hint]="t().emailHint" />
         <kv-chips-field
           [field]="form.fields.role"
           [label]="t().role"
@@ -40,11 +43,12 @@ export class InviteSheet {
   protected readonly t = injectTexts(teamTexts);
   protected readonly hints = injectTexts(roleHints);
   protected readonly roles = optionsOf(roleNames);
-  protected readonly form = createForm(NewInvitation, EMPTY);
+  protected readonly form = createForm(Invitee, EMPTY);
 
   protected async send(): Promise<void> {
-    const [body, params] = [this.form.validate(), { id: this.companyId() }];
-    if (!body) return;
+    const [valid, params] = [this.form.validate(), { id: this.companyId() }];
+    if (!valid) return;
+    const body = { ...asEmailOrPhone(valid.identifier), role: valid.role };
     const options = { retry: () => this.send(), form: this.form, done: this.t().sent };
     if (!(await this.current.change((api) => api.call(companiesApi.invite, { params, body }), options))) return;
     this.open.set(false);

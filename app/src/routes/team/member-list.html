@@ -10,7 +10,7 @@
             <span class="chip danger">{{ t().suspended }}</span>
           }
         </p>
-        <p class="muted small user-text">{{ member.email }} · {{ t().listingCount(member.listingCount) }}</p>
+        <p class="muted small user-text">{{ contactOf(member) }} · {{ t().listingCount(member.listingCount) }}</p>
       </div>
       @if (team().myRole === 'admin') {
         <button
@@ -29,7 +29,7 @@
     <li class="list-row">
       <div class="grow">
         <p class="cluster">
-          <span class="user-text">{{ invitation.email }}</span>
+          <span class="user-text">{{ formatPhone(invitation.identifier) }}</span>
           <span class="chip">{{ roles()[invitation.role] }}</span>
         </p>
         @if (invitation.isExpired) {
@@ -41,7 +41,7 @@
       <button
         type="button"
         class="icon-btn"
-        [attr.aria-label]="t().manage + ': ' + invitation.email"
+        [attr.aria-label]="t().manage + ': ' + formatPhone(invitation.identifier)"
         [disabled]="current.disabled()"
         (click)="manageInvitation(invitation)"
       >

@@ -2,6 +2,7 @@ import { Component, inject, input } from '@angular/core';
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { ellipsisVertical } from 'ionicons/icons';
+import { asEmailOrPhone } from '#shared/accounts/way-in';
 import { companiesApi } from '#shared/companies/companies-api';
 import type { Invitation, Member, Team } from '#shared/companies/company';
 import { screens } from '#shared/site/screens';
@@ -12,6 +13,7 @@ import { Session } from '../../services/session/session';
 import { roleNames } from '../../shared/companies/company-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { DatePipe } from '../../shared/language/pipes';
+import { contactOf, formatPhone } from '../../utils/format-phone';
 import { CurrentTeam } from './current-team';
 import { teamTexts } from './team-texts';
 
@@ -40,6 +42,8 @@ export class MemberList {
 
   protected readonly current = inject(CurrentTeam);
   protected readonly myId = inject(Session).userId;
+  protected readonly contactOf = contactOf;
+  protected readonly formatPhone = formatPhone;
   protected readonly t = injectTexts(teamTexts);
   protected readonly roles = injectTexts(roleNames);
   protected readonly icon = ellipsisVertical;
@@ -65,12 +69,12 @@ export class MemberList {
     }
   }
 
-  protected async manageInvitation({ id, companyId, companyName, email, role }: Invitation): Promise<void> {
+  protected async manageInvitation({ id, companyId, companyName, identifier, role }: Invitation): Promise<void> {
     const { sendAgain, shareLink, withdraw, sent, withdrawn } = this.t();
-    const choice = await this.choices.choose(email, { sendAgain, shareLink, withdraw });
+    const choice = await this.choices.choose(formatPhone(identifier), { sendAgain, shareLink, withdraw });
     if (choice === 'shareLink') await this.sharing.shareLink({ title: companyName, path: screens.invitation(id) });
     if (choice === 'sendAgain') {
-      const request = { params: { id: companyId }, body: { email, role } };
+      const request = { params: { id: companyId }, body: { ...asEmailOrPhone(identifier), role } };
       await this.current.change((api) => api.call(companiesApi.invite, request), { done: sent });
     }
     if (choice === 'withdraw') {

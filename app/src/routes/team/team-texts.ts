@@ -14,8 +14,8 @@ export const teamTexts = {
   ...companyTexts,
   introTitle: { en: 'Work as a team', ru: 'Работайте командой' },
   introText: {
-    en: 'Each broker signs in with their own address. Listings and deals belong to the company, and stay with it when somebody leaves.',
-    ru: 'Каждый брокер входит со своей почты. Объявления и сделки принадлежат компании и остаются у неё, когда сотрудник уходит.',
+    en: 'Each broker signs in with their own e-mail or phone. Listings and deals belong to the company, and stay with it when somebody leaves.',
+    ru: 'Каждый брокер входит со своей почтой или телефоном. Объявления и сделки принадлежат компании и остаются у неё, когда сотрудник уходит.',
   },
   introHint: {
     en: 'Is your company here already? Ask its admin to invite you.',
@@ -84,10 +84,10 @@ export const teamTexts = {
   closed: { en: 'Company closed', ru: 'Компания закрыта' },
 
   invite: { en: 'Invite a colleague', ru: 'Пригласить коллегу' },
-  email: { en: 'E-mail', ru: 'Эл. почта' },
+  email: { en: 'E-mail or phone', ru: 'Почта или телефон' },
   emailHint: {
-    en: `Only this address can accept, within ${INVITATION_DAYS} days`,
-    ru: `Принять приглашение можно только с этого адреса и в течение ${INVITATION_DAYS} дней`,
+    en: `Only its holder can accept, within ${INVITATION_DAYS} days. We send no SMS: tell them to sign in with the number`,
+    ru: `Приглашение личное и действует ${INVITATION_DAYS} дней. СМС мы не отправляем: попросите коллегу войти по этому номеру`,
   },
   role: { en: 'Role', ru: 'Роль' },
   send: { en: 'Send invitation', ru: 'Отправить приглашение' },
@@ -105,8 +105,8 @@ export const teamTexts = {
     ru: (person: string) => `${person} приглашает вас в команду`,
   },
   whatIsShared: {
-    en: 'Colleagues will see your name and e-mail. Your own listings, deals and favourites stay yours.',
-    ru: 'Коллеги увидят ваше имя и почту. Личные объявления, сделки и избранное останутся вашими.',
+    en: 'Colleagues will see your name and e-mail, or your phone if you have none. Your own listings, deals and favourites stay yours.',
+    ru: 'Коллеги увидят ваше имя и почту, а если её нет — телефон. Личные объявления, сделки и избранное останутся вашими.',
   },
   accept: { en: 'Join', ru: 'Вступить' },
   decline: { en: 'Decline', ru: 'Отклонить' },
@@ -119,8 +119,8 @@ export const teamTexts = {
   },
   notForYou: { en: 'No such invitation for you', ru: 'Приглашение не найдено' },
   signedInAs: {
-    en: (email: string) => `You are signed in as ${email}.`,
-    ru: (email: string) => `Сейчас вы вошли как ${email}.`,
+    en: (waysIn: string) => `You are signed in as ${waysIn}.`,
+    ru: (waysIn: string) => `Сейчас вы вошли как ${waysIn}.`,
   },
   toAccount: { en: 'My account', ru: 'В кабинет' },
 

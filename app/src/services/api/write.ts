@@ -1,6 +1,8 @@
-import { computed, DestroyRef, inject, signal, type Signal } from '@angular/core';
+import { computed, DestroyRef, inject, Injector, signal, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { Router } from '@angular/router';
 import { fromEvent, lastValueFrom, merge, type Observable } from 'rxjs';
+import { screens } from '#shared/site/screens';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectTexts } from '../../shared/language/current-language';
 import { Connectivity } from '../device/connectivity';
@@ -38,6 +40,7 @@ export interface Write {
 export function injectWrite(): Write {
   const session = inject(Session);
   const toasts = inject(Toasts);
+  const injector = inject(Injector);
   const life = inject(DestroyRef);
   const { online } = inject(Connectivity);
   const t = injectTexts(commonTexts);
@@ -56,6 +59,14 @@ export function injectWrite(): Write {
 
   function explainRefusal(failure: ApiFailure, { form, onRefusal }: WriteOptions): void {
     if (onRefusal?.(failure)) return;
+    if (failure.code === 'phone_not_proved') {
+      toasts.offer(
+        failure.message,
+        { label: t().open, run: () => injector.get(Router).navigateByUrl(screens.privacy) },
+        run,
+      );
+      return;
+    }
     if (failure.fields) form?.showProblems(failure.fields);
     // The message ends with the fields' API names, which say nothing to a user who sees each problem in its place.
     const causes = Object.values(failure.fields ?? {}).join('; ');
@@ -84,7 +95,9 @@ export function injectWrite(): Write {
       busy.set(false);
     }
 
-    if (failure.status === 401 && !options.guest) return run(request, options);
+    const isConsentDue = failure.code === 'consent_due';
+    if (isConsentDue) session.noteConsentDue();
+    if ((failure.status === 401 || isConsentDue) && !options.guest) return run(request, options);
     if (failure.isRefusal) explainRefusal(failure, options);
     else if (departures > departuresBefore) toasts.show(failure.message);
     else toasts.offer(failure.message, { label: t().retry, run: options.retry }, run);

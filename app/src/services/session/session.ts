@@ -16,17 +16,21 @@ export class Session {
   private readonly trip = inject(SignInTrip);
   private readonly stored = signal<Stored | undefined>(undefined);
 
-  readonly token = computed(() => this.stored()?.token ?? null);
-  readonly user = computed(() => {
+  private readonly holder = computed(() => {
     const stored = this.stored();
     return stored?.token ? stored.user : null;
   });
+
+  readonly token = computed(() => this.stored()?.token ?? null);
+  /** Until a curator has done this, the token opens nothing and the app treats them as a guest. */
+  readonly secondFactorDue = computed(() => this.holder()?.secondFactorDue ?? null);
+  readonly user = computed(() => (this.secondFactorDue() ? null : this.holder()));
   readonly userId = computed(() => this.user()?.id ?? null);
   readonly isCurator = computed(() => this.user()?.role === 'curator');
   /** A user whom an older version stored has none. */
   readonly memberships = computed(() => this.user()?.memberships ?? []);
-  /** Signed in, with Profile setup done. */
-  readonly isReady = computed(() => !!this.user()?.consentAt);
+  /** Signed in, with Profile setup done and the present consent given. */
+  readonly isReady = computed(() => !!this.user()?.consentAt && !this.user()?.isConsentDue);
 
   worksAt(companyId: string | null | undefined): boolean {
     return this.memberships().some((each) => each.companyId === companyId);
@@ -47,7 +51,12 @@ export class Session {
 
   setUser(user: User): void {
     const token = this.token();
-    if (token && user.id === this.userId()) void this.keep({ token, user });
+    if (token && user.id === this.holder()?.id) void this.keep({ token, user });
+  }
+
+  noteConsentDue(): void {
+    const user = this.user();
+    if (user) this.setUser({ ...user, isConsentDue: true });
   }
 
   /** Takes the token that was refused, since a late 401 must not end a newer sign-in. */

@@ -7,6 +7,7 @@ export const commonTexts = {
   delete: { en: 'Delete', ru: 'Удалить' },
   edit: { en: 'Edit', ru: 'Изменить' },
   loading: { en: 'Loading', ru: 'Загрузка' },
+  open: { en: 'Open', ru: 'Открыть' },
   undo: { en: 'Undo', ru: 'Вернуть' },
   signInToContinue: { en: 'Sign in to continue', ru: 'Войдите, чтобы продолжить' },
   retry: { en: 'Retry', ru: 'Повторить' },

@@ -34,8 +34,8 @@ export const shortlistTexts = {
   join: { en: 'Join', ru: 'Присоединиться' },
   decline: { en: 'Decline', ru: 'Отказаться' },
   missingInvitation: {
-    en: (email: string) => `Expecting an invitation? It must be sent to ${email}.`,
-    ru: (email: string) => `Ждёте приглашения? Его нужно отправить на ${email}.`,
+    en: (waysIn: string) => `Expecting an invitation? It must be sent to ${waysIn}.`,
+    ru: (waysIn: string) => `Ждёте приглашения? Его нужно отправить на ${waysIn}.`,
   },
 
   empty: { en: 'Nothing here yet', ru: 'Здесь пока пусто' },
@@ -99,10 +99,10 @@ export const shortlistTexts = {
   members: { en: 'Colleagues', ru: 'Коллеги' },
   author: { en: 'Author', ru: 'Автор' },
   invited: { en: 'Invited', ru: 'Ждём ответа' },
-  email: { en: 'A colleague’s e-mail', ru: 'Почта коллеги' },
+  email: { en: 'A colleague’s e-mail or phone', ru: 'Почта или телефон коллеги' },
   inviteHint: {
-    en: `They can add listings, write notes and vote. An invitation lasts ${SHORTLIST_LIMITS.invitationDays} days.`,
-    ru: `Коллега сможет добавлять объявления, писать заметки и голосовать. Приглашение действует ${SHORTLIST_LIMITS.invitationDays} дней.`,
+    en: `They can add listings, write notes and vote. An invitation lasts ${SHORTLIST_LIMITS.invitationDays} days. We send no SMS: tell them to sign in with the number.`,
+    ru: `Коллега сможет добавлять объявления, писать заметки и голосовать. Приглашение действует ${SHORTLIST_LIMITS.invitationDays} дней. СМС мы не отправляем: попросите коллегу войти по этому номеру.`,
   },
   invite: { en: 'Invite', ru: 'Пригласить' },
   askRemoveMember: {

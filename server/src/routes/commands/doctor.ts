@@ -31,6 +31,7 @@ const CHECKUPS: Record<string, Checkup> = {
   files: checkups.checkFiles,
   disk: checkups.checkDisk,
   mail: checkups.checkMail,
+  sms: checkups.checkSms,
   app: checkups.checkApp,
 };
 

@@ -1,6 +1,6 @@
 import { Presets, SingleBar } from 'cli-progress';
 import { dryRun, type ImportResult } from '../../services/imports/dry-run.ts';
-import { importAtOnce, importerByEmail, type ImportProgress } from '../../services/imports/import-at-once.ts';
+import { importAtOnce, importerOf, type ImportProgress } from '../../services/imports/import-at-once.ts';
 import { holdingsOf, requireOwnChoices } from '../../services/imports/preview.ts';
 import { wholeImport, type ImportInput } from './import-input.ts';
 import { runTask } from './tasks/run-task.ts';
@@ -9,7 +9,7 @@ import { task } from './tasks/task.ts';
 export const importTask = task(
   'import',
   async (services, input: ImportInput, report: (progress: ImportProgress) => void): Promise<ImportResult> => {
-    const actor = await importerByEmail(services, input.owner?.trim().toLowerCase() ?? '');
+    const actor = await importerOf(services, input.owner ?? '');
     const whole = await wholeImport(input);
     await requireOwnChoices(services.db, actor, whole.options);
     if (input.dryRun) return dryRun(services.settings, whole, await holdingsOf(services.db, actor));

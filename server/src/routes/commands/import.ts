@@ -7,6 +7,7 @@ import { DEAL_KINDS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { RENT_UNITS } from '#shared/listings/prices';
 import { dryRun, type ImportResult } from '../../services/imports/dry-run.ts';
 import { commandSettings, requireDatabase } from './command-settings.ts';
+import { parseIdentifier } from './identifier.ts';
 import { wholeImport, type ImportInput } from './import-input.ts';
 import { jsonReport, textReport } from './import-report.ts';
 
@@ -19,14 +20,14 @@ async function run(input: ImportInput): Promise<ImportResult> {
     requireDatabase(commandSettings());
     return (await import('./import-task.ts')).importForOwner(input);
   }
-  if (!input.dryRun) throw new Error('import needs --owner EMAIL, or --dry-run');
+  if (!input.dryRun) throw new Error('import needs --owner with an e-mail or phone, or --dry-run');
   return dryRun(commandSettings(), await wholeImport(input), { listings: [], sources: [] });
 }
 
 export const importCommand = new Command('import')
   .description('import listings from CSV, XLSX, or a Yandex, Cian or Avito feed')
   .argument('<file>', 'the table or the feed')
-  .option('--owner <email>', 'whose listings they are')
+  .option('--owner <who>', 'whose listings they are: the e-mail or phone that signs in', parseIdentifier)
   .addOption(new Option('--type <type>', 'for rows that name none').choices(PROPERTY_TYPES))
   .addOption(new Option('--deal-kind <kind>', 'for rows that name none').choices(DEAL_KINDS))
   .addOption(new Option('--rent-unit <unit>', 'for rents whose unit the file leaves out').choices(RENT_UNITS))

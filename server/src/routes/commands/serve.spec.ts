@@ -19,6 +19,8 @@ it('holds its folder alone, takes commands while it runs, keeps its log and metr
   expect(statSync(join(settings.DATA_DIR, 'control')).mode & 0o777).toBe(0o700);
   expect(await runKvadrat(['curator', 'grant', ' Anna@example.com'], settings)).toMatchObject({ exitCode: 0 });
   expect(await anna.call(accountsApi.me)).toMatchObject({ role: 'curator' });
+  const reset = await runKvadrat(['curator', 'reset-second-factor', '8 (916) 123-45-67'], settings);
+  expect(reset).toMatchObject({ exitCode: 1, stderr: 'kvadrat: +79161234567 has no authenticator\n' });
   const stranger = await runKvadrat(['curator', 'revoke', 'nobody@example.com'], settings);
   expect(stranger).toMatchObject({ exitCode: 1, stderr: 'kvadrat: nobody@example.com is not a curator\n' });
 

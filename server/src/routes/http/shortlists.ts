@@ -36,7 +36,7 @@ export function shortlistsRoutes(app: FastifyInstance, { db, clock, settings }: 
       vote: ({ actor, params, body, transact }) => transact((work) => castVote(work, actor, params, body.vote)),
       addNote: ({ actor, params, body, transact }) => transact((work) => addNote(work, actor, params, body)),
       deleteNote: ({ actor, params, transact }) => transact((work) => deleteNote(work, actor, params, params.noteId)),
-      invite: ({ actor, params, body, transact }) => transact((work) => invite(work, actor, params.id, body.email)),
+      invite: ({ actor, params, body, transact }) => transact((work) => invite(work, actor, params.id, body)),
       join: ({ actor, params, transact }) => transact((work) => joinShortlist(work, actor, params.id)),
       dropInvitation: ({ actor, params, transact }) =>
         transact((work) => dropInvitation(work, actor, params.id, params.invitationId)),

@@ -3,6 +3,7 @@ import { siteApi } from '#shared/site/site-api';
 import { streetMapOf } from '../../services/city/tiles/street-tiles.ts';
 import type { Services } from '../../services/services.ts';
 import { checkHealth } from '../../services/site/health.ts';
+import { hasPhoneSignIn } from '../../shared/settings.ts';
 import { serve } from './serving/serve.ts';
 
 export function siteRoutes(app: FastifyInstance, { db, settings }: Services): void {
@@ -19,6 +20,10 @@ export function siteRoutes(app: FastifyInstance, { db, settings }: Services): vo
       curatorOffice: settings.CURATOR_OFFICE ?? null,
       policyUrl: settings.POLICY_URL ?? null,
       termsUrl: settings.TERMS_URL ?? null,
+      consentUrl: settings.CONSENT_URL ?? null,
+      consentVersion: settings.CONSENT_VERSION,
+      hasPhoneSignIn: hasPhoneSignIn(settings),
+      needsProvedPhone: settings.REQUIRE_PROVED_PHONE,
       contactEmail: settings.CONTACT_EMAIL ?? null,
     }),
   });

@@ -38,5 +38,5 @@ export function shortlistsOf(userId: string): RawBuilder<string> {
 
 /** For a query on `shortlist_invitations`. */
 export function isInvitee(actor: Actor): RawBuilder<boolean> {
-  return isAddressOf(actor, 'shortlistInvitations.email');
+  return isAddressOf(actor, 'shortlistInvitations.identifier');
 }

@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 import { DAY, shifted } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
-import { scheduled, type Worker } from '../../shared/jobs.ts';
+import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
+import type { WithMailer } from '../mail/mailer.ts';
+import type { WithTexter } from '../sms/texter.ts';
 import { isAlive } from './sign-ins.ts';
+import { sendWarning, warningJob } from './warnings.ts';
 
 const IDEMPOTENCY_KEY_LIFE = 7 * DAY;
 
@@ -21,6 +24,9 @@ async function forgetExpired(core: Core): Promise<void> {
     .execute();
 }
 
-export function accountsJobs(core: Core): Worker[] {
-  return [scheduled('forget-expired', '17 * * * *', () => forgetExpired(core))];
+export function accountsJobs(needs: Core & WithMailer & WithTexter): Worker[] {
+  return [
+    scheduled('forget-expired', '17 * * * *', () => forgetExpired(needs)),
+    worker(warningJob, ({ id }) => sendWarning(needs, id)),
+  ];
 }

@@ -1,9 +1,11 @@
-import { randomInt } from 'node:crypto';
+import { createHmac, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '#shared/accounts/accounts-api';
+import { Refusal } from '#shared/http/refusal';
 import { MINUTE, shifted } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
-import type { Work } from '../../shared/work.ts';
+import { inTransaction, type Work } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
+import type { WithCodeKey } from './code-key.ts';
 
 /** Whose code it is. A long one belongs to no device, and has a period's name in place of one. */
 interface Holder {
@@ -20,7 +22,7 @@ interface NewCode extends IssuedCode {
   row: { codeHash: string; wrongTries: number; expiresAt: string };
 }
 
-type Needs = Pick<Core, 'db' | 'clock'>;
+type Needs = Pick<Core, 'db' | 'clock'> & WithCodeKey;
 
 export const CODE_LIFE = 10 * MINUTE;
 const WRONG_TRIES = 5;
@@ -28,11 +30,16 @@ const WRONG_TRIES = 5;
 /** Whoever asks during a period, its code has at least this long to live. */
 export const LONG_CODE_PERIOD = CODE_LIFE / 2;
 
-const hashOf = (identifier: string, code: string): string => sha256(`${identifier} ${code}`);
+async function hashOf({ codeKey }: WithCodeKey, identifier: string, code: string): Promise<string> {
+  return createHmac('sha256', await codeKey())
+    .update(`${identifier} ${code}`)
+    .digest('hex');
+}
 
-function newCode({ db, clock }: Needs, identifier: string, length: number): NewCode {
+async function newCode(needs: Needs, identifier: string, length: number): Promise<NewCode> {
+  const { db, clock } = needs;
   const code = Array.from({ length }, () => randomInt(10)).join('');
-  const codeHash = hashOf(identifier, code);
+  const codeHash = await hashOf(needs, identifier, code);
   const withdraw = (): Promise<unknown> =>
     db
       .deleteFrom('signInCodes')
@@ -43,7 +50,7 @@ function newCode({ db, clock }: Needs, identifier: string, length: number): NewC
 
 /** It works only on the device that asked for it, so a stranger's guesses and requests cannot spoil it. */
 export async function issueShortCode(needs: Needs, holder: Holder): Promise<IssuedCode> {
-  const { row, ...issued } = newCode(needs, holder.identifier, CODE_DIGITS.short);
+  const { row, ...issued } = await newCode(needs, holder.identifier, CODE_DIGITS.short);
   await needs.db
     .insertInto('signInCodes')
     .values({ ...holder, ...row })
@@ -57,7 +64,7 @@ export async function issueShortCode(needs: Needs, holder: Holder): Promise<Issu
  * period, and there is no new code until that one is used.
  */
 export async function issueLongCode(needs: Needs, identifier: string): Promise<IssuedCode | undefined> {
-  const { row, ...issued } = newCode(needs, identifier, CODE_DIGITS.long);
+  const { row, ...issued } = await newCode(needs, identifier, CODE_DIGITS.long);
   const period = Math.floor(needs.clock.now().getTime() / LONG_CODE_PERIOD);
   const isFirst = await needs.db
     .insertInto('signInCodes')
@@ -69,7 +76,7 @@ export async function issueLongCode(needs: Needs, identifier: string): Promise<I
 }
 
 /** Uses a right code up, and counts a try at a short one. */
-export async function redeemCode({ tx, now }: Work, holder: Holder, code: string): Promise<boolean> {
+async function redeem({ tx, now }: Work, holder: Holder, code: string, hashes: string[]): Promise<boolean> {
   const { identifier } = holder;
   const isLong = code.length === CODE_DIGITS.long;
   if (!isLong) {
@@ -84,9 +91,26 @@ export async function redeemCode({ tx, now }: Work, holder: Holder, code: string
   }
   const used = await tx
     .deleteFrom('signInCodes')
-    .where((row) => row.and({ ...(isLong ? { identifier } : holder), codeHash: hashOf(identifier, code) }))
+    .where((row) => row.and(isLong ? { identifier } : holder))
+    .where('codeHash', 'in', hashes)
     .where('expiresAt', '>', now.toISOString())
     .returning('identifier')
     .executeTakeFirst();
   return used !== undefined;
+}
+
+/** Runs `use` in the transaction that uses the code up, or refuses a wrong one. */
+export async function withCode<Result>(
+  needs: Core & WithCodeKey,
+  { code, ...holder }: Holder & { code: string },
+  use: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  // Release 0.1.0 hashed without a key, and its codes may still be on their way during an upgrade.
+  const hashes = [await hashOf(needs, holder.identifier, code), sha256(`${holder.identifier} ${code}`)];
+  // A wrong try must commit, so the refusal comes after the transaction.
+  const done = await inTransaction(needs, async (work) =>
+    (await redeem(work, holder, code, hashes)) ? { result: await use(work) } : undefined,
+  );
+  if (!done) throw new Refusal('wrong_code');
+  return done.result;
 }

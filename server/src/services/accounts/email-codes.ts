@@ -2,10 +2,18 @@ import { CODE_DIGITS } from '#shared/accounts/accounts-api';
 import { inFours } from '#shared/accounts/in-fours';
 import { Refusal } from '#shared/http/refusal';
 import { translate, type Language } from '#shared/language/language';
+import { DAY, HOUR } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
+import { spend, trySpend } from '../limits/rate-limit.ts';
 import { letter } from '../mail/letter.ts';
 import type { Mail, WithMailer } from '../mail/mailer.ts';
-import type { CodeCarrier } from './sign-in-codes.ts';
+import type { CodeCarrier } from './code-carrier.ts';
+import { deviceHashOf, type Visitor } from './devices.ts';
+
+/** A mobile carrier puts thousands of people behind one address. */
+const CODES_PER_ADDRESS = { name: 'codes per address', max: 300, window: HOUR };
+/** With five tries a code, all strangers together get 100 guesses a day. Past it, codes are long. */
+const SHORT_CODES = { name: 'short codes', max: 20, window: DAY };
 
 const texts = {
   subject: { en: (code: string) => `${code} is your sign-in code`, ru: (code: string) => `${code} — код для входа` },
@@ -33,7 +41,15 @@ export function requireAllowedDomain({ ALLOWED_EMAIL_DOMAINS: domains }: Core['s
   }
 }
 
-export function byEmail({ settings, mailer }: Core & WithMailer, email: string): CodeCarrier {
-  requireAllowedDomain(settings, email);
-  return { identifier: email, send: (code, language) => mailer.send(mailOf(email, code, language)) };
+export function byEmail(needs: Core & WithMailer, visitor: Visitor, email: string): CodeCarrier {
+  requireAllowedDomain(needs.settings, email);
+  return {
+    // A known device has an allowance of its own, which strangers cannot use up.
+    async allow(isKnownDevice) {
+      if (!isKnownDevice) await spend(needs, CODES_PER_ADDRESS, visitor.address);
+      const subject = isKnownDevice ? `${email} ${deviceHashOf(visitor)}` : email;
+      return (await trySpend(needs, SHORT_CODES, subject)) ? 'short' : 'long';
+    },
+    send: (code) => needs.mailer.send(mailOf(email, code, visitor.language)),
+  };
 }

@@ -7,8 +7,8 @@ const KEPT_FOR = 365 * DAY;
 
 /** The curator's own words may name the person, so they go with the account. */
 const REASON = {
-  en: 'An earlier account with this e-mail was deleted while it was suspended',
-  ru: 'Прежний аккаунт с этой почтой был удалён во время блокировки',
+  en: 'An earlier account with this e-mail or phone was deleted while it was suspended',
+  ru: 'Прежний аккаунт с этой почтой или телефоном был удалён во время блокировки',
 };
 
 const DIGEST = sql`encode(sha256(convert_to(key || identifier, 'UTF8')), 'hex')`;
@@ -22,6 +22,12 @@ export async function keepSuspension({ tx, now }: Work, userId: string): Promise
     from (select gen_random_uuid()::text as key, identifier from identities where user_id = ${userId}) keyed`.execute(
     tx,
   );
+}
+
+export async function isKeptSuspended({ tx, now }: Work, identifier: string): Promise<boolean> {
+  const { rows } = await sql`select from kept_suspensions, (select ${identifier}::text as identifier) sought
+    where digest = ${DIGEST} and expires_at > ${now}`.execute(tx);
+  return rows.length > 0;
 }
 
 /** Moves a suspension kept for one of its identities to a new account. Each row has its own key, so this reads them all. */

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SignIn } from '#shared/accounts/accounts-api';
 import type { Page, PageQuery } from '#shared/http/page';
 import { found } from '#shared/http/refusal';
-import { DAY, HOUR, shifted } from '#shared/time/durations';
+import { DAY, HOUR, MINUTE, shifted } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import { outageOf } from '../../shared/outage.ts';
@@ -12,11 +12,17 @@ import type { Work } from '../../shared/work.ts';
 import { sha256 } from '../../utils/hash.ts';
 import { MEMBERSHIPS } from '../access/membership.ts';
 import { recheckStreams } from '../live/announce.ts';
-import { userRole } from './curators.ts';
+import { hasToPassSecondFactor, userRole } from './curators.ts';
+import { isConsentDue } from './profile.ts';
 
 export interface SignedIn extends Actor {
   signInId: string;
   hasProfile: boolean;
+  isConsentDue: boolean;
+  /** A curator who has given only the first factor. Until the second, their role is `user`. */
+  owesSecondFactor: boolean;
+  /** Begun, or confirmed with a code, in the last ten minutes. */
+  isFresh: boolean;
   suspendedReason: string | null;
 }
 
@@ -25,14 +31,21 @@ type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
 const IDLE_LIFE = 30 * DAY;
 const USER_LIFE = 180 * DAY;
 const CURATOR_LIFE = 12 * HOUR;
+/** Time to install an authenticator. An older token cannot enrol one, since it may have been stolen. */
+const UNFINISHED_LIFE = 30 * MINUTE;
+const FRESH_FOR = 10 * MINUTE;
 const LAST_SEEN_STEP = HOUR;
 const MAX_SIGN_INS = 50;
+
+const owesSecondFactor = (settings: Needs['settings']): RawBuilder<boolean> =>
+  sql`(not sign_ins.has_second_factor and ${hasToPassSecondFactor(settings)})`;
 
 /** For a query that joins `sign_ins` and `users`. */
 export function isAlive({ clock, settings }: Needs): RawBuilder<boolean> {
   const ago = (span: number): string => shifted(clock.now(), -span);
   return sql`(sign_ins.last_seen_at > ${ago(IDLE_LIFE)} and sign_ins.created_at >
-    case ${userRole(settings)} when 'curator' then ${ago(CURATOR_LIFE)}::timestamptz else ${ago(USER_LIFE)} end)`;
+    case ${userRole(settings)} when 'curator' then ${ago(CURATOR_LIFE)}::timestamptz else ${ago(USER_LIFE)} end
+    and (sign_ins.created_at > ${ago(UNFINISHED_LIFE)} or not ${owesSecondFactor(settings)}))`;
 }
 
 /** Past the limit, the sign-in that was used longest ago ends. */
@@ -53,18 +66,21 @@ export async function startSignIn({ tx, now }: Work, userId: string, userAgent: 
 }
 
 export async function authenticate(core: Needs, token: string): Promise<SignedIn | null> {
+  const { settings } = core;
+  const now = core.clock.now();
+  const isFresh = sql<boolean>`coalesce(confirmed_at, sign_ins.created_at) > ${shifted(now, -FRESH_FOR)}`;
   const row = await core.db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
     .select(['users.id', 'signIns.id as signInId', 'suspendedReason', 'consentAt', 'lastSeenAt'])
-    .select([userRole(core.settings).as('role'), MEMBERSHIPS.as('memberships')])
+    .select([userRole(settings).as('role'), MEMBERSHIPS.as('memberships'), isFresh.as('isFresh')])
+    .select([isConsentDue(settings).as('isConsentDue'), owesSecondFactor(settings).as('owesSecondFactor')])
     .where('tokenHash', '=', sha256(token))
     .where(isAlive(core))
     .executeTakeFirst();
   if (!row) return null;
 
   const { consentAt, lastSeenAt, ...signedIn } = row;
-  const now = core.clock.now();
   if (lastSeenAt < shifted(now, -LAST_SEEN_STEP)) {
     const seen = core.db.updateTable('signIns').set({ lastSeenAt: now }).where('id', '=', row.signInId);
     // Reading goes on while the disk is full.
@@ -72,7 +88,8 @@ export async function authenticate(core: Needs, token: string): Promise<SignedIn
       if (outageOf(error) !== 'storage_full') throw error;
     });
   }
-  return { ...signedIn, role: row.suspendedReason === null ? row.role : 'user', hasProfile: consentAt !== null };
+  const role = row.suspendedReason === null && !row.owesSecondFactor ? row.role : 'user';
+  return { ...signedIn, role, hasProfile: consentAt !== null };
 }
 
 export function listSignIns(core: Needs, actor: SignedIn, query: PageQuery): Promise<Page<SignIn>> {

@@ -70,12 +70,12 @@ export async function deleteAgain(work: Work, stores: FileStore[]): Promise<stri
 /** Takes the role from the restored curators who lost it after their grant, and gives their addresses. */
 export async function revokeAgain(work: Work, stores: FileStore[]): Promise<string[]> {
   const revoked: string[] = [];
-  for (const { email, grantedAt } of await work.tx.selectFrom('curatorGrants').selectAll().execute()) {
-    const revokedAt = await latestTombstone(stores, revocationKey(email));
+  for (const { identifier, grantedAt } of await work.tx.selectFrom('curatorGrants').selectAll().execute()) {
+    const revokedAt = await latestTombstone(stores, revocationKey(identifier));
     if (revokedAt === undefined || revokedAt < grantedAt) continue;
-    await deleteGrant(work, email);
-    await queueTombstone(work, revocationKey(email));
-    revoked.push(email);
+    await deleteGrant(work, identifier);
+    await queueTombstone(work, revocationKey(identifier));
+    revoked.push(identifier);
   }
   return revoked;
 }

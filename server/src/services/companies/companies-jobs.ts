@@ -28,7 +28,7 @@ async function mailInvitation({ db, clock, settings, mailer }: Core & WithMailer
     .where('companyInvitations.id', '=', id)
     .executeTakeFirst();
   if (!invitation || invitation.isExpired || invitation.isAccepted) return;
-  const { email: to, language, inviterName, companyName } = invitation;
+  const { identifier: to, language, inviterName, companyName } = invitation;
   const { subject, from } = translate(texts, language);
   const url = settings.PUBLIC_URL + screens.invitation(id);
   await sendInvitation(mailer, {

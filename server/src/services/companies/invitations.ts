@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { wayInOf } from '#shared/accounts/way-in';
 import type { NewInvitation } from '#shared/companies/companies-api';
 import { INVITATION_DAYS, MAX_TEAM, type Invitation } from '#shared/companies/company';
 import { found, Refusal } from '#shared/http/refusal';
@@ -9,7 +10,8 @@ import type { Job } from '../../shared/jobs.ts';
 import type { Work } from '../../shared/work.ts';
 import { isAddressOf } from '../access/addressee.ts';
 import { membershipIn } from '../access/membership.ts';
-import { requireAllowedDomain } from '../accounts/email-codes.ts';
+import { holderOf } from '../accounts/profile.ts';
+import { requireUsable } from '../accounts/ways-in.ts';
 import { notify } from '../notifications/notify.ts';
 import { announceTeam, lockCompany, lockOwnCompany } from './company-rows.ts';
 import { addMember, adminIdsOf, selectMembers } from './members.ts';
@@ -29,13 +31,13 @@ export function selectInvitations(
     .selectFrom('companyInvitations')
     .innerJoin('companies', 'companies.id', 'companyId')
     .innerJoin('users', 'users.id', 'invitedBy')
-    .select(['companyInvitations.id', 'companyId', 'companyInvitations.email', 'role', 'expiresAt', 'isAccepted'])
+    .select(['companyInvitations.id', 'companyId', 'companyInvitations.identifier', 'role', 'expiresAt', 'isAccepted'])
     .select(['companies.name as companyName', 'users.name as inviterName'])
     .select(sql<boolean>`expires_at <= ${now}`.as('isExpired'))
     .orderBy('expiresAt', 'desc');
 }
 
-const isFor = (actor: Actor): RawBuilder<boolean> => isAddressOf(actor, 'companyInvitations.email');
+const isFor = (actor: Actor): RawBuilder<boolean> => isAddressOf(actor, 'companyInvitations.identifier');
 
 export function myInvitations(db: Database, actor: Actor, now: Date): Promise<Invitation[]> {
   return selectInvitations(db, now)
@@ -52,31 +54,32 @@ export async function readInvitation(db: Database, actor: Actor, id: string, now
   return invitation;
 }
 
-async function requireRoomFor({ tx }: Work, companyId: string, email: string): Promise<void> {
+async function requireRoomFor({ tx }: Work, companyId: string, identifier: string): Promise<void> {
   const { rows } = await sql<{ size: number }>`select
     (select count(*) from company_members where company_id = ${companyId}) +
-    (select count(*) from company_invitations where company_id = ${companyId} and not is_accepted and email <> ${email})
+    (select count(*) from company_invitations where company_id = ${companyId} and not is_accepted and identifier <> ${identifier})
     as size`.execute(tx);
   if (found(rows[0]).size >= MAX_TEAM) throw new Refusal('team_full');
 }
 
-/** The reply is the same whether or not the address has an account. */
+/** The reply is the same whether or not the invitee has an account. No SMS goes out, since the operator would pay for it. */
 export async function invite(
   work: Work,
   actor: Actor,
   companyId: string,
-  { email, role }: NewInvitation,
+  { role, ...invitee }: NewInvitation,
 ): Promise<Invitation> {
   const { tx, now } = work;
   const { name } = await lockOwnCompany(work, actor, companyId, 'admin');
-  requireAllowedDomain(work.settings, email);
-  const known = await tx.selectFrom('identities').select('userId').where('identifier', '=', email).executeTakeFirst();
-  const member = known && selectMembers(tx, companyId).select('userId').where('userId', '=', known.userId);
+  const { method, identifier } = wayInOf(invitee);
+  requireUsable(work.settings, identifier);
+  const known = await holderOf(tx, identifier);
+  const member = known ? selectMembers(tx, companyId).select('userId').where('userId', '=', known) : undefined;
   if (await member?.executeTakeFirst()) throw new Refusal('already_member');
-  await requireRoomFor(work, companyId, email);
+  await requireRoomFor(work, companyId, identifier);
 
   const earlier = selectInvitations(tx, now).where((row) =>
-    row.and({ companyId, 'companyInvitations.email': email, role, isAccepted: false }),
+    row.and({ companyId, 'companyInvitations.identifier': identifier, role, isAccepted: false }),
   );
   const repeated = await earlier.where('expiresAt', '>', shifted(now, LIFE - REPEAT_WITHIN)).executeTakeFirst();
   if (repeated) return repeated;
@@ -84,12 +87,12 @@ export async function invite(
   const terms = { role, invitedBy: actor.id, isAccepted: false, expiresAt: shifted(now, LIFE) };
   const { id } = await tx
     .insertInto('companyInvitations')
-    .values({ companyId, email, ...terms })
-    .onConflict((conflict) => conflict.columns(['email', 'companyId']).doUpdateSet(terms))
+    .values({ companyId, identifier, ...terms })
+    .onConflict((conflict) => conflict.columns(['identifier', 'companyId']).doUpdateSet(terms))
     .returning('id')
     .executeTakeFirstOrThrow();
-  if (known) await notify(work, { kind: 'company_invitation', to: [known.userId], by: actor.id, note: name });
-  else await work.jobs.send(tx, invitationMailJob, { id });
+  if (known) await notify(work, { kind: 'company_invitation', to: [known], by: actor.id, note: name });
+  else if (method === 'email') await work.jobs.send(tx, invitationMailJob, { id });
   await announceTeam(work, companyId);
   return selectInvitations(tx, now).where('companyInvitations.id', '=', id).executeTakeFirstOrThrow();
 }

@@ -56,7 +56,7 @@ export async function depart(work: Work, companyId: string, userId: string, heir
 
   await dropInvitationsBy(work, userId, companyId);
   await sql`delete from company_invitations where company_id = ${companyId}
-    and email in (select identifier from identities where user_id = ${userId})`.execute(tx);
+    and identifier in (select identifier from identities where user_id = ${userId})`.execute(tx);
   // Notifications quote the company's messages and remarks, and some have not been mailed yet.
   await sql`delete from notifications where user_id = ${userId} and created_at >= ${member.joinedAt}
     and listing_id in (select id from listings where company_id = ${companyId})`.execute(tx);

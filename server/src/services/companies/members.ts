@@ -37,7 +37,7 @@ export async function listMembers(db: Database, companyId: string): Promise<Memb
       'userId',
       'name',
       'email',
-      'phone',
+      sql<string>`case when email is null then phone else '' end`.as('phone'),
       'role',
       'joinedAt',
       sql<boolean>`suspended_reason is not null`.as('isSuspended'),

@@ -76,7 +76,7 @@ it('always keeps an admin, and voids the invitations of one who has gone', async
   const winner = replies[0].status === 204 ? admin : broker;
   expect(await readTeam(winner, company)).toMatchObject({
     members: [{ userId: winner.id, role: 'admin' }, { userId: colleague.id }],
-    invitations: [{ email: `friend.of.${winner.email}` }],
+    invitations: [{ identifier: `friend.of.${winner.email}` }],
   });
 
   await winner.call(api.privacy.deleteMe);

@@ -42,7 +42,7 @@ function curatorViews(curator: Actor, now: Date): Record<CuratorView, RawBuilder
 }
 
 const SEARCHED_TEXT = sql`concat_ws(' ', deals.id, listing ->> 'title', listing ->> 'address', listing ->> 'cadastralNumber',
-  (select string_agg(concat_ws(' ', name, email), ' ') from users
+  (select string_agg(concat_ws(' ', name, coalesce(email, phone)), ' ') from users
     where users.id in (seeker_id, owner_id, curator_id) and deleted_at is null))`;
 
 export async function listCuratedDeals(

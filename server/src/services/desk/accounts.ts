@@ -9,6 +9,7 @@ import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import type { Settings } from '../../shared/settings.ts';
 import { inNameOf } from '../access/ownership.ts';
 import { userRole } from '../accounts/curators.ts';
+import { readPhone } from '../accounts/profile.ts';
 
 const MOST_MEASURES = 20;
 
@@ -39,17 +40,22 @@ export async function readAccount(db: Database, settings: Settings, id: string):
   return { ...summary, measures };
 }
 
-/** Only a whole address finds an account, so the desk cannot be used to browse people. */
+/** Only a whole address or number finds an account, so the desk cannot be used to browse people. */
 export function listAccounts(
   { db, settings }: Pick<Core, 'db' | 'settings'>,
-  { email, ...query }: AccountsQuery,
+  { email, phone, ...query }: AccountsQuery,
 ): Promise<Page<AccountSummary>> {
+  const sought = email || (phone && readPhone(phone));
+  const isListed = sought
+    ? sql<boolean>`id in (select user_id from identities where identifier = ${sought}
+        union all select id from users where phone = ${sought})`
+    : sql<boolean>`suspended_reason is not null`;
   return readPage(
     query,
     TimeCursor,
     (after, limit) =>
       summaries(db, settings)
-        .where((row) => (email ? row('email', '=', email) : row('suspendedReason', 'is not', null)))
+        .where(isListed)
         .where('deletedAt', 'is', null)
         .$call(newestFirst('createdAt', 'id', after))
         .limit(limit)

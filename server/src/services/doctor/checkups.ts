@@ -3,16 +3,18 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { APP_FOLDER } from '../../shared/app-build.ts';
 import { DISK_RESERVE } from '../../shared/data-folder.ts';
-import { requireSafeToServe, type Settings } from '../../shared/settings.ts';
+import { hasPhoneSignIn, needsSecondFactor, requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
 import { loadTemplates } from '../contracts/load-templates.ts';
 import { trySender } from '../mail/try-sender.ts';
 import { checkServiceAreaFile } from '../places/service-area.ts';
+import { readBalance } from '../sms/sms-ru.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
 import { warningsIf, type Finding } from './finding.ts';
 
 const LOW_DISK = 1024 * MEGABYTE;
+const LOW_BALANCE = 500;
 
 export async function checkSettings(settings: Settings): Promise<Finding> {
   requireSafeToServe(settings);
@@ -25,6 +27,8 @@ export async function checkSettings(settings: Settings): Promise<Finding> {
     'PUBLIC_URL is not https, so tokens travel in the clear': isPublic && protocol !== 'https:',
     'POLICY_URL, TERMS_URL or CONTACT_EMAIL is not set':
       isPublic && !(settings.POLICY_URL && settings.TERMS_URL && settings.CONTACT_EMAIL),
+    'CONSENT_URL is not set, so people consent to no document': isPublic && !settings.CONSENT_URL,
+    'curators sign in without a second factor': isPublic && !needsSecondFactor(settings),
   });
   return { seen: `the address is ${settings.PUBLIC_URL}`, warnings };
 }
@@ -52,6 +56,18 @@ export async function checkMail({ SMTP_URL, MAIL_FROM = '' }: Settings): Promise
   if (!SMTP_URL) return { seen: 'no SMTP_URL, so sign-in codes go to the terminal' };
   await trySender(SMTP_URL, MAIL_FROM);
   return { seen: `${new URL(SMTP_URL).host} accepts mail from ${MAIL_FROM}; nothing was sent` };
+}
+
+export async function checkSms(settings: Settings): Promise<Finding> {
+  if (!settings.SMSRU_API_ID) {
+    return {
+      seen: `no SMSRU_API_ID, so ${hasPhoneSignIn(settings) ? 'codes go to the terminal' : 'nobody signs in by phone'}`,
+    };
+  }
+  const balance = await readBalance(settings);
+  const seen = `the balance at ${new URL(settings.SMSRU_API_URL).host} is ${balance.toFixed(2)} ₽`;
+  if (balance <= 0) throw new Error(seen);
+  return { seen: `${seen}; nothing was sent`, warnings: warningsIf({ 'it will run out soon': balance < LOW_BALANCE }) };
 }
 
 export function checkApp(): Finding {

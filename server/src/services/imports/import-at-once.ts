@@ -4,7 +4,7 @@ import type { Text } from '#shared/language/language';
 import { SECOND } from '#shared/time/durations';
 import type { Actor } from '../../shared/actor.ts';
 import { inTransaction } from '../../shared/work.ts';
-import { readUser } from '../accounts/profile.ts';
+import { holderOf, readUser } from '../accounts/profile.ts';
 import type { ImportResult, WholeImport } from './dry-run.ts';
 import { findImport, listImportRows, ownImport, presentImport } from './import-records.ts';
 import { previewUpload, type ImportNeeds } from './preview.ts';
@@ -18,12 +18,12 @@ const STOPPED: Text = {
   ru: 'Импорт остановлен. Запустите его снова',
 };
 
-export async function importerByEmail({ db, settings }: ImportNeeds, email: string): Promise<Actor> {
-  const row = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  const user = row && (await readUser(db, settings, row.id));
+export async function importerOf({ db, settings }: ImportNeeds, identifier: string): Promise<Actor> {
+  const id = await holderOf(db, identifier);
+  const user = id ? await readUser(db, settings, id) : undefined;
   if (!user?.consentAt)
-    throw new Error(`${email} has no account yet. The owner must sign in and fill in the profile first`);
-  if (user.suspendedReason !== null) throw new Error(`the account of ${email} is suspended`);
+    throw new Error(`${identifier} has no account yet. The owner must sign in and fill in the profile first`);
+  if (user.suspendedReason !== null) throw new Error(`the account of ${identifier} is suspended`);
   return user;
 }
 

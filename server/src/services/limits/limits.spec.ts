@@ -82,7 +82,7 @@ it('limits an account from any address, until the hour is over', async () => {
   expect(await statusesOf(6, download)).toEqual({ 200: 5, 429: 1 });
   expect((await download(9)).headers['retry-after']).toBe('3600');
   expect((await market.owner.attempt(api.privacy.export)).status).toBe(200);
-  market.clock.advance(HOUR);
+  await market.travel(HOUR);
   expect((await download(9)).status).toBe(200);
 });
 

@@ -10,6 +10,11 @@ import { lockVisibleListing, presentListing } from './listing-rows.ts';
 import { allowedStep, takeListingStep } from './listing-step.ts';
 import { submissionProblems } from './submission-check.ts';
 
+async function requireProvedPhone({ tx }: Work, actor: Actor): Promise<void> {
+  const proved = tx.selectFrom('identities').where((row) => row.and({ userId: actor.id, method: 'phone' }));
+  if (!(await proved.select('userId').executeTakeFirst())) throw new Refusal('phone_not_proved');
+}
+
 /** Puts a locked listing in the queue, and keeps its facts as the revision that a curator will decide on. */
 export async function sendToReview(
   work: Work,
@@ -18,6 +23,7 @@ export async function sendToReview(
   action: 'submit' | 'revise',
 ): Promise<ListingRow> {
   allowedStep(actor, listing, action);
+  if (work.settings.REQUIRE_PROVED_PHONE) await requireProvedPhone(work, actor);
   const facts = factsOf(listing);
   const fields = submissionProblems(work.settings, facts);
   if (Object.keys(fields).length > 0) throw new Refusal('invalid', { fields });

@@ -1,5 +1,5 @@
 import { found } from '#shared/http/refusal';
-import type { NotificationKind } from '#shared/notifications/notification-kinds';
+import { notificationKinds, type NotificationKind } from '#shared/notifications/notification-kinds';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
@@ -10,7 +10,8 @@ interface MailSettings {
 
 const channel = 'mail' as const;
 
-async function mute({ tx }: Work, userId: string, kinds: NotificationKind[]): Promise<void> {
+async function mute({ tx }: Work, userId: string, wished: NotificationKind[]): Promise<void> {
+  const kinds = wished.filter((kind) => notificationKinds[kind].topic !== 'security');
   if (kinds.length === 0) return;
   await tx
     .insertInto('mutes')

@@ -24,7 +24,7 @@ interface Extract {
 
 const OWN = 'user_id = (select id from me)';
 const OWNED = 'owner_id = (select id from me)';
-const MY_ADDRESSES = `email in (select identifier from identities where ${OWN})`;
+const MY_ADDRESSES = `identifier in (select identifier from identities where ${OWN})`;
 const MY_COMPANIES = `select company_id from company_members where ${OWN}`;
 /** Of a company's records, those for which a member is responsible now. */
 const HELD = `(${OWNED} and (company_id is null or company_id in (${MY_COMPANIES})))`;
@@ -42,8 +42,8 @@ const IN_MY_THREADS = `(${IN_MY_DEALS} or ${IN_MY_CONVERSATIONS})`;
 export const EXPORTED = {
   users: { key: 'id', mine: 'id = (select id from me)' },
   identities: { key: 'identifier', mine: OWN },
-  curator_grants: { key: 'email', mine: MY_ADDRESSES },
-  sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash'] },
+  curator_grants: { key: 'identifier', mine: MY_ADDRESSES },
+  sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash', 'offeredSecret'] },
   account_measures: { key: 'seq', mine: OWN, omit: ['curatorId'] },
   companies: { key: 'id', mine: `id in (${MY_COMPANIES})`, omit: ['decidedBy'] },
   company_members: { key: 'company_id', mine: OWN },
@@ -104,14 +104,16 @@ const CURATORS_WORK: Treatment = { fate: 'kept', export: { withheld: 'a curatorâ
 /** Every column that names a person. A test holds this against the database's catalogue. */
 export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'users.email': { fate: 'erased', export: { in: 'users' } },
-  'curator_grants.email': { fate: 'deleted', export: { in: 'curator_grants' } },
+  'curator_grants.identifier': { fate: 'deleted', export: { in: 'curator_grants' } },
   'sign_in_codes.identifier': { fate: 'deleted', export: SECRET },
-  'company_invitations.email': { fate: 'deleted', export: { in: 'company_invitations' } },
-  'shortlist_invitations.email': { fate: 'deleted', export: { in: 'shortlist_invitations' } },
+  'company_invitations.identifier': { fate: 'deleted', export: { in: 'company_invitations' } },
+  'shortlist_invitations.identifier': { fate: 'deleted', export: { in: 'shortlist_invitations' } },
   // Rows go in this order: those above are found through these, and a sign-in under way holds these.
   'identities.identifier': { fate: 'deleted', export: { in: 'identities' } },
   'identities.user_id': { fate: 'deleted', export: { in: 'identities' } },
   'known_devices.user_id': { fate: 'deleted', export: SECRET },
+  'authenticators.user_id': { fate: 'deleted', export: { withheld: 'the key of a second factor' } },
+  'account_warnings.user_id': { fate: 'deleted', export: { withheld: 'kept only until they are sent' } },
   'sign_ins.user_id': { fate: 'deleted', export: { in: 'sign_ins' } },
   'idempotency_keys.user_id': { fate: 'deleted', export: { withheld: 'copies of replies, kept for a week' } },
   'account_measures.user_id': { fate: 'deleted', export: { in: 'account_measures' } },

@@ -1,4 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
+import { wayInOf, type EmailOrPhone } from '#shared/accounts/way-in';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Shortlist, ShortlistInvitation } from '#shared/shortlists/shortlist';
 import { SHORTLIST_LIMITS } from '#shared/shortlists/shortlist-limits';
@@ -8,7 +9,8 @@ import type { Database, Tables } from '../../shared/database/database.ts';
 import type { Job } from '../../shared/jobs.ts';
 import type { Work } from '../../shared/work.ts';
 import { isInvitee, requireAuthor, requireInShortlist } from '../access/shortlist-access.ts';
-import { requireAllowedDomain } from '../accounts/email-codes.ts';
+import { holderOf } from '../accounts/profile.ts';
+import { requireUsable } from '../accounts/ways-in.ts';
 import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { readShortlist } from './reading.ts';
@@ -39,16 +41,17 @@ export function myInvitations(db: Database, actor: Actor, now: Date): Promise<Sh
   return openInvitations(db, now).where(isInvitee(actor)).orderBy('expiresAt', 'desc').limit(MOST_LISTED).execute();
 }
 
-/** The reply is the same whether or not the address has an account. */
-export async function invite(work: Work, actor: Actor, shortlistId: string, email: string): Promise<Shortlist> {
+/** The reply is the same whether or not the invitee has an account. No SMS goes out, since the operator would pay for it. */
+export async function invite(work: Work, actor: Actor, shortlistId: string, invitee: EmailOrPhone): Promise<Shortlist> {
   const { tx, now } = work;
   requireAuthor(await lockAsMember(work, actor, shortlistId));
-  requireAllowedDomain(work.settings, email);
+  const { method, identifier } = wayInOf(invitee);
+  requireUsable(work.settings, identifier);
   const shortlist = await readShortlist(tx, actor, shortlistId);
   const { name, members, invitations } = shortlist;
-  const known = await tx.selectFrom('identities').select('userId').where('identifier', '=', email).executeTakeFirst();
-  if (members.some(({ userId }) => userId === known?.userId)) throw new Refusal('already_in_shortlist');
-  const earlier = invitations.find((invitation) => invitation.email === email);
+  const known = await holderOf(tx, identifier);
+  if (members.some(({ userId }) => userId === known)) throw new Refusal('already_in_shortlist');
+  const earlier = invitations.find((invitation) => invitation.identifier === identifier);
   if (earlier && earlier.expiresAt > shifted(now, LIFE - REPEAT_WITHIN)) return shortlist;
   if (!earlier && members.length + invitations.length >= SHORTLIST_LIMITS.members) {
     throw new Refusal('too_many_members');
@@ -57,14 +60,14 @@ export async function invite(work: Work, actor: Actor, shortlistId: string, emai
   const expiresAt = shifted(now, LIFE);
   const { id } = await tx
     .insertInto('shortlistInvitations')
-    .values({ shortlistId, email, invitedBy: actor.id, expiresAt })
-    .onConflict((conflict) => conflict.columns(['shortlistId', 'email']).doUpdateSet({ expiresAt }))
+    .values({ shortlistId, identifier, invitedBy: actor.id, expiresAt })
+    .onConflict((conflict) => conflict.columns(['shortlistId', 'identifier']).doUpdateSet({ expiresAt }))
     .returning('id')
     .executeTakeFirstOrThrow();
   if (known) {
-    await notify(work, { kind: 'shortlist_invitation', to: [known.userId], by: actor.id, note: name });
-    await announce(tx, { userIds: [known.userId] }, { topic: 'shortlist' });
-  } else {
+    await notify(work, { kind: 'shortlist_invitation', to: [known], by: actor.id, note: name });
+    await announce(tx, { userIds: [known] }, { topic: 'shortlist' });
+  } else if (method === 'email') {
     await work.jobs.send(tx, invitationMailJob, { id });
   }
   return readShortlist(tx, actor, shortlistId);

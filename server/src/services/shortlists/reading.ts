@@ -72,7 +72,7 @@ export async function readItem(db: Database, actor: Actor, team: ShortlistTeam, 
 
 export async function readShortlist(db: Database, actor: Actor, id: string): Promise<Shortlist> {
   const team = await requireInShortlist(db, actor, id);
-  const invited = db.selectFrom('shortlistInvitations').selectAll().where('shortlistId', '=', id).orderBy('email');
+  const invited = db.selectFrom('shortlistInvitations').selectAll().where('shortlistId', '=', id).orderBy('identifier');
   return {
     ...found(await db.selectFrom('shortlists').selectAll().where('id', '=', id).executeTakeFirst()),
     ...team,

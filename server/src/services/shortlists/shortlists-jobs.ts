@@ -17,11 +17,11 @@ const texts = {
 
 async function mailInvitation({ db, clock, settings, mailer }: Core & WithMailer, id: string): Promise<void> {
   const invitation = await openInvitations(db, clock.now())
-    .select(['shortlistInvitations.email', 'language'])
+    .select(['shortlistInvitations.identifier', 'language'])
     .where('shortlistInvitations.id', '=', id)
     .executeTakeFirst();
   if (!invitation) return;
-  const { email: to, language, inviterName, name } = invitation;
+  const { identifier: to, language, inviterName, name } = invitation;
   const { subject, from } = translate(texts, language);
   const url = settings.PUBLIC_URL + screens.shortlists;
   await sendInvitation(mailer, {

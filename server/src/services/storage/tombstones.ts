@@ -11,7 +11,7 @@ interface Tombstone {
 }
 
 export const deletionKey = (userId: string): string => `${userId}.deleted`;
-export const revocationKey = (email: string): string => `${sha256(email)}.revoked`;
+export const revocationKey = (identifier: string): string => `${sha256(identifier)}.revoked`;
 export const suspensionKey = (userId: string): string => `${userId}.suspended`;
 export const departureKey = (companyId: string, userId: string): string => `${sha256(companyId + userId)}.left`;
 export const liftingKey = (userId: string): string => `${userId}.lifted`;

@@ -27,7 +27,7 @@ export const accountTexts = {
   endSignIns: { en: 'End sign-ins', ru: 'Завершить сеансы' },
   endSignInsTitle: { en: 'Sign this account out on every device?', ru: 'Завершить сеансы на всех устройствах?' },
 
-  findLabel: { en: 'Find by the whole e-mail address', ru: 'Найти по полному адресу почты' },
+  findLabel: { en: 'Find by the whole e-mail address or phone', ru: 'Найти по полному адресу почты или телефону' },
   find: { en: 'Find', ru: 'Найти' },
   suspendedList: { en: 'Suspended accounts', ru: 'Заблокированные аккаунты' },
   noneSuspended: { en: 'Nobody is suspended', ru: 'Блокировок нет' },
@@ -35,6 +35,6 @@ export const accountTexts = {
     en: 'Open an account from a report or a submission, or find it here.',
     ru: 'Аккаунт можно открыть из жалобы или заявки либо найти здесь.',
   },
-  notFound: { en: 'No account has this address', ru: 'Аккаунта с таким адресом нет' },
+  notFound: { en: 'No account has this address or phone', ru: 'Аккаунта с такой почтой или телефоном нет' },
   notFoundText: { en: 'Check its spelling.', ru: 'Проверьте, нет ли опечатки.' },
 } as const satisfies Texts;

@@ -1,5 +1,6 @@
 import { Component, inject, signal } from '@angular/core';
 import { peopleOutline } from 'ionicons/icons';
+import { asEmailOrPhone } from '#shared/accounts/way-in';
 import { AccountsQuery, deskApi } from '#shared/desk/desk-api';
 import { Api } from '../../../services/api/api';
 import { injectPagedRead } from '../../../services/api/paged-read';
@@ -31,7 +32,7 @@ export class AccountsPage {
   protected readonly sought = signal('');
   protected readonly openAccountId = signal<string | undefined>(undefined);
   protected readonly accounts = injectPagedRead((cursor) =>
-    this.api.call(deskApi.accounts, { query: { email: this.sought(), cursor } }),
+    this.api.call(deskApi.accounts, { query: { ...asEmailOrPhone(this.sought()), cursor } }),
   );
 
   constructor() {

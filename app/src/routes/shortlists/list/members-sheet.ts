@@ -1,8 +1,10 @@
 import { Component, inject, input, model } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { closeOutline } from 'ionicons/icons';
+import * as z from 'zod';
+import { asEmailOrPhone, Identifier } from '#shared/accounts/way-in';
 import type { Shortlist } from '#shared/shortlists/shortlist';
-import { Invitee, shortlistsApi } from '#shared/shortlists/shortlists-api';
+import { shortlistsApi } from '#shared/shortlists/shortlists-api';
 import { Api } from '../../../services/api/api';
 import { Dialogs } from '../../../services/overlays/dialogs';
 import { createForm } from '../../../shared/forms/form';
@@ -10,6 +12,7 @@ import { TextField } from '../../../shared/forms/text-field';
 import { injectTexts } from '../../../shared/language/current-language';
 import { Sheet } from '../../../shared/layout/sheet';
 import { shortlistTexts } from '../../../shared/shortlists/shortlist-texts';
+import { formatPhone } from '../../../utils/format-phone';
 import { OpenShortlist } from './open-shortlist';
 
 @Component({
@@ -33,9 +36,13 @@ import { OpenShortlist } from './open-shortlist';
         }
         @for (each of shortlist().invitations; track each.id) {
           <li class="cluster">
-            <span class="grow user-text">{{ each.email }}</span>
+            <span class="grow user-text">{{ formatPhone(each.identifier) }}</span>
             <span class="chip waiting">{{ t().invited }}</span>
-            <button class="icon-btn" [attr.aria-label]="t().remove + ': ' + each.email" (click)="takeBack(each.id)">
+            <button
+              class="icon-btn"
+              [attr.aria-label]="t().remove + ': ' + formatPhone(each.identifier)"
+              (click)="takeBack(each.id)"
+            >
               <ion-icon aria-hidden="true" [icon]="removeIcon" />
             </button>
           </li>
@@ -43,7 +50,7 @@ import { OpenShortlist } from './open-shortlist';
       </ul>
       @if (shortlist().isAuthor) {
         <form class="stack" novalidate (submit)="$event.preventDefault(); invite()">
-          <kv-text-field type="email" [field]="form.fields.email" [label]="t().email" [hint]="t().inviteHint" />
+          <kv-text-field type="email" [field]="form.fields.identifier" [label]="t().email" [hint]="t().inviteHint" />
           <button class="btn primary" [disabled]="list.disabled()">{{ t().invite }}</button>
         </form>
       }
@@ -58,16 +65,17 @@ export class MembersSheet {
   readonly open = model.required<boolean>();
 
   protected readonly t = injectTexts(shortlistTexts);
+  protected readonly formatPhone = formatPhone;
   protected readonly removeIcon = closeOutline;
-  protected readonly form = createForm(Invitee, { email: '' });
+  protected readonly form = createForm(z.object({ identifier: Identifier }), { identifier: '' });
 
   protected async invite(): Promise<void> {
-    const body = this.form.validate();
-    if (!body) return;
-    const request = { params: { id: this.list.id }, body };
+    const valid = this.form.validate();
+    if (!valid) return;
+    const request = { params: { id: this.list.id }, body: asEmailOrPhone(valid.identifier) };
     const options = { retry: () => this.invite(), form: this.form };
     if (await this.list.send(() => this.api.call(shortlistsApi.invite, request), options))
-      this.form.reset({ email: '' });
+      this.form.reset({ identifier: '' });
   }
 
   protected async takeBack(invitationId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, Endpoints, JsonReply, Received } from '#shared/http/endpoint';
-import type { Visitor } from '../../../services/accounts/sign-in-codes.ts';
+import type { Visitor } from '../../../services/accounts/devices.ts';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
 import type { Upload } from '../../../services/files/documents.ts';
 import type { Download } from '../../../shared/download.ts';

@@ -14,6 +14,7 @@ const REPORTS = hourly('reports', 60);
 
 /** Per account, for what is costly or reaches other people. Imports, the cabinet and addresses count their own. */
 export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
+  [api.accounts.setWayIn, hourly('changes of ways in', 10)],
   [api.files.uploadPhoto, hourly('photos', 1500)],
   [api.trust.addEvidence, DOCUMENTS],
   [api.deals.uploadDocument, DOCUMENTS],

@@ -7,10 +7,13 @@ import { recordSchemas, replySchemaOf, requestSchemaOf } from './openapi-schemas
 
 const WHO_MAY: Record<Access, string> = {
   anyone: 'Open to guests. An expired token counts as none.',
+  token: 'Needs a token. A curator may still owe the second factor.',
   account: 'Needs a sign-in.',
-  user: 'Needs a sign-in and, to write, a finished profile and no suspension.',
+  user: 'Needs a sign-in and, to write, a finished profile, the present consent and no suspension.',
   curator: 'For curators.',
 };
+
+const FRESH = ' It must be from the last ten minutes, or confirmed in them with `POST /auth/confirm`.';
 
 const json = (schema: object): object => ({ content: { 'application/json': { schema } } });
 
@@ -52,7 +55,7 @@ function operationOf(feature: string, name: string, endpoint: Endpoint): object 
     operationId: `${feature}.${name}`,
     tags: [feature],
     summary: endpoint.summary,
-    description: WHO_MAY[endpoint.access],
+    description: WHO_MAY[endpoint.access] + (endpoint.fresh ? FRESH : ''),
     security: [{ token: [] }, ...(endpoint.access === 'anyone' ? [{}] : [])],
     parameters: [...parametersOf(endpoint.params, 'path'), ...parametersOf(endpoint.query, 'query'), ...idempotency],
     requestBody: requestBodyOf(endpoint),

@@ -1,9 +1,9 @@
 import type { Generated } from 'kysely';
+import type { SignInMethod } from '#shared/accounts/way-in';
 import type { Language } from '#shared/language/language';
 import type { OptionalJson, Time } from '../columns.ts';
 
-/** Each is named as the contact in `users` that it proves. */
-export type SignInMethod = 'email';
+export type AccountEvent = `${SignInMethod}_${'added' | 'changed'}` | `authenticator_${'added' | 'reset'}`;
 
 export interface AccountsTables {
   users: {
@@ -22,7 +22,11 @@ export interface AccountsTables {
   };
   /** The ways into each account. Identifiers of different methods never look alike. */
   identities: { identifier: string; method: SignInMethod; userId: string };
-  curatorGrants: { email: string; grantedAt: Time };
+  curatorGrants: { identifier: string; grantedAt: Time };
+  /** `lastStep` is the 30 seconds whose code was last accepted. */
+  authenticators: { userId: string; secret: string; lastStep: number; enrolledAt: Time };
+  /** Those that wait to be sent. A job's own data would outlive the account. */
+  accountWarnings: { id: Generated<string>; userId: string; recipient: string; event: AccountEvent };
   keptSuspensions: { key: string; digest: string; expiresAt: Time };
   signInCodes: {
     identifier: string;
@@ -39,6 +43,11 @@ export interface AccountsTables {
     device: string;
     createdAt: Time;
     lastSeenAt: Time;
+    /** When a code last showed that the holder is still the same person. */
+    confirmedAt: Time<null>;
+    hasSecondFactor: Generated<boolean>;
+    /** The key that is being enrolled. Each sign-in has its own, so an abandoned one is of no use to whoever saw it. */
+    offeredSecret: string | null;
   };
   rateLimits: { key: string; spent: number; resetsAt: Time };
   idempotencyKeys: { userId: string; key: string; requestHash: string; reply: OptionalJson<unknown>; createdAt: Time };

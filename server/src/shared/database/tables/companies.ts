@@ -29,7 +29,7 @@ export interface CompaniesTables {
   companyInvitations: {
     id: Generated<string>;
     companyId: string;
-    email: string;
+    identifier: string;
     role: MemberRole;
     invitedBy: string;
     isAccepted: Generated<boolean>;

@@ -16,7 +16,7 @@ export interface ShortlistsTables {
     id: Generated<string>;
     shortlistId: string;
     invitedBy: string;
-    email: string;
+    identifier: string;
     expiresAt: Time;
   };
   /** A link ends when the member who made it goes. */
