@@ -1,7 +1,9 @@
 import { api } from '#shared/api';
-import { addUnit } from '../../server/test/actors/buildings.ts';
+import { addUnit, CENTRE, publishBuilding } from '../../server/test/actors/buildings.ts';
+import { AGENCY, createCompany } from '../../server/test/actors/companies.ts';
+import { openFilters } from '../search/search-screen.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
-import { addOnePhoto, button, field, shown, unfold } from './form-steps.ts';
+import { addOnePhoto, answer, button, field, shown, unfold } from './form-steps.ts';
 
 const NAME = 'БЦ «Химки <Плаза>»';
 
@@ -81,8 +83,14 @@ test('a building goes from its owner through a curator to one card in Search', a
   const joined = { buildingName: NAME, city: 'Химки', minAreaM2: 20, availableFrom: '2099-05-01' };
   await expect.poll(() => market.owner.listing(draft.id)).toMatchObject(joined);
 
-  await seeker.goto('/search?areaFrom=500&areaTo=1500&availableFrom=2098-01-01');
-  await expect(seeker.getByRole('status').filter({ hasText: '2 помещения' })).toBeVisible();
+  const mover = await open('/search?areaFrom=500&areaTo=1500');
+  const filters = await openFilters(mover);
+  await filters.getByText('Floor, class, condition, date, checks').click();
+  await filters.getByLabel('Free by this date').pressSequentially('01012098');
+  await screenshot(mover, 'date-filter');
+  await filters.getByRole('button', { name: 'Show 2 listings' }).click();
+  await expect(mover).toHaveURL(/availableFrom=2098-01-01/);
+  await expect(mover.getByRole('article')).toHaveCount(2);
 
   const link = await open(`/buildings/${params!.id}`, { wide: true, language: 'ru', dark: true });
   await expect(shown(link, '2014')).toBeVisible();
@@ -90,4 +98,67 @@ test('a building goes from its owner through a curator to one card in Search', a
   const content = (name: string) => link.locator(`meta[property="og:${name}"]`).getAttribute('content');
   expect(await content('title')).toBe(`${NAME} — 3 свободных помещения, от 40 до 6 000 м²`);
   expect((await fetch((await content('image'))!)).headers.get('content-type')).toBe('image/jpeg');
+});
+
+test('an edit to a building is counted in the queue, returned, and discarded', async ({ market, open }) => {
+  const unit = {
+    photos: [await market.owner.uploadPhoto()],
+    description: 'Офис с отделкой и окнами во двор, готов к въезду.',
+  };
+  const asImported = { photos: [], description: '' };
+  const { building: params } = await publishBuilding(market, [unit], asImported);
+  const curator = await open('/curator', { as: market.curator });
+  await expect(shown(curator, 'The queue is empty')).toBeVisible();
+  const owner = await open(`/buildings/${params.id}`, { as: market.owner });
+  await owner.getByRole('link', { name: 'Edit' }).click();
+  await field(owner, 'Name').fill('Ривьера');
+  await button(owner, 'Save').click();
+  await expect(curator.locator('kv-curator-nav').getByRole('link', { name: /Submissions.*1/ })).toBeVisible();
+  await expect(curator.getByText('The queue is empty')).toHaveCount(0);
+  await screenshot(curator, 'building-queue');
+
+  await curator.getByRole('link', { name: 'Ривьера' }).click();
+  await button(curator, 'Return').dblclick();
+  await curator.getByLabel('What to put right').fill('Название не совпадает с вывеской');
+  await answer(curator, 'Return');
+  await expect(shown(owner, 'Название не совпадает с вывеской')).toBeVisible();
+  await expect(button(curator, 'Approve')).toHaveCount(0);
+  await expectAccessible(owner);
+  await screenshot(owner, 'building-returned');
+
+  await button(owner, 'Discard the changes').click();
+  await answer(owner, 'Discard the changes');
+  await expect(owner.locator('kv-building-changes')).toHaveCount(0);
+  await expect(owner.getByRole('heading', { name: CENTRE.name })).toBeVisible();
+});
+
+test('a broker adds a building in their own name or the company’s, and deletes it', async ({ market, open }) => {
+  const company = await createCompany(market.owner);
+  const page = await open('/buildings', { as: market.owner });
+  for (const [holder, companyId] of [
+    ['My own', null],
+    [AGENCY.name, company.id],
+  ] as const) {
+    await page.getByRole('link', { name: 'Add a building' }).click();
+    await expect(field(page, 'Name')).toHaveValue('');
+    await field(page, 'Name').fill(NAME);
+    await page.getByRole('combobox', { name: 'In whose name' }).selectOption({ label: holder });
+    await page.getByRole('combobox', { name: 'Address' }).fill('Химки');
+    await page.getByRole('option', { name: /Химки/ }).first().click();
+    await addOnePhoto(page);
+    await field(page, 'Description').fill('Бизнес-центр у шоссе с охраной и подземной парковкой.');
+    await button(page, 'Continue to units').dblclick();
+    await button(page, 'Delete the building').click();
+    expect((await market.owner.call(api.buildings.mine)).items).toMatchObject([{ companyId }]);
+    await answer(page, 'Delete the building');
+    await expect(shown(page, 'Several units at one address?')).toBeVisible();
+  }
+});
+
+test('a pin of divisible premises shows the price that its card does', async ({ market, open }) => {
+  await market.publish({ type: 'warehouse', dealKind: 'rent', areaM2: 6000, minAreaM2: 500, price: 6_000_000 });
+  const page = await open('/search?priceTo=1000000', { wide: true, language: 'ru' });
+  await expect(page.getByRole('article')).toContainText(/от\s500\s000/);
+  await expect(page.locator('.price-mark')).toHaveText(/от\s500\sтыс\.\/мес/);
+  await screenshot(page, 'part-pin');
 });

@@ -27,7 +27,7 @@ test('the sheet narrows by business, rate, floor and class, and sales sort by yi
   await expect(sheet.getByRole('button', { name: 'Show 1 listing' })).toBeVisible();
   await sheet.getByRole('checkbox', { name: 'Include those with missing details' }).check();
   await screenshot(page, 'filters-suits');
-  await sheet.getByText('Floor, class, condition, checks').click();
+  await sheet.getByText('Floor, class, condition, date, checks').click();
   await setRange(sheet, 'Floor', '1', '1');
   await sheet.getByRole('button', { name: 'A+' }).click();
   await expectAccessible(page);

@@ -5,6 +5,7 @@ import { Instant } from '../validation/fields.ts';
 export const DeskCounts = z.object({
   submissions: z.int(),
   rechecks: z.int().describe('Published listings with new evidence'),
+  buildings: z.int().optional().describe('Edits to published buildings'),
   priceRequests: z.int(),
   deals: z.int(),
   companies: z.int().optional(),

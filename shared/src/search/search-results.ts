@@ -54,6 +54,7 @@ export const MapPin = z.object({
   lat: z.number(),
   lon: z.number(),
   price: z.number(),
+  priceFrom: z.number().optional().describe('The price of the smallest part, where premises can be divided'),
   dealKind: z.enum(DEAL_KINDS),
 });
 export type MapPin = z.output<typeof MapPin>;

@@ -54,7 +54,9 @@ export class CuratorNav {
   protected readonly sections = SECTIONS;
   protected readonly waiting = computed((): Partial<Record<(typeof SECTIONS)[number], number>> => {
     const counts = this.counts();
-    return counts ? { ...counts, submissions: counts.submissions + counts.rechecks, prices: counts.priceRequests } : {};
+    if (!counts) return {};
+    const { submissions, rechecks, buildings = 0, priceRequests } = counts;
+    return { ...counts, submissions: submissions + rechecks + buildings, prices: priceRequests };
   });
   protected readonly current = signal<HTMLElement | undefined>(undefined);
   private readonly row = viewChild.required<ElementRef<HTMLElement>>('row');

@@ -1,7 +1,9 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Building, BuildingSummary, BuildingUnit } from '#shared/buildings/building';
+import type { BuildingFacts } from '#shared/buildings/building-facts';
 import { buildingWorkflow, type BuildingAction } from '#shared/buildings/building-workflow';
 import { Refusal } from '#shared/http/refusal';
+import { MAX_PHOTOS } from '#shared/listings/listing-facts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { BuildingRow } from '../../shared/database/tables/buildings.ts';
@@ -14,7 +16,7 @@ import { announce } from '../live/announce.ts';
 /** A building with its units outside the archive, by floor. */
 export interface WithUnits {
   building: BuildingRow;
-  units: (Omit<BuildingUnit, 'isMatch'> & Owned)[];
+  units: (Omit<BuildingUnit, 'isMatch'> & Owned & { cover: string | null })[];
 }
 
 async function readVisible(db: Database, actor: Actor | null, id: string, lock: boolean): Promise<WithUnits> {
@@ -27,7 +29,7 @@ async function readVisible(db: Database, actor: Actor | null, id: string, lock: 
   const units = await db
     .selectFrom('listings')
     .select(['id', 'status', 'unit', 'type', 'dealKind', 'floor', 'areaM2', 'minAreaM2', 'price', 'pricePerM2'])
-    .select(['availableFrom', ...OWNER_COLUMNS])
+    .select(['availableFrom', sql<string | null>`photos[1]`.as('cover'), ...OWNER_COLUMNS])
     .where('buildingId', '=', id)
     .where('status', '<>', 'archived')
     .orderBy('floor')
@@ -49,13 +51,22 @@ export function requireBuildingRevision(building: BuildingRow, revision: number)
   if (building.revision !== revision) throw new Refusal('stale_building');
 }
 
+export function announceBuilding({ tx }: Work, building: BuildingRow): Promise<void> {
+  return announce(tx, { ...watchersOf(building), curators: true }, { topic: 'listing', buildingId: building.id });
+}
+
 export async function saveBuilding(
-  { tx }: Work,
+  work: Work,
   building: BuildingRow,
   update: Updateable<Tables['buildings']>,
 ): Promise<BuildingRow> {
-  await announce(tx, { ...watchersOf(building), curators: true }, { topic: 'listing', buildingId: building.id });
-  return tx.updateTable('buildings').set(update).where('id', '=', building.id).returningAll().executeTakeFirstOrThrow();
+  await announceBuilding(work, building);
+  return work.tx
+    .updateTable('buildings')
+    .set(update)
+    .where('id', '=', building.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 /** The roles that the workflow knows. */
@@ -79,6 +90,14 @@ export function summaryOf({ facts, id, companyId, status, revision, editedAt }: 
   return { ...facts, id, companyId, status, revision, editedAt };
 }
 
+/** A building that came from an import has no photos of its own, so its published units lend it their covers. */
+function publicFacts({ building, units }: WithUnits): BuildingFacts {
+  const facts = factsForUnits(building);
+  if (facts.photos.length > 0) return facts;
+  const covers = units.flatMap(({ status, cover }) => (status === 'published' && cover ? [cover] : []));
+  return { ...facts, photos: [...new Set(covers)].slice(0, MAX_PHOTOS) };
+}
+
 /** A building as this viewer gets it. Without `matching`, every published unit matches. */
 export function presentBuilding(whole: WithUnits, actor: Actor | null, matching?: ReadonlySet<string>): Building {
   const { building } = whole;
@@ -88,7 +107,7 @@ export function presentBuilding(whole: WithUnits, actor: Actor | null, matching?
     .toSorted((one, other) => Number(other.isMatch) - Number(one.isMatch));
   const common = { ...summaryOf(building), units, actions: actionsOn(whole, actor) };
   if (rolesIn(building, actor).length === 0)
-    return { ...common, ...factsForUnits(building), status: 'published', approvedFacts: null, curatorRemark: null };
+    return { ...common, ...publicFacts(whole), status: 'published', approvedFacts: null, curatorRemark: null };
   const approvedFacts = building.status === 'published' ? null : building.approvedFacts;
   return { ...common, approvedFacts, curatorRemark: building.curatorRemark };
 }

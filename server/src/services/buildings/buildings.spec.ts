@@ -79,6 +79,7 @@ it('keeps showing the approved facts until an edit is approved, and then passes 
   expect(await guest.call(buildings.get, { params })).toMatchObject({ ...CENTRE, approvedFacts: null, actions: [] });
   expect([await statusOfPhoto(photos[0]!), await statusOfPhoto(photos[0]!, curator)]).toEqual([404, 200]);
   expect((await curator.call(buildings.waiting)).items).toMatchObject([{ id: params.id }]);
+  expect(await curator.call(api.desk.counts)).toMatchObject({ buildings: 1 });
 
   await curator.call(buildings.return, { params, body: { revision, remark: 'Нужен год постройки' } });
   const [notice] = (await owner.call(api.notifications.list)).items;
@@ -123,6 +124,16 @@ it('is one card in a grouped list, and lists first the units that match', async 
 
   const listed = (await guest.call(buildings.get, { params, query })).units;
   expect(listed.map(({ unit, isMatch }) => `${unit} ${isMatch}`)).toEqual(['301 true', '501 true', '101 false']);
+});
+
+it('shows seekers the covers of its published units while it has no photos of its own', async () => {
+  const { owner, guest } = market;
+  const [cover, unseen] = [await owner.uploadPhoto(await samplePhoto(44)), await owner.uploadPhoto()];
+  const units = [{ unit: '1', photos: [cover] }, { unit: '2' }];
+  const { building: params } = await publishBuilding(market, units, { photos: [] });
+  await owner.draftListing({ buildingId: params.id, photos: [unseen] });
+  expect((await guest.call(buildings.get, { params })).photos).toEqual([cover]);
+  expect((await owner.call(buildings.get, { params })).photos).toEqual([]);
 });
 
 it('flags as duplicates a unit of the same name and another owner’s copy, but not the neighbours', async () => {

@@ -18,6 +18,7 @@ import { holdPictures } from '../listings/listing-photos.ts';
 import { serviceAreaProblems } from '../listings/submission-check.ts';
 import { factsForUnits } from '../listings/units.ts';
 import {
+  announceBuilding,
   lockVisibleBuilding,
   presentBuilding,
   requireBuildingRevision,
@@ -114,7 +115,8 @@ export async function removeBuilding(work: Work, id: string): Promise<void> {
 }
 
 export async function deleteBuilding(work: Work, actor: Actor, id: string): Promise<void> {
-  const { units } = await lockOwnBuilding(work, actor, id);
+  const { building, units } = await lockOwnBuilding(work, actor, id);
   if (units.length > 0) throw new Refusal('building_has_units');
+  await announceBuilding(work, building);
   await removeBuilding(work, id);
 }

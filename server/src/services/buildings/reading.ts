@@ -1,9 +1,10 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Building, BuildingSummary } from '#shared/buildings/building';
 import type { Page, PageQuery } from '#shared/http/page';
 import { groupsInUse, type SearchFilter } from '#shared/search/search-filter';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
-import type { Database } from '../../shared/database/database.ts';
+import type { Database, Tables } from '../../shared/database/database.ts';
 import { newestFirst, oldestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
 import { judgedBy, seenBy } from '../access/ownership.ts';
 import type { Search } from '../search/search.ts';
@@ -35,8 +36,12 @@ export async function myBuildings(db: Database, actor: Actor, query: PageQuery):
   return { ...page, items: page.items.map(summaryOf) };
 }
 
+export function changedBuildingsFor(db: Database, curator: Actor): SelectQueryBuilder<Tables, 'buildings', object> {
+  return db.selectFrom('buildings').where('status', '=', 'in_review').where(judgedBy(curator));
+}
+
 export async function waitingBuildings(db: Database, curator: Actor, query: PageQuery): Promise<Page<BuildingSummary>> {
-  const waiting = db.selectFrom('buildings').selectAll().where('status', '=', 'in_review').where(judgedBy(curator));
+  const waiting = changedBuildingsFor(db, curator).selectAll();
   const page = await readPage(
     query,
     TimeCursor,

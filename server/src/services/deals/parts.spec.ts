@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { api } from '#shared/api';
 import type { Deal } from '#shared/deals/deal';
 import { advance, agreeSigning, dealAt, dealForPart, readDeal, setSigning } from '../../../test/actors/deals.ts';
+import { fileInto, readShortlist, startShortlist } from '../../../test/actors/shortlists.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 
@@ -80,6 +81,20 @@ it('leaves the rest published in proportion, and tells the other seekers', async
   expect(await listingNow(listing)).toMatchObject({ status: 'archived', areaM2: 400, price: 400_000 });
   const stages = await Promise.all([first, second, whole].map((each) => readDeal(market.owner, each)));
   expect(stages.map(({ stage }) => stage)).toEqual(['signed', 'signed', 'cancelled']);
+});
+
+it('names the rest in the title, and shows a shortlist no cut in the price but the owner’s own', async () => {
+  const { owner, seeker, curator } = market;
+  const listing = await market.publish({ ...WAREHOUSE, title: 'Склад 6000 м², блоки от 500 м²' });
+  const [early, late] = [await startShortlist(seeker, 'Раньше'), await startShortlist(seeker, 'Позже')];
+  await fileInto(seeker, early, listing);
+  await curator.approve(await owner.changeListing(listing.id, { price: 5_400_000 }));
+  await fileInto(seeker, late, listing);
+  await sign(await partOf(listing, 1000));
+
+  expect(await listingNow(listing)).toMatchObject({ title: 'Склад 5 000 м², блоки от 500 м²', price: 4_500_000 });
+  expect((await readShortlist(seeker, early)).items).toMatchObject([{ priceChange: -500_000 }]);
+  expect((await readShortlist(seeker, late)).items).toMatchObject([{ priceChange: 0 }]);
 });
 
 it('lets a deal for the whole go on once its sides agree on the rest', async () => {

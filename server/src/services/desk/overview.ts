@@ -7,6 +7,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { isImpartial } from '../access/deal-access.ts';
 import { judgedBy } from '../access/ownership.ts';
+import { changedBuildingsFor } from '../buildings/reading.ts';
 import { companiesFor } from '../companies/verification.ts';
 import { waitingRequests } from '../price-requests/request-rows.ts';
 import { waitingListings } from './queue.ts';
@@ -21,6 +22,7 @@ export function readCounts(db: Database, actor: Actor): Promise<DeskCounts> {
     .selectNoFrom([
       waitingListings(db).where(judgedBy(actor)).select(COUNT).as('submissions'),
       rechecksFor(db, actor).select(COUNT).as('rechecks'),
+      changedBuildingsFor(db, actor).select(COUNT).as('buildings'),
       waitingRequests(db).where(judgedBy(actor)).select(COUNT).as('priceRequests'),
       companiesFor(db, actor).select(COUNT).as('companies'),
       deals.select(COUNT).as('deals'),

@@ -28,6 +28,8 @@ it('lists submissions oldest first, a page at a time, without the curator’s ow
   expect(await curator.call(deskApi.counts)).toEqual({
     submissions: 3,
     rechecks: 0,
+    buildings: 0,
+    companies: 0,
     priceRequests: 0,
     deals: 0,
     reports: 0,

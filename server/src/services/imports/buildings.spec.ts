@@ -23,6 +23,8 @@ const avito = (description: string) =>
 it.each([
   ['Cian’s packed cell', table('Площадь', '6000.0, 500.0, м2')],
   ['«от … до …»', table('Площадь', 'от 500 до 6 000 м²')],
+  ['a bare range', table('Площадь', '500–6000')],
+  ['a range with its unit', table('Площадь', 'от 500 - 6 000 кв. м')],
   ['an aside', table('Площадь', '6000 (делится от 500)')],
   ['a column of its own', table('Площадь;Мин. площадь, м²', '6000;от 500')],
   ['two bounds', table('Площадь от;Площадь до', '500;6000')],

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { isDivisible, sumForPart } from '#shared/listings/parts';
 import { EMPTY_FACTS, PROPERTY_TYPES } from '#shared/listings/listing-facts';
 import { FILTER_GROUP_NAMES, withoutGroup, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import { MAX_MAP_MARKS, SearchPage } from '#shared/search/search-results';
@@ -59,8 +60,10 @@ async function checkFacets(search: Search, rows: Row[], filter: SearchFilter) {
 async function checkMap(search: Search, rows: Row[], filter: SearchFilter, zoom: number) {
   const { total, pins, clusters } = await search.map({ ...filter, zoom });
   const expected = matching(rows, filter, now);
-  const shown = pins.map((pin) => {
-    expect(expected.find(({ id }) => id === pin.id)).toMatchObject(pin);
+  const shown = pins.map(({ priceFrom, ...pin }) => {
+    const row = expected.find(({ id }) => id === pin.id)!;
+    expect(row).toMatchObject(pin);
+    expect(priceFrom).toBe(isDivisible(row) ? sumForPart(pin.price, row.minAreaM2, row.areaM2) : undefined);
     return pin.id;
   });
   for (const { bbox, count, isOnePoint } of clusters) {

@@ -36,7 +36,7 @@
         <kv-empty-state [heading]="t().noMatches">
           <button type="button" class="btn" (click)="work.filter.clear()">{{ t().showAll }}</button>
         </kv-empty-state>
-      } @else if (queue.list.value()) {
+      } @else if (queue.list.value() && !counts()?.buildings) {
         <kv-empty-state [icon]="icons.checkmarkDoneOutline" [heading]="t().empty" [text]="t().emptyText" />
       }
     </section>

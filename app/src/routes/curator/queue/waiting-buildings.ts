@@ -2,6 +2,7 @@ import { Component, inject } from '@angular/core';
 import { buildingsApi } from '#shared/buildings/buildings-api';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
+import { DeskCounts } from '../../../services/desk/desk-counts';
 import { rereadOnChange } from '../../../services/reread-on-change';
 import { BuildingRow } from '../../../shared/buildings/building-row';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -15,7 +16,7 @@ const texts = { heading: { en: 'Changes to buildings', ru: 'Изменения �
   template: `
     @if (waiting.value()?.items?.length) {
       <div class="card flush">
-        <b class="list-row">{{ t().heading }}</b>
+        <b class="list-row">{{ t().heading }} · {{ counts()?.buildings || waiting.value()?.items?.length }}</b>
         @for (building of waiting.value()?.items; track building.id) {
           <kv-building-row [building]="building" />
         }
@@ -28,6 +29,7 @@ export class WaitingBuildings {
   private readonly api = inject(Api);
 
   protected readonly t = injectTexts(texts);
+  protected readonly counts = inject(DeskCounts).value;
   protected readonly waiting = injectRead(() => this.api.call(buildingsApi.waiting, { query: { limit: 3 } }));
 
   constructor() {

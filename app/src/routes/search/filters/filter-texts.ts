@@ -31,7 +31,7 @@ export const filterTexts = {
   features: { en: 'Must have', ru: 'Обязательно есть' },
   suits: { en: 'Suits', ru: 'Подходит под' },
   suitsUnknown: { en: 'Include those with missing details', ru: 'И те, где указано не всё' },
-  more: { en: 'Floor, class, condition, checks', ru: 'Этаж, класс, состояние, проверки' },
+  more: { en: 'Floor, class, condition, date, checks', ru: 'Этаж, класс, состояние, дата, проверки' },
   floor: { en: 'Floor', ru: 'Этаж' },
   floorHint: { en: 'Street level is 1, and a basement is 0 or below', ru: 'Цоколь — 0, подвал — −1' },
   buildingClass: { en: 'Building class', ru: 'Класс здания' },

@@ -43,7 +43,11 @@ export class MapMark {
 
   protected readonly words = computed(() => {
     const mark = this.mark();
-    if (isPin(mark)) return { text: shortMoney(mark.price) + (mark.dealKind === 'rent' ? this.t().perMonth : '') };
+    if (isPin(mark)) {
+      const { from, perMonth } = this.t();
+      const price = mark.priceFrom === undefined ? shortMoney(mark.price) : `${from} ${shortMoney(mark.priceFrom)}`;
+      return { text: price + (mark.dealKind === 'rent' ? perMonth : '') };
+    }
     return {
       text: mark.count > LONGEST_COUNT ? shortMoney(mark.count) : mark.count,
       label: this.search().found(mark.count),

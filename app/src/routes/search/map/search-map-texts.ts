@@ -1,5 +1,6 @@
 import type { Texts } from '#shared/language/language';
 import { formatNumber } from '#shared/language/numbers';
+import { FROM } from '#shared/listings/listing-texts';
 
 export const searchMapTexts = {
   label: { en: 'Map of the results', ru: 'Карта результатов' },
@@ -11,6 +12,7 @@ export const searchMapTexts = {
   empty: { en: 'Nothing matches in this area', ru: 'В этой области ничего не найдено' },
   showAll: { en: 'Show all', ru: 'Показать все' },
   pinsFailed: { en: 'Could not load the listings', ru: 'Не удалось загрузить объявления' },
+  from: FROM,
   perMonth: { en: '/mo', ru: '/мес' },
   draw: { en: 'Draw an area', ru: 'Обвести область' },
   stopDrawing: { en: 'Stop drawing', ru: 'Не обводить' },

@@ -44,6 +44,8 @@ const EMPTY: Typed = {
 const { lat, lon, photos, description } = CompleteFacts.shape;
 /** With these, a unit needs no photos or description of its own. */
 const Rules = BuildingFacts.extend({ lat, lon, photos, description });
+/** A building from an import has neither, and can be renamed without them. */
+const EditRules = BuildingFacts.extend({ lat, lon });
 
 @Component({
   selector: 'kv-building-form-page',
@@ -105,7 +107,7 @@ export class BuildingFormPage {
       this.toasts.show(this.t().photosPending);
       return;
     }
-    const valid = this.form.validate();
+    const valid = this.form.validate(this.id() ? EditRules : Rules);
     if (!valid) return;
     const [id, facts] = [this.id(), BuildingFacts.parse(valid)];
     const saved = await this.sending.run(

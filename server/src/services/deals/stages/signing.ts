@@ -6,6 +6,7 @@ import type { Work } from '../../../shared/work.ts';
 import { lastApprovedFacts } from '../../listings/revisions.ts';
 import { spaceOf } from '../../listings/space.ts';
 import { areaLess, takePart } from '../../listings/taking-part.ts';
+import { restateAddedPrices } from '../../shortlists/added-prices.ts';
 import { loadState } from '../deal-state.ts';
 import { lockRivals } from '../reservation.ts';
 import { tell } from '../turns/deal-notices.ts';
@@ -36,6 +37,7 @@ export async function takeSigned(work: Work, listing: ListingRow, deal: DealRow)
 
   const approved = found(await lastApprovedFacts(work.tx, listing.id));
   const rest = await takePart(work, listing, approved, partM2);
+  await restateAddedPrices(work, listing.id, areaLess(approved.areaM2, partM2), approved.areaM2);
   // A part that was reserved before the owner raised the minimum is still owed.
   if (restM2 < (approved.minAreaM2 ?? LEAST_AREA) && reservedM2 === 0) return closeListing(work, rest);
 

@@ -16,11 +16,21 @@ const DIVIDED_AREAS = [
   ),
 ];
 
+const BARE_RANGE = new RegExp(`^(?:(?:от|from) )?${LEAST} ?[-–—] ?${WHOLE}$`);
+
+const numberOf = (figure = ''): number => Number(figure.replaceAll(' ', '').replace(',', '.'));
+
+/** «500–6000». Only figures that rise are a range, since «120-50» may be 120.50. */
+function risingRange(text: string): Record<string, string> | undefined {
+  const figures = BARE_RANGE.exec(text)?.groups;
+  return figures && numberOf(figures['least']) < numberOf(figures['whole']) ? figures : undefined;
+}
+
 /** The two figures of an area that names its smallest part, as they are written. */
 export function dividedArea({ cell }: Source): { whole?: string; least?: string } | undefined {
-  if (cell.number !== undefined || !/от|from|, /i.test(cell.text)) return undefined;
+  if (cell.number !== undefined || !/от|from|, |[-–—]/i.test(cell.text)) return undefined;
   const text = folded(cell.text.slice(0, 100));
-  return DIVIDED_AREAS.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
+  return DIVIDED_AREAS.map((pattern) => pattern.exec(text)?.groups).find(Boolean) ?? risingRange(text);
 }
 
 /** A column of smallest parts may say «от 500», or that there are none. */

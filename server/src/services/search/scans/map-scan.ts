@@ -1,3 +1,4 @@
+import { sumForPart } from '#shared/listings/parts';
 import type { MapQuery } from '#shared/search/search-api';
 import type { MapCluster, MapPin, MapView } from '#shared/search/search-results';
 import { countInWord, hasBit, lowestBit } from '../../../utils/bits.ts';
@@ -83,7 +84,11 @@ function pinsOf(cells: Cell[]): MapPin[] {
     const forSale = shard.postings.find([tag('deal', 'sale')]).words;
     return own.map(({ firstSlot: slot }): MapPin => {
       const dealKind = hasBit(forSale, slot) ? 'sale' : 'rent';
-      return { id: shard.ids.at(slot), ...shard.positions.at(slot), price: shard.columns.price.at(slot), dealKind };
+      const price = shard.columns.price.at(slot);
+      const pin: MapPin = { id: shard.ids.at(slot), ...shard.positions.at(slot), price, dealKind };
+      const part = shard.columns.minAreaM2.at(slot);
+      if (part > 0) pin.priceFrom = sumForPart(price, part, shard.columns.areaM2.at(slot));
+      return pin;
     });
   });
 }
