@@ -155,10 +155,12 @@ test('a broker adds a building in their own name or the company’s, and deletes
   }
 });
 
-test('a pin of divisible premises shows the price that its card does', async ({ market, open }) => {
+test('divisible premises show a part’s price on their card, their pin and their page', async ({ market, open }) => {
   await market.publish({ type: 'warehouse', dealKind: 'rent', areaM2: 6000, minAreaM2: 500, price: 6_000_000 });
   const page = await open('/search?priceTo=1000000', { wide: true, language: 'ru' });
   await expect(page.getByRole('article')).toContainText(/от\s500\s000/);
   await expect(page.locator('.price-mark')).toHaveText(/от\s500\sтыс\.\/мес/);
   await screenshot(page, 'part-pin');
+  await page.getByRole('article').getByRole('link').first().click();
+  await expect(shown(page, /За всю площадь, часть — от\s500\s000/)).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { roundHalfUp } from '../language/numbers.ts';
 import { freeLater } from './card-facts.ts';
 import { formatFact } from './fact-format.ts';
 import type { ListingFacts } from './listing-facts.ts';
-import { formatAllIn, formatPrice, formatPricePerM2, formatSpace } from './listing-texts.ts';
+import { formatAllIn, formatLeastPrice, formatPrice, formatPricePerM2, formatSpace } from './listing-texts.ts';
 import { isDivisible } from './parts.ts';
 import type { DerivedPrices } from './prices.ts';
 
@@ -13,7 +13,7 @@ const texts = {
   allIn: { en: 'All-in', ru: 'Всё включено' },
   areaM2: { en: 'area', ru: 'площадь' },
   floor: { en: 'floor', ru: 'этаж' },
-  whole: { en: 'For the whole', ru: 'За всю площадь' },
+  whole: { en: 'For the whole, or a part', ru: 'За всю площадь, часть —' },
   floorOf: { en: 'of', ru: 'из' },
   powerKw: { en: 'power', ru: 'мощность' },
   ceilingM: { en: 'ceiling', ru: 'потолки' },
@@ -45,7 +45,7 @@ export function listingHeadline(listing: ListingFacts & DerivedPrices, language:
     dealKind === 'rent' && price && areaM2
       ? ` ${t.perMonth} · ${formatPricePerM2(roundHalfUp((price * 12) / areaM2), language)} ${t.perYear}`
       : '';
-  const whole = isDivisible(listing) ? `${t.whole} · ` : '';
+  const whole = price && isDivisible(listing) ? `${t.whole} ${formatLeastPrice(listing, price, language)} · ` : '';
   const ofTotal = floorsTotal === null ? '' : ` ${t.floorOf} ${floorsTotal}`;
   return {
     price: price === null ? '' : formatPrice(price, dealKind, language),
