@@ -8,7 +8,7 @@ import { SearchIndex } from './search-index.ts';
 import { shardFromBytes, shardToBytes, type PortableShard, type ShardBytes } from './shards/shard-bytes.ts';
 
 /** Raise it when the same columns come to give other terms or numbers, or a shard's bytes are laid out anew. */
-const LAYOUT = 5;
+const LAYOUT = 6;
 
 const ARRAYS = Object.values(NUMBERS).map(({ array }) => array.name);
 const FORMAT = sha256(JSON.stringify([LAYOUT, NUMBERS, ARRAYS, TAGS, PLACES, WORDS, PARTITIONS])).slice(0, 16);

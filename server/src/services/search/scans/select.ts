@@ -3,7 +3,7 @@ import type { Criteria, NumberRange } from '../conditions.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
-import { divisibleUnder, hasPartWithin, refineParts } from './parts.ts';
+import { divisibleUnder, PartTest, refineParts } from './parts.ts';
 
 /** The cheap tests, which leave a few slots too many. */
 export function narrowRoughly(shard: Shard, { regions, terms, ranges, partRanges, exceptIds }: Criteria): void {
@@ -42,8 +42,9 @@ function isWithin({ columns }: Shard, slot: number, ranges: readonly NumberRange
 /** Whether one slot that passed the cheap tests would be left by `refine`. */
 export function isMatch(shard: Shard, slot: number, { regions, ranges, partRanges }: Criteria): boolean {
   const divisible = divisibleUnder(shard, partRanges);
-  const fits = divisible && hasBit(divisible, slot) ? hasPartWithin : isWithin;
-  if (!isWithin(shard, slot, ranges) || !fits(shard, slot, partRanges)) return false;
+  const isParted = divisible && hasBit(divisible, slot);
+  if (!isWithin(shard, slot, ranges)) return false;
+  if (!(isParted ? new PartTest(shard, partRanges).passes(slot) : isWithin(shard, slot, partRanges))) return false;
   return regions.every((region) => region.holds(shard.positions.at(slot)));
 }
 

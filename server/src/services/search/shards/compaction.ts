@@ -1,5 +1,5 @@
 import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
-import { forEachBit } from '../../../utils/bits.ts';
+import { forEachBit, type Bits } from '../../../utils/bits.ts';
 import { tag } from '../conditions.ts';
 import { RANKED_FIELDS } from '../entry.ts';
 import { NUMBERS } from '../fields.ts';
@@ -61,15 +61,16 @@ function reorder<Column extends Uint32Array | Float64Array>(
   }
 }
 
-/** Most searches name a type, so that comes first; then neighbours lie together. */
-function slotOrder({ alive, size, positions: { lats, lons }, postings }: Shard): number[] {
+/**
+ * Divisible listings are tested one by one, so they lie apart from the rest, in few cache lines. Most searches name a type,
+ * so that comes next; then neighbours lie together.
+ */
+function slotOrder({ alive, size, positions: { lats, lons }, postings, columns }: Shard): number[] {
   const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
-  for (const [rank, type] of PROPERTY_TYPES.entries()) {
-    forEachBit(
-      postings.find([tag('type', type)]).words,
-      (slot) => (keys[slot] = (keys[slot] ?? 0) + rank * CURVE_SIDE ** 2),
-    );
-  }
+  const moveBack = (bits: Bits, curves: number): void =>
+    forEachBit(bits, (slot) => (keys[slot] = (keys[slot] ?? 0) + curves * CURVE_SIDE ** 2));
+  for (const [rank, type] of PROPERTY_TYPES.entries()) moveBack(postings.find([tag('type', type)]).words, rank);
+  moveBack(columns.minAreaM2.atLeast(0), PROPERTY_TYPES.length);
   const slots: number[] = [];
   forEachBit(alive.words, (slot) => slots.push(slot));
   return slots.sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));

@@ -2,8 +2,9 @@ import { NUMBERS, type RankedField } from '../fields.ts';
 
 type Codes = Int16Array | Int32Array | Float64Array;
 
-const UNSTATED = -1;
-const ODD = -2;
+/** The lowest codes of the narrowest array, so that basements and the like need no entry in `odd`. */
+const UNSTATED = -32_767;
+const ODD = -32_768;
 
 /** One number for each slot, exactly: as a scaled integer where it fits, and in `odd` where it does not. */
 export class Numbers {
