@@ -2,6 +2,7 @@ import type { Building, BuildingSummary } from '#shared/buildings/building';
 import { buildingWorkflow } from '#shared/buildings/building-workflow';
 import type { BuildingReturn } from '#shared/buildings/buildings-api';
 import { Refusal } from '#shared/http/refusal';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { BuildingRow } from '../../shared/database/tables/buildings.ts';
@@ -28,7 +29,7 @@ async function publish(
   building: BuildingRow,
   action: 'approve' | 'approve_with_unit',
 ): Promise<BuildingRow> {
-  const { to } = buildingWorkflow.take(action, building.status, workflowRoles(building, curator));
+  const { to } = takeStep(buildingWorkflow, action, building.status, workflowRoles(building, curator));
   const holding = { holder: 'approved_building', holderId: building.id } as const;
   await releaseFiles(work, holding);
   await holdFiles(work, holding, building.facts.photos);
@@ -94,7 +95,7 @@ export async function returnBuilding(
   { revision, remark }: BuildingReturn,
 ): Promise<Building> {
   const { building, units } = await lockChanges(work, curator, id, revision);
-  const { to } = buildingWorkflow.take('return', building.status, ['curator']);
+  const { to } = takeStep(buildingWorkflow, 'return', building.status, ['curator']);
   const returned = await saveBuilding(work, building, { status: to, curatorRemark: remark });
   await tellOwner(work, curator, returned);
   return presentBuilding({ building: returned, units }, curator);

@@ -8,6 +8,7 @@ import {
 import { buildingWorkflow } from '#shared/buildings/building-workflow';
 import type { BuildingChange } from '#shared/buildings/buildings-api';
 import { Refusal } from '#shared/http/refusal';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../shared/actor.ts';
 import type { BuildingRow } from '../../shared/database/tables/buildings.ts';
 import type { Work } from '../../shared/work.ts';
@@ -72,7 +73,7 @@ async function rewrite(work: Work, building: BuildingRow, facts: BuildingFacts):
   const { status, approvedFacts, revision } = building;
   const step = approvedFacts && (changedBuildingFacts(approvedFacts, facts).length > 0 ? 'revise' : 'withdraw');
   const saved = await saveBuilding(work, building, {
-    status: step ? buildingWorkflow.take(step, status, ['owner']).to : status,
+    status: step ? takeStep(buildingWorkflow, step, status, ['owner']).to : status,
     facts: JSON.stringify(facts),
     revision: revision + 1,
     curatorRemark: null,
@@ -99,7 +100,7 @@ export async function changeBuilding(
 
 export async function withdrawBuildingChanges(work: Work, actor: Actor, id: string): Promise<Building> {
   const { building, units } = await lockOwnBuilding(work, actor, id);
-  buildingWorkflow.take('withdraw', building.status, ['owner']);
+  takeStep(buildingWorkflow, 'withdraw', building.status, ['owner']);
   return presentBuilding({ building: await rewrite(work, building, factsForUnits(building)), units }, actor);
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { NewCompany, RegistryEntry, Team } from '#shared/companies/company';
 import { verificationWorkflow } from '#shared/companies/verification-workflow';
 import { found, Refusal } from '#shared/http/refusal';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Work } from '../../shared/work.ts';
@@ -57,7 +58,7 @@ export async function changeCompany(
 ): Promise<Team> {
   const company = await lockOwnCompany(work, actor, id, 'admin');
   if (name !== company.name || inn !== company.inn) {
-    const { to: status } = verificationWorkflow.take('rename', company.status, ['admin']);
+    const { to: status } = takeStep(verificationWorkflow, 'rename', company.status, ['admin']);
     const known = entry ?? (inn === company.inn ? company.registry : null);
     const registry = known && JSON.stringify(known);
     await reviseCompany(work, id, { name, inn, registry, status, verifiedAt: null, curatorRemark: null });
@@ -74,7 +75,7 @@ export async function requestVerification(
 ): Promise<Team> {
   const company = await lockOwnCompany(work, actor, id, 'admin');
   if (company.status !== 'in_review') {
-    const { to: status } = verificationWorkflow.take('request', company.status, ['admin']);
+    const { to: status } = takeStep(verificationWorkflow, 'request', company.status, ['admin']);
     if (!(await documentsOf(work.tx, id).executeTakeFirst())) throw new Refusal('company_documents_needed');
     const registry = looked.entry && looked.inn === company.inn ? JSON.stringify(looked.entry) : undefined;
     await reviseCompany(work, id, { status, registry, requestedAt: work.now });

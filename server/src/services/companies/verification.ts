@@ -4,6 +4,7 @@ import type { CompanyReview, CompanySummary } from '#shared/companies/company';
 import { verificationWorkflow } from '#shared/companies/verification-workflow';
 import type { Page } from '#shared/http/page';
 import { Refusal } from '#shared/http/refusal';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { CompanyRow } from '../../shared/database/tables/companies.ts';
@@ -74,7 +75,7 @@ export async function decideOnCompany(
   if (membershipIn(curator, id)) throw new Refusal('forbidden');
   const company = await lockCompany(work, id);
   if (company.revision !== revision) throw new Refusal('company_changed');
-  const { to: status } = verificationWorkflow.take(step, company.status, ['curator']);
+  const { to: status } = takeStep(verificationWorkflow, step, company.status, ['curator']);
   const verifiedAt = status === 'verified' ? work.now : null;
   const saved = await reviseCompany(work, id, {
     status,

@@ -1,4 +1,5 @@
 import { listingWorkflow, type ListingStatus, type ListingStep } from '#shared/listings/listing-workflow';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../shared/actor.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
@@ -13,7 +14,7 @@ export function allowedStep(
   listing: ListingRow,
   action: ListingStep,
 ): Record<'from' | 'to', ListingStatus> {
-  return listingWorkflow.take(action, listing.status, actor ? rolesIn(listing, actor) : ['service']);
+  return takeStep(listingWorkflow, action, listing.status, actor ? rolesIn(listing, actor) : ['service']);
 }
 
 /** The only way in which a locked listing changes its status. */

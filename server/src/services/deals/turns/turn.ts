@@ -1,6 +1,7 @@
 import { requireAction, type DealAction } from '#shared/deals/deal-actions';
 import type { DealEvent, DealMessage } from '#shared/deals/deal-message';
 import { dealWorkflow, type DealStep } from '#shared/deals/deal-workflow';
+import { takeStep } from '#shared/workflow/take-step';
 import type { Actor } from '../../../shared/actor.ts';
 import type { DealRow, DealUpdate } from '../../../shared/database/tables/deals.ts';
 import type { Work } from '../../../shared/work.ts';
@@ -42,7 +43,7 @@ export class Turn<By extends Participant | null = Participant | null> {
 
   /** The only way in which a deal changes its stage. */
   async step(name: DealStep, { note, update }: { note?: string; update?: DealUpdate } = {}): Promise<void> {
-    const step = dealWorkflow.take(name, this.deal.stage, [this.by?.party ?? 'service']);
+    const step = takeStep(dealWorkflow, name, this.deal.stage, [this.by?.party ?? 'service']);
     const byUserId = this.by?.id ?? null;
     const isByOwner = this.by?.party === 'owner';
     await recordStatusEvent(this.work, { entity: 'deal', entityId: this.deal.id, byUserId, isByOwner, note, ...step });
