@@ -2,71 +2,13 @@ import { api } from '#shared/api';
 import type { Endpoint } from '#shared/http/endpoint';
 import { sha256 } from '../../src/utils/hash.ts';
 import { CENTRE, UNIT } from '../actors/buildings.ts';
-import { AGENCY } from '../actors/companies.ts';
 import { COMPANY } from '../actors/contracts.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
-import { SCENARIO, SPREADSHEET, type World } from './world.ts';
-
-export const ROLES = ['guest', 'stranger', 'seeker', 'owner', 'curator'] as const;
-export type Role = (typeof ROLES)[number];
-
-export interface ValidRequest {
-  params?: object;
-  query?: object;
-  body?: object;
-  file?: { name: string; bytes: Buffer };
-  headers?: Record<string, string>;
-}
-
-/** The status that each of `ROLES` gets, in order, for a request that is right for at least one. `ok` is any 2xx. */
-type Case = [statuses: string, request?: (world: World) => ValidRequest];
-type Cases = { [Feature in keyof typeof api]: Record<keyof (typeof api)[Feature], Case> };
-
-const ANYONE = 'ok ok ok ok ok';
-const SIGNED_IN = '401 ok ok ok ok';
-const CURATOR = '401 403 403 403 ok';
-const SEEKERS_OWN = '401 404 ok 404 404';
-const OWNERS_OWN = '401 404 404 ok 404';
-/** `company-access.spec.ts` asks as the invited person. */
-const INVITEES_OWN = '401 404 404 404 404';
-const OWNER_AND_CURATOR = '401 404 404 ok ok';
-/** On a published listing, whose existence is no secret. */
-const OWNER_IN_PUBLIC = '401 403 403 ok 403';
-const PARTIES = '401 404 ok ok ok';
-const SIDES = '401 404 ok ok 403';
-/** A conversation that nobody has reported. */
-const IN_PRIVATE = '401 404 ok ok 404';
-const OWNER_IN_DEAL = '401 404 403 ok 403';
-const SEEKER_IN_DEAL = '401 404 ok 403 403';
-const NOT_THE_PROPOSER = '401 404 403 ok ok';
-
-const REASON = { reason: 'Достаточно длинная причина' };
-
-type Records = { [Name in keyof World as World[Name] extends { id: string } ? Name : never]: unknown };
-
-const on =
-  (name: keyof Records, rest: ValidRequest = {}) =>
-  (world: World): ValidRequest => {
-    const ids = Object.entries(world[name]).filter(([key]) => /^(id|appointmentId|offerId|documentId)$/.test(key));
-    return { params: Object.fromEntries(ids), ...rest };
-  };
-const given = (request: ValidRequest) => (): ValidRequest => request;
-const meeting = (world: World) => on('deal', { body: world.meeting })(world);
-const evidence = ({ published, evidence }: World) => ({ params: { id: published.id, evidenceId: evidence.id } });
-const favourite = ({ published }: World) => ({ params: { listingId: published.id } });
-const inShortlist =
-  (names: (keyof World['shortlist'])[], body?: object) =>
-  ({ shortlist }: World) => ({ params: Object.fromEntries(names.map((name) => [name, shortlist[name]])), body });
-const decision = (body: object) => (world: World) =>
-  on('inReview', { body: { revision: world.inReview.revision, ...body } })(world);
-const onSeeker = (rest?: ValidRequest) => (world: World) => ({ params: { id: world.people.seeker.id }, ...rest });
-const onMember = (rest?: ValidRequest) => (world: World) => ({
-  params: { id: world.company.id, userId: world.team.colleague.id },
-  ...rest,
-});
-const verdict = (body?: object) => (world: World) => on('company', { body: { ...world.company, ...body } })(world);
+import { ANYONE, SIGNED_IN, CURATOR, SEEKERS_OWN, OWNERS_OWN, OWNER_AND_CURATOR, OWNER_IN_PUBLIC, PARTIES, SIDES, IN_PRIVATE, OWNER_IN_DEAL, SEEKER_IN_DEAL, NOT_THE_PROPOSER, REASON, on, given, meeting, evidence, favourite, decision, onSeeker, type Case, type Cases } from './case-terms.ts';
+import { TEAM_CASES } from './team-cases.ts';
+import { SCENARIO, SPREADSHEET } from './world.ts';
 
 // prettier-ignore
 /** Written from the product's rules, not from the endpoints' `access`. An endpoint without a row fails the build and the test. */
@@ -304,52 +246,7 @@ const CASES: Cases = {
     markSeen: [SEEKERS_OWN, on('search')],
     delete:   [SEEKERS_OWN, on('search')],
   },
-  companies: {
-    create:              [SIGNED_IN, given({ body: AGENCY })],
-    lookUp:              [SIGNED_IN, given({ query: { inn: AGENCY.inn } })],
-    get:                 [ANYONE, on('company')],
-    listings:            [ANYONE, on('company')],
-    team:                [OWNERS_OWN, on('company')],
-    change:              [OWNERS_OWN, on('company', { body: { ...AGENCY, name: 'Новое имя' } })],
-    close:               ['401 404 404 409 404', on('company')],
-    invite:              [OWNERS_OWN, on('company', { body: { email: 'broker@example.com', role: 'broker' } })],
-    invitations:         [SIGNED_IN],
-    invitation:          [INVITEES_OWN, on('invitation')],
-    accept:              [INVITEES_OWN, on('invitation')],
-    dropInvitation:      [OWNERS_OWN, on('invitation')],
-    changeRole:          [OWNERS_OWN, onMember({ body: { role: 'admin' } })],
-    removeMember:        [OWNERS_OWN, onMember()],
-    moveIn:              [OWNERS_OWN, (world) => on('company', { body: { listingIds: [world.published.id] } })(world)],
-    assign:              [OWNERS_OWN, (world) => on('company', { body: { listingIds: [world.companyDraft.id], userId: world.team.colleague.id } })(world)],
-    addDocument:         [OWNERS_OWN, on('company', { file: samplePdf() })],
-    document:            [OWNER_AND_CURATOR, on('companyDocument')],
-    deleteDocument:      [OWNERS_OWN, on('companyDocument')],
-    requestVerification: [OWNERS_OWN, on('company')],
-    queue:               [CURATOR],
-    review:              [CURATOR, on('company')],
-    verify:              [CURATOR, verdict()],
-    return:              [CURATOR, verdict({ remark: 'Нужна доверенность' })],
-  },
-  shortlists: {
-    list:           [SIGNED_IN, ({ published }) => ({ query: { listingId: published.id } })],
-    create:         [SIGNED_IN, ({ published }) => ({ body: { name: 'Кофейня', listingId: published.id } })],
-    get:            [SEEKERS_OWN, on('shortlist')],
-    rename:         [SEEKERS_OWN, on('shortlist', { body: { name: 'Пекарня' } })],
-    delete:         [SEEKERS_OWN, on('shortlist')],
-    workbook:       [SEEKERS_OWN, on('shortlist')],
-    putItem:        [SEEKERS_OWN, inShortlist(['id', 'listingId'], { note: 'Тихий двор', status: 'viewed' })],
-    removeItem:     [SEEKERS_OWN, inShortlist(['id', 'listingId'])],
-    vote:           [SEEKERS_OWN, inShortlist(['id', 'listingId'], { vote: 'against' })],
-    addNote:        [SEEKERS_OWN, inShortlist(['id', 'listingId'], { text: 'Тихий двор', photoIds: [] })],
-    deleteNote:     [SEEKERS_OWN, inShortlist(['id', 'listingId', 'noteId'])],
-    invite:         [SEEKERS_OWN, on('shortlist', { body: { email: 'partner@example.com' } })],
-    join:           [SEEKERS_OWN, on('shortlist')],
-    dropInvitation: [SEEKERS_OWN, inShortlist(['id', 'invitationId'])],
-    removeMember:   [SEEKERS_OWN, inShortlist(['id', 'userId'])],
-    share:          [SEEKERS_OWN, on('shortlist', { body: { includeNotes: true } })],
-    endLink:        [SEEKERS_OWN, on('shortlist')],
-    shared:         [ANYONE, inShortlist(['key'])],
-  },
+  ...TEAM_CASES,
   // Last, since the files that deletion removes are not put back.
   privacy: { export: [SIGNED_IN], deleteMe: [SIGNED_IN] },
 };

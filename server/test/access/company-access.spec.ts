@@ -1,6 +1,7 @@
 import { beforeAll, expect, it } from 'vitest';
 import { sharedMarketplace } from '../marketplace.ts';
-import { ROLES, TRIALS } from './cases.ts';
+import { ROLES } from './case-terms.ts';
+import { TRIALS } from './cases.ts';
 import { checkpoint } from './checkpoint.ts';
 import { COMPANY_SECRETS, moveEverythingIn } from './company-world.ts';
 import { send, wireOf } from './send.ts';

@@ -6,7 +6,8 @@ import { CompleteFacts, FACT_NAMES, type ListingFacts } from '#shared/listings/l
 import { startDeal } from '../actors/deals.ts';
 import { sharedMarketplace } from '../marketplace.ts';
 import { OFFICE, type Person } from '../person.ts';
-import { ROLES, TRIALS } from './cases.ts';
+import { ROLES } from './case-terms.ts';
+import { TRIALS } from './cases.ts';
 import { checkpoint } from './checkpoint.ts';
 import { moveEverythingIn } from './company-world.ts';
 import { CURSORS, NUMBERS, oddRequests } from './odd-requests.ts';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import * as z from 'zod';
 import type { Endpoint } from '#shared/http/endpoint';
 import { encodeCursor } from '../../src/shared/paging.ts';
-import type { ValidRequest } from './cases.ts';
+import type { ValidRequest } from './case-terms.ts';
 import { multipart, MULTIPART, wireOf, type Wire } from './send.ts';
 
 const ID = '00000000-0000-0000-0000-000000000000';

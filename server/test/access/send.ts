@@ -3,7 +3,7 @@ import type { InjectOptions } from 'fastify';
 import { unzipSync } from 'fflate';
 import { pathOf, type Endpoint } from '#shared/http/endpoint';
 import type { Person } from '../person.ts';
-import type { ValidRequest } from './cases.ts';
+import type { ValidRequest } from './case-terms.ts';
 
 export interface Wire {
   method: Endpoint['method'];
