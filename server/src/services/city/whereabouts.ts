@@ -15,7 +15,7 @@ const STRAIGHT_METRES_A_MINUTE = 80 / 1.3;
 const MAX_WALK_MINUTES = 30;
 const MAX_STATIONS = 3;
 
-export const NOWHERE: Whereabouts = { region: null, district: null, stations: [] };
+const NOWHERE: Whereabouts = { region: null, district: null, stations: [] };
 
 /** A listing's point, unless it is only a town's or a street's middle. */
 export function exactPointOf({ lat, lon, pointSource }: Located): Point | undefined {
