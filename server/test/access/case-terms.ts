@@ -53,9 +53,13 @@ export const inShortlist =
   ({ shortlist }: World) => ({ params: Object.fromEntries(names.map((name) => [name, shortlist[name]])), body });
 export const decision = (body: object) => (world: World) =>
   on('inReview', { body: { revision: world.inReview.revision, ...body } })(world);
-export const onSeeker = (rest?: ValidRequest) => (world: World) => ({ params: { id: world.people.seeker.id }, ...rest });
+export const onSeeker = (rest?: ValidRequest) => (world: World) => ({
+  params: { id: world.people.seeker.id },
+  ...rest,
+});
 export const onMember = (rest?: ValidRequest) => (world: World) => ({
   params: { id: world.company.id, userId: world.team.colleague.id },
   ...rest,
 });
-export const verdict = (body?: object) => (world: World) => on('company', { body: { ...world.company, ...body } })(world);
+export const verdict = (body?: object) => (world: World) =>
+  on('company', { body: { ...world.company, ...body } })(world);

@@ -6,7 +6,31 @@ import { COMPANY } from '../actors/contracts.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
-import { ANYONE, SIGNED_IN, CURATOR, SEEKERS_OWN, OWNERS_OWN, OWNER_AND_CURATOR, OWNER_IN_PUBLIC, PARTIES, SIDES, IN_PRIVATE, OWNER_IN_DEAL, SEEKER_IN_DEAL, NOT_THE_PROPOSER, REASON, on, given, meeting, evidence, favourite, decision, onSeeker, type Case, type Cases } from './case-terms.ts';
+import {
+  ANYONE,
+  SIGNED_IN,
+  CURATOR,
+  SEEKERS_OWN,
+  OWNERS_OWN,
+  OWNER_AND_CURATOR,
+  OWNER_IN_PUBLIC,
+  PARTIES,
+  SIDES,
+  IN_PRIVATE,
+  OWNER_IN_DEAL,
+  SEEKER_IN_DEAL,
+  NOT_THE_PROPOSER,
+  REASON,
+  on,
+  given,
+  meeting,
+  evidence,
+  favourite,
+  decision,
+  onSeeker,
+  type Case,
+  type Cases,
+} from './case-terms.ts';
 import { TEAM_CASES } from './team-cases.ts';
 import { SCENARIO, SPREADSHEET } from './world.ts';
 

@@ -1,6 +1,20 @@
 import { AGENCY } from '../actors/companies.ts';
 import { samplePdf } from '../actors/deals.ts';
-import { ANYONE, SIGNED_IN, CURATOR, SEEKERS_OWN, OWNERS_OWN, INVITEES_OWN, OWNER_AND_CURATOR, on, given, inShortlist, onMember, verdict, type Cases } from './case-terms.ts';
+import {
+  ANYONE,
+  SIGNED_IN,
+  CURATOR,
+  SEEKERS_OWN,
+  OWNERS_OWN,
+  INVITEES_OWN,
+  OWNER_AND_CURATOR,
+  on,
+  given,
+  inShortlist,
+  onMember,
+  verdict,
+  type Cases,
+} from './case-terms.ts';
 
 // prettier-ignore
 /** The rows for what several people hold together. */

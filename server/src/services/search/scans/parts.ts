@@ -19,6 +19,20 @@ export function divisibleUnder({ columns }: Shard, ranges: readonly NumberRange[
   return minAreaM2.ranking.length > 0 && ranges.some(({ to }) => to < Infinity) ? minAreaM2.atLeast(0) : undefined;
 }
 
+function areaRangeIn(ranges: readonly NumberRange[]): NumberRange | undefined {
+  return ranges.find(({ field }) => field === 'areaM2');
+}
+
+/** As the columns' own cheap test, but it spares the divisible listings, unless even their smallest part is far too large. */
+export function narrowPartsRoughly(shard: Shard, ranges: readonly NumberRange[]): void {
+  const { areaM2, minAreaM2 } = shard.columns;
+  const divisible = divisibleUnder(shard, ranges);
+  for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(from, to, divisible);
+  const largest = areaRangeIn(ranges)?.to ?? Infinity;
+  if (divisible && largest < Infinity)
+    selection.keepBetween(areaM2.atLeast(0), minAreaM2.atLeast(minAreaM2.binOf(largest * ROUNDING) + 1));
+}
+
 interface PriceRange {
   values: Numbers;
   from: number;
@@ -31,17 +45,16 @@ export class PartTest {
   readonly #area: Numbers;
   readonly #areaFrom: number;
   readonly #areaTo: number;
-  readonly #prices: PriceRange[];
+  readonly #prices: PriceRange[] = [];
 
   constructor({ columns }: Shard, ranges: readonly NumberRange[]) {
-    const area = ranges.find(({ field }) => field === 'areaM2');
+    const area = areaRangeIn(ranges);
     this.#smallest = columns.minAreaM2.values;
     this.#area = columns.areaM2.values;
     this.#areaFrom = area?.from ?? -Infinity;
     this.#areaTo = area?.to ?? Infinity;
-    this.#prices = ranges.flatMap((range) =>
-      range === area ? [] : { values: columns[range.field].values, from: range.from, to: range.to },
-    );
+    for (const range of ranges)
+      if (range !== area) this.#prices.push({ values: columns[range.field].values, from: range.from, to: range.to });
   }
 
   passes(slot: number): boolean {

@@ -3,7 +3,7 @@ import type { Criteria, NumberRange } from '../conditions.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
 import { narrowToRegion, narrowToRuns } from './narrow-to-region.ts';
-import { divisibleUnder, PartTest, refineParts } from './parts.ts';
+import { divisibleUnder, narrowPartsRoughly, PartTest, refineParts } from './parts.ts';
 
 /** The cheap tests, which leave a few slots too many. */
 export function narrowRoughly(shard: Shard, { regions, terms, ranges, partRanges, exceptIds }: Criteria): void {
@@ -15,8 +15,7 @@ export function narrowRoughly(shard: Shard, { regions, terms, ranges, partRanges
   }
   if (selection.isEmpty()) return;
   for (const { field, from, to } of ranges) shard.columns[field].narrowRoughly(from, to);
-  const divisible = divisibleUnder(shard, partRanges);
-  for (const { field, from, to } of partRanges) shard.columns[field].narrowRoughly(from, to, divisible);
+  narrowPartsRoughly(shard, partRanges);
   for (const id of exceptIds) {
     const slot = shard.slotOf(id);
     if (slot !== undefined) removeBit(selection.arrays.words, slot);

@@ -8,9 +8,6 @@ import { dropIf, listedSlots, listSlots } from './slot-list.ts';
 const { words, blocks } = selection.arrays;
 const slots = listedSlots;
 
-/** A bin holds this share of the slots, so a number that few listings state has few bins. */
-const BIN_SHARE = 1 / 16;
-
 /** Refining by values costs as much for each selected slot as dropping this many ranks of an end bin. */
 const RANKS_PER_SLOT = 10;
 
@@ -25,8 +22,9 @@ export class RankedColumn {
   /** The slots in each bin or a higher one, and an empty set. */
   readonly #atLeast: Bits[];
 
-  constructor(values: Numbers, ranking: Ranking) {
-    const bins = Math.ceil((ranking.length + 1) / Math.max(32, values.codes.length * BIN_SHARE));
+  /** A bin holds `binShare` of the slots, so a number that few listings state has few bins. */
+  constructor(values: Numbers, ranking: Ranking, binShare: number) {
+    const bins = Math.ceil((ranking.length + 1) / Math.max(32, values.codes.length * binShare));
     this.values = values;
     this.ranking = ranking;
     this.#starts = Int32Array.from({ length: bins + 1 }, (_, bin) => (bin * ranking.length) / bins);

@@ -32,6 +32,9 @@ export function forEachField<Value>(make: (field: RankedField) => Value): Record
   return Object.fromEntries(RANKED_FIELDS.map((field) => [field, make(field)])) as Record<RankedField, Value>;
 }
 
+/** Each divisible listing that the bins leave costs a test of its own, so theirs are finer. */
+const binShareOf = (field: RankedField): number => (field === 'minAreaM2' ? 1 / 128 : 1 / 16);
+
 /** Some of the published listings, as columns. A listing takes the next slot when it comes, and leaves it dead. */
 export class Shard {
   readonly capacity: number;
@@ -52,7 +55,7 @@ export class Shard {
     this.ids = new IdColumn(ids, size);
     this.columns = forEachField((field) => {
       const [values, slots] = [numbers[field], rankings[field]];
-      return new RankedColumn(values, new Ranking(values, slots, slots.length - (capacity - size)));
+      return new RankedColumn(values, new Ranking(values, slots, slots.length - (capacity - size)), binShareOf(field));
     });
     this.bars = { price: new Uint8Array(capacity), areaM2: new Uint8Array(capacity) };
     this.positions = new Positions(lats, lons);
