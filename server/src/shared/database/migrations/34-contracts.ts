@@ -23,4 +23,6 @@ export const contracts = [
   `update idempotency_keys set reply = ${NO_TENANT} || reply where reply -> 'vat' is not null`,
   `update idempotency_keys set reply = jsonb_set(reply, '{listing}', ${NO_TENANT} || (reply -> 'listing'))
     where reply -> 'listing' -> 'vat' is not null`,
+  `update idempotency_keys set reply = '{"leaseMonthsLeft": 0, "emptyMonths": 0}' || reply
+    where reply -> 'monthlyRent' is not null`,
 ];
