@@ -1,4 +1,4 @@
-type Style = 'title' | 'heading' | 'paragraph' | 'note' | 'section' | 'clause' | 'point' | 'annex';
+type Style = 'title' | 'paragraph' | 'note' | 'section' | 'clause' | 'point' | 'annex';
 
 /** What a document is made of. `writeDocx` decides how each looks. */
 export type Block =
@@ -11,7 +11,6 @@ const styled =
   (text: string): Block => ({ style, text });
 
 export const title = styled('title');
-export const heading = styled('heading');
 export const paragraph = styled('paragraph');
 export const note = styled('note');
 /** Word numbers these three itself, as 1, 1.1 and an act's own 1, so that a lawyer can add and remove them. */

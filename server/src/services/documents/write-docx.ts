@@ -27,7 +27,6 @@ type Look = IParagraphOptions & { run?: IRunOptions };
 
 const LOOKS: Record<Extract<Block, { text: string }>['style'], Look> = {
   title: { alignment: 'center', keepNext: true, spacing: { before: 200, after: 160 }, run: { bold: true, size: 26 } },
-  heading: { keepNext: true, spacing: { before: 200, after: 100 }, run: { bold: true } },
   paragraph: { alignment: 'both', indent: { firstLine: INDENT } },
   note: { alignment: 'both', run: SMALL },
   section: {
