@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { AGENCY } from '../../server/test/actors/companies.ts';
+import { AGENCY, askVerification, createCompany, invite } from '../../server/test/actors/companies.ts';
 import { dealAt } from '../../server/test/actors/deals.ts';
 import { readablePdf } from '../support/readable-pdf.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
@@ -21,6 +21,8 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
 
   const admin = await open('/account', { as: director, language: 'ru' });
   await test.step('creates the company and moves a listing in', async () => {
+    await admin.getByRole('link', { name: 'Для агентств' }).scrollIntoViewIfNeeded();
+    await screenshot(admin, 'account-foot');
     await admin.getByRole('link', { name: 'Для агентств' }).click();
     await screenshot(admin, 'team-intro');
     await tap(admin, 'Создать компанию');
@@ -109,6 +111,7 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
     await expectAccessible(page);
     await expectFits(page);
     await screenshot(page, 'company-page');
+    expect(await (await page.request.get('/sitemap.xml')).text()).toContain(`<loc>${page.url()}</loc>`);
     await page.reload();
     const preview = (name: string) => page.locator(`meta[property="og:${name}"]`);
     await expect(preview('title')).toHaveAttribute('content', /^Агентство «Фасад» — 1\sобъявление$/);
@@ -131,5 +134,78 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
     await admin.locator('kv-sheet-frame').getByRole('button', { name: 'Исключить из команды' }).click();
     await expect(admin.getByRole('listitem').filter({ hasText: 'Ольга Орлова' })).toContainText('2 объявления');
     await expect(colleague.getByRole('heading', { name: 'Работайте командой' })).toBeVisible();
+  });
+});
+
+test('a broker joins by the link, moves a listing in and takes over from an admin, who leaves', async ({ market, open }) => {
+  test.slow();
+  const [director, broker] = [await market.newPerson('Ольга Орлова'), await market.newPerson('Пётр Волков')];
+  const company = await createCompany(director);
+  const office = await market.publish({ title: 'Офис компании', companyId: company.id }, director);
+  const [shop, kept] = [await market.publish({ title: 'Магазин' }, broker), await market.publish({ title: 'Гараж' }, broker)];
+  const link = `/invitations/${(await invite(director, company, broker.email)).id}`;
+  const confirm = (page: Page, name: string) => page.locator('kv-sheet-frame').getByRole('button', { name }).click();
+
+  const page = await open(link, { as: broker, language: 'ru', wide: true });
+  await test.step('only the invited address joins, even with two taps', async () => {
+    const stranger = await open(link, { as: market.seeker, language: 'ru' });
+    await expect(stranger.getByRole('heading', { name: 'Приглашение не найдено' })).toBeVisible();
+    await expect(stranger.getByText('Фасад')).toHaveCount(0);
+    await screenshot(stranger, 'invitation-stranger');
+    await expect(page.getByText('Ольга Орлова приглашает вас в команду')).toBeVisible();
+    await expectAccessible(page);
+    await screenshot(page, 'invitation-page');
+    await page.getByRole('button', { name: 'Вступить' }).dblclick();
+    await expect(page.getByRole('heading', { name: 'Команда · 2' })).toBeVisible();
+  });
+
+  await test.step('moves the ticked listing in', async () => {
+    await page.getByRole('link', { name: 'Выбрать' }).click();
+    await page.getByRole('checkbox', { name: /Магазин/ }).click();
+    await screenshot(page, 'cabinet-move-in');
+    await tap(page, /^Передать компании/);
+    await tap(page, 'Как агент');
+    await confirm(page, 'Передать');
+    await expect(page.getByText('Передано: 1')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: /Магазин/ })).toHaveCount(0);
+    await expect(page.getByRole('button', { name: /^Передать компании/ })).toHaveCount(0);
+    expect(await broker.listing(shop.id)).toMatchObject({ companyId: company.id, status: 'published' });
+    expect((await broker.listing(kept.id)).companyId).toBeNull();
+  });
+
+  const admin = await open('/team', { as: director, language: 'ru', dark: true });
+  await test.step('a curator returns the company, which stays out of the sitemap', async () => {
+    await askVerification(director, company);
+    const desk = await open('/curator/companies', { as: market.curator, language: 'ru' });
+    await tap(desk, /Фасад/);
+    await tap(desk, 'Вернуть');
+    await desk.getByRole('textbox', { name: 'Замечание для компании' }).fill('Выписка старше месяца');
+    await screenshot(desk, 'company-return');
+    await tap(desk, 'Вернуть');
+    await expect(desk.getByText('Здесь нет компаний')).toBeVisible();
+    await admin.getByText('Выписка старше месяца').scrollIntoViewIfNeeded();
+    await screenshot(admin, 'team-returned');
+    expect(await (await desk.request.get('/sitemap-companies.xml')).text()).toMatch(/<urlset[^>]*><\/urlset>/);
+  });
+
+  await test.step('the last admin names another, steps down and leaves', async () => {
+    await page.goto('/team');
+    await expect(admin.getByText('Вы единственный администратор')).toBeVisible();
+    await tap(admin, 'Действия: Пётр Волков');
+    await tap(admin, 'Сделать администратором');
+    await confirm(admin, 'Сделать администратором');
+    await expect(page.getByRole('button', { name: 'Пригласить коллегу' })).toBeVisible();
+    await tap(admin, 'Действия: Ольга Орлова');
+    await tap(admin, 'Сделать брокером');
+    await expect(admin.getByText('Вернуть роль сможет')).toBeVisible();
+    await screenshot(admin, 'team-step-down');
+    await confirm(admin, 'Стать брокером');
+    await expect(admin.getByRole('button', { name: 'Пригласить коллегу' })).toHaveCount(0);
+    await expect(admin.getByRole('dialog')).toHaveCount(0);
+    await tap(admin, 'Выйти из компании');
+    await confirm(admin, 'Выйти из компании');
+    await expect(admin.getByRole('heading', { name: 'Работайте командой' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Команда · 1' })).toBeVisible();
+    expect((await broker.listing(office.id)).ownerId).toBe(broker.id);
   });
 });

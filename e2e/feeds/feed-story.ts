@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { api } from '#shared/api';
-import { openAgency } from '../../server/test/actors/companies.ts';
+import { openAgency, readTeam } from '../../server/test/actors/companies.ts';
 import type { Crm } from '../../server/test/actors/feeds.ts';
 import { expect, expectAccessible, screenshot, test, type Market, type Open } from '../support/test.ts';
 
@@ -27,7 +27,7 @@ async function approveSheets(desk: Page) {
 
 /** An agency's feed from connection to repair. `cutCount` offers become 3% cheaper. Gives the number published. */
 export async function followFeed(market: Market, open: Open, crm: Crm, cutCount: number) {
-  const { admin, broker } = await openAgency(market);
+  const { company, admin, broker } = await openAgency(market);
   const all = crm.offers.map((offer) => ({
     ...offer,
     agent: { email: offer.id % 2 ? broker.email : 'new@example.com' },
@@ -57,6 +57,9 @@ export async function followFeed(market: Market, open: Open, crm: Crm, cutCount:
     await expect(status(page)).toContainText('New, sent to review', SOON);
     await expect(page.locator('kv-unknown-agents')).toContainText('new@example.com');
     await screenshot(page, 'feed-connected');
+    await button(page, 'Invite: new@example.com').dblclick();
+    await expect(page.locator('kv-unknown-agents').getByRole('status')).toHaveText('Invited');
+    expect((await readTeam(admin, company)).invitations).toMatchObject([{ email: 'new@example.com', role: 'broker' }]);
   });
 
   const before = await test.step('published', async () => {

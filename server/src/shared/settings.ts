@@ -86,7 +86,13 @@ const Environment = z.object({
   CONTACT_EMAIL: Email.optional(),
 });
 
-export type Settings = z.output<typeof Environment> & { PUBLIC_URL: string; DATA_DIR: string; isDemo: boolean };
+export type Settings = z.output<typeof Environment> & {
+  PUBLIC_URL: string;
+  DATA_DIR: string;
+  isDemo: boolean;
+  /** The demo's made-up host, which is answered inside this process. It gives nothing for a path that it lacks. */
+  sampleSite?: { hostname: string; answer: (path: string) => Promise<Buffer | undefined> };
+};
 
 /** The demo never touches real data or writes to real people. */
 const IGNORED_BY_DEMO = ['DATABASE_URL', 'WORKERS', 'S3_URL', 'SMTP_URL', 'SMSRU_API_ID'];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { OUTCOMES, Phrase, SweepingChange } from '../imports/import.ts';
+import { OUTCOMES, Phrase, SweepingChange, UnknownAgent } from '../imports/import.ts';
 import { LISTING_STATUSES } from '../listings/listing-workflow.ts';
 import { Id, Instant, text } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
@@ -63,6 +63,6 @@ export const Feed = z.object({
   listingCounts: z.record(z.enum(LISTING_STATUSES), z.int()),
   attentionCount: z.int().describe('Offers of which something was not taken'),
   questionCount: z.int(),
-  unknownAgents: z.array(z.string()),
+  unknownAgents: z.array(UnknownAgent),
 });
 export type Feed = z.output<typeof Feed>;

@@ -72,6 +72,9 @@ const SecondLook = z.object({
 });
 export type SecondLook = z.output<typeof SecondLook>;
 
+export const UnknownAgent = z.object({ label: z.string(), email: z.string().optional() });
+export type UnknownAgent = z.output<typeof UnknownAgent>;
+
 /** What reading and matching a file found. */
 export const ImportSummary = z.object({
   source: z
@@ -87,7 +90,7 @@ export const ImportSummary = z.object({
   layouts: z.array(Layout),
   ignoredSheets: z.array(z.string()).describe('Hidden, or without a header that was recognised'),
   ignoredTags: z.array(z.string()).optional().describe('Of a feed: up to 50 tags that were not read'),
-  unknownAgents: z.array(z.string()).optional().describe('Up to 20 of a feed’s agents who are not in the company'),
+  unknownAgents: z.array(UnknownAgent).optional().describe('Up to 20 of a feed’s agents who are not in the company'),
   groupable: z
     .object({ rowCount: z.int(), buildingCount: z.int() })
     .optional()

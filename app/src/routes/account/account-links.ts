@@ -31,7 +31,7 @@ const SCREENS = [
   { name: 'privacy', icon: lockClosedOutline, path: '/privacy' },
 ] as const;
 
-/** The user's other screens, and the operator's pages. */
+/** The user's other screens, and the operator's pages. A company is among the screens only for its members. */
 @Component({
   selector: 'kv-account-links',
   imports: [RouterLink, IonIcon, OperatorLinks],
@@ -41,16 +41,19 @@ const SCREENS = [
       @for (link of screens(); track link.name) {
         <a class="list-row" [routerLink]="link.path">
           <ion-icon aria-hidden="true" [icon]="link.icon" />
-          <span class="grow">{{ (link.name === 'team' && companies()) || t()[link.name] }}</span>
+          <span class="grow">{{ link.name === 'team' ? companies() : t()[link.name] }}</span>
           <ion-icon aria-hidden="true" [icon]="icons.chevronForward" />
         </a>
       }
     </nav>
     <kv-operator-links [site]="site()" />
+    @if (session.user() && !companies()) {
+      <a class="btn plain small" routerLink="/team">{{ t().team }}</a>
+    }
   `,
 })
 export class AccountLinks {
-  private readonly session = inject(Session);
+  protected readonly session = inject(Session);
 
   protected readonly site = inject(Site).config;
   protected readonly t = injectTexts(accountTexts);
@@ -61,5 +64,5 @@ export class AccountLinks {
       .map(({ name }) => name)
       .join(', '),
   );
-  protected readonly screens = computed(() => SCREENS.filter(({ name }) => this.session.user() ?? name === 'privacy'));
+  protected readonly screens = computed(() => SCREENS.filter(({ name }) => (name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy'))));
 }

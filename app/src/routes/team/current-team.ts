@@ -25,6 +25,10 @@ export class CurrentTeam {
     const id = this.id();
     return id ? this.api.call(companiesApi.team, { params: { id } }) : null;
   });
+  readonly isLastAdmin = computed(() => {
+    const { myRole, members = [] } = this.read.value() ?? {};
+    return myRole === 'admin' && members.filter(({ role, isSuspended }) => role === 'admin' && !isSuspended).length < 2;
+  });
   readonly disabled = this.writing.disabled;
 
   constructor() {

@@ -5,6 +5,7 @@ import { ellipsisVertical } from 'ionicons/icons';
 import { asEmailOrPhone } from '#shared/accounts/way-in';
 import { companiesApi } from '#shared/companies/companies-api';
 import type { Invitation, Member, Team } from '#shared/companies/company';
+import type { MemberRole } from '#shared/companies/membership';
 import { screens } from '#shared/site/screens';
 import { Sharing } from '../../services/device/sharing';
 import { Choices } from '../../services/overlays/choices';
@@ -52,21 +53,31 @@ export class MemberList {
     const [t, { userId, name }, { id }] = [this.t(), member, this.team()];
     const params = { id, userId };
     const role = member.role === 'admin' ? 'broker' : 'admin';
+    const isMe = userId === this.myId();
     const labels: Record<string, string> = {
       listings: t.showListings,
-      role: role === 'admin' ? t.makeAdmin : t.makeBroker,
-      ...(userId !== this.myId() && { remove: t.remove }),
+      ...(!(isMe && this.current.isLastAdmin()) && { role: role === 'admin' ? t.makeAdmin : t.makeBroker }),
+      ...(!isMe && { remove: t.remove }),
     };
     const choice = await this.choices.choose(name, labels);
     if (choice === 'listings')
       await this.router.navigate(['/cabinet'], { queryParams: { company: id, member: userId } });
-    if (choice === 'role') {
-      await this.current.change((api) => api.call(companiesApi.changeRole, { params, body: { role } }));
+    if (choice === 'role' && (await this.confirmRole(name, role, isMe))) {
+      const request = { params, body: { role } } as const;
+      await this.current.change((api) => api.call(companiesApi.changeRole, request), { done: t.roleChanged });
     }
     const question = { title: t.removeTitle(name), message: t.removeWarning, confirm: t.remove, danger: true };
     if (choice === 'remove' && (await this.dialogs.confirm(question))) {
       await this.current.change((api) => api.call(companiesApi.removeMember, { params }), { done: t.removed });
     }
+  }
+
+  /** Asks before the two changes that an admin may be unable to undo. */
+  private async confirmRole(name: string, role: MemberRole, isMe: boolean): Promise<boolean> {
+    const t = this.t();
+    if (role === 'admin') return this.dialogs.confirm({ title: name, message: t.adminWarning, confirm: t.makeAdmin });
+    const question = { title: t.stepDownTitle, message: t.stepDownWarning, confirm: t.stepDown, danger: true };
+    return !isMe || this.dialogs.confirm(question);
   }
 
   protected async manageInvitation({ id, companyId, companyName, identifier, role }: Invitation): Promise<void> {

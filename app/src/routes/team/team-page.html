@@ -79,9 +79,13 @@
     @if (mayCreate()) {
       <button type="button" class="btn plain" (click)="isCreating.set(true)">{{ t().createAnother }}</button>
     }
+    @if (team.members.length > 1 && current.isLastAdmin()) {
+      <p class="muted small hint">{{ t().lastAdmin }}</p>
+    } @else {
     <button type="button" class="btn plain text-danger" [disabled]="leaving.disabled()" (click)="leave(team)">
       {{ team.members.length === 1 ? t().closeCompany : t().leave }}
     </button>
+    }
   } @else if (current.id()) {
     <kv-read-state [read]="current.read" />
   } @else if (invitations.value()?.items?.length) {

@@ -60,6 +60,21 @@ export const teamTexts = {
   manage: { en: 'Manage', ru: 'Действия' },
   makeAdmin: { en: 'Make an admin', ru: 'Сделать администратором' },
   makeBroker: { en: 'Make a broker', ru: 'Сделать брокером' },
+  adminWarning: {
+    en: 'An admin sees every deal of the company, and can remove any member, you too.',
+    ru: 'Администратор видит все сделки компании и может исключить любого сотрудника, в том числе вас.',
+  },
+  stepDownTitle: { en: 'Stop being an admin?', ru: 'Отказаться от роли администратора?' },
+  stepDownWarning: {
+    en: 'You keep your own listings and deals. Only another admin can give the role back.',
+    ru: 'У вас останутся только ваши объявления и сделки. Вернуть роль сможет лишь другой администратор.',
+  },
+  stepDown: { en: 'Become a broker', ru: 'Стать брокером' },
+  roleChanged: { en: 'Role changed', ru: 'Роль изменена' },
+  lastAdmin: {
+    en: 'You are the only admin. To leave the company, first make somebody else one.',
+    ru: 'Вы единственный администратор. Чтобы выйти из компании, сначала назначьте другого.',
+  },
   showListings: { en: 'Show their listings', ru: 'Показать объявления' },
   remove: { en: 'Remove from the team', ru: 'Исключить из команды' },
   removeTitle: { en: (name: string) => `Remove ${name}?`, ru: (name: string) => `Исключить сотрудника ${name}?` },

@@ -47,6 +47,11 @@ export async function holdMembership(
   return requireRank(found(await member.forShare('companyMembers').executeTakeFirst()).role, role);
 }
 
+export async function worksAt(db: Database, companyId: string, userId: string): Promise<boolean> {
+  const member = db.selectFrom('companyMembers').where((row) => row.and({ companyId, userId }));
+  return (await member.select('userId').executeTakeFirst()) !== undefined;
+}
+
 /** A subquery of the ids of a company's members. */
 export function membersOf(companyId: string | RawBuilder<unknown>, role?: MemberRole): RawBuilder<string> {
   return sql`(select team.user_id from company_members team

@@ -173,3 +173,19 @@ it('takes a suspended member’s listings off the market, and lets an admin give
   await suspend(colleague);
   expect((await guest.attempt(api.companies.get, { params: company })).status).toBe(404);
 });
+
+it('shows an admin a broker’s new price at once, and never calls that admin a curator', async () => {
+  const market = await marketplace();
+  const { company, admin, broker } = await openAgency(market);
+  const params = await market.publish({ companyId: company.id }, broker);
+  const heard = await listen(await market.listen(), admin);
+  await broker.call(api.priceRequests.create, { params, body: { price: 1_234_000 } });
+
+  const waiting = await market.curator.returnListing(await broker.submitListing({ companyId: company.id }), 'Нет фото');
+  await admin.call(api.listings.submit, { params: waiting });
+  await admin.call(api.listings.withdraw, { params: waiting });
+  const late = await market.curator.attempt(api.desk.approve, { params: waiting, body: { revision: waiting.revision } });
+  expect(late.body.message).toMatch(/by a member of the company|сотрудник компании/);
+
+  expect(await heard()).toContainEqual({ topic: 'listing', listingId: params.id });
+});

@@ -4,6 +4,7 @@ import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { CompanyRow } from '../../shared/database/tables/companies.ts';
 import type { Work } from '../../shared/work.ts';
+import { inNameOf } from '../access/ownership.ts';
 import { releaseFiles } from '../files/file-uses.ts';
 import { recheckStreams } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
@@ -43,6 +44,16 @@ async function keepGoverned(work: Work, { id, name }: CompanyRow): Promise<void>
   await notify(work, { kind: 'company_made_admin', to: [next.userId], by: null, note: name });
 }
 
+/** A person's notifications, some not yet mailed, and their upload's preview quote the company's records. */
+async function dropCopies({ tx }: Work, companyId: string, userId: string, joinedAt: string): Promise<void> {
+  await sql`delete from notifications where user_id = ${userId} and created_at >= ${joinedAt}
+    and (listing_id in (select id from listings where company_id = ${companyId})
+      or details ->> 'buildingId' in (select id::text from buildings where company_id = ${companyId})
+      or details ->> 'feedId' in (select id::text from feeds where company_id = ${companyId}))`.execute(tx);
+  await sql`delete from imports
+    where ${inNameOf(userId)} and feed_id is null and options ->> 'companyId' = ${companyId}`.execute(tx);
+}
+
 /** Ends a membership whatever the rules say. Access ends with this transaction, and a job finishes a long handover. */
 export async function depart(work: Work, companyId: string, userId: string, heirId?: string): Promise<void> {
   const { tx, jobs } = work;
@@ -57,9 +68,7 @@ export async function depart(work: Work, companyId: string, userId: string, heir
   await dropInvitationsBy(work, userId, companyId);
   await sql`delete from company_invitations where company_id = ${companyId}
     and identifier in (select identifier from identities where user_id = ${userId})`.execute(tx);
-  // Notifications quote the company's messages and remarks, and some have not been mailed yet.
-  await sql`delete from notifications where user_id = ${userId} and created_at >= ${member.joinedAt}
-    and listing_id in (select id from listings where company_id = ${companyId})`.execute(tx);
+  await dropCopies(work, companyId, userId, member.joinedAt);
   if (member.role === 'admin') await keepGoverned(work, company);
 
   await handOverBatch(work, { userId, heirId });

@@ -82,13 +82,14 @@ export async function setRole(work: Work, companyId: string, userId: string, rol
   await announceTeam(work, companyId);
 }
 
-/** The active member with this address or else this phone, which is in E.164. */
+/** The active member with this address or else this phone, which is in E.164. An office's phone, which several give, names nobody. */
 export async function findMemberByContact(
   db: Database,
   companyId: string,
   { email, phone }: { email?: string | null; phone?: string | null },
 ): Promise<string | undefined> {
-  const members = await activeMembers(db, companyId).select(['userId', 'email', 'phone']).orderBy('joinedAt').execute();
+  const members = await activeMembers(db, companyId).select(['userId', 'email', 'phone']).execute();
   const byEmail = email ? members.find((member) => member.email === email.trim().toLowerCase()) : undefined;
-  return (byEmail ?? (phone ? members.find((member) => member.phone === phone) : undefined))?.userId;
+  const [byPhone, another] = phone ? members.filter((member) => member.phone === phone) : [];
+  return (byEmail ?? (another ? undefined : byPhone))?.userId;
 }

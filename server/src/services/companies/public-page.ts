@@ -7,7 +7,7 @@ import { CARD_COLUMNS } from '#shared/search/search-results';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import type { CompanyRow } from '../../shared/database/tables/companies.ts';
 import { newestFirst, readPage, TimeCursor } from '../../shared/paging.ts';
-import { findCompany } from './company-rows.ts';
+import { findCompany, openCompanies } from './company-rows.ts';
 import { activeMembers } from './members.ts';
 
 /** A company whose members are all suspended has no page. */
@@ -18,6 +18,18 @@ async function findPublicCompany(db: Database, id: string): Promise<CompanyRow> 
 
 function published(db: Database, companyId: string): SelectQueryBuilder<Tables, 'listings', object> {
   return db.selectFrom('listings').where((row) => row.and({ companyId, status: 'published' }));
+}
+
+/** For search engines: the verified companies that have something on offer, which a suspended one has not. */
+export async function indexedCompanyIds(db: Database, limit: number): Promise<string[]> {
+  const companies = await openCompanies(db)
+    .select('id')
+    .where('verifiedAt', 'is not', null)
+    .where(sql<boolean>`exists (select from listings where company_id = companies.id and status = 'published')`)
+    .orderBy('verifiedAt')
+    .limit(limit)
+    .execute();
+  return companies.map(({ id }) => id);
 }
 
 /** Anybody can claim an INN, so the register's details would lend an unverified company another's standing. */

@@ -2,8 +2,10 @@ import { expect, it } from 'vitest';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { companiesApi } from '#shared/companies/companies-api';
 import { dealsApi } from '#shared/deals/deals-api';
+import { feedsApi } from '#shared/feeds/feeds-api';
 import { searchApi } from '#shared/search/search-api';
 import { DAY } from '#shared/time/durations';
+import { syncFeed } from '../../../test/actors/feeds.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import { photoKey } from '../storage/file-keys.ts';
 import { prepareDemo } from './prepare-demo.ts';
@@ -54,6 +56,14 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
   ).companyId;
   const agency = await guest.call(companiesApi.get, { params: { id: companyId ?? '' } });
   expect(agency).toMatchObject({ name: 'Демо-агентство', verifiedAt: expect.any(String) as string });
+
+  const director = await market.signIn('agency@example.com');
+  const [feed] = (await director.call(feedsApi.list, { query: {} })).items;
+  expect(feed).toMatchObject({
+    listingCounts: { in_review: 4, draft: 1, published: 0 },
+    unknownAgents: [{ email: 'newcomer@example.com' }],
+  });
+  expect(await syncFeed(market, director, feed!)).toMatchObject({ problem: null, counts: { unchanged: 5 } });
 
   const statuses = (await owner.call(cabinetApi.listings)).items.map(({ status }) => status);
   expect([...new Set(statuses)].sort()).toEqual(['archived', 'draft', 'in_review', 'published', 'returned']);

@@ -102,3 +102,16 @@ it('publishes each only with the revision and documents that were shown', async 
   expect(after.map(({ status }) => status)).toEqual(['in_review', 'in_review', 'published']);
   expect(after[2]?.checks).toEqual({});
 });
+
+it('holds a first feed’s prices against each other, where nothing similar is published', async () => {
+  const agency = await market.newPerson();
+  const warehouse = { type: 'warehouse', dealKind: 'rent', lon: 49.1 };
+  for (const areaM2 of [150, 180, 260, 300, 400]) await submit(agency, { ...warehouse, areaM2, price: areaM2 * 1800 });
+  const cheap = await submit(agency, { ...warehouse, areaM2: 224, price: 55_000 });
+
+  const { items, setAside } = await sheetOf(agency);
+  expect(items).toHaveLength(5);
+  expect(setAside).toMatchObject([
+    { id: cheap.id, flags: [{ kind: 'price_outlier', direction: 'low', medianPerM2: 1800, similarCount: 5 }] },
+  ]);
+});

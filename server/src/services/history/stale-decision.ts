@@ -2,17 +2,21 @@ import { stageNames } from '#shared/deals/deal-texts';
 import type { DealStage } from '#shared/deals/deal-workflow';
 import { Refusal } from '#shared/http/refusal';
 import type { Text } from '#shared/language/language';
+import type { ListingFacts } from '#shared/listings/listing-facts';
 import type { ListingStatus } from '#shared/listings/listing-workflow';
 import type { RefusalCode } from '#shared/refusals';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { sideOf } from '../access/deal-access.ts';
+import { worksAt } from '../access/membership.ts';
 import { rolesIn, type Owned } from '../access/ownership.ts';
 
 /** A listing, a report or a deal, which alone has a seeker. */
 interface Decided extends Owned {
   id: string;
   seekerId?: string;
+  offeredBy?: ListingFacts['offeredBy'];
+  listing?: Partial<Pick<ListingFacts, 'offeredBy'>>;
 }
 
 export interface Change {
@@ -31,6 +35,8 @@ const LISTING_CHANGES: Record<ListingStatus, Text> = {
   archived: { en: 'The listing was already archived', ru: 'Объявление уже в архиве' },
 };
 
+const BY_OWNER = { en: 'by the owner', ru: 'собственник' };
+const BY_AGENT = { en: 'by the agent', ru: 'агент' };
 const REPRICED = { en: 'A new price was published', ru: 'Опубликована новая цена' };
 
 function dealChange(stage: DealStage): Text {
@@ -48,10 +54,10 @@ async function lastStatusChange(db: Database, entityId: string): Promise<Change 
     .limit(1)
     .executeTakeFirst();
   if (!event) return undefined;
-  if (event.entity === 'listing' && event.from === event.to)
-    return { what: REPRICED, byUserId: event.byUserId, isByOwner: event.isByOwner };
+  const { byUserId, isByOwner } = event;
+  if (event.entity === 'listing' && event.from === event.to) return { what: REPRICED, byUserId, isByOwner };
   const what = event.entity === 'deal' ? dealChange(event.to as DealStage) : LISTING_CHANGES[event.to as ListingStatus];
-  return { what, byUserId: event.byUserId };
+  return { what, byUserId, isByOwner };
 }
 
 /** Everybody in a deal knows its curators by name, but an owner is not told which curator checked a listing. */
@@ -60,9 +66,10 @@ async function doerOf(db: Database, reader: Actor, record: Decided, change: Chan
   if (userId === null) return { en: 'automatically', ru: 'автоматически' };
   if (userId === reader.id) return { en: 'by you', ru: 'вами' };
   const side = isByOwner ? 'owner' : sideOf(record, userId);
-  if (side === 'owner' && record.companyId) return { en: 'by a member of the company', ru: 'сотрудник компании' };
-  if (side === 'owner') return { en: 'by the owner', ru: 'собственник' };
   if (side === 'seeker') return { en: 'by the seeker', ru: 'автор заявки' };
+  if (record.companyId && (side === 'owner' || (await worksAt(db, record.companyId, userId))))
+    return { en: 'by a member of the company', ru: 'сотрудник компании' };
+  if (side === 'owner') return (record.listing ?? record).offeredBy === 'agent' ? BY_AGENT : BY_OWNER;
   const knowsCurators = record.seekerId !== undefined || rolesIn(record, reader).includes('curator');
   if (!knowsCurators) return { en: 'by a curator', ru: 'куратор' };
   const { name } = await db.selectFrom('users').select('name').where('id', '=', userId).executeTakeFirstOrThrow();

@@ -1,4 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { Email } from '#shared/accounts/user';
+import type { UnknownAgent } from '#shared/imports/import';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { oneLine, shortened } from '../../utils/plain-text.ts';
@@ -10,8 +12,7 @@ import type { FileRow } from './rows/file-row.ts';
 /** The members whom a file names as its offers' agents. */
 export interface Agents {
   memberOf: (row: FileRow) => string | undefined;
-  /** Those who are not in the team, in words. */
-  unknown: string[];
+  unknown: UnknownAgent[];
 }
 
 const AGENTS_SOUGHT = 1000;
@@ -37,9 +38,10 @@ export async function findAgents(
         phone: phone && parsePhoneNumberFromString(phone, 'RU')?.number,
       }),
     );
-  const unknown = [...named.keys()].filter((label) => !members.get(label));
+  const unknown = [...named].filter(([label]) => !members.get(label));
   return {
     memberOf: ({ agent }) => agent && members.get(labelOf(agent)),
-    unknown: unknown.slice(0, UNKNOWN_NAMED).map((label) => shortened(oneLine(label), 150)),
+    unknown: unknown.slice(0, UNKNOWN_NAMED).map(([label, { email }]) => ({
+ label: shortened(oneLine(label), 150), email: Email.safeParse(email).data })),
   };
 }

@@ -6,7 +6,7 @@ import type { Settings } from '../../shared/settings.ts';
 import { MEGABYTE } from '../../utils/disk.ts';
 import { isExhaustion } from '../../utils/errors.ts';
 
-export type FetchSettings = Pick<Settings, 'PRIVATE_FETCH_HOSTS'>;
+export type FetchSettings = Pick<Settings, 'PRIVATE_FETCH_HOSTS' | 'sampleSite'>;
 
 export interface FetchTerms {
   headers: IncomingHttpHeaders;
@@ -68,6 +68,13 @@ export async function fetchPublic(
   url: string,
   { headers, maxBytes, timeout, retries }: FetchTerms,
 ): Promise<{ status: number; headers: IncomingHttpHeaders; bytes: Buffer }> {
+  const sample = URL.parse(url);
+  if (sample && sample.hostname === settings.sampleSite?.hostname) {
+    const bytes = await settings.sampleSite.answer(sample.pathname);
+    if (!bytes) throw failureOf({ message: 'no such sample', response: { statusCode: 404 } });
+    return { status: 200, headers: {}, bytes };
+  }
+
   const [{ default: got }, guard] = await Promise.all([import('got'), import('request-filtering-agent')]);
   const rules = {
     // The filter decides in place of the built-in rule, which knows no names.

@@ -86,9 +86,12 @@ export async function endRequest(
     .executeTakeFirstOrThrow();
 }
 
-/** One event, however many listings there are. */
-export function announceRequests(tx: Database, listings: ListingRow[]): Promise<void> {
-  const userIds = [...new Set(listings.flatMap((listing) => watchersOf(listing).userIds))];
-  const listingId = listings.length === 1 ? listings[0]?.id : undefined;
-  return announce(tx, { userIds, curators: true }, { topic: 'listing', listingId });
+/** One event for each company, and one for all private owners, however many listings there are. */
+export async function announceRequests(tx: Database, listings: ListingRow[]): Promise<void> {
+  for (const held of Map.groupBy(listings, ({ companyId }) => companyId).values()) {
+    const watchers = held.map((listing) => watchersOf(listing));
+    const userIds = [...new Set(watchers.flatMap((each) => each.userIds))];
+    const listingId = held.length === 1 ? held[0]?.id : undefined;
+    await announce(tx, { ...watchers[0], userIds, curators: true }, { topic: 'listing', listingId });
+  }
 }

@@ -2,6 +2,7 @@ import { API_PREFIX } from '#shared/http/endpoint';
 import { screens } from '#shared/site/screens';
 import type { Core } from '../../shared/core.ts';
 import { html, type Html } from '../../utils/html.ts';
+import { indexedCompanyIds } from '../companies/public-page.ts';
 import { marketPath, type Markets } from './markets.ts';
 
 type Needs = Pick<Core, 'db' | 'settings'> & { markets: Markets };
@@ -10,7 +11,6 @@ type Needs = Pick<Core, 'db' | 'settings'> & { markets: Markets };
 const MAX_ADDRESSES = 50_000;
 /** Ids are random, so their first hex digits split the listings evenly: 256 parts hold over ten million. */
 const PARTS = Array.from({ length: 256 }, (_, part) => part.toString(16).padStart(2, '0'));
-const MARKETS_PART = 'markets';
 const FITS_ONE_FILE = 5000;
 
 function xml(root: string, entries: Html[]): string {
@@ -37,19 +37,26 @@ async function marketAddresses({ markets, settings }: Needs, limit: number): Pro
   return largest.map((market) => html`<url><loc>${settings.PUBLIC_URL + marketPath(market)}</loc></url>`);
 }
 
-export async function sitemapPart(needs: Needs, part: string): Promise<string> {
-  return xml(
-    'urlset',
-    await (part === MARKETS_PART ? marketAddresses(needs, MAX_ADDRESSES) : addresses(needs, part, MAX_ADDRESSES)),
-  );
+async function companyAddresses({ db, settings }: Needs, limit: number): Promise<Html[]> {
+  // prettier-ignore
+  return (await indexedCompanyIds(db, limit)).map((id) => html`<url><loc>${settings.PUBLIC_URL + screens.company(id)}</loc></url>`);
 }
 
-/** Every market and published listing, or an index of the parts once there are many. */
+const NAMED_PARTS: Record<string, typeof marketAddresses> = { markets: marketAddresses, companies: companyAddresses };
+
+export async function sitemapPart(needs: Needs, part: string): Promise<string> {
+  return xml('urlset', await (NAMED_PARTS[part]?.(needs, MAX_ADDRESSES) ?? addresses(needs, part, MAX_ADDRESSES)));
+}
+
+/** Every market, verified company and published listing, or an index of the parts once there are many. */
 export async function sitemap(needs: Needs): Promise<string> {
   const some = await addresses(needs, '', FITS_ONE_FILE + 1);
-  if (some.length <= FITS_ONE_FILE) return xml('urlset', [...(await marketAddresses(needs, FITS_ONE_FILE)), ...some]);
+  if (some.length <= FITS_ONE_FILE) {
+    const named = await Promise.all(Object.values(NAMED_PARTS).map((list) => list(needs, FITS_ONE_FILE)));
+    return xml('urlset', [...named.flat(), ...some]);
+  }
   // prettier-ignore
-  return xml('sitemapindex', [MARKETS_PART, ...PARTS].map((part) => html`<sitemap><loc>${needs.settings.PUBLIC_URL}/sitemap-${part}.xml</loc></sitemap>`));
+  return xml('sitemapindex', [...Object.keys(NAMED_PARTS), ...PARTS].map((part) => html`<sitemap><loc>${needs.settings.PUBLIC_URL}/sitemap-${part}.xml</loc></sitemap>`));
 }
 
 /** Crawlers draw a page with the app, which needs its public calls and photos. Samples are not for indexing. */

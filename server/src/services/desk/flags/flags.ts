@@ -6,6 +6,7 @@ import { atlasOf } from '../../city/atlas.ts';
 import type { Search } from '../../search/search.ts';
 import { contactFlags } from './contacts.ts';
 import { duplicateFlags } from './duplicates.ts';
+import { peersInQueue } from './peers-in-queue.ts';
 import { placeFlags } from './place.ts';
 import { priceFlags } from './price-outlier.ts';
 
@@ -17,13 +18,16 @@ function isComparable(listing: ListingRow): listing is ListingRow & CompleteFact
   return [type, dealKind, lat, lon, areaM2, price].every((fact) => fact !== null);
 }
 
+async function unusualPrices({ db, search }: FlagNeeds, listing: ListingRow & CompleteFacts): Promise<Flag[]> {
+  const published = await search.similar({ ...listing, exceptId: listing.id });
+  return priceFlags(listing, published ?? (await peersInQueue(db, listing)));
+}
+
 export async function flagsOf({ db, search }: FlagNeeds, listing: ListingRow): Promise<Flag[]> {
   const [atlas, duplicates, prices] = await Promise.all([
     atlasOf(db),
     duplicateFlags(db, listing),
-    isComparable(listing)
-      ? search.similar({ ...listing, exceptId: listing.id }).then((similar) => priceFlags(listing, similar))
-      : [],
+    isComparable(listing) ? unusualPrices({ db, search }, listing) : [],
   ]);
   const pin: Flag[] = listing.pointSource === 'manual' ? [{ kind: 'manual_pin' }] : [];
   return [...duplicates, ...prices, ...contactFlags(listing), ...placeFlags(atlas, listing), ...pin];

@@ -1,6 +1,11 @@
 import type { PriceOutlier } from '#shared/desk/flags';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
-import type { SimilarListings } from '#shared/search/similar-listings';
+
+/** What a price is held against. */
+export interface Peers {
+  count: number;
+  pricePerM2: { median: number };
+}
 
 /** Honest prices per m² in one district differ by up to about this factor, from a basement to a shop front. */
 const USUAL_SPREAD = 4;
@@ -18,7 +23,7 @@ function asRate({ price, dealKind }: CompleteFacts, median: number): { unit: 'm2
   return asPerM2 <= asYearly ? { unit: 'm2', off: asPerM2 } : { unit: 'm2_year', off: asYearly };
 }
 
-export function priceFlags(facts: CompleteFacts, similar: SimilarListings | null): PriceOutlier[] {
+export function priceFlags(facts: CompleteFacts, similar: Peers | null): PriceOutlier[] {
   const median = similar?.pricePerM2.median;
   if (!median) return [];
   const perM2 = facts.price / facts.areaM2;

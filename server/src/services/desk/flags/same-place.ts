@@ -5,7 +5,7 @@ import { isNotOtherUnitOf } from './other-units.ts';
 
 const RADIUS_M = 50;
 const AREA_TOLERANCE = 0.03;
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 const MOST = 10;
 
 /** Worded as in the index `listings_by_spot`. */

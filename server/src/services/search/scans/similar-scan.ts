@@ -12,18 +12,23 @@ export interface Premises extends Pick<CompleteFacts, 'dealKind' | 'type' | 'lat
   exceptId?: string;
 }
 
-const RADII_KM = [1, 3, 10, 25, 50];
+export const WIDEST_SIMILAR_KM = 50;
+const RADII_KM = [1, 3, 10, 25, WIDEST_SIMILAR_KM];
 const ENOUGH = 8;
-const FEWEST = 5;
+export const FEWEST_SIMILAR = 5;
+
+export function similarAreas(areaM2: number): { areaFrom: number; areaTo: number } {
+  return { areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2) };
+}
 
 /** Widens the circle until it holds enough. Too few to speak of a market give `null`. */
 export function scanSimilar(shards: readonly Shard[], premises: Premises, now: Date): SimilarListings | null {
   const { dealKind, type, lat, lon, areaM2, exceptId } = premises;
-  const alike = { dealKind, types: [type], areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2), lat, lon };
+  const alike = { dealKind, types: [type], ...similarAreas(areaM2), lat, lon };
   for (const radiusKm of RADII_KM) {
     const filter: SearchFilter = { ...alike, maxDistanceKm: radiusKm, exceptId };
     const prices = sortedPrices(shardsFor(shards, dealKind), criteriaOf(filter, now), 'pricePerM2');
-    if (prices.length < (radiusKm === RADII_KM.at(-1) ? FEWEST : ENOUGH)) continue;
+    if (prices.length < (radiusKm === WIDEST_SIMILAR_KM ? FEWEST_SIMILAR : ENOUGH)) continue;
     const at = (share: number): number => Math.round(quantile(prices, share));
     return {
       count: prices.length,
