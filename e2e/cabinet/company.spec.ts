@@ -137,12 +137,18 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
   });
 });
 
-test('a broker joins by the link, moves a listing in and takes over from an admin, who leaves', async ({ market, open }) => {
+test('a broker joins by the link, moves a listing in and takes over from an admin, who leaves', async ({
+  market,
+  open,
+}) => {
   test.slow();
   const [director, broker] = [await market.newPerson('Ольга Орлова'), await market.newPerson('Пётр Волков')];
   const company = await createCompany(director);
   const office = await market.publish({ title: 'Офис компании', companyId: company.id }, director);
-  const [shop, kept] = [await market.publish({ title: 'Магазин' }, broker), await market.publish({ title: 'Гараж' }, broker)];
+  const [shop, kept] = [
+    await market.publish({ title: 'Магазин' }, broker),
+    await market.publish({ title: 'Гараж' }, broker),
+  ];
   const link = `/invitations/${(await invite(director, company, broker.email)).id}`;
   const confirm = (page: Page, name: string) => page.locator('kv-sheet-frame').getByRole('button', { name }).click();
 

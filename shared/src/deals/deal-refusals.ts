@@ -8,8 +8,8 @@ export const dealRefusals = {
   },
   requests_blocked: {
     status: 403,
-    en: 'The owner is not taking requests from you',
-    ru: 'Собственник не принимает от вас заявки',
+    en: 'The listing’s author is not taking requests from you',
+    ru: 'Автор объявления не принимает от вас заявки',
   },
   deal_closed: { status: 409, en: 'This deal is closed', ru: 'Сделка уже закрыта' },
   deal_changed: {
@@ -20,8 +20,8 @@ export const dealRefusals = {
   price_changed: { status: 409, en: 'The price has changed', ru: 'Цена изменилась' },
   owner_has_not_accepted: {
     status: 409,
-    en: 'The owner has not accepted the request yet',
-    ru: 'Собственник ещё не принял заявку',
+    en: 'The request is not accepted yet',
+    ru: 'Заявка ещё не принята',
   },
   stage_out_of_order: {
     status: 409,

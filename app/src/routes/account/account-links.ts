@@ -64,5 +64,7 @@ export class AccountLinks {
       .map(({ name }) => name)
       .join(', '),
   );
-  protected readonly screens = computed(() => SCREENS.filter(({ name }) => (name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy'))));
+  protected readonly screens = computed(() =>
+    SCREENS.filter(({ name }) => (name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy'))),
+  );
 }

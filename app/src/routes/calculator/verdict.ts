@@ -17,8 +17,8 @@ import { calculatorTexts } from './calculator-texts';
 const sheetTexts = {
   ...offerTexts,
   startsDeal: {
-    en: 'The owner gets your request together with this offer.',
-    ru: 'Собственник получит вашу заявку вместе с этим предложением.',
+    en: 'Your request goes together with this offer.',
+    ru: 'Ваша заявка уйдёт вместе с этим предложением.',
   },
 };
 

@@ -33,8 +33,8 @@ export const profileSetupTexts = {
   title: { en: 'Profile setup', ru: 'Настройка профиля' },
   heading: { en: 'Tell us who you are', ru: 'Давайте познакомимся' },
   why: {
-    en: 'Your phone and e-mail are never public. The other side of a deal sees them once the owner accepts the request.',
-    ru: 'Телефон и почта не публикуются. Другая сторона сделки увидит их, когда собственник примет заявку.',
+    en: 'Your phone and e-mail are never public. The other side of a deal sees them once the request is accepted.',
+    ru: 'Телефон и почта не публикуются. Другая сторона сделки увидит их, когда заявка будет принята.',
   },
   consent: {
     en: 'I consent to the processing of my personal data',

@@ -82,9 +82,9 @@
     @if (team.members.length > 1 && current.isLastAdmin()) {
       <p class="muted small hint">{{ t().lastAdmin }}</p>
     } @else {
-    <button type="button" class="btn plain text-danger" [disabled]="leaving.disabled()" (click)="leave(team)">
-      {{ team.members.length === 1 ? t().closeCompany : t().leave }}
-    </button>
+      <button type="button" class="btn plain text-danger" [disabled]="leaving.disabled()" (click)="leave(team)">
+        {{ team.members.length === 1 ? t().closeCompany : t().leave }}
+      </button>
     }
   } @else if (current.id()) {
     <kv-read-state [read]="current.read" />

@@ -67,7 +67,8 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
 
   app.get('/robots.txt', (_request, reply) => sendCached(reply, 'text/plain', 3600, robots(services.settings)));
   app.get('/sitemap.xml', async (_request, reply) => sendCached(reply, 'application/xml', 3600, await sitemap(needs)));
-  app.get<{ Params: { part: string } }>('/sitemap-:part(^[0-9a-f]{2}|markets|companies).xml', async ({ params }, reply) =>
-    sendCached(reply, 'application/xml', 3600, await sitemapPart(needs, params.part)),
+  app.get<{ Params: { part: string } }>(
+    '/sitemap-:part(^[0-9a-f]{2}|markets|companies).xml',
+    async ({ params }, reply) => sendCached(reply, 'application/xml', 3600, await sitemapPart(needs, params.part)),
   );
 }

@@ -184,8 +184,12 @@ it('shows an admin a broker’s new price at once, and never calls that admin a 
   const waiting = await market.curator.returnListing(await broker.submitListing({ companyId: company.id }), 'Нет фото');
   await admin.call(api.listings.submit, { params: waiting });
   await admin.call(api.listings.withdraw, { params: waiting });
-  const late = await market.curator.attempt(api.desk.approve, { params: waiting, body: { revision: waiting.revision } });
+  const late = await market.curator.attempt(api.desk.approve, {
+    params: waiting,
+    body: { revision: waiting.revision },
+  });
   expect(late.body.message).toMatch(/by a member of the company|сотрудник компании/);
 
+  await admin.call(api.accounts.signOut);
   expect(await heard()).toContainEqual({ topic: 'listing', listingId: params.id });
 });

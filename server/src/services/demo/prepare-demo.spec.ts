@@ -8,6 +8,7 @@ import { DAY } from '#shared/time/durations';
 import { syncFeed } from '../../../test/actors/feeds.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import { photoKey } from '../storage/file-keys.ts';
+import { DEMO_NAMES, demoEmail } from './cast.ts';
 import { prepareDemo } from './prepare-demo.ts';
 
 it('makes about 300 samples in a dozen cities, every status and every stage, once and for good', async () => {
@@ -57,7 +58,7 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
   const agency = await guest.call(companiesApi.get, { params: { id: companyId ?? '' } });
   expect(agency).toMatchObject({ name: 'Демо-агентство', verifiedAt: expect.any(String) as string });
 
-  const director = await market.signIn('agency@example.com');
+  const director = await market.newPerson(DEMO_NAMES.agency, demoEmail('agency'));
   const [feed] = (await director.call(feedsApi.list, { query: {} })).items;
   expect(feed).toMatchObject({
     listingCounts: { in_review: 4, draft: 1, published: 0 },

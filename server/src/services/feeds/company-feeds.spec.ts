@@ -96,7 +96,8 @@ it('imports a file into a company, remembers that, and lets only an admin hand l
 it('gives an offer to nobody by a phone that several members share', async () => {
   const market = await marketplace(ON_LOOPBACK);
   const { admin, broker, colleague } = await openAgency(market);
-  for (const member of [broker, colleague]) await member.call(accountsApi.changeMe, { body: { phone: '+74950000077' } });
+  for (const member of [broker, colleague])
+    await member.call(accountsApi.changeMe, { body: { phone: '+74950000077' } });
   using crm = await openCrm([{ id: 1, agent: { email: 'New@example.com', phone: '8 495 000-00-77' } }]);
   expect(await connectFeed(market, admin, crm)).toMatchObject({ unknownAgents: [{ email: 'new@example.com' }] });
   expect(await responsible(market)).toEqual([admin.id]);

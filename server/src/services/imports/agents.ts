@@ -42,6 +42,8 @@ export async function findAgents(
   return {
     memberOf: ({ agent }) => agent && members.get(labelOf(agent)),
     unknown: unknown.slice(0, UNKNOWN_NAMED).map(([label, { email }]) => ({
- label: shortened(oneLine(label), 150), email: Email.safeParse(email).data })),
+      label: shortened(oneLine(label), 150),
+      email: Email.safeParse(email).data,
+    })),
   };
 }

@@ -5,9 +5,9 @@ import { FACT_GROUPS } from '#shared/listings/fact-groups';
 import { factLabels } from '#shared/listings/fact-texts';
 import { fullAddress } from '#shared/listings/headline';
 import type { FactName } from '#shared/listings/listing-facts';
+import { offererNames } from '#shared/listings/listing-texts';
 import type { EvidenceKind } from '#shared/trust/evidence';
 import type { ViewedDocument } from '../../../shared/documents/document-viewer';
-import { reviewTexts } from './review-texts';
 
 const PROVED_BY: Record<EvidenceKind, FactName[]> = {
   egrn: ['areaM2', 'floor', 'cadastralNumber', 'cadastralValue'],
@@ -23,7 +23,7 @@ export function factsToVerify(
 ): ViewedDocument['facts'] {
   const stated = PROVED_BY[kind].filter((name) => listing[name] !== null);
   return [
-    { label: reviewTexts.owner[language], value: owner.name },
+    { label: offererNames[listing.offeredBy ?? 'owner'][language], value: owner.name },
     { label: factLabels.address[language], value: fullAddress(listing) },
     ...stated.map((name) => ({ label: factLabels[name][language], value: formatFact(name, listing, language) })),
   ];

@@ -19,7 +19,7 @@ export const ACCEPTS_REQUEST: Text = {
 
 /** The heading for those who wait for somebody else. */
 export const awaitedTasks: Partial<Record<Task, Text>> = {
-  answer_request: { en: 'The request is with the owner', ru: 'Заявка у собственника' },
+  answer_request: { en: 'The request awaits an answer', ru: 'Заявка ждёт ответа' },
   take_deal: { en: 'A curator is about to join', ru: 'Скоро подключится куратор' },
   start_documents: { en: 'The documents check is next', ru: 'Дальше — проверка документов' },
   upload_documents: { en: 'Documents are being gathered', ru: 'Собираем документы' },
@@ -38,8 +38,8 @@ export const taskHints: Partial<Record<Task, Text>> = {
     ru: 'Куратор проверит документы и организует подписание.',
   },
   start_documents: {
-    en: 'The owner has accepted. Next, each side provides its documents.',
-    ru: 'Собственник принял заявку. Дальше каждая сторона загружает свои документы.',
+    en: 'The request is accepted. Next, each side provides its documents.',
+    ru: 'Заявка принята. Дальше каждая сторона загружает свои документы.',
   },
   complete_deal: {
     en: 'The contract is signed and the closing documents are in.',

@@ -8,7 +8,7 @@ export const placeTexts = {
     en: (minutes: number) => `about ${minutes} min on foot`,
     ru: (minutes: number) => `около ${minutes} мин пешком`,
   },
-  ownersWord: { en: 'as the owner states', ru: 'со\u00a0слов собственника' },
+  ownersWord: { en: 'as the listing states', ru: 'как указано в\u00a0объявлении' },
   approximate: {
     en: 'The point is approximate: it marks the town or the street, not the building.',
     ru: 'Точка приблизительная: отмечен город или улица, а не здание.',
