@@ -89,6 +89,6 @@ export const itemNames: Record<ItemName, Text> = {
 
 export const causeNames: Record<CancelCause, Text> = {
   listing_archived: { en: 'The listing is no longer available', ru: 'Объявление снято с публикации' },
-  request_expired: { en: 'The owner did not answer within 7 days', ru: 'Собственник не ответил за 7 дней' },
+  request_expired: { en: 'The request was not answered within 7 days', ru: 'На заявку не ответили за 7 дней' },
   account_closed: { en: 'One side’s account is no longer active', ru: 'Аккаунт одной из сторон больше не действует' },
 };

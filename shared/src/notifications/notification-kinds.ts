@@ -33,7 +33,7 @@ export const notificationKinds = {
   account_new_device:       { topic: 'security',  en: 'Sign-in from a new device',      ru: 'Вход с нового устройства' },
   deal_requested:           { topic: 'deals',     en: 'New deal request',               ru: 'Новая заявка на сделку' },
   deal_request_reminder:    { topic: 'deals',     en: 'A request waits for your answer', ru: 'Заявка ждёт вашего ответа' },
-  deal_accepted:            { topic: 'deals',     en: 'The owner accepted the request', ru: 'Собственник принял заявку' },
+  deal_accepted:            { topic: 'deals',     en: 'The request was accepted', ru: 'Заявка принята' },
   deal_stage:               { topic: 'deals',     en: 'The deal has a new stage',       ru: 'Новый этап сделки' },
   deal_cancelled:           { topic: 'deals',     en: 'Deal cancelled',                 ru: 'Сделка отменена' },
   deal_area_reduced:        { topic: 'deals',     en: 'Part of the premises is taken',  ru: 'Часть помещения уже занята' },

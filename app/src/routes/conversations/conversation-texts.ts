@@ -3,7 +3,7 @@ import type { Text } from '#shared/language/language';
 
 export const conversationTexts = {
   title: { en: 'Conversation', ru: 'Переписка' },
-  ask: { en: 'Ask the owner', ru: 'Вопрос собственнику' },
+  ask: { en: 'Ask about the premises', ru: 'Вопрос о помещении' },
   privacy: {
     en: 'This is not a deal, and commits nobody. Curators read it only if it is reported or becomes a deal.',
     ru: 'Это ещё не сделка, и она ни к чему не обязывает. Кураторы прочитают переписку, только если на неё пожалуются или начнётся сделка.',

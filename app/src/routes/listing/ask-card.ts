@@ -12,7 +12,7 @@ import { SlotBooking } from '../../shared/viewings/slot-booking';
 
 const texts = {
   book: { en: 'Book a viewing', ru: 'Запись на просмотр' },
-  title: { en: 'Questions for the owner', ru: 'Вопросы собственнику' },
+  title: { en: 'Questions about the premises', ru: 'Вопросы о помещении' },
   own: { en: 'Write your own', ru: 'Написать свой вопрос' },
 };
 

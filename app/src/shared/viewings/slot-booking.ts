@@ -16,8 +16,8 @@ export interface Booking {
 
 const texts = {
   hint: {
-    en: 'Tap a time, and it is yours. You and the owner will see each other’s phones.',
-    ru: 'Нажмите на время — и оно ваше. Вы и собственник увидите телефоны друг друга.',
+    en: 'Tap a time, and it is yours. You and whoever shows the premises will see each other’s phones.',
+    ru: 'Нажмите на время — и оно ваше. Вы и тот, кто покажет помещение, увидите телефоны друг друга.',
   },
   local: { en: 'Times are local to the premises.', ru: 'Время местное, как в городе помещения.' },
 };

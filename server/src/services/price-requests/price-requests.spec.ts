@@ -155,7 +155,7 @@ it('lets a feed repeat itself without a new request, even of terms that were ref
   const ids = [];
   for (let count = 0; count < 7; count++) ids.push((await market.publish({}, owner)).id);
   const wishes = ids.map((listingId) => ({ listingId, terms: { price: 9.7e6 } }));
-  const actor = { id: owner.id, role: 'user' } as Parameters<typeof requestPrices>[1];
+  const actor = { id: owner.id, role: 'user' as const, memberships: [] };
   const ask = async (all: WantedPrice[]) => {
     const outcomes = await inTransaction(services, (work) => requestPrices(work, actor, all));
     return [...outcomes.values()].map((outcome) => (typeof outcome === 'string' ? outcome : outcome.code));

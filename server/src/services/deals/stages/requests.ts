@@ -4,7 +4,7 @@ import { advertisedTerms } from '#shared/deals/offer';
 import type { Seen } from '#shared/deals/seen';
 import { Refusal } from '#shared/http/refusal';
 import { factsOf, type CompleteFacts } from '#shared/listings/listing-facts';
-import { formatPrice } from '#shared/listings/listing-texts';
+import { formatPrice, offererNames } from '#shared/listings/listing-texts';
 import type { Actor } from '../../../shared/actor.ts';
 import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import type { Work } from '../../../shared/work.ts';
@@ -33,10 +33,11 @@ async function lockActiveOwner({ tx }: Work, listingId: string): Promise<boolean
   return owner?.suspendedReason === null && owner.deletedAt === null;
 }
 
-function requireSeenPrice({ price, dealKind }: CompleteFacts, seenPrice = price): void {
+function requireSeenPrice({ price, dealKind, offeredBy }: CompleteFacts, seenPrice = price): void {
   if (price === seenPrice) return;
   const [en, ru] = [formatPrice(price, dealKind, 'en'), formatPrice(price, dealKind, 'ru')];
-  const text = { en: `The owner has changed the price to ${en}`, ru: `Собственник изменил цену: теперь ${ru}` };
+  const who = offererNames[offeredBy ?? 'owner'];
+  const text = { en: `The ${who.en.toLowerCase()} has changed the price to ${en}`, ru: `${who.ru} изменил цену: теперь ${ru}` };
   throw new Refusal('price_changed', { text });
 }
 
