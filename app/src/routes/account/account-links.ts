@@ -36,6 +36,7 @@ const SCREENS = [
   selector: 'kv-account-links',
   imports: [RouterLink, IonIcon, OperatorLinks],
   host: { class: 'stack' },
+  styles: '.btn.aside { color: var(--kv-muted); font-weight: 400; }',
   template: `
     <nav class="card flush" [attr.aria-label]="t().more">
       @for (link of screens(); track link.name) {
@@ -48,7 +49,7 @@ const SCREENS = [
     </nav>
     <kv-operator-links [site]="site()" />
     @if (session.user() && !companies()) {
-      <a class="btn plain small" routerLink="/team">{{ t().team }}</a>
+      <a class="btn plain small aside" routerLink="/team">{{ t().team }}</a>
     }
   `,
 })
