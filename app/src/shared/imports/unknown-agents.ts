@@ -64,7 +64,7 @@ export class UnknownAgents {
   protected readonly standings = computed(() => {
     const { members = [], invitations = [] } = this.team.value() ?? {};
     return new Map<string | null, 'invited' | 'joined'>([
-      ...invitations.filter(({ isExpired }) => !isExpired).map(({ email }) => [email, 'invited'] as const),
+      ...invitations.filter(({ isExpired }) => !isExpired).map(({ identifier }) => [identifier, 'invited'] as const),
       ...members.map(({ email }) => [email, 'joined'] as const),
     ]);
   });

@@ -82,7 +82,7 @@ export async function setRole(work: Work, companyId: string, userId: string, rol
   await announceTeam(work, companyId);
 }
 
-/** The active member with this address or else this phone, which is in E.164. An office's phone, which several give, names nobody. */
+/** The active member with this address, or else the only one with this phone (E.164): several may give the office's. */
 export async function findMemberByContact(
   db: Database,
   companyId: string,
