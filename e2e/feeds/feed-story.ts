@@ -59,7 +59,9 @@ export async function followFeed(market: Market, open: Open, crm: Crm, cutCount:
     await screenshot(page, 'feed-connected');
     await button(page, 'Invite: new@example.com').dblclick();
     await expect(page.locator('kv-unknown-agents').getByRole('status')).toHaveText('Invited');
-    expect((await readTeam(admin, company)).invitations).toMatchObject([{ identifier: 'new@example.com', role: 'broker' }]);
+    expect((await readTeam(admin, company)).invitations).toMatchObject([
+      { identifier: 'new@example.com', role: 'broker' },
+    ]);
   });
 
   const before = await test.step('published', async () => {

@@ -19,7 +19,7 @@
           </section>
         }
         @if (feed.companyId && feed.unknownAgents.length > 0) {
-          <kv-unknown-agents [companyId]="feed.companyId" [agents]="feed.unknownAgents" />
+          <kv-unknown-agents [inviting]="inviting" [companyId]="feed.companyId" [agents]="feed.unknownAgents" />
         }
         <kv-feed-connection [feed]="feed" />
       </div>

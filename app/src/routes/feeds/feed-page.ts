@@ -1,6 +1,7 @@
 import { Component, effect, inject, input, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { LISTING_STATUSES } from '#shared/listings/listing-workflow';
+import { injectAgentInviting } from '../../services/agent-inviting';
 import { UnknownAgents } from '../../shared/imports/unknown-agents';
 import { injectTexts } from '../../shared/language/current-language';
 import { NumberPipe } from '../../shared/language/pipes';
@@ -36,6 +37,7 @@ export class FeedPage {
   private readonly page = viewChild.required(Page);
   readonly id = input.required<string>();
   protected readonly current = inject(CurrentFeed);
+  protected readonly inviting = injectAgentInviting(() => this.current.read.value()?.companyId);
   protected readonly t = injectTexts(feedTexts);
   protected readonly statuses = LISTING_STATUSES;
 

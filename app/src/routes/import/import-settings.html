@@ -3,7 +3,7 @@
   <kv-holder-field class="card" [field]="companyId" [companies]="companies()" />
 }
 @if (shown.options.companyId && shown.unknownAgents?.length) {
-  <kv-unknown-agents [companyId]="shown.options.companyId" [agents]="shown.unknownAgents ?? []" />
+  <kv-unknown-agents [inviting]="inviting" [companyId]="shown.options.companyId" [agents]="shown.unknownAgents ?? []" />
 }
 <kv-import-source [import]="shown" />
 @if (shown.layouts.length > 0) {

@@ -2,6 +2,7 @@ import { Component, computed, inject, input } from '@angular/core';
 import type { Import } from '#shared/imports/import';
 import { factLabels } from '#shared/listings/fact-texts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
+import { injectAgentInviting } from '../../services/agent-inviting';
 import { Session } from '../../services/session/session';
 import { CheckboxField } from '../../shared/forms/checkbox-field';
 import { optionsOf } from '../../shared/forms/options';
@@ -25,6 +26,9 @@ export class ImportSettings {
   private readonly session = inject(Session);
   readonly import = input.required<Import>();
   protected readonly current = inject(CurrentImport);
+  protected readonly inviting = injectAgentInviting(() =>
+    this.import().unknownAgents?.length ? this.import().options.companyId : null,
+  );
   protected readonly t = injectTexts(importTexts);
   protected readonly labels = injectTexts(factLabels);
 

@@ -181,10 +181,13 @@ it('shows an admin a broker’s new price at once, and never calls that admin a 
   const heard = await listen(await market.listen(), admin);
   await broker.call(api.priceRequests.create, { params, body: { price: 1_234_000 } });
 
-  const waiting = await market.curator.returnListing(await broker.submitListing({ companyId: company.id }), 'Нет фотографии входа');
+  const waiting = await market.curator.returnListing(
+    await broker.submitListing({ companyId: company.id }),
+    'Нет фотографии входа',
+  );
   await admin.call(api.listings.submit, { params: waiting });
   await admin.call(api.listings.withdraw, { params: waiting });
-  const late = await market.curator.attempt(api.desk.approve, {
+  const late = await market.curator.attempt(api.listings.approve, {
     params: waiting,
     body: { revision: waiting.revision },
   });

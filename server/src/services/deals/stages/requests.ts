@@ -37,7 +37,10 @@ function requireSeenPrice({ price, dealKind, offeredBy }: CompleteFacts, seenPri
   if (price === seenPrice) return;
   const [en, ru] = [formatPrice(price, dealKind, 'en'), formatPrice(price, dealKind, 'ru')];
   const who = offererNames[offeredBy ?? 'owner'];
-  const text = { en: `The ${who.en.toLowerCase()} has changed the price to ${en}`, ru: `${who.ru} изменил цену: теперь ${ru}` };
+  const text = {
+    en: `The ${who.en.toLowerCase()} has changed the price to ${en}`,
+    ru: `${who.ru} изменил цену: теперь ${ru}`,
+  };
   throw new Refusal('price_changed', { text });
 }
 
