@@ -12,6 +12,7 @@ import { feedsApi } from './feeds/feeds-api.ts';
 import { filesApi } from './files/files-api.ts';
 import { importsApi } from './imports/imports-api.ts';
 import { investmentApi } from './investment/investment-api.ts';
+import { leasesApi } from './leases/leases-api.ts';
 import { listingsApi } from './listings/listings-api.ts';
 import { liveApi } from './live/live-api.ts';
 import { notificationsApi } from './notifications/notifications-api.ts';
@@ -43,6 +44,7 @@ export const api = {
   viewings: viewingsApi,
   contracts: contractsApi,
   investment: investmentApi,
+  leases: leasesApi,
   imports: importsApi,
   feeds: feedsApi,
   cabinet: cabinetApi,

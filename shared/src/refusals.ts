@@ -10,6 +10,7 @@ import { feedRefusals } from './feeds/feed-refusals.ts';
 import { fileRefusals } from './files/file-refusals.ts';
 import { importRefusals } from './imports/import-refusals.ts';
 import { investmentRefusals } from './investment/investment-refusals.ts';
+import { leaseRefusals } from './leases/lease-refusals.ts';
 import { listingRefusals } from './listings/listing-refusals.ts';
 import { placeRefusals } from './places/place-refusals.ts';
 import { priceRequestRefusals } from './price-requests/price-request-refusals.ts';
@@ -33,6 +34,7 @@ export const refusals = {
   ...dealRefusals,
   ...conversationRefusals,
   ...investmentRefusals,
+  ...leaseRefusals,
   ...importRefusals,
   ...feedRefusals,
   ...cabinetRefusals,

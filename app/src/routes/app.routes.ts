@@ -42,6 +42,7 @@ export const appRoutes: Routes = [
   { path: 'deals', canActivate: [signedIn], loadChildren: async () => (await import('./deal/deal.routes')).routes },
   { path: 'conversations', canActivate: [signedIn], loadChildren: async () => (await import('./conversations/conversations.routes')).routes },
   { path: 'agenda', canActivate: [signedIn], data: preloaded, loadChildren: async () => (await import('./agenda/agenda.routes')).routes },
+  { path: 'premises', canActivate: [signedIn], loadChildren: async () => (await import('./premises/premises.routes')).routes },
   { path: 'scenarios', canActivate: [signedIn], loadChildren: async () => (await import('./scenarios/scenarios.routes')).routes },
   { path: 'saved-searches', canActivate: [signedIn], loadChildren: async () => (await import('./saved-searches/saved-searches.routes')).routes },
   { path: 'shortlists', canActivate: [signedIn], loadChildren: async () => (await import('./shortlists/shortlists.routes')).routes },

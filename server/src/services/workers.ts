@@ -11,6 +11,7 @@ import { favouritesJobs } from './favourites/favourites-jobs.ts';
 import { feedsJobs } from './feeds/feeds-jobs.ts';
 import { filesJobs } from './files/files-jobs.ts';
 import { importsJobs } from './imports/imports-jobs.ts';
+import { leasesJobs } from './leases/leases-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
 import { notificationsJobs } from './notifications/notifications-jobs.ts';
 import { privacyJobs } from './privacy/erasure.ts';
@@ -36,6 +37,7 @@ const JOBS = [
   feedsJobs,
   filesJobs,
   importsJobs,
+  leasesJobs,
   notificationsJobs,
   privacyJobs,
   savedSearchesJobs,

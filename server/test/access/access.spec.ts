@@ -21,6 +21,7 @@ const READERS: Record<keyof typeof SECRETS, Role[]> = {
   scenario: ['seeker'],
   search: ['seeker'],
   shortlist: ['seeker'],
+  lease: ['seeker', 'owner'],
 };
 
 /** The replies about a deal that the owner has accepted, or an agreed viewing. Every other deal in the cases is still a request. */

@@ -6,6 +6,7 @@ import { acceptViewing, ask, book, openAllWeek, proposeViewing, reply } from '..
 import { cancelDeal, dealAt, moscowTime, samplePdf, sendMessage, uploadDocument } from '../actors/deals.ts';
 import { guardedFeedUrl } from '../actors/feeds.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
+import { addLease } from '../actors/leases.ts';
 import { busyShortlist, inviteTo, startShortlist } from '../actors/shortlists.ts';
 import { csv } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
@@ -48,6 +49,7 @@ async function actAsOwner(market: Marketplace, anna: Person) {
   const table = csv(`Тип;Адрес;Площадь;Цена;Описание;${ANNA.name}`, `Офис;Москва;80;9000000;${SIGNATURE}`);
   await writeImport(market, anna, await previewFile(anna, table));
   await anna.call(api.feeds.connect, { body: { url: `${await guardedFeedUrl()}?${ANNA.email}` } });
+  for (const side of ['owner', 'tenant'] as const) await addLease(anna, { side, title: SIGNATURE });
   await seeker.call(api.favourites.add, { params: { listingId: listing.id } });
   await seeker.call(api.deals.start, { body: { listingId: listing.id }, headers: repeatable() });
   const selling = await dealAt({ ...market, owner: anna }, 'documents_check', listing);

@@ -31,6 +31,7 @@ import {
   type Case,
   type Cases,
 } from './case-terms.ts';
+import { LEASE_CASES } from './lease-cases.ts';
 import { TEAM_CASES } from './team-cases.ts';
 import { SCENARIO, SPREADSHEET } from './world.ts';
 
@@ -270,6 +271,7 @@ const CASES: Cases = {
     markSeen: [SEEKERS_OWN, on('search')],
     delete:   [SEEKERS_OWN, on('search')],
   },
+  leases: LEASE_CASES,
   ...TEAM_CASES,
   // Last, since the files that deletion removes are not put back.
   privacy: { export: [SIGNED_IN], deleteMe: [SIGNED_IN] },

@@ -33,6 +33,7 @@ const ADMINS = [
   ...NOBODYS,
   SECRETS.message,
   SECRETS.question,
+  SECRETS.lease,
   PHONES.seeker,
   'seeker@example.com',
   ...Object.values(COMPANY_SECRETS),

@@ -16,6 +16,7 @@ import {
 } from '../actors/deals.ts';
 import { guardedFeedUrl } from '../actors/feeds.ts';
 import { previewFile, writeImport } from '../actors/imports.ts';
+import { addLease, leaseOf, signLease } from '../actors/leases.ts';
 import { busyShortlist } from '../actors/shortlists.ts';
 import { csv, zip } from '../import-files.ts';
 import type { Marketplace } from '../open-marketplace.ts';
@@ -36,6 +37,7 @@ export const SECRETS = {
   scenario: 'Расчёт-покупателя',
   search: 'Поиск-покупателя',
   shortlist: 'Заметка-в-подборке',
+  lease: 'Условия-аренды',
 };
 
 export const PHONES = {
@@ -130,6 +132,22 @@ async function makeConversations(market: Marketplace, published: { id: string })
   };
 }
 
+/** The seeker has proposed to renew one lease and has ended another. A third is the seeker's own record. */
+async function makeLeases(market: Marketplace) {
+  const { seeker } = market;
+  const [renewed, ended] = [await signLease(market), await signLease(market)];
+  const end = { revision: 0, lastDay: ended.startDate, reason: SECRETS.lease };
+  await seeker.call(api.leases.end, { params: ended, body: end });
+  await seeker.call(api.leases.renew, { params: renewed, body: { revision: 0 } });
+  return {
+    lease: await signLease(market),
+    leasedDeal: { id: renewed.dealId ?? '' },
+    renewedLease: await leaseOf(seeker, renewed),
+    endedLease: await leaseOf(seeker, ended),
+    addedLease: await addLease(seeker, { side: 'tenant' }),
+  };
+}
+
 /** Its one row is housing, so it adds no listing to the world. */
 async function emptySource(market: Marketplace) {
   const { owner } = market;
@@ -148,6 +166,7 @@ export async function buildWorld(market: Marketplace) {
   const listings = await makeListings(market, stranger);
   const deals = await makeDeals(market);
   const conversations = await makeConversations(market, listings.published);
+  const leases = await makeLeases(market);
   const suspended = await market.newPerson();
   await curator.call(api.desk.suspend, { params: suspended, body: { reason: 'Чужие объявления' } });
   await seeker.call(api.favourites.add, { params: { listingId: listings.published.id } });
@@ -166,6 +185,7 @@ export async function buildWorld(market: Marketplace) {
     ...listings,
     ...deals,
     ...conversations,
+    ...leases,
     ...company,
     ...(await makeBuildings(market, company.company.id)),
     people,

@@ -39,6 +39,7 @@ interface Standing {
   stage: DealStage;
   acceptedAt: string | null;
   curatorId: string | null;
+  hasLiveLease?: boolean;
 }
 
 interface Participant {
@@ -49,6 +50,7 @@ interface Participant {
 function obstacle(action: DealAction, deal: Standing, { id, party }: Participant): RefusalCode | undefined {
   const rule: { from: readonly string[]; by: readonly string[] } = rules[action];
   if (!rule.by.includes(party)) return 'forbidden';
+  if (deal.hasLiveLease && party !== 'curator' && (action === 'message' || action === 'upload')) return undefined;
   if (!rule.from.includes(deal.stage)) return isOpen(deal.stage) ? 'wrong_state' : 'deal_closed';
   if ((action === 'accept' || action === 'decline') && deal.acceptedAt) return 'wrong_state';
   if (action === 'checkDocuments' && !deal.acceptedAt) return 'owner_has_not_accepted';

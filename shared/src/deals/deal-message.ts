@@ -18,6 +18,10 @@ export const DealEvent = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['details_entered', 'details_changed']) }),
   z.object({ type: z.literal('area_reduced'), areaM2: z.number().describe('What is left after a part was signed') }),
   z.object({
+    type: z.enum(['lease_renewed', 'lease_corrected', 'lease_ended', 'lease_resumed']),
+    lastDay: z.string().meta({ format: 'date' }).describe('Of the lease, as it then stood'),
+  }),
+  z.object({
     type: z.enum([
       'appointment_proposed',
       'appointment_accepted',

@@ -1,4 +1,5 @@
 import type { Language, Text } from '../language/language.ts';
+import { formatDay } from '../time/moscow.ts';
 import type { Author, DealEvent } from './deal-message.ts';
 import { authorOf, calledOffLine, causeNames, itemNames, restLine } from './deal-texts.ts';
 import type { DealStage } from './deal-workflow.ts';
@@ -37,6 +38,10 @@ const deeds: Record<Exclude<DealEvent['type'], 'stage' | 'area_reduced'> | DealS
   document_uploaded: { en: 'uploaded a document', ru: 'загрузил документ' },
   document_accepted: { en: 'accepted a document', ru: 'принял документ' },
   document_returned: { en: 'returned a document', ru: 'вернул документ' },
+  lease_renewed: { en: 'agreed to renew the lease', ru: 'согласился продлить аренду' },
+  lease_corrected: { en: 'confirmed the lease’s terms', ru: 'подтвердил условия аренды' },
+  lease_ended: { en: 'recorded an early end of the lease', ru: 'отметил досрочное окончание аренды' },
+  lease_resumed: { en: 'took back the early end of the lease', ru: 'отменил досрочное окончание аренды' },
 };
 
 /** In place of the above, when the time had been agreed. */
@@ -76,6 +81,8 @@ function saidToYou(deed: string, language: Language): string {
 /** What follows the deed in its sentence. A place is told once, when it is proposed. */
 function particulars(event: DealEvent, { kind, language, formatTime }: Reader): string {
   const isEnglish = language === 'en';
+  if ('lastDay' in event)
+    return `. ${isEnglish ? 'Its last day is' : 'Последний день\u00a0—'} ${formatDay(event.lastDay)}`;
   if ('terms' in event) return `: ${formatTerms(event.terms, kind, language)}`;
   if ('startsAt' in event) {
     const place = event.type.endsWith('proposed')

@@ -27,6 +27,10 @@ export type Scenario = z.output<typeof Scenario>;
 export const Market = z.object({
   similar: SimilarListings.nullable().describe('Asking prices nearby. Null with fewer than five'),
   rents: SimilarListings.nullable().describe('For a sale: asking rents of similar premises'),
+  signed: z
+    .object({ pricePerM2: z.number(), radiusKm: z.number(), ownersAtLeast: z.int() })
+    .optional()
+    .describe('The rounded median of similar deals signed in two years. It needs five different owners'),
 });
 export type Market = z.output<typeof Market>;
 
@@ -66,7 +70,7 @@ export const investmentApi = {
     method: 'GET',
     path: '/listings/:id/market',
     access: 'anyone',
-    summary: 'Asking prices of similar listings nearby',
+    summary: 'Asking and signed prices of similar premises nearby',
     params: ById,
     response: Market,
   },

@@ -4,7 +4,7 @@ import { Id } from '../validation/fields.ts';
 
 /** Says only what changed. The reader then asks for it, so access is checked in one place. */
 export const LiveEvent = z.object({
-  topic: z.enum(['deal', 'conversation', 'listing', 'notification', 'saved_search', 'company', 'shortlist']),
+  topic: z.enum(['deal', 'conversation', 'lease', 'listing', 'notification', 'saved_search', 'company', 'shortlist']),
   dealId: Id.optional(),
   conversationId: Id.optional(),
   listingId: Id.optional(),

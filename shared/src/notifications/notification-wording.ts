@@ -2,8 +2,10 @@ import { calledOffLine, restLine, stageNames } from '../deals/deal-texts.ts';
 import type { Language, Text } from '../language/language.ts';
 import { formatArea, formatMoney } from '../language/numbers.ts';
 import { countEn, countRu } from '../language/plural.ts';
+import { milestoneNames } from '../leases/lease-texts.ts';
 import { formatPrice } from '../listings/listing-texts.ts';
 import { screens } from '../site/screens.ts';
+import { formatDay } from '../time/moscow.ts';
 import { gatheredKinds, notificationKinds, type NotificationKind } from './notification-kinds.ts';
 import type { Notification, NotificationDetails } from './notification.ts';
 
@@ -35,6 +37,13 @@ function noteLine({ kind, note }: Worded, language: Language): string | undefine
   return language === 'en' ? `Search “${note}”` : `Поиск «${note}»`;
 }
 
+function dayLine({ kind, dueOn, lastDay }: Worded, language: Language): string | undefined {
+  const day = dueOn ?? lastDay;
+  if (!day) return undefined;
+  const milestone = (['indexation', 'notice'] as const).find((each) => kind === `lease_${each}_due`) ?? 'end';
+  return `${milestoneNames[milestone][language]}: ${formatDay(day)}`;
+}
+
 /** For a headline that does not say what to do. */
 const ADVICE: Partial<Record<NotificationKind, Text>> = {
   account_new_device: {
@@ -56,6 +65,10 @@ const ADVICE: Partial<Record<NotificationKind, Text>> = {
   company_member_suspended: {
     en: 'Their listings are archived. Assign them to somebody else, and submit them again.',
     ru: 'Его объявления в архиве. Поручите их другому сотруднику и отправьте на проверку.',
+  },
+  lease_indexation_due: {
+    en: 'The landlord’s letter about it is ready in My premises.',
+    ru: 'Письмо арендодателя уже готово в разделе «Мои помещения».',
   },
   deal_request_reminder: {
     en: 'Accept or decline it, or it will lapse.',
@@ -85,6 +98,7 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
     startsAt && formatTime(startsAt),
     partM2 && formatArea(partM2, language),
     restM2 && restLine(restM2, language),
+    dayLine(notification, language),
     priceLine(notification, language),
     noteLine(notification, language),
     notification.problem?.[language],
@@ -98,7 +112,8 @@ export function linesOf(notification: Worded, language: Language, formatTime: (t
 export function screenOf(
   notification: Worded & Pick<Notification, 'dealId' | 'conversationId' | 'listingId' | 'buildingId'>,
 ): string {
-  const { kind, dealId, conversationId, listingId, buildingId, feedId } = notification;
+  const { kind, dealId, conversationId, listingId, buildingId, feedId, leaseId } = notification;
+  if (leaseId) return screens.lease(leaseId);
   if (feedId) return screens.feed(feedId);
   const isAlert = notificationKinds[kind].topic === 'alerts';
   if (dealId ?? conversationId) return screens.thread({ dealId, conversationId });

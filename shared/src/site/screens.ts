@@ -15,6 +15,8 @@ export const screens = {
     dealId ? `/deals/${dealId}` : `/conversations/${conversationId ?? ''}`,
   agenda: '/agenda',
   viewingHours: (listingId: string): string => `/agenda/hours/${listingId}`,
+  premises: '/premises',
+  lease: (id: string): string => `/premises/${id}`,
   company: (id: string): string => `/companies/${id}`,
   privacy: '/privacy',
   team: '/team',

@@ -1,4 +1,4 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import {
@@ -9,6 +9,7 @@ import {
   chatbubblesOutline,
   chevronForward,
   cloudUploadOutline,
+  keyOutline,
   lockClosedOutline,
   notificationsOutline,
   peopleOutline,
@@ -22,6 +23,7 @@ import { accountTexts } from './account-texts';
 const SCREENS = [
   { name: 'conversations', icon: chatbubblesOutline, path: '/conversations' },
   { name: 'agenda', icon: calendarOutline, path: '/agenda' },
+  { name: 'premises', icon: keyOutline, path: '/premises' },
   { name: 'savedSearches', icon: bookmarkOutline, path: '/saved-searches' },
   { name: 'scenarios', icon: calculatorOutline, path: '/scenarios' },
   { name: 'buildings', icon: businessOutline, path: '/buildings' },
@@ -54,6 +56,8 @@ const SCREENS = [
   `,
 })
 export class AccountLinks {
+  readonly showsPremises = input(false);
+
   protected readonly session = inject(Session);
 
   protected readonly site = inject(Site).config;
@@ -66,6 +70,9 @@ export class AccountLinks {
       .join(', '),
   );
   protected readonly screens = computed(() =>
-    SCREENS.filter(({ name }) => (name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy'))),
+    SCREENS.filter(({ name }) => {
+      if (name === 'premises') return this.showsPremises();
+      return name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy');
+    }),
   );
 }

@@ -50,6 +50,11 @@
                 <kv-deal-row [deal]="deal" />
               } @empty {
                 <p class="list-row muted">{{ t().noDeals }}</p>
+                @if (!showsPremises() && user.role !== 'curator') {
+                  <a class="list-row small" routerLink="/premises"
+                    ><span class="link">{{ t().haveLease }}</span></a
+                  >
+                }
               }
             </div>
           }
@@ -58,7 +63,7 @@
 
       <div class="stack">
         <kv-profile-card [user]="user" />
-        <kv-account-links />
+        <kv-account-links [showsPremises]="showsPremises()" />
         <kv-device-preferences />
         <button type="button" class="btn plain text-danger" (click)="signOut()">{{ t().signOut }}</button>
       </div>

@@ -1,9 +1,10 @@
-import { Component, inject } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { personCircleOutline } from 'ionicons/icons';
 import { switchMap } from 'rxjs';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
+import { leasesApi } from '#shared/leases/leases-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { DeviceDrafts } from '../../services/listings/device-drafts';
@@ -66,6 +67,15 @@ export class AccountPage {
   protected readonly deals = injectRead(() => (this.session.userId() ? this.api.call(dealsApi.mine, LATEST) : null), {
     cache: () => ({ key: 'latest-deals', scope: 'private' }),
   });
+  private readonly hasDealings = computed(() => {
+    const [submissions, deals] = [this.submissions.value(), this.deals.value()];
+    return submissions && deals && submissions.items.length + deals.items.length > 0;
+  });
+  /** Without a listing or a deal, only a lease that was added by hand calls for My premises. */
+  private readonly addedLeases = injectRead(() =>
+    this.hasDealings() === false ? this.api.call(leasesApi.list, { query: { limit: 1 } }) : null,
+  );
+  protected readonly showsPremises = computed(() => !!this.hasDealings() || !!this.addedLeases.value()?.items.length);
   protected readonly refresh = (): Promise<unknown> => Promise.all([this.submissions.reload(), this.deals.reload()]);
 
   constructor() {

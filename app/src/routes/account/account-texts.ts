@@ -31,6 +31,8 @@ export const accountTexts = {
   },
   allSubmissions: { en: 'All submissions', ru: 'Все объявления' },
   allDeals: { en: 'All deals', ru: 'Все сделки' },
+  premises: { en: 'My premises', ru: 'Мои помещения' },
+  haveLease: { en: 'Add a lease that you already have', ru: 'Добавить действующий договор аренды' },
   more: { en: 'More', ru: 'Ещё' },
   ...planningTexts,
   savedSearches: { en: 'Saved searches', ru: 'Сохранённые поиски' },

@@ -28,6 +28,7 @@
       <kv-read-state [read]="room.deal" shape="rows" />
       @if (deal) {
         <kv-move-cards [deal]="deal" [oneAtATime]="!isWide()" />
+        <kv-lease-link [deal]="deal" />
         <div class="details">
           <kv-deal-alerts [deal]="deal" />
           <kv-terms-card [deal]="deal" />

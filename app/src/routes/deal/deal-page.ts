@@ -20,6 +20,7 @@ import { DealStepper } from './deal-stepper';
 import { DocumentSheet } from './documents/document-sheet';
 import { MoveCards } from './moves/move-cards';
 import { DealAlerts } from './overview/deal-alerts';
+import { LeaseLink } from './overview/lease-link';
 import { PeopleCard } from './overview/people-card';
 import { TermsCard } from './overview/terms-card';
 import { AppointmentSheet } from './sheets/appointment-sheet';
@@ -43,6 +44,7 @@ const texts = {
     DealMenu,
     DealStepper,
     DocumentSheet,
+    LeaseLink,
     MoveCards,
     OfferSheet,
     Page,

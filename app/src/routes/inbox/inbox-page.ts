@@ -11,6 +11,7 @@ import {
   documentTextOutline,
   folderOpenOutline,
   heartOutline,
+  keyOutline,
   notificationsOutline,
   peopleOutline,
   pricetagOutline,
@@ -47,6 +48,7 @@ const TOPIC_ICONS: Record<NotificationTopic, string> = {
   meetings: calendarOutline,
   company: peopleOutline,
   shortlists: folderOpenOutline,
+  leases: keyOutline,
   alerts: searchOutline,
   security: shieldOutline,
 };

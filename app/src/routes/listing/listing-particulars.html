@@ -17,7 +17,7 @@
   <kv-offerer-card [listing]="shown" />
   <kv-facts-card [facts]="shown" />
   @if (market(); as market) {
-    <kv-market-position [similar]="market.similar" [pricePerM2]="shown.pricePerM2 ?? 0" />
+    <kv-market-position [similar]="market.similar" [signed]="market.signed" [pricePerM2]="shown.pricePerM2 ?? 0" />
   }
 }
 @if (step() >= 3) {

@@ -12,6 +12,7 @@ import { feedsRoutes } from './feeds.ts';
 import { filesRoutes } from './files.ts';
 import { importsRoutes } from './imports.ts';
 import { investmentRoutes } from './investment.ts';
+import { leasesRoutes } from './leases.ts';
 import { listingsRoutes } from './listings.ts';
 import { liveRoutes } from './live.ts';
 import { notificationsRoutes } from './notifications.ts';
@@ -41,6 +42,7 @@ export const API_ROUTES = [
   importsRoutes,
   feedsRoutes,
   investmentRoutes,
+  leasesRoutes,
   listingsRoutes,
   liveRoutes,
   notificationsRoutes,

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { dealsApi } from '#shared/deals/deals-api';
-import { advanceDeal, takeOverDeal } from '../../services/deals/stages/advancing.ts';
+import { takeOverDeal } from '../../services/deals/stages/advancing.ts';
 import { listAgenda } from '../../services/deals/appointments/agenda.ts';
 import {
   answerAppointment,
@@ -23,6 +23,7 @@ import { answerOffer, listOffers, makeOffer, withdrawOffer } from '../../service
 import { dealTimeline, readDeal } from '../../services/deals/reading.ts';
 import { acceptRequest, cancelDeal, sendRequest } from '../../services/deals/stages/requests.ts';
 import { addNote, listMessages, markRead, sendMessage } from '../../services/deals/thread.ts';
+import { advanceAndOpenLease } from '../../services/leases/from-deals.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
@@ -41,7 +42,8 @@ export function dealsRoutes(app: FastifyInstance, services: Services): void {
       transact((work) => cancelDeal(work, actor, params.id, 'decline', body)),
     cancel: ({ actor, params, body, transact }) =>
       transact((work) => cancelDeal(work, actor, params.id, 'cancel', body)),
-    advance: ({ actor, params, body, transact }) => transact((work) => advanceDeal(work, actor, params.id, body)),
+    advance: ({ actor, params, body, transact }) =>
+      transact((work) => advanceAndOpenLease(work, actor, params.id, body)),
     takeOver: ({ actor, params, body, transact }) => transact((work) => takeOverDeal(work, actor, params.id, body)),
     block: ({ actor, params, transact }) => transact((work) => setBlocked(work, actor, params.id, true)),
     unblock: ({ actor, params, transact }) => transact((work) => setBlocked(work, actor, params.id, false)),

@@ -12,6 +12,7 @@ export interface Holding {
 export const HOLDINGS: Record<string, Holding> = {
   deals: { moves: 'follows_listing', otherSide: 'seeker_id' },
   conversations: { moves: 'follows_listing', otherSide: 'seeker_id' },
+  leases: { moves: 'follows_listing', otherSide: 'tenant_id' },
   buildings: { moves: 'stands_alone' },
   feeds: { moves: 'stands_alone' },
   import_sources: { moves: 'stands_alone' },

@@ -1,7 +1,7 @@
 import type { Conversation } from '#shared/conversations/conversation';
 import type { Question, Reply } from '#shared/conversations/conversations-api';
 import type { Appointment } from '#shared/deals/appointment';
-import { dealActions } from '#shared/deals/deal-actions';
+import { dealActions, type DealAction } from '#shared/deals/deal-actions';
 import type { DealMessage } from '#shared/deals/deal-message';
 import type { Page, PageQuery } from '#shared/http/page';
 import type { Actor } from '../../shared/actor.ts';
@@ -24,10 +24,13 @@ import { liveViewing } from '../viewings/proposals.ts';
 import { bookViewing } from '../viewings/viewing-steps.ts';
 
 /** The deal that holds a conversation for as long as it takes messages. After that, the conversation starts afresh. */
-async function holdingDeal(room: ConversationRoom<Participant>): Promise<string | undefined> {
+async function holdingDeal(
+  room: ConversationRoom<Participant>,
+  action: DealAction = 'message',
+): Promise<string | undefined> {
   const { dealId } = room.conversation;
   if (!dealId) return undefined;
-  if (dealActions(await lockDeal(room.work, dealId), room.by).includes('message')) return dealId;
+  if (dealActions(await lockDeal(room.work, dealId), room.by).includes(action)) return dealId;
   await room.update({ dealId: null });
   return undefined;
 }
@@ -46,7 +49,8 @@ export async function ask(work: Work, seeker: Actor, listingId: string, question
 /** Booking one's own slot again changes nothing. */
 export async function bookSlot(work: Work, seeker: Actor, listingId: string, time: string): Promise<Appointment> {
   const conversation = await openConversation(work, seeker, listingId);
-  const dealId = await holdingDeal(conversation);
+  // A lease keeps its deal open to messages, but not to viewings.
+  const dealId = await holdingDeal(conversation, 'proposeViewing');
   const turn = dealId ? await takeTurn(work, seeker, dealId, 'proposeViewing') : undefined;
   if (!turn) await conversation.requireOpen();
   const room = turn ? roomOf(turn) : conversation;

@@ -3,6 +3,7 @@ import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { companiesApi } from '#shared/companies/companies-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { feedsApi } from '#shared/feeds/feeds-api';
+import { leasesApi } from '#shared/leases/leases-api';
 import { searchApi } from '#shared/search/search-api';
 import { DAY } from '#shared/time/durations';
 import { syncFeed } from '../../../test/actors/feeds.ts';
@@ -68,6 +69,8 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
 
   const statuses = (await owner.call(cabinetApi.listings)).items.map(({ status }) => status);
   expect([...new Set(statuses)].sort()).toEqual(['archived', 'draft', 'in_review', 'published', 'returned']);
+  const origins = (await owner.call(leasesApi.list)).items.map(({ origin }) => origin);
+  expect(origins.sort()).toEqual(['elsewhere', 'elsewhere', 'elsewhere', 'rent']);
   const stages = (await seeker.call(dealsApi.mine)).items.map(({ stage }) => stage);
   expect(stages.sort()).toEqual([
     'appointment_set',

@@ -9,6 +9,7 @@ import { inNameOf } from '../access/ownership.ts';
 import { removeBuilding } from '../buildings/editing.ts';
 import { handOverBatch } from '../companies/handover.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
+import { leasesInNameOf, leaveLease } from '../leases/leaving.ts';
 import { markPopularityDue } from '../popularity/recount.ts';
 import { leaveShortlists } from '../shortlists/members.ts';
 import type { WithStore } from '../storage/file-store.ts';
@@ -67,6 +68,10 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const conversations = await db.selectFrom('conversations').select('id').where(dealsInNameOf(userId)).execute();
   for await (const batch of inBatches(conversations, 1)) {
     for (const { id } of batch) yield inTransaction(needs, (work) => eraseConversation(work, id));
+  }
+
+  for await (const batch of inBatches(await leasesInNameOf(db, userId), 1)) {
+    for (const { id } of batch) yield inTransaction(needs, (work) => leaveLease(work, id, userId));
   }
 
   const deals = await db

@@ -87,6 +87,7 @@ export const EXPORTED = {
   deal_documents: { key: 'seq', mine: IN_MY_DEALS },
   appointments: { key: 'seq', mine: IN_MY_THREADS },
   deal_blocks: { key: 'blocked_id', mine: OWN },
+  leases: { key: 'id', mine: `(${HELD} or tenant_id = (select id from me))`, omit: ['offerListingId'] },
   reports: { key: 'id', mine: 'reporter_id = (select id from me)', omit: ['resolution', 'resolvedBy'] },
   notifications: {
     key: 'seq',
@@ -156,6 +157,8 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'appointments.proposed_by': { fate: 'erased', export: { in: 'appointments' } },
   'deal_blocks.user_id': { fate: 'deleted', export: { in: 'deal_blocks' } },
   'deal_blocks.blocked_id': { fate: 'deleted', export: { withheld: 'another’s private choice' } },
+  'leases.owner_id': { fate: 'erased', export: { in: 'leases' } },
+  'leases.tenant_id': { fate: 'erased', export: { in: 'leases' } },
   'reports.reporter_id': { fate: 'deleted', export: { in: 'reports' } },
   'reports.subject_user_id': { fate: 'erased', export: { withheld: 'it would expose who complained' } },
   'reports.resolved_by': CURATORS_WORK,

@@ -11,6 +11,7 @@ import type { FeedsTables } from './tables/feeds.ts';
 import type { FilesTables } from './tables/files.ts';
 import type { ImportsTables } from './tables/imports.ts';
 import type { InvestmentTables } from './tables/investment.ts';
+import type { LeasesTables } from './tables/leases.ts';
 import type { ListingsTables } from './tables/listings.ts';
 import type { NotificationsTables } from './tables/notifications.ts';
 import type { PriceRequestsTables } from './tables/price-requests.ts';
@@ -35,6 +36,7 @@ export interface Tables
     DeskTables,
     PriceRequestsTables,
     InvestmentTables,
+    LeasesTables,
     ShortlistsTables,
     ImportsTables,
     FeedsTables,

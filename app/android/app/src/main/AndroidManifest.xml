@@ -36,6 +36,7 @@
                 <data android:pathPrefix="/listings/" />
                 <data android:pathPrefix="/buildings/" />
                 <data android:pathPrefix="/deals/" />
+                <data android:pathPrefix="/premises/" />
                 <data android:pathPrefix="/companies/" />
                 <data android:pathPrefix="/invitations/" />
                 <data android:pathPrefix="/submissions/" />

@@ -57,7 +57,11 @@ export class DocumentSheet {
   );
   protected readonly canUpload = computed(() => {
     const { actions, party } = this.deal();
-    return actions.includes('upload') && (party === 'curator' || party === this.entry()?.owedBy);
+    return (
+      actions.includes('upload') &&
+      this.deal().stage !== 'completed' &&
+      (party === 'curator' || party === this.entry()?.owedBy)
+    );
   });
 
   protected async upload(add?: true): Promise<void> {

@@ -23,16 +23,19 @@ const texts = {
   styleUrl: '../../../shared/deals/move-card.scss',
   template: `
     <h2>{{ isCompleted() ? t().completed : t().cancelled }}</h2>
-    <p class="user-text">{{ isCompleted() ? t().dossierHint : reason() }}</p>
-    <div class="buttons">
-      @if (isCompleted()) {
-        <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="room.download('dossier')">
-          {{ t().dossier }}
-        </button>
-      } @else if (deal().party === 'seeker') {
-        <a class="btn soft" routerLink="/search">{{ t().search }}</a>
-      }
-    </div>
+    <!-- While a lease keeps the thread going, the room is left to it. The dossier is in the menu too. -->
+    @if (!deal().actions.includes('message')) {
+      <p class="user-text">{{ isCompleted() ? t().dossierHint : reason() }}</p>
+      <div class="buttons">
+        @if (isCompleted()) {
+          <button type="button" class="btn primary" [disabled]="room.disabled()" (click)="room.download('dossier')">
+            {{ t().dossier }}
+          </button>
+        } @else if (deal().party === 'seeker') {
+          <a class="btn soft" routerLink="/search">{{ t().search }}</a>
+        }
+      </div>
+    }
   `,
 })
 export class OutcomeCard {

@@ -26,6 +26,13 @@ const texts = {
     en: 'These are asking prices per m², not prices of deals.',
     ru: 'Это цены предложения за м², а не цены сделок.',
   },
+  signed: { en: 'Median of signed deals', ru: 'Медиана подписанных сделок' },
+  signedBy: {
+    en: (owners: number, km: number) =>
+      `Deals of ${owners} or more owners within ${km} km, in two years. Rounded, so that no deal’s price is given away.`,
+    ru: (owners: number, km: number) =>
+      `Сделки ${owners} и более собственников в радиусе ${km}\u00a0км за два года. Округлено, чтобы не раскрыть ни одну цену.`,
+  },
   tooFew: {
     en: 'There are fewer than five similar listings nearby, too few to compare.',
     ru: 'Рядом меньше пяти похожих объявлений: для сравнения этого мало.',
@@ -60,10 +67,18 @@ const texts = {
     } @else {
       <p class="muted">{{ t().tooFew }}</p>
     }
+    @if (signed(); as signed) {
+      <p class="row">
+        <b>{{ t().signed }}</b>
+        <span>≈&nbsp;{{ signed.pricePerM2 | pricePerM2 }}</span>
+      </p>
+      <p class="small muted">{{ t().signedBy(signed.ownersAtLeast, signed.radiusKm) }}</p>
+    }
   `,
 })
 export class MarketPosition {
   readonly similar = input.required<Market['similar']>();
+  readonly signed = input<Market['signed']>();
   readonly pricePerM2 = input.required<number>();
 
   protected readonly t = injectTexts(texts);

@@ -43,6 +43,8 @@ export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
   [api.deals.dossier, hourly('dossiers', 60)],
   [api.shortlists.invite, hourly('invitations to shortlists', 50)],
   [api.shortlists.workbook, hourly('shortlist workbooks', 120)],
+  [api.leases.rentRoll, hourly('rent rolls', 120)],
+  [api.leases.letter, hourly('indexation letters', 300)],
   [api.privacy.export, hourly('exports', 5)],
 ]);
 

@@ -33,6 +33,8 @@ const NOT_ASKED = {
 async function requireUpload(db: Database, { deal, me }: Seat, item: ItemName | undefined): Promise<void> {
   requireAction('upload', deal, me);
   if (item) {
+    // A lease lets its sides attach files to the thread, but the checklist is as the curator closed it.
+    if (!deal.isOpen) throw new Refusal('deal_closed');
     const asked = checklistOf(deal, []).find((each) => each.item === item);
     if (!asked) throw new Refusal('invalid', { fields: { item: NOT_ASKED } });
     if (me.party !== 'curator' && me.party !== asked.owedBy) throw new Refusal('document_owed_by_another');

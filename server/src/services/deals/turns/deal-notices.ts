@@ -18,7 +18,10 @@ export async function tell(
   details: Details | ((language: Language) => Details) = {},
   parties: readonly Party[] = PARTIES,
 ): Promise<void> {
-  const ids = parties.flatMap((party) => recipientsIn(deal, party)).filter((id) => id !== by?.id);
+  // What the sides of a lease say after completion is no longer the curator's work.
+  const concerned =
+    deal.stage === 'completed' && by?.party !== 'curator' ? parties.filter((party) => party !== 'curator') : parties;
+  const ids = concerned.flatMap((party) => recipientsIn(deal, party)).filter((id) => id !== by?.id);
   if (ids.length === 0) return;
   const readers = await work.tx
     .selectFrom('users')

@@ -27,6 +27,7 @@ import { dealParts } from './31-deal-parts.ts';
 import { conversations } from './32-conversations.ts';
 import { saferAccounts } from './33-safer-accounts.ts';
 import { contracts } from './34-contracts.ts';
+import { leases } from './35-leases.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -59,4 +60,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '32-conversations': conversations,
   '33-safer-accounts': saferAccounts,
   '34-contracts': contracts,
+  '35-leases': leases,
 };

@@ -23,6 +23,8 @@ interface DealsTable {
   isReserved: Generated<boolean>;
   /** Another deal has signed for a part since this one began, so the whole that it saw is gone. */
   hasLostPart: Generated<boolean>;
+  /** Its lease keeps the thread open to the sides after completion. */
+  hasLiveLease: Generated<boolean>;
   isSample: boolean;
   /** As it was advertised. */
   listing: Json<CompleteFacts>;

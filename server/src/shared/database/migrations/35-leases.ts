@@ -1,0 +1,32 @@
+export const leases = [
+  `create table leases (
+    id uuid primary key default gen_random_uuid(),
+    origin text not null check (origin in ('rent', 'purchase', 'elsewhere')),
+    deal_id uuid unique references deals,
+    listing_id uuid references listings,
+    offer_listing_id uuid references listings on delete set null,
+    owner_id uuid references users,
+    company_id uuid references companies,
+    tenant_id uuid references users,
+    other_side_name text not null default '',
+    premises jsonb not null,
+    terms jsonb not null,
+    earlier_terms jsonb not null default '[]',
+    assumed text[] not null default '{}',
+    proposal jsonb,
+    early_end jsonb,
+    revision int not null default 0,
+    reminded text[] not null default '{}',
+    wake_on date,
+    created_at timestamptz(3) not null
+  )`,
+  `create index on leases (owner_id, created_at, id)`,
+  `create index on leases (tenant_id, created_at, id)`,
+  `create index on leases (company_id) where company_id is not null`,
+  `create index on leases (listing_id)`,
+  `create index on leases (offer_listing_id)`,
+  `create index on leases (wake_on) where wake_on is not null`,
+  `alter table deals add column has_live_lease boolean not null default false`,
+  `create index signed_deals_by_place on deals ((listing ->> 'type'), ((listing ->> 'lat')::float8))
+    where stage in ('signed', 'completed')`,
+];
