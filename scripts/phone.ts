@@ -1,12 +1,19 @@
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { BUILT_WITH_PUSH } from '#shared/push/push-names';
 import { buildReferenceData } from './build/steps.ts';
 import { fail, run } from './setup/run.ts';
 
-const USAGE = 'Usage: npm run phone -- --api https://kvadrat.example';
+const USAGE = 'Usage: npm run phone -- --api https://kvadrat.example [--ios-push]';
+
+const { values: given } = parseArgs({
+  options: { api: { type: 'string' }, 'ios-push': { type: 'boolean' } },
+  strict: false,
+});
+const hasPush = { android: existsSync('app/android/app/google-services.json'), ios: given['ios-push'] === true };
 
 function givenServer(): URL {
-  const { api } = parseArgs({ options: { api: { type: 'string' } }, strict: false }).values;
+  const { api } = given;
   const url = typeof api === 'string' ? URL.parse(api) : null;
   if (!url) fail(`--api needs the server's address.\n${USAGE}`);
   if (url.protocol !== 'https:') fail(`--api must start with https://, since phones block plain HTTP.\n${USAGE}`);
@@ -14,8 +21,10 @@ function givenServer(): URL {
   return url;
 }
 
-/** Lets links to the server's listings and deals open in the app. */
-function claimLinks(host: string): void {
+/** Lets links to the server's listings and deals open in the app, and lets iOS push to it. */
+function claimCapabilities(host: string): void {
+  // Xcode changes it to `production` when it exports an archive.
+  const push = hasPush.ios ? '\n  <key>aps-environment</key>\n  <string>development</string>' : '';
   writeFileSync('app/android/app/link-host.txt', host);
   writeFileSync(
     'app/ios/App/App/App.entitlements',
@@ -23,7 +32,7 @@ function claimLinks(host: string): void {
 <plist version="1.0">
 <dict>
   <key>com.apple.developer.associated-domains</key>
-  <array><string>applinks:${host}</string></array>
+  <array><string>applinks:${host}</string></array>${push}
 </dict>
 </plist>
 `,
@@ -36,6 +45,9 @@ console.error(`Building the app for ${server.origin}…`);
 await run(['ng', 'build', '--configuration', 'production,phone', '--define', `API_ORIGIN='${server.origin}'`], {
   quiet: true,
 });
-claimLinks(server.hostname);
+claimCapabilities(server.hostname);
+const withPush = Object.entries(hasPush).flatMap(([platform, has]) => (has ? [platform] : []));
+writeFileSync(`dist/phone/${BUILT_WITH_PUSH}`, JSON.stringify(withPush));
 await run(['cap', 'sync'], { quiet: true });
-console.error('The projects in app/android and app/ios are ready to build.');
+const pushNote = withPush.length > 0 ? `with push on ${withPush.join(' and ')}` : 'without push';
+console.error(`The projects in app/android and app/ios are ready to build, ${pushNote}.`);

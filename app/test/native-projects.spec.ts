@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { parse } from 'plist';
 import { describe, expect, it } from 'vitest';
+import { BUILT_WITH_PUSH } from '#shared/push/push-names';
 import config from '../../capacitor.config.json' with { type: 'json' };
 import packageJson from '../../package.json' with { type: 'json' };
 
@@ -14,11 +15,12 @@ const plugins = Object.keys(packageJson.devDependencies).filter((name) =>
 describe('the Android project', () => {
   const manifest = read('app/android/app/src/main/AndroidManifest.xml');
 
-  it('asks only for the network and location', () => {
+  it('asks only for the network, location and notifications', () => {
     expect(all(manifest, /uses-permission android:name="android\.permission\.(\w+)"/g)).toEqual([
       'INTERNET',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'POST_NOTIFICATIONS',
     ]);
   });
 
@@ -38,6 +40,13 @@ describe('the Android project', () => {
   it('opens links to listings and deals', () => {
     expect(all(manifest, /android:scheme="(\w+)"/g)).toEqual(['https', 'kvadrat']);
     expect(all(manifest, /android:pathPrefix="(.+?)"/g)).toEqual(expect.arrayContaining(['/listings/', '/deals/']));
+  });
+
+  it('needs Firebase’s settings only in a build that will call it', () => {
+    expect(read('app/android/app/build.gradle')).toContain(
+      `/${BUILT_WITH_PUSH}').text.contains('android')) {\n    apply plugin: 'com.google.gms.google-services'`,
+    );
+    expect(manifest).toMatch(/"firebase_messaging_auto_init_enabled"\s+android:value="false"/);
   });
 
   it('has our id and every plugin', () => {
@@ -80,6 +89,13 @@ describe('the iOS project', () => {
         },
       ],
     });
+  });
+
+  it('hands a push token, or the failure to get one, to the plugin', () => {
+    expect(all(read('app/ios/App/App/AppDelegate.swift'), /\.capacitorDid(\w+)ForRemoteNotifications/g)).toEqual([
+      'Register',
+      'FailToRegister',
+    ]);
   });
 
   it('bundles those files, opens our links, and has our id and every plugin', () => {

@@ -33,12 +33,16 @@ test('a signing time is in the reader’s zone, with Moscow time beside it', asy
   await expect(page.getByRole('link', { name: 'Signing time proposed' })).toContainText('16:00 (12:00 Moscow time)');
 });
 
-test('mail is muted by kind in the settings, and from a mail’s link without signing in', async ({ market, open }) => {
+test('each choice in the table is saved at once, beside a mail’s unsubscribe link and through a failure', async ({
+  market,
+  open,
+}) => {
   const owner = await market.newPerson();
-  const page = await open('/inbox/settings', { as: owner });
-  await page.getByRole('checkbox', { name: 'Offer declined' }).uncheck();
-  await screenshot(page, 'mail-settings');
-  await expectAccessible(page);
+  await owner.call(notificationsApi.changeSettings, { body: { mutedKinds: ['offer_declined'] } });
+  const page = await open('/inbox/settings', { as: owner, timeZone: 'Asia/Omsk' });
+  const box = (name: string) => page.getByRole('checkbox', { name });
+  await expect(box('Offers: E-mail')).toBeChecked({ indeterminate: true });
+  await expect(box('Security: Push')).toBeDisabled();
 
   await market.publish({}, owner);
   const { unsubscribeKey } = await market.services.db
@@ -51,7 +55,20 @@ test('mail is muted by kind in the settings, and from a mail’s link without si
   await expect(guest.getByText('You are unsubscribed')).toBeVisible();
 
   // The settings were opened before that, and must not bring the mail back.
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Settings saved')).toBeVisible();
-  expect(await owner.call(notificationsApi.settings)).toEqual({ mutedKinds: ['listing_approved', 'offer_declined'] });
+  await page.route('**/me/notification-settings', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await page.getByRole('button', { name: 'Offers' }).click();
+  await box('Offer withdrawn: Push').uncheck();
+  await expect(page.getByRole('button', { name: 'Save the changes' })).toBeVisible();
+  await box('Quiet hours').check();
+  await page.getByRole('combobox', { name: 'Until' }).selectOption('09:30');
+  await expect
+    .poll(() => owner.call(notificationsApi.channels))
+    .toEqual({
+      muted: { push: ['offer_withdrawn'], mail: ['listing_approved', 'offer_declined'] },
+      quietHours: { from: '22:00', to: '09:30' },
+      timeZone: 'Asia/Omsk',
+      showsDetails: false,
+    });
+  await screenshot(page, 'notification-settings');
+  await expectAccessible(page);
 });

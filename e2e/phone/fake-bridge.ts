@@ -14,6 +14,15 @@ const PLUGINS = {
   NativeSettings: ['open'],
   Network: ['getStatus'],
   Preferences: ['get', 'set', 'remove'],
+  PushNotifications: [
+    'checkPermissions',
+    'requestPermissions',
+    'createChannel',
+    'register',
+    'unregister',
+    'removeAllDeliveredNotifications',
+    'removeListener',
+  ],
   Share: ['canShare', 'share'],
   SystemBars: ['setStyle'],
 };

@@ -12,6 +12,7 @@ import { openServices } from '../src/services/services.ts';
 import { readSettings } from '../src/shared/settings.ts';
 import { inTransaction } from '../src/shared/work.ts';
 import { Person } from './person.ts';
+import { NO_PUSH_SERVICE } from './push/browser.ts';
 import { TestClock } from './test-clock.ts';
 import { memoryDatabase, postgresDatabase } from './test-database.ts';
 
@@ -32,6 +33,7 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     S3_URL: TEST_S3_URL,
     RATE_LIMIT_FACTOR: '1000',
     LOG_LEVEL: 'error',
+    WEB_PUSH_ORIGINS: NO_PUSH_SERVICE,
     ...environment,
   });
   settings.isDemo = isDemo;

@@ -19,6 +19,7 @@ import { notificationsApi } from './notifications/notifications-api.ts';
 import { placesApi } from './places/places-api.ts';
 import { priceRequestsApi } from './price-requests/price-requests-api.ts';
 import { privacyApi } from './privacy/privacy-api.ts';
+import { pushApi } from './push/push-api.ts';
 import { savedSearchesApi } from './saved-searches/saved-searches-api.ts';
 import { searchApi } from './search/search-api.ts';
 import { shortlistsApi } from './shortlists/shortlists-api.ts';
@@ -52,6 +53,7 @@ export const api = {
   priceRequests: priceRequestsApi,
   trust: trustApi,
   notifications: notificationsApi,
+  push: pushApi,
   savedSearches: savedSearchesApi,
   companies: companiesApi,
   shortlists: shortlistsApi,

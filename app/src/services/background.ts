@@ -6,6 +6,7 @@ import { handleBackButton, openLinks } from './device/native-navigation';
 import { matchSystemBars } from './device/system-bars';
 import { moveFocusBetweenScreens } from './keyboard-focus';
 import { Toasts } from '../shared/layout/toasts';
+import { followPushes } from './push/follow-pushes';
 import { RouteRecovery } from './route-recovery';
 import { syncProfile } from './account/profile-sync';
 import { SignOut } from './account/sign-out';
@@ -15,6 +16,7 @@ import { resumeViewingNotes } from './viewings/resume-notes';
 export function startBackground(): void {
   syncProfile();
   void resumeViewingNotes();
+  followPushes();
   moveFocusBetweenScreens();
   const toasts = inject(Toasts);
   void inject(SignOut)

@@ -8,10 +8,11 @@ import { Jobs, type Worker } from '../shared/jobs.ts';
 import { openLog } from '../shared/log.ts';
 import type { Settings } from '../shared/settings.ts';
 import { openCodeKey, type WithCodeKey } from './accounts/code-key.ts';
-import { authenticate } from './accounts/sign-ins.ts';
+import { authenticate, isAlive } from './accounts/sign-ins.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
 import { Popularity } from './popularity/popularity.ts';
+import { openPusher } from './push/pusher.ts';
 import { Search, upgradeSearch } from './search/search.ts';
 import { openTexter } from './sms/texter.ts';
 import { openFileStore } from './storage/open-file-store.ts';
@@ -56,6 +57,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
     store: await openFileStore(settings),
     mailer: openMailer(settings, print),
     texter: openTexter(settings, print),
+    pusher: openPusher(core, () => isAlive(core)),
     search: new Search(core),
   };
   const workers = workersOf(needs);
@@ -85,6 +87,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
       await Promise.all([live.close(), popularity.close(), needs.search.close()]);
       await jobs.close();
       needs.mailer.close();
+      needs.pusher.close();
       await connection.close();
     },
   };

@@ -15,6 +15,7 @@ import { leasesJobs } from './leases/leases-jobs.ts';
 import type { WithMailer } from './mail/mailer.ts';
 import { notificationsJobs } from './notifications/notifications-jobs.ts';
 import { privacyJobs } from './privacy/erasure.ts';
+import type { WithPusher } from './push/pusher.ts';
 import { savedSearchesJobs } from './saved-searches/saved-searches-jobs.ts';
 import type { Search } from './search/search.ts';
 import { shortlistsJobs } from './shortlists/shortlists-jobs.ts';
@@ -22,7 +23,7 @@ import type { WithTexter } from './sms/texter.ts';
 import type { WithStore } from './storage/file-store.ts';
 import { storageJobs } from './storage/storage-jobs.ts';
 
-export interface WorkerNeeds extends Core, WithStore, WithMailer, WithTexter {
+export interface WorkerNeeds extends Core, WithStore, WithMailer, WithPusher, WithTexter {
   search: Search;
 }
 

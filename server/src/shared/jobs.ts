@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fromKysely, PgBoss, type ConstructorOptions, type JobInsert, type Queue, type SendOptions } from 'pg-boss';
+import pMap from 'p-map';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
 
@@ -7,6 +8,8 @@ import type { Database } from './database/database.ts';
 export interface Job<Data extends object = object> {
   name: string;
   queue?: Omit<Queue, 'name'>;
+  /** For work that mostly waits: a process takes this many batches at once, and runs each batch's jobs together. */
+  lanes?: number;
   /** Only carries the type. */
   data?: Data;
 }
@@ -31,6 +34,7 @@ const RETRIES = { retryLimit: 20, retryDelay: 2, retryBackoff: true, retryDelayM
 const QUEUE_DEFAULTS = { ...RETRIES, notify: true, heartbeatSeconds: 20 };
 const SUPERVISION = { superviseIntervalSeconds: 15, monitorIntervalSeconds: 10 };
 const POLLING = { notifyPollingIntervalSeconds: 5, pollingIntervalSeconds: 2, heartbeatRefreshSeconds: 5 };
+const BATCHES = { batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
 
 export class Jobs {
   readonly boss: PgBoss;
@@ -70,14 +74,14 @@ export class Jobs {
 
   async work(workers: readonly Worker[]): Promise<void> {
     for (const each of workers) {
-      const { name } = each.job;
+      const { name, lanes } = each.job;
       if (each.cron) await this.boss.schedule(name, each.cron);
-      const options = { ...POLLING, batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
-      await this.boss.work<object, unknown, typeof options>(name, options, async (batch) => {
-        const results = [];
-        for (const { id, data } of batch) results.push({ id, status: await this.#attempt(each, data) });
-        return results;
-      });
+      const options = { ...POLLING, ...BATCHES, localConcurrency: lanes ?? 1 };
+      await this.boss.work<object, unknown, typeof options>(name, options, (batch) =>
+        pMap(batch, async ({ id, data }) => ({ id, status: await this.#attempt(each, data) }), {
+          concurrency: lanes ? BATCHES.batchSize : 1,
+        }),
+      );
     }
   }
 

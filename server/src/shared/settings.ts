@@ -32,6 +32,8 @@ const FetchHost = z.union(
   'must be host names, addresses or ranges such as 10.0.0.0/8, with no scheme or port',
 );
 
+const AppleId = z.string().regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits');
+
 const Environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: Port.default(8080),
@@ -63,6 +65,17 @@ const Environment = z.object({
         'must be domains, such as mail.ru',
       ),
   ),
+  WEB_PUSH_ORIGINS: commaList(WebAddress),
+  FCM_CREDENTIALS_FILE: z.string().optional(),
+  FCM_API_URL: WebAddress.default('https://fcm.googleapis.com'),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: AppleId.optional(),
+  APNS_TEAM_ID: AppleId.optional(),
+  APNS_TOPIC: z
+    .string()
+    .regex(/^[\w.-]+$/, 'must be a bundle id, such as ru.kvadrat.app')
+    .default('ru.kvadrat.app'),
+  APNS_API_URL: WebAddress.default('https://api.push.apple.com'),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   TRUST_PROXY: commaList(Proxy),
   PRIVATE_FETCH_HOSTS: commaList(FetchHost),
@@ -95,7 +108,15 @@ export type Settings = z.output<typeof Environment> & {
 };
 
 /** The demo never touches real data or writes to real people. */
-const IGNORED_BY_DEMO = ['DATABASE_URL', 'WORKERS', 'S3_URL', 'SMTP_URL', 'SMSRU_API_ID'];
+const IGNORED_BY_DEMO = [
+  'DATABASE_URL',
+  'WORKERS',
+  'S3_URL',
+  'SMTP_URL',
+  'SMSRU_API_ID',
+  'FCM_CREDENTIALS_FILE',
+  'APNS_KEY_FILE',
+];
 
 export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } = {}): Settings {
   const given = Object.entries(environment).filter(
@@ -105,6 +126,8 @@ export function readSettings(environment: NodeJS.ProcessEnv, { isDemo = false } 
   if (error) throw new Error(error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'));
   if (!data.DATABASE_URL && (data.WORKERS ?? 1) > 1)
     throw new Error('WORKERS: needs DATABASE_URL, since only one process can open the embedded database');
+  if (data.APNS_KEY_FILE && !(data.APNS_KEY_ID && data.APNS_TEAM_ID))
+    throw new Error('APNS_KEY_FILE: must be set together with APNS_KEY_ID and APNS_TEAM_ID');
 
   const host = data.HOST.includes(':') ? `[${data.HOST}]` : data.HOST;
   return {

@@ -83,6 +83,7 @@ async function actAsSeeker(market: Marketplace, anna: Person) {
     SIGNATURE,
   );
   await acceptViewing(market.owner, viewing);
+  await anna.call(api.notifications.changeChannels, { body: { showsDetails: true } });
   const buying = await dealAt({ ...market, seeker: anna }, 'documents_check');
   const { listingId } = buying;
   await anna.call(api.favourites.add, { params: { listingId } });

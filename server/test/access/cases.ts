@@ -6,6 +6,7 @@ import { COMPANY } from '../actors/contracts.ts';
 import { samplePdf } from '../actors/deals.ts';
 import { zip } from '../import-files.ts';
 import { OFFICE } from '../person.ts';
+import { newBrowser } from '../push/browser.ts';
 import {
   ANYONE,
   SIGNED_IN,
@@ -259,9 +260,16 @@ const CASES: Cases = {
     unread:         [SIGNED_IN],
     read:           [SEEKERS_OWN, on('notification')],
     readAll:        [SIGNED_IN],
+    channels:       [SIGNED_IN],
+    changeChannels: [SIGNED_IN, given({ body: { sends: { push: { offer_made: false } }, showsDetails: true, quietHours: { from: '22:00', to: '08:00' }, timeZone: 'Asia/Omsk' } })],
     settings:       [SIGNED_IN],
     changeSettings: [SIGNED_IN, given({ body: { mutedKinds: ['deal_message'] } })],
     unsubscribe:    [ANYONE, ({ notification }) => ({ params: { key: notification.unsubscribeKey } })],
+  },
+  push: {
+    gateways:   [SIGNED_IN],
+    register:   [SIGNED_IN, given({ body: { address: newBrowser().address, timeZone: 'Asia/Omsk' } })],
+    unregister: [SIGNED_IN],
   },
   savedSearches: {
     list:     [SIGNED_IN],

@@ -103,3 +103,6 @@ export const gatheredKinds: Partial<Record<NotificationKind, Text>> = {
   favourite_price_drop:     { en: 'Favourites that are cheaper',    ru: 'Подешевело помещений из избранного' },
   favourite_returned:       { en: 'Favourites that are back',       ru: 'Снова доступно помещений' },
 };
+
+/** No setting mutes or delays it. */
+export const isVital = (kind: NotificationKind): boolean => notificationKinds[kind].topic === 'security';

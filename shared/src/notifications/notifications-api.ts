@@ -3,6 +3,7 @@ import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
 import { ById, Id } from '../validation/fields.ts';
 import { NOTIFICATION_KINDS } from './notification-kinds.ts';
+import { NotificationSettings, SettingsChange } from './notification-settings.ts';
 import { Notification } from './notification.ts';
 
 const Kind = z.enum(NOTIFICATION_KINDS);
@@ -46,6 +47,21 @@ export const notificationsApi = {
     access: 'account',
     summary: 'Mark all as read',
     response: Unread,
+  },
+  channels: {
+    method: 'GET',
+    path: '/me/notification-settings',
+    access: 'account',
+    summary: 'What I am pushed and mailed, and when',
+    response: NotificationSettings,
+  },
+  changeChannels: {
+    method: 'PATCH',
+    path: '/me/notification-settings',
+    access: 'account',
+    summary: 'Choose what I am pushed and mailed, and when',
+    body: SettingsChange,
+    response: NotificationSettings,
   },
   settings: {
     method: 'GET',

@@ -40,7 +40,7 @@ export const accountTexts = {
   scenarios: { en: 'Saved scenarios', ru: 'Мои расчёты' },
   import: { en: 'Import listings', ru: 'Загрузка объявлений из файла' },
   team: { en: 'For agencies', ru: 'Для агентств' },
-  notifications: { en: 'E-mail settings', ru: 'Настройка писем' },
+  notifications: { en: 'Notifications', ru: 'Уведомления' },
   privacy: { en: 'Privacy and security', ru: 'Данные и безопасность' },
   settings: { en: 'Settings', ru: 'Настройки' },
   language: { en: 'Language', ru: 'Язык' },

@@ -11,12 +11,7 @@ export const inboxTexts = {
   },
   readAll: { en: 'Mark all read', ru: 'Прочитать все' },
   unread: { en: 'Unread', ru: 'Не прочитано' },
-  settings: { en: 'E-mail settings', ru: 'Настройка писем' },
-  settingsAdvice: {
-    en: 'Tick what should also come by e-mail. Everything still reaches the inbox.',
-    ru: 'Отметьте, о чём сообщать по почте. В приложение уведомления приходят всегда.',
-  },
-  saved: { en: 'Settings saved', ru: 'Настройки сохранены' },
+  settings: { en: 'Notification settings', ru: 'Настройки уведомлений' },
   unsubscribe: { en: 'Unsubscribe', ru: 'Отписаться' },
   askUnsubscribe: { en: 'Stop these mails?', ru: 'Больше не присылать такие письма?' },
   stillInInbox: { en: 'You will still see them in the inbox.', ru: 'Уведомления в приложении останутся.' },

@@ -6,6 +6,7 @@ import { mayManage } from '#shared/listings/listing-workflow';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
+import { injectPushOffer } from '../../services/push/push-offer';
 import { Session } from '../../services/session/session';
 import { injectTexts } from '../../shared/language/current-language';
 import { listingTexts } from './listing-texts';
@@ -49,6 +50,7 @@ import { listingTexts } from './listing-texts';
 export class ListingActions {
   private readonly api = inject(Api);
   private readonly router = inject(Router);
+  private readonly offerPush = injectPushOffer('reply');
 
   readonly listing = input.required<Listing>();
   /** The server knows the listing otherwise than the screen shows it. */
@@ -71,6 +73,8 @@ export class ListingActions {
         return false;
       },
     });
-    if (deal) await this.router.navigateByUrl(screens.deal(deal.id));
+    if (!deal) return;
+    await this.router.navigateByUrl(screens.deal(deal.id));
+    this.offerPush();
   }
 }

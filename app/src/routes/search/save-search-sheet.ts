@@ -4,6 +4,7 @@ import type { Texts } from '#shared/language/language';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { Api } from '../../services/api/api';
 import { injectWrite } from '../../services/api/write';
+import { injectPushOffer } from '../../services/push/push-offer';
 import { Session } from '../../services/session/session';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { Sheet } from '../../shared/layout/sheet';
@@ -39,6 +40,7 @@ export class SaveSearchSheet {
   private readonly session = inject(Session);
   private readonly state = inject(SearchState);
   private readonly language = injectLanguage();
+  private readonly offerPush = injectPushOffer('matches');
   protected readonly t = injectTexts(texts);
   protected readonly form = createSavedSearchForm();
   protected readonly saving = injectWrite();
@@ -58,7 +60,9 @@ export class SaveSearchSheet {
     // The sheet would cover Sign-in.
     if (!this.session.user()) this.open.set(false);
     const options = { retry: () => this.save(), form: this.form, done: this.t().saved };
-    if (await this.saving.run(() => this.api.call(savedSearchesApi.create, { body }), options)) this.open.set(false);
+    if (!(await this.saving.run(() => this.api.call(savedSearchesApi.create, { body }), options))) return;
+    this.open.set(false);
+    if (settings.alerts !== 'off') this.offerPush();
   }
 
   protected openMine(): void {

@@ -4,6 +4,7 @@ import { accountsApi } from '#shared/accounts/accounts-api';
 import { Api } from '../api/api';
 import { asFailure } from '../api/api-failure';
 import { Settings } from '../device/settings';
+import { Pushes } from '../push/pushes';
 import { Session } from '../session/session';
 
 const FAREWELL = 'farewell';
@@ -11,6 +12,7 @@ const FAREWELL = 'farewell';
 @Injectable({ providedIn: 'root' })
 export class SignOut {
   private readonly api = inject(Api);
+  private readonly pushes = inject(Pushes);
   private readonly session = inject(Session);
   private readonly settings = inject(Settings);
 
@@ -22,6 +24,7 @@ export class SignOut {
 
   /** Starts the app afresh, since the screens that Ionic keeps alive hold private data too. */
   async forgetDevice(farewell?: string): Promise<void> {
+    await this.pushes.leaveDevice();
     await this.session.erase();
     if (farewell) await this.settings.write(FAREWELL, farewell);
     location.replace('/search');

@@ -8,6 +8,7 @@ import { Api } from '../api/api';
 import { injectWrite } from '../api/write';
 import { AppLifecycle } from '../device/app-lifecycle';
 import { Connectivity } from '../device/connectivity';
+import { injectPushOffer } from '../push/push-offer';
 import { Session } from '../session/session';
 import { MessageDraft } from './message-draft';
 import { injectThreadRead } from './thread-read';
@@ -26,6 +27,7 @@ interface ThreadSource {
 export function injectThread({ id, endpoints, draftKey, post, reload }: ThreadSource): OpenThread {
   const api = inject(Api);
   const sending = injectWrite();
+  const offerPush = injectPushOffer('reply');
   const lines = injectThreadRead(id, endpoints.messages);
   const draft = new MessageDraft(draftKey, lines.items);
   const canSend = computed(() => {
@@ -40,6 +42,7 @@ export function injectThread({ id, endpoints, draftKey, post, reload }: ThreadSo
       retry: () => canSend() && send(isNote),
     });
     if (sent) draft.confirm();
+    if (sent && !isNote) offerPush();
     await reload();
   }
 

@@ -32,6 +32,7 @@ const CHECKUPS: Record<string, Checkup> = {
   disk: checkups.checkDisk,
   mail: checkups.checkMail,
   sms: checkups.checkSms,
+  push: checkups.checkPush,
   app: checkups.checkApp,
 };
 

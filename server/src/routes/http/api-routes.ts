@@ -19,6 +19,7 @@ import { notificationsRoutes } from './notifications.ts';
 import { placesRoutes } from './places.ts';
 import { priceRequestsRoutes } from './price-requests.ts';
 import { privacyRoutes } from './privacy.ts';
+import { pushRoutes } from './push.ts';
 import { savedSearchesRoutes } from './saved-searches.ts';
 import { searchRoutes } from './search.ts';
 import { sharedLinksRoutes } from './shared-links.ts';
@@ -49,6 +50,7 @@ export const API_ROUTES = [
   placesRoutes,
   priceRequestsRoutes,
   privacyRoutes,
+  pushRoutes,
   savedSearchesRoutes,
   searchRoutes,
   sharedLinksRoutes,

@@ -2,7 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import { API_PREFIX } from '#shared/http/endpoint';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import { countUnread, listNotifications, readNotifications } from '../../services/notifications/inbox.ts';
-import { changeMailSettings, readMailSettings, unsubscribe } from '../../services/notifications/mail-settings.ts';
+import {
+  changeMailSettings,
+  changeSettings,
+  readMailSettings,
+  readSettings,
+  unsubscribe,
+} from '../../services/notifications/channel-settings.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
@@ -13,6 +19,8 @@ export function notificationsRoutes(app: FastifyInstance, { db }: Services): voi
     unread: ({ actor }) => countUnread(db, actor),
     read: ({ actor, params, transact }) => transact((work) => readNotifications(work, actor, params.id)),
     readAll: ({ actor, transact }) => transact((work) => readNotifications(work, actor)),
+    channels: ({ actor }) => readSettings(db, actor),
+    changeChannels: ({ actor, body, transact }) => transact((work) => changeSettings(work, actor, body)),
     settings: ({ actor }) => readMailSettings(db, actor),
     changeSettings: ({ actor, body, transact }) => transact((work) => changeMailSettings(work, actor, body)),
   });

@@ -9,6 +9,8 @@ import { isLoopback } from '../../utils/loopback.ts';
 import { loadTemplates } from '../contracts/load-templates.ts';
 import { trySender } from '../mail/try-sender.ts';
 import { checkServiceAreaFile } from '../places/service-area.ts';
+import { readApnsKey } from '../push/apns.ts';
+import { askAccessToken, readServiceAccount } from '../push/fcm.ts';
 import { readBalance } from '../sms/sms-ru.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
 import { warningsIf, type Finding } from './finding.ts';
@@ -68,6 +70,14 @@ export async function checkSms(settings: Settings): Promise<Finding> {
   const seen = `the balance at ${new URL(settings.SMSRU_API_URL).host} is ${balance.toFixed(2)} ₽`;
   if (balance <= 0) throw new Error(seen);
   return { seen: `${seen}; nothing was sent`, warnings: warningsIf({ 'it will run out soon': balance < LOW_BALANCE }) };
+}
+
+export async function checkPush({ FCM_CREDENTIALS_FILE, APNS_KEY_FILE }: Settings): Promise<Finding> {
+  if (FCM_CREDENTIALS_FILE) await askAccessToken(readServiceAccount(FCM_CREDENTIALS_FILE));
+  if (APNS_KEY_FILE) readApnsKey(APNS_KEY_FILE);
+  const android = FCM_CREDENTIALS_FILE ? 'Google accepts the service account' : 'none to the Android app';
+  const ios = APNS_KEY_FILE ? 'the APNs key can be read, and was not tried' : 'none to the iOS app';
+  return { seen: `browsers need no setting; ${android}; ${ios}` };
 }
 
 export function checkApp(): Finding {

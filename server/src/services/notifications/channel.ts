@@ -1,13 +1,14 @@
 import type { Selectable } from 'kysely';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
+import type { ChannelName } from '#shared/notifications/notification-settings';
 import { MINUTE } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import type { Tables } from '../../shared/database/database.ts';
-import type { ChannelName } from '../../shared/database/tables/notifications.ts';
 import type { Job } from '../../shared/jobs.ts';
 import type { WithMailer } from '../mail/mailer.ts';
+import type { WithPusher } from '../push/pusher.ts';
 
-export type ChannelNeeds = Core & WithMailer;
+export type ChannelNeeds = Core & WithMailer & WithPusher;
 
 export type DueNotification = Selectable<Tables['notifications']> & Pick<Selectable<Tables['users']>, 'language'>;
 
@@ -18,6 +19,8 @@ export interface Channel {
   queues: Record<'personal' | 'bulk', Job<{ id: string }>>;
   /** These kinds wait a `PAUSE`, to be joined by the next ones or read in the app. */
   heldBack: readonly NotificationKind[];
+  /** Time for an open screen to mark a notification read. The queue cannot time so short a wait, so the worker does. */
+  grace?: number;
   /** Rejects to be tried again. */
   send: (needs: ChannelNeeds, notification: DueNotification) => Promise<void>;
 }

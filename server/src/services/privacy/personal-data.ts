@@ -95,6 +95,12 @@ export const EXPORTED = {
     omit: ['unsubscribeKey'],
   },
   mutes: { key: 'kind', mine: OWN },
+  notification_preferences: { key: 'user_id', mine: OWN },
+  push_devices: {
+    key: 'sign_in_id',
+    mine: `sign_in_id in (select id from sign_ins where ${OWN})`,
+    omit: ['token', 'keys'],
+  },
 } satisfies Record<string, Extract>;
 
 export type ExportedTable = keyof typeof EXPORTED;
@@ -164,6 +170,7 @@ export const PERSONAL_DATA: Record<`${string}.${string}`, Treatment> = {
   'reports.resolved_by': CURATORS_WORK,
   'notifications.user_id': { fate: 'deleted', export: { in: 'notifications' } },
   'mutes.user_id': { fate: 'deleted', export: { in: 'mutes' } },
+  'notification_preferences.user_id': { fate: 'deleted', export: { in: 'notification_preferences' } },
 };
 
 export function extractOf(table: ExportedTable): Extract {

@@ -15,6 +15,7 @@ import type { LeasesTables } from './tables/leases.ts';
 import type { ListingsTables } from './tables/listings.ts';
 import type { NotificationsTables } from './tables/notifications.ts';
 import type { PriceRequestsTables } from './tables/price-requests.ts';
+import type { PushTables } from './tables/push.ts';
 import type { SavedSearchesTables } from './tables/saved-searches.ts';
 import type { SearchTables } from './tables/search.ts';
 import type { ShortlistsTables } from './tables/shortlists.ts';
@@ -41,6 +42,7 @@ export interface Tables
     ImportsTables,
     FeedsTables,
     NotificationsTables,
+    PushTables,
     SavedSearchesTables {}
 
 /** The database, or a transaction on it. */

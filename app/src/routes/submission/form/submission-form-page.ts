@@ -9,6 +9,7 @@ import { screens } from '#shared/site/screens';
 import { injectWrite } from '../../../services/api/write';
 import { Connectivity } from '../../../services/device/connectivity';
 import { Dialogs } from '../../../services/overlays/dialogs';
+import { injectPushOffer } from '../../../services/push/push-offer';
 import { Toasts } from '../../../shared/layout/toasts';
 import { Session } from '../../../services/session/session';
 import { injectTexts } from '../../../shared/language/current-language';
@@ -77,6 +78,7 @@ export class SubmissionFormPage implements OnInit {
   private readonly back = inject(BackNavigation);
   private readonly questions = inject(SendQuestions);
   private readonly toasts = inject(Toasts);
+  private readonly offerPush = injectPushOffer('review');
   private readonly session = inject(Session);
   protected readonly online = inject(Connectivity).online;
   protected readonly editor = inject(ListingEditor);
@@ -161,6 +163,7 @@ export class SubmissionFormPage implements OnInit {
       const { id } = await this.editor.send(purpose, facts);
       this.toasts.show(purpose === 'draft' ? this.t().saved : this.t().sent);
       await this.showStatus(id);
+      if (purpose === 'review') this.offerPush();
       return true;
     };
     const retry = (): Promise<void> => (purpose === 'draft' ? this.saveDraft() : this.submit());

@@ -30,6 +30,7 @@ export const HOURLY_LIMITS = new Map<Endpoint, RateLimit>([
   [api.conversations.report, REPORTS],
   [api.deals.report, REPORTS],
   [api.trust.reportListing, REPORTS],
+  [api.push.register, hourly('push registrations', 300)],
   [api.companies.create, hourly('new companies', 10)],
   [api.companies.lookUp, REGISTRY],
   [api.companies.change, REGISTRY],

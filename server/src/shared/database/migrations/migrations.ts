@@ -28,6 +28,7 @@ import { conversations } from './32-conversations.ts';
 import { saferAccounts } from './33-safer-accounts.ts';
 import { contracts } from './34-contracts.ts';
 import { leases } from './35-leases.ts';
+import { push } from './36-push.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -61,4 +62,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '33-safer-accounts': saferAccounts,
   '34-contracts': contracts,
   '35-leases': leases,
+  '36-push': push,
 };

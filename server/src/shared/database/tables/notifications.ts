@@ -1,9 +1,8 @@
 import type { Generated } from 'kysely';
 import type { NotificationDetails } from '#shared/notifications/notification';
 import type { NotificationKind } from '#shared/notifications/notification-kinds';
-import type { Json, Time } from '../columns.ts';
-
-export type ChannelName = 'mail';
+import type { ChannelName, QuietHours } from '#shared/notifications/notification-settings';
+import type { Json, OptionalJson, Time } from '../columns.ts';
 
 export interface NotificationsTables {
   notifications: {
@@ -28,4 +27,12 @@ export interface NotificationsTables {
     createdAt: Time;
   };
   mutes: { userId: string; channel: ChannelName; kind: NotificationKind };
+  notificationPreferences: {
+    userId: string;
+    showsDetails: Generated<boolean>;
+    quietHours: OptionalJson<QuietHours | null>;
+    timeZone: Generated<string>;
+  };
+  /** They wait for their readers' quiet hours to end. */
+  heldPushes: { notificationId: string };
 }
