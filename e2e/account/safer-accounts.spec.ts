@@ -46,7 +46,10 @@ test('a phone opens an account, which later needs a code to export and a new con
   await expect.poll(() => market.services.db.selectFrom('favourites').select('listingId').execute()).toHaveLength(1);
 });
 
-test('a user of e-mail backs out of a second account, and adds the number to their own', async ({ market, open }) => {
+test('a user of e-mail backs out of a second account, adds the number to their own, and removes it', async ({
+  market,
+  open,
+}) => {
   const [phone, { seeker }] = [newPhone(), market];
   const taken = (await personByPhone(market)).phone;
   const stray = await open('/sign-in');
@@ -75,6 +78,14 @@ test('a user of e-mail backs out of a second account, and adds the number to the
   }
   await expect(button(page, 'Изменить')).toHaveCount(2);
   expect((await seeker.call(accountsApi.me)).provedPhone).toBe(phone);
+
+  await button(page, 'Изменить').last().click();
+  await screenshot(page, 'change-phone');
+  await button(page, 'Удалить этот способ входа').click();
+  await screenshot(page, 'remove-phone');
+  await page.getByRole('button', { name: 'Удалить', exact: true }).click();
+  await expect(button(page, 'Добавить')).toBeVisible();
+  expect((await seeker.call(accountsApi.me)).provedPhone).toBeNull();
 });
 
 test('a curator enrols an authenticator, also after leaving halfway, and gives its code next time', async ({

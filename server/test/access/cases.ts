@@ -44,6 +44,7 @@ const CASES: Cases = {
     verifyCode:  ['ok 400 400 400 400', ({ code }) => ({ body: code })],
     confirm:     ['401 400 ok 400 400', ({ proofs }) => ({ body: proofs.own })],
     setWayIn:    ['401 400 ok 400 400', ({ proofs }) => ({ body: proofs.added })],
+    removeWayIn: [SIGNED_IN, given({ params: { method: 'phone' } })],
     // On loopback nobody owes a second factor. `second-factor.spec.ts` turns it on.
     offerAuthenticator: ['401 403 403 403 403'],
     passSecondFactor:   [SIGNED_IN, given({ body: { code: '123456' } })],

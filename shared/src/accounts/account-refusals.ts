@@ -36,6 +36,11 @@ export const accountRefusals = {
     en: 'It belonged to a suspended account, and cannot be added',
     ru: 'Этот способ входа принадлежал заблокированному аккаунту, добавить его нельзя',
   },
+  last_way_in: {
+    status: 409,
+    en: 'This is your only way to sign in. Add another first',
+    ru: 'Это ваш единственный способ входа. Сначала добавьте другой',
+  },
   way_in_holds_role: {
     status: 409,
     en: 'Your curator’s role is tied to it. Ask the operator to move the role first',

@@ -102,6 +102,15 @@ export const accountsApi = {
     body: Proof,
     response: User,
   },
+  removeWayIn: {
+    method: 'DELETE',
+    path: '/me/way-in/:method',
+    access: 'user',
+    fresh: true,
+    summary: 'Stop signing in with my e-mail or my phone. One of them must stay',
+    params: z.object({ method: z.enum(['email', 'phone']) }),
+    response: User,
+  },
   signIns: {
     method: 'GET',
     path: '/me/sign-ins',

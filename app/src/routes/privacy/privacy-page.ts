@@ -54,6 +54,10 @@ export class PrivacyPage {
       why: present ? t.whyChange : t.whyAdd,
       typed: { method, initial: method === 'phone' && !present ? formatPhone(user.phone) : '' },
       done: t.wayInSet,
+      ...(present &&
+        waysInOf(user).length > 1 && {
+          instead: { label: t.removeWayIn, run: () => this.removeWayIn(method, present) },
+        }),
       use: (body) =>
         this.api.call(accountsApi.setWayIn, { body }).pipe(tap((changed) => this.session.setUser(changed))),
     });
@@ -76,6 +80,19 @@ export class PrivacyPage {
     const options = { ...WITHOUT_PROFILE, retry: () => this.deleteAccount(user) };
     if (await this.deleting.run(() => this.api.call(privacyApi.deleteMe), options))
       await this.exit.forgetDevice(this.t().deleted);
+  }
+
+  private async removeWayIn(method: SignInMethod, identifier: string): Promise<void> {
+    const { removeQuestion: title, removeWarning, remove: confirm, wayInRemoved: done } = this.t();
+    const message = removeWarning(formatPhone(identifier));
+    if (!(await this.dialogs.confirm({ title, message, confirm, danger: true }))) return;
+    const retry = (): Promise<void> => this.removeWayIn(method, identifier);
+    if (!(await this.isConfirmed(retry))) return;
+    const request = this.api.call(accountsApi.removeWayIn, { params: { method } });
+    const changed = await this.checking.run(() => request, { retry, done });
+    if (!changed) return;
+    this.session.setUser(changed);
+    await this.signIns()?.signIns.reload();
   }
 
   /** Asks for a code unless the sign-in is fresh. */

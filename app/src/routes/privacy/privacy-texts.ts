@@ -17,6 +17,15 @@ export const privacyTexts = {
     ru: 'Пришлём код для проверки и предупредим по прежнему контакту. На других устройствах придётся войти заново.',
   },
   wayInSet: { en: 'You can now sign in with it', ru: 'Способ входа сохранён' },
+  removeWayIn: { en: 'Remove this way to sign in', ru: 'Удалить этот способ входа' },
+  removeQuestion: { en: 'Remove this way to sign in?', ru: 'Удалить способ входа?' },
+  removeWarning: {
+    en: (contact: string) => `${contact} will no longer open this account. Your other devices will be signed out.`,
+    ru: (contact: string) =>
+      `Войти в этот аккаунт через ${contact} больше не получится. На других устройствах придётся войти заново.`,
+  },
+  remove: { en: 'Remove', ru: 'Удалить' },
+  wayInRemoved: { en: 'You can no longer sign in with it', ru: 'Способ входа удалён' },
   yourData: { en: 'Your data', ru: 'Ваши данные' },
   aboutExport: {
     en: 'One archive with your profile, listings, deals, messages, photos and documents.',

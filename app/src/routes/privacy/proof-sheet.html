@@ -38,6 +38,11 @@
           <kv-way-in-field [method]="typed.method" [fields]="form.fields" />
           <button type="submit" class="btn primary" [disabled]="sending.disabled()">{{ t().sendCode }}</button>
         }
+        @if (request.instead; as instead) {
+          <button type="button" class="btn danger" [disabled]="sending.disabled()" (click)="close(); instead.run()">
+            {{ instead.label }}
+          </button>
+        }
       }
     </form>
   }

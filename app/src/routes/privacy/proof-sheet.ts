@@ -23,6 +23,8 @@ interface ProofRequest {
   /** A new way in, to be typed. */
   typed?: { method: SignInMethod; initial: string };
   done?: string;
+  /** Another way out of the sheet, which closes it first. */
+  instead?: { label: string; run: () => unknown };
   use: (proof: EmailOrPhone & { code: string }) => Observable<unknown>;
 }
 

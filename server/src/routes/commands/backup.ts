@@ -68,14 +68,16 @@ export const backupCommand = new Command('backup')
   });
 
 function reportOf(restored: Restored, { keepSignIns }: RestoreOptions): string[] {
-  const { takenAt, deletedAgain, suspendedAgain, revokedAgain, curators } = restored;
+  const { takenAt, deletedAgain, suspendedAgain, revokedAgain, waysInChangedAgain, curators, unenrolled } = restored;
   return [
     `Restored ${describe(restored)}, as of ${takenAt}`,
     keepSignIns ? 'Sign-ins are kept, with any that were ended since' : 'Every sign-in is ended',
     `Accounts deleted again: ${deletedAgain}. Curators revoked again: ${revokedAgain.join(', ') || 'none'}`,
     `Accounts suspended again: ${suspendedAgain}`,
+    `Accounts whose ways in were changed again: ${waysInChangedAgain}`,
     'Those are the ones recorded in the file store. If the old store is gone, repeat any others',
     `Curators: ${curators.join(', ') || 'none'}`,
+    ...(unenrolled.length > 0 ? [`Have these curators enrol an authenticator at once: ${unenrolled.join(', ')}`] : []),
   ];
 }
 

@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { grantCurator, listCurators, revokeCurator } from '../../services/accounts/curators.ts';
 import { resetSecondFactor } from '../../services/accounts/second-factor.ts';
-import { inTransaction } from '../../shared/work.ts';
 import { commandSettings, requireDatabase } from './command-settings.ts';
 import { parseIdentifier } from './identifier.ts';
 import { runTask } from './tasks/run-task.ts';
@@ -9,9 +8,7 @@ import { task } from './tasks/task.ts';
 
 const grant = task('grant-curator', (services, who: string) => grantCurator(services, who));
 const revoke = task('revoke-curator', (services, who: string) => revokeCurator(services, who));
-const reset = task('reset-second-factor', (services, who: string) =>
-  inTransaction(services, (work) => resetSecondFactor(work, who)),
-);
+const reset = task('reset-second-factor', (services, who: string) => resetSecondFactor(services, who));
 const list = task('list-curators', (services, _input: null) => listCurators(services));
 
 export const curatorTasks = [grant, revoke, reset, list];

@@ -5,7 +5,7 @@ import { changeProfile, readMe } from '../../services/accounts/profile.ts';
 import { offerAuthenticator, passSecondFactor } from '../../services/accounts/second-factor.ts';
 import { confirmSignIn, sendCode, verifyCode, withProof, type Proof } from '../../services/accounts/sign-in-codes.ts';
 import { endSignIn, listSignIns } from '../../services/accounts/sign-ins.ts';
-import { setWayIn } from '../../services/accounts/ways-in.ts';
+import { removeWayIn, setWayIn } from '../../services/accounts/ways-in.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
@@ -23,6 +23,7 @@ export function accountsRoutes(app: FastifyInstance, services: Services): void {
     changeMe: ({ actor, body, transact }) => transact((work) => changeProfile(work, actor, body)),
     setWayIn: ({ visitor, actor, body }) =>
       withProof(services, visitor, proofIn(body), (work) => setWayIn(work, actor, wayInOf(body))),
+    removeWayIn: ({ actor, params, transact }) => transact((work) => removeWayIn(work, actor, params.method)),
     signIns: ({ actor, query }) => listSignIns(services, actor, query),
     endSignIn: ({ actor, params, transact }) => transact((work) => endSignIn(work, actor, params.id)),
   });

@@ -4,6 +4,8 @@ import type { Core } from '../../shared/core.ts';
 import { scheduled, worker, type Worker } from '../../shared/jobs.ts';
 import type { WithMailer } from '../mail/mailer.ts';
 import type { WithTexter } from '../sms/texter.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import { recordWaysIn, recordWaysInJob } from './recorded-ways-in.ts';
 import { isAlive } from './sign-ins.ts';
 import { sendWarning, warningJob } from './warnings.ts';
 
@@ -24,9 +26,10 @@ async function forgetExpired(core: Core): Promise<void> {
     .execute();
 }
 
-export function accountsJobs(needs: Core & WithMailer & WithTexter): Worker[] {
+export function accountsJobs(needs: Core & WithMailer & WithStore & WithTexter): Worker[] {
   return [
     scheduled('forget-expired', '17 * * * *', () => forgetExpired(needs)),
     worker(warningJob, ({ id }) => sendWarning(needs, id)),
+    worker(recordWaysInJob, ({ userId }) => recordWaysIn(needs, userId)),
   ];
 }

@@ -2,5 +2,5 @@
 export interface CodeCarrier {
   /** Counts the request, and gives the kind of code that it may have. Refuses one that may have none. */
   allow(isKnownDevice: boolean): Promise<'short' | 'long'>;
-  send(code: string): Promise<void>;
+  send(code: string, isKnownDevice: boolean): Promise<void>;
 }

@@ -52,3 +52,14 @@ export async function listCurators({ db, settings }: Pick<Core, 'db' | 'settings
   const grants = await db.selectFrom('curatorGrants').select('identifier').execute();
   return [...new Set([...settings.CURATOR_EMAILS, ...grants.map(({ identifier }) => identifier)])].sort();
 }
+
+/** The curators who need an authenticator and have none, so that their mailbox or phone alone can still enrol one. */
+export async function listUnenrolled(needs: Pick<Core, 'db' | 'settings'>): Promise<string[]> {
+  if (!needsSecondFactor(needs.settings)) return [];
+  const enrolled = await needs.db
+    .selectFrom('identities')
+    .innerJoin('authenticators', 'authenticators.userId', 'identities.userId')
+    .select('identifier')
+    .execute();
+  return (await listCurators(needs)).filter((curator) => !enrolled.some(({ identifier }) => identifier === curator));
+}

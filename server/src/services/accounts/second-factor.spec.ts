@@ -5,7 +5,6 @@ import { authenticatorCode, newPhone, signInWith } from '../../../test/actors/ac
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 import { needsSecondFactor, readSettings } from '../../shared/settings.ts';
-import { inTransaction } from '../../shared/work.ts';
 import { grantCurator } from './curators.ts';
 import { resetSecondFactor } from './second-factor.ts';
 
@@ -72,7 +71,7 @@ it('asks at each sign-in, stops guessing, and starts again after a reset', async
   market.clock.advance(MINUTE);
   expect((await pass(guesser, authenticatorCode(market, secret))).status).toBe(429);
 
-  await inTransaction(market.services, (work) => resetSecondFactor(work, phone));
+  await resetSecondFactor(market.services, phone);
   expect((await person.attempt(accounts.me)).status).toBe(401);
   expect((await (await enrolled(phone)).person.attempt(api.desk.accounts)).status).toBe(200);
 });

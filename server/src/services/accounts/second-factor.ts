@@ -6,9 +6,10 @@ import { DAY } from '#shared/time/durations';
 import type { Core } from '../../shared/core.ts';
 import { inTransaction, type Work } from '../../shared/work.ts';
 import { spend } from '../limits/rate-limit.ts';
-import { recheckStreams } from '../live/announce.ts';
-import { holderOf, readMe } from './profile.ts';
-import type { SignedIn } from './sign-ins.ts';
+import type { WithStore } from '../storage/file-store.ts';
+import { resetKey, withTombstone } from '../storage/tombstones.ts';
+import { holderOf, readMe, readUser } from './profile.ts';
+import { signOutEverywhere, type SignedIn } from './sign-ins.ts';
 import { warn } from './warnings.ts';
 
 /** Three codes are right at a time, so whoever holds the mailbox has a chance of 0.01% a day. */
@@ -80,12 +81,14 @@ export async function passSecondFactor(core: Core, actor: SignedIn, code: string
 }
 
 /** Forgets a lost authenticator and signs its holder out everywhere. They enrol another at their next sign-in. */
-export async function resetSecondFactor(work: Work, identifier: string): Promise<void> {
-  const { tx } = work;
-  const userId = await holderOf(tx, identifier);
-  const reset = userId && tx.deleteFrom('authenticators').where('userId', '=', userId).returning('userId');
-  if (!reset || !(await reset.executeTakeFirst())) throw new Error(`${identifier} has no authenticator`);
-  await tx.deleteFrom('signIns').where('userId', '=', userId).execute();
-  await recheckStreams(tx, userId);
-  await warn(work, userId, 'authenticator_reset', [identifier]);
+export async function resetSecondFactor(needs: Core & WithStore, identifier: string): Promise<void> {
+  const userId = await holderOf(needs.db, identifier);
+  if (!userId) throw new Error(`${identifier} has no authenticator`);
+  await withTombstone(needs, resetKey(userId), async (work) => {
+    const { tx, settings } = work;
+    const reset = tx.deleteFrom('authenticators').where('userId', '=', userId).returning('userId');
+    if (!(await reset.executeTakeFirst())) throw new Error(`${identifier} has no authenticator`);
+    await signOutEverywhere(work, userId);
+    await warn(work, userId, 'authenticator_reset', waysInOf(await readUser(tx, settings, userId)));
+  });
 }

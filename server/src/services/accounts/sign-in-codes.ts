@@ -29,13 +29,14 @@ export async function sendCode(
   { method, identifier }: WayIn,
 ): Promise<CodeSent> {
   const carrier = CARRIERS[method](needs, visitor, identifier);
-  const kind = await carrier.allow(await isKnownDevice(needs.db, visitor, identifier));
+  const isKnown = await isKnownDevice(needs.db, visitor, identifier);
+  const kind = await carrier.allow(isKnown);
   const issued =
     kind === 'short'
       ? await issueShortCode(needs, { identifier, deviceHash: deviceHashOf(visitor) })
       : await issueLongCode(needs, identifier);
   if (issued) {
-    await carrier.send(issued.code).catch(async (cause: unknown) => {
+    await carrier.send(issued.code, isKnown).catch(async (cause: unknown) => {
       await issued.withdraw();
       throw cause instanceof Refusal ? cause : new Refusal('code_not_sent', { cause });
     });
@@ -69,7 +70,7 @@ export function verifyCode(
       await notify(work, { kind: 'account_new_device', to: [user.id], by: null, note });
     }
     await rememberDevice(work, visitor, user.id);
-    return { token: await startSignIn(work, user.id, visitor.userAgent), user, isNew };
+    return { token: await startSignIn(work, user.id, visitor.userAgent, deviceHashOf(visitor)), user, isNew };
   });
 }
 

@@ -49,7 +49,12 @@ export function isAlive({ clock, settings }: Needs): RawBuilder<boolean> {
 }
 
 /** Past the limit, the sign-in that was used longest ago ends. */
-export async function startSignIn({ tx, now }: Work, userId: string, userAgent: string): Promise<string> {
+export async function startSignIn(
+  { tx, now }: Work,
+  userId: string,
+  userAgent: string,
+  deviceHash?: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const surplus = tx
     .selectFrom('signIns')
@@ -60,7 +65,14 @@ export async function startSignIn({ tx, now }: Work, userId: string, userAgent: 
   await tx.deleteFrom('signIns').where('id', 'in', surplus).execute();
   await tx
     .insertInto('signIns')
-    .values({ userId, tokenHash: sha256(token), device: userAgent.slice(0, 300), createdAt: now, lastSeenAt: now })
+    .values({
+      userId,
+      tokenHash: sha256(token),
+      device: userAgent.slice(0, 300),
+      deviceHash,
+      createdAt: now,
+      lastSeenAt: now,
+    })
     .execute();
   return token;
 }
@@ -103,8 +115,22 @@ export function listSignIns(core: Needs, actor: SignedIn, query: PageQuery): Pro
   return readByTime(alive, { first: 'newest', time: 'signIns.createdAt', id: 'signIns.id' }, query);
 }
 
-export async function endSignIn(work: Work, actor: Actor, id: string): Promise<void> {
-  const ended = work.tx.deleteFrom('signIns').where((row) => row.and({ id, userId: actor.id }));
-  found(await ended.returning('id').executeTakeFirst());
-  await recheckStreams(work.tx, actor.id);
+/** A device that is signed out from another may be a thief's, so it is forgotten, and its return is announced. */
+export async function endSignIn({ tx }: Work, actor: SignedIn, id: string): Promise<void> {
+  const ended = tx.deleteFrom('signIns').where((row) => row.and({ id, userId: actor.id }));
+  const { deviceHash } = found(await ended.returning('deviceHash').executeTakeFirst());
+  if (deviceHash !== null && id !== actor.signInId)
+    await tx
+      .deleteFrom('knownDevices')
+      .where((row) => row.and({ userId: actor.id, deviceHash }))
+      .execute();
+  await recheckStreams(tx, actor.id);
+}
+
+/** Ends every sign-in but `keptId`, and forgets every device but that one's. */
+export async function signOutEverywhere({ tx }: Work, userId: string, keptId?: string): Promise<void> {
+  await sql`delete from sign_ins where user_id = ${userId} and id is distinct from ${keptId ?? null}`.execute(tx);
+  await sql`delete from known_devices known where user_id = ${userId} and not exists (
+    select from sign_ins where user_id = known.user_id and device_hash = known.device_hash)`.execute(tx);
+  await recheckStreams(tx, userId);
 }

@@ -36,6 +36,48 @@ it('adds and changes either way in, tells the old one, and signs other devices o
   expect((await signInWith(market, 'petr@example.com')).id).not.toBe(person.id);
 });
 
+it('removes a way in that a thief has added, but never the last', async () => {
+  const person = await market.newPerson();
+  const remove = async (method: 'email' | 'phone') =>
+    (await person.attempt(accounts.removeWayIn, { params: { method } })).body;
+  const [thief, phone] = [await signInWith(market, person.email), newPhone()];
+  await setWayIn(thief, phone);
+  expect(await remove('phone')).toMatchObject({ email: person.email, provedPhone: null });
+  expect(await toldTo(person.email)).toContain('Sign-in phone removed');
+  expect((await thief.attempt(accounts.me)).status).toBe(401);
+  expect((await signInWith(market, phone)).id).not.toBe(person.id);
+
+  expect([(await remove('phone')).id, (await remove('email')).code]).toEqual([person.id, 'last_way_in']);
+  market.clock.advance(10 * MINUTE);
+  expect((await remove('phone')).code).toBe('confirmation_needed');
+});
+
+it('warns one number five times a day, however often the e-mail changes', async () => {
+  const person = await personByPhone(market);
+  for (let change = 0; change < 8; change++) await setWayIn(person, `to-and-fro-${change % 2}@example.com`);
+  expect((await toldTo(person.phone)).split('\n')).toHaveLength(5);
+});
+
+it('announces the return of a device that was signed out from another', async () => {
+  const person = await personByPhone(market);
+  const thief = await signInWith(market, person.phone);
+  const announced = async () => (await person.call(api.notifications.list)).items.length;
+  await person.call(accounts.signOut);
+  await signInWith(market, person.phone, person);
+  expect(await announced()).toBe(1);
+
+  const params = (await thief.call(accounts.signIns)).items.find(({ isCurrent }) => isCurrent)!;
+  await person.call(accounts.endSignIn, { params });
+  await signInWith(market, person.phone, thief);
+  expect(await announced()).toBe(2);
+
+  await setWayIn(person, 'first@example.com');
+  await setWayIn(person, 'second@example.com');
+  await signInWith(market, person.phone, thief);
+  await signInWith(market, person.phone, person);
+  expect(await announced()).toBe(3);
+});
+
 it('merges no accounts, and leaves no curator’s role behind', async () => {
   const [anna, boris] = [await personByPhone(market), await personByPhone(market)];
   const guess = await anna.attempt(accounts.setWayIn, { body: { phone: boris.phone, code: '000000' } });

@@ -4,7 +4,7 @@ import { filesFolder } from '../../shared/data-folder.ts';
 import { migrate } from '../../shared/database/migrate.ts';
 import { readSettings, type Settings } from '../../shared/settings.ts';
 import { inTransaction } from '../../shared/work.ts';
-import { listCurators } from '../accounts/curators.ts';
+import { listCurators, listUnenrolled } from '../accounts/curators.ts';
 import { eraseAccount } from '../privacy/erasure.ts';
 import { buildMissingShards, restartSearch } from '../search/search.ts';
 import { openServices, type Surroundings } from '../services.ts';
@@ -14,14 +14,25 @@ import { markStore } from '../storage/own-store.ts';
 import { checkBackup, requireEmpty } from './check-backup.ts';
 import { loadBackup } from './load-backup.ts';
 import type { Contents } from './manifest.ts';
-import { deleteAgain, endAllSignIns, removeMembersAgain, revokeAgain, suspendAgain } from './take-away-again.ts';
+import {
+  changeWaysInAgain,
+  deleteAgain,
+  endAllSignIns,
+  removeMembersAgain,
+  resetAgain,
+  revokeAgain,
+  suspendAgain,
+} from './take-away-again.ts';
 
 export interface Restored extends Contents {
   takenAt: string;
   deletedAgain: number;
   suspendedAgain: number;
   revokedAgain: string[];
+  waysInChangedAgain: number;
   curators: string[];
+  /** Whoever signs in as one of these curators first will enrol the authenticator. */
+  unenrolled: string[];
 }
 
 export interface RestoreOptions extends Surroundings {
@@ -61,11 +72,16 @@ export async function restore(settings: Settings, path: string, options: Restore
       await removeMembersAgain(work, stores);
       // Before deleting, so that an account which left while suspended is remembered as such.
       const suspendedAgain = await suspendAgain(work, stores);
-      return { ...contents, revokedAgain, suspendedAgain, deleted: await deleteAgain(work, stores) };
+      const deleted = await deleteAgain(work, stores);
+      await resetAgain(work, stores);
+      // After deleting, which frees the numbers that other accounts have taken since.
+      const waysInChangedAgain = await changeWaysInAgain(work, stores);
+      return { ...contents, revokedAgain, suspendedAgain, waysInChangedAgain, deleted };
     });
     for (const id of deleted) await eraseAccount(services, id);
     const curators = await listCurators(services);
-    onLoaded?.({ ...loaded, takenAt: manifest.takenAt, deletedAgain: deleted.length, curators });
+    const unenrolled = await listUnenrolled(services);
+    onLoaded?.({ ...loaded, takenAt: manifest.takenAt, deletedAgain: deleted.length, curators, unenrolled });
     await buildMissingShards(services.db);
   } finally {
     await services.close();

@@ -2,6 +2,8 @@ import type { User } from '#shared/accounts/user';
 import type { Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { deleteGrant } from '../accounts/curators.ts';
+import { readRecordedWaysIn, type RecordedWaysIn } from '../accounts/recorded-ways-in.ts';
+import { addIdentity, noteWaysIn } from '../accounts/ways-in.ts';
 import { depart } from '../companies/leaving.ts';
 import { takeOffMarket } from '../desk/suspension.ts';
 import { closeAccount } from '../privacy/deletion.ts';
@@ -12,6 +14,7 @@ import {
   liftingKey,
   queueTombstone,
   readTombstone,
+  resetKey,
   revocationKey,
   suspensionKey,
 } from '../storage/tombstones.ts';
@@ -86,6 +89,46 @@ export async function removeMembersAgain(work: Work, stores: FileStore[]): Promi
     const leftAt = await latestTombstone(stores, departureKey(companyId, userId));
     if (leftAt !== undefined && leftAt >= joinedAt) await depart(work, companyId, userId);
   }
+}
+
+/** Forgets the restored authenticators that were reset after they were enrolled. */
+export async function resetAgain(work: Work, stores: FileStore[]): Promise<void> {
+  const { tx } = work;
+  for (const { userId, enrolledAt } of await tx.selectFrom('authenticators').selectAll().execute()) {
+    const resetAt = await latestTombstone(stores, resetKey(userId));
+    if (resetAt === undefined || resetAt < enrolledAt) continue;
+    await tx.deleteFrom('authenticators').where('userId', '=', userId).execute();
+    await queueTombstone(work, resetKey(userId));
+  }
+}
+
+/** The restored accounts whose ways in changed after the backup, each with what they became. */
+async function* withLaterWaysIn({ tx }: Work, stores: FileStore[]): AsyncGenerator<RecordedWaysIn & { id: string }> {
+  const living = tx.selectFrom('users').select(['id', 'waysInChangedAt']).where('deletedAt', 'is', null);
+  for await (const batch of inBatches(await living.execute(), READS_AT_ONCE)) {
+    const read = batch.map(async ({ id, waysInChangedAt }) => {
+      const records = await Promise.all(stores.map((store) => readRecordedWaysIn(store, id)));
+      const later = records.flatMap((each) => (each && each.at > (waysInChangedAt ?? '') ? [{ id, ...each }] : []));
+      return later.sort((a, b) => a.at.localeCompare(b.at)).slice(-1);
+    });
+    yield* (await Promise.all(read)).flat();
+  }
+}
+
+/** Gives those accounts their present ways in, and counts them. */
+export async function changeWaysInAgain(work: Work, stores: FileStore[]): Promise<number> {
+  const changes = [];
+  // All the old ones go first, since an address or number may have passed from one account to another.
+  for await (const change of withLaterWaysIn(work, stores)) {
+    await work.tx.updateTable('users').set({ email: null }).where('id', '=', change.id).execute();
+    const old = work.tx.deleteFrom('identities').where('userId', '=', change.id).returning('identifier');
+    changes.push({ ...change, earlier: (await old.execute()).map(({ identifier }) => identifier) });
+  }
+  for (const { id, at, identifiers, earlier } of changes) {
+    for (const identifier of identifiers) await addIdentity(work, id, identifier);
+    await noteWaysIn(work, id, earlier, at);
+  }
+  return changes.length;
 }
 
 /** An invitation is a way in too, and may have been withdrawn since. */

@@ -3,9 +3,10 @@ import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Work } from '../../shared/work.ts';
 import { isColleagueOf } from '../access/membership.ts';
+import { signOutEverywhere } from '../accounts/sign-ins.ts';
 import { suspendInCompanies } from '../companies/leaving.ts';
 import { cancelUserDeals } from '../deals/stages/cancelling.ts';
-import { announce, recheckStreams } from '../live/announce.ts';
+import { announce } from '../live/announce.ts';
 import { notify } from '../notifications/notify.ts';
 import { liftingKey, queueTombstone, suspensionKey } from '../storage/tombstones.ts';
 import { readAccount, readAccountSummary } from './accounts.ts';
@@ -32,11 +33,6 @@ async function recordMeasure(
   await tx.insertInto('accountMeasures').values({ userId, action, reason, curatorId: actor.id, at: now }).execute();
   await announce(tx, { userIds: [], curators: true }, { topic: 'listing' });
   return readAccount(tx, settings, userId);
-}
-
-async function signOutEverywhere({ tx }: Work, id: string): Promise<void> {
-  await tx.deleteFrom('signIns').where('userId', '=', id).execute();
-  await recheckStreams(tx, id);
 }
 
 /** All that a suspension does to the account, without the curator's record of it. */

@@ -3,7 +3,7 @@ import { Refusal } from '#shared/http/refusal';
 import { countEn } from '#shared/language/plural';
 import type { Core } from '../../shared/core.ts';
 import { schemaAge } from '../../shared/database/migrate.ts';
-import { listCurators } from '../accounts/curators.ts';
+import { listCurators, listUnenrolled } from '../accounts/curators.ts';
 import { openFileStore } from '../storage/open-file-store.ts';
 import { requireOwnStore } from '../storage/own-store.ts';
 import { warningsIf, type Finding } from './finding.ts';
@@ -31,8 +31,13 @@ export async function checkDatabase(needs: Needs): Promise<Finding> {
 
   await checkStore(needs);
   const curators = await listCurators(needs);
+  const unenrolled = await listUnenrolled(needs);
   return {
     seen: `${server}, schema up to date`,
-    warnings: warningsIf({ 'there is no curator, so nothing can be published': curators.length === 0 }),
+    warnings: warningsIf({
+      'there is no curator, so nothing can be published': curators.length === 0,
+      [`whoever first signs in as ${unenrolled.join(' or ')} sets up that curator’s authenticator`]:
+        unenrolled.length > 0,
+    }),
   };
 }

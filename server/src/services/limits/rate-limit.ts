@@ -61,6 +61,11 @@ export async function spend(needs: Needs, limit: RateLimit, subject: string): Pr
   if (wait > 0) throw new Throttled(wait);
 }
 
+/** Gives back a use that came to nothing. */
+export async function refund({ db, clock }: Needs, { name, window }: RateLimit, subject: string): Promise<void> {
+  await addUses(db, { key: `${name} ${subject}`, uses: -1, now: clock.now(), window });
+}
+
 /** As `spend`, but says whether the use was within the limit. */
 export async function trySpend(needs: Needs, limit: RateLimit, subject: string): Promise<boolean> {
   return (await waitAfterUse(needs, limit, subject)) === 0;

@@ -6,6 +6,7 @@ import { inTransaction, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { dealsInNameOf } from '../access/deal-access.ts';
 import { inNameOf } from '../access/ownership.ts';
+import { waysInKey } from '../accounts/recorded-ways-in.ts';
 import { removeBuilding } from '../buildings/editing.ts';
 import { handOverBatch } from '../companies/handover.ts';
 import { removeUnusedFiles } from '../files/remove-files.ts';
@@ -101,6 +102,7 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
     await db.deleteFrom('fileUses').where('fileId', 'in', ids).where('holder', '<>', 'deal').execute();
     yield removeUnusedFiles(needs, sql`id = any(${ids}::uuid[])`, FILES_AT_ONCE);
   }
+  yield needs.store.delete(waysInKey(userId));
 }
 
 /** Erases what a closed account has left, unless `signal` stops it first. */

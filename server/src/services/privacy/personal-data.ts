@@ -43,7 +43,7 @@ export const EXPORTED = {
   users: { key: 'id', mine: 'id = (select id from me)' },
   identities: { key: 'identifier', mine: OWN },
   curator_grants: { key: 'identifier', mine: MY_ADDRESSES },
-  sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash', 'offeredSecret'] },
+  sign_ins: { key: 'id', mine: OWN, omit: ['tokenHash', 'offeredSecret', 'deviceHash'] },
   account_measures: { key: 'seq', mine: OWN, omit: ['curatorId'] },
   companies: { key: 'id', mine: `id in (${MY_COMPANIES})`, omit: ['decidedBy'] },
   company_members: { key: 'company_id', mine: OWN },

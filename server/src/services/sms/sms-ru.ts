@@ -20,6 +20,8 @@ const TIMEOUT = 10 * SECOND;
 
 /** A wrong number, no route to it, a foreign one, and the two stop-lists. */
 const UNREACHABLE = [202, 207, 209, 214, 215];
+/** The gateway's own cap on a day's messages to one number. */
+const USED_UP = 230;
 
 const Status = z.object({ status: z.string(), status_code: z.coerce.number(), status_text: z.string().optional() });
 const Reply = Status.extend({ balance: z.coerce.number().optional(), sms: z.record(z.string(), Status).optional() });
@@ -27,10 +29,13 @@ const Reply = Status.extend({ balance: z.coerce.number().optional(), sms: z.reco
 export class SmsRefused extends Error {
   /** Sending to this number again would not help. */
   readonly isUnreachable: boolean;
+  /** Nor would it before tomorrow. */
+  readonly isUsedUp: boolean;
 
   constructor({ status_code: code, status_text: text = 'no reason given' }: z.output<typeof Status>) {
     super(`SMS.ru refused with ${code}: ${text}`);
     this.isUnreachable = UNREACHABLE.includes(code);
+    this.isUsedUp = code === USED_UP;
   }
 }
 

@@ -14,6 +14,7 @@ export const deletionKey = (userId: string): string => `${userId}.deleted`;
 export const revocationKey = (identifier: string): string => `${sha256(identifier)}.revoked`;
 export const suspensionKey = (userId: string): string => `${userId}.suspended`;
 export const departureKey = (companyId: string, userId: string): string => `${sha256(companyId + userId)}.left`;
+export const resetKey = (userId: string): string => `${userId}.reset`;
 export const liftingKey = (userId: string): string => `${userId}.lifted`;
 
 export const tombstoneJob: Job<Tombstone> = { name: 'write-tombstone', queue: { retryLimit: 300 } };

@@ -3,7 +3,7 @@ import type { SignInMethod } from '#shared/accounts/way-in';
 import type { Language } from '#shared/language/language';
 import type { OptionalJson, Time } from '../columns.ts';
 
-export type AccountEvent = `${SignInMethod}_${'added' | 'changed'}` | `authenticator_${'added' | 'reset'}`;
+export type AccountEvent = `${SignInMethod}_${'added' | 'changed' | 'removed'}` | `authenticator_${'added' | 'reset'}`;
 
 export interface AccountsTables {
   users: {
@@ -16,6 +16,7 @@ export interface AccountsTables {
     consentVersion: string | null;
     consentAt: Time<null>;
     suspendedReason: string | null;
+    waysInChangedAt: Time<null>;
     /** A deleted account keeps an empty row, so that signed deals still have two sides. */
     deletedAt: Time<null>;
     createdAt: Time;
@@ -41,6 +42,8 @@ export interface AccountsTables {
     userId: string;
     tokenHash: string;
     device: string;
+    /** As in `knownDevices`. */
+    deviceHash: string | null;
     createdAt: Time;
     lastSeenAt: Time;
     /** When a code last showed that the holder is still the same person. */
