@@ -17,6 +17,7 @@ const ClashQuery = z.object({
   purpose: Appointment.shape.purpose.optional().describe('A viewing by default'),
   lat: z.coerce.number().min(-90).max(90).optional(),
   lon: z.coerce.number().min(-180).max(180).optional(),
+  listingId: Id.optional().describe('With it, a company’s admin is warned of the responsible member’s meetings'),
   exceptId: Id.optional().describe('The appointment that is being answered or replaced'),
 });
 export type ClashQuery = z.output<typeof ClashQuery>;

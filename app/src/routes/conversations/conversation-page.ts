@@ -104,7 +104,8 @@ export class ConversationPage {
   protected readonly propose: SubmitProposal = async (proposal, options) => {
     const [{ startsAt, place }, premises] = [proposal, this.room.premises()];
     const standingId = this.room.conversation.value()?.viewing?.id;
-    if (!premises || !(await this.agreeing.mayAgree(proposal, premises, standingId))) return false;
+    const subject = premises && { listingId: this.room.listingId(), listing: premises };
+    if (!subject || !(await this.agreeing.mayAgree(proposal, subject, standingId))) return false;
     const opened = (): Observable<{ id: string }> =>
       this.room.id() ? of(this.room.params()) : this.room.ask({ text: this.t().wantsViewing });
     return this.room.writes.change(

@@ -74,9 +74,9 @@ export class ViewingCard {
   });
 
   protected async answer(answer: 'accept' | 'decline'): Promise<void> {
-    const [{ id, listing }, viewing] = [this.conversation(), this.viewing()];
-    if (!(await this.agreeing.mayAnswer(viewing, answer, listing))) return;
-    const params = { id, appointmentId: viewing.id };
+    const [conversation, viewing] = [this.conversation(), this.viewing()];
+    if (!(await this.agreeing.mayAnswer(viewing, answer, conversation))) return;
+    const params = { id: conversation.id, appointmentId: viewing.id };
     await this.room.writes.change((api) => api.call(conversationsApi[`${answer}Viewing`], { params }));
   }
 

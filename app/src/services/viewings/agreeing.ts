@@ -25,6 +25,12 @@ const texts = {
 type Planned = Pick<Appointment, 'purpose' | 'startsAt' | 'place'>;
 export type Venue = Pick<Premises, 'address' | 'lat' | 'lon'>;
 
+/** A deal or a conversation will do. */
+interface Subject {
+  listingId: string;
+  listing: Venue;
+}
+
 /** The questions that come before a time is agreed to or called off. */
 @Injectable({ providedIn: 'root' })
 export class Agreeing {
@@ -37,13 +43,14 @@ export class Agreeing {
   /** Warns of the user's other meetings. If they cannot be read, the write that follows says what is wrong. */
   async mayAgree(
     { purpose, startsAt, place }: Planned,
-    { address, lat, lon }: Venue,
+    { listingId, listing: { address, lat, lon } }: Subject,
     exceptId?: string,
   ): Promise<boolean> {
     if (this.isAsking) return false;
     this.isAsking = true;
     try {
-      const query = { purpose, startsAt, exceptId, ...((purpose === 'viewing' || place === address) && { lat, lon }) };
+      const point = (purpose === 'viewing' || place === address) && { lat, lon };
+      const query = { purpose, startsAt, exceptId, listingId, ...point };
       const clashes = this.api.call(viewingsApi.clashes, { query }).pipe(catchError(() => of({ items: [] })));
       const { items } = await firstValueFrom(clashes);
       if (items.length === 0) return true;
@@ -54,9 +61,9 @@ export class Agreeing {
     }
   }
 
-  async mayAnswer(appointment: Appointment, answer: 'accept' | 'decline', venue: Venue): Promise<boolean> {
+  async mayAnswer(appointment: Appointment, answer: 'accept' | 'decline', subject: Subject): Promise<boolean> {
     const { id, status, purpose, startsAt, place } = appointment;
-    if (answer === 'accept') return this.mayAgree(appointment, venue, id);
+    if (answer === 'accept') return this.mayAgree(appointment, subject, id);
     if (status !== 'accepted') return true;
     const t = this.t();
     const message = `${t[purpose]} ${meetingTime(startsAt, this.language())}, ${place}\n\n${t.callOffWarning}`;

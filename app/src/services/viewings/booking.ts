@@ -42,8 +42,8 @@ export function injectBooking(
     const subject = bookable();
     if (!subject || !(await session.requireUser())) return false;
     const { listingId: id, venue, standingId } = subject;
-    if (!(await agreeing.mayAgree({ purpose: 'viewing', startsAt, place: venue.address }, venue, standingId)))
-      return false;
+    const planned = { purpose: 'viewing', startsAt, place: venue.address } as const;
+    if (!(await agreeing.mayAgree(planned, { listingId: id, listing: venue }, standingId))) return false;
     const viewing = await writing.run(() => api.call(viewingsApi.book, { params: { id }, body: { startsAt } }), {
       retry: () => book(startsAt),
       done: t().booked(meetingTime(startsAt, language(), hours.value()?.timeZone)),

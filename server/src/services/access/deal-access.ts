@@ -36,6 +36,12 @@ export function attendedBy(actor: Actor): RawBuilder<boolean> {
   return sql`(seeker_id = ${actor.id} or (${inNameOf(actor.id)} and ${ownedBy(actor)}))`;
 }
 
+/** For an admin, on another member's listing: those of that member's deals or conversations that the admin may see. */
+export function hostedByColleague(listing: Owned, actor: Actor): RawBuilder<boolean> | undefined {
+  if (listing.ownerId === actor.id || !rolesIn(listing, actor).includes('admin')) return undefined;
+  return sql`(${inNameOf(listing.ownerId)} and ${ownedBy(actor)})`;
+}
+
 /** For a query on `conversations`. A curator reads one only while a report on it waits for them. */
 export function isReportedTo(actor: Actor): RawBuilder<boolean> {
   if (actor.role !== 'curator') return sql`false`;
@@ -59,9 +65,15 @@ export function isNoRival(userId: Expression<unknown> | string): RawBuilder<bool
     select from deals own where own.listing_id = deals.listing_id and own.seeker_id = ${userId} and own.is_open))`;
 }
 
+/** For `users` joined with these. What is still in the name of a company's former member is no longer their news. */
+export function mayHearAsSide(table: 'deals' | 'conversations'): RawBuilder<boolean> {
+  const companyId = sql`${sql.table(table)}.company_id`;
+  return sql`(users.id = seeker_id
+    or (users.id = owner_id and (${companyId} is null or users.id in ${membersOf(companyId)})))`;
+}
+
 /** For `users` joined with `deals`. A curator who may no longer see the deal hears no more of it. */
 export function mayHearOfDeal(role: Expression<User['role']>): RawBuilder<boolean> {
-  const isMember = sql`users.id in ${membersOf(sql`deals.company_id`)}`;
-  return sql`(users.id = seeker_id or (users.id = owner_id and (deals.company_id is null or ${isMember}))
+  return sql`(${mayHearAsSide('deals')}
     or (users.id = curator_id and ${role} = 'curator' and ${isNoRival(sql.ref('users.id'))}))`;
 }

@@ -5,6 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { ConversationRow, ConversationUpdate } from '../../shared/database/tables/conversations.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import type { Work } from '../../shared/work.ts';
+import { mayHearAsSide } from '../access/deal-access.ts';
 import { isOnOwningSide, ownershipOf, recipientsOf, watchersOf } from '../access/ownership.ts';
 import { lockListing } from '../listings/listing-rows.ts';
 import { announce } from '../live/announce.ts';
@@ -68,7 +69,13 @@ export class ConversationRoom<By extends Participant | null = Participant | null
 
   readonly tell: Room['tell'] = async (kind, details) => {
     const ids = [this.conversation.seekerId, ...recipientsOf(this.conversation)];
-    const readers = await this.work.tx.selectFrom('users').select(['id', 'language']).where('id', 'in', ids).execute();
+    const readers = await this.work.tx
+      .selectFrom('users')
+      .innerJoin('conversations', (join) => join.on('conversations.id', '=', this.conversation.id))
+      .select(['users.id', 'language'])
+      .where('users.id', 'in', ids)
+      .where(mayHearAsSide('conversations'))
+      .execute();
     const { title, dealKind } = this.listing;
     const about = { kind, by: this.by?.id ?? null, ...this.key, listingId: this.listingId, title, dealKind };
     await notify(this.work, ...readers.map(({ id, language }) => ({ ...about, ...details(language), to: [id] })));

@@ -130,4 +130,13 @@ it('stays with the company when its member leaves', async () => {
   expect((await admin.call(api.conversations.messages, { params })).items[0]).toMatchObject({ authorName: 'Брокер' });
   await ask(seeker, listing);
   expect((await inboxOf(admin))[0]).toMatchObject({ conversationId: params.id });
+
+  // As it stands while a long handover has not reached it.
+  await market.services.db
+    .updateTable('conversations')
+    .set({ ownerId: broker.id })
+    .where('id', '=', params.id)
+    .execute();
+  await reply(seeker, params, 'Не для бывших');
+  expect(JSON.stringify(await inboxOf(broker))).not.toContain('Не для бывших');
 });

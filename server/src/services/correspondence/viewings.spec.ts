@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { api } from '#shared/api';
 import { HOUR, shifted } from '#shared/time/durations';
+import { assign, openAgency } from '../../../test/actors/companies.ts';
 import { acceptViewing, ask, book, openAllWeek, proposeViewing } from '../../../test/actors/conversations.ts';
 import { moscowTime, readDeal, startDeal } from '../../../test/actors/deals.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
@@ -50,6 +51,36 @@ it('never gives a slot twice, nor one that its host could not reach', async () =
   await proposeViewing(owner, await ask(late, here), at('15:00'));
   await expect(book(market.seeker, here, at('15:00'))).rejects.toThrow('slot_taken');
   expect(await book(late, here, at('12:30'))).toMatchObject({ status: 'accepted' });
+});
+
+it('gives a booked slot to nobody else by a proposal, in a conversation or a deal', async () => {
+  const [{ owner, listing }, early, other] = [await bookable(), await market.newPerson(), await market.newPerson()];
+  const conversation = await ask(early, listing);
+  const waiting = await proposeViewing(early, conversation, at('12:15'));
+  const booked = await book(other, listing, at('12:00'));
+  await expect(acceptViewing(owner, waiting)).rejects.toThrow('slot_taken');
+
+  const params = await startDeal(early, listing);
+  const propose = (time: string) =>
+    owner.call(api.deals.proposeViewing, { params, body: { startsAt: at(time), place: 'У входа' } });
+  await expect(propose('12:00')).rejects.toThrow('slot_taken');
+  expect(await propose('12:30')).toMatchObject({ status: 'proposed' });
+  const moved = await proposeViewing(other, { id: booked.conversationId ?? '' }, at('11:45'));
+  expect(await acceptViewing(owner, moved)).toMatchObject({ status: 'accepted' });
+});
+
+it('warns an admin of the meetings of the member who will go, and nobody else of them', async () => {
+  const { company, admin, broker, colleague } = await openAgency(market);
+  const [here, there] = [
+    (await bookable({ companyId: company.id }, admin)).listing,
+    (await bookable({ companyId: company.id, ...ACROSS_TOWN }, admin)).listing,
+  ];
+  await assign(admin, company, [here, there], broker);
+  await book(await market.newPerson(), here, at('12:00'));
+  const query = { startsAt: at('12:00'), listingId: there.id, ...ACROSS_TOWN };
+  const clashesFor = async (person: Person) => (await person.call(api.viewings.clashes, { query })).items;
+  expect(await clashesFor(admin)).toMatchObject([{ kind: 'overlap', distanceKm: 8 }]);
+  for (const person of [colleague, await market.newPerson()]) expect(await clashesFor(person)).toEqual([]);
 });
 
 it('books into an open deal without accepting its request, and frees the slot that it replaces', async () => {

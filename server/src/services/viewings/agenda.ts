@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { hasPassed } from '#shared/deals/appointment';
 import { SIDES, type Party, type Side } from '#shared/deals/deal-workflow';
 import { found } from '#shared/http/refusal';
@@ -10,7 +10,8 @@ import type { AgendaQuery, ClashQuery } from '#shared/viewings/viewings-api';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Download } from '../../shared/download.ts';
-import { attendedBy, isNoRival, partyIn, takesSide } from '../access/deal-access.ts';
+import { attendedBy, hostedByColleague, isNoRival, partyIn, takesSide } from '../access/deal-access.ts';
+import { OWNER_COLUMNS } from '../access/ownership.ts';
 import { timeZoneAt } from '../places/time-zone.ts';
 import { calendarDownload, calendarFile, MEETING_NAMES } from './calendar-file.ts';
 import { findMeetings, type MeetingRow } from './meetings.ts';
@@ -21,13 +22,18 @@ type OwnMeeting = MeetingRow & { party: Party };
 const AGENDA: Text = { en: 'Agenda', ru: 'Расписание' };
 
 /** A side's own meetings, and those of the deals that a curator leads. A proposal whose time has passed is none. */
-async function meetingsOf({ db, clock }: Needs, actor: Actor, range: AgendaQuery): Promise<OwnMeeting[]> {
+async function meetingsOf(
+  { db, clock }: Needs,
+  actor: Actor,
+  range: AgendaQuery,
+  whose?: RawBuilder<boolean>,
+): Promise<OwnMeeting[]> {
   const now = clock.now();
   const { from = shifted(now, -DAY), to = 'infinity' } = range;
   const leads = sql`(${actor.role === 'curator'} and curator_id = ${actor.id} and ${isNoRival(actor.id)})`;
   const rows = await findMeetings(db, {
-    inDeals: sql`(${attendedBy(actor)} or ${leads})`,
-    inConversations: attendedBy(actor),
+    inDeals: whose ?? sql`(${attendedBy(actor)} or ${leads})`,
+    inConversations: whose ?? attendedBy(actor),
     which: sql`starts_at >= ${from} and starts_at < ${to}::text::timestamptz`,
     limit: MAX_AGENDA,
   });
@@ -75,9 +81,17 @@ export async function listEngagements(needs: Needs, actor: Actor, query: AgendaQ
   }));
 }
 
+/** An admin who sets a time for a colleague does not go. The colleague's meetings count then. */
+async function ofColleague({ db }: Needs, actor: Actor, listingId?: string): Promise<RawBuilder<boolean> | undefined> {
+  if (!listingId) return undefined;
+  const listing = await db.selectFrom('listings').select(OWNER_COLUMNS).where('id', '=', listingId).executeTakeFirst();
+  return listing && hostedByColleague(listing, actor);
+}
+
 export async function findClashes(needs: Needs, actor: Actor, query: ClashQuery): Promise<Clash[]> {
-  const { startsAt, purpose = 'viewing', lat, lon, exceptId } = query;
-  const near = await meetingsOf(needs, actor, { from: shifted(startsAt, -DAY), to: shifted(startsAt, DAY) });
+  const { startsAt, purpose = 'viewing', lat, lon, exceptId, listingId } = query;
+  const range = { from: shifted(startsAt, -DAY), to: shifted(startsAt, DAY) };
+  const near = await meetingsOf(needs, actor, range, await ofColleague(needs, actor, listingId));
   const point = lat === undefined || lon === undefined ? null : { lat, lon };
   return clashesOf({ id: exceptId, purpose, startsAt, point }, near);
 }

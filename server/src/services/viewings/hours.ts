@@ -11,6 +11,7 @@ import { inNameOf } from '../access/ownership.ts';
 import { lockOwnListing } from '../listings/editing.ts';
 import { findVisibleListing } from '../listings/listing-rows.ts';
 import { timeZoneAt } from '../places/time-zone.ts';
+import { lockSlots } from './given-slots.ts';
 import { findMeetings } from './meetings.ts';
 
 /** A slot is free if its host can be there: a time that they have agreed or proposed, on any listing, takes it. */
@@ -51,6 +52,7 @@ export async function setHours(work: Work, actor: Actor, id: string, spans: Span
 /** Bookings of one host queue here, whichever listings they are for. `exceptId` is the viewing that this one replaces. */
 export async function holdSlot(work: Work, listing: ListingRow, startsAt: string, exceptId?: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`host ${listing.ownerId}`}, 0))`.execute(work.tx);
+  await lockSlots(work, listing.id);
   const { slots } = await hoursOf(work.tx, listing, work.now, exceptId);
   if (!slots.includes(startsAt)) throw new Refusal('slot_taken');
 }

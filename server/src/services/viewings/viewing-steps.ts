@@ -6,6 +6,7 @@ import { notify } from '../notifications/notify.ts';
 import { timeZoneAt } from '../places/time-zone.ts';
 import type { Details, Participant, Room } from '../threads/thread.ts';
 import { calendarFile } from './calendar-file.ts';
+import { requireNotGiven } from './given-slots.ts';
 import { addProposal, agreeTo, liveViewing, repeats, saveAppointment } from './proposals.ts';
 
 type News = 'viewing_proposed' | 'viewing_accepted' | 'viewing_booked' | 'viewing_declined';
@@ -56,6 +57,7 @@ export async function proposeViewing(room: Room<Participant>, proposal: Appointm
   if (hasPassed(proposal, room.work.now)) throw new Refusal('time_has_passed', { fields: ANOTHER_TIME });
   const standing = await liveViewing(room.work.tx, room.key);
   if (standing && repeats(standing, room.by, proposal)) return standing;
+  await requireNotGiven(room, proposal.startsAt);
 
   const off = await end(room, standing, 'superseded');
   const viewing = await addProposal(room, 'viewing', proposal);
@@ -89,6 +91,7 @@ export async function answerViewing(
     await spread(room, 'viewing_declined', detailsOf(room, viewing), off);
     return { ...viewing, status: 'declined' };
   }
+  await requireNotGiven(room, startsAt);
   const answered = await agreeTo(room.work, room.by.party, viewing);
   await room.record({ type: 'viewing_accepted', startsAt, place });
   await spread(room, 'viewing_accepted', detailsOf(room, viewing), answered.status === 'accepted' ? [answered] : []);

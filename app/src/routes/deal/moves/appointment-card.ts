@@ -66,7 +66,7 @@ export class AppointmentCard {
 
   protected async answer(appointment: Appointment, answer: 'accept' | 'decline'): Promise<void> {
     const request = { params: { id: this.deal().id, appointmentId: appointment.id }, body: seenOf(this.deal()) };
-    if (!(await this.agreeing.mayAnswer(appointment, answer, this.deal().listing))) return;
+    if (!(await this.agreeing.mayAnswer(appointment, answer, this.deal()))) return;
     await this.room.change((api) => api.call(ANSWERS[appointment.purpose][answer], request));
   }
 

@@ -41,7 +41,7 @@ export class AppointmentSheet {
     const isSigning = purpose === 'signing';
     const request = { params: this.room.params(), body: { startsAt, place, ...seenOf(deal) } };
     const standing = isSigning ? deal.appointment : deal.viewing;
-    if (!(await this.agreeing.mayAgree(proposal, deal.listing, standing?.id))) return false;
+    if (!(await this.agreeing.mayAgree(proposal, deal, standing?.id))) return false;
     const endpoint = isSigning ? dealsApi.proposeAppointment : dealsApi.proposeViewing;
     return this.room.change((api) => api.call(endpoint, request), options);
   };
