@@ -6,8 +6,15 @@
     @if (draft.sendingKey) {
       <section class="card waiting" role="status">
         <h2>{{ online() ? t().sending : t().queued }}</h2>
-        <p>{{ t().queuedHint }}</p>
-        <button type="button" class="btn plain" (click)="note.change({ sendingKey: undefined })">{{ t().edit }}</button>
+        <p>{{ (online() && photoFailure()) || t().queuedHint }}</p>
+        <button
+          type="button"
+          class="btn plain"
+          [disabled]="note.isSending()"
+          (click)="note.change({ sendingKey: undefined })"
+        >
+          {{ t().edit }}
+        </button>
       </section>
     } @else if (!note.hasContent() && note.sentTo(); as id) {
       <kv-empty-state [icon]="icons.checkmark" [heading]="t().sent" [text]="t().sentHint">

@@ -33,8 +33,8 @@ const texts = {
   photos: { en: 'Photos', ru: 'Фотографии' },
   shortlist: { en: 'Shortlist', ru: 'Подборка' },
   kept: {
-    en: 'It is kept on this device, and needs no connection. Only the shortlist’s members will see it.',
-    ru: 'Всё сохраняется на устройстве, связь не нужна. Заметки увидят только участники подборки.',
+    en: 'It is kept on this device, and needs no connection. The shortlist’s members will see it. If its link shows notes, the text will be there too.',
+    ru: 'Всё сохраняется на устройстве, связь не нужна. Заметки увидят участники подборки, а если её ссылка показывает заметки — текст появится и там.',
   },
   send: { en: 'Add to the shortlist', ru: 'Добавить в подборку' },
   sending: { en: 'Sending', ru: 'Отправляем' },
@@ -97,6 +97,12 @@ export class ChecklistPage {
   protected readonly maxLength = MAX_FINDINGS_TEXT;
   protected readonly online = inject(Connectivity).online;
   protected readonly opened = signal<ViewingNote | undefined>(undefined);
+  protected readonly photoFailure = computed(
+    () =>
+      this.opened()
+        ?.photos.photos()
+        .find(({ failure }) => failure)?.failure,
+  );
   protected readonly businesses = BUSINESSES.map((value) => ({ value, label: BUSINESS_PROFILES[value].name }));
   protected readonly points = computed(() => checkpointsOf(this.opened()?.draft().business ?? 'office'));
   protected readonly lists = computed(

@@ -46,8 +46,9 @@ export class ViewingNote {
   private readonly language = injectLanguage();
   private readonly t = injectTexts(texts);
   private readonly attempts = signal(0);
-  private isSending = false;
 
+  /** It cannot be taken back meanwhile, since the reply clears it. */
+  readonly isSending = signal(false);
   readonly draft;
   readonly photos = injectPhotoList(SHORTLIST_LIMITS.photosOfNote);
   /** The shortlist that took it. */
@@ -96,20 +97,20 @@ export class ViewingNote {
   }
 
   private async deliver(): Promise<void> {
-    if (this.isSending) return;
-    this.isSending = true;
+    if (this.isSending()) return;
+    this.isSending.set(true);
     try {
       for (const { key, state } of this.photos.photos()) if (state === 'failed') this.photos.retry(key);
       if (!this.photos.pending()) await this.addToShortlist();
     } catch (error) {
       const failure = asFailure(error);
       // A refusal would only come again, so the note goes back to its writer.
-      if (failure.isRefusal && failure.status !== 401) {
+      if (failure.isRefusal && ![401, 429].includes(failure.status)) {
         this.change({ sendingKey: undefined, shortlistId: undefined });
         this.toasts.show(failure.message);
       }
     } finally {
-      this.isSending = false;
+      this.isSending.set(false);
       if (this.draft().sendingKey) setTimeout(() => this.attempts.update((count) => count + 1), RETRY_AFTER);
     }
   }
@@ -117,7 +118,6 @@ export class ViewingNote {
   private async addToShortlist(): Promise<void> {
     const { id, name } = await this.findShortlist();
     const draft = this.draft();
-    if (!draft.sendingKey) return;
     this.change({ shortlistId: id });
     const body = {
       text: findingsAsNote(draft, this.language()),

@@ -110,6 +110,10 @@ export const shortlistTexts = {
     ru: (name: string) => `Убрать участника «${name}»?`,
   },
   removeMemberText: { en: 'Their notes stay, and their votes go.', ru: 'Заметки участника останутся, а голоса нет.' },
+  linkHidesNotes: {
+    en: 'They know the link, so it will stop showing notes. To show them again, end it and make a new one.',
+    ru: 'Участник знает ссылку, поэтому заметки по ней скроются. Чтобы снова их показывать, отключите её и создайте новую.',
+  },
 
   share: { en: 'Share', ru: 'Поделиться' },
   link: { en: 'Link to the shortlist', ru: 'Ссылка на подборку' },

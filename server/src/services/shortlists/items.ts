@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Premises } from '#shared/conversations/conversation';
 import { found, Refusal } from '#shared/http/refusal';
 import type { ItemStatus, ShortlistItem, Vote } from '#shared/shortlists/shortlist';
 import { SHORTLIST_LIMITS } from '#shared/shortlists/shortlist-limits';
@@ -18,8 +19,22 @@ const columnsOf = ({ id, listingId }: ItemKey): { shortlistId: string; listingId
   listingId,
 });
 
-/** Only a published listing can be added. One that the list already has is worked on whatever became of it. */
-export async function fileListing({ tx, now }: Work, key: ItemKey, status?: ItemStatus): Promise<void> {
+/** The listing as it stood in this seeker's conversation or deal about it. */
+async function asLastSeen({ tx }: Work, seekerId: string, listingId: string): Promise<Premises | undefined> {
+  const theirs = sql`listing_id = ${listingId} and seeker_id = ${seekerId}`;
+  const { rows } = await sql<{ listing: Premises }>`
+    select listing, updated_at from conversations where ${theirs}
+    union all select listing, updated_at from deals where ${theirs}
+    order by updated_at desc limit 1`.execute(tx);
+  return rows[0]?.listing;
+}
+
+/**
+ * Only a published listing can be added, unless `visitor` has asked about it: a viewing's notes may come after it has left
+ * the market. One that the list already has is worked on whatever became of it.
+ */
+export async function fileListing(work: Work, key: ItemKey, status?: ItemStatus, visitor?: Actor): Promise<void> {
+  const { tx, now } = work;
   const item = columnsOf(key);
   const filed = await tx.selectFrom('shortlistItems').select('listingId').where('shortlistId', '=', key.id).execute();
   if (filed.some(({ listingId }) => listingId === key.listingId)) {
@@ -27,7 +42,8 @@ export async function fileListing({ tx, now }: Work, key: ItemKey, status?: Item
     if (status) await change.set({ status }).execute();
     return;
   }
-  const { price, dealKind } = found((await publishedCards(tx, [key.listingId])).get(key.listingId));
+  const published = (await publishedCards(tx, [key.listingId])).get(key.listingId);
+  const { price, dealKind } = found(published ?? (visitor && (await asLastSeen(work, visitor.id, key.listingId))));
   if (filed.length >= SHORTLIST_LIMITS.items) throw new Refusal('shortlist_full');
   await tx
     .insertInto('shortlistItems')
@@ -103,7 +119,7 @@ async function holdOwnPhotos(work: Work, actor: Actor, shortlistId: string, phot
 export async function addNote(work: Work, actor: Actor, key: ItemKey, note: NewNote): Promise<ShortlistItem> {
   const { tx, now } = work;
   const team = await lockAsMember(work, actor, key.id);
-  await fileListing(work, key, note.status);
+  await fileListing(work, key, note.status, actor);
   const photoIds = [...new Set(note.photoIds)];
   await holdOwnPhotos(work, actor, key.id, photoIds);
   await tx

@@ -17,6 +17,9 @@ async function dropMember(work: Work, shortlistId: string, userId: string): Prom
 export async function removeMember(work: Work, actor: Actor, id: string, userId: string): Promise<void> {
   const team = await lockAsMember(work, actor, id);
   if (userId !== actor.id) requireAuthor(team);
+  if (!team.members.some((member) => member.userId === userId)) return;
+  // Every member knows the link, and could go on reading the notes through it.
+  await work.tx.updateTable('shortlistLinks').set({ includeNotes: false }).where('shortlistId', '=', id).execute();
   await dropMember(work, id, userId);
 }
 

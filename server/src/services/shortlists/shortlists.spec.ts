@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { api } from '#shared/api';
 import { SHORTLIST_LIMITS } from '#shared/shortlists/shortlist-limits';
 import { screens } from '#shared/site/screens';
+import { ask } from '../../../test/actors/conversations.ts';
 import { approvePrices, askPrice } from '../../../test/actors/prices.ts';
 import {
   bringIn,
@@ -118,7 +119,9 @@ it('leaves the list itself to its author, and shuts out a removed colleague at o
 
   await fileInto(boris, list, { id: params.listingId }, { note: 'Шумно' });
   await boris.call(shortlists.vote, { params, body: { vote: 'for' } });
+  const link = await shareShortlist(anna, list, true);
   await anna.call(shortlists.removeMember, { params: { ...params, userId: boris.id } });
+  expect(JSON.stringify(await readLink(link))).not.toContain('Торгуемся');
   for (const endpoint of [shortlists.get, shortlists.join]) {
     expect((await boris.attempt(endpoint, { params })).status).toBe(404);
   }
@@ -139,6 +142,20 @@ it('shows a note’s photos to members alone, and adds the note once however oft
   expect([await fetched(anna), await fetched(market.curator), await fetched(market.guest)]).toEqual([200, 404, 404]);
   await anna.call(shortlists.deleteNote, { params: { ...params, noteId: notes[1]!.id } });
   expect(await fetched(anna)).toBe(404);
+});
+
+it('takes a visitor’s notes on premises that have since left the market, and nobody else’s', async () => {
+  const [{ anna, boris, list }, listing] = [await twoColleagues(), await market.publish()];
+  await ask(anna, listing);
+  await market.owner.changeListing(listing.id, { title: 'Тайное', price: 1_000_000 });
+  const request = { params: { id: list.id, listingId: listing.id }, body: { text: 'Сыро' } };
+  expect((await boris.attempt(shortlists.addNote, request)).status).toBe(404);
+  expect(await anna.call(shortlists.addNote, request)).toMatchObject({
+    listing: null,
+    title: listing.title,
+    addedPrice: listing.price,
+    notes: [{ text: 'Сыро' }],
+  });
 });
 
 it('takes a suspended account’s link, invitations and notes out of public view until it is restored', async () => {

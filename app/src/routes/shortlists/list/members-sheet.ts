@@ -86,7 +86,8 @@ export class MembersSheet {
   }
 
   protected async remove(member: Shortlist['members'][number]): Promise<void> {
-    const { askRemoveMember, removeMemberText: message, remove: confirm } = this.t();
+    const { askRemoveMember, removeMemberText, linkHidesNotes, remove: confirm } = this.t();
+    const message = this.shortlist().link?.includeNotes ? `${removeMemberText}\n\n${linkHidesNotes}` : removeMemberText;
     if (!(await this.dialogs.confirm({ title: askRemoveMember(member.name), message, confirm, danger: true }))) return;
     const params = { id: this.list.id, userId: member.userId };
     await this.list.send(() => this.api.call(shortlistsApi.removeMember, { params }), {
