@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { api } from '#shared/api';
 import { screens } from '#shared/site/screens';
-import { ask, openAllWeek, readConversation, reply } from '../../server/test/actors/conversations.ts';
+import { ask, book, openAllWeek, readConversation, reply } from '../../server/test/actors/conversations.ts';
 import { moscowTime } from '../../server/test/actors/deals.ts';
-import { bringIn, fileInto, startShortlist } from '../../server/test/actors/shortlists.ts';
+import { bringIn, fileInto, readShortlist, startShortlist } from '../../server/test/actors/shortlists.ts';
 import { expectStage, press, pressInSheet, sheet, write } from '../deals/room-steps.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
@@ -201,4 +201,35 @@ test('an owner’s answer becomes an edit, and a report lets a curator read', as
   await link(curator, 'Read the conversation').click();
   await expect(log(curator)).toContainText('Грубость');
   await expect(curator.getByRole('textbox')).toHaveCount(0);
+});
+
+test('a checklist outlives a restart, a lost reply and its listing, and arrives once', async ({ market, open }) => {
+  const { owner, seeker } = market;
+  const listing = await market.publish();
+  await openAllWeek(owner, listing);
+  await book(seeker, listing, moscowTime(market, 2, '12:00'));
+  const page = await open('/agenda', { as: seeker });
+  await link(page, 'Checklist').click();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.getByLabel('Notes').fill('Сыро в подвале');
+  await addPhotos(page, [await photoFile(3)]);
+  await expect(page.locator('kv-photo-editor img')).toBeVisible();
+  await press(page, 'Add to the shortlist');
+  await press(page, 'Back');
+  await expect(page.getByText('Notes that are not in a shortlist yet')).toBeVisible();
+  await owner.archiveListing(listing.id);
+
+  await page.goto('about:blank');
+  await page.unroute('**/api/**');
+  await page.route('**/notes', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/notes'));
+  await page.goto('/search');
+  await lost;
+  await page.reload();
+  await expect(page.getByText('Your notes are in the shortlist “Viewings”')).toBeVisible();
+  const lists = (await seeker.call(api.shortlists.list)).items;
+  expect(lists).toHaveLength(1);
+  expect((await readShortlist(seeker, lists[0]!)).items).toMatchObject([
+    { notes: [{ text: expect.stringContaining('Сыро в подвале'), photoIds: [expect.any(String)] }] },
+  ]);
 });
