@@ -40,7 +40,9 @@
     max-width: none !important;
   }
 
-  .row {
+  // A table that breaks inside a card's grid repeats its head, and then runs over what follows it.
+  .row,
+  kv-listing-page table {
     break-inside: avoid;
   }
 
