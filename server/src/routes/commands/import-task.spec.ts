@@ -18,7 +18,7 @@ it('reads a file as last time, and writes a sweeping change only when confirmed'
       csv('Адрес;Площадь;Аренда', ...rates.map((rate, place) => `Москва, Лесная, ${place + 1};90;${rate}`)),
     );
     const whole = { ...(await wholeImport({ file, ...flags })), submit: false, confirm: flags.confirm === true };
-    return importAtOnce(services, { id: owner.id, role: 'user' }, whole, () => undefined);
+    return importAtOnce(services, { id: owner.id, role: 'user', memberships: [] }, whole, () => undefined);
   }
   await run([28_000, 28_000, 28_000, 28_000], { rentUnit: 'm2_year' });
 
