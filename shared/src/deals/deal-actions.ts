@@ -53,7 +53,8 @@ function obstacle(action: DealAction, deal: Standing, { id, party }: Participant
   if (deal.hasLiveLease && party !== 'curator' && (action === 'message' || action === 'upload')) return undefined;
   if (!rule.from.includes(deal.stage)) return isOpen(deal.stage) ? 'wrong_state' : 'deal_closed';
   if ((action === 'accept' || action === 'decline') && deal.acceptedAt) return 'wrong_state';
-  if (action === 'checkDocuments' && !deal.acceptedAt) return 'owner_has_not_accepted';
+  // A filed draft shows each side the other's details.
+  if ((action === 'checkDocuments' || action === 'fileContract') && !deal.acceptedAt) return 'owner_has_not_accepted';
   if (action === 'takeOver' && deal.curatorId === id) return 'wrong_state';
   return undefined;
 }

@@ -29,6 +29,10 @@ const texts = {
     en: 'A lease of 12 months or more needs state registration.',
     ru: 'Договор аренды на 12 месяцев и дольше регистрируют в Росреестре.',
   },
+  mayLeave: {
+    en: 'Either side may end the lease early on this notice',
+    ru: 'С таким уведомлением любая сторона сможет выйти досрочно',
+  },
   m2: { en: 'm²', ru: 'м²' },
   fromTo: {
     en: (least: string, most: string) => `From ${least} to ${most}. The sums below follow it`,
@@ -75,7 +79,7 @@ const texts = {
         <div class="card"><kv-term-rows [rows]="costs()" /></div>
       }
       <kv-number-field [field]="fields.deposit" [label]="t().deposit" unit="₽" />
-      <kv-number-field [field]="fields.noticeMonths" [label]="t().noticeMonths" [unit]="t().months" />
+      <kv-number-field [field]="fields.noticeMonths" [label]="t().noticeMonths" [unit]="t().months" [hint]="t().mayLeave" />
     }
     <kv-text-field [field]="fields.comment" [label]="t().comment" [rows]="2" [maxLength]="500" />
   `,

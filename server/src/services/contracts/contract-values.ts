@@ -2,6 +2,7 @@ import { REGISTERED_LEASE_MONTHS } from '#shared/deals/checklist';
 import { dealPremises } from '#shared/deals/deal-part';
 import { SIDES } from '#shared/deals/deal-workflow';
 import { formatNumber } from '#shared/language/numbers';
+import { renewalNoticeMonths } from '#shared/leases/renewal-notice';
 import { hasSittingTenant } from '#shared/listings/fact-groups';
 import { fullAddress } from '#shared/listings/headline';
 import type { CompleteFacts, PropertyType } from '#shared/listings/listing-facts';
@@ -27,9 +28,6 @@ const PURPOSES: Partial<Record<PropertyType, string>> = {
   warehouse: 'размещение склада',
   retail: 'торговля и оказание услуг',
 };
-
-/** An owner must hear of a wish to renew in time to look for another tenant. */
-const RENEWAL_NOTICE_MONTHS = 2;
 
 function worded<Value>(value: Value | null | undefined, word: (value: Value) => string, what: string): string {
   return value === null || value === undefined || value === '' ? blank(what) : word(value);
@@ -78,6 +76,7 @@ function leaseValues({ terms }: ContractFacts, premises: CompleteFacts): Templat
   const freeMonths = rentFreeMonths && Math.min(rentFreeMonths, termMonths ?? Infinity);
   const { runningCosts } = premises;
   const mayBeIndexed = indexationPct === null && (termMonths ?? Infinity) > 12;
+  const renewalMonths = renewalNoticeMonths(noticeMonths);
   return {
     term: worded(termMonths, monthsInWords, 'срок в месяцах'),
     startDate: worded(startDate, dayInWords, 'первый день аренды'),
@@ -93,7 +92,7 @@ function leaseValues({ terms }: ContractFacts, premises: CompleteFacts): Templat
     hasDeposit: deposit !== 0,
     deposit: worded(deposit, sumInWords, 'сумма; если платежа нет, исключите раздел'),
     notice: worded(noticeMonths, notice, 'срок уведомления; если права на отказ нет, исключите пункт'),
-    renewalNotice: notice(noticeMonths === 0 ? RENEWAL_NOTICE_MONTHS : (noticeMonths ?? RENEWAL_NOTICE_MONTHS)),
+    renewalNotice: renewalMonths < (termMonths ?? Infinity) ? notice(renewalMonths) : 'в разумный срок',
     tenantPaysRunningCosts: runningCostsPaidBy === 'tenant',
     ownerPaysRunningCosts: runningCostsPaidBy === 'owner',
     runningCosts: runningCosts

@@ -53,6 +53,10 @@ it('marks what is missing, and drops what was agreed as nothing', async () => {
   expect(words).toContain('не подлежит государственной регистрации');
   expect(words).toContain('11\n[дата]\n[дата]\n122 000,00');
   expect(words).not.toMatch(/Обеспечительный|каникул|годовщин/);
+  expect(words).toContain('не позднее чем за 2 (два) месяца до окончания срока');
+
+  await agree(deal, { price: 122_000, termMonths: 2 });
+  expect(await wordsOf(deal)).toContain('в разумный срок до окончания срока');
 });
 
 it('names a part, and knows that what is left is a part too', async () => {
@@ -107,6 +111,7 @@ it('shows details to the other side only while they deal, and offers them in the
     (await wordsOf(params, seeker)).includes('Орлов'),
   ];
   expect(await seen()).toEqual([null, false]);
+  await expect(market.curator.call(contractsApi.file, { params, body: {} })).rejects.toThrow('owner_has_not_accepted');
   await owner.call(dealsApi.accept, { params });
   expect(await seen()).toEqual([TRADER, true]);
   await cancelDeal(seeker, params);

@@ -1,5 +1,6 @@
 import type { DealDocument } from '#shared/deals/checklist';
 import { requireAction } from '#shared/deals/deal-actions';
+import { dealArea } from '#shared/deals/deal-part';
 import type { Seen } from '#shared/deals/seen';
 import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
@@ -21,12 +22,12 @@ const NAMES = { rent: 'Проект договора аренды.docx', purchas
 async function hasLostParts(db: Database, { id, listingId }: DealRow): Promise<boolean> {
   const others = await db
     .selectFrom('deals')
-    .select('terms')
+    .select(['terms', 'listing'])
     .where('listingId', '=', listingId)
     .where('id', '<>', id)
     .where('stage', 'in', ['signed', 'completed'])
     .execute();
-  return others.some(({ terms }) => terms.areaM2);
+  return others.some((other) => dealArea(other) < other.listing.areaM2);
 }
 
 async function writeDraft({ db, clock, settings }: Core, seat: Seat): Promise<Upload> {
