@@ -49,6 +49,7 @@ test('the sides give their details, and a curator files the draft and hears when
     const offer = await market.seeker.call(dealsApi.makeOffer, { params: deal, body: { price: 280_000 } });
     await market.owner.call(dealsApi.acceptOffer, { params: { id: deal.id, offerId: offer.id } });
     await expect(seeker.getByText('The terms have changed since')).toBeVisible();
+    await expect(seeker.getByRole('button', { name: /^Terms and documents.*has a warning/ })).toBeVisible();
     await curator.getByRole('button', { name: 'Приложить новый' }).scrollIntoViewIfNeeded();
     await screenshot(curator, 'contract-outdated');
     await press(curator, 'Приложить новый');

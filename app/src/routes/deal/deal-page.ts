@@ -66,6 +66,7 @@ export class DealPage {
   private readonly router = inject(Router);
   private readonly language = injectLanguage();
   private readonly offerSheet = viewChild(OfferSheet);
+  private readonly contractCard = viewChild(ContractCard);
 
   protected readonly room = inject(DealRoom);
   protected readonly t = injectTexts(texts);
@@ -87,6 +88,7 @@ export class DealPage {
   protected readonly hasWarning = computed(() => {
     const deal = this.room.deal.value();
     if (!deal) return false;
+    if (this.contractCard()?.staleness()) return true;
     const { termsChangedAt, isReserved, isReservedByAnother, exceedsRest, listingChanges } = deal;
     return [termsChangedAt && isReserved, isReservedByAnother, exceedsRest, ...Object.keys(listingChanges)].some(
       Boolean,

@@ -53,7 +53,7 @@ export class ContractCard {
     });
   });
   protected readonly viewed = computed(() => this.sides().find(({ side }) => side === this.viewedSide()));
-  protected readonly staleness = computed(() => {
+  readonly staleness = computed(() => {
     const [first, second] = this.status.value()?.changedSinceDraft ?? [];
     return first && this.deal().stage !== 'signed' ? this.t()[second ? 'both' : first] : undefined;
   });
