@@ -10,10 +10,12 @@ export function leaseActions(lease: Standing, today: string): LeaseAction[] {
   const isOpen = !isShared || today < closesOn(lease);
   const isRunning = isOpen && !earlyEnd;
   const awaitsRenewedTerm = earlierTerms.length > 0 && today < terms.startDate;
+  const mayGoOn = isRunning && !reletting?.isLet;
   const allowed: Record<LeaseAction, boolean> = {
     change: isRunning && proposal?.kind !== 'renewal',
-    renew: isRunning && !awaitsRenewedTerm && proposal?.kind !== 'correction',
-    acceptProposal: isRunning && proposal !== null && proposal.proposedAs !== side,
+    renew: mayGoOn && !awaitsRenewedTerm && proposal?.kind !== 'correction',
+    acceptProposal:
+      (proposal?.kind === 'renewal' ? mayGoOn : isRunning) && proposal !== null && proposal.proposedAs !== side,
     dropProposal: proposal !== null,
     end: isRunning,
     resume: isOpen && earlyEnd !== null,

@@ -3,6 +3,7 @@ import { Terms } from '../deals/offer.ts';
 import { addDays, lastDayOfMonths } from '../time/calendar-days.ts';
 import { CalendarDay, Roubles } from '../validation/fields.ts';
 import { says } from '../validation/rule.ts';
+import { renewalNoticeMonths } from './renewal-notice.ts';
 
 const LONGEST_TERM_YEARS = 50;
 
@@ -53,11 +54,8 @@ export function monthsOf({ startDate, endDate }: Pick<LeaseTerms, 'startDate' | 
   return lastDayOfMonths(startDate, months) >= endDate ? months : months + 1;
 }
 
-/** What the draft contract gives a tenant to ask for a renewal, where the sides named no notice period. */
-const USUAL_NOTICE_MONTHS = 2;
-
 /** The last day to say whether the lease goes on. A term that is shorter than its notice has none. */
 export function noticeDeadline({ startDate, endDate, noticeMonths }: LeaseTerms): string | undefined {
-  const deadline = lastDayOfMonths(addDays(endDate, 1), -(noticeMonths ?? USUAL_NOTICE_MONTHS));
-  return deadline > startDate && deadline < endDate ? deadline : undefined;
+  const deadline = lastDayOfMonths(addDays(endDate, 1), -renewalNoticeMonths(noticeMonths));
+  return deadline > startDate ? deadline : undefined;
 }

@@ -67,8 +67,8 @@ const ADVICE: Partial<Record<NotificationKind, Text>> = {
     ru: 'Его объявления в архиве. Поручите их другому сотруднику и отправьте на проверку.',
   },
   lease_indexation_due: {
-    en: 'The landlord’s letter about it is ready in My premises.',
-    ru: 'Письмо арендодателя уже готово в разделе «Мои помещения».',
+    en: 'The landlord can download a letter in My premises.',
+    ru: 'Арендодатель может скачать письмо в разделе «Мои помещения».',
   },
   deal_request_reminder: {
     en: 'Accept or decline it, or it will lapse.',

@@ -1,5 +1,9 @@
-import { Component, input } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import { payerNames } from '#shared/deals/terms-texts';
+import { formatMoney } from '#shared/language/numbers';
+import { rentOn } from '#shared/leases/lease-course';
+import { SoundLeaseTerms } from '#shared/leases/lease-terms';
+import { moscowDay } from '#shared/time/moscow';
 import { ChipsField } from '../../shared/forms/chips-field';
 import { NumberField } from '../../shared/forms/number-field';
 import { optionsOf } from '../../shared/forms/options';
@@ -15,6 +19,7 @@ const texts = {
   address: { en: 'Address', ru: 'Адрес' },
   m2: { en: 'm²', ru: 'м²' },
   perMonth: { en: '₽ per month', ru: '₽/мес' },
+  indexed: { en: 'With indexation, today’s rent is', ru: 'С индексацией сегодня выходит' },
   months: { en: 'months', ru: 'мес.' },
 };
 
@@ -33,7 +38,7 @@ const texts = {
         [label]="fields.side.value() === 'owner' ? t().tenant : t().owner"
       />
     }
-    <kv-number-field [field]="fields.price" [label]="t().price" [unit]="t().perMonth" />
+    <kv-number-field [field]="fields.price" [label]="t().price" [unit]="t().perMonth" [hint]="rentToday()" />
     <div class="columns">
       <kv-text-field type="date" nullable [field]="fields.startDate" [label]="t().startDate" [disabled]="followsOn()" />
       <kv-number-field [field]="fields.termMonths" [label]="t().termMonths" [unit]="t().months" />
@@ -56,4 +61,11 @@ export class LeaseFields {
 
   protected readonly t = injectTexts(texts);
   protected readonly payers = optionsOf(payerNames);
+  /** People tend to type today's rent for a lease that began years ago. */
+  protected readonly rentToday = computed(() => {
+    const { data: terms } = SoundLeaseTerms.safeParse(this.form().value());
+    if (!terms) return undefined;
+    const rent = rentOn({ terms, earlierTerms: [], earlyEnd: null }, moscowDay(new Date()));
+    return rent === terms.price ? undefined : `${this.t().indexed} ${formatMoney(rent)}`;
+  });
 }

@@ -79,7 +79,12 @@ const texts = {
         <div class="card"><kv-term-rows [rows]="costs()" /></div>
       }
       <kv-number-field [field]="fields.deposit" [label]="t().deposit" unit="₽" />
-      <kv-number-field [field]="fields.noticeMonths" [label]="t().noticeMonths" [unit]="t().months" [hint]="t().mayLeave" />
+      <kv-number-field
+        [field]="fields.noticeMonths"
+        [label]="t().noticeMonths"
+        [unit]="t().months"
+        [hint]="t().mayLeave"
+      />
     }
     <kv-text-field [field]="fields.comment" [label]="t().comment" [rows]="2" [maxLength]="500" />
   `,

@@ -18,7 +18,10 @@ import { detailsSeenFrom } from './details.ts';
 
 const NAMES = { rent: 'Проект договора аренды.docx', purchase: 'Проект договора купли-продажи.docx' };
 
-/** A listing shrinks as its parts are signed for, while the registry still knows the premises whole. */
+/**
+ * A listing shrinks as its parts are signed for, and a part that is offered again has a listing of its own, while the
+ * registry still knows the premises whole.
+ */
 async function hasLostParts(db: Database, { id, listingId }: DealRow): Promise<boolean> {
   const others = await db
     .selectFrom('deals')
@@ -27,7 +30,13 @@ async function hasLostParts(db: Database, { id, listingId }: DealRow): Promise<b
     .where('id', '<>', id)
     .where('stage', 'in', ['signed', 'completed'])
     .execute();
-  return others.some((other) => dealArea(other) < other.listing.areaM2);
+  const cutFrom = await db
+    .selectFrom('leases')
+    .select('id')
+    .where('offerListingId', '=', listingId)
+    .where('listingId', '<>', listingId)
+    .executeTakeFirst();
+  return cutFrom !== undefined || others.some((other) => dealArea(other) < other.listing.areaM2);
 }
 
 async function writeDraft({ db, clock, settings }: Core, seat: Seat): Promise<Upload> {

@@ -8,7 +8,7 @@ import type { Database } from '../../shared/database/database.ts';
 import { quantile } from '../../utils/sorted.ts';
 
 type Premises = Pick<CompleteFacts, 'dealKind' | 'type' | 'lat' | 'lon' | 'areaM2'>;
-type Signed = Point & { holderId: string; pricePerM2: number };
+type Signed = Point & { holderId: string; personId: string; pricePerM2: number };
 
 const FEWEST_OWNERS = 5;
 const RADII_KM = [3, 10, 25];
@@ -28,7 +28,8 @@ async function signedAround(db: Database, premises: Premises, now: Date): Promis
   const { dealKind, type, lat, areaM2 } = premises;
   const degrees = Math.max(...RADII_KM) / EARTH_RADIUS_KM / RADIANS;
   const { rows } = await sql<Signed>`
-    select coalesce(company_id, owner_id) as holder_id, (terms ->> 'price')::float8 / area as price_per_m2,
+    select coalesce(company_id, owner_id) as holder_id, owner_id as person_id,
+      (terms ->> 'price')::float8 / area as price_per_m2,
       (listing ->> 'lat')::float8 as lat, (listing ->> 'lon')::float8 as lon
     from deals join status_events on entity_id = deals.id and "to" = 'signed',
       lateral (select coalesce(terms ->> 'areaM2', listing ->> 'areaM2')::float8 as area) dealt
@@ -45,10 +46,12 @@ export async function signedMedian(db: Database, premises: Premises, now: Date):
   for (const radiusKm of RADII_KM) {
     const near = deals.filter((deal) => distanceKm(premises, deal) <= radiusKm);
     const owners = [...Map.groupBy(near, ({ holderId }) => holderId).values()];
-    if (owners.length < FEWEST_OWNERS) continue;
+    // One person may stand behind several companies.
+    const count = Math.min(owners.length, new Set(near.map(({ personId }) => personId)).size);
+    if (count < FEWEST_OWNERS) continue;
     const median = medianOf(owners.map((own) => medianOf(own.map(({ pricePerM2 }) => pricePerM2))));
     // An exact count would show when one more deal is signed.
-    return { pricePerM2: blurred(median), radiusKm, ownersAtLeast: owners.length - (owners.length % FEWEST_OWNERS) };
+    return { pricePerM2: blurred(median), radiusKm, ownersAtLeast: count - (count % FEWEST_OWNERS) };
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Deal } from '#shared/deals/deal';
-import { dealPremises } from '#shared/deals/deal-part';
+import { dealArea, dealPremises } from '#shared/deals/deal-part';
 import { SIDES } from '#shared/deals/deal-workflow';
 import type { Advance } from '#shared/deals/deals-api';
 import { Refusal } from '#shared/http/refusal';
@@ -31,16 +31,27 @@ function assumedOf(stated: Record<Lease['assumed'][number], unknown>): Lease['as
   return (['startDate', 'endDate', 'price'] as const).filter((name) => !stated[name]);
 }
 
-function ofRent(deal: DealRow, signedOn: string, closedIds: string[]): Made {
-  const { terms, listingId, companyId } = deal;
-  const startDate = terms.startDate ?? signedOn;
+/** After a part, the listing goes on offering the rest. An offer for divisible premises names its area even for the whole. */
+async function tookWholeListing({ tx }: Work, deal: DealRow): Promise<boolean> {
+  if (deal.terms.areaM2 === null) return true;
+  const { status, areaM2 } = await tx
+    .selectFrom('listings')
+    .select(['status', 'areaM2'])
+    .where('id', '=', deal.listingId)
+    .executeTakeFirstOrThrow();
+  return status === 'archived' && areaM2 === dealArea(deal);
+}
+
+async function ofRent(work: Work, deal: DealRow, signedOn: string, closedIds: string[]): Promise<Made> {
+  const { terms, listing, listingId, companyId } = deal;
+  const freeOn = listing.availableFrom && listing.availableFrom > signedOn ? listing.availableFrom : signedOn;
+  const startDate = terms.startDate ?? freeOn;
   const endDate = lastDayOfMonths(startDate, terms.termMonths ?? USUAL_TERM_MONTHS);
   const living = (id: string): string | null => (closedIds.includes(id) ? null : id);
   return {
     origin: 'rent',
     listingId,
-    // After a part, the listing goes on offering the rest.
-    offerListingId: terms.areaM2 ? null : listingId,
+    offerListingId: (await tookWholeListing(work, deal)) ? listingId : null,
     ownerId: companyId ? deal.ownerId : living(deal.ownerId),
     companyId,
     tenantId: living(deal.seekerId),
@@ -114,7 +125,7 @@ async function openLease(work: Work, dealId: string): Promise<string | undefined
     .where('deletedAt', 'is not', null)
     .execute();
   const [signedOn, closedIds] = [moscowDay(signedAt), closed.map(({ id }) => id)];
-  const made = deal.kind === 'rent' ? ofRent(deal, signedOn, closedIds) : ofPurchase(deal, signedOn);
+  const made = deal.kind === 'rent' ? await ofRent(work, deal, signedOn, closedIds) : ofPurchase(deal, signedOn);
   return (await insertLease(work, { ...made, dealId, createdAt: signedAt })).id;
 }
 

@@ -16,6 +16,8 @@ import { dayInWords, percentInWords, sumInWords } from '../documents/russian-wor
 import { requireLeaseAction } from './lease-turn.ts';
 import { readLease } from './reading.ts';
 
+const GUESSED = blank('Дата индексации рассчитана от предполагаемого начала аренды: сверьте её с договором');
+
 const NO_INDEXATION = { en: 'The rent is not indexed on this day', ru: 'В этот день аренда не индексируется' };
 
 /** The names are those that the sides gave for their contract. In a purchase, the landlord was the seeker. */
@@ -66,6 +68,7 @@ export async function indexationLetter(
     paragraph(
       `Сообщаем, что с ${dayInWords(indexation.day)} арендная плата составляет ${sumInWords(indexation.price)} в месяц. ${vatSentence(lease)}`,
     ),
+    ...(lease.assumed.includes('startDate') ? [paragraph(GUESSED)] : []),
     paragraph(`Прежний размер арендной платы — ${sumInWords(indexation.earlierPrice)} в месяц.`),
     paragraph('Просим учесть новый размер при очередном платеже. Остальные условия договора не меняются.'),
     columns(

@@ -1,9 +1,10 @@
 import { parseOrRefuse, Refusal } from '#shared/http/refusal';
 import type { Lease } from '#shared/leases/lease';
-import { renewalOf } from '#shared/leases/lease-course';
-import { LEASE_TERM_NAMES, monthsOf, SoundLeaseTerms } from '#shared/leases/lease-terms';
+import { indexationsOf, renewalOf } from '#shared/leases/lease-course';
+import { LEASE_TERM_NAMES, monthsOf, SoundLeaseTerms, type LeaseTerms } from '#shared/leases/lease-terms';
 import { LeaseDetails, type LeaseChange, type Renewal } from '#shared/leases/leases-api';
 import { lastDayOfMonths } from '#shared/time/calendar-days';
+import { formatDay } from '#shared/time/moscow';
 import type { Actor } from '../../shared/actor.ts';
 import type { LeaseUpdate } from '../../shared/database/tables/leases.ts';
 import type { Work } from '../../shared/work.ts';
@@ -53,6 +54,20 @@ function describedAnew({ lease, row }: LeaseTurn, change: LeaseChange): LeaseUpd
   return { otherSideName, premises: JSON.stringify({ ...row.premises, ...place, title, areaM2 }) };
 }
 
+/** A listing states its tenant's rent as already indexed, so counting it from an earlier year would index it twice. */
+function requireFirstYearsRent({ origin, assumed, terms: bought }: Lease, terms: LeaseTerms): void {
+  if (origin !== 'purchase' || !assumed.includes('startDate') || terms.price !== bought.price) return;
+  const last = indexationsOf({ terms, earlierTerms: [], earlyEnd: null }).findLast(
+    ({ day }) => day <= bought.startDate,
+  );
+  if (!last) return;
+  const price = {
+    en: `This is the rent as already indexed. Enter the first year’s, or start from the last indexation, ${formatDay(last.day)}`,
+    ru: `Это сумма уже после индексаций. Укажите аренду за первый год или начните с последней индексации, ${formatDay(last.day)}`,
+  };
+  throw new Refusal('invalid', { fields: { price } });
+}
+
 export async function changeLease(work: Work, actor: Actor, id: string, change: LeaseChange): Promise<Lease> {
   const turn = await takeLeaseTurn(work, actor, id, 'change', change.revision);
   const { lease } = turn;
@@ -60,6 +75,7 @@ export async function changeLease(work: Work, actor: Actor, id: string, change: 
   const changed = LEASE_TERM_NAMES.filter((name) => terms[name] !== lease.terms[name]);
   if (lease.earlierTerms.length > 0 && changed.includes('startDate'))
     throw new Refusal('invalid', { fields: { startDate: FOLLOWS_ON } });
+  requireFirstYearsRent(lease, terms);
 
   const [details, correction] = [describedAnew(turn, change), { kind: 'correction', terms } as const];
   if (!lease.isShared) return apply(turn, correction, details);
@@ -67,7 +83,8 @@ export async function changeLease(work: Work, actor: Actor, id: string, change: 
   // An assumed first day takes the last day with it, as long as the agreed length stays.
   const keepsLength = terms.endDate === lastDayOfMonths(terms.startDate, monthsOf(lease.terms));
   const unagreed: string[] = [...lease.assumed, ...(keepsLength && changed.includes('startDate') ? ['endDate'] : [])];
-  return (changed.every((name) => unagreed.includes(name)) ? apply : propose)(turn, correction);
+  const fillsIn = changed.every((name) => unagreed.includes(name)) && (keepsLength || unagreed.includes('endDate'));
+  return (fillsIn ? apply : propose)(turn, correction);
 }
 
 export async function acceptProposal(work: Work, actor: Actor, id: string, revision: number): Promise<Lease> {

@@ -15,11 +15,14 @@ import { isSharedLease, LANDLORD_NAME, leasesOf, sideIn } from '../access/lease-
 type ListedLease = LeaseRow &
   Pick<Lease, 'reletting' | 'unreadCount'> & { ownerName: string | null; tenantName: string | null };
 
+/** The whole stays let even when the next lease's owner brings the listing back in turn. */
 const RELETTING = sql<Lease['reletting']>`(
   select json_build_object('listingId', listings.id, 'status', status, 'availableFrom', available_from, 'isLet', is_let)
-  from listings, lateral (select status = 'archived' and exists (
+  from listings, lateral (select exists (
     select from deals where deals.listing_id = listings.id and stage in ('signed', 'completed')
-      and deals.id is distinct from leases.deal_id and deals.created_at >= leases.created_at) as is_let) since
+      and deals.id is distinct from leases.deal_id and deals.created_at >= leases.created_at
+      and (listings.status = 'archived' or coalesce(deals.terms -> 'areaM2', 'null') in ('null', deals.listing -> 'areaM2'))
+    ) as is_let) since
   where listings.id = offer_listing_id and (status <> 'archived' or is_let))`;
 
 function selectLeases(db: Database, actor: Actor): SelectQueryBuilder<Tables, 'leases', ListedLease> {
@@ -40,10 +43,11 @@ function selectLeases(db: Database, actor: Actor): SelectQueryBuilder<Tables, 'l
 function present(row: ListedLease, actor: Actor, now: Date): Lease {
   const [today, side] = [moscowDay(now), found(sideIn(row, actor))];
   const { title, areaM2, vat, vatPct } = row.premises;
-  const standing = { ...row, side, isShared: isSharedLease(row), reletting: side === 'owner' ? row.reletting : null };
+  const standing = { ...row, side, isShared: isSharedLease(row) };
   const coming = milestonesOf(row, today);
   return {
     ...standing,
+    reletting: side === 'owner' ? row.reletting : null,
     title,
     address: fullAddress(row.premises),
     areaM2,
