@@ -50,7 +50,7 @@ it('takes a new user from a phone number to an accepted offer with no e-mail, pu
     expect(browser.shown.at(-1)?.data.onActionClick.default.url).toContain(`/deals/${deal.id}`);
     return reply;
   }
-  await expectPush('The owner accepted the request', () => owner.call(api.deals.accept, { params: deal }));
+  await expectPush('The request was accepted', () => owner.call(api.deals.accept, { params: deal }));
   await expectPush('The deal has a new stage', () => advance(curator, deal, 'curator_assigned'));
   await expectPush('New message', () => sendMessage(owner, deal, 'Добрый день'));
   await offer(seeker, deal, 9_000_000);
