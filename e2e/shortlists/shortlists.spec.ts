@@ -213,6 +213,7 @@ test('thirty premises keep their headings in the table, and print one to a page'
 
   const guest = await open(screens.listing(fullest.id), { language: 'ru' });
   await expect(guest.getByRole('link', { name: 'Версия для печати' })).toBeVisible();
+  await expect(guest.locator('kv-surroundings table')).toBeVisible();
   expect(await printedPages(guest, 'listing-screen')).toBeGreaterThan(1);
   await guest.getByRole('link', { name: 'Версия для печати' }).click();
   await expect(guest.getByRole('img', { name: 'На карте' })).toBeVisible({ timeout: 60_000 });
