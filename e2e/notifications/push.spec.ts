@@ -1,14 +1,18 @@
 import type { BrowserContext } from '@playwright/test';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import { pushApi } from '#shared/push/push-api';
 import { BUILT_WITH_PUSH } from '#shared/push/push-names';
+import { MINUTE } from '#shared/time/durations';
+import { authenticatorCode } from '../../server/test/actors/accounts.ts';
 import { dealAt, sendMessage } from '../../server/test/actors/deals.ts';
 import { fcmAccount } from '../../server/test/push/fcm-account.ts';
 import { openWebPushService } from '../../server/test/push/web-push-service.ts';
 import { sheet } from '../deals/room-steps.ts';
-import { button } from '../listings/form-steps.ts';
+import { button, field } from '../listings/form-steps.ts';
 import { FakePhone } from '../phone/fake-bridge.ts';
 import { untilInstalled } from '../phone/offline-steps.ts';
+import { signInOnScreen } from '../support/sign-in.ts';
 import { expect, screenshot, test, type Market } from '../support/test.ts';
 
 const devicesOf = ({ services }: Market) =>
@@ -124,4 +128,34 @@ test('a phone app calls Firebase only if it was built with it, and a tapped push
   await phone.emit(page, 'PushNotifications.pushNotificationActionPerformed', { actionId: 'tap', notification });
   await expect(page.getByText('Склад в Химках').first()).toBeVisible();
   await expect.poll(() => owner.call(notificationsApi.unread)).toEqual({ unread: 0 });
+});
+
+test('a curator’s pushes go on once they have signed in again and given their second factor', async ({
+  newMarket,
+  open,
+}, { outputDir }) => {
+  const market = await newMarket({ ...fcmAccount(outputDir).settings, CURATOR_SECOND_FACTOR: 'on' });
+  const { curator } = market;
+  const { secret } = await curator.call(accountsApi.offerAuthenticator);
+  await curator.call(accountsApi.passSecondFactor, { body: { code: authenticatorCode(market, secret) } });
+  const phone = new FakePhone();
+  const prepare = async (device: BrowserContext) => {
+    await phone.install(device);
+    await device.route(`**/${BUILT_WITH_PUSH}`, (route) => route.fulfill({ json: ['android'] }));
+  };
+  phone.methods['PushNotifications.checkPermissions'] = () => ({ receive: 'granted' });
+  const page = await open('/inbox/settings', { market, as: curator, prepare });
+  phone.methods['PushNotifications.register'] = () =>
+    phone.emit(page, 'PushNotifications.registration', { value: 'desk' });
+  await button(page, 'Turn on').click();
+  await expect(button(page, 'Turn off')).toBeVisible();
+
+  await curator.call(accountsApi.signOut);
+  market.clock.advance(MINUTE);
+  await page.reload();
+  await signInOnScreen(page, market, curator.email);
+  await expect(field(page, 'Code from the authenticator')).toBeVisible();
+  expect(await devicesOf(market)).toEqual([]);
+  await field(page, 'Code from the authenticator').fill(authenticatorCode(market, secret));
+  await expect.poll(() => devicesOf(market)).toEqual([{ gateway: 'fcm', token: 'desk' }]);
 });

@@ -1,4 +1,4 @@
-import { inject } from '@angular/core';
+import { computed, inject } from '@angular/core';
 import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
 import { Router } from '@angular/router';
 import {
@@ -26,7 +26,8 @@ const RENEW_AT_MOST_EVERY = 15 * SECOND;
 /** Keeps this device registered, opens a tapped push, and marks its notification read. */
 export function followPushes(): void {
   const [api, pushes, router, session] = [inject(Api), inject(Pushes), inject(Router), inject(Session)];
-  const token = toObservable(session.token);
+  // A curator has a token before their second factor, and nothing can be done with it until then.
+  const token = toObservable(computed(() => (session.isReady() ? session.token() : null)));
 
   merge(token, inject(AppLifecycle).resumed.pipe(auditTime(RENEW_AT_MOST_EVERY)))
     .pipe(
