@@ -36,6 +36,7 @@ test('one tenant compares offers and signs for a part, and another goes on with 
     await pressInSheet(seeker, 'Send the offer');
     await expect(owner.locator('kv-offer-card')).toContainText(/1,000\sm².*6\s852\s000/);
     await screenshot(owner, 'part-offer');
+    await expect(seeker.getByRole('button', { name: 'Withdraw' })).toBeInViewport();
     await press(seeker, 'Withdraw');
     await pressInSheet(seeker, 'Withdraw');
     await expect(owner.locator('kv-offer-card')).toHaveCount(0);

@@ -1,7 +1,8 @@
-import { addDays } from '#shared/time/calendar-days';
+import { leasesApi } from '#shared/leases/leases-api';
+import { addDays, lastDayOfMonths } from '#shared/time/calendar-days';
 import { DAY } from '#shared/time/durations';
 import { moscowDay } from '#shared/time/moscow';
-import { advance } from '../../server/test/actors/deals.ts';
+import { advance, dealAt } from '../../server/test/actors/deals.ts';
 import { addLease, signLease, TWO_YEARS } from '../../server/test/actors/leases.ts';
 import { press, pressInSheet, sheet, write } from '../deals/room-steps.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
@@ -80,4 +81,18 @@ test('a tenant with no deal adds a lease made elsewhere, and deletes it', async 
   await press(page, 'Delete the lease');
   await pressInSheet(page, 'Delete the lease');
   await expect(page.getByText('No leases yet')).toBeVisible();
+});
+
+test('a buyer gives the tenant’s real first day, and keeps the last day and today’s rent', async ({ market, open }) => {
+  const tenantLeaseEnd = lastDayOfMonths(daysAhead(0), 15);
+  const deal = await dealAt(market, 'signed', { tenantRent: 121_000, tenantIndexationPct: 10, tenantLeaseEnd });
+  const { id } = await market.seeker.call(leasesApi.ofDeal, { params: deal });
+  const page = await open(`/premises/${id}`, { as: market.seeker });
+  await press(page, 'Check the terms');
+  await sheet(page).getByLabel('Start date').fill(daysAhead(-900));
+  await expect(sheet(page).getByLabel('Last day')).toHaveValue(tenantLeaseEnd);
+  await expect(sheet(page)).toContainText(/today’s rent is 146\s410/);
+  await sheet(page).getByLabel('Rent in the first year').fill('100000');
+  await pressInSheet(page, 'Save');
+  expect(await market.seeker.call(leasesApi.get, { params: { id } })).toMatchObject({ rent: 121_000, assumed: [] });
 });

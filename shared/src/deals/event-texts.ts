@@ -22,7 +22,7 @@ const deeds: Record<Exclude<DealEvent['type'], 'stage' | 'area_reduced'> | DealS
     en: 'agreed to new terms after the signing was set',
     ru: 'согласился на новые условия уже после назначения подписания',
   },
-  details_entered: { en: 'entered their details for the contract', ru: 'внёс реквизиты для договора' },
+  details_entered: { en: 'entered their details for the contract', ru: 'указал реквизиты для договора' },
   details_changed: { en: 'changed their details for the contract', ru: 'изменил реквизиты для договора' },
   offer_made: { en: 'offered', ru: 'предложил условия' },
   offer_accepted: { en: 'accepted the offer', ru: 'принял предложение' },

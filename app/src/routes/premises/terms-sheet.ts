@@ -62,7 +62,11 @@ export class TermsSheet {
   private readonly standing = computed(() => {
     const [lease, kind] = [this.lease(), this.kind()];
     const present = kind === 'renewal' ? renewalOf(lease) : lease.terms;
-    return leaseValues({ ...lease, ...(lease.proposal?.kind === kind ? lease.proposal.terms : present) });
+    const values = leaseValues({ ...lease, ...(lease.proposal?.kind === kind ? lease.proposal.terms : present) });
+    // A bought lease has a known last day but no known length, so its first day must not move its last.
+    return lease.origin === 'purchase' && lease.assumed.includes('startDate')
+      ? { ...values, termMonths: null }
+      : values;
   });
 
   protected readonly current = inject(CurrentLease);

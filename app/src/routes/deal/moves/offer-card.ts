@@ -32,8 +32,7 @@ const texts = {
 @Component({
   selector: 'kv-offer-card',
   imports: [LeaseTerms, PricePipe, VatOnTop],
-  styleUrl: '../../../shared/deals/move-card.scss',
-  styles: '.amount { display: inline-block; }',
+  styleUrl: './offer-card.scss',
   template: `
     @let dealKind = deal().listing.dealKind;
     <h2>

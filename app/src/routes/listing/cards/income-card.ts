@@ -7,6 +7,8 @@ import { cardTexts } from './card-texts';
 import { FactRows } from './fact-rows';
 import { UnstatedFacts } from './unstated-facts';
 
+const TERMS = ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct'] as const;
+
 @Component({
   selector: 'kv-income-card',
   imports: [FactRows, PercentPipe, UnstatedFacts],
@@ -25,7 +27,7 @@ import { UnstatedFacts } from './unstated-facts';
       [names]="['tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave', 'tenantNoticeMonths']"
       [facts]="listing()"
     />
-    <kv-unstated-facts [names]="terms" [facts]="listing()" />
+    <kv-unstated-facts [names]="terms()" [facts]="listing()" />
     @if (hasLeaseEnded()) {
       <p class="text-waiting small">{{ t().leaseEnded }}</p>
     }
@@ -38,7 +40,10 @@ export class IncomeCard {
   readonly listing = input.required<Listing>();
 
   protected readonly t = injectTexts(cardTexts);
-  protected readonly terms = ['tenantRent', 'tenantLeaseEnd', 'tenantIndexationPct', 'tenantMayLeave'] as const;
+  /** A notice period already says that the tenant may leave. */
+  protected readonly terms = computed(() =>
+    this.listing().tenantNoticeMonths === null ? ([...TERMS, 'tenantMayLeave'] as const) : TERMS,
+  );
   protected readonly hasLeaseEnded = computed(() => {
     const end = this.listing().tenantLeaseEnd;
     return end !== null && end < moscowDay(new Date());
