@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { FilterReply } from './search-filter.ts';
 
+export const WIDEST_SIMILAR_KM = 50;
+export const FEWEST_SIMILAR = 5;
+
+export function similarAreas(areaM2: number): { areaFrom: number; areaTo: number } {
+  return { areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2) };
+}
+
 /** Published listings of the same deal kind and type, of half to double the area, near a point. */
 export const SimilarListings = z.object({
   count: z.int(),

@@ -56,6 +56,7 @@ export async function eraseListings({ tx, now }: Work, ids: string[]): Promise<v
 
 /** A company's listing outlives its member, and so does an open report on it. */
 export async function passOnReports({ tx }: Work, userId: string): Promise<void> {
+  // eslint-disable-next-line no-restricted-syntax -- It copies the responsible member, and compares nobody with them.
   await sql`
     update reports set subject_user_id = listings.owner_id from listings
     where listings.id = listing_id and company_id is not null and subject_user_id = ${userId} and reports.status = 'open'

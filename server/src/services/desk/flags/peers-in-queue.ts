@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
+import { FEWEST_SIMILAR, similarAreas, WIDEST_SIMILAR_KM } from '#shared/search/similar-listings';
 import type { Database } from '../../../shared/database/database.ts';
 import { quantile } from '../../../utils/sorted.ts';
-import { FEWEST_SIMILAR, similarAreas, WIDEST_SIMILAR_KM } from '../../search/scans/similar-scan.ts';
 import type { Peers } from './price-outlier.ts';
 import { METRES_PER_DEGREE } from './same-place.ts';
 

@@ -1,6 +1,6 @@
 import type { CompleteFacts } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
-import type { SimilarListings } from '#shared/search/similar-listings';
+import { FEWEST_SIMILAR, similarAreas, WIDEST_SIMILAR_KM, type SimilarListings } from '#shared/search/similar-listings';
 import { quantile } from '../../../utils/sorted.ts';
 import { criteriaOf } from '../criteria.ts';
 import type { Shard } from '../shards/shard.ts';
@@ -12,14 +12,8 @@ export interface Premises extends Pick<CompleteFacts, 'dealKind' | 'type' | 'lat
   exceptId?: string;
 }
 
-export const WIDEST_SIMILAR_KM = 50;
 const RADII_KM = [1, 3, 10, 25, WIDEST_SIMILAR_KM];
 const ENOUGH = 8;
-export const FEWEST_SIMILAR = 5;
-
-export function similarAreas(areaM2: number): { areaFrom: number; areaTo: number } {
-  return { areaFrom: Math.floor(areaM2 / 2), areaTo: Math.ceil(areaM2 * 2) };
-}
 
 /** Widens the circle until it holds enough. Too few to speak of a market give `null`. */
 export function scanSimilar(shards: readonly Shard[], premises: Premises, now: Date): SimilarListings | null {
