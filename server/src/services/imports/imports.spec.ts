@@ -153,7 +153,9 @@ it('resumes after an interruption, with two workers at once, and makes no duplic
   const owner = await market.newPerson();
   const file = table(...Array.from({ length: 18 }, (_, number) => withoutId(agencyRow(number))));
   const { id } = await previewFile(owner, file);
-  await inTransaction(market.services, (work) => startImport(work, { id: owner.id, role: 'user', memberships: [] }, id));
+  await inTransaction(market.services, (work) =>
+    startImport(work, { id: owner.id, role: 'user', memberships: [] }, id),
+  );
   const needs = readingTheSameRows();
   await Promise.all([advanceImport(needs, id, 0), advanceImport(needs, id, 0)]);
   expect((await owner.call(importsApi.latest)).latest).toMatchObject({
