@@ -21,6 +21,7 @@ h2 {
 .body {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
+  grid-auto-rows: max-content;
   gap: 1rem;
   overflow-y: auto;
   padding: 4px 16px 16px;
