@@ -58,7 +58,10 @@ test('an owner’s screens hold long titles and large prices at 360 px and 200% 
   await page.goto('/deals');
   await look(page, 'Ваш ход', { withAxe: true });
   await page.getByRole('link', { name: /Ваш ход/ }).click();
-  await look(page, 'Собственник принял заявку');
+  await look(page, 'Вы приняли заявку');
+  await lookAtSheet(page, /^Свои условия/, 'Отправить предложение');
+  await page.getByRole('button', { name: 'Условия и документы' }).click();
+  await look(page, 'Выписка из ЕГРН');
   await page.getByRole('button', { name: /^Многофункциональное/ }).click();
   await look(page, 'Открыть объявление', { withAxe: true });
   const snapshot = page.locator('kv-sheet-frame');
@@ -68,7 +71,6 @@ test('an owner’s screens hold long titles and large prices at 360 px and 200% 
   ];
   expect(title!.y, 'the title is under the photos').toBeGreaterThan(photos!.y + photos!.height);
   await closeSheet(page);
-  await lookAtSheet(page, /^Свои условия/, 'Отправить предложение');
   await lookAtSheet(page, /^Выписка из ЕГРН/, 'Версия 1', { withAxe: true });
 });
 
