@@ -162,7 +162,10 @@
       inset: 8px auto 8px 8px;
       flex-direction: column;
       align-items: start;
-      justify-content: space-between;
+
+      > :first-child {
+        margin-bottom: auto;
+      }
     }
 
     kv-favourite-button {
