@@ -1,8 +1,8 @@
 // The demo's API from source and the app on Angular's dev server, each reloading on a change.
-import { buildReferenceData } from './build/steps.ts';
+import { buildAppAssets } from './build/steps.ts';
 import { succeeds } from './setup/run.ts';
 
-await buildReferenceData();
+await buildAppAssets();
 
 const ending = new AbortController();
 const start = (PORT: string, ...command: string[]): Promise<boolean> =>

@@ -1,7 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { BUILT_WITH_PUSH } from '#shared/push/push-names';
-import { buildReferenceData } from './build/steps.ts';
+import { buildAppAssets } from './build/steps.ts';
 import { fail, run } from './setup/run.ts';
 
 const USAGE = 'Usage: npm run phone -- --api https://kvadrat.example [--ios-push]';
@@ -40,7 +40,7 @@ function claimCapabilities(host: string): void {
 }
 
 const server = givenServer();
-await buildReferenceData();
+await buildAppAssets();
 console.error(`Building the app for ${server.origin}…`);
 await run(['ng', 'build', '--configuration', 'production,phone', '--define', `API_ORIGIN='${server.origin}'`], {
   quiet: true,

@@ -1,6 +1,8 @@
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { dealsApi } from '#shared/deals/deals-api';
+import { deskApi } from '#shared/desk/desk-api';
+import { LANGUAGES } from '#shared/language/language';
 import { searchApi } from '#shared/search/search-api';
 import { screens } from '#shared/site/screens';
 import { newDevice } from '../e2e/support/device.ts';
@@ -8,7 +10,7 @@ import { prepareDemo } from '../server/src/services/demo/prepare-demo.ts';
 import { openMarketplace } from '../server/test/open-marketplace.ts';
 import { launchOptions } from './setup/launch-options.ts';
 
-// Draws the README's picture from the demo. The app must be built.
+// Draws the README's picture and those of the guides from the demo. The app must be built.
 
 const [WIDTH, HEIGHT, GAP] = [390, 844, 24];
 const ROUNDED = Buffer.from(
@@ -17,13 +19,15 @@ const ROUNDED = Buffer.from(
 
 const market = await openMarketplace();
 await prepareDemo(market.services);
-const { seeker } = market;
+const { seeker, owner, curator } = market;
 const tenanted = await seeker.call(searchApi.list, { query: { tenanted: true, types: ['retail'], city: 'Москва' } });
 const listingId = tenanted.items[0]?.id ?? '';
 const dealId = (await seeker.call(dealsApi.mine)).items.find(({ stage }) => stage === 'documents_check')?.id ?? '';
+const submissionId = (await curator.call(deskApi.queue, { query: {} })).items[0]?.id ?? '';
 
+const url = await market.listen();
 const browser = await chromium.launch(launchOptions());
-const device = await newDevice(browser, await market.listen(), { as: seeker, language: 'ru' }, console.error);
+const device = await newDevice(browser, url, { as: seeker, language: 'ru' }, console.error);
 
 async function phone(path: string, prepare?: (page: Page) => Promise<void>): Promise<Buffer> {
   const page = await device.newPage();
@@ -53,6 +57,31 @@ await sharp({
   .composite(phones.map((input, index) => ({ input, left: GAP + index * (WIDTH + GAP), top: GAP })))
   .webp({ quality: 90 })
   .toFile('docs/screens.webp');
+
+const GUIDE_PICTURES = [
+  { name: 'search', as: seeker, path: screens.search },
+  { name: 'deal', as: seeker, path: screens.deal(dealId) },
+  { name: 'form', as: owner, path: screens.submission('new') },
+  { name: 'review', as: curator, path: `/curator/submissions/${submissionId}` },
+];
+/** The Help screen keeps a space of this shape for each picture. */
+const GUIDE_SCREEN = { width: WIDTH, height: 740 };
+
+await device.close();
+for (const { name, as, path } of GUIDE_PICTURES) {
+  const drawings = LANGUAGES.map(async (language) => {
+    const reader = await newDevice(browser, url, { as, language, pixelRatio: 1.5 }, console.error);
+    const page = await reader.newPage();
+    await page.setViewportSize(GUIDE_SCREEN);
+    await page.goto(path);
+    await page.waitForTimeout(3000);
+    await sharp(await page.screenshot())
+      .webp({ quality: 75 })
+      .toFile(`docs/guides/pictures/${name}.${language}.webp`);
+    await reader.close();
+  });
+  await Promise.all(drawings);
+}
 
 await browser.close();
 await market.close();

@@ -10,6 +10,7 @@ export interface DeviceOptions {
   /** A desktop's window, and not a phone's screen. */
   wide?: boolean;
   dark?: boolean;
+  pixelRatio?: number;
   /** Grants location, at this point. */
   position?: { lat: number; lon: number };
   timeZone?: string;
@@ -38,6 +39,7 @@ export async function newDevice(
     locale: language,
     timezoneId: timeZone,
     viewport: wide ? { width: 1280, height: 800 } : { width: 390, height: 844 },
+    deviceScaleFactor: options.pixelRatio ?? 1,
     hasTouch: !wide,
     colorScheme: dark ? 'dark' : 'light',
     reducedMotion: 'reduce',

@@ -5,7 +5,7 @@ import workerConfig from '../../app/ngsw-config.json' with { type: 'json' };
 import { run } from '../setup/run.ts';
 
 /** Code that is fetched only when it is used, with all that only it imports. */
-const ON_DEMAND = /map(box|libre)-library|routes\/(curator|import)/;
+const ON_DEMAND = /map(box|libre)-library|routes\/(curator|help|import)/;
 
 /** What any screen waits for, and what each of the two that a visit starts on does. */
 const STORAGE = /@capacitor\/(preferences|filesystem)\/.*web\.js/;

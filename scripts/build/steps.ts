@@ -4,10 +4,12 @@ import manifest from '../../package.json' with { type: 'json' };
 import { run } from '../setup/run.ts';
 import { enforceBudget } from './budget.ts';
 import { prepareChunks } from './chunks.ts';
+import { renderGuides } from './guides.ts';
 import { precompress } from './precompress.ts';
 import { filesMatching, makeIfChanged, type Step } from './step.ts';
 
 const APP_FOLDER = 'dist/app';
+const HELP_FOLDER = '.cache/help';
 
 const referenceData: Step = {
   name: 'reference data',
@@ -32,9 +34,16 @@ const server: Step = {
   },
 };
 
+const guides: Step = {
+  name: 'guides',
+  inputs: ['docs/guides/*.md', 'shared/src/site/guides.ts'],
+  outputs: [HELP_FOLDER],
+  make: () => renderGuides(HELP_FOLDER),
+};
+
 const app: Step = {
   name: 'app',
-  inputs: ['angular.json', 'app/*', 'app/{src,public}/**', 'shared/src/**', 'generated/public/**'],
+  inputs: ['angular.json', 'app/*', 'app/{src,public}/**', 'shared/src/**', 'generated/public/**', 'docs/guides/**'],
   outputs: [APP_FOLDER],
   async make() {
     await run(['ng', 'build'], { quiet: true });
@@ -53,12 +62,18 @@ const openApi: Step = {
 
 export const buildReferenceData = (): Promise<void> => makeIfChanged(referenceData);
 
+/** Makes the files that Angular copies into the app. */
+export async function buildAppAssets(): Promise<void> {
+  await buildReferenceData();
+  await makeIfChanged(guides);
+}
+
 export async function buildServer(): Promise<void> {
   await buildReferenceData();
   await makeIfChanged(server);
 }
 
 export async function build(): Promise<void> {
-  await buildReferenceData();
+  await buildAppAssets();
   await Promise.all([server, app, openApi].map(makeIfChanged));
 }

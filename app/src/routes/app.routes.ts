@@ -38,6 +38,7 @@ export const appRoutes: Routes = [
   { path: 'team', canActivate: [signedIn], loadComponent: async () => (await import('./team/team-page')).TeamPage },
   { path: 'invitations/:id', canActivate: [signedIn], loadComponent: async () => (await import('./team/invitation-page')).InvitationPage },
   { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },
+  { path: 'help', loadComponent: async () => (await import('./help/help-page')).HelpPage },
   { path: 'submissions', canActivate: [signedIn], data: preloaded, loadChildren: async () => (await import('./submission/submission.routes')).routes },
   { path: 'deals', canActivate: [signedIn], loadChildren: async () => (await import('./deal/deal.routes')).routes },
   { path: 'conversations', canActivate: [signedIn], loadChildren: async () => (await import('./conversations/conversations.routes')).routes },

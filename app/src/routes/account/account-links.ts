@@ -9,6 +9,7 @@ import {
   chatbubblesOutline,
   chevronForward,
   cloudUploadOutline,
+  helpCircleOutline,
   keyOutline,
   lockClosedOutline,
   notificationsOutline,
@@ -31,6 +32,7 @@ const SCREENS = [
   { name: 'team', icon: peopleOutline, path: '/team' },
   { name: 'notifications', icon: notificationsOutline, path: '/inbox/settings' },
   { name: 'privacy', icon: lockClosedOutline, path: '/privacy' },
+  { name: 'help', icon: helpCircleOutline, path: '/help' },
 ] as const;
 
 /** The user's other screens, and the operator's pages. A company is among the screens only for its members. */
@@ -72,7 +74,7 @@ export class AccountLinks {
   protected readonly screens = computed(() =>
     SCREENS.filter(({ name }) => {
       if (name === 'premises') return this.showsPremises();
-      return name === 'team' ? this.companies() : (this.session.user() ?? name === 'privacy');
+      return name === 'team' ? this.companies() : (this.session.user() ?? ['privacy', 'help'].includes(name));
     }),
   );
 }

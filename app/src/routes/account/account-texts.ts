@@ -42,6 +42,7 @@ export const accountTexts = {
   team: { en: 'For agencies', ru: 'Для агентств' },
   notifications: { en: 'Notifications', ru: 'Уведомления' },
   privacy: { en: 'Privacy and security', ru: 'Данные и безопасность' },
+  help: { en: 'Help', ru: 'Помощь' },
   settings: { en: 'Settings', ru: 'Настройки' },
   language: { en: 'Language', ru: 'Язык' },
   theme: { en: 'Theme', ru: 'Тема' },
