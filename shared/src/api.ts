@@ -15,6 +15,7 @@ import { investmentApi } from './investment/investment-api.ts';
 import { leasesApi } from './leases/leases-api.ts';
 import { listingsApi } from './listings/listings-api.ts';
 import { liveApi } from './live/live-api.ts';
+import { measuresApi } from './measures/measures-api.ts';
 import { notificationsApi } from './notifications/notifications-api.ts';
 import { placesApi } from './places/places-api.ts';
 import { priceRequestsApi } from './price-requests/price-requests-api.ts';
@@ -50,6 +51,7 @@ export const api = {
   feeds: feedsApi,
   cabinet: cabinetApi,
   desk: deskApi,
+  measures: measuresApi,
   priceRequests: priceRequestsApi,
   trust: trustApi,
   notifications: notificationsApi,

@@ -11,6 +11,7 @@ import { openCodeKey, type WithCodeKey } from './accounts/code-key.ts';
 import { authenticate, isAlive } from './accounts/sign-ins.ts';
 import { LiveHub } from './live/live-hub.ts';
 import { openMailer } from './mail/mailer.ts';
+import { EmptySearches } from './measures/empty-searches.ts';
 import { Popularity } from './popularity/popularity.ts';
 import { openPusher } from './push/pusher.ts';
 import { Search, upgradeSearch } from './search/search.ts';
@@ -21,6 +22,7 @@ import { workersOf, type WorkerNeeds } from './workers.ts';
 export interface Services extends WorkerNeeds, WithCodeKey {
   live: LiveHub;
   popularity: Popularity;
+  emptySearches: EmptySearches;
   workers: Worker[];
   /** Loads search and keeps it fresh, for a process that will answer requests. */
   startAnswering(): Promise<void>;
@@ -65,18 +67,21 @@ export async function openServices(settings: Settings, surroundings: Surrounding
   const live = new LiveHub(jobs, (token) => authenticate(core, token));
   const codeKey = openCodeKey(needs);
   const popularity = new Popularity(core);
+  const emptySearches = new EmptySearches(core);
 
   return {
     ...needs,
     codeKey,
     live,
     popularity,
+    emptySearches,
     workers,
     async startAnswering() {
       // Read ahead, so that people can still sign in while the file store is down.
       void codeKey().catch((err: unknown) => log.warn({ err }, 'the key of sign-in codes could not be read'));
       await needs.search.start();
       popularity.start();
+      emptySearches.start();
       connection.failFast?.();
     },
     async startJobs() {
@@ -84,7 +89,7 @@ export async function openServices(settings: Settings, surroundings: Surrounding
       connection.failFast?.();
     },
     async close() {
-      await Promise.all([live.close(), popularity.close(), needs.search.close()]);
+      await Promise.all([live.close(), popularity.close(), emptySearches.close(), needs.search.close()]);
       await jobs.close();
       needs.mailer.close();
       needs.pusher.close();

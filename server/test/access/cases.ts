@@ -218,6 +218,7 @@ const CASES: Cases = {
     exportChosen: [SIGNED_IN, ({ draft }) => ({ body: { ids: [draft.id] } })],
     template: [SIGNED_IN],
   },
+  measures: { get: [CURATOR] },
   desk: {
     queue:         [CURATOR],
     suppliers:     [CURATOR, given({ query: { q: 'Москва' } })],

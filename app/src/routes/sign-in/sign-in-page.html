@@ -42,5 +42,10 @@
         }
       }
     </form>
+    @if (site()?.isDemo && !awaited.value()) {
+      @defer (on immediate) {
+        <kv-demo-roles [disabled]="sending.disabled()" (chosen)="signInAs($event)" />
+      }
+    }
   }
 </kv-page>

@@ -29,6 +29,7 @@ import { Page } from '../../shared/layout/page';
 import { afterPaint } from '../../utils/after-paint';
 import { formatPhone } from '../../utils/format-phone';
 import { AwaitedCode } from './awaited-code';
+import { DemoRoles } from './demo-roles';
 import { SecondFactor } from './second-factor';
 import { signInTexts } from './sign-in-texts';
 
@@ -36,7 +37,7 @@ const EMPTY = { email: '', phone: '', code: '' };
 
 @Component({
   selector: 'kv-sign-in-page',
-  imports: [Page, CodeField, ResendButton, WayInField, SecondFactor],
+  imports: [Page, CodeField, ResendButton, WayInField, SecondFactor, DemoRoles],
   providers: [AwaitedCode],
   templateUrl: './sign-in-page.html',
   styleUrl: './sign-in.scss',
@@ -90,6 +91,12 @@ export class SignInPage {
     this.form.reset(this.form.value());
     this.method.set(this.bySms() ? 'email' : 'phone');
     void afterPaint().then(() => this.focusField());
+  }
+
+  protected signInAs(email: string): void {
+    this.method.set('email');
+    this.form.reset({ ...EMPTY, email });
+    void this.sendCode();
   }
 
   protected submit(event: Event): void {

@@ -6,6 +6,7 @@ import { companiesRoutes } from './companies.ts';
 import { conversationsRoutes } from './conversations.ts';
 import { contractsRoutes } from './contracts.ts';
 import { dealsRoutes } from './deals.ts';
+import { measuresRoutes } from './measures.ts';
 import { deskRoutes } from './desk.ts';
 import { favouritesRoutes } from './favourites.ts';
 import { feedsRoutes } from './feeds.ts';
@@ -38,6 +39,7 @@ export const API_ROUTES = [
   contractsRoutes,
   dealsRoutes,
   deskRoutes,
+  measuresRoutes,
   favouritesRoutes,
   filesRoutes,
   importsRoutes,

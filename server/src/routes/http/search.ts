@@ -3,6 +3,7 @@ import { found } from '#shared/http/refusal';
 import { searchApi } from '#shared/search/search-api';
 import { publishedCards } from '../../services/listings/cards.ts';
 import { Interpreter } from '../../services/phrases/interpreter.ts';
+import { foundNothing } from '../../services/search/search.ts';
 import type { Services } from '../../services/services.ts';
 import { serve } from './serving/serve.ts';
 
@@ -11,10 +12,14 @@ function written(reply: object): Buffer {
   return Buffer.from(JSON.stringify(reply));
 }
 
-export function searchRoutes(app: FastifyInstance, { search, db, clock }: Services): void {
+export function searchRoutes(app: FastifyInstance, { search, emptySearches, db, clock }: Services): void {
   const interpreter = new Interpreter({ search, db, clock });
   serve(app, searchApi, {
-    list: async ({ query }) => Buffer.from(await search.list(query)),
+    list: async ({ query }) => {
+      const page = await search.list(query);
+      if (foundNothing(page)) emptySearches.count(query);
+      return Buffer.from(page);
+    },
     facets: async ({ query }) => written(await search.facets(query)),
     map: async ({ query }) => written(await search.map(query)),
     suggestions: async ({ query }) => ({ items: await search.suggestions(query) }),

@@ -4,12 +4,14 @@ import { companiesApi } from '#shared/companies/companies-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { feedsApi } from '#shared/feeds/feeds-api';
 import { leasesApi } from '#shared/leases/leases-api';
+import { measuresApi } from '#shared/measures/measures-api';
 import { searchApi } from '#shared/search/search-api';
+import { demoEmail } from '#shared/site/demo-roles';
 import { DAY } from '#shared/time/durations';
 import { syncFeed } from '../../../test/actors/feeds.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import { photoKey } from '../storage/file-keys.ts';
-import { DEMO_NAMES, demoEmail } from './cast.ts';
+import { DEMO_NAMES } from './cast.ts';
 import { prepareDemo } from './prepare-demo.ts';
 
 it('makes about 300 samples in a dozen cities, every status and every stage, once and for good', async () => {
@@ -17,6 +19,12 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
   const { owner, seeker, guest, services } = market;
   await prepareDemo(services);
   await prepareDemo(services);
+  const { funnel, emptySearches } = await market.curator.call(measuresApi.get);
+  for (const step of ['views', 'questions', 'viewings', 'offers', 'signings'] as const)
+    expect(funnel.map((week) => week[step]).some(Boolean), step).toBe(true);
+  expect(emptySearches).toHaveLength(5);
+  for (const { filter, omitted } of emptySearches)
+    if (omitted.length === 0) expect((await guest.call(searchApi.list, { query: filter })).total).toBe(0);
   await market.travel(90 * DAY);
   for (const { job, cron } of services.workers) if (cron) await market.runScheduled(job.name);
 

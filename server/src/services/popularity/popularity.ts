@@ -19,7 +19,10 @@ async function saveViews({ tx }: Work, views: View[]): Promise<void> {
   await sql`
     with saved as (
       insert into listing_views select * from jsonb_populate_recordset(null::listing_views, ${JSON.stringify(views)}::text::jsonb)
-      on conflict do nothing returning listing_id)
+      on conflict do nothing returning listing_id, day),
+      summed as (
+        insert into weekly_views select date_trunc('week', day::timestamp)::date, count(*) from saved group by 1 order by 1
+        on conflict (week) do update set views = weekly_views.views + excluded.views)
     insert into popularity_due (listing_id) select distinct listing_id from saved`.execute(tx);
 }
 

@@ -45,6 +45,11 @@ it('exports what is hers and nothing private of others, then deletes all but her
   const entries = Object.entries(PERSONAL_DATA);
   expect(await columnsNamingPeople(db)).toEqual(Object.keys(PERSONAL_DATA).sort());
 
+  await anna.call(api.search.list, { query: { q: 'Незабудкина', city: 'Незабудкина', priceFrom: 9_217_654_321 } });
+  await market.services.emptySearches.write();
+  expect(await tablesMentioning(db, 'omitted')).toContain('empty_searches');
+  expect(await tablesMentioning(db, `${HER_DETAILS}|${anna.id}`)).not.toContain('empty_searches');
+
   const { bytes } = await anna.attempt(api.privacy.export);
   const archive = unzipSync(bytes);
   const records = (table: string) => JSON.parse(Buffer.from(archive[`records/${table}.json`] ?? []).toString());

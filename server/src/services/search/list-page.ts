@@ -88,6 +88,11 @@ function written({ hits, summarise }: FoundPage, cards: Map<string, string>): st
   return parts.join('');
 }
 
+/** Whether a page written here had no match at all. It reads only the page's start. */
+export function foundNothing(page: string): boolean {
+  return page.startsWith('{"items":[],"total":0,');
+}
+
 /**
  * A `SearchPage` as JSON text. It scans first, and learns with the cards whether the index was behind, which saves
  * a round trip. If it was, it catches up, and scans again if a change bears on the search. The cards are read again

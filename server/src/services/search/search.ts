@@ -20,6 +20,7 @@ import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 import { scanUnits } from './scans/unit-scan.ts';
 import { emptyShard } from './shards/compaction.ts';
 
+export { foundNothing } from './list-page.ts';
 export type { Medians } from './scans/market-scan.ts';
 export { buildMissingShards } from './stored-shards.ts';
 export { restartSearch, upgradeSearch } from './triggers.ts';

@@ -1,4 +1,4 @@
-<kv-curator-page width="wide" [counts]="counts()" [refresh]="overview.reload">
+<kv-curator-page width="wide" [counts]="counts()" [refresh]="reload">
   <kv-read-state shape="cards" [read]="overview" />
   @if (view(); as view) {
     <dl class="card figures">
@@ -25,5 +25,9 @@
         <p class="muted small note">{{ t().dealsNote }}</p>
       </section>
     </div>
+    <kv-read-state shape="cards" [read]="measures" />
+    @if (measures.value(); as measures) {
+      <kv-measure-cards [measures]="measures" />
+    }
   }
 </kv-curator-page>

@@ -5,6 +5,7 @@ import type { DealStage } from '#shared/deals/deal-workflow';
 import { deskApi } from '#shared/desk/desk-api';
 import type { Overview } from '#shared/desk/overview';
 import { formatNumber } from '#shared/language/numbers';
+import { measuresApi } from '#shared/measures/measures-api';
 import { DAY, HOUR, SECOND } from '#shared/time/durations';
 import { Api } from '../../../services/api/api';
 import { injectRead } from '../../../services/api/read';
@@ -15,6 +16,7 @@ import { CuratorPage } from '../../../shared/layout/curator-page';
 import { ReadState } from '../../../shared/states/read-state';
 import { formatSpan } from '../format-span';
 import { CountBars, type CountBar } from './count-bars';
+import { MeasureCards } from './measure-cards';
 import { overviewTexts } from './overview-texts';
 
 const STAGE_TONES: Partial<Record<DealStage, CountBar['tone']>> = { completed: 'done', cancelled: 'muted' };
@@ -23,7 +25,7 @@ const STAGE_TONES: Partial<Record<DealStage, CountBar['tone']>> = { completed: '
   selector: 'kv-overview-page',
   templateUrl: './overview-page.html',
   styleUrl: './overview-page.scss',
-  imports: [RouterLink, CuratorPage, ReadState, CountBars],
+  imports: [RouterLink, CuratorPage, ReadState, CountBars, MeasureCards],
 })
 export class OverviewPage {
   private readonly api = inject(Api);
@@ -32,6 +34,8 @@ export class OverviewPage {
   protected readonly t = injectTexts(overviewTexts);
   protected readonly counts = inject(DeskCounts).value;
   protected readonly overview = injectRead(() => this.api.call(deskApi.overview));
+  protected readonly measures = injectRead(() => this.api.call(measuresApi.get));
+  protected readonly reload = (): Promise<unknown> => Promise.all([this.overview.reload(), this.measures.reload()]);
   protected readonly view = computed(() => {
     const overview = this.overview.value();
     if (!overview) return undefined;
@@ -67,7 +71,7 @@ export class OverviewPage {
   }
 
   constructor() {
-    rereadOnChange(['listing', 'deal'], this.overview.reload);
+    rereadOnChange(['listing', 'deal'], this.reload);
   }
 
   private figuresOf({ queue: { count, oldestSubmittedAt }, decisions }: Overview): Record<'label' | 'value', string>[] {

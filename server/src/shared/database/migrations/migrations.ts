@@ -29,6 +29,7 @@ import { saferAccounts } from './33-safer-accounts.ts';
 import { contracts } from './34-contracts.ts';
 import { leases } from './35-leases.ts';
 import { push } from './36-push.ts';
+import { measures } from './40-measures.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -63,4 +64,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '34-contracts': contracts,
   '35-leases': leases,
   '36-push': push,
+  '40-measures': measures,
 };
