@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { dealsApi } from '#shared/deals/deals-api';
 import {
   agreeSigning,
@@ -230,7 +230,9 @@ test('Start deal at a price that has since changed starts nothing, and shows the
   open,
 }) => {
   const { id } = await market.publish({ price: 10_000_000 });
-  const page = await open(`/listings/${id}`, { as: market.seeker });
+  // A stream that opens has the page read the listing again, which could happen on either side of the change.
+  const prepare = (device: BrowserContext) => device.route('**/api/events', () => undefined);
+  const page = await open(`/listings/${id}`, { as: market.seeker, prepare });
   await expect(page.getByRole('button', { name: 'Start deal' })).toBeVisible();
   await market.curator.approve(await market.owner.changeListing(id, { price: 12_000_000 }));
 

@@ -2,6 +2,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { investmentApi } from '#shared/investment/investment-api';
 import { lastDayOfMonths } from '#shared/time/calendar-days';
 import { moscowDay } from '#shared/time/moscow';
+import { showCard } from '../deals/room-steps.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 const TENANTED = {
@@ -46,6 +47,7 @@ test('an investor works out the highest price worth paying, saves it and offers 
   await expect(page.locator('ion-modal').getByLabel('Price')).toHaveValue(/35\s000\s000/);
   expect((await market.owner.call(dealsApi.mine)).items).toEqual([]);
   await page.getByRole('button', { name: 'Send the offer' }).click();
+  await showCard(page, 'Offer');
   await expect(page.getByRole('heading', { name: /Offer: 35\s000\s000/ })).toBeVisible();
 });
 

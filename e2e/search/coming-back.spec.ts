@@ -16,7 +16,7 @@ test('results look old while a search is slow, and a stored copy says so after a
   await untilStored(page, 'public');
 
   const reply = Promise.withResolvers<void>();
-  await page.route('**/api/listings', (route) => reply.promise.then(() => route.fallback()), { times: 1 });
+  await page.route('**/api/listings?*', (route) => reply.promise.then(() => route.fallback()), { times: 1 });
   await page.getByRole('button', { name: /Казань/ }).click();
   await expect(shown(page, 'Searching…')).toBeVisible();
   await expect(page.locator('kv-result-list')).toHaveCSS('opacity', '0.45');
