@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { Endpoints } from '../http/endpoint.ts';
 import { pageOf, PageQuery } from '../http/page.ts';
-import { SimilarListings } from '../search/similar-listings.ts';
 import { ById, Id, Instant, text } from '../validation/fields.ts';
+import { readMarket } from './market.ts';
 import { GivenInputs, ScenarioFields } from './scenario-inputs.ts';
 import { ScenarioResult } from './scenario-result.ts';
 
@@ -23,16 +23,6 @@ export const Scenario = ScenarioFields.extend({
   createdAt: Instant,
 });
 export type Scenario = z.output<typeof Scenario>;
-
-export const Market = z.object({
-  similar: SimilarListings.nullable().describe('Asking prices nearby. Null with fewer than five'),
-  rents: SimilarListings.nullable().describe('For a sale: asking rents of similar premises'),
-  signed: z
-    .object({ pricePerM2: z.number(), radiusKm: z.number(), ownersAtLeast: z.int() })
-    .optional()
-    .describe('The rounded median of similar deals signed in two years. It needs five different owners'),
-});
-export type Market = z.output<typeof Market>;
 
 const one = { path: '/scenarios/:id', access: 'user', params: ById, response: Scenario } as const;
 
@@ -66,12 +56,5 @@ export const investmentApi = {
     body: NamedInputs,
     response: 'file',
   },
-  market: {
-    method: 'GET',
-    path: '/listings/:id/market',
-    access: 'anyone',
-    summary: 'Asking and signed prices of similar premises nearby',
-    params: ById,
-    response: Market,
-  },
+  market: readMarket,
 } as const satisfies Endpoints;

@@ -2,7 +2,7 @@ import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { eyeOffOutline, flagOutline, printOutline, shareOutline } from 'ionicons/icons';
-import { investmentApi } from '#shared/investment/investment-api';
+import { readMarket } from '#shared/investment/market';
 import type { Listing } from '#shared/listings/listing';
 import { listingName, listingSummary } from '#shared/listings/listing-texts';
 import { mayManage } from '#shared/listings/listing-workflow';
@@ -83,7 +83,7 @@ export class ListingPage {
     () => mayManage(this.listing()) || this.session.worksAt(this.listing()?.companyId),
   );
   protected readonly market = injectRead(() =>
-    this.isPublished() ? this.api.call(investmentApi.market, { params: { id: this.id() } }) : null,
+    this.isPublished() ? this.api.call(readMarket, { params: { id: this.id() } }) : null,
   );
   protected readonly heading = computed(() => {
     const listing = this.listing();

@@ -1,5 +1,5 @@
 import { Component, input } from '@angular/core';
-import type { Market } from '#shared/investment/investment-api';
+import type { Market } from '#shared/investment/market';
 import { hasSittingTenant } from '#shared/listings/fact-groups';
 import type { Listing } from '#shared/listings/listing';
 import { MarketPosition } from './cards/market-position';

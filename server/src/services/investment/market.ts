@@ -1,5 +1,5 @@
 import { found } from '#shared/http/refusal';
-import type { Market } from '#shared/investment/investment-api';
+import type { Market } from '#shared/investment/market';
 import type { Core } from '../../shared/core.ts';
 import { publishedCards } from '../listings/cards.ts';
 import type { Search } from '../search/search.ts';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Market } from '#shared/investment/investment-api';
+import type { Market } from '#shared/investment/market';
 import { roundHalfUp } from '#shared/language/numbers';
 import type { CompleteFacts } from '#shared/listings/listing-facts';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS, type Point } from '#shared/search/geometry';

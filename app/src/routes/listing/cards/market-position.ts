@@ -1,6 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Market } from '#shared/investment/investment-api';
+import type { Market } from '#shared/investment/market';
 import { percentAboveMedian } from '#shared/investment/median-gap';
 import { countEn, countRu } from '#shared/language/plural';
 import { injectTexts } from '../../../shared/language/current-language';

@@ -1,5 +1,5 @@
 import { Component, computed, input } from '@angular/core';
-import type { Market } from '#shared/investment/investment-api';
+import type { Market } from '#shared/investment/market';
 import { percentAboveMedian } from '#shared/investment/median-gap';
 import { listingHeadline } from '#shared/listings/headline';
 import type { Listing } from '#shared/listings/listing';
