@@ -1,13 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
 /** In a browser, the Filesystem plugin keeps its files in IndexedDB. */
-export function storedPaths(page: Page): Promise<string> {
+function storedFiles(page: Page): Promise<{ path: string; content?: string }[]> {
   return page.evaluate(async () => {
     const result = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const disc = await result(indexedDB.open('Disc'));
-    return (await result(disc.transaction('FileStorage').objectStore('FileStorage').getAllKeys())).join();
+    return result(disc.transaction('FileStorage').objectStore('FileStorage').getAll());
   });
+}
+
+export async function storedPaths(page: Page): Promise<string> {
+  return (await storedFiles(page)).map(({ path }) => path).join();
+}
+
+/** Waits for a stored file with such content. */
+export async function untilHeld(page: Page, content: RegExp): Promise<void> {
+  await expect.poll(async () => (await storedFiles(page)).some((file) => content.test(file.content ?? ''))).toBe(true);
 }
 
 export async function untilStored(page: Page, folder: string): Promise<void> {

@@ -109,6 +109,7 @@ test('the gallery swipes, opens on the whole screen, and zooms by pinch and doub
   const photos = [];
   for (const { buffer } of await photoFiles(3)) photos.push(await market.owner.uploadPhoto(buffer));
   const page = await open(`/listings/${(await market.publish({ photos })).id}`);
+  await page.waitForLoadState('networkidle');
   await button(page, 'Photo 1 of 3').hover();
   await page.mouse.wheel(390, 0);
   await expect(shown(page, '2 / 3')).toBeVisible();

@@ -1,6 +1,6 @@
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { button, shown } from '../listings/form-steps.ts';
-import { untilStored } from '../phone/offline-steps.ts';
+import { untilHeld, untilStored } from '../phone/offline-steps.ts';
 import { resumeApp } from '../support/hurry.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
@@ -41,6 +41,8 @@ test('an app started offline shows the last search, not the unfiltered list', as
   await page.goto('/search?city=Казань&dealKind=rent');
   await expect(cardsOn(page)).toHaveCount(1);
   await expect(cardsOn(page).locator('img')).toHaveJSProperty('complete', true);
+  // The search itself is stored a moment after its results show.
+  await untilHeld(page, /^(?!.*"items").*"dealKind":"rent"/);
 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/');
