@@ -100,11 +100,8 @@ test('the desk holds them too', async ({ market, open }) => {
     ['Сводка', 'Сделки по этапам', false],
   ] as const;
   for (const [name, lastText, withAxe] of tabs) {
-    // The strip scrolls the next tab under the last tap, where a quick one counts as a double.
-    await expect(async () => {
-      await sections.getByRole('link', { name }).click();
-      await expect(shown(page, lastText)).toBeVisible({ timeout: 3000 });
-    }).toPass({ timeout: 20_000 });
+    await sections.getByRole('link', { name }).click();
+    await expect(shown(page, lastText)).toBeVisible();
     await expect(sections.getByRole('link', { name })).toBeInViewport({ ratio: 0.9 });
     await look(page, lastText, { withAxe });
   }

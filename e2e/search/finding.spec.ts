@@ -107,7 +107,7 @@ test('scrolling loads further pages, draws few cards, and Back returns to the sa
   expect(await cardsOn(page).count()).toBeLessThan(10);
   const place = await last.boundingBox();
 
-  await last.getByRole('link').click();
+  await last.getByRole('link').click({ scroll: 'none' });
   await expect(page).toHaveURL(/\/listings\//);
   await expect(last).toBeHidden();
   await page.goBack();

@@ -2,6 +2,7 @@ import type { Browser, BrowserContext } from '@playwright/test';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import type { Language } from '#shared/language/language';
 import type { Person } from '../../server/test/person.ts';
+import { tapPatiently } from './patient-taps.ts';
 
 export interface DeviceOptions {
   /** Is signed in already. */
@@ -55,6 +56,7 @@ export async function newDevice(
   device.on('console', (message) => {
     if (message.type() === 'error' && !EXPECTED.test(message.text())) onError(message.text());
   });
+  await tapPatiently(device);
   await options.prepare?.(device);
   return device;
 }
