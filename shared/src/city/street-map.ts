@@ -3,7 +3,7 @@ import * as z from 'zod';
 /** A client stretches the last zoom's tiles when it comes closer. */
 export const TILE_ZOOMS = { min: 8, max: 14 } as const;
 
-/** The layers of a tile. Each feature has a `kind`, and may have a `name` and more: see `docs/maps.md`. */
+/** The layers of a tile. Each feature has a `kind`, and may have a `name` and more: see the server's `map-features.ts`. */
 export type TileLayer = 'ground' | 'area' | 'water' | 'building' | 'road' | 'label' | 'metro';
 
 export const StreetMap = z.object({
