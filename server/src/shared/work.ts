@@ -24,3 +24,11 @@ export async function inTransaction<Result>(core: Transactor, use: (work: Work) 
     }
   }
 }
+
+/**
+ * How many listings one transaction of bulk work should take off the market. The embedded database serves nobody else
+ * meanwhile, so it takes few. PostgreSQL does, but after each commit every process's search must catch up.
+ */
+export function listingsPerTurn({ DATABASE_URL }: Core['settings']): number {
+  return DATABASE_URL ? 200 : 12;
+}

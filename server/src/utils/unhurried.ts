@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
+import { giveWay } from './give-way.ts';
 
-const TURN_MS = 3;
+const TURN_MS = 2;
 
-/** `items.map(each)`, letting the event loop serve others every few milliseconds. */
+/** `items.map(each)`, giving way to requests every few milliseconds. */
 export async function unhurried<Item, Result>(
   items: readonly Item[],
   each: (item: Item, index: number) => Result,
@@ -12,7 +12,7 @@ export async function unhurried<Item, Result>(
   for (const [index, item] of items.entries()) {
     results.push(each(item, index));
     if (performance.now() - turnStart < TURN_MS) continue;
-    await setImmediate();
+    await giveWay();
     turnStart = performance.now();
   }
   return results;

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingSource } from '../../shared/database/tables/imports.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
-import { oldestFirst } from '../../shared/paging.ts';
+import { inBatches } from '../../utils/batches.ts';
 import { selectMyListings, type Selection } from './my-listings.ts';
 
 export type KnownListing = ListingRow & {
@@ -12,22 +12,23 @@ export type KnownListing = ListingRow & {
   source: ListingSource | null;
 };
 
-const BATCH = 200;
+/** A row has some eighty columns, and reading this many takes a few milliseconds. */
+const BATCH = 25;
 
-/** The owner's listings, oldest change first, so one that is edited meanwhile is met again rather than missed. */
+/** The owner's listings, oldest change first. */
 export async function knownListings(db: Database, actor: Actor, filter: Selection = {}): Promise<KnownListing[]> {
-  const known = new Map<string, KnownListing>();
-  for (let last: KnownListing | undefined; ;) {
-    const batch = await selectMyListings(db, actor, filter)
+  const { ids } = await selectMyListings(db, actor, filter)
+    .select(sql<string | null>`string_agg(id::text, ',' order by updated_at, id)`.as('ids'))
+    .executeTakeFirstOrThrow();
+  const known: KnownListing[] = [];
+  for await (const batch of inBatches(ids?.split(',') ?? [], BATCH)) {
+    const rows = selectMyListings(db, actor, { ...filter, ids: batch })
       .leftJoin('listingSources', 'listingId', 'id')
       .selectAll('listings')
       .select(['sourceId', 'externalId', 'source'])
-      .$call(oldestFirst('updatedAt', 'id', last && [last.updatedAt, last.id]))
-      .limit(BATCH)
-      .execute();
-    for (const listing of batch) known.set(listing.id, listing);
-    if (batch.length < BATCH) return [...known.values()];
-    last = batch.at(-1);
-    await setImmediate();
+      .orderBy('updatedAt')
+      .orderBy('id');
+    known.push(...(await rows.execute()));
   }
+  return known;
 }

@@ -67,7 +67,7 @@ async function openCity({ summary, pieces }: Stored): Promise<City> {
   });
   return {
     ...summary,
-    addresses: new AddressBook(records.streets),
+    addresses: await AddressBook.of(records.streets),
     entrances: new PointIndex(records.entrances),
     neighbours: new PointIndex(records.neighbours),
     neighbourKinds: new Set(records.neighbours.map(({ kind }) => kind)),

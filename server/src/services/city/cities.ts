@@ -4,6 +4,7 @@ import type { Database } from '../../shared/database/database.ts';
 import type { CitySummary } from '../../shared/database/tables/city.ts';
 import { inTransaction, type Transactor, type Work } from '../../shared/work.ts';
 import { readArchive, type Entry } from '../../utils/archive.ts';
+import { giveWay } from '../../utils/give-way.ts';
 import type { CityProgress, PackedCity } from './extract/pack-city.ts';
 import { locateAllJob, locateListings } from './locate-listings.ts';
 
@@ -15,7 +16,7 @@ export interface LoadedCity extends CitySummary {
 type Report = (progress: CityProgress) => void;
 
 /** The embedded database serves nobody else during a statement. */
-const BATCH = { bytes: 250_000, rows: 200 };
+const BATCH = { bytes: 100_000, rows: 100 };
 /** By then every listing that was being saved during the change has been committed. */
 const SECOND_PASS_SECONDS = 60;
 
@@ -32,6 +33,7 @@ async function storePieces(
     if (rows.length > 0) await db.insertInto('cityPieces').values(rows).execute();
     [bytes, done] = [0, Math.min(summary.tiles, done + rows.length)];
     report({ step: 'Saving', done, total: summary.tiles });
+    await giveWay();
   }
   for await (const entry of readArchive(archive)) {
     bytes += entry.content.length;

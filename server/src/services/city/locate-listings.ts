@@ -1,14 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Whereabouts } from '#shared/city/whereabouts';
 import type { Database } from '../../shared/database/database.ts';
 import { scheduled, worker, type Job, type Worker } from '../../shared/jobs.ts';
 import { inTransaction, type Transactor } from '../../shared/work.ts';
+import { inBatches } from '../../utils/batches.ts';
+import { giveWay } from '../../utils/give-way.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { atlasOf } from './atlas.ts';
 import { LOCATING_FACTS, whereaboutsOf, type Located } from './whereabouts.ts';
 
-const BATCH = 200;
+const BATCH = 100;
+/** Every process indexes a changed listing anew before its next search, and PostgreSQL could write faster than that. */
+const PACE = { listings: 10, restMs: 15 };
 
 export const locateAllJob: Job = { name: 'locate-all-listings' };
 
@@ -53,8 +58,12 @@ export async function locateListings(core: Transactor, which: 'all' | 'unlocated
     const atlas = await atlasOf(core.db);
     const fresh = await unhurried(listings, (listing) => ({ ...listing, ...whereaboutsOf(atlas, listing) }));
     const changes = fresh.filter((listing, at) => !isDeepStrictEqual(listing, { ...listings[at] }));
-    if (changes.length > 0) await save(core, changes);
+    for await (const batch of inBatches(changes, PACE.listings)) {
+      await save(core, batch);
+      if (core.settings.DATABASE_URL) await sleep(PACE.restMs);
+    }
     changedCount += changes.length;
+    await giveWay();
   }
 }
 

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import { worker, type Job, type Worker } from '../../shared/jobs.ts';
-import { inTransaction, type Work } from '../../shared/work.ts';
+import { inTransaction, listingsPerTurn, type Work } from '../../shared/work.ts';
 import { inBatches } from '../../utils/batches.ts';
+import { giveWay } from '../../utils/give-way.ts';
 import { dealsInNameOf } from '../access/deal-access.ts';
 import { inNameOf } from '../access/ownership.ts';
 import { waysInKey } from '../accounts/recorded-ways-in.ts';
@@ -24,8 +24,7 @@ export type ErasureNeeds = Core & WithStore;
 /** Tried for twelve days, where other jobs give up after half a day. */
 export const eraseJob: Job<{ userId: string }> = { name: 'erase-account', queue: { retryLimit: 300 } };
 
-const LISTINGS_AT_ONCE = 50;
-const FILES_AT_ONCE = 50;
+const FILES_AT_ONCE = 20;
 
 /** Removes the rows that are nobody's but this person's. */
 export async function deleteOwnRows(work: Work, userId: string): Promise<void> {
@@ -50,7 +49,7 @@ export async function deleteOwnRows(work: Work, userId: string): Promise<void> {
 async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
   const { db } = needs;
   // What is a company's leaves the person's name first, and is not erased.
-  while (await inTransaction(needs, (work) => handOverBatch(work, { userId }))) yield setImmediate();
+  while (await inTransaction(needs, (work) => handOverBatch(work, { userId }))) yield giveWay();
 
   const listings = await db
     .selectFrom('listings')
@@ -58,7 +57,7 @@ async function* steps(needs: ErasureNeeds, userId: string): AsyncGenerator {
     .where(inNameOf(userId))
     .orderBy(sql`status <> 'published'`)
     .execute();
-  for await (const batch of inBatches(listings, LISTINGS_AT_ONCE)) {
+  for await (const batch of inBatches(listings, listingsPerTurn(needs.settings))) {
     const ids = batch.map(({ id }) => id);
     yield inTransaction(needs, (work) => eraseListings(work, ids));
   }

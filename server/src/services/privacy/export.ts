@@ -5,6 +5,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
 import { inBatches } from '../../utils/batches.ts';
+import { giveWay } from '../../utils/give-way.ts';
 import { photoKey } from '../storage/file-keys.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findFile } from '../storage/file-store.ts';
@@ -15,7 +16,7 @@ interface Entry {
   input: Buffer | AsyncIterable<Buffer>;
 }
 
-const BATCH = 200;
+const BATCH = 25;
 
 async function* rowsOf<Row extends object>(db: Database, table: ExportedTable, userId: string): AsyncGenerator<Row> {
   const { key, mine } = extractOf(table);
@@ -56,6 +57,7 @@ async function* entriesOf({ db, store }: FileNeeds, userId: string): AsyncGenera
   for await (const file of rowsOf<StoredFile>(db, 'files', userId)) {
     const { key, name } = placeOf(file);
     const input = await findFile(store, key);
+    await giveWay();
     if (input) yield { name, input };
     else missing.push(name);
   }

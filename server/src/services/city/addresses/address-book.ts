@@ -1,7 +1,9 @@
 import { nameKey } from '#shared/language/words';
 import type { Point } from '#shared/search/geometry';
+import { giveWay } from '../../../utils/give-way.ts';
 import { PointIndex, type Near } from '../../../utils/point-index.ts';
 import { bisect } from '../../../utils/sorted.ts';
+import { unhurried } from '../../../utils/unhurried.ts';
 import type { Street } from '../records.ts';
 import { storedNumber, type HouseNumber } from './house-number.ts';
 import { matchName, STREET_KINDS, streetNameOf, type NameMatch, type StreetName } from './street-words.ts';
@@ -29,19 +31,34 @@ export class AddressBook {
   readonly #houses: Map<Street, House[]>;
   readonly #byPoint: PointIndex<House>;
 
-  constructor(streets: readonly Street[]) {
-    this.towns = new Set([...new Set(streets.map(({ town }) => town))].map(nameKey));
-    this.#words = [...Map.groupBy(streets, ({ name }) => name)]
-      .flatMap(([name, sameName]) => {
-        const namesakes = { ...streetNameOf(name), streets: sameName };
+  private constructor(names: Namesakes[], houses: Map<Street, House[]>, byPoint: PointIndex<House>) {
+    this.towns = new Set([...new Set([...houses.keys()].map(({ town }) => town))].map(nameKey));
+    this.#words = names
+      .flatMap((namesakes) => {
         const words = namesakes.words.filter((word) => !STREET_KINDS.has(word) || namesakes.needed.includes(word));
         return words.map((word) => ({ word, namesakes }));
       })
       .sort((one, other) => (one.word < other.word ? -1 : 1));
-    const housesOf = (street: Street): House[] =>
-      street.houses.splice(0).map(([written, lat, lon]) => ({ street, written, lat, lon, number: undefined }));
-    this.#houses = new Map(streets.map((street) => [street, housesOf(street)]));
-    this.#byPoint = new PointIndex([...this.#houses.values()].flat());
+    this.#houses = houses;
+    this.#byPoint = byPoint;
+  }
+
+  /** Built in turns, since a server does it between requests. */
+  static async of(streets: readonly Street[]): Promise<AddressBook> {
+    const byName = [...Map.groupBy(streets, ({ name }) => name)];
+    const names = await unhurried(byName, ([name, sameName]) => ({ ...streetNameOf(name), streets: sameName }));
+    const houses = new Map<Street, House[]>();
+    const all: House[] = [];
+    await unhurried(streets, (street) => {
+      const own = street.houses
+        .splice(0)
+        .map(([written, lat, lon]) => ({ street, written, lat, lon, number: undefined }));
+      houses.set(street, own);
+      for (const house of own) all.push(house);
+    });
+    const byPoint = new PointIndex(all);
+    await giveWay();
+    return new AddressBook(names, houses, byPoint);
   }
 
   /** Candidates come from the typed word that starts the fewest names. */
