@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Download } from '../../shared/download.ts';
-import { sha256 } from '../../utils/hash.ts';
+import { sha256InTurns } from '../../utils/hash.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
 
@@ -39,7 +39,7 @@ export async function saveDocument(
     throw new Refusal('document_type_not_allowed', { text });
   }
   const document = { ownerId: owner.id, kind: 'document', name: safeName(name, kind.ext), type: kind.mime } as const;
-  return saveFile(needs, { ...document, bytes: bytes.length, sha256: sha256(bytes) }, [bytes]);
+  return saveFile(needs, { ...document, bytes: bytes.length, sha256: await sha256InTurns(bytes) }, [bytes]);
 }
 
 /** The caller checks who may read it. */

@@ -2,7 +2,7 @@ import type { PhotoSize } from '#shared/files/files-api';
 import { found } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Download } from '../../shared/download.ts';
-import { sha256 } from '../../utils/hash.ts';
+import { sha256InTurns } from '../../utils/hash.ts';
 import { IS_PUBLIC_PHOTO, photosSeenBy } from '../access/listing-access.ts';
 import { photoKey } from '../storage/file-keys.ts';
 import { photoSizes } from './photo-sizes.ts';
@@ -12,7 +12,7 @@ import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
 export async function savePhoto(needs: FileNeeds, owner: Pick<Actor, 'id'>, bytes: Buffer): Promise<StoredFile> {
   const { sizes, lookHash } = await photoSizes(bytes);
   const photo = { ownerId: owner.id, kind: 'photo', name: 'photo.webp', type: 'image/webp' } as const;
-  return saveFile(needs, { ...photo, bytes: bytes.length, sha256: sha256(bytes), lookHash }, sizes);
+  return saveFile(needs, { ...photo, bytes: bytes.length, sha256: await sha256InTurns(bytes), lookHash }, sizes);
 }
 
 export async function readPhoto(

@@ -4,6 +4,7 @@ import { extname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { SECOND } from '#shared/time/durations';
+import { lendLanesTo } from '../../../utils/lanes.ts';
 import { stopRequested } from '../shutdown.ts';
 import { openMetricsPort } from './listen.ts';
 import type { Serving } from './open-for-serving.ts';
@@ -37,6 +38,7 @@ class Crew implements AsyncDisposable {
     if (this.#isStopping) return Promise.reject(new Error('the server is stopping'));
     cluster.setupPrimary({ exec: PROGRAM, args: [JSON.stringify(assignment)] });
     const worker = cluster.fork(environment);
+    lendLanesTo(worker);
     this.#workers.add(worker.once('exit', () => this.#workers.delete(worker)));
     return new Promise((resolve, reject) => {
       worker.on('error', reject).once('exit', () => reject(new Error('a worker ended as it started')));

@@ -7,7 +7,7 @@ import type { Upload } from '../../../services/files/documents.ts';
 import { once, type Attempt } from '../../../services/limits/idempotency.ts';
 import type { Services } from '../../../services/services.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
-import { sha256 } from '../../../utils/hash.ts';
+import { sha256, sha256InTurns } from '../../../utils/hash.ts';
 import type { Handlers } from './call.ts';
 import { admit, tokenOf, visitorOf } from './caller.ts';
 import { sendReply } from './replies.ts';
@@ -45,10 +45,10 @@ function schemaOf({ params, query, body, response }: Endpoint): FastifySchema {
   };
 }
 
-function attemptOf(request: FastifyRequest, file: Upload | undefined): Attempt | undefined {
+async function attemptOf(request: FastifyRequest, file: Upload | undefined): Promise<Attempt | undefined> {
   const key = request.headers[IDEMPOTENCY_HEADER];
   if (!key || !request.actor) return undefined;
-  const requestHash = sha256(JSON.stringify([request.url, request.body, file && sha256(file.bytes)]));
+  const requestHash = sha256(JSON.stringify([request.url, request.body, file && (await sha256InTurns(file.bytes))]));
   return { userId: request.actor.id, key: sha256(key.toString()), requestHash };
 }
 
@@ -71,7 +71,7 @@ export function serve<Table extends Endpoints>(app: FastifyInstance, table: Tabl
       async handler(request, reply) {
         const { actor, params, query, body } = request;
         const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
-        const attempt = endpoint.creates && attemptOf(request, file);
+        const attempt = endpoint.creates && (await attemptOf(request, file));
         const transact = <Result>(use: (work: Work) => Promise<Result>): Promise<Result> =>
           inTransaction(services, (work) => (attempt ? once(work, attempt, use) : use(work)));
         const call = {

@@ -4,6 +4,8 @@ import { Refusal } from '#shared/http/refusal';
 import type { Upload } from '../../../services/files/documents.ts';
 import { outageOf } from '../../../shared/outage.ts';
 import { MEGABYTE } from '../../../utils/disk.ts';
+import { giveWay } from '../../../utils/give-way.ts';
+import { unhurried } from '../../../utils/unhurried.ts';
 
 function tooLarge(maxBytes: number): Refusal {
   const megabytes = Math.round(maxBytes / MEGABYTE);
@@ -33,6 +35,24 @@ export async function receiveUpload<Result>(
   return result;
 }
 
+const BYTES_A_TURN = MEGABYTE / 2;
+
+/** In turns, since on a fast line a few large files would keep the event loop to themselves. */
+async function bytesOf(file: AsyncIterable<Buffer>): Promise<Buffer> {
+  const chunks: { chunk: Buffer; start: number }[] = [];
+  let [length, turnStart] = [0, 0];
+  for await (const chunk of file) {
+    chunks.push({ chunk, start: length });
+    length += chunk.length;
+    if (length - turnStart < BYTES_A_TURN) continue;
+    await giveWay();
+    turnStart = length;
+  }
+  const bytes = Buffer.alloc(length);
+  await unhurried(chunks, ({ chunk, start }) => chunk.copy(bytes, start));
+  return bytes;
+}
+
 export function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
-  return receiveUpload(request, maxBytes, async (part) => ({ name: part.filename, bytes: await part.toBuffer() }));
+  return receiveUpload(request, maxBytes, async (part) => ({ name: part.filename, bytes: await bytesOf(part.file) }));
 }
