@@ -31,8 +31,7 @@ export function deskRoutes(app: FastifyInstance, services: Services): void {
     reopenReport: ({ actor, params, transact }) => transact((work) => reopenReport(work, actor, params.id)),
     accounts: ({ query }) => listAccounts(services, query),
     account: ({ params }) => readAccount(services.db, services.settings, params.id),
-    suspend: ({ actor, params, body, transact }) =>
-      transact((work) => suspendAccount(work, actor, params.id, body.reason)),
+    suspend: ({ actor, params, body }) => suspendAccount(services, actor, params.id, body.reason),
     restore: ({ actor, params, transact }) => transact((work) => restoreAccount(work, actor, params.id)),
     endSignIns: ({ actor, params, transact }) => transact((work) => endAccountSignIns(work, actor, params.id)),
   });

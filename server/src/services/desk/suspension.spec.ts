@@ -5,6 +5,8 @@ import { deskApi } from '#shared/desk/desk-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
+import { inTransaction } from '../../shared/work.ts';
+import { takeOffMarket } from './suspension.ts';
 
 const market = sharedMarketplace();
 const body = { reason: 'Offers premises of other people' };
@@ -39,18 +41,33 @@ it('takes a suspended account off the market, refuses its writes and tells it wh
   expect(await person.call(listingsApi.relist, { params: published })).toMatchObject({ status: 'draft' });
 });
 
-it('archives the rest of an agency’s listings in the background', async () => {
+async function agencyWithListings() {
   const agency = await market.newPerson();
-  for (let count = 0; count < 27; count++) await agency.submitListing();
+  for (let count = 0; count < 14; count++) await agency.submitListing();
+  const own = market.services.db.selectFrom('listings').where('ownerId', '=', agency.id);
+  return { agency, statuses: () => own.select('status').distinct().execute() };
+}
+
+it('archives all of an agency’s listings before it answers, each with its history', async () => {
+  const { agency, statuses } = await agencyWithListings();
+  const published = await market.publish({}, agency);
   await market.curator.call(deskApi.suspend, { params: agency, body });
-  await market.runJobs();
-  const rows = await market.services.db
-    .selectFrom('listings')
-    .select('status')
-    .distinct()
-    .where('ownerId', '=', agency.id)
+  expect(await statuses()).toEqual([{ status: 'archived' }]);
+  const closings = await market.services.db
+    .selectFrom('statusEvents')
+    .innerJoin('listings', 'listings.id', 'entityId')
+    .select(['entityId', 'from', 'note'])
+    .where((row) => row.and({ ownerId: agency.id, to: 'archived' }))
     .execute();
-  expect(rows).toEqual([{ status: 'archived' }]);
+  expect(closings).toHaveLength(15);
+  expect(closings).toContainEqual({ entityId: published.id, from: 'published', note: body.reason });
+});
+
+it('leaves to a job the listings that the request did not reach', async () => {
+  const { agency, statuses } = await agencyWithListings();
+  await inTransaction(market.services, (work) => takeOffMarket(work, agency.id, body.reason));
+  await market.runJobs();
+  expect(await statuses()).toEqual([{ status: 'archived' }]);
 });
 
 it('suspends nobody without a reason, and no curator', async () => {

@@ -8,10 +8,10 @@ import type { Work } from '../../shared/work.ts';
 
 type NewEvent = Omit<StatusEvent, 'id' | 'at' | 'note' | 'fieldRemarks'> & { note?: string | null };
 
-export async function recordStatusEvent({ tx, now }: Work, event: NewEvent): Promise<void> {
+export async function recordStatusEvent({ tx, now }: Work, ...events: NewEvent[]): Promise<void> {
   await tx
     .insertInto('statusEvents')
-    .values({ ...event, at: now })
+    .values(events.map((event) => ({ ...event, at: now })))
     .execute();
 }
 

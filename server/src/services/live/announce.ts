@@ -38,6 +38,12 @@ export async function announce(tx: Database, audience: Audience, event: LiveEven
   } while (start < userIds.length);
 }
 
+/** As `announce` for each, in one statement. An audience here names only a few people. */
+export async function announceEach(tx: Database, announcements: (Audience & { event: LiveEvent })[]): Promise<void> {
+  const payloads = announcements.map((each) => JSON.stringify(each));
+  await sql`select count(pg_notify(${LIVE_CHANNEL}, payload)) from unnest(${payloads}::text[]) payload`.execute(tx);
+}
+
 /** Has a user's streams check their token again, after a sign-in, role, membership or account has changed. */
 export function recheckStreams(tx: Database, userId: string): Promise<void> {
   return send(tx, { recheckUserId: userId });

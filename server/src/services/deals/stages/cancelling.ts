@@ -3,11 +3,10 @@ import type { CancelCause } from '#shared/deals/deal';
 import { causeNames } from '#shared/deals/deal-texts';
 import { UNSIGNED_STAGES } from '#shared/deals/deal-workflow';
 import type { Actor } from '../../../shared/actor.ts';
-import type { ListingRow } from '../../../shared/database/tables/listings.ts';
 import type { Work } from '../../../shared/work.ts';
 import { dealsInNameOf } from '../../access/deal-access.ts';
 import { callOffViewings } from '../../conversations/closing.ts';
-import { takeListingStep } from '../../listings/listing-step.ts';
+import { takeClosingStep, type Closable } from '../../listings/listing-step.ts';
 import { withdrawViewing } from '../../viewings/viewing-steps.ts';
 import { calendarOf } from '../appointments/calendar.ts';
 import { tell } from '../turns/deal-notices.ts';
@@ -70,8 +69,15 @@ export async function cancelUserDeals(work: Work, userId: string): Promise<void>
   await callOffViewings(work, dealsInNameOf(userId));
 }
 
-/** The service archives a locked listing from any other status, and cancels its unsigned deals. */
-export async function closeListing(work: Work, listing: ListingRow, note?: string): Promise<void> {
-  await takeListingStep(work, null, listing, 'close', { note });
-  await cancelListingDeals(work, listing.id, null);
+/** The service archives locked listings from any other status, and cancels their unsigned deals. */
+export async function closeListings(work: Work, listings: Closable[], note?: string): Promise<void> {
+  if (listings.length === 0) return;
+  await takeClosingStep(work, listings, note);
+  const ofThese = sql<boolean>`listing_id = any(${listings.map(({ id }) => id)}::uuid[])`;
+  await cancelUnsigned(work, ofThese, 'listing_archived', null);
+  await callOffViewings(work, ofThese);
+}
+
+export function closeListing(work: Work, listing: Closable, note?: string): Promise<void> {
+  return closeListings(work, [listing], note);
 }
