@@ -2,6 +2,7 @@ import type { Browser, BrowserContext } from '@playwright/test';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import type { Language } from '#shared/language/language';
 import type { Person } from '../../server/test/person.ts';
+import { outwaitLeavingTwins } from './leaving-twins.ts';
 import { tapPatiently } from './patient-taps.ts';
 
 export interface DeviceOptions {
@@ -56,6 +57,7 @@ export async function newDevice(
   device.on('console', (message) => {
     if (message.type() === 'error' && !EXPECTED.test(message.text())) onError(message.text());
   });
+  outwaitLeavingTwins(device);
   await tapPatiently(device);
   await options.prepare?.(device);
   return device;

@@ -1,8 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Locator, Page } from '@playwright/test';
+import type { BrowserContext, Locator, Page } from '@playwright/test';
 
-/** Two taps at one place, whatever is there by the second. Each carries its own time, so a busy machine cannot stretch the gap. */
-export async function doubleTap(control: Locator, gapMs = 300): Promise<void> {
+/**
+ * Two taps at one place, whatever is there by the second. Each carries its own time, so that neither a busy machine
+ * nor waiting for what happens `between` them can stretch the gap.
+ */
+export async function doubleTap(control: Locator, gapMs = 300, between?: () => Promise<void>): Promise<void> {
   await control.click({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
   const page = control.page();
@@ -12,6 +15,7 @@ export async function doubleTap(control: Locator, gapMs = 300): Promise<void> {
     [0, start],
     [3, start + gapMs],
   ] as const) {
+    if (at > start) await between?.();
     await setTimeout(Math.max(0, at - Date.now()));
     const tap = {
       x: x + width / 2 + slip,
@@ -32,6 +36,11 @@ export async function doubleTap(control: Locator, gapMs = 300): Promise<void> {
 /** The next such request never reaches the server. */
 export function failOnce(page: Page, url: string) {
   return page.route(url, (route) => route.fulfill({ status: 503, json: {} }), { times: 1 });
+}
+
+/** For `prepare`. A stream that opens has the screen read again, at a moment that the test cannot choose. */
+export function withoutLiveUpdates(device: BrowserContext) {
+  return device.route('**/api/events', () => undefined);
 }
 
 export const toastButton = (page: Page, name: string): Locator =>

@@ -6,8 +6,9 @@ import { findClipping } from './clipping.ts';
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 360, height: 740 };
 
-/** Waits for fonts, and for whatever is sliding or fading. */
-async function settle(page: Page): Promise<void> {
+/** Waits for the app to draw what has just changed, for fonts, and for whatever is sliding or fading. */
+export async function settle(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
@@ -39,6 +40,8 @@ export async function expectFits(page: Page): Promise<void> {
     await expect.poll(() => page.evaluate(findClipping), `Clipped at 360 px and ${textSize} text`).toEqual([]);
   }
   await page.setViewportSize(viewport);
+  // A wide screen has other parts than a narrow one, and the next step must not meet those that are going.
+  await settle(page);
 }
 
 /** Writes a picture of the screen, only when `SCREENSHOTS_DIR` names a folder. */

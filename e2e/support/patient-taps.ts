@@ -1,17 +1,18 @@
-import type { BrowserContext, Locator, Page } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
+import { wrapLocatorMethods, type Method } from './locator-methods.ts';
 
 /**
  * The app ignores a tap on a control that has just moved, and one that follows another at the same spot (`StrayTaps`).
  * Playwright taps faster than anybody could, so whether it meets that guard depends on the machine's load. Here its
  * taps become a patient person's: they wait while the control is held, and one that the guard swallowed is made once
- * more when the guard's time is up. Tests of the guard tap with `doubleTap` or the mouse, which never tap again.
+ * more when the guard's time is up. Enter waits too, since it clicks the focused button or submits by one.
+ * Tests of the guard tap with `doubleTap`, which never taps again.
  */
-const TAPS = ['click', 'dblclick', 'tap', 'check', 'uncheck'] as const;
+const TAPS = ['click', 'dblclick', 'tap', 'check', 'uncheck'];
 const NOT_HELD = ':not([data-held], [data-held] *)';
 const SETTLING_MS = 700;
 
 type Witness = Window & { wasTapSwallowed?: boolean };
-type Tap = (this: Locator, options?: object) => Promise<void>;
 
 /** The guard listens on the document, so a tap that it swallows passes the window and never reaches the root element. */
 function witnessTaps() {
@@ -45,7 +46,7 @@ function takeVerdict() {
 /** A page that has left or closed took the tap. */
 const wasSwallowed = (page: Page) => page.evaluate(takeVerdict).catch(() => false);
 
-function patient(tap: Tap): Tap {
+function patient(tap: Method): Method {
   return async function (options) {
     const page = this.page();
     const tapOnce = () => tap.call(this.and(page.locator(NOT_HELD)), options);
@@ -54,21 +55,32 @@ function patient(tap: Tap): Tap {
     await Promise.allSettled([first]);
     if (!(await wasSwallowed(page))) return first;
     await page.waitForTimeout(SETTLING_MS);
-    await tapOnce();
+    return tapOnce();
   };
 }
 
-let isPatient = false;
+export function untilNothingHeld(page: Page): Promise<void> {
+  return page.locator('[data-held]').first().waitFor({ state: 'detached' });
+}
 
-/** Playwright has no hook around an action, and exports no class of locators. */
-function wrapTaps(page: Page): void {
-  if (isPatient) return;
-  isPatient = true;
-  const locators: Record<(typeof TAPS)[number], Tap> = Object.getPrototypeOf(page.locator(':root'));
-  for (const name of TAPS) locators[name] = patient(locators[name]);
+function patientKey(press: Method): Method {
+  return async function (key, options) {
+    if (key === 'Enter') await untilNothingHeld(this.page());
+    return press.call(this, key, options);
+  };
+}
+
+function wrapInput(page: Page): void {
+  wrapLocatorMethods(page, TAPS, patient);
+  wrapLocatorMethods(page, ['press'], patientKey);
+  const press = page.keyboard.press.bind(page.keyboard);
+  page.keyboard.press = async (key, options) => {
+    if (key === 'Enter') await untilNothingHeld(page);
+    return press(key, options);
+  };
 }
 
 export async function tapPatiently(device: BrowserContext): Promise<void> {
-  device.once('page', wrapTaps);
+  device.on('page', wrapInput);
   await device.addInitScript(witnessTaps);
 }

@@ -59,6 +59,8 @@ export const test = base.extend<TestFixtures>({
       if (!options.serviceWorker) await keepAppOnDevice(device);
       const page = await device.newPage();
       await page.goto(path);
+      // The server's copy of the screen repeats its texts, and takes the wheel and the fingers.
+      await page.locator('#kv-first-paint').waitFor({ state: 'detached', timeout: 30_000 });
       return page;
     });
     for (const device of devices) await device.close();
