@@ -1,5 +1,5 @@
 import { button, field, shown } from '../listings/form-steps.ts';
-import { untilInstalled, untilStored } from '../phone/offline-steps.ts';
+import { untilHeld, untilInstalled, untilStored } from '../phone/offline-steps.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 test('Acceptance check 12: started in airplane mode, Search shows its cache and Submit is disabled', async ({
@@ -8,6 +8,7 @@ test('Acceptance check 12: started in airplane mode, Search shows its cache and 
 }) => {
   const { id, title } = await market.publish({ title: 'Офис, который виден без сети' });
   const online = await open(`/listings/${id}`, { as: await market.newPerson(), serviceWorker: true });
+  await untilHeld(online, new RegExp(`"listing ${id}"`));
   await button(online, 'Back').click();
   await expect(online.getByRole('article').filter({ hasText: title })).toBeVisible();
   await untilStored(online, 'public-photos');

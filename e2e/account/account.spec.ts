@@ -16,6 +16,8 @@ test('My account shows submissions and deals as they change, and pulls to refres
   await expect(submissions).toContainText('Returned');
 
   await person.draftListing({ title: 'Новый черновик' });
+  // It is loaded when the browser is idle.
+  await page.locator('kv-pull-to-refresh').waitFor({ state: 'attached' });
   const finger = await page.context().newCDPSession(page);
   for (const [type, y] of [
     ['touchStart', 150],

@@ -42,7 +42,7 @@ test('after many codes, a long one is typed whole before it is sent', async ({ n
   await code.pressSequentially(typed.slice(0, -1).replaceAll(' ', ''), { delay: 20 });
   await expect(code).toHaveValue(typed.slice(0, -1));
   await page.setViewportSize({ width: 360, height: 740 });
-  expect(await code.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+  await expect.poll(() => code.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
   await code.press(typed.slice(-1));
   await expect(page.getByRole('heading', { name: 'Saved scenarios' })).toBeVisible();
   expect(tries).toHaveLength(1);

@@ -22,6 +22,7 @@ test('filters, submits in bulk, copies and exports', async ({ market, open }) =>
 
   await page.getByRole('searchbox').fill('склад');
   await page.getByRole('checkbox', { name: 'Выбрать все: 2' }).click();
+  await expect(page.getByRole('button', { name: 'На проверку · 2' })).toBeEnabled();
   await screenshot(page, 'cabinet-selected');
   await page.getByRole('button', { name: 'Пропустить список' }).press('Enter');
   await page.keyboard.press('Tab');

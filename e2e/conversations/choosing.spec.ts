@@ -5,6 +5,7 @@ import { ask, book, openAllWeek, readConversation, reply } from '../../server/te
 import { moscowTime } from '../../server/test/actors/deals.ts';
 import { bringIn, fileInto, readShortlist, startShortlist } from '../../server/test/actors/shortlists.ts';
 import { expectStage, press, pressInSheet, sheet, write } from '../deals/room-steps.ts';
+import { untilHeld } from '../phone/offline-steps.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
 
@@ -219,6 +220,7 @@ test('a checklist outlives a restart, a lost reply and its listing, and arrives 
   await expect(page.getByText('Notes that are not in a shortlist yet')).toBeVisible();
   await owner.archiveListing(listing.id);
 
+  await untilHeld(page, /sendingKey/);
   await page.goto('about:blank');
   await page.unroute('**/api/**');
   await page.route('**/notes', (route) => route.fetch().then(() => route.abort()), { times: 1 });

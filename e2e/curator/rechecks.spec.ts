@@ -5,6 +5,7 @@ import { DAY, shifted } from '#shared/time/durations';
 import { trustApi } from '#shared/trust/trust-api';
 import { samplePhoto } from '../../server/test/person.ts';
 import { button, field, shown } from '../listings/form-steps.ts';
+import { withoutLiveUpdates } from '../support/hurry.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 test('a curator ticks new evidence on a published listing, and renews an old check', async ({ market, open }) => {
@@ -88,7 +89,10 @@ test('the desk gets over a failed load, and keeps ticks and a remark in the owne
   const { id } = await market.owner.submitListing({ title: 'Call 8 916 123-45-67' });
   const page = await open(`/curator/submissions/${id}`, {
     as: market.curator,
-    prepare: (device) => device.route('**/review', (route) => route.fulfill({ status: 503 })),
+    prepare: async (device) => {
+      await withoutLiveUpdates(device);
+      await device.route('**/review', (route) => route.fulfill({ status: 503 }));
+    },
   });
   await expect(button(page, 'Retry')).toBeVisible();
   await page.context().unroute('**/review');

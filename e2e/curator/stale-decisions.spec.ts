@@ -3,7 +3,7 @@ import { deskApi } from '#shared/desk/desk-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { trustApi } from '#shared/trust/trust-api';
 import { button, field, shown } from '../listings/form-steps.ts';
-import { typeInRussian } from '../support/hurry.ts';
+import { doubleTap, typeInRussian } from '../support/hurry.ts';
 import { readablePdf } from '../support/readable-pdf.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
@@ -148,10 +148,7 @@ test('a double click dismisses one report, with Undo, and archiving answers them
   const cards = page.getByRole('article');
   await expect(cards).toHaveCount(2);
 
-  const { x, y } = (await button(page, 'Dismiss').first().boundingBox())!;
-  await page.mouse.click(x + 10, y + 10);
-  await page.waitForTimeout(300);
-  await page.mouse.click(x + 10, y + 10);
+  await doubleTap(button(page, 'Dismiss').first());
   await expect(cards).toHaveCount(1);
   await button(page, 'Undo').click();
   await expect(cards).toHaveCount(2);

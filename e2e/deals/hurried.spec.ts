@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { dealsApi } from '#shared/deals/deals-api';
 import {
   agreeSigning,
@@ -13,6 +13,8 @@ import {
   setSigning,
   uploadDocument,
 } from '../../server/test/actors/deals.ts';
+import { untilHeld } from '../phone/offline-steps.ts';
+import { doubleTap, withoutLiveUpdates } from '../support/hurry.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import {
   chooseFile,
@@ -51,12 +53,7 @@ test('an offer is accepted only on the terms that were shown, and a counter-offe
 
   await test.step('a double tap on the request', async () => {
     const accept = page.getByRole('button', { name: 'Accept' }).first();
-    await accept.hover();
-    const { x, y, width, height } = (await accept.boundingBox())!;
-    await page.mouse.click(x + width / 2, y + height / 2);
-    await expect(page.getByText('wants to rent')).toBeHidden();
-    await page.mouse.click(x + width / 2, y + height / 2);
-    await page.keyboard.press('Escape');
+    await doubleTap(accept, 300, () => expect(page.getByText('wants to rent')).toBeHidden());
     expect(await readDeal(market.owner, params)).toMatchObject({
       terms: { price: 300_000 },
       offer: { price: 150_000 },
@@ -139,6 +136,7 @@ test('a curator accepts only files that were opened, and keeps a reason that cou
   await expect(curator.locator('ion-toast')).toBeVisible();
   await expect(sheet(curator).getByRole('textbox')).toHaveValue('Нет доверенности');
   await curator.context().setOffline(false);
+  await untilHeld(curator, /Нет доверенности/);
   await curator.reload();
   await openItem(curator, item, 'In review');
   await press(curator, 'Return');
@@ -230,9 +228,7 @@ test('Start deal at a price that has since changed starts nothing, and shows the
   open,
 }) => {
   const { id } = await market.publish({ price: 10_000_000 });
-  // A stream that opens has the page read the listing again, which could happen on either side of the change.
-  const prepare = (device: BrowserContext) => device.route('**/api/events', () => undefined);
-  const page = await open(`/listings/${id}`, { as: market.seeker, prepare });
+  const page = await open(`/listings/${id}`, { as: market.seeker, prepare: withoutLiveUpdates });
   await expect(page.getByRole('button', { name: 'Start deal' })).toBeVisible();
   await market.curator.approve(await market.owner.changeListing(id, { price: 12_000_000 }));
 

@@ -49,6 +49,14 @@ export class HurriedUser {
     }).toPass({ intervals: [0], timeout: 60_000 });
   }
 
+  /** As `insist`, until the server holds the result. A write may start a moment after its tap, so it is given time. */
+  async insistUntil(attempt: () => Promise<unknown>, isDone: () => Promise<boolean>) {
+    await expect(async () => {
+      if (this.#inFlight === 0 && !(await isDone())) await attempt();
+      await expect.poll(isDone, { timeout: 3000 }).toBe(true);
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  }
+
   async #mishandle(route: Route) {
     const [fate, delay] = [this.random.next(), this.random.between(0, 800)];
     if (fate < 0.15) return route.abort();

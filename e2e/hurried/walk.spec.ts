@@ -44,10 +44,10 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     await expect(button(curator.page, 'Approve')).toBeEnabled();
     await other.call(listingsApi.withdraw, { params: withdrawn });
     curator.means(new RegExp(`${listing.id}/approve$`));
-    await expect(async () => {
-      await curator.tap(button(curator.page, 'Approve'));
-      expect((await market.owner.listing(listing.id)).status).toBe('published');
-    }).toPass();
+    await curator.insistUntil(
+      () => curator.tap(button(curator.page, 'Approve')),
+      async () => (await market.owner.listing(listing.id)).status === 'published',
+    );
     expect((await other.listing(unread.id)).status).toBe('in_review');
   });
 
@@ -105,23 +105,27 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     await owner.tap(sheet(page).getByRole('button', { name: 'Accept' }));
     expect((await readDeal(market.owner, deal)).terms.price).toBe(30_000_000);
 
-    await expect(async () => {
-      await owner.tap(acceptOn('kv-offer-card'));
-      await expect(sheet(page)).toContainText(/12\s000\s000/);
-      await owner.tap(sheet(page).getByRole('button', { name: 'Accept' }));
-      expect((await readDeal(market.owner, deal)).terms.price).toBe(12_000_000);
-    }).toPass();
+    await owner.insistUntil(
+      async () => {
+        await owner.tap(acceptOn('kv-offer-card'));
+        await expect(sheet(page)).toContainText(/12\s000\s000/);
+        await owner.tap(sheet(page).getByRole('button', { name: 'Accept' }));
+      },
+      async () => (await readDeal(market.owner, deal)).terms.price === 12_000_000,
+    );
   });
 
   await test.step('a signing time is accepted, and stays so', async () => {
     for (const stage of ['curator_assigned', 'documents_check'] as const) await advance(market.curator, deal, stage);
     const { appointmentId } = await proposeSigning(market.seeker, deal, moscowTime(market, 3));
     owner.means(new RegExp(`${appointmentId}/accept$`));
-    await expect(async () => {
-      await owner.tap(acceptOn('kv-appointment-card'));
-      const { items } = await market.seeker.call(dealsApi.appointments, { params: deal, query: {} });
-      expect(items).toMatchObject([{ id: appointmentId, status: 'accepted' }]);
-    }).toPass();
+    const appointments = async () =>
+      (await market.seeker.call(dealsApi.appointments, { params: deal, query: {} })).items;
+    await owner.insistUntil(
+      () => owner.tap(acceptOn('kv-appointment-card')),
+      async () => (await appointments())[0]?.status === 'accepted',
+    );
+    expect(await appointments()).toMatchObject([{ id: appointmentId, status: 'accepted' }]);
   });
 
   expect(users.flatMap((user) => user.unmeant)).toEqual([]);

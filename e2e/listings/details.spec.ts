@@ -1,3 +1,4 @@
+import { untilHeld } from '../phone/offline-steps.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { answer, button, shown } from './form-steps.ts';
 
@@ -8,6 +9,7 @@ test('an opened listing is kept for offline use, until it is known to be gone', 
   await expect(page.getByRole('link', { name: 'Calculator' })).toHaveAttribute('href', `/calculator?listing=${id}`);
   await expectAccessible(page);
 
+  await untilHeld(page, new RegExp(`"listing ${id}"`));
   // As the service worker does: the app's bare page, without the listing in it.
   await page.route(`/listings/${id}`, async (route) =>
     route.fulfill({ response: await route.fetch({ url: market.url }) }),

@@ -13,6 +13,7 @@ async function saveOnDevice(page: Page) {
   await button(page, 'Save draft').click();
   await expect(shown(page, 'Saved on this device')).toBeVisible();
   await page.context().setOffline(false);
+  await expect(button(page, 'Submit')).toBeEnabled();
 }
 
 test('a new form is always new, whatever became of the last one or is open in another tab', async ({
@@ -201,6 +202,8 @@ test('a draft that is opened in a second tab moves there whole, and can be taken
   await screenshot(first, 'other-tab');
   await button(first, 'Continue here').click();
   await expect(shown(second, 'This draft is open in another tab')).toBeVisible();
+  // This tab learns by itself that the network is back.
+  await expect(button(first, 'Submit')).toBeEnabled();
   await button(first, 'Save draft').click();
   await expect.poll(() => market.owner.listing(id)).toMatchObject({ title: 'Из первой вкладки', areaM2: 75 });
 });

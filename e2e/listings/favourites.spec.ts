@@ -1,4 +1,5 @@
 import { favouritesApi } from '#shared/favourites/favourites-api';
+import { untilHeld } from '../phone/offline-steps.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 import { answer, button, shown } from './form-steps.ts';
 
@@ -21,6 +22,7 @@ test('favourites start empty, grey out what left, work offline, and lead to a co
   await expectAccessible(page);
   await screenshot(page, 'favourites');
 
+  await untilHeld(page, /Офис 0/);
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await expect(shown(page, /^\s*Offline/)).toBeVisible();

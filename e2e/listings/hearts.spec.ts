@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { favouritesApi } from '#shared/favourites/favourites-api';
 import type { Person } from '../../server/test/person.ts';
-import { untilStored } from '../phone/offline-steps.ts';
+import { untilHeld } from '../phone/offline-steps.ts';
 import { doubleTap, failOnce, toastButton } from '../support/hurry.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 import { button, shown } from './form-steps.ts';
@@ -42,14 +42,15 @@ test('listings hearted in Search open and compare offline, though never visited'
   const page = await open('/search', { as: market.seeker });
   for (const title of titles.toReversed()) await heartOf(page, title).click();
   await expect.poll(() => savedBy(market.seeker)).toEqual(titles);
-  await untilStored(page, 'favourites');
+  // The last to be hearted, in the list of favourites and not in the stored search.
+  await untilHeld(page, /^\{"key":"favourites".*Офис А/);
 
   await page.route('**/api/**', (route) => route.abort());
   await page.goto('/favourites');
   await expect(page.getByRole('article')).toHaveCount(3);
   await expect(shown(page, /^Saved /)).toBeVisible();
   await page.getByRole('link', { name: /Офис Б/ }).click();
-  await expect(page.getByRole('heading', { name: 'Офис Б' })).toBeVisible();
+  await expect(page.locator('kv-listing-page').getByRole('heading', { name: 'Офис Б' })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'favourite-offline');
 

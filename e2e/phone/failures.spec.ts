@@ -6,13 +6,15 @@ import { dealAt } from '../../server/test/actors/deals.ts';
 import { addOnePhoto, button, field, fillShortForm, shown } from '../listings/form-steps.ts';
 import { expireOnSending, signInOnScreen } from '../support/sign-in.ts';
 import { expect, screenshot, test } from '../support/test.ts';
+import { untilHeld } from './offline-steps.ts';
 
 /** The button's request reaches the server, and the app is killed before the reply. Gives the app started again. */
-async function killWhileSending(page: Page, buttonName: string, url: string) {
+async function killWhileSending(page: Page, buttonName: string, url: string, stored: RegExp) {
   const arrived = Promise.withResolvers<unknown>();
   await page.route(url, (route) => arrived.resolve(route.fetch()), { times: 1 });
   await button(page, buttonName).click();
   await arrived.promise;
+  await untilHeld(page, stored);
   const [restarted, screen] = [await page.context().newPage(), page.url()];
   await page.close();
   await restarted.goto(screen);
@@ -49,7 +51,7 @@ for (const [name, filledIn] of [
     const listings = async () => (await owner.call(cabinetApi.listings)).items;
     const page = await open('/submissions/new', { as: owner });
     await field(page, 'Title').fill('Склад');
-    const restarted = await killWhileSending(page, 'Save draft', '**/api/listings');
+    const restarted = await killWhileSending(page, 'Save draft', '**/api/listings', /Склад/);
     for (const title of filledIn) await owner.changeListing((await listings())[0]!.id, { title });
 
     await expect(field(restarted, 'Title')).toHaveValue('Склад');
@@ -67,7 +69,7 @@ test('a message that arrived as the app was killed leaves the box, and typing it
   const deal = await dealAt(market, 'requested');
   const page = await open(`/deals/${deal.id}`, { as: market.seeker });
   await page.getByRole('textbox', { name: 'Message' }).fill('Добрый день');
-  const restarted = await killWhileSending(page, 'Send', '**/messages');
+  const restarted = await killWhileSending(page, 'Send', '**/messages', /unconfirmed/);
 
   const box = restarted.getByRole('textbox', { name: 'Message' });
   const sent = restarted.getByText('Добрый день');

@@ -95,9 +95,14 @@ test('a link opens a listing, which can be shared; Back closes a sheet, returns 
 
 test('a network plugin that wrongly reports no connection is overruled by the server', async ({ open }) => {
   const phone = new FakePhone();
-  const page = await open('/account', { prepare: phone.install });
   const probe = Promise.withResolvers<void>();
-  await page.route('**/api/**', async (route) => probe.promise.then(() => route.continue()));
+  const page = await open('/account', {
+    prepare: async (device) => {
+      await phone.install(device);
+      // From the start, since a late reply to any request would overrule the plugin too.
+      await device.route('**/api/**', (route) => probe.promise.then(() => route.continue()));
+    },
+  });
   await phone.emit(page, 'Network.networkStatusChange', { connected: false, connectionType: 'none' });
   await expect(shown(page, /^Offline$/)).toBeVisible();
   probe.resolve();

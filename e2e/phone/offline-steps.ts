@@ -5,6 +5,8 @@ function storedFiles(page: Page): Promise<{ path: string; content?: string }[]> 
   return page.evaluate(async () => {
     const result = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    // Opening it before the plugin does would make it empty, and for good.
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'Disc')) return [];
     const disc = await result(indexedDB.open('Disc'));
     return result(disc.transaction('FileStorage').objectStore('FileStorage').getAll());
   });

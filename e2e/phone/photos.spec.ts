@@ -4,6 +4,7 @@ import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { filesApi } from '#shared/files/files-api';
 import { heicPhoto } from '../../server/test/heic-photo.ts';
 import { button, field, fillShortForm, shown } from '../listings/form-steps.ts';
+import { settle } from '../support/looks.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 import { centreOf, LONG_PRESS, slideFingers } from './touch.ts';
@@ -110,6 +111,8 @@ test('the gallery swipes, opens on the whole screen, and zooms by pinch and doub
   for (const { buffer } of await photoFiles(3)) photos.push(await market.owner.uploadPhoto(buffer));
   const page = await open(`/listings/${(await market.publish({ photos })).id}`);
   await page.waitForLoadState('networkidle');
+  // The wheel goes to what was last drawn.
+  await settle(page);
   await button(page, 'Photo 1 of 3').hover();
   await page.mouse.wheel(390, 0);
   await expect(shown(page, '2 / 3')).toBeVisible();

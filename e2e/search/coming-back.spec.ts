@@ -1,6 +1,6 @@
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
 import { button, shown } from '../listings/form-steps.ts';
-import { untilHeld, untilStored } from '../phone/offline-steps.ts';
+import { untilHeld } from '../phone/offline-steps.ts';
 import { resumeApp } from '../support/hurry.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
@@ -13,7 +13,7 @@ test('results look old while a search is slow, and a stored copy says so after a
   await market.publish();
   const page = await open('/search?city=Казань');
   await expect(cardsOn(page)).toHaveCount(1);
-  await untilStored(page, 'public');
+  await untilHeld(page, /В Казани/);
 
   const reply = Promise.withResolvers<void>();
   await page.route('**/api/listings?*', (route) => reply.promise.then(() => route.fallback()), { times: 1 });
@@ -106,6 +106,6 @@ test("a phone's map counts its listings, keeps the two capitals apart, and shows
   await page.goto('/search?view=map&city=Санкт-Петербург');
   await clusters.click();
   const note = page.locator('kv-map-cards .text .chip').filter({ hasText: '%' });
-  expect(await note.evaluate((chip) => chip.scrollWidth - chip.clientWidth)).toBe(0);
+  await expect.poll(() => note.evaluate((chip) => chip.scrollWidth - chip.clientWidth)).toBe(0);
   await screenshot(page, 'map-cards');
 });

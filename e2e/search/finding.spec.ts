@@ -1,3 +1,4 @@
+import { untilHeld } from '../phone/offline-steps.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { cardsOn, openFilters, setRange, sortBy } from './search-screen.ts';
 
@@ -120,6 +121,8 @@ test('the last results show before any reply comes, and stay offline', async ({ 
   const page = await open('/search?city=Псков');
   await expect(cardsOn(page)).toHaveText([/Офис в Пскове/]);
   await expectAccessible(page);
+  await untilHeld(page, /Офис в Пскове/);
+  await untilHeld(page, /"last search"/);
   const reply = Promise.withResolvers<void>();
   await page.route('**/api/listings?*', (route) => reply.promise.then(() => route.abort()));
   await page.reload();
