@@ -1,4 +1,5 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { on } from 'node:events';
+import { parentPort } from 'node:worker_threads';
 import { Refusal } from '#shared/http/refusal';
 import type { ImportOptions } from '#shared/imports/import';
 import type { Text } from '#shared/language/language';
@@ -18,16 +19,19 @@ export type ReadingMessage = { rows: FileRow[] } | { shape: FileShape } | { refu
 const ROWS_PER_MESSAGE = 200;
 
 const send = (message: ReadingMessage): void => parentPort?.postMessage(message);
-const { bytes, options } = workerData as ReadingTask;
-const rows: FileRow[] = [];
 
-try {
-  const shape = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options, (row) => {
-    if (rows.push(row) === ROWS_PER_MESSAGE) send({ rows: rows.splice(0) });
-  });
-  send({ rows });
-  send({ shape });
-} catch (error) {
-  if (!(error instanceof Refusal)) throw error;
-  send({ refusal: error.code, text: textOf(error) });
+async function read({ bytes, options }: ReadingTask): Promise<void> {
+  const rows: FileRow[] = [];
+  try {
+    const shape = await readFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options, (row) => {
+      if (rows.push(row) === ROWS_PER_MESSAGE) send({ rows: rows.splice(0) });
+    });
+    send({ rows });
+    send({ shape });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    send({ refusal: error.code, text: textOf(error) });
+  }
 }
+
+if (parentPort) for await (const [task] of on(parentPort, 'message')) await read(task as ReadingTask);
