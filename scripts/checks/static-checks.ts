@@ -3,9 +3,8 @@ import { succeeds } from '../setup/run.ts';
 
 /** Slowest first. The app's types and templates are checked by its build. */
 const CHECKS = {
+  'types and lint (all but the app)': ['node', 'scripts/check-code.ts'],
   'lint (app)': ['eslint', '--max-warnings=0', 'app'],
-  'lint (the rest)': ['eslint', '--max-warnings=0', '--ignore-pattern', 'app', '.'],
-  types: ['tsc'],
   formatting: ['prettier', '--check', '--cache', '--cache-location', '.cache/prettier', '--log-level', 'warn', '.'],
   'import rules': ['depcruise', 'app/src', 'server/src', 'shared/src'],
   'folder layers': ['node', 'scripts/check-layers.ts'],
