@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { resolve } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const SLOW = '**/*.slow.spec.ts';
@@ -13,7 +14,10 @@ export default defineConfig(({ mode }) => ({
     isolate: false,
     // Vitest would leave a core idle, and on a small machine that is half of them.
     maxWorkers: Math.min(availableParallelism(), 4),
-    testTimeout: mode === 'slow' ? 1_800_000 : 120_000,
-    hookTimeout: 120_000,
+    // Threads and commands that tests start run from source, and would each compile it again.
+    env: { NODE_COMPILE_CACHE: resolve('.cache/node') },
+    // These only end a test that hangs: a busy machine can be several times slower.
+    testTimeout: mode === 'slow' ? 1_800_000 : 300_000,
+    hookTimeout: 300_000,
   },
 }));

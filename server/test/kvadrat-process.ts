@@ -19,8 +19,9 @@ const FROM_SOURCE = [process.execPath, join(import.meta.dirname, '../src/main.ts
 /** Starts `kvadrat ARGS` with none of the developer's own settings. */
 export function spawnKvadrat(args: string[], environment: Environment, { command = FROM_SOURCE, cwd }: Launch = {}) {
   const [program = '', ...before] = command;
-  const { PATH, HOME, TMPDIR } = process.env;
-  const env = { PATH, HOME, TMPDIR, PORT: '0', WORKERS: '1', RATE_LIMIT_FACTOR: '100000', ...environment };
+  const { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE } = process.env;
+  const inherited = { PATH, HOME, TMPDIR, NODE_COMPILE_CACHE };
+  const env = { ...inherited, PORT: '0', WORKERS: '1', RATE_LIMIT_FACTOR: '100000', ...environment };
   const child = spawn(program, [...before, ...args], { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { moscowTime } from './actors/deals.ts';
 import { openMarketplace, type Marketplace } from './open-marketplace.ts';
 
 /** A server of this test's own. It costs most of a second: use it when a test needs an empty search, settings or the clock. */
@@ -14,4 +15,9 @@ export function sharedMarketplace(environment: Record<string, string> = {}) {
   beforeAll(async () => void Object.assign(market, await openMarketplace(environment)));
   afterAll(() => market.close());
   return market;
+}
+
+/** For a test that counts by day, so that midnight cannot pass while it runs. The clock keeps going. */
+export function travelToNoon(market: Marketplace) {
+  return market.travel(Date.parse(moscowTime(market, 1, '12:00')) - market.clock.now().getTime());
 }

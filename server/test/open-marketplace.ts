@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { buildHttpServer } from '../src/routes/http/serving/http-server.ts';
 import { grantCurator } from '../src/services/accounts/curators.ts';
 import { findOrCreateUser } from '../src/services/accounts/profile.ts';
 import { startSignIn } from '../src/services/accounts/sign-ins.ts';
+import { upgradeSearch } from '../src/services/search/search.ts';
 import { openServices } from '../src/services/services.ts';
 import { readSettings } from '../src/shared/settings.ts';
 import { inTransaction } from '../src/shared/work.ts';
@@ -15,6 +17,7 @@ import { Person } from './person.ts';
 import { NO_PUSH_SERVICE } from './push/browser.ts';
 import { TestClock } from './test-clock.ts';
 import { memoryDatabase, postgresDatabase } from './test-database.ts';
+import { testLog } from './test-log.ts';
 
 export type Marketplace = Awaited<ReturnType<typeof openMarketplace>>;
 
@@ -32,15 +35,16 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     DATABASE_URL: postgres?.url,
     S3_URL: TEST_S3_URL,
     RATE_LIMIT_FACTOR: '1000',
-    LOG_LEVEL: 'error',
     WEB_PUSH_ORIGINS: NO_PUSH_SERVICE,
     ...environment,
   });
   settings.isDemo = isDemo;
   const clock = new TestClock();
   const terminal: string[] = [];
-  const connection = settings.DATABASE_URL ? undefined : await memoryDatabase();
-  const services = await openServices(settings, { clock, connection, print: (line) => terminal.push(line) });
+  const { log, expectErrors } = testLog(settings.LOG_LEVEL);
+  // Finding out that there is nothing to migrate takes a noticeable part of a start.
+  const inMemory = !settings.DATABASE_URL && { connection: await memoryDatabase(), prepare: upgradeSearch };
+  const services = await openServices(settings, { clock, log, print: (line) => terminal.push(line), ...inMemory });
   const app = await buildHttpServer(services);
   const people: Person[] = [];
 
@@ -66,6 +70,11 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     return person;
   }
 
+  async function queuesWithWork() {
+    const names = sql<{ name: string }>`select distinct name from pgboss.job where state < 'active'`;
+    return new Set((await names.execute(services.db)).rows.map(({ name }) => name));
+  }
+
   const owner = await newPerson('Собственник', 'owner@example.com');
   const seeker = await newPerson('Покупатель', 'seeker@example.com');
   const curator = await newCurator('Куратор', 'curator@example.com');
@@ -75,6 +84,7 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     services,
     clock,
     terminal,
+    expectErrors,
     guest: new Person(app),
     owner,
     seeker,
@@ -96,9 +106,11 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     /** Does all queued work now, delayed work included, and what that queues. */
     async runJobs() {
       const { boss } = services.jobs;
+      let waiting = await queuesWithWork();
       for (let ran = true; ran;) {
         ran = false;
         for (const worker of services.workers.filter(({ cron }) => !cron)) {
+          if (!waiting.has(worker.job.name)) continue;
           for (const { id, data } of await boss.fetch<object>(worker.job.name, {
             batchSize: 100,
             ignoreStartAfter: true,
@@ -107,6 +119,7 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
             await boss.complete(worker.job.name, id);
             ran = true;
           }
+          waiting = await queuesWithWork();
         }
       }
     },
@@ -124,6 +137,8 @@ export async function openMarketplace(environment: Record<string, string> = {}, 
     },
 
     async close() {
+      // A request that the browser gave up on may still be running.
+      expectErrors('PGlite is clos');
       await app.close();
       await services.close();
       await postgres?.drop();

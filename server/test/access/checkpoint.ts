@@ -9,26 +9,42 @@ export async function checkpoint(db: Database, schema = 'saved') {
       and table_name not in ('search_clock', 'search_history', 'search_changes', 'search_shards', 'search_shard_slices')
     group by table_name`.execute(db);
   const forEach = (statement: (table: (typeof tables)[number]) => string) => tables.map(statement).join('\n');
-  // Foreign keys are off while the rows go back, but search must still hear of it.
+  // Foreign keys are off while the rows go back, but search and other checkpoints must still hear of it.
   await sql
     .raw(
       `do $$ begin
         create schema ${schema};
-        ${forEach(({ name }) => `create table ${schema}.${name} as table ${name};`)}
+        create table ${schema}.written_tables (name text);
+        create function ${schema}.note_write() returns trigger language plpgsql as $note$ begin
+          insert into ${schema}.written_tables values (tg_table_name);
+          return null;
+        end $note$;
+        ${forEach(
+          ({ name }) => `
+          create table ${schema}.${name} as table ${name};
+          create trigger ${schema} after insert or update or delete or truncate on ${name}
+            execute function ${schema}.note_write();
+          alter table ${name} enable always trigger ${schema};`,
+        )}
         alter table listings enable always trigger search_insert, enable always trigger search_delete;
       end $$`,
     )
     .execute(db);
   await sql
     .raw(
-      `create procedure ${schema}.put_back() language plpgsql as $$ begin
+      `create procedure ${schema}.put_back() language plpgsql as $$
+      declare written text[] := array(select name from ${schema}.written_tables);
+      begin
         set local session_replication_role = replica;
         ${forEach(
           ({ name, columns }) => `
-          delete from ${name} live where live::text not in (select old::text from ${schema}.${name} old);
-          insert into ${name} (${columns}) select ${columns} from ${schema}.${name} old
-            where old::text not in (select live::text from ${name} live);`,
+          if '${name}' = any(written) then
+            delete from ${name} live where live::text not in (select old::text from ${schema}.${name} old);
+            insert into ${name} (${columns}) select ${columns} from ${schema}.${name} old
+              where old::text not in (select live::text from ${name} live);
+          end if;`,
         )}
+        delete from ${schema}.written_tables;
       end $$`,
     )
     .execute(db);
