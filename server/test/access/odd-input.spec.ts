@@ -80,7 +80,7 @@ it('answers the odd input of a colleague, a former one and another company witho
     }
   }
   await putBack();
-}, 120_000);
+});
 
 it.each(SEEDED)('$name answers odd input without a 5xx', async (trial) => {
   expect(await faultsOf(world.people[ROLES[trial.statuses.indexOf('ok')] ?? 'owner'], trial)).toEqual([]);

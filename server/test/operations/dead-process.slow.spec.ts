@@ -32,7 +32,7 @@ it('finishes a suspension that a killed process had begun', async () => {
 
   await using _heir = await startBuilt(settings);
   const left = await published();
-  await until('more archiving', async () => (await published()) < left, 60);
+  await until('more archiving', async () => (await published()) < left);
   await until('the last listing’s archiving', async () => (await published()) === 0);
 });
 

@@ -102,7 +102,7 @@ it('holds each kind of limit across two processes', async () => {
   expect((await verify(last, code)).body.code).toBe('wrong_code');
 
   // This limit is counted in memory, and starts again on the minute.
-  await until('room in the minute', () => new Date().getSeconds() < 45);
+  await until('room in the minute', () => new Date().getSeconds() < 30);
   const workbook = async ({ guest }: KvadratServer) => (await guest.attempt(investmentApi.workbook)).status;
   expect(await inTurns(60, () => workbook(first))).not.toContain(429);
   let admitted = 0;

@@ -92,7 +92,8 @@ it('words a code in one segment for any host, bound to it where it fits', () => 
 
 it('sends through SMS.ru, and takes each of its refusals, and its silence, for a failure', async () => {
   const gateway = await smsRu();
-  const { guest, services, terminal } = await marketplace({ ...gateway.settings, LOG_LEVEL: 'silent' });
+  const { guest, services, terminal, expectErrors } = await marketplace(gateway.settings);
+  expectErrors('We could not send the code');
   const ask = async (remoteAddress?: string) => {
     const request = { body: { phone: PHONE }, headers: { 'accept-language': 'ru' }, remoteAddress };
     return (await guest.attempt(accounts.requestCode, request)).body.code;
@@ -124,10 +125,11 @@ it('sends through SMS.ru, and takes each of its refusals, and its silence, for a
     expect(await ask()).toBe('code_not_sent');
   }
   expect(await services.db.selectFrom('signInCodes').selectAll().execute()).toEqual([]);
-}, 30_000);
+});
 
 it('caps messages for a number, an address and the day, and keeps some for known devices', async () => {
-  const market = await marketplace({ RATE_LIMIT_FACTOR: '1', SMS_DAILY_LIMIT: '150', LOG_LEVEL: 'silent' });
+  const market = await marketplace({ RATE_LIMIT_FACTOR: '1', SMS_DAILY_LIMIT: '150' });
+  market.expectErrors('SMS_DAILY_LIMIT');
   const known = await signInWith(market, PHONE);
   const sentOf = async (count: number, next: (index: number) => [phone: string, address: string, by?: Person]) => {
     const before = market.terminal.length;
@@ -151,8 +153,9 @@ it('caps messages for a number, an address and the day, and keeps some for known
 
 it('counts no message that the gateway refused, so an empty balance locks nobody out', async () => {
   const gateway = await smsRu();
-  const limits = { RATE_LIMIT_FACTOR: '1', SMS_DAILY_LIMIT: '10', LOG_LEVEL: 'silent' };
-  const { guest } = await marketplace({ ...gateway.settings, ...limits });
+  const limits = { RATE_LIMIT_FACTOR: '1', SMS_DAILY_LIMIT: '10' };
+  const { guest, expectErrors } = await marketplace({ ...gateway.settings, ...limits });
+  expectErrors('We could not send the code');
   const ask = async () => (await guest.attempt(accounts.requestCode, { body: { phone: PHONE } })).status;
   gateway.state.balance = 0;
   for (let tries = 0; tries < 12; tries++) expect(await ask()).toBe(503);

@@ -84,7 +84,7 @@ describe('a sign-in code', () => {
 });
 
 describe('when strangers have used up an account’s short codes', () => {
-  const market = sharedMarketplace({ RATE_LIMIT_FACTOR: '1', LOG_LEVEL: 'silent' });
+  const market = sharedMarketplace({ RATE_LIMIT_FACTOR: '1' });
   const mailsTo = (email: string) => market.terminal.filter((line) => line.includes(email)).length;
   const ask = (email: string, remoteAddress?: string) =>
     new Person(market.app).attempt(accountsApi.requestCode, { body: { email }, remoteAddress });
@@ -131,6 +131,7 @@ describe('when strangers have used up an account’s short codes', () => {
     await besiege(email);
     market.clock.advance(5 * MINUTE);
     vi.spyOn(market.services.mailer, 'send').mockRejectedValueOnce(new Error('down'));
+    market.expectErrors('We could not send the code');
     expect((await ask(email)).body.code).toBe('code_not_sent');
     await ask(email);
     expect(mailsTo(email)).toBe(22);

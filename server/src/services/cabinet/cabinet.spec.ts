@@ -7,7 +7,7 @@ import { listingsApi } from '#shared/listings/listings-api';
 import { DAY } from '#shared/time/durations';
 import { importFile, previewFile, rowsOf } from '../../../test/actors/imports.ts';
 import { sheet, workbook } from '../../../test/import-files.ts';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
+import { sharedMarketplace, travelToNoon } from '../../../test/marketplace.ts';
 
 const market = sharedMarketplace();
 
@@ -82,6 +82,7 @@ it('copies only my own listing, as a draft', async () => {
 });
 
 it('counts views, favourites and requests by day', async () => {
+  await travelToNoon(market);
   const owner = await market.newPerson();
   const { id: listingId } = await market.publish({}, owner);
   await market.seeker.listing(listingId);

@@ -3,7 +3,7 @@ import { api } from '#shared/api';
 import type { MyListingsQuery } from '#shared/cabinet/my-listing';
 import { DAY } from '#shared/time/durations';
 import { approvePrices, askPrice, refusePrices, waitingPrices } from '../../../test/actors/prices.ts';
-import { sharedMarketplace } from '../../../test/marketplace.ts';
+import { sharedMarketplace, travelToNoon } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 
 const market = sharedMarketplace();
@@ -64,6 +64,7 @@ it('asks for many prices at once, and shows those that wait or were refused', as
 });
 
 it('reports a listing’s last 30 days to the owner of the premises, and names no seeker', async () => {
+  await travelToNoon(market);
   const [broker, seeker] = [await market.newPerson('Анна Брокер'), await market.newPerson('Тайный Покупатель')];
   const place = { lat: 56.84, lon: 60.6 };
   const listing = await market.publish(place, broker);

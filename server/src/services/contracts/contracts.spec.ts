@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { contractsApi } from '#shared/contracts/contracts-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { NewOffer } from '#shared/deals/offer';
@@ -8,6 +8,9 @@ import { advance, cancelDeal, dealAt, dealForPart, readDeal, setSigning } from '
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 
 const market = sharedMarketplace();
+// An offer cannot start in the past.
+beforeAll(() => market.travel(Date.parse('2027-02-10T09:00:00Z') - Date.now()));
+
 const LEASE = { dealKind: 'rent', price: 300_000, areaM2: 200, vat: 'added', runningCosts: 20_000 } as const;
 const TERMS = { price: 300_000, startDate: '2027-03-01', termMonths: 24, rentFreeMonths: 2, indexationPct: 7 };
 

@@ -130,4 +130,4 @@ it('keeps its promises under random, concurrent actions by two seekers, an owner
   await fc.assert(property, { seed: 20270105, examples, numRuns: 8 + examples.length, endOnFailure: true });
 
   for (const reached of ['listing_reserved', 'cancel', 'signed', 'completed']) expect(outcomes).toContain(reached);
-}, 120_000);
+});

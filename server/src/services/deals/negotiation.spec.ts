@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { dealsApi } from '#shared/deals/deals-api';
 import type { NewOffer } from '#shared/deals/offer';
 import { filesApi } from '#shared/files/files-api';
@@ -11,6 +11,9 @@ import type { Person } from '../../../test/person.ts';
 import { sha256 } from '../../utils/hash.ts';
 
 const market = sharedMarketplace();
+// An offer cannot start in the past.
+beforeAll(() => market.travel(Date.parse('2027-02-10T09:00:00Z') - Date.now()));
+
 const LEASE = { dealKind: 'rent', price: 300_000, deposit: 600_000, minTermMonths: 11 } as const;
 
 async function offer(person: Person, { id }: { id: string }, body: NewOffer) {

@@ -193,4 +193,4 @@ it('never reserves or signs beyond the whole, and refuses no part that fits, who
   await fc.assert(property, { seed: 20270106, examples, numRuns: 11, endOnFailure: true });
 
   for (const reached of ['listing_reserved', 'side by side', 'several signed']) expect(outcomes).toContain(reached);
-}, 120_000);
+});

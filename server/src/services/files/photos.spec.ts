@@ -73,6 +73,7 @@ it('judges a file by decoding it', async () => {
 it.each(['VipsJpeg: Insufficient memory (case 4)', 'vips_tracked: out of memory -- size == 48 MB'])(
   'does not blame the photo for “%s”',
   async (message) => {
+    market.expectErrors(message);
     const photo = await samplePhoto();
     const decoder = vi.spyOn(sharp.prototype, 'toBuffer').mockRejectedValueOnce(new Error(message));
     const { body } = await upload(photo).finally(() => decoder.mockRestore());

@@ -46,7 +46,7 @@ const dadata = await openStandIn(({ body }) => {
 
 afterAll(() => [mapbox, dadata].forEach((standIn) => standIn.close()));
 
-const WITH_MAPBOX = { MAPBOX_TOKEN: 'pk.test', MAPBOX_API_URL: mapbox.url, LOG_LEVEL: 'silent' };
+const WITH_MAPBOX = { MAPBOX_TOKEN: 'pk.test', MAPBOX_API_URL: mapbox.url };
 
 describe('addresses from Mapbox', () => {
   const market = sharedMarketplace(WITH_MAPBOX);
@@ -77,7 +77,10 @@ describe('addresses from Mapbox', () => {
 
   it.each([...[401, 403, 404, 422, 429, 500].map((status) => `status ${status}`), 'garbage', 'nothing', 'silence'])(
     'finds no address after %s',
-    (query) => expectNotFound(market.owner, query),
+    (query) => {
+      market.expectErrors('The address provider failed');
+      return expectNotFound(market.owner, query);
+    },
   );
 
   it('limits what one account may spend', async () => {
@@ -120,7 +123,10 @@ describe('addresses from DaData', () => {
     'garbage',
     'nothing',
     'silence',
-  ])('finds no address after %s', (query) => expectNotFound(market.owner, query));
+  ])('finds no address after %s', (query) => {
+    market.expectErrors('The address provider failed');
+    return expectNotFound(market.owner, query);
+  });
 });
 
 describe('addresses from the bundled towns', () => {

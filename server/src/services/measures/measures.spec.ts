@@ -5,7 +5,7 @@ import { addDays } from '#shared/time/calendar-days';
 import { DAY } from '#shared/time/durations';
 import { acceptViewing, ask, proposeViewing } from '../../../test/actors/conversations.ts';
 import { dealAt, moscowTime } from '../../../test/actors/deals.ts';
-import { marketplace } from '../../../test/marketplace.ts';
+import { marketplace, travelToNoon } from '../../../test/marketplace.ts';
 import { MOST_KEPT } from './empty-searches.ts';
 
 it('counts each step in its Moscow week, also after the single views are gone, and each curator’s load', async () => {
@@ -45,6 +45,7 @@ it('counts each step in its Moscow week, also after the single views are gone, a
 
 it('keeps searches that found nothing without words or positions, for a month and within a limit', async () => {
   const market = await marketplace();
+  await travelToNoon(market);
   const { seeker, guest, curator, publish, services } = market;
   const commonest = async () => {
     await services.emptySearches.write();

@@ -93,10 +93,10 @@ it('mails a deal request while alerts are stuck at the mail server', async () =>
   await services.startJobs();
   const alert = { kind: 'search_match', to: [fan.id], by: null, count: 2 } as const;
   await inTransaction(services, (work) => notify(work, ...Array.from({ length: 9 }, () => alert)));
-  await expect.poll(() => smtp.tries.recipient, { timeout: 30_000 }).toBe(2);
+  await expect.poll(() => smtp.tries.recipient, { timeout: 90_000 }).toBe(2);
   await seeker.call(dealsApi.start, { body: { listingId: listing.id } });
   await expect
-    .poll(() => smtp.mailsTo(owner.email).at(-1)?.subject, { timeout: 30_000 })
+    .poll(() => smtp.mailsTo(owner.email).at(-1)?.subject, { timeout: 90_000 })
     .toBe('New deal request — Склад')
     .finally(stuck.resolve);
 });

@@ -85,7 +85,7 @@ it('stops one kind of alert after a one-click unsubscribe, and keeps it in the i
 
 it('mails a sign-in code at once, and says so when it cannot', async () => {
   const smtp = await mailServer();
-  const { guest, terminal } = await marketplace({ ...smtp.settings, LOG_LEVEL: 'silent' });
+  const { guest, terminal, expectErrors } = await marketplace(smtp.settings);
   const body = { email: 'anna@example.com' };
   await guest.call(accountsApi.requestCode, { body });
   const code = smtp.mailsTo(body.email)[0].subject!.slice(0, 6);
@@ -93,6 +93,7 @@ it('mails a sign-in code at once, and says so when it cannot', async () => {
   expect(terminal).toEqual([]);
 
   await smtp.stop();
+  expectErrors('We could not send the code');
   expect(await guest.attempt(accountsApi.requestCode, { body })).toMatchObject({
     status: 503,
     body: { code: 'code_not_sent' },

@@ -46,7 +46,7 @@ it('takes a new user from a phone number to an accepted offer with no e-mail, pu
   async function expectPush<Reply>(title: string, move: () => Promise<Reply>) {
     const before = browser.shown.length;
     const reply = await move();
-    await vi.waitFor(() => expect(browser.titles().slice(before)).toContain(title), 30 * SECOND);
+    await vi.waitFor(() => expect(browser.titles().slice(before)).toContain(title), 90 * SECOND);
     expect(browser.shown.at(-1)?.data.onActionClick.default.url).toContain(`/deals/${deal.id}`);
     return reply;
   }

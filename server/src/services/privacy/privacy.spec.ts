@@ -121,7 +121,7 @@ it('exports the rest when the store has lost a file, and names that one', async 
 });
 
 it('deletes an agency of 5,000 listings in short steps, and finishes after the file store has failed', async () => {
-  const market = await marketplace({ LOG_LEVEL: 'silent' });
+  const market = await marketplace();
   const { db, store } = market.services;
   const { id } = await market.publish();
   await sql`
@@ -130,6 +130,7 @@ it('deletes an agency of 5,000 listings in short steps, and finishes after the f
   const exported = unzipSync((await market.owner.attempt(api.privacy.export)).bytes)['records/listings.json'];
   expect(JSON.parse(Buffer.from(exported ?? []).toString())).toHaveLength(5000);
   const outage = vi.spyOn(store, 'delete').mockRejectedValue(new Error('down'));
+  market.expectErrors('"message":"down"');
 
   const published = async () => (await market.guest.call(api.search.list, { query: { limit: 1 } })).total;
   const deleting = market.owner.call(api.privacy.deleteMe);

@@ -153,7 +153,8 @@ it('finds a listing that moves, during a start, into a shard that was already re
 });
 
 it('searches a database that refuses to store shards', async () => {
-  const { publish, services } = await marketplace();
+  const { publish, services, expectErrors } = await marketplace();
+  expectErrors('search_shard_slices_check');
   const { id } = await publish();
   await copyListing(services.db, id);
   await sql`alter table search_shard_slices add check (false)`.execute(services.db);

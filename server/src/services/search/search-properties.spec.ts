@@ -89,7 +89,7 @@ async function checkSuggestions(search: Search, rows: Row[]) {
   }
 }
 
-it('equals a naive search through random publishing, editing and archiving', { timeout: 120_000 }, async () => {
+it('equals a naive search through random publishing, editing and archiving', async () => {
   const { services, clock, owner } = await marketplace();
   const { db } = services;
   clock.set(NOW);

@@ -18,7 +18,7 @@ it('refuses a store that is not the database’s own, even before the first phot
 });
 
 it('knows an unmarked store by its files, and starts while the store is down', async () => {
-  const { services, owner } = await marketplace({ LOG_LEVEL: 'silent' });
+  const { services, owner } = await marketplace();
   await owner.uploadPhoto();
   await expect(claimStore({ ...services, store: diskStore(scratchFolder()) })).rejects.toThrow('not the file store');
   await claimStore(services);

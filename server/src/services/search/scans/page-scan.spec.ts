@@ -38,7 +38,7 @@ function checkPages({ shards }: SearchIndex, rows: Row[], filter: SearchFilter) 
 }
 
 /** The short cuts for many matches and for few come into play only in shards of thousands. */
-it('equals a naive search in large shards, packed and changed since', { timeout: 120_000 }, async () => {
+it('equals a naive search in large shards, packed and changed since', async () => {
   const draw = <Value>(value: fc.Arbitrary<Value>, numRuns: number, seed: number) =>
     fc.sample<Value>(value, { seed, numRuns, plugins: [fc.unbiased()] });
   const index = new SearchIndex();
