@@ -14,8 +14,8 @@ export interface AgentInviting {
 const texts = {
   title: { en: 'Agents who are not in the team', ru: 'Агенты, которых нет в команде' },
   text: {
-    en: 'Their offers go to an admin. Invite them as brokers: once they join, the next update hands the offers over.',
-    ru: 'Их предложения достаются администратору. Пригласите их брокерами: когда они вступят, следующее обновление передаст им объявления.',
+    en: 'Their offers go to an admin. Invite them as brokers: once they join, the next update hands the offers over. A member is known only by the e-mail or phone that they sign in with.',
+    ru: 'Их предложения достаются администратору. Пригласите их брокерами: когда они вступят, следующее обновление передаст им объявления. Сотрудника мы узнаём только по почте или телефону для входа.',
   },
   invite: { en: 'Invite', ru: 'Пригласить' },
   invited: { en: 'Invited', ru: 'Приглашение отправлено' },

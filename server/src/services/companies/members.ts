@@ -82,14 +82,13 @@ export async function setRole(work: Work, companyId: string, userId: string, rol
   await announceTeam(work, companyId);
 }
 
-/** The active member with this address, or else the only one with this phone (E.164): several may give the office's. */
-export async function findMemberByContact(
-  db: Database,
-  companyId: string,
-  { email, phone }: { email?: string | null; phone?: string | null },
-): Promise<string | undefined> {
-  const members = await activeMembers(db, companyId).select(['userId', 'email', 'phone']).execute();
-  const byEmail = email ? members.find((member) => member.email === email.trim().toLowerCase()) : undefined;
-  const [byPhone, another] = phone ? members.filter((member) => member.phone === phone) : [];
-  return (byEmail ?? (another ? undefined : byPhone))?.userId;
+/** The active members by each address and phone (E.164) that they have proved. Anyone can type any phone into a profile. */
+export async function membersByProvedContact(db: Database, companyId: string): Promise<Map<string, string>> {
+  const proved = await db
+    .selectFrom('identities')
+    .select(['identifier', 'userId'])
+    .where('userId', 'in', activeMembers(db, companyId).select('userId'))
+    .orderBy('identifier')
+    .execute();
+  return new Map(proved.map(({ identifier, userId }) => [identifier, userId]));
 }

@@ -14,7 +14,7 @@ import {
 import { cancelDeal, dealAt, readDeal, samplePdf, startDeal } from '../../../test/actors/deals.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import { openStandIn } from '../../../test/stand-in.ts';
-import { findMemberByContact } from './members.ts';
+import { membersByProvedContact } from './members.ts';
 
 const { companies } = api;
 const codeOf = async (reply: Promise<{ body: { code?: string } }>) => (await reply).body.code;
@@ -48,9 +48,10 @@ it('lets only the invited address join, once, within a week', async () => {
   ]);
   const body = { email: broker.email, role: 'admin' } as const;
   expect(await codeOf(admin.attempt(companies.invite, { params: company, body }))).toBe('already_member');
-  const { db } = market.services;
-  expect(await findMemberByContact(db, company.id, { email: 'NEW.broker@example.com' })).toBe(broker.id);
-  expect(await findMemberByContact(db, company.id, { email: seeker.email, phone: '' })).toBeUndefined();
+  expect(Object.fromEntries(await membersByProvedContact(market.services.db, company.id))).toEqual({
+    [admin.email]: admin.id,
+    'new.broker@example.com': broker.id,
+  });
 
   await removeMember(admin, company, broker);
   expect(await codeOf(broker.attempt(companies.accept, { params }))).toBe('invitation_not_found');

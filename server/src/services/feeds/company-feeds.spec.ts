@@ -5,19 +5,25 @@ import { feedsApi } from '#shared/feeds/feeds-api';
 import { importsApi } from '#shared/imports/imports-api';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import { privacyApi } from '#shared/privacy/privacy-api';
+import { proofOf } from '../../../test/actors/accounts.ts';
 import { hire, openAgency, removeMember } from '../../../test/actors/companies.ts';
 import { connectFeed, importedListings, offers, ON_LOOPBACK, openCrm, syncFeed } from '../../../test/actors/feeds.ts';
 import { importFile, previewFile, rowsOf } from '../../../test/actors/imports.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import type { Marketplace } from '../../../test/open-marketplace.ts';
+import type { Person } from '../../../test/person.ts';
 
 const responsible = async (market: Marketplace) => (await importedListings(market)).map(({ ownerId }) => ownerId);
+
+async function provePhone(market: Marketplace, person: Person, phone: string) {
+  await person.call(accountsApi.setWayIn, { body: await proofOf(market, person, phone) });
+}
 
 it('makes each offer’s agent responsible, also one who joins later, and leaves an admin’s own choice', async () => {
   const market = await marketplace(ON_LOOPBACK);
   const { company, admin, broker, colleague } = await openAgency(market);
   const newcomer = await market.newPerson('Новичок');
-  await colleague.call(accountsApi.changeMe, { body: { phone: '+79160000077' } });
+  await provePhone(market, colleague, '+79160000077');
   using crm = await openCrm([
     { id: 1, agent: { email: broker.email.toUpperCase() } },
     { id: 2, agent: { phone: '8 (916) 000-00-77' } },
@@ -93,14 +99,22 @@ it('imports a file into a company, remembers that, and lets only an admin hand l
   expect((await market.owner.attempt(importsApi.change, { params, body: options })).status).toBe(404);
 });
 
-it('gives an offer to nobody by a phone that several members share', async () => {
+it('gives an offer to nobody by a phone that was only typed into a profile, and to whoever then proves it', async () => {
   const market = await marketplace(ON_LOOPBACK);
-  const { admin, broker, colleague } = await openAgency(market);
-  for (const member of [broker, colleague])
-    await member.call(accountsApi.changeMe, { body: { phone: '+74950000077' } });
-  using crm = await openCrm([{ id: 1, agent: { email: 'New@example.com', phone: '8 495 000-00-77' } }]);
-  expect(await connectFeed(market, admin, crm)).toMatchObject({ unknownAgents: [{ email: 'new@example.com' }] });
-  expect(await responsible(market)).toEqual([admin.id]);
+  const { company, admin, broker, colleague } = await openAgency(market);
+  const phone = '+79160000077';
+  await broker.call(accountsApi.changeMe, { body: { phone } });
+  const agent = { email: 'New@example.com', phone: '8 916 000-00-77' };
+  using crm = await openCrm([{ id: 1, agent }]);
+  const feed = await connectFeed(market, admin, crm);
+  expect(feed).toMatchObject({ unknownAgents: [{ email: 'new@example.com' }] });
+  using other = await openCrm([{ id: 2, agent }]);
+  await importFile(market, admin, Buffer.from(other.xml()), { options: { companyId: company.id, source: 'new' } });
+  expect(await responsible(market)).toEqual([admin.id, admin.id]);
+
+  await provePhone(market, colleague, phone);
+  await syncFeed(market, admin, feed);
+  expect(await responsible(market)).toEqual([colleague.id, admin.id]);
 });
 
 it('takes an upload’s preview and a feed’s notices from whoever is removed', async () => {

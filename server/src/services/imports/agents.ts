@@ -4,8 +4,9 @@ import type { UnknownAgent } from '#shared/imports/import';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { oneLine, shortened } from '../../utils/plain-text.ts';
+import { unhurried } from '../../utils/unhurried.ts';
 import { membershipIn } from '../access/membership.ts';
-import { findMemberByContact } from '../companies/members.ts';
+import { membersByProvedContact } from '../companies/members.ts';
 import type { Agent } from './raw-row.ts';
 import type { FileRow } from './rows/file-row.ts';
 
@@ -15,7 +16,6 @@ export interface Agents {
   unknown: UnknownAgent[];
 }
 
-const AGENTS_SOUGHT = 1000;
 const UNKNOWN_NAMED = 20;
 
 const labelOf = ({ name, email, phone }: Agent): string => [name, email, phone].filter(Boolean).join(', ');
@@ -29,15 +29,10 @@ export async function findAgents(
 ): Promise<Agents | undefined> {
   if (!companyId || membershipIn(actor, companyId)?.role !== 'admin') return undefined;
   const named = new Map(rows.flatMap(({ agent, isSkipped }) => (agent && !isSkipped ? [[labelOf(agent), agent]] : [])));
-  const members = new Map<string, string | undefined>();
-  for (const [label, { email, phone }] of [...named].slice(0, AGENTS_SOUGHT))
-    members.set(
-      label,
-      await findMemberByContact(db, companyId, {
-        email,
-        phone: phone && parsePhoneNumberFromString(phone, 'RU')?.number,
-      }),
-    );
+  const proved = await membersByProvedContact(db, companyId);
+  const memberFor = ({ email, phone }: Agent): string | undefined =>
+    proved.get(Email.safeParse(email).data ?? '') ?? proved.get(parsePhoneNumberFromString(phone, 'RU')?.number ?? '');
+  const members = new Map(await unhurried([...named], ([label, agent]) => [label, memberFor(agent)] as const));
   const unknown = [...named].filter(([label]) => !members.get(label));
   return {
     memberOf: ({ agent }) => agent && members.get(labelOf(agent)),

@@ -3,7 +3,7 @@ import type { Database } from '../../../shared/database/database.ts';
 import { VERSION } from '../../../shared/version.ts';
 import { sha256 } from '../../../utils/hash.ts';
 import { unhurried } from '../../../utils/unhurried.ts';
-import { activeMembers } from '../../companies/members.ts';
+import { membersByProvedContact } from '../../companies/members.ts';
 import type { FileRow } from '../../imports/rows/file-row.ts';
 import type { FeedRecord } from '../feed-records.ts';
 import { keptListings } from '../kept-listings.ts';
@@ -15,13 +15,12 @@ export async function hashOffers(rows: FileRow[]): Promise<string> {
 }
 
 /**
- * Equal while the same offers would be taken in the same way. A new member may be some offer's agent, a draft may have
- * been completed by hand, and a newer Kvadrat may read more.
+ * Equal while the same offers would be taken in the same way. A newly proved contact may be some offer's agent, a draft
+ * may have been completed by hand, and a newer Kvadrat may read more.
  */
 export async function hashCircumstances(db: Database, feed: FeedRecord): Promise<string> {
   const { url, companyId, sourceId } = feed;
-  const team =
-    companyId && (await activeMembers(db, companyId).select(['userId', 'email', 'phone']).orderBy('userId').execute());
+  const team = companyId && [...(await membersByProvedContact(db, companyId))];
   const listings = await keptListings(db, feed)
     .select([
       sql<number>`count(*)`.as('count'),
