@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { FEATURES } from '#shared/listings/listing-facts';
 import type { SearchFilter } from '#shared/search/search-filter';
+import { moscowDay } from '#shared/time/moscow';
 import type { ListingRow } from '../../src/shared/database/tables/listings.ts';
 
 /** Search, written the slow and obvious way, with none of the server's code. */
@@ -134,7 +135,8 @@ export function matching(rows: Row[], filter: SearchFilter, now: Date) {
       (!filter.polygon || inPolygon(row, filter.polygon)) &&
       FEATURES.every((feature) => !filter.features?.includes(feature) || row[feature]) &&
       hasPart(row, filter) &&
-      (!filter.availableFrom || (row.availableFrom ?? '') <= filter.availableFrom) &&
+      (!filter.availableFrom ||
+        [filter.availableFrom, moscowDay(now)].some((day) => (row.availableFrom ?? '') <= day)) &&
       within(row.pricePerM2, filter.pricePerM2From, filter.pricePerM2To) &&
       within(row.popularity, filter.minPopularity) &&
       within(row.powerKw, filter.minPowerKw) &&

@@ -3,6 +3,7 @@ import { formatNumber } from '#shared/language/numbers';
 import { countEn, countRu } from '#shared/language/plural';
 import { checkNames, conditionNames, factLabels } from '#shared/listings/fact-texts';
 import { dealKindNames, typeNames } from '#shared/listings/listing-texts';
+import { neededFrom } from '#shared/search/needed-from';
 import { listedPlaces, type Place } from '#shared/search/places';
 import { groupsInUse, type FilterGroup, type SearchFilter } from '#shared/search/search-filter';
 import { formatDay } from '#shared/time/moscow';
@@ -40,6 +41,7 @@ const texts = {
   fromOwner: { en: 'From the owner', ru: 'От собственника' },
   fromAgent: { en: 'From an agent', ru: 'От агента' },
   available: { en: 'Free by', ru: 'Свободно к' },
+  freeNow: { en: 'Free now', ru: 'Свободно сейчас' },
   except: { en: 'Without the original listing', ru: 'Без исходного объявления' },
   everything: { en: 'All premises', ru: 'Все помещения' },
 } as const satisfies Texts;
@@ -101,7 +103,10 @@ export function describeGroup(filter: SearchFilter, group: FilterGroup, language
     checks: () => `${t.checked}: ${filter.checks?.map((kind) => checkNames[kind][language]).join('; ')}`,
     tenanted: () => (filter.tenanted ? t.tenanted : t.vacant),
     offeredBy: () => (filter.offeredBy === 'agent' ? t.fromAgent : t.fromOwner),
-    available: () => `${t.available} ${formatDay(filter.availableFrom ?? '')}`,
+    available: () => {
+      const day = filter.availableFrom ?? '';
+      return neededFrom(day, new Date()) === day ? `${t.available} ${formatDay(day)}` : t.freeNow;
+    },
     except: () => t.except,
   };
   return descriptions[group]() ?? '';

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { sql, type NotNull } from 'kysely';
 import { nameKey } from '#shared/language/words';
 import { derivedPrices } from '#shared/listings/prices';
+import { neededFrom } from '#shared/search/needed-from';
 import type { SearchFilter } from '#shared/search/search-filter';
 import type { Database } from '../../shared/database/database.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
@@ -25,7 +26,7 @@ interface Candidate {
 
 interface Version {
   decidedAt: string;
-  matches: (filter: SearchFilter) => boolean;
+  wasFoundBy: (search: Candidate) => boolean;
 }
 
 const BATCH = 2000;
@@ -49,7 +50,11 @@ async function versionsBefore(db: Database, listing: ListingRow, approvedAt: str
     const replacedAt = earlier[newness - 1]?.decidedAt ?? approvedAt;
     const checks = Object.fromEntries(Object.entries(listing.checks).filter(([, checkedAt]) => checkedAt < replacedAt));
     const version = { ...row, ...derivedPrices(row), ...whereaboutsOf(atlas, row), checks };
-    return { decidedAt, matches: matcherOf(version, now) };
+    const matches = matcherOf(version, now);
+    // Premises that have come free since then were not found.
+    const wasFree = ({ filter: { availableFrom: day }, setAt }: Candidate): boolean =>
+      !day || (row.availableFrom ?? '') <= neededFrom(day, setAt);
+    return { decidedAt, wasFoundBy: (search) => wasFree(search) && matches(search.filter) };
   });
 }
 
@@ -141,10 +146,11 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
   for (let after: number | undefined = 0; after !== undefined;) {
     const candidates = await readCandidates(core.db, listing, approvedAt, after);
     const ids: string[] = [];
-    for (const [index, { id, filter, setAt }] of candidates.entries()) {
+    for (const [index, search] of candidates.entries()) {
+      const { id, filter, setAt } = search;
       if (index % JUDGED_AT_ONCE === 0) await setImmediate();
       const whenSet = wasAbsent(setAt) ? undefined : earlier.find(({ decidedAt }) => decidedAt < setAt);
-      if (matches(filter) && !whenSet?.matches(filter)) ids.push(id);
+      if (matches(filter) && !whenSet?.wasFoundBy(search)) ids.push(id);
     }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
     after = candidates[BATCH - 1]?.seq;

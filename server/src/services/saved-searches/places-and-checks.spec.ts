@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { deskApi } from '#shared/desk/desk-api';
 import { savedSearchesApi } from '#shared/saved-searches/saved-searches-api';
+import { searchApi } from '#shared/search/search-api';
 import type { SearchFilter } from '#shared/search/search-filter';
-import { MINUTE } from '#shared/time/durations';
+import { DAY, MINUTE, shifted } from '#shared/time/durations';
+import { moscowDay } from '#shared/time/moscow';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 
 const market = sharedMarketplace();
@@ -48,4 +50,23 @@ it('takes a new check of a published listing as news only to those who ask for i
   const body = { revision: listing.revision, checks: ['photos' as const] };
   await market.curator.call(deskApi.recheck, { params: listing, body });
   expect(await counts()).toEqual([1, 0, 0]);
+});
+
+it('takes a “free by” day that has passed as today, in the list and in alerts', async () => {
+  const inDays = (days: number) => moscowDay(shifted(market.clock.now(), days * DAY));
+  const publishFreeIn = (days: number) =>
+    market.publish({ ...IN_KAZAN, floor: 77, floorsTotal: 80, availableFrom: inDays(days) });
+  const filter = { floorFrom: 77, availableFrom: inDays(1) };
+  const found = async () => (await market.guest.call(searchApi.list, { query: filter })).total;
+  const soon = await publishFreeIn(2);
+  const counts = await watching(filter);
+  expect(await found()).toBe(0);
+
+  await market.travel(3 * DAY);
+  await publishFreeIn(0);
+  await publishFreeIn(1);
+  expect([await found(), await counts()]).toEqual([2, [1]]);
+  // The search did not find it when it was saved.
+  await market.curator.approve(await market.owner.changeListing(soon.id, { title: 'Офис, уже свободен' }));
+  expect(await counts()).toEqual([2]);
 });

@@ -7,6 +7,7 @@ import { FACT_GROUPS, hasSittingTenant } from '#shared/listings/fact-groups';
 import { FEATURES, type PropertyType } from '#shared/listings/listing-facts';
 import { isDivisible } from '#shared/listings/parts';
 import { streetKey } from '#shared/places/streets';
+import { neededFrom } from '#shared/search/needed-from';
 import { listedPlaces } from '#shared/search/places';
 import { positionOf, type FilterGroup, type Order, type SearchFilter, type Sort } from '#shared/search/search-filter';
 import { DAY } from '#shared/time/durations';
@@ -157,7 +158,8 @@ export const FILTERS: Record<FilterGroup, (filter: SearchFilter, now: Date) => C
   yield: ({ minYieldPct }) => between('yieldPct', minYieldPct),
   metroMinutes: ({ maxMetroMinutes }) => between('metroMinutes', undefined, maxMetroMinutes),
   added: ({ addedWithinDays: days }, now) => between('publishedAt', days && now.getTime() - days * DAY),
-  available: ({ availableFrom: day }) => (day ? between('availableFrom', undefined, dayNumber(day)) : undefined),
+  available: ({ availableFrom: day }, now) =>
+    day ? between('availableFrom', undefined, dayNumber(neededFrom(day, now))) : undefined,
   distance: (filter) => {
     const [position, radiusKm] = [positionOf(filter), filter.maxDistanceKm];
     return inside(position && radiusKm !== undefined ? new CircleRegion({ ...position, radiusKm }) : undefined);
