@@ -44,3 +44,17 @@ export async function transferListings(work: Work, ids: readonly string[], to: O
   await announce(tx, { ...watchersOf(to), userIds, curators: true }, { topic: 'listing' });
   if (open.length > 0) await announce(tx, { userIds }, { topic: 'deal' });
 }
+
+/** As `transferListings`, for a company's drafts that this transaction made, which nothing follows yet. */
+export async function shareOutNewDrafts(
+  work: Work,
+  companyId: string,
+  idsByMember: Map<string, string[]>,
+): Promise<void> {
+  if (idsByMember.size === 0) return;
+  const shares = [...idsByMember].flatMap(([member, ids]) => ids.map((id) => ({ id, member })));
+  await sql`update listings set owner_id = member
+    from jsonb_to_recordset(${JSON.stringify(shares)}::text::jsonb) as shares(id uuid, member uuid)
+    where listings.id = shares.id and listings.id = any(${shares.map(({ id }) => id)}::uuid[])`.execute(work.tx);
+  await announce(work.tx, { userIds: [], company: { id: companyId } }, { topic: 'listing' });
+}

@@ -1,6 +1,6 @@
 // What a listing takes from its building. The building's own use cases are in `buildings`, a layer above.
 import { MAX_UNITS, PLACE_FACTS, SHARED_FACTS, type BuildingFacts } from '#shared/buildings/building-facts';
-import { Refusal } from '#shared/http/refusal';
+import { found, Refusal } from '#shared/http/refusal';
 import type { Text } from '#shared/language/language';
 import { changedFacts, EMPTY_FACTS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import type { BuildingRow } from '../../shared/database/tables/buildings.ts';
@@ -29,42 +29,61 @@ export function sharedWithUnit(
   return Object.fromEntries(names.map((name) => [name, building[name]]));
 }
 
-async function requireRoom({ tx }: Work, buildingId: string): Promise<void> {
-  const units = tx.selectFrom('listings').where('buildingId', '=', buildingId).where('status', '<>', 'archived');
-  const { count } = await units.select(tx.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
-  if (count >= MAX_UNITS) throw new Refusal('invalid', { fields: { buildingId: FULL } });
+type Placed = ListingFacts & { buildingName: string | null };
+
+function apart(given: ListingFacts): Placed {
+  return { ...given, unit: given.unit === '' ? null : given.unit, buildingName: null };
 }
 
-/** A listing that joins a building moves to it, and fills what it leaves empty from it. It cannot be moved after that. */
-export async function placeInBuilding(
-  work: Work,
-  owner: Owned,
-  before: ListingFacts,
-  given: ListingFacts,
-): Promise<ListingFacts & { buildingName: string | null }> {
-  const facts = { ...given, unit: given.unit === '' ? null : given.unit };
-  const { buildingId } = facts;
-  if (buildingId === null) return { ...facts, buildingName: null };
+function movedTo(building: BuildingFacts, facts: ListingFacts): Placed {
+  return { ...facts, ...sharedWithUnit(building, PLACE_FACTS), buildingName: building.name };
+}
 
-  const building = await work.tx
+/** Without `owner`, it may be anybody's. */
+async function lockBuilding({ tx }: Work, id: string, owner?: Owned): Promise<BuildingFacts> {
+  const building = await tx
     .selectFrom('buildings')
     .selectAll()
-    .where('id', '=', buildingId)
+    .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  const isJoining = buildingId !== before.buildingId;
-  if (!building || (isJoining && !haveSameOwner(building, owner)))
+  if (!building || (owner && !haveSameOwner(building, owner)))
     throw new Refusal('invalid', { fields: { buildingId: NOT_OWN } });
-  const shown = factsForUnits(building);
-  const placed = { ...facts, ...sharedWithUnit(shown, PLACE_FACTS), buildingName: shown.name };
-  if (!isJoining) {
-    const isMoved = changedFacts(facts, placed).some((name) => name !== 'pointSource' && facts[name] !== before[name]);
-    if (isMoved) throw new Refusal('invalid', { fields: { address: ELSEWHERE } });
-    return placed;
-  }
+  return factsForUnits(building);
+}
 
-  await requireRoom(work, buildingId);
-  const stated = changedFacts(EMPTY_FACTS, facts);
-  const empty = SHARED_FACTS.filter((name) => !stated.includes(name));
-  return { ...placed, ...sharedWithUnit(shown, empty) };
+async function requireRoom({ tx }: Work, buildingId: string, joiningCount: number): Promise<void> {
+  const units = tx.selectFrom('listings').where('buildingId', '=', buildingId).where('status', '<>', 'archived');
+  const { count } = await units.select(tx.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  if (count + joiningCount > MAX_UNITS) throw new Refusal('invalid', { fields: { buildingId: FULL } });
+}
+
+/** A listing that joins a building moves to it, and fills what it leaves empty from it. */
+export async function joinBuildings(work: Work, owner: Owned, all: ListingFacts[]): Promise<Placed[]> {
+  const buildings = new Map<string | null, BuildingFacts>();
+  for (const [id, joining] of Map.groupBy(all, ({ buildingId }) => buildingId)) {
+    if (id === null) continue;
+    buildings.set(id, await lockBuilding(work, id, owner));
+    await requireRoom(work, id, joining.length);
+  }
+  return all.map(apart).map((facts) => {
+    const building = buildings.get(facts.buildingId);
+    if (!building) return facts;
+    const stated = changedFacts(EMPTY_FACTS, facts);
+    const empty = SHARED_FACTS.filter((name) => !stated.includes(name));
+    return { ...movedTo(building, facts), ...sharedWithUnit(building, empty) };
+  });
+}
+
+/** An edit may take a listing into a building or out of it, and cannot move a unit away from its building. */
+export async function placeInBuilding(work: Work, before: ListingFacts & Owned, given: ListingFacts): Promise<Placed> {
+  const facts = apart(given);
+  const { buildingId } = facts;
+  if (buildingId === null) return facts;
+  if (buildingId !== before.buildingId) return found((await joinBuildings(work, before, [facts]))[0]);
+
+  const placed = movedTo(await lockBuilding(work, buildingId), facts);
+  const isMoved = changedFacts(facts, placed).some((name) => name !== 'pointSource' && facts[name] !== before[name]);
+  if (isMoved) throw new Refusal('invalid', { fields: { address: ELSEWHERE } });
+  return placed;
 }

@@ -1,5 +1,6 @@
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { sha256 } from '../../../utils/hash.ts';
+import { remembered } from '../../../utils/remembered.ts';
 import { wordsOf } from '#shared/language/words';
 import type { FileRow } from '../rows/file-row.ts';
 
@@ -8,9 +9,8 @@ type Facts = Partial<ListingFacts>;
 /** `no` is how «№» is read. */
 const MARKS = new Set(['no', 'россия', 'рф', 'г', 'город', 'ул', 'улица', 'д', 'дом']);
 
-function tellingWords(text = ''): string[] {
-  return wordsOf(text).filter((word) => !MARKS.has(word));
-}
+/** A listing and its source mostly have the same texts. */
+const tellingWords = remembered((text) => wordsOf(text).filter((word) => !MARKS.has(word)));
 
 /** Recognising a source and each pass of matching ask for the same keys. */
 const addressKeys = new WeakMap<Facts, string>();
@@ -19,7 +19,7 @@ const addressKeys = new WeakMap<Facts, string>();
 export function addressKey(facts: Facts): string {
   const known = addressKeys.get(facts);
   if (known !== undefined) return known;
-  const { address, city, title } = facts;
+  const { address, city = '', title = '' } = facts;
   const town = tellingWords(city);
   const own = address ? tellingWords(address) : tellingWords(title);
   const key = [...town, ...own.filter((word) => !town.includes(word))].join(' ');
@@ -32,7 +32,7 @@ export function premisesKey(facts: Facts): string {
 }
 
 export function titleKey(facts: Facts): string {
-  return `${premisesKey(facts)}|${tellingWords(facts.title).join(' ')}`;
+  return `${premisesKey(facts)}|${tellingWords(facts.title ?? '').join(' ')}`;
 }
 
 /** Tells apart the rooms of one size on one floor. */

@@ -174,7 +174,7 @@ function withPhotos(
 function planKnown(read: PlannedRow, row: FileRow, stored: KnownListing, context: RowContext): PlannedRow {
   const isExport = row.listingId === stored.id;
   // A file is compared with the price that was last asked for. Our export pictures the published one.
-  const listing = isExport ? stored : { ...stored, ...context.waitingTerms };
+  const listing = isExport || !context.waitingTerms ? stored : { ...stored, ...context.waitingTerms };
   const { changed, kept } = changesOf(row, listing);
   const { photos, lacksPhotos } = photoChangeOf(context.pictures.photos, listing, {
     isExport,

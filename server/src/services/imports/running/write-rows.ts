@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { found } from '#shared/http/refusal';
 import type { RowProblem } from '#shared/imports/import';
 import { MAX_PHOTOS, type FactName, type ListingFacts } from '#shared/listings/listing-facts';
 import type { Actor } from '../../../shared/actor.ts';
@@ -7,8 +8,8 @@ import type { Work } from '../../../shared/work.ts';
 import { assignListings } from '../../companies/assigning.ts';
 import { lockOwnCompany } from '../../companies/company-rows.ts';
 import { activeMembers } from '../../companies/members.ts';
-import { transferListings } from '../../companies/transfer.ts';
-import { createListing } from '../../listings/editing.ts';
+import { shareOutNewDrafts } from '../../companies/transfer.ts';
+import { createListings } from '../../listings/editing.ts';
 import { submissionProblems } from '../../listings/submission-check.ts';
 import { submitListing } from '../../listings/submissions.ts';
 import type { BriefImport } from '../import-records.ts';
@@ -141,13 +142,37 @@ function asItTurnedOut(work: Work, written: Written): PlannedRow {
 async function handToAgents(work: Work, actor: Actor, companyId: string, written: Written[]): Promise<void> {
   const handed = written.filter(({ write, listing }) => write.agentId && listing.companyId === companyId);
   const team = await activeMembers(work.tx, companyId).select('userId').execute();
+  const added = new Map<string, string[]>();
   for (const { userId } of team) {
     const theirs = handed.filter(({ write }) => write.agentId === userId);
-    const [known, added] = [theirs.filter(({ row }) => row.listingId), theirs.filter(({ row }) => !row.listingId)];
+    const { known, drafts } = Object.groupBy(theirs, ({ row }) => (row.listingId ? 'known' : 'drafts'));
     const idsOf = (rows: Written[]): string[] => rows.map(({ listing }) => listing.id);
-    if (known.length > 0) await assignListings(work, actor, companyId, { userId, listingIds: idsOf(known) });
-    if (added.length > 0) await transferListings(work, idsOf(added), { ownerId: userId, companyId });
+    if (known) await assignListings(work, actor, companyId, { userId, listingIds: idsOf(known) });
+    if (drafts) added.set(userId, idsOf(drafts));
   }
+  await shareOutNewDrafts(work, companyId, added);
+}
+
+async function writeListings(
+  work: Work,
+  actor: Actor,
+  companyId: string | null,
+  tasks: Prepared[],
+): Promise<Written[]> {
+  const joinings = tasks.flatMap(({ write }) => write.joining ?? []);
+  const asUnit = await unitFacts(work, actor, companyId, joinings);
+  const factsFor = ({ facts, write }: Prepared): Partial<ListingFacts> => ({ ...facts, ...asUnit.get(write.joining) });
+  const added = tasks.filter(({ row }) => !row.listingId);
+  const drafts = await createListings(work, actor, added.map(factsFor), { companyId });
+  const written: Written[] = [];
+  for (const task of tasks) {
+    const { row, write } = task;
+    const applied = row.listingId
+      ? await applyFacts(work, actor, row.listingId, write, factsFor(task))
+      : { listing: found(drafts[added.indexOf(task)]) };
+    written.push({ ...task, ...applied });
+  }
+  return written;
 }
 
 /**
@@ -170,18 +195,7 @@ export async function writeRows(
     record,
     tasks.map(({ row }) => row),
   );
-  const written: Written[] = [];
-  for (const task of tasks.map(prepare)) {
-    const { row, write } = task;
-    const facts = {
-      ...task.facts,
-      ...(write.joining && (await unitFacts(work, actor, companyId ?? null, write.joining))),
-    };
-    const applied = row.listingId
-      ? await applyFacts(work, actor, row.listingId, write, facts)
-      : { listing: await createListing(work, actor, facts, { companyId }) };
-    written.push({ ...task, ...applied });
-  }
+  const written = await writeListings(work, actor, companyId ?? null, tasks.map(prepare));
   await remember(work, record, written);
   if (namesAgents) await handToAgents(work, actor, companyId, written);
 
