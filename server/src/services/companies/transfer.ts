@@ -52,9 +52,7 @@ export async function shareOutNewDrafts(
   idsByMember: Map<string, string[]>,
 ): Promise<void> {
   if (idsByMember.size === 0) return;
-  const shares = [...idsByMember].flatMap(([member, ids]) => ids.map((id) => ({ id, member })));
-  await sql`update listings set owner_id = member
-    from jsonb_to_recordset(${JSON.stringify(shares)}::text::jsonb) as shares(id uuid, member uuid)
-    where listings.id = shares.id and listings.id = any(${shares.map(({ id }) => id)}::uuid[])`.execute(work.tx);
+  for (const [ownerId, ids] of idsByMember)
+    await transferRows(work, 'listings', sql`id = any(${ids}::uuid[])`, { ownerId, companyId });
   await announce(work.tx, { userIds: [], company: { id: companyId } }, { topic: 'listing' });
 }
