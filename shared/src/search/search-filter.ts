@@ -109,7 +109,11 @@ const FILTER_GROUPS = {
   checks: { checks: z.array(z.enum(CHECK_KINDS)).max(20).describe('A curator verified all of these') },
   tenanted: { tenanted: z.boolean().describe('For sale with a sitting tenant, or not') },
   offeredBy: { offeredBy: z.enum(OFFERERS).describe('A listing that does not say is its owner’s') },
-  available: { availableFrom: CalendarDay.describe('The day that it is needed from. It must be free by then') },
+  available: {
+    availableFrom: CalendarDay.describe(
+      'The day that it is needed from. It must be free by then. A past day means today',
+    ),
+  },
   except: { exceptId: Id.describe('Leaves this listing out, as among those similar to it') },
 };
 export type FilterGroup = keyof typeof FILTER_GROUPS;
