@@ -36,7 +36,7 @@ async function standingOf(db: Database, actor: Actor, feed: FeedRecord): Promise
     .innerJoin('listings', 'listings.id', 'listingSources.listingId')
     .select(['id', 'isGone', isWithdrawn.as('isWithdrawn')])
     .where(ownedBy(actor))
-    .where(sql<boolean>`(is_gone or ${isWithdrawn})`)
+    .where(sql<boolean>`(is_gone or withdrawn_revision is not null)`)
     .execute();
   const rivals = await db
     .selectFrom('feeds')

@@ -1,10 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { DAY, shifted } from '#shared/time/durations';
-import { inTransaction, type Transactor, type Work } from '../../../shared/work.ts';
+import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { inTransaction, listingsPerTurn, type Transactor, type Work } from '../../../shared/work.ts';
 import { inBatches } from '../../../utils/batches.ts';
-import { closeListing } from '../../deals/stages/cancelling.ts';
-import { lockListing } from '../../listings/listing-rows.ts';
+import { closeListings } from '../../deals/stages/cancelling.ts';
 import type { FeedRecord } from '../feed-records.ts';
 import { HAS_OPEN_DEAL, keptListings, OFFERED } from '../kept-listings.ts';
 import type { RunRecord } from '../run-records.ts';
@@ -12,10 +11,14 @@ import { saveRun, stepOf } from './run-steps.ts';
 
 /** Often enough that no reminder is ever due, and seldom enough that nearly every run writes no listing. */
 const CONFIRM_AFTER = 7 * DAY;
-const CONFIRMED_AT_ONCE = 100;
 
 /** A timeline's notes are in Russian, as a cancelled deal's reason is. */
 const GONE_NOTE = 'Предложения больше нет в фиде';
+
+type Ref = Pick<ListingRow, 'id'>;
+
+const isAmong = (listings: Ref[]): RawBuilder<boolean> =>
+  sql`listings.id = any(${listings.map(({ id }) => id)}::uuid[])`;
 
 export async function confirmPresent(core: Transactor, feed: FeedRecord): Promise<void> {
   const due = await keptListings(core.db, feed)
@@ -24,12 +27,12 @@ export async function confirmPresent(core: Transactor, feed: FeedRecord): Promis
     .where('confirmedAt', '<=', shifted(core.clock.now(), -CONFIRM_AFTER))
     .orderBy('id')
     .execute();
-  for await (const batch of inBatches(due, CONFIRMED_AT_ONCE)) {
+  for await (const batch of inBatches(due, listingsPerTurn(core.settings))) {
     await inTransaction(core, ({ tx, now }) =>
       tx
         .updateTable('listings')
         .set({ confirmedAt: now })
-        .where(sql<boolean>`id = any(${batch.map(({ id }) => id)}::uuid[])`)
+        .where(isAmong(batch))
         .where('status', '=', 'published')
         .execute(),
     );
@@ -44,21 +47,20 @@ export async function countKeptForDeals({ tx }: Work, feed: FeedRecord): Promise
   return (await goneListings(tx, feed).select('id').where(HAS_OPEN_DEAL).execute()).length;
 }
 
-async function withdraw(work: Work, feed: FeedRecord, run: RunRecord, id: string): Promise<void> {
+async function withdraw(work: Work, feed: FeedRecord, run: RunRecord, batch: Ref[]): Promise<void> {
   const { tx } = work;
-  const listing = await lockListing(work, id);
-  const isFree = goneListings(tx, feed)
-    .select('id')
-    .where('id', '=', id)
-    .where((row) => row.not(HAS_OPEN_DEAL));
-  if (!(await isFree.executeTakeFirst())) return;
-  await closeListing(work, listing, GONE_NOTE);
-  await tx
-    .updateTable('listingSources')
-    .set({ withdrawnRevision: listing.revision })
-    .where('listingId', '=', id)
+  // Apart from the next query, which then sees a deal that was opened while this one waited.
+  await tx.selectFrom('listings').select('id').where(isAmong(batch)).orderBy('id').forNoKeyUpdate().execute();
+  const leaving = await goneListings(tx, feed)
+    .selectAll('listings')
+    .where(isAmong(batch))
+    .where((row) => row.not(HAS_OPEN_DEAL))
     .execute();
-  await saveRun(work, run.id, { counts: JSON.stringify({ ...run.counts, archived: run.counts.archived + 1 }) });
+  await closeListings(work, leaving, GONE_NOTE);
+  await sql`update listing_sources set withdrawn_revision = revision
+    from listings where listings.id = listing_id and ${isAmong(leaving)}`.execute(tx);
+  const archived = run.counts.archived + leaving.length;
+  await saveRun(work, run.id, { counts: JSON.stringify({ ...run.counts, archived }) });
 }
 
 /** Archives the listings whose offers have gone, also those whose deals have ended since. Says whether it got through them. */
@@ -72,9 +74,8 @@ export async function withdrawGone(
     .select('id')
     .where((row) => row.not(HAS_OPEN_DEAL))
     .execute();
-  for (const { id } of gone) {
-    await stepOf(core, run, (work, current, latest) => withdraw(work, current, latest, id));
-    await setImmediate();
+  for await (const batch of inBatches(gone, listingsPerTurn(core.settings))) {
+    await stepOf(core, run, (work, current, latest) => withdraw(work, current, latest, batch));
     if (performance.now() > deadline) return false;
   }
   return true;

@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import pMap from 'p-map';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
+import { giveWay } from '../../../utils/give-way.ts';
 import { membershipIn } from '../../access/membership.ts';
 import { readUser } from '../../accounts/profile.ts';
 import { submitListing } from '../../listings/submissions.ts';
@@ -32,7 +32,7 @@ function refused(row: PlannedRow, refusal: Refusal, { step }: BriefImport): Plan
   };
 }
 
-/** A new draft with no picture takes no lock and waits for nothing, so many can share a transaction. */
+/** A new draft with no picture takes no lock and waits for nothing, so many can share a transaction and its statements. */
 const isPlain = ({ listingId, write }: PlannedRow): boolean =>
   listingId === null && write !== undefined && !write.photos && !write.floorPlan;
 
@@ -47,8 +47,7 @@ async function doRows(needs: ImportNeeds, record: BriefImport, rows: PlannedRow[
       await inTransaction(needs, (work) => finishRows(work, record, rows, refuse));
     }
   }
-  // The embedded database answers without ever yielding to the network.
-  await setImmediate();
+  await giveWay();
 }
 
 /** Stores the rows' photos, which no transaction may wait for, and gives the step that writes or submits rows. */
