@@ -46,6 +46,13 @@ it('shows an approved listing, and hides an edited or archived one, in the very 
   expect(await totals()).toEqual([0, 0, 0, 0]);
 });
 
+it('gives each of the searches that arrive together its own page', async () => {
+  const { guest, publish } = market;
+  const [first, second] = [await publish({ city: 'Орёл' }), await publish({ city: 'Сочи' })];
+  const pages = await Promise.all(['Сочи', 'Нигде', 'Орёл', 'Сочи'].map((city) => ids(guest, { city })));
+  expect(pages).toEqual([[second.id], [], [first.id], [second.id]]);
+});
+
 it('follows a change to any fact that a card shows or a filter reads', async () => {
   const { guest, publish, services } = market;
   const { id } = await publish({ city: 'Псков', dealKind: 'sale' });

@@ -5,7 +5,6 @@ import type { SearchQuery } from '#shared/search/search-api';
 import { DEFAULT_SORT, defaultOrder, positionOf, SORTS } from '#shared/search/search-filter';
 import type { SearchPage, UnitRange } from '#shared/search/search-results';
 import { Id } from '#shared/validation/fields';
-import type { Database } from '../../shared/database/database.ts';
 import { decodeCursor, encodeCursor } from '../../shared/paging.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
 import type { SearchIndex } from './search-index.ts';
@@ -16,7 +15,7 @@ import { scanGroupedPage } from './scans/grouped-scan.ts';
 import { orderingOf, scanPage } from './scans/page-scan.ts';
 import { bestRelaxation } from './scans/relaxation.ts';
 import { shardsFor } from './partitions.ts';
-import { readStoredCards } from './stored-cards.ts';
+import type { CardReader } from './stored-cards.ts';
 
 /** A cursor names its order, and is refused in any other. */
 const CURSORS = new Map(
@@ -98,13 +97,18 @@ export function foundNothing(page: string): boolean {
  * a round trip. If it was, it catches up, and scans again if a change bears on the search. The cards are read again
  * only if the page then has others.
  */
-export async function writeSearchPage(db: Database, live: LiveIndex, query: SearchQuery, now: Date): Promise<string> {
+export async function writeSearchPage(
+  readCards: CardReader,
+  live: LiveIndex,
+  query: SearchQuery,
+  now: Date,
+): Promise<string> {
   const first = live.lastKnown() ?? (await live.current());
   let scanned = first.clock;
   let page = findPage(first.index, query, now);
   for (let attempt = 1; ; attempt++) {
     const ids = page.hits.map(({ id }) => id);
-    const [{ cards, ...clock }] = await whileAsking(readStoredCards(db, ids), page.summarise);
+    const [{ cards, clock }] = await whileAsking(readCards(ids), page.summarise);
     if (isSameReading(clock, scanned)) return written(page, cards);
     // A rescan is fresh enough. What has left search since then is left out, and not chased for ever.
     if (attempt > 1 && (cards.size === ids.length || attempt === ATTEMPTS)) return written(page, cards);

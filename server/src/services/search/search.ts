@@ -19,6 +19,7 @@ import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 import { scanUnits } from './scans/unit-scan.ts';
 import { emptyShard } from './shards/compaction.ts';
+import { cardReader, type CardReader } from './stored-cards.ts';
 
 export { foundNothing } from './list-page.ts';
 export type { Medians } from './scans/market-scan.ts';
@@ -53,6 +54,7 @@ export function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) 
 export class Search {
   readonly #core: Needs;
   readonly #live: LiveIndex;
+  readonly #readCards: CardReader;
   readonly #closing = new AbortController();
   #tidying: Promise<void> | undefined;
   #stopListening: (() => Promise<void>) | undefined;
@@ -60,6 +62,7 @@ export class Search {
   constructor(core: Needs) {
     this.#core = core;
     this.#live = new LiveIndex(core);
+    this.#readCards = cardReader(core.db);
   }
 
   /** Loads now what the first search would, and keeps it in good order from here on. */
@@ -74,7 +77,7 @@ export class Search {
 
   /** A `SearchPage` as JSON text. */
   list(query: SearchQuery): Promise<string> {
-    return writeSearchPage(this.#core.db, this.#live, query, this.#core.clock.now());
+    return writeSearchPage(this.#readCards, this.#live, query, this.#core.clock.now());
   }
 
   facets(filter: SearchFilter): Promise<Facets> {

@@ -1,26 +1,33 @@
 import type { Database } from '../../shared/database/database.ts';
 import { prepared } from '../../shared/database/prepared.ts';
+import { gathered } from '../../utils/gathered.ts';
 import type { ClockReading } from './change-log.ts';
 
+/** A row for each page. The subquery hides their number from the planner, which would otherwise plan anew each time. */
 const cardsAndClock = prepared(`
   select epoch, version, stamp, (
-    select string_agg(card, E'\\n') from search_cards where id = any(string_to_array($1, ',')::uuid[])
-  ) as cards from search_clock`);
+    select string_agg(card, E'\\n') from search_cards where id = any(string_to_array(ids, ',')::uuid[])
+  ) as cards
+  from unnest((select $1::text[])) with ordinality page (ids, place), search_clock order by place`);
 
+const PAGES_AT_ONCE = 16;
 const ID_AT = '{"id":"'.length;
 const ID_LENGTH = 36;
 
+/** The published listings' cards as JSON text, by id, and the clock as it stood when they were read. */
+export type CardReader = (ids: readonly string[]) => Promise<{ cards: Map<string, string>; clock: ClockReading }>;
+
 /**
- * The published listings' cards as JSON text, by id, and the clock as it stood when they were read.
- * Parsing twenty rows and writing them out again would cost more than the search that found them.
+ * Parsing twenty rows and writing them out again would cost more than the search that found them, and so would a round
+ * trip for each search. Searches that arrive together share one.
  */
-export async function readStoredCards(
-  db: Database,
-  ids: readonly string[],
-): Promise<ClockReading & { cards: Map<string, string> }> {
-  type Row = ClockReading & { cards: string | null };
-  const { rows } = await db.executeQuery<Row>(cardsAndClock(ids.join()));
-  const { cards, ...clock } = rows[0] as Row;
-  const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
-  return { ...clock, cards: new Map(byId) };
+export function cardReader(db: Database): CardReader {
+  return gathered(async (pages) => {
+    const query = cardsAndClock(pages.map((ids) => ids.join()));
+    const { rows } = await db.executeQuery<ClockReading & { cards: string | null }>(query);
+    return rows.map(({ cards, ...clock }) => {
+      const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
+      return { clock, cards: new Map(byId) };
+    });
+  }, PAGES_AT_ONCE);
 }
