@@ -168,7 +168,10 @@ export function positionOf({ lat, lon }: SearchFilter): Point | undefined {
 }
 
 export function groupsInUse(filter: SearchFilter): FilterGroup[] {
-  const isSet = (name: string): boolean => String(filter[name as FilterName] ?? '') !== '';
+  const isSet = (name: string): boolean => {
+    const value = filter[name as FilterName] ?? '';
+    return Array.isArray(value) ? value.length > 0 : value !== '';
+  };
   return FILTER_GROUP_NAMES.filter((group) => Object.keys(FILTER_GROUPS[group]).some(isSet));
 }
 

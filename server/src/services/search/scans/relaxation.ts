@@ -30,12 +30,14 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
   const parts = groups.map((group) => together([FILTERS[group](filter, now)]));
 
   let best: SearchPage['relaxation'];
+  const emptied = new Set<Shard>();
   for (const [step, drop] of groups.entries()) {
     // One part must meet all its ranges, so those that earlier steps tested are tested again with the later ones.
     const earlier = { partRanges: parts.slice(0, step).flatMap(({ partRanges }) => partRanges) };
     const later = together([earlier, ...parts.slice(step + 1)]);
     let [total, left] = [0, 0];
     for (const [number, shard] of shards.entries()) {
+      if (emptied.has(shard)) continue;
       const saved = passing[number] as selection.Saved;
       const countWith = (criteria: Criteria): number => {
         if (step === 0) selection.start(shard.alive);
@@ -44,8 +46,10 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
         return selection.count();
       };
       total += countWith(later);
-      left += countWith(parts[step] as Criteria);
-      saved.save();
+      const leftHere = countWith(parts[step] as Criteria);
+      left += leftHere;
+      if (leftHere > 0) saved.save();
+      else emptied.add(shard);
     }
     if (total > (best?.total ?? 0)) best = { drop, total };
     // Dropping a later group finds only some of what is left.

@@ -1,10 +1,13 @@
 import { addBit, emptyBits, forEachBit, type Bits } from '../../../utils/bits.ts';
+import { bisect } from '../../../utils/sorted.ts';
 import { SlotSet } from './slot-set.ts';
 
 /** Terms in order, each with the slots that have it. */
 export interface TermList {
   readonly size: number;
   termAt(index: number): string;
+  /** Where the term is, or would be. */
+  firstFrom(term: string): number;
   forEachSlot(index: number, visit: (slot: number) => void): void;
   mark(index: number, slots: SlotSet): void;
 }
@@ -37,6 +40,20 @@ export class PackedTerms implements TermList {
   termAt(index: number): string {
     const { text, textStarts } = this.data;
     return text.slice(textStarts[index], textStarts[index + 1]);
+  }
+
+  /** Compares in place: cutting out each term on the way was the largest cost of a small search. */
+  firstFrom(term: string): number {
+    const { text, textStarts } = this.data;
+    return bisect(this.size, (index) => {
+      const start = textStarts[index] ?? 0;
+      const length = (textStarts[index + 1] ?? 0) - start;
+      for (let at = 0; at < length && at < term.length; at++) {
+        const difference = text.charCodeAt(start + at) - term.charCodeAt(at);
+        if (difference !== 0) return difference < 0;
+      }
+      return length < term.length;
+    });
   }
 
   forEachSlot(index: number, visit: (slot: number) => void): void {

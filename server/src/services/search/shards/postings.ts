@@ -1,21 +1,16 @@
 import { emptyBits } from '../../../utils/bits.ts';
-import { bisect } from '../../../utils/sorted.ts';
 import type { TermPattern, WordPattern } from '../conditions.ts';
 import { TermBuffer } from './term-buffer.ts';
 import { PackedTerms, type PackedTermsData, type TermList } from './packed-terms.ts';
 import { SlotSet } from './slot-set.ts';
 
-function firstFrom(list: TermList, term: string): number {
-  return bisect(list.size, (index) => list.termAt(index) < term);
-}
-
 function markPattern(list: TermList, pattern: WordPattern, slots: SlotSet): void {
   if (typeof pattern === 'string') {
-    const index = firstFrom(list, pattern);
+    const index = list.firstFrom(pattern);
     if (index < list.size && list.termAt(index) === pattern) list.mark(index, slots);
     return;
   }
-  for (let index = firstFrom(list, pattern.head); index < list.size; index++) {
+  for (let index = list.firstFrom(pattern.head); index < list.size; index++) {
     const term = list.termAt(index);
     if (!term.startsWith(pattern.head)) return;
     if (pattern.accepts(term)) list.mark(index, slots);

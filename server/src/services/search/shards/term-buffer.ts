@@ -27,6 +27,10 @@ export class TermBuffer implements TermList {
     return this.#sorted[index] ?? '';
   }
 
+  firstFrom(term: string): number {
+    return bisect(this.size, (index) => this.termAt(index) < term);
+  }
+
   forEachSlot(index: number, visit: (slot: number) => void): void {
     for (const slot of this.#slots.get(this.termAt(index)) ?? []) visit(slot);
   }
