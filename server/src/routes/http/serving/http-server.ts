@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { parse as parseQuery } from 'node:querystring';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -14,7 +15,7 @@ import { openApiDocument } from './openapi.ts';
 import { limitRequests } from './request-limits.ts';
 import { logRequests, quietLogController } from './request-log.ts';
 import { addSecurityHeaders } from './security-headers.ts';
-import { validator } from './serve.ts';
+import { validator } from './validator.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -39,6 +40,8 @@ export async function buildHttpServer(services: Services, appFolder = APP_FOLDER
     loggerInstance,
     logController: quietLogController(),
     genReqId: () => randomUUID(),
+    // Unlike Fastify's own parser, it makes an object without a prototype: see `validator.ts`.
+    routerOptions: { querystringParser: (text) => parseQuery(text) },
     bodyLimit: MAX_JSON_BYTES,
     // Time for the largest upload, an import's photos, on a slow line.
     requestTimeout: 30 * MINUTE,

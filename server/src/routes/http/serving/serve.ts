@@ -1,7 +1,5 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import type * as z from 'zod';
 import { API_PREFIX, IDEMPOTENCY_HEADER, type Endpoint, type Endpoints } from '#shared/http/endpoint';
-import { parseOrRefuse, type Refusal } from '#shared/http/refusal';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
 import type { Upload } from '../../../services/files/documents.ts';
 import { once, type Attempt } from '../../../services/limits/idempotency.ts';
@@ -23,17 +21,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     endpoint?: Endpoint;
   }
-}
-
-/** Fastify's validator. It gives `null` for an absent body, which is the same as an empty one here. */
-export function validator({ schema }: { schema: z.ZodType }): (input: unknown) => { value?: unknown; error?: Error } {
-  return (input) => {
-    try {
-      return { value: parseOrRefuse(schema, input ?? {}) };
-    } catch (error) {
-      return { error: error as Refusal };
-    }
-  };
 }
 
 function schemaOf({ params, query, body, response }: Endpoint): FastifySchema {
