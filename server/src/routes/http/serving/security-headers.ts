@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
@@ -35,7 +37,8 @@ function contentPolicy(settings: Settings): Record<string, string[]> {
   };
 }
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+/** They are the same for every reply, so Helmet is asked once. */
+function securityHeaders(settings: Settings): OutgoingHttpHeaders {
   const isHttps = settings.PUBLIC_URL.startsWith('https:');
   const secure = helmet({
     contentSecurityPolicy: {
@@ -49,7 +52,17 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
     referrerPolicy: { policy: 'strict-origin' },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  secure(sample.req, sample, () => undefined);
+  return { ...sample.getHeaders() };
+}
+
+export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+  const headers = securityHeaders(settings);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   await app.register(cors, {
     origin: WEB_VIEW_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
