@@ -12,15 +12,15 @@ import type { Assignment, StartReport } from './serve-in-cluster.ts';
 async function work({ duty, acceptStore }: Assignment): Promise<void> {
   const settings = readSettings(process.env);
   const log = openLog(settings.LOG_LEVEL ?? 'info');
+  const metrics = settings.METRICS_PORT ? await import('../../http/serving/metrics.ts') : undefined;
+  // A scrape waits for every worker, so one that waits for the database must already answer.
+  metrics?.offerToCluster();
   await using running = new AsyncDisposableStack();
   const services = await openForServing(running, { settings, log, acceptStore });
   await (duty === 'jobs' ? services.startJobs() : services.startAnswering());
 
   const app = duty === 'requests' ? running.use(await buildHttpServer(services)) : undefined;
-  if (settings.METRICS_PORT) {
-    const { measure, offerToCluster } = await import('../../http/serving/metrics.ts');
-    offerToCluster(measure(app ? { app } : { queueDb: services.db }));
-  }
+  metrics?.offerToCluster(metrics.measure(app ? { app } : { queueDb: services.db }));
   const stopping = stopRequested(log);
   if (app) await openPublicPort(app, settings);
   cluster.worker?.send({ publicUrl: settings.PUBLIC_URL } satisfies StartReport);

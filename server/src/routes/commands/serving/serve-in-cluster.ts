@@ -31,6 +31,8 @@ class Crew implements AsyncDisposable {
 
   constructor(log: Logger) {
     this.#log = log;
+    // A worker that is stuck in a loop notices neither the request to stop nor the end of this process.
+    process.once('exit', () => this.#signalAll('SIGKILL'));
   }
 
   /** Gives the public address once the worker is ready. From then on, it is replaced whenever it ends. */
@@ -41,10 +43,18 @@ class Crew implements AsyncDisposable {
     lendLanesTo(worker);
     this.#workers.add(worker.once('exit', () => this.#workers.delete(worker)));
     return new Promise((resolve, reject) => {
-      worker.on('error', reject).once('exit', () => reject(new Error('a worker ended as it started')));
+      worker.on('error', (error) => {
+        // A process that the system refused to make never exits.
+        if (worker.process.pid === undefined) this.#workers.delete(worker);
+        reject(error);
+      });
+      worker.once('exit', () => reject(new Error('a worker ended as it started')));
       worker.on('message', ({ publicUrl, failure }: StartReport) => {
         if (failure) reject(new Error(failure));
         if (!publicUrl) return;
+        worker.on('message', (report: StartReport) => {
+          if (report.failure) this.#log.error({ err: new Error(report.failure) }, 'a worker did not stop cleanly');
+        });
         worker.once('exit', (code, signal) => {
           if (!this.#isStopping) this.#log.error({ duty: assignment.duty, code, signal }, 'a worker ended');
           void this.#replace({ ...assignment, acceptStore: false }, environment);
@@ -57,8 +67,12 @@ class Crew implements AsyncDisposable {
   async [Symbol.asyncDispose](): Promise<void> {
     this.#isStopping = true;
     const ends = [...this.#workers].map((worker) => once(worker.process, 'exit'));
-    for (const worker of this.#workers) worker.process.kill();
+    this.#signalAll('SIGTERM');
     await Promise.all(ends);
+  }
+
+  #signalAll(signal: NodeJS.Signals): void {
+    for (const worker of this.#workers) worker.process.kill(signal);
   }
 
   async #replace(assignment: Assignment, environment: NodeJS.ProcessEnv): Promise<void> {

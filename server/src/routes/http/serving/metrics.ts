@@ -49,8 +49,8 @@ export function measure({ app, queueDb }: { app?: FastifyInstance; queueDb?: Dat
 }
 
 /** In a worker. Making an aggregator is what has it answer the primary. */
-export function offerToCluster(registry: Registry): void {
-  AggregatorRegistry.setRegistries([registry]);
+export function offerToCluster(...registries: Registry[]): void {
+  AggregatorRegistry.setRegistries(registries);
   new AggregatorRegistry();
 }
 
