@@ -59,3 +59,12 @@ it('says once why its workers cannot start, and leaves none behind when it is ki
   await server.stop('SIGKILL');
   await until('the end of the workers', () => !workers.some(isRunning));
 });
+
+it('ends a worker that is too stuck to stop', async () => {
+  await using postgres = await Postgres.start();
+  await using server = await startBuilt({ DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url(), WORKERS: '2' });
+  const workers = workersOf(server.pid);
+  process.kill(workers[0]!, 'SIGSTOP');
+  expect(await server.stop()).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('did not stop in time') });
+  await until('the end of the workers', () => !workers.some(isRunning));
+});
