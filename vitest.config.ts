@@ -2,13 +2,27 @@ import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-const SLOW = '**/*.slow.spec.ts';
+const FOLDERS = '{shared,server,app}/{src,test}';
+const SLOW = `${FOLDERS}/**/*.slow.spec.ts`;
 
-/** `--mode slow` picks the suites that need PostgreSQL, SeaweedFS, LibreOffice or minutes: see `npm run test:slow`. */
+/** The longest of the specs that try every case, or hundreds of random ones. */
+const SWEEPS = [
+  'server/src/services/deals/concurrency.spec.ts',
+  'server/src/services/deals/stages/workflow.spec.ts',
+  'server/src/services/search/scans/page-scan.spec.ts',
+  'server/src/services/search/search-properties.spec.ts',
+  'server/test/access/company-access.spec.ts',
+  'server/test/access/odd-input.spec.ts',
+];
+
+/**
+ * `--mode slow` picks the sweeps, and the suites that need PostgreSQL, SeaweedFS, LibreOffice or minutes: see
+ * `npm run test:slow`. `--mode quick` picks all the others. With no mode, the sweeps run together with those others.
+ */
 export default defineConfig(({ mode }) => ({
   test: {
-    include: [`{shared,server,app}/{src,test}/${mode === 'slow' ? SLOW : '**/*.spec.ts'}`],
-    exclude: mode === 'slow' ? [] : [SLOW],
+    include: mode === 'slow' ? [SLOW, ...SWEEPS] : [`${FOLDERS}/**/*.spec.ts`],
+    exclude: mode === 'slow' ? [] : [SLOW, ...(mode === 'quick' ? SWEEPS : [])],
     globalSetup: 'scripts/setup/vitest.ts',
     // Every test builds its own server, so files can share a process and its compiled PostgreSQL.
     isolate: false,
