@@ -25,14 +25,20 @@ it('finishes a suspension that a killed process had begun', async () => {
   );
   const published = async () => (await db.query(`select from listings where status = 'published'`)).rowCount!;
 
-  await curator.call(deskApi.suspend, { params: { id: owner.id }, body: { reason: 'Чужие фотографии' } });
-  await until('start of the job', async () => (await published()) < 460);
+  // A listing in review is archived last, so a lock on it stops the work partway.
+  const last = await owner.submitListing();
+  await db.query('begin');
+  await db.query('select from listings where id = $1 for update', [last.id]);
+
+  const asked = curator.call(deskApi.suspend, { params: { id: owner.id }, body: { reason: 'Чужие фотографии' } });
+  const outcome = Promise.allSettled([asked]);
+  await until('start of the archiving', async () => (await published()) < 460);
   await doomed.stop('SIGKILL');
+  await db.query('rollback');
+  expect(await outcome).toMatchObject([{ status: 'rejected' }]);
   expect(await published()).toBeGreaterThan(0);
 
   await using _heir = await startBuilt(settings);
-  const left = await published();
-  await until('more archiving', async () => (await published()) < left);
   await until('the last listing’s archiving', async () => (await published()) === 0);
 });
 
