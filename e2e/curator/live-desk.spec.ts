@@ -17,7 +17,7 @@ test('the desk catches up with what happened while its event stream was down', a
   await market.owner.submitListing({ title: 'During the break' });
   await market.owner.call(listingsApi.withdraw, { params: { id } });
   await page.context().unroute('**/api/events');
-  await expect(page.getByRole('link', { name: /During the break/ })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByRole('link', { name: /During the break/ })).toBeVisible();
   await expect(shown(page, 'The owner has withdrawn this submission')).toBeVisible();
 });
 

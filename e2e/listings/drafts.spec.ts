@@ -77,7 +77,7 @@ test('every photo comes back after Save draft or Back in the middle of the uploa
     await expect(shown(page, 'Only you see this draft')).toBeVisible();
     await page.waitForTimeout(1500);
     await page.getByRole('link', { name: 'Edit' }).click();
-    await expect(done).toHaveCount(total, { timeout: 20_000 });
+    await expect(done).toHaveCount(total);
   }
 });
 

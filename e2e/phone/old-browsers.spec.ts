@@ -25,7 +25,7 @@ test('a PDF is drawn without what iOS 17.4 added, and a HEIC scan without Safari
   await expect(viewer.getByRole('img', { name: /Owner Ivanov/ })).toBeVisible();
   await viewer.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: /^Open.*scan\.heic/ }).click();
-  await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 192, { timeout: 20_000 });
+  await expect(viewer.locator('img')).toHaveJSProperty('naturalWidth', 192);
 });
 
 test('a browser that cannot start the app explains why', async ({ open }) => {
