@@ -1,4 +1,5 @@
 import type { AnonymousSearch } from '#shared/measures/measures-api';
+import { listedPlaces } from '#shared/search/places';
 import { groupsInUse, type FilterGroup, type FilterName, type SearchFilter } from '#shared/search/search-filter';
 import { findTown } from '../places/towns.ts';
 
@@ -58,8 +59,8 @@ function knownTowns(group: FilterGroup, filter: SearchFilter): SearchFilter | un
     const town = findTown(filter.city ?? '');
     return town && { city: town.name };
   }
-  const { cities = [], ...rest } = filter;
-  if (group !== 'places' || cities.length > MOST_TOWNS || groupsInUse(rest).includes('places')) return undefined;
+  const { cities = [] } = filter;
+  if (group !== 'places' || cities.length > MOST_TOWNS || listedPlaces(filter).length > cities.length) return undefined;
   const names = cities.flatMap((city) => findTown(city)?.name ?? []);
   return names.length === cities.length ? { cities: inOneOrder(names) } : undefined;
 }

@@ -9,7 +9,7 @@ export interface Room {
   freeConnections: number;
 }
 
-/** Each holds all of search, which peaks at 800 MB with a million listings. */
+/** Each holds all of search, which peaks at about 600 MB with a million listings. */
 const WORKER_BYTES = 1024 ** 3;
 /** The rest is left for commands, backups and the operator. */
 const SHARE_OF_CONNECTIONS = 0.8;
