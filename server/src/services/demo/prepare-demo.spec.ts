@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { api } from '#shared/api';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { companiesApi } from '#shared/companies/companies-api';
 import { dealsApi } from '#shared/deals/deals-api';
@@ -22,6 +23,9 @@ it('makes about 300 samples in a dozen cities, every status and every stage, onc
   const { funnel, emptySearches } = await market.curator.call(measuresApi.get);
   for (const step of ['views', 'questions', 'viewings', 'offers', 'signings'] as const)
     expect(funnel.map((week) => week[step]).some(Boolean), step).toBe(true);
+  expect(funnel.filter(({ questions }) => questions > 0).length).toBeGreaterThan(4);
+  expect((await seeker.call(api.savedSearches.list)).items).toHaveLength(2);
+  expect((await seeker.call(api.investment.list, { query: {} })).items).toHaveLength(2);
   expect(emptySearches).toHaveLength(5);
   for (const { filter, omitted } of emptySearches)
     if (omitted.length === 0) expect((await guest.call(searchApi.list, { query: filter })).total).toBe(0);
