@@ -50,8 +50,9 @@ export class EmptySearches {
   }
 
   count(query: SearchQuery): void {
-    // Nobody asked for these: a next page, the count shown while typing, and a listing's neighbours.
-    if (query.cursor || query.limit === 1 || query.exceptId) return;
+    // Nobody asked for these: a next page, the count shown while typing, a listing's neighbours, and each
+    // stop of a map that is dragged over empty land.
+    if (query.cursor || query.limit === 1 || query.exceptId || query.bbox) return;
     this.#add(JSON.stringify(anonymousSearch(query)), 1);
   }
 

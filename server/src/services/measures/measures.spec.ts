@@ -55,6 +55,7 @@ it('keeps searches that found nothing without words or positions, for a month an
   const { id } = await publish();
   await guest.call(api.search.list, { query: {} });
   await guest.call(api.search.list, { query: { exceptId: id } });
+  await guest.call(api.search.list, { query: { bbox: [100, 70, 101, 71] } });
   await guest.call(api.search.list, { query: { city: 'Тверь', limit: 1 } });
   await guest.call(api.search.list, { query: { city: 'г. тверь', types: ['retail', 'office'], areaFrom: 498 } });
   await services.emptySearches.write();

@@ -61,7 +61,9 @@ export class MeasureCards {
       label: index === 0 ? this.t().thisWeek : this.t().weekOf(formatDate(week.week, this.language(), 'day')),
       counts: STEPS.map((step) => week[step]),
     }));
-    return rows.slice(0, rows.findLastIndex(({ counts }, index) => index === 0 || counts.some(Boolean)) + 1);
+    const weeks = rows.slice(0, rows.findLastIndex(({ counts }, index) => index === 0 || counts.some(Boolean)) + 1);
+    const totals = STEPS.map((step) => this.measures().funnel.reduce((sum, week) => sum + week[step], 0));
+    return weeks.length > 1 ? [...weeks, { label: this.t().total, counts: totals }] : weeks;
   });
   protected readonly searches = computed(() =>
     this.measures().emptySearches.map((search) => ({ label: this.describe(search), counts: [search.count] })),

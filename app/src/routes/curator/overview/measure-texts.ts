@@ -14,6 +14,7 @@ export const measureTexts = {
   week: { en: 'Week', ru: 'Неделя' },
   thisWeek: { en: 'This week', ru: 'Эта неделя' },
   weekOf: { en: (monday: string) => `From ${monday}`, ru: (monday: string) => `С ${monday}` },
+  total: { en: 'In all', ru: 'Всего' },
   views: { en: 'Views', ru: 'Просмотры' },
   questions: { en: 'Questions', ru: 'Вопросы' },
   viewings: { en: 'Viewings', ru: 'Показы' },
