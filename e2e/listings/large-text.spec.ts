@@ -85,7 +85,7 @@ test('the desk holds them too', async ({ market, open }) => {
   await look(page, 'ждёт', { withAxe: true });
   await page.getByRole('link', { name: /ждёт/ }).click();
   await look(page, 'Возможный дубль');
-  await lookAtSheet(page, /^Вернуть/, 'Вернуть собственнику');
+  await lookAtSheet(page, /^Вернуть/, 'Вернуть автору');
   await lookAtSheet(page, /owner@example/, 'Завершить сеансы', { withAxe: true });
   await page
     .getByRole('link', { name: 'Назад' })

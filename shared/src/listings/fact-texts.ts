@@ -99,7 +99,7 @@ export const conditionNames: NamesOf<'condition'> = {
 export const pointSourceNames: NamesOf<'pointSource'> = {
   address: { en: 'Found by address', ru: 'Найдена по адресу' },
   town: { en: 'Approximate: the town centre', ru: 'Приблизительно: центр города' },
-  manual: { en: 'Placed by the owner', ru: 'Поставлена собственником' },
+  manual: { en: 'Placed by the owner', ru: 'Поставлена вручную' },
 };
 
 export const checkNames: Record<CheckKind, Text> = {

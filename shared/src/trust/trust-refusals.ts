@@ -10,7 +10,7 @@ export const trustRefusals = {
   unseen_evidence: {
     status: 409,
     en: 'The owner has attached another document. Read it first',
-    ru: 'Собственник приложил ещё один документ. Сначала прочитайте его',
+    ru: 'Автор приложил ещё один документ. Сначала прочитайте его',
   },
   already_reported: {
     status: 409,

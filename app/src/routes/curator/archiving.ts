@@ -13,9 +13,9 @@ const texts = {
     en: (title: string) =>
       `“${title}”\nIts unsigned deals are cancelled, its reports are closed, and the owner is told why.`,
     ru: (title: string) =>
-      `«${title}»\nНеподписанные сделки по нему отменятся, жалобы закроются, а собственник увидит причину.`,
+      `«${title}»\nНеподписанные сделки по нему отменятся, жалобы закроются, а автор увидит причину.`,
   },
-  label: { en: 'Reason, for the owner', ru: 'Причина для собственника' },
+  label: { en: 'Reason, for the owner', ru: 'Причина для автора объявления' },
   confirm: { en: 'Archive', ru: 'В архив' },
   done: { en: (title: string) => `Archived: ${title}`, ru: (title: string) => `Перенесено в архив: ${title}` },
 } as const satisfies Texts;

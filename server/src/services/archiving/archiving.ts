@@ -13,7 +13,7 @@ import { presentListing } from '../listings/listing-rows.ts';
 import { takeListingStep } from '../listings/listing-step.ts';
 import { lockAsSeen, recordDecision } from '../listings/revisions.ts';
 
-const REASON_NEEDED = { en: 'Tell the owner why', ru: 'Объясните собственнику причину' };
+const REASON_NEEDED = { en: 'Tell the owner why', ru: 'Объясните автору причину' };
 
 function archivingStep({ status, submittedAt }: ListingRow, isOwner: boolean): ListingStep {
   if (!isOwner) return status === 'in_review' ? 'reject' : 'archive';

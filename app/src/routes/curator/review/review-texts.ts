@@ -11,14 +11,14 @@ export const reviewTexts = {
   toQueue: { en: 'To the queue', ru: 'К очереди' },
   newVersion: {
     en: 'The owner has sent a new version since you opened this one.',
-    ru: 'Пока заявка была открыта, собственник прислал новую версию.',
+    ru: 'Пока заявка была открыта, автор прислал новую версию.',
   },
   seeNewVersion: { en: 'Review the new version', ru: 'Проверить новую версию' },
   seeAsItIs: { en: 'Look at it as it is now', ru: 'Посмотреть, как теперь' },
-  lateEvidence: { en: 'The owner has attached another document.', ru: 'Собственник приложил ещё один документ.' },
+  lateEvidence: { en: 'The owner has attached another document.', ru: 'Автор приложил ещё один документ.' },
   seeLateEvidence: { en: 'Open the new document', ru: 'Открыть новый документ' },
   newEvidence: { en: 'New', ru: 'Новый' },
-  withdrawn: { en: 'The owner has withdrawn this submission', ru: 'Собственник отозвал эту заявку' },
+  withdrawn: { en: 'The owner has withdrawn this submission', ru: 'Автор отозвал эту заявку' },
   takenBy: {
     en: (name: string, time: string) => `Taken by ${name} until ${time}. You can still decide.`,
     ru: (name: string, time: string) => `До ${time} заявку проверяет ${name}. Вы тоже можете принять решение.`,
@@ -63,13 +63,13 @@ export const reviewTexts = {
   saveTicks: { en: 'Save ticks', ru: 'Сохранить отметки' },
   ticksSaved: { en: (title: string) => `Ticks saved: ${title}`, ru: (title: string) => `Отметки сохранены: ${title}` },
   evidence: { en: 'Evidence', ru: 'Документы' },
-  noEvidence: { en: 'The owner has attached no documents.', ru: 'Собственник не приложил документов.' },
+  noEvidence: { en: 'The owner has attached no documents.', ru: 'Автор не приложил документов.' },
 
   agent: { en: 'Agent', ru: 'Агент' },
   owner: { en: 'Owner', ru: 'Собственник' },
 
   takenDown: { en: 'Taken down by a curator', ru: 'Снято куратором' },
-  takenDownWithOwner: { en: 'Taken down when its owner was suspended', ru: 'Снято при блокировке собственника' },
+  takenDownWithOwner: { en: 'Taken down when its owner was suspended', ru: 'Снято при блокировке автора' },
   openReports: { en: 'Open reports', ru: 'Открытые жалобы' },
 
   flags: { en: 'Worth a look', ru: 'Обратите внимание' },
@@ -95,8 +95,8 @@ export const reviewTexts = {
     ru: (metres: number) => `${metres}\u00a0м, тот же этаж и площадь`,
   },
   photo: { en: 'same photo', ru: 'то же фото' },
-  sameOwner: { en: 'same owner', ru: 'тот же собственник' },
-  otherOwner: { en: 'another owner', ru: 'другой собственник' },
+  sameOwner: { en: 'same owner', ru: 'тот же автор' },
+  otherOwner: { en: 'another owner', ru: 'другой автор' },
   againstMedian: {
     en: (own: string, median: string, count: number) =>
       `${own} against a median of ${median} for ${countEn(count, 'similar listing')}.`,
