@@ -85,7 +85,7 @@ test('a building goes from its owner through a curator to one card in Search', a
 
   const mover = await open('/search?areaFrom=500&areaTo=1500');
   const filters = await openFilters(mover);
-  await filters.getByText('Floor, class, condition, date, checks').click();
+  await filters.getByText('About the premises').click();
   await filters.getByLabel('Free by this date').pressSequentially('01012098');
   await screenshot(mover, 'date-filter');
   await filters.getByRole('button', { name: 'Show 2 listings' }).click();

@@ -35,6 +35,7 @@ test('a café owner finds 60–90 m² to rent by a metro station, with power and
   await sheet.getByRole('button', { name: 'Apply' }).click();
   await expect(sheet.getByText('“From” must not be above “To”')).toBeVisible();
   await setRange(sheet, 'Area', '60', '90');
+  await sheet.getByText('About the premises').click();
   await sheet.getByRole('textbox', { name: 'Power, from' }).fill('25');
   await sheet.getByRole('button', { name: 'Extraction' }).click();
   await sheet.getByRole('button', { name: 'Show 1 listing' }).click();

@@ -26,7 +26,9 @@
       <kv-neighbours-card [listing]="shown" [buildingId]="buildingId" />
     }
   }
-  <kv-suitability-card class="screen-only" [facts]="shown" />
+  @if (!hasSittingTenant(shown)) {
+    <kv-suitability-card class="screen-only" [facts]="shown" />
+  }
 }
 @if (step() >= 4) {
   @if (shown.floorPlan; as plan) {

@@ -77,6 +77,42 @@
   border-top: 1px solid var(--kv-line);
 }
 
+// A part that few people need, behind its name.
+.fold {
+  > summary {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 12px;
+    min-height: 44px;
+    cursor: pointer;
+
+    &::-webkit-details-marker {
+      display: none;
+    }
+
+    &::after {
+      flex: none;
+      width: 9px;
+      height: 9px;
+      margin: -4px 6px 0;
+      border: solid var(--kv-muted);
+      border-width: 0 1.5px 1.5px 0;
+      content: '';
+      rotate: 45deg;
+    }
+
+    &:active {
+      opacity: 0.6;
+    }
+  }
+
+  &[open] > summary::after {
+    margin-top: 4px;
+    rotate: 225deg;
+  }
+}
+
 .chip {
   display: inline-flex;
   flex: none;

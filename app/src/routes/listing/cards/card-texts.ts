@@ -27,6 +27,7 @@ export const cardTexts = {
   fits: { en: 'Fits', ru: 'Подходит' },
   does_not_fit: { en: 'Does not fit', ru: 'Не подходит' },
   unknown: { en: 'Unknown: facts are missing', ru: 'Неизвестно: не хватает данных' },
+  pickBusiness: { en: 'Choose a business to see its needs.', ru: 'Выберите бизнес, чтобы увидеть его требования.' },
   rulesOfThumb: {
     en: 'These are rules of thumb, not building or sanitary codes.',
     ru: 'Это ориентиры из практики, а не строительные или санитарные нормы.',

@@ -4,7 +4,7 @@ import { checkmarkCircle, closeCircle, helpCircleOutline } from 'ionicons/icons'
 import { formatFact } from '#shared/listings/fact-format';
 import { factLabels } from '#shared/listings/fact-texts';
 import type { ListingFacts } from '#shared/listings/listing-facts';
-import { BUSINESS_PROFILES, BUSINESSES, likeliestBusiness, type Business } from '#shared/trust/business-profiles';
+import { BUSINESS_PROFILES, BUSINESSES, type Business } from '#shared/trust/business-profiles';
 import { describeNeed, suitability } from '#shared/trust/suitability';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { LeftOut } from '../../../shared/listings/left-out';
@@ -33,7 +33,6 @@ export class SuitabilityCard {
   protected readonly looks = LOOKS;
   private readonly language = injectLanguage();
   protected readonly picked = inject(PICKED);
-  protected readonly chosen = computed(() => this.picked() ?? likeliestBusiness(this.facts().type));
 
   protected readonly businesses = computed(() =>
     BUSINESSES.map((business) => ({
@@ -44,7 +43,9 @@ export class SuitabilityCard {
   );
 
   protected readonly answer = computed(() => {
-    const { verdict, reasons } = suitability(this.chosen(), this.facts());
+    const business = this.picked();
+    if (!business) return undefined;
+    const { verdict, reasons } = suitability(business, this.facts());
     const worded = reasons.map(({ need, verdict }) => ({
       verdict,
       label: factLabels[need.fact][this.language()],

@@ -27,13 +27,6 @@
     }
     @if (shows('all')) {
       <kv-rate-filter [fields]="fields" />
-      <kv-range-filter
-        unit="₽"
-        [label]="t().allInPrice"
-        [hint]="t().allInHint"
-        [from]="fields.allInPriceFrom"
-        [to]="fields.allInPriceTo"
-      />
 
       <h3>{{ t().where }}</h3>
       <div class="columns">
@@ -44,19 +37,27 @@
         <kv-location-hint />
       }
 
-      <h3>{{ t().premises }}</h3>
-      <kv-chips-field clearable [field]="fields.suits" [label]="t().suits" [options]="choices.businesses" />
-      @if (fields.suits.value()) {
-        <kv-checkbox-field [field]="fields.suitsUnknown">{{ t().suitsUnknown }}</kv-checkbox-field>
-      }
-      <div class="columns">
-        <kv-number-field [field]="fields.minPowerKw" [label]="t().power" [unit]="t().kw" />
-        <kv-number-field [field]="fields.minCeilingM" [label]="t().ceiling" [unit]="t().metres" />
-      </div>
-      <kv-chips-field multiple [field]="fields.features" [label]="t().features" [options]="choices.features" />
-      <details #fold [open]="isUnfolded()" (toggle)="isUnfolded.set(fold.open)">
-        <summary>{{ t().more }}<ion-icon aria-hidden="true" [icon]="chevronDown" /></summary>
+      <h3>{{ t().listing }}</h3>
+      <kv-chips-field [field]="fields.offeredBy" [label]="t().offeredBy" [options]="choices.offerers" />
+      <kv-chips-field [field]="fields.addedWithinDays" [label]="t().added" [options]="choices.periods" />
+      <kv-number-field [field]="fields.minPopularity" [label]="t().popularity" [hint]="t().popularityHint" />
+
+      <details #premises class="fold" [open]="unfolded.premises()" (toggle)="unfolded.premises.set(premises.open)">
+        <summary>
+          <span
+            >{{ t().premises }} <small class="small muted">{{ t().premisesHint }}</small></span
+          >
+        </summary>
         <div class="folded">
+          <kv-chips-field clearable [field]="fields.suits" [label]="t().suits" [options]="choices.businesses" />
+          @if (fields.suits.value()) {
+            <kv-checkbox-field [field]="fields.suitsUnknown">{{ t().suitsUnknown }}</kv-checkbox-field>
+          }
+          <div class="columns">
+            <kv-number-field [field]="fields.minPowerKw" [label]="t().power" [unit]="t().kw" />
+            <kv-number-field [field]="fields.minCeilingM" [label]="t().ceiling" [unit]="t().metres" />
+          </div>
+          <kv-chips-field multiple [field]="fields.features" [label]="t().features" [options]="choices.features" />
           <kv-range-filter
             signed
             [label]="t().floor"
@@ -76,16 +77,24 @@
         </div>
       </details>
 
-      @if (!isRent()) {
-        <h3>{{ t().investment }}</h3>
-        <kv-chips-field [field]="fields.tenanted" [label]="t().tenanted" [options]="choices.tenants" />
-        <kv-number-field unit="%" [field]="fields.minYieldPct" [label]="t().yield" />
-      }
-
-      <h3>{{ t().listing }}</h3>
-      <kv-chips-field [field]="fields.offeredBy" [label]="t().offeredBy" [options]="choices.offerers" />
-      <kv-chips-field [field]="fields.addedWithinDays" [label]="t().added" [options]="choices.periods" />
-      <kv-number-field [field]="fields.minPopularity" [label]="t().popularity" [hint]="t().popularityHint" />
+      <details #money class="fold" [open]="unfolded.money()" (toggle)="unfolded.money.set(money.open)">
+        <summary>
+          <span>{{ isRent() ? t().fullCost : t().fullCostAndYield }}</span>
+        </summary>
+        <div class="folded">
+          <kv-range-filter
+            unit="₽"
+            [label]="t().allInPrice"
+            [hint]="t().allInHint"
+            [from]="fields.allInPriceFrom"
+            [to]="fields.allInPriceTo"
+          />
+          @if (!isRent()) {
+            <kv-chips-field [field]="fields.tenanted" [label]="t().tenanted" [options]="choices.tenants" />
+            <kv-number-field unit="%" [field]="fields.minYieldPct" [label]="t().yield" />
+          }
+        </div>
+      </details>
     }
   </form>
 

@@ -19,27 +19,24 @@ h3 {
   border-top: 1px solid var(--kv-line);
 }
 
+.fold {
+  margin-bottom: -0.5rem;
+  padding-top: 0.5rem;
+  border-top: 1px solid var(--kv-line);
+}
+
 summary {
-  display: flex;
-  gap: 8px;
-  align-items: center;
-  justify-content: space-between;
-  min-height: 44px;
-  font-weight: 600;
-  color: var(--kv-action);
-  cursor: pointer;
+  font-size: 1.0625rem;
+  font-weight: 700;
 
-  &::-webkit-details-marker {
-    display: none;
+  small {
+    display: block;
+    font-weight: 400;
   }
+}
 
-  ion-icon {
-    flex: none;
-  }
-
-  [open] > & ion-icon {
-    rotate: 180deg;
-  }
+.folded {
+  padding-block: 0.75rem 0.5rem;
 }
 
 .columns {

@@ -1,6 +1,4 @@
 import { Component, computed, effect, inject, input, model, signal, untracked } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
-import { chevronDown } from 'ionicons/icons';
 import { switchMap, timer } from 'rxjs';
 import { formatNumber } from '#shared/language/numbers';
 import { CHECK_KINDS } from '#shared/listings/checks';
@@ -37,7 +35,10 @@ import { RangeFilter } from './range-filter';
 import { RateFilter } from './rate-filter';
 
 const TYPING_PAUSE_MS = 150;
-const FOLDED: FilterGroup[] = ['floor', 'buildingClass', 'condition', 'available', 'checks'];
+const FOLDED: Record<'premises' | 'money', FilterGroup[]> = {
+  premises: ['suits', 'power', 'ceiling', 'features', 'floor', 'buildingClass', 'condition', 'available', 'checks'],
+  money: ['allInPrice', 'tenanted', 'yield'],
+};
 
 /** Edits a copy of the filter, counting its matches as it changes. Only the main button applies it. */
 @Component({
@@ -45,7 +46,6 @@ const FOLDED: FilterGroup[] = ['floor', 'buildingClass', 'condition', 'available
   templateUrl: './filter-sheet.html',
   styleUrl: './filter-sheet.scss',
   imports: [
-    IonIcon,
     Sheet,
     CheckboxField,
     ChipsField,
@@ -78,8 +78,7 @@ export class FilterSheet {
     conditions: CONDITIONS.map((value) => ({ value, label: conditionNames[value] })),
     checks: CHECK_KINDS.map((value) => ({ value, label: checkNames[value] })),
   };
-  protected readonly chevronDown = chevronDown;
-  protected readonly isUnfolded = signal(false);
+  protected readonly unfolded = { premises: signal(false), money: signal(false) };
 
   protected readonly isRent = computed(() => this.form.fields.dealKind.value() === 'rent');
   protected readonly draft = computed(() => SearchFilter.safeParse(this.form.value()).data);
@@ -108,7 +107,9 @@ export class FilterSheet {
       if (!this.open()) return;
       const query = untracked(this.state.query);
       this.form.reset(draftOf(query));
-      this.isUnfolded.set(groupsInUse(query).some((group) => FOLDED.includes(group)));
+      const inUse = groupsInUse(query);
+      for (const fold of ['premises', 'money'] as const)
+        this.unfolded[fold].set(inUse.some((group) => FOLDED[fold].includes(group)));
     });
     effect(() => {
       const origin = this.origin();
@@ -145,13 +146,20 @@ export class FilterSheet {
   protected async apply(): Promise<void> {
     const filter = this.form.validate();
     if (!filter) {
-      const { floorFrom, floorTo } = this.form.fields;
-      if (floorFrom.problem() ?? floorTo.problem()) this.isUnfolded.set(true);
+      this.unfoldProblems();
       return;
     }
     this.open.set(false);
     // The sheet starts to close in the tap's own frame, and the search changes after it.
     await afterPaint();
     this.state.set(filter);
+  }
+
+  private unfoldProblems(): void {
+    const { fields } = this.form;
+    const inPremises = [fields.minPowerKw, fields.minCeilingM, fields.floorFrom, fields.floorTo, fields.availableFrom];
+    const inMoney = [fields.allInPriceFrom, fields.allInPriceTo, fields.minYieldPct];
+    if (inPremises.some((field) => field.problem())) this.unfolded.premises.set(true);
+    if (inMoney.some((field) => field.problem())) this.unfolded.money.set(true);
   }
 }

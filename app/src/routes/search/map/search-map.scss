@@ -22,11 +22,18 @@
   align-items: center;
   max-width: calc(100% - 80px);
   min-height: 44px;
-  padding: 0 12px;
+  padding: 10px 12px;
   font-size: 0.875rem;
   background: var(--kv-surface);
   border-radius: var(--kv-radius-control);
   box-shadow: var(--kv-shadow);
+  column-gap: 8px;
+
+  // The button's own height and padding would add to the note's.
+  .btn {
+    margin: -10px -8px;
+    padding-inline: 8px;
+  }
 }
 
 .hint {
