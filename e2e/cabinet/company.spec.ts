@@ -21,9 +21,12 @@ test('an agency forms a team, is verified, shares out its listings and keeps the
 
   const admin = await open('/account', { as: director, language: 'ru' });
   await test.step('creates the company and moves a listing in', async () => {
-    await admin.getByRole('link', { name: 'Для агентств' }).scrollIntoViewIfNeeded();
+    await expect(admin.getByRole('link', { name: /Магазин у метро/ })).toBeVisible();
+    await expect(admin.getByRole('link', { name: 'Мои помещения' })).toBeVisible();
+    await expect(admin.getByRole('link', { name: /Мои здания|из файла/ })).toHaveCount(0);
+    await admin.getByText('Для агентств').click();
     await screenshot(admin, 'account-foot');
-    await admin.getByRole('link', { name: 'Для агентств' }).click();
+    await admin.getByRole('link', { name: 'Компания', exact: true }).click();
     await screenshot(admin, 'team-intro');
     await tap(admin, 'Создать компанию');
     await admin.getByRole('textbox', { name: 'ИНН' }).fill('7719402048');

@@ -63,7 +63,7 @@
 
       <div class="stack">
         <kv-profile-card [user]="user" />
-        <kv-account-links [showsPremises]="showsPremises()" />
+        <kv-account-links [showsPremises]="showsPremises()" [hasManyListings]="hasManyListings(submissions.value())" />
         <kv-device-preferences />
         <button type="button" class="btn plain text-danger" (click)="signOut()">{{ t().signOut }}</button>
       </div>

@@ -16,6 +16,7 @@ import { rereadOnDealChange } from '../../services/deal-changes';
 import { DealRow } from '../../shared/deals/deal-row';
 import { injectTexts } from '../../shared/language/current-language';
 import { Page } from '../../shared/layout/page';
+import { hasManyListings } from '../../shared/listings/many-listings';
 import { MyListingRow } from '../../shared/listings/my-listing-row';
 import { ReadState } from '../../shared/states/read-state';
 import { SignInInvite } from '../../shared/states/sign-in-invite';
@@ -53,6 +54,7 @@ export class AccountPage {
 
   protected readonly t = injectTexts(accountTexts);
   protected readonly session = inject(Session);
+  protected readonly hasManyListings = hasManyListings;
   protected readonly inviteIcon = personCircleOutline;
 
   protected readonly submissions = injectRead(

@@ -1,4 +1,4 @@
-import { computed, inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal } from '@angular/core';
 import { forkJoin, map } from 'rxjs';
 import type { MyListing } from '#shared/cabinet/my-listing';
 import { companiesApi } from '#shared/companies/companies-api';
@@ -11,6 +11,7 @@ import { rereadOnChange } from '../../services/reread-on-change';
 import { Session } from '../../services/session/session';
 import { injectTexts } from '../../shared/language/current-language';
 import { Toasts } from '../../shared/layout/toasts';
+import { hasManyListings } from '../../shared/listings/many-listings';
 import { CabinetList } from './cabinet-list';
 
 const texts = {
@@ -40,6 +41,13 @@ export class CabinetCompany {
       .join(),
   );
   readonly isMember = computed(() => this.ids() !== '');
+  /** Stays so while typed words narrow the counts. */
+  private readonly hasMany = linkedSignal<boolean, boolean>({
+    source: () => hasManyListings(this.list.read.value()),
+    computation: (hasMany, previous) => hasMany || !!previous?.value,
+  });
+  /** A private owner is spared imports, ids and reports for clients. */
+  readonly isSupplier = computed(() => this.isMember() || this.hasMany());
   private readonly read = injectRead(() => {
     return this.isMember()
       ? forkJoin(

@@ -1,5 +1,6 @@
 @let isEmpty = list.read.value() && list.read.items().length === 0;
 @let isOutdated = list.read.isOutdated();
+@let searchHint = team.isSupplier() ? t().searchWithIds : t().search;
 @let selectedCount = list.selected().size;
 @if (isEmpty && !isFiltered() && !list.read.loading()) {
   <kv-empty-state [icon]="icons.businessOutline" [heading]="t().emptyTitle" [text]="t().emptyText">
@@ -14,8 +15,8 @@
       type="search"
       maxlength="200"
       [value]="list.words()"
-      [placeholder]="t().search"
-      [attr.aria-label]="t().search"
+      [placeholder]="searchHint"
+      [attr.aria-label]="searchHint"
       (input)="list.words.set(words.value)"
     />
     @if (team.isMember()) {
@@ -86,7 +87,9 @@
   }
 }
 <ng-template #files>
-  <button class="link" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
+  @if (team.isSupplier()) {
+    <button class="link" [disabled]="saving.disabled()" (click)="saveTemplate()">{{ t().template }}</button>
+  }
   <button class="link" [disabled]="saving.disabled()" (click)="saveExport()">{{ t().export }}</button>
 </ng-template>
-<kv-listing-sheet [(listing)]="opened" />
+<kv-listing-sheet [offersReport]="team.isSupplier()" [(listing)]="opened" />

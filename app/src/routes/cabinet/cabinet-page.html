@@ -12,7 +12,9 @@
   @if (isWide()) {
     <div slot="actions"><ng-container *ngTemplateOutlet="segments" /></div>
   }
-  <a slot="actions" class="btn small" routerLink="/import">{{ t().import }}</a>
+  @if (team.isSupplier()) {
+    <a slot="actions" class="btn small" routerLink="/import">{{ t().import }}</a>
+  }
   <a slot="actions" class="icon-btn" routerLink="/submissions/new" [attr.aria-label]="t().add">
     <ion-icon aria-hidden="true" [icon]="addIcon" />
   </a>

@@ -12,7 +12,8 @@ export const cabinetTexts = {
   statistics: { en: 'Statistics', ru: 'Статистика' },
   add: { en: 'Add premises', ru: 'Разместить' },
   import: { en: 'Import', ru: 'Импорт' },
-  search: { en: 'Title, address or your ID', ru: 'Название, адрес или ваш ID' },
+  search: { en: 'Title or address', ru: 'Название или адрес' },
+  searchWithIds: { en: 'Title, address or your ID', ru: 'Название, адрес или ваш ID' },
   status: { en: 'Status', ru: 'Статус' },
   all: { en: 'All', ru: 'Все' },
   selectAll: {

@@ -1,4 +1,4 @@
-import { Component, inject, model } from '@angular/core';
+import { Component, inject, input, model } from '@angular/core';
 import { Router } from '@angular/router';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import type { MyListing } from '#shared/cabinet/my-listing';
@@ -20,7 +20,9 @@ import { InterestChart } from './interest-chart';
       @if (listing(); as shown) {
         <p class="user-text">{{ shown.title || t().untitled }}</p>
         <kv-interest-chart class="stack" [listingId]="shown.id" />
-        <button class="btn plain" (click)="leaveFor('/cabinet/report/' + shown.id)">{{ t().ownerReport }}</button>
+        @if (offersReport()) {
+          <button class="btn plain" (click)="leaveFor('/cabinet/report/' + shown.id)">{{ t().ownerReport }}</button>
+        }
       }
       <button slot="bar" class="btn" [disabled]="copying.disabled()" (click)="copy()">{{ t().copy }}</button>
       <button slot="bar" class="btn primary" (click)="open()">{{ t().open }}</button>
@@ -31,6 +33,7 @@ export class ListingSheet {
   private readonly api = inject(Api);
   private readonly router = inject(Router);
   readonly listing = model.required<MyListing | undefined>();
+  readonly offersReport = input.required<boolean>();
   protected readonly t = injectTexts(cabinetTexts);
   protected readonly copying = injectWrite();
 
