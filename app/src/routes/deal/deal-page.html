@@ -47,7 +47,11 @@
           [unreadCount]="room.deal.savedAt() ? undefined : deal.unreadCount"
           [invites]="deal.party === 'seeker' && deal.actions.includes('message')"
           (documentOpened)="room.openDocument($event)"
-        />
+        >
+          @if (!isWide() && deal.party !== 'curator' && deal.actions.includes('cancel')) {
+            <kv-cancel-button slot="start" look="btn plain small" [deal]="deal" />
+          }
+        </kv-thread>
         @if (isWide() && writes(); as writes) {
           <kv-composer [thread]="room.thread" [writes]="writes" [files]="room" />
         }

@@ -13,6 +13,7 @@ import { Composer } from '../../shared/thread/composer';
 import { ReportSheet, type SubmitReport } from '../../shared/thread/report-sheet';
 import { Thread } from '../../shared/thread/thread';
 import { afterPaint } from '../../utils/after-paint';
+import { CancelButton } from './cancel-button';
 import { ContractCard } from './contract/contract-card';
 import { DealMenu } from './deal-menu';
 import { DealRoom } from './deal-room';
@@ -38,6 +39,7 @@ const texts = {
   selector: 'kv-deal-page',
   imports: [
     AppointmentSheet,
+    CancelButton,
     Composer,
     ContractCard,
     DealAlerts,

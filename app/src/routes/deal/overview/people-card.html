@@ -41,9 +41,7 @@
     </button>
   }
   @if (deal().actions.includes('cancel')) {
-    <button type="button" class="list-row text-danger" [disabled]="room.disabled()" (click)="cancel()">
-      {{ t().cancel }}
-    </button>
+    <kv-cancel-button look="list-row" [deal]="deal()" />
   }
 </div>
 <kv-snapshot-sheet [deal]="deal()" [(open)]="showsSnapshot" />

@@ -42,7 +42,3 @@
 .action {
   color: var(--kv-action);
 }
-
-.text-danger {
-  color: var(--kv-danger);
-}

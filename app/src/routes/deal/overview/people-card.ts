@@ -8,6 +8,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { injectLanguage, injectTexts } from '../../../shared/language/current-language';
 import { Photo } from '../../../shared/photos/photo';
 import { formatPhone } from '../../../utils/format-phone';
+import { CancelButton } from '../cancel-button';
 import { DealRoom, seenOf } from '../deal-room';
 import { SnapshotSheet } from '../sheets/snapshot-sheet';
 
@@ -15,19 +16,12 @@ const texts = {
   call: { en: 'Call', ru: 'Позвонить' },
   mail: { en: 'Write to', ru: 'Написать на' },
   takeOver: { en: 'Take over the deal', ru: 'Забрать сделку себе' },
-  cancel: { en: 'Cancel deal', ru: 'Отменить сделку' },
-  cancelTitle: { en: 'Cancel the deal?', ru: 'Отменить сделку?' },
-  cancelWarning: {
-    en: 'It cannot be reopened. The others in the deal will see your reason.',
-    ru: 'Возобновить её будет нельзя. Причину увидят остальные участники.',
-  },
-  reason: { en: 'Reason', ru: 'Причина' },
 };
 
 /** The premises, the others in the deal, and the way out of it. */
 @Component({
   selector: 'kv-people-card',
-  imports: [IonIcon, Photo, SnapshotSheet],
+  imports: [CancelButton, IonIcon, Photo, SnapshotSheet],
   templateUrl: './people-card.html',
   styleUrl: './people-card.scss',
 })
@@ -57,14 +51,5 @@ export class PeopleCard {
   protected takeOver(): void {
     const request = { params: this.room.params(), body: seenOf(this.deal()) };
     void this.room.change((api) => api.call(dealsApi.takeOver, request));
-  }
-
-  protected async cancel(): Promise<void> {
-    const { cancelTitle: title, cancelWarning: message, reason: label, cancel: confirm } = this.t();
-    const [params, seen] = [this.room.params(), seenOf(this.deal())];
-    await this.room.changeWithReason(
-      { title, message, label, confirm, danger: true, subject: `cancel ${params.id}` },
-      (api, reason) => api.call(dealsApi.cancel, { params, body: { reason, ...seen } }),
-    );
   }
 }
