@@ -6,6 +6,7 @@ import { moscowTime } from '../../server/test/actors/deals.ts';
 import { bringIn, fileInto, readShortlist, startShortlist } from '../../server/test/actors/shortlists.ts';
 import { expectStage, press, pressInSheet, sheet, write } from '../deals/room-steps.ts';
 import { untilHeld } from '../phone/offline-steps.ts';
+import { toastButton } from '../support/hurry.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
 
@@ -65,10 +66,24 @@ test('two colleagues go from ten questions to five viewings in a day, a shared l
     await write(owner, 'Да, выведена на крышу');
     await expect(owner.locator('kv-asked-facts')).toContainText('Extraction: Yes');
     await link(owner, 'Viewing hours').click();
-    for (const day of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']) await press(owner, day);
+    for (const day of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']) await press(owner, day);
     await expectAccessible(owner);
     await press(owner, 'Save');
     await expect(owner.getByText('Viewing hours saved')).toBeVisible();
+    await expect(owner.locator('kv-hours-page')).toHaveCount(0);
+  });
+
+  await test.step('the owner adds a day, leaves without saving, and is asked', async () => {
+    await link(owner, 'Viewing hours').click();
+    await press(owner, 'Sun');
+    await owner.goBack();
+    const save = toastButton(owner, 'Save');
+    await save.waitFor();
+    await owner.getByRole('button', { name: 'Back' }).filter({ visible: true }).click({ trial: true });
+    await save.click();
+    await expect
+      .poll(async () => (await first.owner.call(api.viewings.hours, { params: { id: first.id } })).hours)
+      .toHaveLength(7);
     for (const place of [places[1]!, places[2]!, places[4]!]) await openAllWeek(place.owner, place, '10:00', '18:00');
   });
 

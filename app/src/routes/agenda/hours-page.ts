@@ -11,6 +11,7 @@ import { weekdayOf } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { BackNavigation } from '../../shared/layout/back-navigation';
 import { Page } from '../../shared/layout/page';
+import { Toasts } from '../../shared/layout/toasts';
 import { ReadState } from '../../shared/states/read-state';
 
 const texts = {
@@ -29,6 +30,7 @@ const texts = {
   remove: { en: 'Remove these hours', ru: 'Убрать эти часы' },
   closed: { en: 'No viewings', ru: 'Без показов' },
   save: { en: 'Save', ru: 'Сохранить' },
+  unsaved: { en: 'Save the viewing hours that you changed?', ru: 'Сохранить изменённые часы показов?' },
   saved: { en: 'Viewing hours saved', ru: 'Часы показов сохранены' },
 };
 
@@ -75,6 +77,7 @@ export class HoursPage {
 
   private readonly api = inject(Api);
   private readonly navigation = inject(BackNavigation);
+  private readonly toasts = inject(Toasts);
   private readonly language = injectLanguage();
 
   protected readonly t = injectTexts(texts);
@@ -87,6 +90,7 @@ export class HoursPage {
     rereads: false,
   });
   private readonly spans = linkedSignal(() => this.saved.value()?.hours ?? []);
+  private readonly stored = linkedSignal(() => this.saved.value()?.hours ?? []);
   protected readonly zoneName = computed(() => {
     const format = new Intl.DateTimeFormat(this.language(), {
       timeZone: this.saved.value()?.timeZone,
@@ -109,6 +113,17 @@ export class HoursPage {
       };
     }),
   );
+
+  /** Asked afterwards, since a swipe or the browser's Back cannot wait for an answer. */
+  ionViewDidLeave(): void {
+    if (JSON.stringify(this.spans()) === JSON.stringify(this.stored()) || this.saving.busy()) return;
+    const save = (): Promise<boolean> => this.send(save);
+    this.toasts.offer(this.t().unsaved, { label: this.t().save, run: save }, this);
+  }
+
+  ionViewWillEnter(): void {
+    this.toasts.withdrawOffer(this);
+  }
 
   /** A day that is turned on takes the hours that were set last. */
   protected toggle(weekday: number): void {
@@ -134,10 +149,15 @@ export class HoursPage {
   }
 
   protected async save(): Promise<void> {
-    const request = { params: { id: this.listingId() }, body: { hours: this.spans() } };
-    const options = { retry: () => this.save(), done: this.t().saved };
-    if (await this.saving.run(() => this.api.call(viewingsApi.setHours, request), options)) {
-      this.navigation.goBack(screens.submission(this.listingId()));
-    }
+    if (await this.send(() => this.save())) this.navigation.goBack(screens.submission(this.listingId()));
+  }
+
+  private async send(retry: () => unknown): Promise<boolean> {
+    const hours = this.spans();
+    const request = { params: { id: this.listingId() }, body: { hours } };
+    const options = { retry, done: this.t().saved };
+    const isSaved = !!(await this.saving.run(() => this.api.call(viewingsApi.setHours, request), options));
+    if (isSaved) this.stored.set(hours);
+    return isSaved;
   }
 }

@@ -16,6 +16,13 @@ interface Action {
 
 const buttonFor = ({ label, run }: Action): ToastButton => ({ text: label, handler: () => void run() });
 
+/** The header of the screen in front, unless a sheet is over it. */
+function openHeader(): HTMLElement | undefined {
+  if (document.querySelector('ion-modal.show-modal')) return undefined;
+  const headers = document.querySelectorAll<HTMLElement>('kv-page > .header');
+  return Array.from(headers).findLast((header) => !header.closest('.ion-page-hidden'));
+}
+
 /** Short messages, one at a time. */
 @Injectable({ providedIn: 'root' })
 export class Toasts {
@@ -32,10 +39,10 @@ export class Toasts {
     this.present({ message, duration, buttons: undo && [buttonFor({ label: this.t().undo, run: undo })] });
   }
 
-  /** Stays until it is answered, replaced, or withdrawn by its `topic`. */
+  /** Stays until it is answered, replaced, or withdrawn by its `topic`, and so keeps clear of the header. */
   offer(message: string, action: Action, topic?: unknown): void {
     const close = { icon: closeOutline, role: 'cancel', htmlAttributes: { 'aria-label': this.t().close } };
-    this.present({ message, buttons: [buttonFor(action), close] }, topic);
+    this.present({ message, buttons: [buttonFor(action), close], positionAnchor: openHeader() }, topic);
   }
 
   withdrawOffer(topic: unknown): void {
