@@ -6,8 +6,8 @@ export const formTexts = {
   editListing: { en: 'Edit listing', ru: 'Редактирование' },
   titleExample: { en: 'Corner shop by the metro', ru: 'Магазин у метро, 1-я линия' },
   descriptionHint: {
-    en: 'At least 30 characters. Leave out phones and links: seekers reach you through the deal.',
-    ru: 'Не меньше 30 символов. Телефоны и ссылки не нужны: с вами свяжутся через сделку.',
+    en: 'At least 30 characters. Leave out phones and links: seekers write to you in the app.',
+    ru: 'Не меньше 30 символов. Телефоны и ссылки не нужны: вам напишут в приложении.',
   },
   chooseOne: { en: 'Choose one', ru: 'Выберите вариант' },
   floorHint: { en: 'A basement is −1', ru: 'Подвал: −1' },
