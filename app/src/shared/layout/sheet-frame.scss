@@ -25,6 +25,7 @@ h2 {
   gap: 1rem;
   overflow-y: auto;
   padding: 4px 16px 16px;
+  outline-offset: -2px;
   overscroll-behavior: contain;
 }
 

@@ -16,7 +16,8 @@ import { injectTexts } from '../language/current-language';
         <ion-icon aria-hidden="true" [icon]="closeIcon" />
       </button>
     </div>
-    <div class="body"><ng-content /></div>
+    <!-- With large text, a body of words alone must be scrolled by the keyboard too. -->
+    <div class="body" tabindex="0"><ng-content /></div>
     <div class="bar-row"><ng-content select="[slot=bar]" /></div>
   `,
 })

@@ -21,13 +21,16 @@ th + th {
   text-align: end;
 }
 
+td {
+  font-variant-numeric: tabular-nums;
+}
+
 td:not(.muted) {
   font-weight: 700;
 }
 
 tbody tr {
   border-top: 1px solid var(--kv-line);
-  font-variant-numeric: tabular-nums;
 }
 
 .name {

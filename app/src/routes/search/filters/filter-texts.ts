@@ -27,8 +27,8 @@ export const filterTexts = {
   metroMinutes: { en: 'Walk to metro, at most', ru: 'Пешком до метро' },
   premises: { en: 'About the premises', ru: 'Параметры помещения' },
   premisesHint: {
-    en: 'Use, power, floor, class, date, checks',
-    ru: 'Назначение, мощность, этаж, класс, дата, проверки',
+    en: 'Business, power, floor, class, checks',
+    ru: 'Бизнес, мощность, этаж, класс, проверки',
   },
   power: { en: 'Power, from', ru: 'Мощность от' },
   ceiling: { en: 'Ceiling, from', ru: 'Потолки от' },
