@@ -1,4 +1,4 @@
-const NOT_STATED = `'{"offeredBy": null}'`;
+export const NOT_STATED = `'{"offeredBy": null}'`;
 const NO_COMPANY = `'{"companyId": null}'`;
 
 export const companies = [
@@ -59,9 +59,7 @@ export const companies = [
   `update file_uses set reader_ids = array[seeker_id] from deals
     where holder = 'deal' and deals.id = holder_id and reader_ids <> '{}'`,
 
-  // Stored copies are sent through their schemas, so they gain the new fields too.
-  `update listing_revisions set facts = ${NOT_STATED} || facts`,
-  `update deals set listing = ${NOT_STATED} || listing`,
+  // Stored copies are sent through their schemas, so they gain the new fields too: revisions and deals in migration 34.
   `update idempotency_keys set reply = ${NOT_STATED} || (${NO_COMPANY} || reply) where reply -> 'vat' is not null`,
   `update idempotency_keys set reply = ${NO_COMPANY} || jsonb_set(reply, '{listing,offeredBy}', 'null')
     where reply -> 'listing' -> 'vat' is not null`,

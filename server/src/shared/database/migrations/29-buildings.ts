@@ -1,4 +1,4 @@
-const NO_UNIT = `'{"buildingId": null, "unit": null, "minAreaM2": null, "availableFrom": null}'`;
+export const NO_UNIT = `'{"buildingId": null, "unit": null, "minAreaM2": null, "availableFrom": null}'`;
 
 export const buildings = [
   `create table buildings (
@@ -23,9 +23,7 @@ export const buildings = [
     add column available_from date`,
   `create index on listings (building_id, status) where building_id is not null`,
 
-  // Stored copies of a listing are sent through its schema, so they gain the new facts too.
-  `update listing_revisions set facts = ${NO_UNIT} || facts`,
-  `update deals set listing = ${NO_UNIT} || listing`,
+  // Stored copies of a listing are sent through its schema, so they gain the new facts too: revisions and deals in migration 34.
   `update idempotency_keys set reply = ${NO_UNIT} || reply where reply -> 'vat' is not null`,
   `update idempotency_keys set reply = jsonb_set(reply, '{listing}', ${NO_UNIT} || (reply -> 'listing'))
     where reply -> 'listing' -> 'vat' is not null`,

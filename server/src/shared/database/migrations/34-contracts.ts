@@ -1,4 +1,10 @@
+import { NO_RATE } from './16-vat-rate.ts';
+import { NOT_STATED } from './27-companies.ts';
+import { NO_UNIT } from './29-buildings.ts';
+
 const NO_TENANT = `'{"tenantName": null, "tenantBusiness": null, "tenantInn": null, "tenantMayLeave": null, "tenantNoticeMonths": null}'`;
+/** All the facts since release 0.1.0. Every listing has revisions, so its upgrade rewrites them once. */
+const NO_NEW_FACTS = `${NO_RATE}::jsonb || ${NOT_STATED}::jsonb || ${NO_UNIT}::jsonb || ${NO_TENANT}::jsonb`;
 
 export const contracts = [
   `create table deal_details (
@@ -18,8 +24,8 @@ export const contracts = [
     add column tenant_notice_months int`,
 
   // Stored copies of a listing are sent through its schema, so they gain the new facts too.
-  `update listing_revisions set facts = ${NO_TENANT} || facts`,
-  `update deals set listing = ${NO_TENANT} || listing`,
+  `update listing_revisions set facts = ${NO_NEW_FACTS} || facts`,
+  `update deals set listing = ${NO_NEW_FACTS} || listing`,
   `update idempotency_keys set reply = ${NO_TENANT} || reply where reply -> 'vat' is not null`,
   `update idempotency_keys set reply = jsonb_set(reply, '{listing}', ${NO_TENANT} || (reply -> 'listing'))
     where reply -> 'listing' -> 'vat' is not null`,
