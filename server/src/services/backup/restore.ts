@@ -82,7 +82,7 @@ export async function restore(settings: Settings, path: string, options: Restore
     const curators = await listCurators(services);
     const unenrolled = await listUnenrolled(services);
     onLoaded?.({ ...loaded, takenAt: manifest.takenAt, deletedAgain: deleted.length, curators, unenrolled });
-    await buildMissingShards(services.db);
+    await buildMissingShards(services);
   } finally {
     await services.close();
   }

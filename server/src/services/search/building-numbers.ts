@@ -1,12 +1,12 @@
 /** Numbers the buildings from 1, alike for all shards, since one building's units may lie in several. */
 export class BuildingNumbers {
-  readonly #ids: string[] = [];
+  readonly ids: string[] = [];
   readonly #numbers = new Map<string, number>();
 
   /** Zero for none. */
   numberOf(id: string | null): number {
     if (!id) return 0;
-    const number = this.#numbers.get(id) ?? this.#ids.push(id);
+    const number = this.#numbers.get(id) ?? this.ids.push(id);
     this.#numbers.set(id, number);
     return number;
   }
@@ -17,6 +17,6 @@ export class BuildingNumbers {
   }
 
   idOf(number: number): string {
-    return this.#ids[number - 1] ?? '';
+    return this.ids[number - 1] ?? '';
   }
 }

@@ -1,4 +1,5 @@
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { remembered } from '../../utils/remembered.ts';
 import { tag, type TagName } from './conditions.ts';
 import { NUMBERS, PLACES, TAGS, WORDS, type RankedField } from './fields.ts';
 import type { PlaceName } from './gazetteer.ts';
@@ -18,13 +19,20 @@ export type EntryRow = Pick<ListingRow, (typeof ENTRY_COLUMNS)[number]>;
 /** All that search knows of a published listing. */
 export interface Entry {
   id: string;
+  dealKind: EntryRow['dealKind'];
   buildingId: string | null;
   /** `NaN` where not stated. */
   numbers: Record<NumberField, number>;
-  /** Its words and its tags. */
-  terms: Set<string>;
+  /** Its words and its tags. Some come twice. */
+  terms: string[];
   places: PlaceName[];
 }
+
+/** The same few tags come with listing after listing, and a string that is reused keeps its hash. */
+const TAGGERS = Object.entries(TAGS).map(([name, { of }]) => ({
+  of,
+  termOf: remembered((value) => tag(name as TagName, value)),
+}));
 
 export function entryOf(row: EntryRow): Entry {
   const numbers = { lat: row.lat ?? NaN, lon: row.lon ?? NaN } as Entry['numbers'];
@@ -32,16 +40,17 @@ export function entryOf(row: EntryRow): Entry {
     const value = NUMBERS[field].of(row) ?? NaN;
     numbers[field] = typeof value === 'string' ? Date.parse(value) : value;
   }
-  const terms = new Set(WORDS.of(row));
-  for (const [name, { of }] of Object.entries(TAGS)) {
-    for (const value of [of(row) ?? []].flat()) terms.add(tag(name as TagName, value));
+  const terms = WORDS.of(row);
+  for (const { of, termOf } of TAGGERS) {
+    const values = of(row) ?? [];
+    for (const value of Array.isArray(values) ? values : [values]) terms.push(termOf(String(value)));
   }
   const places = PLACES.of(row);
   for (const { kind, nameKey } of places) {
-    terms.add(tag(kind, nameKey));
-    if (kind === 'metro') terms.add('метро');
+    terms.push(tag(kind, nameKey));
+    if (kind === 'metro') terms.push('метро');
     // The street's key spells out «ул.» and «пр-т».
-    if (kind === 'street') for (const word of nameKey.split(' ')) terms.add(word);
+    if (kind === 'street') terms.push(...nameKey.split(' '));
   }
-  return { id: row.id, buildingId: row.buildingId, numbers, terms, places };
+  return { id: row.id, dealKind: row.dealKind, buildingId: row.buildingId, numbers, terms, places };
 }

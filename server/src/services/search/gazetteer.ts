@@ -4,6 +4,7 @@ import { filterOfPlaces, type PlaceKind } from '#shared/search/places';
 import type { SuggestionQuery } from '#shared/search/search-api';
 import type { SearchSuggestion } from '#shared/search/search-results';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
+import { remembered } from '../../utils/remembered.ts';
 import { districtOf, PLACE_KEYS } from './place-filters.ts';
 import type { Shard } from './shards/shard.ts';
 
@@ -46,6 +47,15 @@ function byRank(a: Ranked, b: Ranked): number {
   return b.rank - a.rank || (a.place.key < b.place.key ? -1 : 1);
 }
 
+/** Wider places are few, and their names come with listing after listing. */
+const KEY_OF: typeof PLACE_KEYS = {
+  region: remembered(PLACE_KEYS.region),
+  city: remembered(PLACE_KEYS.city),
+  district: remembered(PLACE_KEYS.district),
+  metro: remembered(PLACE_KEYS.metro),
+  street: PLACE_KEYS.street,
+};
+
 export function placesOf({
   region,
   city,
@@ -54,13 +64,13 @@ export function placesOf({
   stations,
   address,
 }: Pick<ListingRow, 'region' | 'city' | 'district' | 'metroStation' | 'stations' | 'address'>): PlaceName[] {
-  const cityKey = nameKey(city);
+  const cityKey = KEY_OF.city(city);
   const street = streetOf(address, city) ?? '';
   const metro = metroStation ?? stations[0]?.name ?? '';
   const place = (kind: PlaceKind, name: string): PlaceName => ({
     kind,
     name,
-    nameKey: PLACE_KEYS[kind](name),
+    nameKey: KEY_OF[kind](name),
     city,
     cityKey,
   });
@@ -77,11 +87,16 @@ export function placesOf({
 export function labelOf({ kind, name, nameKey: key, city, cityKey }: PlaceName): string {
   // A region's key is a stem, which its whole name would not begin.
   return [
-    ` ${kind === 'region' ? nameKey(name) : key}| ${cityKey} ${CONTEXT[kind]}|${kind}:${cityKey}`,
+    ` ${kind === 'region' ? KEY_OF.city(name) : key}| ${cityKey} ${CONTEXT[kind]}|${kind}:${cityKey}`,
     name,
     city,
   ].join('\0');
 }
+
+/** Labels with one key are spellings of one place. */
+export const keyOf = (label: string): string => label.slice(0, label.indexOf('\0'));
+
+export const runTogether = (labels: readonly string[]): string => [...labels, ''].join(LABEL_END);
 
 function suggestionOf({ key, label, count, latSum, lonSum }: Place): SearchSuggestion {
   const [, name = '', city = ''] = label.split('\0');
@@ -106,7 +121,6 @@ export class Gazetteer {
   }
 
   numberOf(label: string): number {
-    const keyOf = (text: string): string => text.slice(0, text.indexOf('\0'));
     const known = this.#numbers.get(keyOf(label));
     const place = known && this.#places[known - 1];
     if (place && place.count > 0) return known;
@@ -121,7 +135,7 @@ export class Gazetteer {
   }
 
   labelsOf(numbers: readonly number[]): string {
-    return numbers.map((number) => (this.#places[number - 1]?.label ?? '') + LABEL_END).join('');
+    return runTogether(numbers.map((number) => this.#places[number - 1]?.label ?? ''));
   }
 
   numbersOf(labels: string): number[] {

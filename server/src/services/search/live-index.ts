@@ -2,10 +2,12 @@ import { Mutex } from 'async-mutex';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { whileAsking } from '../../utils/while-asking.ts';
+import { buildMissingShards } from './rebuild/missing-shards.ts';
 import { isSameReading, readClock, readListings, replayChanges, type ClockReading } from './change-log.ts';
 import { SHARD_NUMBERS } from './partitions.ts';
 import { SearchIndex } from './search-index.ts';
-import { buildMissingShards, loadShard, storeShard } from './stored-shards.ts';
+import type { ShardBytes } from './shards/shard-bytes.ts';
+import { loadShard, storeShard } from './stored-shards.ts';
 
 /** An index with every change up to a reading of the clock. */
 interface Held {
@@ -17,12 +19,14 @@ interface Held {
 export class LiveIndex {
   readonly #db: Database;
   readonly #log: Core['log'];
+  readonly #settings: Core['settings'];
   readonly #changing = new Mutex();
   #held: Held | undefined;
 
-  constructor({ db, log }: Pick<Core, 'db' | 'log'>) {
+  constructor({ db, log, settings }: Pick<Core, 'db' | 'log' | 'settings'>) {
     this.#db = db;
     this.#log = log;
+    this.#settings = settings;
   }
 
   /** What is held now, which may be behind. */
@@ -57,14 +61,21 @@ export class LiveIndex {
 
   /** Compacts one shard that has changed much, and stores it for the next start. */
   async compactOneShard(): Promise<void> {
-    const { storing } = await this.#changing.runExclusive(() => {
+    const { compacting } = await this.#changing.runExclusive(() => {
       const held = this.#held;
       const number = SHARD_NUMBERS.find((each) => held?.index.needsCompaction(each));
       if (!held || number === undefined) return {};
-      // Wrapped, so that the lock is not held while the bytes travel.
-      return { storing: storeShard(this.#db, number, held.index.export(number), held.clock) };
+      const store = (bytes: ShardBytes): Promise<void> =>
+        this.#ifPossible(storeShard(this.#db, number, bytes, held.clock));
+      // Wrapped, so that the lock is held only while the shard is copied.
+      return { compacting: held.index.compact(number, store) };
     });
-    await storing;
+    await compacting;
+  }
+
+  /** A database that takes no writes, as on a full disk, can still be searched. */
+  #ifPossible(storing: Promise<void>): Promise<void> {
+    return storing.catch((err: unknown) => this.#log.error({ err }, 'search was not stored'));
   }
 
   async #catchUp(): Promise<Held> {
@@ -79,8 +90,7 @@ export class LiveIndex {
   }
 
   async #load(): Promise<Held | undefined> {
-    // A database that takes no writes, as on a full disk, can still be searched.
-    await buildMissingShards(this.#db).catch((err: unknown) => this.#log.error({ err }, 'search was not stored'));
+    await this.#ifPossible(buildMissingShards({ db: this.#db, settings: this.#settings }));
     const clock = await readClock(this.#db);
     const index = new SearchIndex();
     const versions = new Map<number, number>();
@@ -89,7 +99,7 @@ export class LiveIndex {
       for (const number of waiting) {
         const stored = await loadShard(this.#db, number, clock);
         if (!stored) continue;
-        index.import(number, stored.shard);
+        index.import(number, stored.bytes);
         versions.set(number, stored.version);
       }
     };

@@ -1,6 +1,5 @@
 import { sql, type Expression } from 'kysely';
 import type { DealKind } from '#shared/listings/listing-facts';
-import { tag } from './conditions.ts';
 import type { Entry } from './entry.ts';
 
 /** What one shard holds: a deal kind, from one longitude up to another. */
@@ -32,8 +31,8 @@ export const PARTITIONS = [
 export const SHARD_NUMBERS = [...PARTITIONS.keys()];
 
 /** None for a row that was given no place or deal kind by hand. */
-export function shardNumberOf({ terms, numbers: { lon } }: Entry): number | undefined {
-  const number = PARTITIONS.findIndex(({ dealKind, east }) => lon < east && terms.has(tag('deal', dealKind)));
+export function shardNumberOf({ dealKind, numbers: { lon } }: Entry): number | undefined {
+  const number = PARTITIONS.findIndex((partition) => lon < partition.east && dealKind === partition.dealKind);
   return number < 0 ? undefined : number;
 }
 

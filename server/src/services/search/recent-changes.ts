@@ -6,7 +6,7 @@ import type { Shard } from './shards/shard.ts';
 const KEPT = 8;
 
 /** A slot that came or left. A dead slot keeps its facts, so it can still be tested. */
-interface SlotChange {
+export interface SlotChange {
   shard: Shard;
   slot: number;
 }

@@ -18,19 +18,19 @@ import { bestRelaxation } from './scans/relaxation.ts';
 import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 import { scanUnits } from './scans/unit-scan.ts';
-import { emptyShard } from './shards/compaction.ts';
+import { emptyShard } from './shards/resizing.ts';
 import { cardReader, type CardReader } from './stored-cards.ts';
 
+export { buildMissingShards } from './rebuild/missing-shards.ts';
 export { foundNothing } from './list-page.ts';
 export type { Medians } from './scans/market-scan.ts';
-export { buildMissingShards } from './stored-shards.ts';
 export { restartSearch, upgradeSearch } from './triggers.ts';
 
 const TIDY_EVERY = 5 * SECOND;
 /** Where the trigger on `listings` announces each new version. */
 const CHANGES_CHANNEL = 'kvadrat_search';
 
-type Needs = Pick<Core, 'db' | 'clock' | 'log' | 'jobs'>;
+type Needs = Pick<Core, 'db' | 'clock' | 'log' | 'jobs' | 'settings'>;
 
 export type PlaceRegister = Pick<Gazetteer, 'placesAfter'>;
 

@@ -50,7 +50,7 @@ it('equals a naive search in large shards, packed and changed since', async () =
       rows.set(id, row);
       index.put(entryOf(row));
     }
-    if (seed === 0) for (const number of SHARD_NUMBERS) index.export(number);
+    if (seed === 0) for (const number of SHARD_NUMBERS) await index.compact(number);
     const changes = fc.tuple(fc.constantFrom(...rows.values()), fc.option(fc.nat(60)));
     for (const [row, popularity] of await draw(changes, 1500, seed)) {
       if (popularity === null) rows.delete(row.id);

@@ -1,14 +1,19 @@
-import { PROPERTY_TYPES } from '#shared/listings/listing-facts';
-import { forEachBit, type Bits } from '../../../utils/bits.ts';
-import { tag } from '../conditions.ts';
-import { RANKED_FIELDS } from '../entry.ts';
-import { NUMBERS } from '../fields.ts';
-import { PLACES_PER_SLOT } from '../gazetteer.ts';
-import { ID_WORDS } from './id-column.ts';
-import { Numbers } from './numbers.ts';
-import { packTerms } from './packed-terms.ts';
-import { slotArrayOf, type Ranking, type Slots } from './ranking.ts';
-import { forEachField, Shard, type ShardData } from './shard.ts';
+// This runs in a thread too, so it works on plain arrays and loads none of the listings' schemas.
+import { countBits, forEachBit } from '../../../utils/bits.ts';
+import { mapValues, resized } from './arrays.ts';
+import type { NumbersData } from './numbers.ts';
+import { PackedTerms, packTerms } from './packed-terms.ts';
+import { slotArrayOf, type Slots } from './ranking.ts';
+import type { LooseShard, ShardData } from './shard.ts';
+import { TermBuffer } from './term-buffer.ts';
+
+export interface Compaction {
+  shard: LooseShard;
+  /** Of each slot. The slots of one group come to lie together. */
+  groups: Uint8Array;
+  /** For how many more listings. */
+  room: number;
+}
 
 const CURVE_SIDE = 2 ** 20;
 
@@ -30,81 +35,85 @@ function alongCurve(lat: number, lon: number): number {
   return distance;
 }
 
-function blankData(size: number, room: number): Omit<ShardData, 'terms' | 'rankings'> {
-  const capacity = Math.ceil((size + room) / 32) * 32;
-  return {
-    size,
-    ids: new Uint32Array(capacity * ID_WORDS),
-    lats: new Float64Array(capacity),
-    lons: new Float64Array(capacity),
-    numbers: forEachField((field) => new Numbers(field, new NUMBERS[field].array(capacity))),
-    places: new Uint32Array(capacity * PLACES_PER_SLOT),
-    buildings: new Uint32Array(capacity),
-  };
-}
-
-export function emptyShard(room: number): Shard {
-  const data = blankData(0, room);
-  const rankings = forEachField(() => new (slotArrayOf(room))(data.lats.length));
-  return new Shard({ ...data, rankings, terms: packTerms([], 0) });
-}
-
-function reorder<Column extends Uint32Array | Float64Array>(
-  from: Column,
-  to: Column,
-  order: number[],
-  width: number,
-): void {
-  for (let slot = 0; slot < order.length; slot++) {
-    const source = (order[slot] ?? 0) * width;
-    for (let part = 0; part < width; part++) to[slot * width + part] = from[source + part] ?? 0;
-  }
-}
-
-/**
- * Divisible listings are tested one by one, so they lie apart from the rest, in few cache lines. Most searches name a type,
- * so that comes next; then neighbours lie together.
- */
-function slotOrder({ alive, size, positions: { lats, lons }, postings, columns }: Shard): number[] {
-  const keys = new Float64Array(size).map((_, slot) => alongCurve(lats[slot] ?? 0, lons[slot] ?? 0));
-  const moveBack = (bits: Bits, curves: number): void =>
-    forEachBit(bits, (slot) => (keys[slot] = (keys[slot] ?? 0) + curves * CURVE_SIDE ** 2));
-  for (const [rank, type] of PROPERTY_TYPES.entries()) moveBack(postings.find([tag('type', type)]).words, rank);
-  moveBack(columns.minAreaM2.atLeast(0), PROPERTY_TYPES.length);
-  const slots: number[] = [];
-  forEachBit(alive.words, (slot) => slots.push(slot));
+/** The live slots by group, and within a group with neighbours together. */
+function slotOrder({ alive, lats, lons }: LooseShard, groups: Uint8Array): Int32Array {
+  const keys = new Float64Array(groups.length);
+  const slots = new Int32Array(countBits(alive));
+  let count = 0;
+  forEachBit(alive, (slot) => {
+    keys[slot] = (groups[slot] ?? 0) * CURVE_SIDE ** 2 + alongCurve(lats[slot] ?? 0, lons[slot] ?? 0);
+    slots[count++] = slot;
+  });
   return slots.sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
 }
 
-function renumbered({ slots, length }: Ranking, newSlots: Int32Array, capacity: number, spare: number): Slots {
-  const kept = new (slotArrayOf(capacity))(length + spare);
+function renumberedRanking(ranked: Slots, newSlots: Int32Array, capacity: number, spare: number): Slots {
+  const kept = new (slotArrayOf(capacity))(ranked.length + spare);
   let count = 0;
-  for (let rank = 0; rank < length; rank++) {
-    const newSlot = newSlots[slots[rank] ?? 0] ?? -1;
+  for (const slot of ranked) {
+    const newSlot = newSlots[slot] ?? -1;
     if (newSlot >= 0) kept[count++] = newSlot;
   }
   return kept.subarray(0, count + spare);
 }
 
+function renumberedOdd(odd: NumbersData['odd'], newSlots: Int32Array): NumbersData['odd'] {
+  const all = [...odd].map(([slot, value]) => [newSlots[slot] ?? -1, value] as const);
+  return new Map(all.filter(([newSlot]) => newSlot >= 0));
+}
+
+/** Every term that is still in use, in order, with its new slots. */
+function* renumberedTerms({ terms, laterTerms }: LooseShard, newSlots: Int32Array): Generator<[string, Int32Array]> {
+  const [packed, later] = [new PackedTerms(terms), new TermBuffer(laterTerms)];
+  const slots = new Int32Array(newSlots.length);
+  let count = 0;
+  const append = (slot: number): void => {
+    const newSlot = newSlots[slot] ?? -1;
+    if (newSlot >= 0) slots[count++] = newSlot;
+  };
+  for (let inPacked = 0, inLater = 0; ; count = 0) {
+    const one = inPacked < packed.size ? packed.termAt(inPacked) : undefined;
+    const other = inLater < later.size ? later.termAt(inLater) : undefined;
+    const term = one === undefined || (other !== undefined && other < one) ? other : one;
+    if (term === undefined) return;
+    if (term === one) packed.forEachSlot(inPacked++, append);
+    if (term === other) later.forEachSlot(inLater++, append);
+    if (count > 0) yield [term, slots.subarray(0, count)];
+  }
+}
+
 /** A shard's live listings in their best order, with room for more. */
-export function compactShard(shard: Shard, room: number): ShardData {
-  const order = slotOrder(shard);
+export function compactShard({ shard, groups, room }: Compaction): ShardData {
+  const order = slotOrder(shard, groups);
+  const size = order.length;
   const newSlots = new Int32Array(shard.size).fill(-1);
   order.forEach((old, slot) => (newSlots[old] = slot));
+  const capacity = Math.ceil((size + room) / 32) * 32;
 
-  const data = blankData(order.length, room);
-  reorder(shard.ids.words, data.ids, order, ID_WORDS);
-  reorder(shard.places, data.places, order, PLACES_PER_SLOT);
-  reorder(shard.units.buildings, data.buildings, order, 1);
-  reorder(shard.positions.lats, data.lats, order, 1);
-  reorder(shard.positions.lons, data.lons, order, 1);
-  for (const field of RANKED_FIELDS) {
-    const [from, to] = [shard.columns[field], data.numbers[field]];
-    order.forEach((old, slot) => to.set(slot, from.at(old)));
+  function reordered<Column extends Uint32Array | NumbersData['codes']>(from: Column): Column {
+    const width = from.length / shard.lats.length;
+    const to = resized(from.subarray(0, 0) as Column, capacity * width);
+    for (let slot = 0; slot < size; slot++) {
+      const source = (order[slot] ?? 0) * width;
+      for (let part = 0; part < width; part++) to[slot * width + part] = from[source + part] ?? 0;
+    }
+    return to;
   }
-  const capacity = data.lats.length;
-  const rankings = forEachField((field) =>
-    renumbered(shard.columns[field].ranking, newSlots, capacity, capacity - data.size),
-  );
-  return { ...data, rankings, terms: packTerms(shard.postings.renumbered(newSlots), capacity) };
+  const oldSpare = shard.lats.length - shard.size;
+  return {
+    size,
+    ids: reordered(shard.ids),
+    lats: reordered(shard.lats),
+    lons: reordered(shard.lons),
+    places: reordered(shard.places),
+    buildings: reordered(shard.buildings),
+    numbers: mapValues(shard.numbers, ({ codes, odd }) => ({
+      codes: reordered(codes),
+      odd: renumberedOdd(odd, newSlots),
+    })),
+    rankings: mapValues(shard.rankings, (slots) =>
+      renumberedRanking(slots.subarray(0, slots.length - oldSpare), newSlots, capacity, capacity - size),
+    ),
+    terms: packTerms(renumberedTerms(shard, newSlots), capacity),
+  };
 }

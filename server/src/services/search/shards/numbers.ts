@@ -1,18 +1,21 @@
 import { NUMBERS, type RankedField } from '../fields.ts';
 
-type Codes = Int16Array | Int32Array | Float64Array;
+export interface NumbersData {
+  readonly codes: Int16Array | Int32Array | Float64Array;
+  readonly odd: Map<number, number>;
+}
 
 /** The lowest codes of the narrowest array, so that basements and the like need no entry in `odd`. */
 const UNSTATED = -32_767;
 const ODD = -32_768;
 
 /** One number for each slot, exactly: as a scaled integer where it fits, and in `odd` where it does not. */
-export class Numbers {
-  readonly codes: Codes;
+export class Numbers implements NumbersData {
+  readonly codes: NumbersData['codes'];
   readonly odd: Map<number, number>;
   readonly #scale: number;
 
-  constructor(field: RankedField, codes: Codes, odd = new Map<number, number>()) {
+  constructor(field: RankedField, { codes, odd }: NumbersData) {
     this.codes = codes;
     this.odd = odd;
     this.#scale = NUMBERS[field].scale;

@@ -20,19 +20,25 @@ function markPattern(list: TermList, pattern: WordPattern, slots: SlotSet): void
 /** Which slots have which word or tag. */
 export class Postings {
   readonly #packed: PackedTerms;
-  readonly #buffer = new TermBuffer();
+  readonly #buffer: TermBuffer;
   /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
   readonly #common: Map<string, SlotSet>;
   readonly #found: SlotSet;
   readonly #scope: SlotSet;
   readonly #unscoped: SlotSet;
 
-  constructor(data: PackedTermsData, capacity: number) {
+  constructor(data: PackedTermsData, capacity: number, laterTerms?: TermBuffer['slots']) {
     this.#packed = new PackedTerms(data);
+    this.#buffer = new TermBuffer(laterTerms);
     this.#common = new Map([...this.#packed.common].map(([index, slots]) => [this.#packed.termAt(index), slots]));
     this.#found = new SlotSet(emptyBits(capacity));
     this.#scope = new SlotSet(emptyBits(capacity));
     this.#unscoped = new SlotSet(emptyBits(capacity));
+  }
+
+  /** What the postings could be made from again. It shares their arrays. */
+  contents(): { terms: PackedTermsData; laterTerms: TermBuffer['slots'] } {
+    return { terms: this.#packed.data, laterTerms: this.#buffer.slots };
   }
 
   add(terms: Iterable<string>, slot: number): void {
@@ -76,26 +82,5 @@ export class Postings {
 
   #bitmapOf(pattern: TermPattern | undefined): SlotSet | undefined {
     return typeof pattern === 'string' ? this.#common.get(pattern) : undefined;
-  }
-
-  /** Every term that is still in use, in order, with its slots renumbered. A new number below zero drops the slot. */
-  *renumbered(newSlots: Int32Array): Generator<[string, Int32Array]> {
-    const cursors = [this.#packed, this.#buffer].map((list: TermList) => ({ list, index: 0 }));
-    const slots = new Int32Array(newSlots.length);
-    let count = 0;
-    const append = (slot: number): void => {
-      const newSlot = newSlots[slot] ?? -1;
-      if (newSlot >= 0) slots[count++] = newSlot;
-    };
-    for (;;) {
-      const open = cursors.filter(({ list, index }) => index < list.size);
-      const [term] = open.map(({ list, index }) => list.termAt(index)).sort();
-      if (term === undefined) return;
-      count = 0;
-      for (const cursor of open) {
-        if (cursor.list.termAt(cursor.index) === term) cursor.list.forEachSlot(cursor.index++, append);
-      }
-      if (count > 0) yield [term, slots.subarray(0, count)];
-    }
   }
 }

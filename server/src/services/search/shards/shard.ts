@@ -1,11 +1,12 @@
 import type { Point } from '#shared/search/geometry';
-import { emptyBits, hasBit, removeBit } from '../../../utils/bits.ts';
+import { emptyBits, hasBit, removeBit, type Bits } from '../../../utils/bits.ts';
+import { giveWay } from '../../../utils/give-way.ts';
 import { RANKED_FIELDS, type Entry } from '../entry.ts';
 import type { RankedField } from '../fields.ts';
 import { PLACES_PER_SLOT } from '../gazetteer.ts';
 import { barOf, type HistogramField } from './bars.ts';
 import { IdColumn, type PackedId } from './id-column.ts';
-import type { Numbers } from './numbers.ts';
+import { Numbers, type NumbersData } from './numbers.ts';
 import type { PackedTermsData } from './packed-terms.ts';
 import { Positions } from './positions.ts';
 import { Postings } from './postings.ts';
@@ -20,13 +21,22 @@ export interface ShardData {
   ids: Uint32Array;
   lats: Float64Array;
   lons: Float64Array;
-  numbers: Record<RankedField, Numbers>;
+  numbers: Record<RankedField, NumbersData>;
   rankings: Record<RankedField, Slots>;
   /** Numbers in the gazetteer; zero is none. */
   places: Uint32Array;
   buildings: Uint32Array;
   terms: PackedTermsData;
 }
+
+/** A shard as edits have left it: out of order, with dead slots, and with terms that are not packed yet. */
+export interface LooseShard extends ShardData {
+  alive: Bits;
+  laterTerms: Map<string, number[]>;
+}
+
+/** About a millisecond's work. */
+const OPENED_AT_ONCE = 4096;
 
 export function forEachField<Value>(make: (field: RankedField) => Value): Record<RankedField, Value> {
   return Object.fromEntries(RANKED_FIELDS.map((field) => [field, make(field)])) as Record<RankedField, Value>;
@@ -48,21 +58,33 @@ export class Shard {
   readonly units: Units;
   size = 0;
 
-  constructor({ size, ids, lats, lons, numbers, rankings, places, buildings, terms }: ShardData) {
+  /** As the constructor, letting the event loop serve others meanwhile. */
+  static async unhurried(data: ShardData): Promise<Shard> {
+    const shard = new Shard(data, 0);
+    while (shard.size < data.size) {
+      await giveWay();
+      shard.#openSlots(Math.min(shard.size + OPENED_AT_ONCE, data.size));
+    }
+    return shard;
+  }
+
+  constructor(data: ShardData & Partial<LooseShard>, opened = data.size) {
+    const { size, ids, lats, lons, numbers, rankings, places, buildings, terms, alive, laterTerms } = data;
     const capacity = lats.length;
     this.capacity = capacity;
     this.alive = new SlotSet(emptyBits(capacity));
     this.ids = new IdColumn(ids, size);
     this.columns = forEachField((field) => {
-      const [values, slots] = [numbers[field], rankings[field]];
+      const [values, slots] = [new Numbers(field, numbers[field]), rankings[field]];
       return new RankedColumn(values, new Ranking(values, slots, slots.length - (capacity - size)), binShareOf(field));
     });
     this.bars = { price: new Uint8Array(capacity), areaM2: new Uint8Array(capacity) };
     this.positions = new Positions(lats, lons);
-    this.postings = new Postings(terms, capacity);
+    this.postings = new Postings(terms, capacity, laterTerms);
     this.places = places;
     this.units = new Units(buildings);
-    while (this.size < size) this.#openSlot(this.positions.at(this.size));
+    this.#openSlots(opened);
+    if (alive) this.alive.words.set(alive);
   }
 
   slotOf(id: PackedId): number | undefined {
@@ -84,6 +106,10 @@ export class Shard {
 
   remove(slot: number): void {
     removeBit(this.alive.words, slot);
+  }
+
+  #openSlots(end: number): void {
+    while (this.size < end) this.#openSlot(this.positions.at(this.size));
   }
 
   #openSlot(point: Point): void {

@@ -7,19 +7,26 @@ const PLACED_ONE_BY_ONE = 256;
 
 /** The terms of the listings that came after the shard was compacted. */
 export class TermBuffer implements TermList {
-  readonly #slots = new Map<string, number[]>();
+  readonly slots: Map<string, number[]>;
   #sorted: string[] = [];
-  #unplaced: string[] = [];
+  #unplaced: string[];
 
-  get size(): number {
-    return this.#slots.size;
+  constructor(slots = new Map<string, number[]>()) {
+    this.slots = slots;
+    this.#unplaced = [...slots.keys()];
   }
 
+  get size(): number {
+    return this.slots.size;
+  }
+
+  /** Slots must come in order. */
   add(term: string, slot: number): void {
-    const slots = this.#slots.get(term);
-    if (slots) return void slots.push(slot);
-    this.#slots.set(term, [slot]);
-    this.#unplaced.push(term);
+    const slots = this.slots.get(term);
+    if (!slots) {
+      this.slots.set(term, [slot]);
+      this.#unplaced.push(term);
+    } else if (slots[slots.length - 1] !== slot) slots.push(slot);
   }
 
   termAt(index: number): string {
@@ -32,7 +39,7 @@ export class TermBuffer implements TermList {
   }
 
   forEachSlot(index: number, visit: (slot: number) => void): void {
-    for (const slot of this.#slots.get(this.termAt(index)) ?? []) visit(slot);
+    for (const slot of this.slots.get(this.termAt(index)) ?? []) visit(slot);
   }
 
   mark(index: number, slots: SlotSet): void {
