@@ -79,7 +79,7 @@ class Gathering {
   }
 }
 
-const BLANK_ROW = Object.fromEntries(ENTRY_COLUMNS.map((column) => [column, null as unknown]));
+const BLANK_ROW: Record<string, unknown> = Object.fromEntries(ENTRY_COLUMNS.map((column) => [column, null]));
 
 function rowOf(json: string): EntryRow {
   const [values, row] = [JSON.parse(json) as unknown[], { ...BLANK_ROW }];
