@@ -1,7 +1,7 @@
 import { addDays, lastDayOfMonths } from '../time/calendar-days.ts';
 import { monthsOf, noticeDeadline, type LeaseTerms } from './lease-terms.ts';
 import type { Lease, Milestone } from './lease.ts';
-import { rentSchedule } from './rent-schedule.ts';
+import { rentByYear, rentSchedule } from './rent-schedule.ts';
 
 /** All that decides a lease's dates and sums. */
 export type Course = Pick<Lease, 'terms' | 'earlierTerms'> & { earlyEnd: { lastDay: string } | null };
@@ -30,10 +30,8 @@ export function scheduleOf(course: Course): Months {
   );
 }
 
-/** The first month of each year of a term, at the full rent even if that month is free or cut short. */
-function yearsOf(terms: LeaseTerms): Months {
-  const months = rentSchedule({ ...terms, termMonths: monthsOf(terms), rentFreeMonths: null });
-  return months.filter((_, month) => month % 12 === 0);
+function yearsOf(terms: LeaseTerms): ReturnType<typeof rentByYear> {
+  return rentByYear({ ...terms, termMonths: monthsOf(terms) });
 }
 
 /** The monthly rent in force: the first before the lease starts, and the last once it has ended. */

@@ -44,13 +44,22 @@ function monthlyKopecks({ price, termMonths, rentFreeMonths, indexationPct }: Om
   });
 }
 
+const firstDayOf = (month: number, { startDate }: RentTerms): string => addDays(lastDayOfMonths(startDate, month), 1);
+
+/** The day on which each year of a lease begins, and its full monthly rent, even if that month is free. */
+export function rentByYear(terms: RentTerms): Omit<RentPeriod, 'to'>[] {
+  return monthlyKopecks({ ...terms, rentFreeMonths: null })
+    .filter((_, month) => month % 12 === 0)
+    .map((rent, year) => ({ from: firstDayOf(12 * year, terms), amount: roublesOf(rent) }));
+}
+
 /**
  * What is due for each month of a lease, counted from its start date. If it ends early, on `lastDay`, that month is
  * paid for by the day.
  */
 export function rentSchedule(terms: RentTerms, lastDay?: string): RentPeriod[] {
   return monthlyKopecks(terms).flatMap((rent, month) => {
-    const from = addDays(lastDayOfMonths(terms.startDate, month), 1);
+    const from = firstDayOf(month, terms);
     const monthEnd = lastDayOfMonths(terms.startDate, month + 1);
     const to = lastDay && lastDay < monthEnd ? lastDay : monthEnd;
     return to < from
