@@ -4,7 +4,16 @@ import type { Party, Side } from '#shared/deals/deal-workflow';
 import type { Actor } from '../../shared/actor.ts';
 import type { DealRow } from '../../shared/database/tables/deals.ts';
 import { membersOf } from './membership.ts';
-import { inNameOf, judgedBy, ownedBy, recipientsOf, reportsJudgedBy, rolesIn, type Owned } from './ownership.ts';
+import {
+  inNameOf,
+  judgedBy,
+  ownedBy,
+  ownerKeysOf,
+  recipientsOf,
+  reportsJudgedBy,
+  rolesIn,
+  type Owned,
+} from './ownership.ts';
 
 type Sides = Owned & { seekerId?: string };
 
@@ -29,6 +38,11 @@ export function recipientsIn(deal: DealRow, party: Party): string[] {
 export function takesSide(actor: Actor, sides: readonly Side[]): RawBuilder<boolean> {
   const conditions = sides.map((side) => (side === 'owner' ? ownedBy(actor) : sql`seeker_id = ${actor.id}`));
   return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** As `ownerKeysOf`, for the rows of `takesSide`. */
+export function sideKeysOf(actor: Actor): RawBuilder<boolean>[] {
+  return [sql`seeker_id = ${actor.id}`, ...ownerKeysOf(actor)];
 }
 
 /** The deals or conversations whose meetings this actor goes to. A company's admin sees others' too, and does not go. */

@@ -71,6 +71,14 @@ export function seenBy(actor: Actor): RawBuilder<boolean> {
   return sql`(${privatelyOwnedBy(actor)} or ${inCompanies(companyIdsOf(actor))})`;
 }
 
+/**
+ * Each row of `seenBy` or `ownedBy` meets one of these, and they grant nothing themselves. Those two span several
+ * indexes, so the database sorts all their rows to give a page. Narrowed by one of these, it reads one index in order.
+ */
+export function ownerKeysOf(actor: Actor): RawBuilder<boolean>[] {
+  return [inNameOf(actor.id), ...companyIdsOf(actor).map((id) => inCompanies([id]))];
+}
+
 /** A person's own rows, and those of the companies in which they are an admin. */
 export function administeredBy(actor: Actor): RawBuilder<boolean> {
   return sql`(${privatelyOwnedBy(actor)} or ${inCompanies(companyIdsOf(actor, 'admin'))})`;
@@ -106,6 +114,12 @@ export function isOwnerOf({ ownerId, companyId }: Owned, column: string, role?: 
 
 export function isNotOwnerOf(record: Owned, column: string): RawBuilder<boolean> {
   return sql`not (${isOwnerOf(record, column)})`;
+}
+
+/** As `isNotOwnerOf`, for a record that the query itself reads, under this name. */
+export function isOutsiderTo(table: string, column: string): RawBuilder<boolean> {
+  const [user, record] = [sql.ref(column), sql.table(table)];
+  return sql`(${user} <> ${record}.owner_id and ${user} not in ${membersOf(sql`${record}.company_id`)})`;
 }
 
 /** The rows for which `haveSameOwner` holds. */

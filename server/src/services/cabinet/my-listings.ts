@@ -8,7 +8,7 @@ import type { Core } from '../../shared/core.ts';
 import type { Database, Tables } from '../../shared/database/database.ts';
 import { hasWords } from '../../shared/has-words.ts';
 import { readPage } from '../../shared/paging.ts';
-import { inNameOf, ownedBy, privatelyOwnedBy, rolesIn, seenBy } from '../access/ownership.ts';
+import { inNameOf, ownedBy, ownerKeysOf, privatelyOwnedBy, rolesIn, seenBy } from '../access/ownership.ts';
 import { submissionProblems } from '../listings/submission-check.ts';
 import { unsettledRequests } from '../price-requests/request-rows.ts';
 import { orderingOf } from './ordering.ts';
@@ -45,18 +45,22 @@ export async function pageOfMine(
   const requests = sql<number>`(select count(*) from deals where listing_id = listings.id and created_at >= ${since})`;
   const { value, cursor } = orderingOf(sort, order, requests);
   const beyond = sql.raw(order === 'asc' ? '>' : '<');
+  const parts = sort === 'updatedAt' ? ownerKeysOf(actor).map((key) => mine.where(key)) : [mine];
   const page = await readPage(
     query,
     cursor,
-    (after, limit) =>
-      mine
+    (after, limit) => {
+      const rest = after ? sql<boolean>`(${value}, id) ${beyond} (${after[0]}, ${after[1]})` : sql<boolean>`true`;
+      const firstOf = (rows: Mine): Mine => rows.where(rest).orderBy(value, order).orderBy('id', order).limit(limit);
+      const ids = parts.map((part) => firstOf(part).select('id'));
+      const candidates = db
+        .selectFrom('listings')
+        .where(sql<boolean>`id = any(array(${sql.join(ids, sql` union all `)}))`);
+      return firstOf(candidates)
         .selectAll()
         .select([requests.as('requestCount'), value.as('sortedBy')])
-        .where(after ? sql<boolean>`(${value}, id) ${beyond} (${after[0]}, ${after[1]})` : sql<boolean>`true`)
-        .orderBy('sortedBy', order)
-        .orderBy('id', order)
-        .limit(limit)
-        .execute(),
+        .execute();
+    },
     (row) => [row.sortedBy, row.id] as const,
   );
   const priceRequests = await unsettledRequests(db, page.items);

@@ -9,7 +9,7 @@ import type { Actor } from '../../shared/actor.ts';
 import type { Core } from '../../shared/core.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { readPage, TimeCursor } from '../../shared/paging.ts';
-import { takesSide } from '../access/deal-access.ts';
+import { sideKeysOf, takesSide } from '../access/deal-access.ts';
 import { seatAt } from '../conversations/conversation-rows.ts';
 import { findConversations, type ListedConversation } from '../conversations/reading.ts';
 import { presentSummary, selectDeals, type ListedDeal } from '../deals/presenting.ts';
@@ -30,10 +30,12 @@ function readEntries(db: Database, actor: Actor, query: ConversationsQuery, now:
   const read = async (after: readonly [string, string] | undefined, limit: number): Promise<Entry[]> => {
     const beyond = after ? sql`(updated_at, id) < (${after[0]}, ${after[1]})` : sql`true`;
     const page = sql`and ${beyond} order by updated_at desc, id desc limit ${limit}`;
+    const firsts = sideKeysOf(actor).flatMap((key) => [
+      sql`(select id, updated_at, listing_id from conversations where deal_id is null and ${key} and ${mine} ${page})`,
+      sql`(select id, updated_at, listing_id from deals where ${key} and ${mine} ${page})`,
+    ]);
     const { rows } = await sql<Entry>`
-      with entries as (
-        (select id, updated_at, listing_id from conversations where deal_id is null and ${mine} ${page})
-        union all (select id, updated_at, listing_id from deals where ${mine} ${page}))
+      with entries as (${sql.join(firsts, sql` union `)})
       select id, updated_at, (select id from conversations where deal_id = entries.id) as carried_id,
         (select status = 'archived' from listings where listings.id = entries.listing_id) as is_archived,
         (select case when seeker_agreed is null then 'seeker' else 'owner' end from appointments
