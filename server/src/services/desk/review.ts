@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { LastSeen, Review } from '#shared/desk/review';
 import { changedFacts, EMPTY_FACTS } from '#shared/listings/listing-facts';
 import type { Actor } from '../../shared/actor.ts';
@@ -13,14 +14,20 @@ import { findVisibleListing, presentListing } from '../listings/listing-rows.ts'
 import { evidenceOf, newEvidenceIdsOf } from '../trust/evidence.ts';
 import { readAccountSummary } from './accounts.ts';
 import { takersOf } from './claims.ts';
-import { flagsOf, type FlagNeeds } from './flags/flags.ts';
+import { flagsOfEach, type FlagNeeds } from './flags/flags.ts';
 import { rechecksFor, rechecksOf } from './rechecks.ts';
 import { openReportsOn } from './reports.ts';
 
 const MOST_REMARKS = 10;
 const MOST_REPORTS = 10;
 
-export async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastSeen | null> {
+/** For a query on `listings`: whether the last version that a curator saw was returned. */
+export const WAS_RETURNED = sql<boolean>`(
+  select decision from listing_revisions
+  where listing_id = listings.id and revision < listings.revision and decision is not null
+  order by revision desc limit 1) is not distinct from 'returned'`;
+
+async function lastSeenVersion(db: Database, listing: ListingRow): Promise<LastSeen | null> {
   if (listing.status !== 'in_review') return null;
   const seen = await db
     .selectFrom('listingRevisions')
@@ -88,8 +95,8 @@ export async function readReview(
   const { db, clock } = needs;
   const listing = await findVisibleListing(db, actor, id);
   requireRole(listing, actor, 'curator');
-  const [flags, lastSeen, remarks, owner, documents, history, takers] = await Promise.all([
-    flagsOf(needs, listing),
+  const [[flags = []], lastSeen, remarks, owner, documents, history, takers] = await Promise.all([
+    flagsOfEach(needs, [listing]),
     lastSeenVersion(db, listing),
     earlierRemarks(db, listing),
     readAccountSummary(db, needs.settings, listing.ownerId),

@@ -18,17 +18,30 @@ function isComparable(listing: ListingRow): listing is ListingRow & CompleteFact
   return [type, dealKind, lat, lon, areaM2, price].every((fact) => fact !== null);
 }
 
-async function unusualPrices({ db, search }: FlagNeeds, listing: ListingRow & CompleteFacts): Promise<Flag[]> {
-  const published = await search.similar({ ...listing, exceptId: listing.id });
-  return priceFlags(listing, published ?? (await peersInQueue(db, listing)));
+async function unusualPrices({ db, search }: FlagNeeds, all: ListingRow[]): Promise<Map<string, Flag[]>> {
+  const listings = all.filter(isComparable);
+  const published = await search.similarToEach(listings.map((listing) => ({ ...listing, exceptId: listing.id })));
+  const queued = await peersInQueue(
+    db,
+    listings.filter((_, at) => !published[at]),
+  );
+  return new Map(
+    listings.map((listing, at) => [listing.id, priceFlags(listing, published[at] ?? queued.get(listing.id) ?? null)]),
+  );
 }
 
-export async function flagsOf({ db, search }: FlagNeeds, listing: ListingRow): Promise<Flag[]> {
+/** The flags of each listing, in the same order. It takes as many queries for a sheet as for one. */
+export async function flagsOfEach(needs: FlagNeeds, listings: ListingRow[]): Promise<Flag[][]> {
   const [atlas, duplicates, prices] = await Promise.all([
-    atlasOf(db),
-    duplicateFlags(db, listing),
-    isComparable(listing) ? unusualPrices({ db, search }, listing) : [],
+    atlasOf(needs.db),
+    duplicateFlags(needs.db, listings),
+    unusualPrices(needs, listings),
   ]);
-  const pin: Flag[] = listing.pointSource === 'manual' ? [{ kind: 'manual_pin' }] : [];
-  return [...duplicates, ...prices, ...contactFlags(listing), ...placeFlags(atlas, listing), ...pin];
+  return listings.map((listing, at) => [
+    ...(duplicates[at] ?? []),
+    ...(prices.get(listing.id) ?? []),
+    ...contactFlags(listing),
+    ...placeFlags(atlas, listing),
+    ...(listing.pointSource === 'manual' ? [{ kind: 'manual_pin' } as const] : []),
+  ]);
 }

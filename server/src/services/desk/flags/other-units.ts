@@ -1,7 +1,8 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { ListingRow } from '../../../shared/database/tables/listings.ts';
+import { sql } from 'kysely';
 
-/** For a query on `listings`. Units of one building share their place and photos, and their names tell them apart. */
-export function isNotOtherUnitOf({ buildingId, unit }: ListingRow): RawBuilder<boolean> {
-  return sql`(building_id = ${buildingId} and lower(unit) <> lower(${unit})) is not true`;
-}
+/**
+ * For a query on `listings`, beside a listing called `own`. Units of one building share their place and photos, and
+ * their names tell them apart.
+ */
+export const IS_NOT_OTHER_UNIT = sql<boolean>`(
+  listings.building_id = own.building_id and lower(listings.unit) <> lower(own.unit)) is not true`;

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../../shared/database/database.ts';
-import type { ListingRow } from '../../../shared/database/tables/listings.ts';
-import { isNotOtherUnitOf } from './other-units.ts';
+import { IS_NOT_OTHER_UNIT } from './other-units.ts';
 
 const RADIUS_M = 50;
 const AREA_TOLERANCE = 0.03;
@@ -11,34 +9,27 @@ const MOST = 10;
 /** Worded as in the index `listings_by_spot`. */
 export const IS_ON_OFFER = sql<boolean>`status in ('in_review', 'returned', 'published')`;
 
-const wrapped = (lon: number): number => ((lon + 540) % 360) - 180;
+const PER_LAT = sql.lit(METRES_PER_DEGREE);
+const PER_LON = sql`(${PER_LAT} * cosd(own.lat))`;
 
-/** Metres to each listing within 50 m that has the same deal kind and floor, and an area within 3%. */
-export async function inSamePlace(db: Database, listing: ListingRow): Promise<Map<string, number>> {
-  const { id, lat, lon, areaM2, dealKind, floor, address, pointSource } = listing;
-  if (lat === null || lon === null || areaM2 === null) return new Map();
+const CORNERS = [-RADIUS_M, RADIUS_M].flatMap((north) =>
+  [-RADIUS_M, RADIUS_M].map((east) => {
+    const lon = sql`(own.lon + ${sql.lit(east)} / ${PER_LON})`;
+    const lat = sql`own.lat + ${sql.lit(north / METRES_PER_DEGREE)}`;
+    return sql`listing_spot(own.point_source, own.address, ${lat}, ${lon} - 360 * round(${lon} / 360))`;
+  }),
+);
 
-  const metresPerLon = METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-  const corners = [-RADIUS_M, RADIUS_M].flatMap((north) =>
-    [-RADIUS_M, RADIUS_M].map(
-      (east) =>
-        sql`listing_spot(${pointSource}, ${address}, ${lat + north / METRES_PER_DEGREE}, ${wrapped(lon + east / metresPerLon)})`,
-    ),
-  );
-  const eastward = sql`least(abs(lon - ${lon}), 360 - abs(lon - ${lon})) * ${metresPerLon}`;
-  const metres = sql<number>`sqrt(((lat - ${lat}) * ${METRES_PER_DEGREE}) ^ 2 + (${eastward}) ^ 2)`;
-  const rows = await db
-    .selectFrom('listings')
-    .select(['id', metres.as('metres')])
-    .where(IS_ON_OFFER)
-    .where(sql<boolean>`listing_spot(point_source, address, lat, lon) collate "C" in (${sql.join(corners)})`)
-    .where('dealKind', '=', dealKind)
-    .where((row) => row.between('areaM2', areaM2 * (1 - AREA_TOLERANCE), areaM2 / (1 - AREA_TOLERANCE)))
-    .where('floor', 'is not distinct from', floor)
-    .where(metres, '<=', RADIUS_M)
-    .where('id', '!=', id)
-    .where(isNotOtherUnitOf(listing))
-    .limit(MOST)
-    .execute();
-  return new Map(rows.map((row) => [row.id, Math.round(row.metres)]));
-}
+const EASTWARD = sql`least(abs(lon - own.lon), 360 - abs(lon - own.lon)) * ${PER_LON}`;
+const METRES = sql`sqrt(((lat - own.lat) * ${PER_LAT}) ^ 2 + (${EASTWARD}) ^ 2)`;
+const LEAST_SHARE = sql.lit(1 - AREA_TOLERANCE);
+
+/** Metres from a listing called `own` to each within 50 m that has its deal kind and floor, and an area within 3%. */
+export const IN_SAME_PLACE = sql<Record<string, number> | null>`(
+  select json_object_agg(id, round(metres)) from (
+    select id, ${METRES} as metres from listings
+    where ${IS_ON_OFFER} and listing_spot(point_source, address, lat, lon) collate "C" = any(array[${sql.join(CORNERS)}])
+      and deal_kind = own.deal_kind and area_m2 between own.area_m2 * ${LEAST_SHARE} and own.area_m2 / ${LEAST_SHARE}
+      and floor is not distinct from own.floor and ${METRES} <= ${sql.lit(RADIUS_M)}
+      and id <> own.id and ${IS_NOT_OTHER_UNIT}
+    limit ${sql.lit(MOST)}) near)`;

@@ -30,6 +30,7 @@ import { contracts } from './34-contracts.ts';
 import { leases } from './35-leases.ts';
 import { push } from './36-push.ts';
 import { measures } from './40-measures.ts';
+import { deskIndexes } from './45-desk-indexes.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -65,4 +66,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '35-leases': leases,
   '36-push': push,
   '40-measures': measures,
+  '45-desk-indexes': deskIndexes,
 };
