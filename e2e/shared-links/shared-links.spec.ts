@@ -1,4 +1,8 @@
 import sharp from 'sharp';
+import { screens } from '#shared/site/screens';
+import { publishBuilding } from '../../server/test/actors/buildings.ts';
+import { createCompany } from '../../server/test/actors/companies.ts';
+import { fileInto, shareShortlist, startShortlist } from '../../server/test/actors/shortlists.ts';
 import { expect, screenshot, test } from '../support/test.ts';
 import { expectSmoothHandover } from './handover.ts';
 
@@ -53,6 +57,29 @@ for (const wide of [false, true]) {
     await screenshot(page, `shared-link-${wide}`);
   });
 }
+
+test('a building, a company and a shared shortlist show before the app, and stay in place', async ({
+  market,
+  open,
+}) => {
+  const { seeker } = market;
+  const { building, units } = await publishBuilding(market, [{ unit: '201' }, { unit: '202' }]);
+  const page = await open('/robots.txt');
+  await expectSmoothHandover(page, screens.building(building.id), 'kv-building-page', ['img', '.lead p']);
+
+  const company = await createCompany(market.owner);
+  await market.publish({ companyId: company.id });
+  const top = ['.card h2', '.section-title', '.listing-card img', '.price'];
+  await expectSmoothHandover(await open('/robots.txt'), screens.company(company.id), 'kv-company-page', top);
+
+  const list = await startShortlist(seeker, '<img src=x> $&');
+  for (const unit of units) await fileInto(seeker, list, unit, { note: 'Торгуемся' });
+  const path = screens.sharedShortlist((await shareShortlist(seeker, list)).key);
+  const markup = await (await fetch(market.url + path)).text();
+  expect(markup).not.toMatch(/<img src=x>|Торгуемся/);
+  const parts = ['img', '.price', '.card-grid > :last-child .price'];
+  await expectSmoothHandover(await open('/robots.txt'), path, 'kv-shared-shortlist-page', parts);
+});
 
 test('Search shows its first cards before the app, and they stay in place', async ({ market, open }) => {
   const isPainted = async (path: string) => {

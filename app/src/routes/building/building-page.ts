@@ -19,6 +19,7 @@ import { UnitRows } from '../../shared/buildings/unit-rows';
 import { commonTexts } from '../../shared/language/common-texts';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { BackNavigation } from '../../shared/layout/back-navigation';
+import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
 import { PinMap } from '../../shared/map/pin-map';
 import { Gallery } from '../../shared/photos/gallery';
@@ -81,6 +82,7 @@ export class BuildingPage {
   });
 
   constructor() {
+    replaceFirstPaint(() => this.read.loading() || !!this.read.value()?.photos.length);
     // A curator decides on the version that they are reading.
     rereadOnChange(['listing'], () => this.read.value()?.actions.includes('approve') || this.read.reload());
   }

@@ -4,16 +4,17 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { businessOutline, shareOutline } from 'ionicons/icons';
 import { companiesApi } from '#shared/companies/companies-api';
 import type { Company } from '#shared/companies/company';
+import { companyPageTexts, companyTexts } from '#shared/companies/company-texts';
 import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { injectRead } from '../../services/api/read';
 import { Sharing } from '../../services/device/sharing';
-import { companyTexts } from '../../shared/companies/company-texts';
 import { RegistryRows } from '../../shared/companies/registry-rows';
 import { VerifiedChip } from '../../shared/companies/verified-chip';
 import { injectTexts } from '../../shared/language/current-language';
 import { DatePipe, NumberPipe } from '../../shared/language/pipes';
+import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
 import { ListingCardView } from '../../shared/listings/listing-card';
 import { EmptyState } from '../../shared/states/empty-state';
@@ -22,14 +23,8 @@ import { ReadState } from '../../shared/states/read-state';
 
 const texts = {
   ...companyTexts,
+  ...companyPageTexts,
   share: { en: 'Share', ru: 'Поделиться' },
-  since: { en: 'On Kvadrat since', ru: 'На Квадрате с' },
-  verifiedOn: { en: 'A curator checked its documents on', ru: 'Куратор проверил документы' },
-  onlyClaimed: {
-    en: 'The company gave this name and INN itself, and no curator has confirmed them.',
-    ru: 'Название и ИНН указала сама компания, куратор их не подтверждал.',
-  },
-  listings: { en: 'Listings', ru: 'Объявления' },
   empty: { en: 'Nothing is on offer now', ru: 'Сейчас предложений нет' },
   toSearch: { en: 'Go to Search', ru: 'К поиску' },
 };
@@ -66,6 +61,10 @@ export class CompanyPage {
     this.api.call(companiesApi.listings, { params: { id: this.id() }, query: { cursor } }),
   );
   protected readonly refresh = (): Promise<unknown> => Promise.all([this.read.reload(), this.listings.reload()]);
+
+  constructor() {
+    replaceFirstPaint(() => this.listings.loading() || this.listings.items().length > 0);
+  }
 
   protected share({ id, name }: Company): void {
     void this.sharing.shareLink({ title: name, path: screens.company(id) });

@@ -7,6 +7,7 @@ import { screens } from '#shared/site/screens';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { injectTexts } from '../../shared/language/current-language';
+import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
 import { shortlistTexts } from '../../shared/shortlists/shortlist-texts';
 import { EmptyState } from '../../shared/states/empty-state';
@@ -60,4 +61,8 @@ export class SharedPage {
   protected readonly icons = { eyeOffOutline, printOutline };
   protected readonly view = signal<View>('cards');
   protected readonly read = injectRead(() => this.api.call(shortlistsApi.shared, { params: { key: this.key() } }));
+
+  constructor() {
+    replaceFirstPaint(() => this.read.loading() || !!this.read.value()?.items.length);
+  }
 }

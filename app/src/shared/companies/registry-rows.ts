@@ -1,19 +1,7 @@
 import { Component, computed, input } from '@angular/core';
 import type { RegistryEntry } from '#shared/companies/company';
+import { REGISTRY_FIELDS, registryTexts } from '#shared/companies/company-texts';
 import { injectTexts } from '../language/current-language';
-
-const texts = {
-  fullName: { en: 'In the state register', ru: 'В госреестре' },
-  ogrn: { en: 'OGRN', ru: 'ОГРН' },
-  address: { en: 'Legal address', ru: 'Юридический адрес' },
-  head: { en: 'Head', ru: 'Руководитель' },
-  inactive: {
-    en: 'The register shows a liquidation or a bankruptcy.',
-    ru: 'По данным реестра, компания ликвидируется, ликвидирована или признана банкротом.',
-  },
-};
-
-const FIELDS = ['fullName', 'ogrn', 'address', 'head'] as const;
 
 /** What the state register says of an INN. */
 @Component({
@@ -33,6 +21,6 @@ const FIELDS = ['fullName', 'ogrn', 'address', 'head'] as const;
 export class RegistryRows {
   readonly entry = input.required<Partial<RegistryEntry>>();
 
-  protected readonly t = injectTexts(texts);
-  protected readonly known = computed(() => FIELDS.filter((name) => this.entry()[name]));
+  protected readonly t = injectTexts(registryTexts);
+  protected readonly known = computed(() => REGISTRY_FIELDS.filter((name) => this.entry()[name]));
 }

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { parseOrRefuse, Refusal } from '#shared/http/refusal';
+import { shortlistsApi } from '#shared/shortlists/shortlists-api';
 import { screens } from '#shared/site/screens';
 import { ById } from '#shared/validation/fields';
 import type { Services } from '../../services/services.ts';
@@ -12,6 +13,7 @@ import { PREVIEW_PICTURE } from '../../services/shared-links/link-preview.ts';
 import { listingPage, previewPicture } from '../../services/shared-links/listing-page.ts';
 import { Markets } from '../../services/shared-links/markets.ts';
 import { searchPage } from '../../services/shared-links/search-page.ts';
+import { shortlistPage } from '../../services/shared-links/shortlist-page.ts';
 import { robots, sitemap, sitemapPart } from '../../services/shared-links/sitemap.ts';
 import { APP_FOLDER } from '../../shared/app-build.ts';
 import { languageOf } from './serving/caller.ts';
@@ -64,6 +66,19 @@ export function sharedLinksRoutes(app: FastifyInstance, services: Services): voi
       sendCached(reply, 'image/jpeg', 300, await pictureOf(services, parseOrRefuse(ById, params).id)),
     );
   }
+
+  app.get(screens.sharedShortlist(':key'), async (request, reply) => {
+    reply.header('x-robots-tag', 'noindex, nofollow');
+    try {
+      const { key } = parseOrRefuse(shortlistsApi.shared.params, request.params);
+      const markup = await shortlistPage(services, await appPage(), key, languageOf(request));
+      if (markup) return await sendPage(reply, markup);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+    // The app says why there is nothing to show.
+    return reply.sendFile('/index.html');
+  });
 
   app.get('/robots.txt', (_request, reply) => sendCached(reply, 'text/plain', 3600, robots(services.settings)));
   app.get('/sitemap.xml', async (_request, reply) => sendCached(reply, 'application/xml', 3600, await sitemap(needs)));

@@ -1,3 +1,4 @@
+import { Company } from '#shared/companies/company';
 import { translate, type Language } from '#shared/language/language';
 import { countEn, countRu } from '#shared/language/plural';
 import { screens } from '#shared/site/screens';
@@ -6,7 +7,8 @@ import { html } from '../../utils/html.ts';
 import { listCompanyListings, readCompany } from '../companies/public-page.ts';
 import type { WithStore } from '../storage/file-store.ts';
 import type { AppPage } from './app-page.ts';
-import { unpaintedPage } from './first-paint.ts';
+import { companyPaint } from './company-paint.ts';
+import { outline, paintedPage, unpaintedPage } from './first-paint.ts';
 import { PREVIEW_PICTURE, previewTags } from './link-preview.ts';
 import { previewOfPhoto } from './listing-page.ts';
 
@@ -27,7 +29,7 @@ const texts = {
   },
 };
 
-/** The app's page with a company's link preview. Anybody can take any name, so only a verified one is for indexing. */
+/** The app's page with the top of a company and its link preview. Anybody can take any name, so only a verified one is for indexing. */
 export async function companyPage(
   { db, settings }: Pick<Core, 'db' | 'settings'>,
   page: AppPage,
@@ -35,7 +37,9 @@ export async function companyPage(
   language: Language,
 ): Promise<string> {
   const t = translate(texts, language);
-  const { name, inn, verifiedAt, publishedCount } = await readCompany(db, id);
+  // The schema drops what the public is not told, such as the head's name.
+  const company = Company.parse(await readCompany(db, id));
+  const { name, inn, verifiedAt, publishedCount } = company;
   const { items } = await listCompanyListings(db, id, { limit: LINKED_LISTINGS });
   const url = settings.PUBLIC_URL + screens.company(id);
   const cover = items[0]?.photos[0];
@@ -47,7 +51,14 @@ export async function companyPage(
   });
   const head = html`${tags}${!verifiedAt && html`<meta name="robots" content="noindex" />`}`;
   const links = items.map((listing) => html`<p><a href="${screens.listing(listing.id)}">${listing.title}</a></p>`);
-  return unpaintedPage(page, head, name, links);
+  if (!cover) return unpaintedPage(page, head, name, links);
+  return paintedPage(
+    page,
+    'search',
+    language,
+    head,
+    html`${companyPaint(company, items, language)}${outline(name, links)}`,
+  );
 }
 
 export async function companyPicture(needs: Pick<Core, 'db'> & WithStore, id: string): Promise<Buffer> {

@@ -36,10 +36,15 @@ export function paintedPage(page: AppPage, screen: FirstScreen, language: Langua
     .replace('</body>', (end) => body.markup + end);
 }
 
-/** The app's page for a screen that only the app draws, with a heading and links for those who run no scripts. */
-export function unpaintedPage(page: AppPage, head: Html, heading: string, links: Html[]): string {
+/** A heading and links for those who run no scripts. */
+export function outline(heading: string, links: Html[]): Html {
   // prettier-ignore
-  const body = html`<noscript><h1>${heading}</h1>${links}</noscript>`;
+  return html`<noscript><h1>${heading}</h1>${links}</noscript>`;
+}
+
+/** The app's page for a screen that only the app draws. */
+export function unpaintedPage(page: AppPage, head: Html, heading: string, links: Html[]): string {
+  const body = outline(heading, links);
   return page.markup
     .replace('</head>', (end) => head.markup + end)
     .replace('</body>', (end) => body.markup + page.scripts.listing + end);
