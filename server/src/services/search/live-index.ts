@@ -7,7 +7,7 @@ import { isSameReading, readClock, readListings, replayChanges, type ClockReadin
 import { SHARD_NUMBERS } from './partitions.ts';
 import { SearchIndex } from './search-index.ts';
 import type { ShardBytes } from './shards/shard-bytes.ts';
-import { loadShard, storeShard } from './stored-shards.ts';
+import { loadShard, storeShard, type ShardStore } from './stored-shards.ts';
 
 /** An index with every change up to a reading of the clock. */
 interface Held {
@@ -19,14 +19,14 @@ interface Held {
 export class LiveIndex {
   readonly #db: Database;
   readonly #log: Core['log'];
-  readonly #settings: Core['settings'];
+  readonly #store: ShardStore;
   readonly #changing = new Mutex();
   #held: Held | undefined;
 
   constructor({ db, log, settings }: Pick<Core, 'db' | 'log' | 'settings'>) {
     this.#db = db;
     this.#log = log;
-    this.#settings = settings;
+    this.#store = { db, settings };
   }
 
   /** What is held now, which may be behind. */
@@ -66,7 +66,7 @@ export class LiveIndex {
       const number = SHARD_NUMBERS.find((each) => held?.index.needsCompaction(each));
       if (!held || number === undefined) return {};
       const store = (bytes: ShardBytes): Promise<void> =>
-        this.#ifPossible(storeShard(this.#db, number, bytes, held.clock));
+        this.#ifPossible(storeShard(this.#store, number, bytes, held.clock));
       // Wrapped, so that the lock is held only while the shard is copied.
       return { compacting: held.index.compact(number, store) };
     });
@@ -90,7 +90,7 @@ export class LiveIndex {
   }
 
   async #load(): Promise<Held | undefined> {
-    await this.#ifPossible(buildMissingShards({ db: this.#db, settings: this.#settings }));
+    await this.#ifPossible(buildMissingShards(this.#store));
     const clock = await readClock(this.#db);
     const index = new SearchIndex();
     const versions = new Map<number, number>();

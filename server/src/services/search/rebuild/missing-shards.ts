@@ -1,13 +1,12 @@
 import { availableParallelism } from 'node:os';
 import { sql } from 'kysely';
-import type { Core } from '../../../shared/core.ts';
 import type { Database } from '../../../shared/database/database.ts';
 import { Thread } from '../../../utils/thread.ts';
 import { readClock } from '../change-log.ts';
 import { ENTRY_COLUMNS } from '../entry.ts';
 import { isInShard } from '../partitions.ts';
 import type { ShardBytes } from '../shards/shard-bytes.ts';
-import { missingShards, storeShard } from '../stored-shards.ts';
+import { missingShards, storeShard, type ShardStore } from '../stored-shards.ts';
 import { jsonFields } from '../triggers.ts';
 import { ShardBuilder } from './shard-builder.ts';
 
@@ -39,24 +38,26 @@ async function readShard(tx: Database, number: number, take: Take): Promise<Shar
   }
 }
 
-async function buildEach(db: Database, waiting: Iterable<number>, take: Take): Promise<void> {
+async function buildEach(store: ShardStore, waiting: Iterable<number>, take: Take): Promise<void> {
+  const { db } = store;
   for (const number of waiting) {
     const clock = await readClock(db);
     const bytes = await db.transaction().execute((tx) => readShard(tx, number, take));
-    await storeShard(db, number, bytes, clock);
+    await storeShard(store, number, bytes, clock);
   }
 }
 
-async function build(db: Database, threads: number): Promise<void> {
+async function build(store: ShardStore, threads: number): Promise<void> {
+  const { db } = store;
   const missing = await missingShards(db);
   const waiting = missing.values();
   if (!(await hasMoreThan(db, FEWEST_APART))) {
     const builder = new ShardBuilder();
-    return buildEach(db, waiting, (rows) => Promise.try(() => builder.take(rows)));
+    return buildEach(store, waiting, (rows) => Promise.try(() => builder.take(rows)));
   }
   const builders = missing.slice(0, threads).map(async () => {
     await using thread = new Thread<string[], ShardBytes | undefined>('./builder-worker', import.meta.url);
-    await buildEach(db, waiting, (rows) => thread.ask(rows));
+    await buildEach(store, waiting, (rows) => thread.ask(rows));
   });
   // Nothing is left running after one has failed.
   await Promise.allSettled(builders);
@@ -67,14 +68,15 @@ async function build(db: Database, threads: number): Promise<void> {
  * Stores each shard that is not stored yet, so that every start is quick. Of processes that start together, one builds
  * on all its cores while the others wait.
  */
-export async function buildMissingShards({ db, settings }: Pick<Core, 'db' | 'settings'>): Promise<void> {
+export async function buildMissingShards(store: ShardStore): Promise<void> {
+  const { db, settings } = store;
   if ((await missingShards(db)).length === 0 || !(await hasMoreThan(db, FEWEST_STORED))) return;
   // The embedded database has one process and one session.
-  if (!settings.DATABASE_URL) return build(db, 1);
+  if (!settings.DATABASE_URL) return build(store, 1);
   // One connection holds the lock, and one is left for requests.
   const threads = Math.max(1, Math.min(MOST_THREADS, availableParallelism(), settings.DATABASE_POOL_SIZE - 2));
   await db.transaction().execute(async (tx) => {
     await sql`select pg_advisory_xact_lock(hashtext('kvadrat search shards'))`.execute(tx);
-    await build(db, threads);
+    await build(store, threads);
   });
 }
