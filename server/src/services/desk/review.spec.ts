@@ -85,6 +85,14 @@ it.each<[string, number, number, Partial<ListingFacts>, number[]]>([
   expect(flags).toMatchObject(distances.map((distanceM) => ({ reasons: ['place'], distanceM })));
 });
 
+it('opens a returned listing whose owner has moved it to a pole', async () => {
+  const { owner, curator } = market;
+  const params = await owner.submitListing(newPlace());
+  await curator.call(listingsApi.return, { params, body: { revision: params.revision, remark: 'Wrong place' } });
+  await owner.changeListing(params.id, { lat: 90 });
+  expect((await curator.attempt(deskApi.review, { params })).status).toBe(200);
+});
+
 it('does not take a town’s centre for one place, unless the address is the same', async () => {
   const town = { ...newPlace(), pointSource: 'town' } as const;
   await market.publish({ ...town, address: 'Ленина, 1' });

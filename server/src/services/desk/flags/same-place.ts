@@ -10,7 +10,8 @@ const MOST = 10;
 export const IS_ON_OFFER = sql<boolean>`status in ('in_review', 'returned', 'published')`;
 
 const PER_LAT = sql.lit(METRES_PER_DEGREE);
-const PER_LON = sql`(${PER_LAT} * cosd(own.lat))`;
+/** Not `cosd`, which is exactly zero at a pole, and this is divided by. */
+const PER_LON = sql`(${PER_LAT} * cos(radians(own.lat)))`;
 
 const CORNERS = [-RADIUS_M, RADIUS_M].flatMap((north) =>
   [-RADIUS_M, RADIUS_M].map((east) => {
