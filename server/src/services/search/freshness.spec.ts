@@ -5,6 +5,7 @@ import { marketplace, sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 import type { Database } from '../../shared/database/database.ts';
 import { openServices } from '../services.ts';
+import { readClock } from './change-log.ts';
 import { LiveIndex } from './live-index.ts';
 import { scanFacets } from './scans/facet-scan.ts';
 import { restartSearch, Search } from './search.ts';
@@ -157,6 +158,28 @@ it('finds a listing that moves, during a start, into a shard that was already re
   });
   const { index } = await new LiveIndex({ ...services, db }).current();
   expect(scanFacets(index.shards, { bbox: [30, 0, 31, 90] }, new Date()).total).toBe(2);
+});
+
+it('catches up once for all the searches that wait, though the clock has moved on since they read it', async () => {
+  const { publish, services } = await marketplace();
+  let queries = 0;
+  const db = services.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult({ result }) {
+      queries++;
+      return Promise.resolve(result);
+    },
+  });
+  const live = new LiveIndex({ ...services, db });
+  await live.current();
+  await publish();
+  const reading = await readClock(services.db);
+  await publish();
+
+  queries = 0;
+  const reached = await Promise.all(Array.from({ length: 20 }, () => live.reach(reading)));
+  expect(queries).toBe(1);
+  for (const { index } of reached) expect(scanFacets(index.shards, {}, new Date()).total).toBe(2);
 });
 
 it('searches a database that refuses to store shards', async () => {

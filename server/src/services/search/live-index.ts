@@ -22,6 +22,8 @@ export class LiveIndex {
   readonly #store: ShardStore;
   readonly #changing = new Mutex();
   #held: Held | undefined;
+  /** Catch-ups are numbered as they start. */
+  readonly #catchUps = { started: 0, finished: 0 };
 
   constructor({ db, log, settings }: Pick<Core, 'db' | 'log' | 'settings'>) {
     this.#db = db;
@@ -48,8 +50,12 @@ export class LiveIndex {
 
   /** With every change up to a reading of the clock. */
   async reach(clock: ClockReading): Promise<Held> {
+    const { started } = this.#catchUps;
+    // One that starts after this call reads a later clock, and so serves all who waited for it.
     const ifLevel = (): Held | undefined =>
-      this.#held && isSameReading(this.#held.clock, clock) ? this.#held : undefined;
+      this.#held && (isSameReading(this.#held.clock, clock) || this.#catchUps.finished > started)
+        ? this.#held
+        : undefined;
     return ifLevel() ?? this.#changing.runExclusive(() => ifLevel() ?? this.#catchUp());
   }
 
@@ -79,8 +85,10 @@ export class LiveIndex {
   }
 
   async #catchUp(): Promise<Held> {
+    const number = ++this.#catchUps.started;
     if (this.#held) this.#held = await this.#replay(this.#held);
     while (!this.#held) this.#held = await this.#load();
+    this.#catchUps.finished = number;
     return this.#held;
   }
 
