@@ -18,25 +18,35 @@ interface Entry {
 
 const BATCH = 25;
 
-async function* rowsOf<Row extends object>(db: Database, table: ExportedTable, userId: string): AsyncGenerator<Row> {
-  const { key, mine } = extractOf(table);
+async function* batchesOf<Row extends object>(
+  db: Database,
+  table: ExportedTable,
+  userId: string,
+): AsyncGenerator<Row[]> {
+  const { key, order = key, mine } = extractOf(table);
   const me = sql`with me as (select ${userId}::uuid as id)`;
-  const from = sql`from ${sql.raw(table)} where ${sql.raw(mine)}`;
-  const column = sql.raw(key);
-  const keys = await sql<{ key: unknown }>`${me} select distinct ${column} as key ${from} order by 1`.execute(db);
-  for await (const batch of inBatches(keys.rows, BATCH)) {
-    const wanted = sql.join(batch.map((row) => row.key));
-    yield* (await sql<Row>`${me} select * ${from} and ${column} in (${wanted}) order by ${column}`.execute(db)).rows;
+  const [column, sorting] = [sql.raw(key), sql.raw(order)];
+  for (const condition of [mine].flat()) {
+    const from = sql`from ${sql.raw(table)} where ${sql.raw(condition)}`;
+    const keys = sql<{
+      key: unknown;
+    }>`${me} select ${column} as key ${from} group by 1, ${sorting} order by ${sorting}`;
+    for await (const batch of inBatches((await keys.execute(db)).rows, BATCH)) {
+      const wanted = sql.join(batch.map((row) => row.key));
+      yield (await sql<Row>`${me} select * ${from} and ${column} in (${wanted}) order by ${sorting}`.execute(db)).rows;
+    }
   }
 }
 
 async function* jsonOf(db: Database, table: ExportedTable, userId: string): AsyncGenerator<Buffer> {
   const { omit = [] } = extractOf(table);
+  const lineOf = (row: object): string =>
+    `\n${JSON.stringify(Object.fromEntries(Object.entries(row).filter(([name]) => !omit.includes(name))))}`;
   let separator = '';
   yield Buffer.from('[');
-  for await (const row of rowsOf(db, table, userId)) {
-    const shown = Object.entries(row).filter(([name]) => !omit.includes(name));
-    yield Buffer.from(`${separator}\n${JSON.stringify(Object.fromEntries(shown))}`);
+  for await (const rows of batchesOf(db, table, userId)) {
+    if (rows.length === 0) continue;
+    yield Buffer.from(separator + rows.map(lineOf).join());
     separator = ',';
   }
   yield Buffer.from('\n]\n');
@@ -54,12 +64,14 @@ async function* entriesOf({ db, store }: FileNeeds, userId: string): AsyncGenera
     yield { name: `records/${table}.json`, input: jsonOf(db, table, userId) };
   }
   const missing = [];
-  for await (const file of rowsOf<StoredFile>(db, 'files', userId)) {
-    const { key, name } = placeOf(file);
-    const input = await findFile(store, key);
-    await giveWay();
-    if (input) yield { name, input };
-    else missing.push(name);
+  for await (const files of batchesOf<StoredFile>(db, 'files', userId)) {
+    for (const file of files) {
+      const { key, name } = placeOf(file);
+      const input = await findFile(store, key);
+      await giveWay();
+      if (input) yield { name, input };
+      else missing.push(name);
+    }
   }
   if (missing.length > 0) yield { name: 'missing.txt', input: Buffer.from(missing.join('\n')) };
 }

@@ -16,8 +16,13 @@ interface Treatment {
 interface Extract {
   /** Unique among one person's rows, or nearly, so that they can be read a few at a time. */
   key: string;
-  /** A condition on the table, in which the one-row table `me` has the person's id. */
-  mine: string;
+  /** What the rows are sorted by, if not the key. */
+  order?: string;
+  /**
+   * A condition on the table, in which the one-row table `me` has the person's id. Several, which no row meets twice,
+   * are read one after another, since an `or` of subqueries would scan the table.
+   */
+  mine: string | string[];
   /** Secrets, and what is another's. */
   omit?: string[];
 }
@@ -36,7 +41,7 @@ const IN_MY_DEALS = `deal_id in (${MY_DEALS})`;
 const MY_SHORTLISTS = `select shortlist_id from shortlist_members where ${OWN}`;
 const MY_CONVERSATIONS = `select id from conversations where ${HELD} or seeker_id = (select id from me)`;
 const IN_MY_CONVERSATIONS = `conversation_id in (${MY_CONVERSATIONS})`;
-const IN_MY_THREADS = `(${IN_MY_DEALS} or ${IN_MY_CONVERSATIONS})`;
+const IN_MY_THREADS = [IN_MY_CONVERSATIONS, IN_MY_DEALS];
 
 /** What an export holds, by table. It has nothing that its reader could not already see in the app. */
 export const EXPORTED = {
@@ -80,12 +85,12 @@ export const EXPORTED = {
   conversations: { key: 'id', mine: `id in (${MY_CONVERSATIONS})` },
   conversation_reads: { key: 'conversation_id', mine: `${OWN} and ${IN_MY_CONVERSATIONS}` },
   viewing_hours: { key: 'listing_id', mine: IN_MY_LISTINGS },
-  deal_messages: { key: 'seq', mine: `${IN_MY_THREADS} and kind <> 'note'` },
+  deal_messages: { key: 'id', order: 'seq', mine: IN_MY_THREADS.map((thread) => `${thread} and kind <> 'note'`) },
   deal_reads: { key: 'deal_id', mine: `${OWN} and ${IN_MY_DEALS}` },
   deal_details: { key: 'deal_id', mine: `entered_by = (select id from me) and ${IN_MY_DEALS}` },
-  deal_offers: { key: 'seq', mine: IN_MY_DEALS },
-  deal_documents: { key: 'seq', mine: IN_MY_DEALS },
-  appointments: { key: 'seq', mine: IN_MY_THREADS },
+  deal_offers: { key: 'id', order: 'seq', mine: IN_MY_DEALS },
+  deal_documents: { key: 'id', order: 'seq', mine: IN_MY_DEALS },
+  appointments: { key: 'id', order: 'seq', mine: IN_MY_THREADS },
   deal_blocks: { key: 'blocked_id', mine: OWN },
   leases: { key: 'id', mine: `(${HELD} or tenant_id = (select id from me))`, omit: ['offerListingId'] },
   reports: { key: 'id', mine: 'reporter_id = (select id from me)', omit: ['resolution', 'resolvedBy'] },

@@ -57,6 +57,8 @@ it('exports what is hers and nothing private of others, then deletes all but her
     if ('in' in treatment.export) expect(records(treatment.export.in), column).not.toEqual([]);
   }
   expect(records('users')).toMatchObject([ANNA]);
+  for (const thread of ['dealId', 'conversationId'])
+    expect(records('deal_messages')).toContainEqual(expect.objectContaining({ [thread]: expect.any(String) }));
   const files = await db.selectFrom('files').selectAll().where('ownerId', '=', anna.id).execute();
   expect(Object.keys(archive).filter((name) => !name.startsWith('records/'))).toHaveLength(files.length);
   expect(textOf(bytes)).toContain('%PDF-1.4\n% Акт.pdf');
