@@ -22,6 +22,8 @@ export interface StartReport {
 const PROGRAM = join(import.meta.dirname, `cluster-worker${extname(import.meta.filename)}`);
 /** A worker that cannot start, as while PostgreSQL is down, must not take a core with trying. */
 const PAUSE = 2 * SECOND;
+/** Two photos and two writes to the disk fill libuv’s usual four, and file reads and compression would wait for them. */
+const POOL_THREADS = 8;
 
 /** Keeps one worker for each assignment until it is disposed of. */
 class Crew implements AsyncDisposable {
@@ -39,7 +41,7 @@ class Crew implements AsyncDisposable {
   start(assignment: Assignment, environment: NodeJS.ProcessEnv = {}): Promise<string> {
     if (this.#isStopping) return Promise.reject(new Error('the server is stopping'));
     cluster.setupPrimary({ exec: PROGRAM, args: [JSON.stringify(assignment)] });
-    const worker = cluster.fork(environment);
+    const worker = cluster.fork({ UV_THREADPOOL_SIZE: process.env.UV_THREADPOOL_SIZE ?? POOL_THREADS, ...environment });
     lendLanesTo(worker);
     this.#workers.add(worker.once('exit', () => this.#workers.delete(worker)));
     return new Promise((resolve, reject) => {
