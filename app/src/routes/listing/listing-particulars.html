@@ -26,9 +26,7 @@
       <kv-neighbours-card [listing]="shown" [buildingId]="buildingId" />
     }
   }
-  @if (!hasSittingTenant(shown)) {
-    <kv-suitability-card class="screen-only" [facts]="shown" />
-  }
+  <kv-suitability-card class="screen-only" [facts]="shown" />
 }
 @if (step() >= 4) {
   @if (shown.floorPlan; as plan) {
