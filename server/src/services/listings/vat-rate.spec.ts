@@ -7,6 +7,7 @@ import { searchApi } from '#shared/search/search-api';
 import { readDeal, startDeal } from '../../../test/actors/deals.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import { vatRate } from '../../shared/database/migrations/16-vat-rate.ts';
+import { contracts } from '../../shared/database/migrations/34-contracts.ts';
 
 const market = sharedMarketplace();
 const RENT = { dealKind: 'rent', price: 300_000, runningCosts: 37_500, vat: 'added' } as const;
@@ -38,7 +39,7 @@ it('opens the deals and repeats the replies that were stored before listings had
     `update listing_revisions set facts = facts - 'vatPct'`,
     `update deals set listing = listing - 'vatPct'`,
     `update idempotency_keys set reply = (reply - 'vatPct') #- '{listing,vatPct}'`,
-    ...vatRate.slice(1),
+    ...[...vatRate, ...contracts].filter((each) => each.startsWith('update')),
   ])
     await sql.raw(statement).execute(market.services.db);
 
