@@ -2,14 +2,14 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/setup/launch-options.ts';
 
-/** The specification's checks and the way to a signing. `npm test` runs these, and `npm run test:slow` the rest. */
-const CORE = ['e2e/acceptance/*.spec.ts', 'e2e/deals/*.spec.ts'];
+/** `npm test` runs the specification's checks, and `npm run test:slow` the rest. */
+const ACCEPTANCE = 'e2e/acceptance/*.spec.ts';
 
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'core', testMatch: CORE },
-    { name: 'rest', testIgnore: CORE },
+    { name: 'acceptance', testMatch: ACCEPTANCE },
+    { name: 'rest', testIgnore: ACCEPTANCE },
   ],
   fullyParallel: true,
   workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),

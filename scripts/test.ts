@@ -8,5 +8,5 @@ await Promise.all([installBrowser().then(installOsmium), build()]);
 
 const failed = await failedStaticChecks();
 if (!(await succeeds(['vitest', 'run', '--mode', 'quick']))) failed.push('unit and API tests');
-if (!(await succeeds(['playwright', 'test', '--project', 'core']))) failed.push('browser tests');
+if (!(await succeeds(['playwright', 'test', '--project', 'acceptance']))) failed.push('browser tests');
 if (failed.length > 0) fail(`Failed: ${failed.join(', ')}`);
