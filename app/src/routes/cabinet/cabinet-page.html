@@ -1,4 +1,4 @@
-@let showsList = section() === 'listings';
+@let showsList = drawnSection() === 'listings';
 @let progress = list.progress();
 @let isChoosing = showsList && progress === undefined;
 <kv-page
@@ -24,7 +24,7 @@
 
   @if (showsList) {
     <kv-cabinet-listings />
-  } @else if (section() === 'statistics') {
+  } @else if (drawnSection() === 'statistics') {
     <kv-interest-chart class="card column" />
   } @else {
     <kv-incoming-requests class="column" />

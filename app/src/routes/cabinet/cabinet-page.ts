@@ -10,6 +10,7 @@ import { NumberPipe, TextPipe } from '../../shared/language/pipes';
 import { Page } from '../../shared/layout/page';
 import { injectIsWide } from '../../shared/layout/viewport';
 import { ProgressBar } from '../../shared/states/progress-bar';
+import { injectFrameLater } from '../../utils/frame-later';
 import { CabinetCompany } from './cabinet-company';
 import { CabinetList } from './cabinet-list';
 import { CabinetListings } from './cabinet-listings';
@@ -50,6 +51,7 @@ export class CabinetPage {
   protected readonly t = injectTexts(cabinetTexts);
   protected readonly isWide = injectIsWide();
   protected readonly section = signal<(typeof SECTIONS)[number]>('listings');
+  protected readonly drawnSection = injectFrameLater(this.section);
   protected readonly repriceable = computed(() => [...this.list.selected().values()].filter(takesPriceRequest));
   protected readonly repriced = signal<MyListing[]>([]);
   protected readonly sections = SECTIONS;

@@ -1,6 +1,6 @@
 @let shortlist = list.read.value();
 @let hasViews = list.published().length > 0;
-@let shownView = hasViews ? view() : 'cards';
+@let shownView = hasViews ? drawnView() : 'cards';
 <kv-page
   [heading]="shortlist?.name ?? t().shortlist"
   [back]="screens.shortlists"

@@ -20,6 +20,7 @@ import { NameForm } from '../../../shared/shortlists/name-form';
 import { shortlistTexts } from '../../../shared/shortlists/shortlist-texts';
 import { EmptyState } from '../../../shared/states/empty-state';
 import { ReadState } from '../../../shared/states/read-state';
+import { injectFrameLater } from '../../../utils/frame-later';
 import { ShortlistView } from '../views/shortlist-view';
 import { ViewSwitch, type View } from '../views/view-switch';
 import { ItemSheet } from './item-sheet';
@@ -64,6 +65,7 @@ export class ShortlistPage {
   protected readonly screens = screens;
   protected readonly icons = { ellipsisVertical, folderOpenOutline, peopleOutline, shareOutline };
   protected readonly view = signal<View>('cards');
+  protected readonly drawnView = injectFrameLater(this.view);
   protected readonly opened = signal<string | undefined>(undefined);
   protected readonly showsMembers = signal(false);
   protected readonly showsLink = signal(false);
