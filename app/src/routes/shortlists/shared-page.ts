@@ -33,8 +33,9 @@ import { ViewSwitch, type View } from './views/view-switch';
           <ion-icon aria-hidden="true" [icon]="icons.printOutline" />
         </a>
       }
-      @if (items.length > 0) {
-        <kv-view-switch slot="header" [(view)]="view" />
+      <!-- It holds its place during the wait, so that the content does not jump. -->
+      @if (items.length > 0 || !(read.value() || read.failure())) {
+        <kv-view-switch slot="header" [style.visibility]="items.length > 0 ? null : 'hidden'" [(view)]="view" />
       }
       @if (items.length > 0) {
         <kv-shortlist-view [view]="view()" [items]="items" />
