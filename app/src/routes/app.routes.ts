@@ -1,13 +1,10 @@
-import type { CanActivateFn, Routes } from '@angular/router';
+import type { Routes } from '@angular/router';
 import { curatorsOnly, hasAccount, signedIn } from '../services/session/guards';
-import { afterPaint } from '../utils/after-paint';
+import { afterPause } from '../utils/after-pause';
 import { Tabs } from './frame/tabs';
 
 /** Fetched ahead of use, so that the screen opens when the network has gone. */
 const preloaded = { preload: true };
-
-/** Drawing these screens takes long, so it shares neither a task with loading their code nor a frame with the tap that asks for them. */
-const afterPause: CanActivateFn = () => afterPaint().then(() => true);
 
 // prettier-ignore
 export const appRoutes: Routes = [
@@ -34,7 +31,7 @@ export const appRoutes: Routes = [
   { path: 'buildings', data: preloaded, loadChildren: async () => (await import('./building/building.routes')).routes },
   { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
   { path: 'compare', data: preloaded, loadChildren: async () => (await import('./compare/compare.routes')).routes },
-  { path: 'companies/:id', loadComponent: async () => (await import('./company/company-page')).CompanyPage },
+  { path: 'companies/:id', loadChildren: async () => (await import('./company/company.routes')).routes },
   { path: 'team', canActivate: [signedIn], loadComponent: async () => (await import('./team/team-page')).TeamPage },
   { path: 'invitations/:id', canActivate: [signedIn], loadComponent: async () => (await import('./team/invitation-page')).InvitationPage },
   { path: 'privacy', loadChildren: async () => (await import('./privacy/privacy.routes')).routes },

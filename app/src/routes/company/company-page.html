@@ -29,12 +29,7 @@
     <kv-read-state shape="cards" [read]="listings" />
     @if (listings.items().length > 0) {
       <h2 class="section-title">{{ t().listings }} · {{ company.publishedCount | number }}</h2>
-      <ul class="card-grid">
-        @for (listing of listings.items(); track listing.id) {
-          <li><kv-listing-card [listing]="listing" [eager]="$first" /></li>
-        }
-      </ul>
-      <kv-load-more [list]="listings" />
+      <kv-company-listings [list]="listings" />
     } @else if (listings.value()) {
       <kv-empty-state [icon]="icons.businessOutline" [heading]="t().empty">
         <a class="btn primary" routerLink="/search">{{ t().toSearch }}</a>

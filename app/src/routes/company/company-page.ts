@@ -16,10 +16,9 @@ import { injectTexts } from '../../shared/language/current-language';
 import { DatePipe, NumberPipe } from '../../shared/language/pipes';
 import { replaceFirstPaint } from '../../shared/layout/first-paint';
 import { Page } from '../../shared/layout/page';
-import { ListingCardView } from '../../shared/listings/listing-card';
 import { EmptyState } from '../../shared/states/empty-state';
-import { LoadMore } from '../../shared/states/load-more';
 import { ReadState } from '../../shared/states/read-state';
+import { CompanyListings } from './company-listings';
 
 const texts = {
   ...companyTexts,
@@ -35,11 +34,10 @@ const texts = {
   templateUrl: './company-page.html',
   styles: '.name { font-size: 1.25rem; }',
   imports: [
+    CompanyListings,
     DatePipe,
     EmptyState,
     IonIcon,
-    ListingCardView,
-    LoadMore,
     NumberPipe,
     Page,
     ReadState,

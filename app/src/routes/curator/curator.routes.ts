@@ -1,4 +1,5 @@
 import type { Routes } from '@angular/router';
+import { afterPause } from '../../utils/after-pause';
 import { AccountsPage } from './accounts/accounts-page';
 import { CompaniesPage } from './companies/companies-page';
 import { OverviewPage } from './overview/overview-page';
@@ -9,12 +10,12 @@ import { ReviewPage } from './review/review-page';
 import { SheetPage } from './sheet/sheet-page';
 
 export const routes: Routes = [
-  { path: '', pathMatch: 'full', component: QueuePage },
+  { path: '', pathMatch: 'full', canActivate: [afterPause], component: QueuePage },
   { path: 'submissions/:id', component: ReviewPage },
   { path: 'sheet', component: SheetPage },
   { path: 'prices', component: PricesPage },
   { path: 'reports', component: ReportsPage },
   { path: 'companies', component: CompaniesPage },
   { path: 'accounts', component: AccountsPage },
-  { path: 'overview', component: OverviewPage },
+  { path: 'overview', canActivate: [afterPause], component: OverviewPage },
 ];

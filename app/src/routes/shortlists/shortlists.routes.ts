@@ -1,5 +1,6 @@
 import type { Type } from '@angular/core';
 import type { Routes } from '@angular/router';
+import { afterPause } from '../../utils/after-pause';
 import { ShortlistPage } from './list/shortlist-page';
 import { SharedPage } from './shared-page';
 import { ShortlistsPage } from './shortlists-page';
@@ -13,6 +14,6 @@ export const routes: Routes = [
 ];
 
 export const sharedRoutes: Routes = [
-  { path: ':key', component: SharedPage },
+  { path: ':key', canActivate: [afterPause], component: SharedPage },
   { path: ':key/print', loadComponent: presentation },
 ];
