@@ -1,3 +1,4 @@
+import { untilHeld } from '../phone/offline-steps.ts';
 import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
 import { cardsOn } from './search-screen.ts';
 
@@ -21,6 +22,7 @@ test('a phrase shows its reading and count, becomes chips, and is offered again'
   await expect(page.getByRole('button', { name: 'Remove filter: Калуга' })).toBeVisible();
   await expect(box).toHaveValue('отапливаемый');
 
+  await untilHeld(page, /"key":"recent searches".*сниму/);
   await page.goto('/search');
   await box.click();
   await page.getByRole('option', { name: phrase }).click();

@@ -4,6 +4,7 @@ import type { Language } from '#shared/language/language';
 import type { Person } from '../../server/test/person.ts';
 import { outwaitLeavingTwins } from './leaving-twins.ts';
 import { tapPatiently } from './patient-taps.ts';
+import { leaveUnhurried } from './unhurried-leaving.ts';
 
 export interface DeviceOptions {
   /** Is signed in already. */
@@ -59,6 +60,7 @@ export async function newDevice(
   });
   outwaitLeavingTwins(device);
   await tapPatiently(device);
+  await leaveUnhurried(device);
   await options.prepare?.(device);
   return device;
 }
