@@ -2,6 +2,7 @@ import type { Browser, BrowserContext } from '@playwright/test';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import type { Language } from '#shared/language/language';
 import type { Person } from '../../server/test/person.ts';
+import { addJitter } from './jitter.ts';
 import { outwaitLeavingTwins } from './leaving-twins.ts';
 import { tapPatiently } from './patient-taps.ts';
 import { leaveUnhurried } from './unhurried-leaving.ts';
@@ -61,6 +62,7 @@ export async function newDevice(
   outwaitLeavingTwins(device);
   await tapPatiently(device);
   await leaveUnhurried(device);
+  await addJitter(device);
   await options.prepare?.(device);
   return device;
 }

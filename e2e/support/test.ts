@@ -3,6 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import { APP_FOLDER } from '../../server/src/shared/app-build.ts';
 import { openMarketplace, type Marketplace } from '../../server/test/open-marketplace.ts';
 import { newDevice, type DeviceOptions } from './device.ts';
+import { lagOfCode } from './jitter.ts';
 
 export { expect } from '@playwright/test';
 export { expectAccessible, expectFits, screenshot } from './looks.ts';
@@ -32,9 +33,10 @@ async function listeningMarket(...settings: Parameters<typeof openMarketplace>):
 
 /** A phone app or a service worker holds the app's own code, so cutting the network never stops it from loading. */
 function keepAppOnDevice(device: BrowserContext) {
-  return device.route('**/chunk-*.js', (route) =>
-    route.fulfill({ path: join(APP_FOLDER, basename(route.request().url())) }),
-  );
+  return device.route('**/chunk-*.js', async (route) => {
+    await lagOfCode();
+    await route.fulfill({ path: join(APP_FOLDER, basename(route.request().url())) });
+  });
 }
 
 export const test = base.extend<TestFixtures>({
