@@ -49,10 +49,13 @@ test('an owner finds a house as typed, and a placed pin offers its own address',
   await address.fill('Руставели 99');
   await expect(page.getByRole('option', { name: /Approximate: the street/ })).toBeVisible();
   await address.fill('невский 32-34, пом. 5');
+  // A pin that is placed while the picked house is being confirmed stays.
+  const placed = Promise.withResolvers<void>();
+  await page.route('**/api/places/confirm', (route) => placed.promise.then(() => route.fallback()));
   await page.getByRole('option', { name: /Невский проспект/ }).click();
-  await expect(address).toHaveValue('Казань, Невский проспект, 32-34, пом. 5');
-
   await placePin(SHOP);
+  placed.resolve();
+  await expect(address).toHaveValue('Казань, Невский проспект, 32-34, пом. 5');
   await expect(page.locator('kv-address-picker')).toContainText('The house at the pin is Казань, улица Руставели, 14.');
   await expect(address).toHaveValue('Казань, Невский проспект, 32-34, пом. 5');
   await page.getByRole('button', { name: 'Use this address' }).click();

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { OFFICE } from '../../server/test/person.ts';
+import { untilHeld } from '../phone/offline-steps.ts';
+import { settle } from '../support/looks.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { readablePdf } from '../support/readable-pdf.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
@@ -75,7 +77,7 @@ test('every photo comes back after Save draft or Back in the middle of the uploa
     await expect(done.nth(total - 7)).toBeVisible();
     await button(page, leave).click();
     await expect(shown(page, 'Only you see this draft')).toBeVisible();
-    await page.waitForTimeout(1500);
+    await expect(page.locator('kv-submission-form-page')).toHaveCount(0);
     await page.getByRole('link', { name: 'Edit' }).click();
     await expect(done).toHaveCount(total);
   }
@@ -139,10 +141,13 @@ test('the address, the city and the point agree, or Submit says which does not',
   await field(page, 'Coordinates').fill('55.79, 49.11');
   await expect(field(page, 'City')).toHaveValue('Казань');
   await saveOnDevice(page);
-  const described = page.waitForResponse('**/api/places/point*');
+  // The pin moves before the form has learnt that the city agreed with it.
+  const moved = Promise.withResolvers<void>();
+  await page.route('**/api/places/point*', (route) => moved.promise.then(() => route.fallback()));
   await page.reload();
-  await described;
+  await expect(field(page, 'City')).toHaveValue('Казань');
   await field(page, 'Coordinates').fill('56.86, 35.9');
+  moved.resolve();
   await expect.soft(field(page, 'City')).toHaveValue('Тверь');
 
   await field(page, 'Coordinates').fill('у вокзала');
@@ -167,7 +172,9 @@ test('on a phone, suggestions clear the bottom bar and a cadastral number fits i
   await address.blur();
 
   const number = field(page, 'Cadastral number');
-  if (!(await number.isVisible())) await unfold(page, 'Building and cadastre');
+  await unfold(page, 'Building and cadastre');
+  await expect(number).toBeVisible();
+  await settle(page);
   expect(await number.evaluate((line) => line.scrollWidth - line.clientWidth)).toBe(0);
 });
 
@@ -192,6 +199,7 @@ test('a draft that is opened in a second tab moves there whole, and can be taken
   const { id } = await market.owner.draftListing();
   const first = await open(`/submissions/${id}/edit`, { as: market.owner });
   await field(first, 'Title').fill('Из первой вкладки');
+  await untilHeld(first, /Из первой вкладки/);
   const second = await first.context().newPage();
   await second.goto(first.url());
   await expect(field(second, 'Title')).toHaveValue('Из первой вкладки');

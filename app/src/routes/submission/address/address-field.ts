@@ -25,6 +25,7 @@ const SHORTEST_QUERY = 2;
 })
 export class AddressField extends LabelledField<string> {
   readonly hasPoint = input.required<boolean>();
+  readonly picked = output();
   readonly found = output<Place>();
 
   private readonly api = inject(Api);
@@ -65,6 +66,7 @@ export class AddressField extends LabelledField<string> {
   protected async pick({ ref }: AddressSuggestion): Promise<void> {
     const textBefore = this.field().value();
     this.typed.set('');
+    this.picked.emit();
     const place = await firstValueFrom(
       this.api.call(placesApi.confirm, { body: { ref } }).pipe(catchError(() => of(undefined))),
     );

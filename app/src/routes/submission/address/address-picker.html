@@ -1,4 +1,10 @@
-<kv-address-field [field]="fields.address" [label]="t().address" [hasPoint]="!!point()" (found)="use($event)" />
+<kv-address-field
+  [field]="fields.address"
+  [label]="t().address"
+  [hasPoint]="!!point()"
+  (picked)="isPinNewer = false"
+  (found)="use($event)"
+/>
 <kv-text-field [field]="fields.city" [label]="t().city" (change)="centreOnCity()" />
 <div>
   <kv-pin-map

@@ -50,6 +50,10 @@ export class AddressPicker {
   private namedCity = '';
   /** The same goes for an address that we took from the pin. */
   private namedAddress = '';
+  /** A pin that was moved before we knew whether the city agreed with it. */
+  private readonly leftPin = signal<Point | null>(null);
+  /** The pin was placed after a suggestion was picked, whose confirmation may still be on its way. */
+  protected isPinNewer = false;
   protected readonly t = injectTexts(addressTexts);
   protected readonly isTypingCoordinates = signal(false);
 
@@ -64,6 +68,11 @@ export class AddressPicker {
   protected readonly described = injectRead(() => {
     const query = this.point();
     return query && timer(TYPING_PAUSE_MS).pipe(switchMap(() => this.api.call(placesApi.describe, { query })));
+  });
+
+  private readonly atLeftPin = injectRead(() => {
+    const query = this.leftPin();
+    return query && this.api.call(placesApi.describe, { query });
   });
 
   private readonly coordinates = linkedSignal<Point | null, string>({
@@ -105,10 +114,10 @@ export class AddressPicker {
 
   constructor() {
     effect(() => {
-      const described = this.described.value();
+      const [described, leftCity] = [this.described.value(), this.atLeftPin.value()?.city];
       const { city, pointSource } = untracked(this.value);
       if (!described?.isInServiceArea || pointSource !== 'manual') return;
-      if (!['', this.namedCity, described.city].includes(city)) return;
+      if (!['', this.namedCity, leftCity, described.city].includes(city)) return;
       this.namedCity = described.city;
       if (city !== described.city) this.changed.emit({ city: described.city });
     });
@@ -124,8 +133,8 @@ export class AddressPicker {
     this.foundAddress = place.address;
     const { city, pointSource } = this.value();
     // The town's centre is no better than the pin that the owner has already placed in that town.
-    const keepsPin = pointSource === 'manual' && place.pointSource === 'town' && place.city === city;
-    this.changed.emit(keepsPin ? { address: place.address } : place);
+    const isPinBetter = pointSource === 'manual' && place.pointSource === 'town' && place.city === city;
+    this.changed.emit(isPinBetter || this.isPinNewer ? { address: place.address } : place);
   }
 
   protected takeAddress(address: string): void {
@@ -134,6 +143,10 @@ export class AddressPicker {
   }
 
   protected placePin(point: Point): void {
+    const { city, pointSource } = this.value();
+    if (pointSource === 'manual' && !['', this.namedCity].includes(city))
+      this.leftPin.update((pin) => pin ?? this.point());
+    this.isPinNewer = true;
     this.changed.emit({ ...point, pointSource: 'manual' });
   }
 
