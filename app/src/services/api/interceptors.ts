@@ -34,12 +34,16 @@ const identify: HttpInterceptorFn = (request, next) => {
   );
 };
 
-const watchConnection: HttpInterceptorFn = (request, next) => {
+export const watchConnection: HttpInterceptorFn = (request, next) => {
   const connectivity = inject(Connectivity);
+  const wasOnline = connectivity.online();
   return next(request).pipe(
     tap({
       next: (event) => {
-        if (event.type === HttpEventType.Response) connectivity.noteAnswer();
+        if (event.type !== HttpEventType.Response || connectivity.online()) return;
+        // An answer that was on its way as the network went does not show that it is back.
+        if (wasOnline) connectivity.doubt();
+        else connectivity.noteAnswer();
       },
       error: (error: unknown) => {
         if (!(error instanceof HttpErrorResponse) || error.status === 0 || error.status > 500) connectivity.doubt();
