@@ -1,6 +1,6 @@
 import { computed, effect, inject, untracked } from '@angular/core';
 import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
-import { EMPTY, switchMap } from 'rxjs';
+import { EMPTY, skip, switchMap } from 'rxjs';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { injectLanguage } from '../../shared/language/current-language';
 import { Api } from '../api/api';
@@ -32,6 +32,11 @@ export function syncProfile(): void {
       switchMap((isMember) => (isMember ? live.on('company') : EMPTY)),
       takeUntilDestroyed(),
     )
+    .subscribe(() => void profile.reload());
+
+  // A profile that was on its way as the user joined or left a company would undo that.
+  toObservable(computed(() => session.memberships().length))
+    .pipe(skip(1), takeUntilDestroyed())
     .subscribe(() => void profile.reload());
 
   effect(() => {
