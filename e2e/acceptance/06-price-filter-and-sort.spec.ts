@@ -13,6 +13,7 @@ test('Acceptance check 6: a price of 1M–10M leaves the 5M listing, and results
   await setRange(sheet, 'Price', '1 000 000', '10 000 000');
   await sheet.getByRole('button', { name: 'Show 1 listing' }).click();
   await sortBy(page, 'Price per m²');
+  await expect(page).toHaveURL(/sort=/);
   await expect(cardsOn(page)).toHaveText([/Five million/]);
 
   await test.step('where the order of prices differs from the order per m²', async () => {

@@ -11,6 +11,7 @@ test('Acceptance check 12: started in airplane mode, Search shows its cache and 
   await untilHeld(online, new RegExp(`"listing ${id}"`));
   await button(online, 'Back').click();
   await expect(online.getByRole('article').filter({ hasText: title })).toBeVisible();
+  await untilHeld(online, /^\{"key":"search/);
   await untilStored(online, 'public-photos');
   await untilInstalled(online);
 

@@ -93,6 +93,7 @@ test('acts only on ticked rows as they are now, and names what it archives', asy
   await screenshot(page, 'cabinet-archive');
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.locator('kv-cabinet-page')).toHaveCount(0);
   await page.goForward();
   await expect(page.getByRole('checkbox', { name: 'Выбрать все: 2' })).toBeVisible();
 

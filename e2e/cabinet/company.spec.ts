@@ -204,6 +204,7 @@ test('a broker joins by the link, moves a listing in and takes over from an admi
     await tap(admin, 'Сделать администратором');
     await confirm(admin, 'Сделать администратором');
     await expect(page.getByRole('button', { name: 'Пригласить коллегу' })).toBeVisible();
+    await expect(admin.getByText('Вы единственный администратор')).toHaveCount(0);
     await tap(admin, 'Действия: Ольга Орлова');
     await tap(admin, 'Сделать брокером');
     await expect(admin.getByText('Вернуть роль сможет')).toBeVisible();

@@ -52,6 +52,7 @@ test('an agency cuts 59 prices, and a curator clears them in four clicks with no
     await screenshot(cabinet, 'cabinet-repricing');
     await button(cabinet, 'Отправить куратору · 59').click();
     await expect(rows.first()).toContainText(/9\s797\s000/);
+    await expect(cabinet.getByRole('dialog')).toHaveCount(0);
     await expectAccessible(cabinet);
     await screenshot(cabinet, 'cabinet-table');
     expect(await inSearch()).toEqual(before);

@@ -108,6 +108,7 @@ export async function followFeed(market: Market, open: Open, crm: Crm, cutCount:
     crm.offers = all.slice(0, all.length / 2);
     await update();
     await expect(status(page)).toContainText('listings would be archived', SOON);
+    await expect(page.locator('.outdated')).toHaveCount(0);
     await expectAccessible(page);
     await screenshot(page, 'feed-held');
     expect(await inSearch()).toBe(before.length);

@@ -13,10 +13,12 @@ async function choose(page: Page, button: string, name: string, buffer: Buffer) 
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
+/** The rows are read again after each change to the import, and are faded until then. */
+const untilRowsRead = (page: Page) => expect(page.locator('kv-import-rows > ul:not(.outdated)')).toBeVisible();
+
 test('takes a 300-row workbook with a photo archive to the curator’s queue', async ({ newMarket, open }) => {
-  test.setTimeout(180_000);
+  test.slow();
   const market = await newMarket();
-  await market.services.startJobs();
   const numbers = Array.from({ length: 300 }, (_, place) => place + 1);
   const rows = [['Свободные площади'], [], AGENCY_HEADERS, ...numbers.map((number) => agencyRow(number))];
   const photos = await Promise.all(
@@ -31,10 +33,12 @@ test('takes a 300-row workbook with a photo archive to the curator’s queue', a
   await expect(page.getByRole('button', { name: 'New · 300' })).toBeVisible({ timeout: 30_000 });
   await screenshot(page, 'import-preview-wide');
 
+  await untilRowsRead(page);
   await page.locator('kv-import-row').nth(15).scrollIntoViewIfNeeded();
   await page.getByRole('button', { name: 'Import 300 listings' }).click();
   await expect(page.getByRole('progressbar', { name: 'Importing' })).toBeInViewport();
   await screenshot(page, 'import-running-wide');
+  await market.services.startJobs();
   await page.getByRole('button', { name: 'Submit 300 for review' }).click({ timeout: 90_000 });
   await expect(page.getByRole('status').filter({ hasText: /Sent to review\s*300/ })).toBeVisible({ timeout: 60_000 });
 
@@ -141,6 +145,7 @@ test('leads next week’s file with what needs attention, and writes sweeping ch
   await choose(page, 'Добавить архив с фото', 'фото.zip', await photoArchive('A-1_2.jpg', 'A-9.jpg'));
   await expect(page.getByText('A-9.jpg')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Удалить прежние фото у 1 объявления' })).not.toBeChecked();
+  await untilRowsRead(page);
   await expectAccessible(page);
   await page.getByRole('heading', { name: 'Изменится большинство объявлений' }).scrollIntoViewIfNeeded();
   await screenshot(page, 'import-attention');
@@ -150,6 +155,8 @@ test('leads next week’s file with what needs attention, and writes sweeping ch
   await screenshot(page, 'import-question');
   await page.getByRole('button', { name: 'Да, обновить его' }).click();
   await page.getByRole('button', { name: 'Изменённые · 4' }).click();
+  await expect(page.getByRole('button', { name: 'Изменённые · 4', pressed: true })).toBeVisible();
+  await untilRowsRead(page);
   await page.locator('kv-import-row').filter({ hasText: 'ID А-1' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('img', { name: 'Фото 1' })).toBeVisible();
   await screenshot(page, 'import-thumbnails');

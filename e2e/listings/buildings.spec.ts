@@ -3,7 +3,7 @@ import { addUnit, CENTRE, publishBuilding } from '../../server/test/actors/build
 import { AGENCY, createCompany } from '../../server/test/actors/companies.ts';
 import { openFilters } from '../search/search-screen.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
-import { addOnePhoto, answer, button, field, shown, unfold } from './form-steps.ts';
+import { addOnePhoto, answer, button, field, pickTown, shown, unfold } from './form-steps.ts';
 
 const NAME = 'БЦ «Химки <Плаза>»';
 
@@ -12,8 +12,7 @@ test('a building goes from its owner through a curator to one card in Search', a
   const owner = await open('/buildings', { as: market.owner });
   await owner.getByRole('link', { name: 'Add a building' }).click();
   await field(owner, 'Name').fill(NAME);
-  await owner.getByRole('combobox', { name: 'Address' }).fill('Химки');
-  await owner.getByRole('option', { name: /Химки/ }).first().click();
+  await pickTown(owner, 'Химки');
   await field(owner, 'Year built').fill('2012');
   await addOnePhoto(owner);
   await field(owner, 'Description').fill('Бизнес-центр у шоссе с охраной и подземной парковкой.');
@@ -143,8 +142,7 @@ test('a broker adds a building in their own name or the company’s, and deletes
     await expect(field(page, 'Name')).toHaveValue('');
     await field(page, 'Name').fill(NAME);
     await page.getByRole('combobox', { name: 'In whose name' }).selectOption({ label: holder });
-    await page.getByRole('combobox', { name: 'Address' }).fill('Химки');
-    await page.getByRole('option', { name: /Химки/ }).first().click();
+    await pickTown(page, 'Химки');
     await addOnePhoto(page);
     await field(page, 'Description').fill('Бизнес-центр у шоссе с охраной и подземной парковкой.');
     await button(page, 'Continue to units').dblclick();

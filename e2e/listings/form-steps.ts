@@ -17,6 +17,13 @@ export async function unfold(page: Page, section: string): Promise<void> {
   await page.locator('summary', { hasText: section }).click();
 }
 
+/** The city and the point come with the server's confirmation. */
+export async function pickTown(page: Page, town: string): Promise<void> {
+  await page.getByRole('combobox', { name: 'Address' }).fill(town);
+  await page.getByRole('option', { name: town }).first().click();
+  await expect(field(page, 'City')).toHaveValue(town);
+}
+
 /** Everything that Submit demands, but a photo. */
 export async function fillShortForm(
   page: Page,
@@ -27,8 +34,7 @@ export async function fillShortForm(
   await choose(page, 'Type', type);
   await field(page, 'Area').fill('600');
   await field(page, kind === 'Sale' ? 'Price' : 'Rent').fill('30 000 000');
-  await page.getByRole('combobox', { name: 'Address' }).fill('Химки');
-  await page.getByRole('option', { name: /Химки/ }).first().click();
+  await pickTown(page, 'Химки');
   await field(page, 'Title').fill(title);
   await field(page, 'Description').fill('Тёплое помещение с удобным подъездом для фур.');
 }

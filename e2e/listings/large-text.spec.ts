@@ -3,6 +3,7 @@ import { dealsApi } from '#shared/deals/deals-api';
 import { listingsApi } from '#shared/listings/listings-api';
 import { trustApi } from '#shared/trust/trust-api';
 import { agreeSigning, dealAt, uploadDocument } from '../../server/test/actors/deals.ts';
+import { settle } from '../support/looks.ts';
 import { expect, expectAccessible, expectFits, test } from '../support/test.ts';
 import { field, shown, unfold } from './form-steps.ts';
 
@@ -33,6 +34,8 @@ async function closeSheet(page: Page) {
 
 async function lookAtSheet(page: Page, opener: RegExp, lastText: string, options?: { withAxe: boolean }) {
   await page.getByRole('button', { name: opener }).first().click();
+  // The screen behind may have the same text.
+  await expect(page.locator('kv-sheet-frame').getByText(lastText).filter({ visible: true }).first()).toBeVisible();
   await look(page, lastText, options);
   await closeSheet(page);
 }
@@ -112,6 +115,7 @@ test('a small phone shows the whole of a typed sum', async ({ market, open }) =>
   const page = await open(`/submissions/${id}/edit`, { as: market.owner });
   await page.setViewportSize({ width: 360, height: 740 });
   await unfold(page, 'Sitting tenant');
+  await settle(page);
   expect(await field(page, 'Tenant’s rent').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
   await field(page, 'Tenant’s rent').fill('480000000000');
   await expectFits(page);
