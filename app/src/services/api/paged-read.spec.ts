@@ -34,6 +34,18 @@ it('rereads every page shown, and replaces them at once', async () => {
   expect(list.items()).toEqual(['new', 'a', 'b', 'c']);
 });
 
+it.each(['before', 'during'])('adds a page that was asked for %s a reread', async (moment) => {
+  const { list, answer, resumed, flush, waiting } = await withFirstPage();
+  if (moment === 'before') list.loadMore();
+  resumed.next();
+  if (moment === 'during') list.loadMore();
+  answer('offices 1', { items: ['new', 'a'], nextCursor: 'after a' });
+  await flush();
+  answer('offices after a', { items: ['b', 'c'], nextCursor: 'after c' });
+  await flush();
+  expect([list.items(), waiting()]).toEqual([['new', 'a', 'b', 'c'], []]);
+});
+
 it('never adds a page of the old list to a new one', async () => {
   const { list, name, flush, waiting, answer } = await withFirstPage();
   list.loadMore();
@@ -41,6 +53,7 @@ it('never adds a page of the old list to a new one', async () => {
   await flush();
   expect(waiting()).toEqual(['shops 1']);
   answer('shops 1', { items: ['x'], nextCursor: '2' });
+  await flush();
   expect([list.items(), list.loadingMore(), waiting()]).toEqual([['x'], false, []]);
 });
 

@@ -1,4 +1,4 @@
-import { computed, DestroyRef, inject, signal, untracked, type Signal } from '@angular/core';
+import { computed, DestroyRef, effect, inject, signal, untracked, type Signal } from '@angular/core';
 import { defer, EMPTY, expand, finalize, last, map, Subscription, type Observable } from 'rxjs';
 import type { Page } from '#shared/http/page';
 import { injectRead, type Read, type ReadOptions } from './read';
@@ -29,6 +29,8 @@ export function injectPagedRead<P extends Page<unknown>>(
   const moreFailed = signal(false);
   let pagesShown = 1;
   let more = Subscription.EMPTY;
+  /** A page was asked for and has not come. A reread goes first, and must not make the tap go unanswered. */
+  let isMoreDue = false;
 
   const pageAfter = ({ nextCursor }: P): Observable<P> =>
     (nextCursor === null ? null : untracked(() => request(nextCursor))) ?? EMPTY;
@@ -44,6 +46,7 @@ export function injectPagedRead<P extends Page<unknown>>(
   const read = injectRead(() => {
     const first = request(undefined);
     pagesShown = 1;
+    isMoreDue = false;
     return (
       first &&
       defer(() => {
@@ -60,6 +63,7 @@ export function injectPagedRead<P extends Page<unknown>>(
 
   function loadMore(): void {
     const shown = read.value();
+    isMoreDue = !!shown?.nextCursor && !read.isOutdated();
     if (!shown || read.loading() || loadingMore()) return;
     loadingMore.set(true);
     moreFailed.set(false);
@@ -67,10 +71,14 @@ export function injectPagedRead<P extends Page<unknown>>(
       .pipe(finalize(() => loadingMore.set(false)))
       .subscribe({
         next: (page) => {
+          isMoreDue = false;
           pagesShown++;
           read.set(joined(read.value() ?? shown, page));
         },
-        error: () => moreFailed.set(true),
+        error: () => {
+          isMoreDue = false;
+          moreFailed.set(true);
+        },
       });
   }
 
@@ -79,6 +87,9 @@ export function injectPagedRead<P extends Page<unknown>>(
     if (shown) read.set({ ...shown, items: change(shown.items) });
   }
 
+  effect(() => {
+    if (!read.loading() && isMoreDue) untracked(loadMore);
+  });
   inject(DestroyRef).onDestroy(() => more.unsubscribe());
   const items = computed((): P['items'] => read.value()?.items ?? []);
   const hasMore = computed(() => !!read.value()?.nextCursor);
