@@ -90,17 +90,24 @@ test('a message whose reply is lost leaves the box, and a file goes twice only w
 }) => {
   const params = await dealAt(market, 'requested');
   await sendMessage(market.seeker, params, 'Да');
-  const page = await open(`/deals/${params.id}`, { as: market.seeker });
+  const thread = Promise.withResolvers<void>();
+  const page = await open(`/deals/${params.id}`, {
+    as: market.seeker,
+    prepare: (device) => device.route(/\/messages\?/, (route) => thread.promise.then(() => route.fallback())),
+  });
   const box = page.getByRole('textbox', { name: 'Message' });
+  const sent = page.getByRole('log').getByText('Да', { exact: true });
 
   await page.route('**/api/deals/*/messages', (route) => route.abort(), { times: 1 });
   await write(page, 'Да');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  thread.resolve();
+  await expect(sent).toHaveCount(1);
   await expect(box).toHaveValue('Да');
   await loseReply(page, 'messages');
   await box.press('Enter');
   await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByRole('log').getByText('Да', { exact: true })).toHaveCount(2);
+  await expect(sent).toHaveCount(2);
   await expect(box).toHaveValue('');
 
   const files = page.getByRole('button', { name: /Open Меню\.pdf/ });

@@ -1,5 +1,5 @@
 import { effect, inject, signal, untracked, type Signal } from '@angular/core';
-import type { DealMessage } from '#shared/deals/deal-message';
+import type { ThreadLines } from '../../shared/thread/open-thread';
 import { Drafts } from '../offline/drafts';
 import { Session } from '../session/session';
 import { randomId } from '../../utils/random-id';
@@ -10,8 +10,8 @@ interface Draft {
   isNote: boolean;
   /** Lasts as long as these words do, so that sending them again, even after a restart, adds no second message. */
   idempotencyKey: string;
-  /** Words whose sending got no reply, and the line that was newest then. */
-  unconfirmed?: { text: string; afterId?: string };
+  /** Words whose sending got no reply, and the line that was newest then: null if the thread had not come. */
+  unconfirmed?: { text: string; afterId?: string | null };
 }
 
 /** What is typed and not yet sent. It survives leaving the room. */
@@ -24,7 +24,7 @@ export class MessageDraft {
 
   constructor(
     private readonly key: Signal<string>,
-    private readonly lines: Signal<DealMessage[]>,
+    private readonly lines: ThreadLines,
   ) {
     effect(() => {
       if (this.key()) untracked(() => void this.restore());
@@ -45,7 +45,8 @@ export class MessageDraft {
   /** Gives the words to send. They leave the box on `confirm`, or once the thread shows them. */
   dispatch(): string {
     const text = this.draft().text.trim();
-    this.change({ unconfirmed: { text, afterId: this.lines()[0]?.id } });
+    const isUnread = this.lines.loading() && !this.lines.value();
+    this.change({ unconfirmed: { text, afterId: isUnread ? null : this.lines.items()[0]?.id } });
     return text;
   }
 
@@ -56,8 +57,9 @@ export class MessageDraft {
   }
 
   private hasArrived(): boolean {
-    const [{ unconfirmed }, lines] = [this.draft(), this.lines()];
-    if (!unconfirmed) return false;
+    const [{ unconfirmed }, lines] = [this.draft(), this.lines.items()];
+    // With no line to count from, the same words sent last week would pass for these.
+    if (!unconfirmed || unconfirmed.afterId === null) return false;
     const older = lines.findIndex(({ id }) => id === unconfirmed.afterId);
     return (older < 0 ? lines : lines.slice(0, older)).some(
       ({ authorId, kind, text }) => authorId === this.session.userId() && kind !== 'event' && text === unconfirmed.text,

@@ -29,7 +29,7 @@ export function injectThread({ id, endpoints, draftKey, post, reload }: ThreadSo
   const sending = injectWrite();
   const offerPush = injectPushOffer('reply');
   const lines = injectThreadRead(id, endpoints.messages);
-  const draft = new MessageDraft(draftKey, lines.items);
+  const draft = new MessageDraft(draftKey, lines);
   const canSend = computed(() => {
     const { length } = draft.value().text.trim();
     return length > 0 && length <= MAX_MESSAGE && !sending.disabled();
