@@ -55,10 +55,13 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     const seeker = await hurried(`/listings/${listing.id}`, market.seeker);
     const { page } = seeker;
     seeker.means(/^PUT \/api\/favourites\//);
+    const heart = (pressed: boolean) => page.getByRole('button', { name: 'Favourite', exact: true, pressed });
+    // The heart fills at the tap, and empties again if no reply comes.
     await seeker.insist(
-      () => seeker.tap(button(page, 'Favourite')),
-      page.getByRole('button', { name: 'Favourite', pressed: true }),
+      () => seeker.tap(heart(false)),
+      () => seeker.outcomes.includes('answered'),
     );
+    await expect(heart(true)).toBeVisible();
     seeker.means(/^POST \/api\/deals$/);
     await seeker.insist(() => seeker.tap(button(page, 'Start deal')), field(page, 'Message'));
     const params = { id: page.url().split('/').at(-1)! };
@@ -103,7 +106,9 @@ test(`from a draft to a signing time in a hurry, the server holds only what was 
     await expect(sheet(page)).toContainText(/15\s000\s000/);
     await market.seeker.call(dealsApi.makeOffer, { params: deal, body: { price: 12_000_000 } });
     await owner.tap(sheet(page).getByRole('button', { name: 'Accept' }));
+    await expect.poll(() => owner.outcomes).toHaveLength(1);
     expect((await readDeal(market.owner, deal)).terms.price).toBe(30_000_000);
+    await expect(page.locator('kv-offer-card')).toContainText(/12\s000\s000/);
 
     await owner.insistUntil(
       async () => {
