@@ -172,8 +172,10 @@ test('two colleagues go from ten questions to five viewings in a day, a shared l
 
   await test.step('one deal, which is all that curators see', async () => {
     await page.goto('/conversations');
+    const conversation = link(page, /^Кафе на Тверской.*/);
+    await expect(conversation).toBeVisible();
     await expectAccessible(page);
-    await link(page, /^Кафе на Тверской.*/).click();
+    await conversation.click();
     await press(page, 'Start deal');
     await pressInSheet(page, 'Start deal');
     await expectStage('Requested', page, owner);

@@ -69,10 +69,12 @@ test('a curator works through the queue from the keyboard', async ({ market, ope
     await page.getByRole('textbox', { name: 'Area' }).fill('The extract says 600');
     await page.keyboard.press('Escape');
     await queued(page, 'Another office').click();
+    await expect(heading(page, 'Another office')).toBeVisible();
     await queued(page, 'A likely copy').click();
     await expect(heading(page, 'A likely copy')).toBeVisible();
     await button(page, 'Return').click();
     await expect(remark).toBeFocused();
+    await expect(remark).toHaveValue(/^a jank area/);
     await expectAccessible(page);
     await screenshot(page, 'desk-return');
     await page.keyboard.press('Control+Enter');

@@ -49,6 +49,8 @@ test('ticks wait for a look at a document or a version that came meanwhile', asy
 
   await (await market.newCurator()).approve(await owner.changeListing(params.id, { areaM2: 900 }));
   await expect(shown(page, 'The owner has sent a new version')).toBeVisible();
+  // The desk may hear of the edit before it hears of its approval, which would need a second look.
+  await expect(page.locator('.decision').getByRole('status')).toHaveText('Published');
   const area = page.getByRole('checkbox', { name: 'Area and address' });
   await expect(area).toBeDisabled();
   await button(page, 'Review the new version').click();

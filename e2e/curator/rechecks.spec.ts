@@ -25,6 +25,7 @@ test('a curator ticks new evidence on a published listing, and renews an old che
   const opened = (name: string) => page.getByRole('heading', { name, exact: true });
 
   await expect(page.getByRole('link', { name: 'Submissions · 3' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /A new submission/ })).toBeVisible();
   await shown(page, 'Published, with new evidence').click();
   await page.getByRole('link', { name: /With a fresh extract/ }).click();
   await expect(page.getByRole('button', { name: /EGRN extract.*egrn\.jpg/ })).toBeVisible();

@@ -10,11 +10,21 @@ import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const pdf = (name: string) => ({ name: `${name}.pdf`, bytes: readablePdf([name]) });
 
+/** The desk takes a second's pause for the end of typing. Here no key comes late, however busy the machine is. */
+function typeSteadily() {
+  let presses = 0;
+  addEventListener('keydown', (key) => Object.defineProperty(key, 'timeStamp', { value: 100 * ++presses }), true);
+}
+
 test('a remark is kept from its first letter, and its letters never decide anything', async ({ market, open }) => {
   const { owner, seeker, curator } = market;
   const withdrawn = await owner.submitListing({ title: 'To be withdrawn' });
   const unread = await seeker.submitListing({ title: 'Somebody else’s', floor: 2 });
-  const page = await open(`/curator?open=${withdrawn.id}`, { as: curator, wide: true });
+  const page = await open(`/curator?open=${withdrawn.id}`, {
+    as: curator,
+    wide: true,
+    prepare: (device) => device.addInitScript(typeSteadily),
+  });
   await expect(button(page, 'Approve')).toBeEnabled();
 
   // «ф» is on the key of A, and «к» on that of R.

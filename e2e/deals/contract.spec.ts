@@ -38,7 +38,7 @@ test('the sides give their details, and a curator files the draft and hears when
     await press(seeker, 'Download the draft');
     expect(textOfDocx(await readFile(await (await download).path()))).toMatch(/Северный двор.*Орлов Пётр/s);
     await press(curator, /Арендатор ИП Орлов/);
-    await expect(sheet(curator)).toContainText(TRADER.account);
+    await expect(sheet(curator).getByText(TRADER.account)).toBeVisible();
     await screenshot(curator, 'contract-view');
     await curator.keyboard.press('Escape');
   });
@@ -50,6 +50,7 @@ test('the sides give their details, and a curator files the draft and hears when
     await market.owner.call(dealsApi.acceptOffer, { params: { id: deal.id, offerId: offer.id } });
     await expect(seeker.getByText('The terms have changed since')).toBeVisible();
     await expect(seeker.getByRole('button', { name: /^Terms and documents.*has a warning/ })).toBeVisible();
+    await expect(curator.locator('kv-terms-card')).toContainText(/280\s000/);
     await curator.getByRole('button', { name: 'Приложить новый' }).scrollIntoViewIfNeeded();
     await screenshot(curator, 'contract-outdated');
     await press(curator, 'Приложить новый');

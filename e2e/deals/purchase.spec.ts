@@ -92,17 +92,18 @@ test('three people take a purchase from the first question to the dossier', asyn
     await pressInSheet(seeker, 'Propose');
     await press(owner, 'Accept');
     await press(curator, 'Confirm');
-    await expectStage('Appointment set', seeker, owner);
+    await expectStage('Appointment set', curator, seeker, owner);
 
     await showCard(owner, 'Signing');
     await press(owner, 'Propose another');
     await expect(sheet(owner)).toContainText('This calls off the confirmed signing');
     await pickTime(owner, 3, '15:00');
     await pressInSheet(owner, 'Propose');
-    await expectStage('Documents check', seeker);
+    await expectStage('Documents check', curator, seeker);
     await expectAccessible(seeker);
     await press(seeker, 'Accept');
     await press(curator, 'Confirm');
+    await expectStage('Appointment set', curator, seeker);
     await showCard(seeker, 'Signing');
     expect(await downloadedName(seeker, 'Add to calendar')).toBe('Signing.ics');
     await expectAccessible(curator);

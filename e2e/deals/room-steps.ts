@@ -24,6 +24,8 @@ export async function write(page: Page, text: string) {
 export async function openItem(page: Page, item: string, state: string) {
   if ((page.viewportSize()?.width ?? 0) < 992) await showDetails(page);
   await page.getByRole('button', { name: `${item} ${state}` }).click();
+  // Until the sheet is up, the thread's own button for the same file would be found first.
+  await expect(sheet(page).getByRole('heading', { name: item })).toBeVisible();
 }
 
 export async function chooseFile(page: Page, button: string, name: string) {

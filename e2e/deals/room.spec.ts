@@ -1,5 +1,6 @@
 import { dealsApi } from '#shared/deals/deals-api';
 import { dealAt, moscowTime, proposeSigning, readDeal, sendMessage } from '../../server/test/actors/deals.ts';
+import { settle } from '../support/looks.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { press, pressInSheet, sheet, withReason, write } from './room-steps.ts';
 
@@ -65,12 +66,15 @@ test('nothing in the room leaves a narrow screen, with the largest sums and text
   await page.setViewportSize({ width: 360, height: 760 });
   await page.addStyleTag({ content: 'html { font-size: 200% !important }' });
   await expect(page.getByRole('log')).toContainText('120');
+  await settle(page);
 
   const sticksOut = (parts: Element[]) =>
     parts.filter((part) => part.getBoundingClientRect().right > innerWidth).map((part) => part.textContent);
   const parts = page.locator('kv-deal-page kv-page *:visible');
   expect(await parts.evaluateAll(sticksOut)).toEqual([]);
   await press(page, 'Условия и документы');
+  await expect(page.getByRole('button', { name: /^Ваши реквизиты/ })).toBeVisible();
+  await settle(page);
   expect(await parts.evaluateAll(sticksOut)).toEqual([]);
 });
 

@@ -7,7 +7,9 @@ import { addLease, signLease, TWO_YEARS } from '../../server/test/actors/leases.
 import { press, pressInSheet, sheet, write } from '../deals/room-steps.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
 
-const daysAhead = (days: number) => addDays(moscowDay(new Date()), days);
+/** Taken once, since midnight may come during a test. */
+const TODAY = moscowDay(new Date());
+const daysAhead = (days: number) => addDays(TODAY, days);
 
 test('the sides of a signed rent talk, renew, end early and offer the premises again', async ({ market, open }) => {
   test.slow();

@@ -18,6 +18,7 @@ const press = (page: Page, name: string | RegExp) => page.getByRole('button', { 
 
 async function checkScreen(page: Page, path: string, landmark: string) {
   await page.goto(path);
+  await page.locator('#kv-first-paint').waitFor({ state: 'detached' });
   await page.locator(landmark).first().waitFor();
   await test.step(path, () => expectFits(page));
 }
