@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { APP_FOLDER } from '../../server/src/shared/app-build.ts';
 import { untilHeld } from '../phone/offline-steps.ts';
+import { untilNothingHeld } from '../support/patient-taps.ts';
 import { expect, expectAccessible, test } from '../support/test.ts';
 import { cardsOn, openFilters, setRange, sortBy } from './search-screen.ts';
 
@@ -41,6 +45,7 @@ test('a café owner finds 60–90 m² to rent by a metro station, with power and
   await sheet.getByRole('button', { name: 'Show 1 listing' }).click();
   await expect(cardsOn(page)).toHaveText([/Под кафе/]);
 
+  await expect(page).toHaveURL(/extraction/);
   const friend = await open(page.url());
   await expect(cardsOn(friend)).toHaveText([/Под кафе/]);
 });
@@ -58,6 +63,24 @@ test('an empty result names the filter to drop, and Reset clears every field', a
   await expect(sheet.getByRole('textbox', { name: 'Minimum popularity' })).toBeEmpty();
   await sheet.getByRole('button', { name: /^Show/ }).click();
   await expect(page).toHaveURL(/\/search$/);
+});
+
+test('a sheet that is asked for again while it closes comes back', async ({ market, open }) => {
+  await market.publish({ dealKind: 'rent' });
+  const page = await open('/search');
+  await page.getByRole('button', { name: /^Filters/ }).evaluate((filters: HTMLElement) => {
+    document.addEventListener('ionModalWillDismiss', () => queueMicrotask(() => filters.click()), { once: true });
+    document.addEventListener('ionModalDidDismiss', () => document.body.toggleAttribute('data-closed', true));
+  });
+  const sheet = await openFilters(page);
+  await sheet.waitFor();
+  await untilNothingHeld(page);
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(page.locator('body')).toHaveAttribute('data-closed');
+
+  await sheet.getByRole('button', { name: 'Rent', exact: true }).click();
+  await sheet.getByRole('button', { name: 'Show 1 listing' }).click();
+  await expect(page).toHaveURL(/dealKind=rent/);
 });
 
 test('distance counts from the device, whose position stays out of the URL', async ({ market, open }) => {
@@ -149,8 +172,10 @@ test('a sheet whose code cannot be fetched says so, and Retry keeps the search',
   await market.publish({ city: 'Псков' });
   const page = await open('/search?city=Псков');
   await expect(cardsOn(page)).toHaveCount(1);
-  await page.waitForLoadState('networkidle');
-  await page.route('**/chunk-*.js', (route) => route.abort());
+  // Other code may still be on its way.
+  const holdsSheet = ({ pathname }: URL) =>
+    pathname.startsWith('/chunk-') && readFileSync(join(APP_FOLDER, pathname)).includes('search-filters');
+  await page.route(holdsSheet, (route) => route.abort());
   await page.context().setOffline(true);
   await page.getByRole('button', { name: /^Filters/ }).click();
   const notice = page.getByRole('alert').filter({ hasText: 'This needs a connection.' });

@@ -18,7 +18,7 @@ import { Zoomable } from './zoomable';
       [isOpen]="open()"
       [attr.aria-label]="label()"
       (didPresent)="focusStrip($event)"
-      (didDismiss)="open.set(false)"
+      (willDismiss)="open.set(false)"
     >
       <ng-template>
         <kv-photo-strip #strip [(index)]="index" [count]="photoIds().length" [label]="label()">
