@@ -20,9 +20,12 @@ import { LiveUpdates } from './live-updates';
 const GATHER_FOR = 150;
 
 /** The unread count now, and after each change. */
-export function followUnread(injector: Injector, changed: Subject<void>): Observable<number> {
+export function followUnread(
+  injector: Injector,
+  { changed, recount }: Record<'changed' | 'recount', Subject<void>>,
+): Observable<number> {
   const [api, live] = [injector.get(Api), injector.get(LiveUpdates)];
-  return merge(live.on('notification'), injector.get(AppLifecycle).resumed).pipe(
+  return merge(live.on('notification'), injector.get(AppLifecycle).resumed, recount).pipe(
     auditTime(GATHER_FOR),
     tap(() => changed.next()),
     startWith(undefined),

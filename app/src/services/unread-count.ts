@@ -8,6 +8,8 @@ export class UnreadCount {
   readonly value = signal(0);
   /** A notification came or was read, here or on another device. */
   readonly changed = new Subject<void>();
+  /** Has the count asked for again. The one in a write's reply may be older than what is shown by then. */
+  readonly recount = new Subject<void>();
 
   constructor() {
     const session = inject(Session);
@@ -17,7 +19,7 @@ export class UnreadCount {
       if (!session.userId()) return;
       // Loaded late, so that a guest's first screen does not wait for it.
       const following = import('./follow-unread').then(({ followUnread }) =>
-        followUnread(injector, this.changed).subscribe((unread) => this.value.set(unread)),
+        followUnread(injector, this).subscribe((unread) => this.value.set(unread)),
       );
       onCleanup(() => void following.then((subscription) => subscription.unsubscribe()));
     });

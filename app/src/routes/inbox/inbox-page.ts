@@ -97,7 +97,7 @@ export class InboxPage {
     this.api
       .call(notificationsApi.read, { params: { id } })
       .pipe(catchError(() => EMPTY))
-      .subscribe(({ unread }) => this.unread.value.set(unread));
+      .subscribe(() => this.unread.recount.next());
   }
 
   protected async markAllRead(): Promise<void> {
