@@ -1,6 +1,7 @@
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { dealsApi } from '#shared/deals/deals-api';
 import { answer, button, field } from '../listings/form-steps.ts';
+import { settle } from '../support/looks.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
 
 test('My account shows submissions and deals as they change, and pulls to refresh', async ({ market, open }) => {
@@ -18,6 +19,7 @@ test('My account shows submissions and deals as they change, and pulls to refres
   await person.draftListing({ title: 'Новый черновик' });
   // It is loaded when the browser is idle.
   await page.locator('kv-pull-to-refresh').waitFor({ state: 'attached' });
+  await settle(page);
   const finger = await page.context().newCDPSession(page);
   for (const [type, y] of [
     ['touchStart', 150],

@@ -19,6 +19,7 @@ test('a remark reaches the badge and the inbox at once, and a tap opens the subm
 
   await returned.click();
   await expect(page).toHaveURL(`/submissions/${submitted.id}`);
+  await expect(returned).toBeHidden();
   await page.goBack();
   await expect(tab).toContainText('1');
   await page.getByRole('button', { name: 'Mark all read' }).click();

@@ -81,7 +81,8 @@ test('a browser is offered push after a first message, shows what is pushed, and
   await button(page, 'Sign out').click();
   await sheet(page).getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/search');
-  expect([await devicesOf(market), await shown()]).toEqual([[], []]);
+  expect(await devicesOf(market)).toEqual([]);
+  await expect.poll(shown).toEqual([]);
   service.close();
 });
 

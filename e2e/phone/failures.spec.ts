@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { accountsApi } from '#shared/accounts/accounts-api';
 import { cabinetApi } from '#shared/cabinet/cabinet-api';
 import { dealsApi } from '#shared/deals/deals-api';
@@ -10,11 +10,14 @@ import { untilHeld } from './offline-steps.ts';
 
 /** The button's request reaches the server, and the app is killed before the reply. Gives the app started again. */
 async function killWhileSending(page: Page, buttonName: string, url: string, stored: RegExp) {
-  const arrived = Promise.withResolvers<unknown>();
-  await page.route(url, (route) => arrived.resolve(route.fetch()), { times: 1 });
+  const caught = Promise.withResolvers<Route>();
+  await page.route(url, (route) => (route.request().method() === 'POST' ? caught.resolve(route) : route.fallback()));
   await button(page, buttonName).click();
-  await arrived.promise;
+  const sending = await caught.promise;
   await untilHeld(page, stored);
+  // A live event would have the app read again, and learn in that way that its request arrived.
+  await page.route('**/api/**', () => undefined);
+  await sending.fetch();
   const [restarted, screen] = [await page.context().newPage(), page.url()];
   await page.close();
   await restarted.goto(screen);

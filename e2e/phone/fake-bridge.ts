@@ -114,8 +114,14 @@ export class FakePhone {
     await page.evaluate((event) => dispatchEvent(new CustomEvent(event.name, event)), { name, detail });
   }
 
+  /** Ionic starts to listen only when the browser is idle, and passes on each press that it takes. */
   async pressBack(page: Page): Promise<void> {
-    await page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
+    await page.waitForFunction(() => {
+      let isTaken = false;
+      document.addEventListener('ionBackButton', () => (isTaken = true), { once: true });
+      document.dispatchEvent(new Event('backbutton'));
+      return isTaken;
+    });
   }
 
   private within(folder: Options) {

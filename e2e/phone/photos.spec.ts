@@ -7,6 +7,7 @@ import { button, field, fillShortForm, shown } from '../listings/form-steps.ts';
 import { settle } from '../support/looks.ts';
 import { addPhotos, photoFile } from '../support/photos.ts';
 import { expect, expectAccessible, screenshot, test } from '../support/test.ts';
+import { untilHeld } from './offline-steps.ts';
 import { centreOf, LONG_PRESS, slideFingers } from './touch.ts';
 
 const tiles = (page: Page, state: string) => page.locator(`kv-photo-editor [data-state=${state}]`);
@@ -19,7 +20,7 @@ test('one failed photo among several is retried alone, and photos are put in ord
   const owner = await market.newPerson();
   const page = await open('/submissions/new', { as: owner });
   let uploads = 0;
-  await page.route('**/api/files', (route) => (++uploads === 2 ? route.abort() : route.continue()));
+  await page.route('**/api/files', (route) => (++uploads === 1 ? route.abort() : route.continue()));
   await addPhotos(page, await photoFiles(3));
   await expect(tiles(page, 'done')).toHaveCount(2);
   await expect(tiles(page, 'failed')).toHaveCount(1);
@@ -40,6 +41,7 @@ test('one failed photo among several is retried alone, and photos are put in ord
 
   const [from, to] = [await centreOf(button(page, 'Photo 3')), await centreOf(button(page, 'Photo 1'))];
   await slideFingers(page, [{ from, to }], LONG_PRESS);
+  await expect(page.locator('.cdk-drag-placeholder')).toHaveCount(0);
   await expect.poll(previews).toEqual([second, first, third]);
   await button(page, 'Remove photo 2').click();
   await expect.poll(previews).toEqual([second, third]);
@@ -86,8 +88,10 @@ test('a draft made offline comes back with its photos after the app is killed, a
   const owner = await market.newPerson();
   const page = await open('/submissions/new', { as: owner });
   await fillShortForm(page, 'Склад в подвале');
+  await untilHeld(page, /^(?=.*"city":"Химки")(?=.*подъездом для фур)/);
   await page.route('**/api/**', (route) => route.abort());
-  await page.evaluate(() => dispatchEvent(new Event('offline')));
+  // Afresh, since a late reply to an earlier request would pass for a connection.
+  await page.reload();
   await expect(shown(page, /^Offline$/)).toBeVisible();
   await addPhotos(page, await photoFiles(2));
   await expect(tiles(page, 'waiting')).toHaveCount(2);

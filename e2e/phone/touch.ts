@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { settle } from '../support/looks.ts';
 import { untilNothingHeld } from '../support/patient-taps.ts';
 
 interface Point {
@@ -18,6 +19,8 @@ export async function centreOf(locator: Locator): Promise<Point> {
 /** Touches go through the browser's own input, since Playwright's touchscreen only taps. */
 export async function slideFingers(page: Page, fingers: { from: Point; to: Point }[], holdFirst = 0): Promise<void> {
   await untilNothingHeld(page);
+  // A finger goes to what was last drawn.
+  await settle(page);
   const browser = await page.context().newCDPSession(page);
   const pointsAt = (share: number) =>
     fingers.map(({ from, to }, id) => ({

@@ -69,7 +69,10 @@ for (const [wide, role] of [
     await market.publish();
     const page = await open('/search?dealKind=rent', { wide });
     await expect(cardsOn(page)).toHaveCount(1);
-    for (const name of ['Search', 'Favourites', 'Search']) await page.getByRole(role, { name, exact: true }).click();
+    for (const name of ['Search', 'Favourites', 'Search']) {
+      await page.getByRole(role, { name, exact: true }).click();
+      await expect(page.getByRole('heading', { level: 1 })).toHaveText([name]);
+    }
     await expect(page).toHaveURL(/\/search\?dealKind=rent/);
     await expect(cardsOn(page)).toHaveText([/В Казани/]);
   });
@@ -81,6 +84,7 @@ test('a saved search opens at its top', async ({ market, open }) => {
   const page = await open('/search', { as: market.seeker });
   const list = page.locator('cdk-virtual-scroll-viewport');
   await expect(cardsOn(page).first()).toBeVisible();
+  await expect.poll(() => list.evaluate((element) => element.scrollHeight - element.clientHeight)).toBeGreaterThan(900);
   await list.evaluate((element) => element.scrollTo(0, 900));
 
   await page.getByRole('tab', { name: 'My account' }).click();

@@ -47,7 +47,7 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   const page = await open('/search?q=карты');
   await page.getByRole('button', { name: 'Map' }).click();
   await expect.poll(() => shareOf(page, '#f1efe8'), 'land').toBeGreaterThan(0.4);
-  expect(await shareOf(page, '#b9d6ee'), 'water').toBeGreaterThan(0.03);
+  await expect.poll(() => shareOf(page, '#b9d6ee'), 'water').toBeGreaterThan(0.03);
 
   await page.getByRole('button', { name: '3 listings' }).click();
   await page.getByRole('button', { name: '2 listings' }).click();
@@ -60,6 +60,7 @@ test('the bundled map draws, with clusters, price pins, a mini card and the list
   await expect(chosen).toHaveText([/Отдельный дом/]);
   await chosen.click();
   await expect(page).toHaveURL(/\/listings\//);
+  await expect(chosen).toBeHidden();
 
   await page.goBack();
   await page.getByRole('button', { name: 'List', exact: true }).click();

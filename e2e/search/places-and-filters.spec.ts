@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { settle } from '../support/looks.ts';
 import { expect, expectAccessible, expectFits, screenshot, test } from '../support/test.ts';
 import { cardsOn, openFilters, setRange, sortBy } from './search-screen.ts';
 
@@ -61,6 +62,8 @@ test('an area is drawn by finger, and again by mouse', async ({ market, open }) 
     const { x, y, width, height } = (await pin(millions).boundingBox())!;
     await page.getByRole('button', { name: 'Draw an area' }).click();
     await expect(page.getByText('Draw a line around the place')).toBeVisible();
+    // A finger goes to what was last drawn.
+    await settle(page);
     return Array.from({ length: 16 }, (_, step) => ({
       x: x + width / 2 + 45 * Math.cos(step * 0.42),
       y: y + height / 2 + 45 * Math.sin(step * 0.42),

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { settle } from '../support/looks.ts';
 import { expect } from '../support/test.ts';
 
 /** Holds the app back until the server's copy is measured, then compares the app's own screen with it. */
@@ -23,5 +24,7 @@ export async function expectSmoothHandover(
   await meanwhile?.();
   app.resolve();
   await expect(page.locator('#kv-first-paint')).toHaveCount(0);
+  // On a slow device the copy does not wait for the screen to be whole.
+  await settle(page);
   expect(await boxes(screen)).toEqual(before.map((box) => box.map((side) => expect.closeTo(side, -0.5))));
 }
