@@ -5,6 +5,7 @@ import { readSettings } from '../../../shared/settings.ts';
 import { messageOf } from '../../../utils/errors.ts';
 import { buildHttpServer } from '../../http/serving/http-server.ts';
 import { stopRequested } from '../shutdown.ts';
+import { answerPings } from './heartbeat.ts';
 import { openPublicPort } from './listen.ts';
 import { openForServing } from './open-for-serving.ts';
 import type { Assignment, StartReport } from './serve-in-cluster.ts';
@@ -28,6 +29,7 @@ async function work({ duty, acceptStore }: Assignment): Promise<void> {
 }
 
 outliveBrokenOutput();
+answerPings();
 await work(JSON.parse(process.argv[2] ?? '') as Assignment).catch((error: unknown) => {
   cluster.worker?.send({ failure: messageOf(error) } satisfies StartReport, () => process.exit(1));
 });

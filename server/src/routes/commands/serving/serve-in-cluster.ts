@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { SECOND } from '#shared/time/durations';
 import { lendLanesTo } from '../../../utils/lanes.ts';
 import { stopRequested } from '../shutdown.ts';
+import { killWhenHung } from './heartbeat.ts';
 import { openMetricsPort } from './listen.ts';
 import type { Serving } from './open-for-serving.ts';
 
@@ -37,12 +38,13 @@ class Crew implements AsyncDisposable {
     process.once('exit', () => this.#signalAll('SIGKILL'));
   }
 
-  /** Gives the public address once the worker is ready. From then on, it is replaced whenever it ends. */
+  /** Gives the public address once the worker is ready. From then on, it is replaced whenever it ends or hangs. */
   start(assignment: Assignment, environment: NodeJS.ProcessEnv = {}): Promise<string> {
     if (this.#isStopping) return Promise.reject(new Error('the server is stopping'));
     cluster.setupPrimary({ exec: PROGRAM, args: [JSON.stringify(assignment)] });
     const worker = cluster.fork({ UV_THREADPOOL_SIZE: process.env.UV_THREADPOOL_SIZE ?? POOL_THREADS, ...environment });
     lendLanesTo(worker);
+    killWhenHung(worker.process, () => this.#log.error({ duty: assignment.duty }, 'a worker stopped answering'));
     this.#workers.add(worker.once('exit', () => this.#workers.delete(worker)));
     return new Promise((resolve, reject) => {
       worker.on('error', (error) => {
