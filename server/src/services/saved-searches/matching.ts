@@ -139,12 +139,13 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
     .where('status', '=', 'published')
     .executeTakeFirst();
   if (!listing) return;
+  let candidates = await readCandidates(core.db, listing, approvedAt, 0);
+  if (candidates.length === 0) return;
 
   const earlier = await versionsBefore(core.db, listing, approvedAt, core.clock.now());
   const wasAbsent = await absencesOf(core.db, listingId);
   const matches = matcherOf(listing, core.clock.now());
-  for (let after: number | undefined = 0; after !== undefined;) {
-    const candidates = await readCandidates(core.db, listing, approvedAt, after);
+  while (candidates.length > 0) {
     const ids: string[] = [];
     for (const [index, search] of candidates.entries()) {
       const { id, filter, setAt } = search;
@@ -153,6 +154,7 @@ export async function matchSavedSearches(core: Transactor, { listingId, approved
       if (matches(filter) && !whenSet?.wasFoundBy(search)) ids.push(id);
     }
     if (ids.length > 0) await inTransaction(core, (work) => recordMatches(work, listing, ids));
-    after = candidates[BATCH - 1]?.seq;
+    const last = candidates[BATCH - 1];
+    candidates = last ? await readCandidates(core.db, listing, approvedAt, last.seq) : [];
   }
 }

@@ -19,6 +19,7 @@ import { countMatches } from './scans/select.ts';
 import { scanSimilar, type Premises } from './scans/similar-scan.ts';
 import { scanUnits } from './scans/unit-scan.ts';
 import { emptyShard } from './shards/resizing.ts';
+import type { Shard } from './shards/shard.ts';
 import { cardReader, type CardReader } from './stored-cards.ts';
 
 export { buildMissingShards } from './rebuild/missing-shards.ts';
@@ -41,11 +42,18 @@ interface Wording {
   finds: (q: string) => boolean;
 }
 
-/** Tells which filters would find a listing, by searching a shard that holds only it. */
-export function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
+function shardOf(listing: EntryRow): Shard {
   const shard = emptyShard(1);
   shard.add(entryOf(listing), []);
-  const finds = (filter: SearchFilter): boolean => countMatches(shard, criteriaOf(filter, now)) > 0;
+  return shard;
+}
+
+/** Tells which filters would find a listing, by searching a shard that holds only it. */
+export function matcherOf(listing: EntryRow, now: Date): (filter: SearchFilter) => boolean {
+  // Made on first use, since most of a listing's earlier versions are never asked.
+  let shard: Shard | undefined;
+  const finds = (filter: SearchFilter): boolean =>
+    countMatches((shard ??= shardOf(listing)), criteriaOf(filter, now)) > 0;
   // Words cost the most, so they are tried last.
   return ({ q, ...rest }) => finds(rest) && (!q || finds({ q }));
 }
