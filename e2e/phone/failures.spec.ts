@@ -71,6 +71,8 @@ test('a message that arrived as the app was killed leaves the box, and typing it
 }) => {
   const deal = await dealAt(market, 'requested');
   const page = await open(`/deals/${deal.id}`, { as: market.seeker });
+  // A message is recognised only among the lines that follow a known one.
+  await page.locator('kv-thread-line').first().waitFor({ state: 'attached' });
   await page.getByRole('textbox', { name: 'Message' }).fill('Добрый день');
   const restarted = await killWhileSending(page, 'Send', '**/messages', /unconfirmed/);
 
