@@ -17,7 +17,7 @@ import { whereaboutsOf } from '../city/whereabouts.ts';
 import { releaseFiles } from '../files/file-uses.ts';
 import { recordStatusEvent } from '../history/status-events.ts';
 import { holdPictures, picturesOf } from './listing-photos.ts';
-import { lockVisibleListing, presentListing, requireRevision, saveListing } from './listing-rows.ts';
+import { lockListing, lockVisibleListing, presentListing, requireRevision, saveListing } from './listing-rows.ts';
 import { requireRoomForReserved } from './space.ts';
 import { sendToReview } from './submissions.ts';
 import { joinBuildings, placeInBuilding } from './units.ts';
@@ -27,9 +27,14 @@ interface Origin {
   companyId?: string | null;
 }
 
+/** What is known of a new listing without reading it back, which costs as much as making it. */
+export type SavedFacts = ListingFacts & Pick<Listing, 'id' | 'revision' | 'companyId'>;
+
 /** Most facts are empty, and each value that is sent costs as much as a full one. */
 function withoutNulls<Row extends object>(row: Row): Row {
-  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as Row;
+  const stated = {} as Row;
+  for (const name in row) if (row[name] !== null) stated[name] = row[name];
+  return stated;
 }
 
 /** Makes a draft of each, in the same order. Those without pictures or a building add no statement. */
@@ -38,7 +43,7 @@ export async function createListings(
   actor: Actor,
   all: Partial<ListingFacts>[],
   { isSample = false, companyId = null }: Origin = {},
-): Promise<Listing[]> {
+): Promise<SavedFacts[]> {
   if (all.length === 0) return [];
   const { tx, now } = work;
   if (companyId) await holdMembership(tx, actor, companyId);
@@ -48,19 +53,19 @@ export async function createListings(
   );
   const placed = await joinBuildings(work, owner, stated);
   const atlas = placed.some(({ lat }) => lat !== null) ? await atlasOf(tx) : [];
-  const drafts = placed.map((facts) => {
+  const marks = { status: 'draft', isSample, createdAt: now, updatedAt: now } as const;
+  const drafts = placed.map((facts) => ({ ...facts, ...owner, id: randomUUID(), revision: 1 }));
+  const rows = drafts.map((facts) => {
     const { stations, ...names } = whereaboutsOf(atlas, facts);
     const derived = { ...derivedPrices(facts), ...names, stations: JSON.stringify(stations) };
-    const marks = { id: randomUUID(), status: 'draft', isSample, createdAt: now, updatedAt: now } as const;
-    return { ...withoutNulls(facts), ...withoutNulls({ ...derived, ...owner }), ...marks };
+    return { ...withoutNulls(facts), ...withoutNulls(derived), ...marks };
   });
-  const stored = await tx.insertInto('listings').values(drafts).returningAll().execute();
-  const listings = drafts.map(({ id }) => found(stored.find((each) => each.id === id)));
+  await tx.insertInto('listings').values(rows).execute();
 
-  for (const listing of listings) await holdPictures(work, listing, []);
+  for (const draft of drafts) await holdPictures(work, draft, []);
   const event = { entity: 'listing', from: null, to: 'draft', byUserId: actor.id, isByOwner: true } as const;
-  await recordStatusEvent(work, ...listings.map(({ id }) => ({ ...event, entityId: id })));
-  return listings.map((listing) => presentListing(listing, actor));
+  await recordStatusEvent(work, ...drafts.map(({ id }) => ({ ...event, entityId: id })));
+  return drafts;
 }
 
 export async function createListing(
@@ -69,7 +74,8 @@ export async function createListing(
   given: Partial<ListingFacts>,
   origin?: Origin,
 ): Promise<Listing> {
-  return found((await createListings(work, actor, [given], origin))[0]);
+  const { id } = found((await createListings(work, actor, [given], origin))[0]);
+  return presentListing(await lockListing(work, id), actor);
 }
 
 export async function lockOwnListing(work: Work, actor: Actor, id: string): Promise<ListingRow> {

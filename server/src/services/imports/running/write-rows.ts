@@ -9,7 +9,7 @@ import { assignListings } from '../../companies/assigning.ts';
 import { lockOwnCompany } from '../../companies/company-rows.ts';
 import { activeMembers } from '../../companies/members.ts';
 import { shareOutNewDrafts } from '../../companies/transfer.ts';
-import { createListings } from '../../listings/editing.ts';
+import { createListings, type SavedFacts } from '../../listings/editing.ts';
 import { submissionProblems } from '../../listings/submission-check.ts';
 import { submitListing } from '../../listings/submissions.ts';
 import type { BriefImport } from '../import-records.ts';
@@ -39,7 +39,10 @@ interface Prepared extends RowTask {
   failures: RowProblem[];
 }
 
-type Written = Prepared & Applied;
+interface Written extends Prepared, Omit<Applied, 'listing'> {
+  listing: SavedFacts;
+  maySubmit: boolean;
+}
 
 function photosAfter({ write: { photos: sources = [], present }, photos: stored }: RowTask): {
   ids: string[];
@@ -167,10 +170,10 @@ async function writeListings(
   const written: Written[] = [];
   for (const task of tasks) {
     const { row, write } = task;
-    const applied = row.listingId
-      ? await applyFacts(work, actor, row.listingId, write, factsFor(task))
-      : { listing: found(drafts[added.indexOf(task)]) };
-    written.push({ ...task, ...applied });
+    if (row.listingId) {
+      const applied = await applyFacts(work, actor, row.listingId, write, factsFor(task));
+      written.push({ ...task, ...applied, maySubmit: applied.listing.actions.includes('submit') });
+    } else written.push({ ...task, listing: found(drafts[added.indexOf(task)]), maySubmit: true });
   }
   return written;
 }
@@ -202,8 +205,7 @@ export async function writeRows(
   const rows: PlannedRow[] = [];
   for (const each of written) {
     const row = asItTurnedOut(work, each);
-    const { id, actions } = each.listing;
-    if (record.feedId !== null && row.isReady && actions.includes('submit')) await submitListing(work, actor, id);
+    if (record.feedId !== null && row.isReady && each.maySubmit) await submitListing(work, actor, each.listing.id);
     rows.push(row);
   }
   return rows;
