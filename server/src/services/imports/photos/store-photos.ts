@@ -1,5 +1,5 @@
 import type { RowProblem } from '#shared/imports/import';
-import { sha256 } from '../../../utils/hash.ts';
+import { sha256, sha256InTurns } from '../../../utils/hash.ts';
 import { inNameOf } from '../../access/ownership.ts';
 import { savePhoto } from '../../files/photos.ts';
 import { saveFile, type FileNeeds } from '../../files/save-file.ts';
@@ -41,8 +41,9 @@ export async function keepUpload(
   needs: FileNeeds,
   ownerId: string,
   bytes: Buffer,
-  hash = sha256(bytes),
+  knownHash?: string,
 ): Promise<string> {
+  const hash = knownHash ?? (await sha256InTurns(bytes));
   const upload = { ownerId, kind: 'document', name: 'import', type: 'application/octet-stream' } as const;
   return (await saveFile(needs, { ...upload, bytes: bytes.length, sha256: hash }, [bytes])).id;
 }

@@ -14,7 +14,7 @@ import type { ReadingMessage, ReadingTask } from './reading-worker.ts';
 export type ReadFile = FileShape & { rows: FileRow[] };
 
 const WORKER = new URL(`./reading-worker${extname(import.meta.url)}`, import.meta.url);
-const resourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 8 };
+const resourceLimits = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 };
 const readers = new Semaphore(2);
 
 /**

@@ -106,10 +106,11 @@ export function readRow(given: RawRow, options: ImportOptions): FileRow {
   if (!skip || raw.values.title) readWords(row);
   if (skip) row.set('description', shortened(row.text('description'), 4000));
 
+  const listingId = row.text('listingId');
   return {
     sheet: raw.sheet,
     line: raw.line,
-    listingId: Id.safeParse(row.text('listingId')).data ?? null,
+    listingId: listingId ? (Id.safeParse(listingId).data ?? null) : null,
     externalId: externalIdOf(row),
     facts: row.facts,
     inferred: row.inferred,

@@ -1,5 +1,6 @@
 import type { Text } from '#shared/language/language';
 import { folded, word } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 
 /** What portals list among premises, though its price does not buy or rent the area beside it. */
 export const NOT_PREMISES = {
@@ -17,11 +18,11 @@ const LEASE_OR_DESK =
   /^(?:(?<lease>(?:пере)?уступка прав|переуступка(?: аренды|$)|продажа прав[а]? (?:на )?аренд|ппа(?![а-я])|sale of lease rights|lease ?assignment)|(?:аренда )?(?:рабоч(?:ее|его)|плавающее|закрепленное|фиксированное) мест[оа])/;
 
 /** By the words that a deal kind, a type or a title opens with. */
-export function leaseOrDesk(text: string): Text | undefined {
+export const leaseOrDesk = remembered((text): Text | undefined => {
   const found = LEASE_OR_DESK.exec(folded(text.slice(0, 40)));
   return found ? NOT_PREMISES[found.groups?.['lease'] ? 'lease' : 'desk'] : undefined;
-}
+});
 
 const BUSINESS = word('(?:готов…|действующ…|продажа) бизнеса?(?![ -]центр)|^бизнес$');
 
-export const namesBusiness = (type: string): boolean => BUSINESS.test(folded(type.slice(0, 100)));
+export const namesBusiness = remembered((type) => BUSINESS.test(folded(type.slice(0, 100))));

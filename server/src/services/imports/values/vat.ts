@@ -2,6 +2,7 @@ import type { Text } from '#shared/language/language';
 import type { ListingFacts } from '#shared/listings/listing-facts';
 import { TAX_RATES } from '#shared/tax/tax-rates';
 import { folded, word } from '../../../utils/plain-text.ts';
+import { remembered } from '../../../utils/remembered.ts';
 import type { Source } from '../raw-row.ts';
 import { readYesOrNo } from './choices.ts';
 import { misread, type Misread } from './misread.ts';
@@ -39,12 +40,12 @@ const NOT_TICKED: Text = {
 const FORMER_GENERAL_RATES = [18, 20];
 
 /** «НДС 5%», «5% VAT». A price list that still names an earlier general rate means today's. */
-export function vatRateIn(text: string): number | undefined {
+export const vatRateIn = remembered((text): number | undefined => {
   const [, after, before] =
     /(?:ндс|vat)[a-zа-я ,:(]{0,20}(\d\d?) ?%|(?<![\d.,])(\d\d?) ?% (?:ндс|vat)/.exec(folded(text.slice(0, 300))) ?? [];
   const rate = Number(after ?? before);
   return FORMER_GENERAL_RATES.includes(rate) ? TAX_RATES.vat.percent : rate || undefined;
-}
+});
 
 function meaningOf(source: Source): StatedVat | undefined {
   const text = folded(source.cell.text);
