@@ -60,3 +60,20 @@ export async function photoArchive(...names: string[]) {
   const files = await Promise.all(names.map(async (name) => [name, await samplePhoto(seedOf(name))] as const));
   return zip(Object.fromEntries(files));
 }
+
+/** Services in which something happens once, between a query that gives such rows and its caller. */
+export function interruptedAfter(
+  market: Marketplace,
+  isAwaited: (rows: Record<string, unknown>[]) => boolean,
+  happen: () => Promise<unknown>,
+) {
+  let happened: Promise<unknown> | undefined;
+  const db = market.services.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (isAwaited(result.rows)) await (happened ??= happen());
+      return result;
+    },
+  });
+  return { ...market.services, db };
+}

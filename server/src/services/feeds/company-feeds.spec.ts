@@ -5,13 +5,16 @@ import { feedsApi } from '#shared/feeds/feeds-api';
 import { importsApi } from '#shared/imports/imports-api';
 import { notificationsApi } from '#shared/notifications/notifications-api';
 import { privacyApi } from '#shared/privacy/privacy-api';
+import { MINUTE } from '#shared/time/durations';
 import { proofOf } from '../../../test/actors/accounts.ts';
 import { hire, openAgency, removeMember } from '../../../test/actors/companies.ts';
 import { connectFeed, importedListings, offers, ON_LOOPBACK, openCrm, syncFeed } from '../../../test/actors/feeds.ts';
-import { importFile, previewFile, rowsOf } from '../../../test/actors/imports.ts';
+import { importFile, interruptedAfter, previewFile, rowsOf } from '../../../test/actors/imports.ts';
 import { marketplace } from '../../../test/marketplace.ts';
 import type { Marketplace } from '../../../test/open-marketplace.ts';
 import type { Person } from '../../../test/person.ts';
+import { advanceFeed } from './syncing/advance-feed.ts';
+import { problemTexts } from './syncing/problem-texts.ts';
 
 const responsible = async (market: Marketplace) => (await importedListings(market)).map(({ ownerId }) => ownerId);
 
@@ -62,6 +65,29 @@ it('goes on working after the admin who connected it deletes their account', asy
   crm.offers = offers(3);
   expect(await syncFeed(market, heir, feed)).toMatchObject({ problem: null, counts: { unchanged: 2, new: 1 } });
   expect(await responsible(market)).toEqual([heir.id, heir.id, heir.id]);
+});
+
+it('stops, and blames no offer, when its admin is removed halfway', async () => {
+  const market = await marketplace(ON_LOOPBACK);
+  const { company, admin } = await openAgency(market);
+  const heir = await market.newPerson('Заместитель');
+  await hire(admin, company, heir, 'admin');
+  using crm = await openCrm(offers(12).map((offer) => ({ ...offer, photos: [] })));
+  const params = await admin.call(feedsApi.connect, { body: { url: crm.url } });
+  const needs = interruptedAfter(
+    market,
+    (rows) => rows.filter((row) => 'plan' in row).length === 7,
+    () => removeMember(heir, company, admin),
+  );
+  await advanceFeed(needs, params.id, MINUTE);
+  const { items: runs } = await heir.call(feedsApi.runs, { params, query: {} });
+  expect(runs).toMatchObject([{ problem: problemTexts.stopped }]);
+  const rows = await market.services.db
+    .selectFrom('importRows')
+    .select('outcome')
+    .where('isPending', '=', true)
+    .execute();
+  expect(rows).toHaveLength(7);
 });
 
 it('leaves listings that were moved into a company alone until the feed follows them', async () => {

@@ -14,7 +14,7 @@ export type ImportRecord = Selectable<Tables['imports']>;
 
 /** All but the two long lists. */
 // prettier-ignore
-const BRIEF = ['id', 'ownerId', 'feedId', 'sourceId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'delay', 'hasFailures', 'createdAt'] as const;
+const BRIEF = ['id', 'ownerId', 'feedId', 'sourceId', 'planId', 'state', 'step', 'stepTotal', 'fileId', 'fileName', 'options', 'summary', 'delay', 'hasFailures', 'createdAt', 'updatedAt'] as const;
 export type BriefImport = Pick<ImportRecord, (typeof BRIEF)[number]>;
 
 /** The import that this person uploaded. Those of their feeds are reached through the feeds. */

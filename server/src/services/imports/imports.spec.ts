@@ -1,19 +1,23 @@
 import { expect, it } from 'vitest';
+import { accountsApi } from '#shared/accounts/accounts-api';
 import { importsApi } from '#shared/imports/imports-api';
 import { MINUTE } from '#shared/time/durations';
 import {
   importFile,
+  interruptedAfter,
   myListings as mine,
   photoArchive as photos,
   previewFile,
   publishFile,
   rowsOf,
+  writeImport,
 } from '../../../test/actors/imports.ts';
 import { latestRequest } from '../../../test/actors/prices.ts';
 import { agencyRow, agencyTable as table, csv } from '../../../test/import-files.ts';
 import { sharedMarketplace } from '../../../test/marketplace.ts';
 import type { Person } from '../../../test/person.ts';
 import { inTransaction } from '../../shared/work.ts';
+import { previewUpload } from './preview.ts';
 import { advanceImport } from './running/advance.ts';
 import { startImport } from './running/control.ts';
 
@@ -170,6 +174,19 @@ it('resumes after an interruption, with two workers at once, and makes no duplic
   await market.runScheduled('resume-imports');
   await market.runJobs();
   expect(await mine(owner)).toHaveLength(18);
+});
+
+it('sees the drafts that an earlier preview wrote while the file was being read', async () => {
+  const owner = await market.newPerson();
+  const bytes = table(agencyRow(1), agencyRow(2));
+  const earlier = await previewFile(owner, bytes);
+  const needs = interruptedAfter(
+    market,
+    ([row]) => row?.['ids'] === null,
+    () => writeImport(market, owner, earlier),
+  );
+  const preview = await previewUpload(needs, await owner.call(accountsApi.me), { name: 'listings', bytes });
+  expect(preview.counts).toMatchObject({ unchanged: 2, incomplete: 0 });
 });
 
 it('does not write over a listing that was edited after the preview', async () => {

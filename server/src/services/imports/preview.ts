@@ -15,6 +15,7 @@ import { atlasOf } from '../city/atlas.ts';
 import type { FileNeeds } from '../files/save-file.ts';
 import { waitingRequests } from '../price-requests/request-rows.ts';
 import { findAgents } from './agents.ts';
+import { flushLater } from './flush-later.ts';
 import {
   discardUploads,
   findImport,
@@ -23,6 +24,7 @@ import {
   presentImport,
   uploadedBy,
   uploadsOf,
+  type BriefImport,
   type ImportRecord,
 } from './import-records.ts';
 import { readArchive } from './photos/archive.ts';
@@ -40,8 +42,33 @@ type Request = Pick<ImportRecord, 'id' | 'fileId' | 'fileName' | 'options' | 'ar
 
 export const ROWS_PER_INSERT = 100;
 
-/** Makes this the owner's only upload before their listings are read, so no other can write between preview and start. */
-async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: string): Promise<void> {
+/** The owner's listings, read while another thread read the file. */
+interface EarlyHoldings {
+  holdings: Holdings;
+  /** These two are from before the listings were read. */
+  time: Date;
+  upload: BriefImport | undefined;
+}
+
+interface Inputs {
+  first: FirstReading;
+  early: EarlyHoldings;
+}
+
+const hasMovedOn = (upload: BriefImport | undefined, seen: BriefImport | undefined): boolean =>
+  (['planId', 'state', 'updatedAt'] as const).some((name) => upload?.[name] !== seen?.[name]);
+
+/**
+ * Makes this the owner's only upload, so no other can write between preview and start. Gives back the early holdings,
+ * unless the upload that it replaces may have written since they were read.
+ */
+async function claim(
+  { tx, now }: Work,
+  actor: Actor,
+  request: Request,
+  planId: string,
+  early: EarlyHoldings,
+): Promise<Holdings | undefined> {
   await sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${actor.id}))`.execute(tx);
   const earlier = await tx.deleteFrom('imports').where(uploadedBy(actor)).returningAll().executeTakeFirst();
   if (earlier?.state === 'running') throw new Refusal('import_running');
@@ -52,6 +79,7 @@ async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: 
       uploadsOf(earlier).filter((id) => !needed.has(id)),
     );
 
+  const isStale = hasMovedOn(earlier, early.upload);
   const { id, fileId, fileName } = request;
   const [options, archive] = [JSON.stringify(request.options), JSON.stringify(request.archive)];
   await tx
@@ -65,19 +93,22 @@ async function claim({ tx, now }: Work, actor: Actor, request: Request, planId: 
       fileName,
       options,
       archive,
-      createdAt: now,
+      createdAt: isStale ? now : early.time,
       updatedAt: now,
     })
     .execute();
+  return isStale ? undefined : early.holdings;
 }
 
 async function requirePlan({ tx }: Work, id: string, planId: string): Promise<void> {
-  if ((await findImport(tx, { id }, true))?.planId !== planId) throw new Refusal('wrong_state');
+  const record = await tx.selectFrom('imports').select('planId').where('id', '=', id).forUpdate().executeTakeFirst();
+  if (record?.planId !== planId) throw new Refusal('wrong_state');
 }
 
-export async function insertRows({ tx }: Work, importId: string, rows: PlannedRow[]): Promise<void> {
+export async function insertRows(work: Work, importId: string, rows: PlannedRow[]): Promise<void> {
   const values = rows.map((row) => ({ importId, ...marksOf(row, 'ready') }));
-  await tx.insertInto('importRows').values(values).execute();
+  await flushLater(work);
+  await work.tx.insertInto('importRows').values(values).execute();
 }
 
 export async function holdingsOf(db: Database, actor: Actor): Promise<Holdings> {
@@ -102,21 +133,28 @@ export async function requireOwnChoices(
 }
 
 /** Comes before the earlier preview is given up, so that a refused file or source loses nothing. */
-async function readFirst(
-  { db }: ImportNeeds,
+async function readInputs(
+  { db, clock }: ImportNeeds,
   actor: Actor,
   bytes: Buffer,
   given: ImportOptions,
-): Promise<FirstReading> {
+): Promise<Inputs> {
   await requireOwnChoices(db, actor, given);
-  return { bytes, given, file: await readApart(bytes, given) };
+  const [time, upload] = [clock.now(), await findImport(db, { of: actor })];
+  const [file, holdings] = await Promise.all([readApart(bytes, given), holdingsOf(db, actor)]);
+  return { first: { bytes, given, file }, early: { holdings, time, upload } };
 }
 
-async function savePreview(needs: ImportNeeds, actor: Actor, request: Request, first: FirstReading): Promise<Import> {
+async function savePreview(
+  needs: ImportNeeds,
+  actor: Actor,
+  request: Request,
+  { first, early }: Inputs,
+): Promise<Import> {
   const { id, archive } = request;
   const planId = randomUUID();
-  await inTransaction(needs, (work) => claim(work, actor, request, planId));
-  const holdings = await holdingsOf(needs.db, actor);
+  const current = await inTransaction(needs, (work) => claim(work, actor, request, planId, early));
+  const holdings = current ?? (await holdingsOf(needs.db, actor));
   const sourced = await readAsRemembered(first, holdings);
   const agents = await findAgents(needs.db, actor, sourced.options.companyId, sourced.file.rows);
   const { summary, options, rows, missingIds } = await planImport(needs.settings, sourced, archive, {
@@ -153,11 +191,11 @@ export async function previewUpload(
   { options = {}, archiveFile }: { options?: ImportOptions; archiveFile?: string } = {},
 ): Promise<Import> {
   if ((await findImport(needs.db, { of: actor }))?.state === 'running') throw new Refusal('import_running');
-  const first = await readFirst(needs, actor, bytes, options);
+  const inputs = await readInputs(needs, actor, bytes, options);
   const archive: ArchivedPhoto[] = archiveFile ? await readArchive(archiveFile, keeperFor(needs, actor.id)) : [];
   const fileId = await keepUpload(needs, actor.id, bytes);
   const fileName = shortened(oneLine(plainText(name)), 200);
-  return savePreview(needs, actor, { id: randomUUID(), fileId, fileName, options, archive }, first);
+  return savePreview(needs, actor, { id: randomUUID(), fileId, fileName, options, archive }, inputs);
 }
 
 /** Reads the same file with other options, or with an archive of photos in place of any earlier one. */
@@ -175,11 +213,11 @@ export async function previewAgain(
   const archive = change.archiveFile
     ? await readArchive(change.archiveFile, keeperFor(needs, actor.id))
     : record.archive;
-  const first = await readFirst(
+  const inputs = await readInputs(
     needs,
     actor,
     await keptUpload(needs.store, found(record.fileId ?? undefined)),
     options,
   );
-  return savePreview(needs, actor, { ...record, options, archive }, first);
+  return savePreview(needs, actor, { ...record, options, archive }, inputs);
 }

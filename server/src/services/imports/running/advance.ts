@@ -2,10 +2,12 @@ import pMap from 'p-map';
 import { found, Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../../shared/actor.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
+import { inBatches } from '../../../utils/batches.ts';
 import { giveWay } from '../../../utils/give-way.ts';
 import { membershipIn } from '../../access/membership.ts';
 import { readUser } from '../../accounts/profile.ts';
 import { submitListing } from '../../listings/submissions.ts';
+import { flushLater } from '../flush-later.ts';
 import { discardUploads, findImport, uploadsOf, type BriefImport } from '../import-records.ts';
 import { isUsersFault, textOf } from '../our-fault.ts';
 import { photoStorer, type PhotoStorer } from '../photos/store-photos.ts';
@@ -17,6 +19,8 @@ import { writeRows, type RowTask } from './write-rows.ts';
 
 const ROWS_AT_ONCE = 5;
 const PLAIN_ROWS_AT_ONCE = 25;
+/** Reading the import, its owner and the next rows costs a fifth of a turn, so one reading serves several. */
+const PLAIN_ROWS_READ = 100;
 const PHOTOS_AT_ONCE = 3;
 
 function refused(row: PlannedRow, refusal: Refusal, { step }: BriefImport): PlannedRow {
@@ -36,18 +40,32 @@ function refused(row: PlannedRow, refusal: Refusal, { step }: BriefImport): Plan
 const isPlain = ({ listingId, write }: PlannedRow): boolean =>
   listingId === null && write !== undefined && !write.photos && !write.floorPlan;
 
+/** The import's owner, unless they are suspended or have left its company. */
+async function unbarredOwnerOf(
+  { db, settings }: ImportNeeds,
+  { ownerId, options }: BriefImport,
+): Promise<Actor | undefined> {
+  const actor = await readUser(db, settings, ownerId);
+  const isBarred = actor.suspendedReason !== null || (options.companyId && !membershipIn(actor, options.companyId));
+  return isBarred ? undefined : actor;
+}
+
 async function doRows(needs: ImportNeeds, record: BriefImport, rows: PlannedRow[], act: Step): Promise<void> {
   try {
-    await inTransaction(needs, (work) => finishRows(work, record, rows, act));
+    await inTransaction(needs, async (work) => {
+      if (rows.every(isPlain)) await flushLater(work);
+      await finishRows(work, record, rows, act);
+    });
   } catch (error) {
     if (!isUsersFault(error)) throw error;
-    if (rows.length > 1) for (const row of rows) await doRows(needs, record, [row], act);
+    // The rows are not to blame, and the import is about to stop.
+    if (!(await unbarredOwnerOf(needs, record))) return;
+    if (rows.length > 1) for await (const one of inBatches(rows, 1)) await doRows(needs, record, one, act);
     else {
       const refuse: Step = (_, open) => Promise.resolve(open.map((row) => refused(row, error, record)));
       await inTransaction(needs, (work) => finishRows(work, record, rows, refuse));
     }
   }
-  await giveWay();
 }
 
 /** Stores the rows' photos, which no transaction may wait for, and gives the step that writes or submits rows. */
@@ -97,7 +115,7 @@ async function advance(needs: ImportNeeds, id: string, milliseconds: number): Pr
   do {
     const record = await findImport(needs.db, { id });
     if (record?.state !== 'running') return false;
-    const actor = await readUser(needs.db, needs.settings, record.ownerId);
+    const actor = await unbarredOwnerOf(needs, record);
     const pending = await needs.db
       .selectFrom('importRows')
       .select('plan')
@@ -106,20 +124,21 @@ async function advance(needs: ImportNeeds, id: string, milliseconds: number): Pr
       .orderBy('index')
       .limit(limit)
       .execute();
-    const { companyId } = record.options;
-    const isBarred = actor.suspendedReason !== null || (companyId && !membershipIn(actor, companyId));
-    if (pending.length === 0 || isBarred) {
+    if (pending.length === 0 || !actor) {
       await inTransaction(needs, (work) => end(work, record, pending.length === 0 ? 'done' : 'stopped'));
       return false;
     }
 
     store ??= photoStorer(needs, actor.id);
     const rows = pending.map(({ plan }) => JSON.parse(plan) as PlannedRow);
-    const arePlain = rows.every(isPlain);
-    const batches = arePlain ? [rows] : rows.slice(0, ROWS_AT_ONCE).map((row) => [row]);
-    const act = await stepFor(record, actor, batches.flat(), store);
-    for (const batch of batches) await doRows(needs, record, batch, act);
-    limit = arePlain ? PLAIN_ROWS_AT_ONCE : ROWS_AT_ONCE;
+    const firstOther = rows.findIndex((row) => !isPlain(row));
+    const taken = firstOther < 0 ? rows : rows.slice(0, firstOther || ROWS_AT_ONCE);
+    const act = await stepFor(record, actor, taken, store);
+    await giveWay();
+    for await (const batch of inBatches(taken, firstOther === 0 ? 1 : PLAIN_ROWS_AT_ONCE))
+      await doRows(needs, record, batch, act);
+    await giveWay();
+    limit = firstOther < 0 ? PLAIN_ROWS_READ : ROWS_AT_ONCE;
   } while (performance.now() < deadline);
   return true;
 }
