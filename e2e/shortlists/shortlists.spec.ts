@@ -217,6 +217,7 @@ test('thirty premises keep their headings in the table, and print one to a page'
   expect(await printedPages(guest, 'listing-screen')).toBeGreaterThan(1);
   await guest.getByRole('link', { name: 'Версия для печати' }).click();
   await expect(guest.getByRole('img', { name: 'На карте' })).toBeVisible({ timeout: 60_000 });
+  await expectAccessible(guest);
   await screenshot(guest, 'listing-print');
   await expectFits(guest);
   expect(await printedPages(guest, 'listing')).toBe(1);

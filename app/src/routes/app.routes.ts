@@ -1,6 +1,5 @@
 import type { Routes } from '@angular/router';
 import { curatorsOnly, hasAccount, signedIn } from '../services/session/guards';
-import { afterPause } from '../utils/after-pause';
 import { Tabs } from './frame/tabs';
 
 /** Fetched ahead of use, so that the screen opens when the network has gone. */
@@ -13,7 +12,7 @@ export const appRoutes: Routes = [
     path: '',
     component: Tabs,
     children: [
-      { path: 'search', canActivate: [afterPause], loadChildren: async () => (await import('./search/search.routes')).routes },
+      { path: 'search', loadChildren: async () => (await import('./search/search.routes')).routes },
       { path: 'favourites', data: preloaded, loadChildren: async () => (await import('./favourites/favourites.routes')).routes },
       { path: 'inbox', data: preloaded, loadChildren: async () => (await import('./inbox/inbox.routes')).routes },
       { path: 'account', data: preloaded, loadChildren: async () => (await import('./account/account.routes')).routes },
@@ -27,7 +26,7 @@ export const appRoutes: Routes = [
       },
     ],
   },
-  { path: 'listings', canActivate: [afterPause], data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
+  { path: 'listings', data: preloaded, loadChildren: async () => (await import('./listing/listing.routes')).routes },
   { path: 'buildings', data: preloaded, loadChildren: async () => (await import('./building/building.routes')).routes },
   { path: 'calculator', data: preloaded, loadChildren: async () => (await import('./calculator/calculator.routes')).routes },
   { path: 'compare', data: preloaded, loadChildren: async () => (await import('./compare/compare.routes')).routes },
@@ -44,7 +43,7 @@ export const appRoutes: Routes = [
   { path: 'scenarios', canActivate: [signedIn], loadChildren: async () => (await import('./scenarios/scenarios.routes')).routes },
   { path: 'saved-searches', canActivate: [signedIn], loadChildren: async () => (await import('./saved-searches/saved-searches.routes')).routes },
   { path: 'shortlists', canActivate: [signedIn], loadChildren: async () => (await import('./shortlists/shortlists.routes')).routes },
-  { path: 'shared-shortlists', loadChildren: async () => (await import('./shortlists/shortlists.routes')).sharedRoutes },
+  { path: 'shared-shortlists', loadChildren: async () => (await import('./shortlists/shared.routes')).routes },
   { path: 'import', canActivate: [signedIn], loadChildren: async () => (await import('./import/import.routes')).routes },
   { path: 'feeds', canActivate: [signedIn], loadChildren: async () => (await import('./feeds/feeds.routes')).routes },
   { path: 'cabinet', canActivate: [signedIn], loadChildren: async () => (await import('./cabinet/cabinet.routes')).routes },

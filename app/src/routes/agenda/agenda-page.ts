@@ -9,7 +9,6 @@ import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
 import { rereadOnThreadChange } from '../../services/deal-changes';
 import { ViewingNotes } from '../../services/viewings/viewing-notes';
-import { weekdayOf } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { formatDate } from '../../shared/language/dates';
 import { Page } from '../../shared/layout/page';
@@ -56,7 +55,9 @@ export class AgendaPage {
       date,
       isPast: date < today,
       name:
-        date === today ? this.t().today : `${weekdayOf(date, language, 'short')}, ${formatDate(date, language, 'day')}`,
+        date === today
+          ? this.t().today
+          : `${formatDate(date, language, 'shortWeekday')}, ${formatDate(date, language, 'day')}`,
       entries: items.filter(({ startsAt }) => dayOf(startsAt) === date),
     }));
   });

@@ -7,7 +7,7 @@ import { viewingsApi } from '#shared/viewings/viewings-api';
 import { Api } from '../../services/api/api';
 import { injectRead } from '../../services/api/read';
 import { injectWrite } from '../../services/api/write';
-import { weekdayOf } from '../../shared/deals/meeting-time';
+import { formatDate } from '../../shared/language/dates';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { BackNavigation } from '../../shared/layout/back-navigation';
 import { Page } from '../../shared/layout/page';
@@ -107,8 +107,8 @@ export class HoursPage {
       return {
         weekday,
         spans,
-        name: weekdayOf(date, this.language(), 'long'),
-        short: weekdayOf(date, this.language(), 'short'),
+        name: formatDate(date, this.language(), 'weekday'),
+        short: formatDate(date, this.language(), 'shortWeekday'),
         next: from && to && spans.length < SPANS_A_DAY ? { weekday, from, to } : undefined,
       };
     }),

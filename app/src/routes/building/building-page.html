@@ -31,7 +31,7 @@
 
       @if (sections().length > 0) {
         <div class="stack units">
-          @for (section of sections(); track section.heading) {
+          @for (section of step() ? sections() : []; track section.heading) {
             <section class="card flush">
               <h2>{{ t()[section.heading] }}</h2>
               <kv-unit-rows [units]="section.units" />
@@ -40,18 +40,20 @@
         </div>
       }
 
-      <div class="stack">
-        <section class="card">
-          <h2>{{ t().about }}</h2>
-          <kv-building-fact-rows [facts]="building" />
-          <kv-pin-map [point]="building" [label]="building.address" [approximate]="building.pointSource === 'town'" />
-        </section>
-        @if (building.actions.includes('delete')) {
-          <button type="button" class="btn plain text-danger" [disabled]="writing.disabled()" (click)="delete()">
-            {{ t().delete }}
-          </button>
-        }
-      </div>
+      @if (step() >= 2) {
+        <div class="stack">
+          <section class="card">
+            <h2>{{ t().about }}</h2>
+            <kv-building-fact-rows [facts]="building" />
+            <kv-pin-map [point]="building" [label]="building.address" [approximate]="building.pointSource === 'town'" />
+          </section>
+          @if (building.actions.includes('delete')) {
+            <button type="button" class="btn plain text-danger" [disabled]="writing.disabled()" (click)="delete()">
+              {{ t().delete }}
+            </button>
+          }
+        </div>
+      }
     </div>
   } @else if (read.failure()?.status === 404) {
     <kv-empty-state [icon]="icons.eyeOffOutline" [heading]="t().gone">

@@ -26,6 +26,7 @@ import { Gallery } from '../../shared/photos/gallery';
 import { filterFrom, withinBuilding } from '../../shared/search/filter-url';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { injectRenderSteps } from '../../utils/render-steps';
 import { BuildingChanges } from './building-changes';
 import { buildingPageTexts } from './building-page-texts';
 
@@ -64,6 +65,7 @@ export class BuildingPage {
   protected readonly read = injectRead(() =>
     this.api.call(buildingsApi.get, { params: { id: this.id() }, query: this.query }),
   );
+  protected readonly step = injectRenderSteps(2, this.read.value);
 
   private readonly units = computed(() => this.read.value()?.units ?? []);
   private readonly published = computed(() => this.units().filter(({ status }) => status === 'published'));

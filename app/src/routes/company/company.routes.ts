@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { afterPause } from '../../utils/after-pause';
+import { afterStarting } from '../../services/first-screen';
 import { CompanyPage } from './company-page';
 
-export const routes: Routes = [{ path: '', canActivate: [afterPause], component: CompanyPage }];
+export const routes: Routes = [{ path: '', canActivate: [afterStarting()], component: CompanyPage }];

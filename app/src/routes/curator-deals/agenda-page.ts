@@ -5,7 +5,6 @@ import { Api } from '../../services/api/api';
 import { injectPagedRead } from '../../services/api/paged-read';
 import { rereadOnDealChange } from '../../services/deal-changes';
 import { DeskCounts } from '../../services/desk/desk-counts';
-import { weekdayOf } from '../../shared/deals/meeting-time';
 import { injectLanguage, injectTexts } from '../../shared/language/current-language';
 import { formatDate } from '../../shared/language/dates';
 import { CuratorPage } from '../../shared/layout/curator-page';
@@ -48,7 +47,7 @@ export class AgendaPage {
   protected readonly days = computed(() => {
     const language = this.language();
     const dayOf = (instant: string): string =>
-      `${formatDate(instant, language, 'day')}, ${weekdayOf(instant, language, 'long')}`;
+      `${formatDate(instant, language, 'day')}, ${formatDate(instant, language, 'weekday')}`;
     const entries = this.agenda.items().map((entry) => ({ ...entry, day: dayOf(entry.appointment.startsAt) }));
     return [...new Set(entries.map(({ day }) => day))].map((name) => ({
       name,

@@ -35,7 +35,7 @@
           }
         </div>
 
-        @if (listing.publishedAt) {
+        @if (step() >= 1 && listing.publishedAt) {
           <kv-checks-card [listing]="listing" />
         }
       </div>
@@ -44,8 +44,8 @@
         @if (!isPublished()) {
           <p class="card waiting">{{ t().preview }}</p>
         }
-        <kv-listing-particulars [listing]="listing" [market]="market.value()">
-          @if (isPublished()) {
+        <kv-listing-particulars [listing]="listing" [market]="market.value()" [step]="step()">
+          @if (isPublished() && step() === lastStep) {
             @if (!isOwn() && !session.worksAt(listing.companyId)) {
               @defer (on viewport; prefetch on idle) {
                 <kv-ask-card [listing]="listing" />

@@ -27,6 +27,7 @@ import { StatusChip } from '../../shared/listings/status-chip';
 import { Gallery } from '../../shared/photos/gallery';
 import { EmptyState } from '../../shared/states/empty-state';
 import { ReadState } from '../../shared/states/read-state';
+import { injectRenderSteps } from '../../utils/render-steps';
 import { AskCard } from './ask-card';
 import { ListingHeadline } from './headline/listing-headline';
 import { ListingActions } from './listing-actions';
@@ -77,6 +78,8 @@ export class ListingPage {
   /** Stands in for a favourite whose page cannot be fetched. */
   protected readonly savedCard = computed(() => this.source.read.failure() && this.favourites.cardOf(this.id()));
   protected readonly isReporting = signal(false);
+  protected readonly lastStep = 7;
+  protected readonly step = injectRenderSteps(this.lastStep, this.listing);
 
   protected readonly isPublished = computed(() => this.listing()?.status === 'published');
   protected readonly isOwn = computed(

@@ -1,5 +1,5 @@
 @let shown = listing();
-@if (step() >= 1) {
+@if (step() >= 2) {
   @if (hasSittingTenant(shown)) {
     <kv-income-card [listing]="shown" />
   }
@@ -7,7 +7,7 @@
     <kv-costs-card [facts]="shown" />
   }
 }
-@if (step() >= 2) {
+@if (step() >= 3) {
   @if (shown.description) {
     <section class="card">
       <h2>{{ t().description }}</h2>
@@ -15,12 +15,14 @@
     </section>
   }
   <kv-offerer-card [listing]="shown" />
+}
+@if (step() >= 4) {
   <kv-facts-card [facts]="shown" />
   @if (market(); as market) {
     <kv-market-position [similar]="market.similar" [signed]="market.signed" [pricePerM2]="shown.pricePerM2 ?? 0" />
   }
 }
-@if (step() >= 3) {
+@if (step() >= 5) {
   @if (shown.buildingId; as buildingId) {
     @defer (on immediate) {
       <kv-neighbours-card [listing]="shown" [buildingId]="buildingId" />
@@ -28,7 +30,7 @@
   }
   <kv-suitability-card class="screen-only" [facts]="shown" />
 }
-@if (step() >= 4) {
+@if (step() >= 6) {
   @if (shown.floorPlan; as plan) {
     <section class="card">
       <h2>{{ t().floorPlan }}</h2>
@@ -39,5 +41,5 @@
   @if (shown.priceHistory.length > 1) {
     <kv-price-history-card [listing]="shown" />
   }
-  <ng-content />
 }
+<ng-content />

@@ -5,7 +5,6 @@ import type { Listing } from '#shared/listings/listing';
 import { MarketPosition } from './cards/market-position';
 import { injectTexts } from '../../shared/language/current-language';
 import { Gallery } from '../../shared/photos/gallery';
-import { injectRenderSteps } from '../../utils/render-steps';
 import { CostsCard } from './cards/costs-card';
 import { FactsCard } from './cards/facts-card';
 import { IncomeCard } from './cards/income-card';
@@ -43,8 +42,8 @@ import { listingTexts } from './listing-texts';
 export class ListingParticulars {
   readonly listing = input.required<Listing>();
   readonly market = input<Market>();
+  readonly step = input.required<number>();
 
   protected readonly t = injectTexts(listingTexts);
   protected readonly hasSittingTenant = hasSittingTenant;
-  protected readonly step = injectRenderSteps(4);
 }

@@ -29,51 +29,53 @@
 
       <div class="panes" [class.split]="hasMap() && hasList()">
         <section class="list" [attr.aria-label]="t().results" [hidden]="!hasList()">
-          @if (hasMapFailed()) {
-            <div class="notice" role="alert">
-              <span class="grow">{{ t().mapFailed }}</span>
-              <button type="button" class="btn small plain" (click)="showMap(true)">{{ common().retry }}</button>
-            </div>
-          }
-          @if (!isMarketHidden() && market(); as market) {
-            <kv-market-heading [market]="market" (dismissed)="isMarketHidden.set(true)" />
-          }
-          <kv-welcome [hidden]="isEmptyEverywhere()" />
-          <div class="summary">
-            <span class="muted" role="status">
-              @if (results.isOutdated()) {
-                {{ t().searching }}
-              } @else if (results.value(); as page) {
-                {{ t().found(page.listingCount ?? page.total) }}
-              }
-            </span>
-            <button
-              type="button"
-              class="btn small plain"
-              [attr.aria-label]="t().sortBy(sortName())"
-              (click)="isSorting.set(true)"
-            >
-              <ion-icon aria-hidden="true" [icon]="icons.swapVertical" />{{ sortName() }}
-            </button>
-          </div>
-          @if (results.value(); as page) {
-            @if (page.total > 0) {
-              <kv-result-list [class.outdated]="results.isOutdated()" [list]="results" (saved)="isSaving.set(true)" />
-            } @else {
-              <kv-no-matches
-                class="state"
-                [class.outdated]="results.isOutdated()"
-                [relaxation]="page.relaxation"
-                [hasNoListings]="isEmptyEverywhere()"
-              />
+          @if (step() >= 2) {
+            @if (hasMapFailed()) {
+              <div class="notice" role="alert">
+                <span class="grow">{{ t().mapFailed }}</span>
+                <button type="button" class="btn small plain" (click)="showMap(true)">{{ common().retry }}</button>
+              </div>
             }
-          } @else {
-            <div class="state">
-              <kv-read-state shape="cards" [read]="state.saved.isAwaited() ? state.saved.read : results" />
-              @if (lastSearch(); as last) {
-                <button type="button" class="btn plain block" (click)="state.set(last)">{{ t().lastResults }}</button>
-              }
+            @if (!isMarketHidden() && market(); as market) {
+              <kv-market-heading [market]="market" (dismissed)="isMarketHidden.set(true)" />
+            }
+            <kv-welcome [hidden]="isEmptyEverywhere()" />
+            <div class="summary">
+              <span class="muted" role="status">
+                @if (results.isOutdated()) {
+                  {{ t().searching }}
+                } @else if (results.value(); as page) {
+                  {{ t().found(page.listingCount ?? page.total) }}
+                }
+              </span>
+              <button
+                type="button"
+                class="btn small plain"
+                [attr.aria-label]="t().sortBy(sortName())"
+                (click)="isSorting.set(true)"
+              >
+                <ion-icon aria-hidden="true" [icon]="icons.swapVertical" />{{ sortName() }}
+              </button>
             </div>
+            @if (results.value(); as page) {
+              @if (page.total > 0) {
+                <kv-result-list [class.outdated]="results.isOutdated()" [list]="results" (saved)="isSaving.set(true)" />
+              } @else {
+                <kv-no-matches
+                  class="state"
+                  [class.outdated]="results.isOutdated()"
+                  [relaxation]="page.relaxation"
+                  [hasNoListings]="isEmptyEverywhere()"
+                />
+              }
+            } @else {
+              <div class="state">
+                <kv-read-state shape="cards" [read]="state.saved.isAwaited() ? state.saved.read : results" />
+                @if (lastSearch(); as last) {
+                  <button type="button" class="btn plain block" (click)="state.set(last)">{{ t().lastResults }}</button>
+                }
+              </div>
+            }
           }
         </section>
 

@@ -59,7 +59,7 @@ export class SearchPage {
   protected readonly common = injectTexts(commonTexts);
   protected readonly icons = { list, map, bookmarkOutline, swapVertical };
   protected readonly isWide = injectIsWide();
-  protected readonly step = injectRenderSteps(1);
+  protected readonly step = injectRenderSteps(2);
 
   protected readonly results = injectPagedRead(
     (cursor) =>

@@ -20,8 +20,3 @@ export function meetingTime(instant: string, language: Language, zone?: string):
   const other = otherClock(instant, language, zone);
   return formatDate(instant, language, 'dayTime') + (other ? ` (${other})` : '');
 }
-
-/** Of a moment on the viewer's clock, or of a calendar day. */
-export function weekdayOf(iso: string, language: Language, weekday: 'short' | 'long'): string {
-  return new Date(iso).toLocaleDateString(language, { weekday, timeZone: iso.includes('T') ? undefined : 'UTC' });
-}

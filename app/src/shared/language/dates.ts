@@ -7,6 +7,8 @@ const STYLES = {
   day: { day: 'numeric', month: 'short' },
   dayYear: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   time: TIME,
   dayTime: { day: 'numeric', month: 'long', ...TIME },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -22,7 +24,7 @@ export function formatDate(iso: string, language: Language, style: DateStyle, zo
   const date = new Date(iso);
   // A calendar day is the same day everywhere.
   const timeZone = iso.includes('T') ? zone : 'UTC';
-  const needsYear = style !== 'time' && date.getFullYear() !== new Date().getFullYear();
+  const needsYear = 'month' in STYLES[style] && date.getFullYear() !== new Date().getFullYear();
   const key = [language, style, timeZone, needsYear].join();
   const format =
     formats.get(key) ??

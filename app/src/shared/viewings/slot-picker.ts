@@ -1,5 +1,4 @@
 import { Component, computed, input, output } from '@angular/core';
-import { weekdayOf } from '../deals/meeting-time';
 import { injectLanguage, injectTexts } from '../language/current-language';
 import { formatDate } from '../language/dates';
 import type { Slot } from './time-slots';
@@ -65,7 +64,7 @@ export class SlotPicker {
       .filter((slot, index, all) => slot.date !== all[index - 1]?.date)
       .map(({ date }) => ({
         date,
-        weekday: weekdayOf(date, this.language(), 'short'),
+        weekday: formatDate(date, this.language(), 'shortWeekday'),
         name: formatDate(date, this.language(), 'day'),
       })),
   );

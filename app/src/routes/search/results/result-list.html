@@ -6,7 +6,7 @@
   (scrolledIndexChange)="topRow.set($event)"
 >
   <div
-    *cdkVirtualFor="let cards of rows(); let row = index; trackBy: rowKey"
+    *cdkVirtualFor="let cards of step() ? rows() : []; let row = index; trackBy: rowKey"
     class="cards"
     [style.height.px]="rowPx()"
     [style.--columns]="columns()"

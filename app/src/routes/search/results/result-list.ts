@@ -27,7 +27,7 @@ import { searchTexts } from '../search-texts';
 const GAP_PX = 12;
 const LEAST_WIDTH_REM = { vertical: 19, horizontal: 28 };
 const ROWS_AHEAD = 10;
-const BUFFER_STEP = 3;
+const BUFFER_STEP = 2;
 
 const textSizePx = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize);
 
@@ -49,7 +49,7 @@ export class ResultList {
   protected readonly isWide = injectIsWide();
   private readonly remPx = signal(textSizePx());
   private readonly widthPx = signal(0);
-  private readonly step = injectRenderSteps(BUFFER_STEP);
+  protected readonly step = injectRenderSteps(BUFFER_STEP);
   protected readonly state = inject(SearchState);
   protected readonly t = injectTexts(searchTexts);
   protected readonly common = injectTexts(commonTexts);

@@ -1,5 +1,6 @@
 import { Component, input, output, type TemplateRef } from '@angular/core';
 import type { ShortlistItem, ShownItem } from '#shared/shortlists/shortlist';
+import { injectGradualCards } from '../../../shared/listings/gradual-cards';
 import { ItemCard } from './item-card';
 import { ShortlistMap } from './shortlist-map';
 import { ShortlistTable } from './shortlist-table';
@@ -14,10 +15,12 @@ import type { View } from './view-switch';
     @switch (view()) {
       @case ('cards') {
         <div class="card-grid">
-          @for (item of items(); track item.listingId) {
+          @for (item of cards.drawn(); track item.listingId) {
             <kv-item-card [item]="item" [tools]="tools()" />
           }
-          <ng-content />
+          @if (cards.isWhole()) {
+            <ng-content />
+          }
         </div>
       }
       @case ('map') {
@@ -39,4 +42,6 @@ export class ShortlistView {
   readonly tools = input<TemplateRef<unknown>>();
   /** With the listing's id. */
   readonly opened = output<string>();
+
+  protected readonly cards = injectGradualCards(this.items);
 }
