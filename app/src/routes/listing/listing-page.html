@@ -46,13 +46,6 @@
         }
         <kv-listing-particulars [listing]="listing" [market]="market.value()" [step]="step()">
           @if (isPublished() && step() === lastStep) {
-            @if (!isOwn() && !session.worksAt(listing.companyId)) {
-              @defer (on viewport; prefetch on idle) {
-                <kv-ask-card [listing]="listing" />
-              } @placeholder {
-                <div></div>
-              }
-            }
             <footer class="cluster">
               <p class="muted small">
                 {{ t().published }} {{ listing.publishedAt ?? listing.createdAt | date: 'dayYear' }}<br />
@@ -70,6 +63,14 @@
                 }
               }
             </footer>
+            <!-- What is drawn on scrolling to it comes last, so that it moves no button from under a finger. -->
+            @if (!isOwn() && !session.worksAt(listing.companyId)) {
+              @defer (on viewport; prefetch on idle) {
+                <kv-ask-card [listing]="listing" />
+              } @placeholder {
+                <div></div>
+              }
+            }
             @defer (on viewport; prefetch on idle) {
               <kv-nearby-listings class="screen-only" [listing]="listing" />
             } @placeholder {
