@@ -17,41 +17,41 @@ const BLANK = {
 };
 
 const BELONGINGS = [
-  'listingRevisions',
-  'priceRequests',
-  'listingSources',
+  'listing_revisions',
+  'price_requests',
+  'listing_sources',
   'evidence',
-  'reviewClaims',
-  'recheckRequests',
-  'confirmationReminders',
-  'viewingHours',
-] as const;
+  'review_claims',
+  'recheck_requests',
+  'confirmation_reminders',
+  'viewing_hours',
+];
 
 /**
  * Archives listings and empties them. Their rows stay, since others' deals, favourites and scenarios point to them.
  * This is the workflow's `close`, taken for a whole batch at once.
  */
 export async function eraseListings({ tx, now }: Work, ids: string[]): Promise<void> {
-  await tx.selectFrom('listings').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
-  await tx
-    .updateTable('statusEvents')
-    .set({ note: null })
-    .where('entityId', 'in', ids)
-    .where('note', 'is not', null)
-    .execute();
+  const these = sql`any(${ids}::uuid[])`;
   await sql`
+    with locked as (select id, status from listings where id = ${these} order by id for no key update)
     insert into status_events (entity, entity_id, "from", "to", at)
-    select 'listing', id, status, 'archived', ${now} from listings
-    where id = any(${ids}::uuid[]) and status <> 'archived'`.execute(tx);
+    select 'listing', id, status, 'archived', ${now} from locked where status <> 'archived'`.execute(tx);
   await tx
     .updateTable('listings')
     .set({ ...BLANK, status: 'archived', updatedAt: now })
     .where('id', 'in', ids)
     .execute();
-  for (const table of BELONGINGS) await tx.deleteFrom(table).where('listingId', 'in', ids).execute();
+  // In one statement, since starting one takes longer than finding nothing to delete.
+  const deletions = BELONGINGS.map(
+    (table) => sql`${sql.id(`no_${table}`)} as (delete from ${sql.id(table)} where listing_id = ${these})`,
+  );
   // A photo that a company uses too has passed to it, and the person's own listing must let go of it.
-  await tx.deleteFrom('fileUses').where('holderId', 'in', ids).execute();
-  await tx.deleteFrom('notifications').where('listingId', 'in', ids).where('dealId', 'is', null).execute();
+  await sql`
+    with ${sql.join(deletions)},
+      no_notes as (update status_events set note = null where entity_id = ${these} and note is not null),
+      no_notices as (delete from notifications where listing_id = ${these} and deal_id is null)
+    delete from file_uses where holder_id = ${these}`.execute(tx);
 }
 
 /** A company's listing outlives its member, and so does an open report on it. */
