@@ -9,7 +9,7 @@ interface LaneMessage {
 
 /** The other half of the cores stays free for requests. */
 const LANES = Math.max(1, Math.floor(availableParallelism() / 2));
-/** sharp shares libuv's four threads with file reads and compression. */
+/** sharp shares libuv's threads with file reads and compression, and outside a cluster there are only four. */
 const MOST_IN_A_PROCESS = 2;
 
 const own = new Semaphore(Math.min(LANES, MOST_IN_A_PROCESS));

@@ -1,5 +1,6 @@
 // A new thread loads its imports afresh, so this one is handed its words and imports no schema.
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
+import { parentPort, type MessagePort } from 'node:worker_threads';
 import writeXlsxFile, { type Cell, type Row } from 'write-excel-file/node';
 import { headerCell, textCell } from '../../utils/xlsx-cells.ts';
 
@@ -12,7 +13,7 @@ export interface WorkbookTask {
 
 const cellOf = (value: string | number | null): Cell => (typeof value === 'string' ? textCell(value) : value);
 
-const { name, columns, rows, help } = workerData as WorkbookTask;
+const [{ name, columns, rows, help }] = (await once(parentPort as MessagePort, 'message')) as [WorkbookTask];
 const headers: Row = columns.map(({ header }) => headerCell(header));
 const listings = {
   sheet: name,

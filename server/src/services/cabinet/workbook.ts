@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { extname } from 'node:path';
-import { Worker } from 'node:worker_threads';
 import { Refusal } from '#shared/http/refusal';
 import { MAX_IMPORT_ROWS } from '#shared/imports/import';
 import type { ImportField } from '#shared/imports/import-fields';
@@ -9,8 +6,8 @@ import { statusNames } from '#shared/listings/listing-texts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
-import '../../utils/keep-wasm-code.ts';
 import { inLane } from '../../utils/lanes.ts';
+import { Thread } from '../../utils/thread.ts';
 import { unhurried } from '../../utils/unhurried.ts';
 import { XLSX_TYPE } from '../../utils/xlsx-type.ts';
 import { knownListings } from './known-listings.ts';
@@ -19,7 +16,6 @@ import { COLUMNS, headerOf, valueOf, widthOf } from './workbook-columns.ts';
 import { COLUMN_HELP, sheetNames } from './workbook-help.ts';
 import type { WorkbookTask } from './workbook-worker.ts';
 
-const WORKER = new URL(`./workbook-worker${extname(import.meta.url)}`, import.meta.url);
 const templates: Partial<Record<Language, Download>> = {};
 
 /** Rows end with their status. A workbook without rows explains its columns instead. */
@@ -32,10 +28,10 @@ function taskOf(language: Language, fields: ImportField[], rows: WorkbookTask['r
 }
 
 /** In a thread of its own: thousands of rows take a second to write. */
-function writeApart(name: string, workerData: WorkbookTask): Promise<Download> {
+function writeApart(name: string, task: WorkbookTask): Promise<Download> {
   return inLane(async () => {
-    const [bytes] = (await once(new Worker(WORKER, { workerData }), 'message')) as [Uint8Array];
-    return { name, type: XLSX_TYPE, body: Buffer.from(bytes) };
+    await using thread = new Thread<WorkbookTask, Uint8Array>('./workbook-worker', import.meta.url);
+    return { name, type: XLSX_TYPE, body: Buffer.from(await thread.ask(task)) };
   });
 }
 
