@@ -67,16 +67,18 @@ export class LiveIndex {
 
   /** Compacts one shard that has changed much, and stores it for the next start. */
   async compactOneShard(): Promise<void> {
-    const { compacting } = await this.#changing.runExclusive(() => {
+    const { shard, start, compacting } = await this.#changing.runExclusive(() => {
       const held = this.#held;
       const number = SHARD_NUMBERS.find((each) => held?.index.needsCompaction(each));
       if (!held || number === undefined) return {};
       const store = (bytes: ShardBytes): Promise<void> =>
         this.#ifPossible(storeShard(this.#store, number, bytes, held.clock));
       // Wrapped, so that the lock is held only while the shard is copied.
-      return { compacting: held.index.compact(number, store) };
+      return { shard: number, start: performance.now(), compacting: held.index.compact(number, store) };
     });
+    if (!compacting) return;
     await compacting;
+    this.#log.info({ shard, ms: Math.round(performance.now() - start) }, 'a shard was compacted');
   }
 
   /** A database that takes no writes, as on a full disk, can still be searched. */
