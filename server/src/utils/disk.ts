@@ -1,5 +1,5 @@
 import { statfsSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { copyFile, open } from 'node:fs/promises';
 
 export const MEGABYTE = 1024 * 1024;
 
@@ -12,5 +12,12 @@ export function freeBytes(folder: string): number {
 export async function flush(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   await using handle = await open(path, 'r');
+  await handle.sync();
+}
+
+/** The system copies the bytes, so none passes through the event loop. They are on the disk on return. */
+export async function copyDurably(from: string, to: string): Promise<void> {
+  await copyFile(from, to);
+  await using handle = await open(to, 'r+');
   await handle.sync();
 }

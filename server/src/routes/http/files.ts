@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { filesApi } from '#shared/files/files-api';
 import { readPhoto, savePhoto } from '../../services/files/photos.ts';
@@ -7,7 +8,7 @@ import { serve } from './serving/serve.ts';
 export function filesRoutes(app: FastifyInstance, services: Services): void {
   serve(app, filesApi, {
     async uploadPhoto({ actor, file, transact }) {
-      const { id } = await savePhoto(services, actor, file.bytes);
+      const { id } = await savePhoto(services, actor, await readFile(file.path));
       // A repeat gets the first id. Its own copy is never used, and is cleaned up.
       return transact(() => Promise.resolve({ id }));
     },

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { importsApi } from '#shared/imports/imports-api';
 import { HOUR } from '#shared/time/durations';
@@ -21,7 +22,7 @@ export function importsRoutes(app: FastifyInstance, services: Services): void {
   serve(app, endpoints, {
     async upload({ actor, file }) {
       await spend(services, PREVIEWS, actor.id);
-      return previewUpload(services, actor, file);
+      return previewUpload(services, actor, { name: file.name, bytes: await readFile(file.path) });
     },
     async change({ actor, params, body }) {
       await spend(services, PREVIEWS, actor.id);
@@ -42,6 +43,6 @@ export function importsRoutes(app: FastifyInstance, services: Services): void {
 
   serveLargeUpload(app, addArchive, async ({ actor, params, receive }) => {
     await spend(services, ARCHIVES, actor.id);
-    return previewAgain(services, actor, params.id, { archiveFile: await receive() });
+    return previewAgain(services, actor, params.id, { archiveFile: (await receive()).path });
   });
 }

@@ -6,7 +6,7 @@ import type { Database, Tables } from '../../shared/database/database.ts';
 import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
 import { mayJudgeCompany, requireMember } from '../access/membership.ts';
-import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
+import { PDF_OR_IMAGE, readDocument, saveDocument, type ReceivedFile } from '../files/documents.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findCompany, lockOwnCompany, reviseCompany } from './company-rows.ts';
@@ -26,7 +26,12 @@ export function documentsOf(
 }
 
 /** Stores the bytes, once it is clear that the actor may attach them. Call it outside a transaction. */
-export function storeCompanyDocument(needs: FileNeeds, actor: Actor, id: string, upload: Upload): Promise<StoredFile> {
+export function storeCompanyDocument(
+  needs: FileNeeds,
+  actor: Actor,
+  id: string,
+  upload: ReceivedFile,
+): Promise<StoredFile> {
   requireMember(actor, id, 'admin');
   return saveDocument(needs, actor, upload, PDF_OR_IMAGE);
 }

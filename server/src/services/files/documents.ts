@@ -1,16 +1,25 @@
 import { parse } from 'node:path';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromBuffer, fileTypeFromFile } from 'file-type';
 import { Refusal } from '#shared/http/refusal';
 import type { Actor } from '../../shared/actor.ts';
 import type { Download } from '../../shared/download.ts';
 import { sha256InTurns } from '../../utils/hash.ts';
-import type { WithStore } from '../storage/file-store.ts';
+import type { OnDisk, WithStore } from '../storage/file-store.ts';
 import { saveFile, type FileNeeds, type StoredFile } from './save-file.ts';
 
 export interface Upload {
   name: string;
   bytes: Buffer;
 }
+
+/** A request's file. It lies in a temporary folder until the handler ends. */
+export interface ReceivedFile extends OnDisk {
+  name: string;
+  sha256: string;
+}
+
+/** One that a person sent, or that the server wrote. */
+export type NewDocument = ReceivedFile | Upload;
 
 export const PDF_OR_IMAGE = ['pdf', 'jpg', 'png', 'webp', 'heic', 'tif'] as const;
 
@@ -26,10 +35,11 @@ function safeName(name: string, extension: string): string {
 export async function saveDocument(
   needs: FileNeeds,
   owner: Pick<Actor, 'id'>,
-  { name, bytes }: Upload,
+  file: NewDocument,
   extensions: readonly string[],
 ): Promise<StoredFile> {
-  const kind = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  const detecting = 'path' in file ? fileTypeFromFile(file.path) : fileTypeFromBuffer(file.bytes);
+  const kind = await detecting.catch(() => undefined);
   if (!kind || !extensions.includes(kind.ext)) {
     const allowed = extensions.join(', ').toUpperCase();
     const text = {
@@ -38,8 +48,14 @@ export async function saveDocument(
     };
     throw new Refusal('document_type_not_allowed', { text });
   }
-  const document = { ownerId: owner.id, kind: 'document', name: safeName(name, kind.ext), type: kind.mime } as const;
-  return saveFile(needs, { ...document, bytes: bytes.length, sha256: await sha256InTurns(bytes) }, [bytes]);
+  const document = {
+    ownerId: owner.id,
+    kind: 'document',
+    name: safeName(file.name, kind.ext),
+    type: kind.mime,
+  } as const;
+  const [content, sha256] = 'path' in file ? [file, file.sha256] : [file.bytes, await sha256InTurns(file.bytes)];
+  return saveFile(needs, { ...document, bytes: content.length, sha256 }, [content]);
 }
 
 /** The caller checks who may read it. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable, Selectable } from 'kysely';
 import type { Core } from '../../shared/core.ts';
 import type { Tables } from '../../shared/database/database.ts';
-import type { WithStore } from '../storage/file-store.ts';
+import type { Content, WithStore } from '../storage/file-store.ts';
 import { keysOf } from '../storage/file-keys.ts';
 
 export type StoredFile = Selectable<Tables['files']>;
@@ -14,11 +14,11 @@ type NewFile = Omit<Insertable<Tables['files']>, 'id' | 'createdAt' | 'lastUsedA
 export async function saveFile(
   { db, clock, store }: FileNeeds,
   file: NewFile,
-  contents: Buffer[],
+  contents: Content[],
 ): Promise<StoredFile> {
   const id = randomUUID();
   const keys = keysOf({ id, kind: file.kind });
-  const puts = contents.map((bytes, index) => store.put(keys[index] as string, bytes));
+  const puts = contents.map((content, index) => store.put(keys[index] as string, content));
   try {
     await Promise.all(puts);
   } catch (error) {

@@ -3,24 +3,25 @@ import { dirname, join } from 'node:path';
 import { Semaphore } from 'async-mutex';
 import { Refusal } from '#shared/http/refusal';
 import { DISK_RESERVE } from '../../shared/data-folder.ts';
-import { flush, freeBytes } from '../../utils/disk.ts';
+import { copyDurably, flush, freeBytes } from '../../utils/disk.ts';
 import { codeOf } from '../../utils/errors.ts';
 import type { FileStore } from './file-store.ts';
 
-/** A write holds one of libuv's four threads until the disk has it, and reads need one too. */
+/** A write holds one of libuv's few threads until the disk has it, and reads need one too. */
 const writers = new Semaphore(2);
 
 export function diskStore(folder: string): FileStore {
   const pathOf = (key: string): string => join(folder, key.slice(0, 2), key);
   return {
-    put: (key, bytes) =>
+    put: (key, content) =>
       writers.runExclusive(async () => {
         const shelf = dirname(pathOf(key));
         if (await mkdir(shelf, { recursive: true, mode: 0o700 }))
           await Promise.all([folder, dirname(folder)].map(flush));
         // Twice the reserve, so that uploads stop well before the database must.
-        if (freeBytes(shelf) - bytes.length < 2 * DISK_RESERVE) throw new Refusal('storage_full');
-        await writeFile(pathOf(key), bytes, { flush: true });
+        if (freeBytes(shelf) - content.length < 2 * DISK_RESERVE) throw new Refusal('storage_full');
+        if (Buffer.isBuffer(content)) await writeFile(pathOf(key), content, { flush: true });
+        else await copyDurably(content.path, pathOf(key));
         await flush(shelf);
       }),
     get: (key) =>

@@ -21,7 +21,7 @@ async function chosenStore(settings: Settings): Promise<FileStore> {
 export async function openFileStore(settings: Settings): Promise<FileStore> {
   const store = await chosenStore(settings);
   return {
-    put: (key, bytes) => store.put(key, bytes).catch(refuse),
+    put: (key, content) => store.put(key, content).catch(refuse),
     get: (key) => store.get(key).catch(refuse),
     delete: (key) => store.delete(key).catch(refuse),
   };

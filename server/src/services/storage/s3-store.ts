@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
 import { Refusal } from '#shared/http/refusal';
 import { SECOND } from '#shared/time/durations';
@@ -29,8 +30,10 @@ export function s3Store(address: string): FileStore {
   });
 
   return {
-    async put(key, bytes) {
-      await client.send(new PutObjectCommand({ ...objectOf(key), Body: bytes }), within(TRANSFER_TIME));
+    async put(key, content) {
+      // The SDK cannot send a stream again, so it would not retry.
+      const Body = Buffer.isBuffer(content) ? content : await readFile(content.path);
+      await client.send(new PutObjectCommand({ ...objectOf(key), Body }), within(TRANSFER_TIME));
     },
     async get(key) {
       const request = new GetObjectCommand(objectOf(key));

@@ -8,7 +8,7 @@ import type { Download } from '../../shared/download.ts';
 import type { Work } from '../../shared/work.ts';
 import { requireInsider } from '../access/listing-access.ts';
 import { requireRole } from '../access/ownership.ts';
-import { PDF_OR_IMAGE, readDocument, saveDocument, type Upload } from '../files/documents.ts';
+import { PDF_OR_IMAGE, readDocument, saveDocument, type ReceivedFile } from '../files/documents.ts';
 import { holdFiles, releaseFiles } from '../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../files/save-file.ts';
 import { findVisibleListing, lockVisibleListing } from '../listings/listing-rows.ts';
@@ -57,7 +57,12 @@ export async function listEvidence(db: Database, actor: Actor, id: string): Prom
 }
 
 /** Stores the bytes, once it is clear that the actor may attach them. Call it outside a transaction. */
-export async function storeEvidence(needs: FileNeeds, actor: Actor, id: string, upload: Upload): Promise<StoredFile> {
+export async function storeEvidence(
+  needs: FileNeeds,
+  actor: Actor,
+  id: string,
+  upload: ReceivedFile,
+): Promise<StoredFile> {
   requireOwner(await findVisibleListing(needs.db, actor, id), actor);
   return saveDocument(needs, actor, upload, PDF_OR_IMAGE);
 }

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import { openServices, type Services } from '../../../services/services.ts';
 import { claimStore } from '../../../services/storage/own-store.ts';
 import type { Settings } from '../../../shared/settings.ts';
-import { removeLeftUploads } from '../../http/serving/large-upload.ts';
+import { removeLeftUploads } from '../../http/serving/upload.ts';
 
 export interface Serving {
   settings: Settings;

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import type { Endpoint, Endpoints, JsonReply, Received } from '#shared/http/endpoint';
 import type { Visitor } from '../../../services/accounts/devices.ts';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
-import type { Upload } from '../../../services/files/documents.ts';
+import type { ReceivedFile } from '../../../services/files/documents.ts';
 import type { Download } from '../../../shared/download.ts';
 import type { Work } from '../../../shared/work.ts';
 
@@ -11,7 +11,7 @@ export type Call<E extends Endpoint> = Received<E> & {
   actor: E['access'] extends 'anyone' ? SignedIn | null : SignedIn;
   token: string;
   visitor: Visitor;
-  file: E extends { upload: object } ? Upload : undefined;
+  file: E extends { upload: object } ? ReceivedFile : undefined;
   /** Runs a use case in one transaction. On a `creates` endpoint it runs once per `Idempotency-Key`. */
   transact: <Result>(use: (work: Work) => Promise<Result>) => Promise<Result>;
 };

@@ -1,31 +1,18 @@
-import { createWriteStream } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { API_PREFIX, type Endpoint, type JsonReply, type Received } from '#shared/http/endpoint';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
-import { removeLeftFolders, workFolder } from '../../../utils/work-folder.ts';
+import type { ReceivedFile } from '../../../services/files/documents.ts';
 import { admit, tokenOf } from './caller.ts';
-import { receiveUpload } from './upload.ts';
+import { withUpload } from './upload.ts';
 
 type LargeUpload = Endpoint & Required<Pick<Endpoint, 'upload' | 'params'>>;
 
-/** `receive` writes the upload to a temporary file, which lasts until the handler ends, and gives its path. */
+/** `receive` writes the upload to a temporary file, which lasts until the handler ends. */
 type Handler<E extends LargeUpload> = (
-  call: Received<E> & { actor: SignedIn; receive: () => Promise<string> },
+  call: Received<E> & { actor: SignedIn; receive: () => Promise<ReceivedFile> },
 ) => Promise<JsonReply<E>>;
 
-const FOLDER_PREFIX = 'kvadrat-upload-';
-
-export const removeLeftUploads = (): Promise<void> => removeLeftFolders(tmpdir(), FOLDER_PREFIX);
-
-async function receiveInto(path: string, request: FastifyRequest, maxBytes: number): Promise<string> {
-  await receiveUpload(request, maxBytes, ({ file }) => pipeline(file, createWriteStream(path)));
-  return path;
-}
-
-/** Serves an endpoint whose upload is too large to hold in memory. */
+/** Serves an endpoint whose upload is so large that the handler may refuse it before it is received. */
 export function serveLargeUpload<E extends LargeUpload>(app: FastifyInstance, endpoint: E, handle: Handler<E>): void {
   app.route({
     method: endpoint.method,
@@ -36,11 +23,9 @@ export function serveLargeUpload<E extends LargeUpload>(app: FastifyInstance, en
       reply.header('cache-control', 'private, no-store');
       request.actor = await admit(app.services, endpoint, tokenOf(request));
     },
-    async handler(request) {
-      await using folder = await workFolder(tmpdir(), FOLDER_PREFIX);
-      const receive = (): Promise<string> =>
-        receiveInto(join(folder.path, 'upload'), request, endpoint.upload.maxBytes);
-      return await handle({ actor: request.actor, params: request.params, receive } as Parameters<Handler<E>>[0]);
-    },
+    handler: (request) =>
+      withUpload(request, endpoint.upload.maxBytes, (receive) =>
+        handle({ actor: request.actor, params: request.params, receive } as Parameters<Handler<E>>[0]),
+      ),
   });
 }

@@ -1,15 +1,15 @@
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { API_PREFIX, IDEMPOTENCY_HEADER, type Endpoint, type Endpoints } from '#shared/http/endpoint';
 import type { SignedIn } from '../../../services/accounts/sign-ins.ts';
-import type { Upload } from '../../../services/files/documents.ts';
+import type { ReceivedFile } from '../../../services/files/documents.ts';
 import { once, type Attempt } from '../../../services/limits/idempotency.ts';
 import type { Services } from '../../../services/services.ts';
 import { inTransaction, type Work } from '../../../shared/work.ts';
-import { sha256, sha256InTurns } from '../../../utils/hash.ts';
+import { sha256 } from '../../../utils/hash.ts';
 import type { Handlers } from './call.ts';
 import { admit, tokenOf, visitorOf } from './caller.ts';
 import { sendReply } from './replies.ts';
-import { readUpload } from './upload.ts';
+import { withUpload } from './upload.ts';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -32,10 +32,10 @@ function schemaOf({ params, query, body, response }: Endpoint): FastifySchema {
   };
 }
 
-async function attemptOf(request: FastifyRequest, file: Upload | undefined): Promise<Attempt | undefined> {
+function attemptOf(request: FastifyRequest, file: ReceivedFile | undefined): Attempt | undefined {
   const key = request.headers[IDEMPOTENCY_HEADER];
   if (!key || !request.actor) return undefined;
-  const requestHash = sha256(JSON.stringify([request.url, request.body, file && (await sha256InTurns(file.bytes))]));
+  const requestHash = sha256(JSON.stringify([request.url, request.body, file?.sha256]));
   return { userId: request.actor.id, key: sha256(key.toString()), requestHash };
 }
 
@@ -44,6 +44,22 @@ export function serve<Table extends Endpoints>(app: FastifyInstance, table: Tabl
   const { services } = app;
   for (const [name, endpoint] of Object.entries(table)) {
     const handle = handlers[name] as (call: object) => unknown;
+    const answer = (request: FastifyRequest, file?: ReceivedFile): unknown => {
+      const { actor, params, query, body } = request;
+      const attempt = endpoint.creates && attemptOf(request, file);
+      const transact = <Result>(use: (work: Work) => Promise<Result>): Promise<Result> =>
+        inTransaction(services, (work) => (attempt ? once(work, attempt, use) : use(work)));
+      return handle({
+        actor,
+        params,
+        query,
+        body,
+        file,
+        transact,
+        token: tokenOf(request),
+        visitor: visitorOf(request),
+      });
+    };
     app.route({
       method: endpoint.method,
       url: API_PREFIX + endpoint.path,
@@ -56,22 +72,11 @@ export function serve<Table extends Endpoints>(app: FastifyInstance, table: Tabl
         request.actor = await admit(services, endpoint, tokenOf(request));
       },
       async handler(request, reply) {
-        const { actor, params, query, body } = request;
-        const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes));
-        const attempt = endpoint.creates && (await attemptOf(request, file));
-        const transact = <Result>(use: (work: Work) => Promise<Result>): Promise<Result> =>
-          inTransaction(services, (work) => (attempt ? once(work, attempt, use) : use(work)));
-        const call = {
-          actor,
-          params,
-          query,
-          body,
-          file,
-          transact,
-          token: tokenOf(request),
-          visitor: visitorOf(request),
-        };
-        return sendReply(reply, endpoint, await handle(call));
+        const { upload } = endpoint;
+        const result = upload
+          ? withUpload(request, upload.maxBytes, async (receive) => answer(request, await receive()))
+          : answer(request);
+        return sendReply(reply, endpoint, await result);
       },
     });
   }

@@ -1,11 +1,22 @@
-import type { MultipartFile } from '@fastify/multipart';
+import { createHash, type Hash } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '#shared/http/refusal';
-import type { Upload } from '../../../services/files/documents.ts';
+import type { ReceivedFile } from '../../../services/files/documents.ts';
 import { outageOf } from '../../../shared/outage.ts';
 import { MEGABYTE } from '../../../utils/disk.ts';
 import { giveWay } from '../../../utils/give-way.ts';
-import { unhurried } from '../../../utils/unhurried.ts';
+import { removeLeftFolders, workFolder } from '../../../utils/work-folder.ts';
+
+const FOLDER_PREFIX = 'kvadrat-upload-';
+/** Room for the multipart framing around the file. */
+const ENVELOPE_BYTES = 64 * 1024;
+const BYTES_A_TURN = MEGABYTE / 2;
+
+export const removeLeftUploads = (): Promise<void> => removeLeftFolders(tmpdir(), FOLDER_PREFIX);
 
 function tooLarge(maxBytes: number): Refusal {
   const megabytes = Math.round(maxBytes / MEGABYTE);
@@ -17,42 +28,39 @@ function refuse(cause?: unknown): never {
   throw new Refusal(outageOf(cause) === 'storage_full' ? 'storage_full' : 'file_missing', { cause });
 }
 
-/** Room for the multipart framing around the file. */
-const ENVELOPE_BYTES = 64 * 1024;
+/** In turns, since on a fast line a few large files would keep the event loop to themselves. */
+async function* hashed(chunks: AsyncIterable<Buffer>, digest: Hash): AsyncGenerator<Buffer> {
+  let inThisTurn = 0;
+  for await (const chunk of chunks) {
+    digest.update(chunk);
+    yield chunk;
+    inThisTurn += chunk.length;
+    if (inThisTurn < BYTES_A_TURN) continue;
+    await giveWay();
+    inThisTurn = 0;
+  }
+}
 
-/** Has `read` consume the request's one file, and refuses a file that is missing, broken off or too large. */
-export async function receiveUpload<Result>(
-  request: FastifyRequest,
-  maxBytes: number,
-  read: (part: MultipartFile) => Promise<Result>,
-): Promise<Result> {
+/** Refuses a file that is missing, broken off or too large. */
+async function receiveInto(path: string, request: FastifyRequest, maxBytes: number): Promise<ReceivedFile> {
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge(maxBytes);
+  // The parser would wait for ever for a sender who has already left.
+  if (request.raw.destroyed) refuse();
   const limits = { fileSize: maxBytes + 1, files: 1, fields: 10 };
   const part = await request.file({ limits, throwFileSizeLimit: false }).catch(refuse);
   if (part?.fieldname !== 'file') return refuse();
-  const result = await read(part).catch(refuse);
+  const digest = createHash('sha256');
+  await pipeline(part.file, (chunks) => hashed(chunks, digest), createWriteStream(path)).catch(refuse);
   if (part.file.bytesRead > maxBytes) throw tooLarge(maxBytes);
-  return result;
+  return { name: part.filename, path, length: part.file.bytesRead, sha256: digest.digest('hex') };
 }
 
-const BYTES_A_TURN = MEGABYTE / 2;
-
-/** In turns, since on a fast line a few large files would keep the event loop to themselves. */
-async function bytesOf(file: AsyncIterable<Buffer>): Promise<Buffer> {
-  const chunks: { chunk: Buffer; start: number }[] = [];
-  let [length, turnStart] = [0, 0];
-  for await (const chunk of file) {
-    chunks.push({ chunk, start: length });
-    length += chunk.length;
-    if (length - turnStart < BYTES_A_TURN) continue;
-    await giveWay();
-    turnStart = length;
-  }
-  const bytes = Buffer.alloc(length);
-  await unhurried(chunks, ({ chunk, start }) => chunk.copy(bytes, start));
-  return bytes;
-}
-
-export function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
-  return receiveUpload(request, maxBytes, async (part) => ({ name: part.filename, bytes: await bytesOf(part.file) }));
+/** `receive` writes the request's one file to a temporary folder, which is removed however `use` ends. */
+export async function withUpload<Result>(
+  request: FastifyRequest,
+  maxBytes: number,
+  use: (receive: () => Promise<ReceivedFile>) => Promise<Result>,
+): Promise<Result> {
+  await using folder = await workFolder(tmpdir(), FOLDER_PREFIX);
+  return await use(() => receiveInto(join(folder.path, 'upload'), request, maxBytes));
 }

@@ -10,7 +10,7 @@ import type { Database } from '../../../shared/database/database.ts';
 import type { Download } from '../../../shared/download.ts';
 import { readLog } from '../../../shared/paging.ts';
 import type { Work } from '../../../shared/work.ts';
-import { readDocument, saveDocument, type Upload } from '../../files/documents.ts';
+import { readDocument, saveDocument, type NewDocument } from '../../files/documents.ts';
 import { holdFiles } from '../../files/file-uses.ts';
 import type { FileNeeds, StoredFile } from '../../files/save-file.ts';
 import { tell } from '../turns/deal-notices.ts';
@@ -52,7 +52,7 @@ export async function storeDocument(
   needs: FileNeeds,
   actor: Actor,
   id: string,
-  upload: Upload,
+  upload: NewDocument,
   item?: ItemName,
 ): Promise<StoredFile> {
   await requireUpload(needs.db, await findSeat(needs.db, actor, id), item);
