@@ -8,13 +8,15 @@ import { Refusal } from '#shared/http/refusal';
 import type { ReceivedFile } from '../../../services/files/documents.ts';
 import { outageOf } from '../../../shared/outage.ts';
 import { MEGABYTE } from '../../../utils/disk.ts';
-import { giveWay } from '../../../utils/give-way.ts';
+import { sharedRate } from '../../../utils/shared-rate.ts';
 import { removeLeftFolders, workFolder } from '../../../utils/work-folder.ts';
 
 const FOLDER_PREFIX = 'kvadrat-upload-';
 /** Room for the multipart framing around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
-const BYTES_A_TURN = MEGABYTE / 2;
+
+/** Some 25 MB of arriving bytes cause a full garbage collection, so a few files on fast lines would hold up everybody. */
+const paced = sharedRate(16 * MEGABYTE);
 
 export const removeLeftUploads = (): Promise<void> => removeLeftFolders(tmpdir(), FOLDER_PREFIX);
 
@@ -28,16 +30,10 @@ function refuse(cause?: unknown): never {
   throw new Refusal(outageOf(cause) === 'storage_full' ? 'storage_full' : 'file_missing', { cause });
 }
 
-/** In turns, since on a fast line a few large files would keep the event loop to themselves. */
 async function* hashed(chunks: AsyncIterable<Buffer>, digest: Hash): AsyncGenerator<Buffer> {
-  let inThisTurn = 0;
-  for await (const chunk of chunks) {
+  for await (const chunk of paced(chunks)) {
     digest.update(chunk);
     yield chunk;
-    inThisTurn += chunk.length;
-    if (inThisTurn < BYTES_A_TURN) continue;
-    await giveWay();
-    inThisTurn = 0;
   }
 }
 
