@@ -20,6 +20,8 @@ export async function settle(page: Page): Promise<void> {
 }
 
 export async function expectAccessible(page: Page): Promise<void> {
+  // A list is dimmed until its replacement arrives.
+  await expect(page.locator('.outdated:visible')).toHaveCount(0);
   await settle(page);
   // The app has no frames, and the legacy mode spares a second page for each check.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze();
