@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { FACT_NAMES } from '#shared/listings/listing-facts';
 import type { Actor } from '../../shared/actor.ts';
 import type { Database } from '../../shared/database/database.ts';
+import { jsonFields } from '../../shared/database/prepared.ts';
 import type { ListingSource } from '../../shared/database/tables/imports.ts';
 import type { ListingRow } from '../../shared/database/tables/listings.ts';
 import { inBatches } from '../../utils/batches.ts';
-import { jsonFields } from '../search/triggers.ts';
 import { selectMyListings, type Selection } from './my-listings.ts';
 
 const FIELDS = [...FACT_NAMES, 'id', 'companyId', 'status', 'revision', 'submittedAt', 'buildingName'] as const;

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
-import { prepared } from '../../shared/database/prepared.ts';
+import { jsonFields, prepared } from '../../shared/database/prepared.ts';
 import { inBatches } from '../../utils/batches.ts';
 import { ENTRY_COLUMNS, entryOf, type EntryRow } from './entry.ts';
 import { isInShard } from './partitions.ts';
 import type { SearchIndex } from './search-index.ts';
-import { jsonFields } from './triggers.ts';
 
 export interface ClockReading {
   epoch: string;

@@ -2,15 +2,9 @@
 import { sql } from 'kysely';
 import { CARD_COLUMNS } from '#shared/search/search-results';
 import type { Database } from '../../shared/database/database.ts';
-import { columnOf } from '../../shared/database/prepared.ts';
+import { columnOf, jsonFields } from '../../shared/database/prepared.ts';
 import { sha256 } from '../../utils/hash.ts';
 import { ENTRY_COLUMNS } from './entry.ts';
-
-/** A select list whose JSON is as the API's: a field named `…At` is an instant in UTC. */
-export function jsonFields(fields: readonly string[]): string {
-  const instant = (column: string): string => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-  return fields.map((name) => `${name.endsWith('At') ? instant(columnOf(name)) : columnOf(name)} as "${name}"`).join();
-}
 
 function hasChanged(fields: readonly string[]): string {
   const of = (row: string): string => `(${['status', ...fields].map((name) => `${row}.${columnOf(name)}`).join()})`;

@@ -14,6 +14,12 @@ export function columnOf(field: string): string {
   return field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }
 
+/** A select list whose JSON is as the API's: a field named `…At` is an instant in UTC. */
+export function jsonFields(fields: readonly string[]): string {
+  const instant = (column: string): string => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return fields.map((name) => `${name.endsWith('At') ? instant(columnOf(name)) : columnOf(name)} as "${name}"`).join();
+}
+
 /** The pool as Kysely uses it. `pg` keeps the plan of a statement that has a name, which Kysely has no way to give. */
 export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   return {

@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { sql } from 'kysely';
 import type { Database } from '../../../shared/database/database.ts';
+import { jsonFields } from '../../../shared/database/prepared.ts';
 import { Thread } from '../../../utils/thread.ts';
 import { readClock } from '../change-log.ts';
 import { ENTRY_COLUMNS } from '../entry.ts';
 import { isInShard } from '../partitions.ts';
 import type { ShardBytes } from '../shards/shard-bytes.ts';
 import { missingShards, storeShard, type ShardStore } from '../stored-shards.ts';
-import { jsonFields } from '../triggers.ts';
 import { ShardBuilder } from './shard-builder.ts';
 
 /** Fewer listings are read sooner than their shards are stored. */
