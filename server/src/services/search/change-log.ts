@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Database } from '../../shared/database/database.ts';
 import { jsonFields, prepared } from '../../shared/database/prepared.ts';
@@ -47,6 +48,8 @@ interface Change {
   facts: EntryRow | null;
 }
 
+type Batch = ClockReading & { changes: Change[] };
+
 /** The subqueries hide the values from the planner, which would otherwise plan anew for each. */
 const changesAfter = prepared(`
   select epoch, version, stamp, (
@@ -61,6 +64,14 @@ const changesAfter = prepared(`
     ) change
   ) as changes from ${CLOCK_SINCE}`);
 
+function apply(index: SearchIndex, changes: readonly Change[]): void {
+  for (const { listingId, popularity, facts } of changes) {
+    if (facts) index.put(entryOf(facts));
+    else if (popularity === null) index.remove(listingId);
+    else index.setPopularity(listingId, popularity);
+  }
+}
+
 /**
  * Applies every change after a version, and gives the clock that the index then agrees with. Applying one twice does
  * no harm. It gives nothing if the index has `seen` a commit that the database lacks, and so must be loaded again.
@@ -71,19 +82,22 @@ export async function replayChanges(
   seen: ClockReading,
   since = seen.version,
 ): Promise<ClockReading | undefined> {
-  for (let clock = seen, last = { version: since, listingId: LAST_ID }; ;) {
-    const query = changesAfter(clock.epoch, clock.version, clock.stamp, since, last.version, last.listingId);
-    const [row] = (await db.executeQuery<ClockReading & { changes: Change[] }>(query)).rows;
-    if (!row) return undefined;
-    const { changes, ...reached } = row;
-    for (const { listingId, popularity, facts } of changes) {
-      if (facts) index.put(entryOf(facts));
-      else if (popularity === null) index.remove(listingId);
-      else index.setPopularity(listingId, popularity);
-    }
-    if (changes.length < BATCH) return reached;
-    [clock, last] = [reached, changes.at(-1) ?? last];
+  async function read(clock: ClockReading, after: Pick<Change, 'version' | 'listingId'>): Promise<Batch | undefined> {
+    const query = changesAfter(clock.epoch, clock.version, clock.stamp, since, after.version, after.listingId);
+    return (await db.executeQuery<Batch>(query)).rows[0];
   }
+  for (let batch = await read(seen, { version: since, listingId: LAST_ID }); batch;) {
+    const { changes, ...reached } = batch;
+    const last = changes[BATCH - 1];
+    if (!last) {
+      apply(index, changes);
+      return reached;
+    }
+    // The database reads the next batch meanwhile. If that fails, this one must still end before the caller goes on.
+    const applying = setImmediate().then(() => apply(index, changes));
+    [batch] = await Promise.all([read(reached, last).finally(() => applying), applying]);
+  }
+  return undefined;
 }
 
 /** Reads one shard's listings themselves, in batches between which requests are served. */

@@ -47,10 +47,10 @@ async function readBytes(tx: Database, number: number, part: Part, length: numbe
   await inSpans(length, async (first, end) => {
     const slices = await tx
       .selectFrom('searchShardSlices')
-      .select(['start', sql<string>`encode(bytes, 'hex')`.as('hex')])
+      .select(['start', sql<string>`encode(bytes, 'base64')`.as('text')])
       .where((row) => row.and({ number, part }).and(row.between('start', first, end - 1)))
       .execute();
-    for (const { start, hex } of slices) bytes.write(hex, start, 'hex');
+    for (const { start, text } of slices) bytes.write(text, start, 'base64');
   });
   return bytes;
 }
