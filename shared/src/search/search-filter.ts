@@ -167,12 +167,14 @@ export function positionOf({ lat, lon }: SearchFilter): Point | undefined {
   return lat === undefined || lon === undefined ? undefined : { lat, lon };
 }
 
+const NAMES_IN_GROUPS = FILTER_GROUP_NAMES.map((group) => Object.keys(FILTER_GROUPS[group]));
+
 export function groupsInUse(filter: SearchFilter): FilterGroup[] {
   const isSet = (name: string): boolean => {
     const value = filter[name as FilterName] ?? '';
     return Array.isArray(value) ? value.length > 0 : value !== '';
   };
-  return FILTER_GROUP_NAMES.filter((group) => Object.keys(FILTER_GROUPS[group]).some(isSet));
+  return FILTER_GROUP_NAMES.filter((_, at) => NAMES_IN_GROUPS[at]?.some(isSet));
 }
 
 export function withoutGroup<Filter extends SearchFilter>(filter: Filter, group: FilterGroup): Filter {

@@ -2,13 +2,21 @@ import * as z from 'zod';
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
-/** Text from a URL as the value that the schema expects. What cannot be read stays, for the schema to refuse. */
-function fromText(schema: z.core.$ZodType, text: string): unknown {
-  if (schema instanceof z.ZodNumber) return DECIMAL.test(text.trim()) ? Number(text) : text;
-  if (schema instanceof z.ZodBoolean) return text === 'true' || text === 'false' ? text === 'true' : text;
-  if (schema instanceof z.ZodArray) return text.split(',').map((part) => fromText(schema.element, part));
-  if (schema instanceof z.ZodTuple) return text.split(',').map((part) => fromText(z.number(), part));
-  return text;
+type Reader = (text: string) => unknown;
+
+const readNumber: Reader = (text) => (DECIMAL.test(text.trim()) ? Number(text) : text);
+
+function listReader(readItem: Reader): Reader {
+  return (text) => text.split(',').map(readItem);
+}
+
+/** Reads text from a URL as the value that the schema expects. What cannot be read stays, for the schema to refuse. */
+function readerFor(schema: z.core.$ZodType): Reader {
+  if (schema instanceof z.ZodNumber) return readNumber;
+  if (schema instanceof z.ZodBoolean) return (text) => (text === 'true' || text === 'false' ? text === 'true' : text);
+  if (schema instanceof z.ZodArray) return listReader(readerFor(schema.element));
+  if (schema instanceof z.ZodTuple) return listReader(readNumber);
+  return (text) => text;
 }
 
 type FromUrlOrJson<Shape extends z.ZodRawShape> = {
@@ -18,9 +26,10 @@ type FromUrlOrJson<Shape extends z.ZodRawShape> = {
 /** Makes each field optional, and readable both from JSON and from a URL's text. Empty text and `null` mean not set. */
 export function fromUrlOrJson<Shape extends z.ZodRawShape>(shape: Shape): FromUrlOrJson<Shape> {
   const fields = Object.entries(shape).map(([name, schema]) => {
+    const fromText = readerFor(schema);
     const read = (value: unknown): unknown => {
       if (value === '' || value === null) return undefined;
-      return typeof value === 'string' ? fromText(schema, value) : value;
+      return typeof value === 'string' ? fromText(value) : value;
     };
     return [name, z.preprocess(read, z.optional(schema)).optional()];
   });

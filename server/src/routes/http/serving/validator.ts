@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { parseOrRefuse, type Refusal } from '#shared/http/refusal';
+import { remembered } from '../../../utils/remembered.ts';
 
 type Input = Record<string, unknown>;
 type Parse = (input: Input) => unknown;
@@ -23,14 +24,17 @@ function mayBeLeftOut(field: z.ZodType): boolean {
 function wideQueryParser(schema: z.ZodObject<Record<string, z.ZodType>>): Parse {
   const fields = new Map(Object.entries(schema.shape));
   const needed = [...fields].filter(([, field]) => !mayBeLeftOut(field)).map(([name]) => name);
+  // On first use, since most are never given to most endpoints.
+  const compiled = remembered((name) => z.compile(fields.get(name) ?? z.never()));
   const together = z.unknown().check(...((schema.def.checks ?? []) as z.core.$ZodCheck<unknown>[]));
   return (input) => {
     const query = Object.create(null) as Input;
     for (const name of needed.concat(Object.keys(input))) {
-      const parsed = fields.get(name)?.safeParse(input[name]);
-      if (parsed?.success) query[name] = parsed.data;
+      if (!fields.has(name)) continue;
+      const parsed = compiled(name).safeParse(input[name]);
       // The whole schema words the refusal.
-      else if (parsed) return parseOrRefuse(schema, input);
+      if (!parsed.success) return parseOrRefuse(schema, input);
+      query[name] = parsed.data;
     }
     return parseOrRefuse(together, query);
   };
