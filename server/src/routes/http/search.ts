@@ -5,6 +5,7 @@ import { publishedCards } from '../../services/listings/cards.ts';
 import { Interpreter } from '../../services/phrases/interpreter.ts';
 import { foundNothing } from '../../services/search/search.ts';
 import type { Services } from '../../services/services.ts';
+import { utf8Of } from '../../utils/utf8.ts';
 import { serve } from './serving/serve.ts';
 
 /** These replies are built field by field, and passing them through their schemas would cost as much as the search. */
@@ -18,7 +19,7 @@ export function searchRoutes(app: FastifyInstance, { search, emptySearches, db, 
     list: async ({ query }) => {
       const page = await search.list(query);
       if (foundNothing(page)) emptySearches.count(query);
-      return Buffer.from(page);
+      return utf8Of(page);
     },
     facets: async ({ query }) => written(await search.facets(query)),
     map: async ({ query }) => written(await search.map(query)),

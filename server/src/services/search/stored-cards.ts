@@ -14,6 +14,17 @@ const PAGES_AT_ONCE = 16;
 const ID_AT = '{"id":"'.length;
 const ID_LENGTH = 36;
 
+/** A card to a line. `indexOf` finds the breaks several times as fast as `split`. */
+function byId(lines: string): Map<string, string> {
+  const cards = new Map<string, string>();
+  for (let start = 0, end; start < lines.length; start = end + 1) {
+    end = lines.indexOf('\n', start);
+    if (end < 0) end = lines.length;
+    cards.set(lines.slice(start + ID_AT, start + ID_AT + ID_LENGTH), lines.slice(start, end));
+  }
+  return cards;
+}
+
 /** The published listings' cards as JSON text, by id, and the clock as it stood when they were read. */
 export type CardReader = (ids: readonly string[]) => Promise<{ cards: Map<string, string>; clock: ClockReading }>;
 
@@ -25,9 +36,9 @@ export function cardReader(db: Database): CardReader {
   return gathered(async (pages) => {
     const query = cardsAndClock(pages.map((ids) => ids.join()));
     const { rows } = await db.executeQuery<ClockReading & { cards: string | null }>(query);
-    return rows.map(({ cards, ...clock }) => {
-      const byId = cards?.split('\n').map((card) => [card.slice(ID_AT, ID_AT + ID_LENGTH), card] as const);
-      return { clock, cards: new Map(byId) };
-    });
+    return rows.map((row) => ({
+      clock: { epoch: row.epoch, version: row.version, stamp: row.stamp },
+      cards: byId(row.cards ?? ''),
+    }));
   }, PAGES_AT_ONCE);
 }

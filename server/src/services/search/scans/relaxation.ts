@@ -4,7 +4,7 @@ import { together, type Criteria } from '../conditions.ts';
 import { FILTERS } from '../fields.ts';
 import * as selection from '../shards/selection.ts';
 import type { Shard } from '../shards/shard.ts';
-import { SHARD_NUMBERS } from '../partitions.ts';
+import { SHARD_NUMBERS, shardsFor } from '../partitions.ts';
 import { narrow } from './select.ts';
 
 /** Each shard's slots that meet the groups so far. */
@@ -30,6 +30,7 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
   const parts = groups.map((group) => together([FILTERS[group](filter, now)]));
 
   let best: SearchPage['relaxation'];
+  const ofDealKind = shardsFor(shards, filter.dealKind);
   const emptied = new Set<Shard>();
   for (const [step, drop] of groups.entries()) {
     // One part must meet all its ranges, so those that earlier steps tested are tested again with the later ones.
@@ -45,7 +46,7 @@ export function bestRelaxation(shards: readonly Shard[], filter: SearchFilter, n
         narrow(shard, criteria);
         return selection.count();
       };
-      total += countWith(later);
+      if (drop === 'dealKind' || ofDealKind.includes(shard)) total += countWith(later);
       const leftHere = countWith(parts[step] as Criteria);
       left += leftHere;
       if (leftHere > 0) saved.save();

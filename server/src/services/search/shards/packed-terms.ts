@@ -1,4 +1,4 @@
-import { addBit, emptyBits, forEachBit, type Bits } from '../../../utils/bits.ts';
+import { addBit, emptyBits, forEachBit, hasBit, type Bits } from '../../../utils/bits.ts';
 import { bisect } from '../../../utils/sorted.ts';
 import { SlotSet } from './slot-set.ts';
 
@@ -6,6 +6,8 @@ import { SlotSet } from './slot-set.ts';
 export interface TermList {
   readonly size: number;
   termAt(index: number): string;
+  /** Never wrong when it says no. */
+  mayHave(term: string): boolean;
   /** Where the term is, or would be. */
   firstFrom(term: string): number;
   forEachSlot(index: number, visit: (slot: number) => void): void;
@@ -24,17 +26,35 @@ export interface PackedTermsData {
 }
 
 const COMMON_SHARE = 1 / 20;
+const FILTER_BITS_PER_TERM = 16;
+
+/** FNV-1a. */
+function hashOf(text: string, start: number, end: number): number {
+  let hash = 0x811c9dc5 | 0;
+  for (let at = start; at < end; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return hash >>> 2;
+}
 
 export class PackedTerms implements TermList {
   readonly data: PackedTermsData;
   readonly size: number;
   /** The terms that have bitmaps. */
   readonly common: Map<number, SlotSet>;
+  /** A Bloom filter. A search asks every shard for its places, and most shards have none of them. */
+  readonly #filter: Bits;
 
   constructor(data: PackedTermsData) {
     this.data = data;
     this.size = data.textStarts.length - 1;
     this.common = new Map([...data.bitmaps].map(([index, bits]) => [index, new SlotSet(bits)]));
+    this.#filter = emptyBits(this.size * FILTER_BITS_PER_TERM + 1);
+    const { text, textStarts } = data;
+    for (let index = 0; index < this.size; index++)
+      addBit(this.#filter, this.#bitOf(text, textStarts[index] ?? 0, textStarts[index + 1] ?? 0));
+  }
+
+  mayHave(term: string): boolean {
+    return hasBit(this.#filter, this.#bitOf(term, 0, term.length));
   }
 
   termAt(index: number): string {
@@ -66,6 +86,10 @@ export class PackedTerms implements TermList {
     const common = this.common.get(index);
     if (common) slots.addAll(common);
     else this.#readGaps(index, (slot) => slots.add(slot));
+  }
+
+  #bitOf(text: string, start: number, end: number): number {
+    return hashOf(text, start, end) % (this.#filter.length * 32);
   }
 
   #readGaps(index: number, visit: (slot: number) => void): void {

@@ -6,6 +6,7 @@ import { SlotSet } from './slot-set.ts';
 
 function markPattern(list: TermList, pattern: WordPattern, slots: SlotSet): void {
   if (typeof pattern === 'string') {
+    if (!list.mayHave(pattern)) return;
     const index = list.firstFrom(pattern);
     if (index < list.size && list.termAt(index) === pattern) list.mark(index, slots);
     return;
@@ -21,8 +22,11 @@ function markPattern(list: TermList, pattern: WordPattern, slots: SlotSet): void
 export class Postings {
   readonly #packed: PackedTerms;
   readonly #buffer: TermBuffer;
-  /** The packed terms that have bitmaps. A new listing's bit goes straight into these. */
-  readonly #common: Map<string, SlotSet>;
+  /**
+   * The packed terms that have bitmaps. A new listing's bit goes straight into these. Unlike a `Map`'s keys, an object's
+   * are interned, so all shards share them and a look-up reads no text.
+   */
+  readonly #common = Object.create(null) as Record<string, SlotSet | undefined>;
   readonly #found: SlotSet;
   readonly #scope: SlotSet;
   readonly #unscoped: SlotSet;
@@ -30,7 +34,7 @@ export class Postings {
   constructor(data: PackedTermsData, capacity: number, laterTerms?: TermBuffer['slots']) {
     this.#packed = new PackedTerms(data);
     this.#buffer = new TermBuffer(laterTerms);
-    this.#common = new Map([...this.#packed.common].map(([index, slots]) => [this.#packed.termAt(index), slots]));
+    for (const [index, slots] of this.#packed.common) this.#common[this.#packed.termAt(index)] = slots;
     this.#found = new SlotSet(emptyBits(capacity));
     this.#scope = new SlotSet(emptyBits(capacity));
     this.#unscoped = new SlotSet(emptyBits(capacity));
@@ -43,7 +47,7 @@ export class Postings {
 
   add(terms: Iterable<string>, slot: number): void {
     for (const term of terms) {
-      const common = this.#common.get(term);
+      const common = this.#common[term];
       if (common) common.add(slot);
       else this.#buffer.add(term, slot);
     }
@@ -81,6 +85,6 @@ export class Postings {
   }
 
   #bitmapOf(pattern: TermPattern | undefined): SlotSet | undefined {
-    return typeof pattern === 'string' ? this.#common.get(pattern) : undefined;
+    return typeof pattern === 'string' ? this.#common[pattern] : undefined;
   }
 }

@@ -34,6 +34,10 @@ export class TermBuffer implements TermList {
     return this.#sorted[index] ?? '';
   }
 
+  mayHave(term: string): boolean {
+    return this.slots.has(term);
+  }
+
   firstFrom(term: string): number {
     return bisect(this.size, (index) => this.termAt(index) < term);
   }
