@@ -35,3 +35,12 @@ it('spares a worker that answers late, and kills one that is stuck in a loop', a
   expect(onHung).toHaveBeenCalledOnce();
   expect(await once(worker, 'exit')).toEqual([null, 'SIGKILL']);
 });
+
+it('does not watch a worker that the system refused to make', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const worker = spawn(`${process.execPath}-missing`, { stdio: ['ignore', 'ignore', 'ignore', 'ipc'] });
+  killWhenHung(worker, vi.fn());
+  await once(worker, 'error');
+  expect(vi.getTimerCount()).toBe(0);
+});

@@ -21,6 +21,8 @@ export function answerPings(): void {
 
 /** For the primary. Kills a worker that has stopped answering, since it could not act on a gentler signal. */
 export function killWhenHung(worker: ChildProcess, onHung: () => void): void {
+  // A process that the system refused to make never exits, and may have no `send`.
+  if (worker.pid === undefined) return;
   let unanswered = 0;
   const pinging = setInterval(() => {
     if (unanswered++ < MOST_UNANSWERED) {
