@@ -45,7 +45,7 @@ export class MessageDraft {
   /** Gives the words to send. They leave the box on `confirm`, or once the thread shows them. */
   dispatch(): string {
     const text = this.draft().text.trim();
-    const isUnread = this.lines.loading() && !this.lines.value();
+    const isUnread = !this.lines.value() && (this.lines.loading() || !!this.lines.failure());
     this.change({ unconfirmed: { text, afterId: isUnread ? null : this.lines.items()[0]?.id } });
     return text;
   }
