@@ -9,6 +9,9 @@ export type DataFolder = Pick<Settings, 'DATA_DIR' | 'isDemo'>;
 /** With less than this free, writes are refused, which leaves the database the room it needs to go on reading. */
 export const DISK_RESERVE = 64 * MEGABYTE;
 
+/** Twice that, so that uploads stop well before the database must. */
+export const UPLOAD_RESERVE = 2 * DISK_RESERVE;
+
 export const databaseFolder = ({ DATA_DIR }: DataFolder): string => join(DATA_DIR, 'database');
 export const filesFolder = ({ DATA_DIR }: DataFolder): string => join(DATA_DIR, 'files');
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { APP_FOLDER } from '../../shared/app-build.ts';
-import { DISK_RESERVE } from '../../shared/data-folder.ts';
+import { UPLOAD_RESERVE } from '../../shared/data-folder.ts';
 import { hasPhoneSignIn, needsSecondFactor, requireSafeToServe, type Settings } from '../../shared/settings.ts';
 import { freeBytes, MEGABYTE } from '../../utils/disk.ts';
 import { isLoopback } from '../../utils/loopback.ts';
@@ -50,7 +50,7 @@ export function checkDisk({ DATA_DIR, DATABASE_URL, S3_URL }: Settings): Finding
   if (DATABASE_URL && S3_URL) return { seen: 'nothing is kept on it' };
   const free = freeBytes(DATA_DIR);
   const seen = `${Math.floor(free / MEGABYTE)} MB free in ${DATA_DIR}`;
-  if (free < 2 * DISK_RESERVE) throw new Error(`only ${seen}`);
+  if (free < UPLOAD_RESERVE) throw new Error(`only ${seen}`);
   return { seen, warnings: warningsIf({ 'it will be full soon': free < LOW_DISK }) };
 }
 

@@ -2,7 +2,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Semaphore } from 'async-mutex';
 import { Refusal } from '#shared/http/refusal';
-import { DISK_RESERVE } from '../../shared/data-folder.ts';
+import { UPLOAD_RESERVE } from '../../shared/data-folder.ts';
 import { copyDurably, flush, freeBytes } from '../../utils/disk.ts';
 import { codeOf } from '../../utils/errors.ts';
 import type { FileStore } from './file-store.ts';
@@ -18,8 +18,7 @@ export function diskStore(folder: string): FileStore {
         const shelf = dirname(pathOf(key));
         if (await mkdir(shelf, { recursive: true, mode: 0o700 }))
           await Promise.all([folder, dirname(folder)].map(flush));
-        // Twice the reserve, so that uploads stop well before the database must.
-        if (freeBytes(shelf) - content.length < 2 * DISK_RESERVE) throw new Refusal('storage_full');
+        if (freeBytes(shelf) - content.length < UPLOAD_RESERVE) throw new Refusal('storage_full');
         if (Buffer.isBuffer(content)) await writeFile(pathOf(key), content, { flush: true });
         else await copyDurably(content.path, pathOf(key));
         await flush(shelf);

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import { openServices, type Services } from '../../../services/services.ts';
 import { claimStore } from '../../../services/storage/own-store.ts';
 import type { Settings } from '../../../shared/settings.ts';
-import { removeLeftUploads } from '../../http/serving/upload.ts';
+import { prepareUploadFolder } from '../../http/serving/upload.ts';
 
 export interface Serving {
   settings: Settings;
@@ -14,6 +14,6 @@ export interface Serving {
 export async function openForServing(running: AsyncDisposableStack, serving: Serving): Promise<Services> {
   const services = running.adopt(await openServices(serving.settings, { log: serving.log }), (each) => each.close());
   await claimStore(services, serving.acceptStore);
-  await removeLeftUploads();
+  await prepareUploadFolder();
   return services;
 }

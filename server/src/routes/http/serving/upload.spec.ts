@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import fs, { readdirSync } from 'node:fs';
 import { request } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { api } from '#shared/api';
 import { IDEMPOTENCY_HEADER, pathOf } from '#shared/http/endpoint';
@@ -10,6 +11,7 @@ import { scratchFolder } from '../../../../test/scratch-folder.ts';
 import { until } from '../../../../../scripts/peers/loopback.ts';
 import { sha256 } from '../../../utils/hash.ts';
 import { buildHttpServer } from './http-server.ts';
+import { prepareUploadFolder } from './upload.ts';
 
 const market = sharedMarketplace();
 const largePdf = () => ({
@@ -46,6 +48,26 @@ it('leaves nothing of a document that the store refuses', async () => {
   market.expectErrors('storage_full');
   const { body } = await market.owner.attempt(api.trust.addEvidence, { params, file: largePdf() });
   expect([body.code, leftBehind()]).toEqual(['storage_full', []]);
+});
+
+it('stops receiving when the temporary folder’s disk is nearly full', async () => {
+  const params = await market.owner.draftListing();
+  const nearlyFull = { ...fs.statfsSync(temporary), bsize: 1_000_000, bavail: 100 };
+  const statfs = vi.spyOn(fs, 'statfsSync').mockReturnValue(nearlyFull);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
+  const put = vi.spyOn(market.services.store, 'put').mockClear();
+  market.expectErrors('storage_full');
+  const { body } = await market.owner.attempt(api.trust.addEvidence, { params, file: largePdf() });
+  expect([body.code, put.mock.calls, leftBehind()]).toEqual(['storage_full', [], []]);
+});
+
+it('names a temporary folder that cannot be written to', async () => {
+  vi.stubEnv('TMPDIR', `${temporary}/missing`);
+  await expect(prepareUploadFolder()).rejects.toThrow(`cannot be written to ${temporary}/missing. Set TMPDIR`);
 });
 
 it.each(['before the file is read', 'halfway'])('leaves nothing when the sender goes %s', async (when) => {

@@ -1,13 +1,14 @@
 import { createHash, type Hash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
+import { access, constants } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '#shared/http/refusal';
 import type { ReceivedFile } from '../../../services/files/documents.ts';
-import { outageOf } from '../../../shared/outage.ts';
-import { MEGABYTE } from '../../../utils/disk.ts';
+import { UPLOAD_RESERVE } from '../../../shared/data-folder.ts';
+import { freeBytes, MEGABYTE } from '../../../utils/disk.ts';
 import { sharedRate } from '../../../utils/shared-rate.ts';
 import { removeLeftFolders, workFolder } from '../../../utils/work-folder.ts';
 
@@ -18,7 +19,13 @@ const ENVELOPE_BYTES = 64 * 1024;
 /** Some 25 MB of arriving bytes cause a full garbage collection, so a few files on fast lines would hold up everybody. */
 const paced = sharedRate(16 * MEGABYTE);
 
-export const removeLeftUploads = (): Promise<void> => removeLeftFolders(tmpdir(), FOLDER_PREFIX);
+/** Removes the uploads that killed processes left there. */
+export async function prepareUploadFolder(): Promise<void> {
+  await access(tmpdir(), constants.W_OK).catch((cause: unknown) => {
+    throw new Error(`uploads cannot be written to ${tmpdir()}. Set TMPDIR to a writable folder`, { cause });
+  });
+  await removeLeftFolders(tmpdir(), FOLDER_PREFIX);
+}
 
 function tooLarge(maxBytes: number): Refusal {
   const megabytes = Math.round(maxBytes / MEGABYTE);
@@ -27,11 +34,19 @@ function tooLarge(maxBytes: number): Refusal {
 }
 
 function refuse(cause?: unknown): never {
-  throw new Refusal(outageOf(cause) === 'storage_full' ? 'storage_full' : 'file_missing', { cause });
+  throw new Refusal('file_missing', { cause });
 }
 
-async function* hashed(chunks: AsyncIterable<Buffer>, digest: Hash): AsyncGenerator<Buffer> {
+/** A failure to write the temporary file is not the sender's. */
+function refuseIfBrokenOff(cause: NodeJS.ErrnoException): never {
+  if (cause instanceof Refusal || ['open', 'write', 'close'].includes(cause.syscall ?? '')) throw cause;
+  refuse(cause);
+}
+
+async function* admitted(chunks: AsyncIterable<Buffer>, digest: Hash): AsyncGenerator<Buffer> {
   for await (const chunk of paced(chunks)) {
+    // The database may be on the same disk, and other uploads are filling it meanwhile.
+    if (freeBytes(tmpdir()) < UPLOAD_RESERVE) throw new Refusal('storage_full');
     digest.update(chunk);
     yield chunk;
   }
@@ -46,7 +61,7 @@ async function receiveInto(path: string, request: FastifyRequest, maxBytes: numb
   const part = await request.file({ limits, throwFileSizeLimit: false }).catch(refuse);
   if (part?.fieldname !== 'file') return refuse();
   const digest = createHash('sha256');
-  await pipeline(part.file, (chunks) => hashed(chunks, digest), createWriteStream(path)).catch(refuse);
+  await pipeline(part.file, (chunks) => admitted(chunks, digest), createWriteStream(path)).catch(refuseIfBrokenOff);
   if (part.file.bytesRead > maxBytes) throw tooLarge(maxBytes);
   return { name: part.filename, path, length: part.file.bytesRead, sha256: digest.digest('hex') };
 }
