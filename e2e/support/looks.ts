@@ -6,9 +6,18 @@ import { findClipping } from './clipping.ts';
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 360, height: 740 };
 
+/** A long screen is drawn in steps, a frame or two apart. */
+async function untilDrawn() {
+  for (let [count, stillFrames] = [0, 0]; stillFrames < 4;) {
+    await new Promise(requestAnimationFrame);
+    const latest = document.querySelectorAll('*').length;
+    [count, stillFrames] = [latest, latest === count ? stillFrames + 1 : 0];
+  }
+}
+
 /** Waits for the app to draw what has just changed, for fonts, and for whatever is sliding or fading. */
 export async function settle(page: Page): Promise<void> {
-  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
+  await page.evaluate(untilDrawn);
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
