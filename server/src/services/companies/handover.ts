@@ -52,14 +52,17 @@ async function pass(
 
 /** This person's uploads that an open company uses, where they are no longer a member. */
 function filesLeftBehind(userId: string): RawBuilder<Held> {
-  const holders = ['listings', ...Object.keys(HOLDINGS)].map(
-    (table) => sql`select company_id from ${sql.table(table)} where id = holder_id and ${isNotAgainst(table, userId)}`,
-  );
+  const companyIn = (table: string): RawBuilder<unknown> =>
+    sql`select company_id from ${sql.table(table)} where id = holder_id and ${isNotAgainst(table, userId)}`;
+  const others = [...Object.keys(HOLDINGS).map(companyIn), sql`select id from companies where id = holder_id`];
+  // An agent has thousands of listings with several photos each, so a listing is looked up once, and in one table.
+  const holders = [companyIn('listings'), ...others.map((lookup) => sql`${lookup} and holder <> 'listing'`)];
   return sql`
-    select distinct file_id as id, company_id from file_uses,
-      lateral (${sql.join([...holders, sql`select id from companies where id = holder_id`], sql` union all `)}) held
-    where file_id in (select id from files where ${inNameOf(userId)}) and ${isCompanyWithout(userId)}
-      and company_id in (select company_id from company_members)
+    with uses as materialized (
+      select holder, holder_id, array_agg(file_id) as file_ids from file_uses
+      where file_id in (select id from files where ${inNameOf(userId)}) group by holder, holder_id)
+    select distinct unnest(file_ids) as id, company_id from uses, lateral (${sql.join(holders, sql` union all `)}) held
+    where ${isCompanyWithout(userId)} and company_id in (select company_id from company_members)
     limit ${FILES_AT_ONCE}`;
 }
 
