@@ -82,6 +82,9 @@ async function countByStatus(db: Database, actor: Actor, filter: MyListingsFilte
 }
 
 export async function listMyListings(needs: Needs, actor: Actor, query: MyListingsQuery): Promise<MyListings> {
-  const page = await pageOfMine(needs, actor, selectMyListings(needs.db, actor, query), query);
-  return { ...page, counts: await countByStatus(needs.db, actor, query) };
+  const [page, counts] = await Promise.all([
+    pageOfMine(needs, actor, selectMyListings(needs.db, actor, query), query),
+    countByStatus(needs.db, actor, query),
+  ]);
+  return { ...page, counts };
 }
