@@ -31,6 +31,7 @@ import { leases } from './35-leases.ts';
 import { push } from './36-push.ts';
 import { measures } from './40-measures.ts';
 import { deskIndexes } from './45-desk-indexes.ts';
+import { companyBuildings } from './46-company-buildings.ts';
 
 /** Each is a list of SQL statements. They run in the order of their names; a released one never changes. */
 export const migrations: Readonly<Record<string, readonly string[]>> = {
@@ -67,4 +68,5 @@ export const migrations: Readonly<Record<string, readonly string[]>> = {
   '36-push': push,
   '40-measures': measures,
   '45-desk-indexes': deskIndexes,
+  '46-company-buildings': companyBuildings,
 };
