@@ -3,7 +3,7 @@ import { accountsApi } from '#shared/accounts/accounts-api';
 import { dealAt, sendMessage } from '../../server/test/actors/deals.ts';
 import { button, field, shown } from '../listings/form-steps.ts';
 import { storedPaths, untilStored } from '../phone/offline-steps.ts';
-import { resumeApp } from '../support/hurry.ts';
+import { resumeApp, withoutLiveUpdates } from '../support/hurry.ts';
 import { signInOnScreen } from '../support/sign-in.ts';
 import { expect, test } from '../support/test.ts';
 
@@ -24,6 +24,20 @@ test('a sign-in ended from elsewhere takes the deal and the profile off the devi
 
   await signInOnScreen(page, market, market.seeker.email);
   await expect(shown(page, 'Только между нами')).toBeVisible();
+});
+
+test('a deal leaves the page also when its own reread is the first to be refused', async ({ market, open }) => {
+  const deal = await dealAt(market, 'requested');
+  await sendMessage(market.owner, deal, 'Только между нами');
+  // Having been there, the app can cover the deal with Sign-in without waiting for any code.
+  const page = await open(`/sign-in?next=/deals/${deal.id}`, { prepare: withoutLiveUpdates });
+  await signInOnScreen(page, market, market.seeker.email);
+  await expect(shown(page, 'Только между нами')).toBeVisible();
+
+  await page.route('**/api/deals/**', (route) => route.fulfill({ status: 401, json: { code: 'signed_out' } }));
+  await resumeApp(page);
+  await expect(field(page, 'E-mail')).toBeVisible();
+  await expect(page.getByText('Только между нами')).toHaveCount(0);
 });
 
 test('an edit under way outlasts the end of its sign-in', async ({ market, open }) => {

@@ -65,6 +65,14 @@ it('asks for a sign-in, and does not call a record gone, when the sign-in has en
   expect([read.value(), read.failure()?.status]).toEqual([undefined, 401]);
 });
 
+it('drops a private stored copy when the sign-in ends before any reply', async () => {
+  const { read, flush, userId } = await reading({ offices: 'my draft' });
+  expect(read.value()).toBe('my draft');
+  userId.set(null);
+  await flush();
+  expect([read.value(), read.savedAt()]).toEqual([undefined, undefined]);
+});
+
 it('does not let a reply that was already on its way undo a change', async () => {
   const { read, answer, waiting } = await reading();
   answer('offices', 'first');

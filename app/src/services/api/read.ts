@@ -118,7 +118,10 @@ export function injectRead<T>(request: () => Observable<T> | null, options: Read
     onCleanup(() => (isCurrent = false));
     untracked(() => {
       // Not left to the reply: by then Sign-in may have covered this screen, which is then no longer drawn.
-      if (isGuest && wasAnsweredForUser && options.cache?.()?.scope === 'private') value.set(undefined);
+      if (isGuest && (wasAnsweredForUser || savedAt()) && options.cache?.()?.scope === 'private') {
+        value.set(undefined);
+        savedAt.set(undefined);
+      }
       if (isNewRequest) {
         isAnswered.set(false);
         wasAnsweredForUser = false;

@@ -2,6 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { filter, firstValueFrom } from 'rxjs';
+import { nextTask } from '../../utils/next-task';
 
 const isOnTheWay = (url: string): boolean => /^\/(sign-in|profile-setup)\b/.test(url);
 
@@ -25,6 +26,8 @@ export class SignInTrip {
   }
 
   private async travel(screen: string): Promise<void> {
+    // A covered screen is no longer drawn, so it must first drop what it showed to a sign-in that has just ended.
+    await nextTask();
     if (!isOnTheWay(this.router.url) && !(await this.nav.navigateForward(screen))) return;
     await firstValueFrom(
       this.router.events.pipe(
