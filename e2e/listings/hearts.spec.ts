@@ -25,6 +25,17 @@ test('a double tap on a heart in Favourites removes one listing, and Undo brings
   expect(await savedBy(market.seeker)).toHaveLength(3);
 });
 
+test('a heart in Favourites is full as soon as its card shows', async ({ market, open }) => {
+  await market.seeker.call(favouritesApi.add, {
+    params: { listingId: (await market.publish({ title: 'Офис А' })).id },
+  });
+  const page = await open('/favourites', {
+    as: market.seeker,
+    prepare: (device) => device.route(`**/api${favouritesApi.ids.path}`, () => undefined),
+  });
+  await expect(heartOf(page, 'Офис А')).toHaveAttribute('aria-pressed', 'true');
+});
+
 test('a heart that fails goes back, and holds up no later one', async ({ market, open }) => {
   for (const title of ['Офис А', 'Офис Б']) await market.publish({ title });
   const page = await open('/search', { as: market.seeker, wide: true });

@@ -35,8 +35,13 @@ export class Favourites implements FavouriteMarks {
     { cache: () => ({ key: 'favourites', scope: 'favourites' }) },
   );
 
+  /** The list may come first, and its cards must not show empty hearts meanwhile. */
+  private readonly savedIds = computed(
+    () => this.confirmed.value()?.listingIds ?? this.list.items().map(({ listingId }) => listingId),
+  );
+
   private readonly ids = computed((): ReadonlySet<string> => {
-    const ids = new Set(this.confirmed.value()?.listingIds);
+    const ids = new Set(this.savedIds());
     for (const { listingId, isSaved } of this.unconfirmed()) ids[isSaved ? 'add' : 'delete'](listingId);
     return ids;
   });
@@ -86,7 +91,7 @@ export class Favourites implements FavouriteMarks {
   }
 
   private replace(listingId: string, favourites: Favourite[]): void {
-    const otherIds = this.confirmed.value()?.listingIds.filter((id) => id !== listingId) ?? [];
+    const otherIds = this.savedIds().filter((id) => id !== listingId);
     this.confirmed.set({ listingIds: [...favourites.map((favourite) => favourite.listingId), ...otherIds] });
     const { items, nextCursor } = this.list.value() ?? { items: [], nextCursor: null };
     this.list.set({ items: [...favourites, ...items.filter((other) => other.listingId !== listingId)], nextCursor });
